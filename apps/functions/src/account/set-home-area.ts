@@ -1,0 +1,47 @@
+import { HOME_AREA_STEP_DEG, type setHomeAreaContract } from '@crosspaws/domain/account/home-area';
+import { profileCollection } from '@crosspaws/domain/account/profile';
+import { settingsCollection } from '@crosspaws/domain/account/settings';
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { roundPoint } from '@crosspaws/domain/geo/point';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
+import { presenceCollection } from '@crosspaws/domain/presence/presence';
+import type { CallerContext } from '../core/context';
+import { getCollection } from '../core/firestore';
+import { choosePrivacyZoneCenter, homeCollection } from './privacy-zone';
+
+/** `selectedPoint` is the user's address: it must never be stored or logged. */
+export async function setHomeArea(
+  { db, uid, random, regions }: CallerContext,
+  { selectedPoint }: InputOf<typeof setHomeAreaContract>,
+): Promise<void> {
+  const homeRef = getCollection(db, homeCollection).doc(uid);
+  const profileRef = getCollection(db, profileCollection).doc(uid);
+  const settingsRef = getCollection(db, settingsCollection).doc(uid);
+  const homeArea = roundPoint(selectedPoint, HOME_AREA_STEP_DEG);
+
+  await db.runTransaction(async (transaction) => {
+    const [home, profile, settings] = await Promise.all([
+      transaction.get(homeRef),
+      transaction.get(profileRef),
+      transaction.get(settingsRef),
+    ]);
+    if (!profile.exists || !settings.exists) throw new CallableError('onboarding-required');
+
+    const currentCenter = home.data()?.privacyZoneCenter;
+    const privacyZoneCenter = choosePrivacyZoneCenter(selectedPoint, currentCenter, random);
+    const district = regions.getDistrict(privacyZoneCenter);
+    transaction.set(homeRef, {
+      id: uid,
+      homeArea,
+      tileIds: toLocated(homeArea).tileIds,
+      privacyZoneCenter,
+      offsetBearingDeg: home.data()?.offsetBearingDeg ?? 360 * random(),
+      district,
+    });
+    transaction.update(settingsRef, { homeArea });
+    transaction.update(profileRef, { districtName: district.name });
+    // The published point may lie inside the new zone; the next update restores it if not.
+    transaction.delete(getCollection(db, presenceCollection).doc(uid));
+  });
+}

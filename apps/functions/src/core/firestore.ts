@@ -1,0 +1,48 @@
+import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import type {
+  CollectionReference,
+  DocumentSnapshot,
+  Firestore,
+  Query,
+  QueryDocumentSnapshot,
+  QuerySnapshot,
+} from 'firebase-admin/firestore';
+
+const PAGE_SIZE = 300;
+
+/** Rules and callables validate every write, so the server reads documents without parsing them. */
+export function getCollection<T extends StoredDocument>(db: Firestore, { path }: Collection<T>) {
+  return db.collection(path) as CollectionReference<T, T>;
+}
+
+/** Throws `not-found` when the document does not exist. */
+export function requireData<T>(snapshot: DocumentSnapshot<T>): T {
+  const data = snapshot.data();
+  if (data === undefined) throw new CallableError('not-found');
+  return data;
+}
+
+export function listData<T>(snapshot: QuerySnapshot<T>): T[] {
+  return snapshot.docs.map((document) => document.data());
+}
+
+/** Yields every match of `query` in pages small enough for one write batch. */
+export async function* iteratePages<T extends StoredDocument>(
+  query: Query<T, T>,
+): AsyncGenerator<QueryDocumentSnapshot<T, T>[]> {
+  let page = await query.limit(PAGE_SIZE).get();
+  while (!page.empty) {
+    yield page.docs;
+    if (page.size < PAGE_SIZE) return;
+    page = await query.startAfter(page.docs.at(-1)).limit(PAGE_SIZE).get();
+  }
+}
+
+export async function deleteMatches<T extends StoredDocument>(query: Query<T, T>): Promise<void> {
+  for await (const page of iteratePages(query)) {
+    const batch = query.firestore.batch();
+    for (const document of page) batch.delete(document.ref);
+    await batch.commit();
+  }
+}

@@ -1,0 +1,25 @@
+import { DAY_MS, SECOND_MS } from '@crosspaws/domain/core/time';
+import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import type { CallerContext, ServerContext } from './context';
+import { hashText } from './hash';
+
+function getRevocationRef(db: Firestore, uid: string) {
+  return db.collection('sessionRevocations').doc(hashText(uid));
+}
+
+/**
+ * Ends every session of `uid` that began before the current second. An ID token outlives its
+ * refresh token by up to an hour, so callables and rules also check the record written here.
+ */
+export async function revokeSessions({ db, auth, now }: ServerContext, uid: string): Promise<void> {
+  await getRevocationRef(db, uid).set({
+    validFrom: Math.floor(now / SECOND_MS) * SECOND_MS,
+    deleteAt: Timestamp.fromMillis(now + DAY_MS),
+  });
+  await auth.revokeRefreshTokens(uid);
+}
+
+export async function isSessionRevoked({ db, uid, signedInAt }: CallerContext): Promise<boolean> {
+  const revocation = await getRevocationRef(db, uid).get();
+  return revocation.exists && signedInAt < revocation.get('validFrom');
+}

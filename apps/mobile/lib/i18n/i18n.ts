@@ -1,0 +1,39 @@
+import { LANGUAGES, type Language } from '@crosspaws/domain/account/settings';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { englishResources } from './english-resources';
+import { spanishResources } from './spanish-resources';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof englishResources;
+  }
+}
+
+function findLanguage(languageCode: string | null): Language | undefined {
+  return LANGUAGES.find((language) => language === languageCode);
+}
+
+export function getDeviceLanguage(): Language {
+  const languages = getLocales().map(({ languageCode }) => findLanguage(languageCode));
+  return languages.find((language) => language !== undefined) ?? 'en';
+}
+
+/** Ready at import, so that code outside React can translate too. */
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: getDeviceLanguage(),
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  resources: { en: englishResources, es: spanishResources },
+  initAsync: false,
+  // React Native renders strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});
+
+export function getCurrentLanguage(): Language {
+  return findLanguage(i18n.language) ?? 'en';
+}

@@ -1,0 +1,52 @@
+import type { englishResources } from './english-resources';
+import account from './locales/es/account.json';
+import adoption from './locales/es/adoption.json';
+import auth from './locales/es/auth.json';
+import chat from './locales/es/chat.json';
+import circles from './locales/es/circles.json';
+import common from './locales/es/common.json';
+import dogs from './locales/es/dogs.json';
+import errors from './locales/es/errors.json';
+import events from './locales/es/events.json';
+import friends from './locales/es/friends.json';
+import gallery from './locales/es/gallery.json';
+import health from './locales/es/health.json';
+import lostDogs from './locales/es/lost-dogs.json';
+import moderation from './locales/es/moderation.json';
+import navigation from './locales/es/navigation.json';
+import notifications from './locales/es/notifications.json';
+import offline from './locales/es/offline.json';
+import onboarding from './locales/es/onboarding.json';
+import plannedWalks from './locales/es/planned-walks.json';
+import posts from './locales/es/posts.json';
+import presence from './locales/es/presence.json';
+import savedPlaces from './locales/es/saved-places.json';
+import sitRequests from './locales/es/sit-requests.json';
+import walking from './locales/es/walking.json';
+
+export const spanishResources: typeof englishResources = {
+  account,
+  adoption,
+  auth,
+  chat,
+  circles,
+  common,
+  dogs,
+  errors,
+  events,
+  friends,
+  gallery,
+  health,
+  'lost-dogs': lostDogs,
+  moderation,
+  navigation,
+  notifications,
+  offline,
+  onboarding,
+  'planned-walks': plannedWalks,
+  posts,
+  presence,
+  'saved-places': savedPlaces,
+  'sit-requests': sitRequests,
+  walking,
+};

@@ -1,0 +1,69 @@
+import type { Point } from '@crosspaws/domain/geo/point';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+
+export interface MapPadding {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export type MapCamera =
+  | { type: 'center'; center: Point; zoom: number; headingDeg?: number }
+  | { type: 'fit'; points: Point[] };
+
+export interface MapViewport {
+  center: Point;
+  zoom: number;
+}
+
+export interface MapViewProps {
+  /** The map moves whenever `camera` or `padding` changes by value. Null leaves it to the user. */
+  camera: MapCamera | null;
+  /** The edges that overlays cover. The camera, the logo and the attribution stay inside. */
+  padding?: MapPadding;
+  colorScheme: 'light' | 'dark';
+  accessibilityLabel: string;
+  /** Defaults to true. */
+  isInteractive?: boolean;
+  onPress?: (point: Point) => void;
+  onLongPress?: (point: Point) => void;
+  /** The user started to pan, zoom or rotate. */
+  onGesture?: () => void;
+  /** The camera came to rest. */
+  onViewportChange?: (viewport: MapViewport) => void;
+  children?: ReactNode;
+}
+
+export interface MapMarkerProps {
+  point: Point;
+  /** The position in the child that lies on `point`, as fractions. Defaults to the centre. */
+  anchor?: { x: number; y: number };
+  /** Draws this marker above the others. */
+  isSelected?: boolean;
+  children: ReactElement;
+}
+
+export interface MapLineProps {
+  id: string;
+  points: Point[];
+  color: string;
+  width: number;
+  isDashed?: boolean;
+}
+
+export interface MapCircleProps {
+  id: string;
+  center: Point;
+  radiusM: number;
+  color: string;
+  opacity: number;
+}
+
+/** `View` fills its parent. The other components render anywhere among its descendants. */
+export interface MapService {
+  View: ComponentType<MapViewProps>;
+  Marker: ComponentType<MapMarkerProps>;
+  Line: ComponentType<MapLineProps>;
+  Circle: ComponentType<MapCircleProps>;
+}

@@ -1,0 +1,32 @@
+export type NotificationPermission = 'undetermined' | 'denied' | 'granted';
+
+/** The translated names of the Android channels. */
+export interface ChannelNames {
+  proximity: string;
+  updates: string;
+}
+
+export interface NotificationService {
+  getPermission(): Promise<NotificationPermission>;
+  /** Creates the Android channels first: without one, Android 13 shows no prompt. */
+  promptForPermission(channelNames: ChannelNames): Promise<NotificationPermission>;
+  /** Shows a local notification at once, with sound and vibration. */
+  showProximityAlert(content: { title: string; body: string }): Promise<void>;
+  /**
+   * Reports the data of each tapped notification exactly once, including the tap that launched the
+   * app. Returns the unsubscribe function.
+   */
+  subscribeToTaps(onTap: (data: Record<string, unknown>) => void): () => void;
+}
+
+export interface DeviceToken {
+  value: string;
+  platform: 'ios' | 'android';
+}
+
+/** The phone half of `PushSender`; the server half sends. */
+export interface PushSender {
+  register(): Promise<DeviceToken>;
+  /** Invalidates this device's token with the platform. */
+  unregisterDevice(): Promise<void>;
+}

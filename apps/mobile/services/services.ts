@@ -1,0 +1,27 @@
+import type { FirebaseClient } from '../lib/firebase/client';
+import type { DatePickerService } from './date-picker/date-picker-service';
+import type { DialogService } from './dialogs/dialog-service';
+import type { ErrorReporter } from './error-reporter/error-reporter';
+import type { FileService } from './files/file-service';
+import type { LocationService } from './location/location-service';
+import type { MapService } from './map/map-service';
+import type { MediaStore } from './media-store/media-store';
+import type { NotificationService, PushSender } from './notifications/notification-service';
+import type { SharingService } from './sharing/sharing-service';
+import type { SystemService } from './system/system-service';
+
+/** Everything that an entry point chooses. */
+export interface Services {
+  firebase: FirebaseClient;
+  map: MapService;
+  location: LocationService;
+  mediaStore: MediaStore;
+  pushSender: PushSender;
+  notifications: NotificationService;
+  errorReporter: ErrorReporter;
+  dialogs: DialogService;
+  datePicker: DatePickerService;
+  files: FileService;
+  sharing: SharingService;
+  system: SystemService;
+}

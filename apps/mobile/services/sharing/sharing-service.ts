@@ -1,0 +1,7 @@
+/** Each method opens the system's share sheet. */
+export interface SharingService {
+  shareText(text: string): Promise<void>;
+  /** Renders `html` to a PDF. `fileName` includes the extension. */
+  sharePdf(fileName: string, html: string): Promise<void>;
+  shareJson(fileName: string, json: string): Promise<void>;
+}

@@ -1,0 +1,19 @@
+import type { z } from 'zod';
+
+/** Every stored document repeats its document id in an `id` field. */
+export interface StoredDocument {
+  id: string;
+}
+
+/** A Firestore collection path with the schema of its documents. */
+export interface Collection<T extends StoredDocument> {
+  path: string;
+  schema: z.ZodType<T>;
+}
+
+export function defineCollection<T extends StoredDocument>(
+  path: string,
+  schema: z.ZodType<T>,
+): Collection<T> {
+  return { path, schema };
+}

@@ -1,0 +1,35 @@
+import fc from 'fast-check';
+import { movePoint } from './point';
+import { getCoveringTileIds, toLocated } from './tiles';
+
+const areaArbitrary = fc.record({
+  center: fc.record({
+    lat: fc.integer({ min: -80_000, max: 80_000 }).map((value) => value / 1000),
+    lng: fc.integer({ min: -180_000, max: 180_000 }).map((value) => value / 1000),
+  }),
+  radiusM: fc.integer({ min: 100, max: 25_000 }),
+});
+
+test('the cover of an area matches every point just inside its edge', () => {
+  const property = fc.property(areaArbitrary, fc.nat(359), (area, bearingDeg) => {
+    const { tileIds } = toLocated(movePoint(area.center, area.radiusM * 0.999, bearingDeg));
+
+    const matches = getCoveringTileIds([area]).filter((tileId) => tileIds.includes(tileId));
+
+    expect(matches).toHaveLength(1);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});
+
+test('a cover fits the 30 values of one Firestore filter', () => {
+  const property = fc.property(areaArbitrary, (area) => {
+    expect(getCoveringTileIds([area]).length).toBeLessThanOrEqual(30);
+  });
+  fc.assert(property, { seed: 2 });
+});
+
+test('an area too large for one query is rejected', () => {
+  const continent = { center: { lat: 0, lng: 0 }, radiusM: 2_000_000 };
+
+  expect(() => getCoveringTileIds([continent])).toThrow(RangeError);
+});

@@ -1,0 +1,80 @@
+import { pointToTile, tileToBBOX, tileToQuadkey, type Tile } from '@mapbox/tilebelt';
+import { z } from 'zod';
+import { getDistanceM, pointSchema, wrapDegrees, type Point } from './point';
+
+const ZOOMS_FINEST_FIRST = [16, 15, 14, 13, 12, 11, 10, 9];
+/** Firestore's limit on the values of one `array-contains-any` filter. */
+const MAX_QUERY_TILE_COUNT = 30;
+const MAX_MERCATOR_LATITUDE = 85.05;
+
+export interface Area {
+  center: Point;
+  radiusM: number;
+}
+
+/** The fields of every document that an area query can find. */
+export const locatedSchema = pointSchema.extend({ tileIds: z.array(z.string()) });
+
+export type Located = z.infer<typeof locatedSchema>;
+
+function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+function getTile({ lat, lng }: Point, zoom: number): Tile {
+  return pointToTile(lng, clampNumber(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE), zoom);
+}
+
+export function toLocated({ lat, lng }: Point): Located {
+  const tileIds = ZOOMS_FINEST_FIRST.map((zoom) => tileToQuadkey(getTile({ lat, lng }, zoom)));
+  return { lat, lng, tileIds };
+}
+
+function isTileInArea(tile: Tile, { center, radiusM }: Area): boolean {
+  const [west, south, east, north] = tileToBBOX(tile);
+  const unwrappedLng = west + wrapDegrees(center.lng - west);
+  const nearestPoint = {
+    lat: clampNumber(center.lat, south, north),
+    lng: clampNumber(unwrappedLng, west, east),
+  };
+  return getDistanceM(center, nearestPoint) <= radiusM;
+}
+
+function listAdjacentTiles([x, y, zoom]: Tile): Tile[] {
+  const sideLength = 2 ** zoom;
+  return [
+    [(x + 1) % sideLength, y, zoom],
+    [(x + sideLength - 1) % sideLength, y, zoom],
+    [x, Math.min(y + 1, sideLength - 1), zoom],
+    [x, Math.max(y - 1, 0), zoom],
+  ];
+}
+
+/** Flood-fills from the centre; stops early once the result is too large for a query. */
+function listAreaTileIds(area: Area, zoom: number): string[] {
+  const queue = [getTile(area.center, zoom)];
+  const tileIds = new Set(queue.map(tileToQuadkey));
+  for (const tile of queue) {
+    if (tileIds.size > MAX_QUERY_TILE_COUNT) break;
+    for (const adjacentTile of listAdjacentTiles(tile)) {
+      const tileId = tileToQuadkey(adjacentTile);
+      if (tileIds.has(tileId) || !isTileInArea(adjacentTile, area)) continue;
+      tileIds.add(tileId);
+      queue.push(adjacentTile);
+    }
+  }
+  return [...tileIds];
+}
+
+/** The sorted ids of the tiles that touch `areas`, at the finest zoom that fits one query. */
+export function getCoveringTileIds(areas: Area[]): string[] {
+  for (const zoom of ZOOMS_FINEST_FIRST) {
+    const tileIds = new Set(areas.flatMap((area) => listAreaTileIds(area, zoom)));
+    if (tileIds.size <= MAX_QUERY_TILE_COUNT) return [...tileIds].sort();
+  }
+  throw new RangeError(`areas touch more than ${MAX_QUERY_TILE_COUNT} tiles at every zoom`);
+}
+
+export function isInArea(point: Point, { center, radiusM }: Area): boolean {
+  return getDistanceM(center, point) <= radiusM;
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { defineCollection } from '../core/collection';
+import { idSchema, timestampSchema } from '../core/fields';
+import { dogSummarySchema, type DogSummary } from '../dogs/dog';
+import type { Point } from '../geo/point';
+import { locatedSchema } from '../geo/tiles';
+
+/** An owner's published, offset position. `id` is the owner's uid. */
+const presenceSchema = locatedSchema.extend({
+  id: idSchema,
+  dogs: z.array(dogSummarySchema),
+  heading: z.number().nullable(),
+  visibility: z.enum(['public', 'friends']),
+  /** Empty when public; otherwise the owner and their friends. */
+  viewerIds: z.array(idSchema),
+  updatedAt: timestampSchema,
+  expiresAt: timestampSchema,
+});
+
+export type Presence = z.infer<typeof presenceSchema>;
+
+export const presenceCollection = defineCollection('presence', presenceSchema);
+
+/** One dog that is out now, at its owner's shared point. */
+export interface ActiveDog extends DogSummary, Point {
+  ownerId: string;
+  updatedAt: number;
+}
+
+/** Every dog of every unexpired Presence, except the dogs of `viewerId`. */
+export function listActiveDogs(presences: Presence[], viewerId: string, now: number): ActiveDog[] {
+  return presences
+    .filter((presence) => presence.id !== viewerId && presence.expiresAt > now)
+    .flatMap(({ id, dogs, lat, lng, updatedAt }) =>
+      dogs.map((dog) => ({ ...dog, ownerId: id, lat, lng, updatedAt })),
+    );
+}

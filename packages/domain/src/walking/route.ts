@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+import { withErrorCode } from '../core/fields';
+import { pointSchema, type Point } from '../geo/point';
+
+export const WALKING_SPEED_M_PER_S = 5000 / 3600;
+export const MAX_ROUTE_DISTANCE_M = 25_000;
+export const MAX_AVOIDED_POINT_COUNT = 200;
+/** The 100 m crossing corridor plus the largest Presence offset. */
+export const AVOIDANCE_RADIUS_M = 180;
+
+const turnSchema = z.object({
+  direction: z.enum(['straight', 'slight-left', 'left', 'slight-right', 'right', 'u-turn']),
+  /** The street after the turn; null for an unnamed way. */
+  streetName: z.string().nullable(),
+  /** Distance along the route from its start. */
+  offsetM: z.number(),
+});
+
+const routeSchema = z.object({
+  /** At least two points, from the snapped origin to the snapped destination. */
+  polyline: z.array(pointSchema),
+  distanceM: z.number(),
+  durationS: z.number(),
+  turns: z.array(turnSchema),
+  /** Indexes of the `avoidedPoints` that the route still passes within `AVOIDANCE_RADIUS_M`. */
+  unavoidedIndexes: z.array(z.number()),
+});
+
+const parkSchema = pointSchema.extend({
+  id: z.string(),
+  name: z.string().nullable(),
+  isDogPark: z.boolean(),
+  /** Simplified outer rings; empty for a park that is mapped as a node. */
+  outline: z.array(z.array(pointSchema)),
+});
+
+export type Turn = z.infer<typeof turnSchema>;
+export type Route = z.infer<typeof routeSchema>;
+export type Park = z.infer<typeof parkSchema>;
+
+const coordinatesSchema = z.custom<Point>(
+  (value) => pointSchema.safeParse(value).success,
+  withErrorCode('invalid-coordinates'),
+);
+
+export const getRouteContract = {
+  name: 'getRoute',
+  input: z.strictObject({
+    origin: coordinatesSchema,
+    destination: coordinatesSchema,
+    /** When set, the route ends where the network first meets this park. */
+    parkId: z.string().max(100).nullable().default(null),
+    avoidedPoints: z
+      .array(coordinatesSchema)
+      .refine(
+        (points) => points.length <= MAX_AVOIDED_POINT_COUNT,
+        withErrorCode('too-many-avoided-points'),
+      )
+      .default([]),
+  }),
+  output: routeSchema,
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+export const getNearbyParksContract = {
+  name: 'getNearbyParks',
+  input: z.strictObject({
+    center: coordinatesSchema,
+    /** Matches park names, ignoring case and accents. */
+    searchText: z.string().max(100).default(''),
+  }),
+  output: z.object({ isInRegion: z.boolean(), parks: z.array(parkSchema) }),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
