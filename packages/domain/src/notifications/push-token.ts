@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+
+/** An APNs device token or an FCM registration token. */
+export const pushTokenSchema = z.strictObject({
+  value: z.string().max(1024).regex(/^\S+$/),
+  platform: z.enum(['ios', 'android']),
+});
+
+/** Moves the device to the caller's account, whichever account had it before. */
+export const registerPushTokenContract = {
+  name: 'registerPushToken',
+  input: pushTokenSchema,
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+export const removePushTokenContract = {
+  name: 'removePushToken',
+  input: pushTokenSchema.pick({ value: true }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;

@@ -1,0 +1,135 @@
+import { describeEvent, describeWalk, type NotificationTemplates } from './template';
+
+export const spanishTemplates: NotificationTemplates = {
+  'friend-request': (_, { actorName }) => ({
+    title: 'Nueva solicitud de amistad',
+    body: `${actorName} quiere añadirte a sus amigos.`,
+  }),
+  'friend-accepted': (_, { actorName }) => ({
+    title: 'Tienes una nueva amistad',
+    body: `${actorName} aceptó tu solicitud.`,
+  }),
+
+  'direct-message': ({ text }, { actorName }) => ({ title: actorName, body: text }),
+  'direct-photo': (_, { actorName }) => ({ title: actorName, body: 'Te envió una foto.' }),
+  'group-message': ({ placeName, text }, { actorName }) => ({
+    title: placeName ? `Paseo en ${placeName}` : 'Chat del paseo',
+    body: `${actorName}: ${text}`,
+  }),
+  'group-photo': ({ placeName }, { actorName }) => ({
+    title: placeName ? `Paseo en ${placeName}` : 'Chat del paseo',
+    body: `${actorName} envió una foto.`,
+  }),
+
+  'walk-nearby': (walk, context) => ({
+    title: `${context.actorName} planeó un paseo cerca de ti`,
+    body: describeWalk(walk, context),
+  }),
+  'walk-invited': (walk, context) => ({
+    title: `${context.actorName} te invitó a un paseo`,
+    body: describeWalk(walk, context),
+  }),
+  'walk-joined': (walk, context) => ({
+    title: `${context.actorName} se unió a tu paseo`,
+    body: describeWalk(walk, context),
+  }),
+  'walk-edited': (walk, context) => ({
+    title: `${context.actorName} actualizó el paseo`,
+    body: describeWalk(walk, context),
+  }),
+  'walk-cancelled': (walk, context) => ({
+    title: 'Paseo cancelado',
+    body: describeWalk(walk, context),
+  }),
+
+  'event-joined': (event, context) => ({
+    title: `${context.actorName} irá a tu evento`,
+    body: describeEvent(event, context),
+  }),
+  'event-edited': (event, context) => ({
+    title: `${context.actorName} actualizó el evento`,
+    body: describeEvent(event, context),
+  }),
+  'event-cancelled': (event, context) => ({
+    title: 'Evento cancelado',
+    body: describeEvent(event, context),
+  }),
+
+  'lost-dog-nearby': ({ dogName, areaName }) => ({
+    title: `${dogName} se perdió cerca de ti`,
+    body: `Se le vio por última vez en ${areaName ?? 'tu zona'}. Ayuda en la búsqueda.`,
+  }),
+  'lost-dog-sighting': ({ dogName }, { actorName }) => ({
+    title: `Alguien vio a ${dogName}`,
+    body: `${actorName} marcó el lugar en el mapa.`,
+  }),
+  'lost-dog-reunited': ({ dogName }) => ({
+    title: `${dogName} ya está en casa`,
+    body: 'Gracias por ayudar en la búsqueda.',
+  }),
+
+  'circle-request': ({ circleName }, { actorName }) => ({
+    title: circleName,
+    body: `${actorName} pidió unirse a tu círculo.`,
+  }),
+  'circle-approved': ({ circleName }) => ({
+    title: circleName,
+    body: 'Ya eres parte del círculo. Pasa a saludar.',
+  }),
+  'circle-declined': ({ circleName }) => ({
+    title: circleName,
+    body: 'Tu solicitud para unirte no fue aprobada.',
+  }),
+  'circle-removed': ({ circleName }) => ({
+    title: circleName,
+    body: 'Ya no formas parte de este círculo.',
+  }),
+  'circle-admin': ({ circleName }) => ({
+    title: circleName,
+    body: 'Ahora administras este círculo.',
+  }),
+
+  comment: ({ text }, { actorName }) => ({
+    title: `${actorName} comentó tu publicación`,
+    body: text,
+  }),
+
+  'sit-offer': ({ dogName }, { actorName }) => ({
+    title: 'Nueva oferta de ayuda',
+    body: `${actorName} puede cuidar a ${dogName}.`,
+  }),
+  'sit-offer-accepted': ({ dogName }, { actorName }) => ({
+    title: `Vas a cuidar a ${dogName}`,
+    body: `${actorName} aceptó tu oferta. Coordina los detalles en el chat.`,
+  }),
+  'sit-offer-not-chosen': ({ dogName }) => ({
+    title: `Ya hay quien cuide a ${dogName}`,
+    body: 'Esta vez ayudará otra persona. Gracias por ofrecerte.',
+  }),
+  'sit-request-closed': ({ dogName }) => ({
+    title: `Ya no hace falta cuidar a ${dogName}`,
+    body: 'La solicitud se cerró. Gracias por ofrecerte.',
+  }),
+
+  'application-received': ({ dogName }, { actorName }) => ({
+    title: 'Nueva solicitud de adopción',
+    body: `${actorName} quiere adoptar a ${dogName}.`,
+  }),
+  'application-accepted': ({ dogName }, { actorName }) => ({
+    title: `Aceptaron tu solicitud para adoptar a ${dogName}`,
+    body: `Habla con ${actorName} sobre los próximos pasos.`,
+  }),
+  'application-declined': ({ dogName }) => ({
+    title: `Tu solicitud para adoptar a ${dogName}`,
+    body: 'Esta vez no fue aceptada. Gracias por ofrecer un hogar.',
+  }),
+  'dog-adopted': ({ dogName }) => ({
+    title: `${dogName} ya tiene familia`,
+    body: 'Gracias por ofrecer un hogar.',
+  }),
+
+  'vaccination-due': ({ dogName, vaccine, dueAt }, { formatCalendarDate }) => ({
+    title: `A ${dogName} le toca una vacuna pronto`,
+    body: `${vaccine} · próxima dosis: ${formatCalendarDate(dueAt)}`,
+  }),
+};
