@@ -1,13 +1,101 @@
-module.exports = {
-  projects: [
-    {
-      displayName: 'unit',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/{packages,apps/functions}/**/*.test.ts'],
-      transform: { '\\.m?[jt]sx?$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
-      transformIgnorePatterns: [
-        '/node_modules/(?!(@mapbox/tilebelt|flatbush|flatqueue|osm-pbf-parser-node|pbf|expo)/)',
-      ],
+const path = require('node:path');
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const TEST_TIMEOUT_MS = 180_000;
+const SETUP_DIRECTORY = '<rootDir>/tests/support/jest';
+
+const ESM_ONLY_PACKAGES = [
+  'flatbush',
+  'flatqueue',
+  'get-port',
+  'kdbush',
+  'osm-pbf-parser-node',
+  'pbf',
+  'supercluster',
+];
+const REACT_NATIVE_PACKAGE_PREFIXES = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  '@rnmapbox',
+  'expo',
+  'react-native',
+  'standard-navigation',
+];
+
+// The phone builds of these packages need WebChannel and ES modules, so tests load the Node builds.
+// Auth keeps its React Native build, which persists the session in AsyncStorage.
+const FIREBASE_MODULES = {
+  '^@?firebase/app$': require.resolve('@firebase/app'),
+  '^firebase/firestore$': require.resolve('@firebase/firestore'),
+  '^firebase/functions$': require.resolve('@firebase/functions'),
+  '^@firebase/util$': require.resolve('@firebase/util'),
+  '^firebase/auth$': path.join(
+    path.dirname(require.resolve('@firebase/auth/package.json')),
+    'dist/rn/index.js',
+  ),
+};
+
+const commonOptions = {
+  cacheDirectory: '<rootDir>/.cache/jest',
+  modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/(apps|dev)/[^/]+/dist/'],
+};
+
+// Projects with the same `id` share one transform cache.
+function createNodeProject(displayName, testPattern) {
+  return {
+    ...commonOptions,
+    id: 'node',
+    displayName,
+    testMatch: [`<rootDir>/${testPattern}`],
+    testEnvironment: 'node',
+    transform: { '\\.[jt]s$': `${SETUP_DIRECTORY}/esbuild-transformer.js` },
+    transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
+    setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-teardown.ts`],
+  };
+}
+
+function createMobileProject(displayName, testPattern, preset) {
+  const platform = preset.haste.defaultPlatform;
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  const transformedPackages = [...REACT_NATIVE_PACKAGE_PREFIXES, ...ESM_ONLY_PACKAGES];
+  return {
+    ...commonOptions,
+    id: platform,
+    displayName,
+    testMatch: [`<rootDir>/${testPattern}`],
+    testEnvironment: `${SETUP_DIRECTORY}/mobile-environment.js`,
+    haste: preset.haste,
+    moduleFileExtensions: preset.moduleFileExtensions,
+    moduleNameMapper: { ...preset.moduleNameMapper, ...FIREBASE_MODULES },
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': [`${SETUP_DIRECTORY}/babel-transformer.js`, { caller }],
     },
+    transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: [
+      `${SETUP_DIRECTORY}/setup-mobile.ts`,
+      `${SETUP_DIRECTORY}/setup-teardown.ts`,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: TEST_TIMEOUT_MS,
+  watchman: false,
+  projects: [
+    createNodeProject('unit', '{packages,apps/functions,benchmarks,dev,scripts}/**/*.test.ts'),
+    createMobileProject('mobile', 'apps/mobile/**/*.test.{ts,tsx}', iosPreset),
+    createNodeProject('rules', 'tests/rules/**/*.test.ts'),
+    createNodeProject('functions', 'tests/functions/**/*.test.ts'),
+    createMobileProject('acceptance-ios', 'tests/acceptance/*.test.tsx', iosPreset),
+    createMobileProject('acceptance-android', 'tests/acceptance/*.test.tsx', androidPreset),
+    createMobileProject('app', 'tests/app/**/*.test.tsx', iosPreset),
+    createNodeProject('browser', 'tests/browser/**/*.test.ts'),
+    createNodeProject('storage', 'tests/storage/**/*.test.ts'),
   ],
 };

@@ -1,0 +1,3 @@
+import { registerTeardownHooks } from '../teardown';
+
+registerTeardownHooks();
