@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { sizes, spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Notice } from '../ui/Notice';
+import { ScreenFrame } from '../ui/ScreenFrame';
+import { TitleBar } from '../ui/TitleBar';
+import { useContentStyle } from '../ui/use-content-style';
+import { FormError } from './FormError';
+import { useDiscardPrompt } from './use-discard-prompt';
+
+/** Above this font scale the title no longer fits between the two buttons. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
+
+interface FormScreenProps<TValues extends FieldValues, TOutput> {
+  title: string;
+  control: Control<TValues, unknown, TOutput>;
+  onSubmit: () => void;
+  submitLabel?: string;
+  children: ReactNode;
+}
+
+export function FormScreen<TValues extends FieldValues, TOutput>({
+  title,
+  control,
+  onSubmit,
+  submitLabel,
+  children,
+}: FormScreenProps<TValues, TOutput>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const contentStyle = useContentStyle();
+  const isTextLarge = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
+
+  useDiscardPrompt(isDirty && !isSubmitting && !isSubmitSuccessful);
+
+  const cancelButton = (
+    <Button
+      label={t('actions.cancel')}
+      variant="secondary"
+      size="small"
+      onPress={() => navigation.goBack()}
+    />
+  );
+  const submitButton = (
+    <Button
+      label={submitLabel ?? t('actions.save')}
+      size="small"
+      isLoading={isSubmitting}
+      onPress={onSubmit}
+    />
+  );
+  const header = (
+    <>
+      {isTextLarge ? (
+        <ButtonRow>
+          {cancelButton}
+          {submitButton}
+        </ButtonRow>
+      ) : (
+        <TitleBar title={title} leading={cancelButton} trailing={submitButton} />
+      )}
+      <FormError control={control} />
+      {/* The invalid field may be scrolled out of view. */}
+      {hasFieldErrors && <Notice tone="red" icon="alert-circle" title={t('form.checkFields')} />}
+    </>
+  );
+
+  return (
+    <ScreenFrame header={header}>
+      <KeyboardAwareScrollView
+        bottomOffset={sizes.row}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyle, styles.fields]}
+      >
+        {isTextLarge && (
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+        )}
+        {children}
+      </KeyboardAwareScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.xl, paddingTop: spacing.md },
+});

@@ -1,0 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+
+export function GoBackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton icon="chevron-left" label={t('actions.back')} onPress={() => navigation.goBack()} />
+  );
+}

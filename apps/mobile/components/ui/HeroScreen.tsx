@@ -1,0 +1,99 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../hooks/core/use-theme';
+import { sizes, spacing } from '../../theme/tokens';
+import { GoBackButton } from './GoBackButton';
+import { OfflineNotice } from './OfflineNotice';
+import { ScreenFooter } from './ScreenFooter';
+import { useContentStyle } from './use-content-style';
+
+const HERO_FADE_HEIGHT = 64;
+
+/** Scroll offsets between which the header becomes opaque, before text can pass under it. */
+const HEADER_FADE_OFFSETS = [140, 200];
+
+interface HeroScreenProps {
+  hero: ReactNode;
+  /** Blends the hero's lower edge into the page. Not for a map, whose attribution is there. */
+  isHeroFaded?: boolean;
+  headerAction?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function HeroScreen({ hero, isHeroFaded, headerAction, footer, children }: HeroScreenProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const contentStyle = useContentStyle();
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const headerFadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset.get(), HEADER_FADE_OFFSETS, [0, 1], 'clamp'),
+  }));
+  const backgroundStyle = { backgroundColor: colors.background };
+  // The keyword `transparent` is transparent black, which turns a gradient grey on iOS.
+  const transparentBackground = `${colors.background}00`;
+
+  return (
+    <View style={[styles.screen, backgroundStyle]}>
+      <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+        <Animated.View style={[styles.headerBackground, backgroundStyle, headerFadeStyle]} />
+        <GoBackButton />
+        <View style={styles.headerActions}>{headerAction}</View>
+      </View>
+      <Animated.ScrollView onScroll={handleScroll} keyboardShouldPersistTaps="handled">
+        <View style={styles.hero}>
+          {hero}
+          {isHeroFaded && (
+            <LinearGradient
+              colors={[transparentBackground, colors.background]}
+              style={styles.heroFade}
+            />
+          )}
+        </View>
+        <View style={[contentStyle, !isHeroFaded && styles.contentBelowEdge]}>
+          <OfflineNotice />
+          {children}
+        </View>
+      </Animated.ScrollView>
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  headerBackground: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  headerActions: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm },
+  hero: { height: sizes.hero, overflow: 'hidden' },
+  heroFade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: HERO_FADE_HEIGHT,
+    pointerEvents: 'none',
+  },
+  contentBelowEdge: { paddingTop: spacing.lg },
+});

@@ -1,0 +1,126 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/core/use-theme';
+import { sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface ListRowProps {
+  title: string;
+  titleAccessory?: ReactNode;
+  subtitle?: string | null;
+  subtitleLineCount?: number;
+  leading?: ReactNode;
+  /** Replaces the chevron. Rendered beside the row's button, so it may be a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Replaces the text of a pressable row for screen readers. */
+  label?: string;
+  isDestructive?: boolean;
+  /** Removes the horizontal padding, for a container that has its own. */
+  isFlush?: boolean;
+  /** Rendered under the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleAccessory,
+  subtitle,
+  subtitleLineCount,
+  leading,
+  trailing,
+  onPress,
+  label,
+  isDestructive,
+  isFlush,
+  children,
+}: ListRowProps) {
+  const { colors } = useTheme();
+  const [isPressed, setIsPressed] = useState(false);
+  const rowStyle = [styles.row, !isFlush && styles.padded];
+  const trailingContent = trailing ? <View style={styles.trailing}>{trailing}</View> : null;
+  const mainContent = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <AppText
+            variant="headline"
+            color={isDestructive ? 'danger' : 'text'}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {titleAccessory}
+        </View>
+        {subtitle ? (
+          <AppText variant="caption" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View style={rowStyle}>
+        <View style={styles.main}>{mainContent}</View>
+        {trailingContent}
+      </View>
+    );
+  }
+
+  const hasChevron = !trailing && !isDestructive;
+  const pressHandlers = {
+    onPress: () => onPress(),
+    onPressIn: () => setIsPressed(true),
+    onPressOut: () => setIsPressed(false),
+  };
+
+  // The outer Pressable only extends the touch target; screen readers focus the inner one.
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      {...pressHandlers}
+      style={[rowStyle, isPressed && { backgroundColor: colors.fill }]}
+    >
+      <Pressable role="button" aria-label={label} {...pressHandlers} style={styles.main}>
+        {mainContent}
+      </Pressable>
+      {trailingContent}
+      {hasChevron && <Icon name="chevron-right" color={colors.secondaryText} />}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  padded: { paddingHorizontal: spacing.lg },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1, paddingVertical: spacing.xxs },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '55%',
+    paddingVertical: spacing.xs,
+  },
+});

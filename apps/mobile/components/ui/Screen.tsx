@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { GoBackButton } from './GoBackButton';
+import { ScreenFooter } from './ScreenFooter';
+import { ScreenFrame } from './ScreenFrame';
+import { TitleBar } from './TitleBar';
+
+interface ScreenProps {
+  title: string;
+  variant?: 'tab' | 'pushed';
+  headerAction?: ReactNode;
+  /** Pinned above the home bar and the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, variant = 'pushed', headerAction, footer, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const isTab = variant === 'tab';
+
+  const header = isTab ? (
+    <View style={styles.tabHeader}>
+      <AppText role="heading" variant="largeTitle" style={styles.fill}>
+        {title}
+      </AppText>
+      {headerAction}
+    </View>
+  ) : (
+    <TitleBar title={title} leading={<GoBackButton />} trailing={headerAction} />
+  );
+
+  return (
+    <ScreenFrame header={header}>
+      {/* The keyboard covers the home bar, so the offset cancels the footer's inset. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
+        style={styles.fill}
+      >
+        <View style={styles.fill}>{children}</View>
+        {footer ? <ScreenFooter isAboveTabBar={isTab}>{footer}</ScreenFooter> : null}
+      </KeyboardAvoidingView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tabHeader: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+});

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { toCallableError } from '../../lib/firebase/errors';
+import { getErrorMessage } from '../../lib/i18n/error-message';
+import { getValidationMessage } from '../../lib/i18n/validation-message';
+import { useServices } from './use-services';
+
+interface ZodFormOptions<TInput extends FieldValues, TOutput> {
+  schema: z.ZodType<TOutput, TInput>;
+  defaultValues: NoInfer<DefaultValues<TInput>>;
+  /** Receives the parsed values. An error that it throws becomes the form's root error. */
+  onSubmit: (values: NoInfer<TOutput>) => unknown;
+}
+
+export function useZodForm<TInput extends FieldValues, TOutput>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: ZodFormOptions<TInput, TOutput>) {
+  const { errorReporter } = useServices();
+  // A second press can arrive before the form's `isSubmitting` state has rendered.
+  const isSubmittingRef = useRef(false);
+  const form = useForm<TInput, unknown, TOutput>({
+    defaultValues,
+    resolver: zodResolver(schema, { error: getValidationMessage }),
+  });
+
+  async function submitValues(values: TOutput) {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      if (toCallableError(error).code === 'unexpected') errorReporter.report(error);
+      form.setError('root', { message: getErrorMessage(error) });
+    }
+  }
+
+  async function submitForm(): Promise<void> {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    const validateAndSubmit = form.handleSubmit(submitValues);
+    await validateAndSubmit().finally(() => {
+      isSubmittingRef.current = false;
+    });
+  }
+
+  return { form, control: form.control, submitForm };
+}

@@ -1,0 +1,109 @@
+import { parseCalendarDate } from '@crosspaws/domain/core/calendar-date';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
+import { minutesInHour, monthsInYear } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+import { getCalendars } from 'expo-localization';
+import { getCurrentLanguage, i18n } from './i18n';
+
+const DATE_LOCALES = { en: enGB, es };
+const KILOMETRE_M = 1000;
+const LENGTH_STEP_M = 10;
+const KILOBYTE_BYTES = 1000;
+const MEGABYTE_BYTES = 1_000_000;
+const MAX_RELATIVE_TIME_MS = 7 * DAY_MS;
+
+/** Spanish "y" becomes "e" before the vowel /i/ ("e Inés"), but not a diphthong ("y Hielo"). */
+const I_SOUND_PATTERN = /^h?[ií](?![aeou])/i;
+
+function formatPattern(instant: Date | number, pattern: string): string {
+  return format(instant, pattern, { locale: DATE_LOCALES[getCurrentLanguage()] });
+}
+
+export function formatDecimal(value: number, maximumFractionDigits = 1): string {
+  return value.toLocaleString(getCurrentLanguage(), { maximumFractionDigits });
+}
+
+/** Rounds to 10 m: no position in the app is more precise than that. */
+export function getLengthParts(lengthM: number): { value: string; unit: string } {
+  const roundedM = Math.round(lengthM / LENGTH_STEP_M) * LENGTH_STEP_M;
+  if (roundedM < KILOMETRE_M) return { value: String(roundedM), unit: 'm' };
+  return { value: formatDecimal(lengthM / KILOMETRE_M), unit: 'km' };
+}
+
+export function formatLength(lengthM: number): string {
+  const { value, unit } = getLengthParts(lengthM);
+  return `${value} ${unit}`;
+}
+
+export function formatMinutes(durationMin: number): string {
+  const roundedMin = Math.round(durationMin);
+  const hours = Math.floor(roundedMin / minutesInHour);
+  const minutes = roundedMin % minutesInHour;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+export function formatTimeOfDay(timestamp: number): string {
+  const [{ uses24hourClock }] = getCalendars();
+  return formatPattern(timestamp, uses24hourClock ? 'H:mm' : 'h:mm aaa');
+}
+
+export function formatDay(timestamp: number, now: number): string {
+  const dayOffset = differenceInCalendarDays(timestamp, now);
+  if (dayOffset === 0) return i18n.t('format.today');
+  if (dayOffset === 1) return i18n.t('format.tomorrow');
+  if (dayOffset === -1) return i18n.t('format.yesterday');
+  return formatPattern(timestamp, isSameYear(timestamp, now) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+}
+
+export function formatDayAndTime(timestamp: number, now: number): string {
+  return `${formatDay(timestamp, now)} ${formatTimeOfDay(timestamp)}`;
+}
+
+function formatDate(instant: Date | number, now?: number): string {
+  const isCurrentYear = now !== undefined && isSameYear(instant, now);
+  return formatPattern(instant, isCurrentYear ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** Formats a `YYYY-MM-DD` date. The year is omitted when it is the year of `now`. */
+export function formatCalendarDate(calendarDate: string, now?: number): string {
+  return formatDate(parseCalendarDate(calendarDate), now);
+}
+
+/** A `timestamp` after `now`, which clock skew can produce, reads as "just now". */
+export function formatTimeAgo(timestamp: number, now: number): string {
+  const elapsedMs = now - timestamp;
+  if (elapsedMs < MINUTE_MS) return i18n.t('format.justNow');
+  if (elapsedMs >= MAX_RELATIVE_TIME_MS) return formatDate(timestamp, now);
+  return i18n.t('format.ago', { duration: formatLargestUnit(elapsedMs) });
+}
+
+function formatLargestUnit(durationMs: number): string {
+  if (durationMs < HOUR_MS) return `${Math.floor(durationMs / MINUTE_MS)} min`;
+  if (durationMs < DAY_MS) return `${Math.floor(durationMs / HOUR_MS)} h`;
+  return i18n.t('format.days', { count: Math.floor(durationMs / DAY_MS) });
+}
+
+export function formatAgeMonths(ageMonths: number): string {
+  if (ageMonths < 1) return i18n.t('format.underOneMonth');
+  if (ageMonths < monthsInYear) return i18n.t('format.months', { count: ageMonths });
+  return i18n.t('format.years', { count: Math.floor(ageMonths / monthsInYear) });
+}
+
+/** Hermes has no `Intl.ListFormat`. */
+export function formatNameList(names: readonly string[]): string {
+  const lastName = names.at(-1) ?? '';
+  if (names.length <= 1) return lastName;
+  const key = I_SOUND_PATTERN.test(lastName) ? 'format.nameListBeforeISound' : 'format.nameList';
+  return i18n.t(key, { leadingNames: names.slice(0, -1).join(', '), lastName });
+}
+
+export function formatFileSize(sizeBytes: number): string {
+  const kilobytes = Math.ceil(sizeBytes / KILOBYTE_BYTES);
+  if (kilobytes * KILOBYTE_BYTES < MEGABYTE_BYTES) return `${kilobytes} KB`;
+  return `${formatDecimal(sizeBytes / MEGABYTE_BYTES)} MB`;
+}
