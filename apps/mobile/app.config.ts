@@ -1,0 +1,99 @@
+import type { ExpoConfig } from 'expo/config';
+import path from 'node:path';
+import englishPermissions from './lib/i18n/locales/en/permissions.json';
+import spanishPermissions from './lib/i18n/locales/es/permissions.json';
+import packageJson from './package.json';
+
+const APPLICATION_ID = 'app.crosspaws';
+
+// Copies of theme/tokens.ts: Expo's config loader does not compile imported TypeScript.
+const BRAND_COLOR = '#0066d6';
+const BACKGROUND_COLORS = { light: '#f2f2f7', dark: '#000000' };
+
+/** Absolute, so that an Expo project in another directory can reuse this configuration. */
+function getAssetPath(fileName: string): string {
+  return path.join(__dirname, 'assets', fileName);
+}
+
+const config: ExpoConfig = {
+  name: 'Crosspaws',
+  slug: 'crosspaws',
+  scheme: 'crosspaws',
+  version: packageJson.version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: getAssetPath('icon.png'),
+  locales: { en: { ios: englishPermissions }, es: { ios: spanishPermissions } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    // Lets a proximity alert through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON || undefined,
+    // A backup would copy the session, the cached records and unsent writes to another phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: getAssetPath('adaptive-icon.png'),
+      monochromeImage: getAssetPath('adaptive-icon.png'),
+      backgroundColor: BRAND_COLOR,
+    },
+    // expo-task-manager delivers fixes through persisted jobs, which require this permission.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    '@rnmapbox/maps',
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: englishPermissions.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        // Together these keep a walk running on "While using" permission.
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: getAssetPath('notification-icon.png'),
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: englishPermissions.NSCameraUsageDescription,
+        photosPermission: englishPermissions.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: getAssetPath('notification-icon.png'),
+        color: BRAND_COLOR,
+        defaultChannel: 'updates',
+      },
+    ],
+    [
+      'expo-splash-screen',
+      // Matches LaunchScreen, which replaces it.
+      {
+        image: getAssetPath('splash-icon.png'),
+        imageWidth: 120,
+        backgroundColor: BACKGROUND_COLORS.light,
+        dark: { backgroundColor: BACKGROUND_COLORS.dark },
+      },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;

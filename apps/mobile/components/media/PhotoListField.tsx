@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePhotoPicker, type PhotoSource } from '../../hooks/media/use-photo-picker';
+import { radii, sizes, spacing } from '../../theme/tokens';
+import type { FieldProps } from '../form/field-props';
+import { FieldFrame } from '../form/FieldFrame';
+import { StoredImage } from '../ui/StoredImage';
+import { Touchable } from '../ui/Touchable';
+import { PhotoPlaceholder } from './PhotoPlaceholder';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { RemovePhotoButton } from './RemovePhotoButton';
+
+interface PhotoListFieldProps<TValues extends FieldValues, TOutput> extends FieldProps<
+  TValues,
+  string[],
+  TOutput
+> {
+  maxCount: number;
+}
+
+/** A newly picked photo is a local URI until the outbox has uploaded it. */
+export function PhotoListField<TValues extends FieldValues, TOutput>({
+  control,
+  name,
+  label,
+  hint,
+  maxCount,
+}: PhotoListFieldProps<TValues, TOutput>) {
+  const { t } = useTranslation('media');
+  const { field, fieldState } = useController({ control, name });
+  const { pickPhotos, isProcessing } = usePhotoPicker();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const photoUrls: string[] = field.value;
+  const remainingCount = maxCount - photoUrls.length;
+
+  async function addPhotos(source: PhotoSource) {
+    const addedUris = await pickPhotos(source, remainingCount);
+    if (addedUris.length > 0) field.onChange([...photoUrls, ...addedUris]);
+  }
+
+  return (
+    <FieldFrame
+      label={label}
+      hint={hint ?? t('photoCount', { photoCount: photoUrls.length, maxCount })}
+      error={fieldState.error?.message}
+    >
+      <View style={styles.grid}>
+        {photoUrls.map((url, index) => (
+          <View key={url}>
+            <StoredImage
+              url={url}
+              label={t('photoNumber', { number: index + 1 })}
+              style={styles.tile}
+            />
+            <RemovePhotoButton
+              label={t('removePhotoNumber', { number: index + 1 })}
+              isDisabled={isProcessing}
+              onPress={() => field.onChange(photoUrls.filter((otherUrl) => otherUrl !== url))}
+            />
+          </View>
+        ))}
+        {remainingCount > 0 && (
+          <Touchable
+            aria-label={t('addPhoto')}
+            aria-busy={isProcessing}
+            disabled={isProcessing}
+            onPress={() => setIsSheetVisible(true)}
+          >
+            <PhotoPlaceholder isProcessing={isProcessing} style={styles.tile} />
+          </Touchable>
+        )}
+      </View>
+      <PhotoSourceSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onSelect={addPhotos}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { width: sizes.avatarHuge, height: sizes.avatarHuge, borderRadius: radii.card },
+});

@@ -1,0 +1,70 @@
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+import { useTranslation } from 'react-i18next';
+import { compressPhoto } from '../../lib/media/compress-photo';
+import { useAction } from '../core/use-action';
+import { useServices } from '../core/use-services';
+
+export type PhotoSource = 'camera' | 'library';
+
+/** The system's picker needs no permission. */
+async function chooseFromLibrary(maxCount: number): Promise<ImagePickerAsset[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+  });
+  // Android's fallback picker ignores `selectionLimit`.
+  return assets?.slice(0, maxCount) ?? [];
+}
+
+export function usePhotoPicker() {
+  const { t } = useTranslation(['media', 'common']);
+  const { dialogs, files, system } = useServices();
+  const { runAction, isRunning } = useAction();
+
+  async function offerSettings(): Promise<void> {
+    const isConfirmed = await dialogs.confirmAction({
+      title: t('cameraDenied.title'),
+      message: t('cameraDenied.message'),
+      confirmLabel: t('common:actions.openSettings'),
+      cancelLabel: t('common:actions.cancel'),
+    });
+    if (isConfirmed) await system.openSettings();
+  }
+
+  async function takePhoto(): Promise<ImagePickerAsset[]> {
+    const { granted } = await requestCameraPermissionsAsync();
+    if (!granted) {
+      await offerSettings();
+      return [];
+    }
+    const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+    return assets ?? [];
+  }
+
+  /** Resolves to compressed local JPEGs. Never rejects: a failure is shown in a dialog. */
+  async function pickPhotos(source: PhotoSource, maxCount: number): Promise<string[]> {
+    const photoUris: string[] = [];
+    await runAction(async () => {
+      const assets = source === 'camera' ? await takePhoto() : await chooseFromLibrary(maxCount);
+      const errors: unknown[] = [];
+      // Sequential, to hold one decoded image in memory. A failure does not discard the others.
+      for (const asset of assets) {
+        await compressPhoto(files, asset.uri).then(
+          (uri) => photoUris.push(uri),
+          (error: unknown) => errors.push(error),
+        );
+      }
+      if (errors.length > 0) throw errors[0];
+    });
+    return photoUris;
+  }
+
+  return { pickPhotos, isProcessing: isRunning };
+}

@@ -1,0 +1,33 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import type { SharingService } from './sharing-service';
+
+const RESERVED_PATH_CHARACTERS = /[\\/:*?"<>|#%]/g;
+
+/** `fileName` can contain a user's text, such as a dog's name. */
+function getCacheFile(fileName: string): File {
+  return new File(Paths.cache, fileName.replace(RESERVED_PATH_CHARACTERS, '-'));
+}
+
+// Shared files stay in the cache: the receiving app can read them after the sheet has closed.
+export const phoneSharingService: SharingService = {
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+
+  async sharePdf(fileName, html) {
+    const printedPdf = await printToFileAsync({ html });
+    const file = getCacheFile(fileName);
+    await new File(printedPdf.uri).move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async shareJson(fileName, json) {
+    const file = getCacheFile(fileName);
+    file.create({ overwrite: true });
+    file.write(json);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+};
