@@ -1,0 +1,61 @@
+import type { Position } from './projection';
+
+export interface Segment {
+  start: Position;
+  end: Position;
+}
+
+export function getPlanarDistanceM([fromX, fromY]: Position, [toX, toY]: Position): number {
+  return Math.sqrt((toX - fromX) ** 2 + (toY - fromY) ** 2);
+}
+
+/** Clockwise from north, in [-180, 180]. */
+export function getPlanarBearingDeg({ start, end }: Segment): number {
+  const [east, north] = getVector(start, end);
+  return (Math.atan2(east, north) * 180) / Math.PI;
+}
+
+function getVector([fromX, fromY]: Position, [toX, toY]: Position): Position {
+  return [toX - fromX, toY - fromY];
+}
+
+function getDotProduct([firstX, firstY]: Position, [secondX, secondY]: Position): number {
+  return firstX * secondX + firstY * secondY;
+}
+
+function getCrossProduct([firstX, firstY]: Position, [secondX, secondY]: Position): number {
+  return firstX * secondY - firstY * secondX;
+}
+
+export function interpolateSegment({ start, end }: Segment, fraction: number): Position {
+  const [east, north] = getVector(start, end);
+  return [start[0] + east * fraction, start[1] + north * fraction];
+}
+
+/** The fraction of `segment` that is nearest to `position`, and the distance between them. */
+export function locateOnSegment(segment: Segment, position: Position) {
+  const direction = getVector(segment.start, segment.end);
+  const squaredLength = getDotProduct(direction, direction);
+  const dotProduct = getDotProduct(direction, getVector(segment.start, position));
+  const fraction = dotProduct <= 0 ? 0 : Math.min(1, dotProduct / squaredLength);
+  const distanceM = getPlanarDistanceM(position, interpolateSegment(segment, fraction));
+  return { fraction, distanceM };
+}
+
+/** The fraction of `segment` at which `other` intersects it; null when disjoint or parallel. */
+export function findIntersectionFraction(segment: Segment, other: Segment): number | null {
+  const direction = getVector(segment.start, segment.end);
+  const otherDirection = getVector(other.start, other.end);
+  const determinant = getCrossProduct(direction, otherDirection);
+  if (determinant === 0) return null;
+
+  const startOffset = getVector(segment.start, other.start);
+  const fraction = getCrossProduct(startOffset, otherDirection) / determinant;
+  const otherFraction = getCrossProduct(startOffset, direction) / determinant;
+  const isOnBoth = fraction >= 0 && fraction <= 1 && otherFraction >= 0 && otherFraction <= 1;
+  return isOnBoth ? fraction : null;
+}
+
+export function listLineSegments(line: Position[]): Segment[] {
+  return line.slice(1).map((end, index) => ({ start: line[index], end }));
+}

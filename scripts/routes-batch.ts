@@ -1,0 +1,50 @@
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { pointSchema } from '@crosspaws/domain/geo/point';
+import { importRegion } from '@crosspaws/routing/compile-regions';
+import type { Region } from '@crosspaws/routing/region/region';
+import { planRoute } from '@crosspaws/routing/router/plan-route';
+import { readFile } from 'node:fs/promises';
+import { z } from 'zod';
+
+const USAGE = 'Usage: npm run -s routes:batch -- <extract.osm.pbf> <pairs.json>';
+
+const pairSchema = z.object({ origin: pointSchema, destination: pointSchema });
+
+type Pair = z.infer<typeof pairSchema>;
+
+async function readPairs(path: string): Promise<Pair[]> {
+  const text = await readFile(path, 'utf8');
+  try {
+    return z.array(pairSchema).parse(JSON.parse(text));
+  } catch (cause) {
+    const reason = cause instanceof z.ZodError ? z.prettifyError(cause) : String(cause);
+    throw new Error(`${path} is not a JSON array of {origin, destination}:\n${reason}`, { cause });
+  }
+}
+
+function measureRoute(region: Region, pair: Pair, pairIndex: number) {
+  try {
+    const { distanceM, durationS } = planRoute(region, {
+      ...pair,
+      parkId: null,
+      avoidedPoints: [],
+    });
+    return { distanceM, durationS };
+  } catch (error) {
+    if (!(error instanceof CallableError)) throw error;
+    console.error(`Pair ${pairIndex}: ${error.code}`);
+    return null;
+  }
+}
+
+async function printRoutes([extractPath, pairsPath]: string[]): Promise<void> {
+  if (!extractPath || !pairsPath) throw new Error(USAGE);
+  const pairs = await readPairs(pairsPath);
+  const region = await importRegion(extractPath);
+  console.log(JSON.stringify(pairs.map((pair, index) => measureRoute(region, pair, index))));
+}
+
+printRoutes(process.argv.slice(2)).catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
