@@ -10,6 +10,7 @@ import {
 } from 'firebase-functions/https';
 import type { z } from 'zod';
 import { createServerContext, type CallerContext, type ServerContext } from './context';
+import { hasGrpcStatus } from './firestore';
 import { enforceRateLimit } from './rate-limit';
 import type { ServicesProvider } from './services';
 import { isSessionRevoked } from './session-revocation';
@@ -28,10 +29,6 @@ function toHttpsError({ code, message }: CallableError): HttpsError {
   return new HttpsError(status, message, { errorCode: code });
 }
 
-function isContentionError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === GrpcStatus.ABORTED;
-}
-
 function createEndpoint<Output>(
   handleRequest: (request: CallableRequest<unknown>) => Promise<Output>,
 ) {
@@ -40,7 +37,8 @@ function createEndpoint<Output>(
       return await handleRequest(request);
     } catch (error) {
       if (error instanceof CallableError) throw toHttpsError(error);
-      if (isContentionError(error)) throw toHttpsError(new CallableError('unavailable'));
+      if (hasGrpcStatus(error, GrpcStatus.ABORTED))
+        throw toHttpsError(new CallableError('unavailable'));
       throw error;
     }
   });

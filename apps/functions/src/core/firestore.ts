@@ -4,6 +4,7 @@ import type {
   CollectionReference,
   DocumentSnapshot,
   Firestore,
+  GrpcStatus,
   Query,
   QueryDocumentSnapshot,
   QuerySnapshot,
@@ -45,4 +46,20 @@ export async function deleteMatches<T extends StoredDocument>(query: Query<T, T>
     for (const document of page) batch.delete(document.ref);
     await batch.commit();
   }
+}
+
+/** The documents with `ids` that exist, read in one request. */
+export async function fetchByIds<T extends StoredDocument>(
+  db: Firestore,
+  collection: Collection<T>,
+  ids: string[],
+): Promise<T[]> {
+  if (ids.length === 0) return [];
+  const refs = ids.map((id) => getCollection(db, collection).doc(id));
+  const snapshots = (await db.getAll(...refs)) as DocumentSnapshot<T, T>[];
+  return snapshots.map((snapshot) => snapshot.data()).filter((data) => data !== undefined);
+}
+
+export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {
+  return error instanceof Error && 'code' in error && error.code === status;
 }

@@ -1,0 +1,5 @@
+import type { ServicesProvider } from '../core/services';
+
+export function createAdoptionFunctions(_getServices: ServicesProvider) {
+  return {};
+}

@@ -1,0 +1,308 @@
+rules_version = '2';
+
+// Anything that is not allowed here is denied. Clients write only documents that they own and that
+// involve nobody else; every other write goes through a callable.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // An ID token stays valid for up to an hour after its session is revoked.
+    function isSignedIn() {
+      return request.auth != null && !isRevoked(
+        /databases/$(database)/documents/sessionRevocations/$(hashing.sha256(request.auth.uid).toHexString().lower())
+      );
+    }
+
+    function isRevoked(revocationPath) {
+      return exists(revocationPath)
+        && request.auth.token.auth_time * 1000 < get(revocationPath).data.validFrom;
+    }
+
+    function isUser(uid) {
+      return isSignedIn() && request.auth.uid == uid;
+    }
+
+    function isListed(uids) {
+      return isSignedIn() && request.auth.uid in uids;
+    }
+
+    // Lets a listener wait for a document, and a retried deletion succeed.
+    function isAbsent() {
+      return isSignedIn() && resource == null;
+    }
+
+    // For ids built from uids, where absence itself is private.
+    function isOwnAbsentRecord(compositeId) {
+      return isAbsent() && request.auth.uid in compositeId.split('_');
+    }
+
+    function isCircleMember(circleId) {
+      return isSignedIn() && get(
+        /databases/$(database)/documents/circleMemberships/$(circleId + '_' + request.auth.uid)
+      ).data.status == 'member';
+    }
+
+    function isCircleAdmin(circleId) {
+      return isUser(get(/databases/$(database)/documents/circles/$(circleId)).data.adminId);
+    }
+
+    function isInAudience(circleId) {
+      return isSignedIn() && (circleId == null || isCircleMember(circleId));
+    }
+
+    function isOwnDog(dogId) {
+      return isUser(get(/databases/$(database)/documents/dogs/$(dogId)).data.ownerId);
+    }
+
+    function hasExactFields(data, fields) {
+      return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isCalendarDate(value) {
+      return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+    }
+
+    function isUrl(value) {
+      return isText(value, 1, 500) && value.matches('https?://[^ ]+');
+    }
+
+    function isNumberBetween(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    // The writer owns the document both before and after the write.
+    function isOwnerWrite(id) {
+      let data = request.resource.data;
+      return isUser(data.ownerId)
+        && (resource == null || resource.data.ownerId == data.ownerId)
+        && data.id == id
+        && id.matches('[A-Za-z0-9-]{1,64}')
+        && data.createdAt is int;
+    }
+
+    function isOwnerOrAbsent() {
+      return isAbsent() || isUser(resource.data.ownerId);
+    }
+
+    // Written by their owner.
+
+    match /profiles/{uid} {
+      function isValid(data) {
+        return hasExactFields(data, ['id', 'displayName', 'avatarUrl', 'districtName', 'createdAt'])
+          && data.id == uid
+          && isText(data.displayName, 1, 40)
+          && (data.avatarUrl == null || isUrl(data.avatarUrl))
+          && data.createdAt is int;
+      }
+
+      allow get: if isSignedIn();
+      allow create: if isUser(uid) && isValid(request.resource.data)
+        && request.resource.data.districtName == null;
+      allow update: if isUser(uid) && isValid(request.resource.data)
+        && changesOnly(['displayName', 'avatarUrl']);
+    }
+
+    match /settings/{uid} {
+      function isValid(data) {
+        return hasExactFields(data, [
+            'id', 'homeArea', 'shareLocation', 'radiusKm', 'mutedCategories', 'language',
+            'utcOffsetMin', 'termsAcceptedAt'
+          ])
+          && data.id == uid
+          && data.radiusKm in [1, 3, 5]
+          && data.mutedCategories.size() <= 10
+          && data.mutedCategories.hasOnly([
+            'chat', 'friends', 'planned-walks', 'events', 'lost-dogs', 'circles', 'posts',
+            'sit-requests', 'adoption', 'health'
+          ])
+          && data.language in ['en', 'es']
+          && data.utcOffsetMin is int && isNumberBetween(data.utcOffsetMin, -720, 840)
+          && data.termsAcceptedAt is int;
+      }
+
+      allow get: if isUser(uid);
+      allow create: if isUser(uid) && isValid(request.resource.data)
+        && request.resource.data.homeArea == null
+        && request.resource.data.shareLocation == false;
+      allow update: if isUser(uid) && isValid(request.resource.data)
+        && changesOnly(['radiusKm', 'mutedCategories', 'language', 'utcOffsetMin']);
+    }
+
+    match /dogs/{id} {
+      function isValid(data) {
+        return hasExactFields(data, [
+            'id', 'ownerId', 'createdAt', 'name', 'photoUrl', 'breed', 'birthDate', 'size', 'sex',
+            'temperament', 'bio'
+          ])
+          && isText(data.name, 1, 30)
+          && (data.photoUrl == null || isUrl(data.photoUrl))
+          && isText(data.breed, 0, 60)
+          && (data.birthDate == null || isCalendarDate(data.birthDate))
+          && data.size in ['small', 'medium', 'large']
+          && data.sex in ['m', 'f']
+          && data.temperament.size() <= 6
+          && data.temperament.hasOnly(['friendly', 'playful', 'calm', 'shy', 'reactive', 'not-with-dogs'])
+          && isText(data.bio, 0, 300);
+      }
+
+      allow read: if isSignedIn();
+      allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
+    }
+
+    match /savedPlaces/{id} {
+      function isValid(data) {
+        return hasExactFields(data, ['id', 'ownerId', 'createdAt', 'name', 'lat', 'lng'])
+          && isText(data.name, 1, 60)
+          && isNumberBetween(data.lat, -90, 90)
+          && isNumberBetween(data.lng, -180, 180);
+      }
+
+      allow read, delete: if isOwnerOrAbsent();
+      allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
+    }
+
+    match /photos/{id} {
+      function isValid(data) {
+        return hasExactFields(data, ['id', 'ownerId', 'createdAt', 'dogId', 'url'])
+          && isOwnDog(data.dogId)
+          && isUrl(data.url);
+      }
+
+      allow read: if isSignedIn();
+      allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
+      allow delete: if isOwnerOrAbsent();
+    }
+
+    match /healthRecords/{id} {
+      function isValid(data) {
+        return hasExactFields(data, [
+            'id', 'ownerId', 'createdAt', 'dogId', 'kind', 'date', 'note', 'weightKg', 'attachmentUrl'
+          ])
+          && isOwnDog(data.dogId)
+          && data.kind in ['visit', 'medication', 'weight']
+          && isCalendarDate(data.date)
+          && isText(data.note, 0, 1000)
+          && (data.kind == 'weight' ? isNumberBetween(data.weightKg, 0.1, 150) : data.weightKg == null)
+          && (data.attachmentUrl == null || isUrl(data.attachmentUrl));
+      }
+
+      allow read, delete: if isOwnerOrAbsent();
+      allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
+    }
+
+    match /vaccinations/{id} {
+      function isValid(data) {
+        return hasExactFields(data, ['id', 'ownerId', 'createdAt', 'dogId', 'vaccine', 'givenAt', 'dueAt'])
+          && isOwnDog(data.dogId)
+          && isText(data.vaccine, 1, 60)
+          && isCalendarDate(data.givenAt)
+          && (data.dueAt == null || (isCalendarDate(data.dueAt) && data.dueAt >= data.givenAt));
+      }
+
+      allow read, delete: if isOwnerOrAbsent();
+      allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
+    }
+
+    // Written only by the server.
+
+    match /presence/{uid} {
+      // Public Presence skips the revocation lookup, which would double the app's largest read cost.
+      allow read: if request.auth != null && resource.data.visibility == 'public';
+      allow read: if isListed(resource.data.viewerIds);
+      allow get: if isUser(uid);
+    }
+
+    match /friendships/{id} {
+      allow read: if isListed(resource.data.memberIds);
+      allow get: if isOwnAbsentRecord(id);
+    }
+
+    match /blocks/{id} {
+      allow read: if isListed(resource.data.memberIds);
+    }
+
+    match /plannedWalks/{id} {
+      allow read: if isSignedIn() && resource.data.visibility == 'public';
+      allow read: if isListed(resource.data.viewerIds);
+      allow get: if isAbsent();
+    }
+
+    match /events/{id} {
+      allow read: if isSignedIn();
+    }
+
+    match /conversations/{id} {
+      allow read: if isListed(resource.data.memberIds);
+      allow get: if isOwnAbsentRecord(id);
+    }
+
+    match /messages/{id} {
+      allow read: if isListed(
+        get(/databases/$(database)/documents/conversations/$(resource.data.conversationId)).data.memberIds
+      );
+    }
+
+    match /notifications/{id} {
+      allow read: if isUser(resource.data.recipientId);
+    }
+
+    match /lostReports/{id} {
+      allow read: if isSignedIn();
+    }
+
+    match /sightings/{id} {
+      allow read: if isSignedIn();
+    }
+
+    // Who reported a sighting, kept apart because the sighting is an exact position.
+    match /sightingReporters/{id} {
+      allow read: if isUser(resource.data.ownerId) || isUser(resource.data.reporterId);
+      allow get: if isAbsent();
+    }
+
+    match /circles/{id} {
+      allow read: if isSignedIn();
+    }
+
+    match /circleMemberships/{id} {
+      allow read: if isUser(resource.data.userId);
+      allow read: if resource.data.status == 'member' && isCircleMember(resource.data.circleId);
+      allow read: if isCircleAdmin(resource.data.circleId);
+      allow get: if isOwnAbsentRecord(id);
+    }
+
+    match /posts/{id} {
+      allow read: if isInAudience(resource.data.circleId);
+      allow get: if isAbsent();
+    }
+
+    match /comments/{id} {
+      allow read: if isInAudience(resource.data.circleId);
+    }
+
+    match /sitRequests/{id} {
+      allow read: if isUser(resource.data.ownerId) || isInAudience(resource.data.circleId);
+      allow get: if isAbsent();
+    }
+
+    match /sitOffers/{id} {
+      allow read: if isUser(resource.data.ownerId) || isUser(resource.data.helperId);
+      allow get: if isOwnAbsentRecord(id);
+    }
+
+    match /adoptionListings/{id} {
+      allow read: if isSignedIn();
+    }
+
+    match /applications/{id} {
+      allow read: if isUser(resource.data.listerId) || isUser(resource.data.applicantId);
+      allow get: if isOwnAbsentRecord(id);
+    }
+  }
+}
