@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type FlatListProps } from 'react-native';
+import type { LiveList } from '../../hooks/core/use-live-list';
+import { Button } from '../ui/Button';
+import { useContentStyle } from '../ui/use-content-style';
+import { LoadStateView } from './LoadStateView';
+
+interface LiveFlatListProps<Item> extends Pick<
+  FlatListProps<Item>,
+  | 'renderItem'
+  | 'ListHeaderComponent'
+  | 'ItemSeparatorComponent'
+  | 'numColumns'
+  | 'columnWrapperStyle'
+> {
+  /** To filter or regroup rows, pass `{ ...list, items }`. */
+  list: LiveList<Item>;
+  emptyState: ReactElement;
+}
+
+/** A virtualised, paged list with its loading, offline, error and empty states. */
+export function LiveFlatList<Item extends { id: string }>({
+  list,
+  emptyState,
+  ...listProps
+}: LiveFlatListProps<Item>) {
+  const { t } = useTranslation('offline');
+  const contentStyle = useContentStyle();
+  const canPage = list.hasMore || list.isLoadingMore;
+
+  function renderEmptyContent() {
+    if (list.status !== 'ready') return <LoadStateView state={list} />;
+    // A client-side filter can empty a page that is not the last.
+    return canPage ? null : emptyState;
+  }
+
+  return (
+    <FlatList
+      {...listProps}
+      data={list.status === 'ready' ? list.items : []}
+      keyExtractor={(item) => item.id}
+      contentContainerStyle={contentStyle}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={0.5}
+      ListEmptyComponent={renderEmptyContent()}
+      ListFooterComponent={
+        canPage ? (
+          <Button
+            variant="plain"
+            label={t('load.more')}
+            isLoading={list.isLoadingMore}
+            onPress={list.loadMore}
+          />
+        ) : null
+      }
+    />
+  );
+}

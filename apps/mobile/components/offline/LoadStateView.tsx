@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import type { LoadState } from '../../hooks/core/use-listener';
+import { SkeletonList } from '../ui/SkeletonList';
+import { StateMessage } from '../ui/StateMessage';
+
+interface LoadStateViewProps {
+  state: LoadState;
+}
+
+/** What a screen shows in place of data that is loading, out of reach or gone. */
+export function LoadStateView({ state }: LoadStateViewProps) {
+  const { t } = useTranslation(['offline', 'errors']);
+  const retryAction = { label: t('load.retry'), onPress: state.retryLoad };
+
+  if (state.status === 'loading') return <SkeletonList />;
+  if (state.status === 'offline') {
+    return (
+      <StateMessage
+        icon="cloud-off-outline"
+        tone="amber"
+        title={t('load.offlineTitle')}
+        message={t('load.offlineMessage')}
+        action={retryAction}
+      />
+    );
+  }
+  if (state.errorCode && state.errorCode !== 'forbidden') {
+    return (
+      <StateMessage
+        icon="alert-circle-outline"
+        tone="red"
+        title={t('load.errorTitle')}
+        message={t(`errors:${state.errorCode}`)}
+        action={retryAction}
+      />
+    );
+  }
+  return (
+    <StateMessage
+      icon="eye-off-outline"
+      tone="neutral"
+      title={t('load.goneTitle')}
+      message={t('load.goneMessage')}
+    />
+  );
+}

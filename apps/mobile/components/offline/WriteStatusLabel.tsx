@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import type { WriteStatus } from '../../lib/offline/pending-changes';
+import { PendingLabel } from '../ui/PendingLabel';
+import { Tag } from '../ui/Tag';
+
+interface WriteStatusLabelProps {
+  status: WriteStatus | undefined;
+}
+
+/** Marks a record that the server does not have yet. */
+export function WriteStatusLabel({ status }: WriteStatusLabelProps) {
+  const { t } = useTranslation('offline');
+
+  if (status === 'pending') return <PendingLabel />;
+  if (status === 'failed')
+    return <Tag tone="red" icon="alert-circle" label={t('outbox.notSent')} />;
+  return null;
+}

@@ -1,0 +1,66 @@
+import type { StoredDocument } from '@crosspaws/domain/core/collection';
+import type { ErrorCode } from '@crosspaws/domain/core/errors';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import type { LiveQuery } from '../../lib/firebase/live-query';
+import { applyPendingChanges } from '../../lib/offline/pending-changes';
+import { getQueryKey, startQueryFeed, type QueryState } from '../../lib/offline/query-feed';
+import { useSessionStore } from '../../stores/session-store';
+import { useSession } from './use-session';
+
+/** What a screen needs to show while it has no data. `offline` means that no cache had any. */
+export interface LoadState {
+  status: 'loading' | 'offline' | 'error' | 'ready';
+  errorCode: ErrorCode | null;
+  /** True while the data comes from a cache and the server has not confirmed it. */
+  isStale: boolean;
+  retryLoad: () => void;
+}
+
+function getStatus(state: QueryState<unknown> | undefined, isOnline: boolean): LoadState['status'] {
+  if (state?.documents) return 'ready';
+  if (!isOnline || state?.errorCode === 'unavailable') return 'offline';
+  return state?.errorCode ? 'error' : 'loading';
+}
+
+/** The shared part of `useLiveList` and `useLiveDocument`. `query` is compared by value. */
+export function useListener<T extends StoredDocument>(query: LiveQuery<T> | null) {
+  const session = useSession();
+  const isOnline = useSessionStore((state) => state.isOnline);
+  const outboxState = useStore(session.outbox.store);
+
+  const queryKey = getQueryKey(query);
+  const queryHash = queryKey.join();
+  const [subscription, setSubscription] = useState({ queryHash, query });
+  if (subscription.queryHash !== queryHash) setSubscription({ queryHash, query });
+
+  useEffect(() => {
+    return subscription.query ? startQueryFeed(session, subscription.query) : undefined;
+  }, [session, subscription]);
+
+  const { data: state } = useQuery<QueryState<T>>({ queryKey, queryFn: skipToken });
+
+  // The previous result of the same list stays visible while its area or limit changes.
+  const [listKey] = queryKey;
+  const [lastResult, setLastResult] = useState({ listKey, state });
+  if (state?.documents && state !== lastResult.state) setLastResult({ listKey, state });
+  const ownStatus = getStatus(state, isOnline);
+  const isWaiting = ownStatus === 'loading' || ownStatus === 'offline';
+  const isPreviousResult =
+    isWaiting && lastResult.listKey === listKey && !!lastResult.state?.documents;
+  const storedDocuments = (isPreviousResult ? lastResult.state : state)?.documents ?? [];
+
+  const loadState: LoadState = {
+    status: isPreviousResult ? 'ready' : ownStatus,
+    errorCode: state?.errorCode ?? null,
+    isStale: !isOnline || (state?.isStale ?? true),
+    retryLoad: () => setSubscription({ queryHash, query }),
+  };
+  return {
+    loadState,
+    documents: query ? applyPendingChanges(query.collection, storedDocuments, outboxState) : [],
+    storedCount: storedDocuments.length,
+    isReloading: isPreviousResult && ownStatus === 'loading',
+  };
+}

@@ -1,0 +1,60 @@
+import type { StoredDocument } from '@crosspaws/domain/core/collection';
+import { uniqBy } from 'es-toolkit/array';
+import { useState } from 'react';
+import type { ListQuery } from '../../lib/firebase/live-query';
+import { evaluateQuery } from '../../lib/offline/evaluate-query';
+import type { Synced } from '../../lib/offline/pending-changes';
+import { useListener, type LoadState } from './use-listener';
+
+export interface LiveList<Item> extends LoadState {
+  items: Item[];
+  /** True when the limit cut the result. */
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+}
+
+/** A live query with the user's unsent writes applied. A null `query` listens to nothing. */
+export function useLiveList<T extends StoredDocument>(
+  query: ListQuery<T> | null,
+): LiveList<Synced<T>> {
+  const [limitFactor, setLimitFactor] = useState(1);
+  const pagedQuery = query && { ...query, limit: query.limit * limitFactor };
+  const { loadState, documents, storedCount, isReloading } = useListener(pagedQuery);
+
+  const items = query ? evaluateQuery(query, documents) : [];
+  const hasMore = pagedQuery !== null && storedCount >= pagedQuery.limit;
+  const hasOnlyUnsentItems = loadState.status === 'offline' && items.length > 0;
+
+  // A larger limit reads the earlier pages again. Doubling keeps the total under twice the list's
+  // length, and every loaded row stays live in one listener.
+  function loadMore() {
+    if (hasMore) setLimitFactor(limitFactor * 2);
+  }
+
+  const status = hasOnlyUnsentItems ? 'ready' : loadState.status;
+  return { ...loadState, status, items, hasMore, isLoadingMore: isReloading, loadMore };
+}
+
+/** One unsorted list from several queries, such as the public and the `viewerIds` documents. */
+export function mergeLiveLists<Item extends StoredDocument>(
+  lists: LiveList<Item>[],
+): LiveList<Item> {
+  const items = uniqBy(
+    lists.flatMap((list) => list.items),
+    (item) => item.id,
+  );
+  const failedList = lists.find((list) => list.status === 'error');
+  const waitingList = items.length > 0 ? undefined : lists.find((list) => list.status !== 'ready');
+  const blockingList = failedList ?? waitingList;
+  return {
+    items,
+    status: blockingList?.status ?? 'ready',
+    errorCode: blockingList?.errorCode ?? null,
+    isStale: lists.some((list) => list.isStale),
+    hasMore: lists.some((list) => list.hasMore),
+    isLoadingMore: lists.some((list) => list.isLoadingMore),
+    retryLoad: () => lists.forEach((list) => list.retryLoad()),
+    loadMore: () => lists.forEach((list) => list.loadMore()),
+  };
+}

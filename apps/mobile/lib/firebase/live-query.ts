@@ -1,0 +1,32 @@
+import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
+import type { Area } from '@crosspaws/domain/geo/tiles';
+
+type Scalar = string | number | boolean | null;
+
+export type Filter<T> =
+  | [field: keyof T & string, operator: '==' | 'array-contains', value: Scalar]
+  | [field: keyof T & string, operator: '>=' | '<=', value: string | number];
+
+interface BaseQuery<T extends StoredDocument> {
+  collection: Collection<T>;
+  /** When set, the latest server result persists under this key for offline starts. */
+  cacheKey?: string;
+}
+
+export interface DocumentQuery<T extends StoredDocument> extends BaseQuery<T> {
+  id: string;
+}
+
+/**
+ * A Firestore query as plain data, so that it can also key the cache and decide which unsent
+ * writes belong in its result.
+ */
+export interface ListQuery<T extends StoredDocument> extends BaseQuery<T> {
+  filters: Filter<T>[];
+  /** Restricts a located collection to these areas. Uses the query's one array filter. */
+  areas?: Area[];
+  orderBy?: [field: keyof T & string, direction: 'asc' | 'desc'];
+  limit: number;
+}
+
+export type LiveQuery<T extends StoredDocument> = DocumentQuery<T> | ListQuery<T>;

@@ -1,0 +1,94 @@
+import type { StoredDocument } from '@crosspaws/domain/core/collection';
+import { getCoveringTileIds } from '@crosspaws/domain/geo/tiles';
+import * as firestore from 'firebase/firestore';
+import type { Services } from '../../services/services';
+import { toCallableError } from './errors';
+import type { ListQuery, LiveQuery } from './live-query';
+
+type ReadServices = Pick<Services, 'firebase' | 'errorReporter'>;
+
+interface QueryObserver<T> {
+  onSnapshot: (documents: T[], isFromCache: boolean) => void;
+  onError: (error: unknown) => void;
+}
+
+// Without metadata changes, a listener never reports that it lost or regained the server.
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+function toFirestoreQuery<T extends StoredDocument>(db: firestore.Firestore, query: ListQuery<T>) {
+  const constraints: firestore.QueryConstraint[] = query.filters.map(([field, operator, value]) =>
+    firestore.where(field, operator, value),
+  );
+  if (query.areas) {
+    const tileIds = getCoveringTileIds(query.areas);
+    constraints.push(firestore.where('tileIds', 'array-contains-any', tileIds));
+  }
+  if (query.orderBy) constraints.push(firestore.orderBy(...query.orderBy));
+  constraints.push(firestore.limit(query.limit));
+  return firestore.query(firestore.collection(db, query.collection.path), ...constraints);
+}
+
+/** Reports and skips an invalid document, so that one owner's record cannot break a whole list. */
+function parseDocuments<T extends StoredDocument>(
+  { errorReporter }: ReadServices,
+  { collection }: LiveQuery<T>,
+  snapshots: firestore.DocumentSnapshot[],
+): T[] {
+  return snapshots.flatMap((snapshot) => {
+    const result = collection.schema.safeParse(snapshot.data());
+    if (result.success) return [result.data];
+    errorReporter.report(
+      new Error(`Invalid document in ${collection.path}`, { cause: result.error }),
+    );
+    return [];
+  });
+}
+
+/** Returns the unsubscribe function. */
+export function listenToQuery<T extends StoredDocument>(
+  services: ReadServices,
+  query: LiveQuery<T>,
+  observer: QueryObserver<T>,
+): () => void {
+  const { db } = services.firebase;
+
+  function emitSnapshot(snapshots: firestore.DocumentSnapshot[], isFromCache: boolean) {
+    observer.onSnapshot(parseDocuments(services, query, snapshots), isFromCache);
+  }
+
+  if ('id' in query) {
+    return firestore.onSnapshot(
+      firestore.doc(db, query.collection.path, query.id),
+      LISTEN_OPTIONS,
+      (snapshot) => emitSnapshot(snapshot.exists() ? [snapshot] : [], snapshot.metadata.fromCache),
+      observer.onError,
+    );
+  }
+  return firestore.onSnapshot(
+    toFirestoreQuery(db, query),
+    LISTEN_OPTIONS,
+    (snapshot) => emitSnapshot(snapshot.docs, snapshot.metadata.fromCache),
+    observer.onError,
+  );
+}
+
+/** One read from the server, for code that runs where listeners do not. Throws `CallableError`. */
+export async function fetchDocuments<T extends StoredDocument>(
+  services: ReadServices,
+  query: ListQuery<T>,
+): Promise<T[]> {
+  try {
+    const snapshot = await firestore.getDocsFromServer(
+      toFirestoreQuery(services.firebase.db, query),
+    );
+    return parseDocuments(services, query, snapshot.docs);
+  } catch (error) {
+    throw toCallableError(error);
+  }
+}
+
+/** iOS can leave Firestore's stream dead, with no error, after the app was in the background. */
+export async function restartListeners({ firebase }: ReadServices): Promise<void> {
+  await firestore.disableNetwork(firebase.db);
+  await firestore.enableNetwork(firebase.db);
+}

@@ -1,0 +1,93 @@
+import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
+import type { Contract } from '@crosspaws/domain/core/contract';
+import { contentTypeSchema, mediaKindSchema } from '@crosspaws/domain/media/media';
+import { z } from 'zod';
+import { isLocalUri } from '../media/local-uri';
+
+const fieldsSchema = z.record(z.string(), z.unknown());
+const targetShape = { path: z.string(), id: z.string() };
+
+const changeSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('create'), ...targetShape, fields: fieldsSchema }),
+  z.object({ type: z.literal('update'), ...targetShape, fields: fieldsSchema }),
+  z.object({ type: z.literal('delete'), ...targetShape }),
+]);
+
+const callSchema = z.object({ type: z.literal('call'), name: z.string(), input: z.unknown() });
+
+const uploadSchema = z.object({
+  uri: z.string(),
+  contentType: contentTypeSchema,
+  kind: mediaKindSchema,
+});
+
+export const writeSchema = z.object({
+  /** Names the write in the list of unsent changes. Already translated. */
+  title: z.string(),
+  /** What the user typed, shown in that list. */
+  text: z.string(),
+  operation: z.union([changeSchema, callSchema]),
+  /** Uploaded first. Each `uri` is then replaced by its URL wherever it occurs in the write. */
+  uploads: z.array(uploadSchema),
+  /** What queries show until the server confirms the write. */
+  previews: z.array(changeSchema),
+});
+
+export type Change = z.infer<typeof changeSchema>;
+export type Upload = z.infer<typeof uploadSchema>;
+export type Write = z.infer<typeof writeSchema>;
+
+type WriteOptions = Pick<Write, 'title'> & Partial<Pick<Write, 'text' | 'uploads'>>;
+
+export function describeCreation<T extends StoredDocument>(
+  { path }: Collection<T>,
+  document: NoInfer<T> & Record<string, unknown>,
+): Change {
+  return { type: 'create', path, id: document.id, fields: document };
+}
+
+export function describeUpdate<T extends StoredDocument>(
+  { path }: Collection<T>,
+  id: string,
+  fields: Partial<NoInfer<T>>,
+): Change {
+  return { type: 'update', path, id, fields };
+}
+
+export function describeDeletion<T extends StoredDocument>(
+  { path }: Collection<T>,
+  id: string,
+): Change {
+  return { type: 'delete', path, id };
+}
+
+/** A direct write to a document that the user owns. It is its own preview. */
+export function buildDocumentWrite(change: Change, options: WriteOptions): Write {
+  return { text: '', uploads: [], ...options, operation: change, previews: [change] };
+}
+
+export function buildCallWrite<Input extends z.ZodType>(
+  { name }: Contract<Input>,
+  input: z.input<Input>,
+  options: WriteOptions & { previews?: Change[] },
+): Write {
+  return {
+    text: '',
+    uploads: [],
+    previews: [],
+    ...options,
+    operation: { type: 'call', name, input },
+  };
+}
+
+/** The uploads for those of `urls` that are still local files. */
+export function listPhotoUploads(urls: (string | null)[]): Upload[] {
+  const localUris = urls.filter((url) => url !== null).filter(isLocalUri);
+  return localUris.map((uri) => ({ uri, contentType: 'image/jpeg', kind: 'photo' }));
+}
+
+/** A copy of `write` in which every string equal to `oldUri` is `newUri`. */
+export function replaceUri(write: Write, oldUri: string, newUri: string): Write {
+  const json = JSON.stringify(write, (_key, value: unknown) => (value === oldUri ? newUri : value));
+  return writeSchema.parse(JSON.parse(json));
+}
