@@ -11,6 +11,7 @@ import friends from './locales/en/friends.json';
 import gallery from './locales/en/gallery.json';
 import health from './locales/en/health.json';
 import lostDogs from './locales/en/lost-dogs.json';
+import media from './locales/en/media.json';
 import moderation from './locales/en/moderation.json';
 import navigation from './locales/en/navigation.json';
 import notifications from './locales/en/notifications.json';
@@ -19,6 +20,7 @@ import onboarding from './locales/en/onboarding.json';
 import plannedWalks from './locales/en/planned-walks.json';
 import posts from './locales/en/posts.json';
 import presence from './locales/en/presence.json';
+import proximity from './locales/en/proximity.json';
 import savedPlaces from './locales/en/saved-places.json';
 import sitRequests from './locales/en/sit-requests.json';
 import walking from './locales/en/walking.json';
@@ -36,6 +38,7 @@ export const englishResources = {
   gallery,
   health,
   'lost-dogs': lostDogs,
+  media,
   moderation,
   navigation,
   notifications,
@@ -44,6 +47,7 @@ export const englishResources = {
   'planned-walks': plannedWalks,
   posts,
   presence,
+  proximity,
   'saved-places': savedPlaces,
   'sit-requests': sitRequests,
   walking,

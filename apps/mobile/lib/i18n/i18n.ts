@@ -2,6 +2,7 @@ import { LANGUAGES, type Language } from '@crosspaws/domain/account/settings';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { usePreferencesStore } from '../../stores/preferences-store';
 import { englishResources } from './english-resources';
 import { spanishResources } from './spanish-resources';
 
@@ -16,16 +17,21 @@ function findLanguage(languageCode: string | null): Language | undefined {
   return LANGUAGES.find((language) => language === languageCode);
 }
 
-export function getDeviceLanguage(): Language {
+function getDeviceLanguage(): Language {
   const languages = getLocales().map(({ languageCode }) => findLanguage(languageCode));
   return languages.find((language) => language !== undefined) ?? 'en';
+}
+
+function getPreferredLanguage(): Language {
+  const { language } = usePreferencesStore.getState();
+  return language === 'system' ? getDeviceLanguage() : language;
 }
 
 /** Ready at import, so that code outside React can translate too. */
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  lng: getDeviceLanguage(),
+  lng: getPreferredLanguage(),
   fallbackLng: 'en',
   defaultNS: 'common',
   resources: { en: englishResources, es: spanishResources },
@@ -33,6 +39,8 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, never as markup.
   interpolation: { escapeValue: false },
 });
+
+usePreferencesStore.subscribe(() => void i18n.changeLanguage(getPreferredLanguage()));
 
 export function getCurrentLanguage(): Language {
   return findLanguage(i18n.language) ?? 'en';

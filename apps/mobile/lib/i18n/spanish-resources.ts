@@ -12,6 +12,7 @@ import friends from './locales/es/friends.json';
 import gallery from './locales/es/gallery.json';
 import health from './locales/es/health.json';
 import lostDogs from './locales/es/lost-dogs.json';
+import media from './locales/es/media.json';
 import moderation from './locales/es/moderation.json';
 import navigation from './locales/es/navigation.json';
 import notifications from './locales/es/notifications.json';
@@ -20,6 +21,7 @@ import onboarding from './locales/es/onboarding.json';
 import plannedWalks from './locales/es/planned-walks.json';
 import posts from './locales/es/posts.json';
 import presence from './locales/es/presence.json';
+import proximity from './locales/es/proximity.json';
 import savedPlaces from './locales/es/saved-places.json';
 import sitRequests from './locales/es/sit-requests.json';
 import walking from './locales/es/walking.json';
@@ -38,6 +40,7 @@ export const spanishResources: typeof englishResources = {
   gallery,
   health,
   'lost-dogs': lostDogs,
+  media,
   moderation,
   navigation,
   notifications,
@@ -46,6 +49,7 @@ export const spanishResources: typeof englishResources = {
   'planned-walks': plannedWalks,
   posts,
   presence,
+  proximity,
   'saved-places': savedPlaces,
   'sit-requests': sitRequests,
   walking,

@@ -10,6 +10,7 @@ import {
 } from '../core/fields';
 import { temperamentSchema } from './temperament';
 
+/** The most dogs that an owner can share or bring on one walk. */
 export const MAX_DOGS_PER_OWNER = 20;
 
 export const dogSizeSchema = z.enum(['small', 'medium', 'large']);

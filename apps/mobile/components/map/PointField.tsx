@@ -1,0 +1,76 @@
+import type { Point } from '@crosspaws/domain/geo/point';
+import { useState } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/core/use-theme';
+import { radii, spacing } from '../../theme/tokens';
+import { FieldFrame } from '../form/FieldFrame';
+import { Chip } from '../ui/Chip';
+import { MapPin } from './MapPin';
+import { PointPickerModal } from './PointPickerModal';
+import { STREET_ZOOM, ThemedMap } from './ThemedMap';
+
+interface PointFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, Point>;
+  label: string;
+  hint?: string;
+}
+
+export function PointField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+}: PointFieldProps<Values, Output>) {
+  const { t } = useTranslation('navigation');
+  const { colors } = useTheme();
+  const { field, fieldState } = useController({ control, name });
+  const [isPicking, setIsPicking] = useState(false);
+  const point: Point = field.value;
+
+  function selectPoint(selectedPoint: Point) {
+    field.onChange(selectedPoint);
+    setIsPicking(false);
+  }
+
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+      <View style={styles.preview}>
+        <ThemedMap
+          accessibilityLabel={label}
+          camera={{ type: 'center', center: point, zoom: STREET_ZOOM }}
+          isInteractive={false}
+        >
+          <MapPin point={point} symbol="map-marker" color={colors.accent} label={label} />
+        </ThemedMap>
+        <View style={styles.action}>
+          <Chip
+            icon="cursor-move"
+            label={t('pointPicker.move')}
+            onPress={() => setIsPicking(true)}
+          />
+        </View>
+      </View>
+      {isPicking && (
+        <PointPickerModal
+          title={label}
+          initialPoint={point}
+          onConfirm={selectPoint}
+          onCancel={() => setIsPicking(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { aspectRatio: 2, borderRadius: radii.card, overflow: 'hidden' },
+  action: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { signOutOfDevice } from '../../lib/account/sign-out';
+import { useAction } from '../core/use-action';
+import { useSession } from '../core/use-session';
+
+export function useSignOut() {
+  const { t } = useTranslation('account');
+  const session = useSession();
+  const { runAction, isRunning } = useAction();
+
+  async function confirmSignOut() {
+    const { entries, unreadableCount } = session.outbox.store.getState();
+    const count = entries.length + unreadableCount;
+    await runAction(() => signOutOfDevice(session), {
+      title: t('signOut.title'),
+      message: count > 0 ? t('signOut.unsentWarning', { count }) : undefined,
+      confirmLabel: t('signOut.confirm'),
+    });
+  }
+
+  return { confirmSignOut, isSigningOut: isRunning };
+}

@@ -1,0 +1,69 @@
+import { displayNameSchema } from '@crosspaws/domain/account/profile';
+import type { Point } from '@crosspaws/domain/geo/point';
+import { useState } from 'react';
+import { z } from 'zod';
+import { getSettingsQuery } from '../../lib/account/account-queries';
+import {
+  buildHomeAreaUpdate,
+  buildProfileCreation,
+  buildProfileUpdate,
+  buildSettingsCreation,
+} from '../../lib/account/account-writes';
+import { promptForLocationPermission } from '../../lib/location/location-permission';
+import { recordFix, useSessionStore } from '../../stores/session-store';
+import { useProfile } from '../account/use-profile';
+import { useAction } from '../core/use-action';
+import { useLiveDocument } from '../core/use-live-document';
+import { useSession } from '../core/use-session';
+import { useZodForm } from '../core/use-zod-form';
+
+const nameFormSchema = z.object({ displayName: displayNameSchema });
+
+export function useOnboardingViewModel() {
+  const { uid, outbox, services } = useSession();
+  const { runAction, isRunning } = useAction();
+  const { document: profile } = useProfile(uid);
+  const { document: settings } = useLiveDocument(getSettingsQuery(uid));
+  const fix = useSessionStore((state) => state.fix);
+  const [step, setStep] = useState<'name' | 'location' | 'home' | 'dog'>('name');
+
+  async function saveName({ displayName }: z.infer<typeof nameFormSchema>) {
+    const profileWrite = profile
+      ? buildProfileUpdate(uid, { displayName, avatarUrl: profile.avatarUrl })
+      : buildProfileCreation(uid, displayName, Date.now());
+    await outbox.submitWrite(profileWrite);
+    if (!settings) await outbox.submitWrite(buildSettingsCreation(uid, Date.now()));
+    setStep('location');
+  }
+
+  async function locateUser() {
+    await runAction(async () => {
+      const permission = await promptForLocationPermission(services);
+      if (permission === 'granted' || permission === 'approximate') {
+        recordFix(await services.location.getCurrentFix());
+      }
+    });
+    setStep('home');
+  }
+
+  async function saveHome(selectedPoint: Point) {
+    const isSaved = await runAction(() => outbox.submitWrite(buildHomeAreaUpdate(selectedPoint)));
+    if (isSaved) setStep('dog');
+  }
+
+  const nameForm = useZodForm({
+    schema: nameFormSchema,
+    defaultValues: { displayName: profile?.displayName ?? '' },
+    onSubmit: saveName,
+  });
+
+  return {
+    step,
+    nameForm,
+    fix,
+    isRunning,
+    locateUser,
+    skipLocation: () => setStep('home'),
+    saveHome,
+  };
+}

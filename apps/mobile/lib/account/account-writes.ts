@@ -1,0 +1,67 @@
+import { setHomeAreaContract } from '@crosspaws/domain/account/home-area';
+import { profileCollection, type Profile } from '@crosspaws/domain/account/profile';
+import { settingsCollection, type Settings } from '@crosspaws/domain/account/settings';
+import { toPoint, type Point } from '@crosspaws/domain/geo/point';
+import { getCurrentLanguage, i18n } from '../i18n/i18n';
+import {
+  buildCallWrite,
+  buildDocumentWrite,
+  describeCreation,
+  describeUpdate,
+  listPhotoUploads,
+  type Write,
+} from '../offline/write';
+
+type ProfileDetails = Pick<Profile, 'displayName' | 'avatarUrl'>;
+type Preferences = Pick<Settings, 'radiusKm' | 'mutedCategories' | 'language' | 'utcOffsetMin'>;
+
+export function getUtcOffsetMin(now: number): number {
+  // Subtracting from zero avoids -0, which Firestore would store as a double.
+  return 0 - new Date(now).getTimezoneOffset();
+}
+
+export function buildProfileCreation(uid: string, displayName: string, now: number): Write {
+  const profile = { id: uid, displayName, avatarUrl: null, districtName: null, createdAt: now };
+  return buildDocumentWrite(describeCreation(profileCollection, profile), {
+    title: i18n.t('writes.profile', { ns: 'account' }),
+    text: displayName,
+  });
+}
+
+export function buildProfileUpdate(uid: string, details: ProfileDetails): Write {
+  return buildDocumentWrite(describeUpdate(profileCollection, uid, details), {
+    title: i18n.t('writes.profile', { ns: 'account' }),
+    text: details.displayName,
+    uploads: listPhotoUploads([details.avatarUrl]),
+  });
+}
+
+export function buildSettingsCreation(uid: string, now: number): Write {
+  const settings: Settings = {
+    id: uid,
+    homeArea: null,
+    shareLocation: false,
+    radiusKm: 1,
+    mutedCategories: [],
+    language: getCurrentLanguage(),
+    utcOffsetMin: getUtcOffsetMin(now),
+    termsAcceptedAt: now,
+  };
+  return buildDocumentWrite(describeCreation(settingsCollection, settings), {
+    title: i18n.t('writes.settings', { ns: 'account' }),
+  });
+}
+
+export function buildSettingsUpdate(uid: string, preferences: Partial<Preferences>): Write {
+  return buildDocumentWrite(describeUpdate(settingsCollection, uid, preferences), {
+    title: i18n.t('writes.settings', { ns: 'account' }),
+  });
+}
+
+export function buildHomeAreaUpdate(selectedPoint: Point): Write {
+  return buildCallWrite(
+    setHomeAreaContract,
+    { selectedPoint: toPoint(selectedPoint) },
+    { title: i18n.t('writes.homeArea', { ns: 'account' }) },
+  );
+}

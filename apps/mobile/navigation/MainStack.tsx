@@ -1,0 +1,45 @@
+import { useSettingsSync } from '../hooks/account/use-settings-sync';
+import { OutboxScreen } from '../screens/core/OutboxScreen';
+import { accountScreens } from './groups/account-screens';
+import { adoptionScreens } from './groups/adoption-screens';
+import { chatScreens } from './groups/chat-screens';
+import { circleScreens } from './groups/circle-screens';
+import { dogScreens } from './groups/dog-screens';
+import { eventScreens } from './groups/event-screens';
+import { friendScreens } from './groups/friend-screens';
+import { healthScreens } from './groups/health-screens';
+import { lostDogScreens } from './groups/lost-dog-screens';
+import { moderationScreens } from './groups/moderation-screens';
+import { notificationScreens } from './groups/notification-screens';
+import { plannedWalkScreens } from './groups/planned-walk-screens';
+import { postScreens } from './groups/post-screens';
+import { savedPlaceScreens } from './groups/saved-place-screens';
+import { sitRequestScreens } from './groups/sit-request-screens';
+import { Stack, STACK_OPTIONS } from './stack';
+import { TabNavigator } from './TabNavigator';
+
+export function MainStack() {
+  useSettingsSync();
+
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Outbox" component={OutboxScreen} />
+      {accountScreens}
+      {adoptionScreens}
+      {chatScreens}
+      {circleScreens}
+      {dogScreens}
+      {eventScreens}
+      {friendScreens}
+      {healthScreens}
+      {lostDogScreens}
+      {moderationScreens}
+      {notificationScreens}
+      {plannedWalkScreens}
+      {postScreens}
+      {savedPlaceScreens}
+      {sitRequestScreens}
+    </Stack.Navigator>
+  );
+}

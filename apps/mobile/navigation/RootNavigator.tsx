@@ -1,0 +1,41 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useDeviceState } from '../hooks/core/use-device-state';
+import { useServices } from '../hooks/core/use-services';
+import { SessionContext } from '../hooks/core/use-session';
+import { createSession, startSession } from '../lib/offline/session';
+import { LaunchScreen } from '../screens/core/LaunchScreen';
+import { useSessionStore } from '../stores/session-store';
+import { AuthNavigator } from './AuthNavigator';
+import { SignedInNavigator, type SignedInNavigatorProps } from './SignedInNavigator';
+
+interface SessionProviderProps {
+  uid: string;
+  children: ReactNode;
+}
+
+function SessionProvider({ uid, children }: SessionProviderProps) {
+  const services = useServices();
+  const [session] = useState(() => createSession(services, uid));
+
+  useEffect(() => startSession(session), [session]);
+
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={session.queryCache}>{children}</QueryClientProvider>
+    </SessionContext>
+  );
+}
+
+export function RootNavigator({ navigationRef }: SignedInNavigatorProps) {
+  useDeviceState();
+  const uid = useSessionStore((state) => state.uid);
+
+  if (uid === undefined) return <LaunchScreen />;
+  if (uid === null) return <AuthNavigator />;
+  return (
+    <SessionProvider key={uid} uid={uid}>
+      <SignedInNavigator navigationRef={navigationRef} />
+    </SessionProvider>
+  );
+}

@@ -1,0 +1,49 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
+import { useState, type Ref } from 'react';
+import { AccountContext, useAccountLoader } from '../hooks/account/use-account';
+import { LaunchScreen } from '../screens/core/LaunchScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { linking } from './linking';
+import { MainStack } from './MainStack';
+import type { RouteParams } from './route-params';
+import { useContainerProps } from './use-container-props';
+
+export interface SignedInNavigatorProps {
+  navigationRef?: Ref<NavigationContainerRef<RouteParams>>;
+}
+
+const FIRST_DOG_STATE = { routes: [{ name: 'Tabs' }, { name: 'DogEditor', params: {} }] };
+
+export function SignedInNavigator({ navigationRef }: SignedInNavigatorProps) {
+  const containerProps = useContainerProps();
+  const { account, needsOnboarding, loadState } = useAccountLoader();
+  // Onboarding has one more step after the account is complete, so it ends itself.
+  const [phase, setPhase] = useState<'onboarding' | 'first-dog' | 'tabs'>('tabs');
+  if (needsOnboarding && phase !== 'onboarding') setPhase('onboarding');
+
+  if (phase === 'onboarding') {
+    return (
+      <OnboardingScreen
+        isAccountReady={account !== null}
+        onAddDog={() => setPhase('first-dog')}
+        onSkipDog={() => setPhase('tabs')}
+      />
+    );
+  }
+  if (!account) return <LaunchScreen loadState={loadState} />;
+  return (
+    <AccountContext value={account}>
+      <NavigationContainer
+        {...containerProps}
+        ref={navigationRef}
+        linking={linking}
+        initialState={phase === 'first-dog' ? FIRST_DOG_STATE : undefined}
+      >
+        <BottomSheetModalProvider>
+          <MainStack />
+        </BottomSheetModalProvider>
+      </NavigationContainer>
+    </AccountContext>
+  );
+}

@@ -1,0 +1,61 @@
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FailedWritesNotice } from '../components/offline/FailedWritesNotice';
+import { Icon, type IconName } from '../components/ui/Icon';
+import { useTheme } from '../hooks/core/use-theme';
+import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { ChatsScreen } from '../screens/chat/ChatsScreen';
+import { EventsScreen } from '../screens/events/EventsScreen';
+import { MapScreen } from '../screens/map/MapScreen';
+import { CommunityScreen } from '../screens/posts/CommunityScreen';
+import type { TabParams } from './route-params';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TAB_ICONS: Record<keyof TabParams, IconName> = {
+  Map: 'map',
+  Events: 'calendar-blank',
+  Community: 'account-group',
+  Chats: 'chat',
+  Profile: 'account-circle',
+};
+
+function renderTabBar(props: BottomTabBarProps) {
+  return (
+    <>
+      <FailedWritesNotice />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
+export function TabNavigator() {
+  const { t, i18n } = useTranslation('navigation');
+  const { colors } = useTheme();
+
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      // Formatted dates and numbers are memoised, so a language change remounts the open tabs.
+      screenLayout={({ children }) => <Fragment key={i18n.language}>{children}</Fragment>}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`tabs.${route.name}`),
+        tabBarAccessibilityLabel: t(`tabs.${route.name}`),
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarIcon: ({ color }) => <Icon name={TAB_ICONS[route.name]} color={color} />,
+      })}
+    >
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Events" component={EventsScreen} />
+      <Tab.Screen name="Community" component={CommunityScreen} />
+      <Tab.Screen name="Chats" component={ChatsScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

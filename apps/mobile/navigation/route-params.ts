@@ -1,0 +1,85 @@
+import type { Point } from '@crosspaws/domain/geo/point';
+import type { Destination } from '@crosspaws/domain/walking/destination';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  /** A `destination` opens its route preview. */
+  Map: { destination?: Destination } | undefined;
+  Events: undefined;
+  Community: undefined;
+  Chats: undefined;
+  Profile: undefined;
+};
+
+/** An editor without its record's id creates a new record. */
+export type RouteParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Outbox: undefined;
+
+  DogProfile: { dogId: string };
+  DogEditor: { dogId?: string };
+  Gallery: { dogId: string };
+  HealthRecords: { dogId: string };
+  WeightHistory: { dogId: string };
+  HealthRecordEditor: {
+    dogId: string;
+    recordId?: string;
+    kind?: 'visit' | 'medication' | 'weight';
+  };
+  VaccinationCard: { dogId: string };
+  VaccinationEditor: { dogId: string; vaccinationId?: string };
+
+  SavedPlaces: undefined;
+  SavedPlaceEditor: { placeId?: string; point?: Point };
+
+  Friends: undefined;
+  OwnerProfile: { ownerId: string };
+  BlockedOwners: undefined;
+  AbuseReport: { ownerId: string; collectionPath: string; documentId: string };
+  Inbox: undefined;
+  NotificationPreferences: undefined;
+  Conversation: { conversationId: string };
+
+  PlannedWalk: { walkId: string };
+  PlannedWalkEditor: { walkId?: string };
+  InviteFriends: { walkId: string };
+  Event: { eventId: string };
+  EventEditor: { eventId?: string };
+
+  LostDogs: undefined;
+  LostReport: { reportId: string };
+  LostReportEditor: { reportId?: string; dogId?: string };
+  SightingEditor: { reportId: string };
+  Poster: { reportId: string };
+
+  Circles: undefined;
+  Circle: { circleId: string };
+  CircleMembers: { circleId: string };
+  CircleEditor: { circleId?: string };
+  Post: { postId: string };
+  PostEditor: { postId?: string; circleId?: string };
+
+  SitRequests: undefined;
+  SitRequest: { requestId: string };
+  SitRequestEditor: { circleId?: string };
+  SitOfferEditor: { requestId: string };
+
+  Adoption: undefined;
+  Listing: { listingId: string };
+  ListingEditor: { listingId?: string };
+  ListingApplications: { listingId: string };
+  ApplicationEditor: { listingId: string };
+  MyListings: undefined;
+  MyApplications: undefined;
+
+  ProfileEditor: undefined;
+  HomeArea: undefined;
+  Preferences: undefined;
+  Privacy: undefined;
+  Terms: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

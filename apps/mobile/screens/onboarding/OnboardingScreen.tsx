@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { HomeAreaPicker } from '../../components/account/HomeAreaPicker';
+import { FormError } from '../../components/form/FormError';
+import { TextField } from '../../components/form/TextField';
+import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
+import { PrivacyPromises } from '../../components/onboarding/PrivacyPromises';
+import { Button } from '../../components/ui/Button';
+import { useSignOut } from '../../hooks/account/use-sign-out';
+import { useOnboardingViewModel } from '../../hooks/onboarding/use-onboarding-view-model';
+
+interface OnboardingScreenProps {
+  /** False until the server has stored the home area. */
+  isAccountReady: boolean;
+  onAddDog: () => void;
+  onSkipDog: () => void;
+}
+
+export function OnboardingScreen({ isAccountReady, onAddDog, onSkipDog }: OnboardingScreenProps) {
+  const { t } = useTranslation('onboarding');
+  const { step, nameForm, fix, isRunning, locateUser, skipLocation, saveHome } =
+    useOnboardingViewModel();
+  const { confirmSignOut } = useSignOut();
+
+  switch (step) {
+    case 'name':
+      return (
+        <OnboardingStep
+          stepNumber={1}
+          icon="hand-wave"
+          tone="amber"
+          title={t('name.title')}
+          message={t('name.message')}
+        >
+          <TextField
+            control={nameForm.control}
+            name="displayName"
+            label={t('name.label')}
+            autoCapitalize="words"
+            autoComplete="given-name"
+            onSubmitEditing={nameForm.submitForm}
+          />
+          <FormError control={nameForm.control} />
+          <Button label={t('continue')} onPress={nameForm.submitForm} />
+          <Button variant="plain" label={t('name.useAnotherAccount')} onPress={confirmSignOut} />
+        </OnboardingStep>
+      );
+    case 'location':
+      return (
+        <OnboardingStep
+          stepNumber={2}
+          icon="map-marker-radius"
+          tone="blue"
+          title={t('location.title')}
+          message={t('location.message')}
+        >
+          <PrivacyPromises />
+          <Button label={t('location.allow')} isLoading={isRunning} onPress={locateUser} />
+          <Button variant="plain" label={t('location.skip')} onPress={skipLocation} />
+        </OnboardingStep>
+      );
+    case 'home':
+      return <HomeAreaPicker initialPoint={fix} isSaving={isRunning} onSave={saveHome} />;
+    case 'dog':
+      return (
+        <OnboardingStep
+          stepNumber={4}
+          icon="dog"
+          tone="green"
+          title={t('dog.title')}
+          message={t('dog.message')}
+        >
+          <Button
+            variant="success"
+            icon="plus"
+            label={t('dog.add')}
+            isLoading={!isAccountReady}
+            onPress={onAddDog}
+          />
+          <Button
+            variant="plain"
+            label={t('dog.skip')}
+            isDisabled={!isAccountReady}
+            onPress={onSkipDog}
+          />
+        </OnboardingStep>
+      );
+  }
+}
