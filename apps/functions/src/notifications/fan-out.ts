@@ -1,0 +1,116 @@
+import { profileCollection } from '@crosspaws/domain/account/profile';
+import type { Settings } from '@crosspaws/domain/account/settings';
+import { DAY_MS } from '@crosspaws/domain/core/time';
+import { CATEGORY_BY_TYPE } from '@crosspaws/domain/notifications/content';
+import {
+  notificationCollection,
+  type NotificationRecord,
+} from '@crosspaws/domain/notifications/notification';
+import { flatMapAsync } from 'es-toolkit';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import type { ServerContext } from '../core/context';
+import { getCollection, hasGrpcStatus } from '../core/firestore';
+import { hashText } from '../core/hash';
+import { notificationJobCollection, type NotificationJob } from './notification-job';
+import {
+  createDeliveryClaim,
+  pushDeliveryCollection,
+  sendDeliveries,
+  type DeliveryClaim,
+} from './push-delivery';
+import { createPushMessage } from './push-message';
+import { listPushTokens, type StoredPushToken } from './push-tokens';
+import { iterateRecipientPages } from './recipients';
+
+const INBOX_RETENTION_MS = 30 * DAY_MS;
+/** Outlasts the 24 hours for which a failed trigger is retried. */
+const CHAT_RETENTION_MS = 2 * DAY_MS;
+const WRITE_CONCURRENCY = 50;
+
+interface ResolvedJob extends NotificationJob {
+  actorName: string | null;
+}
+
+function createRecord(job: ResolvedJob, recipientId: string): NotificationRecord {
+  const { causeHash, actorId, actorName, content, target, createdAt } = job;
+  const isInInbox = CATEGORY_BY_TYPE[content.type] !== 'chat';
+  return {
+    id: hashText(`${causeHash}/${recipientId}`),
+    recipientId,
+    actorId,
+    actorName,
+    ...content,
+    target,
+    isInInbox,
+    isRead: false,
+    createdAt,
+    expiresAt: createdAt + (isInInbox ? INBOX_RETENTION_MS : CHAT_RETENTION_MS),
+  };
+}
+
+/**
+ * Creates the record with its deliveries in one commit. The record's id is deterministic, so of all
+ * the runs for one cause exactly one succeeds and receives the claims.
+ */
+async function storeRecord(
+  { db, now }: ServerContext,
+  job: ResolvedJob,
+  recipient: Settings,
+  tokens: StoredPushToken[],
+): Promise<DeliveryClaim[]> {
+  const record = createRecord(job, recipient.id);
+  const message = createPushMessage(record, recipient);
+  const claims = tokens
+    .filter((token) => token.ownerId === recipient.id)
+    .map((token) => createDeliveryClaim(record, message, token, now));
+
+  const batch = db.batch();
+  batch.create(getCollection(db, notificationCollection).doc(record.id), record);
+  for (const { delivery } of claims) {
+    batch.create(getCollection(db, pushDeliveryCollection).doc(delivery.id), delivery);
+  }
+  try {
+    await batch.commit();
+    return claims;
+  } catch (error) {
+    if (hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) return [];
+    throw error;
+  }
+}
+
+async function storeAllRecords(context: ServerContext, job: ResolvedJob): Promise<DeliveryClaim[]> {
+  const claims: DeliveryClaim[] = [];
+  for await (const recipients of iterateRecipientPages(context, job)) {
+    const recipientIds = recipients.map((recipient) => recipient.id);
+    const tokens = await listPushTokens(context.db, recipientIds);
+    const pageClaims = await flatMapAsync(
+      recipients,
+      (recipient) => storeRecord(context, job, recipient, tokens),
+      { concurrency: WRITE_CONCURRENCY },
+    );
+    claims.push(...pageClaims);
+  }
+  return claims;
+}
+
+/** Null when the actor has deleted their account since the job was queued. */
+async function resolveJob(
+  { db }: ServerContext,
+  job: NotificationJob,
+): Promise<ResolvedJob | null> {
+  if (job.actorId === null) return { ...job, actorName: null };
+  const actor = (await getCollection(db, profileCollection).doc(job.actorId).get()).data();
+  return actor ? { ...job, actorName: actor.displayName } : null;
+}
+
+/** Stores every record before the first push, so that a slow gateway never delays an inbox. */
+export async function fanOutNotification(context: ServerContext, jobId: string): Promise<void> {
+  const jobRef = getCollection(context.db, notificationJobCollection).doc(jobId);
+  const job = (await jobRef.get()).data();
+  if (!job) return;
+
+  const resolvedJob = await resolveJob(context, job);
+  const claims = resolvedJob ? await storeAllRecords(context, resolvedJob) : [];
+  await jobRef.delete();
+  await sendDeliveries(context, claims);
+}

@@ -1,0 +1,103 @@
+import { SECOND_MS } from '@crosspaws/domain/core/time';
+import { retry } from 'es-toolkit';
+import { z } from 'zod';
+import { hashText } from '../core/hash';
+import type { PushSender, PushToken } from '../core/services';
+
+const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
+const RETRY_COUNT = 2;
+const RETRY_DELAY_MS = 200;
+const ANDROID_CHANNEL_ID = 'updates';
+const PLATFORM_CODES = { ios: 1, android: 2 };
+
+/** Gorush passes on APNs' `reason` and FCM's error message; it reports no code of its own. */
+const REJECTED_TOKEN_PATTERNS = [
+  /BadDeviceToken|ExpiredToken|NotRegistered/,
+  /unregistered/i,
+  /Requested entity was not found/,
+  /not a valid FCM registration token/,
+];
+
+export interface GorushConfig {
+  /** The push endpoint, such as `https://push.example.com/api/push`. */
+  url: string;
+  accessToken: string;
+  iosBundleId: string;
+  /** Limits one `send`, retries included. */
+  timeoutMs?: number;
+}
+
+/** `logs` lists only failures, and only when Gorush runs with `core.sync: true`. */
+const replySchema = z.object({
+  counts: z.number(),
+  logs: z.array(z.object({ error: z.string() })),
+});
+
+class GorushStatusError extends Error {
+  readonly status: number;
+
+  constructor(status: number) {
+    super(`Gorush request failed with status ${status}`);
+    this.status = status;
+  }
+}
+
+function isTransientError(error: unknown): boolean {
+  return !(error instanceof GorushStatusError) || error.status >= 500;
+}
+
+function getSendResult(replyText: string, { platform }: PushToken) {
+  const { counts, logs } = replySchema.parse(JSON.parse(replyText));
+  if (counts === 0) throw new Error(`Gorush has platform ${platform} disabled`);
+
+  const error = logs.at(-1)?.error;
+  if (error === undefined) return 'sent';
+  if (REJECTED_TOKEN_PATTERNS.some((pattern) => pattern.test(error))) return 'token-rejected';
+  throw new Error(`Gorush could not send to platform ${platform}: ${error}`);
+}
+
+export function createGorushPushSender(config: GorushConfig): PushSender {
+  const { url, accessToken, iosBundleId, timeoutMs = DEFAULT_TIMEOUT_MS } = config;
+
+  /** On the phone, a push that is resent after a lost reply replaces the one with its `collapseId`. */
+  function getPlatformFields({ platform }: PushToken, collapseId: string) {
+    if (platform === 'ios') {
+      // On Android, `topic` would also broadcast the push to the FCM topic of that name.
+      return { topic: iosBundleId, push_type: 'alert', sound: 'default', collapse_id: collapseId };
+    }
+    const notification = { channel_id: ANDROID_CHANNEL_ID, tag: collapseId };
+    return { android: { priority: 'high', notification } };
+  }
+
+  async function postRequest(body: string, signal: AbortSignal): Promise<string> {
+    const headers = { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json' };
+    const response = await fetch(url, { method: 'POST', headers, body, signal });
+    const replyText = await response.text();
+    if (!response.ok) throw new GorushStatusError(response.status);
+    return replyText;
+  }
+
+  return {
+    async send(token, title, body, data) {
+      const notification = {
+        // Gorush masks the tokens in its reply, so only a request with one can be attributed.
+        tokens: [token.value],
+        platform: PLATFORM_CODES[token.platform],
+        title,
+        message: body,
+        // expo-notifications reads a push's `content.data` from the payload's `body` key.
+        data: { body: data },
+        ...getPlatformFields(token, hashText(JSON.stringify(data))),
+      };
+      const requestBody = JSON.stringify({ notifications: [notification] });
+      const signal = AbortSignal.timeout(timeoutMs);
+      const replyText = await retry(() => postRequest(requestBody, signal), {
+        retries: RETRY_COUNT,
+        delay: RETRY_DELAY_MS,
+        shouldRetry: isTransientError,
+        signal,
+      });
+      return getSendResult(replyText, token);
+    },
+  };
+}

@@ -1,0 +1,148 @@
+import { defineCollection } from '@crosspaws/domain/core/collection';
+import { idSchema, timestampSchema } from '@crosspaws/domain/core/fields';
+import { DAY_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
+import type { NotificationRecord } from '@crosspaws/domain/notifications/notification';
+import { forEachAsync, mapAsync } from 'es-toolkit';
+import { warn } from 'firebase-functions/logger';
+import { z } from 'zod';
+import type { ServerContext } from '../core/context';
+import { getCollection, iteratePages } from '../core/firestore';
+import { hashText } from '../core/hash';
+import type { PushToken } from '../core/services';
+import { redactPersonalData } from '../diagnostics/redact-personal-data';
+import { pushMessageSchema } from './push-message';
+import { pushTokenCollection, type StoredPushToken } from './push-tokens';
+
+/** Longer than a background function can run, so a claim expires only after its holder has ended. */
+const CLAIM_DURATION_MS = 10 * MINUTE_MS;
+const FIRST_RETRY_DELAY_MS = MINUTE_MS;
+const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
+const DELIVERY_LIFETIME_MS = DAY_MS;
+const SEND_CONCURRENCY = 25;
+
+/** A push that one device has not received yet. Server-only. */
+const pushDeliverySchema = z.object({
+  id: idSchema,
+  recipientId: idSchema,
+  actorId: idSchema.nullable(),
+  tokenId: idSchema,
+  message: pushMessageSchema,
+  failureCount: z.number().int(),
+  /** No invocation may claim the delivery before this time. */
+  nextAttemptAt: timestampSchema,
+  expiresAt: timestampSchema,
+});
+
+type PushDelivery = z.infer<typeof pushDeliverySchema>;
+
+export const pushDeliveryCollection = defineCollection('pushDeliveries', pushDeliverySchema);
+
+/** A delivery that only the current invocation may send. */
+export interface DeliveryClaim {
+  delivery: PushDelivery;
+  token: PushToken;
+}
+
+/** The claim holds once the caller has created the delivery's document. */
+export function createDeliveryClaim(
+  { id, recipientId, actorId }: NotificationRecord,
+  message: PushDelivery['message'],
+  token: StoredPushToken,
+  now: number,
+): DeliveryClaim {
+  const delivery = {
+    id: hashText(`${id}/${token.id}`),
+    recipientId,
+    actorId,
+    tokenId: token.id,
+    message,
+    failureCount: 0,
+    nextAttemptAt: now + CLAIM_DURATION_MS,
+    expiresAt: now + DELIVERY_LIFETIME_MS,
+  };
+  return { delivery, token };
+}
+
+/** Deletes a delivery that has expired or whose device has left the recipient's account. */
+function claimDelivery({ db, now }: ServerContext, id: string): Promise<DeliveryClaim | null> {
+  const deliveryRef = getCollection(db, pushDeliveryCollection).doc(id);
+
+  return db.runTransaction(async (transaction) => {
+    const delivery = (await transaction.get(deliveryRef)).data();
+    if (!delivery || delivery.nextAttemptAt > now) return null;
+
+    const tokenRef = getCollection(db, pushTokenCollection).doc(delivery.tokenId);
+    const token = (await transaction.get(tokenRef)).data();
+    if (token?.ownerId !== delivery.recipientId || delivery.expiresAt <= now) {
+      transaction.delete(deliveryRef);
+      return null;
+    }
+    transaction.update(deliveryRef, { nextAttemptAt: now + CLAIM_DURATION_MS });
+    return { delivery, token };
+  });
+}
+
+async function postponeDelivery(
+  { db, now }: ServerContext,
+  { id, failureCount }: PushDelivery,
+): Promise<void> {
+  const deliveryRef = getCollection(db, pushDeliveryCollection).doc(id);
+  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+
+  await db.runTransaction(async (transaction) => {
+    // An account deletion can remove the delivery while its push is in flight.
+    if (!(await transaction.get(deliveryRef)).exists) return;
+    transaction.update(deliveryRef, {
+      failureCount: failureCount + 1,
+      nextAttemptAt: now + delayMs,
+    });
+  });
+}
+
+async function sendPush({ pushSender }: ServerContext, { delivery, token }: DeliveryClaim) {
+  const { title, body, data } = delivery.message;
+  try {
+    return await pushSender.send(
+      { value: token.value, platform: token.platform },
+      title,
+      body,
+      data,
+    );
+  } catch (error) {
+    // APNs' network errors quote the request URL, which contains the token.
+    warn('Push send failed and will be retried', { reason: redactPersonalData(String(error)) });
+    return 'failed';
+  }
+}
+
+async function sendDelivery(context: ServerContext, claim: DeliveryClaim): Promise<void> {
+  const { db } = context;
+  const { delivery } = claim;
+  const result = await sendPush(context, claim);
+  if (result === 'failed') return postponeDelivery(context, delivery);
+
+  const batch = db.batch();
+  batch.delete(getCollection(db, pushDeliveryCollection).doc(delivery.id));
+  if (result === 'token-rejected') {
+    batch.delete(getCollection(db, pushTokenCollection).doc(delivery.tokenId));
+  }
+  await batch.commit();
+}
+
+export function sendDeliveries(context: ServerContext, claims: DeliveryClaim[]): Promise<void> {
+  return forEachAsync(claims, (claim) => sendDelivery(context, claim), {
+    concurrency: SEND_CONCURRENCY,
+  });
+}
+
+/** Sends the deliveries that failed earlier, and those whose invocation ended before sending. */
+export async function retryPushDeliveries(context: ServerContext): Promise<void> {
+  const deliveries = getCollection(context.db, pushDeliveryCollection);
+  for await (const page of iteratePages(deliveries.where('nextAttemptAt', '<=', context.now))) {
+    const results = await mapAsync(page, ({ id }) => claimDelivery(context, id), {
+      concurrency: SEND_CONCURRENCY,
+    });
+    const claims = results.filter((claim) => claim !== null);
+    await sendDeliveries(context, claims);
+  }
+}

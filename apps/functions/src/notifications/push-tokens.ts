@@ -1,0 +1,67 @@
+import { defineCollection } from '@crosspaws/domain/core/collection';
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { idSchema, timestampSchema } from '@crosspaws/domain/core/fields';
+import {
+  pushTokenSchema,
+  type registerPushTokenContract,
+  type removePushTokenContract,
+} from '@crosspaws/domain/notifications/push-token';
+import { chunk, flatMapAsync } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+import type { CallerContext } from '../core/context';
+import { getCollection, listData } from '../core/firestore';
+import { hashText } from '../core/hash';
+
+const MAX_DEVICE_COUNT = 10;
+/** Firestore's limit on the values of one `in` filter. */
+const MAX_FILTER_VALUE_COUNT = 30;
+
+/** Server-only. `id` is the hash of `value`, so a device belongs to one account. */
+const storedPushTokenSchema = pushTokenSchema.extend({
+  id: idSchema,
+  ownerId: idSchema,
+  registeredAt: timestampSchema,
+});
+
+export type StoredPushToken = z.infer<typeof storedPushTokenSchema>;
+
+export const pushTokenCollection = defineCollection('pushTokens', storedPushTokenSchema);
+
+/** Past `MAX_DEVICE_COUNT`, the caller's least recently registered device is removed. */
+export async function registerPushToken(
+  { db, uid, now }: CallerContext,
+  { value, platform }: InputOf<typeof registerPushTokenContract>,
+): Promise<void> {
+  const tokens = getCollection(db, pushTokenCollection);
+  const id = hashText(value);
+
+  await db.runTransaction(async (transaction) => {
+    const evictedTokens = listData(await transaction.get(tokens.where('ownerId', '==', uid)))
+      .filter((token) => token.id !== id)
+      .sort((first, second) => second.registeredAt - first.registeredAt)
+      .slice(MAX_DEVICE_COUNT - 1);
+    for (const token of evictedTokens) transaction.delete(tokens.doc(token.id));
+    transaction.set(tokens.doc(id), { id, ownerId: uid, value, platform, registeredAt: now });
+  });
+}
+
+/** Leaves the token alone when the device has since moved to another account. */
+export async function removePushToken(
+  { db, uid }: CallerContext,
+  { value }: InputOf<typeof removePushTokenContract>,
+): Promise<void> {
+  const tokenRef = getCollection(db, pushTokenCollection).doc(hashText(value));
+
+  await db.runTransaction(async (transaction) => {
+    const token = await transaction.get(tokenRef);
+    if (token.data()?.ownerId === uid) transaction.delete(tokenRef);
+  });
+}
+
+export function listPushTokens(db: Firestore, ownerIds: string[]): Promise<StoredPushToken[]> {
+  const tokens = getCollection(db, pushTokenCollection);
+  return flatMapAsync(chunk(ownerIds, MAX_FILTER_VALUE_COUNT), async (filterValues) =>
+    listData(await tokens.where('ownerId', 'in', filterValues).get()),
+  );
+}

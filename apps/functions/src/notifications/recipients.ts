@@ -1,0 +1,120 @@
+import { HOME_AREA_STEP_DEG } from '@crosspaws/domain/account/home-area';
+import { profileCollection } from '@crosspaws/domain/account/profile';
+import {
+  RADIUS_OPTIONS_KM,
+  settingsCollection,
+  type Settings,
+} from '@crosspaws/domain/account/settings';
+import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
+import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
+import { getCoveringTileIds } from '@crosspaws/domain/geo/tiles';
+import { CATEGORY_BY_TYPE } from '@crosspaws/domain/notifications/content';
+import { presenceCollection } from '@crosspaws/domain/presence/presence';
+import { chunk } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+import { homeCollection } from '../account/privacy-zone';
+import type { ServerContext } from '../core/context';
+import { fetchByIds, getCollection, iteratePages } from '../core/firestore';
+import { fetchBlockedUids } from '../moderation/block-queries';
+import type { Audience, NearbyAudience, NotificationJob } from './notification-job';
+
+const ID_PAGE_SIZE = 300;
+const METRES_PER_KM = 1000;
+const MAX_RADIUS_KM = Math.max(...RADIUS_OPTIONS_KM);
+
+/** The farthest that a home can be from its rounded `homeArea`: 786 m, at the equator. */
+const HOME_AREA_ERROR_M = getDistanceM(
+  { lat: 0, lng: 0 },
+  { lat: HOME_AREA_STEP_DEG / 2, lng: HOME_AREA_STEP_DEG / 2 },
+);
+
+interface Candidate {
+  uid: string;
+  /** Where the owner is, to within `errorM`. Absent when the audience is a plain list. */
+  position?: { point: Point; errorM: number };
+}
+
+function getRadiusM({ radiusKm }: NearbyAudience, recipientRadiusKm: number): number {
+  return (radiusKm === 'recipient' ? recipientRadiusKm : radiusKm) * METRES_PER_KM;
+}
+
+function isInRange(
+  { position }: Candidate,
+  audience: Audience,
+  recipientRadiusKm: number,
+): boolean {
+  if (!position || !('center' in audience)) return true;
+  const distanceM = getDistanceM(audience.center, position.point);
+  return distanceM <= getRadiusM(audience, recipientRadiusKm) + position.errorM;
+}
+
+/** Yields a superset of the documents of `collection`, keyed by uid, that are in range. */
+async function* iterateAreaPages<T extends StoredDocument>(
+  db: Firestore,
+  collection: Collection<T>,
+  audience: NearbyAudience,
+): AsyncGenerator<T[]> {
+  if (audience.uids) {
+    for (const uids of chunk(audience.uids, ID_PAGE_SIZE)) yield fetchByIds(db, collection, uids);
+    return;
+  }
+  const radiusM = getRadiusM(audience, MAX_RADIUS_KM) + HOME_AREA_ERROR_M;
+  const tileIds = getCoveringTileIds([{ center: audience.center, radiusM }]);
+  const query = getCollection(db, collection).where('tileIds', 'array-contains-any', tileIds);
+  for await (const page of iteratePages(query)) yield page.map((document) => document.data());
+}
+
+async function* iterateCandidatePages(
+  { db, now }: ServerContext,
+  audience: Audience,
+): AsyncGenerator<Candidate[]> {
+  if (!('center' in audience)) {
+    for (const uids of chunk(audience.uids, ID_PAGE_SIZE)) yield uids.map((uid) => ({ uid }));
+    return;
+  }
+  for await (const presences of iterateAreaPages(db, presenceCollection, audience)) {
+    yield presences
+      .filter((presence) => presence.expiresAt > now)
+      .map((presence) => ({ uid: presence.id, position: { point: presence, errorM: 0 } }));
+  }
+  for await (const homes of iterateAreaPages(db, homeCollection, audience)) {
+    yield homes.map(({ id, homeArea }) => ({
+      uid: id,
+      position: { point: homeArea, errorM: HOME_AREA_ERROR_M },
+    }));
+  }
+}
+
+/** Omits deleted users, who have no profile. */
+async function fetchSettingsByUid(db: Firestore, uids: string[]): Promise<Map<string, Settings>> {
+  const profiles = await fetchByIds(db, profileCollection, uids);
+  const activeUids = profiles.map((profile) => profile.id);
+  const allSettings = await fetchByIds(db, settingsCollection, activeUids);
+  return new Map(allSettings.map((settings) => [settings.id, settings]));
+}
+
+/**
+ * Yields the settings of everyone who should receive `job`. An owner who both lives and walks in
+ * range appears twice.
+ */
+export async function* iterateRecipientPages(
+  context: ServerContext,
+  { actorId, audience, content }: NotificationJob,
+): AsyncGenerator<Settings[]> {
+  const { db } = context;
+  const category = CATEGORY_BY_TYPE[content.type];
+  const blockedUids = actorId === null ? new Set() : await fetchBlockedUids(db, actorId);
+
+  for await (const page of iterateCandidatePages(context, audience)) {
+    const candidates = page
+      .filter(({ uid }) => uid !== actorId && !blockedUids.has(uid))
+      .filter((candidate) => isInRange(candidate, audience, MAX_RADIUS_KM));
+    const uids = candidates.map((candidate) => candidate.uid);
+    const settingsByUid = await fetchSettingsByUid(db, uids);
+    yield candidates.flatMap((candidate) => {
+      const settings = settingsByUid.get(candidate.uid);
+      if (!settings || settings.mutedCategories.includes(category)) return [];
+      return isInRange(candidate, audience, settings.radiusKm) ? [settings] : [];
+    });
+  }
+}
