@@ -1,0 +1,106 @@
+import { copyFile, mkdir, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { noop, once } from 'es-toolkit';
+import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../../scripts/paths';
+import { getListenHost, type BackendAddresses } from './addresses';
+import { prepareBasemap, prepareRegions } from './build-artifacts';
+import { startDevServer } from './dev-server';
+import { startEmulators } from './emulators';
+import { setBackendEnvironment } from './environment';
+import { createIsolatedAddresses, findFreePort } from './free-ports';
+import { bundleDevFunctions, watchDevFunctions } from './functions-bundle';
+import { startFunctionsProxy } from './functions-proxy';
+import type { Log } from './log';
+import { assertPortsFree, assertPrerequisites } from './preflight';
+
+const RULES_PATH = join(ROOT_DIRECTORY, 'firebase/firestore.rules');
+/** The emulator's file watcher ignores every path under a dot directory such as `.cache`. */
+const WATCHED_FUNCTIONS_DIRECTORY = join(ROOT_DIRECTORY, 'dev/functions/dist');
+
+interface BackendOptions {
+  /** Defaults to free ports and a new project id. */
+  addresses?: BackendAddresses;
+  /** Defaults to true. False starts only the Auth and Firestore emulators and the dev server. */
+  withFunctions?: boolean;
+  withBasemap?: boolean;
+  /** Reloads the functions and rules when they change, instead of running a snapshot of them. */
+  watchSources?: boolean;
+  /** An export of `dev/browser` for the dev server to serve. */
+  previewDirectory?: string;
+  log?: Log;
+}
+
+export interface Backend {
+  addresses: BackendAddresses;
+  logPath: string;
+  /** Resolves when the emulators have exited, whether or not `stop` was called. */
+  exited: Promise<void>;
+  stop(): Promise<void>;
+}
+
+interface BackendRun extends BackendOptions {
+  addresses: BackendAddresses;
+  log: Log;
+  runDirectory: string;
+  /** Called in reverse order when the run stops or fails to start. */
+  cleanups: (() => Promise<void>)[];
+}
+
+async function prepareRules({ watchSources, runDirectory }: BackendRun): Promise<string> {
+  if (watchSources) return RULES_PATH;
+  const snapshotPath = join(runDirectory, 'firestore.rules');
+  await copyFile(RULES_PATH, snapshotPath);
+  return snapshotPath;
+}
+
+async function prepareFunctions(run: BackendRun) {
+  const { addresses, watchSources, runDirectory, cleanups, log } = run;
+  const directory = watchSources ? WATCHED_FUNCTIONS_DIRECTORY : join(runDirectory, 'functions');
+  const port = await findFreePort();
+  cleanups.push(() => rm(directory, { recursive: true, force: true }));
+  await bundleDevFunctions(directory);
+  cleanups.push(await startFunctionsProxy(addresses, port));
+  if (watchSources) cleanups.push(await watchDevFunctions(directory, log));
+  return { directory, port };
+}
+
+async function startServices(run: BackendRun) {
+  const { addresses, runDirectory, withFunctions = true, withBasemap, cleanups, log } = run;
+  await mkdir(runDirectory, { recursive: true });
+  await prepareRegions();
+  if (withBasemap) await prepareBasemap();
+  cleanups.push(await startDevServer(run));
+  const rulesPath = await prepareRules(run);
+  const functions = withFunctions ? await prepareFunctions(run) : undefined;
+  const emulators = await startEmulators({ addresses, runDirectory, rulesPath, functions }, log);
+  cleanups.push(emulators.stop);
+  return emulators;
+}
+
+/** Starts an empty backend. It also stops when this process ends, however that happens. */
+export async function startBackend(options: BackendOptions = {}): Promise<Backend> {
+  const addresses = options.addresses ?? (await createIsolatedAddresses());
+  await assertPrerequisites();
+  await assertPortsFree(getListenHost(addresses), addresses.ports);
+  setBackendEnvironment(addresses);
+
+  const runDirectory = join(CACHE_DIRECTORY, 'backends', addresses.projectId);
+  const run: BackendRun = {
+    ...options,
+    log: options.log ?? noop,
+    addresses,
+    runDirectory,
+    cleanups: [],
+  };
+  const stop = once(async () => {
+    for (const cleanup of run.cleanups.reverse()) await cleanup();
+  });
+
+  try {
+    const { logPath, exited } = await startServices(run);
+    return { addresses, logPath, exited, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

@@ -1,0 +1,13 @@
+import { join } from 'node:path';
+import { createFunctions } from '@crosspaws/functions/create-functions';
+import { initializeApp } from 'firebase-admin/app';
+import { parseBackendAddresses } from '../backend/addresses';
+import { createDevServices } from '../backend/dev-services';
+import { groupHttpFunctions } from './group-functions';
+
+initializeApp();
+
+const addresses = parseBackendAddresses(process.env.DEV_BACKEND);
+const services = createDevServices(addresses, join(__dirname, 'regions'));
+
+module.exports = groupHttpFunctions(createFunctions(() => services));

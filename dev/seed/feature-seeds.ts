@@ -1,0 +1,24 @@
+import { readdir } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import type { SeedContext } from './seed-context';
+
+const FEATURES_DIRECTORY = join(__dirname, 'features');
+
+/** What every file directly in `features/` exports. Supporting data goes in a subdirectory. */
+interface FeatureSeedModule {
+  seedFeature(seed: SeedContext): Promise<void>;
+}
+
+export async function listFeatureSeeds(): Promise<string[]> {
+  const fileNames = await readdir(FEATURES_DIRECTORY);
+  return fileNames.filter((name) => name.endsWith('.ts')).map((name) => basename(name, '.ts'));
+}
+
+export async function runFeatureSeed(seed: SeedContext, feature: string): Promise<void> {
+  try {
+    const seedModule: FeatureSeedModule = await import(join(FEATURES_DIRECTORY, `${feature}.ts`));
+    await seedModule.seedFeature(seed);
+  } catch (cause) {
+    throw new Error(`The seed of feature "${feature}" failed`, { cause });
+  }
+}

@@ -1,0 +1,37 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { BuildOptions } from 'esbuild';
+import functionsPackage from '../apps/functions/package.json';
+import { ROOT_DIRECTORY } from './paths';
+
+/** The Functions runtime must share these with the bundle, so they are installed, not bundled. */
+const RUNTIME_DEPENDENCIES = {
+  'firebase-admin': functionsPackage.dependencies['firebase-admin'],
+  'firebase-functions': functionsPackage.dependencies['firebase-functions'],
+};
+
+export function getFunctionsBuildOptions(entryPoint: string, outputDirectory: string) {
+  return {
+    absWorkingDir: ROOT_DIRECTORY,
+    entryPoints: [entryPoint],
+    outfile: join(outputDirectory, 'index.js'),
+    bundle: true,
+    platform: 'node',
+    format: 'cjs',
+    target: 'node20',
+    external: Object.keys(RUNTIME_DEPENDENCIES),
+    logLevel: 'silent',
+  } satisfies BuildOptions;
+}
+
+/** Makes `outputDirectory` a package that installs without any workspace. */
+export async function writeFunctionsManifest(outputDirectory: string): Promise<void> {
+  const manifest = {
+    private: true,
+    main: 'index.js',
+    engines: { node: '22' },
+    dependencies: RUNTIME_DEPENDENCIES,
+  };
+  await mkdir(outputDirectory, { recursive: true });
+  await writeFile(join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
+}

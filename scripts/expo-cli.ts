@@ -1,0 +1,24 @@
+import { spawn } from 'node:child_process';
+
+const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // The root tsconfig.json covers every workspace; Expo would write one in each.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
+
+interface ExpoOptions {
+  cwd: string;
+  env?: Record<string, string>;
+}
+
+/** Starts the Expo CLI with no account, network or terminal. It is killed when this process exits. */
+export function spawnExpo(args: string[], { cwd, env }: ExpoOptions) {
+  const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd,
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...env },
+  });
+  process.once('exit', () => expo.kill());
+  return expo;
+}
