@@ -1,0 +1,37 @@
+import { refreshLocationPermission } from '@crosspaws/mobile/lib/location/location-permission';
+import type { Services } from '@crosspaws/mobile/services/services';
+import { useEffect, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DemoPanel } from './controls/DemoPanel';
+import { LoginControls } from './controls/LoginControls';
+import { PushControls } from './controls/PushControls';
+import { useSimulatorStore } from './location/simulator-store';
+import { NotificationBanner } from './notifications/NotificationBanner';
+
+interface DemoShellProps {
+  services: Services;
+  locationControls: ReactNode;
+  children: ReactNode;
+}
+
+/** Renders the demo controls and simulated notifications above the app. */
+export function DemoShell({ services, locationControls, children }: DemoShellProps) {
+  const permission = useSimulatorStore((state) => state.permission);
+
+  // The app rereads the permission on return from the system settings, which a demo never opens.
+  useEffect(() => {
+    refreshLocationPermission(services).catch(services.errorReporter.report);
+  }, [services, permission]);
+
+  return (
+    <SafeAreaProvider>
+      {children}
+      <DemoPanel>
+        <LoginControls firebase={services.firebase} />
+        {locationControls}
+        <PushControls />
+      </DemoPanel>
+      <NotificationBanner />
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Point } from '@crosspaws/domain/geo/point';
+import type { LocationPermission } from '@crosspaws/mobile/services/location/location-service';
+import { create } from 'zustand';
+import { DEMO_POSITION } from '../../seed/logins';
+import { advanceWalker, getWaypoints, type Walker } from './walker-motion';
+
+export interface SimulatorSettings {
+  /** A multiple of walking speed; 0 pauses the walker. */
+  speedFactor: number;
+  permission: LocationPermission;
+  isGpsLost: boolean;
+}
+
+interface SimulatorState extends SimulatorSettings {
+  walker: Walker;
+  /** The polyline that `walker.waypoints` was taken from. */
+  polyline: Point[] | null;
+}
+
+function createStandingState(position: Point) {
+  return { walker: { position, headingDeg: null, waypoints: null }, polyline: null };
+}
+
+export const useSimulatorStore = create<SimulatorState>(() => ({
+  ...createStandingState(DEMO_POSITION),
+  speedFactor: 3,
+  permission: 'granted',
+  isGpsLost: false,
+}));
+
+export function configureSimulator(settings: Partial<SimulatorSettings>): void {
+  useSimulatorStore.setState(settings);
+}
+
+export function setWalkerPosition(position: Point): void {
+  useSimulatorStore.setState(createStandingState(position));
+}
+
+/** Moves the walker by `distanceM`, first joining `polyline` if it is new. */
+export function moveWalker(polyline: Point[] | null, distanceM: number): void {
+  const { walker, polyline: previousPolyline } = useSimulatorStore.getState();
+  const isSameRoute = polyline === previousPolyline;
+  const waypoints = isSameRoute
+    ? walker.waypoints
+    : polyline && getWaypoints(walker.position, polyline);
+  useSimulatorStore.setState({
+    polyline,
+    walker: advanceWalker({ ...walker, waypoints }, distanceM),
+  });
+}

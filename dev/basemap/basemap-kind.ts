@@ -1,0 +1,11 @@
+/** The `kind` property of a basemap feature. */
+export type BasemapKind =
+  | 'green'
+  | 'sand'
+  | 'water'
+  | 'stream'
+  | 'path'
+  | 'street'
+  | 'avenue'
+  | 'park-label'
+  | 'district-label';

@@ -1,0 +1,27 @@
+import type { SharingService } from '@crosspaws/mobile/services/sharing/sharing-service';
+import { browserDialogs } from '../dialogs/browser-dialogs';
+
+export const browserSharing: SharingService = {
+  async shareText(text) {
+    browserDialogs.showMessage({ title: 'Share', message: text, dismissLabel: 'OK' });
+  },
+  async sharePdf(fileName, html) {
+    const frame = document.createElement('iframe');
+    frame.title = fileName;
+    frame.hidden = true;
+    frame.sandbox.add('allow-modals', 'allow-same-origin');
+    frame.srcdoc = html;
+    frame.addEventListener('load', () => {
+      frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
+      frame.contentWindow?.print();
+    });
+    document.body.append(frame);
+  },
+  async shareJson(fileName, json) {
+    const link = document.createElement('a');
+    link.download = fileName;
+    link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+};

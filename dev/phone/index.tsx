@@ -1,0 +1,55 @@
+import { App } from '@crosspaws/mobile/App';
+import { createFirebaseClient } from '@crosspaws/mobile/lib/firebase/client';
+import { registerApp } from '@crosspaws/mobile/register-app';
+import type { NotificationService } from '@crosspaws/mobile/services/notifications/notification-service';
+import { createPhoneServices } from '@crosspaws/mobile/services/phone-services';
+import type { Services } from '@crosspaws/mobile/services/services';
+import { connectEmulators } from '../app/connect-emulators';
+import { DemoShell } from '../app/DemoShell';
+import { createLocationSimulator } from '../app/location/location-simulator';
+import { noOpErrorReporter } from '../app/no-op-error-reporter';
+import { subscribeToSimulatedTaps } from '../app/notifications/banner-store';
+import { createFakePushSender } from '../app/notifications/fake-push-sender';
+import { getMediaBaseUrl, parseBackendAddresses } from '../backend/addresses';
+import { isRealGpsSelected } from './location-source';
+import { LocationControls } from './LocationControls';
+
+function addSimulatedTaps(notifications: NotificationService): NotificationService {
+  return {
+    ...notifications,
+    subscribeToTaps(onTap) {
+      const unsubscribeFromRealTaps = notifications.subscribeToTaps(onTap);
+      const unsubscribeFromSimulatedTaps = subscribeToSimulatedTaps(onTap);
+      return () => {
+        unsubscribeFromRealTaps();
+        unsubscribeFromSimulatedTaps();
+      };
+    },
+  };
+}
+
+function createDevPhoneServices(): Services {
+  const addresses = parseBackendAddresses(process.env.EXPO_PUBLIC_DEV_BACKEND);
+  const phoneServices = createPhoneServices({
+    firebase: connectEmulators(addresses, createFirebaseClient),
+    mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '',
+    mediaBaseUrl: getMediaBaseUrl(addresses),
+  });
+  return {
+    ...phoneServices,
+    location: isRealGpsSelected ? phoneServices.location : createLocationSimulator(),
+    pushSender: createFakePushSender(addresses),
+    notifications: addSimulatedTaps(phoneServices.notifications),
+    errorReporter: noOpErrorReporter,
+  };
+}
+
+function DevApp({ services }: { services: Services }) {
+  return (
+    <DemoShell services={services} locationControls={<LocationControls />}>
+      <App services={services} />
+    </DemoShell>
+  );
+}
+
+registerApp(createDevPhoneServices(), DevApp);

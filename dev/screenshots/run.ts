@@ -1,0 +1,90 @@
+import { readdir } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { parseArgs } from 'node:util';
+import type { Browser } from 'playwright-core';
+import { CommandError, runCommand } from '../../scripts/run-command';
+import { launchBrowser } from '../../tests/support/browser/launch-browser';
+import { startPreview } from '../../tests/support/browser/preview-server';
+import type { Scenario } from './scenario';
+import { runScenario } from './run-scenario';
+import { VARIANTS, type Variant } from './variants';
+import { startBackend } from '../backend/start-backend';
+import { seedBackend } from '../seed/seed-backend';
+
+const SCENARIOS_DIRECTORY = join(__dirname, 'scenarios');
+
+interface Selection {
+  features: string[];
+  variants: Variant[];
+}
+
+/** No `requestedNames` selects all of `knownNames`. */
+function selectNames(kind: string, requestedNames: string[], knownNames: string[]): string[] {
+  const unknownName = requestedNames.find((name) => !knownNames.includes(name));
+  if (unknownName !== undefined) {
+    throw new CommandError(
+      `Unknown ${kind} "${unknownName}". Expected one of: ${knownNames.join(', ')}.`,
+    );
+  }
+  return requestedNames.length > 0 ? requestedNames : knownNames;
+}
+
+async function getSelection(features: string[], variantNames: string[]): Promise<Selection> {
+  const knownFeatures = (await readdir(SCENARIOS_DIRECTORY)).map((name) => basename(name, '.ts'));
+  const knownVariantNames = VARIANTS.map(({ name }) => name);
+  const selectedVariantNames = selectNames('variant', variantNames, knownVariantNames);
+  return {
+    features: selectNames('feature', features, knownFeatures),
+    variants: VARIANTS.filter(({ name }) => selectedVariantNames.includes(name)),
+  };
+}
+
+function reportFailure(label: string, error: unknown): void {
+  console.error(`FAILED ${label}`, error);
+  process.exitCode = 1;
+}
+
+async function captureFeature(browser: Browser, url: string, feature: string, variants: Variant[]) {
+  const moduleUrl = pathToFileURL(join(SCENARIOS_DIRECTORY, `${feature}.ts`));
+  const { scenarios }: { scenarios: Scenario[] } = await import(moduleUrl.href);
+  for (const scenario of scenarios) {
+    for (const variant of variants) {
+      const label = `${feature}/${scenario.name} (${variant.name})`;
+      await runScenario(browser, url, { feature, scenario, variant }).then(
+        () => console.log(`ok ${label}`),
+        (error: unknown) => reportFailure(label, error),
+      );
+    }
+  }
+}
+
+async function captureSelection(url: string, { features, variants }: Selection): Promise<void> {
+  const browser = await launchBrowser();
+  for (const feature of features) {
+    await captureFeature(browser, url, feature, variants).catch((error: unknown) =>
+      reportFailure(feature, error),
+    );
+  }
+  await browser.close();
+}
+
+async function captureWithOwnBackend(selection: Selection): Promise<void> {
+  const backend = await startBackend({ withBasemap: true });
+  const [preview] = await Promise.all([startPreview(backend), seedBackend(backend.addresses)]);
+  try {
+    await captureSelection(preview.url, selection);
+  } finally {
+    await preview.stop();
+    await backend.stop();
+  }
+}
+
+runCommand(async () => {
+  const { values, positionals } = parseArgs({
+    options: { url: { type: 'string' }, variants: { type: 'string' } },
+    allowPositionals: true,
+  });
+  const selection = await getSelection(positionals, values.variants?.split(',') ?? []);
+  await (values.url ? captureSelection(values.url, selection) : captureWithOwnBackend(selection));
+});

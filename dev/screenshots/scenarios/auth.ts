@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { getButton, getField } from '../../../tests/support/browser/locators';
+import { TEST_PASSWORD } from '../../seed/logins';
+import type { Scenario, ScenarioContext } from '../scenario';
+
+async function captureSignUp({ page, t, captureScreen }: ScenarioContext): Promise<void> {
+  await getButton(page, t('auth:createAccount')).click();
+  await getButton(page, t('auth:signUp')).waitFor();
+  await getField(page, t('auth:email')).fill(`sofia-${randomUUID().slice(0, 8)}@example.com`);
+  await getField(page, t('auth:password')).fill(TEST_PASSWORD);
+  await captureScreen('sign-up');
+  await getButton(page, t('auth:signUp')).click();
+}
+
+async function captureOnboarding({ page, t, captureScreen }: ScenarioContext): Promise<void> {
+  await getField(page, t('onboarding:name.label')).fill('Sofía');
+  await captureScreen('onboarding-name');
+
+  await getButton(page, t('onboarding:continue')).click();
+  await getButton(page, t('onboarding:location.allow')).waitFor();
+  await captureScreen('onboarding-location');
+
+  await getButton(page, t('onboarding:location.allow')).click();
+  await getButton(page, t('onboarding:home.save')).waitFor();
+  await captureScreen('onboarding-home');
+
+  await getButton(page, t('onboarding:home.save')).click();
+  await page.getByRole('button', { name: t('onboarding:dog.skip'), disabled: false }).waitFor();
+  await captureScreen('onboarding-dog');
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'sign-in',
+    async run({ page, t, captureScreen }) {
+      await getButton(page, t('auth:signIn')).waitFor();
+      await captureScreen('sign-in');
+
+      await getField(page, t('auth:email')).fill('ana@example.com');
+      await getField(page, t('auth:password')).fill('not her password');
+      await getButton(page, t('auth:signIn')).click();
+      await page.getByText(t('errors:wrong-credentials')).waitFor();
+      await captureScreen('sign-in-error');
+    },
+  },
+  {
+    name: 'new-account',
+    async run(context) {
+      await captureSignUp(context);
+      await captureOnboarding(context);
+    },
+  },
+];

@@ -1,0 +1,44 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { execa } from 'execa';
+import { Hono } from 'hono';
+import { LOOPBACK_HOST, type BackendAddresses } from '../../../dev/backend/addresses';
+import { findFreePort } from '../../../dev/backend/free-ports';
+import { startHttpServer } from '../../../dev/backend/http-server';
+import { EXPO_ENVIRONMENT } from '../../../scripts/expo-environment';
+import { ROOT_DIRECTORY } from '../../../scripts/paths';
+
+async function exportPreview(outputDirectory: string): Promise<void> {
+  await execa(
+    'expo',
+    ['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
+    {
+      cwd: join(ROOT_DIRECTORY, 'dev/browser'),
+      preferLocal: true,
+      env: EXPO_ENVIRONMENT,
+    },
+  );
+}
+
+/** Exports dev/browser and serves it on a free port. The returned `url` selects `addresses`. */
+export async function startPreview({ addresses }: { addresses: BackendAddresses }) {
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'crosspaws-preview-'));
+  await exportPreview(outputDirectory);
+
+  const app = new Hono();
+  app.get('*', serveStatic({ root: outputDirectory }));
+  app.get('*', serveStatic({ root: outputDirectory, path: 'index.html' }));
+  const port = await findFreePort();
+  const stopHttpServer = await startHttpServer(app, LOOPBACK_HOST, port);
+
+  const query = new URLSearchParams({ backend: JSON.stringify(addresses) });
+  return {
+    url: `http://${LOOPBACK_HOST}:${port}/?${query}`,
+    async stop(): Promise<void> {
+      await stopHttpServer();
+      await rm(outputDirectory, { recursive: true });
+    },
+  };
+}
