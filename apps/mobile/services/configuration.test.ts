@@ -1,0 +1,31 @@
+import { parseConfiguration } from './configuration';
+
+const ENVIRONMENT = {
+  EXPO_PUBLIC_FIREBASE_API_KEY: 'api-key',
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'project-id',
+  EXPO_PUBLIC_FIREBASE_APP_ID: 'app-id',
+  EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.token',
+  EXPO_PUBLIC_MEDIA_BASE_URL: 'https://media.example.com',
+};
+
+test('maps the variables to service options', () => {
+  expect(parseConfiguration(ENVIRONMENT)).toEqual({
+    firebaseOptions: { apiKey: 'api-key', projectId: 'project-id', appId: 'app-id' },
+    mapboxToken: 'pk.token',
+    mediaBaseUrl: 'https://media.example.com',
+  });
+});
+
+test.each(Object.keys(ENVIRONMENT))('names %s when it is missing', (name) => {
+  expect(() => parseConfiguration({ ...ENVIRONMENT, [name]: undefined })).toThrow(
+    `${name} is missing`,
+  );
+});
+
+test.each([
+  ['EXPO_PUBLIC_MAPBOX_TOKEN', ' ', 'is missing'],
+  ['EXPO_PUBLIC_MAPBOX_TOKEN', 'sk.secret', 'must be a public token'],
+  ['EXPO_PUBLIC_MEDIA_BASE_URL', 'http://media.example.com', 'must be an https URL'],
+])('rejects %s="%s"', (name, value, problem) => {
+  expect(() => parseConfiguration({ ...ENVIRONMENT, [name]: value })).toThrow(`${name} ${problem}`);
+});

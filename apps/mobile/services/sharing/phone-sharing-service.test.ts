@@ -1,0 +1,35 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { phoneSharingService as sharing } from './phone-sharing-service';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+function getSharedFile(): File {
+  return new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '');
+}
+
+test('a PDF is shared under fileName', async () => {
+  const printedPdf = new File(Paths.cache, 'printed.pdf');
+  printedPdf.create();
+  jest.mocked(printToFileAsync).mockResolvedValue({ uri: printedPdf.uri, numberOfPages: 1 });
+
+  await sharing.sharePdf('Luna.pdf', '<p>Rabies</p>');
+
+  expect(getSharedFile()).toMatchObject({ name: 'Luna.pdf', exists: true });
+});
+
+test('sharing the same fileName again replaces the content', async () => {
+  await sharing.shareJson('data.json', '[1, 2]');
+
+  await sharing.shareJson('data.json', '[3]');
+
+  expect(await getSharedFile().text()).toBe('[3]');
+});
+
+test('a slash in fileName is not a directory separator', async () => {
+  await sharing.shareJson('AC/DC.json', '{}');
+
+  expect(getSharedFile().name).toBe('AC-DC.json');
+});
