@@ -5,6 +5,7 @@ import type { Region } from '@crosspaws/routing/region/region';
 import { planRoute } from '@crosspaws/routing/router/plan-route';
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
+import { CommandError, runCommand } from './run-command';
 
 const USAGE = 'Usage: npm run -s routes:batch -- <extract.osm.pbf> <pairs.json>';
 
@@ -18,7 +19,9 @@ async function readPairs(path: string): Promise<Pair[]> {
     return z.array(pairSchema).parse(JSON.parse(text));
   } catch (cause) {
     const reason = cause instanceof z.ZodError ? z.prettifyError(cause) : String(cause);
-    throw new Error(`${path} is not a JSON array of {origin, destination}:\n${reason}`, { cause });
+    throw new CommandError(`${path} is not a JSON array of {origin, destination}:\n${reason}`, {
+      cause,
+    });
   }
 }
 
@@ -37,14 +40,10 @@ function measureRoute(region: Region, pair: Pair, pairIndex: number) {
   }
 }
 
-async function printRoutes([extractPath, pairsPath]: string[]): Promise<void> {
-  if (!extractPath || !pairsPath) throw new Error(USAGE);
+runCommand(async () => {
+  const [extractPath, pairsPath] = process.argv.slice(2);
+  if (!extractPath || !pairsPath) throw new CommandError(USAGE);
   const pairs = await readPairs(pairsPath);
   const region = await importRegion(extractPath);
   console.log(JSON.stringify(pairs.map((pair, index) => measureRoute(region, pair, index))));
-}
-
-printRoutes(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
 });

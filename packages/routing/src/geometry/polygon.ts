@@ -36,7 +36,7 @@ export function listPolygonSides({ outerRings, innerRings }: Polygon): Segment[]
 }
 
 /** The ascending fractions of `segment` at which it intersects one of `sides`. */
-export function listIntersectionFractions(segment: Segment, sides: Segment[]): number[] {
+function listIntersectionFractions(segment: Segment, sides: Segment[]): number[] {
   return sides
     .map((side) => findIntersectionFraction(segment, side))
     .filter(isNotNil)

@@ -3,6 +3,7 @@ import { getInteriorPosition, type Polygon } from '../geometry/polygon';
 import { projectPoint, type Position, type Projection } from '../geometry/projection';
 import { listAreas, type OsmArea } from '../osm/areas';
 import type { OsmExtract, OsmNode, OsmTags } from '../osm/read-extract';
+import type { TagFilter } from '../osm/tags';
 
 /** Centimetres. Rings are stored as JSON, where further digits only slow the load. */
 const RING_DECIMAL_COUNT = 2;
@@ -21,7 +22,7 @@ function projectRing(projection: Projection, ring: OsmNode[]): Position[] {
     .map(([x, y]) => [round(x, RING_DECIMAL_COUNT), round(y, RING_DECIMAL_COUNT)]);
 }
 
-export function projectArea(projection: Projection, { outerRings, innerRings }: OsmArea): Polygon {
+function projectArea(projection: Projection, { outerRings, innerRings }: OsmArea): Polygon {
   return {
     outerRings: outerRings.map((ring) => projectRing(projection, ring)),
     innerRings: innerRings.map((ring) => projectRing(projection, ring)),
@@ -31,7 +32,7 @@ export function projectArea(projection: Projection, { outerRings, innerRings }: 
 export function listFeatures(
   extract: OsmExtract,
   projection: Projection,
-  isMatch: (tags: OsmTags) => boolean,
+  isMatch: TagFilter,
 ): MapFeature[] {
   const areaFeatures = listAreas(extract, isMatch).map((area) => {
     const polygon = projectArea(projection, area);

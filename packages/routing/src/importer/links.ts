@@ -1,8 +1,7 @@
 import { getDistanceM } from '@crosspaws/domain/geo/point';
-import { listAreas } from '../osm/areas';
+import { listMultipolygons } from '../osm/areas';
 import type { OsmExtract, OsmNode, OsmTags } from '../osm/read-extract';
-import { isClosedBarrier, isPedestrianArea, isWalkableWay } from '../osm/walking-access';
-import { listAreaCrossings } from './area-crossings';
+import { isClosedBarrier, isWalkableWay } from '../osm/walking-access';
 
 /** A walkable straight line. Two links are connected when they share a node object. */
 export interface Link {
@@ -27,20 +26,18 @@ function linkNodes(nodes: (OsmNode | undefined)[], tags: OsmTags): Link[] {
   });
 }
 
+/**
+ * A pedestrian area is walked along its rings: a straight line across it could meet a fountain or
+ * a change of level that the data omits.
+ */
 export function listWalkableLinks(extract: OsmExtract): Link[] {
   const ways = [...extract.ways.values()].filter(({ tags }) => isWalkableWay(tags));
   const wayLinks = ways.flatMap(({ nodeIds, tags }) => {
     const nodes = nodeIds.map((id) => extract.nodes.get(id));
     return linkNodes(nodes, tags);
   });
-
-  const streets = ways.filter(({ tags }) => !isPedestrianArea(tags));
-  const streetNodeIds = new Set(streets.flatMap(({ nodeIds }) => nodeIds));
-  const areaLinks = listAreas(extract, isPedestrianArea).flatMap((area) => {
-    // A closed way's ring is among `wayLinks`; a multipolygon's member ways have no tags.
-    const rings = area.tags.type === 'multipolygon' ? [...area.outerRings, ...area.innerRings] : [];
-    const lines = [...rings, ...listAreaCrossings(area, streetNodeIds)];
-    return lines.flatMap((nodes) => linkNodes(nodes, area.tags));
-  });
-  return [...wayLinks, ...areaLinks];
+  const ringLinks = listMultipolygons(extract, isWalkableWay).flatMap((area) =>
+    [...area.outerRings, ...area.innerRings].flatMap((ring) => linkNodes(ring, area.tags)),
+  );
+  return [...wayLinks, ...ringLinks];
 }

@@ -1,5 +1,6 @@
 import { isNotNil, partition } from 'es-toolkit';
 import type { OsmExtract, OsmNode, OsmRelation, OsmTags, OsmWay } from './read-extract';
+import type { TagFilter } from './tags';
 
 const MIN_RING_NODE_COUNT = 3;
 
@@ -60,12 +61,21 @@ function createRelationArea(extract: OsmExtract, { id, tags, members }: OsmRelat
   };
 }
 
-export function listAreas(extract: OsmExtract, isMatch: (tags: OsmTags) => boolean): OsmArea[] {
+function hasOuterRing({ outerRings }: OsmArea): boolean {
+  return outerRings.length > 0;
+}
+
+export function listMultipolygons(extract: OsmExtract, isMatch: TagFilter): OsmArea[] {
+  return [...extract.relations.values()]
+    .filter(({ tags }) => tags.type === 'multipolygon' && isMatch(tags))
+    .map((relation) => createRelationArea(extract, relation))
+    .filter(hasOuterRing);
+}
+
+export function listAreas(extract: OsmExtract, isMatch: TagFilter): OsmArea[] {
   const wayAreas = [...extract.ways.values()]
     .filter(({ nodeIds, tags }) => isClosed(nodeIds) && isMatch(tags))
-    .map((way) => createWayArea(extract, way));
-  const relationAreas = [...extract.relations.values()]
-    .filter(({ tags }) => tags.type === 'multipolygon' && isMatch(tags))
-    .map((relation) => createRelationArea(extract, relation));
-  return [...wayAreas, ...relationAreas].filter(({ outerRings }) => outerRings.length > 0);
+    .map((way) => createWayArea(extract, way))
+    .filter(hasOuterRing);
+  return [...wayAreas, ...listMultipolygons(extract, isMatch)];
 }

@@ -13,6 +13,8 @@ const DENIED_ACCESS_VALUES = [
   'psv',
 ];
 
+export type TagFilter = (tags: OsmTags) => boolean;
+
 export function isOneOf(value: string | undefined, values: string[]): boolean {
   return value !== undefined && values.includes(value);
 }

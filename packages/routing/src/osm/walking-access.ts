@@ -46,11 +46,6 @@ export function isWalkableWay(tags: OsmTags): boolean {
   return WALKABLE_HIGHWAYS.includes(highway) && motorroad !== 'yes';
 }
 
-export function isPedestrianArea(tags: OsmTags): boolean {
-  const isArea = tags.area === 'yes' || tags.type === 'multipolygon';
-  return isArea && isOneOf(tags.highway, ['pedestrian', 'footway']) && isWalkableWay(tags);
-}
-
 /** A gate is open and a wall is closed, unless their tags say otherwise. */
 export function isClosedBarrier(tags: OsmTags): boolean {
   const { barrier, foot, access, locked } = tags;
