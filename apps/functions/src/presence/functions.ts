@@ -1,0 +1,13 @@
+import { setPresenceContract } from '@crosspaws/domain/presence/sharing';
+import { createScheduledJob } from '../core/background';
+import { createCallable } from '../core/callable';
+import type { ServicesProvider } from '../core/services';
+import { sweepPresence } from './end-sharing';
+import { setPresence } from './set-presence';
+
+export function createPresenceFunctions(getServices: ServicesProvider) {
+  return {
+    setPresence: createCallable(getServices, setPresenceContract, setPresence),
+    sweepPresence: createScheduledJob(getServices, 'every 1 minutes', sweepPresence),
+  };
+}

@@ -1,0 +1,38 @@
+import { sharingChoiceSchema, sharingStatusSchema } from '@crosspaws/domain/presence/sharing';
+import { z } from 'zod';
+import { useSharingStore } from '../../stores/sharing-store';
+import { defineStoredValue } from './stored-value';
+import type { UserContext } from './user-context';
+
+const FORMAT_VERSION = 1;
+
+const storedSharing = defineStoredValue(
+  'sharing',
+  FORMAT_VERSION,
+  z.object({
+    choice: sharingChoiceSchema,
+    period: sharingStatusSchema.extend({ sharingId: z.string(), updatedAt: z.number() }).nullable(),
+    pendingStopIds: z.array(z.string()),
+  }),
+);
+
+export async function saveSharing(context: UserContext): Promise<void> {
+  const { uid, choice, period, startingId, pendingStopIds } = useSharingStore.getState();
+  if (uid !== context.uid) return;
+  // If the process ends before a start's reply, the next one stops that period.
+  const stopIds = startingId ? [...pendingStopIds, startingId] : pendingStopIds;
+  await storedSharing.writeValue(context, { choice, period, pendingStopIds: stopIds });
+}
+
+export function resetSharing(): void {
+  useSharingStore.setState(useSharingStore.getInitialState());
+}
+
+/** Loads the user's stored state, unless this process already has. */
+export async function restoreSharing(context: UserContext): Promise<void> {
+  const isRestored = () => useSharingStore.getState().uid === context.uid;
+  if (isRestored()) return;
+  resetSharing();
+  const storedState = await storedSharing.readValue(context);
+  if (!isRestored()) useSharingStore.setState({ ...storedState, uid: context.uid });
+}

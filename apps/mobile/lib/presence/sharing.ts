@@ -1,0 +1,162 @@
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { SECOND_MS } from '@crosspaws/domain/core/time';
+import {
+  isPresenceUpdateDue,
+  setPresenceContract,
+  type SharingChoice,
+} from '@crosspaws/domain/presence/sharing';
+import { MAX_FIX_AGE_MS } from '@crosspaws/domain/walking/fix-filter';
+import { randomUUID } from 'expo-crypto';
+import type { z } from 'zod';
+import type { LocationFix } from '../../services/location/location-service';
+import { useSessionStore } from '../../stores/session-store';
+import { useSharingStore } from '../../stores/sharing-store';
+import { callFunction } from '../firebase/call-function';
+import { saveSharing } from './sharing-storage';
+import { isSharingExpired, stopSharing } from './stop-sharing';
+import { reportIfUnexpected, type UserContext } from './user-context';
+
+/** Allows a fix taken indoors, whose error still cannot move it out of the privacy zone. */
+const MAX_SHARED_ACCURACY_M = 100;
+const MAX_REUSED_FIX_AGE_MS = 5 * SECOND_MS;
+
+function isShareable(fix: LocationFix, maxAgeMs: number): boolean {
+  return fix.accuracyM <= MAX_SHARED_ACCURACY_M && Date.now() - fix.timestamp <= maxAgeMs;
+}
+
+async function requestShareableFix({ services }: UserContext): Promise<LocationFix> {
+  const fix = await services.location.getCurrentFix();
+  if (!isShareable(fix, MAX_FIX_AGE_MS)) throw new CallableError('location-unavailable');
+  return fix;
+}
+
+async function requestStatus(
+  { services }: UserContext,
+  input: z.input<typeof setPresenceContract.input>,
+) {
+  const status = await callFunction(services.firebase, setPresenceContract, input);
+  if (!status) throw new CallableError('sharing-ended');
+  return status;
+}
+
+function isStarting(sharingId: string): boolean {
+  return useSharingStore.getState().startingId === sharingId;
+}
+
+async function sendStart(
+  context: UserContext,
+  sharingId: string,
+  choice: SharingChoice,
+): Promise<void> {
+  const knownFix = useSessionStore.getState().fix;
+  const isReusable = knownFix && isShareable(knownFix, MAX_REUSED_FIX_AGE_MS);
+  const fix = isReusable ? knownFix : await requestShareableFix(context);
+  if (!isStarting(sharingId)) return;
+
+  const updatedAt = Date.now();
+  const status = await requestStatus(context, { action: 'start', sharingId, fix, ...choice });
+  if (!isStarting(sharingId)) return;
+  useSharingStore.setState({
+    period: { ...status, sharingId, updatedAt },
+    startingId: null,
+    lastSentFix: fix,
+  });
+  await saveSharing(context);
+}
+
+async function startPeriod(context: UserContext, choice: SharingChoice): Promise<void> {
+  const sharingId = randomUUID();
+  useSharingStore.setState({ choice, startingId: sharingId });
+  await saveSharing(context);
+  try {
+    await sendStart(context, sharingId, choice);
+  } catch (error) {
+    if (!isStarting(sharingId)) return;
+    // The start may have committed although its reply was lost.
+    void stopSharing(context);
+    throw error;
+  }
+}
+
+async function changePeriod(
+  context: UserContext,
+  sharingId: string,
+  choice: SharingChoice,
+): Promise<void> {
+  const findPeriod = () => {
+    const { period } = useSharingStore.getState();
+    return period?.sharingId === sharingId ? period : null;
+  };
+  try {
+    const status = await requestStatus(context, { action: 'change', sharingId, ...choice });
+    const period = findPeriod();
+    if (period) useSharingStore.setState({ choice, period: { ...period, ...status } });
+    await saveSharing(context);
+  } catch (error) {
+    // After a lost reply the audience is unknown, and may be wider than the one on screen.
+    if (findPeriod()) void stopSharing(context);
+    throw error;
+  }
+}
+
+/**
+ * Starts sharing, or changes the dogs or the audience of the current period. Never queued: a
+ * failure throws `CallableError` and leaves sharing off.
+ */
+export async function shareLocation(
+  context: UserContext,
+  { dogIds, visibility }: SharingChoice,
+): Promise<void> {
+  if (useSharingStore.getState().startingId || isSharingExpired()) void stopSharing(context);
+  const { period } = useSharingStore.getState();
+  if (period) return changePeriod(context, period.sharingId, { dogIds, visibility });
+  if (!useSessionStore.getState().isOnline) throw new CallableError('unavailable');
+  return startPeriod(context, { dogIds, visibility });
+}
+
+/** Makes "Friends only" the remembered audience. The server restricts a running period itself. */
+export async function restrictRememberedAudience(context: UserContext): Promise<void> {
+  useSharingStore.setState(({ choice }) => ({ choice: { ...choice, visibility: 'friends' } }));
+  await saveSharing(context);
+}
+
+async function sendUpdate(context: UserContext, fix: LocationFix): Promise<void> {
+  if (isSharingExpired()) return stopSharing(context);
+  const { period } = useSharingStore.getState();
+  if (!period) return;
+  const isCurrent = () => useSharingStore.getState().period === period;
+
+  const updatedAt = Date.now();
+  useSharingStore.setState({ lastSentFix: fix });
+  try {
+    const status = await requestStatus(context, {
+      action: 'update',
+      sharingId: period.sharingId,
+      fix,
+    });
+    if (!isCurrent()) return;
+    useSharingStore.setState({ period: { ...period, ...status, updatedAt } });
+    await (status.visibility === 'friends'
+      ? restrictRememberedAudience(context)
+      : saveSharing(context));
+  } catch (error) {
+    const code = reportIfUnexpected(context, error);
+    if (code === 'sharing-ended' && isCurrent()) await stopSharing(context);
+  }
+}
+
+/** The single update when the Map tab opens. Does nothing unless sharing; never rejects. */
+export async function publishCurrentPosition(context: UserContext): Promise<void> {
+  if (!useSharingStore.getState().period) return;
+  try {
+    await sendUpdate(context, await requestShareableFix(context));
+  } catch (error) {
+    reportIfUnexpected(context, error);
+  }
+}
+
+/** Publishes a walk's filtered fix every 20 s or 25 m. Does nothing unless sharing. */
+export async function publishWalkFix(context: UserContext, fix: LocationFix): Promise<void> {
+  if (isPresenceUpdateDue(useSharingStore.getState().lastSentFix, fix))
+    await sendUpdate(context, fix);
+}

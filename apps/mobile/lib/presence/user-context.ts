@@ -1,0 +1,16 @@
+import type { ErrorCode } from '@crosspaws/domain/core/errors';
+import { toCallableError } from '../firebase/errors';
+import type { Session } from '../offline/session';
+
+/** The part of a `Session` that a headless launch has too. */
+export type UserContext = Pick<Session, 'uid' | 'services'>;
+
+/** For unattended calls, where a network failure or a rejection is routine. Returns the code. */
+export function reportIfUnexpected(
+  { services }: Pick<UserContext, 'services'>,
+  error: unknown,
+): ErrorCode {
+  const { code } = toCallableError(error);
+  if (code === 'unexpected' || code === 'invalid-input') services.errorReporter.report(error);
+  return code;
+}

@@ -1,0 +1,48 @@
+import { getPrimaryTemperament } from '@crosspaws/domain/dogs/temperament';
+import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
+import type { ProximityAlert } from '@crosspaws/domain/walking/proximity';
+import { i18n } from '../i18n/i18n';
+
+const MAX_NAMED_DOG_COUNT = 3;
+
+type AlertDog = ProximityAlert['dogs'][number];
+
+export interface AlertText {
+  title: string;
+  body: string;
+}
+
+function formatTemperament(dog: AlertDog): string {
+  const temperament = getPrimaryTemperament(dog.temperament);
+  if (!temperament) return i18n.t('alert.noTemperament', { ns: 'proximity' });
+  return i18n.t(`temperament.${temperament}`, { ns: 'dogs' });
+}
+
+function formatDogs(dogs: AlertDog[]): AlertText {
+  const t = i18n.getFixedT(null, 'proximity');
+  if (dogs.length === 1) {
+    const [dog] = dogs;
+    return {
+      title: t(`alert.title.${dog.direction}`, { name: dog.name }),
+      body: `${formatTemperament(dog)}.`,
+    };
+  }
+  const sentences: string[] = dogs
+    .slice(0, MAX_NAMED_DOG_COUNT)
+    .map((dog) =>
+      t(`alert.groupMember.${dog.direction}`, {
+        name: dog.name,
+        temperament: formatTemperament(dog),
+      }),
+    );
+  const unnamedCount = dogs.length - sentences.length;
+  if (unnamedCount > 0) sentences.push(t('alert.groupRest', { dogCount: unnamedCount }));
+  return { title: t('alert.groupTitle', { dogCount: dogs.length }), body: sentences.join(' ') };
+}
+
+/** Gives no distance: a shared point is 30–80 m from its dog. */
+export function formatProximityAlert({ dogs }: ProximityAlert): AlertText {
+  const { title, body } = formatDogs(dogs);
+  if (!dogs.some(hasWarningTemperament)) return { title, body };
+  return { title, body: `${body} ${i18n.t('alert.warning', { ns: 'proximity' })}` };
+}

@@ -1,0 +1,38 @@
+import type { ProximityAlert } from '@crosspaws/domain/walking/proximity';
+import { AccessibilityInfo, AppState } from 'react-native';
+import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { i18n } from '../i18n/i18n';
+import type { UserContext } from '../presence/user-context';
+import { formatProximityAlert, type AlertText } from './alert-text';
+
+const t = i18n.getFixedT(null, 'proximity');
+
+/** Tells the screen reader while the app is on screen, and shows a local notification otherwise. */
+async function announceText({ services }: UserContext, text: AlertText): Promise<void> {
+  if (AppState.currentState === 'active') {
+    AccessibilityInfo.announceForAccessibility(`${text.title}. ${text.body}`);
+    return;
+  }
+  await services.notifications.showProximityAlert(text).catch(services.errorReporter.report);
+}
+
+export async function announceAlert(context: UserContext, alert: ProximityAlert): Promise<void> {
+  const { system, errorReporter } = context.services;
+  if (AppState.currentState === 'active') {
+    useRouteProgressStore.setState({ alert });
+    await system.playWarningVibration().catch(errorReporter.report);
+  }
+  await announceText(context, formatProximityAlert(alert));
+}
+
+export function announceArrival(context: UserContext, name: string): Promise<void> {
+  return announceText(context, { title: t('arrival.title', { name }), body: t('arrival.body') });
+}
+
+export function announceIdleEnd(context: UserContext): Promise<void> {
+  return announceText(context, { title: t('idle.title'), body: t('idle.body') });
+}
+
+export function dismissAlert(): void {
+  useRouteProgressStore.setState({ alert: null });
+}

@@ -1,0 +1,94 @@
+import { SECOND_MS } from '@crosspaws/domain/core/time';
+import type { Point } from '@crosspaws/domain/geo/point';
+import { getBlockedUids } from '@crosspaws/domain/moderation/block';
+import type { Presence } from '@crosspaws/domain/presence/presence';
+import { NEARBY_RADIUS_M } from '@crosspaws/domain/walking/crossed-dogs';
+import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
+import type { Route } from '@crosspaws/domain/walking/route';
+import { AppState } from 'react-native';
+import { useRouteProgressStore, type DogFeed } from '../../stores/route-progress-store';
+import { QUERY_CENTER_STEP_M, useSessionStore } from '../../stores/session-store';
+import type { ListQuery } from '../firebase/live-query';
+import { fetchDocuments } from '../firebase/read-documents';
+import { getBlocksQuery } from '../moderation/block-queries';
+import {
+  getFriendPresenceQuery,
+  getPublicPresenceQuery,
+  getRoutePresenceQuery,
+} from '../presence/presence-queries';
+import { reportIfUnexpected, type UserContext } from '../presence/user-context';
+
+const POLL_INTERVAL_MS = 15 * SECOND_MS;
+/** Far more owners than fit in the few tiles around one walker. */
+const CLOSE_LIMIT = 2000;
+
+/** What decides a walk's queries. `route` is null when there is none left to follow. */
+export interface FeedScope {
+  center: Point;
+  route: Route | null;
+}
+
+/** Null outside a walk, and until any position is known. */
+export function getFeedScope(): FeedScope | null {
+  const { walk, route } = useRouteProgressStore.getState();
+  const center = useSessionStore.getState().queryCenter ?? walk?.movedTo ?? route?.polyline[0];
+  if (!walk || !center) return null;
+  return { center, route: walk.hasArrived ? null : route };
+}
+
+/** The dogs that can cause an alert have their own query, so that distant ones cannot fill its limit. */
+export function getCloseQuery({ center }: FeedScope): ListQuery<Presence> {
+  return getPublicPresenceQuery(
+    [{ center, radiusM: QUERY_CENTER_STEP_M + PROXIMITY_RADIUS_M }],
+    CLOSE_LIMIT,
+  );
+}
+
+export function getDistantQuery({ center, route }: FeedScope): ListQuery<Presence> {
+  if (route) return getRoutePresenceQuery(route);
+  return getPublicPresenceQuery([{ center, radiusM: QUERY_CENTER_STEP_M + NEARBY_RADIUS_M }]);
+}
+
+export function updateFeed(values: Partial<DogFeed>): void {
+  useRouteProgressStore.setState(({ feed }) => ({ feed: { ...feed, ...values } }));
+}
+
+/** Reads the parts of the feed that depend on the user instead of on an area. */
+export async function fetchViewerFeed({ uid, services }: UserContext) {
+  const [friends, blocks] = await Promise.all([
+    fetchDocuments(services, getFriendPresenceQuery(uid)),
+    fetchDocuments(services, getBlocksQuery(uid)),
+  ]);
+  return { friends, blockedUids: getBlockedUids(blocks, uid) };
+}
+
+async function fetchFeed(context: UserContext, scope: FeedScope): Promise<Partial<DogFeed>> {
+  const isOnScreen = AppState.currentState === 'active';
+  const [viewerFeed, close, distant] = await Promise.all([
+    fetchViewerFeed(context),
+    fetchDocuments(context.services, getCloseQuery(scope)),
+    isOnScreen ? fetchDocuments(context.services, getDistantQuery(scope)) : [],
+  ]);
+  return { ...viewerFeed, close, distant };
+}
+
+/** A throttled read for when listeners deliver nothing: in the background, or after a failure. */
+export async function pollDogFeed(context: UserContext): Promise<void> {
+  const scope = getFeedScope();
+  const { feed } = useRouteProgressStore.getState();
+  const requestedAt = Date.now();
+  if (!scope || feed.isLive || requestedAt - feed.requestedAt < POLL_INTERVAL_MS) return;
+
+  updateFeed({ requestedAt });
+  const results = await fetchFeed(context, scope).catch((error: unknown) => {
+    reportIfUnexpected(context, error);
+    return null;
+  });
+  const latestFeed = useRouteProgressStore.getState().feed;
+  const isSuperseded = latestFeed.isLive || latestFeed.requestedAt !== requestedAt;
+  if (isSuperseded) return;
+  useRouteProgressStore.setState({
+    feed: { ...latestFeed, ...results },
+    dogsStatus: results ? 'current' : 'stale',
+  });
+}

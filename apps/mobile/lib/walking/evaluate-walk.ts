@@ -1,0 +1,80 @@
+import { SECOND_MS } from '@crosspaws/domain/core/time';
+import type { ActiveDog } from '@crosspaws/domain/presence/presence';
+import { listVisibleDogs } from '@crosspaws/domain/presence/visible-dogs';
+import {
+  listCrossedDogs,
+  listDogsByDistance,
+  type ListedDog,
+} from '@crosspaws/domain/walking/crossed-dogs';
+import { MAX_FIX_AGE_MS } from '@crosspaws/domain/walking/fix-filter';
+import { getPointAtOffset } from '@crosspaws/domain/walking/polyline';
+import { findProximityAlert, recordEncounters } from '@crosspaws/domain/walking/proximity';
+import { getTravelHeadingDeg, type Walk } from '@crosspaws/domain/walking/walk';
+import { isEqual } from 'es-toolkit/predicate';
+import { useRouteProgressStore, type LocationStatus } from '../../stores/route-progress-store';
+import { useSessionStore } from '../../stores/session-store';
+import type { UserContext } from '../presence/user-context';
+import { announceAlert } from './announcements';
+import { saveWalk } from './walk-storage';
+
+const BANNER_DURATION_MS = 30 * SECOND_MS;
+
+function reuseIfEqual<T>(previous: T | undefined, next: T): T {
+  return previous !== undefined && isEqual(previous, next) ? previous : next;
+}
+
+function getLocationStatus(now: number): LocationStatus {
+  const { locationPermission } = useSessionStore.getState();
+  // An "Allow once" permission returns to `undetermined` when it lapses.
+  if (locationPermission === 'denied' || locationPermission === 'undetermined') return 'denied';
+  if (locationPermission === 'approximate') return 'approximate';
+  return now - useRouteProgressStore.getState().signalAt > MAX_FIX_AGE_MS ? 'lost' : 'ok';
+}
+
+function getActiveDogs(uid: string, now: number): ActiveDog[] {
+  const { feed, activeDogs } = useRouteProgressStore.getState();
+  const { close, distant, friends, blockedUids } = feed;
+  if (!blockedUids) return activeDogs;
+  const previousDogs = new Map(activeDogs.map((dog) => [dog.id, dog]));
+  const dogs = listVisibleDogs([...close, ...distant, ...friends], { uid, blockedUids }, now);
+  const stableDogs = dogs.map((dog) => reuseIfEqual(previousDogs.get(dog.id), dog));
+  return reuseIfEqual(activeDogs, stableDogs);
+}
+
+function getListedDogs({ progressM, hasArrived }: Walk, dogs: ActiveDog[]): ListedDog[] {
+  const { route, fixFilter } = useRouteProgressStore.getState();
+  const fix = fixFilter.fix ?? useSessionStore.getState().fix;
+  if (!route || hasArrived) return fix ? listDogsByDistance(fix, dogs) : [];
+  const position = fix ?? getPointAtOffset(route.polyline, progressM);
+  return listCrossedDogs(route, dogs, { position, progressM });
+}
+
+async function raiseAlert(context: UserContext, now: number): Promise<void> {
+  const { walk, route, fixFilter, activeDogs, locationStatus } = useRouteProgressStore.getState();
+  const { fix } = fixFilter;
+  if (!walk || !fix || locationStatus !== 'ok') return;
+  const walker = { ...fix, headingDeg: getTravelHeadingDeg(walk, route, fix) };
+  const alert = findProximityAlert(activeDogs, walker, walk.encounters, now);
+  if (!alert) return;
+
+  useRouteProgressStore.setState({
+    walk: { ...walk, encounters: recordEncounters(walk.encounters, alert) },
+  });
+  await Promise.all([saveWalk(context), announceAlert(context, alert)]);
+}
+
+/** Derives what the screen shows from the latest fix, Presence and time, then alerts if needed. */
+export async function evaluateWalk(context: UserContext): Promise<void> {
+  const { walk, alert, listedDogs, dogsStatus } = useRouteProgressStore.getState();
+  if (!walk) return;
+  const now = Date.now();
+  const activeDogs = getActiveDogs(context.uid, now);
+  useRouteProgressStore.setState({
+    activeDogs,
+    listedDogs: reuseIfEqual(listedDogs, getListedDogs(walk, activeDogs)),
+    dogsStatus: useSessionStore.getState().isOnline ? dogsStatus : 'stale',
+    locationStatus: getLocationStatus(now),
+    alert: alert && now - alert.raisedAt < BANNER_DURATION_MS ? alert : null,
+  });
+  await raiseAlert(context, now);
+}

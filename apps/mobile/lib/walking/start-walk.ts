@@ -1,0 +1,51 @@
+import { CallableError, type ErrorCode } from '@crosspaws/domain/core/errors';
+import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
+import type { Destination } from '@crosspaws/domain/walking/destination';
+import type { Route } from '@crosspaws/domain/walking/route';
+import { createWalk } from '@crosspaws/domain/walking/walk';
+import { resetRouteProgress } from '../../stores/route-progress-store';
+import { useSessionStore } from '../../stores/session-store';
+import { i18n } from '../i18n/i18n';
+import type { UserContext } from '../presence/user-context';
+import { updateWalk } from './update-walk';
+import { saveWalk } from './walk-storage';
+
+interface WalkPlan {
+  /** Null for "Just walk". */
+  destination: Destination | null;
+  /** Without a route or a `routeErrorCode`, the walk requests its route itself. */
+  route?: Route | null;
+  routeErrorCode?: ErrorCode | null;
+  /** Set when `route` is a detour. */
+  avoidance?: Avoidance | null;
+}
+
+export function startLocationTask({ services }: UserContext): Promise<void> {
+  const t = i18n.getFixedT(null, 'proximity');
+  return services.location.startTrackingTask({
+    title: t('tracking.title'),
+    body: t('tracking.body'),
+  });
+}
+
+/** Leaves sharing as it is. Throws `location-unavailable` when tracking cannot start. */
+export async function startWalk(
+  context: UserContext,
+  { destination, route = null, routeErrorCode = null, avoidance = null }: WalkPlan,
+): Promise<void> {
+  const { uid, services } = context;
+  const now = Date.now();
+  // The walk comes first, because the location task stops itself when it finds none.
+  const walk = createWalk({ destination, avoidance, routeErrorCode }, now);
+  resetRouteProgress({ uid, walk, route, signalAt: now });
+  try {
+    await startLocationTask(context);
+  } catch (cause) {
+    resetRouteProgress({ uid });
+    throw new CallableError('location-unavailable', { cause });
+  } finally {
+    await saveWalk(context);
+  }
+  const { fix } = useSessionStore.getState();
+  updateWalk(context, fix ? [fix] : []).catch(services.errorReporter.report);
+}

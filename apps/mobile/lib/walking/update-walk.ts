@@ -1,0 +1,59 @@
+import { SECOND_MS } from '@crosspaws/domain/core/time';
+import { filterFix } from '@crosspaws/domain/walking/fix-filter';
+import { isRouteRequestDue } from '@crosspaws/domain/walking/reroute';
+import { advanceWalk, isWalkIdle, type Walk } from '@crosspaws/domain/walking/walk';
+import type { LocationFix } from '../../services/location/location-service';
+import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { recordFix } from '../../stores/session-store';
+import { publishWalkFix } from '../presence/sharing';
+import type { UserContext } from '../presence/user-context';
+import { announceArrival, announceIdleEnd } from './announcements';
+import { pollDogFeed } from './dog-feed';
+import { endWalk } from './end-walk';
+import { evaluateWalk } from './evaluate-walk';
+import { reloadRoute } from './walk-route';
+import { saveWalk } from './walk-storage';
+
+const SAVE_INTERVAL_MS = 15 * SECOND_MS;
+
+/** `acceptedFix` is the latest of `fixes` that passed the filter. */
+function applyFixes(initialWalk: Walk, fixes: LocationFix[], now: number) {
+  const { route, fixFilter: initialFilter } = useRouteProgressStore.getState();
+  let fixFilter = initialFilter;
+  let walk = initialWalk;
+  let acceptedFix: LocationFix | null = null;
+  for (const fix of fixes) {
+    const previousFix = fixFilter.fix;
+    fixFilter = filterFix(fixFilter, fix, now);
+    if (!fixFilter.fix || fixFilter.fix === previousFix) continue;
+    acceptedFix = fixFilter.fix;
+    walk = advanceWalk(walk, route, acceptedFix, previousFix);
+  }
+  useRouteProgressStore.setState(acceptedFix ? { fixFilter, walk, signalAt: now } : { fixFilter });
+  if (acceptedFix) recordFix(acceptedFix);
+  return { walk, acceptedFix };
+}
+
+/**
+ * One step of the walk, run for each location callback and, with no `fixes`, by a timer. It
+ * resolves when all its work has, since Android suspends a background app after that. Calls may
+ * overlap, so a slow request delays neither progress nor alerts.
+ */
+export async function updateWalk(context: UserContext, fixes: LocationFix[] = []): Promise<void> {
+  const { walk: previousWalk, route, savedAt } = useRouteProgressStore.getState();
+  if (!previousWalk) return;
+  const now = Date.now();
+  if (isWalkIdle(previousWalk, now)) {
+    await Promise.all([endWalk(context, 'idle'), announceIdleEnd(context)]);
+    return;
+  }
+
+  const { walk, acceptedFix } = applyFixes(previousWalk, fixes, now);
+  const reachedDestination = walk.hasArrived && !previousWalk.hasArrived ? walk.destination : null;
+  const tasks = [pollDogFeed(context).then(() => evaluateWalk(context))];
+  if (acceptedFix) tasks.push(publishWalkFix(context, acceptedFix));
+  if (acceptedFix && isRouteRequestDue(walk, route, now)) tasks.push(reloadRoute(context));
+  if (reachedDestination) tasks.push(announceArrival(context, reachedDestination.name));
+  if (reachedDestination || now - savedAt >= SAVE_INTERVAL_MS) tasks.push(saveWalk(context));
+  await Promise.all(tasks);
+}

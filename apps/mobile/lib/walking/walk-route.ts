@@ -1,0 +1,74 @@
+import { CallableError } from '@crosspaws/domain/core/errors';
+import type { Destination } from '@crosspaws/domain/walking/destination';
+import type { Detour } from '@crosspaws/domain/walking/detour';
+import { recordRouteRequest, resetProgress } from '@crosspaws/domain/walking/reroute';
+import type { Route } from '@crosspaws/domain/walking/route';
+import type { Walk } from '@crosspaws/domain/walking/walk';
+import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useSessionStore } from '../../stores/session-store';
+import { reportIfUnexpected, type UserContext } from '../presence/user-context';
+import { evaluateWalk } from './evaluate-walk';
+import { fetchDetour, fetchRoute } from './route-requests';
+import { saveWalk } from './walk-storage';
+
+async function replaceRoute(context: UserContext, walk: Walk, route: Route): Promise<void> {
+  useRouteProgressStore.setState({ walk: resetProgress(walk), route, isLoadingRoute: false });
+  await Promise.all([saveWalk(context), evaluateWalk(context)]);
+}
+
+async function fetchNextRoute(
+  context: UserContext,
+  walk: Walk,
+  destination: Destination,
+): Promise<Route> {
+  const { route } = useRouteProgressStore.getState();
+  const origin = useSessionStore.getState().fix;
+  if (!origin) throw new CallableError('location-unavailable');
+  const { avoidance, progressM } = walk;
+  if (!route || !avoidance) return fetchRoute(context, origin, destination);
+  const detour = await fetchDetour(context, { origin, destination, route, progressM, avoidance });
+  return detour.route;
+}
+
+/**
+ * Requests a route from the current position. Never rejects: a failure keeps the loaded route and
+ * sets the walk's `routeErrorCode`.
+ */
+export async function reloadRoute(context: UserContext): Promise<void> {
+  const { walk, route, isLoadingRoute } = useRouteProgressStore.getState();
+  if (!walk?.destination || isLoadingRoute) return;
+  const { startedAt } = walk;
+
+  /** Null when the walk ended, or took a detour, during the request. */
+  function findWaitingWalk(): Walk | null {
+    const state = useRouteProgressStore.getState();
+    return state.walk?.startedAt === startedAt && state.route === route ? state.walk : null;
+  }
+
+  useRouteProgressStore.setState({
+    walk: recordRouteRequest(walk, Date.now()),
+    isLoadingRoute: true,
+  });
+  try {
+    const nextRoute = await fetchNextRoute(context, walk, walk.destination);
+    const waitingWalk = findWaitingWalk();
+    if (waitingWalk) await replaceRoute(context, waitingWalk, nextRoute);
+  } catch (error) {
+    const routeErrorCode = reportIfUnexpected(context, error);
+    const waitingWalk = findWaitingWalk();
+    if (!waitingWalk) return;
+    useRouteProgressStore.setState({
+      walk: { ...waitingWalk, routeErrorCode },
+      isLoadingRoute: false,
+    });
+  }
+}
+
+/** Switches the running walk to `detour`, whose avoidance then applies to every reroute. */
+export async function applyDetour(
+  context: UserContext,
+  { route, avoidance }: Detour,
+): Promise<void> {
+  const { walk } = useRouteProgressStore.getState();
+  if (walk && !walk.hasArrived) await replaceRoute(context, { ...walk, avoidance }, route);
+}

@@ -1,0 +1,103 @@
+import { SECOND_MS } from '@crosspaws/domain/core/time';
+import { AppState } from 'react-native';
+import { resetRouteProgress, useRouteProgressStore } from '../../stores/route-progress-store';
+import { useSessionStore } from '../../stores/session-store';
+import { useSharingStore } from '../../stores/sharing-store';
+import { resetSharing, restoreSharing } from '../presence/sharing-storage';
+import { maintainSharing, sendPendingStops, stopSharing } from '../presence/stop-sharing';
+import type { UserContext } from '../presence/user-context';
+import { getFeedScope } from './dog-feed';
+import { createDogListeners } from './dog-listeners';
+import { endWalk } from './end-walk';
+import { startLocationTask } from './start-walk';
+import { updateWalk } from './update-walk';
+import { reloadRoute } from './walk-route';
+import { restoreWalk } from './walk-storage';
+
+/** Notices what no fix announces: a lost signal, expired Presence, the end of a sharing period. */
+const TICK_INTERVAL_MS = 5 * SECOND_MS;
+
+async function runTick(context: UserContext): Promise<void> {
+  const isDenied = useSessionStore.getState().locationPermission === 'denied';
+  const mustStopSharing = isDenied && useSharingStore.getState().period !== null;
+  await Promise.all([
+    mustStopSharing ? stopSharing(context) : maintainSharing(context),
+    updateWalk(context),
+  ]);
+}
+
+/** The system ends tracking with the process, and when the permission is revoked. */
+async function resumeLocationTask(context: UserContext): Promise<void> {
+  const isGranted = useSessionStore.getState().locationPermission === 'granted';
+  const isWalking = useRouteProgressStore.getState().walk !== null;
+  if (isWalking && isGranted && AppState.currentState === 'active')
+    await startLocationTask(context);
+}
+
+async function retryRequests(context: UserContext): Promise<void> {
+  const needsRoute = useRouteProgressStore.getState().walk?.routeErrorCode === 'unavailable';
+  await Promise.all([sendPendingStops(context), needsRoute && reloadRoute(context)]);
+}
+
+/** Returns the disconnect function. */
+function connectToDevice(context: UserContext): () => void {
+  const { report } = context.services.errorReporter;
+  const dogListeners = createDogListeners(context);
+
+  function syncListeners(): void {
+    dogListeners.setScope(AppState.currentState === 'background' ? null : getFeedScope());
+  }
+
+  function handleDeviceChange(): void {
+    runTick(context).catch(report);
+    resumeLocationTask(context).catch(report);
+    syncListeners();
+  }
+
+  const timer = setInterval(() => runTick(context).catch(report), TICK_INTERVAL_MS);
+  const appStateSubscription = AppState.addEventListener('change', handleDeviceChange);
+  const unsubscribeFromWalk = useRouteProgressStore.subscribe(syncListeners);
+  const unsubscribeFromSession = useSessionStore.subscribe((state, previousState) => {
+    if (state.queryCenter !== previousState.queryCenter) syncListeners();
+    if (state.locationPermission !== previousState.locationPermission) handleDeviceChange();
+    if (state.isOnline && !previousState.isOnline) retryRequests(context).catch(report);
+    if (!state.isOnline && previousState.isOnline) runTick(context).catch(report);
+  });
+  handleDeviceChange();
+
+  return () => {
+    clearInterval(timer);
+    appStateSubscription.remove();
+    unsubscribeFromWalk();
+    unsubscribeFromSession();
+    dogListeners.setScope(null);
+  };
+}
+
+/**
+ * Restores the user's walk and sharing period, and keeps them current while the UI is mounted.
+ * The returned stop function ends neither: the location task continues them.
+ */
+export function connectWalkSession(context: UserContext): () => void {
+  let isStopped = false;
+  let disconnect: (() => void) | undefined;
+
+  async function restoreAndConnect(): Promise<void> {
+    await Promise.all([restoreSharing(context), restoreWalk(context)]);
+    if (!isStopped) disconnect = connectToDevice(context);
+  }
+
+  restoreAndConnect().catch(context.services.errorReporter.report);
+  return () => {
+    isStopped = true;
+    disconnect?.();
+  };
+}
+
+/** Ends the walk and sharing. Await it before signing out, because the stop needs the user's token. */
+export async function closeWalkSession(context: UserContext): Promise<void> {
+  const isWalking = useRouteProgressStore.getState().walk !== null;
+  await (isWalking ? endWalk(context) : stopSharing(context));
+  resetRouteProgress();
+  resetSharing();
+}

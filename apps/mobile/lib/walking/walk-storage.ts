@@ -1,0 +1,30 @@
+import { getRouteContract } from '@crosspaws/domain/walking/route';
+import { walkSchema } from '@crosspaws/domain/walking/walk';
+import { z } from 'zod';
+import { resetRouteProgress, useRouteProgressStore } from '../../stores/route-progress-store';
+import { defineStoredValue } from '../presence/stored-value';
+import type { UserContext } from '../presence/user-context';
+
+const FORMAT_VERSION = 1;
+
+const storedWalk = defineStoredValue(
+  'walk',
+  FORMAT_VERSION,
+  z.object({ walk: walkSchema.nullable(), route: getRouteContract.output.nullable() }),
+);
+
+export async function saveWalk(context: UserContext): Promise<void> {
+  const { uid, walk, route } = useRouteProgressStore.getState();
+  if (uid !== context.uid) return;
+  useRouteProgressStore.setState({ savedAt: Date.now() });
+  await storedWalk.writeValue(context, { walk, route });
+}
+
+/** Loads the user's stored walk, unless this process already has. */
+export async function restoreWalk(context: UserContext): Promise<void> {
+  const isRestored = () => useRouteProgressStore.getState().uid === context.uid;
+  if (isRestored()) return;
+  resetRouteProgress();
+  const storedState = await storedWalk.readValue(context);
+  if (!isRestored()) resetRouteProgress({ ...storedState, uid: context.uid, signalAt: Date.now() });
+}

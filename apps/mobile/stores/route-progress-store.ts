@@ -1,0 +1,68 @@
+import type { ActiveDog, Presence } from '@crosspaws/domain/presence/presence';
+import type { ListedDog } from '@crosspaws/domain/walking/crossed-dogs';
+import { EMPTY_FIX_FILTER, type FixFilter } from '@crosspaws/domain/walking/fix-filter';
+import type { ProximityAlert } from '@crosspaws/domain/walking/proximity';
+import type { Route } from '@crosspaws/domain/walking/route';
+import type { Walk, WalkSummary } from '@crosspaws/domain/walking/walk';
+import { create } from 'zustand';
+
+export type LocationStatus = 'ok' | 'lost' | 'approximate' | 'denied';
+
+/** The latest results of a walk's queries. */
+export interface DogFeed {
+  close: Presence[];
+  distant: Presence[];
+  friends: Presence[];
+  /** Null until loaded; no dog is shown before then. */
+  blockedUids: Set<string> | null;
+  /** True while every listener is connected to the server. */
+  isLive: boolean;
+  requestedAt: number;
+}
+
+interface RouteProgressState {
+  /** Non-null while walking. */
+  walk: Walk | null;
+  route: Route | null;
+  isLoadingRoute: boolean;
+  locationStatus: LocationStatus;
+  /** Every dog to draw. An unchanged dog keeps its identity. */
+  activeDogs: ActiveDog[];
+  /** By time to reach along the route; by distance without a route and after arrival. */
+  listedDogs: ListedDog[];
+  dogsStatus: 'loading' | 'current' | 'stale';
+  alert: ProximityAlert | null;
+  /** Of the walk that just ended, until it is dismissed. */
+  summary: WalkSummary | null;
+
+  /** The user whose stored walk has been restored. */
+  uid: string | null;
+  fixFilter: FixFilter;
+  /** When tracking started or a fix was last accepted. */
+  signalAt: number;
+  savedAt: number;
+  feed: DogFeed;
+}
+
+/** Written only by `lib/walking`. */
+export const useRouteProgressStore = create<RouteProgressState>()(() => ({
+  walk: null,
+  route: null,
+  isLoadingRoute: false,
+  locationStatus: 'ok',
+  activeDogs: [],
+  listedDogs: [],
+  dogsStatus: 'loading',
+  alert: null,
+  summary: null,
+  uid: null,
+  fixFilter: EMPTY_FIX_FILTER,
+  signalAt: 0,
+  savedAt: 0,
+  feed: { close: [], distant: [], friends: [], blockedUids: null, isLive: false, requestedAt: 0 },
+}));
+
+/** Replaces the whole state with the initial one plus `values`. */
+export function resetRouteProgress(values: Partial<RouteProgressState> = {}): void {
+  useRouteProgressStore.setState({ ...useRouteProgressStore.getInitialState(), ...values });
+}

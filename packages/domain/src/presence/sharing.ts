@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+import { idSchema, timestampSchema } from '../core/fields';
+import { MINUTE_MS, SECOND_MS } from '../core/time';
+import { MAX_DOGS_PER_OWNER } from '../dogs/dog';
+import { getDistanceM, pointSchema } from '../geo/point';
+
+export const PRESENCE_LIFETIME_MS = 10 * MINUTE_MS;
+export const MIN_OFFSET_M = 30;
+export const MAX_OFFSET_M = 80;
+export const UPDATE_INTERVAL_MS = 20 * SECOND_MS;
+const UPDATE_DISTANCE_M = 25;
+
+/** Which dogs are out, and who can see them. */
+export const sharingChoiceSchema = z.object({
+  dogIds: z.array(idSchema).max(MAX_DOGS_PER_OWNER),
+  visibility: z.enum(['public', 'friends']),
+});
+
+export const sharingStatusSchema = sharingChoiceSchema.extend({ isHiddenNearHome: z.boolean() });
+
+/** The true position. `timestamp` is on the phone's clock, so it only orders one period's fixes. */
+const reportedFixSchema = pointSchema.extend({
+  headingDeg: z.number().min(0).max(360).nullable(),
+  timestamp: timestampSchema,
+});
+
+export type SharingChoice = z.infer<typeof sharingChoiceSchema>;
+export type SharingStatus = z.infer<typeof sharingStatusSchema>;
+export type ReportedFix = z.infer<typeof reportedFixSchema>;
+
+const choiceFields = {
+  ...sharingChoiceSchema.shape,
+  dogIds: sharingChoiceSchema.shape.dogIds.min(1),
+};
+
+export const setPresenceContract = {
+  name: 'setPresence',
+  input: z.discriminatedUnion('action', [
+    z.strictObject({
+      action: z.literal('start'),
+      sharingId: idSchema,
+      fix: reportedFixSchema,
+      ...choiceFields,
+    }),
+    z.strictObject({ action: z.literal('update'), sharingId: idSchema, fix: reportedFixSchema }),
+    // Needs no fix, so that the audience can be narrowed without a GPS signal.
+    z.strictObject({ action: z.literal('change'), sharingId: idSchema, ...choiceFields }),
+    z.strictObject({ action: z.literal('stop'), sharingId: idSchema }),
+  ]),
+  /** Absent after a stop. */
+  output: sharingStatusSchema.optional(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+export function isPresenceUpdateDue(lastSentFix: ReportedFix | null, fix: ReportedFix): boolean {
+  if (!lastSentFix) return true;
+  const elapsedMs = fix.timestamp - lastSentFix.timestamp;
+  return elapsedMs >= UPDATE_INTERVAL_MS || getDistanceM(lastSentFix, fix) >= UPDATE_DISTANCE_M;
+}

@@ -1,0 +1,73 @@
+import { getDistanceM, type Point } from '../geo/point';
+import type { ActiveDog } from '../presence/presence';
+import { listPolylineMatches, type PolylineMatch } from './polyline';
+import { PROXIMITY_RADIUS_M } from './proximity';
+import { WALKING_SPEED_M_PER_S, type Route } from './route';
+
+export const CROSSING_RADIUS_M = 100;
+export const NEARBY_RADIUS_M = 1000;
+/** Absorbs rounding error where a route runs over the same segment twice. */
+const TIE_TOLERANCE_M = 1e-6;
+
+export interface ListedDog {
+  dog: ActiveDog;
+  /** Along the route for a dog ahead on it; otherwise in a straight line. */
+  distanceM: number;
+  timeToReachS: number;
+  isPassed: boolean;
+}
+
+interface WalkerProgress {
+  position: Point;
+  progressM: number;
+}
+
+function createListedDog(dog: ActiveDog, distanceM: number): ListedDog {
+  return { dog, distanceM, timeToReachS: distanceM / WALKING_SPEED_M_PER_S, isPassed: false };
+}
+
+function compareListedDogs(first: ListedDog, second: ListedDog): number {
+  return Number(first.isPassed) - Number(second.isPassed) || first.distanceM - second.distanceM;
+}
+
+/** Of equally near matches, the earliest. */
+function findNearestMatch(matches: PolylineMatch[]): PolylineMatch | undefined {
+  const minDistanceM = Math.min(...matches.map(({ distanceM }) => distanceM));
+  return matches.find(({ distanceM }) => distanceM <= minDistanceM + TIE_TOLERANCE_M);
+}
+
+function locateDog(
+  polyline: Point[],
+  dog: ActiveDog,
+  { position, progressM }: WalkerProgress,
+): ListedDog | null {
+  const radiusM = CROSSING_RADIUS_M;
+  const match = findNearestMatch(listPolylineMatches(polyline, dog, { radiusM, fromM: progressM }));
+  const isAhead = match && (match.offsetM > progressM || progressM === 0);
+  if (isAhead) return createListedDog(dog, match.offsetM - progressM);
+
+  const distanceM = getDistanceM(position, dog);
+  if (distanceM > PROXIMITY_RADIUS_M) return null;
+  const isPassed = listPolylineMatches(polyline, dog, { radiusM, toM: progressM }).length > 0;
+  return isPassed ? { ...createListedDog(dog, distanceM), isPassed } : null;
+}
+
+/**
+ * The dogs within 100 m of the remaining route, by the time to its point nearest to each; then the
+ * passed dogs that are still close. Omit `walker` before the walk starts.
+ */
+export function listCrossedDogs(
+  { polyline }: Route,
+  dogs: ActiveDog[],
+  walker: WalkerProgress = { position: polyline[0], progressM: 0 },
+): ListedDog[] {
+  return dogs.flatMap((dog) => locateDog(polyline, dog, walker) ?? []).sort(compareListedDogs);
+}
+
+/** For a walk with no route to follow: the dogs within 1 km, nearest first. */
+export function listDogsByDistance(position: Point, dogs: ActiveDog[]): ListedDog[] {
+  return dogs
+    .map((dog) => createListedDog(dog, getDistanceM(position, dog)))
+    .filter(({ distanceM }) => distanceM <= NEARBY_RADIUS_M)
+    .sort(compareListedDogs);
+}

@@ -1,0 +1,79 @@
+import { toDogSummary, type Dog } from '@crosspaws/domain/dogs/dog';
+import { toPoint, type Point } from '@crosspaws/domain/geo/point';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
+import { presenceCollection, type Presence } from '@crosspaws/domain/presence/presence';
+import {
+  PRESENCE_LIFETIME_MS,
+  setPresenceContract,
+  type ReportedFix,
+} from '@crosspaws/domain/presence/sharing';
+import { JUMP_CONFIRMATION_COUNT } from '@crosspaws/domain/walking/fix-filter';
+import { writeDocument } from './admin';
+import type { TestApp } from './app/render-app';
+import { buildDog } from './documents';
+import { createId } from './ids';
+import type { TestOwner } from './owners';
+
+export function buildReportedFix(point: Point, overrides?: Partial<ReportedFix>): ReportedFix {
+  return { ...toPoint(point), headingDeg: null, timestamp: Date.now(), ...overrides };
+}
+
+/** Shares through the real callable, so the shared point is 30–80 m from `truePoint`. */
+export async function startSharing(
+  owner: TestOwner,
+  dogs: Pick<Dog, 'id'>[],
+  truePoint: Point,
+  visibility: Presence['visibility'] = 'public',
+) {
+  const sharingId = createId();
+  const status = await owner.call(setPresenceContract, {
+    action: 'start',
+    sharingId,
+    dogIds: dogs.map(({ id }) => id),
+    visibility,
+    fix: buildReportedFix(truePoint),
+  });
+  return {
+    sharingId,
+    status,
+    updatePosition: (point: Point, overrides?: Partial<ReportedFix>) =>
+      owner.call(setPresenceContract, {
+        action: 'update',
+        sharingId,
+        fix: buildReportedFix(point, overrides),
+      }),
+    stopSharing: () => owner.call(setPresenceContract, { action: 'stop', sharingId }),
+  };
+}
+
+/** Writes Presence at exactly `sharedPoint`. Its owner has no account unless `overrides.id` names one. */
+export async function placeDog(
+  sharedPoint: Point,
+  dog?: Partial<Dog>,
+  overrides?: Partial<Presence>,
+): Promise<Presence> {
+  const ownerId = createId();
+  const presence: Presence = {
+    id: ownerId,
+    ...toLocated(sharedPoint),
+    dogs: [toDogSummary(buildDog(ownerId, dog))],
+    heading: null,
+    visibility: 'public',
+    viewerIds: [],
+    updatedAt: Date.now(),
+    expiresAt: Date.now() + PRESENCE_LIFETIME_MS,
+    ...overrides,
+  };
+  await writeDocument(presenceCollection, presence);
+  return presence;
+}
+
+/** Repeats the fix, because a walk rejects one distant fix as a GPS spike. */
+export async function moveWalker(
+  { location }: Pick<TestApp, 'location'>,
+  fix: Point & Partial<ReportedFix>,
+): Promise<void> {
+  for (let fixCount = 0; fixCount < JUMP_CONFIRMATION_COUNT; fixCount += 1) {
+    await location.emitFix(fix);
+  }
+}
