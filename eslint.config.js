@@ -51,6 +51,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Only Metro inlines `process.env` by name.
+    files: ['{apps/functions,benchmarks,scripts,tests}/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['**/*.js'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
   },

@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { readdir, readFile, rm, stat } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { compileRegions } from '@crosspaws/routing/compile-regions';
@@ -6,7 +5,7 @@ import { build } from 'esbuild';
 import { z } from 'zod';
 import { getFunctionsBuildOptions, writeFunctionsManifest } from './build-functions';
 import { assertHermesBundleSize, assertProductionSources } from './bundle-checks';
-import { spawnExpo } from './expo-cli';
+import { runExpo } from './expo-cli';
 import { EXTRACTS_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import { CommandError, runCommand } from './run-command';
 
@@ -49,11 +48,8 @@ async function checkHermesBundle(platform: string): Promise<void> {
 
 async function buildMobile(): Promise<void> {
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  const expo = spawnExpo(['export', '--source-maps', ...platformArgs], { cwd: MOBILE_DIRECTORY });
-  expo.stdout.pipe(process.stdout);
-  expo.stderr.pipe(process.stderr);
-  const [exitCode] = await once(expo, 'close');
-  if (exitCode !== 0) throw new CommandError(`expo export exited with status ${exitCode}`);
+  console.log('Exporting the iOS and Android bundles…');
+  await runExpo(['export', '--source-maps', ...platformArgs], { cwd: MOBILE_DIRECTORY });
   for (const platform of PLATFORMS) await checkHermesBundle(platform);
 }
 

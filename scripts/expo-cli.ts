@@ -1,4 +1,7 @@
 import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { CommandError } from './run-command';
 
 const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
@@ -21,4 +24,15 @@ export function spawnExpo(args: string[], { cwd, env }: ExpoOptions) {
   });
   process.once('exit', () => expo.kill());
   return expo;
+}
+
+/** Runs an Expo command to completion. Its output appears only in the error of a failure. */
+export async function runExpo(args: string[], options: ExpoOptions): Promise<void> {
+  const expo = spawnExpo(args, options);
+  const [stdout, stderr] = await Promise.all([
+    text(expo.stdout),
+    text(expo.stderr),
+    once(expo, 'exit'),
+  ]);
+  if (expo.exitCode !== 0) throw new CommandError(`expo ${args[0]} failed:\n${stdout}${stderr}`);
 }

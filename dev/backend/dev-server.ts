@@ -13,11 +13,10 @@ import { createPushRoutes } from './push-routes';
 
 interface DevServerOptions {
   addresses: BackendAddresses;
-  previewDirectory?: string;
   log: Log;
 }
 
-function createApp({ addresses, previewDirectory, log }: DevServerOptions, mails: SentMail[]) {
+function createApp({ addresses, log }: DevServerOptions, mails: SentMail[]) {
   const app = new Hono();
   app.use(cors());
   app.route('/media', createMediaRoutes());
@@ -28,10 +27,6 @@ function createApp({ addresses, previewDirectory, log }: DevServerOptions, mails
   });
   app.get('/addresses', (context) => context.json(addresses));
   app.get('/basemap.json', serveStatic({ path: BASEMAP_PATH }));
-  if (previewDirectory) {
-    app.get('*', serveStatic({ root: previewDirectory }));
-    app.get('*', serveStatic({ root: previewDirectory, path: 'index.html' }));
-  }
   return app;
 }
 

@@ -8,6 +8,7 @@ export interface EmulatorConfig {
   /** The Firebase project directory of this run, which also receives its logs. */
   runDirectory: string;
   rulesPath: string;
+  withAuth: boolean;
   functions?: { directory: string; port: number };
 }
 
@@ -17,14 +18,14 @@ async function findFreeEndpoint() {
 
 /** The CLI takes ports only from `firebase.json`, so each run writes its own. */
 export async function writeEmulatorConfig(config: EmulatorConfig): Promise<void> {
-  const { addresses, runDirectory, rulesPath, functions } = config;
+  const { addresses, runDirectory, rulesPath, withAuth, functions } = config;
   const { ports } = addresses;
   const host = getListenHost(addresses);
   const firebaseJson = {
     firestore: { rules: rulesPath },
     functions: functions && { source: relative(runDirectory, functions.directory) },
     emulators: {
-      auth: { host, port: ports.auth },
+      auth: withAuth ? { host, port: ports.auth } : undefined,
       firestore: { host, port: ports.firestore, websocketPort: await findFreePort() },
       functions: functions && { host: LOOPBACK_HOST, port: functions.port },
       hub: await findFreeEndpoint(),

@@ -18,8 +18,6 @@ const DEFAULT_ENVIRONMENT = {
   FUNCTIONS_EMULATOR_PARALLEL: '4',
   // In seconds. The default of 10 is too short on a loaded machine.
   FUNCTIONS_DISCOVERY_TIMEOUT: '180',
-  // Discovery through a file, because concurrent runs can pick the same discovery port.
-  FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   JAVA_TOOL_OPTIONS: '-XX:+UseSerialGC -XX:TieredStopAtLevel=1 -Xms64m -Xmx2g',
   // The CLI otherwise waits for the npm registry to list newer versions.
   npm_config_offline: 'true',
@@ -31,13 +29,19 @@ const DEFAULT_ENVIRONMENT = {
  * this process ends. The CLI is detached and logs to a file, because a repeated Ctrl-C or a broken
  * output pipe would make it exit without stopping Java.
  */
-function spawnCli({ addresses, runDirectory, functions }: EmulatorConfig, logPath: string) {
-  const emulatorNames = functions ? 'auth,firestore,functions' : 'auth,firestore';
-  const args = ['emulators:exec', 'cat', '--only', emulatorNames, '--project', addresses.projectId];
+function spawnCli({ addresses, runDirectory }: EmulatorConfig, logPath: string) {
+  const args = ['emulators:exec', 'cat', '--project', addresses.projectId];
   const logDescriptor = openSync(logPath, 'w');
   const cli = spawn('firebase', args, {
     cwd: runDirectory,
-    env: { ...DEFAULT_ENVIRONMENT, ...process.env, NO_COLOR: '1', FORCE_COLOR: undefined },
+    env: {
+      ...DEFAULT_ENVIRONMENT,
+      ...process.env,
+      NO_COLOR: '1',
+      FORCE_COLOR: undefined,
+      // Discovery through a file, because concurrent runs can pick the same discovery port.
+      FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: runDirectory,
+    },
     stdio: ['pipe', logDescriptor, logDescriptor],
     detached: true,
   });
@@ -70,6 +74,7 @@ export async function startEmulators(config: EmulatorConfig, log: Log) {
   });
 
   async function stop(): Promise<void> {
+    isReady = false;
     cli.stdin?.end();
     await exited;
   }

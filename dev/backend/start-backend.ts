@@ -2,6 +2,7 @@ import { copyFile, mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { noop, once } from 'es-toolkit';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../../scripts/paths';
+import { CommandError } from '../../scripts/run-command';
 import { getListenHost, type BackendAddresses } from './addresses';
 import { prepareBasemap, prepareRegions } from './build-artifacts';
 import { startDevServer } from './dev-server';
@@ -12,6 +13,7 @@ import { bundleDevFunctions, watchDevFunctions } from './functions-bundle';
 import { startFunctionsProxy } from './functions-proxy';
 import type { Log } from './log';
 import { assertPortsFree, assertPrerequisites } from './preflight';
+import { listScheduledJobs } from './scheduled-jobs';
 
 const RULES_PATH = join(ROOT_DIRECTORY, 'firebase/firestore.rules');
 /** The emulator's file watcher ignores every path under a dot directory such as `.cache`. */
@@ -20,13 +22,13 @@ const WATCHED_FUNCTIONS_DIRECTORY = join(ROOT_DIRECTORY, 'dev/functions/dist');
 interface BackendOptions {
   /** Defaults to free ports and a new project id. */
   addresses?: BackendAddresses;
-  /** Defaults to true. False starts only the Auth and Firestore emulators and the dev server. */
+  /** Defaults to true. */
   withFunctions?: boolean;
+  /** Defaults to `withFunctions`. The Auth emulator accounts for most of the start-up time. */
+  withAuth?: boolean;
   withBasemap?: boolean;
   /** Reloads the functions and rules when they change, instead of running a snapshot of them. */
   watchSources?: boolean;
-  /** An export of `dev/browser` for the dev server to serve. */
-  previewDirectory?: string;
   log?: Log;
 }
 
@@ -64,16 +66,30 @@ async function prepareFunctions(run: BackendRun) {
   return { directory, port };
 }
 
+/** The emulator reports itself ready even when the bundle throws. This also warms one worker. */
+async function assertFunctionsLoaded(addresses: BackendAddresses, logPath: string): Promise<void> {
+  try {
+    await listScheduledJobs(addresses);
+  } catch (cause) {
+    throw new CommandError(`The functions did not load. See ${logPath}`, { cause });
+  }
+}
+
 async function startServices(run: BackendRun) {
-  const { addresses, runDirectory, withFunctions = true, withBasemap, cleanups, log } = run;
+  const { addresses, runDirectory, cleanups, log } = run;
+  const { withFunctions = true, withAuth = withFunctions, withBasemap } = run;
   await mkdir(runDirectory, { recursive: true });
   await prepareRegions();
   if (withBasemap) await prepareBasemap();
   cleanups.push(await startDevServer(run));
   const rulesPath = await prepareRules(run);
   const functions = withFunctions ? await prepareFunctions(run) : undefined;
-  const emulators = await startEmulators({ addresses, runDirectory, rulesPath, functions }, log);
+  const emulators = await startEmulators(
+    { addresses, runDirectory, rulesPath, withAuth, functions },
+    log,
+  );
   cleanups.push(emulators.stop);
+  if (withFunctions) await assertFunctionsLoaded(addresses, emulators.logPath);
   return emulators;
 }
 
