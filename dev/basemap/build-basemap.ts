@@ -2,14 +2,17 @@ import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { roundPoint, type Point } from '@crosspaws/domain/geo/point';
 import { toPosition } from '@crosspaws/mobile/services/map/map-geometry';
+import { getPolygonAreaM2 } from '@crosspaws/routing/geometry/polygon';
 import { createProjection, unprojectPosition } from '@crosspaws/routing/geometry/projection';
-import { listFeatures } from '@crosspaws/routing/importer/features';
+import { listFeatures, type MapFeature } from '@crosspaws/routing/importer/features';
 import { listAreas } from '@crosspaws/routing/osm/areas';
 import { readExtract, type OsmExtract } from '@crosspaws/routing/osm/read-extract';
 import { getAreaKind, getLabelKind, getLineKind } from './classify-tags';
 
 /** About a metre. */
 const COORDINATE_STEP_DEG = 0.00001;
+/** Excludes named traffic islands, whose labels would crowd the markers. */
+const MIN_LABELLED_PARK_AREA_M2 = 2500;
 
 function toRoundedPosition(point: Point): GeoJSON.Position {
   return toPosition(roundPoint(point, COORDINATE_STEP_DEG));
@@ -40,10 +43,17 @@ function createLineFeatures({ nodes, ways }: OsmExtract): GeoJSON.Feature[] {
   });
 }
 
+function isProminent({ tags, polygon }: MapFeature): boolean {
+  return (
+    getLabelKind(tags) === 'district-label' ||
+    getPolygonAreaM2(polygon) >= MIN_LABELLED_PARK_AREA_M2
+  );
+}
+
 function createLabelFeatures(extract: OsmExtract): GeoJSON.Feature[] {
   const projection = createProjection([...extract.nodes.values()]);
   const places = listFeatures(extract, projection, (tags) => getLabelKind(tags) !== null);
-  return places.map(({ tags, center }) => ({
+  return places.filter(isProminent).map(({ tags, center }) => ({
     type: 'Feature',
     properties: { kind: getLabelKind(tags), name: tags.name },
     geometry: {
