@@ -52,6 +52,7 @@ export const typography = {
 export const shadows = {
   card: { boxShadow: '0 1px 6px rgba(0, 0, 0, 0.04)' },
   floating: { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.14)' },
+  success: { boxShadow: '0 4px 14px rgba(48, 209, 88, 0.25)' },
   sheet: { boxShadow: '0 4px 24px rgba(0, 0, 0, 0.18)' },
 } satisfies Record<string, ViewStyle>;
 
@@ -59,7 +60,7 @@ const lightPalette = {
   colors: {
     background: '#f2f2f7',
     card: '#ffffff',
-    fill: '#ececf0',
+    fill: '#ededf1',
     /** Stands out on `background` too. Only `text` and `placeholder` are legible on it. */
     controlFill: '#e5e5ea',
     text: '#000000',

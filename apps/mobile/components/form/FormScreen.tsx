@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -12,11 +12,9 @@ import { Notice } from '../ui/Notice';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { TitleBar } from '../ui/TitleBar';
 import { useContentStyle } from '../ui/use-content-style';
+import { useIsTextLarge } from '../ui/use-is-text-large';
 import { FormError } from './FormError';
 import { useDiscardPrompt } from './use-discard-prompt';
-
-/** Above this font scale the title no longer fits between the two buttons. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
 interface FormScreenProps<TValues extends FieldValues, TOutput> {
   title: string;
@@ -36,7 +34,7 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contentStyle = useContentStyle();
-  const isTextLarge = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
 

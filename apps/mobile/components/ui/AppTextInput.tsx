@@ -29,7 +29,5 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/core/use-theme';
-import { opacities, radii, sizes, spacing, type ColorName } from '../../theme/tokens';
+import { opacities, radii, shadows, sizes, spacing, type ColorName } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -50,7 +50,12 @@ export function Button({
       style={[styles.target, isDisabled && styles.disabled]}
     >
       <View
-        style={[styles.pill, styles[size], background && { backgroundColor: colors[background] }]}
+        style={[
+          styles.pill,
+          styles[size],
+          background && { backgroundColor: colors[background] },
+          variant === 'success' && shadows.success,
+        ]}
       >
         <View style={[styles.content, isLoading && styles.hidden]}>
           {icon && (

@@ -44,7 +44,6 @@ export function Composer({
           value={value}
           onChangeText={onChangeText}
           multiline
-          numberOfLines={value === '' ? 1 : undefined}
           style={[styles.input, { backgroundColor: colors.card }]}
         />
         <IconButton

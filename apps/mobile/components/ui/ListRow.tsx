@@ -4,6 +4,7 @@ import { useTheme } from '../../hooks/core/use-theme';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useIsTextLarge } from './use-is-text-large';
 
 interface ListRowProps {
   title: string;
@@ -38,8 +39,11 @@ export function ListRow({
 }: ListRowProps) {
   const { colors } = useTheme();
   const [isPressed, setIsPressed] = useState(false);
-  const rowStyle = [styles.row, !isFlush && styles.padded];
-  const trailingContent = trailing ? <View style={styles.trailing}>{trailing}</View> : null;
+  const isTextLarge = useIsTextLarge();
+  const rowStyle = [styles.row, !isFlush && styles.padded, isTextLarge && styles.wrapping];
+  const mainStyle = [styles.main, isTextLarge && styles.wideMain];
+  const trailingStyle = [styles.trailing, isTextLarge && styles.wideTrailing];
+  const trailingContent = trailing ? <View style={trailingStyle}>{trailing}</View> : null;
   const mainContent = (
     <>
       {leading}
@@ -67,7 +71,7 @@ export function ListRow({
   if (!onPress) {
     return (
       <View style={rowStyle}>
-        <View style={styles.main}>{mainContent}</View>
+        <View style={mainStyle}>{mainContent}</View>
         {trailingContent}
       </View>
     );
@@ -88,7 +92,7 @@ export function ListRow({
       {...pressHandlers}
       style={[rowStyle, isPressed && { backgroundColor: colors.fill }]}
     >
-      <Pressable role="button" aria-label={label} {...pressHandlers} style={styles.main}>
+      <Pressable role="button" aria-label={label} {...pressHandlers} style={mainStyle}>
         {mainContent}
       </Pressable>
       {trailingContent}
@@ -123,4 +127,8 @@ const styles = StyleSheet.create({
     maxWidth: '55%',
     paddingVertical: spacing.xs,
   },
+  // With large text, a trailing element that leaves the title too little width wraps under it.
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  wideMain: { minWidth: '70%' },
+  wideTrailing: { maxWidth: '100%', paddingVertical: spacing.sm },
 });

@@ -13,7 +13,7 @@ import { radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-const CONFIRM_TRAVEL_RATIO = 0.8;
+const CONFIRM_TRAVEL_RATIO = 0.75;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 interface SlideToConfirmProps {
@@ -21,7 +21,7 @@ interface SlideToConfirmProps {
   onConfirm: () => void;
 }
 
-/** Ignores taps, so that an accidental touch cannot confirm. Screen readers activate it directly. */
+/** Ignores taps, so that an accidental touch cannot confirm. Screen readers can activate it. */
 export function SlideToConfirm({ label, onConfirm }: SlideToConfirmProps) {
   const { colors } = useTheme();
   const [railWidth, setRailWidth] = useState(0);
@@ -29,6 +29,7 @@ export function SlideToConfirm({ label, onConfirm }: SlideToConfirmProps) {
   const maxOffset = Math.max(railWidth - sizes.button, sizes.button);
 
   const slide = Gesture.Pan()
+    .minDistance(0)
     .onUpdate(({ translationX }) => offset.set(clamp(translationX, 0, maxOffset)))
     .onEnd(({ translationX }, isCompleted) => {
       if (isCompleted && translationX >= maxOffset * CONFIRM_TRAVEL_RATIO) scheduleOnRN(onConfirm);
