@@ -1,0 +1,112 @@
+import { METRES_PER_DEGREE, type Point } from '@crosspaws/domain/geo/point';
+import type { Route } from '@crosspaws/domain/walking/route';
+import { range } from 'es-toolkit';
+import type { Position } from '../geometry/projection';
+import { buildRegion } from '../importer/build-region';
+import type { OsmExtract, OsmNode, OsmTags } from '../osm/read-extract';
+import type { Region } from '../region/region';
+import { planRoute } from '../router/plan-route';
+
+// Tests write a position as "x,y" in metres from 0° N 0° E, and a line as "x,y x,y …".
+
+export function parsePosition(text: string): Position {
+  const [x, y] = text.split(',').map(Number);
+  return [x, y];
+}
+
+export function parsePoint(text: string): Point {
+  const [x, y] = parsePosition(text);
+  return { lat: y / METRES_PER_DEGREE, lng: x / METRES_PER_DEGREE };
+}
+
+export function formatPoint({ lat, lng }: Point): string {
+  return `${Math.round(lng * METRES_PER_DEGREE)},${Math.round(lat * METRES_PER_DEGREE)}`;
+}
+
+export function formatPolyline({ polyline }: Route): string {
+  return polyline.map(formatPoint).join(' ');
+}
+
+/** Builds a synthetic extract. Ways share a node wherever they list the same position. */
+export class TestMap {
+  private readonly extract: OsmExtract = {
+    nodes: new Map(),
+    ways: new Map(),
+    relations: new Map(),
+  };
+  private readonly nodesByPosition = new Map<string, OsmNode>();
+
+  addNode(position: string, tags: OsmTags = {}): number {
+    const newNode = { id: this.nodesByPosition.size + 1, ...parsePoint(position), tags: {} };
+    const node = this.nodesByPosition.get(position) ?? newNode;
+    Object.assign(node.tags, tags);
+    this.nodesByPosition.set(position, node);
+    this.extract.nodes.set(node.id, node);
+    return node.id;
+  }
+
+  /** The ways that list `position` keep their references to it. */
+  removeNode(position: string): void {
+    this.extract.nodes.delete(this.addNode(position));
+  }
+
+  addWay(line: string, tags: OsmTags = {}): number {
+    const id = this.extract.ways.size + 1;
+    const nodeIds = line.split(' ').map((position) => this.addNode(position));
+    this.extract.ways.set(id, { id, nodeIds, tags });
+    return id;
+  }
+
+  addStreet(line: string, tags: OsmTags = {}): void {
+    this.addWay(line, { highway: 'residential', ...tags });
+  }
+
+  /** Streets every 100 m, from 0 to `sizeM` on both axes. */
+  addGrid(sizeM: number): void {
+    const coordinates = range(0, sizeM + 1, 100);
+    for (const fixed of coordinates) {
+      this.addStreet(coordinates.map((x) => `${x},${fixed}`).join(' '));
+      this.addStreet(coordinates.map((y) => `${fixed},${y}`).join(' '));
+    }
+  }
+
+  /** Closes `corners` into a ring and returns the park's id. */
+  addPark(corners: string, tags: OsmTags = {}): string {
+    const ring = `${corners} ${corners.split(' ')[0]}`;
+    return `way-${this.addWay(ring, { leisure: 'park', name: 'Park', ...tags })}`;
+  }
+
+  addMultipolygon(linesByRole: Record<string, string[]>, tags: OsmTags): string {
+    const id = this.extract.relations.size + 1;
+    const members = Object.entries(linesByRole).flatMap(([role, lines]) =>
+      lines.map((line) => ({ type: 'way' as const, ref: this.addWay(line), role })),
+    );
+    this.extract.relations.set(id, { id, members, tags: { type: 'multipolygon', ...tags } });
+    return `relation-${id}`;
+  }
+
+  buildRegion(id = 'test'): Region {
+    const region = buildRegion(id, this.extract);
+    if (!region) throw new Error('the test map has no walkable way');
+    return region;
+  }
+
+  planRoute(
+    origin: string,
+    destination: string,
+    { parkId, avoided = [] }: { parkId?: string; avoided?: string[] } = {},
+  ): Route {
+    return planRoute(this.buildRegion(), {
+      origin: parsePoint(origin),
+      destination: parsePoint(destination),
+      parkId: parkId ?? null,
+      avoidedPoints: avoided.map(parsePoint),
+    });
+  }
+}
+
+export function createStreetMap(...lines: string[]): TestMap {
+  const map = new TestMap();
+  for (const line of lines) map.addStreet(line);
+  return map;
+}
