@@ -12,7 +12,7 @@ const PLATFORM_CODES = { ios: 1, android: 2 };
 
 /** Gorush passes on APNs' `reason` and FCM's error message; it reports no code of its own. */
 const REJECTED_TOKEN_PATTERNS = [
-  /BadDeviceToken|ExpiredToken|NotRegistered/,
+  /BadDeviceToken|ExpiredToken|InvalidRegistration|NotRegistered/,
   /unregistered/i,
   /Requested entity was not found/,
   /not a valid FCM registration token/,

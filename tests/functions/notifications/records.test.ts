@@ -1,0 +1,89 @@
+import { DAY_MS } from '@crosspaws/domain/core/time';
+import { notificationCollection } from '@crosspaws/domain/notifications/notification';
+import {
+  markNotificationsRead,
+  pruneNotifications,
+} from '@crosspaws/functions/notifications/inbox';
+import { notificationJobCollection } from '@crosspaws/functions/notifications/notification-job';
+import { queueNotification } from '@crosspaws/functions/notifications/queue-notification';
+import { createCallerContext } from '../../support/server-context';
+import { createTestPipeline, LOST_DOG_REQUEST, MESSAGE_REQUEST } from './test-pipeline';
+
+test('a failed transaction queues nothing', async () => {
+  const pipeline = await createTestPipeline();
+
+  const result = pipeline.db.runTransaction(async (transaction) => {
+    queueNotification(pipeline.context, transaction, LOST_DOG_REQUEST);
+    throw new Error('The cause was rejected');
+  });
+
+  await expect(result).rejects.toThrow('The cause was rejected');
+  expect(await pipeline.listDocuments(notificationJobCollection)).toEqual([]);
+});
+
+test('a finished job is deleted', async () => {
+  const pipeline = await createTestPipeline();
+
+  await pipeline.sendNotification(LOST_DOG_REQUEST);
+
+  expect(await pipeline.listDocuments(notificationJobCollection)).toEqual([]);
+});
+
+test("a new record parses as an unread inbox entry with the actor's name", async () => {
+  const pipeline = await createTestPipeline();
+
+  await pipeline.sendNotification(LOST_DOG_REQUEST);
+
+  const [record] = await pipeline.listDocuments(notificationCollection);
+  expect(notificationCollection.schema.parse(record)).toMatchObject({
+    type: 'lost-dog-nearby',
+    actorName: 'Ana',
+    target: LOST_DOG_REQUEST.target,
+    isInInbox: true,
+    isRead: false,
+  });
+});
+
+test('an undeclared param does not reach the recipient', async () => {
+  const pipeline = await createTestPipeline();
+  const params = { ...LOST_DOG_REQUEST.params, lat: -34.9031 };
+
+  await pipeline.sendNotification({ ...LOST_DOG_REQUEST, params });
+
+  const [record] = await pipeline.listDocuments(notificationCollection);
+  expect(record.params).toEqual(LOST_DOG_REQUEST.params);
+});
+
+test('a chat message is pushed without entering the inbox', async () => {
+  const pipeline = await createTestPipeline();
+
+  await pipeline.sendNotification(MESSAGE_REQUEST);
+
+  expect(pipeline.gateway.listTokens()).toEqual(['bruno-phone']);
+  expect(await pipeline.listDocuments(notificationCollection)).toMatchObject([
+    { isInInbox: false },
+  ]);
+});
+
+test("a user cannot mark another user's record as read", async () => {
+  const pipeline = await createTestPipeline();
+  await pipeline.sendNotification(LOST_DOG_REQUEST);
+  const [record] = await pipeline.listDocuments(notificationCollection);
+  const actor = createCallerContext('actor', pipeline.context);
+
+  await markNotificationsRead(actor, { notificationIds: [record.id] });
+
+  expect(await pipeline.listDocuments(notificationCollection)).toMatchObject([{ isRead: false }]);
+});
+
+test.each([
+  [29, ['bruno']],
+  [30, []],
+])('after %d days, pruning leaves the records of %j', async (ageDays, expectedIds) => {
+  const pipeline = await createTestPipeline();
+  await pipeline.sendNotification(LOST_DOG_REQUEST);
+
+  await pruneNotifications({ ...pipeline.context, now: pipeline.context.now + ageDays * DAY_MS });
+
+  expect(await pipeline.listRecipientIds()).toEqual(expectedIds);
+});

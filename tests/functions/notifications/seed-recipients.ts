@@ -1,0 +1,55 @@
+import { HOME_AREA_STEP_DEG } from '@crosspaws/domain/account/home-area';
+import { profileCollection } from '@crosspaws/domain/account/profile';
+import { settingsCollection, type Settings } from '@crosspaws/domain/account/settings';
+import { roundPoint, type Point } from '@crosspaws/domain/geo/point';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
+import { homeCollection } from '@crosspaws/functions/account/privacy-zone';
+import { getCollection } from '@crosspaws/functions/core/firestore';
+import { hashText } from '@crosspaws/functions/core/hash';
+import { pushTokenCollection } from '@crosspaws/functions/notifications/push-tokens';
+import { chunk } from 'es-toolkit';
+import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
+import { buildProfile, buildSettings } from '../../support/documents';
+
+const OWNERS_PER_BATCH = 125;
+
+export interface RecipientSeed {
+  uid: string;
+  home: Point;
+  settings?: Partial<Settings>;
+}
+
+function writeRecipient(db: Firestore, batch: WriteBatch, { uid, home, settings }: RecipientSeed) {
+  const homeArea = roundPoint(home, HOME_AREA_STEP_DEG);
+  const value = `${uid}-phone`;
+  const tokenId = hashText(value);
+  batch.set(getCollection(db, profileCollection).doc(uid), buildProfile(uid));
+  batch.set(
+    getCollection(db, settingsCollection).doc(uid),
+    buildSettings(uid, { homeArea, ...settings }),
+  );
+  batch.set(getCollection(db, homeCollection).doc(uid), {
+    id: uid,
+    homeArea,
+    tileIds: toLocated(homeArea).tileIds,
+    privacyZoneCenter: home,
+    offsetBearingDeg: 0,
+    district: { name: null, center: homeArea },
+  });
+  batch.set(getCollection(db, pushTokenCollection).doc(tokenId), {
+    id: tokenId,
+    ownerId: uid,
+    value,
+    platform: 'ios',
+    registeredAt: 0,
+  });
+}
+
+/** Writes onboarded owners without Auth accounts. Each has one device, with the token `<uid>-phone`. */
+export async function seedRecipients(db: Firestore, seeds: RecipientSeed[]): Promise<void> {
+  for (const batchSeeds of chunk(seeds, OWNERS_PER_BATCH)) {
+    const batch = db.batch();
+    for (const seed of batchSeeds) writeRecipient(db, batch, seed);
+    await batch.commit();
+  }
+}
