@@ -8,6 +8,11 @@
   scrollbar-width: none;
 }
 
+/* React Navigation sets its font family inline. */
+[style*='system-ui'] {
+  font-family: inherit !important;
+}
+
 /* A phone draws no focus ring around a text field. */
 input,
 textarea {
@@ -34,4 +39,9 @@ textarea {
   border: 8px solid #0b0b0c;
   border-radius: 32px;
   box-shadow: 0 12px 40px #00000040;
+}
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
 }

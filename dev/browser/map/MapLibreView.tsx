@@ -23,8 +23,10 @@ function createMap(container: HTMLElement, basemapUrl: string, interactive: bool
     fadeDuration: 0,
     maxPitch: 0,
   });
-  container.ariaBusy = 'true';
-  map.on('render', () => container.setAttribute('aria-busy', 'true'));
+  container.setAttribute('aria-busy', 'true');
+  for (const eventType of ['movestart', 'render']) {
+    map.on(eventType, () => container.setAttribute('aria-busy', 'true'));
+  }
   map.on('idle', () => container.setAttribute('aria-busy', 'false'));
   return map;
 }

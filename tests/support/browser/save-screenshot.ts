@@ -25,6 +25,8 @@ function isRenderingComplete(): boolean {
 
 /** Saves a PNG once the visible maps, images and fonts have been drawn. */
 export async function saveScreenshot(page: Page, path: string): Promise<void> {
+  // A map that has just changed reports that it is busy only in its next frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.waitForFunction(isRenderingComplete);
   await page.screenshot({ path, style: SCREENSHOT_STYLE, animations: 'disabled' });
 }
