@@ -6,17 +6,15 @@ import type { Projection } from '../geometry/projection';
 import { isPark } from '../osm/park-tags';
 import type { OsmExtract } from '../osm/read-extract';
 import { getFeatureName, isAccessDenied } from '../osm/tags';
-import type { WalkingGraph } from '../region/graph';
 import type { RegionPark } from '../region/region';
 import { listFeatures, type MapFeature } from './features';
-import { listParkEntrances } from './park-entrances';
 
 /** A smaller unnamed green is a verge or a flower bed, not a destination. */
 const MIN_UNNAMED_PARK_AREA_M2 = 10_000;
 /** The widest avenue that can separate two parts of one park. */
 const MAX_PART_GAP_M = 100;
 
-interface ParkPart extends Omit<RegionPark, 'entrances'> {
+interface ParkPart extends RegionPark {
   areaM2: number;
   paddedBox: Box;
 }
@@ -53,26 +51,19 @@ function clusterAdjacentParts(parts: ParkPart[]): ParkPart[][] {
   return clusters;
 }
 
-function mergeParts(graph: WalkingGraph, parts: ParkPart[]): RegionPark {
+function mergeParts(parts: ParkPart[]): RegionPark {
   const [{ id, name, isDogPark, center }] = orderBy(parts, ['areaM2'], ['desc']);
   const polygon = {
     outerRings: parts.flatMap((part) => part.polygon.outerRings),
     innerRings: parts.flatMap((part) => part.polygon.innerRings),
   };
-  const entrances = listParkEntrances(graph, { center, polygon });
-  return { id, name, isDogPark, center, polygon, entrances };
+  return { id, name, isDogPark, center, polygon };
 }
 
 /** The parks that are open to dogs. Adjacent features of the same name become one park. */
-export function buildParks(
-  extract: OsmExtract,
-  projection: Projection,
-  graph: WalkingGraph,
-): RegionPark[] {
+export function buildParks(extract: OsmExtract, projection: Projection): RegionPark[] {
   const parts = listFeatures(extract, projection, (tags) => isPark(tags) && !isAccessDenied(tags))
     .map(toParkPart)
     .filter(isDestination);
-  return Object.values(groupBy(parts, getMergeKey))
-    .flatMap(clusterAdjacentParts)
-    .map((cluster) => mergeParts(graph, cluster));
+  return Object.values(groupBy(parts, getMergeKey)).flatMap(clusterAdjacentParts).map(mergeParts);
 }

@@ -17,13 +17,12 @@ export function buildRegion(id: string, extract: OsmExtract): Region | null {
   const nodes = components.flat().flatMap(({ start, end }) => [start, end]);
   const projection = createProjection(nodes);
   const positions = nodes.map((node) => projectPoint(projection, node));
-  const graph = buildGraph(components, projection);
   return {
     id,
     projection,
     bounds: getBoundingBox(positions, MAX_SNAP_DISTANCE_M),
-    graph,
-    parks: buildParks(extract, projection, graph),
+    graph: buildGraph(components, projection),
+    parks: buildParks(extract, projection),
     districts: buildDistricts(extract, projection),
   };
 }

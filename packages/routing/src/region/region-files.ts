@@ -16,6 +16,11 @@ export interface RegionSummary extends Pick<Region, 'id' | 'projection' | 'bound
 
 type RegionMetadata = Omit<Region, 'graph'> & Pick<WalkingGraph, 'streetNames'>;
 
+interface TypedArrayConstructor<T> {
+  new (buffer: ArrayBuffer, byteOffset: number, length: number): T;
+  BYTES_PER_ELEMENT: number;
+}
+
 export async function writeManifest(directory: string, summaries: RegionSummary[]): Promise<void> {
   await mkdir(directory, { recursive: true });
   await writeFile(join(directory, MANIFEST_FILE_NAME), JSON.stringify(summaries));
@@ -40,26 +45,30 @@ export async function writeRegion(directory: string, region: Region): Promise<Re
   return { id, projection, bounds, parkIds: parks.map((park) => park.id) };
 }
 
+function createView<T>(TypedArray: TypedArrayConstructor<T>, bytes: Buffer<ArrayBuffer>): T {
+  const length = bytes.length / TypedArray.BYTES_PER_ELEMENT;
+  return new TypedArray(bytes.buffer, bytes.byteOffset, length);
+}
+
 export function readRegion(directory: string, id: string): Region {
-  // Copying gives each array a buffer of its own: Node reads small files into a shared pool.
-  const readBuffer = (name: keyof WalkingGraph) =>
-    new Uint8Array(readFileSync(join(directory, id, `${name}.bin`))).buffer;
+  const readBytes = (name: keyof WalkingGraph) => readFileSync(join(directory, id, `${name}.bin`));
+  const indexBytes = readBytes('spatialIndex');
   const { streetNames, ...metadata }: RegionMetadata = JSON.parse(
     readFileSync(join(directory, id, METADATA_FILE_NAME), 'utf8'),
   );
   const graph = {
-    nodeXs: new Float64Array(readBuffer('nodeXs')),
-    nodeYs: new Float64Array(readBuffer('nodeYs')),
-    adjacencyOffsets: new Uint32Array(readBuffer('adjacencyOffsets')),
-    adjacentEdges: new Uint32Array(readBuffer('adjacentEdges')),
-    edgeStarts: new Uint32Array(readBuffer('edgeStarts')),
-    edgeEnds: new Uint32Array(readBuffer('edgeEnds')),
-    edgeLengthsM: new Float32Array(readBuffer('edgeLengthsM')),
-    edgeLevels: new Uint8Array(readBuffer('edgeLevels')),
-    edgeComponents: new Uint32Array(readBuffer('edgeComponents')),
-    edgeNameIndexes: new Uint32Array(readBuffer('edgeNameIndexes')),
+    nodeXs: createView(Float64Array, readBytes('nodeXs')),
+    nodeYs: createView(Float64Array, readBytes('nodeYs')),
+    adjacencyOffsets: createView(Uint32Array, readBytes('adjacencyOffsets')),
+    adjacentEdges: createView(Uint32Array, readBytes('adjacentEdges')),
+    edgeStarts: createView(Uint32Array, readBytes('edgeStarts')),
+    edgeEnds: createView(Uint32Array, readBytes('edgeEnds')),
+    edgeLengthsM: createView(Float32Array, readBytes('edgeLengthsM')),
+    edgeLevels: createView(Uint8Array, readBytes('edgeLevels')),
+    edgeComponents: createView(Uint32Array, readBytes('edgeComponents')),
+    edgeNameIndexes: createView(Uint32Array, readBytes('edgeNameIndexes')),
     streetNames,
-    spatialIndex: Flatbush.from(readBuffer('spatialIndex')),
+    spatialIndex: Flatbush.from(indexBytes.buffer, indexBytes.byteOffset),
   };
   return { ...metadata, graph };
 }

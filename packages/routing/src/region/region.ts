@@ -2,7 +2,7 @@ import type { Point } from '@crosspaws/domain/geo/point';
 import type { Box } from '../geometry/box';
 import type { Polygon } from '../geometry/polygon';
 import type { Position, Projection } from '../geometry/projection';
-import type { EdgeLocation, WalkingGraph } from './graph';
+import type { WalkingGraph } from './graph';
 
 export interface RegionPark {
   /** The OpenStreetMap type and id, such as `way-123`, which outlive an update of the extract. */
@@ -12,8 +12,6 @@ export interface RegionPark {
   center: Position;
   /** Has no rings for a park that is mapped as a node. */
   polygon: Polygon;
-  /** Where the graph enters or meets the park. */
-  entrances: EdgeLocation[];
 }
 
 export interface RegionDistrict {

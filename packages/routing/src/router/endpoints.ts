@@ -1,9 +1,10 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { isInPolygon } from '../geometry/polygon';
 import type { Position } from '../geometry/projection';
-import { getEdgePosition, type EdgeLocation, type WalkingGraph } from '../region/graph';
+import type { EdgeLocation, WalkingGraph } from '../region/graph';
 import type { RegionPark } from '../region/region';
 import { snapToGraph } from '../region/snap';
+import { isAtPark, listParkEntrances } from './park-entrances';
 
 const LONGEST_COMPONENT = 0;
 
@@ -18,22 +19,13 @@ type EdgeFilter = (edge: number) => boolean;
 function listTargets(
   graph: WalkingGraph,
   destination: Position,
-  park: RegionPark | undefined,
+  entrances: EdgeLocation[],
   isAccepted: EdgeFilter,
 ): EdgeLocation[] {
-  const entrances = park?.entrances.filter(({ edge }) => isAccepted(edge)) ?? [];
-  if (entrances.length > 0) return entrances;
+  const acceptedEntrances = entrances.filter(({ edge }) => isAccepted(edge));
+  if (acceptedEntrances.length > 0) return acceptedEntrances;
   const snap = snapToGraph(graph, destination, isAccepted);
   return snap ? [snap] : [];
-}
-
-function isAtPark(graph: WalkingGraph, source: EdgeLocation, park: RegionPark): boolean {
-  const fractions = park.entrances
-    .filter(({ edge }) => edge === source.edge)
-    .map(({ fraction }) => fraction);
-  const isOnBorder =
-    Math.min(...fractions) <= source.fraction && source.fraction <= Math.max(...fractions);
-  return isOnBorder || isInPolygon(park.polygon, getEdgePosition(graph, source));
 }
 
 /** Snaps both ends to one connected component. Throws `no-nearby-street` or `no-route`. */
@@ -44,7 +36,8 @@ export function snapEndpoints(
   park?: RegionPark,
 ): Endpoints {
   const source = snapToGraph(graph, origin);
-  const targets = listTargets(graph, destination, park, () => true);
+  const entrances = park ? listParkEntrances(graph, park) : [];
+  const targets = listTargets(graph, destination, entrances, () => true);
   if (!source || targets.length === 0) throw new CallableError('no-nearby-street');
   if (park && (isInPolygon(park.polygon, origin) || isAtPark(graph, source, park))) {
     return { source, targets: [source] };
@@ -62,7 +55,7 @@ export function snapEndpoints(
   for (const component of new Set([...nearestComponents, LONGEST_COMPONENT])) {
     const isInComponent: EdgeFilter = (edge) => edgeComponents[edge] === component;
     const componentSource = snapToGraph(graph, origin, isInComponent);
-    const componentTargets = listTargets(graph, destination, park, isInComponent);
+    const componentTargets = listTargets(graph, destination, entrances, isInComponent);
     if (componentSource && componentTargets.length > 0) {
       return { source: componentSource, targets: componentTargets };
     }

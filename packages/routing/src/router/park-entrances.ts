@@ -1,9 +1,10 @@
-import { isNotNil, minBy, round, uniq } from 'es-toolkit';
+import { isNotNil, minBy } from 'es-toolkit';
 import { getBoundingBox } from '../geometry/box';
-import { listPolygonSides } from '../geometry/polygon';
+import { isInPolygon, listPolygonSides } from '../geometry/polygon';
 import { findIntersectionFraction, locateOnSegment, type Segment } from '../geometry/segment';
 import {
   EDGE_LEVELS,
+  getEdgePosition,
   getEdgeSegment,
   listEdgesInBox,
   type EdgeLocation,
@@ -14,9 +15,6 @@ import { snapToGraph, type Snap } from '../region/snap';
 
 /** A street's centre line lies this near to a park that the street borders. */
 const MAX_BORDER_DISTANCE_M = 20;
-const FRACTION_DECIMAL_COUNT = 4;
-
-type ParkShape = Pick<RegionPark, 'center' | 'polygon'>;
 
 /** Where `edge` crosses `side`, or else where it runs beside the two ends of `side`. */
 function listContactFractions(edge: Segment, side: Segment): number[] {
@@ -33,34 +31,35 @@ function listContactFractions(edge: Segment, side: Segment): number[] {
     .map(({ fraction }) => fraction);
 }
 
-function listBorderLocations(graph: WalkingGraph, sides: Segment[]): EdgeLocation[] {
-  const nearbyEdges = sides.flatMap(({ start, end }) =>
-    listEdgesInBox(graph, getBoundingBox([start, end], MAX_BORDER_DISTANCE_M)),
-  );
-  return uniq(nearbyEdges)
+function listSideContacts(graph: WalkingGraph, side: Segment): EdgeLocation[] {
+  return listEdgesInBox(graph, getBoundingBox([side.start, side.end], MAX_BORDER_DISTANCE_M))
     .filter((edge) => graph.edgeLevels[edge] === EDGE_LEVELS.ground)
     .flatMap((edge) => {
-      const segment = getEdgeSegment(graph, edge);
-      const fractions = sides
-        .flatMap((side) => listContactFractions(segment, side))
-        .map((fraction) => round(fraction, FRACTION_DECIMAL_COUNT));
-      if (fractions.length === 0) return [];
-      // A walker along the edge reaches one of its outermost contacts first.
-      const outermostFractions = uniq([Math.min(...fractions), Math.max(...fractions)]);
-      return outermostFractions.map((fraction) => ({ edge, fraction }));
+      const fractions = listContactFractions(getEdgeSegment(graph, edge), side);
+      return fractions.map((fraction) => ({ edge, fraction }));
     });
 }
 
-function findClosestApproach(graph: WalkingGraph, park: ParkShape): Snap | undefined {
+function findClosestApproach(graph: WalkingGraph, park: RegionPark): Snap | undefined {
   const positions = [park.center, ...park.polygon.outerRings.flat()];
   const snaps = positions.map((position) => snapToGraph(graph, position)).filter(isNotNil);
   return minBy(snaps, ({ distanceM }) => distanceM);
 }
 
 /** Where the graph enters or borders the park or, failing that, comes closest to it. */
-export function listParkEntrances(graph: WalkingGraph, park: ParkShape): EdgeLocation[] {
-  const borderLocations = listBorderLocations(graph, listPolygonSides(park.polygon));
-  if (borderLocations.length > 0) return borderLocations;
+export function listParkEntrances(graph: WalkingGraph, park: RegionPark): EdgeLocation[] {
+  const contacts = listPolygonSides(park.polygon).flatMap((side) => listSideContacts(graph, side));
+  if (contacts.length > 0) return contacts;
   const approach = findClosestApproach(graph, park);
-  return approach ? [{ edge: approach.edge, fraction: approach.fraction }] : [];
+  return approach ? [approach] : [];
+}
+
+/** Whether `location` is inside the park or on a street that borders it. */
+export function isAtPark(graph: WalkingGraph, location: EdgeLocation, park: RegionPark): boolean {
+  if (graph.edgeLevels[location.edge] !== EDGE_LEVELS.ground) return false;
+  const position = getEdgePosition(graph, location);
+  const isOnBorder = listPolygonSides(park.polygon).some(
+    (side) => locateOnSegment(side, position).distanceM <= MAX_BORDER_DISTANCE_M,
+  );
+  return isOnBorder || isInPolygon(park.polygon, position);
 }
