@@ -1,0 +1,116 @@
+import { getDistanceM, movePoint } from '@crosspaws/domain/geo/point';
+import {
+  getNearbyParksContract,
+  getRouteContract,
+  MAX_AVOIDED_POINT_COUNT,
+  type Park,
+} from '@crosspaws/domain/walking/route';
+import { callFunction, callFunctionByName } from '../../../apps/mobile/lib/firebase/call-function';
+import { createSignedOutClient } from '../../support/firebase-client';
+import { createOwner, type TestOwner } from '../../support/owners';
+
+const POCITOS = { lat: -34.9075, lng: -56.159 };
+const RIO_DE_LA_PLATA = { lat: -34.925, lng: -56.13 };
+const MADRID = { lat: 40.4168, lng: -3.7038 };
+const SHORT_WALK = { origin: POCITOS, destination: movePoint(POCITOS, 1200, 0) };
+
+let owner: TestOwner;
+
+beforeAll(async () => {
+  owner = await createOwner();
+});
+
+async function searchParks(searchText: string): Promise<Park[]> {
+  const { parks } = await owner.call(getNearbyParksContract, { center: POCITOS, searchText });
+  return parks;
+}
+
+describe('getRoute', () => {
+  it('ends at the edge of a park', async () => {
+    const [park] = await searchParks('Parque José Enrique Rodo');
+    const endpoints = { origin: POCITOS, destination: { lat: park.lat, lng: park.lng } };
+    const routeToCenter = await owner.call(getRouteContract, endpoints);
+
+    const route = await owner.call(getRouteContract, { ...endpoints, parkId: park.id });
+
+    expect(route.distanceM).toBeLessThan(routeToCenter.distanceM - 100);
+  });
+
+  it('names the streets of its turns', async () => {
+    const [{ id: parkId, lat, lng }] = await searchParks('Parque José Enrique Rodo');
+
+    const { turns } = await owner.call(getRouteContract, {
+      origin: POCITOS,
+      destination: { lat, lng },
+      parkId,
+    });
+
+    expect(turns).toContainEqual(expect.objectContaining({ streetName: 'Libertad' }));
+  });
+
+  it('avoids a point on the shortest route', async () => {
+    const { polyline } = await owner.call(getRouteContract, SHORT_WALK);
+    const midpoint = polyline[Math.floor(polyline.length / 2)];
+
+    const detour = await owner.call(getRouteContract, { ...SHORT_WALK, avoidedPoints: [midpoint] });
+
+    const distancesM = detour.polyline.map((point) => getDistanceM(point, midpoint));
+    expect(Math.min(...distancesM)).toBeGreaterThanOrEqual(180);
+  });
+
+  it('accepts 200 avoided points', async () => {
+    const avoidedPoints = Array(MAX_AVOIDED_POINT_COUNT).fill(POCITOS);
+
+    const route = await owner.call(getRouteContract, { ...SHORT_WALK, avoidedPoints });
+
+    expect(route.unavoidedIndexes).toHaveLength(MAX_AVOIDED_POINT_COUNT);
+  });
+
+  it.each([
+    ['a latitude of 91', { origin: { lat: 91, lng: 0 } }, 'invalid-coordinates'],
+    ['a coordinate as text', { destination: { lat: '1', lng: 0 } }, 'invalid-coordinates'],
+    ['an incomplete avoided point', { avoidedPoints: [{ lat: 0 }] }, 'invalid-coordinates'],
+    ['201 avoided points', { avoidedPoints: Array(201).fill(POCITOS) }, 'too-many-avoided-points'],
+    ['a destination over 25 km away', { destination: MADRID }, 'route-too-long'],
+    ['an origin outside every region', { origin: MADRID }, 'outside-regions'],
+    ['a destination in open water', { destination: RIO_DE_LA_PLATA }, 'no-nearby-street'],
+  ])('rejects %s', async (_description, overrides, code) => {
+    const input = { ...SHORT_WALK, ...overrides };
+
+    const result = callFunctionByName(owner.firebase, getRouteContract.name, input);
+
+    await expect(result).rejects.toMatchObject({ code });
+  });
+
+  it('rejects a signed-out caller', async () => {
+    const result = callFunction(createSignedOutClient(), getRouteContract, SHORT_WALK);
+
+    await expect(result).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+});
+
+describe('getNearbyParks', () => {
+  it('lists the nearest park first', async () => {
+    const [nearestPark] = await searchParks('');
+
+    expect(nearestPark.name).toBe('Plazuela Salvador Allende');
+  });
+
+  it('finds a park by a name typed without accents', async () => {
+    expect(await searchParks(' parque JOSE rodo')).toMatchObject([
+      { name: 'Parque José Enrique Rodo' },
+    ]);
+  });
+
+  it('distinguishes a search with no match from a missing region', async () => {
+    const result = await owner.call(getNearbyParksContract, { center: POCITOS, searchText: 'zzz' });
+
+    expect(result).toEqual({ isInRegion: true, parks: [] });
+  });
+
+  it('reports a centre outside every region', async () => {
+    const result = await owner.call(getNearbyParksContract, { center: MADRID });
+
+    expect(result).toEqual({ isInRegion: false, parks: [] });
+  });
+});
