@@ -7,6 +7,7 @@ import { CommonActions, createNavigationContainerRef } from '@react-navigation/n
 import {
   configureSimulator,
   setWalkerPosition,
+  takeWrongTurn,
   type SimulatorSettings,
 } from '../app/location/simulator-store';
 
@@ -19,6 +20,7 @@ export interface PreviewControls {
   isOnline(): boolean;
   configureSimulator(settings: Partial<SimulatorSettings>): void;
   setWalkerPosition(position: Point): void;
+  takeWrongTurn(): void;
 }
 
 declare global {
@@ -36,5 +38,6 @@ export function exposePreviewControls({ firebase }: Services): void {
     isOnline: () => useSessionStore.getState().isOnline,
     configureSimulator,
     setWalkerPosition,
+    takeWrongTurn,
   };
 }

@@ -6,11 +6,12 @@ import type { Browser } from 'playwright-core';
 import { CommandError, runCommand } from '../../scripts/run-command';
 import { launchBrowser } from '../../tests/support/browser/launch-browser';
 import { startPreview } from '../../tests/support/browser/preview-server';
-import type { Scenario } from './scenario';
-import { runScenario } from './run-scenario';
-import { VARIANTS, type Variant } from './variants';
 import { startBackend } from '../backend/start-backend';
 import { seedBackend } from '../seed/seed-backend';
+import { startWalkers } from '../walkers/walkers';
+import { runScenario } from './run-scenario';
+import type { Scenario } from './scenario';
+import { VARIANTS, type Variant } from './variants';
 
 const SCENARIOS_DIRECTORY = join(__dirname, 'scenarios');
 
@@ -71,11 +72,13 @@ async function captureSelection(url: string, { features, variants }: Selection):
 
 async function captureWithOwnBackend(selection: Selection): Promise<void> {
   const backend = await startBackend({ withBasemap: true });
-  const [preview] = await Promise.all([startPreview(backend), seedBackend(backend.addresses)]);
+  await seedBackend(backend.addresses);
+  const stopWalkers = startWalkers(backend);
+  const preview = await startPreview(backend);
   try {
     await captureSelection(preview.url, selection);
   } finally {
-    await preview.stop();
+    await Promise.all([preview.stop(), stopWalkers()]);
     await backend.stop();
   }
 }

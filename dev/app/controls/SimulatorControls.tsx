@@ -1,16 +1,15 @@
-import { movePoint } from '@crosspaws/domain/geo/point';
 import type { LocationPermission } from '@crosspaws/mobile/services/location/location-service';
 import { DEMO_POSITION } from '../../seed/logins';
 import {
   configureSimulator,
   setWalkerPosition,
+  takeWrongTurn,
   useSimulatorStore,
 } from '../location/simulator-store';
 import { DemoButton } from './DemoButton';
 import { DemoSection } from './DemoSection';
 
 const SPEED_FACTORS = [0, 1, 3, 10];
-const OFF_ROUTE_DISTANCE_M = 150;
 
 const POSITIONS = [
   { label: 'Start', point: DEMO_POSITION },
@@ -25,11 +24,6 @@ const PERMISSIONS: { label: string; value: LocationPermission }[] = [
   { label: 'Denied', value: 'denied' },
   { label: 'Not asked', value: 'undetermined' },
 ];
-
-function jumpOffRoute(): void {
-  const { position, headingDeg } = useSimulatorStore.getState().walker;
-  setWalkerPosition(movePoint(position, OFF_ROUTE_DISTANCE_M, (headingDeg ?? 0) + 90));
-}
 
 export function SimulatorControls() {
   const { speedFactor, permission, isGpsLost } = useSimulatorStore();
@@ -50,12 +44,12 @@ export function SimulatorControls() {
           isSelected={isGpsLost}
           onPress={() => configureSimulator({ isGpsLost: !isGpsLost })}
         />
+        <DemoButton label="Wrong turn" onPress={takeWrongTurn} />
       </DemoSection>
       <DemoSection title="Jump to">
         {POSITIONS.map(({ label, point }) => (
           <DemoButton key={label} label={label} onPress={() => setWalkerPosition(point)} />
         ))}
-        <DemoButton label="Off the route" onPress={jumpOffRoute} />
       </DemoSection>
       <DemoSection title="Location permission">
         {PERMISSIONS.map(({ label, value }) => (

@@ -1,8 +1,10 @@
-import type { Point } from '@crosspaws/domain/geo/point';
+import { movePoint, type Point } from '@crosspaws/domain/geo/point';
 import type { LocationPermission } from '@crosspaws/mobile/services/location/location-service';
 import { create } from 'zustand';
 import { DEMO_POSITION } from '../../seed/logins';
 import { advanceWalker, getWaypoints, type Walker } from './walker-motion';
+
+const WRONG_TURN_LENGTH_M = 300;
 
 export interface SimulatorSettings {
   /** A multiple of walking speed; 0 pauses the walker. */
@@ -34,6 +36,13 @@ export function configureSimulator(settings: Partial<SimulatorSettings>): void {
 
 export function setWalkerPosition(position: Point): void {
   useSimulatorStore.setState(createStandingState(position));
+}
+
+/** Turns the walker right, away from its route, until the app supplies a new polyline. */
+export function takeWrongTurn(): void {
+  const { walker } = useSimulatorStore.getState();
+  const waypoint = movePoint(walker.position, WRONG_TURN_LENGTH_M, (walker.headingDeg ?? 0) + 90);
+  useSimulatorStore.setState({ walker: { ...walker, waypoints: [waypoint] } });
 }
 
 /** Moves the walker by `distanceM`, first joining `polyline` if it is new. */
