@@ -1,0 +1,93 @@
+import type { Destination } from '@crosspaws/domain/walking/destination';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useDestinationOptions } from '../../hooks/walking/use-destination-options';
+import { spacing } from '../../theme/tokens';
+import { LoadStateView } from '../offline/LoadStateView';
+import { ListGroupItem } from '../ui/ListGroupItem';
+import { SearchField } from '../ui/SearchField';
+import { SectionLabel } from '../ui/SectionLabel';
+import { StateMessage } from '../ui/StateMessage';
+import { DestinationRow } from './DestinationRow';
+
+const MAX_SEARCH_LENGTH = 100;
+
+interface DestinationListProps {
+  onSelect: (destination: Destination) => void;
+  /** Shown above the saved places while the search field is empty. */
+  header?: ReactElement | null;
+}
+
+/** Fills its parent and scrolls. Has no horizontal padding. */
+export function DestinationList({ onSelect, header }: DestinationListProps) {
+  const { t } = useTranslation(['walking', 'saved-places']);
+  const [searchText, setSearchText] = useState('');
+  const { placeOptions, parkOptions, parksState } = useDestinationOptions(searchText);
+  const isSearching = searchText.trim() !== '';
+  const sections = [
+    { key: 'places', title: t('saved-places:title'), data: placeOptions },
+    { key: 'parks', title: t('picker.parks'), data: parkOptions },
+  ];
+
+  function renderFooter() {
+    if (parkOptions.length > 0) return null;
+    if (parksState.status !== 'ready') return <LoadStateView state={parksState} />;
+    if (!isSearching) {
+      return (
+        <StateMessage
+          icon="tree"
+          tone="green"
+          title={t('picker.noParksTitle')}
+          message={t('picker.noParksMessage')}
+        />
+      );
+    }
+    if (placeOptions.length > 0) return null;
+    return (
+      <StateMessage
+        icon="magnify"
+        title={t('picker.noMatchTitle')}
+        message={t('picker.noMatchMessage')}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('picker.search')}
+        maxLength={MAX_SEARCH_LENGTH}
+      />
+      <SectionList
+        sections={sections.filter(({ data }) => data.length > 0)}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        stickySectionHeadersEnabled={false}
+        showsVerticalScrollIndicator={false}
+        ListHeaderComponent={isSearching ? null : header}
+        ListFooterComponent={renderFooter()}
+        ListFooterComponentStyle={styles.footer}
+        renderSectionHeader={({ section }) => (
+          <View style={styles.sectionHeader}>
+            <SectionLabel title={section.title} />
+          </View>
+        )}
+        renderItem={({ item, index, section }) => (
+          <ListGroupItem index={index} count={section.data.length}>
+            <DestinationRow option={item} onPress={() => onSelect(item.destination)} />
+          </ListGroupItem>
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, gap: spacing.xs },
+  sectionHeader: { paddingVertical: spacing.sm },
+  footer: { paddingTop: spacing.md },
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { formatLength } from '../../lib/i18n/format';
+import type { DestinationOption } from '../../lib/walking/destinations';
+import type { Tone } from '../../theme/tokens';
+import type { IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { Tag } from '../ui/Tag';
+
+const TILES: Record<DestinationOption['kind'], { icon: IconName; tone: Tone }> = {
+  'saved-place': { icon: 'star', tone: 'amber' },
+  park: { icon: 'tree', tone: 'green' },
+  'dog-park': { icon: 'dog-side', tone: 'green' },
+};
+
+interface DestinationRowProps {
+  option: DestinationOption;
+  onPress: () => void;
+}
+
+export function DestinationRow({ option, onPress }: DestinationRowProps) {
+  const { t } = useTranslation('walking');
+  const { kind, destination, distanceM, dogCount } = option;
+  const distance = formatLength(distanceM);
+
+  return (
+    <ListRow
+      title={destination.name}
+      subtitle={kind === 'dog-park' ? `${distance} · ${t('picker.dogPark')}` : distance}
+      leading={<IconTile {...TILES[kind]} />}
+      trailing={
+        dogCount > 0 && <Tag tone="green" label={t('picker.dogsThere', { count: dogCount })} />
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { uniqBy } from 'es-toolkit/array';
+import { useEffect, useState } from 'react';
+import { getParkPresenceQuery } from '../../lib/presence/presence-queries';
+import { createParkOption, createPlaceOption, searchOptions } from '../../lib/walking/destinations';
+import { useNearbyCenter } from '../map/use-nearby-center';
+import { useUserPosition } from '../map/use-user-position';
+import { useActiveDogs } from '../presence/use-active-dogs';
+import { useSavedPlaces } from '../saved-places/use-saved-places';
+import { useNearbyParks } from './use-nearby-parks';
+
+const SEARCH_DEBOUNCE_MS = 300;
+
+function useDebouncedText(text: string): string {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return debouncedText;
+}
+
+export function useDestinationOptions(searchText: string) {
+  const center = useNearbyCenter();
+  const position = useUserPosition();
+  const savedPlaces = useSavedPlaces();
+  // The loaded parks are filtered at once and offline; the server's search adds more distant ones.
+  const nearest = useNearbyParks(center);
+  const requestedText = useDebouncedText(searchText);
+  const search = useNearbyParks(center, requestedText.trim());
+  const parks = uniqBy([...nearest.parks, ...search.parks], ({ id }) => id);
+  const dogs = useActiveDogs(getParkPresenceQuery(parks));
+
+  const placeOptions = savedPlaces.items.map((place) => createPlaceOption(place, position));
+  const parkOptions = parks.map((park) => createParkOption(park, position, dogs.items));
+  return {
+    placeOptions: searchOptions(placeOptions, searchText),
+    parkOptions: searchOptions(parkOptions, searchText),
+    parksState: { ...search, status: requestedText === searchText ? search.status : 'loading' },
+  };
+}

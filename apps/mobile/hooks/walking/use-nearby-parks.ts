@@ -1,0 +1,16 @@
+import { HOUR_MS } from '@crosspaws/domain/core/time';
+import { toPoint, type Point } from '@crosspaws/domain/geo/point';
+import { fetchNearbyParks } from '../../lib/walking/park-requests';
+import { useServices } from '../core/use-services';
+import { useRequest } from './use-request';
+
+/** The parks whose name matches `searchText`, nearest to `center` first. */
+export function useNearbyParks(center: Point, searchText = '') {
+  const services = useServices();
+  const { result, loadState } = useRequest({
+    key: ['parks', toPoint(center), searchText],
+    fetchResult: () => fetchNearbyParks(services, center, searchText),
+    maxAgeMs: HOUR_MS,
+  });
+  return { ...loadState, parks: result?.parks ?? [] };
+}
