@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCollection } from '../core/collection';
-import { compositeIdSchema, idSchema, timestampSchema } from '../core/fields';
+import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+import { compositeIdSchema, getPairId, idSchema, timestampSchema } from '../core/fields';
 
 export const MAX_FRIEND_COUNT = 500;
 
@@ -17,3 +18,48 @@ const friendshipSchema = z.object({
 export type Friendship = z.infer<typeof friendshipSchema>;
 
 export const friendshipCollection = defineCollection('friendships', friendshipSchema);
+
+/** A friendship from one member's side. */
+export type FriendshipState = 'none' | 'incoming' | 'sent' | 'accepted';
+
+export function getFriendshipState(
+  friendship: Friendship | undefined,
+  uid: string,
+): FriendshipState {
+  if (!friendship) return 'none';
+  if (friendship.status === 'accepted') return 'accepted';
+  return friendship.requesterId === uid ? 'sent' : 'incoming';
+}
+
+export function getOtherMemberId({ requesterId, addresseeId }: Friendship, uid: string): string {
+  return requesterId === uid ? addresseeId : requesterId;
+}
+
+export function buildFriendRequest(
+  requesterId: string,
+  addresseeId: string,
+  now: number,
+): Friendship {
+  return {
+    id: getPairId(requesterId, addresseeId),
+    requesterId,
+    addresseeId,
+    memberIds: [requesterId, addresseeId],
+    status: 'pending',
+    createdAt: now,
+  };
+}
+
+/**
+ * `accept` and `decline` apply only to an incoming request, so a late retry neither creates a
+ * request nor ends a friendship. `remove` ends a friendship or cancels a request.
+ */
+export const setFriendshipContract = {
+  name: 'setFriendship',
+  input: z.strictObject({
+    ownerId: idSchema,
+    action: z.enum(['request', 'accept', 'decline', 'remove']),
+  }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;

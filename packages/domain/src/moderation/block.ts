@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCollection } from '../core/collection';
-import { compositeIdSchema, idSchema, timestampSchema } from '../core/fields';
+import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+import { compositeIdSchema, idSchema, joinIds, timestampSchema } from '../core/fields';
 
 /** `id` is `joinIds(blockerId, blockedId)`. Both members read it, to filter each other's content. */
 const blockSchema = z.object({
@@ -20,3 +21,20 @@ export function getBlockedUids(blocks: Block[], uid: string): Set<string> {
   const memberIds = blocks.flatMap((block) => block.memberIds);
   return new Set(memberIds.filter((memberId) => memberId !== uid));
 }
+
+export function buildBlock(blockerId: string, blockedId: string, now: number): Block {
+  return {
+    id: joinIds(blockerId, blockedId),
+    blockerId,
+    blockedId,
+    memberIds: [blockerId, blockedId],
+    createdAt: now,
+  };
+}
+
+export const setBlockContract = {
+  name: 'setBlock',
+  input: z.strictObject({ ownerId: idSchema, isBlocked: z.boolean() }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;

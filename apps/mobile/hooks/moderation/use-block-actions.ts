@@ -1,0 +1,37 @@
+import { buildBlock } from '@crosspaws/domain/moderation/block';
+import { useTranslation } from 'react-i18next';
+import { buildBlockCreation, buildBlockDeletion } from '../../lib/moderation/moderation-writes';
+import { restrictRememberedAudience } from '../../lib/presence/sharing';
+import { useAction } from '../core/use-action';
+import { useSession } from '../core/use-session';
+
+export function useBlockActions() {
+  const { t } = useTranslation('moderation');
+  const session = useSession();
+  const { uid, outbox } = session;
+  const { runAction, isRunning } = useAction();
+
+  async function confirmBlock(ownerId: string, name: string) {
+    async function blockOwner() {
+      await outbox.submitWrite(buildBlockCreation(buildBlock(uid, ownerId, Date.now()), name));
+      await restrictRememberedAudience(session);
+    }
+
+    await runAction(blockOwner, {
+      title: t('block.title', { name }),
+      message: t('block.message'),
+      confirmLabel: t('block.confirm'),
+    });
+  }
+
+  async function confirmUnblock(ownerId: string, name: string) {
+    await runAction(() => outbox.submitWrite(buildBlockDeletion(uid, ownerId, name)), {
+      title: t('unblock.title', { name }),
+      message: t('unblock.message'),
+      confirmLabel: t('unblock.confirm'),
+      isDestructive: false,
+    });
+  }
+
+  return { confirmBlock, confirmUnblock, isRunning };
+}

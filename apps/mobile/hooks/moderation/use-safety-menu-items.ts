@@ -1,0 +1,38 @@
+import type { ReportTarget } from '@crosspaws/domain/moderation/abuse-report';
+import { useTranslation } from 'react-i18next';
+import type { MenuItem } from '../../components/ui/ActionSheet';
+import { useProfile } from '../account/use-profile';
+import { useAppNavigation } from '../core/use-app-navigation';
+import { useSession } from '../core/use-session';
+import { useBlockActions } from './use-block-actions';
+import { useHasBlocked } from './use-own-blocks';
+
+/** Report and Block (or Unblock) for another owner's content; no items for the user's own. */
+export function useSafetyMenuItems(target: ReportTarget | null): MenuItem[] {
+  const { t } = useTranslation('moderation');
+  const { uid } = useSession();
+  const navigation = useAppNavigation();
+  const { confirmBlock, confirmUnblock } = useBlockActions();
+  const ownerId = target && target.ownerId !== uid ? target.ownerId : null;
+  const name = useProfile(ownerId).document?.displayName ?? t('unnamedOwner');
+  const hasBlocked = useHasBlocked(ownerId);
+  if (!target || !ownerId) return [];
+
+  const reportItem: MenuItem = {
+    label: t('report.action'),
+    icon: 'flag-outline',
+    onPress: () => navigation.navigate('AbuseReport', target),
+  };
+  const blockItem: MenuItem = {
+    label: t('block.action', { name }),
+    icon: 'account-cancel-outline',
+    isDestructive: true,
+    onPress: () => confirmBlock(ownerId, name),
+  };
+  const unblockItem: MenuItem = {
+    label: t('unblock.action', { name }),
+    icon: 'account-check-outline',
+    onPress: () => confirmUnblock(ownerId, name),
+  };
+  return [reportItem, hasBlocked ? unblockItem : blockItem];
+}
