@@ -37,7 +37,7 @@ export async function startDevServer(options: DevServerOptions) {
   const mails: SentMail[] = [];
   const mailServer = createMailServer((mail) => {
     mails.push(mail);
-    options.log(`[mail] ${mail.to}: ${mail.subject}`);
+    options.log(`[mail] ${mail.to}: ${mail.subject}\n${mail.text.trim()}`);
   });
   await once(mailServer.listen(ports.smtp, LOOPBACK_HOST), 'listening');
   const stopHttpServer = await startHttpServer(createApp(options, mails), host, ports.devServer);

@@ -10,7 +10,7 @@ import type { Log } from './log';
 const READY_PATTERN = /Running script:/;
 /** What a function prints (`>`), and the CLI's own warnings and errors. */
 const REPORTED_LINE_PATTERN = /^(>|⚠|⬢|Error)/;
-const DEBUG_ENTRY_PATTERN = /"severity":"DEBUG"/;
+const ROUTINE_LINE_PATTERN = /"severity":"DEBUG"|Your requested "node" version/;
 
 /** A variable of the same name in the caller's environment takes precedence. */
 const DEFAULT_ENVIRONMENT = {
@@ -63,7 +63,7 @@ export async function startEmulators(config: EmulatorConfig, log: Log) {
         isReady = true;
         resolve();
       }
-      if (isReady && REPORTED_LINE_PATTERN.test(line) && !DEBUG_ENTRY_PATTERN.test(line)) {
+      if (isReady && REPORTED_LINE_PATTERN.test(line) && !ROUTINE_LINE_PATTERN.test(line)) {
         log(`[emulators] ${line}`);
       }
     }

@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
 import type { MediaStorage } from '@crosspaws/functions/core/services';
+import { createMediaKey, parseMediaUrl } from '@crosspaws/functions/media/media-key';
 import { fetchOrThrow } from './dev-server-client';
 import { signMediaRequest } from './media-signature';
 
 const SIGNATURE_LIFETIME_MS = 15 * MINUTE_MS;
-const FILE_EXTENSIONS = { 'image/jpeg': 'jpg', 'application/pdf': 'pdf' };
-const KEY_PATTERN = /^([A-Za-z0-9-]+)\/[0-9a-f-]{36}\.(?:jpg|pdf)$/;
 
 function presignUrl(url: string, method: string, contentType = '', sizeBytes = 0): string {
   const expiresAt = Date.now() + SIGNATURE_LIFETIME_MS;
@@ -21,18 +19,14 @@ async function deleteUrl(url: string): Promise<void> {
 
 /** Signs requests for the in-memory store that `createMediaRoutes` serves at `baseUrl`. */
 export function createFakeMediaStorage(baseUrl: string): MediaStorage {
-  const urlPrefix = `${baseUrl}/`;
   return {
     async createUpload(ownerId, { contentType, sizeBytes }) {
-      const url = `${urlPrefix}${ownerId}/${randomUUID()}.${FILE_EXTENSIONS[contentType]}`;
+      const url = `${baseUrl}/${createMediaKey(ownerId, contentType)}`;
       const uploadUrl = presignUrl(url, 'PUT', contentType, sizeBytes);
       return { url, uploadUrl, headers: { 'content-type': contentType } };
     },
-    getOwnerId(url) {
-      if (!url.startsWith(urlPrefix)) return null;
-      return KEY_PATTERN.exec(url.slice(urlPrefix.length))?.[1] ?? null;
-    },
+    getOwnerId: (url) => parseMediaUrl(baseUrl, url)?.ownerId ?? null,
     remove: deleteUrl,
-    removeOwnerFiles: (ownerId) => deleteUrl(`${urlPrefix}${ownerId}`),
+    removeOwnerFiles: (ownerId) => deleteUrl(`${baseUrl}/${ownerId}`),
   };
 }
