@@ -6,6 +6,7 @@ const TEST_TIMEOUT_MS = 180_000;
 const SETUP_DIRECTORY = '<rootDir>/tests/support/jest';
 
 const ESM_ONLY_PACKAGES = [
+  'd3-polygon',
   'flatbush',
   'flatqueue',
   'get-port',
@@ -51,7 +52,7 @@ function createNodeProject(displayName, testPattern) {
     displayName,
     testMatch: [`<rootDir>/${testPattern}`],
     testEnvironment: 'node',
-    transform: { '\\.[jt]s$': `${SETUP_DIRECTORY}/esbuild-transformer.js` },
+    transform: { '\\.m?[jt]s$': `${SETUP_DIRECTORY}/esbuild-transformer.js` },
     transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
     setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-teardown.ts`],
   };
@@ -74,6 +75,7 @@ function createMobileProject(displayName, testPattern, preset) {
     transform: {
       ...preset.transform,
       '\\.[jt]sx?$': [`${SETUP_DIRECTORY}/babel-transformer.js`, { caller }],
+      '\\.mjs$': [`${SETUP_DIRECTORY}/babel-transformer.js`, { caller }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
@@ -84,17 +86,28 @@ function createMobileProject(displayName, testPattern, preset) {
   };
 }
 
+function createAppProject(displayName, testPattern, preset) {
+  const project = createMobileProject(displayName, testPattern, preset);
+  return {
+    ...project,
+    setupFilesAfterEnv: [...project.setupFilesAfterEnv, `${SETUP_DIRECTORY}/setup-app.ts`],
+  };
+}
+
 module.exports = {
   testTimeout: TEST_TIMEOUT_MS,
+  // The emulators need the remaining cores; on two cores, the default would be a single worker.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1500MB',
   watchman: false,
   projects: [
     createNodeProject('unit', '{packages,apps/functions,benchmarks,dev,scripts}/**/*.test.ts'),
     createMobileProject('mobile', 'apps/mobile/**/*.test.{ts,tsx}', iosPreset),
     createNodeProject('rules', 'tests/rules/**/*.test.ts'),
     createNodeProject('functions', 'tests/functions/**/*.test.ts'),
-    createMobileProject('acceptance-ios', 'tests/acceptance/*.test.tsx', iosPreset),
-    createMobileProject('acceptance-android', 'tests/acceptance/*.test.tsx', androidPreset),
-    createMobileProject('app', 'tests/app/**/*.test.tsx', iosPreset),
+    createAppProject('acceptance-ios', 'tests/acceptance/*.test.tsx', iosPreset),
+    createAppProject('acceptance-android', 'tests/acceptance/*.test.tsx', androidPreset),
+    createAppProject('app', 'tests/app/**/*.test.tsx', iosPreset),
     createNodeProject('browser', 'tests/browser/**/*.test.ts'),
     createNodeProject('storage', 'tests/storage/**/*.test.ts'),
   ],

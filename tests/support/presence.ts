@@ -1,18 +1,14 @@
-import { toDogSummary, type Dog } from '@crosspaws/domain/dogs/dog';
+import type { Dog } from '@crosspaws/domain/dogs/dog';
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
-import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { presenceCollection, type Presence } from '@crosspaws/domain/presence/presence';
-import {
-  PRESENCE_LIFETIME_MS,
-  setPresenceContract,
-  type ReportedFix,
-} from '@crosspaws/domain/presence/sharing';
+import { setPresenceContract, type ReportedFix } from '@crosspaws/domain/presence/sharing';
 import { JUMP_CONFIRMATION_COUNT } from '@crosspaws/domain/walking/fix-filter';
 import { writeDocument } from './admin';
 import type { TestApp } from './app/render-app';
 import { buildDog } from './documents';
 import { createId } from './ids';
 import type { TestOwner } from './owners';
+import { buildPresence } from './walking/builders';
 
 export function buildReportedFix(point: Point, overrides?: Partial<ReportedFix>): ReportedFix {
   return { ...toPoint(point), headingDeg: null, timestamp: Date.now(), ...overrides };
@@ -52,18 +48,12 @@ export async function placeDog(
   dog?: Partial<Dog>,
   overrides?: Partial<Presence>,
 ): Promise<Presence> {
-  const ownerId = createId();
-  const presence: Presence = {
-    id: ownerId,
-    ...toLocated(sharedPoint),
-    dogs: [toDogSummary(buildDog(ownerId, dog))],
-    heading: null,
-    visibility: 'public',
-    viewerIds: [],
+  const activeDog = {
+    ...buildDog(createId(), dog),
+    ...toPoint(sharedPoint),
     updatedAt: Date.now(),
-    expiresAt: Date.now() + PRESENCE_LIFETIME_MS,
-    ...overrides,
   };
+  const presence = buildPresence(activeDog, overrides);
   await writeDocument(presenceCollection, presence);
   return presence;
 }

@@ -4,13 +4,9 @@ const testTeardowns: Teardown[] = [];
 const fileTeardowns: Teardown[] = [];
 let isTestRunning = false;
 
-/** Runs `teardown` after the current test or, when called in `beforeAll`, after the file. */
+/** Runs `teardown` after the current test or, when no test is running, after the file. */
 export function addTeardown(teardown: Teardown): void {
   (isTestRunning ? testTeardowns : fileTeardowns).push(teardown);
-}
-
-export function addFileTeardown(teardown: Teardown): void {
-  fileTeardowns.push(teardown);
 }
 
 /** Runs in reverse order of registration. A failure does not skip the remaining teardowns. */

@@ -1,5 +1,6 @@
 import { randomUUID as mockRandomUuid } from 'node:crypto';
 import mockAsyncStorage from '@react-native-async-storage/async-storage/jest/async-storage-mock';
+import { ModalMock as mockModal } from './modal-mock';
 import { resetStores, zustandMock as mockZustand } from './zustand-mock';
 
 declare const nodeGlobals: Record<string, unknown>;
@@ -9,6 +10,7 @@ for (const [name, value] of Object.entries(nodeGlobals)) {
 }
 
 jest.mock('zustand', () => mockZustand);
+jest.mock('react-native/Libraries/Modal/Modal', () => ({ __esModule: true, default: mockModal }));
 jest.mock('@react-native-async-storage/async-storage', () => mockAsyncStorage);
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),

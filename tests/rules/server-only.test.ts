@@ -1,0 +1,50 @@
+import { assertFails } from '@firebase/rules-unit-testing';
+import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import { setUpRulesEnvironment } from '../support/rules';
+
+const UID = 'owner';
+const NEW_UID = 'new-owner';
+
+const rules = setUpRulesEnvironment();
+
+function buildOwnedDocument(uid: string) {
+  return { id: uid, uid, ownerId: uid, recipientId: uid };
+}
+
+describe.each([
+  'homes',
+  'notificationJobs',
+  'pushDeliveries',
+  'pushTokens',
+  'rateLimits',
+  'sessionRevocations',
+  'collectionWithoutRules',
+])('%s', (path) => {
+  beforeAll(() => rules.seedDocument(`${path}/${UID}`, buildOwnedDocument(UID)));
+
+  it('denies a read by the user whom the document describes', async () => {
+    await assertFails(getDoc(doc(rules.getDb(UID), path, UID)));
+  });
+
+  it('denies a read when signed out', async () => {
+    await assertFails(getDoc(doc(rules.getSignedOutDb(), path, UID)));
+  });
+
+  it('denies a list', async () => {
+    await assertFails(getDocs(collection(rules.getDb(UID), path)));
+  });
+
+  it('denies a create', async () => {
+    await assertFails(
+      setDoc(doc(rules.getDb(NEW_UID), path, NEW_UID), buildOwnedDocument(NEW_UID)),
+    );
+  });
+
+  it('denies an update', async () => {
+    await assertFails(updateDoc(doc(rules.getDb(UID), path, UID), { count: 0 }));
+  });
+
+  it('denies a delete', async () => {
+    await assertFails(deleteDoc(doc(rules.getDb(UID), path, UID)));
+  });
+});

@@ -1,0 +1,96 @@
+import { notificationCategorySchema } from '@crosspaws/domain/notifications/category';
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import { buildSettings } from '../support/documents';
+import { createId } from '../support/ids';
+import { setUpRulesEnvironment } from '../support/rules';
+
+const HOME_AREA = { lat: -34.91, lng: -56.16 };
+
+const rules = setUpRulesEnvironment();
+
+describe('creating settings', () => {
+  function createSettings(writerUid: string, uid: string, fields = {}) {
+    return setDoc(doc(rules.getDb(writerUid), 'settings', uid), {
+      ...buildSettings(uid),
+      ...fields,
+    });
+  }
+
+  it('is allowed for their owner', async () => {
+    const uid = createId();
+
+    await assertSucceeds(createSettings(uid, uid));
+  });
+
+  it('is denied to another user', async () => {
+    await assertFails(createSettings(createId(), createId()));
+  });
+
+  it.each([
+    { homeArea: HOME_AREA },
+    { shareLocation: true },
+    { isPremium: true },
+    { id: 'another-uid' },
+    { radiusKm: 50 },
+    { mutedCategories: ['unknown'] },
+    { language: 'fr' },
+    { utcOffsetMin: 900 },
+    { termsAcceptedAt: null },
+  ])('is denied with %j', async (fields) => {
+    const uid = createId();
+
+    await assertFails(createSettings(uid, uid, fields));
+  });
+});
+
+describe('existing settings', () => {
+  const uid = createId();
+  const path = `settings/${uid}`;
+
+  beforeEach(() => rules.seedDocument(path, buildSettings(uid, { homeArea: HOME_AREA })));
+
+  it('are readable by their owner', async () => {
+    await assertSucceeds(getDoc(doc(rules.getDb(uid), path)));
+  });
+
+  it('are not readable by another user', async () => {
+    await assertFails(getDoc(doc(rules.getDb(createId()), path)));
+  });
+
+  it('are not readable when signed out', async () => {
+    await assertFails(getDoc(doc(rules.getSignedOutDb(), path)));
+  });
+
+  it('cannot be listed', async () => {
+    await assertFails(getDocs(collection(rules.getDb(uid), 'settings')));
+  });
+
+  it.each([
+    { radiusKm: 5 },
+    { language: 'es' },
+    { utcOffsetMin: -180 },
+    { mutedCategories: notificationCategorySchema.options },
+  ])('let their owner set %j', async (fields) => {
+    await assertSucceeds(updateDoc(doc(rules.getDb(uid), path), fields));
+  });
+
+  it.each([{ homeArea: null }, { shareLocation: true }, { termsAcceptedAt: 0 }])(
+    'do not let their owner set %j',
+    async (fields) => {
+      await assertFails(updateDoc(doc(rules.getDb(uid), path), fields));
+    },
+  );
+
+  it('cannot be updated by another user', async () => {
+    await assertFails(updateDoc(doc(rules.getDb(createId()), path), { radiusKm: 5 }));
+  });
+
+  it('cannot be updated when signed out', async () => {
+    await assertFails(updateDoc(doc(rules.getSignedOutDb(), path), { radiusKm: 5 }));
+  });
+
+  it('cannot be deleted by their owner', async () => {
+    await assertFails(deleteDoc(doc(rules.getDb(uid), path)));
+  });
+});

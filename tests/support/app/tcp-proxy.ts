@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { pipeline } from 'node:stream';
+import { backendAddresses } from '../backend-addresses';
+import { addTeardown } from '../teardown';
+
+/** Forwards a free loopback port to an emulator, so that a test can cut one client's connection. */
+export async function startTcpProxy(targetPort: number) {
+  const { host } = backendAddresses;
+  const clientSockets = new Set<Socket>();
+  let isConnected = true;
+  let textOfUnansweredRequest: string | null = null;
+
+  function forwardConnection(client: Socket): void {
+    if (!isConnected) {
+      client.resetAndDestroy();
+      return;
+    }
+    const target = connect({ host, port: targetPort, noDelay: true });
+    clientSockets.add(client);
+    client.on('data', (chunk) => {
+      if (textOfUnansweredRequest === null || !chunk.includes(textOfUnansweredRequest)) return;
+      textOfUnansweredRequest = null;
+      target.prependOnceListener('data', () => client.destroy());
+    });
+    // A socket error closes both sockets, which is how it reaches the client.
+    pipeline(client, target, client, () => clientSockets.delete(client));
+  }
+
+  function setConnected(value: boolean): void {
+    isConnected = value;
+    if (isConnected) return;
+    for (const socket of clientSockets) socket.destroy();
+  }
+
+  const server = createServer({ noDelay: true }, forwardConnection).listen(0, host);
+  await once(server, 'listening');
+  addTeardown(async () => {
+    setConnected(false);
+    await once(server.close(), 'close');
+  });
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    setConnected,
+    /** Forwards the next request that contains `requestText`, then disconnects instead of replying. */
+    loseNextReply(requestText: string) {
+      textOfUnansweredRequest = requestText;
+    },
+  };
+}

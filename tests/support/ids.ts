@@ -1,0 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+/** A new uid or document id. */
+export function createId(): string {
+  return randomUUID();
+}

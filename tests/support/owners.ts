@@ -1,0 +1,93 @@
+import { profileCollection } from '@crosspaws/domain/account/profile';
+import { settingsCollection } from '@crosspaws/domain/account/settings';
+import type { Contract } from '@crosspaws/domain/core/contract';
+import { getPairId, joinIds } from '@crosspaws/domain/core/fields';
+import { dogCollection, type Dog } from '@crosspaws/domain/dogs/dog';
+import { friendshipCollection } from '@crosspaws/domain/friends/friendship';
+import type { Point } from '@crosspaws/domain/geo/point';
+import { blockCollection } from '@crosspaws/domain/moderation/block';
+import { setHomeArea } from '@crosspaws/functions/account/set-home-area';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+import type { z } from 'zod';
+import { callFunction } from '../../apps/mobile/lib/firebase/call-function';
+import type { FirebaseClient } from '../../apps/mobile/lib/firebase/client';
+import { getAdminAuth, writeDocument } from './admin';
+import { buildDog, buildProfile, buildSettings } from './documents';
+import { createSignedOutClient } from './firebase-client';
+import { createId } from './ids';
+import { getIsolatedPoint } from './points';
+import { createCallerContext } from './server-context';
+
+const PASSWORD = 'test-password';
+
+export interface TestOwner {
+  uid: string;
+  email: string;
+  password: string;
+  displayName: string;
+  /** The exact point that onboarding selected. */
+  home: Point;
+  firebase: FirebaseClient;
+  call<Input extends z.ZodType, Output extends z.ZodType>(
+    contract: Contract<Input, Output>,
+    input: z.input<Input>,
+  ): Promise<z.output<Output>>;
+}
+
+type OwnerOptions = Partial<Pick<TestOwner, 'displayName' | 'home'>>;
+type OwnerIdentity = Pick<TestOwner, 'uid'>;
+
+/** A signed-in user who has finished onboarding. */
+export async function createOwner({
+  displayName = 'Ana',
+  home = getIsolatedPoint(),
+}: OwnerOptions = {}): Promise<TestOwner> {
+  const uid = createId();
+  const email = `${createId()}@example.com`;
+  const firebase = createSignedOutClient();
+  await Promise.all([
+    getAdminAuth().createUser({ uid, email, password: PASSWORD, emailVerified: true }),
+    writeDocument(profileCollection, buildProfile(uid, { displayName })),
+    writeDocument(settingsCollection, buildSettings(uid)),
+  ]);
+  await Promise.all([
+    signInWithEmailAndPassword(firebase.auth, email, PASSWORD),
+    setHomeArea(createCallerContext(uid), { selectedPoint: home }),
+  ]);
+  return {
+    uid,
+    email,
+    password: PASSWORD,
+    displayName,
+    home,
+    firebase,
+    call: (contract, input) => callFunction(firebase, contract, input),
+  };
+}
+
+export async function createDog(owner: OwnerIdentity, overrides?: Partial<Dog>): Promise<Dog> {
+  const dog = buildDog(owner.uid, overrides);
+  await writeDocument(dogCollection, dog);
+  return dog;
+}
+
+export function createFriendship(requester: OwnerIdentity, addressee: OwnerIdentity) {
+  return writeDocument(friendshipCollection, {
+    id: getPairId(requester.uid, addressee.uid),
+    requesterId: requester.uid,
+    addresseeId: addressee.uid,
+    memberIds: [requester.uid, addressee.uid],
+    status: 'accepted',
+    createdAt: Date.now(),
+  });
+}
+
+export function createBlock(blocker: OwnerIdentity, blocked: OwnerIdentity) {
+  return writeDocument(blockCollection, {
+    id: joinIds(blocker.uid, blocked.uid),
+    blockerId: blocker.uid,
+    blockedId: blocked.uid,
+    memberIds: [blocker.uid, blocked.uid],
+    createdAt: Date.now(),
+  });
+}
