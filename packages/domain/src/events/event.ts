@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { defineCollection } from '../core/collection';
+import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+import { createRequiredTextSchema, idSchema } from '../core/fields';
+import { gatheringInputSchema, gatheringSchema, hasEnded } from '../gatherings/gathering';
+
+/** Also limits an event with no capacity, which bounds the size of its document. */
+const MAX_EVENT_CAPACITY = 500;
+
+export const eventTypeSchema = z.enum(['walk', 'training', 'meetup']);
+
+export const eventDetailsSchema = z.object({
+  type: eventTypeSchema,
+  title: createRequiredTextSchema(80),
+  capacity: z.number().int().min(1).max(MAX_EVENT_CAPACITY).nullable(),
+});
+
+const eventSchema = gatheringSchema.extend({
+  ...eventDetailsSchema.shape,
+  status: z.enum(['open', 'full', 'cancelled', 'past']),
+  /** Excludes the host, who does not count towards `capacity`. */
+  attendeeIds: z.array(idSchema),
+  /** The host and the attendees, so that one query finds a user's events. */
+  memberIds: z.array(idSchema),
+});
+
+export type EventRecord = z.infer<typeof eventSchema>;
+export type EventType = EventRecord['type'];
+
+export const eventCollection = defineCollection('events', eventSchema);
+
+type EventState = Pick<EventRecord, 'status' | 'endAt' | 'attendeeIds' | 'capacity'>;
+
+/** The stored status becomes `past` only at the next sweep, so readers derive it from `now`. */
+export function getEventStatus(event: EventState, now: number): EventRecord['status'] {
+  if (event.status === 'cancelled') return 'cancelled';
+  if (hasEnded(event, now)) return 'past';
+  return event.attendeeIds.length >= (event.capacity ?? MAX_EVENT_CAPACITY) ? 'full' : 'open';
+}
+
+export function isEventClosed(event: EventState, now: number): boolean {
+  return event.status === 'cancelled' || hasEnded(event, now);
+}
+
+/** `attendeeIds` with the fields of `event` that are derived from it. */
+export function buildAttendance(
+  event: EventState & Pick<EventRecord, 'hostId'>,
+  attendeeIds: string[],
+  now: number,
+) {
+  return {
+    attendeeIds,
+    memberIds: [event.hostId, ...attendeeIds],
+    status: getEventStatus({ ...event, attendeeIds }, now),
+  };
+}
+
+export const saveEventContract = {
+  name: 'saveEvent',
+  input: gatheringInputSchema.extend(eventDetailsSchema.shape),
+  output: z.void(),
+  rateLimit: BROADCAST_RATE_LIMIT,
+} satisfies Contract;
+
+export const cancelEventContract = {
+  name: 'cancelEvent',
+  input: z.strictObject({ eventId: idSchema }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+export const setEventAttendanceContract = {
+  name: 'setEventAttendance',
+  input: z.strictObject({ eventId: idSchema, isGoing: z.boolean() }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
