@@ -37,6 +37,8 @@ const FIREBASE_MODULES = {
     path.dirname(require.resolve('@firebase/auth/package.json')),
     'dist/rn/index.js',
   ),
+  // A dependency of firebase-admin, which the test helpers use.
+  '^uuid$': require.resolve('uuid'),
 };
 
 const commonOptions = {

@@ -1,47 +1,56 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { initializeTestEnvironment, type TokenOptions } from '@firebase/rules-unit-testing';
+import { deleteApp, initializeApp } from 'firebase/app';
 import {
-  initializeTestEnvironment,
-  type RulesTestContext,
-  type RulesTestEnvironment,
-  type TokenOptions,
-} from '@firebase/rules-unit-testing';
-import { collection, doc, setDoc, setLogLevel, type Firestore } from 'firebase/firestore';
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  setDoc,
+  setLogLevel,
+  type EmulatorMockTokenOptions,
+  type Firestore,
+} from 'firebase/firestore';
 import { backendAddresses } from './backend-addresses';
 import { createId } from './ids';
 
 const RULES_PATH = path.join(__dirname, '../../firebase/firestore.rules');
-
-/** `context.firestore()` is a compat wrapper; a reference exposes the modular instance in it. */
-function getModularDb(context: RulesTestContext): Firestore {
-  return collection(context.firestore(), 'any').firestore;
-}
+/** The emulator applies no rules to a request with this token. */
+const ADMIN_TOKEN = 'owner';
 
 /** Call once per file. The file gets its own project id, so its writes fire no trigger. */
 export function setUpRulesEnvironment() {
-  let environment: RulesTestEnvironment;
+  const { host, ports } = backendAddresses;
+  const projectId = `demo-rules-${createId()}`;
+  // Creating a client costs more than a test, so each identity keeps its client.
+  const dbByToken = new Map<string, Firestore>();
+
+  function getDbWithToken(mockUserToken?: EmulatorMockTokenOptions | string): Firestore {
+    const key = JSON.stringify(mockUserToken ?? null);
+    const existingDb = dbByToken.get(key);
+    if (existingDb) return existingDb;
+    const db = getFirestore(initializeApp({ projectId }, createId()));
+    connectFirestoreEmulator(db, host, ports.firestore, { mockUserToken });
+    dbByToken.set(key, db);
+    return db;
+  }
 
   beforeAll(async () => {
     // The SDK logs a warning for every denied write.
     setLogLevel('error');
-    environment = await initializeTestEnvironment({
-      projectId: `demo-rules-${createId()}`,
-      firestore: {
-        host: backendAddresses.host,
-        port: backendAddresses.ports.firestore,
-        rules: readFileSync(RULES_PATH, 'utf8'),
-      },
+    const rules = readFileSync(RULES_PATH, 'utf8');
+    await initializeTestEnvironment({
+      projectId,
+      firestore: { host, port: ports.firestore, rules },
     });
   });
-  afterAll(() => environment.cleanup());
+  afterAll(() => Promise.all([...dbByToken.values()].map((db) => deleteApp(db.app))));
 
   return {
     getDb: (uid: string, tokenClaims?: TokenOptions) =>
-      getModularDb(environment.authenticatedContext(uid, tokenClaims)),
-    getSignedOutDb: () => getModularDb(environment.unauthenticatedContext()),
+      getDbWithToken({ ...tokenClaims, sub: uid }),
+    getSignedOutDb: () => getDbWithToken(),
     seedDocument: (documentPath: string, data: object) =>
-      environment.withSecurityRulesDisabled((context) =>
-        setDoc(doc(getModularDb(context), documentPath), data),
-      ),
+      setDoc(doc(getDbWithToken(ADMIN_TOKEN), documentPath), data),
   };
 }

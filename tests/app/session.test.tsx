@@ -1,0 +1,58 @@
+import { dogCollection } from '@crosspaws/domain/dogs/dog';
+import { screen } from '@testing-library/react-native';
+import { signOut } from 'firebase/auth';
+import { readDocument } from '../support/admin';
+import { renderApp } from '../support/app/render-app';
+import { enterText, pressButton } from '../support/app/user-actions';
+import { createDog, createOwner } from '../support/owners';
+import { waitUntil } from '../support/wait-until';
+
+function findTabs() {
+  return screen.findByRole('button', { name: 'Community' });
+}
+
+it('stays signed in after a restart', async () => {
+  const app = await renderApp({ owner: await createOwner() });
+
+  await app.restartApp();
+
+  expect(await findTabs()).toBeOnTheScreen();
+});
+
+it('opens the tabs, not onboarding, after a restart offline', async () => {
+  const app = await renderApp({ owner: await createOwner() });
+  await app.setOnline(false);
+
+  await app.restartApp();
+
+  expect(await findTabs()).toBeOnTheScreen();
+});
+
+it('stays signed out after a restart', async () => {
+  const app = await renderApp({ owner: await createOwner() });
+  await signOut(app.services.firebase.auth);
+
+  await app.restartApp();
+
+  expect(await screen.findByRole('button', { name: 'Create an account' })).toBeOnTheScreen();
+});
+
+it('sends an offline edit once the restarted app is online', async () => {
+  const owner = await createOwner();
+  const dog = await createDog(owner, { name: 'Luna' });
+  const app = await renderApp({ owner });
+  await app.openScreen('DogEditor', { dogId: dog.id });
+  await enterText('Name', 'Lunita');
+  await app.setOnline(false);
+  await pressButton('Save');
+  await findTabs();
+  await app.restartApp();
+  await findTabs();
+  expect(await readDocument(dogCollection, dog.id)).toMatchObject({ name: 'Luna' });
+
+  await app.setOnline(true);
+
+  await waitUntil(async () => {
+    expect(await readDocument(dogCollection, dog.id)).toMatchObject({ name: 'Lunita' });
+  });
+});
