@@ -7,6 +7,7 @@ import type { Walk, WalkSummary } from '@crosspaws/domain/walking/walk';
 import { create } from 'zustand';
 
 export type LocationStatus = 'ok' | 'lost' | 'approximate' | 'denied';
+export type DogsStatus = 'loading' | 'current' | 'stale';
 
 /** The latest results of a walk's queries. */
 export interface DogFeed {
@@ -18,6 +19,7 @@ export interface DogFeed {
   /** True while every listener is connected to the server. */
   isLive: boolean;
   requestedAt: number;
+  status: DogsStatus;
 }
 
 interface RouteProgressState {
@@ -30,7 +32,7 @@ interface RouteProgressState {
   activeDogs: ActiveDog[];
   /** By time to reach along the route; by distance without a route and after arrival. */
   listedDogs: ListedDog[];
-  dogsStatus: 'loading' | 'current' | 'stale';
+  dogsStatus: DogsStatus;
   alert: ProximityAlert | null;
   /** Of the walk that just ended, until it is dismissed. */
   summary: WalkSummary | null;
@@ -59,7 +61,15 @@ export const useRouteProgressStore = create<RouteProgressState>()(() => ({
   fixFilter: EMPTY_FIX_FILTER,
   signalAt: 0,
   savedAt: 0,
-  feed: { close: [], distant: [], friends: [], blockedUids: null, isLive: false, requestedAt: 0 },
+  feed: {
+    close: [],
+    distant: [],
+    friends: [],
+    blockedUids: null,
+    isLive: false,
+    requestedAt: 0,
+    status: 'loading',
+  },
 }));
 
 /** Replaces the whole state with the initial one plus `values`. */

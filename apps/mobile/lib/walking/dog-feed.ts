@@ -86,9 +86,5 @@ export async function pollDogFeed(context: UserContext): Promise<void> {
   });
   const latestFeed = useRouteProgressStore.getState().feed;
   const isSuperseded = latestFeed.isLive || latestFeed.requestedAt !== requestedAt;
-  if (isSuperseded) return;
-  useRouteProgressStore.setState({
-    feed: { ...latestFeed, ...results },
-    dogsStatus: results ? 'current' : 'stale',
-  });
+  if (!isSuperseded) updateFeed({ ...results, status: results ? 'current' : 'stale' });
 }

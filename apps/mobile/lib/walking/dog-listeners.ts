@@ -1,7 +1,7 @@
 import type { StoredDocument } from '@crosspaws/domain/core/collection';
 import { getBlockedUids } from '@crosspaws/domain/moderation/block';
 import { shallow } from 'zustand/vanilla/shallow';
-import { useRouteProgressStore, type DogFeed } from '../../stores/route-progress-store';
+import type { DogFeed } from '../../stores/route-progress-store';
 import type { ListQuery } from '../firebase/live-query';
 import { listenToQuery } from '../firebase/read-documents';
 import { getBlocksQuery } from '../moderation/block-queries';
@@ -34,7 +34,7 @@ export function createDogListeners(context: UserContext) {
     updateFeed({ [field]: value, isLive });
     // Waiting for every query puts the dogs that are close at the start into one alert.
     if (!isLive) return;
-    useRouteProgressStore.setState({ dogsStatus: 'current' });
+    updateFeed({ status: 'current' });
     evaluateWalk(context).catch(services.errorReporter.report);
   }
 

@@ -65,14 +65,14 @@ async function raiseAlert(context: UserContext, now: number): Promise<void> {
 
 /** Derives what the screen shows from the latest fix, Presence and time, then alerts if needed. */
 export async function evaluateWalk(context: UserContext): Promise<void> {
-  const { walk, alert, listedDogs, dogsStatus } = useRouteProgressStore.getState();
+  const { walk, alert, listedDogs, feed } = useRouteProgressStore.getState();
   if (!walk) return;
   const now = Date.now();
   const activeDogs = getActiveDogs(context.uid, now);
   useRouteProgressStore.setState({
     activeDogs,
     listedDogs: reuseIfEqual(listedDogs, getListedDogs(walk, activeDogs)),
-    dogsStatus: useSessionStore.getState().isOnline ? dogsStatus : 'stale',
+    dogsStatus: useSessionStore.getState().isOnline ? feed.status : 'stale',
     locationStatus: getLocationStatus(now),
     alert: alert && now - alert.raisedAt < BANNER_DURATION_MS ? alert : null,
   });

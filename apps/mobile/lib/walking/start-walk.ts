@@ -10,7 +10,7 @@ import type { UserContext } from '../presence/user-context';
 import { updateWalk } from './update-walk';
 import { saveWalk } from './walk-storage';
 
-interface WalkPlan {
+export interface WalkPlan {
   /** Null for "Just walk". */
   destination: Destination | null;
   /** Without a route or a `routeErrorCode`, the walk requests its route itself. */

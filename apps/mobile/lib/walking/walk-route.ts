@@ -9,9 +9,10 @@ import { useSessionStore } from '../../stores/session-store';
 import { reportIfUnexpected, type UserContext } from '../presence/user-context';
 import { evaluateWalk } from './evaluate-walk';
 import { fetchDetour, fetchRoute } from './route-requests';
+import type { WalkPlan } from './start-walk';
 import { saveWalk } from './walk-storage';
 
-async function replaceRoute(context: UserContext, walk: Walk, route: Route): Promise<void> {
+async function replaceRoute(context: UserContext, walk: Walk, route: Route | null): Promise<void> {
   useRouteProgressStore.setState({ walk: resetProgress(walk), route, isLoadingRoute: false });
   await Promise.all([saveWalk(context), evaluateWalk(context)]);
 }
@@ -37,12 +38,14 @@ async function fetchNextRoute(
 export async function reloadRoute(context: UserContext): Promise<void> {
   const { walk, route, isLoadingRoute } = useRouteProgressStore.getState();
   if (!walk?.destination || isLoadingRoute) return;
-  const { startedAt } = walk;
+  const { startedAt, destination } = walk;
 
-  /** Null when the walk ended, or took a detour, during the request. */
+  /** Null when the walk ended, took a detour or changed its destination during the request. */
   function findWaitingWalk(): Walk | null {
     const state = useRouteProgressStore.getState();
-    return state.walk?.startedAt === startedAt && state.route === route ? state.walk : null;
+    const isSameWalk =
+      state.walk?.startedAt === startedAt && state.walk.destination === destination;
+    return isSameWalk && state.route === route ? state.walk : null;
   }
 
   useRouteProgressStore.setState({
@@ -71,4 +74,18 @@ export async function applyDetour(
 ): Promise<void> {
   const { walk } = useRouteProgressStore.getState();
   if (walk && !walk.hasArrived) await replaceRoute(context, { ...walk, avoidance }, route);
+}
+
+/**
+ * Redirects the running walk, which keeps its totals and its alert cooldowns. Without a `route`,
+ * the next update requests one.
+ */
+export async function changeDestination(
+  context: UserContext,
+  { destination, route = null, avoidance = null }: WalkPlan,
+): Promise<void> {
+  const { walk } = useRouteProgressStore.getState();
+  if (!walk) return;
+  const nextWalk = { ...walk, destination, avoidance, hasArrived: false, routeRequestedAt: null };
+  await replaceRoute(context, nextWalk, route);
 }

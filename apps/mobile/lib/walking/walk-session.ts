@@ -61,7 +61,7 @@ function connectToDevice(context: UserContext): () => void {
     if (state.queryCenter !== previousState.queryCenter) syncListeners();
     if (state.locationPermission !== previousState.locationPermission) handleDeviceChange();
     if (state.isOnline && !previousState.isOnline) retryRequests(context).catch(report);
-    if (!state.isOnline && previousState.isOnline) runTick(context).catch(report);
+    if (state.isOnline !== previousState.isOnline) runTick(context).catch(report);
   });
   handleDeviceChange();
 

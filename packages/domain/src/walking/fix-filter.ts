@@ -9,7 +9,7 @@ const MAX_ACCURACY_M = 50;
 const JUMP_TOLERANCE_M = 75;
 /** Consecutive fixes that must agree before a jump counts as movement. */
 export const JUMP_CONFIRMATION_COUNT = 3;
-/** A displacement of more than this many accuracy radii is not noise, so it is not smoothed. */
+/** Noise rarely displaces a fix by more than this many accuracy radii, and almost never twice in a row. */
 const MAX_NOISE_FACTOR = 4;
 
 export interface Fix extends ReportedFix {
@@ -20,9 +20,14 @@ export interface FixFilter {
   /** The smoothed position. A rejected fix leaves the same object here. */
   fix: Fix | null;
   unconfirmedJump: { fix: Fix; fixCount: number } | null;
+  wasBeyondNoise: boolean;
 }
 
-export const EMPTY_FIX_FILTER: FixFilter = { fix: null, unconfirmedJump: null };
+export const EMPTY_FIX_FILTER: FixFilter = {
+  fix: null,
+  unconfirmedJump: null,
+  wasBeyondNoise: false,
+};
 
 function getWalkableDistanceM(from: Fix, to: Fix): number {
   return (MAX_WALKER_SPEED_M_PER_S * (to.timestamp - from.timestamp)) / SECOND_MS;
@@ -35,10 +40,19 @@ function isJump(from: Fix, to: Fix): boolean {
 /** Exponential smoothing, weighted by how far the user can have moved against the fix's error. */
 function smoothFix(previousFix: Fix, fix: Fix): Fix {
   const distanceM = getDistanceM(previousFix, fix);
-  if (distanceM >= MAX_NOISE_FACTOR * fix.accuracyM) return fix;
   const walkableM = getWalkableDistanceM(previousFix, fix);
   const weight = walkableM / (walkableM + fix.accuracyM);
   return { ...fix, ...movePoint(previousFix, distanceM * weight, getBearingDeg(previousFix, fix)) };
+}
+
+/** Skips smoothing during fast movement, which it would lag behind. */
+function acceptFix({ wasBeyondNoise }: FixFilter, previousFix: Fix, fix: Fix): FixFilter {
+  const isBeyondNoise = getDistanceM(previousFix, fix) >= MAX_NOISE_FACTOR * fix.accuracyM;
+  return {
+    fix: wasBeyondNoise && isBeyondNoise ? fix : smoothFix(previousFix, fix),
+    unconfirmedJump: null,
+    wasBeyondNoise: isBeyondNoise,
+  };
 }
 
 /** Rejects stale, inaccurate, out-of-order and isolated distant fixes, and smooths the rest. */
@@ -47,13 +61,14 @@ export function filterFix(filter: FixFilter, fix: Fix, now: number): FixFilter {
 
   const { fix: previousFix, unconfirmedJump } = filter;
   // A previous fix in the future means that the clock was set back.
-  if (!previousFix || previousFix.timestamp > now + MAX_FIX_AGE_MS)
-    return { fix, unconfirmedJump: null };
+  if (!previousFix || previousFix.timestamp > now + MAX_FIX_AGE_MS) {
+    return { ...EMPTY_FIX_FILTER, fix };
+  }
   if (fix.timestamp < previousFix.timestamp) return filter;
-  if (!isJump(previousFix, fix)) return { fix: smoothFix(previousFix, fix), unconfirmedJump: null };
+  if (!isJump(previousFix, fix)) return acceptFix(filter, previousFix, fix);
 
   const fixCount =
     unconfirmedJump && !isJump(unconfirmedJump.fix, fix) ? unconfirmedJump.fixCount + 1 : 1;
-  if (fixCount >= JUMP_CONFIRMATION_COUNT) return { fix, unconfirmedJump: null };
-  return { fix: previousFix, unconfirmedJump: { fix, fixCount } };
+  if (fixCount >= JUMP_CONFIRMATION_COUNT) return { ...EMPTY_FIX_FILTER, fix };
+  return { ...filter, unconfirmedJump: { fix, fixCount } };
 }

@@ -1,3 +1,4 @@
+import { polygonContains } from 'd3-polygon';
 import { getDistanceM, type Point } from '../geo/point';
 import { isInArea, type Area } from '../geo/tiles';
 import { MAX_OFFSET_M } from '../presence/sharing';
@@ -10,15 +11,9 @@ export function getParkArea(park: Park): Area {
   return { center: park, radiusM: Math.max(0, ...vertexDistancesM) + MAX_OFFSET_M };
 }
 
-/** Ray casting. The last point of `ring` repeats its first. */
 function isInsideRing(point: Point, ring: Point[]): boolean {
-  const crossedEdges = ring.slice(1).filter((end, index) => {
-    const start = ring[index];
-    if (start.lat > point.lat === end.lat > point.lat) return false;
-    const fraction = (point.lat - start.lat) / (end.lat - start.lat);
-    return point.lng < start.lng + fraction * (end.lng - start.lng);
-  });
-  return crossedEdges.length % 2 === 1;
+  const vertices = ring.map(({ lng, lat }): [number, number] => [lng, lat]);
+  return polygonContains(vertices, [point.lng, point.lat]);
 }
 
 function isInOrNearRing(point: Point, ring: Point[]): boolean {
