@@ -1,0 +1,175 @@
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { getAvoidance } from '@crosspaws/domain/walking/avoidance';
+import {
+  buildActiveDog,
+  buildDestination,
+  buildPoint,
+  buildRoute,
+  ORIGIN,
+  STRAIGHT_ROUTE,
+} from '../../../../tests/support/walking/builders';
+import { startTestPhone } from '../../../../tests/support/walking/test-phone';
+import { createStandingTrace, createWalkingTrace } from '../../../../tests/support/walking/traces';
+import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { endWalk } from './end-walk';
+import { fetchDetour } from './route-requests';
+import { startWalk } from './start-walk';
+import { applyDetour, changeDestination, reloadRoute } from './walk-route';
+
+jest.mock('../firebase/call-function');
+jest.mock('../firebase/read-documents');
+
+const { getState } = useRouteProgressStore;
+const destination = buildDestination(STRAIGHT_ROUTE);
+const WRONG_TURN = createWalkingTrace([ORIGIN, buildPoint(-100, 0)]);
+
+describe('without a route', () => {
+  it('loads the route at a retry', async () => {
+    const { session } = await startTestPhone();
+    await startWalk(session, { destination, routeErrorCode: 'no-nearby-street' });
+
+    await reloadRoute(session);
+
+    expect(getState()).toMatchObject({
+      route: { distanceM: expect.closeTo(1000) },
+      walk: { routeErrorCode: null },
+    });
+  });
+
+  it('loads the route when the connection returns', async () => {
+    const phone = await startTestPhone();
+    await phone.setOnline(false);
+    await startWalk(phone.session, { destination, routeErrorCode: 'unavailable' });
+
+    await phone.setOnline(true);
+
+    expect(getState().route).not.toBeNull();
+  });
+
+  it('requests a route that the caller did not wait for', async () => {
+    const phone = await startTestPhone();
+    await startWalk(phone.session, { destination });
+
+    await phone.replayTrace([ORIGIN]);
+
+    expect(getState().route).not.toBeNull();
+  });
+
+  it('arrives outside every region without requesting a route', async () => {
+    const phone = await startTestPhone();
+    await startWalk(phone.session, { destination, routeErrorCode: 'outside-regions' });
+
+    await phone.replayTrace(createWalkingTrace(STRAIGHT_ROUTE.polyline));
+
+    expect(getState().walk?.hasArrived).toBe(true);
+    expect(phone.backend.getRoute).not.toHaveBeenCalled();
+  });
+});
+
+describe('rerouting', () => {
+  it('keeps the loaded route while offline', async () => {
+    const phone = await startTestPhone();
+    await phone.startRoute(STRAIGHT_ROUTE);
+    await phone.setOnline(false);
+
+    await phone.replayTrace(WRONG_TURN);
+
+    expect(getState()).toMatchObject({
+      route: STRAIGHT_ROUTE,
+      walk: { routeErrorCode: 'unavailable' },
+    });
+  });
+
+  it('waits 30 s between requests that fail', async () => {
+    const phone = await startTestPhone();
+    await phone.startRoute(STRAIGHT_ROUTE);
+    phone.backend.getRoute.mockRejectedValue(new CallableError('unavailable'));
+    await phone.replayTrace(WRONG_TURN);
+    phone.backend.getRoute.mockClear();
+
+    await phone.replayTrace(createStandingTrace(buildPoint(-100, 0), 120));
+
+    expect(phone.backend.getRoute).toHaveBeenCalledTimes(4);
+  });
+
+  it('does not repeat a rejected request while the user stands still', async () => {
+    const phone = await startTestPhone();
+    await phone.startRoute(STRAIGHT_ROUTE);
+    phone.backend.getRoute.mockRejectedValue(new CallableError('no-route'));
+
+    await phone.replayTrace([...WRONG_TURN, ...createStandingTrace(buildPoint(-95, 0), 120)]);
+
+    expect(phone.backend.getRoute).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not reroute a user who walks towards the start of the route', async () => {
+    const phone = await startTestPhone();
+    const routeStart = buildPoint(200, 0);
+    await phone.startRoute(buildRoute([routeStart, buildPoint(200, 500)]));
+
+    await phone.replayTrace(createWalkingTrace([ORIGIN, routeStart]));
+
+    expect(phone.backend.getRoute).not.toHaveBeenCalled();
+  });
+
+  it('discards a route that arrives after the walk ended', async () => {
+    const phone = await startTestPhone();
+    await phone.startRoute(STRAIGHT_ROUTE);
+
+    await Promise.all([reloadRoute(phone.session), endWalk(phone.session)]);
+
+    expect(getState()).toMatchObject({ walk: null, route: null });
+  });
+});
+
+describe('a detour', () => {
+  const request = {
+    origin: ORIGIN,
+    destination,
+    route: STRAIGHT_ROUTE,
+    progressM: 0,
+    avoidance: getAvoidance([], ['Marked']),
+  };
+
+  it('also avoids a reactive dog that is off the current route', async () => {
+    const phone = await startTestPhone();
+    await phone.setDogs(
+      buildActiveDog('Marked', buildPoint(0, 500)),
+      buildActiveDog('Friendly', buildPoint(0, 600)),
+      buildActiveDog('Reactive', buildPoint(400, 500), ['reactive']),
+    );
+
+    await fetchDetour(phone.session, request);
+
+    expect(phone.backend.getRoute.mock.lastCall?.[0].avoidedPoints).toEqual([
+      buildPoint(0, 500),
+      buildPoint(400, 500),
+    ]);
+  });
+
+  it('is kept by a reroute, at the current position of the dog', async () => {
+    const phone = await startTestPhone();
+    await phone.setDogs(buildActiveDog('Marked', buildPoint(0, 500)));
+    await phone.startRoute(STRAIGHT_ROUTE);
+    await applyDetour(phone.session, await fetchDetour(phone.session, request));
+    await phone.setDogs(buildActiveDog('Marked', buildPoint(0, 600)));
+
+    await phone.replayTrace(WRONG_TURN);
+
+    expect(phone.backend.getRoute.mock.lastCall?.[0].avoidedPoints).toEqual([buildPoint(0, 600)]);
+  });
+});
+
+it('keeps the alert cooldowns when the destination changes', async () => {
+  const phone = await startTestPhone();
+  await phone.setDogs(buildActiveDog('Rex', buildPoint(0, 100)));
+  await phone.startRoute(STRAIGHT_ROUTE);
+
+  await changeDestination(phone.session, {
+    destination: { ...destination, ...buildPoint(300, 0) },
+  });
+  await phone.replayTrace([ORIGIN]);
+
+  expect(getState().route?.distanceM).toBeCloseTo(300);
+  expect(phone.playWarningVibration).toHaveBeenCalledTimes(1);
+});

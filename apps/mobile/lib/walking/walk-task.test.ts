@@ -1,0 +1,213 @@
+import { HOUR_MS } from '@crosspaws/domain/core/time';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  buildActiveDog,
+  buildPoint,
+  buildRoute,
+  ORIGIN,
+  STRAIGHT_ROUTE,
+} from '../../../../tests/support/walking/builders';
+import { startTestPhone } from '../../../../tests/support/walking/test-phone';
+import { createStandingTrace, createWalkingTrace } from '../../../../tests/support/walking/traces';
+import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { fetchDocuments } from '../firebase/read-documents';
+import { getUserStorageKey } from '../offline/storage-keys';
+import { shareLocation } from '../presence/sharing';
+import { endWalk } from './end-walk';
+
+jest.mock('../firebase/call-function');
+jest.mock('../firebase/read-documents');
+
+const { getState } = useRouteProgressStore;
+const FIRST_200_M = createWalkingTrace([ORIGIN, buildPoint(0, 200)]);
+
+async function startLockedWalk(route = STRAIGHT_ROUTE) {
+  const phone = await startTestPhone();
+  await shareLocation(phone.session, { dogIds: ['biscuit'], visibility: 'public' });
+  await phone.startRoute(route);
+  await phone.setAppState('background');
+  return phone;
+}
+
+describe('on a locked phone', () => {
+  it('alerts with a local notification for a dog that came out later', async () => {
+    const phone = await startLockedWalk();
+    await phone.setDogs(buildActiveDog('Rex', buildPoint(20, 300), ['reactive']));
+
+    await phone.replayTrace(FIRST_200_M);
+
+    expect(phone.showProximityAlert.mock.calls).toEqual([
+      [{ title: 'Rex is close, ahead of you', body: 'Reactive. Give them some space.' }],
+    ]);
+    expect(phone.playWarningVibration).not.toHaveBeenCalled();
+  });
+
+  it('does not alert for a dog that stopped sharing after the phone was locked', async () => {
+    const phone = await startTestPhone();
+    await phone.setDogs(buildActiveDog('Rex', buildPoint(20, 300)));
+    await phone.startRoute(STRAIGHT_ROUTE);
+    await phone.setAppState('background');
+    await phone.setDogs();
+
+    await phone.replayTrace(FIRST_200_M);
+
+    expect(phone.showProximityAlert).not.toHaveBeenCalled();
+  });
+
+  it('keeps publishing', async () => {
+    const phone = await startLockedWalk();
+
+    await phone.replayTrace(createStandingTrace(ORIGIN, 60));
+
+    expect(phone.backend.listPresenceRequests('update')).toHaveLength(3);
+  });
+
+  it('replaces the listeners with three queries every 15 s', async () => {
+    const phone = await startLockedWalk();
+
+    await phone.replayTrace(createStandingTrace(ORIGIN, 59));
+
+    expect(phone.backend.getListenerCount()).toBe(0);
+    expect(fetchDocuments).toHaveBeenCalledTimes(4 * 3);
+  });
+
+  it('announces arrival once', async () => {
+    const phone = await startLockedWalk(buildRoute([ORIGIN, buildPoint(0, 200)]));
+
+    await phone.replayTrace(FIRST_200_M);
+
+    expect(phone.showProximityAlert.mock.calls).toMatchObject([
+      [{ title: "You've arrived at Western Park" }],
+    ]);
+  });
+
+  it('stops tracking after 60 minutes without movement', async () => {
+    const phone = await startLockedWalk();
+
+    await phone.replayTrace(createStandingTrace(ORIGIN, 3599));
+    expect(phone.location.isTracking()).toBe(true);
+
+    await phone.replayTrace([ORIGIN]);
+    expect(phone.location.isTracking()).toBe(false);
+    expect(phone.showProximityAlert.mock.calls).toMatchObject([[{ title: 'Your walk has ended' }]]);
+  });
+
+  it('notices a revoked permission from the task error', async () => {
+    const phone = await startLockedWalk();
+    phone.location.setPermission('denied');
+
+    await phone.location.emitError(new CallableError('location-unavailable'));
+
+    expect(getState().locationStatus).toBe('denied');
+  });
+});
+
+describe('after the process is killed', () => {
+  it('resumes on the route where it was', async () => {
+    const phone = await startLockedWalk();
+    await phone.replayTrace(FIRST_200_M);
+    await phone.killProcess();
+
+    await phone.openApp();
+
+    expect(getState().route).toEqual(STRAIGHT_ROUTE);
+    expect(getState().walk?.progressM).toBeGreaterThan(170);
+  });
+
+  it('keeps the alert cooldowns', async () => {
+    const phone = await startLockedWalk();
+    await phone.setDogs(buildActiveDog('Rex', buildPoint(20, 300)));
+    await phone.replayTrace(FIRST_200_M);
+    await phone.killProcess();
+
+    await phone.replayTrace(createStandingTrace(buildPoint(0, 200), 30));
+
+    expect(getState().activeDogs).toHaveLength(1);
+    expect(phone.showProximityAlert).toHaveBeenCalledTimes(1);
+  });
+
+  it('alerts within the first task of a headless launch', async () => {
+    const phone = await startLockedWalk();
+    await phone.killProcess();
+    await phone.setDogs(buildActiveDog('Rex', buildPoint(20, 100)));
+
+    await phone.replayTrace([ORIGIN]);
+
+    expect(phone.showProximityAlert).toHaveBeenCalledTimes(1);
+  });
+
+  it('continues the same sharing period in a headless launch', async () => {
+    const phone = await startLockedWalk();
+    const [{ sharingId }] = phone.backend.listPresenceRequests('start');
+    await phone.killProcess();
+
+    await phone.replayTrace([ORIGIN]);
+
+    expect(phone.backend.listPresenceRequests('update')).toMatchObject([{ sharingId }]);
+  });
+
+  it('restarts tracking that the system ended', async () => {
+    const phone = await startLockedWalk();
+    await phone.killProcess();
+    await phone.session.services.location.stopTrackingTask();
+
+    await phone.openApp();
+
+    expect(phone.location.isTracking()).toBe(true);
+  });
+
+  it("ends yesterday's walk without publishing", async () => {
+    const phone = await startLockedWalk();
+    await phone.killProcess();
+    jest.advanceTimersByTime(20 * HOUR_MS);
+
+    await phone.openApp();
+    await phone.replayTrace([ORIGIN]);
+
+    expect(getState()).toMatchObject({ walk: null, summary: { endReason: 'idle', durationMs: 0 } });
+    expect(phone.backend.listPresenceRequests('update')).toEqual([]);
+    expect(phone.location.isTracking()).toBe(false);
+  });
+
+  it('does not resume a walk that was ended', async () => {
+    const phone = await startLockedWalk();
+    await endWalk(phone.session);
+    await phone.killProcess();
+
+    await phone.openApp();
+
+    expect(getState().walk).toBeNull();
+  });
+
+  it("does not resume another user's walk", async () => {
+    const phone = await startLockedWalk();
+    await phone.killProcess();
+
+    await phone.openApp('another-user');
+
+    expect(getState().walk).toBeNull();
+  });
+
+  it('stops tracking when nobody is signed in', async () => {
+    const phone = await startLockedWalk();
+    await phone.killProcess();
+    phone.auth.currentUser = null;
+
+    await phone.replayTrace([ORIGIN]);
+
+    expect(phone.location.isTracking()).toBe(false);
+  });
+
+  it('reports a stored walk of an unknown version', async () => {
+    const phone = await startLockedWalk();
+    await phone.killProcess();
+    await AsyncStorage.setItem(getUserStorageKey(phone.session.uid, 'walk'), '{"version":99}');
+
+    await phone.openApp();
+
+    expect(getState().walk).toBeNull();
+    expect(phone.report).toHaveBeenCalledTimes(1);
+    phone.report.mockClear();
+  });
+});

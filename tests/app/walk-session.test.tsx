@@ -1,0 +1,60 @@
+import { movePoint } from '@crosspaws/domain/geo/point';
+import { presenceCollection } from '@crosspaws/domain/presence/presence';
+import { waitFor } from '@testing-library/react-native';
+import { shareLocation } from '../../apps/mobile/lib/presence/sharing';
+import { stopSharing } from '../../apps/mobile/lib/presence/stop-sharing';
+import { startWalk } from '../../apps/mobile/lib/walking/start-walk';
+import { readDocument } from '../support/admin';
+import { renderApp } from '../support/app/render-app';
+import { runInAct } from '../support/app/run-in-act';
+import { createDog, createOwner } from '../support/owners';
+import { getIsolatedPoint } from '../support/points';
+import { moveWalker, placeDog } from '../support/presence';
+
+async function renderWalkingApp() {
+  const owner = await createOwner();
+  const dog = await createDog(owner);
+  const position = getIsolatedPoint();
+  const app = await renderApp({ owner, position });
+  const session = { uid: owner.uid, services: app.services };
+  await runInAct(() => startWalk(session, { destination: null }));
+  await moveWalker(app, position);
+  return { app, session, dog, position };
+}
+
+it('vibrates when a friends-only dog comes out close by', async () => {
+  const { app, session, position } = await renderWalkingApp();
+
+  await placeDog(
+    movePoint(position, 100, 0),
+    {},
+    { visibility: 'friends', viewerIds: [session.uid] },
+  );
+
+  await waitFor(() => expect(app.services.system.playWarningVibration).toHaveBeenCalledTimes(1));
+});
+
+it('notifies a locked phone when a dog comes out close by', async () => {
+  const { app, position } = await renderWalkingApp();
+  await app.setAppState('background');
+  await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
+
+  await moveWalker(app, position);
+
+  await waitFor(() => expect(app.notifications.alerts).toMatchObject([{ title: 'Rex is close' }]));
+});
+
+it('deletes Presence after a restart for a stop made offline', async () => {
+  const { app, session, dog } = await renderWalkingApp();
+  await runInAct(() => shareLocation(session, { dogIds: [dog.id], visibility: 'public' }));
+  await app.setOnline(false);
+  await runInAct(() => stopSharing(session));
+  await app.restartApp();
+  expect(await readDocument(presenceCollection, session.uid)).toBeDefined();
+
+  await app.setOnline(true);
+
+  await waitFor(async () =>
+    expect(await readDocument(presenceCollection, session.uid)).toBeUndefined(),
+  );
+});

@@ -1,0 +1,149 @@
+import { getPairId } from '@crosspaws/domain/core/fields';
+import { dogCollection } from '@crosspaws/domain/dogs/dog';
+import { endSharing } from '@crosspaws/functions/presence/end-sharing';
+import {
+  refreshPresenceDogs,
+  refreshPresenceViewers,
+  restrictSharingToFriends,
+} from '@crosspaws/functions/presence/refresh-presence';
+import { sharingPeriodCollection } from '@crosspaws/functions/presence/sharing-record';
+import { presenceUserData } from '@crosspaws/functions/presence/user-data';
+import { getAdminDb, readDocument, writeDocument } from '../../support/admin';
+import { createId } from '../../support/ids';
+import { createDog, createFriendship } from '../../support/owners';
+import { startSharing } from '../../support/presence';
+import { createTestContext } from '../../support/server-context';
+import { createSharer } from './sharer';
+
+describe('refreshPresenceViewers', () => {
+  it('replaces the viewers with the current friends', async () => {
+    const sharer = await createSharer();
+    const [formerFriendId, newFriendId] = [createId(), createId()];
+    await createFriendship(sharer, { uid: formerFriendId });
+    await sharer.startSharing('friends');
+    await getAdminDb()
+      .doc(`friendships/${getPairId(sharer.uid, formerFriendId)}`)
+      .delete();
+    await createFriendship({ uid: newFriendId }, sharer);
+
+    await refreshPresenceViewers(createTestContext(), sharer.uid);
+
+    expect(await sharer.readPresence()).toMatchObject({ viewerIds: [sharer.uid, newFriendId] });
+  });
+
+  it('puts no friend list in public Presence', async () => {
+    const sharer = await createSharer();
+    await sharer.startSharing();
+    await createFriendship(sharer, { uid: createId() });
+
+    await refreshPresenceViewers(createTestContext(), sharer.uid);
+
+    expect(await sharer.readPresence()).toMatchObject({ visibility: 'public', viewerIds: [] });
+  });
+});
+
+describe('restrictSharingToFriends', () => {
+  it('restricts the published Presence', async () => {
+    const sharer = await createSharer();
+    await sharer.startSharing();
+
+    await restrictSharingToFriends(createTestContext(), sharer.uid);
+
+    expect(await sharer.readPresence()).toMatchObject({
+      visibility: 'friends',
+      viewerIds: [sharer.uid],
+    });
+  });
+
+  it('restricts a period that is hidden near home', async () => {
+    const sharer = await createSharer();
+    const { updatePosition } = await startSharing(sharer, [sharer.dog], sharer.home);
+
+    await restrictSharingToFriends(createTestContext(), sharer.uid);
+
+    expect(await updatePosition(sharer.position)).toMatchObject({ visibility: 'friends' });
+    expect(await sharer.readPresence()).toMatchObject({ visibility: 'friends' });
+  });
+});
+
+describe('refreshPresenceDogs', () => {
+  it('publishes an edit', async () => {
+    const sharer = await createSharer();
+    await sharer.startSharing();
+    await writeDocument(dogCollection, { ...sharer.dog, temperament: ['reactive'] });
+
+    await refreshPresenceDogs(createTestContext(), sharer.uid);
+
+    expect(await sharer.readPresence()).toMatchObject({ dogs: [{ temperament: ['reactive'] }] });
+  });
+
+  it('removes a deleted dog from later updates too', async () => {
+    const sharer = await createSharer();
+    const deletedDog = await createDog(sharer);
+    const { updatePosition } = await startSharing(
+      sharer,
+      [sharer.dog, deletedDog],
+      sharer.position,
+    );
+    await getAdminDb().doc(`dogs/${deletedDog.id}`).delete();
+
+    await refreshPresenceDogs(createTestContext(), sharer.uid);
+    await updatePosition(sharer.position);
+
+    expect(await sharer.readPresence()).toMatchObject({ dogs: [{ id: sharer.dog.id }] });
+  });
+
+  it('ends sharing with the last dog', async () => {
+    const sharer = await createSharer();
+    await sharer.startSharing();
+    await getAdminDb().doc(`dogs/${sharer.dog.id}`).delete();
+
+    await refreshPresenceDogs(createTestContext(), sharer.uid);
+
+    expect(await sharer.readPresence()).toBeUndefined();
+    expect(await sharer.readShareLocation()).toBe(false);
+  });
+});
+
+it('ends sharing for a user whose settings are already deleted', async () => {
+  const sharer = await createSharer();
+  const { updatePosition } = await sharer.startSharing();
+  await getAdminDb().doc(`settings/${sharer.uid}`).delete();
+
+  await endSharing(createTestContext(), sharer.uid);
+
+  await expect(updatePosition(sharer.position)).rejects.toMatchObject({ code: 'sharing-ended' });
+  expect(await sharer.readPresence()).toBeUndefined();
+});
+
+it.each([endSharing, refreshPresenceDogs, refreshPresenceViewers, restrictSharingToFriends])(
+  '%p creates no record for a user who has none',
+  async (operation) => {
+    const uid = createId();
+
+    await operation(createTestContext(), uid);
+
+    expect(await readDocument(sharingPeriodCollection, uid)).toBeUndefined();
+  },
+);
+
+describe('presenceUserData', () => {
+  it('exports the Presence without its offset', async () => {
+    const sharer = await createSharer();
+    await sharer.startSharing();
+
+    const data = await presenceUserData.exportData(createTestContext(), sharer.uid);
+
+    expect(data).toEqual({ presence: [await sharer.requirePresence()] });
+  });
+
+  it('deletes both documents', async () => {
+    const sharer = await createSharer();
+    await sharer.startSharing();
+
+    await presenceUserData.deleteData(createTestContext(), sharer.uid);
+
+    expect(await sharer.readPresence()).toBeUndefined();
+    expect(await readDocument(sharingPeriodCollection, sharer.uid)).toBeUndefined();
+  });
+});

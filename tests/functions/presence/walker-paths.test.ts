@@ -1,0 +1,109 @@
+import { HOME_AREA_STEP_DEG } from '@crosspaws/domain/account/home-area';
+import { DAY_MS } from '@crosspaws/domain/core/time';
+import { getDistanceM, movePoint, roundPoint } from '@crosspaws/domain/geo/point';
+import type { ActiveDog } from '@crosspaws/domain/presence/presence';
+import { getAvoidance } from '@crosspaws/domain/walking/avoidance';
+import { listCrossedDogs, listDogsByDistance } from '@crosspaws/domain/walking/crossed-dogs';
+import { createDetour, selectDogsToAvoid } from '@crosspaws/domain/walking/detour';
+import { countDogsInPark } from '@crosspaws/domain/walking/park-dogs';
+import { getPointAtOffset, listPolylineMatches } from '@crosspaws/domain/walking/polyline';
+import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
+import { WALKING_SPEED_M_PER_S } from '@crosspaws/domain/walking/route';
+import { drawOffset } from '@crosspaws/functions/presence/offset';
+import { range } from 'es-toolkit';
+import { createSeededRandom } from '../../../benchmarks/support/random';
+import { DEMO_POSITION } from '../../../dev/seed/logins';
+import { getWalkerFix, listWalkerPaths } from '../../../dev/walkers/walker-paths';
+import { createTestContext } from '../../support/server-context';
+import { buildActiveDog } from '../../support/walking/builders';
+
+const { regions } = createTestContext();
+const paths = listWalkerPaths(regions);
+const [park] = regions.listNearbyParks(DEMO_POSITION, 'Parque José Enrique Rodo');
+
+function findParkRoute(avoidedPoints: ActiveDog[] = []) {
+  return regions.findRoute({
+    origin: DEMO_POSITION,
+    destination: park,
+    parkId: park.id,
+    avoidedPoints,
+  });
+}
+
+/** The dogs at a random time, each owner with a random offset. */
+function drawActiveDogs(seed: number): ActiveDog[] {
+  const random = createSeededRandom(seed);
+  const timestamp = DAY_MS * random();
+  return paths.flatMap(({ owner, polyline }) => {
+    const { distanceM, bearingDeg } = drawOffset(360 * random(), random);
+    const sharedPoint = movePoint(getWalkerFix(polyline, timestamp), distanceM, bearingDeg);
+    return owner.dogs.map(({ name, temperament }) =>
+      buildActiveDog(name, sharedPoint, temperament),
+    );
+  });
+}
+
+const samples = range(200).map(drawActiveDogs);
+const route = findParkRoute();
+
+it('keeps every walker out of their privacy zone', () => {
+  const hiddenPaths = paths.filter(({ owner: { home }, polyline }) => {
+    const zoneMatches = listPolylineMatches(polyline, home, { radiusM: 400 });
+    const homeAreaMatches = listPolylineMatches(polyline, roundPoint(home, HOME_AREA_STEP_DEG), {
+      radiusM: 200,
+    });
+    return zoneMatches.length + homeAreaMatches.length > 0;
+  });
+
+  expect(hiddenPaths.map(({ owner }) => owner.uid)).toEqual([]);
+});
+
+it('always has 8 or more dogs within 1 km of DEMO_POSITION', () => {
+  for (const dogs of samples)
+    expect(listDogsByDistance(DEMO_POSITION, dogs).length).toBeGreaterThanOrEqual(8);
+});
+
+it('always has dogs in 3 or more parks', () => {
+  const parks = regions.listNearbyParks(DEMO_POSITION, '');
+
+  for (const dogs of samples) {
+    expect(
+      parks.filter((nearbyPark) => countDogsInPark(nearbyPark, dogs) > 0).length,
+    ).toBeGreaterThanOrEqual(3);
+  }
+});
+
+describe('the walk to Parque Rodó', () => {
+  it('always crosses 3 or more dogs', () => {
+    for (const dogs of samples)
+      expect(listCrossedDogs(route, dogs).length).toBeGreaterThanOrEqual(3);
+  });
+
+  it('always comes close to a dog within two minutes', () => {
+    const position = getPointAtOffset(route.polyline, 120 * WALKING_SPEED_M_PER_S);
+
+    for (const dogs of samples) {
+      expect(Math.min(...dogs.map((dog) => getDistanceM(position, dog)))).toBeLessThan(
+        PROXIMITY_RADIUS_M,
+      );
+    }
+  });
+
+  it('always has a detour around a reactive dog', () => {
+    const destination = { ...park, name: 'Parque Rodó', parkId: park.id };
+    const request = {
+      origin: DEMO_POSITION,
+      destination,
+      route,
+      progressM: 0,
+      avoidance: getAvoidance([], []),
+    };
+
+    for (const dogs of samples) {
+      const selectedDogs = selectDogsToAvoid(request, dogs);
+      const detour = createDetour(request, selectedDogs, findParkRoute(selectedDogs));
+
+      expect(detour).toMatchObject({ avoidedDogs: [{ name: 'Rocco' }], unavoidedDogs: [] });
+    }
+  });
+});

@@ -1,0 +1,68 @@
+import type { Temperament } from '@crosspaws/domain/dogs/temperament';
+import { movePoint, toPoint, type Point } from '@crosspaws/domain/geo/point';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
+import { toDogSummary } from '@crosspaws/domain/dogs/dog';
+import type { ActiveDog, Presence } from '@crosspaws/domain/presence/presence';
+import { PRESENCE_LIFETIME_MS } from '@crosspaws/domain/presence/sharing';
+import type { Destination } from '@crosspaws/domain/walking/destination';
+import type { Fix } from '@crosspaws/domain/walking/fix-filter';
+import { getPolylineLengthM } from '@crosspaws/domain/walking/polyline';
+import { WALKING_SPEED_M_PER_S, type Route } from '@crosspaws/domain/walking/route';
+
+export const ORIGIN: Point = { lat: -34.9, lng: -56.16 };
+
+/** The point `eastM` east and `northM` north of `ORIGIN`. */
+export function buildPoint(eastM: number, northM: number): Point {
+  return movePoint(movePoint(ORIGIN, northM, 0), eastM, 90);
+}
+
+export function buildRoute(polyline: Point[], overrides?: Partial<Route>): Route {
+  const distanceM = getPolylineLengthM(polyline);
+  const durationS = distanceM / WALKING_SPEED_M_PER_S;
+  return { polyline, distanceM, durationS, turns: [], unavoidedIndexes: [], ...overrides };
+}
+
+/** 1 km north from `ORIGIN`. */
+export const STRAIGHT_ROUTE = buildRoute([ORIGIN, buildPoint(0, 400), buildPoint(0, 1000)]);
+
+/** 400 m north from `ORIGIN`, then back along the same street. */
+export const OUT_AND_BACK_ROUTE = buildRoute([ORIGIN, buildPoint(0, 400), ORIGIN]);
+
+export function buildDestination({ polyline }: Route): Destination {
+  return { ...polyline[polyline.length - 1], name: 'Western Park', parkId: null };
+}
+
+export function buildFix(point: Point, overrides?: Partial<Fix>): Fix {
+  return { ...toPoint(point), accuracyM: 5, headingDeg: null, timestamp: Date.now(), ...overrides };
+}
+
+/** `name` is also the dog's id. */
+export function buildActiveDog(
+  name: string,
+  point: Point,
+  temperament: Temperament[] = ['friendly'],
+): ActiveDog {
+  return {
+    ...toPoint(point),
+    id: name,
+    ownerId: `owner-${name}`,
+    name,
+    photoUrl: null,
+    temperament,
+    updatedAt: Date.now(),
+  };
+}
+
+export function buildPresence(dog: ActiveDog, overrides?: Partial<Presence>): Presence {
+  return {
+    id: dog.ownerId,
+    ...toLocated(dog),
+    dogs: [toDogSummary(dog)],
+    heading: null,
+    visibility: 'public',
+    viewerIds: [],
+    updatedAt: dog.updatedAt,
+    expiresAt: dog.updatedAt + PRESENCE_LIFETIME_MS,
+    ...overrides,
+  };
+}
