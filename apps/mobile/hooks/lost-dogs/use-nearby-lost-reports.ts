@@ -1,0 +1,15 @@
+import { getMissingReportsQuery } from '../../lib/lost-dogs/lost-dog-queries';
+import { useLiveList } from '../core/use-live-list';
+import { useNearbyCenter } from '../map/use-nearby-center';
+import { useBlockedUids } from '../moderation/use-blocked-uids';
+
+/** The open reports within 5 km, newest first. */
+export function useNearbyLostReports() {
+  const blockedUids = useBlockedUids();
+  const reports = useLiveList(getMissingReportsQuery(useNearbyCenter()));
+  return { ...reports, items: reports.items.filter(({ ownerId }) => !blockedUids.has(ownerId)) };
+}
+
+export function useMissingDogCount(): number {
+  return useNearbyLostReports().items.length;
+}

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { defineCollection } from '../core/collection';
+import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+import {
+  createRequiredTextSchema,
+  idSchema,
+  mediaUrlSchema,
+  timestampSchema,
+} from '../core/fields';
+import { dogDetailsSchema } from '../dogs/dog';
+import { locatedSchema } from '../geo/tiles';
+
+export const MAX_LISTING_PHOTO_COUNT = 6;
+export const MAX_AGE_YEARS = 25;
+
+/** Each of `photoUrls` is a local file URI until its upload completes. */
+export const listingDetailsSchema = dogDetailsSchema
+  .pick({ name: true, size: true, sex: true })
+  .extend({
+    photoUrls: z.array(z.string()).min(1).max(MAX_LISTING_PHOTO_COUNT),
+    ageMonths: z
+      .number()
+      .int()
+      .min(0)
+      .lt((MAX_AGE_YEARS + 1) * 12),
+    description: createRequiredTextSchema(1000),
+  });
+
+/** Located at the centre of the lister's district. Public, so it never names an applicant. */
+const listingSchema = listingDetailsSchema.extend({
+  ...locatedSchema.shape,
+  id: idSchema,
+  listerId: idSchema,
+  districtName: z.string().nullable(),
+  status: z.enum(['available', 'pending', 'adopted']),
+  createdAt: timestampSchema,
+});
+
+export type Listing = z.infer<typeof listingSchema>;
+export type ListingDetails = z.infer<typeof listingDetailsSchema>;
+
+export const listingCollection = defineCollection('adoptionListings', listingSchema);
+
+export const saveListingContract = {
+  name: 'saveListing',
+  input: z.strictObject({
+    ...listingDetailsSchema.shape,
+    id: idSchema,
+    photoUrls: listingDetailsSchema.shape.photoUrls.pipe(z.array(mediaUrlSchema)),
+  }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+/** Resolves a pending listing. Only accepting an application sets `pending`. */
+export const setListingStatusContract = {
+  name: 'setListingStatus',
+  input: z.strictObject({ listingId: idSchema, status: z.enum(['available', 'adopted']) }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+export const deleteListingContract = {
+  name: 'deleteListing',
+  input: z.strictObject({ listingId: idSchema }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;

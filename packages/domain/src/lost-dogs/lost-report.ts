@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { defineCollection } from '../core/collection';
+import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+import { createOptionalTextSchema, idSchema, timestampSchema } from '../core/fields';
+import { DAY_MS } from '../core/time';
+import { dogDetailsSchema, dogSummarySchema, toDogSummary } from '../dogs/dog';
+import { pointSchema } from '../geo/point';
+import { locatedSchema } from '../geo/tiles';
+
+export const LOST_DOG_RADIUS_KM = 5;
+export const REUNITED_LISTING_DURATION_MS = 7 * DAY_MS;
+
+const lostDogSchema = dogSummarySchema.extend({ breed: dogDetailsSchema.shape.breed });
+
+export const lostReportDetailsSchema = z.object({
+  lastSeenPoint: pointSchema,
+  lastSeenAt: timestampSchema,
+  description: createOptionalTextSchema(500),
+  isChatEnabled: z.boolean(),
+});
+
+/** Located at the snapped last-seen point. The exact one is never stored. */
+const lostReportSchema = z.object({
+  ...lostReportDetailsSchema.omit({ lastSeenPoint: true }).shape,
+  ...locatedSchema.shape,
+  id: idSchema,
+  ownerId: idSchema,
+  dog: lostDogSchema,
+  districtName: z.string().nullable(),
+  status: z.enum(['missing', 'reunited']),
+  sightingCount: z.number().int().min(0),
+  createdAt: timestampSchema,
+  resolvedAt: timestampSchema.nullable(),
+});
+
+export type LostDog = z.infer<typeof lostDogSchema>;
+export type LostReport = z.infer<typeof lostReportSchema>;
+export type LostReportDetails = z.infer<typeof lostReportDetailsSchema>;
+
+export const lostReportCollection = defineCollection('lostReports', lostReportSchema);
+
+export const NEW_REPORT_STATE = { status: 'missing', sightingCount: 0, resolvedAt: null } as const;
+
+export function toLostDog(dog: LostDog): LostDog {
+  return { ...toDogSummary(dog), breed: dog.breed };
+}
+
+export function isReportListed(
+  { resolvedAt }: Pick<LostReport, 'resolvedAt'>,
+  now: number,
+): boolean {
+  return resolvedAt === null || now - resolvedAt < REUNITED_LISTING_DURATION_MS;
+}
+
+/** Creates or edits a report. An edit cannot change `dogId`. */
+export const saveLostReportContract = {
+  name: 'saveLostReport',
+  input: z.strictObject({ id: idSchema, dogId: idSchema, ...lostReportDetailsSchema.shape }),
+  output: z.void(),
+  rateLimit: BROADCAST_RATE_LIMIT,
+} satisfies Contract;
+
+export const markReunitedContract = {
+  name: 'markReunited',
+  input: z.strictObject({ reportId: idSchema }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { defineCollection } from '../core/collection';
+import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+import {
+  createOptionalTextSchema,
+  idSchema,
+  mediaUrlSchema,
+  timestampSchema,
+} from '../core/fields';
+import { pointSchema } from '../geo/point';
+
+/** `photoUrl` is a local file URI until its upload completes. */
+export const sightingDetailsSchema = z.object({
+  point: pointSchema,
+  seenAt: timestampSchema,
+  note: createOptionalTextSchema(300),
+  photoUrl: z.string().nullable(),
+});
+
+/** Readable by everyone, so no field may identify the reporter. */
+const sightingSchema = z.object({
+  ...sightingDetailsSchema.pick({ seenAt: true, note: true }).shape,
+  ...pointSchema.shape,
+  id: idSchema,
+  reportId: idSchema,
+  placeName: z.string().nullable(),
+});
+
+/**
+ * The private part of the sighting with the same `id`, for its reporter and the dog's owner. It
+ * holds `photoUrl` because a media URL contains its uploader's uid.
+ */
+const sightingReporterSchema = z.object({
+  id: idSchema,
+  reportId: idSchema,
+  ownerId: idSchema,
+  reporterId: idSchema,
+  seenAt: timestampSchema,
+  photoUrl: sightingDetailsSchema.shape.photoUrl,
+});
+
+export type Sighting = z.infer<typeof sightingSchema>;
+export type SightingDetails = z.infer<typeof sightingDetailsSchema>;
+export type SightingReporter = z.infer<typeof sightingReporterSchema>;
+
+export const sightingCollection = defineCollection('sightings', sightingSchema);
+export const sightingReporterCollection = defineCollection(
+  'sightingReporters',
+  sightingReporterSchema,
+);
+
+export const reportSightingContract = {
+  name: 'reportSighting',
+  input: z.strictObject({
+    ...sightingDetailsSchema.shape,
+    id: idSchema,
+    reportId: idSchema,
+    photoUrl: mediaUrlSchema.nullable(),
+  }),
+  output: z.void(),
+  rateLimit: BROADCAST_RATE_LIMIT,
+} satisfies Contract;
+
+export const dismissSightingContract = {
+  name: 'dismissSighting',
+  input: z.strictObject({ sightingId: idSchema }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
