@@ -13,6 +13,7 @@ import { startBackend, type Backend } from './backend/start-backend';
 import { METRO_PORTS, startMetro } from './metro';
 import { TEST_LOGINS, TEST_PASSWORD } from './seed/logins';
 import { seedBackend } from './seed/seed-backend';
+import { startWalkers } from './walkers/walkers';
 
 function findLanHost(): string {
   const interfaces = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
@@ -82,11 +83,13 @@ runCommand(async () => {
   // Whatever had started by then ends with this process.
   if (!backend) process.exit();
   const stopScheduledJobs = startScheduledJobs(addresses, console.log);
+  const stopWalkers = startWalkers(backend);
   printSummary(backend);
 
   await Promise.race([stopSignal, rejectOnEmulatorExit(backend)]);
   console.log('\nStopping…');
   stopScheduledJobs();
+  await stopWalkers();
   await Promise.all([stopBrowserMetro(), stopPhoneMetro(), backend.stop()]);
   process.exit();
 });

@@ -1,4 +1,5 @@
 import { useSettingsSync } from '../hooks/account/use-settings-sync';
+import { usePushNotifications } from '../hooks/notifications/use-push-notifications';
 import { OutboxScreen } from '../screens/core/OutboxScreen';
 import { accountScreens } from './groups/account-screens';
 import { adoptionScreens } from './groups/adoption-screens';
@@ -20,6 +21,7 @@ import { TabNavigator } from './TabNavigator';
 
 export function MainStack() {
   useSettingsSync();
+  usePushNotifications();
 
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>

@@ -3,7 +3,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useDeviceState } from '../hooks/core/use-device-state';
 import { useServices } from '../hooks/core/use-services';
 import { SessionContext } from '../hooks/core/use-session';
+import { useTokenInvalidation } from '../hooks/notifications/use-token-invalidation';
 import { createSession, startSession } from '../lib/offline/session';
+import { connectWalkSession } from '../lib/walking/walk-session';
 import { LaunchScreen } from '../screens/core/LaunchScreen';
 import { useSessionStore } from '../stores/session-store';
 import { AuthNavigator } from './AuthNavigator';
@@ -19,6 +21,7 @@ function SessionProvider({ uid, children }: SessionProviderProps) {
   const [session] = useState(() => createSession(services, uid));
 
   useEffect(() => startSession(session), [session]);
+  useEffect(() => connectWalkSession(session), [session]);
 
   return (
     <SessionContext value={session}>
@@ -29,6 +32,7 @@ function SessionProvider({ uid, children }: SessionProviderProps) {
 
 export function RootNavigator({ navigationRef }: SignedInNavigatorProps) {
   useDeviceState();
+  useTokenInvalidation();
   const uid = useSessionStore((state) => state.uid);
 
   if (uid === undefined) return <LaunchScreen />;

@@ -74,6 +74,8 @@ const lightPalette = {
     scrim: 'rgba(0, 0, 0, 0.4)',
     mediaBackground: '#000000',
     onMedia: '#ffffff',
+    ownBubble: '#0066d6',
+    onOwnBubble: '#ffffff',
   },
   tones: {
     green: { background: '#dbf4e1', foreground: '#176b33' },
@@ -103,6 +105,8 @@ const darkPalette: typeof lightPalette = {
     scrim: 'rgba(0, 0, 0, 0.6)',
     mediaBackground: '#000000',
     onMedia: '#ffffff',
+    ownBubble: '#0066d6',
+    onOwnBubble: '#ffffff',
   },
   tones: {
     green: { background: '#1d3825', foreground: '#5fe082' },

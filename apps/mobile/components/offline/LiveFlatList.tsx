@@ -17,16 +17,19 @@ interface LiveFlatListProps<Item> extends Pick<
   /** To filter or regroup rows, pass `{ ...list, items }`. */
   list: LiveList<Item>;
   emptyState: ReactElement;
+  /** True when the rows are `ListGroupItem`s, which have no gap between them. */
+  isGrouped?: boolean;
 }
 
 /** A virtualised, paged list with its loading, offline, error and empty states. */
 export function LiveFlatList<Item extends { id: string }>({
   list,
   emptyState,
+  isGrouped,
   ...listProps
 }: LiveFlatListProps<Item>) {
   const { t } = useTranslation('offline');
-  const contentStyle = useContentStyle();
+  const contentStyle = useContentStyle({ isGrouped });
   const canPage = list.hasMore || list.isLoadingMore;
 
   function renderEmptyContent() {

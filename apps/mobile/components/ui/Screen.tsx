@@ -11,6 +11,8 @@ import { TitleBar } from './TitleBar';
 
 interface ScreenProps {
   title: string;
+  /** Makes a pushed screen's title a button. */
+  onTitlePress?: () => void;
   variant?: 'tab' | 'pushed';
   headerAction?: ReactNode;
   /** Pinned above the home bar and the keyboard. */
@@ -18,7 +20,14 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ title, variant = 'pushed', headerAction, footer, children }: ScreenProps) {
+export function Screen({
+  title,
+  onTitlePress,
+  variant = 'pushed',
+  headerAction,
+  footer,
+  children,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isTab = variant === 'tab';
 
@@ -30,7 +39,12 @@ export function Screen({ title, variant = 'pushed', headerAction, footer, childr
       {headerAction}
     </View>
   ) : (
-    <TitleBar title={title} leading={<GoBackButton />} trailing={headerAction} />
+    <TitleBar
+      title={title}
+      onTitlePress={onTitlePress}
+      leading={<GoBackButton />}
+      trailing={headerAction}
+    />
   );
 
   return (

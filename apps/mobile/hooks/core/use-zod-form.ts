@@ -1,6 +1,7 @@
+import type { ErrorCode } from '@crosspaws/domain/core/errors';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { toCallableError } from '../../lib/firebase/errors';
 import { getErrorMessage } from '../../lib/i18n/error-message';
@@ -12,12 +13,15 @@ interface ZodFormOptions<TInput extends FieldValues, TOutput> {
   defaultValues: NoInfer<DefaultValues<TInput>>;
   /** Receives the parsed values. An error that it throws becomes the form's root error. */
   onSubmit: (values: NoInfer<TOutput>) => unknown;
+  /** Errors of `onSubmit` that appear beside a field instead, with their code as the error's `type`. */
+  fieldByErrorCode?: Partial<Record<ErrorCode, NoInfer<FieldPath<TInput>>>>;
 }
 
 export function useZodForm<TInput extends FieldValues, TOutput>({
   schema,
   defaultValues,
   onSubmit,
+  fieldByErrorCode = {},
 }: ZodFormOptions<TInput, TOutput>) {
   const { errorReporter } = useServices();
   // A second press can arrive before the form's `isSubmitting` state has rendered.
@@ -27,12 +31,18 @@ export function useZodForm<TInput extends FieldValues, TOutput>({
     resolver: zodResolver(schema, { error: getValidationMessage }),
   });
 
+  function showError(error: unknown) {
+    const { code } = toCallableError(error);
+    if (code === 'unexpected') errorReporter.report(error);
+    const fieldName = fieldByErrorCode[code] ?? 'root';
+    form.setError(fieldName, { type: code, message: getErrorMessage(error) });
+  }
+
   async function submitValues(values: TOutput) {
     try {
       await onSubmit(values);
     } catch (error) {
-      if (toCallableError(error).code === 'unexpected') errorReporter.report(error);
-      form.setError('root', { message: getErrorMessage(error) });
+      showError(error);
     }
   }
 

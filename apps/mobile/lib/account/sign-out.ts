@@ -1,7 +1,10 @@
 import { signOut } from 'firebase/auth';
+import { removeDeviceToken } from '../notifications/device-token';
 import { clearSessionData, type Session } from '../offline/session';
+import { closeWalkSession } from '../walking/walk-session';
 
 export async function signOutOfDevice(session: Session): Promise<void> {
+  await Promise.all([closeWalkSession(session), removeDeviceToken(session)]);
   await clearSessionData(session);
   await signOut(session.services.firebase.auth);
 }

@@ -6,24 +6,15 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useContentStyle } from '../../components/ui/use-content-style';
-import { useAction } from '../../hooks/core/use-action';
+import { useOutboxActions } from '../../hooks/core/use-outbox-actions';
 import { useSession } from '../../hooks/core/use-session';
-import type { OutboxEntry } from '../../lib/offline/outbox-storage';
 
 export function OutboxScreen() {
   const { t } = useTranslation('offline');
   const { outbox } = useSession();
   const { entries, unreadableCount } = useStore(outbox.store);
-  const { runAction } = useAction();
+  const { retryEntry, confirmDiscard } = useOutboxActions();
   const contentStyle = useContentStyle();
-
-  async function confirmDiscard(entry: OutboxEntry) {
-    await runAction(() => outbox.discardEntry(entry), {
-      title: t('outbox.discardTitle'),
-      message: t('outbox.discardMessage'),
-      confirmLabel: t('outbox.discard'),
-    });
-  }
 
   return (
     <Screen title={t('outbox.title')} variant="pushed">
@@ -34,7 +25,7 @@ export function OutboxScreen() {
         renderItem={({ item }) => (
           <OutboxEntryCard
             entry={item}
-            onRetry={() => runAction(() => outbox.retryEntry(item))}
+            onRetry={() => retryEntry(item)}
             onDiscard={() => confirmDiscard(item)}
           />
         )}
