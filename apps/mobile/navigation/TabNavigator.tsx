@@ -5,8 +5,10 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FailedWritesNotice } from '../components/offline/FailedWritesNotice';
 import { Icon, type IconName } from '../components/ui/Icon';
+import { useUnreadConversationCount } from '../hooks/chat/use-conversations';
 import { useTheme } from '../hooks/core/use-theme';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { ChatsScreen } from '../screens/chat/ChatsScreen';
@@ -17,6 +19,7 @@ import type { TabParams } from './route-params';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+const TAB_ICON_SIZE = 26;
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Map: 'map',
   Events: 'calendar-blank',
@@ -35,8 +38,14 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
-  const { t, i18n } = useTranslation('navigation');
+  const { t, i18n } = useTranslation(['navigation', 'chat']);
   const { colors } = useTheme();
+  const unreadCount = useUnreadConversationCount();
+  const unreadOptions = {
+    tabBarBadge: unreadCount,
+    tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.danger, color: colors.onAccent }],
+    tabBarAccessibilityLabel: t('chat:tabLabel', { count: unreadCount }),
+  };
 
   return (
     <Tab.Navigator
@@ -48,14 +57,26 @@ export function TabNavigator() {
         title: t(`tabs.${route.name}`),
         tabBarAccessibilityLabel: t(`tabs.${route.name}`),
         tabBarInactiveTintColor: colors.secondaryText,
-        tabBarIcon: ({ color }) => <Icon name={TAB_ICONS[route.name]} color={color} />,
+        tabBarIcon: ({ color }) => (
+          <Icon name={TAB_ICONS[route.name]} size={TAB_ICON_SIZE} color={color} />
+        ),
+        tabBarLabelStyle: styles.label,
       })}
     >
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Events" component={EventsScreen} />
       <Tab.Screen name="Community" component={CommunityScreen} />
-      <Tab.Screen name="Chats" component={ChatsScreen} />
+      <Tab.Screen
+        name="Chats"
+        component={ChatsScreen}
+        options={unreadCount > 0 ? unreadOptions : {}}
+      />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { fontSize: 11, fontWeight: '500' },
+  badge: { fontSize: 11, fontWeight: '600' },
+});

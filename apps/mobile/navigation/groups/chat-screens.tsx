@@ -1,1 +1,4 @@
-export const chatScreens = <></>;
+import { ConversationScreen } from '../../screens/chat/ConversationScreen';
+import { Stack } from '../stack';
+
+export const chatScreens = <Stack.Screen name="Conversation" component={ConversationScreen} />;

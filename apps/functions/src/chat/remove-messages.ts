@@ -1,0 +1,44 @@
+import type { Conversation } from '@crosspaws/domain/chat/conversation';
+import { summarizeMessage, type Message } from '@crosspaws/domain/chat/message';
+import { mapValues, omit } from 'es-toolkit';
+import type { ServerContext } from '../core/context';
+import { listData } from '../core/firestore';
+import { removeOwnedMedia } from '../media/media-ownership';
+import { getConversationRef, getMessageRef, queryMessages } from './chat-queries';
+
+function subtractUnreadMessage({ readStates }: Conversation, message: Message) {
+  return mapValues(readStates, (readState, uid) => {
+    const isUnread = uid !== message.senderId && readState.sequence < message.sequence;
+    if (!isUnread) return readState;
+    return { ...readState, unreadCount: Math.max(0, readState.unreadCount - 1) };
+  });
+}
+
+/** Deletes the message and its photo, and corrects its conversation's preview and unread counts. */
+export async function removeMessage(context: ServerContext, messageId: string): Promise<void> {
+  const { db } = context;
+  const messageRef = getMessageRef(db, messageId);
+  const message = (await messageRef.get()).data();
+  if (!message) return;
+  await removeOwnedMedia(context, message.senderId, [message.photoUrl]);
+
+  const conversationRef = getConversationRef(db, message.conversationId);
+  await db.runTransaction(async (transaction) => {
+    const [messageSnapshot, conversationSnapshot, newestMessages] = await Promise.all([
+      transaction.get(messageRef),
+      transaction.get(conversationRef),
+      transaction.get(queryMessages(db, message.conversationId).limit(2)),
+    ]);
+    if (!messageSnapshot.exists) return;
+    transaction.delete(messageRef);
+
+    const conversation = conversationSnapshot.data();
+    if (!conversation) return;
+    const lastMessage = listData(newestMessages).find(({ id }) => id !== messageId);
+    transaction.set(conversationRef, {
+      ...omit(conversation, ['lastMessage']),
+      ...(lastMessage && { lastMessage: summarizeMessage(lastMessage) }),
+      readStates: subtractUnreadMessage(conversation, message),
+    });
+  });
+}

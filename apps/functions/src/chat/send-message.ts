@@ -1,0 +1,121 @@
+import { profileCollection } from '@crosspaws/domain/account/profile';
+import {
+  buildDirectConversation,
+  parseConversationId,
+  type Conversation,
+} from '@crosspaws/domain/chat/conversation';
+import {
+  summarizeMessage,
+  type Message,
+  type sendMessageContract,
+} from '@crosspaws/domain/chat/message';
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { getPairId } from '@crosspaws/domain/core/fields';
+import { mapValues } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { CallerContext } from '../core/context';
+import { getCollection } from '../core/firestore';
+import { assertOwnMedia } from '../media/media-ownership';
+import { assertNotBlocked, fetchBlockedUids } from '../moderation/block-queries';
+import { queueNotification } from '../notifications/queue-notification';
+import { getConversationRef, getMessageRef } from './chat-queries';
+import { getNotificationContent } from './message-notification';
+
+interface MessageTarget {
+  conversation: Conversation;
+  recipientIds: string[];
+}
+
+/** Reads both profiles in `transaction`, so that no message recreates a deleted account's chat. */
+async function readDirectTarget(
+  context: CallerContext,
+  transaction: Transaction,
+  otherUid: string,
+): Promise<MessageTarget> {
+  const { db, uid, now } = context;
+  const profiles = getCollection(db, profileCollection);
+  const [snapshot, profileSnapshots] = await Promise.all([
+    transaction.get(getConversationRef(db, getPairId(uid, otherUid))),
+    transaction.getAll(profiles.doc(uid), profiles.doc(otherUid)),
+    assertNotBlocked(context, otherUid, transaction),
+  ]);
+  if (!profileSnapshots.every((profile) => profile.exists)) throw new CallableError('not-found');
+  const conversation = snapshot.data() ?? buildDirectConversation(uid, otherUid, now);
+  return { conversation, recipientIds: [otherUid] };
+}
+
+/** Two guests of one walk can be a blocked pair; their apps hide each other's messages. */
+async function readWalkTarget(
+  { db, uid }: CallerContext,
+  transaction: Transaction,
+  conversationId: string,
+): Promise<MessageTarget> {
+  const [snapshot, blockedUids] = await Promise.all([
+    transaction.get(getConversationRef(db, conversationId)),
+    fetchBlockedUids(db, uid),
+  ]);
+  const conversation = snapshot.data();
+  if (!conversation) throw new CallableError('forbidden');
+  const recipientIds = conversation.memberIds.filter((id) => id !== uid && !blockedUids.has(id));
+  return { conversation, recipientIds };
+}
+
+function appendMessage(
+  { conversation, recipientIds }: MessageTarget,
+  message: Message,
+): Conversation {
+  return {
+    ...conversation,
+    updatedAt: message.sentAt,
+    lastSequence: message.sequence,
+    lastMessage: summarizeMessage(message),
+    readStates: mapValues(conversation.readStates, (readState, uid) =>
+      recipientIds.includes(uid)
+        ? { ...readState, unreadCount: readState.unreadCount + 1 }
+        : readState,
+    ),
+  };
+}
+
+export async function sendMessage(
+  context: CallerContext,
+  input: InputOf<typeof sendMessageContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const subject = parseConversationId(input.conversationId, uid);
+  if (!subject) throw new CallableError('forbidden');
+  assertOwnMedia(context, [input.photoUrl]);
+  const messageRef = getMessageRef(db, input.id);
+
+  await db.runTransaction(async (transaction) => {
+    const storedMessage = (await transaction.get(messageRef)).data();
+    if (storedMessage?.senderId === uid) return;
+    if (storedMessage) throw new CallableError('forbidden');
+
+    const target =
+      subject.type === 'direct'
+        ? await readDirectTarget(context, transaction, subject.otherUid)
+        : await readWalkTarget(context, transaction, input.conversationId);
+    const { conversation, recipientIds } = target;
+    if (!conversation.memberIds.includes(uid)) throw new CallableError('forbidden');
+
+    const message = {
+      ...input,
+      senderId: uid,
+      sequence: conversation.lastSequence + 1,
+      // `now` is the start of the call, which can precede a message that committed first.
+      sentAt: Math.max(now, conversation.lastMessage?.sentAt ?? 0),
+      readBy: [],
+    };
+    transaction.create(messageRef, message);
+    transaction.set(getConversationRef(db, conversation.id), appendMessage(target, message));
+    queueNotification(context, transaction, {
+      ...getNotificationContent(subject, conversation, summarizeMessage(message).text),
+      causeId: message.id,
+      actorId: uid,
+      target: { type: 'conversation', id: conversation.id },
+      audience: { uids: recipientIds },
+    });
+  });
+}

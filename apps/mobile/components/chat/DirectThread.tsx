@@ -1,0 +1,67 @@
+import { conversationCollection } from '@crosspaws/domain/chat/conversation';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../hooks/account/use-profile';
+import { useThread } from '../../hooks/chat/use-thread';
+import { useOwnerIdentity } from '../../hooks/friends/use-owner-identity';
+import { useBlockedUids } from '../../hooks/moderation/use-blocked-uids';
+import { useSafetyMenuItems } from '../../hooks/moderation/use-safety-menu-items';
+import type { MenuItem } from '../ui/ActionSheet';
+import { Notice } from '../ui/Notice';
+import { OverflowMenu } from '../ui/OverflowMenu';
+import { Screen } from '../ui/Screen';
+import { StateMessage } from '../ui/StateMessage';
+import { MessageComposer } from './MessageComposer';
+import { ThreadContent } from './ThreadContent';
+
+interface DirectThreadProps {
+  conversationId: string;
+  otherUid: string;
+}
+
+export function DirectThread({ conversationId, otherUid }: DirectThreadProps) {
+  const { t } = useTranslation('chat');
+  const thread = useThread(conversationId);
+  const { profile, name, openProfile } = useOwnerIdentity(otherUid);
+  const isDeleted = useProfile(otherUid).status === 'ready' && profile === null;
+  const isBlocked = useBlockedUids().has(otherUid);
+  const safetyItems = useSafetyMenuItems({
+    ownerId: otherUid,
+    collectionPath: conversationCollection.path,
+    documentId: conversationId,
+  });
+  const profileItem: MenuItem = {
+    label: t('thread.viewProfile'),
+    icon: 'account-outline',
+    onPress: openProfile,
+  };
+
+  function renderFooter() {
+    if (!isDeleted && !isBlocked) return <MessageComposer conversationId={conversationId} />;
+    const title = t(isDeleted ? 'thread.deletedTitle' : 'thread.blocked');
+    return <Notice tone="neutral" icon="account-off-outline" title={title} />;
+  }
+
+  // Unsent messages keep the thread on screen, so that the user can copy or discard them.
+  if (isDeleted && thread.messages.length === 0) {
+    return (
+      <Screen title={name}>
+        <StateMessage
+          icon="account-off-outline"
+          tone="neutral"
+          title={t('thread.deletedTitle')}
+          message={t('thread.deletedMessage')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={name}
+      onTitlePress={openProfile}
+      headerAction={<OverflowMenu label={t('thread.menu')} items={[profileItem, ...safetyItems]} />}
+      footer={renderFooter()}
+    >
+      <ThreadContent thread={thread} isGroupChat={false} />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Message } from '@crosspaws/domain/chat/message';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/core/use-theme';
+import { radii, spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { StoredImage } from '../ui/StoredImage';
+import { Touchable } from '../ui/Touchable';
+
+const PHOTO_WIDTH = 220;
+const PHOTO_HEIGHT = 200;
+
+interface MessageBubbleProps {
+  message: Message;
+  /** Absent for the user's own message. */
+  senderName?: string;
+  onOpenPhoto: (url: string) => void;
+  onOpenMenu?: () => void;
+}
+
+export function MessageBubble({
+  message: { text, photoUrl },
+  senderName,
+  onOpenPhoto,
+  onOpenMenu,
+}: MessageBubbleProps) {
+  const { t } = useTranslation('chat');
+  const { colors } = useTheme();
+  const isOwn = senderName === undefined;
+
+  return (
+    <>
+      {photoUrl !== null && (
+        <Touchable
+          aria-label={isOwn ? t('message.ownPhoto') : t('message.otherPhoto', { name: senderName })}
+          onPress={() => onOpenPhoto(photoUrl)}
+          onLongPress={onOpenMenu}
+        >
+          <StoredImage url={photoUrl} style={styles.photo} />
+        </Touchable>
+      )}
+      {text !== '' && isOwn && (
+        <View style={[styles.bubble, { backgroundColor: colors.ownBubble }]}>
+          <AppText color="onOwnBubble" selectable aria-label={t('list.ownPreview', { text })}>
+            {text}
+          </AppText>
+        </View>
+      )}
+      {text !== '' && !isOwn && (
+        <Touchable
+          aria-label={t('list.groupPreview', { name: senderName, text })}
+          onPress={onOpenMenu}
+          style={[styles.bubble, { backgroundColor: colors.card }]}
+        >
+          <AppText selectable>{text}</AppText>
+        </Touchable>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.bubble,
+  },
+  photo: { width: PHOTO_WIDTH, height: PHOTO_HEIGHT, borderRadius: radii.bubble },
+});

@@ -1,0 +1,40 @@
+import type { Message } from '@crosspaws/domain/chat/message';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Synced } from '../../lib/offline/pending-changes';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { PendingLabel } from '../ui/PendingLabel';
+import { FailedMessageActions } from './FailedMessageActions';
+import { MessageBubble } from './MessageBubble';
+
+interface OwnMessageProps {
+  message: Synced<Message>;
+  isGroupChat: boolean;
+  /** Only the thread's last message shows its read state. */
+  isLast: boolean;
+  onOpenPhoto: (url: string) => void;
+}
+
+export function OwnMessage({ message, isGroupChat, isLast, onOpenPhoto }: OwnMessageProps) {
+  const { t } = useTranslation('chat');
+
+  function formatReadState(): string {
+    const readerCount = message.readBy.length;
+    if (readerCount === 0) return t('message.sent');
+    return isGroupChat ? t('message.readBy', { readerCount }) : t('message.read');
+  }
+
+  return (
+    <View style={styles.message}>
+      <MessageBubble message={message} onOpenPhoto={onOpenPhoto} />
+      {message.writeStatus === 'pending' && <PendingLabel />}
+      {message.writeStatus === 'failed' && <FailedMessageActions messageId={message.id} />}
+      {!message.writeStatus && isLast && <AppText variant="caption">{formatReadState()}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { alignSelf: 'flex-end', alignItems: 'flex-end', gap: spacing.xs, maxWidth: '82%' },
+});

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useReadReceipt } from '../../hooks/chat/use-read-receipt';
+import type { Thread } from '../../hooks/chat/use-thread';
+import { LoadStateView } from '../offline/LoadStateView';
+import { ScrollContent } from '../ui/ScrollContent';
+import { StateMessage } from '../ui/StateMessage';
+import { MessageList } from './MessageList';
+
+interface ThreadContentProps {
+  thread: Thread;
+  isGroupChat: boolean;
+}
+
+export function ThreadContent({ thread, isGroupChat }: ThreadContentProps) {
+  const { t } = useTranslation('chat');
+  useReadReceipt(thread);
+
+  if (thread.messages.length > 0 || thread.hasEarlier || thread.isLoadingEarlier) {
+    return <MessageList thread={thread} isGroupChat={isGroupChat} />;
+  }
+  return (
+    <ScrollContent>
+      {thread.loadState.status === 'ready' ? (
+        <StateMessage
+          icon="chat-outline"
+          title={t('thread.emptyTitle')}
+          message={t(isGroupChat ? 'thread.walkEmptyMessage' : 'thread.directEmptyMessage')}
+        />
+      ) : (
+        <LoadStateView state={thread.loadState} />
+      )}
+    </ScrollContent>
+  );
+}

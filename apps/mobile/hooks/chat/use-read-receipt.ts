@@ -1,0 +1,28 @@
+import { useEffect, useRef } from 'react';
+import { buildReadStateUpdate } from '../../lib/chat/chat-writes';
+import { useSession } from '../core/use-session';
+import { useIsScreenVisible } from '../map/use-is-screen-visible';
+import type { Thread } from './use-thread';
+
+/**
+ * Marks the loaded messages as read while the thread is on screen. The write's preview clears the
+ * unread count until the server has confirmed it, so a burst of messages queues one write at a time.
+ */
+export function useReadReceipt({ conversation, lastLoadedSequence }: Thread): void {
+  const { uid, outbox, services } = useSession();
+  const isVisible = useIsScreenVisible();
+  // A failed write loses its preview, and would otherwise be queued again without end.
+  const requestedSequenceRef = useRef(0);
+
+  useEffect(() => {
+    if (!isVisible || !conversation) return;
+    const { sequence, unreadCount } = conversation.readStates[uid];
+    const readSequence = Math.max(sequence, requestedSequenceRef.current);
+    if (unreadCount === 0 || lastLoadedSequence <= readSequence) return;
+
+    requestedSequenceRef.current = lastLoadedSequence;
+    outbox
+      .enqueueWrite(buildReadStateUpdate(conversation, uid, lastLoadedSequence))
+      .catch(services.errorReporter.report);
+  }, [isVisible, conversation, lastLoadedSequence, uid, outbox, services]);
+}

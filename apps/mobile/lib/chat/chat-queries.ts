@@ -1,0 +1,45 @@
+import { conversationCollection, type Conversation } from '@crosspaws/domain/chat/conversation';
+import { messageCollection, type Message } from '@crosspaws/domain/chat/message';
+import type { ListQuery } from '../firebase/live-query';
+
+const PAGE_SIZE = 30;
+
+export function getConversationsQuery(uid: string): ListQuery<Conversation> {
+  return {
+    collection: conversationCollection,
+    filters: [
+      ['memberIds', 'array-contains', uid],
+      ['updatedAt', '>=', 1],
+    ],
+    orderBy: ['updatedAt', 'desc'],
+    limit: PAGE_SIZE,
+    cacheKey: 'conversations',
+  };
+}
+
+/**
+ * A list query, because a denied listener ends: this one stays open, and empty, until a queued
+ * join or a first message makes `uid` a member.
+ */
+export function getConversationQuery(conversationId: string, uid: string): ListQuery<Conversation> {
+  return {
+    collection: conversationCollection,
+    filters: [
+      ['memberIds', 'array-contains', uid],
+      ['id', '==', conversationId],
+    ],
+    limit: 1,
+    cacheKey: `conversations/${conversationId}`,
+  };
+}
+
+/** Newest first. The rules deny it until the conversation exists. */
+export function getMessagesQuery(conversationId: string): ListQuery<Message> {
+  return {
+    collection: messageCollection,
+    filters: [['conversationId', '==', conversationId]],
+    orderBy: ['sequence', 'desc'],
+    limit: PAGE_SIZE,
+    cacheKey: `messages/${conversationId}`,
+  };
+}

@@ -1,0 +1,73 @@
+import {
+  buildDirectConversation,
+  conversationCollection,
+  markConversationReadContract,
+  parseConversationId,
+  type Conversation,
+} from '@crosspaws/domain/chat/conversation';
+import {
+  messageCollection,
+  sendMessageContract,
+  summarizeMessage,
+  type Message,
+} from '@crosspaws/domain/chat/message';
+import { i18n } from '../i18n/i18n';
+import {
+  buildCallWrite,
+  describeCreation,
+  describeUpdate,
+  listPhotoUploads,
+  type Change,
+  type Write,
+} from '../offline/write';
+import { PREVIEW_SEQUENCE } from './thread';
+
+/** Sorts a conversation with an unsent message first, whatever the phone's clock says. */
+const PREVIEW_UPDATED_AT = Date.UTC(2200, 0);
+
+function listConversationPreviews(message: Message): Change[] {
+  const { conversationId, senderId } = message;
+  const fields = { lastMessage: summarizeMessage(message), updatedAt: PREVIEW_UPDATED_AT };
+  const update = describeUpdate(conversationCollection, conversationId, fields);
+  const subject = parseConversationId(conversationId, senderId);
+  if (subject?.type !== 'direct') return [update];
+
+  // A creation preview has no effect where the conversation already exists.
+  const conversation = buildDirectConversation(senderId, subject.otherUid, message.sentAt);
+  return [describeCreation(conversationCollection, { ...conversation, ...fields }), update];
+}
+
+export function buildMessageCreation(fields: Omit<Message, 'sequence' | 'readBy'>): Write {
+  const { id, conversationId, text, photoUrl } = fields;
+  const message = { ...fields, sequence: PREVIEW_SEQUENCE, readBy: [] };
+  return buildCallWrite(
+    sendMessageContract,
+    { id, conversationId, text, photoUrl },
+    {
+      title: i18n.t(photoUrl ? 'writes.photo' : 'writes.message', { ns: 'chat' }),
+      text,
+      uploads: listPhotoUploads([photoUrl]),
+      previews: [
+        describeCreation(messageCollection, message),
+        ...listConversationPreviews(message),
+      ],
+    },
+  );
+}
+
+export function buildReadStateUpdate(
+  { id, lastSequence, readStates }: Conversation,
+  uid: string,
+  sequence: number,
+): Write {
+  const laterMessageCount = Math.max(0, lastSequence - sequence);
+  const unreadCount = Math.min(readStates[uid].unreadCount, laterMessageCount);
+  const preview = describeUpdate(conversationCollection, id, {
+    readStates: { ...readStates, [uid]: { sequence, unreadCount } },
+  });
+  return buildCallWrite(
+    markConversationReadContract,
+    { conversationId: id, sequence },
+    { title: i18n.t('writes.markRead', { ns: 'chat' }), previews: [preview] },
+  );
+}

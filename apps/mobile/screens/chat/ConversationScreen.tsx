@@ -1,0 +1,32 @@
+import { parseConversationId } from '@crosspaws/domain/chat/conversation';
+import { useTranslation } from 'react-i18next';
+import { DirectThread } from '../../components/chat/DirectThread';
+import { WalkThread } from '../../components/chat/WalkThread';
+import { Screen } from '../../components/ui/Screen';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { useSession } from '../../hooks/core/use-session';
+import type { ScreenProps } from '../../navigation/route-params';
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
+  const { t } = useTranslation(['chat', 'offline']);
+  const { conversationId } = route.params;
+  const subject = parseConversationId(conversationId, useSession().uid);
+
+  if (!subject) {
+    return (
+      <Screen title={t('title')}>
+        <StateMessage icon="eye-off-outline" tone="neutral" title={t('offline:load.goneTitle')} />
+      </Screen>
+    );
+  }
+  // The key resets paging and read state when a notification replaces this screen's params.
+  return subject.type === 'direct' ? (
+    <DirectThread
+      key={conversationId}
+      conversationId={conversationId}
+      otherUid={subject.otherUid}
+    />
+  ) : (
+    <WalkThread key={conversationId} conversationId={conversationId} walkId={subject.walkId} />
+  );
+}
