@@ -1,5 +1,20 @@
+import {
+  cancelEventContract,
+  saveEventContract,
+  setEventAttendanceContract,
+} from '@crosspaws/domain/events/event';
+import { createScheduledJob } from '../core/background';
+import { createCallable } from '../core/callable';
 import type { ServicesProvider } from '../core/services';
+import { cancelEvent, closeEndedEvents } from './close-event';
+import { setEventAttendance } from './event-attendance';
+import { saveEvent } from './save-event';
 
-export function createEventFunctions(_getServices: ServicesProvider) {
-  return {};
+export function createEventFunctions(getServices: ServicesProvider) {
+  return {
+    saveEvent: createCallable(getServices, saveEventContract, saveEvent),
+    cancelEvent: createCallable(getServices, cancelEventContract, cancelEvent),
+    setEventAttendance: createCallable(getServices, setEventAttendanceContract, setEventAttendance),
+    closeEndedEvents: createScheduledJob(getServices, 'every 5 minutes', closeEndedEvents),
+  };
 }

@@ -1,0 +1,64 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import {
+  eventCollection,
+  getEventStatus,
+  isEventClosed,
+  type cancelEventContract,
+  type EventRecord,
+} from '@crosspaws/domain/events/event';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { CallerContext, ServerContext } from '../core/context';
+import { getCollection, requireData } from '../core/firestore';
+import { assertHost } from '../gatherings/gathering-rules';
+import { updateMatches } from '../gatherings/update-matches';
+import { queueNotification } from '../notifications/queue-notification';
+import { assertEventNotClosed, describeEvent, getEventRef } from './event-documents';
+
+/** The notification has no actor, so that it is delivered even if the host deletes their account. */
+function notifyOfCancellation(
+  context: ServerContext,
+  transaction: Transaction,
+  event: EventRecord,
+): void {
+  queueNotification(context, transaction, {
+    ...describeEvent(event),
+    type: 'event-cancelled',
+    causeId: event.id,
+    actorId: null,
+    audience: { uids: event.attendeeIds },
+  });
+}
+
+export async function cancelEvent(
+  context: CallerContext,
+  { eventId }: InputOf<typeof cancelEventContract>,
+): Promise<void> {
+  const eventRef = getEventRef(context.db, eventId);
+  await context.db.runTransaction(async (transaction) => {
+    const event = requireData(await transaction.get(eventRef));
+    assertHost(context, event);
+    if (event.status === 'cancelled') return;
+    assertEventNotClosed(event, context.now);
+    transaction.update(eventRef, { status: 'cancelled' });
+    notifyOfCancellation(context, transaction, event);
+  });
+}
+
+export async function removeEvent(context: ServerContext, eventId: string): Promise<void> {
+  const eventRef = getEventRef(context.db, eventId);
+  await context.db.runTransaction(async (transaction) => {
+    const event = (await transaction.get(eventRef)).data();
+    if (!event) return;
+    transaction.delete(eventRef);
+    if (!isEventClosed(event, context.now)) notifyOfCancellation(context, transaction, event);
+  });
+}
+
+export async function closeEndedEvents({ db, now }: ServerContext): Promise<void> {
+  const endedEvents = getCollection(db, eventCollection)
+    .where('status', 'in', ['open', 'full'])
+    .where('endAt', '<=', now);
+  await updateMatches(endedEvents, (transaction, event) => {
+    transaction.update(getEventRef(db, event.id), { status: getEventStatus(event, now) });
+  });
+}

@@ -1,0 +1,73 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { getEventStatus, type setEventAttendanceContract } from '@crosspaws/domain/events/event';
+import { without } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import { requireProfile } from '../account/account-queries';
+import type { CallerContext, ServerContext } from '../core/context';
+import { requireData } from '../core/firestore';
+import { updateMatches } from '../gatherings/update-matches';
+import { assertNotBlocked } from '../moderation/block-queries';
+import { queueNotification } from '../notifications/queue-notification';
+import {
+  assertEventNotClosed,
+  describeEvent,
+  getEventRef,
+  queryMemberEvents,
+  writeAttendees,
+} from './event-documents';
+
+async function joinEvent(
+  context: CallerContext,
+  transaction: Transaction,
+  eventId: string,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const event = requireData(await transaction.get(getEventRef(db, eventId)));
+  if (event.memberIds.includes(uid)) return;
+
+  assertEventNotClosed(event, now);
+  if (getEventStatus(event, now) === 'full') throw new CallableError('event-full');
+  await Promise.all([assertNotBlocked(context, event.hostId), requireProfile(db, uid)]);
+
+  writeAttendees(context, transaction, event, [...event.attendeeIds, uid]);
+  queueNotification(context, transaction, {
+    ...describeEvent(event),
+    type: 'event-joined',
+    causeId: `${eventId}/${uid}`,
+    actorId: uid,
+    audience: { uids: [event.hostId] },
+  });
+}
+
+async function leaveEvent(
+  context: CallerContext,
+  transaction: Transaction,
+  eventId: string,
+): Promise<void> {
+  const { db, uid } = context;
+  const event = (await transaction.get(getEventRef(db, eventId))).data();
+  if (!event?.memberIds.includes(uid)) return;
+  if (event.hostId === uid) throw new CallableError('host-cannot-leave');
+  writeAttendees(context, transaction, event, without(event.attendeeIds, uid));
+}
+
+export async function setEventAttendance(
+  context: CallerContext,
+  { eventId, isGoing }: InputOf<typeof setEventAttendanceContract>,
+): Promise<void> {
+  const changeAttendance = isGoing ? joinEvent : leaveEvent;
+  await context.db.runTransaction((transaction) => changeAttendance(context, transaction, eventId));
+}
+
+/** Frees `attendeeId`'s seats in the events of `hostId`, which a block hides from them. */
+export async function removeAttendee(
+  context: ServerContext,
+  hostId: string,
+  attendeeId: string,
+): Promise<void> {
+  const attendedEvents = queryMemberEvents(context.db, attendeeId).where('hostId', '==', hostId);
+  await updateMatches(attendedEvents, (transaction, event) => {
+    writeAttendees(context, transaction, event, without(event.attendeeIds, attendeeId));
+  });
+}

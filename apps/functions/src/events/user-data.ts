@@ -1,0 +1,28 @@
+import { omit, partition, without } from 'es-toolkit';
+import { iteratePages, listData } from '../core/firestore';
+import type { UserDataHandler } from '../core/user-data';
+import { toGuestRecord } from '../gatherings/gathering-export';
+import { updateMatches } from '../gatherings/update-matches';
+import { removeEvent } from './close-event';
+import { queryMemberEvents, writeAttendees } from './event-documents';
+
+export const eventsUserData: UserDataHandler = {
+  async exportData({ db }, uid) {
+    const events = listData(await queryMemberEvents(db, uid).get());
+    const [hostedEvents, joinedEvents] = partition(events, (event) => event.hostId === uid);
+    return {
+      events: hostedEvents.map((event) => omit(event, ['tileIds', 'memberIds'])),
+      joinedEvents: joinedEvents.map((event) => ({ ...toGuestRecord(event), title: event.title })),
+    };
+  },
+
+  async deleteData(context, uid) {
+    const memberEvents = queryMemberEvents(context.db, uid);
+    for await (const page of iteratePages(memberEvents.where('hostId', '==', uid))) {
+      for (const { id } of page) await removeEvent(context, id);
+    }
+    await updateMatches(memberEvents, (transaction, event) => {
+      writeAttendees(context, transaction, event, without(event.attendeeIds, uid));
+    });
+  },
+};

@@ -1,0 +1,59 @@
+import { CallableError } from '@crosspaws/domain/core/errors';
+import {
+  getEndAt,
+  getStartErrorCode,
+  type Gathering,
+  type GatheringInput,
+} from '@crosspaws/domain/gatherings/gathering';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
+import type { RegionCatalog } from '@crosspaws/routing/region-catalog';
+import { requireHome } from '../account/account-queries';
+import { isInPrivacyZone } from '../account/privacy-zone';
+import type { CallerContext } from '../core/context';
+
+/** A park's coordinates come from the map data, so `parkId` cannot exempt an arbitrary point. */
+function resolvePlace(regions: RegionCatalog, place: GatheringInput['place']) {
+  if (place.parkId === null) {
+    return { ...toLocated(place), parkId: null, placeName: regions.getPlaceName(place) };
+  }
+  const park = regions.findPark(place.parkId);
+  if (!park) throw new CallableError('not-found');
+  return { ...toLocated(park), parkId: park.id, placeName: park.name };
+}
+
+export function assertHost({ uid }: CallerContext, { hostId }: Gathering): void {
+  if (hostId !== uid) throw new CallableError('forbidden');
+}
+
+/** The shared fields of the caller's gathering. `saved` is its stored version, if any. */
+export function buildGathering(
+  context: CallerContext,
+  { id, place, startAt, durationMin, note }: GatheringInput,
+  saved: Gathering | undefined,
+): Gathering {
+  return {
+    id,
+    hostId: context.uid,
+    createdAt: saved?.createdAt ?? context.now,
+    ...resolvePlace(context.regions, place),
+    startAt,
+    durationMin,
+    endAt: getEndAt({ startAt, durationMin }),
+    note,
+  };
+}
+
+/** Throws `start-in-past`, `start-too-late` or `inside-privacy-zone`. */
+export async function assertPublishable(
+  { db, now }: CallerContext,
+  gathering: Gathering,
+  saved: Gathering | undefined,
+): Promise<void> {
+  const startErrorCode = getStartErrorCode(gathering.startAt, now, saved?.startAt);
+  if (startErrorCode) throw new CallableError(startErrorCode);
+
+  const home = await requireHome(db, gathering.hostId);
+  if (gathering.parkId === null && isInPrivacyZone(gathering, home)) {
+    throw new CallableError('inside-privacy-zone');
+  }
+}

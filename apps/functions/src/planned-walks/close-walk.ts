@@ -1,0 +1,70 @@
+import { getWalkConversationId } from '@crosspaws/domain/chat/conversation';
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import {
+  getWalkStatus,
+  plannedWalkCollection,
+  type cancelPlannedWalkContract,
+  type PlannedWalk,
+} from '@crosspaws/domain/planned-walks/planned-walk';
+import type { Transaction } from 'firebase-admin/firestore';
+import { removeConversation } from '../chat/conversation-writes';
+import type { CallerContext, ServerContext } from '../core/context';
+import { getCollection, requireData } from '../core/firestore';
+import { assertHost } from '../gatherings/gathering-rules';
+import { updateMatches } from '../gatherings/update-matches';
+import { queueNotification } from '../notifications/queue-notification';
+import { assertWalkPlanned, describeWalk, getWalkRef } from './walk-documents';
+
+/** The notification has no actor, so that it is delivered even if the host deletes their account. */
+function writeCancellation(
+  context: ServerContext,
+  transaction: Transaction,
+  walk: PlannedWalk,
+): void {
+  transaction.update(getWalkRef(context.db, walk.id), { status: 'cancelled' });
+  const guestIds = [...walk.participantIds, ...walk.inviteeIds].filter(
+    (uid) => uid !== walk.hostId,
+  );
+  queueNotification(context, transaction, {
+    ...describeWalk(walk),
+    type: 'walk-cancelled',
+    causeId: walk.id,
+    actorId: null,
+    audience: { uids: guestIds },
+  });
+}
+
+export async function cancelPlannedWalk(
+  context: CallerContext,
+  { walkId }: InputOf<typeof cancelPlannedWalkContract>,
+): Promise<void> {
+  await context.db.runTransaction(async (transaction) => {
+    const walk = requireData(await transaction.get(getWalkRef(context.db, walkId)));
+    assertHost(context, walk);
+    if (walk.status === 'cancelled') return;
+    assertWalkPlanned(walk, context.now);
+    writeCancellation(context, transaction, walk);
+  });
+}
+
+/** Deletes the walk last, so that running this again completes an interrupted removal. */
+export async function removePlannedWalk(context: ServerContext, walkId: string): Promise<void> {
+  const walkRef = getWalkRef(context.db, walkId);
+  await context.db.runTransaction(async (transaction) => {
+    const walk = (await transaction.get(walkRef)).data();
+    if (walk && getWalkStatus(walk, context.now) === 'planned') {
+      writeCancellation(context, transaction, walk);
+    }
+  });
+  await removeConversation(context, getWalkConversationId(walkId));
+  await walkRef.delete();
+}
+
+export async function closeEndedWalks({ db, now }: ServerContext): Promise<void> {
+  const endedWalks = getCollection(db, plannedWalkCollection)
+    .where('status', '==', 'planned')
+    .where('endAt', '<=', now);
+  await updateMatches(endedWalks, (transaction, walk) => {
+    transaction.update(getWalkRef(db, walk.id), { status: getWalkStatus(walk, now) });
+  });
+}

@@ -1,0 +1,114 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import {
+  MAX_WALK_PARTICIPANT_COUNT,
+  type setWalkInvitationContract,
+  type setWalkParticipationContract,
+} from '@crosspaws/domain/planned-walks/planned-walk';
+import { without } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import { requireProfile } from '../account/account-queries';
+import type { CallerContext } from '../core/context';
+import { requireData } from '../core/firestore';
+import { listFriendIds } from '../friends/friend-queries';
+import { assertHost } from '../gatherings/gathering-rules';
+import { assertNotBlocked } from '../moderation/block-queries';
+import { queueNotification } from '../notifications/queue-notification';
+import { assertWalkPlanned, describeWalk, getWalkRef, writeWalk } from './walk-documents';
+import { applyVisibility } from './walk-viewers';
+
+async function joinWalk(
+  context: CallerContext,
+  transaction: Transaction,
+  walkId: string,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const walk = requireData(await transaction.get(getWalkRef(db, walkId)));
+  if (walk.participantIds.includes(uid)) return;
+
+  const friendIds = await listFriendIds(db, transaction, walk.hostId);
+  const isViewer = applyVisibility(walk, friendIds).viewerIds.includes(uid);
+  if (walk.visibility !== 'public' && !isViewer) throw new CallableError('not-found');
+  await Promise.all([assertNotBlocked(context, walk.hostId), requireProfile(db, uid)]);
+  assertWalkPlanned(walk, now);
+  if (walk.participantIds.length >= MAX_WALK_PARTICIPANT_COUNT) {
+    throw new CallableError('walk-full');
+  }
+
+  const participantIds = [...walk.participantIds, uid];
+  const inviteeIds = without(walk.inviteeIds, uid);
+  writeWalk(
+    context,
+    transaction,
+    applyVisibility({ ...walk, participantIds, inviteeIds }, friendIds),
+  );
+  queueNotification(context, transaction, {
+    ...describeWalk(walk),
+    type: 'walk-joined',
+    causeId: `${walkId}/${uid}`,
+    actorId: uid,
+    audience: { uids: [walk.hostId] },
+  });
+}
+
+async function leaveWalk(
+  context: CallerContext,
+  transaction: Transaction,
+  walkId: string,
+): Promise<void> {
+  const { db, uid } = context;
+  const walk = (await transaction.get(getWalkRef(db, walkId))).data();
+  if (!walk || ![...walk.participantIds, ...walk.inviteeIds].includes(uid)) return;
+  if (walk.hostId === uid) throw new CallableError('host-cannot-leave');
+
+  const friendIds = await listFriendIds(db, transaction, walk.hostId);
+  const participantIds = without(walk.participantIds, uid);
+  const inviteeIds = without(walk.inviteeIds, uid);
+  writeWalk(
+    context,
+    transaction,
+    applyVisibility({ ...walk, participantIds, inviteeIds }, friendIds),
+  );
+}
+
+export async function setWalkParticipation(
+  context: CallerContext,
+  { walkId, isGoing }: InputOf<typeof setWalkParticipationContract>,
+): Promise<void> {
+  const changeParticipation = isGoing ? joinWalk : leaveWalk;
+  await context.db.runTransaction((transaction) =>
+    changeParticipation(context, transaction, walkId),
+  );
+}
+
+/** Has no effect on a friend who has already joined. */
+export async function setWalkInvitation(
+  context: CallerContext,
+  { walkId, friendId, isInvited }: InputOf<typeof setWalkInvitationContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+  await db.runTransaction(async (transaction) => {
+    const walkRef = getWalkRef(db, walkId);
+    const walk = requireData(await transaction.get(walkRef));
+    assertHost(context, walk);
+    if (walk.participantIds.includes(friendId)) return;
+    if (walk.inviteeIds.includes(friendId) === isInvited) return;
+
+    assertWalkPlanned(walk, now);
+    const friendIds = await listFriendIds(db, transaction, uid);
+    if (isInvited && !friendIds.includes(friendId)) throw new CallableError('not-friends');
+
+    const inviteeIds = isInvited
+      ? [...walk.inviteeIds, friendId]
+      : without(walk.inviteeIds, friendId);
+    transaction.set(walkRef, applyVisibility({ ...walk, inviteeIds }, friendIds));
+    if (!isInvited) return;
+    queueNotification(context, transaction, {
+      ...describeWalk(walk),
+      type: 'walk-invited',
+      causeId: walkId,
+      actorId: uid,
+      audience: { uids: [friendId] },
+    });
+  });
+}
