@@ -10,7 +10,9 @@ interface RequestOptions<T> {
   key: unknown[];
   /** Null sends nothing. */
   fetchResult: (() => Promise<T>) | null;
+  /** How long a result is reused for the same key. */
   maxAgeMs: number;
+  refreshIntervalMs?: number;
 }
 
 function getStatus(hasResult: boolean, errorCode: LoadState['errorCode']): LoadState['status'] {
@@ -20,7 +22,12 @@ function getStatus(hasResult: boolean, errorCode: LoadState['errorCode']): LoadS
 }
 
 /** A cached read from a callable. It fails at once offline, and repeats on reconnection. */
-export function useRequest<T>({ key, fetchResult, maxAgeMs }: RequestOptions<T>) {
+export function useRequest<T>({
+  key,
+  fetchResult,
+  maxAgeMs,
+  refreshIntervalMs,
+}: RequestOptions<T>) {
   const session = useSession();
   const isOnline = useSessionStore((state) => state.isOnline);
 
@@ -36,6 +43,8 @@ export function useRequest<T>({ key, fetchResult, maxAgeMs }: RequestOptions<T>)
     networkMode: 'always',
     retry: false,
     staleTime: maxAgeMs,
+    gcTime: maxAgeMs,
+    refetchInterval: refreshIntervalMs,
   });
 
   function getErrorCode(): LoadState['errorCode'] {

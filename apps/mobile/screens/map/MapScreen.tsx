@@ -1,11 +1,87 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/ui/Screen';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ThemedMap } from '../../components/map/ThemedMap';
+import { DogCardSheet } from '../../components/presence/DogCardSheet';
+import { IconButton } from '../../components/ui/IconButton';
+import { AvoidDogRow } from '../../components/walking/AvoidDogRow';
+import { FirstWalkSheet } from '../../components/walking/FirstWalkSheet';
+import { useAppNavigation } from '../../hooks/core/use-app-navigation';
+import { useMapViewModel } from '../../hooks/map/use-map-view-model';
+import { sizes, spacing } from '../../theme/tokens';
+import { MapHeader } from './MapHeader';
+import { MapLayers } from './MapLayers';
+import { MapPanel } from './MapPanel';
+
+/** Clears the map's attribution, which sits in the same corner. */
+const RECENTER_BUTTON_BOTTOM = 44;
 
 export function MapScreen() {
-  const { t } = useTranslation('navigation');
+  const { t } = useTranslation('presence');
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const [panelHeight, setPanelHeight] = useState(0);
+  const viewModel = useMapViewModel();
+  const { hasTabBar, cameraControls, selectedDog, launcher } = viewModel;
+
   return (
-    <Screen title={t('tabs.Map')} variant="tab">
-      {null}
-    </Screen>
+    <View style={styles.screen}>
+      <View style={StyleSheet.absoluteFill}>
+        <ThemedMap
+          accessibilityLabel={t('map.label')}
+          camera={cameraControls.camera}
+          padding={{ top: insets.top + sizes.row, right: 0, bottom: panelHeight, left: 0 }}
+          onGesture={cameraControls.suspendFollowing}
+          onViewportChange={cameraControls.setRestingViewport}
+          onLongPress={
+            hasTabBar ? (point) => navigation.navigate('SavedPlaceEditor', { point }) : undefined
+          }
+        >
+          <MapLayers viewModel={viewModel} />
+        </ThemedMap>
+      </View>
+
+      <View style={[styles.overlay, { paddingTop: insets.top }]}>
+        <MapHeader viewModel={viewModel} />
+        <View style={styles.overlay}>
+          {!cameraControls.isFollowing && (
+            <View style={styles.recenterButton}>
+              <IconButton
+                icon="crosshairs-gps"
+                label={t('map.recenter')}
+                onPress={cameraControls.resumeFollowing}
+              />
+            </View>
+          )}
+        </View>
+        <View
+          onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+          style={[styles.panel, !hasTabBar && { paddingBottom: insets.bottom }]}
+        >
+          <MapPanel viewModel={viewModel} />
+        </View>
+      </View>
+
+      {selectedDog && (
+        <DogCardSheet dog={selectedDog} onClose={() => viewModel.selectDog(null)}>
+          {viewModel.route && (
+            <AvoidDogRow
+              dog={selectedDog}
+              avoidance={viewModel.avoidance}
+              onChange={viewModel.setDogMarked}
+            />
+          )}
+        </DogCardSheet>
+      )}
+      {launcher.intro && <FirstWalkSheet {...launcher.intro} />}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  overlay: { flex: 1, pointerEvents: 'box-none' },
+  panel: { flexShrink: 1, pointerEvents: 'box-none' },
+  recenterButton: { position: 'absolute', right: spacing.md, bottom: RECENTER_BUTTON_BOTTOM },
+});

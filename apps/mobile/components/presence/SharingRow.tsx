@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useMyDogs } from '../../hooks/dogs/use-dogs';
+import { useSharingControl } from '../../hooks/presence/use-sharing-control';
+import { formatNameList } from '../../lib/i18n/format';
+import { ListRow } from '../ui/ListRow';
+import { Toggle } from '../ui/Toggle';
+import { FirstDogRow } from './FirstDogRow';
+import { PortraitStack } from './PortraitStack';
+import { SharingSheet } from './SharingSheet';
+
+export function SharingRow() {
+  const { t } = useTranslation('presence');
+  const myDogs = useMyDogs();
+  const { status, sharedDogIds, toggleProps, isSheetOpen, openSheet, closeSheet } =
+    useSharingControl();
+  const hasNoDogs = myDogs.status === 'ready' && myDogs.items.length === 0;
+  if (hasNoDogs && !toggleProps.value) return <FirstDogRow />;
+
+  const sharedDogs = myDogs.items.filter(({ id }) => sharedDogIds.includes(id));
+  const isSharing = sharedDogs.length > 0;
+  const names = formatNameList(sharedDogs.map(({ name }) => name));
+  const title =
+    status === 'public' || status === 'friends'
+      ? t('sharing.dogsOut', { names, count: sharedDogs.length })
+      : t(`sharing.title.${status}`);
+  const message = t(`sharing.message.${status}`);
+
+  return (
+    <>
+      <ListRow
+        isFlush
+        title={title}
+        subtitle={message}
+        label={t('sharing.change', { title, message })}
+        leading={<PortraitStack dogs={isSharing ? sharedDogs : myDogs.items} />}
+        trailing={<Toggle {...toggleProps} />}
+        onPress={isSharing ? openSheet : undefined}
+      />
+      {isSheetOpen && <SharingSheet onClose={closeSheet} />}
+    </>
+  );
+}

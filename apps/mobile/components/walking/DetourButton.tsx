@@ -1,0 +1,25 @@
+import type { Detour } from '@crosspaws/domain/walking/detour';
+import { secondsInMinute } from 'date-fns/constants';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatMinutes } from '../../lib/i18n/format';
+import { Button } from '../ui/Button';
+
+interface DetourButtonProps extends Pick<ComponentProps<typeof Button>, 'size' | 'icon'> {
+  detour: Detour;
+  onAccept: (detour: Detour) => void;
+}
+
+export function DetourButton({ detour, onAccept, ...buttonProps }: DetourButtonProps) {
+  const { t } = useTranslation('walking');
+  const { avoidedDogs, extraDurationS } = detour;
+  const label = t('detour.avoid', {
+    count: avoidedDogs.length,
+    name: avoidedDogs[0].name,
+    duration: formatMinutes(extraDurationS / secondsInMinute),
+  });
+
+  return (
+    <Button {...buttonProps} variant="secondary" label={label} onPress={() => onAccept(detour)} />
+  );
+}

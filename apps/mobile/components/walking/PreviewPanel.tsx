@@ -1,0 +1,109 @@
+import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
+import type { Destination } from '@crosspaws/domain/walking/destination';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/core/use-now';
+import { useHasPreciseLocation } from '../../hooks/map/use-has-precise-location';
+import { useDetourOffer } from '../../hooks/walking/use-detour-offer';
+import type { RoutePreview } from '../../hooks/walking/use-route-preview';
+import { formatLength, formatMinutes } from '../../lib/i18n/format';
+import {
+  formatArrivalTime,
+  formatStraightLine,
+  toWalkingMinutes,
+} from '../../lib/walking/guidance-text';
+import type { WalkPlan } from '../../lib/walking/start-walk';
+import { useSessionStore } from '../../stores/session-store';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { FloatingPanel } from '../ui/FloatingPanel';
+import { SkeletonList } from '../ui/SkeletonList';
+import { DetourButton } from './DetourButton';
+import { DetourNote } from './DetourNote';
+import { DogListHeading } from './DogListHeading';
+import { ListedDogList } from './ListedDogList';
+import { PanelHeading } from './PanelHeading';
+
+interface PreviewPanelProps {
+  destination: Destination;
+  preview: RoutePreview;
+  avoidance: Avoidance;
+  /** True when the route would replace that of a running walk. */
+  isWalking: boolean;
+  isStarting: boolean;
+  onSelectDog: (dogId: string) => void;
+  onStart: (plan: WalkPlan) => void;
+}
+
+export function PreviewPanel({
+  destination,
+  preview,
+  avoidance,
+  isWalking,
+  isStarting,
+  onSelectDog,
+  onStart,
+}: PreviewPanelProps) {
+  const { t } = useTranslation('walking');
+  const { route, loadState, detour, setDetour, listedDogs, dogsStatus } = preview;
+  const fix = useSessionStore((state) => state.fix);
+  const hasPreciseLocation = useHasPreciseLocation();
+  const now = useNow();
+  const offer = useDetourOffer(
+    route && { destination, route, progressM: 0, avoidance },
+    listedDogs,
+  );
+  const isLoading = loadState.status === 'loading' && hasPreciseLocation;
+  const count = listedDogs.length;
+  const plan = {
+    destination,
+    route,
+    routeErrorCode: loadState.errorCode,
+    avoidance: detour?.avoidance,
+  };
+
+  function getSubtitle() {
+    if (isLoading) return t('preview.loading');
+    if (!route) return fix && formatStraightLine(fix, destination);
+    return t('preview.details', {
+      duration: formatMinutes(toWalkingMinutes(route.durationS)),
+      distance: formatLength(route.distanceM),
+      time: formatArrivalTime(route.durationS, now),
+    });
+  }
+
+  function getStartLabel() {
+    if (isWalking) return t('preview.switch');
+    return t(loadState.errorCode ? 'preview.startWithoutRoute' : 'preview.start');
+  }
+
+  return (
+    <FloatingPanel>
+      <ListedDogList listedDogs={listedDogs} avoidance={avoidance} onSelectDog={onSelectDog}>
+        <PanelHeading title={destination.name} subtitle={getSubtitle()} />
+        <DetourNote offer={offer} acceptedDetour={detour} />
+        {isLoading && <SkeletonList rowCount={2} />}
+        {route && (
+          <DogListHeading
+            title={count > 0 ? t('preview.dogs', { count }) : t('preview.onYourWay')}
+            emptyMessage={count > 0 ? null : t('preview.noDogs')}
+            status={dogsStatus}
+          />
+        )}
+      </ListedDogList>
+      <ButtonRow>
+        <Button
+          variant="success"
+          icon="play"
+          label={getStartLabel()}
+          isDisabled={!hasPreciseLocation}
+          isLoading={isStarting}
+          onPress={() => onStart(plan)}
+        />
+        {offer.detour && <DetourButton detour={offer.detour} onAccept={setDetour} />}
+        {!offer.detour && detour && (
+          <Button variant="secondary" label={t('detour.direct')} onPress={() => setDetour(null)} />
+        )}
+      </ButtonRow>
+    </FloatingPanel>
+  );
+}

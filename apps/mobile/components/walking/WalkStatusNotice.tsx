@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../hooks/core/use-session';
+import { useKeyedState } from '../../hooks/map/use-keyed-state';
+import { useOpenSettingsAction } from '../../hooks/map/use-open-settings-action';
+import { reloadRoute } from '../../lib/walking/walk-route';
+import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
+import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { Notice } from '../ui/Notice';
+import { RouteErrorNotice } from './RouteErrorNotice';
+
+/** The most serious problem of the running walk. One at a time, so that the map stays visible. */
+export function WalkStatusNotice() {
+  const { t } = useTranslation('walking');
+  const session = useSession();
+  const settingsAction = useOpenSettingsAction();
+  const locationStatus = useRouteProgressStore((state) => state.locationStatus);
+  const routeErrorCode = useRouteProgressStore((state) => state.walk?.routeErrorCode);
+  const hasRoute = useRouteProgressStore((state) => state.route !== null);
+  const areNotificationsOff = useNotificationPermissionStore(
+    (state) => state.permission === 'denied',
+  );
+  const [isRouteErrorDismissed, setIsRouteErrorDismissed] = useKeyedState<boolean>(routeErrorCode);
+  const [isNotificationWarningDismissed, setIsNotificationWarningDismissed] = useState(false);
+
+  if (locationStatus !== 'ok') {
+    return (
+      <Notice
+        isFloating
+        tone="amber"
+        icon="crosshairs-off"
+        title={t(`notices.${locationStatus}Title`)}
+        message={t(`notices.${locationStatus}Message`)}
+        action={locationStatus === 'lost' ? undefined : settingsAction}
+      />
+    );
+  }
+  if (areNotificationsOff && !isNotificationWarningDismissed) {
+    return (
+      <Notice
+        isFloating
+        tone="amber"
+        icon="bell-off"
+        title={t('notices.notificationsTitle')}
+        message={t('notices.notificationsMessage')}
+        action={settingsAction}
+        onDismiss={() => setIsNotificationWarningDismissed(true)}
+      />
+    );
+  }
+  if (!routeErrorCode || isRouteErrorDismissed) return null;
+  return (
+    <RouteErrorNotice
+      errorCode={routeErrorCode}
+      hasRoute={hasRoute}
+      onRetry={() => reloadRoute(session)}
+      onDismiss={() => setIsRouteErrorDismissed(true)}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
+import type { Walk } from '@crosspaws/domain/walking/walk';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/core/use-action';
+import { useSession } from '../../hooks/core/use-session';
+import { useDetourOffer } from '../../hooks/walking/use-detour-offer';
+import { endWalk } from '../../lib/walking/end-walk';
+import { getInstruction } from '../../lib/walking/guidance-text';
+import { applyDetour } from '../../lib/walking/walk-route';
+import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useSessionStore } from '../../stores/session-store';
+import { FloatingPanel } from '../ui/FloatingPanel';
+import { SlideToConfirm } from '../ui/SlideToConfirm';
+import { DetourButton } from './DetourButton';
+import { DetourNote } from './DetourNote';
+import { DogListHeading } from './DogListHeading';
+import { InstructionRow } from './InstructionRow';
+import { ListedDogList } from './ListedDogList';
+import { ProgressMetrics } from './ProgressMetrics';
+
+interface WalkingPanelProps {
+  walk: Walk;
+  avoidance: Avoidance;
+  onSelectDog: (dogId: string) => void;
+}
+
+export function WalkingPanel({ walk, avoidance, onSelectDog }: WalkingPanelProps) {
+  const { t } = useTranslation('walking');
+  const session = useSession();
+  const { runAction } = useAction();
+  const { route, isLoadingRoute, listedDogs, dogsStatus } = useRouteProgressStore();
+  const position = useSessionStore((state) => state.fix);
+  const [isMinimized, setIsMinimized] = useState(false);
+
+  const { destination, progressM, hasArrived } = walk;
+  const routeAhead = hasArrived ? null : route;
+  const offer = useDetourOffer(
+    routeAhead && destination && { destination, route: routeAhead, progressM, avoidance },
+    listedDogs,
+  );
+  const emptyMessage = t(routeAhead ? 'dogs.noneAhead' : 'dogs.noneNearby');
+
+  return (
+    <FloatingPanel isMinimized={isMinimized} onMinimizedChange={setIsMinimized}>
+      <ListedDogList
+        listedDogs={isMinimized ? [] : listedDogs}
+        avoidance={avoidance}
+        onSelectDog={onSelectDog}
+      >
+        <InstructionRow instruction={getInstruction({ walk, route, isLoadingRoute, position })} />
+        <ProgressMetrics walk={walk} route={routeAhead} />
+        {!isMinimized && (
+          <>
+            <DogListHeading
+              title={t(routeAhead ? 'dogs.ahead' : 'dogs.nearby')}
+              emptyMessage={listedDogs.length > 0 ? null : emptyMessage}
+              status={dogsStatus}
+            />
+            <DetourNote offer={offer} />
+          </>
+        )}
+      </ListedDogList>
+      {!isMinimized && offer.detour && (
+        <DetourButton
+          size="small"
+          icon="directions-fork"
+          detour={offer.detour}
+          onAccept={(detour) => runAction(() => applyDetour(session, detour))}
+        />
+      )}
+      {!isMinimized && <SlideToConfirm label={t('endWalk')} onConfirm={() => endWalk(session)} />}
+    </FloatingPanel>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Point } from '@crosspaws/domain/geo/point';
+import type { Route } from '@crosspaws/domain/walking/route';
+import { getTravelHeadingDeg } from '@crosspaws/domain/walking/walk';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { getAreaCamera, getOverviewCamera, getStreetCamera } from '../../lib/map/cameras';
+import type { MapCamera, MapViewport } from '../../services/map/map-service';
+import { useSessionStore } from '../../stores/session-store';
+import { useKeyedState } from './use-keyed-state';
+import type { MapMode } from './use-map-mode';
+import { useUserPosition } from './use-user-position';
+
+const INITIAL_ZOOM = 14;
+
+interface CameraOptions {
+  mode: MapMode;
+  route: Route | null;
+  radiusM: number;
+  /** Centred for as long as it is set. */
+  selectedPoint: Point | null;
+}
+
+/** Keeps the last known heading, so that the map does not swing north whenever the user stops. */
+function useHeadingDeg({ mode, route }: CameraOptions): number {
+  const fix = useSessionStore((state) => state.fix);
+  const [lastHeadingDeg, setLastHeadingDeg] = useState(0);
+  if (mode.name !== 'walking') return 0;
+  const headingDeg = (fix && getTravelHeadingDeg(mode.walk, route, fix)) ?? lastHeadingDeg;
+  if (headingDeg !== lastHeadingDeg) setLastHeadingDeg(headingDeg);
+  return headingDeg;
+}
+
+/** The camera follows the mode until a gesture suspends it. A new mode or radius resumes it. */
+export function useMapCamera(options: CameraOptions) {
+  const { mode, route, radiusM, selectedPoint } = options;
+  const position = useUserPosition();
+  const headingDeg = useHeadingDeg(options);
+  const { width } = useWindowDimensions();
+  const previewedPoints = mode.name === 'preview' ? (route?.polyline ?? [mode.destination]) : null;
+  const [override, setOverride] = useKeyedState<MapViewport | 'gesture'>([
+    mode.name,
+    radiusM,
+    previewedPoints,
+  ]);
+  const [restingViewport, setRestingViewport] = useState<MapViewport>({
+    center: position,
+    zoom: INITIAL_ZOOM,
+  });
+
+  function getCamera(): MapCamera | null {
+    if (selectedPoint) return getStreetCamera(selectedPoint, headingDeg);
+    if (override === 'gesture') return null;
+    if (override) return { type: 'center', ...override, headingDeg };
+    if (previewedPoints)
+      return getOverviewCamera(route ? previewedPoints : [position, ...previewedPoints]);
+    if (mode.name === 'walking') return getStreetCamera(position, headingDeg);
+    return getAreaCamera({ center: position, radiusM }, width);
+  }
+
+  const camera = getCamera();
+  return {
+    camera,
+    // A camera that follows a walker never comes to rest.
+    viewport: camera?.type === 'center' ? camera : restingViewport,
+    isFollowing: override === null,
+    suspendFollowing: () => setOverride('gesture'),
+    resumeFollowing: () => setOverride(null),
+    showViewport: setOverride,
+    setRestingViewport,
+  };
+}

@@ -1,0 +1,65 @@
+import { uniqBy } from 'es-toolkit/array';
+import { getBrowsingPresenceQuery } from '../../lib/presence/presence-queries';
+import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveDogs } from '../presence/use-active-dogs';
+import { useAvoidance } from '../walking/use-avoidance';
+import { useRoutePreview } from '../walking/use-route-preview';
+import { useWalkLauncher } from '../walking/use-walk-launcher';
+import { useIsScreenVisible } from './use-is-screen-visible';
+import { useKeyedState } from './use-keyed-state';
+import { useMapCamera } from './use-map-camera';
+import { useMapMode } from './use-map-mode';
+import { useNearbyCenter } from './use-nearby-center';
+import { usePositionUpdates } from './use-position-updates';
+import { useSearchRadius } from './use-search-radius';
+
+export function useMapViewModel() {
+  const isVisible = useIsScreenVisible();
+  usePositionUpdates(isVisible);
+  const modeControls = useMapMode();
+  const { mode, setDestination } = modeControls;
+  const launcher = useWalkLauncher(() => setDestination(undefined));
+  const { avoidance, setDogMarked } = useAvoidance();
+
+  const progress = useRouteProgressStore();
+  const previewedDestination = mode.name === 'preview' ? mode.destination : null;
+  const preview = useRoutePreview(previewedDestination, isVisible);
+  const { route, listedDogs } = previewedDestination ? preview : progress;
+
+  const center = useNearbyCenter();
+  const { radiusM } = useSearchRadius();
+  const area = { center, radiusM };
+  const nearbyDogs = useActiveDogs(
+    isVisible && !progress.walk ? getBrowsingPresenceQuery(area) : null,
+  );
+  const dogs = uniqBy(
+    [...progress.activeDogs, ...preview.activeDogs, ...nearbyDogs.items],
+    ({ id }) => id,
+  );
+
+  const [selectedDogId, selectDog] = useKeyedState<string>([mode.name, isVisible]);
+  const selectedDog = dogs.find(({ id }) => id === selectedDogId) ?? null;
+  // Otherwise the card would reopen by itself when the dog is shared again.
+  if (selectedDogId && !selectedDog) selectDog(null);
+  const cameraControls = useMapCamera({ mode, route, radiusM, selectedPoint: selectedDog });
+
+  return {
+    ...modeControls,
+    cameraControls,
+    launcher,
+    avoidance,
+    setDogMarked,
+    isWalking: progress.walk !== null,
+    destination: previewedDestination ?? progress.walk?.destination ?? null,
+    preview,
+    route,
+    listedDogs,
+    area,
+    nearbyDogs,
+    dogs,
+    selectedDog,
+    selectDog,
+  };
+}
+
+export type MapViewModel = ReturnType<typeof useMapViewModel>;

@@ -1,0 +1,82 @@
+import { SECOND_MS } from '@crosspaws/domain/core/time';
+import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
+import { getCompassDirection } from '@crosspaws/domain/walking/compass';
+import { getRouteGuidance } from '@crosspaws/domain/walking/progress';
+import { isOffRoute } from '@crosspaws/domain/walking/reroute';
+import type { Route, Turn } from '@crosspaws/domain/walking/route';
+import type { Walk } from '@crosspaws/domain/walking/walk';
+import { secondsInMinute } from 'date-fns/constants';
+import { formatLength, formatTimeOfDay } from '../i18n/format';
+import { i18n } from '../i18n/i18n';
+
+const IMMINENT_TURN_M = 10;
+
+const t = i18n.getFixedT(null, ['walking', 'proximity']);
+
+export interface Instruction {
+  kind: Turn['direction'] | 'destination' | 'compass' | 'just-walk';
+  title: string;
+  detail: string | null;
+}
+
+interface WalkState {
+  walk: Walk;
+  route: Route | null;
+  isLoadingRoute: boolean;
+  position: Point | null;
+}
+
+/** Never 0, which would read as "already there". */
+export function toWalkingMinutes(durationS: number): number {
+  return Math.max(1, Math.round(durationS / secondsInMinute));
+}
+
+export function formatArrivalTime(remainingS: number, now: number): string {
+  return formatTimeOfDay(now + remainingS * SECOND_MS);
+}
+
+export function formatStraightLine(position: Point, destination: Point): string {
+  return t('route.straightLine', {
+    distance: formatLength(getDistanceM(position, destination)),
+    direction: t(`compass.${getCompassDirection(position, destination)}`),
+  });
+}
+
+function formatDistanceAhead(distanceM: number): string {
+  if (distanceM < IMMINENT_TURN_M) return t('guidance.now');
+  return t('guidance.inDistance', { distance: formatLength(distanceM) });
+}
+
+function getRouteInstruction(route: Route, progressM: number, name: string): Instruction {
+  const { nextTurn, remainingM } = getRouteGuidance(route, progressM);
+  if (!nextTurn) {
+    const title = t('guidance.continueTo', { name });
+    return { kind: 'destination', title, detail: formatDistanceAhead(remainingM) };
+  }
+  const { direction, streetName: street, distanceM } = nextTurn;
+  const title = street ? t(`turnOnto.${direction}`, { street }) : t(`turn.${direction}`);
+  return { kind: direction, title, detail: formatDistanceAhead(distanceM) };
+}
+
+/** What the user should do next. */
+export function getInstruction({ walk, route, isLoadingRoute, position }: WalkState): Instruction {
+  const { destination } = walk;
+  if (!destination) {
+    return {
+      kind: 'just-walk',
+      title: t('guidance.justWalking'),
+      detail: t('guidance.justWalkingHint'),
+    };
+  }
+  const { name } = destination;
+  if (walk.hasArrived) {
+    const title = t('proximity:arrival.title', { name });
+    return { kind: 'destination', title, detail: t('proximity:arrival.body') };
+  }
+
+  const detail = position && formatStraightLine(position, destination);
+  if (!route) return { kind: 'compass', title: name, detail };
+  if (isLoadingRoute) return { kind: 'compass', title: t('route.rerouting'), detail };
+  if (isOffRoute(walk)) return { kind: 'compass', title: t('route.offRoute'), detail };
+  return getRouteInstruction(route, walk.progressM, name);
+}

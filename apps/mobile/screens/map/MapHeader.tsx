@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LostDogsChip } from '../../components/lost-dogs/LostDogsChip';
+import { LocationPermissionNotice } from '../../components/map/LocationPermissionNotice';
+import { NearbyDogsNotice } from '../../components/presence/NearbyDogsNotice';
+import { RadiusPicker } from '../../components/presence/RadiusPicker';
+import { IconButton } from '../../components/ui/IconButton';
+import { ProximityBanner } from '../../components/walking/ProximityBanner';
+import { RouteErrorNotice } from '../../components/walking/RouteErrorNotice';
+import { WalkStatusNotice } from '../../components/walking/WalkStatusNotice';
+import type { MapViewModel } from '../../hooks/map/use-map-view-model';
+import { spacing } from '../../theme/tokens';
+
+interface MapHeaderProps {
+  viewModel: MapViewModel;
+}
+
+/** The controls and notices that float over the top of the map. */
+export function MapHeader({ viewModel }: MapHeaderProps) {
+  const { t } = useTranslation();
+  const { mode, hasTabBar, nearbyDogs, preview, goBack } = viewModel;
+  const { errorCode, retryLoad } = preview.loadState;
+
+  return (
+    <View style={styles.header}>
+      <ProximityBanner />
+      {hasTabBar && (
+        <View style={styles.chips}>
+          <RadiusPicker />
+          <LostDogsChip />
+        </View>
+      )}
+      {(mode.name === 'picker' || mode.name === 'preview') && (
+        <IconButton icon="chevron-left" label={t('actions.back')} onPress={goBack} />
+      )}
+      {mode.name === 'walking' ? <WalkStatusNotice /> : <LocationPermissionNotice />}
+      {hasTabBar && <NearbyDogsNotice list={nearbyDogs} />}
+      {mode.name === 'preview' && errorCode && (
+        <RouteErrorNotice errorCode={errorCode} hasRoute={false} onRetry={retryLoad} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

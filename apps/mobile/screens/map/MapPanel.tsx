@@ -1,0 +1,49 @@
+import { BrowsePanel } from '../../components/presence/BrowsePanel';
+import { DestinationPanel } from '../../components/walking/DestinationPanel';
+import { PreviewPanel } from '../../components/walking/PreviewPanel';
+import { SummaryPanel } from '../../components/walking/SummaryPanel';
+import { WalkingPanel } from '../../components/walking/WalkingPanel';
+import type { MapViewModel } from '../../hooks/map/use-map-view-model';
+
+interface MapPanelProps {
+  viewModel: MapViewModel;
+}
+
+export function MapPanel({ viewModel }: MapPanelProps) {
+  const { mode, nearbyDogs, launcher, avoidance, selectDog } = viewModel;
+
+  switch (mode.name) {
+    case 'browse':
+      return (
+        <BrowsePanel
+          isEmpty={
+            nearbyDogs.status === 'ready' && !nearbyDogs.isStale && nearbyDogs.items.length === 0
+          }
+          onStartWalk={viewModel.openPicker}
+        />
+      );
+    case 'picker':
+      return (
+        <DestinationPanel
+          onSelect={viewModel.setDestination}
+          onJustWalk={() => launcher.launchWalk({ destination: null })}
+        />
+      );
+    case 'preview':
+      return (
+        <PreviewPanel
+          destination={mode.destination}
+          preview={viewModel.preview}
+          avoidance={avoidance}
+          isWalking={viewModel.isWalking}
+          isStarting={launcher.isLaunching}
+          onSelectDog={selectDog}
+          onStart={launcher.launchWalk}
+        />
+      );
+    case 'walking':
+      return <WalkingPanel walk={mode.walk} avoidance={avoidance} onSelectDog={selectDog} />;
+    case 'summary':
+      return <SummaryPanel summary={mode.summary} onDismiss={viewModel.goBack} />;
+  }
+}

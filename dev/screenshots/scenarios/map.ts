@@ -1,0 +1,62 @@
+import { getButton } from '../../../tests/support/browser/locators';
+import { setOnline } from '../../../tests/support/browser/preview-page';
+import type { Scenario } from '../scenario';
+
+/** Over 1 km from every simulated walker. */
+const QUIET_POSITION = { lat: -34.9065, lng: -56.2055 };
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'browse',
+    email: 'ana@example.com',
+    async run({ page, t, captureScreen }) {
+      const map = page.getByRole('group', { name: t('presence:map.label') });
+      const dogMarker = map.locator('[aria-selected]').first();
+      await dogMarker.waitFor();
+      await captureScreen('browse');
+
+      await setOnline(page, false);
+      await page.getByText(t('presence:notices.offlineMessage')).waitFor();
+      await captureScreen('offline');
+
+      await setOnline(page, true);
+      await dogMarker.press('Enter');
+      await getButton(page, t('presence:card.viewProfile')).click({ trial: true });
+      await captureScreen('dog-card');
+    },
+  },
+  {
+    name: 'sharing',
+    email: 'ana@example.com',
+    async run({ page, t, captureScreen }) {
+      const toggle = page.getByRole('switch', { name: t('presence:sharing.toggle') });
+      const startButton = getButton(page, t('presence:sheet.start'));
+      await toggle.click();
+      await startButton.click({ trial: true });
+      await captureScreen('sharing-sheet');
+
+      await startButton.click();
+      await startButton.waitFor({ state: 'detached' });
+      await captureScreen('sharing');
+      await toggle.click();
+    },
+  },
+  {
+    name: 'empty',
+    email: 'carla@example.com',
+    position: QUIET_POSITION,
+    async run({ page, t, captureScreen }) {
+      await page.getByText(t('presence:empty.title')).waitFor();
+      await captureScreen('empty');
+    },
+  },
+  {
+    name: 'denied',
+    email: 'ana@example.com',
+    simulator: { permission: 'denied' },
+    async run({ page, t, captureScreen }) {
+      await page.getByText(t('presence:notices.deniedTitle')).waitFor();
+      await captureScreen('location-denied');
+    },
+  },
+];
