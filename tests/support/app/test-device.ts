@@ -57,7 +57,6 @@ export async function startTestDevice({
   const notifications = createTestNotifications(notificationPermission);
   const dialogs = createTestDialogs();
   const files = createTestFiles(network.isOnline);
-  const recordingServices = createRecordingServices();
   // Auth stores the session under the app's name.
   const firebaseAppName = createId();
 
@@ -67,7 +66,7 @@ export async function startTestDevice({
       createFirebaseClient(options, firebaseAppName),
     );
     return {
-      ...recordingServices,
+      ...createRecordingServices(),
       firebase,
       map: testMapService,
       location: location.service,

@@ -1,0 +1,119 @@
+import { HOME_AREA_STEP_DEG, setHomeAreaContract } from '@crosspaws/domain/account/home-area';
+import { profileCollection } from '@crosspaws/domain/account/profile';
+import { settingsCollection } from '@crosspaws/domain/account/settings';
+import { roundPoint } from '@crosspaws/domain/geo/point';
+import { screen } from '@testing-library/react-native';
+import { getAdminAuth, getAdminDb, readDocument } from '../support/admin';
+import { renderApp } from '../support/app/render-app';
+import { enterText, pressButton } from '../support/app/user-actions';
+import { createId } from '../support/ids';
+import { getIsolatedPoint } from '../support/points';
+import { waitUntil } from '../support/wait-until';
+
+/** Signs up and completes the name step. Returns the new uid. */
+async function signUp(displayName = 'Ana'): Promise<string> {
+  const email = `${createId()}@example.com`;
+  await pressButton('Create an account');
+  await enterText('Email', email);
+  await enterText('Password', 'correct horse battery');
+  await pressButton('Sign up');
+  await enterText('Display name', displayName);
+  await pressButton('Continue');
+  const { uid } = await getAdminAuth().getUserByEmail(email);
+  return uid;
+}
+
+async function setHomeAtCurrentPosition(): Promise<void> {
+  await pressButton('Use my location');
+  await pressButton('Set home area');
+}
+
+function findDogStep() {
+  return screen.findByRole('heading', { name: 'Add your first dog' });
+}
+
+it('opens the tabs after a new user skips the first dog', async () => {
+  await renderApp({ locationPermission: 'undetermined' });
+  await signUp();
+  await setHomeAtCurrentPosition();
+
+  await pressButton('Skip for now');
+
+  expect(await screen.findByRole('button', { name: 'Community' })).toBeOnTheScreen();
+});
+
+it('stores the display name without surrounding spaces', async () => {
+  await renderApp();
+
+  const uid = await signUp('  María José ');
+
+  await screen.findByRole('button', { name: 'Use my location' });
+  expect(await readDocument(profileCollection, uid)).toMatchObject({ displayName: 'María José' });
+});
+
+it("starts the home pin at the user's position", async () => {
+  const position = getIsolatedPoint();
+  const app = await renderApp({ position, locationPermission: 'undetermined' });
+  await signUp();
+
+  await pressButton('Use my location');
+
+  await screen.findByRole('heading', { name: 'Where is home?' });
+  expect(app.map.getCircles()).toEqual([expect.objectContaining({ center: position })]);
+});
+
+it('lets a user who denies location choose the home area on the map', async () => {
+  const home = getIsolatedPoint();
+  const app = await renderApp({ locationPermission: 'undetermined' });
+  app.location.setPromptResult('denied');
+  const uid = await signUp();
+  await pressButton('Use my location');
+  await screen.findByRole('button', { name: 'Set home area', disabled: true });
+
+  await app.map.changeViewport({ center: home, zoom: 16 });
+  await pressButton('Set home area');
+
+  await findDogStep();
+  const settings = await readDocument(settingsCollection, uid);
+  expect(settings?.homeArea).toEqual(roundPoint(home, HOME_AREA_STEP_DEG));
+});
+
+it('finishes when the reply to setHomeArea is lost', async () => {
+  const app = await renderApp();
+  await signUp();
+  app.loseNextReply(setHomeAreaContract);
+
+  await setHomeAtCurrentPosition();
+  await pressButton('Skip for now');
+
+  expect(await screen.findByRole('button', { name: 'Community' })).toBeOnTheScreen();
+});
+
+it('saves the first dog', async () => {
+  const app = await renderApp();
+  const uid = await signUp();
+  await setHomeAtCurrentPosition();
+
+  await pressButton('Add a dog');
+  await enterText('Name', 'Luna');
+  await pressButton(/^Birth date/);
+  await app.datePicker.pickDate(new Date(2021, 2, 14));
+  await pressButton('Save');
+
+  await waitUntil(async () => {
+    const dogs = await getAdminDb().collection('dogs').where('ownerId', '==', uid).get();
+    expect(dogs.docs.map((dog) => dog.data())).toMatchObject([
+      { name: 'Luna', birthDate: '2021-03-14' },
+    ]);
+  });
+});
+
+it('keeps the display name when the app restarts during onboarding', async () => {
+  const app = await renderApp();
+  await signUp('Bruno');
+  await screen.findByRole('button', { name: 'Use my location' });
+
+  await app.restartApp();
+
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Bruno');
+});
