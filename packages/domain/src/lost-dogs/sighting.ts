@@ -7,7 +7,8 @@ import {
   mediaUrlSchema,
   timestampSchema,
 } from '../core/fields';
-import { pointSchema } from '../geo/point';
+import { pointSchema, toPoint } from '../geo/point';
+import type { LostReport } from './lost-report';
 
 /** `photoUrl` is a local file URI until its upload completes. */
 export const sightingDetailsSchema = z.object({
@@ -48,6 +49,18 @@ export const sightingReporterCollection = defineCollection(
   'sightingReporters',
   sightingReporterSchema,
 );
+
+/** Splits what the reporter entered into its public and its private document. */
+export function buildSighting(
+  { id, point, seenAt, note, photoUrl }: SightingDetails & { id: string },
+  { id: reportId, ownerId }: LostReport,
+  reporterId: string,
+): { sighting: Sighting; reporter: SightingReporter } {
+  return {
+    sighting: { id, reportId, ...toPoint(point), placeName: null, seenAt, note },
+    reporter: { id, reportId, ownerId, reporterId, seenAt, photoUrl },
+  };
+}
 
 export const reportSightingContract = {
   name: 'reportSighting',

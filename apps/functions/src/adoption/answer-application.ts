@@ -1,0 +1,108 @@
+import type {
+  answerApplicationContract,
+  Application,
+} from '@crosspaws/domain/adoption/application';
+import type { Listing, setListingStatusContract } from '@crosspaws/domain/adoption/listing';
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { joinIds } from '@crosspaws/domain/core/fields';
+import type { Transaction } from 'firebase-admin/firestore';
+import { writeDirectConversation } from '../chat/conversation-writes';
+import type { CallerContext } from '../core/context';
+import { listData, requireData } from '../core/firestore';
+import { assertNotBlocked } from '../moderation/block-queries';
+import {
+  getApplicationRef,
+  getListingRef,
+  queryApplications,
+  requireOwnListing,
+} from './adoption-queries';
+import { queueListingNotification } from './listing-notification';
+
+const STATUS_BY_OUTCOME = {
+  'application-accepted': 'accepted',
+  'application-declined': 'declined',
+  'dog-adopted': 'declined',
+} as const;
+
+interface Answer {
+  listing: Listing;
+  applications: Application[];
+  outcome: keyof typeof STATUS_BY_OUTCOME;
+}
+
+function writeAnswer(
+  context: CallerContext,
+  transaction: Transaction,
+  { listing, applications, outcome }: Answer,
+): void {
+  for (const { id } of applications) {
+    transaction.update(getApplicationRef(context.db, id), { status: STATUS_BY_OUTCOME[outcome] });
+  }
+  queueListingNotification(context, transaction, {
+    type: outcome,
+    listing,
+    actorId: context.uid,
+    recipientIds: applications.map(({ applicantId }) => applicantId),
+  });
+}
+
+/** Declining the accepted application reopens its listing. */
+export async function answerApplication(
+  context: CallerContext,
+  { listingId, applicantId, status }: InputOf<typeof answerApplicationContract>,
+): Promise<void> {
+  const { db, uid } = context;
+  const listingRef = getListingRef(db, listingId);
+  const applicationRef = getApplicationRef(db, joinIds(listingId, applicantId));
+
+  await db.runTransaction(async (transaction) => {
+    const listing = await requireOwnListing(context, transaction, listingId);
+    const application = requireData(await transaction.get(applicationRef));
+    if (application.status === status) return;
+    if (listing.status === 'adopted') throw new CallableError('listing-closed');
+
+    if (status === 'accepted') {
+      if (listing.status === 'pending') throw new CallableError('listing-closed');
+      await assertNotBlocked(context, applicantId, transaction);
+      transaction.update(listingRef, { status: 'pending' });
+      writeDirectConversation(context, transaction, uid, applicantId);
+    } else if (application.status === 'accepted') {
+      transaction.update(listingRef, { status: 'available' });
+    }
+    writeAnswer(context, transaction, {
+      listing,
+      applications: [application],
+      outcome: `application-${status}`,
+    });
+  });
+}
+
+/** `adopted` declines the unanswered applications; `available` declines the accepted one. */
+export async function setListingStatus(
+  context: CallerContext,
+  { listingId, status }: InputOf<typeof setListingStatusContract>,
+): Promise<void> {
+  const { db } = context;
+  const isAdopted = status === 'adopted';
+  const declinedQuery = queryApplications(db, 'listingId', listingId).where(
+    'status',
+    '==',
+    isAdopted ? 'submitted' : 'accepted',
+  );
+
+  await db.runTransaction(async (transaction) => {
+    const listing = await requireOwnListing(context, transaction, listingId);
+    if (listing.status === status) return;
+    if (listing.status === 'adopted') throw new CallableError('listing-closed');
+    if (listing.status === 'available') throw new CallableError('no-accepted-application');
+
+    const applications = listData(await transaction.get(declinedQuery));
+    transaction.update(getListingRef(db, listingId), { status });
+    writeAnswer(context, transaction, {
+      listing,
+      applications,
+      outcome: isAdopted ? 'dog-adopted' : 'application-declined',
+    });
+  });
+}

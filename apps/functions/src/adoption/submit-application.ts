@@ -1,0 +1,38 @@
+import {
+  buildApplication,
+  type submitApplicationContract,
+} from '@crosspaws/domain/adoption/application';
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import type { CallerContext } from '../core/context';
+import { requireData } from '../core/firestore';
+import { assertNotBlocked } from '../moderation/block-queries';
+import { getApplicationRef, getListingRef } from './adoption-queries';
+import { queueListingNotification } from './listing-notification';
+
+export async function submitApplication(
+  context: CallerContext,
+  input: InputOf<typeof submitApplicationContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+
+  await db.runTransaction(async (transaction) => {
+    const listing = requireData(await transaction.get(getListingRef(db, input.listingId)));
+    const application = buildApplication(input, listing, uid, now);
+    const applicationRef = getApplicationRef(db, application.id);
+    const savedApplication = (await transaction.get(applicationRef)).data();
+    if (savedApplication?.submissionId === input.submissionId) return;
+    if (savedApplication) throw new CallableError('already-applied');
+    if (listing.listerId === uid) throw new CallableError('own-listing');
+    if (listing.status !== 'available') throw new CallableError('listing-closed');
+    await assertNotBlocked(context, listing.listerId, transaction);
+
+    transaction.create(applicationRef, application);
+    queueListingNotification(context, transaction, {
+      type: 'application-received',
+      listing,
+      actorId: uid,
+      recipientIds: [listing.listerId],
+    });
+  });
+}

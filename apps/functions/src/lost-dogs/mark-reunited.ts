@@ -1,0 +1,35 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import type { markReunitedContract } from '@crosspaws/domain/lost-dogs/lost-report';
+import { uniq } from 'es-toolkit';
+import type { CallerContext } from '../core/context';
+import { listData, requireData } from '../core/firestore';
+import { queueNotification } from '../notifications/queue-notification';
+import { getLostReportRef, querySightingReporters } from './lost-dog-queries';
+
+export async function markReunited(
+  context: CallerContext,
+  { reportId }: InputOf<typeof markReunitedContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const reportRef = getLostReportRef(db, reportId);
+
+  await db.runTransaction(async (transaction) => {
+    const report = requireData(await transaction.get(reportRef));
+    if (report.ownerId !== uid) throw new CallableError('forbidden');
+    if (report.status === 'reunited') return;
+
+    const reporters = listData(
+      await transaction.get(querySightingReporters(db, 'reportId', reportId)),
+    );
+    transaction.update(reportRef, { status: 'reunited', resolvedAt: now });
+    queueNotification(context, transaction, {
+      type: 'lost-dog-reunited',
+      params: { dogName: report.dog.name },
+      causeId: reportId,
+      actorId: uid,
+      target: { type: 'lost-report', id: reportId },
+      audience: { uids: uniq(reporters.map(({ reporterId }) => reporterId)) },
+    });
+  });
+}

@@ -1,0 +1,44 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { buildSighting, type reportSightingContract } from '@crosspaws/domain/lost-dogs/sighting';
+import type { CallerContext } from '../core/context';
+import { requireData } from '../core/firestore';
+import { assertOwnMedia } from '../media/media-ownership';
+import { assertNotBlocked } from '../moderation/block-queries';
+import { queueNotification } from '../notifications/queue-notification';
+import { getLostReportRef, getSightingRef, getSightingReporterRef } from './lost-dog-queries';
+import { requirePastTime } from './past-time';
+
+export async function reportSighting(
+  context: CallerContext,
+  input: InputOf<typeof reportSightingContract>,
+): Promise<void> {
+  const { db, uid, now, regions } = context;
+  assertOwnMedia(context, [input.photoUrl]);
+  const seenAt = requirePastTime(input.seenAt, now);
+  const placeName = regions.getPlaceName(input.point);
+  const reportRef = getLostReportRef(db, input.reportId);
+  const reporterRef = getSightingReporterRef(db, input.id);
+
+  await db.runTransaction(async (transaction) => {
+    const savedReporter = (await transaction.get(reporterRef)).data();
+    if (savedReporter?.reporterId === uid) return;
+    if (savedReporter) throw new CallableError('forbidden');
+    const report = requireData(await transaction.get(reportRef));
+    if (report.status === 'reunited') throw new CallableError('already-reunited');
+    await assertNotBlocked(context, report.ownerId);
+
+    const { sighting, reporter } = buildSighting({ ...input, seenAt }, report, uid);
+    transaction.create(getSightingRef(db, input.id), { ...sighting, placeName });
+    transaction.create(reporterRef, reporter);
+    transaction.update(reportRef, { sightingCount: report.sightingCount + 1 });
+    queueNotification(context, transaction, {
+      type: 'lost-dog-sighting',
+      params: { dogName: report.dog.name },
+      causeId: input.id,
+      actorId: uid,
+      target: { type: 'lost-report', id: report.id },
+      audience: { uids: [report.ownerId] },
+    });
+  });
+}

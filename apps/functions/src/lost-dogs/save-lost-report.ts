@@ -1,0 +1,84 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
+import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
+import {
+  LOST_DOG_RADIUS_KM,
+  NEW_REPORT_STATE,
+  toLostDog,
+  type LostReport,
+  type saveLostReportContract,
+} from '@crosspaws/domain/lost-dogs/lost-report';
+import { isEqual } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { CallerContext } from '../core/context';
+import { requireOwnDog } from '../dogs/dog-queries';
+import { queueNotification } from '../notifications/queue-notification';
+import { getLostReportRef, queryDogReports } from './lost-dog-queries';
+import { requirePastTime } from './past-time';
+
+type ReportInput = InputOf<typeof saveLostReportContract>;
+
+/** The only reader of the exact `lastSeenPoint`: everything else derives from the snapped one. */
+function getPublishedDetails({ regions, now }: CallerContext, input: ReportInput) {
+  const point = snapLastSeenPoint(input.lastSeenPoint);
+  return {
+    ...toLocated(point),
+    districtName: regions.getDistrict(point).name,
+    lastSeenAt: requirePastTime(input.lastSeenAt, now),
+    description: input.description,
+    isChatEnabled: input.isChatEnabled,
+  };
+}
+
+async function createReport(
+  context: CallerContext,
+  transaction: Transaction,
+  input: ReportInput,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const openReports = await transaction.get(
+    queryDogReports(db, uid, input.dogId).where('status', '==', 'missing'),
+  );
+  if (!openReports.empty) throw new CallableError('already-reported-lost');
+
+  const report: LostReport = {
+    ...NEW_REPORT_STATE,
+    ...getPublishedDetails(context, input),
+    id: input.id,
+    ownerId: uid,
+    dog: toLostDog(await requireOwnDog(context, input.dogId)),
+    createdAt: now,
+  };
+  transaction.create(getLostReportRef(db, report.id), report);
+  queueNotification(context, transaction, {
+    type: 'lost-dog-nearby',
+    params: { dogName: report.dog.name, areaName: report.districtName },
+    causeId: report.id,
+    actorId: uid,
+    target: { type: 'lost-report', id: report.id },
+    audience: { center: report, radiusKm: LOST_DOG_RADIUS_KM },
+  });
+}
+
+function editReport(
+  context: CallerContext,
+  transaction: Transaction,
+  savedReport: LostReport,
+  input: ReportInput,
+): void {
+  if (savedReport.ownerId !== context.uid) throw new CallableError('forbidden');
+  if (savedReport.dog.id !== input.dogId) throw new CallableError('invalid-input');
+  const report = { ...savedReport, ...getPublishedDetails(context, input) };
+  if (isEqual(report, savedReport)) return;
+  if (savedReport.status === 'reunited') throw new CallableError('already-reunited');
+  transaction.set(getLostReportRef(context.db, report.id), report);
+}
+
+export async function saveLostReport(context: CallerContext, input: ReportInput): Promise<void> {
+  await context.db.runTransaction(async (transaction) => {
+    const savedReport = (await transaction.get(getLostReportRef(context.db, input.id))).data();
+    if (savedReport) editReport(context, transaction, savedReport, input);
+    else await createReport(context, transaction, input);
+  });
+}
