@@ -1,6 +1,24 @@
-import { friendshipCollection, MAX_FRIEND_COUNT } from '@crosspaws/domain/friends/friendship';
+import { getPairId } from '@crosspaws/domain/core/fields';
+import {
+  friendshipCollection,
+  getOtherMemberId,
+  MAX_FRIEND_COUNT,
+} from '@crosspaws/domain/friends/friendship';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { getCollection, listData } from '../core/firestore';
+
+export function getFriendshipRef(db: Firestore, uid: string, otherUid: string) {
+  return getCollection(db, friendshipCollection).doc(getPairId(uid, otherUid));
+}
+
+/** Includes pending requests in both directions. */
+export function queryFriendships(db: Firestore, uid: string) {
+  return getCollection(db, friendshipCollection).where('memberIds', 'array-contains', uid);
+}
+
+function queryAcceptedFriendships(db: Firestore, uid: string) {
+  return queryFriendships(db, uid).where('status', '==', 'accepted').limit(MAX_FRIEND_COUNT);
+}
 
 /** Reads in `transaction`, so that `viewerIds` built from the result cannot race a removal. */
 export async function listFriendIds(
@@ -8,10 +26,15 @@ export async function listFriendIds(
   transaction: Transaction,
   uid: string,
 ): Promise<string[]> {
-  const query = getCollection(db, friendshipCollection)
-    .where('memberIds', 'array-contains', uid)
-    .where('status', '==', 'accepted')
-    .limit(MAX_FRIEND_COUNT);
-  const friendships = listData(await transaction.get(query));
-  return friendships.flatMap(({ memberIds }) => memberIds).filter((memberId) => memberId !== uid);
+  const friendships = listData(await transaction.get(queryAcceptedFriendships(db, uid)));
+  return friendships.map((friendship) => getOtherMemberId(friendship, uid));
+}
+
+export async function countFriends(
+  db: Firestore,
+  transaction: Transaction,
+  uid: string,
+): Promise<number> {
+  const snapshot = await transaction.get(queryAcceptedFriendships(db, uid).count());
+  return snapshot.data().count;
 }

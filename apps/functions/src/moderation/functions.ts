@@ -1,5 +1,13 @@
+import { reportAbuseContract } from '@crosspaws/domain/moderation/abuse-report';
+import { setBlockContract } from '@crosspaws/domain/moderation/block';
+import { createCallable } from '../core/callable';
 import type { ServicesProvider } from '../core/services';
+import { reportAbuse } from './report-abuse';
+import { setBlock } from './set-block';
 
-export function createModerationFunctions(_getServices: ServicesProvider) {
-  return {};
+export function createModerationFunctions(getServices: ServicesProvider) {
+  return {
+    setBlock: createCallable(getServices, setBlockContract, setBlock),
+    reportAbuse: createCallable(getServices, reportAbuseContract, reportAbuse),
+  };
 }

@@ -9,7 +9,7 @@ export function useBlockActions() {
   const { t } = useTranslation('moderation');
   const session = useSession();
   const { uid, outbox } = session;
-  const { runAction, isRunning } = useAction();
+  const { runAction } = useAction();
 
   async function confirmBlock(ownerId: string, name: string) {
     async function blockOwner() {
@@ -33,5 +33,5 @@ export function useBlockActions() {
     });
   }
 
-  return { confirmBlock, confirmUnblock, isRunning };
+  return { confirmBlock, confirmUnblock };
 }

@@ -1,6 +1,5 @@
 import type { ReportTarget } from '@crosspaws/domain/moderation/abuse-report';
 import { useTranslation } from 'react-i18next';
-import type { MenuItem } from '../../components/ui/ActionSheet';
 import { useProfile } from '../account/use-profile';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
@@ -8,7 +7,7 @@ import { useBlockActions } from './use-block-actions';
 import { useHasBlocked } from './use-own-blocks';
 
 /** Report and Block (or Unblock) for another owner's content; no items for the user's own. */
-export function useSafetyMenuItems(target: ReportTarget | null): MenuItem[] {
+export function useSafetyMenuItems(target: ReportTarget | null) {
   const { t } = useTranslation('moderation');
   const { uid } = useSession();
   const navigation = useAppNavigation();
@@ -18,21 +17,21 @@ export function useSafetyMenuItems(target: ReportTarget | null): MenuItem[] {
   const hasBlocked = useHasBlocked(ownerId);
   if (!target || !ownerId) return [];
 
-  const reportItem: MenuItem = {
+  const reportItem = {
     label: t('report.action'),
     icon: 'flag-outline',
     onPress: () => navigation.navigate('AbuseReport', target),
-  };
-  const blockItem: MenuItem = {
+  } as const;
+  const blockItem = {
     label: t('block.action', { name }),
     icon: 'account-cancel-outline',
     isDestructive: true,
     onPress: () => confirmBlock(ownerId, name),
-  };
-  const unblockItem: MenuItem = {
+  } as const;
+  const unblockItem = {
     label: t('unblock.action', { name }),
     icon: 'account-check-outline',
     onPress: () => confirmUnblock(ownerId, name),
-  };
+  } as const;
   return [reportItem, hasBlocked ? unblockItem : blockItem];
 }

@@ -1,0 +1,112 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { DAY_MS } from '@crosspaws/domain/core/time';
+import {
+  buildFriendRequest,
+  getFriendshipState,
+  MAX_FRIEND_COUNT,
+  type setFriendshipContract,
+} from '@crosspaws/domain/friends/friendship';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { requireProfile } from '../account/account-queries';
+import type { CallerContext } from '../core/context';
+import { assertNotBlocked } from '../moderation/block-queries';
+import { queueNotification } from '../notifications/queue-notification';
+import { countFriends, getFriendshipRef } from './friend-queries';
+import { refreshViewers } from './refresh-viewers';
+
+type FriendshipChange = InputOf<typeof setFriendshipContract>;
+
+async function assertBelowFriendLimit(
+  db: Firestore,
+  transaction: Transaction,
+  uid: string,
+): Promise<void> {
+  const friendCount = await countFriends(db, transaction, uid);
+  if (friendCount >= MAX_FRIEND_COUNT) throw new CallableError('friend-limit');
+}
+
+/** One cause per caller and day, so that cancelling and requesting again cannot flood a phone. */
+function getCauseId({ uid, now }: CallerContext): string {
+  return `${uid}/${Math.floor(now / DAY_MS)}`;
+}
+
+async function createRequest(
+  context: CallerContext,
+  transaction: Transaction,
+  addresseeId: string,
+): Promise<void> {
+  const { db, uid, now } = context;
+  await Promise.all([requireProfile(db, uid), requireProfile(db, addresseeId)]);
+  await assertNotBlocked(context, addresseeId, transaction);
+  await assertBelowFriendLimit(db, transaction, uid);
+
+  transaction.create(
+    getFriendshipRef(db, uid, addresseeId),
+    buildFriendRequest(uid, addresseeId, now),
+  );
+  queueNotification(context, transaction, {
+    type: 'friend-request',
+    params: {},
+    causeId: getCauseId(context),
+    actorId: uid,
+    target: { type: 'friends', id: uid },
+    audience: { uids: [addresseeId] },
+  });
+}
+
+/** Needs no block check: a block deletes the request in the same commit. */
+async function acceptRequest(
+  context: CallerContext,
+  transaction: Transaction,
+  requesterId: string,
+): Promise<void> {
+  const { db, uid } = context;
+  await assertBelowFriendLimit(db, transaction, uid);
+  await assertBelowFriendLimit(db, transaction, requesterId);
+
+  transaction.update(getFriendshipRef(db, uid, requesterId), { status: 'accepted' });
+  queueNotification(context, transaction, {
+    type: 'friend-accepted',
+    params: {},
+    causeId: getCauseId(context),
+    actorId: uid,
+    target: { type: 'owner', id: uid },
+    audience: { uids: [requesterId] },
+  });
+}
+
+async function applyChange(
+  context: CallerContext,
+  transaction: Transaction,
+  { ownerId, action }: FriendshipChange,
+): Promise<void> {
+  const friendshipRef = getFriendshipRef(context.db, context.uid, ownerId);
+  const friendship = (await transaction.get(friendshipRef)).data();
+  const state = getFriendshipState(friendship, context.uid);
+
+  switch (action) {
+    case 'request':
+      if (state === 'none') await createRequest(context, transaction, ownerId);
+      if (state === 'incoming') await acceptRequest(context, transaction, ownerId);
+      return;
+    case 'accept':
+      if (state === 'accepted') return;
+      if (state !== 'incoming') throw new CallableError('not-found');
+      return acceptRequest(context, transaction, ownerId);
+    case 'decline':
+      if (state === 'incoming') transaction.delete(friendshipRef);
+      return;
+    case 'remove':
+      transaction.delete(friendshipRef);
+  }
+}
+
+export async function setFriendship(
+  context: CallerContext,
+  change: FriendshipChange,
+): Promise<void> {
+  if (change.ownerId === context.uid) throw new CallableError('invalid-input');
+  await context.db.runTransaction((transaction) => applyChange(context, transaction, change));
+  await refreshViewers(context, [context.uid, change.ownerId]);
+}

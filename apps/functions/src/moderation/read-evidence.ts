@@ -1,0 +1,62 @@
+import { profileCollection } from '@crosspaws/domain/account/profile';
+import { applicationCollection } from '@crosspaws/domain/adoption/application';
+import { listingCollection } from '@crosspaws/domain/adoption/listing';
+import { conversationCollection } from '@crosspaws/domain/chat/conversation';
+import { messageCollection } from '@crosspaws/domain/chat/message';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { dogCollection } from '@crosspaws/domain/dogs/dog';
+import { eventCollection } from '@crosspaws/domain/events/event';
+import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
+import {
+  sightingCollection,
+  sightingReporterCollection,
+} from '@crosspaws/domain/lost-dogs/sighting';
+import type { ReportTarget } from '@crosspaws/domain/moderation/abuse-report';
+import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
+import type { CallerContext } from '../core/context';
+import { fetchByIds } from '../core/firestore';
+import type { Evidence } from './abuse-report';
+import { readConversationEvidence, readMessageEvidence } from './chat-evidence';
+import { buildEvidence, defineEvidenceReader } from './evidence-reader';
+
+/** One reader per reportable collection. Each access check mirrors that collection's read rule. */
+const EVIDENCE_READERS = [
+  defineEvidenceReader(profileCollection, ({ id, displayName, avatarUrl }) =>
+    buildEvidence(id, [displayName], [avatarUrl]),
+  ),
+  defineEvidenceReader(dogCollection, ({ ownerId, name, breed, bio, photoUrl }) =>
+    buildEvidence(ownerId, [name, breed, bio], [photoUrl]),
+  ),
+  defineEvidenceReader(plannedWalkCollection, ({ hostId, note, visibility, viewerIds }, { uid }) =>
+    visibility === 'public' || viewerIds.includes(uid) ? buildEvidence(hostId, [note]) : null,
+  ),
+  defineEvidenceReader(eventCollection, ({ hostId, title, note }) =>
+    buildEvidence(hostId, [title, note]),
+  ),
+  defineEvidenceReader(conversationCollection, readConversationEvidence),
+  defineEvidenceReader(messageCollection, readMessageEvidence),
+  defineEvidenceReader(lostReportCollection, ({ ownerId, dog, description }) =>
+    buildEvidence(ownerId, [dog.name, description], [dog.photoUrl]),
+  ),
+  defineEvidenceReader(sightingCollection, async ({ id, note }, { db }) => {
+    const [privatePart] = await fetchByIds(db, sightingReporterCollection, [id]);
+    if (!privatePart) return null;
+    return buildEvidence(privatePart.reporterId, [note], [privatePart.photoUrl]);
+  }),
+  defineEvidenceReader(listingCollection, ({ listerId, name, description, photoUrls }) =>
+    buildEvidence(listerId, [name, description], photoUrls),
+  ),
+  defineEvidenceReader(applicationCollection, ({ applicantId, listerId, message }, { uid }) =>
+    listerId === uid ? buildEvidence(applicantId, [message]) : null,
+  ),
+];
+
+/** Null for content that is absent or hidden from the caller, so that no report exposes it. */
+export async function readEvidence(
+  context: CallerContext,
+  { collectionPath, documentId }: ReportTarget,
+): Promise<Evidence | null> {
+  const reader = EVIDENCE_READERS.find(({ path }) => path === collectionPath);
+  if (!reader) throw new CallableError('invalid-input');
+  return reader.readEvidence(context, documentId);
+}

@@ -1,0 +1,95 @@
+import type { Profile } from '@crosspaws/domain/account/profile';
+import { getPairId } from '@crosspaws/domain/core/fields';
+import { getFriendshipState } from '@crosspaws/domain/friends/friendship';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/core/use-app-navigation';
+import { useSession } from '../../hooks/core/use-session';
+import { useFriendshipActions } from '../../hooks/friends/use-friendship-actions';
+import { useFriendships } from '../../hooks/friends/use-friendships';
+import { WriteStatusLabel } from '../offline/WriteStatusLabel';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Card } from '../ui/Card';
+
+interface FriendshipControlsProps {
+  profile: Profile;
+}
+
+/** Message, and the next step of the user's friendship with the owner of `profile`. */
+export function FriendshipControls({ profile }: FriendshipControlsProps) {
+  const { t } = useTranslation('friends');
+  const { uid } = useSession();
+  const navigation = useAppNavigation();
+  const actions = useFriendshipActions(profile.id, profile.displayName);
+  const friendships = useFriendships();
+  const pairId = getPairId(uid, profile.id);
+  const friendship = friendships.items.find(({ id }) => id === pairId);
+  const state = getFriendshipState(friendship, uid);
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          variant={state === 'accepted' ? 'primary' : 'secondary'}
+          icon="chat"
+          label={t('profile.message')}
+          onPress={() => navigation.navigate('Conversation', { conversationId: pairId })}
+        />
+        {state === 'none' && (
+          <Button
+            icon="account-plus"
+            label={t('actions.add')}
+            isLoading={friendships.status === 'loading'}
+            onPress={actions.sendRequest}
+          />
+        )}
+        {state === 'sent' && (
+          <Button
+            variant="secondary"
+            icon="account-clock"
+            label={t('actions.requested')}
+            onPress={actions.confirmCancellation}
+          />
+        )}
+        {state === 'accepted' && (
+          <Button
+            variant="secondary"
+            icon="account-check"
+            label={t('actions.friends')}
+            onPress={actions.confirmRemoval}
+          />
+        )}
+      </ButtonRow>
+      {friendship?.writeStatus && (
+        <View style={styles.writeStatus}>
+          <WriteStatusLabel status={friendship.writeStatus} />
+        </View>
+      )}
+      {state === 'incoming' && (
+        <Card>
+          <View>
+            <AppText variant="headline">
+              {t('profile.incomingTitle', { name: profile.displayName })}
+            </AppText>
+            <AppText variant="secondary">{t('profile.friendAccess')}</AppText>
+          </View>
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('actions.decline')}
+              onPress={actions.confirmDecline}
+            />
+            <Button size="small" label={t('actions.accept')} onPress={actions.acceptRequest} />
+          </ButtonRow>
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  writeStatus: { alignSelf: 'center' },
+});

@@ -1,0 +1,24 @@
+import { getFriendshipState } from '@crosspaws/domain/friends/friendship';
+import { getFriendshipsQuery } from '../../lib/friends/friend-queries';
+import { mergeLiveLists, useLiveList } from '../core/use-live-list';
+import { useSession } from '../core/use-session';
+
+function usePendingFriendships() {
+  return useLiveList(getFriendshipsQuery(useSession().uid, 'pending'));
+}
+
+export function useAcceptedFriendships() {
+  const list = useLiveList(getFriendshipsQuery(useSession().uid, 'accepted'));
+  // The preview of a rejected `accept` is not a friendship.
+  return { ...list, items: list.items.filter(({ writeStatus }) => writeStatus !== 'failed') };
+}
+
+export function useFriendships() {
+  return mergeLiveLists([useAcceptedFriendships(), usePendingFriendships()]);
+}
+
+export function useIncomingRequestCount(): number {
+  const { uid } = useSession();
+  const { items } = usePendingFriendships();
+  return items.filter((friendship) => getFriendshipState(friendship, uid) === 'incoming').length;
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../account/use-account';
+import { useAction } from '../core/use-action';
+import { useServices } from '../core/use-services';
+
+/** Matches the `OwnerProfile` path in navigation/linking.ts. */
+const PROFILE_LINK_PREFIX = 'crosspaws://owners/';
+
+export function useShareOwnProfile() {
+  const { t } = useTranslation('friends');
+  const { sharing } = useServices();
+  const { profile } = useAccount();
+  const { runAction } = useAction();
+  const link = `${PROFILE_LINK_PREFIX}${profile.id}`;
+  const text = t('share.text', { name: profile.displayName, link });
+
+  return () => runAction(() => sharing.shareText(text));
+}

@@ -1,0 +1,33 @@
+import { useEffect, useRef } from 'react';
+import { AppState } from 'react-native';
+import { registerDeviceToken } from '../../lib/notifications/device-token';
+import { reportIfUnexpected } from '../../lib/presence/user-context';
+import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
+import { useSessionStore } from '../../stores/session-store';
+import { useSession } from '../core/use-session';
+
+/** Each return to the foreground retries a failed registration and picks up a rotated token. */
+export function useTokenRegistration(): void {
+  const session = useSession();
+  const isOnline = useSessionStore((state) => state.isOnline);
+  const isGranted = useNotificationPermissionStore((state) => state.permission === 'granted');
+  const registeredValueRef = useRef<string | null>(null);
+
+  useEffect(() => {
+    if (!isGranted || !isOnline) return;
+
+    async function syncToken() {
+      try {
+        registeredValueRef.current = await registerDeviceToken(session, registeredValueRef.current);
+      } catch (error) {
+        reportIfUnexpected(session, error);
+      }
+    }
+
+    void syncToken();
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void syncToken();
+    });
+    return () => subscription.remove();
+  }, [session, isGranted, isOnline]);
+}

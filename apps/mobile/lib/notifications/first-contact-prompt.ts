@@ -1,0 +1,36 @@
+import { setFriendshipContract } from '@crosspaws/domain/friends/friendship';
+import { z } from 'zod';
+import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
+import type { OutboxEntry } from '../offline/outbox-storage';
+import type { Session } from '../offline/session';
+import { defineStoredValue } from '../presence/stored-value';
+import { promptForNotifications } from './notification-permission';
+
+const FORMAT_VERSION = 1;
+
+/** The calls after which the user waits to hear from another owner. */
+const CONTACT_CONTRACTS = [setFriendshipContract];
+
+/** Android reports `undetermined` again after one refusal, so the app remembers that it asked. */
+const storedHasPrompted = defineStoredValue('notification-prompt', FORMAT_VERSION, z.boolean());
+
+function isContact({ write: { operation } }: OutboxEntry): boolean {
+  return operation.type === 'call' && CONTACT_CONTRACTS.some(({ name }) => name === operation.name);
+}
+
+async function promptOnce(session: Session): Promise<void> {
+  if (useNotificationPermissionStore.getState().permission !== 'undetermined') return;
+  if (await storedHasPrompted.readValue(session)) return;
+  await storedHasPrompted.writeValue(session, true);
+  await promptForNotifications(session.services);
+}
+
+/** Asks for permission when its purpose is evident. Returns the unsubscribe function. */
+export function promptAfterFirstContact(session: Session): () => void {
+  const unsubscribe = session.outbox.store.subscribe(({ sentEntries }) => {
+    if (!sentEntries.some(isContact)) return;
+    unsubscribe();
+    promptOnce(session).catch(session.services.errorReporter.report);
+  });
+  return unsubscribe;
+}

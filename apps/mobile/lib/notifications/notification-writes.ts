@@ -1,0 +1,19 @@
+import {
+  markNotificationsReadContract,
+  notificationCollection,
+} from '@crosspaws/domain/notifications/notification';
+import { i18n } from '../i18n/i18n';
+import { buildCallWrite, describeUpdate, type Write } from '../offline/write';
+
+export function buildReadStateUpdate(notificationIds: string[]): Write {
+  return buildCallWrite(
+    markNotificationsReadContract,
+    { notificationIds },
+    {
+      title: i18n.t('inbox.write', { ns: 'notifications' }),
+      previews: notificationIds.map((id) =>
+        describeUpdate(notificationCollection, id, { isRead: true }),
+      ),
+    },
+  );
+}

@@ -1,0 +1,62 @@
+import type { Profile } from '@crosspaws/domain/account/profile';
+import { useTranslation } from 'react-i18next';
+import { FriendshipControls } from '../../components/friends/FriendshipControls';
+import { OwnerDogs } from '../../components/friends/OwnerDogs';
+import { OwnerHeader } from '../../components/friends/OwnerHeader';
+import { BlockedOwnerMessage } from '../../components/moderation/BlockedOwnerMessage';
+import { LoadStateView } from '../../components/offline/LoadStateView';
+import { Button } from '../../components/ui/Button';
+import { OverflowMenu } from '../../components/ui/OverflowMenu';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { useOwnerProfileViewModel } from '../../hooks/friends/use-owner-profile-view-model';
+import { useShareOwnProfile } from '../../hooks/friends/use-share-own-profile';
+import type { ScreenProps } from '../../navigation/route-params';
+
+interface OwnerDetailsProps {
+  profile: Profile;
+  isOwnProfile: boolean;
+  hasBlocked: boolean;
+}
+
+function OwnerDetails({ profile, isOwnProfile, hasBlocked }: OwnerDetailsProps) {
+  const { t } = useTranslation('friends');
+  const shareOwnProfile = useShareOwnProfile();
+  if (hasBlocked) return <BlockedOwnerMessage profile={profile} />;
+
+  return (
+    <>
+      <OwnerHeader profile={profile} />
+      {isOwnProfile ? (
+        <Button icon="link-variant" label={t('share.action')} onPress={shareOwnProfile} />
+      ) : (
+        <FriendshipControls profile={profile} />
+      )}
+      <SectionLabel title={t('profile.dogs')} />
+      <OwnerDogs ownerId={profile.id} />
+    </>
+  );
+}
+
+export function OwnerProfileScreen({ route }: ScreenProps<'OwnerProfile'>) {
+  const { t } = useTranslation(['friends', 'common']);
+  const { profile, loadState, isOwnProfile, hasBlocked, menuItems } = useOwnerProfileViewModel(
+    route.params.ownerId,
+  );
+
+  return (
+    <Screen
+      title={t('profile.title')}
+      headerAction={<OverflowMenu label={t('common:actions.more')} items={menuItems} />}
+    >
+      <ScrollContent>
+        {profile ? (
+          <OwnerDetails profile={profile} isOwnProfile={isOwnProfile} hasBlocked={hasBlocked} />
+        ) : (
+          <LoadStateView state={loadState} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

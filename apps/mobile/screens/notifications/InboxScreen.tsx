@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { NotificationPermissionNotice } from '../../components/notifications/NotificationPermissionNotice';
+import { NotificationRow } from '../../components/notifications/NotificationRow';
+import { LiveFlatList } from '../../components/offline/LiveFlatList';
+import { IconButton } from '../../components/ui/IconButton';
+import { ListGroupItem } from '../../components/ui/ListGroupItem';
+import { Screen } from '../../components/ui/Screen';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { useNow } from '../../hooks/core/use-now';
+import { useInboxViewModel } from '../../hooks/notifications/use-inbox-view-model';
+import type { ScreenProps } from '../../navigation/route-params';
+import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
+import { spacing } from '../../theme/tokens';
+
+export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
+  const { t } = useTranslation('notifications');
+  const now = useNow();
+  const permission = useNotificationPermissionStore((state) => state.permission);
+  const { notifications, unreadCount, markAllRead } = useInboxViewModel();
+  const rowCount = notifications.items.length;
+  const openPreferences = () => navigation.navigate('NotificationPreferences');
+
+  const readStateLabel =
+    unreadCount > 0 ? (
+      <SectionLabel
+        title={t('inbox.unreadCount', { unreadCount })}
+        action={{ label: t('inbox.markAllRead'), onPress: markAllRead }}
+      />
+    ) : (
+      <SectionLabel title={t('inbox.allRead')} />
+    );
+
+  return (
+    <Screen
+      title={t('inbox.title')}
+      headerAction={
+        <IconButton icon="tune-variant" label={t('preferences.open')} onPress={openPreferences} />
+      }
+    >
+      <LiveFlatList
+        isGrouped
+        list={notifications}
+        renderItem={({ item, index }) => (
+          <ListGroupItem index={index} count={rowCount}>
+            <NotificationRow notification={item} now={now} />
+          </ListGroupItem>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {permission && permission !== 'granted' && (
+              <NotificationPermissionNotice permission={permission} />
+            )}
+            {rowCount > 0 && readStateLabel}
+          </View>
+        }
+        emptyState={
+          <StateMessage
+            icon="bell"
+            title={t('inbox.emptyTitle')}
+            message={t('inbox.emptyMessage')}
+            action={{ label: t('inbox.emptyAction'), onPress: openPreferences }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+});

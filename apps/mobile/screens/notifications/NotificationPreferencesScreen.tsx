@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { CategoryTile } from '../../components/notifications/CategoryTile';
+import { NotificationPermissionNotice } from '../../components/notifications/NotificationPermissionNotice';
+import { AppText } from '../../components/ui/AppText';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useCategoryPreferences } from '../../hooks/notifications/use-category-preferences';
+import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
+
+export function NotificationPreferencesScreen() {
+  const { t } = useTranslation('notifications');
+  const permission = useNotificationPermissionStore((state) => state.permission);
+  const { preferences, setCategoryEnabled } = useCategoryPreferences();
+
+  return (
+    <Screen title={t('preferences.title')}>
+      <ScrollContent>
+        {permission && <NotificationPermissionNotice permission={permission} />}
+        <SectionLabel title={t('preferences.section')} />
+        <ListGroup>
+          {preferences.map(({ category, isEnabled }) => (
+            <SwitchRow
+              key={category}
+              title={t(`categories.${category}.title`)}
+              subtitle={t(`categories.${category}.description`)}
+              leading={<CategoryTile category={category} />}
+              value={isEnabled}
+              onChange={(value) => setCategoryEnabled(category, value)}
+            />
+          ))}
+        </ListGroup>
+        <AppText variant="caption">{t('preferences.footnote')}</AppText>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,154 @@
+import { getPairId } from '@crosspaws/domain/core/fields';
+import { friendshipCollection, type Friendship } from '@crosspaws/domain/friends/friendship';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { useSharingStore } from '../../apps/mobile/stores/sharing-store';
+import { getAdminDb, readDocument } from '../support/admin';
+import { renderApp } from '../support/app/render-app';
+import { enterText, pressButton } from '../support/app/user-actions';
+import { changeFriendship } from '../support/fixtures/friends';
+import {
+  createBlock,
+  createDog,
+  createFriendship,
+  createOwner,
+  type TestOwner,
+} from '../support/owners';
+
+let ana: TestOwner;
+let bruno: TestOwner;
+
+async function openOtherProfile() {
+  const app = await renderApp({ owner: ana });
+  await app.openScreen('OwnerProfile', { ownerId: bruno.uid });
+  return app;
+}
+
+async function openFriends() {
+  const app = await renderApp({ owner: ana });
+  await app.openScreen('Friends');
+  return app;
+}
+
+function waitForStatus(expectedStatus: Friendship['status'] | undefined) {
+  return waitFor(async () => {
+    const friendship = await readDocument(friendshipCollection, getPairId(ana.uid, bruno.uid));
+    expect(friendship?.status).toBe(expectedStatus);
+  });
+}
+
+beforeEach(async () => {
+  [ana, bruno] = await Promise.all([createOwner(), createOwner({ displayName: 'Bruno' })]);
+});
+
+describe('friends', () => {
+  it("opens an owner's dogs from their profile link", async () => {
+    await createDog(bruno, { name: 'Thor' });
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`crosspaws://owners/${bruno.uid}`);
+
+    await renderApp({ owner: ana });
+
+    expect(await screen.findByRole('button', { name: /Thor/ })).toBeOnTheScreen();
+  });
+
+  it("shares the user's profile link", async () => {
+    const app = await openFriends();
+
+    await pressButton('Share my profile');
+
+    expect(app.services.sharing.shareText).toHaveBeenCalledWith(
+      expect.stringContaining(`crosspaws://owners/${ana.uid}`),
+    );
+  });
+
+  it('sends a request that was made offline after reconnecting', async () => {
+    const app = await openOtherProfile();
+    await screen.findByRole('button', { name: 'Add friend', busy: false });
+    await app.setOnline(false);
+    await pressButton('Add friend');
+    await screen.findByText('Waiting for connection');
+
+    await app.setOnline(true);
+
+    await waitForStatus('pending');
+  });
+
+  it('moves an accepted request to the friends section', async () => {
+    await changeFriendship(bruno, 'request', ana);
+    await openFriends();
+
+    await pressButton("Accept Bruno's request");
+
+    await waitForStatus('accepted');
+    expect(await screen.findByRole('heading', { name: '1 friend' })).toBeOnTheScreen();
+  });
+
+  it('removes a friend after a confirmation', async () => {
+    await createFriendship(ana, bruno);
+    const app = await openOtherProfile();
+    await pressButton('Friends');
+
+    await app.dialogs.confirm();
+
+    await waitForStatus(undefined);
+  });
+});
+
+describe('safety', () => {
+  async function blockFromProfile() {
+    const app = await openOtherProfile();
+    await pressButton('More options');
+    await pressButton('Block Bruno');
+    await app.dialogs.confirm();
+  }
+
+  it("replaces a blocked owner's profile", async () => {
+    await blockFromProfile();
+
+    expect(await screen.findByRole('heading', { name: 'You blocked Bruno' })).toBeOnTheScreen();
+  });
+
+  it('remembers the friends-only audience after a block', async () => {
+    await blockFromProfile();
+
+    await waitFor(() => expect(useSharingStore.getState().choice.visibility).toBe('friends'));
+  });
+
+  it('hides the profile of an owner who blocks the user', async () => {
+    await openOtherProfile();
+    await screen.findByRole('heading', { name: 'Bruno' });
+
+    await createBlock(bruno, ana);
+
+    await waitFor(() => expect(screen.queryByText('Bruno')).not.toBeOnTheScreen());
+  });
+
+  it('unblocks an owner from the list', async () => {
+    await createBlock(ana, bruno);
+    const app = await renderApp({ owner: ana });
+    await app.openScreen('BlockedOwners');
+    await pressButton('Unblock Bruno');
+
+    await app.dialogs.confirm();
+
+    expect(await screen.findByText("You haven't blocked anyone")).toBeOnTheScreen();
+  });
+
+  it('files a report from a profile', async () => {
+    const app = await openOtherProfile();
+    await pressButton('More options');
+    await pressButton('Report');
+    await userEvent.press(await screen.findByRole('radio', { name: 'Spam or scam' }));
+    await enterText('Details (optional)', ' Asked for money ');
+
+    await pressButton('Send');
+
+    await waitFor(() =>
+      expect(app.dialogs.messages).toMatchObject([{ title: 'Thanks for telling us' }]),
+    );
+    const reports = getAdminDb().collection('abuseReports').where('reporterId', '==', ana.uid);
+    expect((await reports.get()).docs.map((report) => report.data())).toMatchObject([
+      { documentId: bruno.uid, reason: 'scam', note: 'Asked for money' },
+    ]);
+  });
+});

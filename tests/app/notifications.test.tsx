@@ -1,0 +1,215 @@
+import { settingsCollection } from '@crosspaws/domain/account/settings';
+import { DAY_MS } from '@crosspaws/domain/core/time';
+import { notificationCollection } from '@crosspaws/domain/notifications/notification';
+import { listPushTokens } from '@crosspaws/functions/notifications/push-tokens';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { getAdminDb, readDocument, writeDocument } from '../support/admin';
+import { renderApp, type TestApp } from '../support/app/render-app';
+import { pressButton } from '../support/app/user-actions';
+import { createId } from '../support/ids';
+import { createBlock, createOwner, type TestOwner } from '../support/owners';
+
+let ana: TestOwner;
+let bruno: TestOwner;
+
+/** Resolves to the data of the notification's push. */
+async function createNotification() {
+  const id = createId();
+  await writeDocument(notificationCollection, {
+    id,
+    recipientId: ana.uid,
+    actorId: bruno.uid,
+    actorName: bruno.displayName,
+    type: 'friend-accepted',
+    params: {},
+    target: { type: 'owner', id: bruno.uid },
+    isInInbox: true,
+    isRead: false,
+    createdAt: Date.now(),
+    expiresAt: Date.now() + DAY_MS,
+  });
+  return { notificationId: id, targetType: 'owner', targetId: bruno.uid };
+}
+
+function findTargetScreen() {
+  return screen.findByRole('heading', { name: 'Bruno' });
+}
+
+function waitUntilRead(notificationId: string) {
+  return waitFor(async () => {
+    expect(await readDocument(notificationCollection, notificationId)).toMatchObject({
+      isRead: true,
+    });
+  });
+}
+
+function waitForTokenCount(expectedCount: number) {
+  return waitFor(async () => {
+    expect(await listPushTokens(getAdminDb(), [ana.uid])).toHaveLength(expectedCount);
+  });
+}
+
+async function signOut(app: TestApp) {
+  await app.openScreen('Tabs', { screen: 'Profile' });
+  await pressButton('Sign out');
+  await app.dialogs.confirm();
+  await screen.findByRole('button', { name: 'Create an account' });
+}
+
+beforeEach(async () => {
+  [ana, bruno] = await Promise.all([createOwner(), createOwner({ displayName: 'Bruno' })]);
+});
+
+describe('the inbox', () => {
+  async function openInbox() {
+    const app = await renderApp({ owner: ana });
+    await app.openScreen('Inbox');
+  }
+
+  it("opens a notification's target", async () => {
+    await createNotification();
+    await openInbox();
+
+    await pressButton(/^Unread: You have a new friend/);
+
+    expect(await findTargetScreen()).toBeOnTheScreen();
+  });
+
+  it('marks every notification as read', async () => {
+    const { notificationId } = await createNotification();
+    await openInbox();
+
+    await pressButton('Mark all as read');
+
+    await waitUntilRead(notificationId);
+  });
+
+  it('hides what a blocked owner caused', async () => {
+    await Promise.all([createNotification(), createBlock(ana, bruno)]);
+
+    await openInbox();
+
+    expect(await screen.findByText('Nothing new yet')).toBeOnTheScreen();
+  });
+});
+
+describe('preferences', () => {
+  it('mutes a category', async () => {
+    const app = await renderApp({ owner: ana });
+    await app.openScreen('NotificationPreferences');
+
+    await userEvent.press(await screen.findByRole('switch', { name: /^Adoption/ }));
+
+    await waitFor(async () => {
+      const settings = await readDocument(settingsCollection, ana.uid);
+      expect(settings?.mutedCategories).toEqual(['adoption']);
+    });
+  });
+
+  it('links to the system settings when permission is denied', async () => {
+    const app = await renderApp({ owner: ana, notificationPermission: 'denied' });
+    await app.openScreen('NotificationPreferences');
+
+    await pressButton(/Open settings/i);
+
+    expect(app.services.system.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('the device token', () => {
+  it('is registered once the first friend request has prompted for permission', async () => {
+    const app = await renderApp({ owner: ana, notificationPermission: 'undetermined' });
+    await app.openScreen('OwnerProfile', { ownerId: bruno.uid });
+    await findTargetScreen();
+    expect(app.services.pushSender.register).not.toHaveBeenCalled();
+
+    await pressButton('Add friend');
+
+    await waitForTokenCount(1);
+  });
+
+  it('is registered when permission was granted in the system settings', async () => {
+    const app = await renderApp({ owner: ana, notificationPermission: 'denied' });
+    await app.setAppState('background');
+    jest.spyOn(app.services.notifications, 'getPermission').mockResolvedValue('granted');
+
+    await app.setAppState('active');
+
+    await waitForTokenCount(1);
+  });
+
+  it('is removed from the server at sign-out', async () => {
+    const app = await renderApp({ owner: ana, notificationPermission: 'granted' });
+    await waitForTokenCount(1);
+
+    await signOut(app);
+
+    expect(await listPushTokens(getAdminDb(), [ana.uid])).toEqual([]);
+  });
+
+  it('is invalidated at the first connection after an offline sign-out', async () => {
+    const app = await renderApp({ owner: ana, notificationPermission: 'granted' });
+    await waitForTokenCount(1);
+    await app.setOnline(false);
+    await signOut(app);
+    await app.restartApp();
+
+    await app.setOnline(true);
+
+    await waitFor(() => expect(app.services.pushSender.unregisterDevice).toHaveBeenCalledTimes(1));
+  });
+});
+
+describe('a tap on a push', () => {
+  it('opens its target', async () => {
+    const app = await renderApp({ owner: ana });
+
+    await app.notifications.tap(await createNotification());
+
+    expect(await findTargetScreen()).toBeOnTheScreen();
+  });
+
+  it('marks its notification as read', async () => {
+    const app = await renderApp({ owner: ana });
+    const pushData = await createNotification();
+
+    await app.notifications.tap(pushData);
+
+    await waitUntilRead(pushData.notificationId);
+  });
+
+  it('does not open a second copy of the current screen', async () => {
+    const app = await renderApp({ owner: ana });
+    await app.openScreen('OwnerProfile', { ownerId: bruno.uid });
+    await app.notifications.tap(await createNotification());
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /^Community/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    { targetType: 'unknown-type' },
+    { targetId: '../settings/ana' },
+    { notificationId: undefined },
+  ])('is ignored when its data has %p', async (invalidFields) => {
+    const app = await renderApp({ owner: ana });
+
+    await app.notifications.tap({ ...(await createNotification()), ...invalidFields });
+
+    expect(screen.getByRole('button', { name: /^Community/ })).toBeOnTheScreen();
+  });
+
+  it('opens its target when it launches the app', async () => {
+    const app = await renderApp({ owner: ana });
+    const pushData = await createNotification();
+    jest.spyOn(app.services.notifications, 'subscribeToTaps').mockImplementationOnce((onTap) => {
+      onTap(pushData);
+      return jest.fn();
+    });
+
+    await app.restartApp();
+
+    expect(await findTargetScreen()).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,85 @@
+import { DAY_MS } from '@crosspaws/domain/core/time';
+import { movePoint } from '@crosspaws/domain/geo/point';
+import {
+  plannedWalkCollection,
+  savePlannedWalkContract,
+  setWalkParticipationContract,
+  type PlannedWalk,
+} from '@crosspaws/domain/planned-walks/planned-walk';
+import { doc, getDoc } from 'firebase/firestore';
+import { readDocument } from '../../support/admin';
+import { changeFriendship } from '../../support/fixtures/friends';
+import { blockOwner } from '../../support/fixtures/moderation';
+import { createId } from '../../support/ids';
+import { createFriendship, createOwner, type TestOwner } from '../../support/owners';
+
+let host: TestOwner;
+let guest: TestOwner;
+
+async function planWalk(visibility: PlannedWalk['visibility']): Promise<string> {
+  const id = createId();
+  await host.call(savePlannedWalkContract, {
+    id,
+    visibility,
+    place: { ...movePoint(host.home, 2000, 0), parkId: null },
+    startAt: Date.now() + DAY_MS,
+    durationMin: 30,
+    dogIds: [],
+    note: '',
+  });
+  return id;
+}
+
+function readWalkAsGuest(walkId: string) {
+  return getDoc(doc(guest.firebase.db, plannedWalkCollection.path, walkId));
+}
+
+beforeEach(async () => {
+  [host, guest] = await Promise.all([createOwner(), createOwner()]);
+});
+
+describe('a friends-only walk', () => {
+  it('is readable when the accept returns', async () => {
+    const walkId = await planWalk('friends');
+    await changeFriendship(host, 'request', guest);
+
+    await changeFriendship(guest, 'accept', host);
+
+    expect((await readWalkAsGuest(walkId)).exists()).toBe(true);
+  });
+
+  it('is readable after the retry of an accept that stopped after its commit', async () => {
+    const walkId = await planWalk('friends');
+    await createFriendship(host, guest);
+
+    await changeFriendship(guest, 'accept', host);
+
+    expect((await readWalkAsGuest(walkId)).exists()).toBe(true);
+  });
+
+  it('is unreadable when the removal returns', async () => {
+    await createFriendship(host, guest);
+    const walkId = await planWalk('friends');
+
+    await changeFriendship(host, 'remove', guest);
+
+    await expect(readWalkAsGuest(walkId)).rejects.toMatchObject({ code: 'permission-denied' });
+  });
+});
+
+it.each([
+  { blocker: 'host', applyBlock: () => blockOwner(host, guest) },
+  { blocker: 'participant', applyBlock: () => blockOwner(guest, host) },
+])(
+  'removes the participant from a public walk on a block by the $blocker',
+  async ({ applyBlock }) => {
+    const walkId = await planWalk('public');
+    await guest.call(setWalkParticipationContract, { walkId, isGoing: true });
+
+    await applyBlock();
+
+    expect(await readDocument(plannedWalkCollection, walkId)).toMatchObject({
+      participantIds: [host.uid],
+    });
+  },
+);

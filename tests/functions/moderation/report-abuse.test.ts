@@ -1,0 +1,167 @@
+import { sendMessageContract } from '@crosspaws/domain/chat/message';
+import { getPairId } from '@crosspaws/domain/core/fields';
+import { dogCollection } from '@crosspaws/domain/dogs/dog';
+import { reportAbuseContract } from '@crosspaws/domain/moderation/abuse-report';
+import { abuseReportCollection } from '@crosspaws/functions/moderation/abuse-report';
+import { doc, getDoc } from 'firebase/firestore';
+import { getAdminDb, readDocument, writeDocument } from '../../support/admin';
+import { buildReportInput, fileReport } from '../../support/fixtures/moderation';
+import { createId } from '../../support/ids';
+import { createDog, createOwner, type TestOwner } from '../../support/owners';
+
+const ABUSIVE_TEXT = 'Send me money';
+
+let reporter: TestOwner;
+let author: TestOwner;
+let stranger: TestOwner;
+
+async function readEvidence(reportId: string) {
+  return abuseReportCollection.schema.parse(await readDocument(abuseReportCollection, reportId))
+    .evidence;
+}
+
+beforeAll(async () => {
+  [reporter, author, stranger] = await Promise.all([createOwner(), createOwner(), createOwner()]);
+});
+
+it('keeps the first copy of the content when the report is retried after an edit', async () => {
+  const dog = await createDog(author, { bio: ABUSIVE_TEXT });
+  const input = buildReportInput(author, { collectionPath: 'dogs', documentId: dog.id });
+  await reporter.call(reportAbuseContract, input);
+  await writeDocument(dogCollection, { ...dog, bio: '' });
+
+  await reporter.call(reportAbuseContract, input);
+
+  expect((await readEvidence(input.id))?.texts).toContain(ABUSIVE_TEXT);
+});
+
+it('records the true author when the reporter names another owner', async () => {
+  const dog = await createDog(author);
+
+  const reportId = await fileReport(reporter, stranger, {
+    collectionPath: 'dogs',
+    documentId: dog.id,
+  });
+
+  expect(await readEvidence(reportId)).toMatchObject({ authorId: author.uid });
+});
+
+it('accepts a report of absent content', async () => {
+  const reportId = await fileReport(reporter, author, {
+    collectionPath: 'dogs',
+    documentId: createId(),
+  });
+
+  expect(await readEvidence(reportId)).toBeNull();
+});
+
+it('hides the stored report from its reporter', async () => {
+  const reportId = await fileReport(reporter, author);
+
+  await expect(getDoc(doc(reporter.firebase.db, 'abuseReports', reportId))).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
+});
+
+it("rejects the id of another user's report", async () => {
+  const id = await fileReport(reporter, author);
+
+  await expect(
+    stranger.call(reportAbuseContract, { ...buildReportInput(author), id }),
+  ).rejects.toMatchObject({
+    code: 'forbidden',
+  });
+});
+
+it.each(['homes', 'settings', 'healthRecords'])(
+  'rejects the collection %s',
+  async (collectionPath) => {
+    await expect(fileReport(reporter, author, { collectionPath })).rejects.toMatchObject({
+      code: 'invalid-input',
+    });
+  },
+);
+
+describe('restricted content', () => {
+  async function sendMessage() {
+    const message = { id: createId(), conversationId: getPairId(author.uid, reporter.uid) };
+    await author.call(sendMessageContract, { ...message, text: ABUSIVE_TEXT, photoUrl: null });
+    return message;
+  }
+
+  /** Stores only the fields that grant access or become evidence. */
+  async function writeContent(path: string, fields: object, id = createId()): Promise<string> {
+    await getAdminDb()
+      .collection(path)
+      .doc(id)
+      .set({ id, ...fields });
+    return id;
+  }
+
+  async function createJoinedCircle(): Promise<string> {
+    const circleId = createId();
+    await writeContent('circleMemberships', { status: 'member' }, `${circleId}_${reporter.uid}`);
+    return circleId;
+  }
+
+  const CONTENT_FACTORIES: Record<string, (path: string) => Promise<string>> = {
+    messages: async () => (await sendMessage()).id,
+    conversations: async () => (await sendMessage()).conversationId,
+    plannedWalks: (path) =>
+      writeContent(path, {
+        hostId: author.uid,
+        note: ABUSIVE_TEXT,
+        visibility: 'private',
+        viewerIds: [reporter.uid],
+      }),
+    posts: async (path) =>
+      writeContent(path, {
+        authorId: author.uid,
+        text: ABUSIVE_TEXT,
+        circleId: await createJoinedCircle(),
+      }),
+    comments: async (path) =>
+      writeContent(path, {
+        authorId: author.uid,
+        text: ABUSIVE_TEXT,
+        circleId: await createJoinedCircle(),
+      }),
+    sitRequests: async (path) =>
+      writeContent(path, {
+        ownerId: author.uid,
+        note: ABUSIVE_TEXT,
+        circleId: await createJoinedCircle(),
+      }),
+    sitOffers: (path) =>
+      writeContent(path, { helperId: author.uid, ownerId: reporter.uid, message: ABUSIVE_TEXT }),
+    applications: (path) =>
+      writeContent(path, {
+        applicantId: author.uid,
+        listerId: reporter.uid,
+        message: ABUSIVE_TEXT,
+      }),
+  };
+
+  describe.each(Object.entries(CONTENT_FACTORIES))('in %s', (collectionPath, createContent) => {
+    let documentId: string;
+
+    beforeAll(async () => {
+      documentId = await createContent(collectionPath);
+    });
+
+    it('is copied for a reporter who can read it', async () => {
+      const reportId = await fileReport(reporter, author, { collectionPath, documentId });
+
+      expect(await readEvidence(reportId)).toMatchObject({
+        authorId: author.uid,
+        texts: expect.arrayContaining([ABUSIVE_TEXT]),
+      });
+    });
+
+    it('is not copied for a reporter who cannot read it', async () => {
+      const reportId = await fileReport(stranger, author, { collectionPath, documentId });
+
+      expect(await readEvidence(reportId)).toBeNull();
+    });
+  });
+});

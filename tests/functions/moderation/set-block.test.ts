@@ -1,0 +1,105 @@
+import { getPairId, joinIds } from '@crosspaws/domain/core/fields';
+import { friendshipCollection } from '@crosspaws/domain/friends/friendship';
+import { blockCollection, setBlockContract } from '@crosspaws/domain/moderation/block';
+import { doc, getDoc } from 'firebase/firestore';
+import { readDocument } from '../../support/admin';
+import { changeFriendship } from '../../support/fixtures/friends';
+import { blockOwner } from '../../support/fixtures/moderation';
+import { createBlock, createFriendship, createOwner, type TestOwner } from '../../support/owners';
+import { createSharer } from '../presence/sharer';
+
+let ana: Awaited<ReturnType<typeof createSharer>>;
+let bruno: TestOwner;
+
+function readFriendship() {
+  return readDocument(friendshipCollection, getPairId(ana.uid, bruno.uid));
+}
+
+function readBlock() {
+  return readDocument(blockCollection, joinIds(ana.uid, bruno.uid));
+}
+
+beforeEach(async () => {
+  [ana, bruno] = await Promise.all([createSharer(), createOwner()]);
+});
+
+describe('a block', () => {
+  it('ends the friendship', async () => {
+    await createFriendship(ana, bruno);
+
+    await ana.call(setBlockContract, { ownerId: bruno.uid, isBlocked: true });
+
+    expect(await readFriendship()).toBeUndefined();
+  });
+
+  it("hides the blocker's public Presence from a former friend", async () => {
+    await createFriendship(ana, bruno);
+    await ana.startSharing('public');
+
+    await blockOwner(ana, bruno);
+
+    await expect(getDoc(doc(bruno.firebase.db, 'presence', ana.uid))).rejects.toMatchObject({
+      code: 'permission-denied',
+    });
+  });
+
+  it("removes the blocker from the blocked owner's friends-only Presence", async () => {
+    await createFriendship(ana, bruno);
+    await ana.startSharing('friends');
+
+    await blockOwner(bruno, ana);
+
+    expect((await ana.requirePresence()).viewerIds).not.toContain(bruno.uid);
+  });
+
+  it('restricts sharing on the retry of a call that stopped after its commit', async () => {
+    await ana.startSharing('public');
+    await createBlock(ana, bruno);
+
+    await blockOwner(ana, bruno);
+
+    expect(await ana.requirePresence()).toMatchObject({ visibility: 'friends' });
+  });
+
+  it('rejects a friend request from the blocked owner', async () => {
+    await blockOwner(ana, bruno);
+
+    await expect(changeFriendship(bruno, 'request', ana)).rejects.toMatchObject({
+      code: 'blocked',
+    });
+  });
+
+  it('rejects a friend request from the blocker', async () => {
+    await blockOwner(ana, bruno);
+
+    await expect(changeFriendship(ana, 'request', bruno)).rejects.toMatchObject({
+      code: 'blocked',
+    });
+  });
+
+  it('leaves no friend request that raced it', async () => {
+    await Promise.allSettled([blockOwner(ana, bruno), changeFriendship(bruno, 'request', ana)]);
+
+    expect(await readFriendship()).toBeUndefined();
+  });
+
+  it("rejects the caller's own uid", async () => {
+    await expect(blockOwner(ana, ana)).rejects.toMatchObject({ code: 'invalid-input' });
+  });
+});
+
+describe('an unblock', () => {
+  beforeEach(() => blockOwner(ana, bruno));
+
+  it("deletes the caller's block", async () => {
+    await ana.call(setBlockContract, { ownerId: bruno.uid, isBlocked: false });
+
+    expect(await readBlock()).toBeUndefined();
+  });
+
+  it("keeps the other owner's block", async () => {
+    await bruno.call(setBlockContract, { ownerId: ana.uid, isBlocked: false });
+
+    expect(await readBlock()).toMatchObject({ blockerId: ana.uid, blockedId: bruno.uid });
+  });
+});

@@ -1,0 +1,40 @@
+import { moderationUserData } from '@crosspaws/functions/moderation/user-data';
+import { getAdminDb } from '../../support/admin';
+import { buildReportInput, createModerationData } from '../../support/fixtures/moderation';
+import { createOwner, type TestOwner } from '../../support/owners';
+import { createTestContext } from '../../support/server-context';
+
+let owner: TestOwner;
+let otherOwner: TestOwner;
+
+beforeEach(async () => {
+  [owner, otherOwner] = await Promise.all([createOwner(), createOwner()]);
+  await createModerationData(owner, otherOwner);
+});
+
+it('exports only the blocks that the user made', async () => {
+  const { blocks } = await moderationUserData.exportData(createTestContext(), owner.uid);
+
+  expect(blocks).toMatchObject([{ blockerId: owner.uid }]);
+});
+
+it('exports only what the user entered in their own reports', async () => {
+  const { abuseReports } = await moderationUserData.exportData(createTestContext(), owner.uid);
+
+  expect(abuseReports).toEqual([
+    {
+      ...buildReportInput(otherOwner),
+      id: expect.any(String),
+      reporterId: owner.uid,
+      status: 'open',
+      createdAt: expect.any(Number),
+    },
+  ]);
+});
+
+it.each(['blocks', 'abuseReports'])('leaves the uid nowhere in %s', async (path) => {
+  await moderationUserData.deleteData(createTestContext(), owner.uid);
+
+  const snapshot = await getAdminDb().collection(path).get();
+  expect(JSON.stringify(snapshot.docs.map((document) => document.data()))).not.toContain(owner.uid);
+});
