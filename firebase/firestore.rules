@@ -230,6 +230,7 @@ service cloud.firestore {
     match /plannedWalks/{id} {
       allow read: if isSignedIn() && resource.data.visibility == 'public';
       allow read: if isListed(resource.data.viewerIds);
+      allow read: if isListed(resource.data.participantIds);
       allow get: if isAbsent();
     }
 

@@ -177,7 +177,7 @@ export const NEIGHBOURS: SeedOwner[] = [
     home: { lat: -34.9094, lng: -56.1804 },
     dogs: [
       createSeedDog(
-        'Negro',
+        'Cacao',
         'Mixed breed',
         'm',
         11,

@@ -1,15 +1,17 @@
-import { partition } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import type { BackendAddresses } from '../backend/addresses';
 import { listFeatureSeeds, runFeatureSeed } from './feature-seeds';
 import { seedAccounts } from './seed-accounts';
 import { createSeedContext } from './seed-context';
 
-/** Fills an empty backend. Friendships precede the other features, whose visibility they decide. */
+/** Seeded first, in this order: friendships decide visibility, and walks create group chats. */
+const PREREQUISITE_FEATURES = ['friends', 'planned-walks'];
+
+/** Fills an empty backend. */
 export async function seedBackend(addresses: BackendAddresses): Promise<void> {
   const seed = createSeedContext(addresses);
   await seedAccounts(seed);
-  const stages = partition(await listFeatureSeeds(), (feature) => feature === 'friends');
-  for (const features of stages) {
-    await Promise.all(features.map((feature) => runFeatureSeed(seed, feature)));
-  }
+  for (const feature of PREREQUISITE_FEATURES) await runFeatureSeed(seed, feature);
+  const otherFeatures = difference(await listFeatureSeeds(), PREREQUISITE_FEATURES);
+  await Promise.all(otherFeatures.map((feature) => runFeatureSeed(seed, feature)));
 }

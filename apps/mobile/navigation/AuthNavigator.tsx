@@ -1,7 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CreateAccountScreen } from '../screens/auth/CreateAccountScreen';
+import { PasswordResetScreen } from '../screens/auth/PasswordResetScreen';
+import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { TermsScreen } from '../screens/auth/TermsScreen';
 import type { AuthParams } from './auth-params';
 import { STACK_OPTIONS } from './stack';
 import { useContainerProps } from './use-container-props';
@@ -16,6 +19,9 @@ export function AuthNavigator() {
       <AuthStack.Navigator screenOptions={STACK_OPTIONS}>
         <AuthStack.Screen name="SignIn" component={SignInScreen} />
         <AuthStack.Screen name="CreateAccount" component={CreateAccountScreen} />
+        <AuthStack.Screen name="SignInCode" component={SignInCodeScreen} />
+        <AuthStack.Screen name="PasswordReset" component={PasswordResetScreen} />
+        <AuthStack.Screen name="Terms" component={TermsScreen} />
       </AuthStack.Navigator>
     </NavigationContainer>
   );

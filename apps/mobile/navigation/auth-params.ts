@@ -2,7 +2,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type AuthParams = {
   SignIn: undefined;
-  CreateAccount: undefined;
+  CreateAccount: { email: string };
+  SignInCode: { email: string };
+  PasswordReset: { email: string };
+  Terms: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthParams> = NativeStackScreenProps<

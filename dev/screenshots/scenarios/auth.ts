@@ -44,6 +44,25 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'code',
+    async run({ page, t, captureScreen }) {
+      await getField(page, t('auth:email')).fill(`sofia-${randomUUID().slice(0, 4)}@example.com`);
+      await getButton(page, t('auth:reset.open')).click();
+      await getButton(page, t('auth:reset.submit')).click();
+      await page.getByText(t('auth:reset.sentTitle')).waitFor();
+      await captureScreen('password-reset');
+
+      await getButton(page, t('common:actions.back')).click();
+      await getButton(page, t('auth:code.request')).click();
+      await getField(page, t('auth:code.label')).fill('481');
+      await captureScreen('code');
+
+      await getButton(page, t('auth:terms.open')).click();
+      await page.getByText(t('auth:terms.conduct.title')).waitFor();
+      await captureScreen('terms');
+    },
+  },
+  {
     name: 'new-account',
     async run(context) {
       await captureSignUp(context);

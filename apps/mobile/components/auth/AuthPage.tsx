@@ -2,34 +2,38 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { BrandMark } from '../ui/BrandMark';
-
-const MARK_SIZE = 88;
+import { GoBackButton } from '../ui/GoBackButton';
+import { OfflineNotice } from '../ui/OfflineNotice';
 
 interface AuthPageProps {
   title: string;
   message: string;
+  /** Shows the app's mark in place of the back button. */
+  isFirstPage?: boolean;
   children: ReactNode;
 }
 
-export function AuthPage({ title, message, children }: AuthPageProps) {
+export function AuthPage({ title, message, isFirstPage = false, children }: AuthPageProps) {
   return (
     <SafeAreaView style={styles.screen}>
       <KeyboardAwareScrollView
-        contentContainerStyle={styles.content}
+        bottomOffset={sizes.row}
+        contentContainerStyle={[styles.content, isFirstPage && styles.centeredContent]}
         keyboardShouldPersistTaps="handled"
       >
-        <View style={styles.header}>
-          <BrandMark size={MARK_SIZE} />
+        <View style={[styles.header, isFirstPage && styles.centeredHeader]}>
+          {isFirstPage ? <BrandMark size={sizes.avatarHuge} /> : <GoBackButton />}
           <AppText variant="largeTitle" role="heading">
             {title}
           </AppText>
-          <AppText variant="body" color="secondaryText">
+          <AppText variant="body" color="secondaryText" isCentered={isFirstPage}>
             {message}
           </AppText>
         </View>
+        <OfflineNotice />
         {children}
       </KeyboardAwareScrollView>
     </SafeAreaView>
@@ -38,6 +42,13 @@ export function AuthPage({ title, message, children }: AuthPageProps) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl, gap: spacing.lg },
-  header: { gap: spacing.sm },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    gap: spacing.lg,
+  },
+  centeredContent: { justifyContent: 'center' },
+  header: { alignItems: 'flex-start', gap: spacing.md, marginBottom: spacing.sm },
+  centeredHeader: { alignItems: 'center' },
 });

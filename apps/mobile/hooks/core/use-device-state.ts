@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { subscribeToUid } from '../../lib/auth/password-auth';
+import { subscribeToUid } from '../../lib/auth/auth-state';
 import { refreshLocationPermission } from '../../lib/location/location-permission';
 import { useSessionStore } from '../../stores/session-store';
 import { useServices } from './use-services';

@@ -1,17 +1,14 @@
 import type { Credentials } from '@crosspaws/domain/auth/credentials';
 import {
   createUserWithEmailAndPassword,
-  onAuthStateChanged,
+  sendEmailVerification,
+  sendPasswordResetEmail,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
+import type { Services } from '../../services/services';
 import type { FirebaseClient } from '../firebase/client';
-
-export function subscribeToUid(
-  { auth }: FirebaseClient,
-  onChange: (uid: string | null) => void,
-): () => void {
-  return onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null));
-}
+import { toCallableError } from '../firebase/errors';
+import { getCurrentLanguage } from '../i18n/i18n';
 
 export async function signInWithPassword(
   { auth }: FirebaseClient,
@@ -21,8 +18,21 @@ export async function signInWithPassword(
 }
 
 export async function signUpWithPassword(
-  { auth }: FirebaseClient,
+  { firebase: { auth }, errorReporter }: Services,
   { email, password }: Credentials,
 ): Promise<void> {
-  await createUserWithEmailAndPassword(auth, email, password);
+  auth.languageCode = getCurrentLanguage();
+  const { user } = await createUserWithEmailAndPassword(auth, email, password);
+  // The account exists by now, so a failed email must not fail the sign-up.
+  await sendEmailVerification(user).catch(errorReporter.report);
+}
+
+/** Succeeds for an unknown address too, so that the screen does not reveal who has an account. */
+export async function sendPasswordReset({ auth }: FirebaseClient, email: string): Promise<void> {
+  auth.languageCode = getCurrentLanguage();
+  try {
+    await sendPasswordResetEmail(auth, email);
+  } catch (error) {
+    if (toCallableError(error).code !== 'wrong-credentials') throw error;
+  }
 }

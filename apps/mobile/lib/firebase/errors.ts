@@ -16,6 +16,7 @@ const ERROR_CODE_BY_FIREBASE_CODE: Partial<Record<string, ErrorCode>> = {
   'auth/weak-password': 'weak-password',
   'auth/wrong-password': 'wrong-credentials',
   'functions/aborted': 'unavailable',
+  'functions/cancelled': 'unavailable',
   'functions/deadline-exceeded': 'unavailable',
   // The Functions SDK reports a network failure as `internal`.
   'functions/internal': 'unavailable',
@@ -23,6 +24,7 @@ const ERROR_CODE_BY_FIREBASE_CODE: Partial<Record<string, ErrorCode>> = {
   'functions/unauthenticated': 'unauthenticated',
   'functions/unavailable': 'unavailable',
   aborted: 'unavailable',
+  cancelled: 'unavailable',
   'deadline-exceeded': 'unavailable',
   'not-found': 'not-found',
   'permission-denied': 'forbidden',

@@ -1,31 +1,58 @@
 import { signInSchema } from '@crosspaws/domain/auth/credentials';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AuthPage } from '../../components/auth/AuthPage';
-import { CredentialFields } from '../../components/auth/CredentialFields';
+import { EmailField } from '../../components/auth/EmailField';
+import { FormError } from '../../components/form/FormError';
+import { TextField } from '../../components/form/TextField';
 import { Button } from '../../components/ui/Button';
+import { useCredentialsForm } from '../../hooks/auth/use-credentials-form';
 import { useServices } from '../../hooks/core/use-services';
-import { useZodForm } from '../../hooks/core/use-zod-form';
 import { signInWithPassword } from '../../lib/auth/password-auth';
 import type { AuthScreenProps } from '../../navigation/auth-params';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth');
   const { firebase } = useServices();
-  const { control, submitForm } = useZodForm({
+  const form = useCredentialsForm({
     schema: signInSchema,
-    defaultValues: { email: '', password: '' },
+    initialEmail: '',
     onSubmit: (credentials) => signInWithPassword(firebase, credentials),
   });
 
   return (
-    <AuthPage title={t('appName')} message={t('tagline')}>
-      <CredentialFields control={control} />
-      <Button label={t('signIn')} onPress={submitForm} />
-      <Button
-        variant="plain"
-        label={t('createAccount')}
-        onPress={() => navigation.navigate('CreateAccount')}
+    <AuthPage title={t('appName')} message={t('tagline')} isFirstPage>
+      <EmailField control={form.control} name="email" />
+      <TextField
+        control={form.control}
+        name="password"
+        label={t('password')}
+        autoComplete="current-password"
+        secureTextEntry
+        onSubmitEditing={form.submitForm}
       />
+      <FormError control={form.control} />
+      <Button label={t('signIn')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <Button
+        variant="secondary"
+        icon="email-outline"
+        label={t('code.request')}
+        isLoading={form.isRequestingCode}
+        onPress={form.requestCode}
+      />
+      <View>
+        <Button
+          variant="plain"
+          label={t('createAccount')}
+          onPress={() => navigation.navigate('CreateAccount', { email: form.getEmail() })}
+        />
+        <Button
+          variant="plain"
+          size="small"
+          label={t('reset.open')}
+          onPress={() => navigation.navigate('PasswordReset', { email: form.getEmail() })}
+        />
+      </View>
     </AuthPage>
   );
 }

@@ -16,6 +16,7 @@ export const ERROR_MESSAGES = {
   'wrong-credentials': "That email and password don't match.",
   'weak-password': 'Choose a longer password.',
   'account-disabled': 'This account has been disabled.',
+  'incomplete-code': 'Enter all six digits.',
   'wrong-code': "That code isn't right. Check the email and try again.",
   'expired-code': 'That code has expired. Ask for a new one.',
   'too-many-code-attempts': 'Too many wrong tries. Ask for a new code.',
