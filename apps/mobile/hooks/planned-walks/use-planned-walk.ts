@@ -1,0 +1,37 @@
+import type { PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
+import { sortBy } from 'es-toolkit/array';
+import { useTranslation } from 'react-i18next';
+import { getPlaceKey } from '../../lib/gatherings/gathering-place';
+import { getPlannedWalkQuery } from '../../lib/planned-walks/planned-walk-queries';
+import { useProfile } from '../account/use-profile';
+import { useSession } from '../core/use-session';
+import { useAgendaArea } from '../gatherings/use-agenda-area';
+import { useGathering } from '../gatherings/use-gathering';
+import { useUpcomingWalks } from './use-upcoming-walks';
+
+export function useAgendaWalks() {
+  return useUpcomingWalks(useAgendaArea(), 'agenda');
+}
+
+export function usePlannedWalk(walkId: string | undefined) {
+  return useGathering(walkId ? getPlannedWalkQuery(walkId) : null, useAgendaWalks().items);
+}
+
+export function useOtherWalksAtPlace(walk: PlannedWalk) {
+  const otherWalks = useAgendaWalks().items.filter(
+    (other) =>
+      other.id !== walk.id &&
+      other.status === 'planned' &&
+      getPlaceKey(other) === getPlaceKey(walk),
+  );
+  return sortBy(otherWalks, ['startAt']);
+}
+
+export function usePlannedWalkTitle({ hostId }: PlannedWalk): string {
+  const { t } = useTranslation('planned-walks');
+  const { uid } = useSession();
+  const host = useProfile(hostId).document;
+
+  if (hostId === uid) return t('ownWalk');
+  return host ? t('walkWith', { name: host.displayName }) : t('title');
+}

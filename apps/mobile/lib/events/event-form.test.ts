@@ -1,0 +1,16 @@
+import { createEventFormSchema } from './event-form';
+
+const capacitySchema = createEventFormSchema(null).shape.capacity;
+
+it.each([
+  ['', null],
+  ['  ', null],
+  [' 12 ', 12],
+  ['１２', 12],
+])('parses the capacity "%s" as %s', (text, expectedCapacity) => {
+  expect(capacitySchema.parse(text)).toBe(expectedCapacity);
+});
+
+it.each(['0', '-3', '2.5', '501', 'ten'])('rejects the capacity "%s"', (text) => {
+  expect(capacitySchema.safeParse(text).success).toBe(false);
+});

@@ -1,0 +1,86 @@
+import {
+  plannedWalkCollection,
+  type PlannedWalk,
+} from '@crosspaws/domain/planned-walks/planned-walk';
+import { useTranslation } from 'react-i18next';
+import { DogRow } from '../../components/dogs/DogRow';
+import { GatheringPage } from '../../components/gatherings/GatheringPage';
+import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
+import { PlannedWalkButtons } from '../../components/planned-walks/PlannedWalkButtons';
+import { PlannedWalkPeople } from '../../components/planned-walks/PlannedWalkPeople';
+import { PlannedWalkRow } from '../../components/planned-walks/PlannedWalkRow';
+import { PlannedWalkTags } from '../../components/planned-walks/PlannedWalkTags';
+import { Button } from '../../components/ui/Button';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { Notice } from '../../components/ui/Notice';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { usePlannedWalk } from '../../hooks/planned-walks/use-planned-walk';
+import { usePlannedWalkViewModel } from '../../hooks/planned-walks/use-planned-walk-view-model';
+import type { Synced } from '../../lib/offline/pending-changes';
+import type { ScreenProps } from '../../navigation/route-params';
+
+interface PlannedWalkPageProps {
+  walk: Synced<PlannedWalk>;
+}
+
+function PlannedWalkPage({ walk }: PlannedWalkPageProps) {
+  const { t } = useTranslation('planned-walks');
+  const viewModel = usePlannedWalkViewModel(walk);
+  const { hostName, dogs, otherWalks, isClosed, isHost, isParticipant, isInvited } = viewModel;
+  const canEdit = isHost && !isClosed;
+  const hasButtons = isParticipant || !isClosed;
+
+  function renderNotice() {
+    if (walk.status === 'cancelled')
+      return <Notice tone="red" icon="calendar-remove" title={t('detail.cancelled')} />;
+    if (!isInvited || isClosed) return null;
+    return <Notice tone="blue" icon="email" title={t('detail.invitation', { name: hostName })} />;
+  }
+
+  return (
+    <GatheringPage
+      gathering={walk}
+      collectionPath={plannedWalkCollection.path}
+      title={viewModel.title}
+      icon="walk"
+      tags={<PlannedWalkTags walk={walk} />}
+      notice={renderNotice()}
+      footer={hasButtons && <PlannedWalkButtons walk={walk} viewModel={viewModel} />}
+      onEdit={canEdit ? viewModel.openEditor : undefined}
+    >
+      <PlannedWalkPeople walk={walk} viewModel={viewModel} />
+      {dogs.length > 0 && (
+        <SectionLabel title={isHost ? t('detail.ownDogs') : t('detail.dogs', { name: hostName })} />
+      )}
+      <ListGroup>
+        {dogs.map((dog) => (
+          <DogRow key={dog.id} dog={dog} />
+        ))}
+      </ListGroup>
+      {otherWalks.length > 0 && <SectionLabel title={t('detail.otherWalks')} />}
+      <ListGroup>
+        {otherWalks.map((otherWalk) => (
+          <PlannedWalkRow key={otherWalk.id} walk={otherWalk} />
+        ))}
+      </ListGroup>
+      {canEdit && (
+        <Button
+          variant="danger"
+          label={t('detail.cancel')}
+          onPress={viewModel.confirmCancellation}
+        />
+      )}
+      {isParticipant && !isHost && (
+        <Button variant="danger" label={t('detail.leave')} onPress={viewModel.confirmLeave} />
+      )}
+    </GatheringPage>
+  );
+}
+
+export function PlannedWalkScreen({ route }: ScreenProps<'PlannedWalk'>) {
+  const { t } = useTranslation('planned-walks');
+  const liveWalk = usePlannedWalk(route.params.walkId);
+
+  if (!liveWalk.document) return <LoadStateScreen title={t('title')} state={liveWalk} />;
+  return <PlannedWalkPage walk={liveWalk.document} />;
+}
