@@ -45,15 +45,13 @@ export async function createOwner({
   const uid = createId();
   const email = `${createId()}@example.com`;
   const firebase = createSignedOutClient();
-  await Promise.all([
-    getAdminAuth().createUser({ uid, email, password: PASSWORD, emailVerified: true }),
-    writeDocument(profileCollection, buildProfile(uid, { displayName })),
-    writeDocument(settingsCollection, buildSettings(uid)),
-  ]);
-  await Promise.all([
-    signInWithEmailAndPassword(firebase.auth, email, PASSWORD),
-    setHomeArea(createCallerContext(uid), { selectedPoint: home }),
-  ]);
+  // In sequence: the first Firestore call loads gRPC synchronously, which on a loaded machine can
+  // stall a parallel Auth request until the emulator closes its socket.
+  await writeDocument(profileCollection, buildProfile(uid, { displayName }));
+  await writeDocument(settingsCollection, buildSettings(uid));
+  await setHomeArea(createCallerContext(uid), { selectedPoint: home });
+  await getAdminAuth().createUser({ uid, email, password: PASSWORD, emailVerified: true });
+  await signInWithEmailAndPassword(firebase.auth, email, PASSWORD);
   return {
     uid,
     email,
