@@ -1,0 +1,60 @@
+import { getButton } from '../../../tests/support/browser/locators';
+import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
+import { SEED_OWNERS } from '../../seed/owners';
+import type { Scenario } from '../scenario';
+
+const [ana] = SEED_OWNERS;
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'detail',
+    email: 'ana@example.com',
+    async run({ page, t, captureScreen }) {
+      await openScreen(page, 'PlannedWalk', { walkId: 'thor-quiet' });
+      await page.getByRole('heading', { name: 'Bruno' }).first().waitFor();
+      await captureScreen('invited');
+
+      await openScreen(page, 'PlannedWalk', { walkId: 'rodo-sunset' });
+      await page.getByRole('heading', { name: 'Elena' }).first().waitFor();
+      await captureScreen('participant');
+
+      await openScreen(page, 'PlannedWalk', { walkId: 'ana-morning' });
+      await getButton(page, t('planned-walks:detail.cancel')).scrollIntoViewIfNeeded();
+      await captureScreen('host');
+
+      await getButton(page, t('planned-walks:invitations.title')).click();
+      await getButton(
+        page,
+        t('planned-walks:invitations.inviteLabel', { name: 'Facundo Suárez' }),
+      ).waitFor();
+      await captureScreen('invitations');
+    },
+  },
+  {
+    name: 'editor',
+    email: 'ana@example.com',
+    position: ana.home,
+    async run({ page, t, captureScreen }) {
+      await openScreen(page, 'PlannedWalkEditor', {});
+      await getButton(page, t('actions.save')).waitFor();
+      await captureScreen('editor');
+
+      await page.getByRole('button', { name: t('events:place.placeholder') }).click();
+      await page.getByText(t('walking:picker.parks')).waitFor();
+      await captureScreen('places');
+
+      await page.getByRole('button', { name: t('events:place.dropPin') }).click();
+      await getButton(page, t('navigation:pointPicker.confirm')).click();
+      await getButton(page, t('actions.save')).click();
+      await getButton(page, t('events:place.meetAtPark')).waitFor();
+      await captureScreen('near-home');
+
+      // Saved offline, so that the walk never reaches the seeded backend.
+      await getButton(page, t('events:place.meetAtPark')).click();
+      await setOnline(page, false);
+      await getButton(page, t('actions.save')).click();
+      await page.getByRole('heading', { name: t('planned-walks:ownWalk') }).waitFor();
+      await captureScreen('offline');
+    },
+  },
+];

@@ -1,0 +1,92 @@
+import { DAY_MS } from '@crosspaws/domain/core/time';
+import {
+  cancelEventContract,
+  eventCollection,
+  saveEventContract,
+} from '@crosspaws/domain/events/event';
+import { closeEndedEvents } from '@crosspaws/functions/events/close-event';
+import { readDocument } from '../../support/admin';
+import { createEvent, joinEvent } from '../../support/fixtures/events';
+import { createOwner, type TestOwner } from '../../support/owners';
+import { createTestContext } from '../../support/server-context';
+import { listNotifiedUids } from '../gatherings/notified-uids';
+
+let host: TestOwner;
+let guest: TestOwner;
+
+beforeAll(async () => {
+  [host, guest] = await Promise.all([createOwner(), createOwner()]);
+});
+
+async function createAttendedEvent(capacity: number | null = null) {
+  const event = await createEvent(host, { capacity });
+  await joinEvent(guest, event.id);
+  return event;
+}
+
+describe('saveEvent', () => {
+  it('reopens a full event when its capacity grows', async () => {
+    const event = await createAttendedEvent(1);
+
+    await host.call(saveEventContract, { ...event, capacity: 2 });
+
+    expect(await readDocument(eventCollection, event.id)).toMatchObject({
+      status: 'open',
+      attendeeIds: [guest.uid],
+    });
+  });
+
+  it('rejects a capacity below the attendee count', async () => {
+    const event = await createAttendedEvent();
+    await joinEvent(await createOwner(), event.id);
+
+    await expect(host.call(saveEventContract, { ...event, capacity: 1 })).rejects.toMatchObject({
+      code: 'capacity-below-attendance',
+    });
+  });
+
+  it('notifies an attendee once of a retried edit', async () => {
+    const editedEvent = { ...(await createAttendedEvent()), title: 'Beach day' };
+
+    await host.call(saveEventContract, editedEvent);
+    await host.call(saveEventContract, editedEvent);
+
+    expect(await listNotifiedUids(editedEvent.id, 'event-edited')).toEqual([guest.uid]);
+  });
+
+  it('rejects an edit of a cancelled event', async () => {
+    const event = await createEvent(host);
+    await host.call(cancelEventContract, { eventId: event.id });
+
+    await expect(
+      host.call(saveEventContract, { ...event, title: 'Beach day' }),
+    ).rejects.toMatchObject({ code: 'event-closed' });
+  });
+});
+
+describe('cancelEvent', () => {
+  it('notifies an attendee once when it is retried', async () => {
+    const { id: eventId } = await createAttendedEvent();
+
+    await host.call(cancelEventContract, { eventId });
+    await host.call(cancelEventContract, { eventId });
+
+    expect(await listNotifiedUids(eventId, 'event-cancelled')).toEqual([guest.uid]);
+  });
+
+  it('rejects a caller who is not the host', async () => {
+    const { id: eventId } = await createAttendedEvent();
+
+    await expect(guest.call(cancelEventContract, { eventId })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+});
+
+it('marks an ended event as past', async () => {
+  const event = await createEvent(host, { startAt: Date.now() - DAY_MS });
+
+  await closeEndedEvents(createTestContext());
+
+  expect(await readDocument(eventCollection, event.id)).toMatchObject({ status: 'past' });
+});

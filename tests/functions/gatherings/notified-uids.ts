@@ -1,0 +1,26 @@
+import {
+  notificationCollection,
+  type NotificationRecord,
+} from '@crosspaws/domain/notifications/notification';
+import { getCollection, listData } from '@crosspaws/functions/core/firestore';
+import { notificationJobCollection } from '@crosspaws/functions/notifications/notification-job';
+import { getAdminDb } from '../../support/admin';
+import { waitUntil } from '../../support/wait-until';
+
+/** Waits for every fan-out about `targetId`, then lists one uid per notification of `type`. */
+export async function listNotifiedUids(
+  targetId: string,
+  type: NotificationRecord['type'],
+): Promise<string[]> {
+  const jobs = getCollection(getAdminDb(), notificationJobCollection).where(
+    'target.id',
+    '==',
+    targetId,
+  );
+  await waitUntil(async () => (await jobs.get()).empty);
+
+  const notifications = getCollection(getAdminDb(), notificationCollection)
+    .where('target.id', '==', targetId)
+    .where('type', '==', type);
+  return listData(await notifications.get()).map(({ recipientId }) => recipientId);
+}

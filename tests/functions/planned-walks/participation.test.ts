@@ -1,0 +1,145 @@
+import { DAY_MS } from '@crosspaws/domain/core/time';
+import {
+  MAX_WALK_PARTICIPANT_COUNT,
+  setWalkInvitationContract,
+  setWalkParticipationContract,
+} from '@crosspaws/domain/planned-walks/planned-walk';
+import { getWalkRef } from '@crosspaws/functions/planned-walks/walk-documents';
+import { getAdminDb } from '../../support/admin';
+import {
+  createPlannedWalk,
+  inviteFriend,
+  joinPlannedWalk,
+} from '../../support/fixtures/planned-walks';
+import { createId } from '../../support/ids';
+import { createBlock, createFriendship, createOwner, type TestOwner } from '../../support/owners';
+import { listNotifiedUids } from '../gatherings/notified-uids';
+import { listWalkRoles } from './walk-access';
+
+let host: TestOwner;
+let friend: TestOwner;
+let stranger: TestOwner;
+
+beforeAll(async () => {
+  [host, friend, stranger] = await Promise.all([createOwner(), createOwner(), createOwner()]);
+  await createFriendship(host, friend);
+});
+
+describe('a join', () => {
+  it('admits a stranger to a public walk', async () => {
+    const { id: walkId } = await createPlannedWalk(host);
+
+    await stranger.call(setWalkParticipationContract, { walkId, isGoing: true });
+
+    expect(await listWalkRoles(stranger, walkId)).toEqual(['viewer', 'participant', 'chatMember']);
+  });
+
+  it('notifies the host once when it is retried', async () => {
+    const walk = await createPlannedWalk(host);
+
+    await joinPlannedWalk(friend, walk.id);
+    await joinPlannedWalk(friend, walk.id);
+
+    expect(await listNotifiedUids(walk.id, 'walk-joined')).toEqual([host.uid]);
+  });
+
+  it('hides a friends-only walk from a stranger', async () => {
+    const walk = await createPlannedWalk(host, { visibility: 'friends' });
+
+    await expect(joinPlannedWalk(stranger, walk.id)).rejects.toMatchObject({ code: 'not-found' });
+  });
+
+  it('hides a private walk from an uninvited friend', async () => {
+    const walk = await createPlannedWalk(host, { visibility: 'private' });
+
+    await expect(joinPlannedWalk(friend, walk.id)).rejects.toMatchObject({ code: 'not-found' });
+  });
+
+  it('rejects a blocked owner', async () => {
+    const walk = await createPlannedWalk(host);
+    const blockedOwner = await createOwner();
+    await createBlock(host, blockedOwner);
+
+    await expect(joinPlannedWalk(blockedOwner, walk.id)).rejects.toMatchObject({ code: 'blocked' });
+  });
+
+  it('rejects a walk that has ended', async () => {
+    const walk = await createPlannedWalk(host, { startAt: Date.now() - DAY_MS });
+
+    await expect(joinPlannedWalk(friend, walk.id)).rejects.toMatchObject({ code: 'walk-closed' });
+  });
+
+  it('rejects a full walk', async () => {
+    const walk = await createPlannedWalk(host);
+    const participantIds = Array.from({ length: MAX_WALK_PARTICIPANT_COUNT }, createId);
+    await getWalkRef(getAdminDb(), walk.id).update({ participantIds });
+
+    await expect(joinPlannedWalk(friend, walk.id)).rejects.toMatchObject({ code: 'walk-full' });
+  });
+});
+
+describe('leaving', () => {
+  it('keeps a friend only as a viewer of a friends-only walk', async () => {
+    const { id: walkId } = await createPlannedWalk(host, { visibility: 'friends' });
+    await joinPlannedWalk(friend, walkId);
+
+    await friend.call(setWalkParticipationContract, { walkId, isGoing: false });
+
+    expect(await listWalkRoles(friend, walkId)).toEqual(['viewer']);
+  });
+
+  it('is rejected for the host', async () => {
+    const { id: walkId } = await createPlannedWalk(host);
+
+    await expect(
+      host.call(setWalkParticipationContract, { walkId, isGoing: false }),
+    ).rejects.toMatchObject({ code: 'host-cannot-leave' });
+  });
+});
+
+describe('an invitation to a private walk', () => {
+  let walkId: string;
+
+  beforeEach(async () => {
+    walkId = (await createPlannedWalk(host, { visibility: 'private' })).id;
+    await inviteFriend(host, friend, walkId);
+  });
+
+  it('lets the friend read the walk without its chat', async () => {
+    expect(await listWalkRoles(friend, walkId)).toEqual(['viewer', 'invitee']);
+  });
+
+  it('notifies the friend', async () => {
+    expect(await listNotifiedUids(walkId, 'walk-invited')).toEqual([friend.uid]);
+  });
+
+  it('lets the friend join', async () => {
+    await joinPlannedWalk(friend, walkId);
+
+    expect(await listWalkRoles(friend, walkId)).toEqual(['viewer', 'participant', 'chatMember']);
+  });
+
+  it('grants nothing once declined', async () => {
+    await friend.call(setWalkParticipationContract, { walkId, isGoing: false });
+
+    expect(await listWalkRoles(friend, walkId)).toEqual([]);
+  });
+
+  it('grants nothing once withdrawn', async () => {
+    await host.call(setWalkInvitationContract, { walkId, friendId: friend.uid, isInvited: false });
+
+    expect(await listWalkRoles(friend, walkId)).toEqual([]);
+  });
+
+  it('cannot go to a stranger', async () => {
+    await expect(inviteFriend(host, stranger, walkId)).rejects.toMatchObject({
+      code: 'not-friends',
+    });
+  });
+
+  it('cannot come from an invitee', async () => {
+    await expect(inviteFriend(friend, stranger, walkId)).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+});

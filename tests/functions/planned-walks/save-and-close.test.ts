@@ -1,0 +1,149 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
+import {
+  cancelPlannedWalkContract,
+  plannedWalkCollection,
+  savePlannedWalkContract,
+} from '@crosspaws/domain/planned-walks/planned-walk';
+import { closeEndedWalks } from '@crosspaws/functions/planned-walks/close-walk';
+import { readDocument } from '../../support/admin';
+import { createPlannedWalk, joinPlannedWalk } from '../../support/fixtures/planned-walks';
+import { createDog, createFriendship, createOwner, type TestOwner } from '../../support/owners';
+import { createTestContext } from '../../support/server-context';
+import { listNotifiedUids } from '../gatherings/notified-uids';
+
+let host: TestOwner;
+let nearbyFriend: TestOwner;
+let nearbyStranger: TestOwner;
+
+beforeAll(async () => {
+  host = await createOwner();
+  nearbyFriend = await createOwner({ home: host.home });
+  nearbyStranger = await createOwner({ home: host.home });
+  const distantFriend = await createOwner();
+  await createFriendship(host, nearbyFriend);
+  await createFriendship(host, distantFriend);
+});
+
+describe('a new walk', () => {
+  it('notifies every nearby owner when public', async () => {
+    const walk = await createPlannedWalk(host, { visibility: 'public' });
+
+    const notifiedUids = await listNotifiedUids(walk.id, 'walk-nearby');
+    expect(notifiedUids.sort()).toEqual([nearbyFriend.uid, nearbyStranger.uid].sort());
+  });
+
+  it('notifies only nearby friends when friends-only', async () => {
+    const walk = await createPlannedWalk(host, { visibility: 'friends' });
+
+    expect(await listNotifiedUids(walk.id, 'walk-nearby')).toEqual([nearbyFriend.uid]);
+  });
+
+  it('notifies nobody when private', async () => {
+    const walk = await createPlannedWalk(host, { visibility: 'private' });
+
+    expect(await listNotifiedUids(walk.id, 'walk-nearby')).toEqual([]);
+  });
+
+  it("rejects another owner's dog", async () => {
+    const dog = await createDog(nearbyFriend);
+
+    await expect(createPlannedWalk(host, { dogIds: [dog.id] })).rejects.toMatchObject({
+      code: 'dog-not-found',
+    });
+  });
+
+  it('accepts a retry after the walk has ended', async () => {
+    const walk = await createPlannedWalk(host, { startAt: Date.now() - DAY_MS });
+
+    await expect(host.call(savePlannedWalkContract, walk)).resolves.toBeUndefined();
+  });
+});
+
+describe('an edit', () => {
+  it('notifies a participant once when it is retried', async () => {
+    const walk = await createPlannedWalk(host);
+    await joinPlannedWalk(nearbyFriend, walk.id);
+    const editedWalk = { ...walk, startAt: walk.startAt + HOUR_MS };
+
+    await host.call(savePlannedWalkContract, editedWalk);
+    await host.call(savePlannedWalkContract, editedWalk);
+
+    expect(await listNotifiedUids(walk.id, 'walk-edited')).toEqual([nearbyFriend.uid]);
+  });
+
+  it('extends a walk in progress', async () => {
+    const walk = await createPlannedWalk(host, { startAt: Date.now() - MINUTE_MS });
+
+    await host.call(savePlannedWalkContract, { ...walk, durationMin: 120 });
+
+    expect(await readDocument(plannedWalkCollection, walk.id)).toMatchObject({
+      endAt: walk.startAt + 2 * HOUR_MS,
+    });
+  });
+
+  it('cancels the walk for a stranger when it becomes friends-only', async () => {
+    const walk = await createPlannedWalk(host);
+    await joinPlannedWalk(nearbyStranger, walk.id);
+
+    await host.call(savePlannedWalkContract, { ...walk, visibility: 'friends' });
+
+    expect(await readDocument(plannedWalkCollection, walk.id)).toMatchObject({
+      participantIds: [host.uid],
+    });
+    expect(await listNotifiedUids(walk.id, 'walk-cancelled')).toEqual([nearbyStranger.uid]);
+  });
+
+  it('is rejected once the walk has ended', async () => {
+    const walk = await createPlannedWalk(host, { startAt: Date.now() - DAY_MS });
+
+    const edit = host.call(savePlannedWalkContract, { ...walk, startAt: Date.now() + DAY_MS });
+
+    await expect(edit).rejects.toMatchObject({ code: 'walk-closed' });
+  });
+});
+
+describe('cancelPlannedWalk', () => {
+  it('notifies a participant once when it is retried', async () => {
+    const { id: walkId } = await createPlannedWalk(host);
+    await joinPlannedWalk(nearbyFriend, walkId);
+
+    await host.call(cancelPlannedWalkContract, { walkId });
+    await host.call(cancelPlannedWalkContract, { walkId });
+
+    expect(await listNotifiedUids(walkId, 'walk-cancelled')).toEqual([nearbyFriend.uid]);
+  });
+
+  it('closes the walk to joins', async () => {
+    const { id: walkId } = await createPlannedWalk(host);
+
+    await host.call(cancelPlannedWalkContract, { walkId });
+
+    await expect(joinPlannedWalk(nearbyFriend, walkId)).rejects.toMatchObject({
+      code: 'walk-closed',
+    });
+  });
+
+  it('rejects a caller who is not the host', async () => {
+    const { id: walkId } = await createPlannedWalk(host);
+
+    await expect(nearbyFriend.call(cancelPlannedWalkContract, { walkId })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+});
+
+describe('closeEndedWalks', () => {
+  it.each([
+    [61, 'done'],
+    [30, 'planned'],
+  ])(
+    'gives a 60-minute walk that started %i minutes ago the status %s',
+    async (elapsedMin, status) => {
+      const walk = await createPlannedWalk(host, { startAt: Date.now() - elapsedMin * MINUTE_MS });
+
+      await closeEndedWalks(createTestContext());
+
+      expect(await readDocument(plannedWalkCollection, walk.id)).toMatchObject({ status });
+    },
+  );
+});

@@ -1,0 +1,117 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+  type QueryConstraint,
+} from 'firebase/firestore';
+import { setUpRulesEnvironment } from '../support/rules';
+
+const WALK = { hostId: 'host', status: 'planned', participantIds: ['host'], tileIds: ['tile'] };
+const VIEWER_IDS_BY_VISIBILITY = {
+  public: ['host'],
+  friends: ['host', 'friend'],
+  private: ['host', 'invitee'],
+};
+const AREA_FILTER = where('tileIds', 'array-contains-any', WALK.tileIds);
+
+const rules = setUpRulesEnvironment();
+
+function getWalkRef(uid: string, walkId: string) {
+  return doc(rules.getDb(uid), 'plannedWalks', walkId);
+}
+
+async function listWalkIds(uid: string, ...constraints: QueryConstraint[]): Promise<string[]> {
+  const snapshot = await getDocs(
+    query(collection(rules.getDb(uid), 'plannedWalks'), ...constraints),
+  );
+  return snapshot.docs.map(({ id }) => id);
+}
+
+beforeAll(async () => {
+  for (const [visibility, viewerIds] of Object.entries(VIEWER_IDS_BY_VISIBILITY)) {
+    await rules.seedDocument(`plannedWalks/${visibility}`, {
+      ...WALK,
+      id: visibility,
+      visibility,
+      viewerIds,
+    });
+  }
+});
+
+describe('get', () => {
+  it.each([
+    ['stranger', 'public'],
+    ['friend', 'friends'],
+    ['invitee', 'private'],
+    ['host', 'private'],
+  ])('allows the %s to read a %s walk', async (uid, walkId) => {
+    await assertSucceeds(getDoc(getWalkRef(uid, walkId)));
+  });
+
+  it.each([
+    ['stranger', 'friends'],
+    ['stranger', 'private'],
+    ['friend', 'private'],
+  ])('denies the %s a %s walk', async (uid, walkId) => {
+    await assertFails(getDoc(getWalkRef(uid, walkId)));
+  });
+
+  it('denies a public walk when signed out', async () => {
+    await assertFails(getDoc(doc(rules.getSignedOutDb(), 'plannedWalks/public')));
+  });
+});
+
+describe('list', () => {
+  it('allows the public walks of an area', async () => {
+    expect(await listWalkIds('stranger', AREA_FILTER, where('visibility', '==', 'public'))).toEqual(
+      ['public'],
+    );
+  });
+
+  it('allows the walks that list the user as a viewer', async () => {
+    expect(await listWalkIds('friend', where('viewerIds', 'array-contains', 'friend'))).toEqual([
+      'friends',
+    ]);
+  });
+
+  it('allows the walks that list the user as a participant', async () => {
+    expect(
+      await listWalkIds('host', where('participantIds', 'array-contains', 'host')),
+    ).toHaveLength(3);
+  });
+
+  it.each([
+    ['area alone', AREA_FILTER],
+    ['friends visibility', where('visibility', '==', 'friends')],
+    ['private visibility', where('visibility', '==', 'private')],
+    ['host', where('hostId', '==', 'host')],
+    ['another viewer', where('viewerIds', 'array-contains', 'friend')],
+    ['another participant', where('participantIds', 'array-contains', 'host')],
+  ])('denies a stranger a query by %s', async (_description, filter) => {
+    await assertFails(listWalkIds('stranger', filter));
+  });
+});
+
+describe.each(['host', 'stranger'])('a write by the %s', (uid) => {
+  it('cannot create a walk', async () => {
+    await assertFails(setDoc(getWalkRef(uid, 'new'), { ...WALK, id: 'new', hostId: uid }));
+  });
+
+  it.each([{ viewerIds: [uid] }, { participantIds: [uid] }, { status: 'cancelled' }])(
+    'cannot set %j',
+    async (fields) => {
+      await assertFails(updateDoc(getWalkRef(uid, 'public'), fields));
+    },
+  );
+
+  it('cannot delete a walk', async () => {
+    await assertFails(deleteDoc(getWalkRef(uid, 'public')));
+  });
+});
