@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { buildPoint, ORIGIN, STRAIGHT_ROUTE } from '../../../../tests/support/walking/builders';
+import { buildPoint, STRAIGHT_ROUTE } from '../../../../tests/support/walking/builders';
 import { getDistanceM, movePoint } from '../geo/point';
 import { isInArea } from '../geo/tiles';
 import {
