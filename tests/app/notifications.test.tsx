@@ -3,8 +3,11 @@ import { DAY_MS } from '@crosspaws/domain/core/time';
 import { notificationCollection } from '@crosspaws/domain/notifications/notification';
 import { listPushTokens } from '@crosspaws/functions/notifications/push-tokens';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { signOutOfDevice } from '../../apps/mobile/lib/account/sign-out';
+import * as sessionModule from '../../apps/mobile/lib/offline/session';
 import { getAdminDb, readDocument, writeDocument } from '../support/admin';
-import { renderApp, type TestApp } from '../support/app/render-app';
+import { renderApp } from '../support/app/render-app';
+import { runInAct } from '../support/app/run-in-act';
 import { pressButton } from '../support/app/user-actions';
 import { createId } from '../support/ids';
 import { createBlock, createOwner, type TestOwner } from '../support/owners';
@@ -49,11 +52,12 @@ function waitForTokenCount(expectedCount: number) {
   });
 }
 
-async function signOut(app: TestApp) {
-  await app.openScreen('Tabs', { screen: 'Profile' });
-  await pressButton('Sign out');
-  await app.dialogs.confirm();
-  await screen.findByRole('button', { name: 'Create an account' });
+async function renderRegisteredApp() {
+  const startSession = jest.spyOn(sessionModule, 'startSession').mockClear();
+  const app = await renderApp({ owner: ana, notificationPermission: 'granted' });
+  await waitForTokenCount(1);
+  const [[session]] = startSession.mock.calls;
+  return { app, signOut: () => runInAct(() => signOutOfDevice(session)) };
 }
 
 beforeEach(async () => {
@@ -139,19 +143,17 @@ describe('the device token', () => {
   });
 
   it('is removed from the server at sign-out', async () => {
-    const app = await renderApp({ owner: ana, notificationPermission: 'granted' });
-    await waitForTokenCount(1);
+    const { signOut } = await renderRegisteredApp();
 
-    await signOut(app);
+    await signOut();
 
     expect(await listPushTokens(getAdminDb(), [ana.uid])).toEqual([]);
   });
 
   it('is invalidated at the first connection after an offline sign-out', async () => {
-    const app = await renderApp({ owner: ana, notificationPermission: 'granted' });
-    await waitForTokenCount(1);
+    const { app, signOut } = await renderRegisteredApp();
     await app.setOnline(false);
-    await signOut(app);
+    await signOut();
     await app.restartApp();
 
     await app.setOnline(true);

@@ -1,6 +1,7 @@
 import { getButton } from '../../../tests/support/browser/locators';
 import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
 import type { Scenario } from '../scenario';
+import { captureNewAccount } from './auth';
 
 export const scenarios: Scenario[] = [
   {
@@ -25,8 +26,11 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'empty',
-    email: 'carla@example.com',
-    async run({ page, t, captureScreen }) {
+    async run(context) {
+      const { page, t, captureScreen } = context;
+      // Every seeded owner is notified of the seeded walks and lost dogs near their home.
+      await captureNewAccount({ ...context, captureScreen: () => Promise.resolve() });
+      await getButton(page, t('onboarding:dog.skip')).click();
       await openScreen(page, 'Inbox');
       await page.getByText(t('notifications:inbox.emptyTitle')).waitFor();
       await captureScreen('inbox-empty');

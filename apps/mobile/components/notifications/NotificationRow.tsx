@@ -7,9 +7,9 @@ import { useTheme } from '../../hooks/core/use-theme';
 import { useOpenNotification } from '../../hooks/notifications/use-open-notification';
 import { formatCalendarDate, formatDayAndTime, formatTimeAgo } from '../../lib/i18n/format';
 import { getCurrentLanguage } from '../../lib/i18n/i18n';
-import { radii } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { ListRow } from '../ui/ListRow';
+import { Touchable } from '../ui/Touchable';
 import { CategoryTile } from './CategoryTile';
 
 const UNREAD_DOT_SIZE = 10;
@@ -33,25 +33,38 @@ export function NotificationRow({ notification, now }: NotificationRowProps) {
   const summary = [title, body, timeAgo].join(', ');
 
   return (
-    <ListRow
-      title={title}
-      label={isRead ? summary : t('inbox.unreadRow', { summary })}
-      leading={<CategoryTile category={CATEGORY_BY_TYPE[type]} />}
-      trailing={<View style={[styles.dot, !isRead && { backgroundColor: colors.accent }]} />}
+    <Touchable
+      aria-label={isRead ? summary : t('inbox.unreadRow', { summary })}
       onPress={() => openNotification(notification)}
+      style={styles.row}
     >
-      <AppText
-        variant="secondary"
-        color={isRead ? 'secondaryText' : 'text'}
-        numberOfLines={MAX_BODY_LINE_COUNT}
-      >
-        {body}
-      </AppText>
-      <AppText variant="caption">{timeAgo}</AppText>
-    </ListRow>
+      <CategoryTile category={CATEGORY_BY_TYPE[type]} />
+      <View style={styles.text}>
+        <AppText variant="secondary" color="text" isStrong={!isRead}>
+          {title}
+        </AppText>
+        <AppText
+          variant="caption"
+          color={isRead ? 'secondaryText' : 'text'}
+          numberOfLines={MAX_BODY_LINE_COUNT}
+        >
+          {body}
+        </AppText>
+        <AppText variant="caption">{timeAgo}</AppText>
+      </View>
+      {!isRead && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: spacing.xxs },
   dot: { width: UNREAD_DOT_SIZE, height: UNREAD_DOT_SIZE, borderRadius: radii.pill },
 });

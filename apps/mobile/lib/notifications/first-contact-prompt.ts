@@ -1,4 +1,12 @@
+import { submitApplicationContract } from '@crosspaws/domain/adoption/application';
+import { saveListingContract } from '@crosspaws/domain/adoption/listing';
+import { sendMessageContract } from '@crosspaws/domain/chat/message';
+import { saveEventContract, setEventAttendanceContract } from '@crosspaws/domain/events/event';
 import { setFriendshipContract } from '@crosspaws/domain/friends/friendship';
+import {
+  savePlannedWalkContract,
+  setWalkParticipationContract,
+} from '@crosspaws/domain/planned-walks/planned-walk';
 import { z } from 'zod';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import type { OutboxEntry } from '../offline/outbox-storage';
@@ -9,7 +17,16 @@ import { promptForNotifications } from './notification-permission';
 const FORMAT_VERSION = 1;
 
 /** The calls after which the user waits to hear from another owner. */
-const CONTACT_CONTRACTS = [setFriendshipContract];
+const CONTACT_CONTRACTS = [
+  setFriendshipContract,
+  sendMessageContract,
+  savePlannedWalkContract,
+  setWalkParticipationContract,
+  saveEventContract,
+  setEventAttendanceContract,
+  saveListingContract,
+  submitApplicationContract,
+];
 
 /** Android reports `undetermined` again after one refusal, so the app remembers that it asked. */
 const storedHasPrompted = defineStoredValue('notification-prompt', FORMAT_VERSION, z.boolean());
