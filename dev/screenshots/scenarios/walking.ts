@@ -26,6 +26,8 @@ async function capturePlanning({ page, t, captureScreen }: ScenarioContext): Pro
 
 async function captureWalk({ page, t, captureScreen }: ScenarioContext): Promise<void> {
   await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
+  // The first alert can come before the first step, and the picture should show some progress.
+  await getButton(page, t('common:actions.dismiss')).click();
   await getButton(page, t('common:actions.dismiss')).waitFor();
   await configureSimulator(page, { speedFactor: 0 });
   await captureScreen('alert');

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { cloneDeep } from 'es-toolkit/object';
 import { range } from 'es-toolkit/math';
 import { buildActiveDog, buildPoint, ORIGIN } from '../../../../tests/support/walking/builders';
@@ -23,34 +23,34 @@ const PROPS = {
   onExpandCluster: jest.fn(),
 };
 
-test('re-renders one marker when one dog moves', () => {
-  render(<DogMarkers {...PROPS} />);
+test('re-renders one marker when one dog moves', async () => {
+  await renderAsync(<DogMarkers {...PROPS} />);
   const point = buildPoint(1000, 25);
   const dogs = cloneDeep(DOGS);
   dogs[5] = { ...dogs[5], ...point };
   mockMarker.mockClear();
 
-  screen.rerender(<DogMarkers {...PROPS} dogs={dogs} />);
+  await screen.rerenderAsync(<DogMarkers {...PROPS} dogs={dogs} />);
 
   expect(mockMarker.mock.calls.map(([props]) => props.point)).toEqual([point]);
 });
 
-test('re-renders no marker when the user moves', () => {
-  render(<DogMarkers {...PROPS} />);
+test('re-renders no marker when the user moves', async () => {
+  await renderAsync(<DogMarkers {...PROPS} />);
   mockMarker.mockClear();
 
-  screen.rerender(<DogMarkers {...PROPS} position={buildPoint(10, 0)} />);
+  await screen.rerenderAsync(<DogMarkers {...PROPS} position={buildPoint(10, 0)} />);
 
   expect(mockMarker).not.toHaveBeenCalled();
 });
 
-test("gives each of an owner's dogs its own button", () => {
+test("gives each of an owner's dogs its own button", async () => {
   const dogs = range(5).map((index) => ({
     ...buildActiveDog(`dog-${index}`, ORIGIN),
     ownerId: 'walker',
   }));
 
-  render(<DogMarkers {...PROPS} dogs={dogs} />);
+  await renderAsync(<DogMarkers {...PROPS} dogs={dogs} />);
 
   expect(screen.getAllByRole('button', { name: /, Friendly$/ })).toHaveLength(5);
 });

@@ -1,5 +1,6 @@
 import { getPrimaryTemperament } from '@crosspaws/domain/dogs/temperament';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
+import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,8 +44,10 @@ export const OwnerMarker = memo(function OwnerMarker({
   }
 
   const dogs = group.dogs.map(describeDog);
+  const captionedDogs = group.hasCaptions ? dogs.slice(0, MAX_CAPTION_COUNT) : [];
+  const isOnTop = selectedDogId !== null || dogs.some(hasWarningTemperament);
   return (
-    <map.Marker point={group.point} anchor={PORTRAIT_ANCHOR} isSelected={selectedDogId !== null}>
+    <map.Marker point={group.point} anchor={PORTRAIT_ANCHOR} isSelected={isOnTop}>
       <View style={styles.marker}>
         <View style={styles.portraits}>
           {dogs.map(({ id, name, photoUrl, color, tag }) => (
@@ -66,7 +69,7 @@ export const OwnerMarker = memo(function OwnerMarker({
             </Touchable>
           ))}
         </View>
-        {dogs.slice(0, MAX_CAPTION_COUNT).map(({ id, name, color, tag }) => (
+        {captionedDogs.map(({ id, name, color, tag }) => (
           <Pressable key={id} aria-hidden tabIndex={-1} onPress={() => onSelectDog(id)}>
             <MarkerCaption>
               {name} {tag && <Text style={{ color }}>{tag}</Text>}

@@ -1,22 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/core/use-theme';
 import { useSharingControl } from '../../hooks/presence/use-sharing-control';
-import { spacing } from '../../theme/tokens';
+import { radii, shadows, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Toggle } from '../ui/Toggle';
 import { SharingSheet } from './SharingSheet';
 
-const MAX_WIDTH = 96;
+const MAX_STACKED_WIDTH = 96;
 
-/** The compact form of `SharingRow`, for the corner of a panel. */
-export function SharingToggle() {
+interface SharingToggleProps {
+  /** A pill over the map, instead of a column in the corner of a panel. */
+  isFloating?: boolean;
+}
+
+/** The compact form of `SharingRow`. */
+export function SharingToggle({ isFloating = false }: SharingToggleProps) {
   const { t } = useTranslation('presence');
+  const { colors } = useTheme();
   const { status, toggleProps, isSheetOpen, closeSheet } = useSharingControl();
 
   return (
-    <View style={styles.container}>
+    <View style={isFloating ? [styles.pill, { backgroundColor: colors.card }] : styles.column}>
       <Toggle {...toggleProps} />
-      <AppText variant="caption" isCentered maxFontSizeMultiplier={1.3} style={styles.caption}>
+      <AppText
+        variant="caption"
+        isCentered
+        isStrong={isFloating}
+        maxFontSizeMultiplier={1.3}
+        style={!isFloating && styles.stackedCaption}
+      >
         {t(`sharing.caption.${status}`)}
       </AppText>
       {isSheetOpen && <SharingSheet onClose={closeSheet} />}
@@ -25,6 +38,15 @@ export function SharingToggle() {
 }
 
 const styles = StyleSheet.create({
-  container: { maxWidth: MAX_WIDTH, alignItems: 'center' },
-  caption: { marginTop: -spacing.xs },
+  pill: {
+    ...shadows.floating,
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderRadius: radii.pill,
+  },
+  column: { maxWidth: MAX_STACKED_WIDTH, alignItems: 'center' },
+  stackedCaption: { marginTop: -spacing.xs },
 });

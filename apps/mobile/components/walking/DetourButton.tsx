@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { formatMinutes } from '../../lib/i18n/format';
 import { Button } from '../ui/Button';
 
-interface DetourButtonProps extends Pick<ComponentProps<typeof Button>, 'size' | 'icon'> {
+interface DetourButtonProps extends Pick<ComponentProps<typeof Button>, 'size'> {
   detour: Detour;
   onAccept: (detour: Detour) => void;
 }
 
-export function DetourButton({ detour, onAccept, ...buttonProps }: DetourButtonProps) {
+export function DetourButton({ detour, onAccept, size }: DetourButtonProps) {
   const { t } = useTranslation('walking');
   const { avoidedDogs, extraDurationS } = detour;
   const label = t('detour.avoid', {
@@ -19,7 +19,5 @@ export function DetourButton({ detour, onAccept, ...buttonProps }: DetourButtonP
     duration: formatMinutes(extraDurationS / secondsInMinute),
   });
 
-  return (
-    <Button {...buttonProps} variant="secondary" label={label} onPress={() => onAccept(detour)} />
-  );
+  return <Button size={size} variant="secondary" label={label} onPress={() => onAccept(detour)} />;
 }

@@ -1,21 +1,29 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { DogsStatus } from '../../stores/route-progress-store';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { SectionLabel } from '../ui/SectionLabel';
 
 interface DogListHeadingProps {
   title: string;
   /** Null when the list has dogs. Shown only once the server has confirmed that it has none. */
   emptyMessage: string | null;
   status: DogsStatus;
+  action?: ReactNode;
 }
 
-export function DogListHeading({ title, emptyMessage, status }: DogListHeadingProps) {
+export function DogListHeading({ title, emptyMessage, status, action }: DogListHeadingProps) {
   const { t } = useTranslation('walking');
 
   return (
     <>
-      <SectionLabel title={title} />
+      <View style={styles.row}>
+        <AppText role="heading" variant="label" style={styles.title}>
+          {title}
+        </AppText>
+        {action}
+      </View>
       {status === 'stale' && (
         <AppText role="alert" variant="caption" tone="amber" isStrong>
           {t('dogs.stale')}
@@ -29,3 +37,14 @@ export function DogListHeading({ title, emptyMessage, status }: DogListHeadingPr
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: { paddingTop: spacing.sm },
+});

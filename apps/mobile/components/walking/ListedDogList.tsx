@@ -7,13 +7,13 @@ import { Separator } from '../ui/Separator';
 import { useIsTextLarge } from '../ui/use-is-text-large';
 import { ListedDogRow } from './ListedDogRow';
 
-/** Of the window's height. Leaves half of it to the map, and cuts a row to show that more follow. */
-const MAX_HEIGHT_RATIO = 0.18;
 const LARGE_TEXT_MAX_HEIGHT_RATIO = 0.45;
 
 interface ListedDogListProps {
   listedDogs: ListedDog[];
   avoidance: Avoidance;
+  /** The rows' share of the window's height. */
+  maxHeightRatio: number;
   onSelectDog: (dogId: string) => void;
   /** Stays above the list, except at large text sizes, where it scrolls with it. */
   children: ReactNode;
@@ -22,6 +22,7 @@ interface ListedDogListProps {
 export function ListedDogList({
   listedDogs,
   avoidance,
+  maxHeightRatio,
   onSelectDog,
   children,
 }: ListedDogListProps) {
@@ -37,7 +38,7 @@ export function ListedDogList({
         keyExtractor={({ dog }) => dog.id}
         alwaysBounceVertical={false}
         style={{
-          maxHeight: height * (isTextLarge ? LARGE_TEXT_MAX_HEIGHT_RATIO : MAX_HEIGHT_RATIO),
+          maxHeight: height * (isTextLarge ? LARGE_TEXT_MAX_HEIGHT_RATIO : maxHeightRatio),
         }}
         ListHeaderComponent={isTextLarge ? header : null}
         ItemSeparatorComponent={Separator}

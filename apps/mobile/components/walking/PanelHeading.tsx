@@ -1,15 +1,15 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { SharingToggle } from '../presence/SharingToggle';
 import { AppText } from '../ui/AppText';
 
 interface PanelHeadingProps {
   title: string;
   subtitle?: string | null;
+  trailing?: ReactNode;
 }
 
-/** A panel's title, beside the sharing toggle. */
-export function PanelHeading({ title, subtitle }: PanelHeadingProps) {
+export function PanelHeading({ title, subtitle, trailing }: PanelHeadingProps) {
   return (
     <View style={styles.row}>
       <View style={styles.text}>
@@ -18,7 +18,7 @@ export function PanelHeading({ title, subtitle }: PanelHeadingProps) {
         </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
       </View>
-      <SharingToggle />
+      {trailing}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
 import type { Destination } from '@crosspaws/domain/walking/destination';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/core/use-now';
 import { useHasPreciseLocation } from '../../hooks/map/use-has-precise-location';
 import { useDetourOffer } from '../../hooks/walking/use-detour-offer';
@@ -13,8 +14,8 @@ import {
 } from '../../lib/walking/guidance-text';
 import type { WalkPlan } from '../../lib/walking/start-walk';
 import { useSessionStore } from '../../stores/session-store';
+import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
 import { FloatingPanel } from '../ui/FloatingPanel';
 import { SkeletonList } from '../ui/SkeletonList';
 import { DetourButton } from './DetourButton';
@@ -22,6 +23,8 @@ import { DetourNote } from './DetourNote';
 import { DogListHeading } from './DogListHeading';
 import { ListedDogList } from './ListedDogList';
 import { PanelHeading } from './PanelHeading';
+
+const LIST_HEIGHT_RATIO = 0.235;
 
 interface PreviewPanelProps {
   destination: Destination;
@@ -78,7 +81,12 @@ export function PreviewPanel({
 
   return (
     <FloatingPanel>
-      <ListedDogList listedDogs={listedDogs} avoidance={avoidance} onSelectDog={onSelectDog}>
+      <ListedDogList
+        maxHeightRatio={LIST_HEIGHT_RATIO}
+        listedDogs={listedDogs}
+        avoidance={avoidance}
+        onSelectDog={onSelectDog}
+      >
         <PanelHeading title={destination.name} subtitle={getSubtitle()} />
         <DetourNote offer={offer} acceptedDetour={detour} />
         {isLoading && <SkeletonList rowCount={2} />}
@@ -90,20 +98,28 @@ export function PreviewPanel({
           />
         )}
       </ListedDogList>
-      <ButtonRow>
-        <Button
-          variant="success"
-          icon="play"
-          label={getStartLabel()}
-          isDisabled={!hasPreciseLocation}
-          isLoading={isStarting}
-          onPress={() => onStart(plan)}
-        />
+      <View style={styles.actions}>
+        <View style={styles.startButton}>
+          <Button
+            variant="success"
+            icon="play"
+            label={getStartLabel()}
+            isDisabled={!hasPreciseLocation}
+            isLoading={isStarting}
+            onPress={() => onStart(plan)}
+          />
+        </View>
         {offer.detour && <DetourButton detour={offer.detour} onAccept={setDetour} />}
         {!offer.detour && detour && (
           <Button variant="secondary" label={t('detour.direct')} onPress={() => setDetour(null)} />
         )}
-      </ButtonRow>
+      </View>
     </FloatingPanel>
   );
 }
+
+// Unlike in a ButtonRow, the detour's long label may take more than half of the width.
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+  startButton: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -35,7 +35,7 @@ export function RouteLayer({ route, progressM, destination }: RouteLayerProps) {
           <map.Line
             id="route-walked"
             points={walked}
-            color={colors.secondaryText}
+            color={`${colors.secondaryText}99`}
             width={LINE_WIDTH}
           />
           <map.Line

@@ -4,6 +4,7 @@ import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { sizes, spacing } from '../../theme/tokens';
 import { DogPortrait } from '../dogs/DogPortrait';
+import { SharingToggle } from '../presence/SharingToggle';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FloatingPanel } from '../ui/FloatingPanel';
@@ -29,6 +30,7 @@ export function SummaryPanel({ summary, onDismiss }: SummaryPanelProps) {
         <PanelHeading
           title={t(wasIdle ? 'proximity:idle.title' : 'summary.title')}
           subtitle={t(wasIdle ? 'proximity:idle.body' : 'summary.sharingOff')}
+          trailing={<SharingToggle />}
         />
         <TotalMetrics durationMs={durationMs} distanceM={distanceM} dogCount={crossedDogs.length} />
         {crossedDogs.length > 0 && <SectionLabel title={t('summary.crossedDogs')} />}

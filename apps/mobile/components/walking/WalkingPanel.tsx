@@ -1,4 +1,5 @@
 import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
+import type { Detour } from '@crosspaws/domain/walking/detour';
 import type { Walk } from '@crosspaws/domain/walking/walk';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,6 +19,8 @@ import { DogListHeading } from './DogListHeading';
 import { InstructionRow } from './InstructionRow';
 import { ListedDogList } from './ListedDogList';
 import { ProgressMetrics } from './ProgressMetrics';
+
+const LIST_HEIGHT_RATIO = 0.17;
 
 interface WalkingPanelProps {
   walk: Walk;
@@ -41,9 +44,14 @@ export function WalkingPanel({ walk, avoidance, onSelectDog }: WalkingPanelProps
   );
   const emptyMessage = t(routeAhead ? 'dogs.noneAhead' : 'dogs.noneNearby');
 
+  function acceptDetour(detour: Detour) {
+    return runAction(() => applyDetour(session, detour));
+  }
+
   return (
     <FloatingPanel isMinimized={isMinimized} onMinimizedChange={setIsMinimized}>
       <ListedDogList
+        maxHeightRatio={LIST_HEIGHT_RATIO}
         listedDogs={isMinimized ? [] : listedDogs}
         avoidance={avoidance}
         onSelectDog={onSelectDog}
@@ -56,19 +64,16 @@ export function WalkingPanel({ walk, avoidance, onSelectDog }: WalkingPanelProps
               title={t(routeAhead ? 'dogs.ahead' : 'dogs.nearby')}
               emptyMessage={listedDogs.length > 0 ? null : emptyMessage}
               status={dogsStatus}
+              action={
+                offer.detour && (
+                  <DetourButton size="small" detour={offer.detour} onAccept={acceptDetour} />
+                )
+              }
             />
             <DetourNote offer={offer} />
           </>
         )}
       </ListedDogList>
-      {!isMinimized && offer.detour && (
-        <DetourButton
-          size="small"
-          icon="directions-fork"
-          detour={offer.detour}
-          onAccept={(detour) => runAction(() => applyDetour(session, detour))}
-        />
-      )}
       {!isMinimized && <SlideToConfirm label={t('endWalk')} onConfirm={() => endWalk(session)} />}
     </FloatingPanel>
   );

@@ -16,6 +16,7 @@ interface CameraOptions {
   mode: MapMode;
   route: Route | null;
   radiusM: number;
+  dogs: Point[];
   /** Centred for as long as it is set. */
   selectedPoint: Point | null;
 }
@@ -32,7 +33,7 @@ function useHeadingDeg({ mode, route }: CameraOptions): number {
 
 /** The camera follows the mode until a gesture suspends it. A new mode or radius resumes it. */
 export function useMapCamera(options: CameraOptions) {
-  const { mode, route, radiusM, selectedPoint } = options;
+  const { mode, route, radiusM, dogs, selectedPoint } = options;
   const position = useUserPosition();
   const headingDeg = useHeadingDeg(options);
   const { width } = useWindowDimensions();
@@ -53,8 +54,8 @@ export function useMapCamera(options: CameraOptions) {
     if (override) return { type: 'center', ...override, headingDeg };
     if (previewedPoints)
       return getOverviewCamera(route ? previewedPoints : [position, ...previewedPoints]);
-    if (mode.name === 'walking') return getStreetCamera(position, headingDeg);
-    return getAreaCamera({ center: position, radiusM }, width);
+    if (mode.name !== 'browse') return getStreetCamera(position, headingDeg);
+    return getAreaCamera({ center: position, radiusM }, dogs, width);
   }
 
   const camera = getCamera();

@@ -29,9 +29,8 @@ export function useMapViewModel() {
   const center = useNearbyCenter();
   const { radiusM } = useSearchRadius();
   const area = { center, radiusM };
-  const nearbyDogs = useActiveDogs(
-    isVisible && !progress.walk ? getBrowsingPresenceQuery(area) : null,
-  );
+  const isBrowsing = isVisible && !progress.walk && !preview.route;
+  const nearbyDogs = useActiveDogs(isBrowsing ? getBrowsingPresenceQuery(area) : null);
   const dogs = uniqBy(
     [...progress.activeDogs, ...preview.activeDogs, ...nearbyDogs.items],
     ({ id }) => id,
@@ -41,7 +40,7 @@ export function useMapViewModel() {
   const selectedDog = dogs.find(({ id }) => id === selectedDogId) ?? null;
   // Otherwise the card would reopen by itself when the dog is shared again.
   if (selectedDogId && !selectedDog) selectDog(null);
-  const cameraControls = useMapCamera({ mode, route, radiusM, selectedPoint: selectedDog });
+  const cameraControls = useMapCamera({ mode, route, radiusM, dogs, selectedPoint: selectedDog });
 
   return {
     ...modeControls,

@@ -8,19 +8,33 @@ import {
 } from '@crosspaws/domain/geo/point';
 import type { Area } from '@crosspaws/domain/geo/tiles';
 import { round } from 'es-toolkit/math';
-import type { MapCamera } from '../../services/map/map-service';
+import type { MapCamera, MapViewport } from '../../services/map/map-service';
 
 /** The width of the world at zoom 0. */
 const WORLD_WIDTH_PT = 512;
 /** Shows the alert radius and the next block or two. */
 const WALKING_ZOOM = 15.4;
+const INNER_RADIUS_RATIO = 0.65;
+const OUTER_RADIUS_RATIO = 1.2;
 const MIN_FIT_MARGIN_M = 160;
 const FIT_MARGIN_RATIO = 0.2;
 
-/** The camera at which `area` is `widthPt` wide. */
-export function getAreaCamera({ center, radiusM }: Area, widthPt: number): MapCamera {
+export function getMetresPerPt({ center, zoom }: MapViewport): number {
   const worldWidthM = 360 * METRES_PER_DEGREE * Math.cos(toRadians(center.lat));
-  const scale = (widthPt / WORLD_WIDTH_PT) * (worldWidthM / (2 * radiusM));
+  return worldWidthM / (WORLD_WIDTH_PT * 2 ** zoom);
+}
+
+/** Shows the inner part of `area`, where markers are less crowded, unless that hides all `dogs`. */
+export function getAreaCamera(
+  { center, radiusM }: Area,
+  dogs: Point[],
+  widthPt: number,
+): MapCamera {
+  const innerRadiusM = radiusM * INNER_RADIUS_RATIO;
+  const hidesAllDogs =
+    dogs.length > 0 && dogs.every((dog) => getDistanceM(center, dog) > innerRadiusM);
+  const widthM = 2 * (hidesAllDogs ? radiusM * OUTER_RADIUS_RATIO : innerRadiusM);
+  const scale = (widthPt * getMetresPerPt({ center, zoom: 0 })) / widthM;
   return { type: 'center', center: toPoint(center), zoom: round(Math.log2(scale), 2) };
 }
 

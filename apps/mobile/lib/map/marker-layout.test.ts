@@ -43,6 +43,14 @@ test("puts an owner's dogs in one marker, the reactive one first", () => {
   ]);
 });
 
+test("keeps only the reactive dog's caption where two would overlap", () => {
+  const dogs = [
+    buildActiveDog('Luna', ORIGIN),
+    buildActiveDog('Rex', buildPoint(0, 100), ['reactive']),
+  ];
+  expect(layOutMarkers(dogs, OPTIONS).map(({ hasCaptions }) => hasCaptions)).toEqual([false, true]);
+});
+
 test('limits the marker count without omitting a distant priority dog', () => {
   const dogs = range(300).map((index) => buildActiveDog(`dog-${index}`, buildPoint(index * 20, 0)));
   const viewport = { center: ORIGIN, zoom: 18 };

@@ -6,6 +6,7 @@ import { groupBy, partition, sortBy, uniq } from 'es-toolkit/array';
 import Supercluster from 'supercluster';
 import { toPosition } from '../../services/map/map-geometry';
 import type { MapViewport } from '../../services/map/map-service';
+import { getMetresPerPt } from './cameras';
 
 /** Mapbox slows down above about 100 marker views; the remainder is left for the other pins. */
 export const MAX_MARKER_COUNT = 70;
@@ -13,6 +14,7 @@ const MAX_PRIORITY_OWNER_COUNT = 30;
 const CLOSEST_DOG_COUNT = 2;
 const CLUSTER_RADIUS_PT = 88;
 const MAX_CLUSTER_ZOOM = 17;
+const MIN_CAPTION_SPACING_PT = 60;
 
 /** One owner's dogs, or a cluster of several owners' dogs. Dogs with a warning come first. */
 export interface DogGroup {
@@ -20,6 +22,8 @@ export interface DogGroup {
   point: Point;
   dogs: ActiveDog[];
   isCluster: boolean;
+  /** False where the names would cover those of a more important marker. */
+  hasCaptions: boolean;
 }
 
 interface LayoutOptions {
@@ -31,7 +35,13 @@ interface LayoutOptions {
 
 function createGroup(dogs: ActiveDog[], point: Point, isCluster: boolean): DogGroup {
   const orderedDogs = partition(dogs, hasWarningTemperament).flat();
-  return { id: dogs[0].ownerId, point: toPoint(point), dogs: orderedDogs, isCluster };
+  return {
+    id: dogs[0].ownerId,
+    point: toPoint(point),
+    dogs: orderedDogs,
+    isCluster,
+    hasCaptions: true,
+  };
 }
 
 function listPriorityOwnerIds(
@@ -73,6 +83,20 @@ function clusterGroups(groups: DogGroup[], zoom: number): DogGroup[] {
   });
 }
 
+/** Of markers that are too close together, one with a warning keeps its captions, or else the first. */
+function hideOverlappingCaptions(groups: DogGroup[], viewport: MapViewport): DogGroup[] {
+  const minSpacingM = MIN_CAPTION_SPACING_PT * getMetresPerPt(viewport);
+  const rankedGroups = partition(groups, ({ dogs }) => dogs.some(hasWarningTemperament)).flat();
+  const captionedGroups: DogGroup[] = [];
+  for (const group of rankedGroups) {
+    const isClear = captionedGroups.every(
+      ({ point }) => getDistanceM(point, group.point) >= minSpacingM,
+    );
+    if (isClear && !group.isCluster) captionedGroups.push(group);
+  }
+  return groups.map((group) => ({ ...group, hasCaptions: captionedGroups.includes(group) }));
+}
+
 /** The markers to draw. Over the limit, those furthest from the viewport's centre are omitted. */
 export function layOutMarkers(dogs: ActiveDog[], options: LayoutOptions): DogGroup[] {
   const { center, zoom } = options.viewport;
@@ -86,5 +110,6 @@ export function layOutMarkers(dogs: ActiveDog[], options: LayoutOptions): DogGro
   const clusters = sortBy(clusterGroups(otherGroups, zoom), [
     ({ point }) => getDistanceM(center, point),
   ]);
-  return [...priorityGroups, ...clusters].slice(0, MAX_MARKER_COUNT);
+  const groups = [...priorityGroups, ...clusters].slice(0, MAX_MARKER_COUNT);
+  return hideOverlappingCaptions(groups, options.viewport);
 }

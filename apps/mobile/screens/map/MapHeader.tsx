@@ -4,6 +4,7 @@ import { LostDogsChip } from '../../components/lost-dogs/LostDogsChip';
 import { LocationPermissionNotice } from '../../components/map/LocationPermissionNotice';
 import { NearbyDogsNotice } from '../../components/presence/NearbyDogsNotice';
 import { RadiusPicker } from '../../components/presence/RadiusPicker';
+import { SharingToggle } from '../../components/presence/SharingToggle';
 import { IconButton } from '../../components/ui/IconButton';
 import { ProximityBanner } from '../../components/walking/ProximityBanner';
 import { RouteErrorNotice } from '../../components/walking/RouteErrorNotice';
@@ -31,7 +32,10 @@ export function MapHeader({ viewModel }: MapHeaderProps) {
         </View>
       )}
       {(mode.name === 'picker' || mode.name === 'preview') && (
-        <IconButton icon="chevron-left" label={t('actions.back')} onPress={goBack} />
+        <View style={styles.chips}>
+          <IconButton icon="chevron-left" label={t('actions.back')} onPress={goBack} />
+          <SharingToggle isFloating />
+        </View>
       )}
       {mode.name === 'walking' ? <WalkStatusNotice /> : <LocationPermissionNotice />}
       {hasTabBar && <NearbyDogsNotice list={nearbyDogs} />}

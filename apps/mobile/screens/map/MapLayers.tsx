@@ -35,7 +35,7 @@ export function MapLayers({ viewModel }: MapLayersProps) {
           opacity={ALERT_AREA_OPACITY}
         />
       )}
-      {!isWalking && !destination && (
+      {viewModel.hasTabBar && (
         <>
           <SavedPlacePins
             center={cameraControls.viewport.center}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StatusBarFade } from '../../components/map/StatusBarFade';
 import { ThemedMap } from '../../components/map/ThemedMap';
 import { DogCardSheet } from '../../components/presence/DogCardSheet';
 import { IconButton } from '../../components/ui/IconButton';
@@ -24,6 +25,8 @@ export function MapScreen() {
   const [panelHeight, setPanelHeight] = useState(0);
   const viewModel = useMapViewModel();
   const { hasTabBar, cameraControls, selectedDog, launcher } = viewModel;
+  // The panel's own margin covers part of the safe area.
+  const bottomInset = hasTabBar ? 0 : Math.max(0, insets.bottom - spacing.sm);
 
   return (
     <View style={styles.screen}>
@@ -40,6 +43,7 @@ export function MapScreen() {
         >
           <MapLayers viewModel={viewModel} />
         </ThemedMap>
+        <StatusBarFade />
       </View>
 
       <View style={[styles.overlay, { paddingTop: insets.top }]}>
@@ -57,7 +61,7 @@ export function MapScreen() {
         </View>
         <View
           onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
-          style={[styles.panel, !hasTabBar && { paddingBottom: insets.bottom }]}
+          style={[styles.panel, { paddingBottom: bottomInset }]}
         >
           <MapPanel viewModel={viewModel} />
         </View>

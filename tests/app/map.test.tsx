@@ -1,0 +1,131 @@
+import { movePoint } from '@crosspaws/domain/geo/point';
+import { presenceCollection } from '@crosspaws/domain/presence/presence';
+import { savedPlaceCollection } from '@crosspaws/domain/saved-places/saved-place';
+import { screen, userEvent } from '@testing-library/react-native';
+import { readDocument } from '../support/admin';
+import { renderApp } from '../support/app/render-app';
+import { enterText, pressButton } from '../support/app/user-actions';
+import { createSavedPlace } from '../support/fixtures/saved-places';
+import { createDog, createOwner } from '../support/owners';
+import { getIsolatedPoint } from '../support/points';
+import { placeDog, startSharing } from '../support/presence';
+
+async function openSharingSheet() {
+  await userEvent.press(
+    await screen.findByRole('switch', { name: 'Share my location', disabled: false }),
+  );
+}
+
+describe('browsing', () => {
+  it('finds a dog 2 km away after widening an empty search', async () => {
+    const position = getIsolatedPoint();
+    await placeDog(movePoint(position, 2000, 0), { name: 'Miso', temperament: ['shy'] });
+    await renderApp({ owner: await createOwner(), position });
+
+    await pressButton('Look within 3 km');
+
+    expect(await screen.findByRole('button', { name: 'Miso, Shy' })).toBeOnTheScreen();
+  });
+
+  it("opens a dog's profile from its card", async () => {
+    const sharer = await createOwner();
+    const dog = await createDog(sharer, {
+      name: 'Miso',
+      temperament: ['shy'],
+      bio: 'Loves puddles',
+    });
+    const position = getIsolatedPoint();
+    await startSharing(sharer, [dog], position);
+    await renderApp({ owner: await createOwner(), position });
+
+    await pressButton('Miso, Shy');
+    await pressButton('View profile');
+
+    expect(await screen.findByText('Loves puddles')).toBeOnTheScreen();
+  });
+
+  it('shows the position once an undetermined permission is granted', async () => {
+    await renderApp({ owner: await createOwner(), locationPermission: 'undetermined' });
+
+    await pressButton('Allow location');
+
+    expect(await screen.findByLabelText('Your position')).toBeOnTheScreen();
+  });
+});
+
+describe('sharing', () => {
+  it("publishes the sheet's choice", async () => {
+    const owner = await createOwner();
+    await createDog(owner, { name: 'Biscuit' });
+    await createDog(owner, { name: 'Luna' });
+    await renderApp({ owner });
+    await openSharingSheet();
+
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Luna' }));
+    await userEvent.press(screen.getByRole('radio', { name: 'Friends only' }));
+    await pressButton('Start sharing');
+
+    await screen.findByText('Biscuit is out');
+    expect(await readDocument(presenceCollection, owner.uid)).toMatchObject({
+      visibility: 'friends',
+      dogs: [{ name: 'Biscuit' }],
+    });
+  });
+
+  it('says "Hidden near home" at home', async () => {
+    const owner = await createOwner();
+    await createDog(owner);
+    await renderApp({ owner, position: owner.home });
+    await openSharingSheet();
+
+    await pressButton('Start sharing');
+
+    expect(await screen.findByText('Hidden near home')).toBeOnTheScreen();
+  });
+});
+
+describe('saved places', () => {
+  it('pins a named place where the map was long-pressed', async () => {
+    const point = getIsolatedPoint();
+    const app = await renderApp({ owner: await createOwner() });
+
+    await app.map.longPress(point);
+    await enterText('Name', ' Beach ');
+    await pressButton('Save');
+
+    await screen.findByRole('button', { name: 'Walk to Beach' });
+    expect(app.map.getMarkers().map((marker) => marker.point)).toContainEqual(
+      expect.objectContaining(point),
+    );
+  });
+
+  it('lists a place renamed offline as waiting', async () => {
+    const owner = await createOwner();
+    await createSavedPlace(owner, { name: 'Beach' });
+    const app = await renderApp({ owner });
+    await app.openScreen('SavedPlaces');
+    await pressButton('Edit Beach');
+    await app.setOnline(false);
+
+    await enterText('Name', 'Playa Ramírez');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Edit Playa Ramírez' })).toHaveTextContent(
+      /Waiting for connection/,
+    );
+  });
+
+  it('deletes a place after confirmation', async () => {
+    const owner = await createOwner();
+    const place = await createSavedPlace(owner, { name: 'Beach' });
+    const app = await renderApp({ owner });
+    await app.openScreen('SavedPlaces');
+    await pressButton('Edit Beach');
+
+    await pressButton('Delete place');
+    await app.dialogs.confirm();
+
+    await screen.findByRole('heading', { name: 'No saved places yet' });
+    expect(await readDocument(savedPlaceCollection, place.id)).toBeUndefined();
+  });
+});

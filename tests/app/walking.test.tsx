@@ -1,0 +1,288 @@
+import { movePoint } from '@crosspaws/domain/geo/point';
+import {
+  getPointAtOffset,
+  getPolylineLengthM,
+  listPolylineMatches,
+} from '@crosspaws/domain/walking/polyline';
+import { AVOIDANCE_RADIUS_M } from '@crosspaws/domain/walking/route';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import { renderApp } from '../support/app/render-app';
+import { runInAct } from '../support/app/run-in-act';
+import { enterText, pressButton } from '../support/app/user-actions';
+import {
+  findEndWalkControl,
+  getLinePoints,
+  previewParkRoute,
+  slideToEndWalk,
+  startFirstWalk,
+  startWalkWithoutDestination,
+} from '../support/app/walk-actions';
+import { createOwner } from '../support/owners';
+import { getIsolatedPoint } from '../support/points';
+import { moveWalker, placeDog } from '../support/presence';
+import { createParkWalker, placeDogBesideRoute } from '../support/walking/park-walker';
+
+const MID_ROUTE = { offsetM: 400, distanceM: 10 };
+
+/** Renders the app outside every region. */
+async function renderIsolatedApp(options?: Parameters<typeof renderApp>[0]) {
+  const position = getIsolatedPoint();
+  const app = await renderApp({ owner: await createOwner(), position, ...options });
+  const destination = { ...movePoint(position, 500, 90), name: 'The pond', parkId: null };
+  const previewDestination = () =>
+    app.openScreen('Tabs', { screen: 'Map', params: { destination } });
+  return { app, position, destination, previewDestination };
+}
+
+describe('before the walk', () => {
+  it('counts the dogs at a park', async () => {
+    const walker = await createParkWalker();
+    await placeDogBesideRoute(walker, { offsetM: walker.route.distanceM - 1, distanceM: 0 }, {});
+    await renderApp(walker);
+
+    await pressButton('Start a walk');
+    await enterText('Search parks and places', 'JOSE ENRIQUE rodó');
+
+    expect(await screen.findByText('1 dog there')).toBeOnTheScreen();
+  });
+
+  it('goes back from the preview to the destinations', async () => {
+    await renderApp(await createParkWalker());
+    await previewParkRoute();
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
+  });
+
+  it("leaves the destinations on Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderIsolatedApp();
+    await pressButton('Start a walk');
+
+    await runInAct(() =>
+      addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
+    );
+
+    expect(await screen.findByRole('button', { name: 'Community' })).toBeVisible();
+  });
+
+  it('walks the accepted detour around a reactive dog', async () => {
+    const walker = await createParkWalker();
+    const rex = await placeDogBesideRoute(walker, MID_ROUTE, {
+      name: 'Rex',
+      temperament: ['reactive'],
+    });
+    const app = await renderApp(walker);
+    await previewParkRoute();
+
+    await pressButton(/^Avoid Rex \+\d+ min$/);
+    await startFirstWalk();
+
+    const points = getLinePoints(app, 'route-remaining');
+    expect(getPolylineLengthM(points)).toBeGreaterThan(walker.route.distanceM);
+    expect(listPolylineMatches(points, rex, { radiusM: AVOIDANCE_RADIUS_M - 1 })).toEqual([]);
+  });
+
+  it('names a dog that no detour avoids', async () => {
+    const walker = await createParkWalker();
+    await placeDogBesideRoute(
+      walker,
+      { offsetM: 60, distanceM: 0 },
+      { name: 'Rex', temperament: ['reactive'] },
+    );
+    await renderApp(walker);
+
+    await previewParkRoute();
+
+    expect(await screen.findByText('No way around Rex from here.')).toBeOnTheScreen();
+  });
+
+  it('warns offline that the route cannot be loaded', async () => {
+    const { app, previewDestination } = await renderIsolatedApp();
+    await app.setOnline(false);
+
+    await previewDestination();
+
+    expect(await screen.findByText("The route can't be loaded")).toBeOnTheScreen();
+    expect(app.map.getLines()).toEqual([]);
+  });
+
+  it('explains only the first walk', async () => {
+    await renderIsolatedApp();
+    await startWalkWithoutDestination();
+    await slideToEndWalk();
+    await pressButton('Done');
+
+    await pressButton('Start a walk');
+    await pressButton(/Just walk/);
+
+    expect(await findEndWalkControl()).toBeOnTheScreen();
+  });
+
+  it('says that a locked phone will not alert when notifications are denied', async () => {
+    await renderIsolatedApp({ notificationPermission: 'denied' });
+
+    await startWalkWithoutDestination();
+
+    expect(await screen.findByText(/A locked phone won't alert you/)).toBeOnTheScreen();
+  });
+});
+
+describe('during the walk', () => {
+  it('detours around a dog that the user marks', async () => {
+    const walker = await createParkWalker();
+    const miso = await placeDogBesideRoute(walker, MID_ROUTE, {
+      name: 'Miso',
+      temperament: ['friendly'],
+    });
+    const app = await renderApp(walker);
+    await previewParkRoute();
+    await startFirstWalk();
+
+    await pressButton(/^Miso, Friendly, \d min/);
+    await userEvent.press(await screen.findByRole('switch', { name: 'Avoid Miso' }));
+    await pressButton(/^Avoid Miso \+\d+ min$/);
+
+    const points = getLinePoints(app, 'route-remaining');
+    expect(getPolylineLengthM(points)).toBeGreaterThan(walker.route.distanceM);
+    expect(listPolylineMatches(points, miso, { radiusM: AVOIDANCE_RADIUS_M - 1 })).toEqual([]);
+  });
+
+  it('draws the walked part as its own line', async () => {
+    const walker = await createParkWalker();
+    const app = await renderApp(walker);
+    await previewParkRoute();
+    await startFirstWalk();
+
+    for (const offsetM of [20, 40, 60, 80]) {
+      await moveWalker(app, getPointAtOffset(walker.route.polyline, offsetM));
+    }
+
+    const walkedPoints = getLinePoints(app, 'route-walked');
+    expect(getPolylineLengthM(walkedPoints)).toBeGreaterThan(50);
+    expect(walkedPoints.at(-1)).toEqual(getLinePoints(app, 'route-remaining')[0]);
+  });
+
+  it('hides the tab bar', async () => {
+    await renderIsolatedApp();
+
+    await startWalkWithoutDestination();
+
+    expect(screen.queryByRole('button', { name: 'Community' })).toBeNull();
+  });
+
+  it('suspends the camera after a pan', async () => {
+    const { app } = await renderIsolatedApp();
+    await startWalkWithoutDestination();
+
+    await app.map.startGesture();
+
+    expect(app.map.getCamera()).toBeNull();
+  });
+
+  it('follows the walker again after "Centre the map"', async () => {
+    const { app, position } = await renderIsolatedApp();
+    await startWalkWithoutDestination();
+    await app.map.startGesture();
+    const center = movePoint(position, 200, 90);
+
+    await pressButton('Centre the map');
+    await moveWalker(app, { ...center, headingDeg: 90 });
+
+    expect(app.map.getCamera()).toMatchObject({ center, headingDeg: 90 });
+  });
+
+  it('points to a destination outside every region', async () => {
+    const { previewDestination } = await renderIsolatedApp();
+    await previewDestination();
+
+    await startFirstWalk('Start without a route');
+
+    expect(screen.getByText(/Routes aren't available here/)).toBeOnTheScreen();
+    expect(screen.getByText('500 m east of you')).toBeOnTheScreen();
+  });
+
+  it('announces the arrival', async () => {
+    const { app, destination, previewDestination } = await renderIsolatedApp();
+    await previewDestination();
+    await startFirstWalk('Start without a route');
+
+    await moveWalker(app, destination);
+
+    expect(await screen.findByText("You've arrived at The pond")).toBeOnTheScreen();
+  });
+
+  it('says offline that the dog list is out of date', async () => {
+    const { app } = await renderIsolatedApp();
+    await startWalkWithoutDestination();
+
+    await app.setOnline(false);
+
+    expect(await screen.findByText(/This list is out of date/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['denied', 'Location access was turned off'],
+    ['approximate', 'Your location is only approximate'],
+  ] as const)('reports a permission that becomes %s', async (permission, title) => {
+    const { app } = await renderIsolatedApp();
+    await startWalkWithoutDestination();
+    await app.setAppState('background');
+
+    app.location.setPermission(permission);
+    await app.setAppState('active');
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  });
+
+  it('keeps the sharing toggle in the minimised panel', async () => {
+    await renderIsolatedApp();
+    await startWalkWithoutDestination();
+
+    await pressButton('Minimise panel');
+
+    expect(screen.queryByRole('button', { name: 'End walk' })).toBeNull();
+    expect(screen.getByRole('switch', { name: 'Share my location' })).toBeOnTheScreen();
+  });
+
+  it('keeps its alert cooldowns when it takes a new destination', async () => {
+    const { app, position, previewDestination } = await renderIsolatedApp();
+    await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
+    await startWalkWithoutDestination();
+    await screen.findByText('Rex is close');
+
+    await previewDestination();
+    await pressButton('Go here instead');
+    await findEndWalkControl();
+    await moveWalker(app, position);
+
+    expect(screen.getByText('The pond')).toBeOnTheScreen();
+    expect(app.services.system.playWarningVibration).toHaveBeenCalledTimes(1);
+  });
+
+  it('ends with a summary of the dogs crossed', async () => {
+    const { app, position } = await renderIsolatedApp();
+    await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
+    await startWalkWithoutDestination();
+    await screen.findByText('Rex is close');
+
+    await slideToEndWalk();
+
+    expect(await screen.findByText('Dog crossed')).toBeOnTheScreen();
+    await waitFor(() => expect(app.location.isTracking()).toBe(false));
+  });
+
+  it('resumes on its route after a restart', async () => {
+    const app = await renderApp(await createParkWalker());
+    await previewParkRoute();
+    await startFirstWalk();
+    const routeEnd = getLinePoints(app, 'route-remaining').at(-1);
+
+    await app.restartApp();
+
+    await findEndWalkControl();
+    expect(getLinePoints(app, 'route-remaining')).toContainEqual(routeEnd);
+  });
+});

@@ -1,0 +1,37 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { PARK_NAME } from '../walking/park-walker';
+import type { TestApp } from './render-app';
+import { enterText, pressButton } from './user-actions';
+
+export function getLinePoints({ map }: TestApp, id: 'route-walked' | 'route-remaining') {
+  return map.getLines().find((line) => line.id === id)?.points ?? [];
+}
+
+export async function previewParkRoute(): Promise<void> {
+  await pressButton('Start a walk');
+  await enterText('Search parks and places', 'jose enrique');
+  await pressButton(new RegExp(PARK_NAME));
+  await screen.findByText(/ · arrive /);
+}
+
+export function findEndWalkControl() {
+  return screen.findByRole('button', { name: 'End walk' });
+}
+
+/** Presses `buttonName`, then continues past the explanation of the first walk. */
+export async function startFirstWalk(buttonName: string | RegExp = 'Start'): Promise<void> {
+  await pressButton(buttonName);
+  await pressButton('Continue');
+  await findEndWalkControl();
+}
+
+export async function startWalkWithoutDestination(): Promise<void> {
+  await pressButton('Start a walk');
+  await startFirstWalk(/Just walk/);
+}
+
+export async function slideToEndWalk(): Promise<void> {
+  await fireEventAsync(await findEndWalkControl(), 'accessibilityAction', {
+    nativeEvent: { actionName: 'activate' },
+  });
+}
