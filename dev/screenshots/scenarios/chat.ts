@@ -1,0 +1,100 @@
+import { getButton, getField } from '../../../tests/support/browser/locators';
+import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
+import type { Scenario, ScenarioContext } from '../scenario';
+
+function waitForText({ page }: ScenarioContext, text: string): Promise<void> {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+async function openThread(
+  context: ScenarioContext,
+  conversationId: string,
+  expectedText: string,
+): Promise<void> {
+  await openScreen(context.page, 'Conversation', { conversationId });
+  await waitForText(context, expectedText);
+}
+
+/** The page closes offline, so the message never changes the seed. */
+async function composeOffline(context: ScenarioContext, text: string): Promise<void> {
+  const { page, t } = context;
+  await setOnline(page, false);
+  await getField(page, t('chat:composer.placeholder')).fill(text);
+  await getButton(page, t('actions.send')).click();
+  await waitForText(context, t('status.waitingForConnection'));
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'threads',
+    email: 'ana@example.com',
+    async run(context) {
+      const { page, t, captureScreen } = context;
+      await openScreen(page, 'Tabs', { screen: 'Chats' });
+      await waitForText(context, 'Hernán Cabrera');
+      await captureScreen('list');
+
+      await openThread(context, 'walk_rodo-sunset', 'Otto is ready');
+      await captureScreen('group');
+
+      await page.getByText('Otto is ready').click();
+      await getButton(page, t('moderation:report.action')).waitFor();
+      await captureScreen('message-menu');
+      await getButton(page, t('actions.cancel')).click();
+
+      await openThread(context, 'ana_pablo', t('chat:thread.blocked'));
+      await captureScreen('blocked');
+
+      await openThread(context, 'ana_deleted', t('chat:thread.deletedMessage'));
+      await captureScreen('deleted-account');
+
+      await openThread(context, 'ana_elena', 'Someone is already waiting');
+      await captureScreen('direct');
+
+      await getButton(page, t('chat:message.otherPhoto', { name: 'Elena Rodríguez' })).click();
+      await getButton(page, t('actions.close')).waitFor();
+      await captureScreen('photo');
+      await getButton(page, t('actions.close')).click();
+
+      await composeOffline(context, 'See you at the north gate');
+      await captureScreen('offline');
+    },
+  },
+  {
+    name: 'first-message',
+    email: 'carla@example.com',
+    async run(context) {
+      const { page, t, captureScreen } = context;
+      await openScreen(page, 'Tabs', { screen: 'Chats' });
+      await waitForText(context, t('chat:list.emptyTitle'));
+      await captureScreen('list-empty');
+
+      await openThread(context, 'walk_rodo-sunset', t('chat:thread.nonMemberTitle'));
+      await captureScreen('non-member');
+
+      await openThread(context, 'carla_diego', t('chat:thread.emptyTitle'));
+      await waitForText(context, 'Diego Fernández');
+      await captureScreen('thread-empty');
+
+      await composeOffline(context, 'Hi! Is Mochi good with puppies?');
+      await getButton(page, t('actions.back')).click();
+      await page.getByRole('heading', { name: t('chat:title') }).waitFor();
+      await captureScreen('list-offline');
+    },
+  },
+  {
+    name: 'failed-message',
+    email: 'carla@example.com',
+    async run(context) {
+      const { page, t, captureScreen } = context;
+      await openScreen(page, 'Tabs', { screen: 'Chats' });
+      await waitForText(context, t('chat:list.emptyTitle'));
+      await setOnline(page, false);
+      await openScreen(page, 'Conversation', { conversationId: 'carla_deleted' });
+      await composeOffline(context, 'Are you still walking on Sundays?');
+      await setOnline(page, true);
+      await getButton(page, t('offline:outbox.discard')).waitFor();
+      await captureScreen('failed');
+    },
+  },
+];

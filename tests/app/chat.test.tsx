@@ -1,0 +1,234 @@
+import { profileCollection } from '@crosspaws/domain/account/profile';
+import { getPairId } from '@crosspaws/domain/core/fields';
+import { chatUserData } from '@crosspaws/functions/chat/user-data';
+import { getCollection } from '@crosspaws/functions/core/firestore';
+import { getBlockRef } from '@crosspaws/functions/moderation/block-queries';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getAdminDb } from '../support/admin';
+import { composeText, openDirectThread } from '../support/app/chat-actions';
+import { renderApp } from '../support/app/render-app';
+import { enterText, pressButton } from '../support/app/user-actions';
+import {
+  listMessages,
+  markRead,
+  sendPhoto,
+  sendText,
+  writeWalkChat,
+} from '../support/fixtures/chat';
+import { createId } from '../support/ids';
+import { createBlock, createOwner, type TestOwner } from '../support/owners';
+import { createTestContext } from '../support/server-context';
+
+let ana: TestOwner;
+let bruno: TestOwner;
+let conversationId: string;
+
+async function openChats() {
+  const app = await renderApp({ owner: ana });
+  await app.openScreen('Tabs', { screen: 'Chats' });
+  return app;
+}
+
+async function openWalkChat(chatId: string) {
+  const app = await renderApp({ owner: ana });
+  await app.openScreen('Conversation', { conversationId: chatId });
+}
+
+/** Bruno blocks Ana while her message is in the outbox. */
+async function composeRejectedMessage() {
+  const app = await openDirectThread(ana, bruno);
+  await app.setOnline(false);
+  await composeText('Hello');
+  await createBlock(bruno, ana);
+  await app.setOnline(true);
+  await screen.findByText("Not sent. You can't contact this owner.");
+  return app;
+}
+
+beforeEach(async () => {
+  [ana, bruno] = await Promise.all([createOwner(), createOwner({ displayName: 'Bruno' })]);
+  conversationId = getPairId(ana.uid, bruno.uid);
+});
+
+describe('the chat list', () => {
+  it('clears the tab badge once the unread conversation was opened', async () => {
+    await sendText(bruno, conversationId, 'Park?');
+    await openChats();
+    await screen.findByLabelText('Chats, 1 unread chat');
+
+    await pressButton(/Park\?/);
+    await waitFor(async () =>
+      expect(await listMessages(conversationId)).toMatchObject([{ readBy: [ana.uid] }]),
+    );
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Chats')).toBeOnTheScreen();
+  });
+
+  it('lists a new conversation whose first message was written offline', async () => {
+    const app = await openChats();
+    await screen.findByText('No chats yet');
+    await app.setOnline(false);
+    await app.openScreen('Conversation', { conversationId });
+
+    await composeText('Hello');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /You: Hello/ })).toHaveTextContent(
+      /Waiting for connection/,
+    );
+  });
+
+  it('opens a recent thread after a cold start offline', async () => {
+    await sendText(bruno, conversationId, 'Park?');
+    await sendText(ana, conversationId, 'Yes');
+    const app = await openChats();
+    await waitFor(async () =>
+      expect(await AsyncStorage.getAllKeys()).toContainEqual(expect.stringContaining('messages/')),
+    );
+    await app.setOnline(false);
+
+    await app.restartApp();
+    await app.openScreen('Tabs', { screen: 'Chats' });
+    await pressButton(/You: Yes/);
+
+    expect(await screen.findByText('Park?')).toBeOnTheScreen();
+  });
+});
+
+describe('a direct thread', () => {
+  it('shows "Read" once the recipient has read the last message', async () => {
+    await openDirectThread(ana, bruno);
+    await composeText('Hello');
+    await screen.findByText('Sent');
+
+    await markRead(bruno, conversationId, 1);
+
+    expect(await screen.findByText('Read')).toBeOnTheScreen();
+  });
+
+  it('queues one read receipt however often it is opened offline', async () => {
+    const app = await openDirectThread(ana, bruno);
+    await app.setAppState('background');
+    await sendText(bruno, conversationId, 'Park?');
+    await screen.findByText('Park?');
+    await app.setOnline(false);
+
+    await app.setAppState('active');
+    await pressButton('Back');
+    await app.openScreen('Conversation', { conversationId });
+    await screen.findByText('Park?');
+    await app.openScreen('Outbox');
+
+    expect(await screen.findAllByText('Mark a chat as read')).toHaveLength(1);
+  });
+
+  it('opens a photo full screen', async () => {
+    await sendPhoto(bruno, conversationId);
+    await openDirectThread(ana, bruno);
+
+    await pressButton('Photo from Bruno');
+
+    expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
+  });
+
+  it('opens the report form from a received message', async () => {
+    await sendText(bruno, conversationId, 'Send me money');
+    await openDirectThread(ana, bruno);
+
+    await pressButton('Bruno: Send me money');
+    await pressButton('Report');
+
+    expect(await screen.findByRole('radio', { name: /scam/i })).toBeOnTheScreen();
+  });
+
+  it('keeps the draft after leaving the thread', async () => {
+    const app = await openDirectThread(ana, bruno);
+    await enterText('Message', 'Half a thought');
+
+    await pressButton('Back');
+    await app.openScreen('Conversation', { conversationId });
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
+  });
+
+  it('keeps the draft when storage is full', async () => {
+    const app = await openDirectThread(ana, bruno);
+
+    await jest.mocked(AsyncStorage.setItem).withImplementation(
+      () => Promise.reject(new Error('SQLITE_FULL')),
+      async () => {
+        await composeText('Hello');
+        await waitFor(() => expect(app.dialogs.messages).toHaveLength(1));
+      },
+    );
+
+    expect(await screen.findByDisplayValue('Hello')).toBeOnTheScreen();
+  });
+
+  it('sends a failed message on retry', async () => {
+    await composeRejectedMessage();
+    await getBlockRef(getAdminDb(), bruno.uid, ana.uid).delete();
+
+    await pressButton('Try again');
+
+    await screen.findByText('Sent');
+    expect(await listMessages(conversationId)).toMatchObject([{ text: 'Hello' }]);
+  });
+
+  it('discards a failed message', async () => {
+    const app = await composeRejectedMessage();
+
+    await pressButton('Discard');
+    await app.dialogs.confirm();
+
+    await waitFor(() => expect(screen.queryByText('Hello')).not.toBeOnTheScreen());
+  });
+
+  it('has no composer for a blocked pair', async () => {
+    await createBlock(bruno, ana);
+
+    await openDirectThread(ana, bruno);
+
+    await screen.findByText("You can't message this owner.");
+    expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
+  });
+
+  it('says when the other account was deleted', async () => {
+    await sendText(bruno, conversationId, 'Park?');
+    await openDirectThread(ana, bruno);
+
+    await getCollection(getAdminDb(), profileCollection).doc(bruno.uid).delete();
+    await chatUserData.deleteData(createTestContext(), bruno.uid);
+
+    expect(
+      await screen.findByRole('heading', { name: 'This account was deleted' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("a walk's thread", () => {
+  it('appears when the user becomes a member', async () => {
+    const walkId = createId();
+    const chatId = await writeWalkChat([bruno], walkId);
+    await sendText(bruno, chatId, 'By the lake');
+    await openWalkChat(chatId);
+    await screen.findByText("You're not on this walk");
+
+    await writeWalkChat([bruno, ana], walkId);
+
+    expect(await screen.findByLabelText('Bruno: By the lake')).toBeOnTheScreen();
+  });
+
+  it("hides a blocked member's messages", async () => {
+    const chatId = await writeWalkChat([bruno, ana]);
+    await sendText(bruno, chatId, 'By the lake');
+    await openWalkChat(chatId);
+    await screen.findByText('By the lake');
+
+    await createBlock(ana, bruno);
+
+    await waitFor(() => expect(screen.queryByText('By the lake')).not.toBeOnTheScreen());
+  });
+});

@@ -1,0 +1,161 @@
+import { conversationCollection } from '@crosspaws/domain/chat/conversation';
+import { messageCollection } from '@crosspaws/domain/chat/message';
+import { getPairId } from '@crosspaws/domain/core/fields';
+import {
+  removeConversation,
+  writeDirectConversation,
+} from '@crosspaws/functions/chat/conversation-writes';
+import { removeMessage } from '@crosspaws/functions/chat/remove-messages';
+import { chatUserData } from '@crosspaws/functions/chat/user-data';
+import { getAdminDb, readDocument } from '../../support/admin';
+import {
+  createChatData,
+  listMessages,
+  readConversation,
+  sendPhoto,
+  sendText,
+  writeWalkChat,
+} from '../../support/fixtures/chat';
+import { createId } from '../../support/ids';
+import { createOwner, type TestOwner } from '../../support/owners';
+import { createTestContext } from '../../support/server-context';
+
+let ana: TestOwner;
+let bruno: TestOwner;
+let pairId: string;
+
+function openDirectConversation(): Promise<void> {
+  return getAdminDb().runTransaction(async (transaction) => {
+    writeDirectConversation(createTestContext(), transaction, ana.uid, bruno.uid);
+  });
+}
+
+async function listChatDocumentsWith(uid: string): Promise<unknown[]> {
+  const snapshots = await Promise.all(
+    [conversationCollection, messageCollection].map(({ path }) =>
+      getAdminDb().collection(path).get(),
+    ),
+  );
+  const documents = snapshots.flatMap(({ docs }) => docs.map((snapshot) => snapshot.data()));
+  return documents.filter((document) => JSON.stringify(document).includes(uid));
+}
+
+beforeEach(async () => {
+  [ana, bruno] = await Promise.all([createOwner(), createOwner()]);
+  pairId = getPairId(ana.uid, bruno.uid);
+});
+
+describe('conversation writers', () => {
+  it('creates a valid direct conversation with no message', async () => {
+    await openDirectConversation();
+
+    expect(conversationCollection.schema.parse(await readConversation(pairId))).toMatchObject({
+      memberIds: [ana.uid, bruno.uid].sort(),
+      lastSequence: 0,
+    });
+  });
+
+  it('keeps the state of an existing direct conversation', async () => {
+    await sendText(ana, pairId, 'Hello');
+    const expected = await readConversation(pairId);
+
+    await openDirectConversation();
+
+    expect(await readConversation(pairId)).toEqual({ ...expected, updatedAt: expect.any(Number) });
+  });
+
+  it("adds a walk's new member with nothing unread", async () => {
+    const walkId = createId();
+    const chatId = await writeWalkChat([ana], walkId);
+    await sendText(ana, chatId, 'Hello');
+    const previous = await readConversation(chatId);
+
+    await writeWalkChat([ana, bruno], walkId);
+
+    expect(await readConversation(chatId)).toEqual({
+      ...previous,
+      memberIds: [ana.uid, bruno.uid],
+      readStates: { ...previous.readStates, [bruno.uid]: { sequence: 0, unreadCount: 0 } },
+    });
+  });
+});
+
+describe('removeMessage', () => {
+  it('restores the previous message as the preview', async () => {
+    await sendText(ana, pairId, 'Kept');
+
+    await removeMessage(createTestContext(), await sendText(ana, pairId, 'Removed'));
+
+    expect((await readConversation(pairId)).lastMessage?.text).toBe('Kept');
+  });
+
+  it('lowers the unread count once when it runs twice', async () => {
+    await sendText(ana, pairId, 'Kept');
+    const messageId = await sendText(ana, pairId, 'Removed');
+
+    await removeMessage(createTestContext(), messageId);
+    await removeMessage(createTestContext(), messageId);
+
+    expect((await readConversation(pairId)).readStates[bruno.uid].unreadCount).toBe(1);
+  });
+});
+
+describe('removeConversation', () => {
+  it('deletes the photos', async () => {
+    const photoUrl = await sendPhoto(bruno, pairId);
+
+    await removeConversation(createTestContext(), pairId);
+
+    expect((await fetch(photoUrl)).status).toBe(404);
+  });
+
+  it('leaves an absent conversation absent', async () => {
+    await removeConversation(createTestContext(), pairId);
+
+    expect(await readDocument(conversationCollection, pairId)).toBeUndefined();
+  });
+});
+
+describe('chatUserData', () => {
+  it("exports only the user's own messages", async () => {
+    await createChatData(ana, bruno);
+
+    const { messages } = await chatUserData.exportData(createTestContext(), ana.uid);
+
+    expect(messages).toMatchObject(Array(3).fill({ senderId: ana.uid }));
+  });
+
+  it('leaves the uid in no document', async () => {
+    await createChatData(ana, bruno);
+
+    await chatUserData.deleteData(createTestContext(), ana.uid);
+
+    expect(await listChatDocumentsWith(ana.uid)).toEqual([]);
+  });
+
+  it('completes an interrupted deletion', async () => {
+    await createChatData(ana, bruno);
+    const context = createTestContext();
+    const mediaStorage = {
+      ...context.mediaStorage,
+      remove: () => Promise.reject(new Error('Timeout')),
+    };
+    await expect(chatUserData.deleteData({ ...context, mediaStorage }, ana.uid)).rejects.toThrow(
+      'Timeout',
+    );
+
+    await chatUserData.deleteData(context, ana.uid);
+
+    expect(await listChatDocumentsWith(ana.uid)).toEqual([]);
+  });
+
+  it("keeps the other members' messages in a walk's chat", async () => {
+    const chatId = await writeWalkChat([bruno, ana]);
+    await sendText(bruno, chatId, 'Kept');
+    await sendText(ana, chatId, 'Removed');
+
+    await chatUserData.deleteData(createTestContext(), ana.uid);
+
+    expect(await listMessages(chatId)).toMatchObject([{ text: 'Kept' }]);
+  });
+});

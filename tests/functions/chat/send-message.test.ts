@@ -1,0 +1,178 @@
+import { profileCollection } from '@crosspaws/domain/account/profile';
+import { MAX_MESSAGE_LENGTH, sendMessageContract } from '@crosspaws/domain/chat/message';
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { getPairId } from '@crosspaws/domain/core/fields';
+import { notificationCollection } from '@crosspaws/domain/notifications/notification';
+import { sendMessage } from '@crosspaws/functions/chat/send-message';
+import { getCollection, listData } from '@crosspaws/functions/core/firestore';
+import { getAdminDb } from '../../support/admin';
+import { uploadTestPhoto } from '../../support/dev-server';
+import {
+  listMessages,
+  readConversation,
+  sendPhoto,
+  sendText,
+  writeWalkChat,
+} from '../../support/fixtures/chat';
+import { createId } from '../../support/ids';
+import { createBlock, createOwner, type TestOwner } from '../../support/owners';
+import { createCallerContext } from '../../support/server-context';
+import { waitUntil } from '../../support/wait-until';
+
+let ana: TestOwner;
+let bruno: TestOwner;
+let conversationId: string;
+
+function buildInput(overrides?: Partial<InputOf<typeof sendMessageContract>>) {
+  return { id: createId(), conversationId, text: 'Hello', photoUrl: null, ...overrides };
+}
+
+function waitForNotification(recipient: TestOwner, expected: object) {
+  const query = getCollection(getAdminDb(), notificationCollection).where(
+    'recipientId',
+    '==',
+    recipient.uid,
+  );
+  return waitUntil(async () => expect(listData(await query.get())).toMatchObject([expected]));
+}
+
+beforeEach(async () => {
+  [ana, bruno] = await Promise.all([createOwner(), createOwner()]);
+  conversationId = getPairId(ana.uid, bruno.uid);
+});
+
+describe('sendMessage in a direct conversation', () => {
+  it('stores the trimmed text under the caller', async () => {
+    await ana.call(sendMessageContract, buildInput({ text: '  ¡Hola! 🐕\n' }));
+
+    expect(await listMessages(conversationId)).toMatchObject([
+      { senderId: ana.uid, text: '¡Hola! 🐕', sequence: 1, readBy: [] },
+    ]);
+  });
+
+  it('creates the conversation with the first message unread for the recipient', async () => {
+    await sendText(ana, conversationId, 'Hello');
+
+    expect(await readConversation(conversationId)).toMatchObject({
+      lastMessage: { senderId: ana.uid, text: 'Hello' },
+      readStates: { [ana.uid]: { unreadCount: 0 }, [bruno.uid]: { unreadCount: 1 } },
+    });
+  });
+
+  it('puts two simultaneous first messages in one conversation', async () => {
+    await Promise.all([sendText(ana, conversationId, 'Hi'), sendText(bruno, conversationId, 'Hi')]);
+
+    expect(await listMessages(conversationId)).toMatchObject([{ sequence: 1 }, { sequence: 2 }]);
+  });
+
+  it('counts a retried message once', async () => {
+    const input = buildInput();
+    await ana.call(sendMessageContract, input);
+
+    await ana.call(sendMessageContract, input);
+
+    expect(await readConversation(conversationId)).toMatchObject({
+      lastSequence: 1,
+      readStates: { [bruno.uid]: { unreadCount: 1 } },
+    });
+  });
+
+  it('accepts the retry of a committed message after a block', async () => {
+    const input = buildInput();
+    await ana.call(sendMessageContract, input);
+    await createBlock(bruno, ana);
+
+    await expect(ana.call(sendMessageContract, input)).resolves.toBeUndefined();
+  });
+
+  it('never dates a message before its predecessor', async () => {
+    await sendMessage(createCallerContext(ana.uid, { now: 2000 }), buildInput());
+
+    await sendMessage(createCallerContext(bruno.uid, { now: 1000 }), buildInput());
+
+    expect(await listMessages(conversationId)).toMatchObject([{ sentAt: 2000 }, { sentAt: 2000 }]);
+  });
+
+  it('notifies the recipient', async () => {
+    await sendText(ana, conversationId, 'Hello');
+
+    await waitForNotification(bruno, {
+      type: 'direct-message',
+      params: { text: 'Hello' },
+      target: { type: 'conversation', id: conversationId },
+    });
+  });
+
+  it.each([
+    ['blank', '  '],
+    ['oversized', 'a'.repeat(MAX_MESSAGE_LENGTH + 1)],
+  ])('rejects %s text', async (_description, text) => {
+    await expect(ana.call(sendMessageContract, buildInput({ text }))).rejects.toMatchObject({
+      code: 'invalid-input',
+    });
+  });
+
+  it("rejects the id of another owner's message", async () => {
+    const id = await sendText(bruno, conversationId, 'Hello');
+
+    await expect(ana.call(sendMessageContract, buildInput({ id }))).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  it("rejects another owner's photo", async () => {
+    const photoUrl = await uploadTestPhoto(bruno);
+
+    await expect(ana.call(sendMessageContract, buildInput({ photoUrl }))).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  it('rejects a caller outside the pair', async () => {
+    await expect(sendText(await createOwner(), conversationId, 'Hello')).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  it('rejects a blocked pair in both directions', async () => {
+    await createBlock(ana, bruno);
+
+    await expect(sendText(ana, conversationId, 'Hi')).rejects.toMatchObject({ code: 'blocked' });
+    await expect(sendText(bruno, conversationId, 'Hi')).rejects.toMatchObject({ code: 'blocked' });
+  });
+
+  it('rejects a deleted recipient', async () => {
+    await getCollection(getAdminDb(), profileCollection).doc(bruno.uid).delete();
+
+    await expect(sendText(ana, conversationId, 'Hi')).rejects.toMatchObject({ code: 'not-found' });
+  });
+});
+
+describe("sendMessage in a walk's chat", () => {
+  it('notifies the other members with the place name', async () => {
+    await sendPhoto(ana, await writeWalkChat([ana, bruno]));
+
+    await waitForNotification(bruno, { type: 'group-photo', params: { placeName: 'Parque Rodó' } });
+  });
+
+  it('rejects a member who left', async () => {
+    const walkId = createId();
+    await writeWalkChat([ana, bruno], walkId);
+    const chatId = await writeWalkChat([ana], walkId);
+
+    await expect(sendText(bruno, chatId, 'Hi')).rejects.toMatchObject({ code: 'forbidden' });
+  });
+
+  it('adds no unread message for a member who blocked the sender', async () => {
+    const host = await createOwner();
+    const chatId = await writeWalkChat([host, ana, bruno]);
+    await createBlock(bruno, ana);
+
+    await sendText(ana, chatId, 'Hello');
+
+    expect((await readConversation(chatId)).readStates).toMatchObject({
+      [host.uid]: { unreadCount: 1 },
+      [bruno.uid]: { unreadCount: 0 },
+    });
+  });
+});

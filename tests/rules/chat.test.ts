@@ -1,0 +1,123 @@
+import { buildDirectConversation } from '@crosspaws/domain/chat/conversation';
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+  type Firestore,
+} from 'firebase/firestore';
+import { setUpRulesEnvironment } from '../support/rules';
+
+const CONVERSATION = buildDirectConversation('ana', 'bruno', 1);
+const MESSAGE = {
+  id: 'hello',
+  conversationId: 'ana_bruno',
+  senderId: 'ana',
+  text: 'Hello',
+  readBy: [],
+};
+
+const rules = setUpRulesEnvironment();
+
+function listConversations(db: Firestore, memberId: string) {
+  return getDocs(
+    query(collection(db, 'conversations'), where('memberIds', 'array-contains', memberId)),
+  );
+}
+
+function listMessages(db: Firestore, conversationId: string) {
+  return getDocs(query(collection(db, 'messages'), where('conversationId', '==', conversationId)));
+}
+
+beforeAll(async () => {
+  await rules.seedDocument('conversations/ana_bruno', CONVERSATION);
+  await rules.seedDocument('conversations/walk_left', {
+    ...CONVERSATION,
+    id: 'walk_left',
+    memberIds: ['bruno'],
+  });
+  await rules.seedDocument('messages/hello', MESSAGE);
+});
+
+describe.each(['conversations/ana_bruno', 'messages/hello'])('%s', (path) => {
+  it.each(['ana', 'bruno'])('is readable by the member %s', async (uid) => {
+    await assertSucceeds(getDoc(doc(rules.getDb(uid), path)));
+  });
+
+  it('is not readable by a stranger', async () => {
+    await assertFails(getDoc(doc(rules.getDb('stranger'), path)));
+  });
+
+  it('is not readable signed out', async () => {
+    await assertFails(getDoc(doc(rules.getSignedOutDb(), path)));
+  });
+
+  it('cannot be deleted by a member', async () => {
+    await assertFails(deleteDoc(doc(rules.getDb('ana'), path)));
+  });
+});
+
+describe('conversations', () => {
+  it('lets a user list their own', async () => {
+    await assertSucceeds(listConversations(rules.getDb('ana'), 'ana'));
+  });
+
+  it("denies listing another user's", async () => {
+    await assertFails(listConversations(rules.getDb('stranger'), 'ana'));
+  });
+
+  it('does not reveal that two other users have none', async () => {
+    await assertFails(getDoc(doc(rules.getDb('stranger'), 'conversations/ana_carla')));
+  });
+
+  it('denies a client creation', async () => {
+    await assertFails(
+      setDoc(
+        doc(rules.getDb('ana'), 'conversations/ana_carla'),
+        buildDirectConversation('ana', 'carla', 1),
+      ),
+    );
+  });
+
+  it.each(['ana', 'stranger'])('denies %s a change of members', async (uid) => {
+    await assertFails(
+      updateDoc(doc(rules.getDb(uid), 'conversations/ana_bruno'), {
+        memberIds: ['ana', 'bruno', 'stranger'],
+      }),
+    );
+  });
+});
+
+describe('messages', () => {
+  it('lets a member list a thread', async () => {
+    await assertSucceeds(listMessages(rules.getDb('bruno'), 'ana_bruno'));
+  });
+
+  it('denies a stranger the thread', async () => {
+    await assertFails(listMessages(rules.getDb('stranger'), 'ana_bruno'));
+  });
+
+  it('denies a former member the thread', async () => {
+    await assertFails(listMessages(rules.getDb('ana'), 'walk_left'));
+  });
+
+  it('denies a query across conversations', async () => {
+    await assertFails(getDocs(collection(rules.getDb('ana'), 'messages')));
+  });
+
+  it('denies a client creation', async () => {
+    await assertFails(setDoc(doc(rules.getDb('ana'), 'messages/new'), { ...MESSAGE, id: 'new' }));
+  });
+
+  it('denies a client change of readBy', async () => {
+    await assertFails(
+      updateDoc(doc(rules.getDb('bruno'), 'messages/hello'), { readBy: ['bruno'] }),
+    );
+  });
+});
