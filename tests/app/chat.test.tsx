@@ -1,10 +1,12 @@
 import { profileCollection } from '@crosspaws/domain/account/profile';
+import { getWalkConversationId } from '@crosspaws/domain/chat/conversation';
 import { getPairId } from '@crosspaws/domain/core/fields';
 import { chatUserData } from '@crosspaws/functions/chat/user-data';
 import { getCollection } from '@crosspaws/functions/core/firestore';
 import { getBlockRef } from '@crosspaws/functions/moderation/block-queries';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { getAdminDb } from '../support/admin';
 import { composeText, openDirectThread } from '../support/app/chat-actions';
 import { renderApp } from '../support/app/render-app';
@@ -16,6 +18,7 @@ import {
   sendText,
   writeWalkChat,
 } from '../support/fixtures/chat';
+import { createPlannedWalk } from '../support/fixtures/planned-walks';
 import { createId } from '../support/ids';
 import { createBlock, createOwner, type TestOwner } from '../support/owners';
 import { createTestContext } from '../support/server-context';
@@ -124,6 +127,19 @@ describe('a direct thread', () => {
     expect(await screen.findAllByText('Mark a chat as read')).toHaveLength(1);
   });
 
+  it('loads the previous page on request', async () => {
+    for (const index of range(31)) await sendText(ana, conversationId, `Text ${index}`);
+    await openDirectThread(ana, bruno);
+
+    await pressButton('Show earlier messages');
+    // FlatList renders only its first rows until it has been measured.
+    const list = screen.getByLabelText('Chat history');
+    fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
+    fireEvent(list, 'contentSizeChange', 390, 2000);
+
+    expect(await screen.findByText('Text 0')).toBeOnTheScreen();
+  });
+
   it('opens a photo full screen', async () => {
     await sendPhoto(bruno, conversationId);
     await openDirectThread(ana, bruno);
@@ -219,6 +235,15 @@ describe("a walk's thread", () => {
     await writeWalkChat([bruno, ana], walkId);
 
     expect(await screen.findByLabelText('Bruno: By the lake')).toBeOnTheScreen();
+  });
+
+  it('opens the walk from the header', async () => {
+    const walk = await createPlannedWalk(ana, { note: 'Two laps of the lake' });
+    await openWalkChat(getWalkConversationId(walk.id));
+
+    await pressButton('View walk');
+
+    expect(await screen.findByText('Two laps of the lake')).toBeOnTheScreen();
   });
 
   it("hides a blocked member's messages", async () => {

@@ -6,6 +6,7 @@ import {
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailedWritesNotice } from '../components/offline/FailedWritesNotice';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { useUnreadConversationCount } from '../hooks/chat/use-conversations';
@@ -19,6 +20,8 @@ import type { TabParams } from './route-params';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+/** Without the bottom inset. The default of 49 clips labels of this size. */
+const TAB_BAR_HEIGHT = 54;
 const TAB_ICON_SIZE = 26;
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Map: 'map',
@@ -40,6 +43,7 @@ function renderTabBar(props: BottomTabBarProps) {
 export function TabNavigator() {
   const { t, i18n } = useTranslation(['navigation', 'chat']);
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const unreadCount = useUnreadConversationCount();
   const unreadOptions = {
     tabBarBadge: unreadCount,
@@ -61,6 +65,7 @@ export function TabNavigator() {
           <Icon name={TAB_ICONS[route.name]} size={TAB_ICON_SIZE} color={color} />
         ),
         tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       })}
     >
       <Tab.Screen name="Map" component={MapScreen} />
@@ -77,6 +82,6 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 11, fontWeight: '500' },
+  label: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
   badge: { fontSize: 11, fontWeight: '600' },
 });

@@ -94,6 +94,7 @@ export const scenarios: Scenario[] = [
       await composeOffline(context, 'Are you still walking on Sundays?');
       await setOnline(page, true);
       await getButton(page, t('offline:outbox.discard')).waitFor();
+      await waitForText(context, t('chat:thread.deletedTitle'));
       await captureScreen('failed');
     },
   },

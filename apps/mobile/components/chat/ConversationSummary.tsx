@@ -19,10 +19,16 @@ import { Touchable } from '../ui/Touchable';
 interface ConversationSummaryProps {
   conversation: Synced<Conversation>;
   title: string;
+  caption?: string | null;
   avatar: ReactNode;
 }
 
-export function ConversationSummary({ conversation, title, avatar }: ConversationSummaryProps) {
+export function ConversationSummary({
+  conversation,
+  title,
+  caption,
+  avatar,
+}: ConversationSummaryProps) {
   const { t } = useTranslation('chat');
   const { uid } = useSession();
   const navigation = useAppNavigation();
@@ -46,6 +52,11 @@ export function ConversationSummary({ conversation, title, avatar }: Conversatio
             {isSameDay(activeAt, now) ? formatTimeOfDay(activeAt) : formatDay(activeAt, now)}
           </AppText>
         </View>
+        {caption ? (
+          <AppText variant="caption" isStrong>
+            {caption}
+          </AppText>
+        ) : null}
         <View style={styles.line}>
           <AppText
             variant="secondary"

@@ -24,6 +24,7 @@ export function DirectThread({ conversationId, otherUid }: DirectThreadProps) {
   const { profile, name, openProfile } = useOwnerIdentity(otherUid);
   const isDeleted = useProfile(otherUid).status === 'ready' && profile === null;
   const isBlocked = useBlockedUids().has(otherUid);
+  const canSend = !isDeleted && !isBlocked;
   const safetyItems = useSafetyMenuItems({
     ownerId: otherUid,
     collectionPath: conversationCollection.path,
@@ -36,7 +37,7 @@ export function DirectThread({ conversationId, otherUid }: DirectThreadProps) {
   };
 
   function renderFooter() {
-    if (!isDeleted && !isBlocked) return <MessageComposer conversationId={conversationId} />;
+    if (canSend) return <MessageComposer conversationId={conversationId} />;
     const title = t(isDeleted ? 'thread.deletedTitle' : 'thread.blocked');
     return <Notice tone="neutral" icon="account-off-outline" title={title} />;
   }
@@ -61,7 +62,11 @@ export function DirectThread({ conversationId, otherUid }: DirectThreadProps) {
       headerAction={<OverflowMenu label={t('thread.menu')} items={[profileItem, ...safetyItems]} />}
       footer={renderFooter()}
     >
-      <ThreadContent thread={thread} isGroupChat={false} />
+      <ThreadContent
+        thread={thread}
+        isGroupChat={false}
+        emptyMessage={canSend ? t('thread.directEmptyMessage') : undefined}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Message } from '@crosspaws/domain/chat/message';
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import type { Thread } from '../../hooks/chat/use-thread';
 import { useSession } from '../../hooks/core/use-session';
@@ -22,6 +23,7 @@ interface MessageListProps {
 
 /** Inverted, so that it opens at the newest message and stays there when the keyboard resizes it. */
 export function MessageList({ thread, isGroupChat }: MessageListProps) {
+  const { t } = useTranslation('chat');
   const { uid } = useSession();
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const [openPhotoUrl, setOpenPhotoUrl] = useState<string | null>(null);
@@ -55,6 +57,7 @@ export function MessageList({ thread, isGroupChat }: MessageListProps) {
     <>
       <FlatList
         ref={listRef}
+        aria-label={t('thread.history')}
         inverted
         data={buildThreadRows(thread.messages).reverse()}
         keyExtractor={(row) => row.message.id}

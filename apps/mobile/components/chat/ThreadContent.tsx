@@ -9,9 +9,10 @@ import { MessageList } from './MessageList';
 interface ThreadContentProps {
   thread: Thread;
   isGroupChat: boolean;
+  emptyMessage?: string;
 }
 
-export function ThreadContent({ thread, isGroupChat }: ThreadContentProps) {
+export function ThreadContent({ thread, isGroupChat, emptyMessage }: ThreadContentProps) {
   const { t } = useTranslation('chat');
   useReadReceipt(thread);
 
@@ -21,11 +22,7 @@ export function ThreadContent({ thread, isGroupChat }: ThreadContentProps) {
   return (
     <ScrollContent>
       {thread.loadState.status === 'ready' ? (
-        <StateMessage
-          icon="chat-outline"
-          title={t('thread.emptyTitle')}
-          message={t(isGroupChat ? 'thread.walkEmptyMessage' : 'thread.directEmptyMessage')}
-        />
+        <StateMessage icon="chat-outline" title={t('thread.emptyTitle')} message={emptyMessage} />
       ) : (
         <LoadStateView state={thread.loadState} />
       )}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useThread } from '../../hooks/chat/use-thread';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useBlockedUids } from '../../hooks/moderation/use-blocked-uids';
-import { formatWalkChatTitle } from '../../lib/chat/walk-title';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { StateMessage } from '../ui/StateMessage';
@@ -20,7 +19,7 @@ export function WalkThread({ conversationId, walkId }: WalkThreadProps) {
   const thread = useThread(conversationId);
   const blockedUids = useBlockedUids();
   const { conversation, loadState } = thread;
-  const title = formatWalkChatTitle(conversation?.title);
+  const title = conversation?.title ?? t('unnamedWalkTitle');
   const messages = thread.messages.filter(({ senderId }) => !blockedUids.has(senderId));
   // A cached absence proves nothing: the user's join may still be in the outbox.
   const isNonMember = !conversation && loadState.status === 'ready' && !loadState.isStale;
@@ -49,7 +48,11 @@ export function WalkThread({ conversationId, walkId }: WalkThreadProps) {
       headerAction={<IconButton icon="walk" label={t('thread.viewWalk')} onPress={openWalk} />}
       footer={<MessageComposer conversationId={conversationId} />}
     >
-      <ThreadContent thread={{ ...thread, messages }} isGroupChat />
+      <ThreadContent
+        thread={{ ...thread, messages }}
+        isGroupChat
+        emptyMessage={t('thread.walkEmptyMessage')}
+      />
     </Screen>
   );
 }
