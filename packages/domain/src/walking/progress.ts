@@ -15,7 +15,7 @@ const MAX_CIRCUITY = 2;
 /** The cost of a metre between a match and the expected progress, relative to a metre off the route. */
 const OFFSET_COST = 0.2;
 
-export interface RouteGuidance {
+interface RouteGuidance {
   remainingM: number;
   remainingS: number;
   /** Null after the last turn. */
