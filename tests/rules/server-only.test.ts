@@ -12,12 +12,16 @@ function buildOwnedDocument(uid: string) {
 }
 
 describe.each([
+  'abuseReports',
+  'accountDeletions',
   'homes',
   'notificationJobs',
   'pushDeliveries',
   'pushTokens',
   'rateLimits',
   'sessionRevocations',
+  'sharingPeriods',
+  'signInCodes',
   'collectionWithoutRules',
 ])('%s', (path) => {
   beforeAll(() => rules.seedDocument(`${path}/${UID}`, buildOwnedDocument(UID)));

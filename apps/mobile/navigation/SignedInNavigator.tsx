@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import { useState, type Ref } from 'react';
 import { AccountContext, useAccountLoader } from '../hooks/account/use-account';
-import { LaunchScreen } from '../screens/core/LaunchScreen';
+import { AccountLoadScreen } from '../screens/account/AccountLoadScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { linking } from './linking';
 import { MainStack } from './MainStack';
@@ -31,7 +31,7 @@ export function SignedInNavigator({ navigationRef }: SignedInNavigatorProps) {
       />
     );
   }
-  if (!account) return <LaunchScreen loadState={loadState} />;
+  if (!account) return <AccountLoadScreen state={loadState} />;
   return (
     <AccountContext value={account}>
       <NavigationContainer

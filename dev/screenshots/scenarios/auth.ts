@@ -29,6 +29,11 @@ async function captureOnboarding({ page, t, captureScreen }: ScenarioContext): P
   await captureScreen('onboarding-dog');
 }
 
+export async function captureNewAccount(context: ScenarioContext): Promise<void> {
+  await captureSignUp(context);
+  await captureOnboarding(context);
+}
+
 export const scenarios: Scenario[] = [
   {
     name: 'sign-in',
@@ -64,9 +69,6 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'new-account',
-    async run(context) {
-      await captureSignUp(context);
-      await captureOnboarding(context);
-    },
+    run: captureNewAccount,
   },
 ];

@@ -28,15 +28,16 @@ export function listData<T>(snapshot: QuerySnapshot<T>): T[] {
   return snapshot.docs.map((document) => document.data());
 }
 
-/** Yields every match of `query` in pages small enough for one write batch. */
+/** Yields every match of `query`. The default `pageSize` is small enough for one write batch. */
 export async function* iteratePages<T extends StoredDocument>(
   query: Query<T, T>,
+  pageSize = PAGE_SIZE,
 ): AsyncGenerator<QueryDocumentSnapshot<T, T>[]> {
-  let page = await query.limit(PAGE_SIZE).get();
+  let page = await query.limit(pageSize).get();
   while (!page.empty) {
     yield page.docs;
-    if (page.size < PAGE_SIZE) return;
-    page = await query.startAfter(page.docs.at(-1)).limit(PAGE_SIZE).get();
+    if (page.size < pageSize) return;
+    page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
   }
 }
 

@@ -8,7 +8,7 @@ import { CodeInput } from './CodeInput';
 interface SignInCodeFormProps {
   /** The address to which a code has been sent. */
   email: string;
-  onSignedIn?: () => void;
+  onSignedIn?: () => Promise<void>;
 }
 
 export function SignInCodeForm({ email, onSignedIn }: SignInCodeFormProps) {

@@ -3,12 +3,13 @@ import type { Settings } from '@crosspaws/domain/account/settings';
 import type { Point } from '@crosspaws/domain/geo/point';
 import { createContext, use } from 'react';
 import { getOwnProfileQuery, getSettingsQuery } from '../../lib/account/account-queries';
+import type { Synced } from '../../lib/offline/pending-changes';
 import { useLiveDocument } from '../core/use-live-document';
 import { useSession } from '../core/use-session';
 
 /** The signed-in user, once onboarded. */
 interface Account {
-  profile: Profile;
+  profile: Synced<Profile>;
   settings: Settings;
   homeArea: Point;
 }
@@ -33,6 +34,6 @@ export function useAccountLoader() {
     account: profile && settings && homeArea ? { profile, settings, homeArea } : null,
     // Only the server can say that an account is new; an empty cache cannot.
     needsOnboarding: !liveSettings.isStale && !liveProfile.isStale && !homeArea,
-    loadState: liveSettings.status === 'ready' ? liveProfile : liveSettings,
+    loadState: liveSettings.isStale ? liveSettings : liveProfile,
   };
 }

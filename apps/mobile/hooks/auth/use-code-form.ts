@@ -9,14 +9,14 @@ import { useZodForm } from '../core/use-zod-form';
 
 const codeFormSchema = z.object({ code: codeSchema });
 
-export function useCodeForm(email: string, onSignedIn?: () => void) {
+export function useCodeForm(email: string, onSignedIn?: () => Promise<void>) {
   const { firebase } = useServices();
   const { runAction, isRunning } = useAction();
   const [isResent, setIsResent] = useState(false);
 
   async function submitCode({ code }: z.infer<typeof codeFormSchema>) {
     await signInWithCode(firebase, email, code);
-    onSignedIn?.();
+    await onSignedIn?.();
   }
 
   const { form, control, submitForm } = useZodForm({

@@ -3,8 +3,12 @@ import { removeDeviceToken } from '../notifications/device-token';
 import { clearSessionData, type Session } from '../offline/session';
 import { closeWalkSession } from '../walking/walk-session';
 
-export async function signOutOfDevice(session: Session): Promise<void> {
-  await Promise.all([closeWalkSession(session), removeDeviceToken(session)]);
+export async function discardLocalSession(session: Session): Promise<void> {
   await clearSessionData(session);
   await signOut(session.services.firebase.auth);
+}
+
+export async function signOutOfDevice(session: Session): Promise<void> {
+  await Promise.all([closeWalkSession(session), removeDeviceToken(session)]);
+  await discardLocalSession(session);
 }

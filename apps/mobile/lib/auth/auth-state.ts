@@ -7,3 +7,8 @@ export function subscribeToUid(
 ): () => void {
   return onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null));
 }
+
+/** Empty only in the moment between a sign-out and the next render. */
+export function getSignedInEmail({ auth }: FirebaseClient): string {
+  return auth.currentUser?.email ?? '';
+}

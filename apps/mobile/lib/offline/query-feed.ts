@@ -76,6 +76,8 @@ export function startQueryFeed<T extends StoredDocument>(
   async function restoreDocuments(): Promise<void> {
     if (!query.cacheKey || getKnownDocuments()) return;
     const documents = await persistedCache.readDocuments(query.cacheKey, query.collection.schema);
+    // A document that was absent may exist by now, so only the server can report its absence.
+    if ('id' in query && documents?.length === 0) return;
     if (documents && !isStopped && !getKnownDocuments()) {
       setState({ documents, isStale: true, errorCode: null });
     }

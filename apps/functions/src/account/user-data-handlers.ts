@@ -1,0 +1,30 @@
+import { adoptionUserData } from '../adoption/user-data';
+import { chatUserData } from '../chat/user-data';
+import type { UserDataHandler } from '../core/user-data';
+import { eventsUserData } from '../events/user-data';
+import { friendUserData } from '../friends/user-data';
+import { lostDogsUserData } from '../lost-dogs/user-data';
+import { moderationUserData } from '../moderation/user-data';
+import { notificationUserData } from '../notifications/user-data';
+import { plannedWalksUserData } from '../planned-walks/user-data';
+import { presenceUserData } from '../presence/user-data';
+import { savedPlacesUserData } from '../saved-places/user-data';
+import { accountUserData } from './user-data';
+
+/**
+ * In deletion order. Friendships precede walks, whose viewers they decide; walks precede their
+ * chats; notifications come last, because the other steps can queue some.
+ */
+export const USER_DATA_HANDLERS: UserDataHandler[] = [
+  presenceUserData,
+  accountUserData,
+  friendUserData,
+  plannedWalksUserData,
+  eventsUserData,
+  lostDogsUserData,
+  adoptionUserData,
+  savedPlacesUserData,
+  chatUserData,
+  moderationUserData,
+  notificationUserData,
+];

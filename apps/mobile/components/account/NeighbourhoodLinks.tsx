@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/core/use-app-navigation';
+import { useIncomingRequestCount } from '../../hooks/friends/use-friendships';
+import { IconTile } from '../ui/IconTile';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Tag } from '../ui/Tag';
+
+export function NeighbourhoodLinks() {
+  const { t } = useTranslation('account');
+  const navigation = useAppNavigation();
+  const count = useIncomingRequestCount();
+
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon="account-heart" tone="blue" />}
+        title={t('links.friends')}
+        titleAccessory={count > 0 && <Tag tone="blue" label={t('links.requestCount', { count })} />}
+        onPress={() => navigation.navigate('Friends')}
+      />
+      <ListRow
+        leading={<IconTile icon="star" tone="amber" />}
+        title={t('links.savedPlaces')}
+        onPress={() => navigation.navigate('SavedPlaces')}
+      />
+      <ListRow
+        leading={<IconTile icon="home" tone="green" />}
+        title={t('links.homeArea')}
+        onPress={() => navigation.navigate('HomeArea')}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { CenteredPage } from '../../components/core/CenteredPage';
+import { LoadStateView } from '../../components/offline/LoadStateView';
+import { Button } from '../../components/ui/Button';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { useSignOut } from '../../hooks/account/use-sign-out';
+import type { LoadState } from '../../hooks/core/use-listener';
+import { useSessionStore } from '../../stores/session-store';
+import { LaunchScreen } from '../core/LaunchScreen';
+
+interface AccountLoadScreenProps {
+  state: LoadState;
+}
+
+/** Shown while signed in without an account: it is loading, out of reach, revoked or deleted. */
+export function AccountLoadScreen({ state }: AccountLoadScreenProps) {
+  const { t } = useTranslation('account');
+  const { confirmSignOut } = useSignOut();
+  const isOnline = useSessionStore((session) => session.isOnline);
+  const hasSessionEnded = state.errorCode === 'forbidden' || !state.isStale;
+  const status = isOnline ? state.status : 'offline';
+  const hasFailed = status === 'offline' || status === 'error';
+
+  if (!hasSessionEnded && !hasFailed) return <LaunchScreen />;
+  return (
+    <CenteredPage>
+      {hasSessionEnded ? (
+        <StateMessage icon="account-lock" title={t('signOut.sessionEnded')} />
+      ) : (
+        <LoadStateView state={{ ...state, status }} />
+      )}
+      <Button variant="plain" label={t('signOut.confirm')} onPress={confirmSignOut} />
+    </CenteredPage>
+  );
+}

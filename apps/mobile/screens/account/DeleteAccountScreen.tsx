@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { SignInCodeForm } from '../../components/auth/SignInCodeForm';
+import { FormError } from '../../components/form/FormError';
+import { TextField } from '../../components/form/TextField';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { useDeleteAccountViewModel } from '../../hooks/account/use-delete-account-view-model';
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation(['account', 'auth']);
+  const {
+    email,
+    control,
+    submitForm,
+    isSubmitting,
+    isRunning,
+    isCodeSent,
+    requestCode,
+    confirmDeletion,
+  } = useDeleteAccountViewModel();
+
+  return (
+    <Screen title={t('deletion.title')}>
+      <ScrollContent>
+        <Notice
+          tone="red"
+          icon="alert"
+          title={t('deletion.warningTitle')}
+          message={t('deletion.warningMessage')}
+        />
+        <AppText variant="secondary">
+          {isCodeSent ? t('auth:code.message', { email }) : t('deletion.signInAgain', { email })}
+        </AppText>
+        {isCodeSent ? (
+          <SignInCodeForm email={email} onSignedIn={confirmDeletion} />
+        ) : (
+          <>
+            <TextField
+              control={control}
+              name="password"
+              label={t('auth:password')}
+              autoComplete="current-password"
+              secureTextEntry
+            />
+            <FormError control={control} />
+            <Button
+              variant="danger"
+              label={t('deletion.submit')}
+              isLoading={isSubmitting}
+              onPress={submitForm}
+            />
+            <Button
+              variant="secondary"
+              icon="email-outline"
+              label={t('auth:code.requestInstead')}
+              isDisabled={isRunning}
+              onPress={requestCode}
+            />
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

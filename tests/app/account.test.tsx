@@ -1,0 +1,83 @@
+import { profileCollection } from '@crosspaws/domain/account/profile';
+import { settingsCollection } from '@crosspaws/domain/account/settings';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { readDocument } from '../support/admin';
+import { renderApp } from '../support/app/render-app';
+import { enterText, pressButton } from '../support/app/user-actions';
+import { createDog, createOwner } from '../support/owners';
+import { readSignInCode } from '../support/sign-in-code';
+import { waitUntil } from '../support/wait-until';
+
+async function openAccountScreen(name: 'ProfileEditor' | 'Preferences' | 'DeleteAccount') {
+  const owner = await createOwner();
+  const app = await renderApp({ owner });
+  await app.openScreen(name, undefined);
+  return { owner, app };
+}
+
+it('saves a new display name', async () => {
+  const { owner } = await openAccountScreen('ProfileEditor');
+  await enterText('Display name', 'Анна');
+
+  await pressButton('Save');
+
+  await waitUntil(async () => {
+    expect(await readDocument(profileCollection, owner.uid)).toMatchObject({ displayName: 'Анна' });
+  });
+});
+
+it('shares the data download as one JSON file', async () => {
+  const owner = await createOwner();
+  await createDog(owner, { name: 'Biscuit' });
+  const app = await renderApp({ owner });
+  await pressButton('Profile');
+
+  await pressButton('Download my data');
+
+  await waitFor(() => {
+    expect(app.services.sharing.shareJson).toHaveBeenCalledWith(
+      expect.stringMatching(/^crosspaws-.*\.json$/),
+      expect.stringContaining('"name": "Biscuit"'),
+    );
+  });
+});
+
+it('returns to sign-in after a deletion confirmed by password', async () => {
+  const { owner, app } = await openAccountScreen('DeleteAccount');
+  await enterText('Password', owner.password);
+
+  await pressButton('Delete my account');
+  await app.dialogs.confirm();
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+it('accepts a one-time code as the recent sign-in for a deletion', async () => {
+  const { owner, app } = await openAccountScreen('DeleteAccount');
+  await pressButton('Use a code instead');
+
+  await enterText('6-digit code', await readSignInCode(owner.email));
+  await app.dialogs.confirm();
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(await readDocument(profileCollection, owner.uid)).toBeUndefined();
+});
+
+it('refuses a deletion with the wrong password', async () => {
+  await openAccountScreen('DeleteAccount');
+  await enterText('Password', 'not the password');
+
+  await pressButton('Delete my account');
+
+  expect(await screen.findByText("That email and password don't match.")).toBeOnTheScreen();
+});
+
+it('tells the server the chosen language', async () => {
+  const { owner } = await openAccountScreen('Preferences');
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Español' }));
+
+  await waitUntil(async () => {
+    expect(await readDocument(settingsCollection, owner.uid)).toMatchObject({ language: 'es' });
+  });
+});
