@@ -61,9 +61,9 @@ describe('before the walk', () => {
     await renderIsolatedApp();
     await pressButton('Start a walk');
 
-    await runInAct(() =>
-      addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }),
-    );
+    await runInAct(() => {
+      addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
+    });
 
     expect(await screen.findByRole('button', { name: 'Community' })).toBeVisible();
   });

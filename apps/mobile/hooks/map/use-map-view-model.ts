@@ -52,6 +52,7 @@ export function useMapViewModel() {
     destination: previewedDestination ?? progress.walk?.destination ?? null,
     preview,
     route,
+    hasRouteAhead: route !== null && !(mode.name === 'walking' && mode.walk.hasArrived),
     listedDogs,
     area,
     nearbyDogs,

@@ -22,7 +22,6 @@ export function MapLayers({ viewModel }: MapLayersProps) {
   const fix = useSessionStore((state) => state.fix);
   const { mode, isWalking, destination, route, area, cameraControls } = viewModel;
   const walk = mode.name === 'walking' ? mode.walk : null;
-  const isFollowingRoute = route !== null && !walk?.hasArrived;
 
   return (
     <>
@@ -47,7 +46,7 @@ export function MapLayers({ viewModel }: MapLayersProps) {
       {mode.name !== 'preview' && <LostDogPins />}
       <DogMarkers
         dogs={viewModel.dogs}
-        crossedDogs={isFollowingRoute ? viewModel.listedDogs.map(({ dog }) => dog) : []}
+        crossedDogs={viewModel.hasRouteAhead ? viewModel.listedDogs.map(({ dog }) => dog) : []}
         selectedDog={viewModel.selectedDog}
         position={fix ?? area.center}
         viewport={cameraControls.viewport}

@@ -69,7 +69,7 @@ export function MapScreen() {
 
       {selectedDog && (
         <DogCardSheet dog={selectedDog} onClose={() => viewModel.selectDog(null)}>
-          {viewModel.route && (
+          {viewModel.hasRouteAhead && (
             <AvoidDogRow
               dog={selectedDog}
               avoidance={viewModel.avoidance}
