@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import { z } from 'zod';
 import { defineCollection } from '../core/collection';
 import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
@@ -22,7 +23,7 @@ export const listingDetailsSchema = dogDetailsSchema
       .number()
       .int()
       .min(0)
-      .lt((MAX_AGE_YEARS + 1) * 12),
+      .max(MAX_AGE_YEARS * monthsInYear),
     description: createRequiredTextSchema(1000),
   });
 

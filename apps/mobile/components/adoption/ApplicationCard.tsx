@@ -1,0 +1,96 @@
+import { applicationCollection, type Application } from '@crosspaws/domain/adoption/application';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useNow } from '../../hooks/core/use-now';
+import { useSafetyMenuItems } from '../../hooks/moderation/use-safety-menu-items';
+import { formatTimeAgo } from '../../lib/i18n/format';
+import type { Synced } from '../../lib/offline/pending-changes';
+import { spacing } from '../../theme/tokens';
+import { OwnerRow } from '../friends/OwnerRow';
+import { WriteStatusLabel } from '../offline/WriteStatusLabel';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Card } from '../ui/Card';
+import { OverflowMenu } from '../ui/OverflowMenu';
+import { Tag } from '../ui/Tag';
+import { TagRow } from '../ui/TagRow';
+import { ApplicationStatusTag } from './ApplicationStatusTag';
+
+interface ApplicationCardProps {
+  application: Synced<Application>;
+  canAccept: boolean;
+  onAnswer: (status: 'accepted' | 'declined') => void;
+  onMessage: () => void;
+}
+
+export function ApplicationCard({
+  application,
+  canAccept,
+  onAnswer,
+  onMessage,
+}: ApplicationCardProps) {
+  const { t } = useTranslation(['adoption', 'common']);
+  const now = useNow();
+  const { id, applicantId, status, homeType, hasPets } = application;
+  const safetyItems = useSafetyMenuItems({
+    ownerId: applicantId,
+    collectionPath: applicationCollection.path,
+    documentId: id,
+  });
+  const acceptItem = {
+    label: t('applications.acceptAfterAll'),
+    icon: 'check',
+    onPress: () => onAnswer('accepted'),
+  } as const;
+  const menuItems = status === 'declined' && canAccept ? [acceptItem, ...safetyItems] : safetyItems;
+
+  return (
+    <Card style={styles.card}>
+      <OwnerRow
+        isFlush
+        ownerId={applicantId}
+        subtitle={formatTimeAgo(application.createdAt, now)}
+        trailing={
+          <OverflowMenu variant="plain" label={t('common:actions.more')} items={menuItems} />
+        }
+      />
+      <AppText selectable>{application.message}</AppText>
+      <TagRow>
+        {status !== 'submitted' && <ApplicationStatusTag status={status} />}
+        <Tag tone="teal" icon="home" label={t(`homeType.${homeType}`)} />
+        <Tag
+          tone="purple"
+          icon="paw"
+          label={t(hasPets ? 'applications.hasPets' : 'applications.hasNoPets')}
+        />
+      </TagRow>
+      <WriteStatusLabel status={application.writeStatus} />
+      {status === 'accepted' && (
+        <Button size="small" label={t('listing.message')} onPress={onMessage} />
+      )}
+      {status === 'submitted' && (
+        <ButtonRow>
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('applications.declined.action')}
+            onPress={() => onAnswer('declined')}
+          />
+          {canAccept && (
+            <Button
+              size="small"
+              variant="success"
+              label={t('applications.accepted.action')}
+              onPress={() => onAnswer('accepted')}
+            />
+          )}
+        </ButtonRow>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.sm },
+});

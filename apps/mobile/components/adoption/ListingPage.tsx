@@ -1,0 +1,82 @@
+import type { Listing } from '@crosspaws/domain/adoption/listing';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useNearbyCenter } from '../../hooks/map/use-nearby-center';
+import { formatListingArea, formatListingTraits } from '../../lib/adoption/listing-text';
+import type { Synced } from '../../lib/offline/pending-changes';
+import { spacing } from '../../theme/tokens';
+import { WriteStatusLabel } from '../offline/WriteStatusLabel';
+import type { MenuItem } from '../ui/ActionSheet';
+import { AppText } from '../ui/AppText';
+import { HeroScreen } from '../ui/HeroScreen';
+import { OverflowMenu } from '../ui/OverflowMenu';
+import { PhotoViewer } from '../ui/PhotoViewer';
+import { StoredImage } from '../ui/StoredImage';
+import { Touchable } from '../ui/Touchable';
+import { ListingPhotos } from './ListingPhotos';
+import { ListingStatusTag } from './ListingStatusTag';
+
+interface ListingPageProps {
+  listing: Synced<Listing>;
+  menuItems: readonly MenuItem[];
+  /** Rendered between the heading and the description. */
+  summary: ReactNode;
+  footer: ReactNode;
+  children?: ReactNode;
+}
+
+/** The part of a listing's screen that the lister and visitors share. */
+export function ListingPage({ listing, menuItems, summary, footer, children }: ListingPageProps) {
+  const { t } = useTranslation(['adoption', 'common']);
+  const origin = useNearbyCenter();
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+  const { name, photoUrls } = listing;
+
+  const hero = (
+    <Touchable
+      aria-label={t('listing.viewPhotos', { name })}
+      onPress={() => setViewedIndex(0)}
+      style={styles.fill}
+    >
+      <StoredImage url={photoUrls[0]} style={styles.fill} />
+    </Touchable>
+  );
+
+  return (
+    <HeroScreen
+      isHeroFaded
+      hero={hero}
+      headerAction={<OverflowMenu label={t('common:actions.more')} items={menuItems} />}
+      footer={footer}
+    >
+      <View>
+        <View style={styles.titleLine}>
+          <AppText role="heading" variant="largeTitle" style={styles.fill}>
+            {name}
+          </AppText>
+          <ListingStatusTag status={listing.status} />
+        </View>
+        <AppText variant="secondary">{formatListingTraits(listing)}</AppText>
+        <AppText variant="secondary">{formatListingArea(listing, origin)}</AppText>
+        <WriteStatusLabel status={listing.writeStatus} />
+      </View>
+      {summary}
+      <AppText selectable>{listing.description}</AppText>
+      {photoUrls.length > 1 && <ListingPhotos listing={listing} onSelect={setViewedIndex} />}
+      {children}
+      {viewedIndex !== null && (
+        <PhotoViewer
+          urls={photoUrls}
+          initialIndex={viewedIndex}
+          onClose={() => setViewedIndex(null)}
+        />
+      )}
+    </HeroScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

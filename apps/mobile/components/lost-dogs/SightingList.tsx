@@ -1,0 +1,64 @@
+import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
+import { useTranslation } from 'react-i18next';
+import { useNow } from '../../hooks/core/use-now';
+import type { LostReportViewModel } from '../../hooks/lost-dogs/use-lost-report-view-model';
+import { LoadStateView } from '../offline/LoadStateView';
+import { Button } from '../ui/Button';
+import { IconTile } from '../ui/IconTile';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { SectionLabel } from '../ui/SectionLabel';
+import { SightingRow } from './SightingRow';
+
+interface SightingListProps {
+  report: LostReport;
+  viewModel: LostReportViewModel;
+}
+
+export function SightingList({ report, viewModel }: SightingListProps) {
+  const { t } = useTranslation(['lost-dogs', 'offline']);
+  const now = useNow();
+  const { sightings, isOwner, isMissing, openRoute, selectSighting } = viewModel;
+  const latestSighting = sightings.items.at(0);
+  const count = sightings.hasMore ? report.sightingCount : sightings.items.length;
+  const routeAction = {
+    label: t('sightings.walkThere'),
+    onPress: () => openRoute(latestSighting ?? report),
+  };
+
+  if (sightings.status !== 'ready') return <LoadStateView state={sightings} />;
+  if (!latestSighting && !isMissing) return null;
+  return (
+    <>
+      <SectionLabel
+        title={latestSighting ? t('sightings.count', { count }) : t('sightings.title')}
+        action={isMissing ? routeAction : undefined}
+      />
+      <ListGroup>
+        {latestSighting ? (
+          sightings.items.map((sighting) => (
+            <SightingRow
+              key={sighting.id}
+              sighting={sighting}
+              now={now}
+              onPress={() => selectSighting(sighting.id)}
+            />
+          ))
+        ) : (
+          <ListRow
+            title={t('sightings.emptyTitle')}
+            subtitle={
+              isOwner
+                ? t('sightings.emptyOwnerMessage')
+                : t('sightings.emptyMessage', { name: report.dog.name })
+            }
+            leading={<IconTile icon="binoculars" tone="amber" />}
+          />
+        )}
+      </ListGroup>
+      {sightings.hasMore && (
+        <Button variant="plain" label={t('offline:load.more')} onPress={sightings.loadMore} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import { sightingCollection } from '@crosspaws/domain/lost-dogs/sighting';
+import { compact } from 'es-toolkit/array';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/core/use-now';
+import type { LostReportViewModel } from '../../hooks/lost-dogs/use-lost-report-view-model';
+import type { NumberedSighting } from '../../hooks/lost-dogs/use-sightings';
+import { useSafetyMenuItems } from '../../hooks/moderation/use-safety-menu-items';
+import { formatDayAndTime } from '../../lib/i18n/format';
+import { radii, spacing } from '../../theme/tokens';
+import { OwnerRow } from '../friends/OwnerRow';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { ModalSheet } from '../ui/ModalSheet';
+import { OverflowMenu } from '../ui/OverflowMenu';
+import { PhotoViewer } from '../ui/PhotoViewer';
+import { StoredImage } from '../ui/StoredImage';
+import { Touchable } from '../ui/Touchable';
+
+interface SightingSheetProps {
+  sighting: NumberedSighting;
+  viewModel: LostReportViewModel;
+}
+
+export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
+  const { t } = useTranslation(['lost-dogs', 'common']);
+  const now = useNow();
+  const [isViewingPhoto, setIsViewingPhoto] = useState(false);
+  const { isOwner, isMissing, selectSighting, confirmDismissal, openChat, openRoute } = viewModel;
+  const { id, number, placeName, seenAt, note, reporter } = sighting;
+  const photoUrl = reporter?.photoUrl;
+  const helperId =
+    isOwner && reporter?.reporterId !== reporter?.ownerId ? reporter?.reporterId : undefined;
+  const safetyItems = useSafetyMenuItems(
+    helperId
+      ? { ownerId: helperId, collectionPath: sightingCollection.path, documentId: id }
+      : null,
+  );
+
+  return (
+    <ModalSheet onClose={() => selectSighting(null)}>
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <AppText role="heading" variant="title">
+            {t('sightings.numbered', { number })}
+          </AppText>
+          <AppText variant="secondary">
+            {compact([placeName, formatDayAndTime(seenAt, now)]).join(' · ')}
+          </AppText>
+        </View>
+        <OverflowMenu variant="plain" label={t('common:actions.more')} items={safetyItems} />
+      </View>
+      {note !== '' && <AppText selectable>{note}</AppText>}
+      {photoUrl && (
+        <Touchable aria-label={t('sightings.photo')} onPress={() => setIsViewingPhoto(true)}>
+          <StoredImage url={photoUrl} style={styles.photo} />
+        </Touchable>
+      )}
+      {helperId && (
+        <OwnerRow
+          isFlush
+          ownerId={helperId}
+          subtitle={t('sightings.reporter')}
+          trailing={
+            <Button
+              size="small"
+              variant="secondary"
+              label={t('report.message')}
+              onPress={() => openChat(helperId)}
+            />
+          }
+        />
+      )}
+      {isMissing && (
+        <ButtonRow>
+          {isOwner && (
+            <Button
+              variant="danger"
+              label={t('sightings.dismiss')}
+              onPress={() => confirmDismissal(id)}
+            />
+          )}
+          <Button
+            variant="success"
+            icon="walk"
+            label={t('sightings.walkThere')}
+            onPress={() => openRoute(sighting)}
+          />
+        </ButtonRow>
+      )}
+      {isViewingPhoto && photoUrl && (
+        <PhotoViewer urls={[photoUrl]} initialIndex={0} onClose={() => setIsViewingPhoto(false)} />
+      )}
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  photo: { aspectRatio: 16 / 10, borderRadius: radii.card },
+});

@@ -1,0 +1,40 @@
+import type { Listing, ListingDetails } from '@crosspaws/domain/adoption/listing';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
+import { randomUUID } from 'expo-crypto';
+import { buildListingCreation, buildListingUpdate } from '../../lib/adoption/adoption-writes';
+import {
+  NEW_LISTING_VALUES,
+  listingFormSchema,
+  toListingFormValues,
+} from '../../lib/adoption/listing-form';
+import { useAccount } from '../account/use-account';
+import { useAppNavigation } from '../core/use-app-navigation';
+import { useSession } from '../core/use-session';
+import { useZodForm } from '../core/use-zod-form';
+
+export function useListingEditorViewModel(listing: Listing | null) {
+  const { uid, outbox } = useSession();
+  const { profile, homeArea } = useAccount();
+  const navigation = useAppNavigation();
+
+  async function saveListing(details: ListingDetails) {
+    const write = listing
+      ? buildListingUpdate(listing.id, details)
+      : buildListingCreation(details, {
+          ...toLocated(homeArea),
+          id: randomUUID(),
+          listerId: uid,
+          districtName: profile.districtName,
+          status: 'available',
+          createdAt: Date.now(),
+        });
+    await outbox.submitWrite(write);
+    navigation.goBack();
+  }
+
+  return useZodForm({
+    schema: listingFormSchema,
+    defaultValues: listing ? toListingFormValues(listing) : NEW_LISTING_VALUES,
+    onSubmit: saveListing,
+  });
+}

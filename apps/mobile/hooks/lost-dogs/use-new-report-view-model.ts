@@ -1,0 +1,85 @@
+import { CallableError } from '@crosspaws/domain/core/errors';
+import type { Dog } from '@crosspaws/domain/dogs/dog';
+import { toPoint } from '@crosspaws/domain/geo/point';
+import { toLostDog } from '@crosspaws/domain/lost-dogs/lost-report';
+import { randomUUID } from 'expo-crypto';
+import { useWatch } from 'react-hook-form';
+import { buildDogCreation } from '../../lib/dogs/dog-writes';
+import { buildReportCreation } from '../../lib/lost-dogs/lost-dog-writes';
+import { reportFormSchema, type ReportFormValues } from '../../lib/lost-dogs/report-form';
+import { promptForNotifications } from '../../lib/notifications/notification-permission';
+import { useAppNavigation } from '../core/use-app-navigation';
+import { useNow } from '../core/use-now';
+import { useSession } from '../core/use-session';
+import { useZodForm } from '../core/use-zod-form';
+import { useUserPosition } from '../map/use-user-position';
+import { useInitialPosition } from './use-initial-position';
+
+/** Without a `defaultDogId`, the form starts with the fields of a new dog. */
+export function useNewReportViewModel(dogs: Dog[], defaultDogId: string | undefined) {
+  const { uid, outbox, services } = useSession();
+  const navigation = useAppNavigation();
+  const position = useUserPosition();
+  const now = useNow();
+
+  const { form, control, submitForm } = useZodForm({
+    schema: reportFormSchema,
+    defaultValues: {
+      isNewDog: !defaultDogId,
+      dogId: defaultDogId ?? '',
+      newDog: { name: '', photoUrl: null, size: 'medium', sex: 'f' },
+      lastSeenPoint: toPoint(position),
+      lastSeenAt: now,
+      description: '',
+      isChatEnabled: true,
+    },
+    fieldByErrorCode: { 'date-in-future': 'lastSeenAt', 'already-reported-lost': 'dogId' },
+    onSubmit: (values): Promise<void> => postReport(values),
+  });
+  const isNewDog = useWatch({ control, name: 'isNewDog' });
+
+  useInitialPosition((point) => {
+    if (!form.getFieldState('lastSeenPoint').isDirty)
+      form.resetField('lastSeenPoint', { defaultValue: point });
+  });
+
+  function setIsNewDog(value: boolean) {
+    form.setValue('isNewDog', value);
+    form.clearErrors();
+  }
+
+  /** Selects the saved dog, so that posting again after a rejected report adds no second one. */
+  async function saveNewDog(details: ReportFormValues['newDog']): Promise<Dog> {
+    const dog = {
+      ...details,
+      id: randomUUID(),
+      ownerId: uid,
+      createdAt: Date.now(),
+      breed: '',
+      birthDate: null,
+      temperament: [],
+      bio: '',
+    };
+    await outbox.submitWrite(buildDogCreation(dog));
+    form.setValue('dogId', dog.id);
+    setIsNewDog(false);
+    return dog;
+  }
+
+  async function postReport({
+    isNewDog: needsDog,
+    dogId,
+    newDog,
+    ...details
+  }: ReportFormValues): Promise<void> {
+    const dog = needsDog ? await saveNewDog(newDog) : dogs.find(({ id }) => id === dogId);
+    if (!dog) throw new CallableError('dog-not-found');
+    const report = { id: randomUUID(), ownerId: uid, dog: toLostDog(dog), createdAt: Date.now() };
+    await outbox.submitWrite(buildReportCreation(report, details));
+    navigation.replace('LostReport', { reportId: report.id });
+    // Sightings reach the owner by push.
+    promptForNotifications(services).catch(services.errorReporter.report);
+  }
+
+  return { form, control, submitForm, isNewDog, setIsNewDog };
+}

@@ -1,0 +1,43 @@
+import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import {
+  buildPosterHtml,
+  getPosterContent,
+  isPhoneNumber,
+  normalizePhoneNumber,
+} from '../../lib/lost-dogs/poster';
+import { useServices } from '../core/use-services';
+import { useZodForm } from '../core/use-zod-form';
+
+const phoneNumberSchema = z.string().overwrite(normalizePhoneNumber).max(24);
+
+/** The phone number exists only in the form's state and in the shared PDF. */
+export function usePosterViewModel(report: LostReport) {
+  const { t } = useTranslation('lost-dogs');
+  const { sharing, mediaStore } = useServices();
+
+  function sharePoster({ phoneNumber }: { phoneNumber: string }) {
+    const html = buildPosterHtml(getPosterContent(report, phoneNumber, mediaStore));
+    return sharing.sharePdf(t('poster.fileName', { name: report.dog.name }), html);
+  }
+
+  const { control, submitForm } = useZodForm({
+    schema: z.object({
+      phoneNumber: phoneNumberSchema.refine(
+        (text) => text === '' || isPhoneNumber(text),
+        t('poster.phoneError'),
+      ),
+    }),
+    defaultValues: { phoneNumber: '' },
+    onSubmit: sharePoster,
+  });
+  const typedNumber = useWatch({ control, name: 'phoneNumber' });
+
+  return {
+    control,
+    submitForm,
+    content: getPosterContent(report, normalizePhoneNumber(typedNumber), mediaStore),
+  };
+}

@@ -1,0 +1,36 @@
+import { toPoint } from '@crosspaws/domain/geo/point';
+import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
+import { sightingDetailsSchema, type SightingDetails } from '@crosspaws/domain/lost-dogs/sighting';
+import { randomUUID } from 'expo-crypto';
+import { buildSightingCreation } from '../../lib/lost-dogs/lost-dog-writes';
+import { useAppNavigation } from '../core/use-app-navigation';
+import { useNow } from '../core/use-now';
+import { useSession } from '../core/use-session';
+import { useZodForm } from '../core/use-zod-form';
+import { useUserPosition } from '../map/use-user-position';
+import { useInitialPosition } from './use-initial-position';
+
+export function useSightingEditorViewModel(report: LostReport) {
+  const { uid, outbox } = useSession();
+  const navigation = useAppNavigation();
+  const position = useUserPosition();
+  const now = useNow();
+
+  async function sendSighting(details: SightingDetails) {
+    await outbox.submitWrite(buildSightingCreation({ ...details, id: randomUUID() }, report, uid));
+    navigation.goBack();
+  }
+
+  const { form, control, submitForm } = useZodForm({
+    schema: sightingDetailsSchema,
+    defaultValues: { point: toPoint(position), seenAt: now, note: '', photoUrl: null },
+    fieldByErrorCode: { 'date-in-future': 'seenAt' },
+    onSubmit: sendSighting,
+  });
+
+  useInitialPosition((point) => {
+    if (!form.getFieldState('point').isDirty) form.resetField('point', { defaultValue: point });
+  });
+
+  return { control, submitForm, now };
+}

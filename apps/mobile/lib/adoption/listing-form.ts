@@ -1,0 +1,54 @@
+import {
+  MAX_AGE_YEARS,
+  listingDetailsSchema,
+  type ListingDetails,
+} from '@crosspaws/domain/adoption/listing';
+import { monthsInYear } from 'date-fns/constants';
+import { z } from 'zod';
+
+const MONTHS_PER_UNIT = { months: 1, years: monthsInYear };
+
+export const ageUnitSchema = z.enum(['months', 'years']);
+
+const ageSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .transform((text) => Number(text.normalize('NFKC').replace(',', '.')))
+  .pipe(z.number().min(0));
+
+export const listingFormSchema = listingDetailsSchema
+  .omit({ ageMonths: true })
+  .extend({ age: ageSchema, ageUnit: ageUnitSchema })
+  .superRefine(({ age, ageUnit }, context) => {
+    const maximum = (MAX_AGE_YEARS * monthsInYear) / MONTHS_PER_UNIT[ageUnit];
+    if (age > maximum)
+      context.addIssue({
+        code: 'too_big',
+        origin: 'number',
+        inclusive: true,
+        maximum,
+        path: ['age'],
+      });
+  })
+  .transform(({ age, ageUnit, ...details }): ListingDetails => ({
+    ...details,
+    ageMonths: Math.round(age * MONTHS_PER_UNIT[ageUnit]),
+  }));
+
+type ListingFormValues = z.input<typeof listingFormSchema>;
+
+export const NEW_LISTING_VALUES: ListingFormValues = {
+  name: '',
+  photoUrls: [],
+  size: 'medium',
+  sex: 'f',
+  age: '',
+  ageUnit: 'years',
+  description: '',
+};
+
+export function toListingFormValues({ ageMonths, ...details }: ListingDetails): ListingFormValues {
+  const ageUnit = ageMonths % monthsInYear === 0 ? 'years' : 'months';
+  return { ...details, ageUnit, age: String(ageMonths / MONTHS_PER_UNIT[ageUnit]) };
+}

@@ -1,0 +1,19 @@
+import type { Listing } from '@crosspaws/domain/adoption/listing';
+import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
+import { compact } from 'es-toolkit/array';
+import { formatAgeMonths, formatLength } from '../i18n/format';
+import { i18n } from '../i18n/i18n';
+
+/** A listing lies at its district's centre, so a finer distance would mislead. */
+const DISTANCE_STEP_M = 1000;
+
+/** For example "2 years · Small · Female". */
+export function formatListingTraits({ ageMonths, size, sex }: Listing): string {
+  const t = i18n.getFixedT(null, 'dogs');
+  return [formatAgeMonths(ageMonths), t(`size.${size}`), t(`sex.${sex}`)].join(' · ');
+}
+
+export function formatListingArea(listing: Listing, origin: Point): string {
+  const stepCount = Math.max(1, Math.ceil(getDistanceM(origin, listing) / DISTANCE_STEP_M));
+  return compact([listing.districtName, formatLength(stepCount * DISTANCE_STEP_M)]).join(' · ');
+}

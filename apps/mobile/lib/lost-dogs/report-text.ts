@@ -1,0 +1,17 @@
+import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
+import { isSameDay } from 'date-fns/isSameDay';
+import { compact, upperFirst } from 'es-toolkit';
+import { formatTimeAgo, formatTimeOfDay } from '../i18n/format';
+import { i18n } from '../i18n/i18n';
+
+function formatReportTime({ lastSeenAt, resolvedAt }: LostReport, now: number): string {
+  const t = i18n.getFixedT(null, 'lost-dogs');
+  if (resolvedAt !== null) return t('report.homeSince', { time: formatTimeAgo(resolvedAt, now) });
+  if (isSameDay(lastSeenAt, now)) return t('report.since', { time: formatTimeOfDay(lastSeenAt) });
+  return t('report.missingSince', { time: formatTimeAgo(lastSeenAt, now) });
+}
+
+/** For example "Pocitos · since 7:15 am". */
+export function formatReportSummary(report: LostReport, now: number): string {
+  return upperFirst(compact([report.districtName, formatReportTime(report, now)]).join(' · '));
+}

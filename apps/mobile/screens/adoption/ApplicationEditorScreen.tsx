@@ -1,0 +1,69 @@
+import { homeTypeSchema } from '@crosspaws/domain/adoption/application';
+import type { Listing } from '@crosspaws/domain/adoption/listing';
+import { useTranslation } from 'react-i18next';
+import { DogPortrait } from '../../components/dogs/DogPortrait';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { SwitchField } from '../../components/form/SwitchField';
+import { TextField } from '../../components/form/TextField';
+import { EditorLoader } from '../../components/offline/EditorLoader';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { useApplicationEditorViewModel } from '../../hooks/adoption/use-application-editor-view-model';
+import { useListing } from '../../hooks/adoption/use-listing';
+import { formatListingTraits } from '../../lib/adoption/listing-text';
+import type { ScreenProps } from '../../navigation/route-params';
+import { sizes } from '../../theme/tokens';
+
+function ApplicationEditor({ listing }: { listing: Listing }) {
+  const { t } = useTranslation(['adoption', 'common']);
+  const { control, submitForm } = useApplicationEditorViewModel(listing);
+  const { name, photoUrls } = listing;
+  const homeOptions = homeTypeSchema.options.map((value) => ({
+    value,
+    label: t(`homeType.${value}`),
+  }));
+
+  return (
+    <FormScreen
+      title={t('apply.title')}
+      submitLabel={t('common:actions.send')}
+      control={control}
+      onSubmit={submitForm}
+    >
+      <ListGroup>
+        <ListRow
+          title={name}
+          subtitle={formatListingTraits(listing)}
+          leading={<DogPortrait dog={{ name, photoUrl: photoUrls[0] }} size={sizes.avatarLarge} />}
+        />
+      </ListGroup>
+      <TextField
+        control={control}
+        name="message"
+        label={t('apply.message')}
+        placeholder={t('apply.messagePlaceholder')}
+        hint={t('apply.privacy', { name })}
+        multiline
+      />
+      <ChoiceField
+        control={control}
+        name="homeType"
+        label={t('apply.homeType')}
+        options={homeOptions}
+      />
+      <SwitchField control={control} name="hasPets" label={t('apply.hasPets')} />
+    </FormScreen>
+  );
+}
+
+export function ApplicationEditorScreen({ route }: ScreenProps<'ApplicationEditor'>) {
+  const { t } = useTranslation('adoption');
+  const liveListing = useListing(route.params.listingId);
+
+  return (
+    <EditorLoader title={t('apply.title')} source={liveListing}>
+      {(listing) => <ApplicationEditor listing={listing} />}
+    </EditorLoader>
+  );
+}

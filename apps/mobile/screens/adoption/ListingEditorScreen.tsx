@@ -1,0 +1,97 @@
+import { MAX_LISTING_PHOTO_COUNT, type Listing } from '@crosspaws/domain/adoption/listing';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { PhotoListField } from '../../components/media/PhotoListField';
+import { EditorLoader } from '../../components/offline/EditorLoader';
+import { useDogOptions } from '../../hooks/adoption/use-dog-options';
+import { useListing } from '../../hooks/adoption/use-listing';
+import { useListingEditorViewModel } from '../../hooks/adoption/use-listing-editor-view-model';
+import { ageUnitSchema } from '../../lib/adoption/listing-form';
+import type { ScreenProps } from '../../navigation/route-params';
+import { spacing } from '../../theme/tokens';
+
+interface ListingEditorProps {
+  title: string;
+  listing: Listing | null;
+}
+
+function ListingEditor({ title, listing }: ListingEditorProps) {
+  const { t } = useTranslation(['adoption', 'dogs']);
+  const { control, submitForm } = useListingEditorViewModel(listing);
+  const { sizeOptions, sexOptions } = useDogOptions();
+  const unitOptions = ageUnitSchema.options.map((value) => ({
+    value,
+    label: t(`editor.${value}`),
+  }));
+
+  return (
+    <FormScreen title={title} control={control} onSubmit={submitForm}>
+      <PhotoListField
+        control={control}
+        name="photoUrls"
+        label={t('editor.photos')}
+        maxCount={MAX_LISTING_PHOTO_COUNT}
+      />
+      <TextField
+        control={control}
+        name="name"
+        label={t('dogs:fields.name')}
+        autoCapitalize="words"
+      />
+      <View style={styles.age}>
+        <View style={styles.agePart}>
+          <TextField control={control} name="age" label={t('filters.age')} inputMode="decimal" />
+        </View>
+        <ChoiceField
+          control={control}
+          name="ageUnit"
+          label={t('editor.ageUnit')}
+          options={unitOptions}
+          variant="segmented"
+        />
+      </View>
+      <ChoiceField
+        control={control}
+        name="size"
+        label={t('dogs:fields.size')}
+        options={sizeOptions}
+        variant="segmented"
+      />
+      <ChoiceField
+        control={control}
+        name="sex"
+        label={t('dogs:fields.sex')}
+        options={sexOptions}
+        variant="segmented"
+      />
+      <TextField
+        control={control}
+        name="description"
+        label={t('editor.description')}
+        placeholder={t('editor.descriptionPlaceholder')}
+        hint={t('editor.descriptionHint')}
+        multiline
+      />
+    </FormScreen>
+  );
+}
+
+export function ListingEditorScreen({ route }: ScreenProps<'ListingEditor'>) {
+  const { t } = useTranslation('adoption');
+  const liveListing = useListing(route.params.listingId);
+
+  if (!route.params.listingId) return <ListingEditor title={t('listDog')} listing={null} />;
+  return (
+    <EditorLoader title={t('listing.edit')} source={liveListing}>
+      {(listing) => <ListingEditor title={t('listing.edit')} listing={listing} />}
+    </EditorLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  age: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  agePart: { flex: 1, minWidth: '35%' },
+});

@@ -1,0 +1,109 @@
+import type { Dog } from '@crosspaws/domain/dogs/dog';
+import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DogChoiceField } from '../../components/dogs/DogChoiceField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { NewDogFields } from '../../components/lost-dogs/NewDogFields';
+import { ReportFields } from '../../components/lost-dogs/ReportFields';
+import { EditorLoader } from '../../components/offline/EditorLoader';
+import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { useMyDogs } from '../../hooks/dogs/use-dogs';
+import { useLostReport, useOwnLostReports } from '../../hooks/lost-dogs/use-lost-report';
+import { useNewReportViewModel } from '../../hooks/lost-dogs/use-new-report-view-model';
+import { useReportEditorViewModel } from '../../hooks/lost-dogs/use-report-editor-view-model';
+import type { ScreenProps } from '../../navigation/route-params';
+import { spacing } from '../../theme/tokens';
+
+interface NewReportFormProps {
+  dogs: Dog[];
+  defaultDogId: string | undefined;
+}
+
+function NewReportForm({ dogs, defaultDogId }: NewReportFormProps) {
+  const { t } = useTranslation('lost-dogs');
+  const { form, control, submitForm, isNewDog, setIsNewDog } = useNewReportViewModel(
+    dogs,
+    defaultDogId,
+  );
+
+  return (
+    <FormScreen
+      title={t('editor.newTitle')}
+      submitLabel={t('editor.submit')}
+      control={control}
+      onSubmit={submitForm}
+    >
+      <Notice tone="blue" icon="bullhorn" title={t('editor.intro')} />
+      {isNewDog && dogs.length > 0 && (
+        <Button
+          variant="plain"
+          size="small"
+          label={t('editor.chooseDog')}
+          onPress={() => setIsNewDog(false)}
+        />
+      )}
+      {isNewDog ? (
+        <NewDogFields control={control} />
+      ) : (
+        <View style={styles.dogChoice}>
+          <DogChoiceField control={control} name="dogId" label={t('editor.dog')} dogs={dogs} />
+          <View style={styles.addDog}>
+            <Button
+              variant="secondary"
+              size="small"
+              icon="plus"
+              label={t('editor.addDog')}
+              onPress={() => setIsNewDog(true)}
+            />
+          </View>
+        </View>
+      )}
+      <FormProvider {...form}>
+        <ReportFields />
+      </FormProvider>
+    </FormScreen>
+  );
+}
+
+function ReportEditor({ report }: { report: LostReport }) {
+  const { t } = useTranslation('lost-dogs');
+  const { form, control, submitForm } = useReportEditorViewModel(report);
+
+  return (
+    <FormScreen title={t('editor.editTitle')} control={control} onSubmit={submitForm}>
+      <FormProvider {...form}>
+        <ReportFields />
+      </FormProvider>
+    </FormScreen>
+  );
+}
+
+export function LostReportEditorScreen({ route }: ScreenProps<'LostReportEditor'>) {
+  const { t } = useTranslation('lost-dogs');
+  const { reportId, dogId } = route.params;
+  const liveReport = useLostReport(reportId);
+  const myDogs = useMyDogs();
+  const ownReports = useOwnLostReports();
+  const loadingList = [myDogs, ownReports].find(({ status }) => status === 'loading');
+  const openReports = ownReports.items.filter(({ status }) => status === 'missing');
+  const dogAtHome = myDogs.items.find(({ id }) => !openReports.some(({ dog }) => dog.id === id));
+
+  if (reportId) {
+    return (
+      <EditorLoader title={t('editor.editTitle')} source={liveReport}>
+        {(report) => <ReportEditor report={report} />}
+      </EditorLoader>
+    );
+  }
+  if (loadingList) return <LoadStateScreen title={t('editor.newTitle')} state={loadingList} />;
+  return <NewReportForm dogs={myDogs.items} defaultDogId={dogId ?? dogAtHome?.id} />;
+}
+
+const styles = StyleSheet.create({
+  dogChoice: { gap: spacing.xs },
+  addDog: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,75 @@
+import { getButton, getField } from '../../../tests/support/browser/locators';
+import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
+import type { Scenario } from '../scenario';
+
+/** Punta del Este, over 100 km from the seeded data. */
+const REMOTE_POSITION = { lat: -34.96, lng: -54.94 };
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'reports',
+    email: 'ana@example.com',
+    async run({ page, t, captureScreen }) {
+      async function captureReport(reportId: string, loadedText: string, screenName: string) {
+        await openScreen(page, 'LostDogs');
+        await openScreen(page, 'LostReport', { reportId });
+        await page.getByText(loadedText).filter({ visible: true }).waitFor();
+        await captureScreen(screenName);
+      }
+
+      await openScreen(page, 'LostDogs');
+      await page.getByText(t('lost-dogs:list.sections.reunited')).waitFor();
+      await captureScreen('list');
+
+      await captureReport('lost-pimienta', 'Sniffing around the bakery', 'visitor');
+      await captureReport('lost-chicho', t('lost-dogs:sightings.emptyTitle'), 'no-sightings');
+      await captureReport('lost-milo', 'Waiting outside', 'reunited');
+      await captureReport('lost-luna', 'Valentina Rossi', 'owner');
+
+      await page.getByRole('button', { name: 'By the playground' }).click();
+      await getButton(page, t('lost-dogs:sightings.dismiss')).waitFor();
+      await captureScreen('sighting');
+    },
+  },
+  {
+    name: 'forms',
+    email: 'ana@example.com',
+    async run({ page, t, captureScreen }) {
+      await openScreen(page, 'LostReportEditor', {});
+      await getButton(page, t('lost-dogs:editor.addDog')).waitFor();
+      await captureScreen('editor');
+      await getButton(page, t('actions.cancel')).click();
+
+      await openScreen(page, 'LostReport', { reportId: 'lost-chicho' });
+      await page.getByText(t('lost-dogs:sightings.emptyTitle')).waitFor();
+      await getButton(page, t('lost-dogs:sightings.report')).click();
+      await getField(page, t('lost-dogs:sightingEditor.note')).fill('Crossing the avenue');
+      await captureScreen('sighting-editor');
+
+      // The page closes while offline, so the sighting never reaches the seeded data.
+      await setOnline(page, false);
+      await getButton(page, t('actions.send')).click();
+      await page.getByText(t('status.waitingForConnection')).last().scrollIntoViewIfNeeded();
+      await captureScreen('offline');
+
+      await getButton(page, t('lost-dogs:poster.share')).click();
+      await getField(page, t('lost-dogs:poster.phone')).fill('099 123 456');
+      await captureScreen('poster');
+    },
+  },
+  {
+    name: 'empty',
+    email: 'carla@example.com',
+    position: REMOTE_POSITION,
+    async run({ page, t, captureScreen }) {
+      await page.getByText(t('presence:empty.title')).waitFor();
+      await openScreen(page, 'LostDogs');
+      await page.getByText(t('lost-dogs:list.emptyTitle')).waitFor();
+      await captureScreen('empty');
+
+      await getButton(page, t('lost-dogs:list.post')).click();
+      await getField(page, t('dogs:fields.name')).waitFor();
+      await captureScreen('editor-new-dog');
+    },
+  },
+];
