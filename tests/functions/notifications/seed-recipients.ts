@@ -17,12 +17,13 @@ export interface RecipientSeed {
   uid: string;
   home: Point;
   settings?: Partial<Settings>;
+  /** Defaults to true. The device's token is `<uid>-phone`. */
+  hasDevice?: boolean;
 }
 
-function writeRecipient(db: Firestore, batch: WriteBatch, { uid, home, settings }: RecipientSeed) {
+function writeRecipient(db: Firestore, batch: WriteBatch, seed: RecipientSeed): void {
+  const { uid, home, settings, hasDevice = true } = seed;
   const homeArea = roundPoint(home, HOME_AREA_STEP_DEG);
-  const value = `${uid}-phone`;
-  const tokenId = hashText(value);
   batch.set(getCollection(db, profileCollection).doc(uid), buildProfile(uid));
   batch.set(
     getCollection(db, settingsCollection).doc(uid),
@@ -36,6 +37,10 @@ function writeRecipient(db: Firestore, batch: WriteBatch, { uid, home, settings 
     offsetBearingDeg: 0,
     district: { name: null, center: homeArea },
   });
+  if (!hasDevice) return;
+
+  const value = `${uid}-phone`;
+  const tokenId = hashText(value);
   batch.set(getCollection(db, pushTokenCollection).doc(tokenId), {
     id: tokenId,
     ownerId: uid,
@@ -45,7 +50,7 @@ function writeRecipient(db: Firestore, batch: WriteBatch, { uid, home, settings 
   });
 }
 
-/** Writes onboarded owners without Auth accounts. Each has one device, with the token `<uid>-phone`. */
+/** Writes onboarded owners without Auth accounts. */
 export async function seedRecipients(db: Firestore, seeds: RecipientSeed[]): Promise<void> {
   for (const batchSeeds of chunk(seeds, OWNERS_PER_BATCH)) {
     const batch = db.batch();

@@ -18,7 +18,8 @@ import { fetchByIds, getCollection, iteratePages } from '../core/firestore';
 import { fetchBlockedUids } from '../moderation/block-queries';
 import type { Audience, NearbyAudience, NotificationJob } from './notification-job';
 
-const ID_PAGE_SIZE = 300;
+const PAGE_SIZE = 300;
+const AREA_QUERY_LIMIT = 6 * PAGE_SIZE;
 const METRES_PER_KM = 1000;
 const MAX_RADIUS_KM = Math.max(...RADIUS_OPTIONS_KM);
 
@@ -55,13 +56,16 @@ async function* iterateAreaPages<T extends StoredDocument>(
   audience: NearbyAudience,
 ): AsyncGenerator<T[]> {
   if (audience.uids) {
-    for (const uids of chunk(audience.uids, ID_PAGE_SIZE)) yield fetchByIds(db, collection, uids);
+    for (const uids of chunk(audience.uids, PAGE_SIZE)) yield fetchByIds(db, collection, uids);
     return;
   }
   const radiusM = getRadiusM(audience, MAX_RADIUS_KM) + HOME_AREA_ERROR_M;
   const tileIds = getCoveringTileIds([{ center: audience.center, radiusM }]);
   const query = getCollection(db, collection).where('tileIds', 'array-contains-any', tileIds);
-  for await (const page of iteratePages(query)) yield page.map((document) => document.data());
+  for await (const page of iteratePages(query, AREA_QUERY_LIMIT)) {
+    const documents = page.map((document) => document.data());
+    yield* chunk(documents, PAGE_SIZE);
+  }
 }
 
 async function* iterateCandidatePages(
@@ -69,7 +73,7 @@ async function* iterateCandidatePages(
   audience: Audience,
 ): AsyncGenerator<Candidate[]> {
   if (!('center' in audience)) {
-    for (const uids of chunk(audience.uids, ID_PAGE_SIZE)) yield uids.map((uid) => ({ uid }));
+    for (const uids of chunk(audience.uids, PAGE_SIZE)) yield uids.map((uid) => ({ uid }));
     return;
   }
   for await (const presences of iterateAreaPages(db, presenceCollection, audience)) {

@@ -106,6 +106,10 @@ export const englishTemplates: NotificationTemplates = {
     title: `${dogName} has a sitter`,
     body: 'Someone else is helping this time. Thank you for offering.',
   }),
+  'sit-offer-withdrawn': ({ dogName }) => ({
+    title: `${dogName} needs a sitter again`,
+    body: 'Your sitter can no longer help, so your request is open again.',
+  }),
   'sit-request-closed': ({ dogName }) => ({
     title: `${dogName} no longer needs a sitter`,
     body: 'The request was closed. Thank you for offering.',

@@ -106,6 +106,10 @@ export const spanishTemplates: NotificationTemplates = {
     title: `Ya hay quien cuide a ${dogName}`,
     body: 'Esta vez ayudará otra persona. Gracias por ofrecerte.',
   }),
+  'sit-offer-withdrawn': ({ dogName }) => ({
+    title: `${dogName} vuelve a necesitar cuidado`,
+    body: 'Quien iba a ayudarte ya no puede. Tu solicitud está abierta de nuevo.',
+  }),
   'sit-request-closed': ({ dogName }) => ({
     title: `Ya no hace falta cuidar a ${dogName}`,
     body: 'La solicitud se cerró. Gracias por ofrecerte.',
