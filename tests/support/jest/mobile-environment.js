@@ -1,5 +1,12 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
+const DEFAULT_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** A test's `process.env` is a copy, so assigning its `TZ` has no effect on `Date`. */
+function setProcessTimeZone(timeZone = DEFAULT_TIME_ZONE) {
+  process.env.TZ = timeZone;
+}
+
 module.exports = class MobileEnvironment extends ReactNativeEnvironment {
   #timeouts = [];
 
@@ -7,6 +14,7 @@ module.exports = class MobileEnvironment extends ReactNativeEnvironment {
     super(config, context);
     // Expo's setup replaces these with stubs; `setup-mobile.ts` restores them.
     this.global.nodeGlobals = { fetch, TextDecoder, URL, URLSearchParams };
+    this.global.setProcessTimeZone = setProcessTimeZone;
     this.global.setTimeout = (...parameters) => {
       const timeout = setTimeout(...parameters);
       this.#timeouts.push(timeout);

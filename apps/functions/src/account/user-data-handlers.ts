@@ -1,8 +1,11 @@
 import { adoptionUserData } from '../adoption/user-data';
 import { chatUserData } from '../chat/user-data';
 import type { UserDataHandler } from '../core/user-data';
+import { dogsUserData } from '../dogs/user-data';
 import { eventsUserData } from '../events/user-data';
 import { friendUserData } from '../friends/user-data';
+import { galleryUserData } from '../gallery/user-data';
+import { healthUserData } from '../health/user-data';
 import { lostDogsUserData } from '../lost-dogs/user-data';
 import { moderationUserData } from '../moderation/user-data';
 import { notificationUserData } from '../notifications/user-data';
@@ -23,6 +26,9 @@ export const USER_DATA_HANDLERS: UserDataHandler[] = [
   eventsUserData,
   lostDogsUserData,
   adoptionUserData,
+  dogsUserData,
+  healthUserData,
+  galleryUserData,
   savedPlacesUserData,
   chatUserData,
   moderationUserData,

@@ -3,9 +3,12 @@ import { applicationCollection } from '@crosspaws/domain/adoption/application';
 import { listingCollection } from '@crosspaws/domain/adoption/listing';
 import { conversationCollection } from '@crosspaws/domain/chat/conversation';
 import { messageCollection } from '@crosspaws/domain/chat/message';
+import { circleCollection } from '@crosspaws/domain/circles/circle';
+import { circleCollection } from '@crosspaws/domain/circles/circle';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import { eventCollection } from '@crosspaws/domain/events/event';
+import { photoCollection } from '@crosspaws/domain/gallery/photo';
 import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
 import {
   sightingCollection,
@@ -13,6 +16,16 @@ import {
 } from '@crosspaws/domain/lost-dogs/sighting';
 import type { ReportTarget } from '@crosspaws/domain/moderation/abuse-report';
 import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
+import { commentCollection } from '@crosspaws/domain/posts/comment';
+import { postCollection } from '@crosspaws/domain/posts/post';
+import { sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
+import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
+import { isInAudience } from '../circles/circle-queries';
+import { commentCollection } from '@crosspaws/domain/posts/comment';
+import { postCollection } from '@crosspaws/domain/posts/post';
+import { sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
+import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
+import { isInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
 import { fetchByIds } from '../core/firestore';
 import type { Evidence } from './abuse-report';
@@ -27,6 +40,7 @@ const EVIDENCE_READERS = [
   defineEvidenceReader(dogCollection, ({ ownerId, name, breed, bio, photoUrl }) =>
     buildEvidence(ownerId, [name, breed, bio], [photoUrl]),
   ),
+  defineEvidenceReader(photoCollection, ({ ownerId, url }) => buildEvidence(ownerId, [], [url])),
   defineEvidenceReader(plannedWalkCollection, ({ hostId, note, visibility, viewerIds }, { uid }) =>
     visibility === 'public' || viewerIds.includes(uid) ? buildEvidence(hostId, [note]) : null,
   ),
@@ -43,6 +57,36 @@ const EVIDENCE_READERS = [
     if (!privatePart) return null;
     return buildEvidence(privatePart.reporterId, [note], [privatePart.photoUrl]);
   }),
+  defineEvidenceReader(circleCollection, ({ adminId, name, description }) =>
+    buildEvidence(adminId, [name, description]),
+  ),
+  defineEvidenceReader(postCollection, async ({ authorId, circleId, text, photoUrl }, context) =>
+    (await isInAudience(context, circleId)) ? buildEvidence(authorId, [text], [photoUrl]) : null,
+  ),
+  defineEvidenceReader(commentCollection, async ({ authorId, circleId, text }, context) =>
+    (await isInAudience(context, circleId)) ? buildEvidence(authorId, [text]) : null,
+  ),
+  defineEvidenceReader(sitRequestCollection, async ({ ownerId, circleId, dog, note }, context) =>
+    (await isInAudience(context, circleId)) ? buildEvidence(ownerId, [dog.name, note]) : null,
+  ),
+  defineEvidenceReader(sitOfferCollection, ({ helperId, ownerId, message }, { uid }) =>
+    ownerId === uid ? buildEvidence(helperId, [message]) : null,
+  ),
+  defineEvidenceReader(circleCollection, ({ adminId, name, description }) =>
+    buildEvidence(adminId, [name, description]),
+  ),
+  defineEvidenceReader(postCollection, async ({ authorId, circleId, text, photoUrl }, context) =>
+    (await isInAudience(context, circleId)) ? buildEvidence(authorId, [text], [photoUrl]) : null,
+  ),
+  defineEvidenceReader(commentCollection, async ({ authorId, circleId, text }, context) =>
+    (await isInAudience(context, circleId)) ? buildEvidence(authorId, [text]) : null,
+  ),
+  defineEvidenceReader(sitRequestCollection, async ({ ownerId, circleId, note }, context) =>
+    (await isInAudience(context, circleId)) ? buildEvidence(ownerId, [note]) : null,
+  ),
+  defineEvidenceReader(sitOfferCollection, ({ helperId, ownerId, message }, { uid }) =>
+    ownerId === uid ? buildEvidence(helperId, [message]) : null,
+  ),
   defineEvidenceReader(listingCollection, ({ listerId, name, description, photoUrls }) =>
     buildEvidence(listerId, [name, description], photoUrls),
   ),

@@ -28,6 +28,7 @@ export const ERROR_MESSAGES = {
   'date-in-future': "This can't be in the future.",
   'start-in-past': 'Choose a start in the future.',
   'start-too-late': 'Choose a start within the next 60 days.',
+  'date-too-late': 'Choose a date within the next year.',
   'end-before-start': "This can't be before the first date.",
   'file-too-large': 'That file is too large.',
   'unsupported-file': 'Choose a photo or a PDF.',
