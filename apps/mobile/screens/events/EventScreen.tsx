@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { APPEARANCE_BY_EVENT_TYPE } from '../../components/events/event-appearance';
 import { EventButtons } from '../../components/events/EventButtons';
 import { EventTags } from '../../components/events/EventTags';
+import { DestructiveRow } from '../../components/gatherings/DestructiveRow';
 import { GatheringPage } from '../../components/gatherings/GatheringPage';
 import { PeopleSection } from '../../components/gatherings/PeopleSection';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
-import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { useEventViewModel } from '../../hooks/events/use-event-view-model';
 import { useEventById } from '../../hooks/events/use-events';
@@ -56,8 +56,8 @@ function EventPage({ event }: EventPageProps) {
         ownerIds={attendeeIds}
       />
       {canEdit && (
-        <Button
-          variant="danger"
+        <DestructiveRow
+          icon="calendar-remove"
           label={t('detail.cancel')}
           onPress={viewModel.confirmCancellation}
         />

@@ -4,13 +4,13 @@ import {
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { useTranslation } from 'react-i18next';
 import { DogRow } from '../../components/dogs/DogRow';
+import { DestructiveRow } from '../../components/gatherings/DestructiveRow';
 import { GatheringPage } from '../../components/gatherings/GatheringPage';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
 import { PlannedWalkButtons } from '../../components/planned-walks/PlannedWalkButtons';
 import { PlannedWalkPeople } from '../../components/planned-walks/PlannedWalkPeople';
 import { PlannedWalkRow } from '../../components/planned-walks/PlannedWalkRow';
 import { PlannedWalkTags } from '../../components/planned-walks/PlannedWalkTags';
-import { Button } from '../../components/ui/Button';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { Notice } from '../../components/ui/Notice';
 import { SectionLabel } from '../../components/ui/SectionLabel';
@@ -64,14 +64,18 @@ function PlannedWalkPage({ walk }: PlannedWalkPageProps) {
         ))}
       </ListGroup>
       {canEdit && (
-        <Button
-          variant="danger"
+        <DestructiveRow
+          icon="calendar-remove"
           label={t('detail.cancel')}
           onPress={viewModel.confirmCancellation}
         />
       )}
       {isParticipant && !isHost && (
-        <Button variant="danger" label={t('detail.leave')} onPress={viewModel.confirmLeave} />
+        <DestructiveRow
+          icon="exit-to-app"
+          label={t('detail.leave')}
+          onPress={viewModel.confirmLeave}
+        />
       )}
     </GatheringPage>
   );
