@@ -1,12 +1,17 @@
 import { submitApplicationContract } from '@crosspaws/domain/adoption/application';
 import { saveListingContract } from '@crosspaws/domain/adoption/listing';
 import { sendMessageContract } from '@crosspaws/domain/chat/message';
+import { saveCircleContract } from '@crosspaws/domain/circles/circle';
+import { setCircleMembershipContract } from '@crosspaws/domain/circles/membership';
 import { saveEventContract, setEventAttendanceContract } from '@crosspaws/domain/events/event';
 import { setFriendshipContract } from '@crosspaws/domain/friends/friendship';
 import {
   savePlannedWalkContract,
   setWalkParticipationContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
+import { savePostContract } from '@crosspaws/domain/posts/post';
+import { submitSitOfferContract } from '@crosspaws/domain/sit-requests/sit-offer';
+import { createSitRequestContract } from '@crosspaws/domain/sit-requests/sit-request';
 import { z } from 'zod';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import type { OutboxEntry } from '../offline/outbox-storage';
@@ -24,6 +29,11 @@ const CONTACT_CONTRACTS = [
   setWalkParticipationContract,
   saveEventContract,
   setEventAttendanceContract,
+  saveCircleContract,
+  setCircleMembershipContract,
+  savePostContract,
+  createSitRequestContract,
+  submitSitOfferContract,
   saveListingContract,
   submitApplicationContract,
 ];
