@@ -2,7 +2,7 @@ import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import { toLostDog } from '@crosspaws/domain/lost-dogs/lost-report';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
-import { queryDogReports } from './lost-dog-queries';
+import { queryOwnerReports } from './lost-dog-queries';
 import { removeLostReport } from './remove-lost-report';
 
 /** Refreshes the dog's copy in its reports, or removes them when the dog was deleted. */
@@ -13,7 +13,9 @@ export async function syncLostDogsDog(
 ): Promise<void> {
   const { db } = context;
   const orphanedReports = await db.runTransaction(async (transaction) => {
-    const reports = await transaction.get(queryDogReports(db, ownerId, dogId));
+    const reports = await transaction.get(
+      queryOwnerReports(db, ownerId).where('dog.id', '==', dogId),
+    );
     const dog = (await transaction.get(getCollection(db, dogCollection).doc(dogId))).data();
     if (dog?.ownerId !== ownerId) return reports.docs;
     for (const { ref } of reports.docs) transaction.update(ref, { dog: toLostDog(dog) });

@@ -10,6 +10,11 @@ export function getLostReportRef(db: Firestore, reportId: string) {
   return getCollection(db, lostReportCollection).doc(reportId);
 }
 
+/** A server-only document that exists while the dog has an open report, which keeps that unique. */
+export function getOpenReportLockRef(db: Firestore, dogId: string) {
+  return db.collection('openReportLocks').doc(dogId);
+}
+
 export function getSightingRef(db: Firestore, sightingId: string) {
   return getCollection(db, sightingCollection).doc(sightingId);
 }
@@ -20,10 +25,6 @@ export function getSightingReporterRef(db: Firestore, sightingId: string) {
 
 export function queryOwnerReports(db: Firestore, ownerId: string) {
   return getCollection(db, lostReportCollection).where('ownerId', '==', ownerId);
-}
-
-export function queryDogReports(db: Firestore, ownerId: string, dogId: string) {
-  return queryOwnerReports(db, ownerId).where('dog.id', '==', dogId);
 }
 
 export function querySightingReporters(

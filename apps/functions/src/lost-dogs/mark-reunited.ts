@@ -5,7 +5,7 @@ import { uniq } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
 import { listData, requireData } from '../core/firestore';
 import { queueNotification } from '../notifications/queue-notification';
-import { getLostReportRef, querySightingReporters } from './lost-dog-queries';
+import { getLostReportRef, getOpenReportLockRef, querySightingReporters } from './lost-dog-queries';
 
 export async function markReunited(
   context: CallerContext,
@@ -19,10 +19,10 @@ export async function markReunited(
     if (report.ownerId !== uid) throw new CallableError('forbidden');
     if (report.status === 'reunited') return;
 
-    const reporters = listData(
-      await transaction.get(querySightingReporters(db, 'reportId', reportId)),
-    );
+    // Every sighting updates the report, so none can commit between this read and the transaction.
+    const reporters = listData(await querySightingReporters(db, 'reportId', reportId).get());
     transaction.update(reportRef, { status: 'reunited', resolvedAt: now });
+    transaction.delete(getOpenReportLockRef(db, report.dog.id));
     queueNotification(context, transaction, {
       type: 'lost-dog-reunited',
       params: { dogName: report.dog.name },

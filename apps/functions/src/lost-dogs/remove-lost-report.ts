@@ -1,21 +1,19 @@
 import type { ServerContext } from '../core/context';
-import { getLostReportRef, querySightingReporters } from './lost-dog-queries';
+import { getLostReportRef, getOpenReportLockRef, querySightingReporters } from './lost-dog-queries';
 import { deleteSightings } from './remove-sighting';
 
-/**
- * Deletes the report last, so that a rerun completes an interrupted removal, and only once no
- * sighting has arrived in the meantime.
- */
+/** Deletes the sightings before the report, so that a rerun completes an interrupted removal. */
 export async function removeLostReport(context: ServerContext, reportId: string): Promise<void> {
   const { db } = context;
+  const reportRef = getLostReportRef(db, reportId);
   const reporters = querySightingReporters(db, 'reportId', reportId);
-  let isRemoved = false;
-  while (!isRemoved) {
-    await deleteSightings(context, reporters);
-    isRemoved = await db.runTransaction(async (transaction) => {
-      const remainingReporters = await transaction.get(reporters.limit(1));
-      if (remainingReporters.empty) transaction.delete(getLostReportRef(db, reportId));
-      return remainingReporters.empty;
-    });
-  }
+
+  await deleteSightings(context, reporters);
+  await db.runTransaction(async (transaction) => {
+    const report = (await transaction.get(reportRef)).data();
+    if (report?.status === 'missing') transaction.delete(getOpenReportLockRef(db, report.dog.id));
+    transaction.delete(reportRef);
+  });
+  // A sighting can arrive until the report is gone.
+  await deleteSightings(context, reporters);
 }

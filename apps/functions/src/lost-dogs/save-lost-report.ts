@@ -14,7 +14,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
 import { requireOwnDog } from '../dogs/dog-queries';
 import { queueNotification } from '../notifications/queue-notification';
-import { getLostReportRef, queryDogReports } from './lost-dog-queries';
+import { getLostReportRef, getOpenReportLockRef } from './lost-dog-queries';
 import { requirePastTime } from './past-time';
 
 type ReportInput = InputOf<typeof saveLostReportContract>;
@@ -37,19 +37,19 @@ async function createReport(
   input: ReportInput,
 ): Promise<void> {
   const { db, uid, now } = context;
-  const openReports = await transaction.get(
-    queryDogReports(db, uid, input.dogId).where('status', '==', 'missing'),
-  );
-  if (!openReports.empty) throw new CallableError('already-reported-lost');
+  const dog = await requireOwnDog(context, input.dogId);
+  const lock = await transaction.get(getOpenReportLockRef(db, dog.id));
+  if (lock.exists) throw new CallableError('already-reported-lost');
 
   const report: LostReport = {
     ...NEW_REPORT_STATE,
     ...getPublishedDetails(context, input),
     id: input.id,
     ownerId: uid,
-    dog: toLostDog(await requireOwnDog(context, input.dogId)),
+    dog: toLostDog(dog),
     createdAt: now,
   };
+  transaction.create(lock.ref, { id: dog.id });
   transaction.create(getLostReportRef(db, report.id), report);
   queueNotification(context, transaction, {
     type: 'lost-dog-nearby',
