@@ -1,0 +1,32 @@
+import type { transferCircleContract } from '@crosspaws/domain/circles/circle';
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import type { CallerContext } from '../core/context';
+import { requireData } from '../core/firestore';
+import { assertNotBlocked } from '../moderation/block-queries';
+import { assertInAudience, getCircleRef } from './circle-queries';
+import { queueCircleNotification } from './circle-writes';
+
+export async function transferCircle(
+  context: CallerContext,
+  { circleId, adminId }: InputOf<typeof transferCircleContract>,
+): Promise<void> {
+  const { db, uid } = context;
+  const circleRef = getCircleRef(db, circleId);
+
+  await db.runTransaction(async (transaction) => {
+    const circle = requireData(await transaction.get(circleRef));
+    if (circle.adminId === adminId) return;
+    if (circle.adminId !== uid) throw new CallableError('forbidden');
+    await assertInAudience({ db, uid: adminId }, circleId, transaction);
+    await assertNotBlocked(context, adminId, transaction);
+
+    transaction.update(circleRef, { adminId });
+    queueCircleNotification(context, transaction, {
+      type: 'circle-admin',
+      circle,
+      actorId: uid,
+      recipientId: adminId,
+    });
+  });
+}

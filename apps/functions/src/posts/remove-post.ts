@@ -1,0 +1,34 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import type { deletePostContract } from '@crosspaws/domain/posts/post';
+import type { CallerContext, ServerContext } from '../core/context';
+import { deleteMatches } from '../core/firestore';
+import { removeOwnedMedia } from '../media/media-ownership';
+import { getPostRef, queryComments } from './post-queries';
+
+/** Deletes the post's document last, so that a rerun completes an interrupted removal. */
+export async function removePost(context: ServerContext, postId: string): Promise<void> {
+  const { db } = context;
+  const postRef = getPostRef(db, postId);
+  const commentsQuery = queryComments(db, 'postId', postId);
+  const post = (await postRef.get()).data();
+  if (!post) return;
+  await removeOwnedMedia(context, post.authorId, [post.photoUrl]);
+  await deleteMatches(commentsQuery);
+
+  await db.runTransaction(async (transaction) => {
+    const concurrentComments = await transaction.get(commentsQuery);
+    for (const { ref } of concurrentComments.docs) transaction.delete(ref);
+    transaction.delete(postRef);
+  });
+}
+
+export async function deletePost(
+  context: CallerContext,
+  { postId }: InputOf<typeof deletePostContract>,
+): Promise<void> {
+  const post = (await getPostRef(context.db, postId).get()).data();
+  if (!post) return;
+  if (post.authorId !== context.uid) throw new CallableError('forbidden');
+  await removePost(context, postId);
+}

@@ -1,0 +1,59 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import type { saveCommentContract } from '@crosspaws/domain/posts/comment';
+import { assertInAudience, isInAudience } from '../circles/circle-queries';
+import type { CallerContext } from '../core/context';
+import { requireData } from '../core/firestore';
+import { assertNotBlocked } from '../moderation/block-queries';
+import { queueNotification } from '../notifications/queue-notification';
+import { getCommentRef, getPostRef } from './post-queries';
+
+export async function saveComment(
+  context: CallerContext,
+  { id, postId, text }: InputOf<typeof saveCommentContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const commentRef = getCommentRef(db, id);
+  const postRef = getPostRef(db, postId);
+
+  await db.runTransaction(async (transaction) => {
+    const savedComment = (await transaction.get(commentRef)).data();
+    if (savedComment) {
+      if (savedComment.authorId !== uid) throw new CallableError('forbidden');
+      if (savedComment.postId !== postId) throw new CallableError('invalid-input');
+      if (savedComment.text === text) return;
+    }
+    const post = requireData(await transaction.get(postRef));
+    await assertInAudience(context, post.circleId, transaction);
+    await assertNotBlocked(context, post.authorId, transaction);
+    if (savedComment) {
+      transaction.update(commentRef, { text, isEdited: true });
+      return;
+    }
+
+    // The notification quotes the comment, so an author who has left the circle must not get it.
+    const canPostAuthorRead = await isInAudience(
+      { db, uid: post.authorId },
+      post.circleId,
+      transaction,
+    );
+    transaction.create(commentRef, {
+      id,
+      postId,
+      text,
+      circleId: post.circleId,
+      authorId: uid,
+      isEdited: false,
+      createdAt: now,
+    });
+    transaction.update(postRef, { commentCount: post.commentCount + 1 });
+    queueNotification(context, transaction, {
+      type: 'comment',
+      params: { text },
+      causeId: id,
+      actorId: uid,
+      target: { type: 'post', id: postId },
+      audience: { uids: canPostAuthorRead ? [post.authorId] : [] },
+    });
+  });
+}

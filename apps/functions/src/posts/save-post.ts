@@ -1,0 +1,43 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import type { savePostContract } from '@crosspaws/domain/posts/post';
+import { isEqual } from 'es-toolkit';
+import { assertInAudience } from '../circles/circle-queries';
+import { fetchDistrictLocation } from '../circles/district-location';
+import type { CallerContext } from '../core/context';
+import { assertOwnMedia, removeOwnedMedia } from '../media/media-ownership';
+import { getPostRef } from './post-queries';
+
+export async function savePost(
+  context: CallerContext,
+  input: InputOf<typeof savePostContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+  assertOwnMedia(context, [input.photoUrl]);
+  const location = await fetchDistrictLocation(context);
+  const postRef = getPostRef(db, input.id);
+
+  const previousPhotoUrl = await db.runTransaction(async (transaction) => {
+    const savedPost = (await transaction.get(postRef)).data();
+    if (!savedPost) {
+      await assertInAudience(context, input.circleId, transaction);
+      transaction.create(postRef, {
+        ...input,
+        ...location,
+        authorId: uid,
+        commentCount: 0,
+        isEdited: false,
+        createdAt: now,
+      });
+      return null;
+    }
+
+    if (savedPost.authorId !== uid) throw new CallableError('forbidden');
+    if (savedPost.circleId !== input.circleId) throw new CallableError('invalid-input');
+    if (isEqual({ ...savedPost, ...input }, savedPost)) return null;
+    await assertInAudience(context, input.circleId, transaction);
+    transaction.update(postRef, { ...input, isEdited: true });
+    return savedPost.photoUrl;
+  });
+  if (previousPhotoUrl !== input.photoUrl) await removeOwnedMedia(context, uid, [previousPhotoUrl]);
+}

@@ -1,0 +1,51 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import type { acceptSitOfferContract } from '@crosspaws/domain/sit-requests/sit-offer';
+import { getSitStatus } from '@crosspaws/domain/sit-requests/sit-request';
+import { writeDirectConversation } from '../chat/conversation-writes';
+import { assertInAudience } from '../circles/circle-queries';
+import type { CallerContext } from '../core/context';
+import { listData } from '../core/firestore';
+import { assertNotBlocked } from '../moderation/block-queries';
+import { queueSitNotification } from './sit-notification';
+import {
+  getSitOfferRef,
+  getSitRequestRef,
+  querySitOffers,
+  requireOwnSitRequest,
+} from './sit-queries';
+
+/** The transaction reads and writes the request, which serialises simultaneous accepts. */
+export async function acceptSitOffer(
+  context: CallerContext,
+  { requestId, helperId }: InputOf<typeof acceptSitOfferContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+
+  await db.runTransaction(async (transaction) => {
+    const request = await requireOwnSitRequest(context, transaction, requestId);
+    const offers = listData(await transaction.get(querySitOffers(db, 'requestId', requestId)));
+    const chosenOffer = offers.find((offer) => offer.helperId === helperId);
+    if (!chosenOffer) throw new CallableError('not-found');
+    if (chosenOffer.status === 'accepted') return;
+    if (getSitStatus(request, now) !== 'open') throw new CallableError('request-closed');
+    await assertInAudience({ db, uid: helperId }, request.circleId, transaction);
+    await assertNotBlocked(context, helperId, transaction);
+
+    transaction.update(getSitRequestRef(db, requestId), { status: 'matched' });
+    transaction.update(getSitOfferRef(db, chosenOffer.id), { status: 'accepted' });
+    writeDirectConversation(context, transaction, uid, helperId);
+    queueSitNotification(context, transaction, {
+      type: 'sit-offer-accepted',
+      request,
+      actorId: uid,
+      recipientIds: [helperId],
+    });
+    queueSitNotification(context, transaction, {
+      type: 'sit-offer-not-chosen',
+      request,
+      actorId: uid,
+      recipientIds: offers.filter((offer) => offer !== chosenOffer).map((offer) => offer.helperId),
+    });
+  });
+}

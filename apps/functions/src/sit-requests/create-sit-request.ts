@@ -1,0 +1,52 @@
+import { settingsCollection } from '@crosspaws/domain/account/settings';
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { toDogSummary } from '@crosspaws/domain/dogs/dog';
+import {
+  getSitEndAt,
+  MAX_SIT_LEAD_TIME_MS,
+  type createSitRequestContract,
+} from '@crosspaws/domain/sit-requests/sit-request';
+import { assertInAudience } from '../circles/circle-queries';
+import { fetchDistrictLocation } from '../circles/district-location';
+import type { CallerContext } from '../core/context';
+import { getCollection, requireData } from '../core/firestore';
+import { requireOwnDog } from '../dogs/dog-queries';
+import { getSitRequestRef } from './sit-queries';
+
+/** `fromDate` is not checked: a request that was queued offline can arrive after its first day. */
+async function requireValidEndAt({ db, uid, now }: CallerContext, toDate: string): Promise<number> {
+  const { utcOffsetMin } = requireData(await getCollection(db, settingsCollection).doc(uid).get());
+  const endAt = getSitEndAt(toDate, utcOffsetMin);
+  if (endAt <= now) throw new CallableError('start-in-past');
+  if (endAt > now + MAX_SIT_LEAD_TIME_MS) throw new CallableError('date-too-late');
+  return endAt;
+}
+
+export async function createSitRequest(
+  context: CallerContext,
+  { dogId, ...details }: InputOf<typeof createSitRequestContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const location = await fetchDistrictLocation(context);
+  const requestRef = getSitRequestRef(db, details.id);
+
+  await db.runTransaction(async (transaction) => {
+    const savedRequest = (await transaction.get(requestRef)).data();
+    if (savedRequest?.ownerId === uid) return;
+    if (savedRequest) throw new CallableError('forbidden');
+    await assertInAudience(context, details.circleId, transaction);
+    const dog = toDogSummary(await requireOwnDog(context, dogId));
+    const endAt = await requireValidEndAt(context, details.toDate);
+
+    transaction.create(requestRef, {
+      ...details,
+      ...location,
+      ownerId: uid,
+      dog,
+      status: 'open',
+      endAt,
+      createdAt: now,
+    });
+  });
+}

@@ -1,0 +1,40 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import {
+  buildSitOffer,
+  type submitSitOfferContract,
+} from '@crosspaws/domain/sit-requests/sit-offer';
+import { getSitStatus } from '@crosspaws/domain/sit-requests/sit-request';
+import { assertInAudience } from '../circles/circle-queries';
+import type { CallerContext } from '../core/context';
+import { requireData } from '../core/firestore';
+import { assertNotBlocked } from '../moderation/block-queries';
+import { queueSitNotification } from './sit-notification';
+import { getSitOfferRef, getSitRequestRef } from './sit-queries';
+
+export async function submitSitOffer(
+  context: CallerContext,
+  { requestId, message }: InputOf<typeof submitSitOfferContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+
+  await db.runTransaction(async (transaction) => {
+    const request = requireData(await transaction.get(getSitRequestRef(db, requestId)));
+    const offer = buildSitOffer(request, uid, message, now);
+    const offerRef = getSitOfferRef(db, offer.id);
+    const savedOffer = (await transaction.get(offerRef)).data();
+    if (savedOffer?.message === message) return;
+    if (request.ownerId === uid) throw new CallableError('own-request');
+    await assertInAudience(context, request.circleId, transaction);
+    await assertNotBlocked(context, request.ownerId, transaction);
+    if (getSitStatus(request, now) !== 'open') throw new CallableError('request-closed');
+
+    transaction.set(offerRef, offer);
+    queueSitNotification(context, transaction, {
+      type: 'sit-offer',
+      request,
+      actorId: uid,
+      recipientIds: [request.ownerId],
+    });
+  });
+}

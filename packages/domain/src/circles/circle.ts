@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { defineCollection } from '../core/collection';
+import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  idSchema,
+  timestampSchema,
+} from '../core/fields';
+import { districtLocationSchema } from './district-location';
+
+export const MAX_CIRCLE_MEMBER_COUNT = 200;
+
+export const circleDetailsSchema = z.object({
+  name: createRequiredTextSchema(60),
+  description: createOptionalTextSchema(300),
+});
+
+const circleSchema = circleDetailsSchema.extend({
+  ...districtLocationSchema.shape,
+  id: idSchema,
+  adminId: idSchema,
+  /** Includes the admin. 0 marks a circle whose removal has started. */
+  memberCount: z.number().int(),
+  createdAt: timestampSchema,
+});
+
+export type Circle = z.infer<typeof circleSchema>;
+export type CircleDetails = z.infer<typeof circleDetailsSchema>;
+
+export const circleCollection = defineCollection('circles', circleSchema);
+
+export const saveCircleContract = {
+  name: 'saveCircle',
+  input: z.strictObject({ id: idSchema, ...circleDetailsSchema.shape }),
+  output: z.void(),
+  rateLimit: BROADCAST_RATE_LIMIT,
+} satisfies Contract;
+
+export const transferCircleContract = {
+  name: 'transferCircle',
+  input: z.strictObject({ circleId: idSchema, adminId: idSchema }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;

@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { districtLocationSchema } from '../circles/district-location';
+import { defineCollection } from '../core/collection';
+import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+import {
+  calendarDateSchema,
+  createOptionalTextSchema,
+  idSchema,
+  timestampSchema,
+  withErrorCode,
+} from '../core/fields';
+import { DAY_MS, MINUTE_MS } from '../core/time';
+import { dogSummarySchema } from '../dogs/dog';
+
+export const MAX_SIT_LEAD_TIME_MS = 366 * DAY_MS;
+
+const sitRequestShape = {
+  /** Null addresses nearby owners. */
+  circleId: idSchema.nullable(),
+  fromDate: calendarDateSchema,
+  /** Inclusive. */
+  toDate: calendarDateSchema,
+  note: createOptionalTextSchema(1000),
+};
+
+export const sitRequestDetailsSchema = z
+  .strictObject({ ...sitRequestShape, dogId: idSchema })
+  .refine(
+    ({ fromDate, toDate }) => fromDate <= toDate,
+    withErrorCode('end-before-start', 'toDate'),
+  );
+
+/** Names no offer: an offer's id contains its helper's uid, which only the owner may read. */
+const sitRequestSchema = districtLocationSchema.extend({
+  ...sitRequestShape,
+  id: idSchema,
+  ownerId: idSchema,
+  dog: dogSummarySchema,
+  status: z.enum(['open', 'matched', 'closed']),
+  /** The end of `toDate` in the owner's time zone. */
+  endAt: timestampSchema,
+  createdAt: timestampSchema,
+});
+
+export type SitRequest = z.infer<typeof sitRequestSchema>;
+export type SitRequestDetails = z.infer<typeof sitRequestDetailsSchema>;
+
+export const sitRequestCollection = defineCollection('sitRequests', sitRequestSchema);
+
+export const createSitRequestContract = {
+  name: 'createSitRequest',
+  input: sitRequestDetailsSchema.safeExtend({ id: idSchema }),
+  output: z.void(),
+  rateLimit: BROADCAST_RATE_LIMIT,
+} satisfies Contract;
+
+export const closeSitRequestContract = {
+  name: 'closeSitRequest',
+  input: z.strictObject({ requestId: idSchema }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+export function getSitEndAt(toDate: string, utcOffsetMin: number): number {
+  return Date.parse(toDate) + DAY_MS - utcOffsetMin * MINUTE_MS;
+}
+
+/** A past request counts as closed before the scheduled job has stored that status. */
+export function getSitStatus(
+  { status, endAt }: Pick<SitRequest, 'status' | 'endAt'>,
+  now: number,
+): SitRequest['status'] {
+  return endAt <= now ? 'closed' : status;
+}
