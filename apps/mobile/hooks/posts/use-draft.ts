@@ -1,0 +1,27 @@
+import { useChatDraftStore } from '../../stores/chat-draft-store';
+import { useSession } from '../core/use-session';
+
+/** A composer's text, which outlives its screen. `enqueueText` resolves to false on failure. */
+export function useDraft(draftId: string, enqueueText: (text: string) => Promise<boolean>) {
+  const draftKey = `${useSession().uid}/${draftId}`;
+  const draft = useChatDraftStore((drafts) => drafts[draftKey] ?? '');
+
+  function getCurrentDraft(): string {
+    return useChatDraftStore.getState()[draftKey] ?? '';
+  }
+
+  function setDraft(text: string): void {
+    useChatDraftStore.setState({ [draftKey]: text });
+  }
+
+  /** Clears the draft before the write, so that a second press cannot send it twice. */
+  async function sendDraft(): Promise<void> {
+    const text = getCurrentDraft().trim();
+    if (text === '') return;
+    setDraft('');
+    const isQueued = await enqueueText(text);
+    if (!isQueued) setDraft(`${text} ${getCurrentDraft()}`.trim());
+  }
+
+  return { draft, setDraft, sendDraft };
+}

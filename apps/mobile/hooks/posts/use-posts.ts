@@ -1,0 +1,42 @@
+import type { Post } from '@crosspaws/domain/posts/post';
+import type { ListQuery } from '../../lib/firebase/live-query';
+import {
+  getCommentsQuery,
+  getFeedQuery,
+  getNeighbourhoodFeedQuery,
+  getPostQuery,
+} from '../../lib/posts/post-queries';
+import { useIsContentVisible } from '../circles/use-circles';
+import { useCommunityAreas } from '../circles/use-community-location';
+import { useLiveDocument, type LiveDocument } from '../core/use-live-document';
+import { useLiveList } from '../core/use-live-list';
+import { useBlockedUids } from '../moderation/use-blocked-uids';
+
+function useUnblockedList<T extends { id: string; authorId: string }>(query: ListQuery<T>) {
+  const blockedUids = useBlockedUids();
+  const list = useLiveList(query);
+  return { ...list, items: list.items.filter(({ authorId }) => !blockedUids.has(authorId)) };
+}
+
+export function useNeighbourhoodFeed() {
+  return useUnblockedList(getNeighbourhoodFeedQuery(useCommunityAreas()));
+}
+
+export function useCircleFeed(circleId: string) {
+  return useUnblockedList(getFeedQuery(circleId));
+}
+
+export function useComments(post: Post) {
+  return useUnblockedList(getCommentsQuery(post));
+}
+
+/** A post of the neighbourhood feed comes from that persisted list, so that it opens offline. */
+export function usePost(postId: string | undefined): LiveDocument<Post> {
+  const feed = useNeighbourhoodFeed();
+  const feedPost = feed.items.find(({ id }) => id === postId);
+  const otherPost = useLiveDocument(postId && !feedPost ? getPostQuery(postId) : null);
+  const isVisible = useIsContentVisible(otherPost.document?.authorId, otherPost.document?.circleId);
+
+  if (feedPost) return { ...feed, document: feedPost };
+  return isVisible ? otherPost : { ...otherPost, document: null };
+}

@@ -1,0 +1,55 @@
+import { getPairId } from '@crosspaws/domain/core/fields';
+import type { SitOffer } from '@crosspaws/domain/sit-requests/sit-offer';
+import type { SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
+import { useTranslation } from 'react-i18next';
+import {
+  buildSitOfferAcceptance,
+  buildSitOfferWithdrawal,
+  buildSitRequestClosure,
+} from '../../lib/sit-requests/sit-writes';
+import { useAction } from '../core/use-action';
+import { useAppNavigation } from '../core/use-app-navigation';
+import { useSession } from '../core/use-session';
+
+export function useSitActions(request: SitRequest) {
+  const { t } = useTranslation('sit-requests');
+  const { outbox } = useSession();
+  const navigation = useAppNavigation();
+  const { runAction } = useAction();
+  const dogName = request.dog.name;
+
+  function openChat({ ownerId, helperId }: SitOffer) {
+    navigation.navigate('Conversation', { conversationId: getPairId(ownerId, helperId) });
+  }
+
+  async function confirmAcceptance(offer: SitOffer, helperName: string) {
+    const isAccepted = await runAction(
+      () => outbox.submitWrite(buildSitOfferAcceptance(request, offer)),
+      {
+        title: t('accept.title', { name: helperName, dogName }),
+        message: t('accept.message'),
+        confirmLabel: t('accept.action'),
+        isDestructive: false,
+      },
+    );
+    if (isAccepted) openChat(offer);
+  }
+
+  function confirmWithdrawal(offer: SitOffer) {
+    return runAction(() => outbox.submitWrite(buildSitOfferWithdrawal(request, offer)), {
+      title: t('withdraw.title'),
+      message: t(`withdraw.message.${offer.status}`, { dogName }),
+      confirmLabel: t('withdraw.action'),
+    });
+  }
+
+  function confirmClosure() {
+    return runAction(() => outbox.submitWrite(buildSitRequestClosure(request)), {
+      title: t('close.title'),
+      message: t('close.message', { dogName }),
+      confirmLabel: t('close.action'),
+    });
+  }
+
+  return { openChat, confirmAcceptance, confirmWithdrawal, confirmClosure };
+}

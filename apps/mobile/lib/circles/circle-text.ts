@@ -1,0 +1,9 @@
+import type { Circle } from '@crosspaws/domain/circles/circle';
+import { compact } from 'es-toolkit/array';
+import { i18n } from '../i18n/i18n';
+
+export function formatCircleFacts({ districtName, memberCount }: Circle): string {
+  return compact([districtName, i18n.t('memberCount', { ns: 'circles', count: memberCount })]).join(
+    ' · ',
+  );
+}

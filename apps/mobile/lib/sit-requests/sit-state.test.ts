@@ -1,0 +1,15 @@
+import { getHelperState } from './sit-state';
+
+it.each([
+  ['open', undefined, 'open'],
+  ['matched', undefined, 'matched'],
+  ['open', 'offered', 'offered'],
+  ['matched', 'offered', 'notChosen'],
+  ['matched', 'accepted', 'accepted'],
+  ['closed', 'accepted', 'closed'],
+] as const)(
+  'maps request status %s with offer status %s to %s',
+  (requestStatus, offerStatus, expected) => {
+    expect(getHelperState(requestStatus, offerStatus)).toBe(expected);
+  },
+);

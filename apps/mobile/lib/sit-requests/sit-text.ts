@@ -1,0 +1,18 @@
+import { parseCalendarDate } from '@crosspaws/domain/core/calendar-date';
+import type { SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { compact, uniq } from 'es-toolkit/array';
+import { formatCalendarDate } from '../i18n/format';
+import { i18n } from '../i18n/i18n';
+
+export function formatSitDates({ fromDate, toDate }: SitRequest, now: number): string {
+  return uniq([fromDate, toDate])
+    .map((date) => formatCalendarDate(date, now))
+    .join(' – ');
+}
+
+export function formatSitFacts({ fromDate, toDate, districtName }: SitRequest): string {
+  const dayCount =
+    differenceInCalendarDays(parseCalendarDate(toDate), parseCalendarDate(fromDate)) + 1;
+  return compact([i18n.t('format.days', { count: dayCount }), districtName]).join(' · ');
+}

@@ -1,0 +1,73 @@
+import type { Circle } from '@crosspaws/domain/circles/circle';
+import { useTranslation } from 'react-i18next';
+import { JoinRequestCard } from '../../components/circles/JoinRequestCard';
+import { ListHeader } from '../../components/circles/ListHeader';
+import { MemberRow } from '../../components/circles/MemberRow';
+import { LiveFlatList } from '../../components/offline/LiveFlatList';
+import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
+import { Button } from '../../components/ui/Button';
+import { ListGroupItem } from '../../components/ui/ListGroupItem';
+import { Screen } from '../../components/ui/Screen';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { SkeletonList } from '../../components/ui/SkeletonList';
+import {
+  useCircle,
+  useCircleMembers,
+  useJoinedCircleIds,
+  useJoinRequests,
+} from '../../hooks/circles/use-circles';
+import type { ScreenProps } from '../../navigation/route-params';
+
+interface MemberListProps {
+  circle: Circle;
+}
+
+function MemberList({ circle }: MemberListProps) {
+  const { t } = useTranslation(['circles', 'offline']);
+  const requests = useJoinRequests(circle);
+  const members = useCircleMembers(circle);
+
+  const header = (
+    <ListHeader isGrouped>
+      {requests.items.length > 0 && (
+        <SectionLabel title={t('members.requestCount', { count: requests.items.length })} />
+      )}
+      {requests.items.map(({ userId }) => (
+        <JoinRequestCard key={userId} circle={circle} userId={userId} />
+      ))}
+      {requests.hasMore && (
+        <Button variant="plain" label={t('offline:load.more')} onPress={requests.loadMore} />
+      )}
+      <SectionLabel title={t('memberCount', { count: circle.memberCount })} />
+    </ListHeader>
+  );
+
+  return (
+    <LiveFlatList
+      isGrouped
+      list={members}
+      renderItem={({ item, index }) => (
+        <ListGroupItem index={index} count={members.items.length}>
+          <MemberRow circle={circle} userId={item.userId} />
+        </ListGroupItem>
+      )}
+      ListHeaderComponent={header}
+      emptyState={<SkeletonList />}
+    />
+  );
+}
+
+export function CircleMembersScreen({ route }: ScreenProps<'CircleMembers'>) {
+  const { t } = useTranslation('circles');
+  const liveCircle = useCircle(route.params.circleId);
+  const isMember = useJoinedCircleIds().includes(route.params.circleId);
+
+  if (!liveCircle.document || !isMember) {
+    return <LoadStateScreen title={t('members.title')} state={liveCircle} />;
+  }
+  return (
+    <Screen title={t('members.title')}>
+      <MemberList circle={liveCircle.document} />
+    </Screen>
+  );
+}

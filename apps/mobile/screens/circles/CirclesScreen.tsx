@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { CircleRow } from '../../components/circles/CircleRow';
+import { ListHeader } from '../../components/circles/ListHeader';
+import { OwnCircleRow } from '../../components/circles/OwnCircleRow';
+import { LiveFlatList } from '../../components/offline/LiveFlatList';
+import { AppText } from '../../components/ui/AppText';
+import { IconButton } from '../../components/ui/IconButton';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListGroupItem } from '../../components/ui/ListGroupItem';
+import { Screen } from '../../components/ui/Screen';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { useCirclesViewModel } from '../../hooks/circles/use-circles-view-model';
+import type { ScreenProps } from '../../navigation/route-params';
+
+export function CirclesScreen({ navigation }: ScreenProps<'Circles'>) {
+  const { t } = useTranslation('circles');
+  const { memberships, nearbyCircles } = useCirclesViewModel();
+  const createAction = {
+    label: t('editor.createTitle'),
+    onPress: () => navigation.navigate('CircleEditor', {}),
+  };
+
+  const header = (
+    <ListHeader isGrouped>
+      {memberships.length > 0 && <SectionLabel title={t('browse.own')} />}
+      <ListGroup>
+        {memberships.map((membership) => (
+          <OwnCircleRow key={membership.id} membership={membership} />
+        ))}
+      </ListGroup>
+      {nearbyCircles.items.length > 0 && <SectionLabel title={t('browse.nearby')} />}
+    </ListHeader>
+  );
+
+  return (
+    <Screen title={t('browse.title')} headerAction={<IconButton icon="plus" {...createAction} />}>
+      <LiveFlatList
+        isGrouped
+        list={nearbyCircles}
+        renderItem={({ item, index }) => (
+          <ListGroupItem index={index} count={nearbyCircles.items.length}>
+            <CircleRow circle={item}>
+              {item.description ? (
+                <AppText variant="secondary" color="text" numberOfLines={2}>
+                  {item.description}
+                </AppText>
+              ) : null}
+            </CircleRow>
+          </ListGroupItem>
+        )}
+        ListHeaderComponent={header}
+        emptyState={
+          <StateMessage
+            icon="account-group"
+            title={t('browse.emptyTitle')}
+            message={t('browse.emptyMessage')}
+            action={createAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}
