@@ -9,6 +9,7 @@ import { DateField } from '../form/DateField';
 import { MultiChoiceField } from '../form/MultiChoiceField';
 import { TextField } from '../form/TextField';
 import { PhotoField } from '../media/PhotoField';
+import { TEMPERAMENT_TONES } from './TemperamentTag';
 
 interface DogFieldsProps {
   control: Control<DogDetails>;
@@ -22,6 +23,7 @@ export function DogFields({ control }: DogFieldsProps) {
   const temperamentOptions = temperamentSchema.options.map((value) => ({
     value,
     label: t(`temperament.${value}`),
+    tone: TEMPERAMENT_TONES[value],
   }));
 
   return (
@@ -42,8 +44,20 @@ export function DogFields({ control }: DogFieldsProps) {
         maximumDate={today}
         isClearable
       />
-      <ChoiceField control={control} name="size" label={t('fields.size')} options={sizeOptions} />
-      <ChoiceField control={control} name="sex" label={t('fields.sex')} options={sexOptions} />
+      <ChoiceField
+        control={control}
+        name="size"
+        variant="segmented"
+        label={t('fields.size')}
+        options={sizeOptions}
+      />
+      <ChoiceField
+        control={control}
+        name="sex"
+        variant="segmented"
+        label={t('fields.sex')}
+        options={sexOptions}
+      />
       <MultiChoiceField
         control={control}
         name="temperament"

@@ -8,10 +8,11 @@ import { TemperamentTag } from './TemperamentTag';
 
 interface DogRowProps {
   dog: Dog;
-  trailing?: ReactNode;
+  /** Rendered under the breed. */
+  children?: ReactNode;
 }
 
-export function DogRow({ dog, trailing }: DogRowProps) {
+export function DogRow({ dog, children }: DogRowProps) {
   const navigation = useAppNavigation();
   const temperament = getPrimaryTemperament(dog.temperament);
 
@@ -21,8 +22,9 @@ export function DogRow({ dog, trailing }: DogRowProps) {
       titleAccessory={temperament && <TemperamentTag temperament={temperament} />}
       subtitle={dog.breed}
       leading={<DogPortrait dog={dog} />}
-      trailing={trailing}
       onPress={() => navigation.navigate('DogProfile', { dogId: dog.id })}
-    />
+    >
+      {children}
+    </ListRow>
   );
 }

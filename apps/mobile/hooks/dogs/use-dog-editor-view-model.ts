@@ -1,11 +1,11 @@
 import { dogDetailsSchema, type Dog, type DogDetails } from '@crosspaws/domain/dogs/dog';
 import { randomUUID } from 'expo-crypto';
-import { buildDogCreation, buildDogDeletion, buildDogUpdate } from '../../lib/dogs/dog-writes';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../core/use-action';
+import { buildDogCreation, buildDogDeletion, buildDogUpdate } from '../../lib/dogs/dog-writes';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
+import { useEditorDeletion } from './use-editor-deletion';
 
 const NEW_DOG_DETAILS: DogDetails = {
   name: '',
@@ -22,11 +22,10 @@ export function useDogEditorViewModel(dog: Dog | null) {
   const { t } = useTranslation('dogs');
   const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
-  const { runAction, isRunning } = useAction();
 
   async function saveDog(details: DogDetails) {
     const write = dog
-      ? buildDogUpdate(dog.id, details)
+      ? buildDogUpdate(dog, details)
       : buildDogCreation({ ...details, id: randomUUID(), ownerId: uid, createdAt: Date.now() });
     await outbox.submitWrite(write);
     navigation.goBack();
@@ -37,21 +36,14 @@ export function useDogEditorViewModel(dog: Dog | null) {
     defaultValues: dog ?? NEW_DOG_DETAILS,
     onSubmit: saveDog,
   });
+  const { confirmDeletion, isDeleting } = useEditorDeletion(form.reset, () =>
+    navigation.popTo('Tabs', { screen: 'Profile' }),
+  );
 
-  async function confirmDeletion(deletedDog: Dog) {
-    async function deleteDog() {
-      // Without edits, leaving the form does not ask to discard them.
-      form.reset();
-      await outbox.submitWrite(buildDogDeletion(deletedDog));
-      navigation.popTo('Tabs', { screen: 'Profile' });
-    }
-
-    await runAction(deleteDog, {
-      title: t('editor.deleteTitle', { name: deletedDog.name }),
-      message: t('editor.deleteMessage'),
-      confirmLabel: t('editor.deleteConfirm'),
-    });
+  function deleteDog(deletedDog: Dog) {
+    const title = t('editor.deleteTitle', { name: deletedDog.name });
+    return confirmDeletion(buildDogDeletion(deletedDog), title, t('editor.deleteMessage'));
   }
 
-  return { control, submitForm, confirmDeletion, isDeleting: isRunning };
+  return { control, submitForm, deleteDog, isDeleting };
 }

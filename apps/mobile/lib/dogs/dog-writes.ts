@@ -4,6 +4,7 @@ import {
   type Dog,
   type DogDetails,
 } from '@crosspaws/domain/dogs/dog';
+import { omit } from 'es-toolkit/object';
 import { i18n } from '../i18n/i18n';
 import {
   buildCallWrite,
@@ -15,7 +16,9 @@ import {
   type Write,
 } from '../offline/write';
 
-function getSaveOptions({ name, bio, photoUrl }: DogDetails) {
+type SavedFields = Pick<DogDetails, 'name' | 'bio'> & Partial<DogDetails>;
+
+function getSaveOptions({ name, bio, photoUrl = null }: SavedFields) {
   return {
     title: i18n.t('writes.save', { ns: 'dogs', name }),
     text: bio,
@@ -27,8 +30,10 @@ export function buildDogCreation(dog: Dog): Write {
   return buildDocumentWrite(describeCreation(dogCollection, dog), getSaveOptions(dog));
 }
 
-export function buildDogUpdate(dogId: string, details: DogDetails): Write {
-  return buildDocumentWrite(describeUpdate(dogCollection, dogId, details), getSaveOptions(details));
+/** Omits an unchanged `photoUrl`: it can be the local file of an earlier write, which sets the URL. */
+export function buildDogUpdate(dog: Dog, details: DogDetails): Write {
+  const fields = details.photoUrl === dog.photoUrl ? omit(details, ['photoUrl']) : details;
+  return buildDocumentWrite(describeUpdate(dogCollection, dog.id, fields), getSaveOptions(fields));
 }
 
 export function buildDogDeletion({ id, name }: Dog): Write {

@@ -3,6 +3,7 @@ import { AccountActions } from '../../components/account/AccountActions';
 import { AccountCard } from '../../components/account/AccountCard';
 import { NeighbourhoodLinks } from '../../components/account/NeighbourhoodLinks';
 import { SettingsLinks } from '../../components/account/SettingsLinks';
+import { MyDogsSection } from '../../components/dogs/MyDogsSection';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionLabel } from '../../components/ui/SectionLabel';
@@ -25,6 +26,7 @@ export function ProfileScreen() {
           email={getSignedInEmail(firebase)}
           onPress={() => navigation.navigate('ProfileEditor')}
         />
+        <MyDogsSection />
         <SectionLabel title={t('sections.neighbourhood')} />
         <NeighbourhoodLinks />
         <SectionLabel title={t('sections.settings')} />

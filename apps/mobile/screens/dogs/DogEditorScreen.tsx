@@ -15,7 +15,7 @@ interface DogEditorProps {
 
 function DogEditor({ title, dog }: DogEditorProps) {
   const { t } = useTranslation('dogs');
-  const { control, submitForm, confirmDeletion, isDeleting } = useDogEditorViewModel(dog);
+  const { control, submitForm, deleteDog, isDeleting } = useDogEditorViewModel(dog);
 
   return (
     <FormScreen title={title} control={control} onSubmit={submitForm}>
@@ -25,7 +25,7 @@ function DogEditor({ title, dog }: DogEditorProps) {
           variant="danger"
           label={t('editor.delete', { name: dog.name })}
           isLoading={isDeleting}
-          onPress={() => confirmDeletion(dog)}
+          onPress={() => deleteDog(dog)}
         />
       )}
     </FormScreen>

@@ -1,0 +1,42 @@
+import type { Dog } from '@crosspaws/domain/dogs/dog';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/core/use-now';
+import { formatDogTraits } from '../../lib/dogs/dog-text';
+import type { Synced } from '../../lib/offline/pending-changes';
+import { spacing } from '../../theme/tokens';
+import { WriteStatusLabel } from '../offline/WriteStatusLabel';
+import { AppText } from '../ui/AppText';
+import { TagRow } from '../ui/TagRow';
+import { TemperamentTag } from './TemperamentTag';
+
+interface DogIntroductionProps {
+  dog: Synced<Dog>;
+}
+
+export function DogIntroduction({ dog }: DogIntroductionProps) {
+  const now = useNow();
+
+  return (
+    <View style={styles.container}>
+      <View>
+        <AppText role="heading" variant="largeTitle">
+          {dog.name}
+        </AppText>
+        <AppText variant="secondary">{formatDogTraits(dog, now)}</AppText>
+      </View>
+      {dog.temperament.length > 0 && (
+        <TagRow>
+          {dog.temperament.map((tag) => (
+            <TemperamentTag key={tag} temperament={tag} />
+          ))}
+        </TagRow>
+      )}
+      {dog.bio !== '' && <AppText>{dog.bio}</AppText>}
+      <WriteStatusLabel status={dog.writeStatus} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+});

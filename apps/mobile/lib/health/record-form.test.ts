@@ -1,0 +1,23 @@
+import { getValidationMessage } from '../i18n/validation-message';
+import { recordFormSchema } from './record-form';
+
+const VALUES = { kind: 'weight', date: '2026-01-01', note: '', attachment: null };
+
+it("ignores the weight field's text for a visit", () => {
+  expect(recordFormSchema.parse({ ...VALUES, kind: 'visit', weightKg: '12' }).weightKg).toBeNull();
+});
+
+it.each([
+  ['27 lb', /Enter a number/],
+  ['284', /150/],
+  ['0', /0\.1/],
+])('reports the weight %j once, at its field', (weightKg, expectedMessage) => {
+  const { error } = recordFormSchema.safeParse(
+    { ...VALUES, weightKg },
+    { error: getValidationMessage },
+  );
+
+  expect(error?.issues).toMatchObject([
+    { path: ['weightKg'], message: expect.stringMatching(expectedMessage) },
+  ]);
+});

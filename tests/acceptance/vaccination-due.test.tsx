@@ -1,0 +1,49 @@
+import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
+import type { Dog } from '@crosspaws/domain/dogs/dog';
+import { screen, userEvent } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { renderApp, type TestApp } from '../support/app/render-app';
+import { enterText, pressButton } from '../support/app/user-actions';
+import { createVaccination } from '../support/fixtures/health';
+import { createDog, createOwner } from '../support/owners';
+import { DISTANT_TIME_ZONES, setTimeZone } from '../support/time-zone';
+
+async function renderAppWithDose(daysUntilDue: number): Promise<{ app: TestApp; dog: Dog }> {
+  const owner = await createOwner();
+  const dog = await createDog(owner, { name: 'Biscuit' });
+  await createVaccination(dog, {
+    vaccine: 'Leptospirosis',
+    givenAt: '2024-03-01',
+    dueAt: toCalendarDate(addDays(Date.now(), daysUntilDue)),
+  });
+  return { app: await renderApp({ owner }), dog };
+}
+
+describe.each(DISTANT_TIME_ZONES)('in $timeZone, a vaccination due in 7 days', (zone) => {
+  it('shows its due badge on each screen from My dogs to the card', async () => {
+    setTimeZone(zone);
+    await renderAppWithDose(7);
+
+    await pressButton('Profile');
+    await pressButton(/Leptospirosis · Due in 7 days/);
+    expect(await screen.findByText('Due in 7 days')).toBeOnTheScreen();
+    await pressButton(/Vaccination card/);
+
+    expect(await screen.findByText('Given 1 Mar 2024')).toBeOnTheScreen();
+    expect(screen.getByText('Due in 7 days')).toBeOnTheScreen();
+  });
+});
+
+it('clears an overdue badge when a newer dose is recorded', async () => {
+  const { app, dog } = await renderAppWithDose(-1);
+  await app.openScreen('VaccinationCard', { dogId: dog.id });
+  await screen.findByText('Overdue');
+
+  await pressButton('Add vaccination');
+  await enterText('Vaccine', ' leptospirosis ');
+  await userEvent.press(screen.getByRole('radio', { name: '1 year' }));
+  await pressButton('Save');
+
+  expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+  expect(screen.queryByText('Overdue')).not.toBeOnTheScreen();
+});

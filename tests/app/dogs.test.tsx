@@ -1,0 +1,119 @@
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { dogCollection, type Dog } from '@crosspaws/domain/dogs/dog';
+import { photoCollection } from '@crosspaws/domain/gallery/photo';
+import { queryOwnedDocuments } from '@crosspaws/functions/dogs/owned-documents';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getAdminDb, readDocument } from '../support/admin';
+import { renderApp, type TestApp } from '../support/app/render-app';
+import { enterText, pressButton } from '../support/app/user-actions';
+import { createPhoto } from '../support/fixtures/gallery';
+import { createDog, createOwner, type TestOwner } from '../support/owners';
+
+let app: TestApp;
+let owner: TestOwner;
+let dog: Dog;
+
+async function countStoredPhotos(): Promise<number> {
+  return (await queryOwnedDocuments(getAdminDb(), photoCollection, owner.uid).get()).size;
+}
+
+async function addLibraryPhotos(count: number): Promise<void> {
+  app.pickers.supplyPhotos(count);
+  await pressButton(/Add photos/);
+  await pressButton('Choose from library');
+}
+
+async function openDogProfile(viewer: TestOwner): Promise<void> {
+  app = await renderApp({ owner: viewer });
+  await app.openScreen('DogProfile', { dogId: dog.id });
+}
+
+beforeEach(async () => {
+  owner = await createOwner({ displayName: 'Ana' });
+  dog = await createDog(owner, { name: 'Biscuit' });
+});
+
+describe("the owner's view of a dog", () => {
+  beforeEach(() => openDogProfile(owner));
+
+  it('deletes a dog with unsaved edits after a single confirmation', async () => {
+    await pressButton('Edit');
+    await enterText('Name', 'Bizcocho');
+
+    await pressButton('Delete Biscuit');
+    await app.dialogs.confirm();
+
+    expect(await screen.findByRole('heading', { name: 'My dogs' })).toBeOnTheScreen();
+    expect(app.dialogs.confirmations).toMatchObject([{ title: 'Delete Biscuit?' }]);
+    expect(await readDocument(dogCollection, dog.id)).toBeUndefined();
+  });
+
+  it('uploads photos that were chosen offline on reconnect', async () => {
+    await screen.findByText('Add photos');
+    await app.setOnline(false);
+    await addLibraryPhotos(3);
+    await waitFor(() => expect(screen.getAllByText('Waiting for connection')).toHaveLength(3));
+
+    await app.setOnline(true);
+
+    await waitFor(async () => expect(await countStoredPhotos()).toBe(3));
+  });
+
+  it('retries a failed upload from its tile', async () => {
+    jest
+      .spyOn(app.services.mediaStore, 'put')
+      .mockRejectedValueOnce(new CallableError('forbidden'));
+    await addLibraryPhotos(1);
+
+    await pressButton('Photo 1, not sent');
+    await pressButton('Try again');
+
+    await waitFor(async () => expect(await countStoredPhotos()).toBe(1));
+  });
+
+  it('removes the file of a photo that is deleted in the viewer', async () => {
+    const photo = await createPhoto(owner, dog);
+    await pressButton('See all');
+    await pressButton('Open photo 1');
+
+    await pressButton('Delete photo');
+    await app.dialogs.confirm();
+
+    expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+    await waitFor(async () => expect((await fetch(photo.url)).status).toBe(404));
+  });
+
+  it('links to settings when the camera permission is denied', async () => {
+    app.pickers.denyCameraPermission();
+    await pressButton(/Add photos/);
+
+    await pressButton('Take photo');
+    await app.dialogs.confirm();
+
+    expect(app.services.system.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("another owner's view of a dog", () => {
+  beforeEach(async () => openDogProfile(await createOwner({ displayName: 'Bruno' })));
+
+  it('omits what only the owner may use', async () => {
+    await screen.findByText('No photos yet');
+
+    expect(screen.queryByText(/^(Health|Edit|Report lost|Add photos)$/)).not.toBeOnTheScreen();
+  });
+
+  it('opens a conversation with the owner', async () => {
+    await pressButton('Message');
+
+    expect(await screen.findByRole('button', { name: 'Send' })).toBeOnTheScreen();
+  });
+
+  it('hides the dog once its owner is blocked', async () => {
+    await pressButton(/^More/);
+    await pressButton('Block Ana');
+    await app.dialogs.confirm();
+
+    expect(await screen.findByText("This isn't available")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,114 @@
+import { profileCollection } from '@crosspaws/domain/account/profile';
+import { settingsCollection } from '@crosspaws/domain/account/settings';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
+import {
+  sendVaccinationReminders,
+  vaccinationReminderCollection,
+} from '@crosspaws/functions/health/vaccination-reminders';
+import { readDocument, writeDocument } from '../../support/admin';
+import { buildProfile, buildSettings } from '../../support/documents';
+import { createVaccination } from '../../support/fixtures/health';
+import { createId } from '../../support/ids';
+import { createDog } from '../../support/owners';
+import { createTestContext } from '../../support/server-context';
+import { listNotifiedUids } from '../gatherings/notified-uids';
+
+/** In the past, but recent enough that no reminder has expired from the inbox. */
+const DUE_AT = toUtcDate(Date.now() - 3 * DAY_MS);
+
+function toUtcDate(instant: number): string {
+  return new Date(instant).toISOString().slice(0, 10);
+}
+
+async function createDueDose(utcOffsetMin = 0, dueAt = DUE_AT) {
+  const uid = createId();
+  await writeDocument(profileCollection, buildProfile(uid));
+  await writeDocument(settingsCollection, buildSettings(uid, { utcOffsetMin }));
+  const dog = await createDog({ uid });
+  return {
+    uid,
+    dog,
+    dose: await createVaccination(dog, { dueAt }),
+    listRecipients: () => listNotifiedUids(dog.id, 'vaccination-due'),
+    runJob(daysBeforeDue: number, localHour: number) {
+      const localTime = Date.parse(dueAt) - daysBeforeDue * DAY_MS + localHour * HOUR_MS;
+      return sendVaccinationReminders(
+        createTestContext({ now: localTime - utcOffsetMin * MINUTE_MS }),
+      );
+    },
+  };
+}
+
+describe.each([-600, 780])('with utcOffsetMin %d', (utcOffsetMin) => {
+  it.each([
+    ['at 09:00, 7 days before', 7, 9],
+    ['the next day after missed runs', 6, 12],
+    ['at 19:00 on the due date after missed runs', 0, 19],
+  ])('reminds the owner %s', async (_description, daysBeforeDue, localHour) => {
+    const { uid, runJob, listRecipients } = await createDueDose(utcOffsetMin);
+
+    await runJob(daysBeforeDue, localHour);
+
+    expect(await listRecipients()).toEqual([uid]);
+  });
+
+  it.each([
+    ['8 days before', 8, 19],
+    ['before 09:00', 7, 8],
+    ['from 20:00', 7, 20],
+    ['after the due date', -1, 9],
+  ])('sends nothing %s', async (_description, daysBeforeDue, localHour) => {
+    const { runJob, listRecipients } = await createDueDose(utcOffsetMin);
+
+    await runJob(daysBeforeDue, localHour);
+
+    expect(await listRecipients()).toEqual([]);
+  });
+});
+
+it('reminds once when runs overlap', async () => {
+  const { uid, runJob, listRecipients } = await createDueDose();
+
+  await Promise.all([runJob(7, 9), runJob(7, 9)]);
+
+  expect(await listRecipients()).toEqual([uid]);
+});
+
+it('does not queue a sent reminder again', async () => {
+  const { uid, dose, runJob, listRecipients } = await createDueDose();
+  await runJob(7, 9);
+  const sentReminder = await readDocument(vaccinationReminderCollection, dose.id);
+
+  await runJob(6, 9);
+
+  expect(await readDocument(vaccinationReminderCollection, dose.id)).toEqual(sentReminder);
+  expect(await listRecipients()).toEqual([uid]);
+});
+
+it('reminds again for a changed due date', async () => {
+  const { uid, dog, dose, runJob, listRecipients } = await createDueDose();
+  await runJob(7, 9);
+  await createVaccination(dog, { ...dose, dueAt: toUtcDate(Date.parse(DUE_AT) + DAY_MS) });
+
+  await runJob(6, 9);
+
+  expect(await listRecipients()).toEqual([uid, uid]);
+});
+
+it('sends nothing for a superseded dose', async () => {
+  const { dog, runJob, listRecipients } = await createDueDose();
+  await createVaccination(dog, { vaccine: 'rabies', givenAt: '2025-03-01' });
+
+  await runJob(7, 9);
+
+  expect(await listRecipients()).toEqual([]);
+});
+
+it("continues after another user's impossible due date", async () => {
+  await createDueDose(0, '2025-02-31');
+  const { dose, runJob } = await createDueDose(0, '2025-03-04');
+
+  await runJob(7, 9);
+
+  expect(await readDocument(vaccinationReminderCollection, dose.id)).toBeDefined();
+});

@@ -1,0 +1,19 @@
+import { addTeardown } from './teardown';
+
+/** Defined by `jest/mobile-environment.js`. Without `timeZone` it restores the default. */
+declare function setProcessTimeZone(timeZone?: string): void;
+
+/** Neither has daylight saving time. At any instant, one of them has a date other than UTC's. */
+export const DISTANT_TIME_ZONES = [
+  { timeZone: 'Pacific/Honolulu', utcOffsetMin: -600 },
+  { timeZone: 'Pacific/Tongatapu', utcOffsetMin: 780 },
+];
+
+/** Changes the process's time zone until the test ends. Throws unless `Date` reports the offset. */
+export function setTimeZone({ timeZone, utcOffsetMin }: (typeof DISTANT_TIME_ZONES)[number]) {
+  setProcessTimeZone(timeZone);
+  addTeardown(() => setProcessTimeZone());
+  if (new Date().getTimezoneOffset() !== -utcOffsetMin) {
+    throw new Error(`Date does not report utcOffsetMin ${utcOffsetMin} for timeZone ${timeZone}`);
+  }
+}
