@@ -18,6 +18,10 @@ export const scenarios: Scenario[] = [
       await page.getByRole('heading', { name: 'Elena' }).first().waitFor();
       await captureScreen('participant');
 
+      await getButton(page, t('events:place.walkThere')).click();
+      await page.getByRole('heading', { name: 'Parque José Enrique Rodo' }).waitFor();
+      await captureScreen('walk-there');
+
       await openScreen(page, 'PlannedWalk', { walkId: 'ana-morning' });
       await getButton(page, t('planned-walks:detail.cancel')).scrollIntoViewIfNeeded();
       await captureScreen('host');

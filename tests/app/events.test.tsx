@@ -1,0 +1,49 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderApp } from '../support/app/render-app';
+import { enterText, pressButton } from '../support/app/user-actions';
+import { createEvent, joinEvent } from '../support/fixtures/events';
+import { createOwner } from '../support/owners';
+import { getIsolatedPoint } from '../support/points';
+
+it('creates an event at a map pin', async () => {
+  const app = await renderApp({ owner: await createOwner() });
+  await app.openScreen('EventEditor', {});
+  await enterText('Title', 'Beach day');
+  await enterText('Capacity', ' 8 ');
+  await pressButton('Place, Choose a place');
+  await pressButton(/Choose on the map/);
+  await app.map.press(getIsolatedPoint());
+  await pressButton('Use this spot');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: '0 of 8 going' })).toBeOnTheScreen();
+});
+
+it('lists only joined events under Going', async () => {
+  const host = await createOwner();
+  const owner = await createOwner({ home: host.home });
+  const joinedEvent = await createEvent(host, { title: 'Beach day' });
+  await createEvent(host, { title: 'Recall class' });
+  await joinEvent(owner, joinedEvent.id);
+  await renderApp({ owner, position: owner.home });
+  await pressButton('Events');
+  await screen.findByRole('button', { name: /Recall class/ });
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Going' }));
+
+  expect(screen.getByRole('button', { name: /Beach day/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Recall class/ })).not.toBeOnTheScreen();
+});
+
+it('cancels an event after confirmation', async () => {
+  const host = await createOwner();
+  const event = await createEvent(host);
+  const app = await renderApp({ owner: host });
+  await app.openScreen('Event', { eventId: event.id });
+
+  await pressButton('Cancel event');
+  await app.dialogs.confirm();
+
+  expect(await screen.findByText('This event was cancelled.')).toBeOnTheScreen();
+});

@@ -1,0 +1,107 @@
+import { DAY_MS } from '@crosspaws/domain/core/time';
+import { movePoint } from '@crosspaws/domain/geo/point';
+import { listData } from '@crosspaws/functions/core/firestore';
+import { queryHostedWalks } from '@crosspaws/functions/planned-walks/walk-documents';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getAdminDb } from '../support/admin';
+import { renderApp } from '../support/app/render-app';
+import { pressButton } from '../support/app/user-actions';
+import { createPlannedWalk, inviteFriend } from '../support/fixtures/planned-walks';
+import { createSavedPlace } from '../support/fixtures/saved-places';
+import { createFriendship, createOwner, type TestOwner } from '../support/owners';
+
+const PRADO = { lat: -34.8655, lng: -56.1985 };
+
+async function listHostedWalks(host: TestOwner) {
+  return listData(await queryHostedWalks(getAdminDb(), host.uid).get());
+}
+
+async function openEditorAtSavedPlace(owner: TestOwner, distanceFromHomeM: number) {
+  await createSavedPlace(owner, {
+    name: 'Secret spot',
+    ...movePoint(owner.home, distanceFromHomeM, 0),
+  });
+  const app = await renderApp({ owner, position: owner.home });
+  await app.openScreen('PlannedWalkEditor', {});
+  await pressButton('Place, Choose a place');
+  await pressButton(/Secret spot/);
+  return app;
+}
+
+async function createPrivateWalkWithFriend() {
+  const host = await createOwner({ displayName: 'Ana' });
+  const friend = await createOwner({ displayName: 'Bruno' });
+  await createFriendship(host, friend);
+  return { host, friend, walk: await createPlannedWalk(host, { visibility: 'private' }) };
+}
+
+it('keeps the name of a saved place out of the walk', async () => {
+  const host = await createOwner();
+  await openEditorAtSavedPlace(host, 800);
+
+  await pressButton('Save');
+
+  await screen.findByRole('heading', { name: 'Your walk' });
+  expect(await listHostedWalks(host)).toMatchObject([{ placeName: null, visibility: 'friends' }]);
+});
+
+it('offers the nearest park in place of the home', async () => {
+  const host = await createOwner({ home: PRADO });
+  await openEditorAtSavedPlace(host, 0);
+  await pressButton('Save');
+
+  await pressButton('Meet there instead');
+  await pressButton('Save');
+
+  await screen.findByRole('heading', { name: 'Your walk' });
+  expect(await listHostedWalks(host)).toMatchObject([{ parkId: expect.any(String) }]);
+});
+
+it('rejects a start in the past without asking the server', async () => {
+  const app = await openEditorAtSavedPlace(await createOwner(), 800);
+  await app.setOnline(false);
+  await pressButton(/^Starts, /);
+  await app.datePicker.pickDate(new Date(Date.now() - DAY_MS));
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Choose a start in the future.')).toBeOnTheScreen();
+});
+
+it('sends a walk that was planned offline on reconnection', async () => {
+  const host = await createOwner();
+  const app = await openEditorAtSavedPlace(host, 800);
+  await app.setOnline(false);
+  await pressButton('Save');
+  await screen.findAllByText('Waiting for connection');
+
+  await app.setOnline(true);
+
+  await waitFor(async () => expect(await listHostedWalks(host)).toHaveLength(1));
+});
+
+it('invites a friend to a private walk', async () => {
+  const { host, friend, walk } = await createPrivateWalkWithFriend();
+  const app = await renderApp({ owner: host });
+  await app.openScreen('PlannedWalk', { walkId: walk.id });
+
+  await pressButton('Invite friends');
+  await pressButton('Invite Bruno');
+
+  await waitFor(async () =>
+    expect(await listHostedWalks(host)).toMatchObject([{ inviteeIds: [friend.uid] }]),
+  );
+});
+
+it('removes a declined private walk from the Events tab', async () => {
+  const { host, friend, walk } = await createPrivateWalkWithFriend();
+  await inviteFriend(host, friend, walk.id);
+  const app = await renderApp({ owner: friend });
+  await pressButton('Events');
+  await pressButton(/Walk with Ana/);
+
+  await pressButton('Decline');
+  await app.dialogs.confirm();
+
+  expect(await screen.findByRole('button', { name: 'Plan a walk' })).toBeOnTheScreen();
+});
