@@ -28,6 +28,7 @@ const abuseReportSchema = z.object({
   createdAt: timestampSchema,
 });
 
+export type AbuseReport = z.infer<typeof abuseReportSchema>;
 export type Evidence = z.infer<typeof evidenceSchema>;
 
 export const abuseReportCollection = defineCollection('abuseReports', abuseReportSchema);

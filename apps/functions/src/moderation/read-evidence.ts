@@ -4,7 +4,6 @@ import { listingCollection } from '@crosspaws/domain/adoption/listing';
 import { conversationCollection } from '@crosspaws/domain/chat/conversation';
 import { messageCollection } from '@crosspaws/domain/chat/message';
 import { circleCollection } from '@crosspaws/domain/circles/circle';
-import { circleCollection } from '@crosspaws/domain/circles/circle';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import { eventCollection } from '@crosspaws/domain/events/event';
@@ -16,11 +15,6 @@ import {
 } from '@crosspaws/domain/lost-dogs/sighting';
 import type { ReportTarget } from '@crosspaws/domain/moderation/abuse-report';
 import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
-import { commentCollection } from '@crosspaws/domain/posts/comment';
-import { postCollection } from '@crosspaws/domain/posts/post';
-import { sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
-import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
-import { isInAudience } from '../circles/circle-queries';
 import { commentCollection } from '@crosspaws/domain/posts/comment';
 import { postCollection } from '@crosspaws/domain/posts/post';
 import { sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
@@ -68,21 +62,6 @@ const EVIDENCE_READERS = [
   ),
   defineEvidenceReader(sitRequestCollection, async ({ ownerId, circleId, dog, note }, context) =>
     (await isInAudience(context, circleId)) ? buildEvidence(ownerId, [dog.name, note]) : null,
-  ),
-  defineEvidenceReader(sitOfferCollection, ({ helperId, ownerId, message }, { uid }) =>
-    ownerId === uid ? buildEvidence(helperId, [message]) : null,
-  ),
-  defineEvidenceReader(circleCollection, ({ adminId, name, description }) =>
-    buildEvidence(adminId, [name, description]),
-  ),
-  defineEvidenceReader(postCollection, async ({ authorId, circleId, text, photoUrl }, context) =>
-    (await isInAudience(context, circleId)) ? buildEvidence(authorId, [text], [photoUrl]) : null,
-  ),
-  defineEvidenceReader(commentCollection, async ({ authorId, circleId, text }, context) =>
-    (await isInAudience(context, circleId)) ? buildEvidence(authorId, [text]) : null,
-  ),
-  defineEvidenceReader(sitRequestCollection, async ({ ownerId, circleId, note }, context) =>
-    (await isInAudience(context, circleId)) ? buildEvidence(ownerId, [note]) : null,
   ),
   defineEvidenceReader(sitOfferCollection, ({ helperId, ownerId, message }, { uid }) =>
     ownerId === uid ? buildEvidence(helperId, [message]) : null,
