@@ -129,6 +129,7 @@ describe('restricted content', () => {
     sitRequests: async (path) =>
       writeContent(path, {
         ownerId: author.uid,
+        dog: { name: 'Thor' },
         note: ABUSIVE_TEXT,
         circleId: await createJoinedCircle(),
       }),
