@@ -43,21 +43,20 @@ const REPORTS: SeedReport[] = [
     dogId: 'luna',
     point: { lat: -34.9168, lng: -56.1578 },
     ageMin: 150,
-    description:
-      'Red collar with a round tag. She is shy, so please don’t chase her. She comes to the word “cheese”.',
+    description: 'Black and white, purple bow. She is shy, so please don’t chase her.',
     sightings: [
       {
         reporterId: 'gabriela',
         point: { lat: -34.9159, lng: -56.1617 },
         ageMin: 70,
-        note: 'Trotting west, towards the park',
+        note: 'Running towards the park',
       },
       {
         reporterId: 'valentina',
         point: { lat: -34.9141, lng: -56.1655 },
         ageMin: 12,
         note: 'By the playground',
-        photoVariant: 2,
+        photoVariant: 1,
       },
     ],
   },
@@ -67,7 +66,7 @@ const REPORTS: SeedReport[] = [
     point: { lat: -34.9026, lng: -56.1636 },
     ageMin: 320,
     description:
-      'Slipped her harness when a bus backfired. No collar, but she has a chip. She hides under parked cars.',
+      'Slipped her harness when a bus backfired. She has a chip. She hides under parked cars.',
     sightings: [
       {
         reporterId: 'natalia',

@@ -47,7 +47,7 @@ export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
             {t('sightings.numbered', { number })}
           </AppText>
           <AppText variant="secondary">
-            {compact([placeName, formatDayAndTime(seenAt, now)]).join(' · ')}
+            {compact([formatDayAndTime(seenAt, now), placeName]).join(' · ')}
           </AppText>
         </View>
         <OverflowMenu variant="plain" label={t('common:actions.more')} items={safetyItems} />
@@ -77,7 +77,7 @@ export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
         <ButtonRow>
           {isOwner && (
             <Button
-              variant="danger"
+              variant="secondary"
               label={t('sightings.dismiss')}
               onPress={() => confirmDismissal(id)}
             />

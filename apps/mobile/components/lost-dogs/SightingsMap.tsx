@@ -1,4 +1,4 @@
-import { movePoint, toPoint } from '@crosspaws/domain/geo/point';
+import { getDistanceM, movePoint, toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { LAST_SEEN_RADIUS_M } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +8,15 @@ import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
 import type { NumberedSighting } from '../../hooks/lost-dogs/use-sightings';
 import { formatTimeAgo } from '../../lib/i18n/format';
+import { NO_PADDING } from '../../services/map/map-geometry';
 import { sizes } from '../../theme/tokens';
 import { MapPin } from '../map/MapPin';
 import { ThemedMap } from '../map/ThemedMap';
 import { LastSeenArea } from './LastSeenArea';
 
 const TRAIL_WIDTH = 3;
+/** The camera's margin, as a fraction of the trail's extent. */
+const MARGIN_RATIO = 0.3;
 const CARDINAL_BEARINGS_DEG = [0, 90, 180, 270];
 
 interface SightingsMapProps {
@@ -21,6 +24,15 @@ interface SightingsMapProps {
   /** Latest first. */
   sightings: NumberedSighting[];
   onSelect: (sightingId: string) => void;
+}
+
+/** Adds a margin for pins and captions. Map padding would move the attribution inwards too. */
+function getFramePoints(trail: Point[]): Point[] {
+  const extentM = Math.max(...trail.map((point) => getDistanceM(trail[0], point)));
+  const marginM = Math.max(LAST_SEEN_RADIUS_M, MARGIN_RATIO * extentM);
+  return trail.flatMap((point) =>
+    CARDINAL_BEARINGS_DEG.map((bearingDeg) => movePoint(point, marginM, bearingDeg)),
+  );
 }
 
 export function SightingsMap({ report, sightings, onSelect }: SightingsMapProps) {
@@ -31,15 +43,12 @@ export function SightingsMap({ report, sightings, onSelect }: SightingsMapProps)
   const now = useNow();
   const earliestFirst = [...sightings].reverse();
   const trail = [report, ...earliestFirst].map(toPoint);
-  const areaExtremes = CARDINAL_BEARINGS_DEG.map((bearingDeg) =>
-    movePoint(report, LAST_SEEN_RADIUS_M, bearingDeg),
-  );
 
   return (
     <ThemedMap
       accessibilityLabel={t('map.label', { name: report.dog.name })}
-      camera={{ type: 'fit', points: [...trail, ...areaExtremes] }}
-      padding={{ top: insets.top + sizes.touchTarget, right: 0, bottom: 0, left: 0 }}
+      camera={{ type: 'fit', points: getFramePoints(trail) }}
+      padding={{ ...NO_PADDING, top: insets.top + sizes.touchTarget }}
     >
       <map.Line
         id="sighting-trail"

@@ -12,7 +12,6 @@ import { useIsTextLarge } from '../../components/ui/use-is-text-large';
 import { useAdoptionViewModel } from '../../hooks/adoption/use-adoption-view-model';
 import { useNearbyCenter } from '../../hooks/map/use-nearby-center';
 import type { ScreenProps } from '../../navigation/route-params';
-import { spacing } from '../../theme/tokens';
 
 export function AdoptionScreen({ navigation }: ScreenProps<'Adoption'>) {
   const { t } = useTranslation('adoption');
@@ -24,24 +23,19 @@ export function AdoptionScreen({ navigation }: ScreenProps<'Adoption'>) {
     onPress: () => navigation.navigate('ListingEditor', {}),
   };
 
-  const header = (
-    <View style={styles.header}>
-      <ButtonRow>
-        <Button
-          size="small"
-          variant="secondary"
-          label={t('myApplications.title')}
-          onPress={() => navigation.navigate('MyApplications')}
-        />
-        <Button
-          size="small"
-          variant="secondary"
-          label={t('myListings.title')}
-          onPress={() => navigation.navigate('MyListings')}
-        />
-      </ButtonRow>
-      <ListingFilterBar filters={filters} onChange={setFilters} />
-    </View>
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t('myApplications.title')}
+        onPress={() => navigation.navigate('MyApplications')}
+      />
+      <Button
+        variant="secondary"
+        label={t('myListings.title')}
+        onPress={() => navigation.navigate('MyListings')}
+      />
+    </ButtonRow>
   );
   const emptyState = isFiltered ? (
     <StateMessage
@@ -61,7 +55,11 @@ export function AdoptionScreen({ navigation }: ScreenProps<'Adoption'>) {
   );
 
   return (
-    <Screen title={t('title')} headerAction={<IconButton icon="plus" {...listAction} />}>
+    <Screen
+      title={t('title')}
+      headerAction={<IconButton icon="plus" {...listAction} />}
+      footer={footer}
+    >
       <LiveFlatList
         // A mounted FlatList cannot change `numColumns`.
         key={String(isGrid)}
@@ -77,7 +75,7 @@ export function AdoptionScreen({ navigation }: ScreenProps<'Adoption'>) {
             />
           </View>
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={<ListingFilterBar filters={filters} onChange={setFilters} />}
         emptyState={emptyState}
       />
     </Screen>
@@ -85,7 +83,6 @@ export function AdoptionScreen({ navigation }: ScreenProps<'Adoption'>) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm },
   gridRow: { justifyContent: 'space-between' },
   gridCell: { width: '48.3%' },
 });

@@ -1,0 +1,99 @@
+import { queryListerListings } from '@crosspaws/functions/adoption/adoption-queries';
+import { listData } from '@crosspaws/functions/core/firestore';
+import { movePoint } from '@crosspaws/domain/geo/point';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { getAdminDb } from '../support/admin';
+import { sendApplicationForm } from '../support/app/adoption-actions';
+import { renderApp } from '../support/app/render-app';
+import { enterText, pressButton } from '../support/app/user-actions';
+import { acceptApplication, createApplication, createListing } from '../support/fixtures/adoption';
+import { createOwner, type TestOwner } from '../support/owners';
+
+let lister: TestOwner;
+let visitor: TestOwner;
+
+function waitForStoredListing(expectedFields: object) {
+  return waitFor(async () => {
+    expect(listData(await queryListerListings(getAdminDb(), lister.uid).get())).toMatchObject([
+      expectedFields,
+    ]);
+  });
+}
+
+beforeEach(async () => {
+  lister = await createOwner();
+  visitor = await createOwner({ displayName: 'Bruno', home: lister.home });
+});
+
+it.each(['10 km', 'Small', '1–2 years'])('filters listings by "%s"', async (filterName) => {
+  const distantLister = await createOwner({ home: movePoint(lister.home, 17_000, 0) });
+  await createListing(lister, { name: 'Nube', size: 'small', ageMonths: 24 });
+  await createListing(distantLister, { name: 'Gaucho', size: 'large', ageMonths: 100 });
+  const app = await renderApp({ owner: visitor, position: visitor.home });
+  await app.openScreen('Adoption');
+  await screen.findByText('Gaucho');
+
+  await userEvent.press(screen.getByRole('radio', { name: filterName }));
+
+  expect(screen.queryByText('Gaucho')).not.toBeOnTheScreen();
+  expect(screen.getByText('Nube')).toBeOnTheScreen();
+});
+
+it('creates a listing with several photos', async () => {
+  const app = await renderApp({ owner: lister });
+  await app.openScreen('ListingEditor', {});
+
+  app.pickers.supplyPhotos(2);
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+  await screen.findByRole('button', { name: 'Remove photo 2' });
+  await enterText('Name', 'Sol');
+  await enterText('Age', '1,5');
+  await enterText('Their story', 'Loves the beach');
+  await pressButton('Save');
+
+  const uploadedUrl = expect.stringContaining(lister.uid);
+  await waitForStoredListing({ name: 'Sol', ageMonths: 18, photoUrls: [uploadedUrl, uploadedUrl] });
+});
+
+it('shows a sent application in "My applications"', async () => {
+  const { id: listingId } = await createListing(lister);
+  const app = await renderApp({ owner: visitor });
+  await app.openScreen('Listing', { listingId });
+
+  await pressButton('Apply');
+  await sendApplicationForm('I work from home');
+  await waitFor(() => expect(screen.queryByLabelText('Your message')).not.toBeOnTheScreen());
+  await app.openScreen('MyApplications');
+
+  expect(await screen.findByText('Awaiting answer')).toBeOnTheScreen();
+});
+
+it('opens a chat when the lister accepts an application', async () => {
+  const { id: listingId } = await createListing(lister);
+  await createApplication(visitor, listingId);
+  const app = await renderApp({ owner: lister });
+  await app.openScreen('Listing', { listingId });
+
+  await pressButton(/1 application to answer/);
+  await pressButton('Accept');
+  await app.dialogs.confirm();
+
+  expect(await screen.findByPlaceholderText('Message')).toBeOnTheScreen();
+});
+
+it.each([
+  { buttonName: 'Confirm adopted', status: 'adopted' },
+  { buttonName: 'Reopen', status: 'available' },
+])('sets a pending listing to $status with "$buttonName"', async ({ buttonName, status }) => {
+  const { id: listingId } = await createListing(lister);
+  await createApplication(visitor, listingId);
+  await acceptApplication(lister, listingId, visitor);
+  const app = await renderApp({ owner: lister });
+  await app.openScreen('Listing', { listingId });
+
+  await pressButton(buttonName);
+  await app.dialogs.confirm();
+
+  await waitForStoredListing({ status });
+});

@@ -1,0 +1,155 @@
+import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
+import { movePoint } from '@crosspaws/domain/geo/point';
+import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
+import { listData } from '@crosspaws/functions/core/firestore';
+import { queryOwnerReports } from '@crosspaws/functions/lost-dogs/lost-dog-queries';
+import { markReunited } from '@crosspaws/functions/lost-dogs/mark-reunited';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getAdminDb } from '../support/admin';
+import { renderApp } from '../support/app/render-app';
+import { enterText, pressButton } from '../support/app/user-actions';
+import { createLostReport, createSighting, type ReportInput } from '../support/fixtures/lost-dogs';
+import { createDog, createOwner, type TestOwner } from '../support/owners';
+import { createCallerContext } from '../support/server-context';
+
+let ana: TestOwner;
+let bruno: TestOwner;
+
+async function openReport(owner: TestOwner, report: ReportInput) {
+  const app = await renderApp({ owner });
+  await app.openScreen('LostReport', { reportId: report.id });
+  return app;
+}
+
+function waitForStoredReport(expectedFields: object) {
+  return waitFor(async () => {
+    expect(listData(await queryOwnerReports(getAdminDb(), ana.uid).get())).toMatchObject([
+      expectedFields,
+    ]);
+  });
+}
+
+async function createReunitedReport(name: string, ageDays: number) {
+  const report = await createLostReport(ana, { dogId: (await createDog(ana, { name })).id });
+  const context = createCallerContext(ana.uid, { now: Date.now() - ageDays * DAY_MS });
+  await markReunited(context, { reportId: report.id });
+}
+
+beforeEach(async () => {
+  [ana, bruno] = await Promise.all([createOwner(), createOwner({ displayName: 'Bruno' })]);
+});
+
+it('posts the prefilled form with one press', async () => {
+  await createDog(ana, { name: 'Pepper' });
+  const position = movePoint(ana.home, 3000, 0);
+  const app = await renderApp({ owner: ana, position });
+  await app.openScreen('LostReportEditor', {});
+
+  await pressButton('Post');
+
+  await waitForStoredReport({ dog: { name: 'Pepper' }, ...snapLastSeenPoint(position) });
+});
+
+it('posts a dog that has no profile', async () => {
+  const app = await renderApp({ owner: ana });
+  await app.openScreen('LostReportEditor', {});
+
+  await enterText('Name', 'Sombra');
+  await pressButton('Post');
+
+  await waitForStoredReport({ dog: { name: 'Sombra' } });
+});
+
+it('edits a report', async () => {
+  await openReport(ana, await createLostReport(ana));
+
+  await pressButton('Edit report');
+  await enterText('Description', 'No collar');
+  await pressButton('Save');
+
+  await waitForStoredReport({ description: 'No collar' });
+});
+
+it('offers no Message when contact by chat is off', async () => {
+  await openReport(bruno, await createLostReport(ana, { isChatEnabled: false }));
+
+  await screen.findByText('Owner');
+
+  expect(screen.queryByRole('button', { name: 'Message' })).not.toBeOnTheScreen();
+});
+
+it('numbers sightings by seenAt rather than by arrival', async () => {
+  const report = await createLostReport(ana);
+  await createSighting(bruno, report, { note: 'Later' });
+  await createSighting(bruno, report, { note: 'Earlier', seenAt: Date.now() - HOUR_MS });
+
+  await openReport(ana, report);
+
+  expect(await screen.findByRole('button', { name: /Earlier/ })).toHaveTextContent(/^1/);
+});
+
+it('lets the owner dismiss a sighting', async () => {
+  const report = await createLostReport(ana);
+  await createSighting(bruno, report);
+  const app = await openReport(ana, report);
+
+  await pressButton('Sighting 1');
+  await pressButton('Not my dog');
+  await app.dialogs.confirm();
+
+  await waitForStoredReport({ sightingCount: 0 });
+});
+
+it('sends an offline sighting with its photo on reconnection', async () => {
+  const app = await openReport(bruno, await createLostReport(ana));
+  await pressButton('Report sighting');
+  await app.setOnline(false);
+  app.pickers.supplyPhotos();
+  await pressButton(/Add photo/);
+  await pressButton('Choose from library');
+  await screen.findByRole('button', { name: /Change photo/ });
+  await pressButton('Send');
+  await screen.findByText('Waiting for connection');
+
+  await app.setOnline(true);
+
+  await waitForStoredReport({ sightingCount: 1 });
+});
+
+it('removes the map pin when the owner marks the dog reunited', async () => {
+  await createLostReport(ana);
+  const app = await renderApp({ owner: ana, position: ana.home });
+  await pressButton('Lost: Pepper');
+
+  await pressButton('Mark reunited');
+  await app.dialogs.confirm();
+  await waitForStoredReport({ status: 'reunited' });
+
+  expect(screen.queryByText('Lost: Pepper', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+it('lists a reunited dog for 7 days', async () => {
+  await Promise.all([createReunitedReport('Recent', 6), createReunitedReport('Expired', 8)]);
+  const app = await renderApp({ owner: bruno, position: ana.home });
+  await app.location.emitFix(ana.home);
+
+  await app.openScreen('LostDogs');
+
+  expect(await screen.findByText('Recent')).toBeOnTheScreen();
+  expect(screen.queryByText('Expired')).not.toBeOnTheScreen();
+});
+
+it('shares a poster with the typed phone number', async () => {
+  const app = await openReport(ana, await createLostReport(ana));
+
+  await pressButton('Share poster');
+  await enterText('Phone number (optional)', ' +598 99 123 456 ');
+  await pressButton('Share');
+
+  await waitFor(() => {
+    expect(app.services.sharing.sharePdf).toHaveBeenCalledWith(
+      'Lost dog Pepper.pdf',
+      expect.stringContaining('>+598 99 123 456<'),
+    );
+  });
+});

@@ -1,0 +1,221 @@
+import {
+  answerApplicationContract,
+  applicationCollection,
+  submitApplicationContract,
+} from '@crosspaws/domain/adoption/application';
+import { listingCollection, setListingStatusContract } from '@crosspaws/domain/adoption/listing';
+import { conversationCollection } from '@crosspaws/domain/chat/conversation';
+import { getPairId, joinIds } from '@crosspaws/domain/core/fields';
+import { readDocument } from '../../support/admin';
+import {
+  acceptApplication,
+  buildApplicationInput,
+  createApplication,
+  createListing,
+} from '../../support/fixtures/adoption';
+import { waitForInboxRecords } from '../../support/inbox-records';
+import { createBlock, createOwner, type TestOwner } from '../../support/owners';
+
+let lister: TestOwner;
+let firstApplicant: TestOwner;
+let secondApplicant: TestOwner;
+let listingId: string;
+
+async function readStatuses() {
+  const [listing, first, second] = await Promise.all([
+    readDocument(listingCollection, listingId),
+    readDocument(applicationCollection, joinIds(listingId, firstApplicant.uid)),
+    readDocument(applicationCollection, joinIds(listingId, secondApplicant.uid)),
+  ]);
+  return { listing: listing?.status, first: first?.status, second: second?.status };
+}
+
+async function createBothApplications() {
+  await createApplication(firstApplicant, listingId);
+  await createApplication(secondApplicant, listingId);
+}
+
+beforeEach(async () => {
+  [lister, firstApplicant, secondApplicant] = await Promise.all([
+    createOwner(),
+    createOwner(),
+    createOwner(),
+  ]);
+  listingId = (await createListing(lister)).id;
+});
+
+describe('submitApplication', () => {
+  it('notifies the lister', async () => {
+    await firstApplicant.call(submitApplicationContract, buildApplicationInput(listingId));
+
+    expect(await waitForInboxRecords(lister, 'application-received')).toHaveLength(1);
+  });
+
+  it('accepts a retry that arrives after the answer', async () => {
+    const input = await createApplication(firstApplicant, listingId);
+    await acceptApplication(lister, listingId, firstApplicant);
+
+    await firstApplicant.call(submitApplicationContract, input);
+
+    expect(await readStatuses()).toMatchObject({ first: 'accepted' });
+  });
+
+  it('rejects a second application with the same text', async () => {
+    await createApplication(firstApplicant, listingId);
+
+    await expect(createApplication(firstApplicant, listingId)).rejects.toMatchObject({
+      code: 'already-applied',
+    });
+  });
+
+  it('rejects the lister', async () => {
+    await expect(createApplication(lister, listingId)).rejects.toMatchObject({
+      code: 'own-listing',
+    });
+  });
+
+  it('rejects a blocked applicant', async () => {
+    await createBlock(lister, firstApplicant);
+
+    await expect(createApplication(firstApplicant, listingId)).rejects.toMatchObject({
+      code: 'blocked',
+    });
+  });
+
+  it('rejects an application to a pending listing', async () => {
+    await createApplication(firstApplicant, listingId);
+    await acceptApplication(lister, listingId, firstApplicant);
+
+    await expect(createApplication(secondApplicant, listingId)).rejects.toMatchObject({
+      code: 'listing-closed',
+    });
+  });
+
+  it('rejects a forged status', async () => {
+    const input = { ...buildApplicationInput(listingId), status: 'accepted' };
+
+    await expect(firstApplicant.call(submitApplicationContract, input)).rejects.toMatchObject({
+      code: 'invalid-input',
+    });
+  });
+});
+
+describe('answerApplication', () => {
+  function answerFirstApplication(caller: TestOwner, status: 'accepted' | 'declined') {
+    return caller.call(answerApplicationContract, {
+      listingId,
+      applicantId: firstApplicant.uid,
+      status,
+    });
+  }
+
+  beforeEach(createBothApplications);
+
+  it('leaves exactly one of two simultaneous accepts', async () => {
+    const results = await Promise.allSettled(
+      [firstApplicant, secondApplicant].map((applicant) =>
+        acceptApplication(lister, listingId, applicant),
+      ),
+    );
+
+    const { first, second } = await readStatuses();
+    expect([first, second].sort()).toEqual(['accepted', 'submitted']);
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { code: 'listing-closed' } },
+    ]);
+  });
+
+  it('sets the listing to pending, also on a retry', async () => {
+    await answerFirstApplication(lister, 'accepted');
+    await answerFirstApplication(lister, 'accepted');
+
+    expect(await readStatuses()).toEqual({
+      listing: 'pending',
+      first: 'accepted',
+      second: 'submitted',
+    });
+  });
+
+  it('opens a chat with the accepted applicant', async () => {
+    await answerFirstApplication(lister, 'accepted');
+
+    expect(
+      await readDocument(conversationCollection, getPairId(lister.uid, firstApplicant.uid)),
+    ).toBeDefined();
+  });
+
+  it.each(['accepted', 'declined'] as const)('notifies an applicant who is %s', async (status) => {
+    await answerFirstApplication(lister, status);
+
+    expect(await waitForInboxRecords(firstApplicant, `application-${status}`)).toHaveLength(1);
+  });
+
+  it('reopens the listing when the accepted application is declined', async () => {
+    await answerFirstApplication(lister, 'accepted');
+
+    await answerFirstApplication(lister, 'declined');
+
+    expect(await readStatuses()).toMatchObject({ listing: 'available' });
+  });
+
+  it('rejects an applicant who accepts their own application', async () => {
+    await expect(answerFirstApplication(firstApplicant, 'accepted')).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+});
+
+describe('setListingStatus', () => {
+  function setStatus(caller: TestOwner, status: 'available' | 'adopted') {
+    return caller.call(setListingStatusContract, { listingId, status });
+  }
+
+  beforeEach(async () => {
+    await createBothApplications();
+    await acceptApplication(lister, listingId, firstApplicant);
+  });
+
+  it('declines the remaining applications on adoption', async () => {
+    await setStatus(lister, 'adopted');
+
+    expect(await readStatuses()).toEqual({
+      listing: 'adopted',
+      first: 'accepted',
+      second: 'declined',
+    });
+  });
+
+  it('notifies the remaining applicants of the adoption', async () => {
+    await setStatus(lister, 'adopted');
+
+    expect(await waitForInboxRecords(secondApplicant, 'dog-adopted')).toHaveLength(1);
+  });
+
+  it('declines only the accepted application on reopening', async () => {
+    await setStatus(lister, 'available');
+
+    expect(await readStatuses()).toEqual({
+      listing: 'available',
+      first: 'declined',
+      second: 'submitted',
+    });
+  });
+
+  it('rejects an adoption without an accepted application', async () => {
+    await setStatus(lister, 'available');
+
+    await expect(setStatus(lister, 'adopted')).rejects.toMatchObject({
+      code: 'no-accepted-application',
+    });
+  });
+
+  it('rejects reopening an adopted listing', async () => {
+    await setStatus(lister, 'adopted');
+
+    await expect(setStatus(lister, 'available')).rejects.toMatchObject({ code: 'listing-closed' });
+  });
+
+  it('rejects a caller who is not the lister', async () => {
+    await expect(setStatus(firstApplicant, 'adopted')).rejects.toMatchObject({ code: 'forbidden' });
+  });
+});

@@ -1,0 +1,101 @@
+import {
+  deleteListingContract,
+  listingCollection,
+  saveListingContract,
+} from '@crosspaws/domain/adoption/listing';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
+import { requireHome } from '@crosspaws/functions/account/account-queries';
+import { getAdminDb, readDocument } from '../../support/admin';
+import { dumpCollections } from '../../support/collection-dump';
+import { uploadTestPhoto } from '../../support/dev-server';
+import {
+  acceptApplication,
+  createApplication,
+  createListing,
+  type ListingInput,
+} from '../../support/fixtures/adoption';
+import { waitForInboxRecords } from '../../support/inbox-records';
+import { createOwner, type TestOwner } from '../../support/owners';
+
+let lister: TestOwner;
+let visitor: TestOwner;
+let listing: ListingInput;
+
+beforeEach(async () => {
+  [lister, visitor] = await Promise.all([createOwner(), createOwner()]);
+  listing = await createListing(lister);
+});
+
+describe('saveListing', () => {
+  it("locates a listing at the centre of the lister's district", async () => {
+    const { district } = await requireHome(getAdminDb(), lister.uid);
+
+    expect(await readDocument(listingCollection, listing.id)).toMatchObject(
+      toLocated(district.center),
+    );
+  });
+
+  it('keeps the status through an edit', async () => {
+    await createApplication(visitor, listing.id);
+    await acceptApplication(lister, listing.id, visitor);
+
+    await lister.call(saveListingContract, { ...listing, name: 'Sol' });
+
+    expect(await readDocument(listingCollection, listing.id)).toMatchObject({
+      name: 'Sol',
+      status: 'pending',
+    });
+  });
+
+  it('removes the file of a replaced photo', async () => {
+    await lister.call(saveListingContract, {
+      ...listing,
+      photoUrls: [await uploadTestPhoto(lister)],
+    });
+
+    expect((await fetch(listing.photoUrls[0])).status).toBe(404);
+  });
+
+  it('rejects an edit by another user', async () => {
+    await expect(createListing(visitor, { id: listing.id })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  it("rejects another user's photo", async () => {
+    await expect(createListing(visitor, { photoUrls: listing.photoUrls })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  it.each([{ status: 'adopted' }, { listerId: 'carla' }, { lat: 0 }, { photoUrls: [] }])(
+    'rejects the field %o',
+    async (field) => {
+      await expect(
+        lister.call(saveListingContract, { ...listing, ...field }),
+      ).rejects.toMatchObject({ code: 'invalid-input' });
+    },
+  );
+});
+
+describe('deleteListing', () => {
+  beforeEach(() => createApplication(visitor, listing.id));
+
+  it('removes the listing with its applications', async () => {
+    await lister.call(deleteListingContract, { listingId: listing.id });
+
+    expect(await dumpCollections(['adoptionListings', 'applications'])).not.toContain(listing.id);
+  });
+
+  it('answers an open application', async () => {
+    await lister.call(deleteListingContract, { listingId: listing.id });
+
+    expect(await waitForInboxRecords(visitor, 'application-declined')).toHaveLength(1);
+  });
+
+  it('rejects another user', async () => {
+    await expect(
+      visitor.call(deleteListingContract, { listingId: listing.id }),
+    ).rejects.toMatchObject({ code: 'forbidden' });
+  });
+});

@@ -1,0 +1,217 @@
+import { HOUR_MS } from '@crosspaws/domain/core/time';
+import { dogCollection } from '@crosspaws/domain/dogs/dog';
+import { movePoint } from '@crosspaws/domain/geo/point';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
+import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
+import {
+  lostReportCollection,
+  markReunitedContract,
+  saveLostReportContract,
+} from '@crosspaws/domain/lost-dogs/lost-report';
+import { syncLostDogsDog } from '@crosspaws/functions/lost-dogs/dog-references';
+import { removeLostReport } from '@crosspaws/functions/lost-dogs/remove-lost-report';
+import { saveLostReport } from '@crosspaws/functions/lost-dogs/save-lost-report';
+import { Transaction } from 'firebase-admin/firestore';
+import { getAdminDb, readDocument } from '../../support/admin';
+import { dumpCollections } from '../../support/collection-dump';
+import {
+  createLostReport,
+  createSighting,
+  prepareReportInput,
+} from '../../support/fixtures/lost-dogs';
+import { listInboxRecords, waitForInboxRecords } from '../../support/inbox-records';
+import { createDog, createOwner, type TestOwner } from '../../support/owners';
+import { createCallerContext, createTestContext } from '../../support/server-context';
+
+let owner: TestOwner;
+let otherOwner: TestOwner;
+
+function readReport({ id }: { id: string }) {
+  return readDocument(lostReportCollection, id);
+}
+
+beforeAll(async () => {
+  [owner, otherOwner] = await Promise.all([createOwner(), createOwner()]);
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('the audience of a report that is sent twice', () => {
+  let nearOwner: TestOwner;
+  let farOwner: TestOwner;
+
+  beforeAll(async () => {
+    const poster = await createOwner();
+    nearOwner = await createOwner({ home: movePoint(poster.home, 4900, 40) });
+    farOwner = await createOwner({ home: movePoint(poster.home, 7000, 40) });
+    const input = await prepareReportInput(poster);
+    await poster.call(saveLostReportContract, input);
+    await poster.call(saveLostReportContract, input);
+    await waitForInboxRecords(nearOwner, 'lost-dog-nearby');
+  });
+
+  it('includes an owner who lives 4.9 km away once', async () => {
+    expect(await listInboxRecords(nearOwner, 'lost-dog-nearby')).toHaveLength(1);
+  });
+
+  it('excludes an owner who lives 7 km away', async () => {
+    expect(await listInboxRecords(farOwner, 'lost-dog-nearby')).toEqual([]);
+  });
+});
+
+describe('the last-seen point', () => {
+  it('is stored snapped', async () => {
+    const report = await readReport(await createLostReport(owner));
+
+    expect(report).toMatchObject(toLocated(snapLastSeenPoint(owner.home)));
+  });
+
+  it('is exact in neither the report nor the notification job', async () => {
+    const createDocument = jest.spyOn(Transaction.prototype, 'create');
+
+    await createLostReport(owner);
+
+    const documents = createDocument.mock.calls.map(([, document]) => document);
+    expect(documents).toContainEqual(
+      expect.objectContaining({ audience: { center: snapLastSeenPoint(owner.home), radiusKm: 5 } }),
+    );
+    expect(JSON.stringify(documents)).not.toContain(`"lat":${owner.home.lat},`);
+  });
+
+  it('is snapped before it names the district', async () => {
+    const context = createCallerContext(owner.uid);
+    const getDistrict = jest.spyOn(context.regions, 'getDistrict');
+
+    await saveLostReport(context, await prepareReportInput(owner));
+
+    expect(getDistrict.mock.calls).toEqual([[snapLastSeenPoint(owner.home)]]);
+  });
+});
+
+describe('saveLostReport', () => {
+  it('keeps one of two simultaneous reports for a dog', async () => {
+    const { id: dogId } = await createDog(owner);
+
+    const results = await Promise.allSettled([
+      createLostReport(owner, { dogId }),
+      createLostReport(owner, { dogId }),
+    ]);
+
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { code: 'already-reported-lost' } },
+    ]);
+  });
+
+  it('accepts a new report for a dog that was reunited', async () => {
+    const { id, dogId } = await createLostReport(owner);
+    await owner.call(markReunitedContract, { reportId: id });
+
+    const secondReport = await createLostReport(owner, { dogId });
+
+    expect(await readReport(secondReport)).toMatchObject({ status: 'missing' });
+  });
+
+  it('accepts a new report for a dog whose report was removed', async () => {
+    const { id, dogId } = await createLostReport(owner);
+    await removeLostReport(createTestContext(), id);
+
+    const secondReport = await createLostReport(owner, { dogId });
+
+    expect(await readReport(secondReport)).toMatchObject({ status: 'missing' });
+  });
+
+  it('keeps sightingCount through an edit', async () => {
+    const report = await createLostReport(owner);
+    await createSighting(otherOwner, report);
+
+    await owner.call(saveLostReportContract, { ...report, description: 'No collar' });
+
+    expect(await readReport(report)).toMatchObject({ description: 'No collar', sightingCount: 1 });
+  });
+
+  it('rejects an edit by another user', async () => {
+    const report = await createLostReport(owner);
+
+    await expect(otherOwner.call(saveLostReportContract, report)).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  it("rejects another owner's dog", async () => {
+    const { id: dogId } = await createDog(otherOwner);
+
+    await expect(createLostReport(owner, { dogId })).rejects.toMatchObject({
+      code: 'dog-not-found',
+    });
+  });
+
+  it('rejects a lastSeenAt in the future', async () => {
+    await expect(
+      createLostReport(owner, { lastSeenAt: Date.now() + HOUR_MS }),
+    ).rejects.toMatchObject({ code: 'date-in-future' });
+  });
+
+  it.each([{ status: 'reunited' }, { ownerId: 'carla' }])(
+    'rejects the forged field %o',
+    async (forgery) => {
+      const input = { ...(await prepareReportInput(owner)), ...forgery };
+
+      await expect(owner.call(saveLostReportContract, input)).rejects.toMatchObject({
+        code: 'invalid-input',
+      });
+    },
+  );
+});
+
+describe('markReunited', () => {
+  it('rejects a caller who is not the owner', async () => {
+    const { id: reportId } = await createLostReport(owner);
+
+    await expect(otherOwner.call(markReunitedContract, { reportId })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  it('notifies a reporter of two sightings once', async () => {
+    const [report, reporter] = await Promise.all([createLostReport(owner), createOwner()]);
+    await createSighting(reporter, report);
+    await createSighting(reporter, report);
+
+    await owner.call(markReunitedContract, { reportId: report.id });
+
+    expect(await waitForInboxRecords(reporter, 'lost-dog-reunited')).toHaveLength(1);
+  });
+
+  it('changes nothing on a retry', async () => {
+    const report = await createLostReport(owner);
+    await owner.call(markReunitedContract, { reportId: report.id });
+    const reunitedReport = await readReport(report);
+
+    await owner.call(markReunitedContract, { reportId: report.id });
+
+    expect(await readReport(report)).toEqual(reunitedReport);
+  });
+});
+
+describe('syncLostDogsDog', () => {
+  it("copies a dog's edit into its report", async () => {
+    const report = await createLostReport(owner);
+    await createDog(owner, { id: report.dogId, name: 'Salt' });
+
+    await syncLostDogsDog(createTestContext(), owner.uid, report.dogId);
+
+    expect(await readReport(report)).toMatchObject({ dog: { name: 'Salt' } });
+  });
+
+  it("removes a deleted dog's report with its sightings", async () => {
+    const report = await createLostReport(owner);
+    await createSighting(otherOwner, report);
+    await getAdminDb().collection(dogCollection.path).doc(report.dogId).delete();
+
+    await syncLostDogsDog(createTestContext(), owner.uid, report.dogId);
+
+    expect(await dumpCollections(['lostReports', 'sightings', 'sightingReporters'])).not.toContain(
+      report.id,
+    );
+  });
+});

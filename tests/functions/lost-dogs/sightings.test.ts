@@ -1,0 +1,142 @@
+import { MINUTE_MS } from '@crosspaws/domain/core/time';
+import {
+  lostReportCollection,
+  markReunitedContract,
+} from '@crosspaws/domain/lost-dogs/lost-report';
+import {
+  dismissSightingContract,
+  reportSightingContract,
+  sightingCollection,
+} from '@crosspaws/domain/lost-dogs/sighting';
+import { readDocument } from '../../support/admin';
+import { uploadTestPhoto } from '../../support/dev-server';
+import {
+  createLostReport,
+  createSighting,
+  type ReportInput,
+} from '../../support/fixtures/lost-dogs';
+import { listInboxRecords } from '../../support/inbox-records';
+import { createBlock, createOwner, type TestOwner } from '../../support/owners';
+import { waitUntil } from '../../support/wait-until';
+
+let owner: TestOwner;
+let reporter: TestOwner;
+let report: ReportInput;
+
+beforeEach(async () => {
+  [owner, reporter] = await Promise.all([createOwner(), createOwner()]);
+  report = await createLostReport(owner);
+});
+
+describe('reportSighting', () => {
+  it('notifies the owner of each sighting', async () => {
+    await createSighting(reporter, report);
+    await createSighting(reporter, report);
+
+    await waitUntil(async () => {
+      expect(await listInboxRecords(owner, 'lost-dog-sighting')).toHaveLength(2);
+    });
+  });
+
+  it('publishes no field that identifies the reporter', async () => {
+    const photoUrl = await uploadTestPhoto(reporter);
+
+    const { id, point, seenAt, note } = await createSighting(reporter, report, { photoUrl });
+
+    expect(await readDocument(sightingCollection, id)).toEqual({
+      id,
+      reportId: report.id,
+      ...point,
+      placeName: null,
+      seenAt,
+      note,
+    });
+  });
+
+  it('counts a retried sighting once', async () => {
+    const sighting = await createSighting(reporter, report);
+
+    await reporter.call(reportSightingContract, sighting);
+
+    expect(await readDocument(lostReportCollection, report.id)).toMatchObject({ sightingCount: 1 });
+  });
+
+  it('rejects a seenAt in the future', async () => {
+    await expect(
+      createSighting(reporter, report, { seenAt: Date.now() + 10 * MINUTE_MS }),
+    ).rejects.toMatchObject({ code: 'date-in-future' });
+  });
+
+  it("caps seenAt when the phone's clock is slightly ahead", async () => {
+    const { id } = await createSighting(reporter, report, { seenAt: Date.now() + MINUTE_MS });
+
+    expect((await readDocument(sightingCollection, id))?.seenAt).toBeLessThanOrEqual(Date.now());
+  });
+
+  it("rejects another user's photo", async () => {
+    const photoUrl = await uploadTestPhoto(owner);
+
+    await expect(createSighting(reporter, report, { photoUrl })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  it("rejects the id of another user's sighting", async () => {
+    const { id } = await createSighting(reporter, report);
+
+    await expect(createSighting(owner, report, { id })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  it('rejects a blocked reporter', async () => {
+    await createBlock(owner, reporter);
+
+    await expect(createSighting(reporter, report)).rejects.toMatchObject({ code: 'blocked' });
+  });
+
+  it('rejects a sighting of a reunited dog', async () => {
+    await owner.call(markReunitedContract, { reportId: report.id });
+
+    await expect(createSighting(reporter, report)).rejects.toMatchObject({
+      code: 'already-reunited',
+    });
+  });
+});
+
+describe('dismissSighting', () => {
+  it("rejects a caller who is not the dog's owner", async () => {
+    const { id: sightingId } = await createSighting(reporter, report);
+
+    await expect(reporter.call(dismissSightingContract, { sightingId })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  it('decrements sightingCount once when retried', async () => {
+    const { id: sightingId } = await createSighting(reporter, report);
+
+    await owner.call(dismissSightingContract, { sightingId });
+    await owner.call(dismissSightingContract, { sightingId });
+
+    expect(await readDocument(lostReportCollection, report.id)).toMatchObject({ sightingCount: 0 });
+  });
+
+  it('removes the photo', async () => {
+    const photoUrl = await uploadTestPhoto(reporter);
+    const { id: sightingId } = await createSighting(reporter, report, { photoUrl });
+
+    await owner.call(dismissSightingContract, { sightingId });
+
+    expect((await fetch(photoUrl)).status).toBe(404);
+  });
+
+  it('is not undone by a late retry of the sighting', async () => {
+    const sighting = await createSighting(reporter, report);
+    await owner.call(dismissSightingContract, { sightingId: sighting.id });
+
+    await reporter.call(reportSightingContract, sighting);
+
+    expect(await readDocument(sightingCollection, sighting.id)).toBeUndefined();
+  });
+});

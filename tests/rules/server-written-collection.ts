@@ -1,0 +1,80 @@
+import { assertFails } from '@firebase/rules-unit-testing';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import type { setUpRulesEnvironment } from '../support/rules';
+
+const UIDS = ['ana', 'bruno', 'carla'];
+
+interface ServerWrittenCollection {
+  path: string;
+  /** Involves ana and bruno; carla is a stranger to it. */
+  document: Record<string, string> & { id: string };
+  forgeries: Record<string, string | number>[];
+  /** The fields that name the only readers. Without them, every signed-in user reads. */
+  readerFields?: string[];
+}
+
+/** Declares the tests of a collection that clients read but never write. */
+export function describeServerWrittenCollection(
+  rules: ReturnType<typeof setUpRulesEnvironment>,
+  { path, document, forgeries, readerFields }: ServerWrittenCollection,
+): void {
+  function getDocumentRef(uid: string, id = document.id) {
+    return doc(rules.getDb(uid), path, id);
+  }
+
+  function listByField(uid: string, field: string) {
+    return getDocs(query(collection(rules.getDb(uid), path), where(field, '==', document[field])));
+  }
+
+  describe(path, () => {
+    beforeAll(() => rules.seedDocument(`${path}/${document.id}`, document));
+
+    if (readerFields) {
+      it.each(readerFields)('allows the user in %s to list it', async (field) => {
+        expect((await listByField(document[field], field)).size).toBe(1);
+      });
+
+      it.each(readerFields)('denies another user a list by %s', async (field) => {
+        await assertFails(listByField('carla', field));
+      });
+
+      it('denies a read by another user', async () => {
+        await assertFails(getDoc(getDocumentRef('carla')));
+      });
+    } else {
+      it.each(UIDS)('allows a read by %s', async (uid) => {
+        expect((await getDoc(getDocumentRef(uid))).data()).toEqual(document);
+      });
+    }
+
+    it('denies a read when signed out', async () => {
+      await assertFails(getDoc(doc(rules.getSignedOutDb(), path, document.id)));
+    });
+
+    describe.each(UIDS)('written by %s', (uid) => {
+      it('denies a create', async () => {
+        const id = `other_${uid}`;
+
+        await assertFails(setDoc(getDocumentRef(uid, id), { ...document, id }));
+      });
+
+      it.each(forgeries)('denies the update %o', async (forgery) => {
+        await assertFails(updateDoc(getDocumentRef(uid), forgery));
+      });
+
+      it('denies a delete', async () => {
+        await assertFails(deleteDoc(getDocumentRef(uid)));
+      });
+    });
+  });
+}
