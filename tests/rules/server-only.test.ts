@@ -16,6 +16,7 @@ describe.each([
   'accountDeletions',
   'homes',
   'notificationJobs',
+  'openReportLocks',
   'pushDeliveries',
   'pushTokens',
   'rateLimits',

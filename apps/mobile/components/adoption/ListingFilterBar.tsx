@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDogOptions } from '../../hooks/adoption/use-dog-options';
+import { useDogOptions } from '../../hooks/dogs/use-dog-options';
 import {
   AGE_GROUPS,
   LISTING_RADIUS_OPTIONS_M,

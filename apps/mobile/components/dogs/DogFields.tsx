@@ -1,9 +1,10 @@
-import { dogSexSchema, dogSizeSchema, type DogDetails } from '@crosspaws/domain/dogs/dog';
+import type { DogDetails } from '@crosspaws/domain/dogs/dog';
 import { temperamentSchema } from '@crosspaws/domain/dogs/temperament';
 import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/core/use-now';
+import { useDogOptions } from '../../hooks/dogs/use-dog-options';
 import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
 import { MultiChoiceField } from '../form/MultiChoiceField';
@@ -18,8 +19,7 @@ interface DogFieldsProps {
 export function DogFields({ control }: DogFieldsProps) {
   const { t } = useTranslation('dogs');
   const today = toCalendarDate(useNow());
-  const sizeOptions = dogSizeSchema.options.map((value) => ({ value, label: t(`size.${value}`) }));
-  const sexOptions = dogSexSchema.options.map((value) => ({ value, label: t(`sex.${value}`) }));
+  const { sizeOptions, sexOptions } = useDogOptions();
   const temperamentOptions = temperamentSchema.options.map((value) => ({
     value,
     label: t(`temperament.${value}`),

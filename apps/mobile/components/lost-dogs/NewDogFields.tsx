@@ -1,6 +1,6 @@
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDogOptions } from '../../hooks/adoption/use-dog-options';
+import { useDogOptions } from '../../hooks/dogs/use-dog-options';
 import type { ReportFormValues } from '../../lib/lost-dogs/report-form';
 import { ChoiceField } from '../form/ChoiceField';
 import { TextField } from '../form/TextField';

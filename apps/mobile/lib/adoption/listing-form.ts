@@ -3,6 +3,7 @@ import {
   listingDetailsSchema,
   type ListingDetails,
 } from '@crosspaws/domain/adoption/listing';
+import { createDecimalTextSchema } from '@crosspaws/domain/core/decimal-text';
 import { monthsInYear } from 'date-fns/constants';
 import { z } from 'zod';
 
@@ -10,12 +11,7 @@ const MONTHS_PER_UNIT = { months: 1, years: monthsInYear };
 
 export const ageUnitSchema = z.enum(['months', 'years']);
 
-const ageSchema = z
-  .string()
-  .trim()
-  .min(1)
-  .transform((text) => Number(text.normalize('NFKC').replace(',', '.')))
-  .pipe(z.number().min(0));
+const ageSchema = createDecimalTextSchema().pipe(z.number().min(0));
 
 export const listingFormSchema = listingDetailsSchema
   .omit({ ageMonths: true })

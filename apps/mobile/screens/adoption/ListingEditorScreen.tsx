@@ -6,7 +6,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { PhotoListField } from '../../components/media/PhotoListField';
 import { EditorLoader } from '../../components/offline/EditorLoader';
-import { useDogOptions } from '../../hooks/adoption/use-dog-options';
+import { useDogOptions } from '../../hooks/dogs/use-dog-options';
 import { useListing } from '../../hooks/adoption/use-listing';
 import { useListingEditorViewModel } from '../../hooks/adoption/use-listing-editor-view-model';
 import { ageUnitSchema } from '../../lib/adoption/listing-form';
