@@ -1,0 +1,92 @@
+import { getButton } from '../../../tests/support/browser/locators';
+import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
+import type { Scenario, ScenarioContext } from '../scenario';
+
+async function captureWithText(
+  { page, captureScreen }: ScenarioContext,
+  text: string,
+  screenName: string,
+): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureScreen(screenName);
+}
+
+async function capturePosts(context: ScenarioContext): Promise<void> {
+  const { page, t } = context;
+
+  await openScreen(page, 'Tabs', { screen: 'Community' });
+  await captureWithText(context, 'Rafael Lima', 'tab');
+  await page.getByRole('button', { name: 'Waffle finally' }).click();
+  await captureWithText(context, 'Hernán Cabrera', 'post');
+  await openScreen(page, 'PostEditor', {});
+  await captureWithText(context, 'Shy dogs club', 'post-editor');
+  await getButton(page, t('actions.cancel')).click();
+}
+
+async function captureCircles(context: ScenarioContext): Promise<void> {
+  const { page, t } = context;
+
+  await openScreen(page, 'Circles');
+  await captureWithText(context, t('circles:members.requestCount', { count: 2 }), 'circles');
+  await page.getByRole('button', { name: 'Rambla early walkers' }).click();
+  await captureWithText(context, 'Valentina Rossi', 'circle');
+  await openScreen(page, 'CircleMembers', { circleId: 'circle-early-walkers' });
+  await captureWithText(context, 'Gabriela Costa', 'circle-members');
+  await openScreen(page, 'Circle', { circleId: 'circle-instituto' });
+  await captureWithText(context, 'Natalia Sosa', 'circle-locked');
+  await openScreen(page, 'CircleEditor', {});
+  await captureWithText(context, t('circles:editor.privacyTitle'), 'circle-editor');
+  await getButton(page, t('actions.cancel')).click();
+}
+
+async function captureSitting(context: ScenarioContext): Promise<void> {
+  const { page, t } = context;
+
+  await openScreen(page, 'SitRequests');
+  await captureWithText(context, 'already met', 'sitting');
+  await page.getByRole('radio', { name: t('sit-requests:ownOffers.title') }).click();
+  await captureWithText(context, t('sit-requests:state.accepted'), 'sitting-own-offers');
+  await page.getByRole('radio', { name: t('sit-requests:ownRequests.title') }).click();
+  await captureWithText(context, t('sit-requests:offers.count', { count: 3 }), 'sitting-own');
+  await page.getByRole('button', { name: 'wedding in Colonia' }).click();
+  await captureWithText(context, 'Shy dogs club', 'sit-request-own');
+  await openScreen(page, 'SitRequest', { requestId: 'sit-pipa' });
+  await captureWithText(context, 'Dachshund', 'sit-request-accepted');
+  await openScreen(page, 'SitRequest', { requestId: 'sit-milo' });
+  await captureWithText(context, 'Joaquín Viera', 'sit-request');
+  await getButton(page, t('sit-requests:offer.title')).click();
+  await captureWithText(context, t('sit-requests:offer.message'), 'sit-offer-editor');
+  await openScreen(page, 'SitRequestEditor', {});
+  await captureWithText(context, 'Shy dogs club', 'sit-request-editor');
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'content',
+    email: 'ana@example.com',
+    async run(context) {
+      await capturePosts(context);
+      await captureCircles(context);
+      await captureSitting(context);
+    },
+  },
+  {
+    name: 'empty',
+    email: 'carla@example.com',
+    async run(context) {
+      const { page, t } = context;
+
+      await openScreen(page, 'Post', { postId: 'post-fountain' });
+      await captureWithText(context, t('posts:comment.emptyTitle'), 'no-comments');
+      await openScreen(page, 'SitRequests');
+      await page.getByRole('radio', { name: t('sit-requests:ownRequests.title') }).click();
+      await captureWithText(context, t('sit-requests:ownRequests.emptyTitle'), 'no-requests');
+      await openScreen(page, 'SitRequestEditor', {});
+      await captureWithText(context, t('sit-requests:editor.noDogTitle'), 'no-dog');
+
+      await setOnline(page, false);
+      await openScreen(page, 'Circles');
+      await captureWithText(context, t('offline:load.offlineTitle'), 'offline');
+    },
+  },
+];

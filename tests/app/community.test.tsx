@@ -1,0 +1,150 @@
+import { movePoint } from '@crosspaws/domain/geo/point';
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../support/app/render-app';
+import { enterText, pressButton } from '../support/app/user-actions';
+import { changeMembership, createCircle } from '../support/fixtures/circles';
+import { createComment, createPost } from '../support/fixtures/posts';
+import { offerSitting, requestSitter } from '../support/fixtures/sit-requests';
+import { createDog, createFriendship, createOwner } from '../support/owners';
+
+const DISTANT_POSITION_M = 50_000;
+
+it('lists an own post while the author is far from their district', async () => {
+  const owner = await createOwner();
+  const post = await createPost(owner);
+  await renderApp({ owner, position: movePoint(owner.home, DISTANT_POSITION_M, 0) });
+
+  await pressButton('Community');
+
+  expect(await screen.findByText(post.text)).toBeOnTheScreen();
+});
+
+it('sends a post with its comment, both written offline, after reconnecting', async () => {
+  const app = await renderApp({ owner: await createOwner() });
+  await pressButton('Community');
+  await screen.findByText("It's quiet around here");
+  await app.setOnline(false);
+  await pressButton('New post');
+  await enterText('Your post', 'Beach on Saturday?');
+  await pressButton('Post');
+  await pressButton(/Beach on Saturday/);
+  await enterText('Write a comment', 'At nine.');
+  await pressButton('Send');
+  await screen.findByText('At nine.');
+  await pressButton('Back');
+
+  await app.setOnline(true);
+
+  expect(await screen.findByText('1 comment')).toBeOnTheScreen();
+});
+
+it('keeps an unsent comment while another comment is edited', async () => {
+  const owner = await createOwner();
+  const { id: postId } = await createPost(owner);
+  await createComment(owner, postId);
+  const app = await renderApp({ owner });
+  await app.openScreen('Post', { postId });
+  await enterText('Write a comment', 'Unsent text');
+
+  await pressButton("Options for Ana's comment");
+  await pressButton('Edit comment');
+  await screen.findByRole('heading', { name: 'Edit comment' });
+  await enterText('Write a comment', 'Corrected text');
+  await pressButton('Send');
+
+  expect(await screen.findByText(/edited/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('Unsent text');
+});
+
+it('opens the feed of a new circle', async () => {
+  const app = await renderApp({ owner: await createOwner() });
+  await app.openScreen('CircleEditor', {});
+  await enterText('Name', 'Night owls');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'No posts yet' })).toBeOnTheScreen();
+});
+
+it('lets the admin approve a join request', async () => {
+  const [admin, requester] = await Promise.all([
+    createOwner(),
+    createOwner({ displayName: 'Bruno' }),
+  ]);
+  const circleId = await createCircle(admin);
+  await changeMembership(requester, circleId, requester, 'pending');
+  const app = await renderApp({ owner: admin });
+  await app.openScreen('CircleMembers', { circleId });
+
+  await pressButton('Approve Bruno');
+
+  expect(await screen.findByRole('heading', { name: '2 members' })).toBeOnTheScreen();
+});
+
+it("hides an open circle's feed when the member is removed", async () => {
+  const [admin, member] = await Promise.all([createOwner(), createOwner()]);
+  const circleId = await createCircle(admin, [member]);
+  const post = await createPost(admin, { circleId });
+  const app = await renderApp({ owner: member });
+  await app.openScreen('Circle', { circleId });
+  await screen.findByText(post.text);
+
+  await changeMembership(admin, circleId, member, 'none');
+
+  expect(await screen.findByRole('button', { name: 'Request to join' })).toBeOnTheScreen();
+  expect(screen.queryByText(post.text)).not.toBeOnTheScreen();
+});
+
+it('opens a new sitting request', async () => {
+  const owner = await createOwner();
+  await createDog(owner);
+  const app = await renderApp({ owner });
+  await app.openScreen('SitRequestEditor', {});
+
+  await pressButton('Post');
+
+  expect(await screen.findByText('Needs a sitter')).toBeOnTheScreen();
+});
+
+it('sends an offer to help', async () => {
+  const request = await requestSitter(await createOwner());
+  const app = await renderApp({ owner: await createOwner() });
+  await app.openScreen('SitRequest', { requestId: request.id });
+
+  await pressButton('Offer help');
+  await pressButton('Send');
+
+  expect(await screen.findByRole('button', { name: 'Withdraw offer' })).toBeOnTheScreen();
+});
+
+describe('an offer by a friend who shares a circle', () => {
+  async function openRequestWithOffer() {
+    const [owner, helper] = await Promise.all([
+      createOwner(),
+      createOwner({ displayName: 'Bruno' }),
+    ]);
+    await createFriendship(owner, helper);
+    await createCircle(helper, [owner]);
+    const { id: requestId } = await requestSitter(owner);
+    await offerSitting(helper, requestId);
+    const app = await renderApp({ owner });
+    await app.openScreen('SitRequest', { requestId });
+    return app;
+  }
+
+  it('shows both relationships to the owner', async () => {
+    await openRequestWithOffer();
+
+    expect(await screen.findByText('Friend')).toBeOnTheScreen();
+    expect(await screen.findByText('Early walkers')).toBeOnTheScreen();
+  });
+
+  it('opens the conversation when accepted', async () => {
+    const app = await openRequestWithOffer();
+
+    await pressButton("Accept Bruno's offer");
+    await app.dialogs.confirm();
+
+    expect(await screen.findByPlaceholderText('Message')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,120 @@
+import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
+import { DAY_MS } from '@crosspaws/domain/core/time';
+import {
+  createSitRequestContract,
+  sitRequestCollection,
+} from '@crosspaws/domain/sit-requests/sit-request';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
+import { requireHome } from '@crosspaws/functions/account/account-queries';
+import { closePastSitRequests } from '@crosspaws/functions/sit-requests/close-sit-request';
+import { syncSitRequestsDog } from '@crosspaws/functions/sit-requests/dog-references';
+import { sitRequestsUserData } from '@crosspaws/functions/sit-requests/user-data';
+import { getAdminDb, readDocument } from '../../support/admin';
+import { createCircle } from '../../support/fixtures/circles';
+import {
+  buildSitRequestInput,
+  createSitRequestsData,
+  requestSitter,
+} from '../../support/fixtures/sit-requests';
+import { createDog, createOwner, type TestOwner } from '../../support/owners';
+import { createTestContext } from '../../support/server-context';
+import { serializeCollections } from '../circles/serialize-collections';
+
+let owner: TestOwner;
+
+beforeEach(async () => {
+  owner = await createOwner();
+});
+
+it("locates a request at its owner's district centre", async () => {
+  const { district } = await requireHome(getAdminDb(), owner.uid);
+  const input = buildSitRequestInput((await createDog(owner)).id);
+
+  await owner.call(createSitRequestContract, input);
+
+  expect(await readDocument(sitRequestCollection, input.id)).toMatchObject(
+    toLocated(district.center),
+  );
+});
+
+it("rejects another owner's dog", async () => {
+  const dog = await createDog(await createOwner());
+
+  await expect(requestSitter(owner, { dogId: dog.id })).rejects.toMatchObject({
+    code: 'dog-not-found',
+  });
+});
+
+it("rejects the id of another owner's request", async () => {
+  const { id } = await requestSitter(await createOwner());
+
+  await expect(requestSitter(owner, { id })).rejects.toMatchObject({ code: 'forbidden' });
+});
+
+it('rejects a circle of which the owner is not a member', async () => {
+  const circleId = await createCircle(await createOwner());
+
+  await expect(requestSitter(owner, { circleId })).rejects.toMatchObject({ code: 'not-a-member' });
+});
+
+it.each([
+  [-3, 'start-in-past'],
+  [400, 'date-too-late'],
+])('rejects a date %i days from today with %s', async (dayOffset, code) => {
+  const date = toCalendarDate(Date.now() + dayOffset * DAY_MS);
+
+  await expect(requestSitter(owner, { fromDate: date, toDate: date })).rejects.toMatchObject({
+    code,
+  });
+});
+
+it('closes only requests whose last day has passed', async () => {
+  const pastRequest = await requestSitter(owner, {}, Date.now() - 7 * DAY_MS);
+  const currentRequest = await requestSitter(owner, {}, Date.now() - 3 * DAY_MS);
+
+  await closePastSitRequests(createTestContext());
+
+  expect(await readDocument(sitRequestCollection, pastRequest.id)).toMatchObject({
+    status: 'closed',
+  });
+  expect(await readDocument(sitRequestCollection, currentRequest.id)).toMatchObject({
+    status: 'open',
+  });
+});
+
+it('refreshes the copy of an edited dog', async () => {
+  const { id, dogId } = await requestSitter(owner);
+  await createDog(owner, { id: dogId, name: 'Galleta' });
+
+  await syncSitRequestsDog(createTestContext(), owner.uid, dogId);
+
+  expect(await readDocument(sitRequestCollection, id)).toMatchObject({ dog: { name: 'Galleta' } });
+});
+
+it('removes the request of a deleted dog', async () => {
+  const { id, dogId } = await requestSitter(owner);
+  await getAdminDb().doc(`dogs/${dogId}`).delete();
+
+  await syncSitRequestsDog(createTestContext(), owner.uid, dogId);
+
+  expect(await readDocument(sitRequestCollection, id)).toBeUndefined();
+});
+
+it("exports the user's own sitting records", async () => {
+  const { ownRequest, otherRequest } = await createSitRequestsData(owner, await createOwner());
+
+  const data = await sitRequestsUserData.exportData(createTestContext(), owner.uid);
+
+  expect(data).toMatchObject({
+    sitRequests: [{ id: ownRequest.id }],
+    sitOffers: [{ requestId: otherRequest.id }],
+  });
+});
+
+it('leaves a deleted uid in no sitting record', async () => {
+  await createSitRequestsData(owner, await createOwner());
+
+  await sitRequestsUserData.deleteData(createTestContext(), owner.uid);
+
+  expect(await serializeCollections('sitRequests', 'sitOffers')).not.toContain(owner.uid);
+});

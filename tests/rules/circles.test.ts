@@ -1,0 +1,87 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  where,
+} from 'firebase/firestore';
+import { setUpRulesEnvironment } from '../support/rules';
+import { seedCircleRoles } from './circle-roles';
+
+const rules = setUpRulesEnvironment();
+
+beforeAll(() => seedCircleRoles(rules));
+
+function listMemberships(uid: string, status: string) {
+  const memberships = collection(rules.getDb(uid), 'circleMemberships');
+  return getDocs(
+    query(memberships, where('circleId', '==', 'walkers'), where('status', '==', status)),
+  );
+}
+
+it('allows any signed-in user to list circles', async () => {
+  await assertSucceeds(getDocs(collection(rules.getDb('stranger'), 'circles')));
+});
+
+it.each(['circles/walkers', 'circleMemberships/walkers_member'])(
+  'denies a read of %s when signed out',
+  async (path) => {
+    await assertFails(getDoc(doc(rules.getSignedOutDb(), path)));
+  },
+);
+
+it.each([
+  ['admin', 'member'],
+  ['member', 'member'],
+  ['admin', 'pending'],
+])('allows the %s to list memberships with status %s', async (uid, status) => {
+  await assertSucceeds(listMemberships(uid, status));
+});
+
+it.each([
+  ['requester', 'member'],
+  ['stranger', 'member'],
+  ['member', 'pending'],
+  ['requester', 'pending'],
+])('denies the %s a list of memberships with status %s', async (uid, status) => {
+  await assertFails(listMemberships(uid, status));
+});
+
+it('allows a requester to read their own request', async () => {
+  await assertSucceeds(
+    getDoc(doc(rules.getDb('requester'), 'circleMemberships/walkers_requester')),
+  );
+});
+
+it.each(['walkers_member', 'walkers_absent'])(
+  'denies a stranger a read of the membership %s',
+  async (id) => {
+    await assertFails(getDoc(doc(rules.getDb('stranger'), 'circleMemberships', id)));
+  },
+);
+
+it.each([
+  ['member', 'circles/walkers', { adminId: 'member' }],
+  ['admin', 'circles/walkers', { memberCount: 99 }],
+  ['stranger', 'circles/new', { id: 'new', adminId: 'stranger' }],
+  ['requester', 'circleMemberships/walkers_requester', { status: 'member' }],
+  ['admin', 'circleMemberships/walkers_requester', { status: 'member' }],
+  [
+    'stranger',
+    'circleMemberships/walkers_stranger',
+    { circleId: 'walkers', userId: 'stranger', status: 'member' },
+  ],
+])('denies the %s a write to %s of %j', async (uid, path, fields) => {
+  await assertFails(setDoc(doc(rules.getDb(uid), path), fields, { merge: true }));
+});
+
+it.each(['circles/walkers', 'circleMemberships/walkers_member'])(
+  'denies the admin a direct deletion of %s',
+  async (path) => {
+    await assertFails(deleteDoc(doc(rules.getDb('admin'), path)));
+  },
+);

@@ -1,0 +1,110 @@
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import { setUpRulesEnvironment } from '../support/rules';
+import { seedCircleRoles } from './circle-roles';
+
+const rules = setUpRulesEnvironment();
+
+beforeAll(() => seedCircleRoles(rules));
+
+describe.each([
+  ['posts', { authorId: 'admin' }, { commentCount: 99 }],
+  ['comments', { authorId: 'admin' }, { authorId: 'member' }],
+  ['sitRequests', { ownerId: 'admin' }, { status: 'matched' }],
+])('%s', (path, authorFields, forgedFields) => {
+  function listDocuments(uid: string, circleId: string | null) {
+    return getDocs(query(collection(rules.getDb(uid), path), where('circleId', '==', circleId)));
+  }
+
+  beforeAll(async () => {
+    await rules.seedDocument(`${path}/public`, { ...authorFields, circleId: null });
+    await rules.seedDocument(`${path}/private`, { ...authorFields, circleId: 'walkers' });
+  });
+
+  it('allows a stranger to list neighbourhood documents', async () => {
+    await assertSucceeds(listDocuments('stranger', null));
+  });
+
+  it("allows a member to list the circle's documents", async () => {
+    await assertSucceeds(listDocuments('member', 'walkers'));
+  });
+
+  it.each(['requester', 'stranger'])(
+    "denies a %s a list of the circle's documents",
+    async (uid) => {
+      await assertFails(listDocuments(uid, 'walkers'));
+    },
+  );
+
+  it("denies a stranger a read of a circle's document by id", async () => {
+    await assertFails(getDoc(doc(rules.getDb('stranger'), path, 'private')));
+  });
+
+  it('denies a list with no circleId filter', async () => {
+    await assertFails(getDocs(collection(rules.getDb('member'), path)));
+  });
+
+  it('denies a read when signed out', async () => {
+    await assertFails(getDoc(doc(rules.getSignedOutDb(), path, 'public')));
+  });
+
+  it('denies a direct creation', async () => {
+    await assertFails(
+      setDoc(doc(rules.getDb('admin'), path, 'new'), { ...authorFields, circleId: null }),
+    );
+  });
+
+  it.each(['admin', 'stranger'])('denies the %s an update of a server field', async (uid) => {
+    await assertFails(updateDoc(doc(rules.getDb(uid), path, 'public'), forgedFields));
+  });
+
+  it.each(['admin', 'stranger'])('denies the %s a direct deletion', async (uid) => {
+    await assertFails(deleteDoc(doc(rules.getDb(uid), path, 'public')));
+  });
+});
+
+describe('sitOffers', () => {
+  const offerPath = 'sitOffers/private_helper';
+  const offer = {
+    requestId: 'private',
+    circleId: 'walkers',
+    ownerId: 'admin',
+    helperId: 'helper',
+    status: 'offered',
+  };
+
+  beforeAll(() => rules.seedDocument(offerPath, offer));
+
+  it.each(['admin', 'helper'])('allows a read by the party %s', async (uid) => {
+    await assertSucceeds(getDoc(doc(rules.getDb(uid), offerPath)));
+  });
+
+  it.each([offerPath, 'sitOffers/private_absent'])(
+    'denies another member a read of %s',
+    async (path) => {
+      await assertFails(getDoc(doc(rules.getDb('member'), path)));
+    },
+  );
+
+  it('denies a read when signed out', async () => {
+    await assertFails(getDoc(doc(rules.getSignedOutDb(), offerPath)));
+  });
+
+  it.each(['admin', 'helper'])('denies the party %s an update of the status', async (uid) => {
+    await assertFails(updateDoc(doc(rules.getDb(uid), offerPath), { status: 'accepted' }));
+  });
+
+  it('denies a direct creation', async () => {
+    await assertFails(setDoc(doc(rules.getDb('helper'), 'sitOffers/public_helper'), offer));
+  });
+});
