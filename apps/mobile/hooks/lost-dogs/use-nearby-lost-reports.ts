@@ -7,7 +7,11 @@ import { useBlockedUids } from '../moderation/use-blocked-uids';
 export function useNearbyLostReports() {
   const blockedUids = useBlockedUids();
   const reports = useLiveList(getMissingReportsQuery(useNearbyCenter()));
-  return { ...reports, items: reports.items.filter(({ ownerId }) => !blockedUids.has(ownerId)) };
+  // A pin for a rejected report would tell its owner that neighbours can see it.
+  const items = reports.items.filter(
+    ({ ownerId, writeStatus }) => writeStatus !== 'failed' && !blockedUids.has(ownerId),
+  );
+  return { ...reports, items };
 }
 
 export function useMissingDogCount(): number {

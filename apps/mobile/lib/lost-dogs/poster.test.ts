@@ -55,7 +55,7 @@ it.each(['https://other.example/pepper.jpg', 'file:///pepper.jpg', null])(
 );
 
 it('prints an absolute last-seen date', () => {
-  expect(renderPoster()).toContain('Last seen in Pocitos, 3 May 2026, 7:15');
+  expect(renderPoster()).toContain('Last seen in Pocitos\n3 May 2026, 7:15');
 });
 
 it('asks for no call without a phone number', () => {

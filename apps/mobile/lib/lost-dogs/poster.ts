@@ -19,7 +19,7 @@ const POSTER_STYLE = `
   section { display: grid; gap: 8px; align-content: center; font-size: 20px; }
   h1 + section { flex: 1; gap: 20px; font-size: 26px; }
   h2 { font-size: 2.6em; line-height: 1.1; }
-  strong { font-size: 1.25em; }
+  strong { font-size: 1.25em; white-space: pre-line; }
   footer { padding-top: 12px; border-top: 4px solid ${palettes.light.colors.danger}; font-size: 20px; }
   address { color: ${palettes.light.colors.danger}; font-size: 56px; font-style: normal; font-weight: bold; }
 `;

@@ -33,7 +33,7 @@ const lostReportSchema = z.object({
   resolvedAt: timestampSchema.nullable(),
 });
 
-export type LostDog = z.infer<typeof lostDogSchema>;
+type LostDog = z.infer<typeof lostDogSchema>;
 export type LostReport = z.infer<typeof lostReportSchema>;
 export type LostReportDetails = z.infer<typeof lostReportDetailsSchema>;
 
