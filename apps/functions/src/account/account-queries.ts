@@ -1,5 +1,6 @@
 import { profileCollection, type Profile } from '@crosspaws/domain/account/profile';
 import { CallableError } from '@crosspaws/domain/core/errors';
+import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import { getCollection, requireData } from '../core/firestore';
 import { homeCollection, type Home } from './privacy-zone';
@@ -13,4 +14,9 @@ export async function requireHome(db: Firestore, uid: string): Promise<Home> {
   const home = snapshot.data();
   if (!home) throw new CallableError('onboarding-required');
   return home;
+}
+
+export async function hasAuthUser(auth: Auth, uid: string): Promise<boolean> {
+  const { users } = await auth.getUsers([{ uid }]);
+  return users.length > 0;
 }

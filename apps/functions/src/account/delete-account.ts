@@ -1,17 +1,20 @@
+import { profileCollection } from '@crosspaws/domain/account/profile';
 import { defineCollection } from '@crosspaws/domain/core/collection';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { idSchema, timestampSchema } from '@crosspaws/domain/core/fields';
 import { HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
-import { profileCollection } from '@crosspaws/domain/account/profile';
 import { z } from 'zod';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
+import { hasAuthUser } from './account-queries';
 import { disableAccount } from './disable-account';
 import { USER_DATA_HANDLERS } from './user-data-handlers';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 /** Longer than any request, trigger or signed upload that began before the deletion can last. */
 const FINAL_PASS_DELAY_MS = HOUR_MS;
+/** Longer than a function can run, so that no two work on the same deletion at once. */
+const LEASE_DURATION_MS = 10 * MINUTE_MS;
 const MAX_DELETIONS_PER_RUN = 20;
 
 /** `id` is the uid. The record exists until the last pass has succeeded. */
@@ -32,16 +35,19 @@ export async function deleteAccount(context: CallerContext): Promise<void> {
   const { db, uid, now, signedInAt } = context;
   if (now - signedInAt > MAX_SIGN_IN_AGE_MS) throw new CallableError('recent-sign-in-required');
 
-  await getCollection(db, accountDeletionCollection)
-    .doc(uid)
-    .set({ id: uid, requestedAt: now, nextPassAt: now });
+  // Recorded first, because the caller cannot retry once their session has ended.
+  const deletionRef = getCollection(db, accountDeletionCollection).doc(uid);
+  await deletionRef.set({ id: uid, requestedAt: now, nextPassAt: now + LEASE_DURATION_MS });
   await disableAccount(context, uid);
-  await getCollection(db, profileCollection).doc(uid).delete();
+  await db
+    .batch()
+    .delete(getCollection(db, profileCollection).doc(uid))
+    .update(deletionRef, { nextPassAt: now })
+    .commit();
 }
 
 async function deleteAuthUser(context: ServerContext, uid: string): Promise<void> {
-  const { users } = await context.auth.getUsers([{ uid }]);
-  if (users.length === 0) return;
+  if (!(await hasAuthUser(context.auth, uid))) return;
   // The callable may have stopped before it disabled the account.
   await disableAccount(context, uid);
   await context.auth.deleteUser(uid);
@@ -52,17 +58,19 @@ async function runDeletionPass(
   context: ServerContext,
   { id: uid, requestedAt }: AccountDeletion,
 ): Promise<void> {
+  const deletionRef = getCollection(context.db, accountDeletionCollection).doc(uid);
+  await deletionRef.update({ nextPassAt: context.now + LEASE_DURATION_MS });
+
   await deleteAuthUser(context, uid);
   for (const handler of USER_DATA_HANDLERS) await handler.deleteData(context, uid);
   await context.mediaStorage.removeOwnerFiles(uid);
 
-  const deletionRef = getCollection(context.db, accountDeletionCollection).doc(uid);
   const finalPassAt = requestedAt + FINAL_PASS_DELAY_MS;
   if (context.now >= finalPassAt) await deletionRef.delete();
   else await deletionRef.update({ nextPassAt: finalPassAt });
 }
 
-/** A failed or interrupted pass stays due, so the next run repeats it. */
+/** A failed or interrupted pass is repeated when its lease expires. */
 export async function runAccountDeletions(context: ServerContext): Promise<void> {
   const dueDeletions = await getCollection(context.db, accountDeletionCollection)
     .where('nextPassAt', '<=', context.now)

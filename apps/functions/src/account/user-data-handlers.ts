@@ -1,5 +1,6 @@
 import { adoptionUserData } from '../adoption/user-data';
 import { chatUserData } from '../chat/user-data';
+import { circlesUserData } from '../circles/user-data';
 import type { UserDataHandler } from '../core/user-data';
 import { dogsUserData } from '../dogs/user-data';
 import { eventsUserData } from '../events/user-data';
@@ -10,13 +11,16 @@ import { lostDogsUserData } from '../lost-dogs/user-data';
 import { moderationUserData } from '../moderation/user-data';
 import { notificationUserData } from '../notifications/user-data';
 import { plannedWalksUserData } from '../planned-walks/user-data';
+import { postsUserData } from '../posts/user-data';
 import { presenceUserData } from '../presence/user-data';
 import { savedPlacesUserData } from '../saved-places/user-data';
+import { sitRequestsUserData } from '../sit-requests/user-data';
 import { accountUserData } from './user-data';
 
 /**
  * In deletion order. Friendships precede walks, whose viewers they decide; walks precede their
- * chats; notifications come last, because the other steps can queue some.
+ * chats; records that embed a dog precede it, so that its trigger finds nothing to close;
+ * notifications come last, because the other steps can queue some.
  */
 export const USER_DATA_HANDLERS: UserDataHandler[] = [
   presenceUserData,
@@ -26,6 +30,9 @@ export const USER_DATA_HANDLERS: UserDataHandler[] = [
   eventsUserData,
   lostDogsUserData,
   adoptionUserData,
+  sitRequestsUserData,
+  postsUserData,
+  circlesUserData,
   dogsUserData,
   healthUserData,
   galleryUserData,
