@@ -7,6 +7,7 @@ import { useLastMessageText } from '../../hooks/chat/use-last-message-text';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useNow } from '../../hooks/core/use-now';
 import { useSession } from '../../hooks/core/use-session';
+import { getActiveAt } from '../../lib/chat/conversation-time';
 import { formatDay, formatTimeOfDay } from '../../lib/i18n/format';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { spacing } from '../../theme/tokens';
@@ -35,7 +36,7 @@ export function ConversationSummary({
   const now = useNow();
   const lastMessageText = useLastMessageText(conversation);
   const { unreadCount } = conversation.readStates[uid];
-  const activeAt = conversation.lastMessage?.sentAt ?? conversation.updatedAt;
+  const activeAt = getActiveAt(conversation);
 
   return (
     <View style={styles.row}>

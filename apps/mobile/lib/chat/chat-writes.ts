@@ -20,10 +20,8 @@ import {
   type Change,
   type Write,
 } from '../offline/write';
+import { PREVIEW_UPDATED_AT } from './conversation-time';
 import { PREVIEW_SEQUENCE } from './thread';
-
-/** Sorts a conversation with an unsent message first, whatever the phone's clock says. */
-const PREVIEW_UPDATED_AT = Date.UTC(2200, 0);
 
 function listConversationPreviews(message: Message): Change[] {
   const { conversationId, senderId } = message;
