@@ -9,7 +9,7 @@ import type { MapViewport } from '../../services/map/map-service';
 import { getMetresPerPt } from './cameras';
 
 /** Mapbox slows down above about 100 marker views; the remainder is left for the other pins. */
-export const MAX_MARKER_COUNT = 70;
+export const MAX_MARKER_COUNT = 60;
 const MAX_PRIORITY_OWNER_COUNT = 30;
 const CLOSEST_DOG_COUNT = 2;
 const CLUSTER_RADIUS_PT = 88;
