@@ -2,6 +2,7 @@ import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { dirname, join, sep } from 'node:path';
+import { assertQueriesIndexed } from '../dev/backend/index-check';
 import { startBackend, type Backend } from '../dev/backend/start-backend';
 import { ROOT_DIRECTORY } from './paths';
 import { runCommand } from './run-command';
@@ -68,6 +69,7 @@ async function runTests(): Promise<void> {
     await mkdir(process.env.POINT_CLAIMS_DIRECTORY);
     await (needsPreview ? runWithPreview(jestArguments, backend) : runSelectedTests(jestArguments));
     if (process.exitCode) console.log(`Emulator log: ${backend.logPath}`);
+    await assertQueriesIndexed(backend.addresses);
   } finally {
     await backend.stop();
   }

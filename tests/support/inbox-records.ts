@@ -9,9 +9,8 @@ import { waitUntil } from './wait-until';
 
 export async function listInboxRecords(recipient: TestOwner, type: NotificationRecord['type']) {
   const notifications = getCollection(getAdminDb(), notificationCollection);
-  return listData(
-    await notifications.where('recipientId', '==', recipient.uid).where('type', '==', type).get(),
-  );
+  const records = listData(await notifications.where('recipientId', '==', recipient.uid).get());
+  return records.filter((record) => record.type === type);
 }
 
 /** Resolves to the recipient's notifications of `type`, once there is at least one. */

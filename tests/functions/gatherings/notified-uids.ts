@@ -19,8 +19,7 @@ export async function listNotifiedUids(
   );
   await waitUntil(async () => (await jobs.get()).empty);
 
-  const notifications = getCollection(getAdminDb(), notificationCollection)
-    .where('target.id', '==', targetId)
-    .where('type', '==', type);
-  return listData(await notifications.get()).map(({ recipientId }) => recipientId);
+  const notifications = getCollection(getAdminDb(), notificationCollection);
+  const records = listData(await notifications.where('target.id', '==', targetId).get());
+  return records.filter((record) => record.type === type).map(({ recipientId }) => recipientId);
 }

@@ -18,13 +18,18 @@ export const mediaUrlSchema = z
   .max(500)
   .regex(/^https?:\/\/\S+$/);
 
+/** A length limit can cut an emoji in half, and Firestore rejects the half as invalid UTF-8. */
+function removeLoneSurrogates(text: string): string {
+  return text.replace(/[\uD800-\uDFFF]/gu, '');
+}
+
 export function createRequiredTextSchema(maxLength: number) {
-  return z.string().trim().min(1).max(maxLength);
+  return z.string().overwrite(removeLoneSurrogates).trim().min(1).max(maxLength);
 }
 
 /** Text that the user may leave blank; blank text is stored as an empty string. */
 export function createOptionalTextSchema(maxLength: number) {
-  return z.string().trim().max(maxLength);
+  return z.string().overwrite(removeLoneSurrogates).trim().max(maxLength);
 }
 
 /** Options for `refine`: the form and the callable both report a failure as `errorCode`. */
