@@ -25,6 +25,7 @@ export const scenarios: Scenario[] = [
       await getButton(page, t('adoption:myApplications.title')).click();
       await captureWithText(tools, 'Pepa', 'my-applications');
       await page.getByRole('button', { name: 'Pepa' }).click();
+      await page.getByRole('button', { name: 'Gabriela Costa' }).waitFor();
       await captureWithText(tools, t('adoption:notice.accepted.title'), 'listing-accepted');
 
       await openScreen(page, 'MyListings');
