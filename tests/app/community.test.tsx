@@ -1,5 +1,11 @@
+import { circleCollection } from '@crosspaws/domain/circles/circle';
 import { movePoint } from '@crosspaws/domain/geo/point';
-import { screen } from '@testing-library/react-native';
+import { listData } from '@crosspaws/functions/core/firestore';
+import { queryPosts } from '@crosspaws/functions/posts/post-queries';
+import { screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { getAdminDb, readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { enterText, pressButton } from '../support/app/user-actions';
 import { changeMembership, createCircle } from '../support/fixtures/circles';
@@ -36,6 +42,24 @@ it('sends a post with its comment, both written offline, after reconnecting', as
   await app.setOnline(true);
 
   expect(await screen.findByText('1 comment')).toBeOnTheScreen();
+});
+
+it("uploads a new post's photo", async () => {
+  const owner = await createOwner();
+  const app = await renderApp({ owner });
+  await app.openScreen('PostEditor', {});
+  await enterText('Your post', 'First swim');
+  app.pickers.supplyPhotos();
+  await pressButton(/Add photo/);
+  await pressButton(/library/);
+  await screen.findByRole('button', { name: /Change photo/ });
+
+  await pressButton('Post');
+
+  await waitFor(async () => {
+    const posts = listData(await queryPosts(getAdminDb(), 'authorId', owner.uid).get());
+    expect(posts).toMatchObject([{ photoUrl: expect.stringContaining(`/media/${owner.uid}/`) }]);
+  });
 });
 
 it('keeps an unsent comment while another comment is edited', async () => {
@@ -81,6 +105,32 @@ it('lets the admin approve a join request', async () => {
   expect(await screen.findByRole('heading', { name: '2 members' })).toBeOnTheScreen();
 });
 
+it('lets the admin leave after choosing a successor', async () => {
+  const [admin, member] = await Promise.all([createOwner(), createOwner({ displayName: 'Bruno' })]);
+  const circleId = await createCircle(admin, [member]);
+  const app = await renderApp({ owner: admin });
+  await app.openScreen('Circle', { circleId });
+  async function confirmLeaving() {
+    await pressButton('More options');
+    await pressButton('Leave circle');
+    await app.dialogs.confirm();
+  }
+  await confirmLeaving();
+  await pressButton('Manage Bruno');
+  await pressButton('Make admin');
+  await app.dialogs.confirm();
+  await pressButton('Back');
+
+  await confirmLeaving();
+
+  await waitFor(async () => {
+    expect(await readDocument(circleCollection, circleId)).toMatchObject({
+      adminId: member.uid,
+      memberCount: 1,
+    });
+  });
+});
+
 it("hides an open circle's feed when the member is removed", async () => {
   const [admin, member] = await Promise.all([createOwner(), createOwner()]);
   const circleId = await createCircle(admin, [member]);
@@ -104,6 +154,20 @@ it('opens a new sitting request', async () => {
   await pressButton('Post');
 
   expect(await screen.findByText('Needs a sitter')).toBeOnTheScreen();
+});
+
+it("moves a request's last day forward with its first day", async () => {
+  const owner = await createOwner();
+  await createDog(owner);
+  const app = await renderApp({ owner });
+  await app.openScreen('SitRequestEditor', {});
+  const firstDay = addDays(Date.now(), 10);
+
+  await pressButton(/First day/);
+  await app.datePicker.pickDate(firstDay);
+
+  const name = `Last day, ${format(firstDay, 'd MMM yyyy')}`;
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
 it('sends an offer to help', async () => {

@@ -45,7 +45,7 @@ async function captureSitting(context: ScenarioContext): Promise<void> {
   await openScreen(page, 'SitRequests');
   await captureWithText(context, 'already met', 'sitting');
   await page.getByRole('radio', { name: t('sit-requests:ownOffers.title') }).click();
-  await captureWithText(context, t('sit-requests:state.accepted'), 'sitting-own-offers');
+  await captureWithText(context, t('sit-requests:state.notChosen'), 'sitting-own-offers');
   await page.getByRole('radio', { name: t('sit-requests:ownRequests.title') }).click();
   await captureWithText(context, t('sit-requests:offers.count', { count: 3 }), 'sitting-own');
   await page.getByRole('button', { name: 'wedding in Colonia' }).click();

@@ -10,11 +10,13 @@ import {
   sitRequestCollection,
 } from '@crosspaws/domain/sit-requests/sit-request';
 import { listData } from '@crosspaws/functions/core/firestore';
+import { setBlock } from '@crosspaws/functions/moderation/set-block';
 import { querySitOffers } from '@crosspaws/functions/sit-requests/sit-queries';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { createCircle } from '../../support/fixtures/circles';
 import { acceptSitter, offerSitting, requestSitter } from '../../support/fixtures/sit-requests';
 import { createBlock, createOwner, type TestOwner } from '../../support/owners';
+import { createCallerContext } from '../../support/server-context';
 import { listNotifiedUids } from '../gatherings/notified-uids';
 
 let owner: TestOwner;
@@ -153,3 +155,17 @@ describe('a matched request', () => {
     expect(await listNotifiedUids(requestId, 'sit-request-closed')).toEqual([helper.uid]);
   });
 });
+
+it.each(['owner', 'sitter'])(
+  'reopens a matched request when the %s blocks the other',
+  async (role) => {
+    const sitter = await createOwner();
+    await offerSitting(sitter, requestId);
+    await acceptSitter(owner, requestId, sitter);
+    const [blocker, blocked] = role === 'owner' ? [owner, sitter] : [sitter, owner];
+
+    await setBlock(createCallerContext(blocker.uid), { ownerId: blocked.uid, isBlocked: true });
+
+    expect(await readDocument(sitRequestCollection, requestId)).toMatchObject({ status: 'open' });
+  },
+);

@@ -24,3 +24,16 @@ export async function removeSitRecords(
     for (const { id } of page) await removeSitOffer(context, id);
   }
 }
+
+/** For a block: otherwise a request would stay matched to a sitter who can no longer see it. */
+export async function removeSitOffersBetween(
+  context: ServerContext,
+  firstUid: string,
+  secondUid: string,
+): Promise<void> {
+  const snapshots = await Promise.all([
+    querySitOffers(context.db, 'helperId', firstUid).where('ownerId', '==', secondUid).get(),
+    querySitOffers(context.db, 'helperId', secondUid).where('ownerId', '==', firstUid).get(),
+  ]);
+  for (const { id } of snapshots.flatMap(({ docs }) => docs)) await removeSitOffer(context, id);
+}

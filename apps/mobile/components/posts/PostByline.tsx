@@ -7,6 +7,7 @@ import type { Tone } from '../../theme/tokens';
 import { OwnerRow } from '../friends/OwnerRow';
 import { Tag } from '../ui/Tag';
 
+const NO_BREAK_SPACE = '\u00a0';
 const TONE_BY_KIND: Record<Post['kind'], Tone> = { news: 'teal', event: 'purple', meetup: 'blue' };
 
 interface PostBylineProps {
@@ -18,7 +19,7 @@ export function PostByline({ post }: PostBylineProps) {
   const now = useNow();
   const facts = compact([
     post.districtName,
-    formatTimeAgo(post.createdAt, now),
+    formatTimeAgo(post.createdAt, now).replaceAll(' ', NO_BREAK_SPACE),
     post.isEdited && t('edited'),
   ]);
 

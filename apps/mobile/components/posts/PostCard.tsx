@@ -48,7 +48,7 @@ export function PostCard({ post }: PostCardProps) {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.md },
   content: { gap: spacing.sm },
-  photo: { width: '100%', aspectRatio: 3 / 2, borderRadius: radii.md },
+  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radii.md },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   commentCount: { flexGrow: 1 },
 });

@@ -47,5 +47,5 @@ export function PostDetailCard({ post }: PostDetailCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.xs },
-  photo: { width: '100%', aspectRatio: 3 / 2, borderRadius: radii.md },
+  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radii.md },
 });

@@ -10,6 +10,7 @@ import {
 } from '@crosspaws/domain/sit-requests/sit-request';
 import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   buildSitOfferSubmission,
@@ -48,7 +49,7 @@ export function useSitRequestEditorViewModel(dogs: Dog[], circleId: string | nul
     navigation.navigate('SitRequest', { requestId: request.id });
   }
 
-  const { control, submitForm } = useZodForm({
+  const { form, control, submitForm } = useZodForm({
     schema: sitRequestDetailsSchema,
     defaultValues: { dogId: dogs[0].id, circleId, fromDate: tomorrow, toDate: tomorrow, note: '' },
     fieldByErrorCode: {
@@ -59,6 +60,10 @@ export function useSitRequestEditorViewModel(dogs: Dog[], circleId: string | nul
     onSubmit: createRequest,
   });
   const fromDate = useWatch({ control, name: 'fromDate' });
+
+  useEffect(() => {
+    if (form.getValues('toDate') < fromDate) form.setValue('toDate', fromDate);
+  }, [form, fromDate]);
 
   return { control, submitForm, today: toCalendarDate(now), fromDate };
 }

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { CircleRow } from '../../components/circles/CircleRow';
+import { CircleCard } from '../../components/circles/CircleCard';
 import { ListHeader } from '../../components/circles/ListHeader';
 import { OwnCircleRow } from '../../components/circles/OwnCircleRow';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
-import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListGroup } from '../../components/ui/ListGroup';
-import { ListGroupItem } from '../../components/ui/ListGroupItem';
 import { Screen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { StateMessage } from '../../components/ui/StateMessage';
@@ -22,7 +20,7 @@ export function CirclesScreen({ navigation }: ScreenProps<'Circles'>) {
   };
 
   const header = (
-    <ListHeader isGrouped>
+    <ListHeader>
       {memberships.length > 0 && <SectionLabel title={t('browse.own')} />}
       <ListGroup>
         {memberships.map((membership) => (
@@ -36,19 +34,8 @@ export function CirclesScreen({ navigation }: ScreenProps<'Circles'>) {
   return (
     <Screen title={t('browse.title')} headerAction={<IconButton icon="plus" {...createAction} />}>
       <LiveFlatList
-        isGrouped
         list={nearbyCircles}
-        renderItem={({ item, index }) => (
-          <ListGroupItem index={index} count={nearbyCircles.items.length}>
-            <CircleRow circle={item}>
-              {item.description ? (
-                <AppText variant="secondary" color="text" numberOfLines={2}>
-                  {item.description}
-                </AppText>
-              ) : null}
-            </CircleRow>
-          </ListGroupItem>
-        )}
+        renderItem={({ item }) => <CircleCard circle={item} />}
         ListHeaderComponent={header}
         emptyState={
           <StateMessage

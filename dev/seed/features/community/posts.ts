@@ -21,7 +21,7 @@ const SEED_POSTS: SeedPost[] = [
     authorId: 'rafael',
     kind: 'meetup',
     ageMs: 25 * MINUTE_MS,
-    text: 'Waffle finally went in the water! Same spot on Saturday if anyone wants to join us.',
+    text: 'Waffle finally went in the water! Same spot on Saturday if anyone’s keen.',
     photo: ['waffle', 2],
     comments: [
       ['elena', 'On those legs! Well done, Waffle.'],
