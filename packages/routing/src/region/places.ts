@@ -1,7 +1,7 @@
 import { matchesSearchText } from '@crosspaws/domain/core/text-search';
 import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
 import type { Park } from '@crosspaws/domain/walking/route';
-import { minBy, sortBy } from 'es-toolkit';
+import { memoize, minBy, sortBy } from 'es-toolkit';
 import { getBoundingBox, getBoxDistanceM } from '../geometry/box';
 import { simplifyOutline } from '../geometry/outline';
 import { getPolygonAreaM2, isInPolygon } from '../geometry/polygon';
@@ -22,15 +22,16 @@ export function toPark({ projection }: Region, park: RegionPark): Park {
   return { id, name, isDogPark, outline, ...unprojectPosition(projection, center) };
 }
 
+const getParkExtent = memoize(({ center, polygon }: RegionPark) =>
+  getBoundingBox([center, ...polygon.outerRings.flat()]),
+);
+
 /** Selects by the distance to a park's extent, so that a large park is listed from its edge. */
 export function listNearestParks(region: Region, center: Point, searchText: string): Park[] {
   const position = projectPoint(region.projection, center);
   const matches = region.parks
     .filter(({ name }) => matchesSearchText(name ?? '', searchText))
-    .map((park) => {
-      const extent = getBoundingBox([park.center, ...park.polygon.outerRings.flat()]);
-      return { park, distanceM: getBoxDistanceM(extent, ...position) };
-    });
+    .map((park) => ({ park, distanceM: getBoxDistanceM(getParkExtent(park), ...position) }));
   const nearestParks = sortBy(matches, ['distanceM'])
     .slice(0, MAX_LISTED_PARK_COUNT)
     .map(({ park }) => toPark(region, park));

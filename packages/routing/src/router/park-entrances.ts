@@ -16,6 +16,9 @@ import { snapToGraph, type Snap } from '../region/snap';
 /** A street's centre line lies this near to a park that the street borders. */
 const MAX_BORDER_DISTANCE_M = 20;
 
+/** Finding a large park's entrances takes ten times as long as the search for a path to them. */
+const entrancesByPark = new WeakMap<RegionPark, EdgeLocation[]>();
+
 /** Where `edge` crosses `side`, or else where it runs beside the two ends of `side`. */
 function listContactFractions(edge: Segment, side: Segment): number[] {
   const crossingFraction = findIntersectionFraction(edge, side);
@@ -46,12 +49,18 @@ function findClosestApproach(graph: WalkingGraph, park: RegionPark): Snap | unde
   return minBy(snaps, ({ distanceM }) => distanceM);
 }
 
-/** Where the graph enters or borders the park or, failing that, comes closest to it. */
-export function listParkEntrances(graph: WalkingGraph, park: RegionPark): EdgeLocation[] {
+function findEntrances(graph: WalkingGraph, park: RegionPark): EdgeLocation[] {
   const contacts = listPolygonSides(park.polygon).flatMap((side) => listSideContacts(graph, side));
   if (contacts.length > 0) return contacts;
   const approach = findClosestApproach(graph, park);
   return approach ? [approach] : [];
+}
+
+/** Where its region's `graph` enters or borders the park or, failing that, comes closest to it. */
+export function listParkEntrances(graph: WalkingGraph, park: RegionPark): EdgeLocation[] {
+  const entrances = entrancesByPark.get(park) ?? findEntrances(graph, park);
+  entrancesByPark.set(park, entrances);
+  return entrances;
 }
 
 /** Whether `location` is inside the park or on a street that borders it. */
