@@ -1,32 +1,12 @@
-import { SECOND_MS } from '@crosspaws/domain/core/time';
-import type { Point } from '@crosspaws/domain/geo/point';
 import { getBlockedUids } from '@crosspaws/domain/moderation/block';
-import type { Presence } from '@crosspaws/domain/presence/presence';
-import { NEARBY_RADIUS_M } from '@crosspaws/domain/walking/crossed-dogs';
-import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
-import type { Route } from '@crosspaws/domain/walking/route';
 import { AppState } from 'react-native';
 import { useRouteProgressStore, type DogFeed } from '../../stores/route-progress-store';
-import { QUERY_CENTER_STEP_M, useSessionStore } from '../../stores/session-store';
-import type { ListQuery } from '../firebase/live-query';
+import { useSessionStore } from '../../stores/session-store';
 import { fetchDocuments } from '../firebase/read-documents';
 import { getBlocksQuery } from '../moderation/block-queries';
-import {
-  getFriendPresenceQuery,
-  getPublicPresenceQuery,
-  getRoutePresenceQuery,
-} from '../presence/presence-queries';
+import { getFriendPresenceQuery } from '../presence/presence-queries';
 import { reportIfUnexpected, type UserContext } from '../presence/user-context';
-
-const POLL_INTERVAL_MS = 15 * SECOND_MS;
-/** Far more owners than fit in the few tiles around one walker. */
-const CLOSE_LIMIT = 2000;
-
-/** What decides a walk's queries. `route` is null when there is none left to follow. */
-export interface FeedScope {
-  center: Point;
-  route: Route | null;
-}
+import { getCloseQuery, getDistantQuery, POLL_INTERVAL_MS, type FeedScope } from './feed-queries';
 
 /** Null outside a walk, and until any position is known. */
 export function getFeedScope(): FeedScope | null {
@@ -34,19 +14,6 @@ export function getFeedScope(): FeedScope | null {
   const center = useSessionStore.getState().queryCenter ?? walk?.movedTo ?? route?.polyline[0];
   if (!walk || !center) return null;
   return { center, route: walk.hasArrived ? null : route };
-}
-
-/** The dogs that can cause an alert have their own query, so that distant ones cannot fill its limit. */
-export function getCloseQuery({ center }: FeedScope): ListQuery<Presence> {
-  return getPublicPresenceQuery(
-    [{ center, radiusM: QUERY_CENTER_STEP_M + PROXIMITY_RADIUS_M }],
-    CLOSE_LIMIT,
-  );
-}
-
-export function getDistantQuery({ center, route }: FeedScope): ListQuery<Presence> {
-  if (route) return getRoutePresenceQuery(route);
-  return getPublicPresenceQuery([{ center, radiusM: QUERY_CENTER_STEP_M + NEARBY_RADIUS_M }]);
 }
 
 export function updateFeed(values: Partial<DogFeed>): void {

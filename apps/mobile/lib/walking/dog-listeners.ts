@@ -8,8 +8,9 @@ import { getBlocksQuery } from '../moderation/block-queries';
 import { getQueryKey } from '../offline/query-feed';
 import { getFriendPresenceQuery } from '../presence/presence-queries';
 import { reportIfUnexpected, type UserContext } from '../presence/user-context';
-import { getCloseQuery, getDistantQuery, updateFeed, type FeedScope } from './dog-feed';
+import { updateFeed } from './dog-feed';
 import { evaluateWalk } from './evaluate-walk';
+import { getCloseQuery, getDistantQuery, type FeedScope } from './feed-queries';
 
 interface Listener {
   queryKey: string;
