@@ -4,7 +4,7 @@ import { omit, pick, without } from 'es-toolkit';
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
 import { getCollection, iteratePages, listData } from '../core/firestore';
 import type { UserDataHandler } from '../core/user-data';
-import { updateMatches } from '../gatherings/update-matches';
+import { updateMatches } from '../core/update-matches';
 import { getConversationRef } from './chat-queries';
 import { removeConversation } from './conversation-writes';
 import { removeMessage } from './remove-messages';

@@ -10,7 +10,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { assertHost } from '../gatherings/gathering-rules';
-import { updateMatches } from '../gatherings/update-matches';
+import { updateMatches } from '../core/update-matches';
 import { queueNotification } from '../notifications/queue-notification';
 import { assertEventNotClosed, describeEvent, getEventRef } from './event-documents';
 

@@ -6,7 +6,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { requireProfile } from '../account/account-queries';
 import type { CallerContext, ServerContext } from '../core/context';
 import { requireData } from '../core/firestore';
-import { updateMatches } from '../gatherings/update-matches';
+import { updateMatches } from '../core/update-matches';
 import { assertNotBlocked } from '../moderation/block-queries';
 import { queueNotification } from '../notifications/queue-notification';
 import {

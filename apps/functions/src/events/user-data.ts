@@ -2,7 +2,7 @@ import { omit, partition, without } from 'es-toolkit';
 import { iteratePages, listData } from '../core/firestore';
 import type { UserDataHandler } from '../core/user-data';
 import { toGuestRecord } from '../gatherings/gathering-export';
-import { updateMatches } from '../gatherings/update-matches';
+import { updateMatches } from '../core/update-matches';
 import { removeEvent } from './close-event';
 import { queryMemberEvents, writeAttendees } from './event-documents';
 

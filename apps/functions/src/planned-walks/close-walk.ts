@@ -11,7 +11,7 @@ import { removeConversation } from '../chat/conversation-writes';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, requireData } from '../core/firestore';
 import { assertHost } from '../gatherings/gathering-rules';
-import { updateMatches } from '../gatherings/update-matches';
+import { updateMatches } from '../core/update-matches';
 import { queueNotification } from '../notifications/queue-notification';
 import { assertWalkPlanned, describeWalk, getWalkRef } from './walk-documents';
 

@@ -2,7 +2,7 @@ import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import { without } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
-import { updateMatches } from '../gatherings/update-matches';
+import { updateMatches } from '../core/update-matches';
 import { getWalkRef, queryHostedWalks } from './walk-documents';
 
 /** Walks hold only dog ids, so only a deletion affects them. The walk itself still takes place. */

@@ -3,7 +3,7 @@ import { omit, partition, without } from 'es-toolkit';
 import { getCollection, iteratePages, listData } from '../core/firestore';
 import type { UserDataHandler } from '../core/user-data';
 import { toGuestRecord } from '../gatherings/gathering-export';
-import { updateMatches } from '../gatherings/update-matches';
+import { updateMatches } from '../core/update-matches';
 import { removePlannedWalk } from './close-walk';
 import { queryHostedWalks, writeWalk } from './walk-documents';
 

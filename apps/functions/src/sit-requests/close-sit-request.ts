@@ -9,7 +9,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, listData } from '../core/firestore';
-import { updateMatches } from '../gatherings/update-matches';
+import { updateMatches } from '../core/update-matches';
 import { queueSitNotification } from './sit-notification';
 import { getSitRequestRef, querySitOffers, requireOwnSitRequest } from './sit-queries';
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { buildReadStateUpdate } from '../../lib/chat/chat-writes';
 import { useSession } from '../core/use-session';
-import { useIsScreenVisible } from '../map/use-is-screen-visible';
+import { useIsScreenVisible } from '../core/use-is-screen-visible';
 import type { Thread } from './use-thread';
 
 /**

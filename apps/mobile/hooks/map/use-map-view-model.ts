@@ -1,11 +1,12 @@
 import { uniqBy } from 'es-toolkit/array';
-import { getBrowsingPresenceQuery } from '../../lib/presence/presence-queries';
+import { pick } from 'es-toolkit/object';
+import { useShallow } from 'zustand/react/shallow';
 import { useRouteProgressStore } from '../../stores/route-progress-store';
-import { useActiveDogs } from '../presence/use-active-dogs';
+import { useNearbyDogs } from '../presence/use-nearby-dogs';
 import { useAvoidance } from '../walking/use-avoidance';
 import { useRoutePreview } from '../walking/use-route-preview';
 import { useWalkLauncher } from '../walking/use-walk-launcher';
-import { useIsScreenVisible } from './use-is-screen-visible';
+import { useIsScreenVisible } from '../core/use-is-screen-visible';
 import { useKeyedState } from './use-keyed-state';
 import { useMapCamera } from './use-map-camera';
 import { useMapMode } from './use-map-mode';
@@ -15,22 +16,26 @@ import { useSearchRadius } from './use-search-radius';
 
 export function useMapViewModel() {
   const isVisible = useIsScreenVisible();
-  usePositionUpdates(isVisible);
+  const { isSignalLost } = usePositionUpdates(isVisible);
   const modeControls = useMapMode();
   const { mode, setDestination } = modeControls;
   const launcher = useWalkLauncher(() => setDestination(undefined));
   const { avoidance, setDogMarked } = useAvoidance();
 
-  const progress = useRouteProgressStore();
+  const progress = useRouteProgressStore(
+    useShallow((state) => pick(state, ['walk', 'route', 'activeDogs', 'listedDogs'])),
+  );
   const previewedDestination = mode.name === 'preview' ? mode.destination : null;
   const preview = useRoutePreview(previewedDestination, isVisible);
   const { route, listedDogs } = previewedDestination ? preview : progress;
+  const routeAhead = mode.name === 'walking' && mode.walk.hasArrived ? null : route;
+  const crossedDogs = routeAhead ? listedDogs.map(({ dog }) => dog) : [];
 
   const center = useNearbyCenter();
   const { radiusM } = useSearchRadius();
   const area = { center, radiusM };
   const isBrowsing = isVisible && !progress.walk && !preview.route;
-  const nearbyDogs = useActiveDogs(isBrowsing ? getBrowsingPresenceQuery(area) : null);
+  const nearbyDogs = useNearbyDogs(isBrowsing ? area : null);
   const dogs = uniqBy(
     [...progress.activeDogs, ...preview.activeDogs, ...nearbyDogs.items],
     ({ id }) => id,
@@ -44,6 +49,7 @@ export function useMapViewModel() {
 
   return {
     ...modeControls,
+    isSignalLost,
     cameraControls,
     launcher,
     avoidance,
@@ -52,8 +58,8 @@ export function useMapViewModel() {
     destination: previewedDestination ?? progress.walk?.destination ?? null,
     preview,
     route,
-    hasRouteAhead: route !== null && !(mode.name === 'walking' && mode.walk.hasArrived),
-    listedDogs,
+    routeAhead,
+    routeDogs: [...crossedDogs, ...(preview.detour?.avoidedDogs ?? [])],
     area,
     nearbyDogs,
     dogs,

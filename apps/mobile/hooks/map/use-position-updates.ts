@@ -1,12 +1,14 @@
 import { useEffect } from 'react';
 import { publishCurrentPosition } from '../../lib/presence/sharing';
+import { reportIfUnexpected } from '../../lib/offline/user-context';
 import { useRouteProgressStore } from '../../stores/route-progress-store';
 import { recordFix, useSessionStore } from '../../stores/session-store';
 import { useSharingStore } from '../../stores/sharing-store';
 import { useSession } from '../core/use-session';
+import { useKeyedState } from './use-keyed-state';
 
 /** Follows the user while the map is visible, and publishes once each time that it opens. */
-export function usePositionUpdates(isVisible: boolean): void {
+export function usePositionUpdates(isVisible: boolean) {
   const session = useSession();
   const permission = useSessionStore((state) => state.locationPermission);
   const isWalking = useRouteProgressStore((state) => state.walk !== null);
@@ -14,13 +16,25 @@ export function usePositionUpdates(isVisible: boolean): void {
   // During a walk, the location task records and publishes the fixes.
   const isActive =
     isVisible && !isWalking && (permission === 'granted' || permission === 'approximate');
+  const [isSignalLost, setIsSignalLost] = useKeyedState<boolean>(isActive);
 
   useEffect(() => {
-    const { location, errorReporter } = session.services;
-    return isActive ? location.watchFixes(recordFix, errorReporter.report) : undefined;
-  }, [session, isActive]);
+    if (!isActive) return undefined;
+    return session.services.location.watchFixes(
+      (fix) => {
+        recordFix(fix);
+        setIsSignalLost(false);
+      },
+      (error) => {
+        reportIfUnexpected(session, error);
+        setIsSignalLost(true);
+      },
+    );
+  }, [session, isActive, setIsSignalLost]);
 
   useEffect(() => {
     if (isActive && isSharingRestored) void publishCurrentPosition(session);
   }, [session, isActive, isSharingRestored]);
+
+  return { isSignalLost: isSignalLost ?? false };
 }

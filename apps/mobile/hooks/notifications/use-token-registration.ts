@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { registerDeviceToken } from '../../lib/notifications/device-token';
-import { reportIfUnexpected } from '../../lib/presence/user-context';
+import { reportIfUnexpected } from '../../lib/offline/user-context';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import { useSessionStore } from '../../stores/session-store';
 import { useSession } from '../core/use-session';

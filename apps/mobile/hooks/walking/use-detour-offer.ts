@@ -5,7 +5,7 @@ import type { DetourRequest } from '@crosspaws/domain/walking/detour';
 import { fetchDetour } from '../../lib/walking/route-requests';
 import { useSessionStore } from '../../stores/session-store';
 import { useSession } from '../core/use-session';
-import { useIsScreenVisible } from '../map/use-is-screen-visible';
+import { useIsScreenVisible } from '../core/use-is-screen-visible';
 import { useRequest } from './use-request';
 
 /** The user and the dogs each move about 30 m in this time. */

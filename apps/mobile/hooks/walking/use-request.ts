@@ -1,6 +1,6 @@
 import { useQuery, skipToken } from '@tanstack/react-query';
 import { toCallableError } from '../../lib/firebase/errors';
-import { reportIfUnexpected } from '../../lib/presence/user-context';
+import { reportIfUnexpected } from '../../lib/offline/user-context';
 import { useSessionStore } from '../../stores/session-store';
 import type { LoadState } from '../core/use-listener';
 import { useSession } from '../core/use-session';

@@ -6,7 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../../services/services';
 import { useSessionStore } from '../../stores/session-store';
 import { callFunction } from '../firebase/call-function';
-import { reportIfUnexpected, type UserContext } from '../presence/user-context';
+import { reportIfUnexpected, type UserContext } from '../offline/user-context';
 
 /**
  * Holds the token for as long as the server may send to it. It has no user prefix, so it outlasts

@@ -16,7 +16,7 @@ import { z } from 'zod';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import type { OutboxEntry } from '../offline/outbox-storage';
 import type { Session } from '../offline/session';
-import { defineStoredValue } from '../presence/stored-value';
+import { defineStoredValue } from '../offline/stored-value';
 import { promptForNotifications } from './notification-permission';
 
 const FORMAT_VERSION = 1;

@@ -1,8 +1,8 @@
 import { sharingChoiceSchema, sharingStatusSchema } from '@crosspaws/domain/presence/sharing';
 import { z } from 'zod';
 import { useSharingStore } from '../../stores/sharing-store';
-import { defineStoredValue } from './stored-value';
-import type { UserContext } from './user-context';
+import { defineStoredValue } from '../offline/stored-value';
+import type { UserContext } from '../offline/user-context';
 
 const FORMAT_VERSION = 1;
 

@@ -14,7 +14,7 @@ import { useSharingStore } from '../../stores/sharing-store';
 import { callFunction } from '../firebase/call-function';
 import { saveSharing } from './sharing-storage';
 import { isSharingExpired, stopSharing } from './stop-sharing';
-import { reportIfUnexpected, type UserContext } from './user-context';
+import { reportIfUnexpected, type UserContext } from '../offline/user-context';
 
 /** Allows a fix taken indoors, whose error still cannot move it out of the privacy zone. */
 const MAX_SHARED_ACCURACY_M = 100;

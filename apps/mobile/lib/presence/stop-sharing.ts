@@ -3,7 +3,7 @@ import { PRESENCE_LIFETIME_MS, setPresenceContract } from '@crosspaws/domain/pre
 import { useSharingStore } from '../../stores/sharing-store';
 import { callFunction } from '../firebase/call-function';
 import { saveSharing } from './sharing-storage';
-import { reportIfUnexpected, type UserContext } from './user-context';
+import { reportIfUnexpected, type UserContext } from '../offline/user-context';
 
 const STOP_RETRY_INTERVAL_MS = 5 * SECOND_MS;
 

@@ -1,15 +1,20 @@
 import type { ProximityAlert } from '@crosspaws/domain/walking/proximity';
 import { AccessibilityInfo, AppState } from 'react-native';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useMapVisibilityStore } from '../../stores/map-visibility-store';
+import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import { i18n } from '../i18n/i18n';
-import type { UserContext } from '../presence/user-context';
+import type { UserContext } from '../offline/user-context';
 import { formatProximityAlert, type AlertText } from './alert-text';
 
 const t = i18n.getFixedT(null, 'proximity');
 
-/** Tells the screen reader while the app is on screen, and shows a local notification otherwise. */
+function isMapOnScreen(): boolean {
+  return AppState.currentState === 'active' && !useMapVisibilityStore.getState().isMapCovered;
+}
+
+/** Tells the screen reader while the map is on screen, and shows a local notification otherwise. */
 async function announceText({ services }: UserContext, text: AlertText): Promise<void> {
-  if (AppState.currentState === 'active') {
+  if (isMapOnScreen()) {
     AccessibilityInfo.announceForAccessibility(`${text.title}. ${text.body}`);
     return;
   }
@@ -18,8 +23,8 @@ async function announceText({ services }: UserContext, text: AlertText): Promise
 
 export async function announceAlert(context: UserContext, alert: ProximityAlert): Promise<void> {
   const { system, errorReporter } = context.services;
-  if (AppState.currentState === 'active') {
-    useRouteProgressStore.setState({ alert });
+  // A local notification vibrates by itself.
+  if (isMapOnScreen() || useNotificationPermissionStore.getState().permission === 'denied') {
     await system.playWarningVibration().catch(errorReporter.report);
   }
   await announceText(context, formatProximityAlert(alert));
@@ -31,8 +36,4 @@ export function announceArrival(context: UserContext, name: string): Promise<voi
 
 export function announceIdleEnd(context: UserContext): Promise<void> {
   return announceText(context, { title: t('idle.title'), body: t('idle.body') });
-}
-
-export function dismissAlert(): void {
-  useRouteProgressStore.setState({ alert: null });
 }

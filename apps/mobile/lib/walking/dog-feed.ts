@@ -5,7 +5,7 @@ import { useSessionStore } from '../../stores/session-store';
 import { fetchDocuments } from '../firebase/read-documents';
 import { getBlocksQuery } from '../moderation/block-queries';
 import { getFriendPresenceQuery } from '../presence/presence-queries';
-import { reportIfUnexpected, type UserContext } from '../presence/user-context';
+import { reportIfUnexpected, type UserContext } from '../offline/user-context';
 import { getCloseQuery, getDistantQuery, POLL_INTERVAL_MS, type FeedScope } from './feed-queries';
 
 /** Null outside a walk, and until any position is known. */

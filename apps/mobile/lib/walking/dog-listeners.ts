@@ -7,7 +7,7 @@ import { listenToQuery } from '../firebase/read-documents';
 import { getBlocksQuery } from '../moderation/block-queries';
 import { getQueryKey } from '../offline/query-feed';
 import { getFriendPresenceQuery } from '../presence/presence-queries';
-import { reportIfUnexpected, type UserContext } from '../presence/user-context';
+import { reportIfUnexpected, type UserContext } from '../offline/user-context';
 import { updateFeed } from './dog-feed';
 import { evaluateWalk } from './evaluate-walk';
 import { getCloseQuery, getDistantQuery, type FeedScope } from './feed-queries';

@@ -1,7 +1,7 @@
 import { summarizeWalk, type WalkEndReason } from '@crosspaws/domain/walking/walk';
 import { resetRouteProgress, useRouteProgressStore } from '../../stores/route-progress-store';
 import { stopSharing } from '../presence/stop-sharing';
-import type { UserContext } from '../presence/user-context';
+import type { UserContext } from '../offline/user-context';
 import { saveWalk } from './walk-storage';
 
 /** Ends the walk, its tracking and sharing. The stores change synchronously; never rejects. */

@@ -8,14 +8,12 @@ import {
 } from '@crosspaws/domain/walking/crossed-dogs';
 import { MAX_FIX_AGE_MS } from '@crosspaws/domain/walking/fix-filter';
 import { getPointAtOffset } from '@crosspaws/domain/walking/polyline';
-import { findProximityAlert, recordEncounters } from '@crosspaws/domain/walking/proximity';
-import { getTravelHeadingDeg, type Walk } from '@crosspaws/domain/walking/walk';
+import type { Walk } from '@crosspaws/domain/walking/walk';
 import { isEqual } from 'es-toolkit/predicate';
 import { useRouteProgressStore, type LocationStatus } from '../../stores/route-progress-store';
 import { useSessionStore } from '../../stores/session-store';
-import type { UserContext } from '../presence/user-context';
-import { announceAlert } from './announcements';
-import { saveWalk } from './walk-storage';
+import type { UserContext } from '../offline/user-context';
+import { raiseAlert } from './alerts';
 
 const BANNER_DURATION_MS = 30 * SECOND_MS;
 
@@ -47,20 +45,6 @@ function getListedDogs({ progressM, hasArrived }: Walk, dogs: ActiveDog[]): List
   if (!route || hasArrived) return fix ? listDogsByDistance(fix, dogs) : [];
   const position = fix ?? getPointAtOffset(route.polyline, progressM);
   return listCrossedDogs(route, dogs, { position, progressM });
-}
-
-async function raiseAlert(context: UserContext, now: number): Promise<void> {
-  const { walk, route, fixFilter, activeDogs, locationStatus } = useRouteProgressStore.getState();
-  const { fix } = fixFilter;
-  if (!walk || !fix || locationStatus !== 'ok') return;
-  const walker = { ...fix, headingDeg: getTravelHeadingDeg(walk, route, fix) };
-  const alert = findProximityAlert(activeDogs, walker, walk.encounters, now);
-  if (!alert) return;
-
-  useRouteProgressStore.setState({
-    walk: { ...walk, encounters: recordEncounters(walk.encounters, alert) },
-  });
-  await Promise.all([saveWalk(context), announceAlert(context, alert)]);
 }
 
 /** Derives what the screen shows from the latest fix, Presence and time, then alerts if needed. */

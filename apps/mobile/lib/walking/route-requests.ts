@@ -12,7 +12,7 @@ import { getRouteContract, type Route } from '@crosspaws/domain/walking/route';
 import { callFunction } from '../firebase/call-function';
 import { fetchDocuments } from '../firebase/read-documents';
 import { getPublicPresenceQuery } from '../presence/presence-queries';
-import type { UserContext } from '../presence/user-context';
+import type { UserContext } from '../offline/user-context';
 import { fetchViewerFeed } from './dog-feed';
 
 /** How far from the current route a dog can be and still affect a detour. */

@@ -6,7 +6,7 @@ import { createWalk } from '@crosspaws/domain/walking/walk';
 import { resetRouteProgress } from '../../stores/route-progress-store';
 import { useSessionStore } from '../../stores/session-store';
 import { i18n } from '../i18n/i18n';
-import type { UserContext } from '../presence/user-context';
+import type { UserContext } from '../offline/user-context';
 import { updateWalk } from './update-walk';
 import { saveWalk } from './walk-storage';
 

@@ -6,7 +6,7 @@ import type { LocationFix } from '../../services/location/location-service';
 import { useRouteProgressStore } from '../../stores/route-progress-store';
 import { recordFix } from '../../stores/session-store';
 import { publishWalkFix } from '../presence/sharing';
-import type { UserContext } from '../presence/user-context';
+import type { UserContext } from '../offline/user-context';
 import { announceArrival, announceIdleEnd } from './announcements';
 import { pollDogFeed } from './dog-feed';
 import { endWalk } from './end-walk';

@@ -6,7 +6,7 @@ import type { Route } from '@crosspaws/domain/walking/route';
 import type { Walk } from '@crosspaws/domain/walking/walk';
 import { useRouteProgressStore } from '../../stores/route-progress-store';
 import { useSessionStore } from '../../stores/session-store';
-import { reportIfUnexpected, type UserContext } from '../presence/user-context';
+import { reportIfUnexpected, type UserContext } from '../offline/user-context';
 import { evaluateWalk } from './evaluate-walk';
 import { fetchDetour, fetchRoute } from './route-requests';
 import type { WalkPlan } from './start-walk';

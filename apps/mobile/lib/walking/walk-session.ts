@@ -5,7 +5,7 @@ import { useSessionStore } from '../../stores/session-store';
 import { useSharingStore } from '../../stores/sharing-store';
 import { resetSharing, restoreSharing } from '../presence/sharing-storage';
 import { maintainSharing, sendPendingStops, stopSharing } from '../presence/stop-sharing';
-import type { UserContext } from '../presence/user-context';
+import type { UserContext } from '../offline/user-context';
 import { getFeedScope } from './dog-feed';
 import { createDogListeners } from './dog-listeners';
 import { endWalk } from './end-walk';

@@ -2,8 +2,8 @@ import { getRouteContract } from '@crosspaws/domain/walking/route';
 import { walkSchema } from '@crosspaws/domain/walking/walk';
 import { z } from 'zod';
 import { resetRouteProgress, useRouteProgressStore } from '../../stores/route-progress-store';
-import { defineStoredValue } from '../presence/stored-value';
-import type { UserContext } from '../presence/user-context';
+import { defineStoredValue } from '../offline/stored-value';
+import type { UserContext } from '../offline/user-context';
 
 const FORMAT_VERSION = 1;
 

@@ -4,7 +4,7 @@ import { useRouteProgressStore } from '../../stores/route-progress-store';
 import { refreshLocationPermission } from '../location/location-permission';
 import { restoreSharing } from '../presence/sharing-storage';
 import { maintainSharing } from '../presence/stop-sharing';
-import { reportIfUnexpected } from '../presence/user-context';
+import { reportIfUnexpected } from '../offline/user-context';
 import { updateWalk } from './update-walk';
 import { restoreWalk } from './walk-storage';
 

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@crosspaws/domain/core/errors';
 import { toCallableError } from '../firebase/errors';
-import type { Session } from '../offline/session';
+import type { Session } from './session';
 
 /** The part of a `Session` that a headless launch has too. */
 export type UserContext = Pick<Session, 'uid' | 'services'>;

@@ -1,6 +1,6 @@
 import type { StoredDocument } from '@crosspaws/domain/core/collection';
 import type { Query, Transaction } from 'firebase-admin/firestore';
-import { iteratePages } from '../core/firestore';
+import { iteratePages } from './firestore';
 
 /**
  * Calls `writeChanges` for each match of `query`, in a transaction that has read it again. The

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
-import { getUserStorageKey } from '../offline/storage-keys';
+import { getUserStorageKey } from './storage-keys';
 import type { UserContext } from './user-context';
 
 /**
