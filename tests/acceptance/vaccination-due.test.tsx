@@ -24,7 +24,7 @@ describe.each(DISTANT_TIME_ZONES)('in $timeZone, a vaccination due in 7 days', (
     setTimeZone(zone);
     await renderAppWithDose(7);
 
-    await pressButton('Profile');
+    await userEvent.press(await screen.findByLabelText('Profile'));
     await pressButton(/Leptospirosis · Due in 7 days/);
     expect(await screen.findByText('Due in 7 days')).toBeOnTheScreen();
     await pressButton(/Vaccination card/);

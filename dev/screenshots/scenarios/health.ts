@@ -24,6 +24,10 @@ export const scenarios: Scenario[] = [
       await openScreen(page, 'HealthRecords', { dogId: 'biscuit' });
       await getButton(page, t('health:attachment.open')).waitFor();
       await captureScreen('records');
+      await getButton(page, t('health:attachment.open')).click();
+      await page.getByRole('dialog').click();
+      await captureScreen('attachment');
+      await getButton(page, t('actions.close')).click();
 
       await getButton(page, t('health:records.add')).click();
       await getField(page, t('health:recordEditor.note')).fill('Hip X-ray. All clear.');

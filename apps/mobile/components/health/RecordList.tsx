@@ -1,5 +1,5 @@
 import type { HealthRecord } from '@crosspaws/domain/health/health-record';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import type { LiveList } from '../../hooks/core/use-live-list';
@@ -11,11 +11,13 @@ import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
 import { ListGroupItem } from '../ui/ListGroupItem';
 import { ListRow } from '../ui/ListRow';
+import { PhotoViewer } from '../ui/PhotoViewer';
 import { AttachmentButton } from './AttachmentButton';
 import { RecordKindTile } from './RecordKindTile';
 
 interface RecordRowProps {
   record: Synced<HealthRecord>;
+  onOpenImage: (url: string) => void;
 }
 
 interface RecordListProps {
@@ -24,7 +26,7 @@ interface RecordListProps {
   emptyState: ReactElement;
 }
 
-function RecordRow({ record }: RecordRowProps) {
+function RecordRow({ record, onOpenImage }: RecordRowProps) {
   const { t } = useTranslation('health');
   const navigation = useAppNavigation();
   const { id, dogId, kind, note, weightKg, attachmentUrl } = record;
@@ -40,7 +42,9 @@ function RecordRow({ record }: RecordRowProps) {
       title={weightKg === null ? t(`kind.${kind}`) : formatWeight(weightKg)}
       subtitle={formatCalendarDate(record.date)}
       leading={<RecordKindTile kind={kind} />}
-      trailing={attachmentUrl !== null && <AttachmentButton url={attachmentUrl} />}
+      trailing={
+        attachmentUrl !== null && <AttachmentButton url={attachmentUrl} onOpenImage={onOpenImage} />
+      }
       onPress={openRecord}
     >
       {note !== '' && (
@@ -54,17 +58,24 @@ function RecordRow({ record }: RecordRowProps) {
 }
 
 export function RecordList({ records, header, emptyState }: RecordListProps) {
+  const [imageUrl, setImageUrl] = useState<string | null>(null);
+
   return (
-    <LiveFlatList
-      isGrouped
-      list={records}
-      ListHeaderComponent={header}
-      emptyState={emptyState}
-      renderItem={({ item, index }) => (
-        <ListGroupItem index={index} count={records.items.length}>
-          <RecordRow record={item} />
-        </ListGroupItem>
+    <>
+      <LiveFlatList
+        isGrouped
+        list={records}
+        ListHeaderComponent={header}
+        emptyState={emptyState}
+        renderItem={({ item, index }) => (
+          <ListGroupItem index={index} count={records.items.length}>
+            <RecordRow record={item} onOpenImage={setImageUrl} />
+          </ListGroupItem>
+        )}
+      />
+      {imageUrl !== null && (
+        <PhotoViewer urls={[imageUrl]} initialIndex={0} onClose={() => setImageUrl(null)} />
       )}
-    />
+    </>
   );
 }
