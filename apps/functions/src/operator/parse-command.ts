@@ -1,0 +1,35 @@
+import { idSchema } from '@crosspaws/domain/core/fields';
+import type { ServerContext } from '../core/context';
+import { disableUser, enableUser } from './account-commands';
+import { OperatorError } from './operator-error';
+import { dismissReport, listOpenReports, removeReportedContent } from './report-commands';
+
+const USAGE = `Usage: npm run operator -- <project id> <command>
+
+  reports              List the open abuse reports, oldest first
+  remove <report id>   Remove the reported content with its files, and resolve its reports
+  dismiss <report id>  Resolve a report and keep the content
+  disable <uid>        Prevent sign-in and end the account's sessions
+  enable <uid>         Allow sign-in again`;
+
+const HANDLER_BY_NAME = new Map([
+  ['remove', removeReportedContent],
+  ['dismiss', dismissReport],
+  ['disable', disableUser],
+  ['enable', enableUser],
+]);
+
+/** Resolves to the text to print. */
+type OperatorCommand = (context: ServerContext) => Promise<string>;
+
+export function parseCommand([name, ...ids]: string[]): OperatorCommand {
+  if (name === 'reports' && ids.length === 0) return listOpenReports;
+
+  const handler = HANDLER_BY_NAME.get(name);
+  if (!handler || ids.length !== 1) throw new OperatorError(USAGE);
+  const [id] = ids;
+  if (!idSchema.safeParse(id).success) {
+    throw new OperatorError(`The id of "${name}" must be 1 to 64 letters, digits or hyphens`);
+  }
+  return (context) => handler(context, id);
+}

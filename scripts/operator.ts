@@ -1,0 +1,35 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseConfig } from '@crosspaws/functions/config';
+import { createServerContext } from '@crosspaws/functions/core/context';
+import { OperatorError } from '@crosspaws/functions/operator/operator-error';
+import { parseCommand } from '@crosspaws/functions/operator/parse-command';
+import { createProductionServices } from '@crosspaws/functions/production-services';
+import { initializeApp } from 'firebase-admin/app';
+import { ROOT_DIRECTORY } from './paths';
+import { CommandError, runCommand } from './run-command';
+
+const FUNCTIONS_DIRECTORY = join(ROOT_DIRECTORY, 'apps/functions');
+const REGIONS_DIRECTORY = join(FUNCTIONS_DIRECTORY, 'dist/regions');
+
+/** Uses the deployed settings, the secrets in the environment and Application Default Credentials. */
+function connectToProject(projectId: string) {
+  const settingsPath = join(FUNCTIONS_DIRECTORY, `.env.${projectId}`);
+  if (!existsSync(settingsPath)) throw new CommandError(`${settingsPath} does not exist`);
+  if (!existsSync(REGIONS_DIRECTORY))
+    throw new CommandError('Run `npm run build -- functions` first');
+  process.loadEnvFile(settingsPath);
+  const config = parseConfig(process.env);
+  initializeApp({ projectId });
+  return createServerContext(createProductionServices(config, REGIONS_DIRECTORY));
+}
+
+runCommand(async () => {
+  const [projectId, ...commandArguments] = process.argv.slice(2);
+  try {
+    const command = parseCommand(commandArguments);
+    console.log(await command(connectToProject(projectId)));
+  } catch (error) {
+    throw error instanceof OperatorError ? new CommandError(error.message) : error;
+  }
+});
