@@ -1,0 +1,85 @@
+import { errorDetailsSchema, type ErrorCode } from '@crosspaws/domain/core/errors';
+import { SECOND_MS } from '@crosspaws/domain/core/time';
+import { createFunctions } from '@crosspaws/functions/create-functions';
+import { uniq } from 'es-toolkit';
+import { WriteBatch } from 'firebase-admin/firestore';
+import { HttpsError, type HttpsFunction } from 'firebase-functions/https';
+import { getAdminDb } from '../../support/admin';
+import type { DumpedDocument } from '../../support/isolated-database';
+import { createTestContext } from '../../support/server-context';
+
+/** Documents, batches and transactions all write through these methods of `WriteBatch`. */
+const WRITE_METHODS = ['create', 'set', 'update', 'delete'] as const;
+
+type CloudFunction = Pick<HttpsFunction, '__endpoint'>;
+
+interface Callable extends CloudFunction {
+  run(request: object): Promise<unknown>;
+}
+
+interface Call {
+  name: string;
+  input: unknown;
+  /** Null when signed out. */
+  uid: string | null;
+}
+
+interface CallResult {
+  errorCode: ErrorCode | null;
+  output?: unknown;
+}
+
+function isCallable(cloudFunction: CloudFunction): cloudFunction is Callable {
+  return cloudFunction.__endpoint.callableTrigger !== undefined;
+}
+
+export const DEPLOYED_CALLABLES: Record<string, Callable> = {};
+for (const [name, cloudFunction] of Object.entries<CloudFunction>(
+  createFunctions(createTestContext),
+)) {
+  if (isCallable(cloudFunction)) DEPLOYED_CALLABLES[name] = cloudFunction;
+}
+
+/** Rethrows an error that would reach the client as `internal`. */
+async function runCallable({ name, input, uid }: Call): Promise<CallResult> {
+  const auth = uid && { uid, token: { auth_time: Date.now() / SECOND_MS } };
+  try {
+    const output = await DEPLOYED_CALLABLES[name].run({
+      data: input,
+      auth,
+      rawRequest: new Headers(),
+    });
+    return { errorCode: null, output };
+  } catch (error) {
+    if (!(error instanceof HttpsError)) throw error;
+    return errorDetailsSchema.parse(error.details);
+  }
+}
+
+async function restoreDocuments(paths: string[], baseline: DumpedDocument[]): Promise<void> {
+  if (paths.length === 0) return;
+  const db = getAdminDb();
+  const batch = db.batch();
+  for (const path of paths) {
+    const original = baseline.find((document) => document.path === path);
+    if (original) batch.set(db.doc(path), original.data);
+    else batch.delete(db.doc(path));
+  }
+  await batch.commit();
+}
+
+/**
+ * Runs a callable in this process, then restores what it wrote to `baseline`, so that neither a
+ * rate limit nor the result of an earlier call can keep an input from reaching the handler's logic.
+ */
+export async function runWithRollback(call: Call, baseline: DumpedDocument[]) {
+  const spies = WRITE_METHODS.map((method) => jest.spyOn(WriteBatch.prototype, method));
+  const listWrittenPaths = () =>
+    uniq(spies.flatMap((spy) => spy.mock.calls.map(([ref]) => ref.path)));
+  try {
+    return { ...(await runCallable(call)), writtenPaths: listWrittenPaths() };
+  } finally {
+    await restoreDocuments(listWrittenPaths(), baseline);
+    for (const spy of spies) spy.mockRestore();
+  }
+}

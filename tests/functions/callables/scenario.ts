@@ -1,0 +1,28 @@
+import { requestSignInCode } from '@crosspaws/functions/auth/request-sign-in-code';
+import { createListing } from '../../support/fixtures/adoption';
+import { createFullAccount } from '../../support/fixtures/full-account';
+import { createSighting } from '../../support/fixtures/lost-dogs';
+import { requestSitter } from '../../support/fixtures/sit-requests';
+import { createOwner } from '../../support/owners';
+import { createTestContext } from '../../support/server-context';
+import { readSignInCode } from '../../support/sign-in-code';
+
+/** A state in which `owner` can call every callable successfully. */
+export async function createScenario() {
+  const account = await createFullAccount();
+  const stranger = await createOwner();
+  const { uid, email } = stranger;
+  await requestSignInCode(createTestContext(), { email, language: 'en' });
+  return {
+    ...account,
+    signIn: { email, code: await readSignInCode(email) },
+    stranger: {
+      uid,
+      listingId: (await createListing(stranger)).id,
+      sitRequestId: (await requestSitter(stranger)).id,
+      sightingId: (await createSighting(stranger, account.lostDogs.ownReport)).id,
+    },
+  };
+}
+
+export type Scenario = Awaited<ReturnType<typeof createScenario>>;

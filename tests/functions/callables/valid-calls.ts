@@ -1,0 +1,228 @@
+import {
+  deleteAccountContract,
+  exportAccountDataContract,
+} from '@crosspaws/domain/account/account-data';
+import { setHomeAreaContract } from '@crosspaws/domain/account/home-area';
+import * as application from '@crosspaws/domain/adoption/application';
+import * as listing from '@crosspaws/domain/adoption/listing';
+import * as signInCode from '@crosspaws/domain/auth/sign-in-code';
+import { markConversationReadContract } from '@crosspaws/domain/chat/conversation';
+import { sendMessageContract } from '@crosspaws/domain/chat/message';
+import { saveCircleContract, transferCircleContract } from '@crosspaws/domain/circles/circle';
+import { setCircleMembershipContract } from '@crosspaws/domain/circles/membership';
+import type { Contract } from '@crosspaws/domain/core/contract';
+import { getPairId } from '@crosspaws/domain/core/fields';
+import { reportErrorContract } from '@crosspaws/domain/diagnostics/error-report';
+import { deleteDogContract } from '@crosspaws/domain/dogs/dog';
+import * as event from '@crosspaws/domain/events/event';
+import { setFriendshipContract } from '@crosspaws/domain/friends/friendship';
+import { movePoint } from '@crosspaws/domain/geo/point';
+import * as lostReport from '@crosspaws/domain/lost-dogs/lost-report';
+import * as sighting from '@crosspaws/domain/lost-dogs/sighting';
+import { createUploadContract, removeMediaContract } from '@crosspaws/domain/media/media';
+import { reportAbuseContract } from '@crosspaws/domain/moderation/abuse-report';
+import { setBlockContract } from '@crosspaws/domain/moderation/block';
+import { markNotificationsReadContract } from '@crosspaws/domain/notifications/notification';
+import * as pushToken from '@crosspaws/domain/notifications/push-token';
+import * as plannedWalk from '@crosspaws/domain/planned-walks/planned-walk';
+import { deleteCommentContract, saveCommentContract } from '@crosspaws/domain/posts/comment';
+import { deletePostContract, savePostContract } from '@crosspaws/domain/posts/post';
+import { setPresenceContract } from '@crosspaws/domain/presence/sharing';
+import * as sitOffer from '@crosspaws/domain/sit-requests/sit-offer';
+import * as sitRequest from '@crosspaws/domain/sit-requests/sit-request';
+import { getNearbyParksContract, getRouteContract } from '@crosspaws/domain/walking/route';
+import { buildApplicationInput } from '../../support/fixtures/adoption';
+import { buildEventInput } from '../../support/fixtures/events';
+import { buildReportInput } from '../../support/fixtures/moderation';
+import { buildWalkInput } from '../../support/fixtures/planned-walks';
+import { buildSitRequestInput } from '../../support/fixtures/sit-requests';
+import { buildReportedFix } from '../../support/presence';
+import type { Scenario } from './scenario';
+
+const POCITOS = { lat: -34.9075, lng: -56.159 };
+const NEW_ID = 'new-document';
+
+export interface ValidCall {
+  contract: Contract;
+  /** An input that succeeds when the scenario's `owner` sends it. */
+  buildInput(scenario: Scenario): object;
+}
+
+function defineCall(contract: Contract, buildInput: ValidCall['buildInput']): ValidCall {
+  return { contract, buildInput };
+}
+
+function getDirectConversationId({ owner, otherOwner }: Scenario): string {
+  return getPairId(owner.uid, otherOwner.uid);
+}
+
+export const PUBLIC_CALLS = [
+  defineCall(signInCode.requestSignInCodeContract, ({ signIn }) => ({
+    email: signIn.email,
+    language: 'es',
+  })),
+  defineCall(signInCode.verifySignInCodeContract, ({ signIn }) => signIn),
+  defineCall(reportErrorContract, () => ({
+    name: 'TypeError',
+    message: 'Failed',
+    stack: 'at render',
+    platform: 'ios',
+    appVersion: '1.0.0',
+  })),
+];
+
+export const SIGNED_IN_CALLS = [
+  defineCall(setHomeAreaContract, () => ({ selectedPoint: POCITOS })),
+  defineCall(exportAccountDataContract, () => ({})),
+  defineCall(deleteAccountContract, () => ({ isConfirmed: true })),
+  defineCall(deleteDogContract, ({ dog }) => ({ dogId: dog.id })),
+
+  defineCall(createUploadContract, () => ({
+    kind: 'photo',
+    contentType: 'image/jpeg',
+    sizeBytes: 1000,
+  })),
+  defineCall(removeMediaContract, ({ unusedPhotoUrl }) => ({ url: unusedPhotoUrl })),
+
+  defineCall(pushToken.registerPushTokenContract, () => ({ value: 'token', platform: 'ios' })),
+  defineCall(pushToken.removePushTokenContract, () => ({ value: 'token' })),
+  defineCall(markNotificationsReadContract, () => ({ notificationIds: [NEW_ID] })),
+
+  defineCall(getRouteContract, () => ({
+    origin: POCITOS,
+    destination: movePoint(POCITOS, 800, 0),
+    parkId: null,
+    avoidedPoints: [movePoint(POCITOS, 400, 0)],
+  })),
+  defineCall(getNearbyParksContract, () => ({ center: POCITOS, searchText: 'Rodó' })),
+  defineCall(setPresenceContract, ({ dog }) => ({
+    action: 'start',
+    sharingId: NEW_ID,
+    dogIds: [dog.id],
+    visibility: 'public',
+    fix: buildReportedFix(POCITOS, { headingDeg: 90 }),
+  })),
+  defineCall(setPresenceContract, ({ sharingId }) => ({
+    action: 'update',
+    sharingId,
+    fix: buildReportedFix(POCITOS),
+  })),
+  defineCall(setPresenceContract, ({ sharingId, dog }) => ({
+    action: 'change',
+    sharingId,
+    dogIds: [dog.id],
+    visibility: 'public',
+  })),
+  defineCall(setPresenceContract, ({ sharingId }) => ({ action: 'stop', sharingId })),
+
+  defineCall(setFriendshipContract, ({ stranger }) => ({
+    ownerId: stranger.uid,
+    action: 'request',
+  })),
+  defineCall(setBlockContract, ({ otherOwner }) => ({ ownerId: otherOwner.uid, isBlocked: true })),
+  defineCall(reportAbuseContract, ({ otherOwner }) => buildReportInput(otherOwner)),
+
+  defineCall(sendMessageContract, (scenario) => ({
+    id: NEW_ID,
+    conversationId: getDirectConversationId(scenario),
+    text: 'Hello',
+    photoUrl: scenario.unusedPhotoUrl,
+  })),
+  defineCall(markConversationReadContract, (scenario) => ({
+    conversationId: getDirectConversationId(scenario),
+    sequence: 2,
+  })),
+
+  defineCall(plannedWalk.savePlannedWalkContract, ({ owner, dog }) =>
+    buildWalkInput(owner, { dogIds: [dog.id], place: { ...POCITOS, parkId: null } }),
+  ),
+  defineCall(plannedWalk.cancelPlannedWalkContract, ({ walks }) => ({
+    walkId: walks.hostedWalk.id,
+  })),
+  defineCall(plannedWalk.setWalkParticipationContract, ({ walks }) => ({
+    walkId: walks.joinedWalk.id,
+    isGoing: false,
+  })),
+  defineCall(plannedWalk.setWalkInvitationContract, ({ walks, otherOwner }) => ({
+    walkId: walks.hostedWalk.id,
+    friendId: otherOwner.uid,
+    isInvited: true,
+  })),
+
+  defineCall(event.saveEventContract, ({ owner }) => buildEventInput(owner, { capacity: 10 })),
+  defineCall(event.cancelEventContract, ({ events }) => ({ eventId: events.hostedEvent.id })),
+  defineCall(event.setEventAttendanceContract, ({ events }) => ({
+    eventId: events.joinedEvent.id,
+    isGoing: false,
+  })),
+
+  defineCall(lostReport.saveLostReportContract, ({ lostDogs, dog }) => ({
+    ...lostDogs.ownReport,
+    id: NEW_ID,
+    dogId: dog.id,
+  })),
+  defineCall(lostReport.markReunitedContract, ({ lostDogs }) => ({
+    reportId: lostDogs.ownReport.id,
+  })),
+  defineCall(sighting.reportSightingContract, ({ lostDogs }) => ({
+    ...lostDogs.ownSighting,
+    id: NEW_ID,
+  })),
+  defineCall(sighting.dismissSightingContract, ({ stranger }) => ({
+    sightingId: stranger.sightingId,
+  })),
+
+  defineCall(saveCircleContract, () => ({ id: NEW_ID, name: 'Beagles', description: 'Sundays' })),
+  defineCall(transferCircleContract, ({ circles, otherOwner }) => ({
+    circleId: circles.sharedCircleId,
+    adminId: otherOwner.uid,
+  })),
+  defineCall(setCircleMembershipContract, ({ circles, owner }) => ({
+    circleId: circles.joinedCircleId,
+    userId: owner.uid,
+    status: 'none',
+  })),
+
+  defineCall(savePostContract, ({ posts }) => ({ ...posts.ownPost, id: NEW_ID })),
+  defineCall(deletePostContract, ({ posts }) => ({ postId: posts.ownPost.id })),
+  defineCall(saveCommentContract, ({ posts }) => ({ ...posts.ownComment, id: NEW_ID })),
+  defineCall(deleteCommentContract, ({ posts }) => ({ commentId: posts.ownComment.id })),
+
+  defineCall(sitRequest.createSitRequestContract, ({ dog }) => buildSitRequestInput(dog.id)),
+  defineCall(sitRequest.closeSitRequestContract, ({ sitting }) => ({
+    requestId: sitting.ownRequest.id,
+  })),
+  defineCall(sitOffer.submitSitOfferContract, ({ stranger }) => ({
+    requestId: stranger.sitRequestId,
+    message: 'I can help',
+  })),
+  defineCall(sitOffer.withdrawSitOfferContract, ({ sitting }) => ({
+    requestId: sitting.otherRequest.id,
+  })),
+  defineCall(sitOffer.acceptSitOfferContract, ({ sitting, otherOwner }) => ({
+    requestId: sitting.ownRequest.id,
+    helperId: otherOwner.uid,
+  })),
+
+  defineCall(listing.saveListingContract, ({ adoption }) => ({
+    ...adoption.ownListing,
+    id: NEW_ID,
+  })),
+  defineCall(listing.setListingStatusContract, ({ adoption }) => ({
+    listingId: adoption.ownListing.id,
+    status: 'available',
+  })),
+  defineCall(listing.deleteListingContract, ({ adoption }) => ({
+    listingId: adoption.ownListing.id,
+  })),
+  defineCall(application.submitApplicationContract, ({ stranger }) =>
+    buildApplicationInput(stranger.listingId),
+  ),
+  defineCall(application.answerApplicationContract, ({ adoption, otherOwner }) => ({
+    listingId: adoption.ownListing.id,
+    applicantId: otherOwner.uid,
+    status: 'accepted',
+  })),
+];
+
+export const VALID_CALLS = [...PUBLIC_CALLS, ...SIGNED_IN_CALLS];
