@@ -60,8 +60,11 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    // The pattern counts code points, as the app's schemas do; `size()` counts an emoji twice.
     function isText(value, minLength, maxLength) {
-      return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
+      return value is string
+        && value.trim().size() >= minLength
+        && (value.size() <= maxLength || value.matches('(?s).{0,' + string(maxLength) + '}'));
     }
 
     function isCalendarDate(value) {

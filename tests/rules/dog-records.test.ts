@@ -134,6 +134,7 @@ it.each<[Path, string, object]>([
   ['healthRecords', 'the lowest weight', { kind: 'weight', weightKg: 0.1 }],
   ['healthRecords', 'the highest weight', { kind: 'weight', weightKg: 150 }],
   ['healthRecords', 'the longest note', { note: 'ñ'.repeat(1000) }],
+  ['healthRecords', 'the longest note in emoji', { note: '💊'.repeat(1000) }],
   ['vaccinations', 'a due date', { dueAt: '2025-03-01' }],
 ])('%s accepts %s', async (path, _description, fields) => {
   await assertSucceeds(createRecord(OWNER_UID, path, fields));

@@ -39,6 +39,7 @@ describe('creating a dog', () => {
     ['every temperament', { temperament: temperamentSchema.options }],
     ['no optional details', { breed: '', birthDate: null, temperament: [], bio: '' }],
     ['the longest texts', { name: 'ñ'.repeat(30), breed: '犬'.repeat(60), bio: 'é'.repeat(300) }],
+    ['the longest texts in emoji', { name: '🐕'.repeat(30), bio: '🐾\n🐾'.repeat(100) }],
   ])('is allowed with %s', async (_description, fields) => {
     await assertSucceeds(setDoc(getDogRef(OWNER_UID), { ...dog, ...fields }));
   });
@@ -56,6 +57,7 @@ describe('creating a dog', () => {
     ['an id that differs from the document id', { id: 'another-id' }],
     ['a blank name', { name: ' ' }],
     ['a name over 30 characters', { name: 'a'.repeat(31) }],
+    ['a name over 30 emoji', { name: '🐕'.repeat(31) }],
     ['a breed over 60 characters', { breed: 'a'.repeat(61) }],
     ['a bio over 300 characters', { bio: 'a'.repeat(301) }],
     ['a local photoUrl', { photoUrl: 'file:///dog.jpg' }],

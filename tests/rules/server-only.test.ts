@@ -23,6 +23,7 @@ describe.each([
   'sessionRevocations',
   'sharingPeriods',
   'signInCodes',
+  'vaccinationReminders',
   'collectionWithoutRules',
 ])('%s', (path) => {
   beforeAll(() => rules.seedDocument(`${path}/${UID}`, buildOwnedDocument(UID)));
