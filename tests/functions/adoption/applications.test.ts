@@ -13,7 +13,7 @@ import {
   createApplication,
   createListing,
 } from '../../support/fixtures/adoption';
-import { waitForInboxRecords } from '../../support/inbox-records';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createBlock, createOwner, type TestOwner } from '../../support/owners';
 
 let lister: TestOwner;
@@ -48,7 +48,7 @@ describe('submitApplication', () => {
   it('notifies the lister', async () => {
     await firstApplicant.call(submitApplicationContract, buildApplicationInput(listingId));
 
-    expect(await waitForInboxRecords(lister, 'application-received')).toHaveLength(1);
+    expect(await listNotifiedUids(listingId, 'application-received')).toEqual([lister.uid]);
   });
 
   it('accepts a retry that arrives after the answer', async () => {
@@ -147,7 +147,9 @@ describe('answerApplication', () => {
   it.each(['accepted', 'declined'] as const)('notifies an applicant who is %s', async (status) => {
     await answerFirstApplication(lister, status);
 
-    expect(await waitForInboxRecords(firstApplicant, `application-${status}`)).toHaveLength(1);
+    expect(await listNotifiedUids(listingId, `application-${status}`)).toEqual([
+      firstApplicant.uid,
+    ]);
   });
 
   it('reopens the listing when the accepted application is declined', async () => {
@@ -188,7 +190,7 @@ describe('setListingStatus', () => {
   it('notifies the remaining applicants of the adoption', async () => {
     await setStatus(lister, 'adopted');
 
-    expect(await waitForInboxRecords(secondApplicant, 'dog-adopted')).toHaveLength(1);
+    expect(await listNotifiedUids(listingId, 'dog-adopted')).toEqual([secondApplicant.uid]);
   });
 
   it('declines only the accepted application on reopening', async () => {

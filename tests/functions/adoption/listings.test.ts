@@ -14,7 +14,7 @@ import {
   createListing,
   type ListingInput,
 } from '../../support/fixtures/adoption';
-import { waitForInboxRecords } from '../../support/inbox-records';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createOwner, type TestOwner } from '../../support/owners';
 
 let lister: TestOwner;
@@ -90,7 +90,7 @@ describe('deleteListing', () => {
   it('answers an open application', async () => {
     await lister.call(deleteListingContract, { listingId: listing.id });
 
-    expect(await waitForInboxRecords(visitor, 'application-declined')).toHaveLength(1);
+    expect(await listNotifiedUids(listing.id, 'application-declined')).toEqual([visitor.uid]);
   });
 
   it('rejects another user', async () => {

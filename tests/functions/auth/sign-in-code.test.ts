@@ -5,12 +5,14 @@ import {
   verifySignInCodeContract,
 } from '@crosspaws/domain/auth/sign-in-code';
 import type { CallableError } from '@crosspaws/domain/core/errors';
+import { registerPushTokenContract } from '@crosspaws/domain/notifications/push-token';
 import { getCodeRecordRef } from '@crosspaws/functions/auth/code-record';
 import { requestSignInCode } from '@crosspaws/functions/auth/request-sign-in-code';
+import { listPushTokens } from '@crosspaws/functions/notifications/push-tokens';
 import { countBy, range } from 'es-toolkit';
 import { signInWithCustomToken, signInWithEmailAndPassword } from 'firebase/auth';
 import { callFunction } from '../../../apps/mobile/lib/firebase/call-function';
-import { getAdminAuth } from '../../support/admin';
+import { getAdminAuth, getAdminDb } from '../../support/admin';
 import { createSignedOutClient } from '../../support/firebase-client';
 import { createId } from '../../support/ids';
 import { createOwner, type TestOwner } from '../../support/owners';
@@ -144,6 +146,7 @@ describe('the first code sign-in to an unverified account', () => {
 
   beforeAll(async () => {
     registrant = await createOwner();
+    await registrant.call(registerPushTokenContract, { value: createId(), platform: 'ios' });
     await getAdminAuth().updateUser(registrant.uid, { emailVerified: false });
     ({ customToken } = await verifyCode(registrant.email, await requestCode(registrant.email)));
   });
@@ -162,6 +165,10 @@ describe('the first code sign-in to an unverified account', () => {
     const call = registrant.call(setHomeAreaContract, { selectedPoint: registrant.home });
 
     await expect(call).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+
+  test('unregisters its earlier devices', async () => {
+    expect(await listPushTokens(getAdminDb(), [registrant.uid])).toEqual([]);
   });
 
   test('starts a session that works', async () => {

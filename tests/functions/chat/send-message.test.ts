@@ -2,9 +2,8 @@ import { profileCollection } from '@crosspaws/domain/account/profile';
 import { MAX_MESSAGE_LENGTH, sendMessageContract } from '@crosspaws/domain/chat/message';
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { getPairId } from '@crosspaws/domain/core/fields';
-import { notificationCollection } from '@crosspaws/domain/notifications/notification';
 import { sendMessage } from '@crosspaws/functions/chat/send-message';
-import { getCollection, listData } from '@crosspaws/functions/core/firestore';
+import { getCollection } from '@crosspaws/functions/core/firestore';
 import { getAdminDb } from '../../support/admin';
 import { uploadTestPhoto } from '../../support/dev-server';
 import {
@@ -14,10 +13,10 @@ import {
   sendText,
   writeWalkChat,
 } from '../../support/fixtures/chat';
+import { listNotifications } from '../../support/fixtures/notifications';
 import { createId } from '../../support/ids';
 import { createBlock, createOwner, type TestOwner } from '../../support/owners';
 import { createCallerContext } from '../../support/server-context';
-import { waitUntil } from '../../support/wait-until';
 
 let ana: TestOwner;
 let bruno: TestOwner;
@@ -25,15 +24,6 @@ let conversationId: string;
 
 function buildInput(overrides?: Partial<InputOf<typeof sendMessageContract>>) {
   return { id: createId(), conversationId, text: 'Hello', photoUrl: null, ...overrides };
-}
-
-function waitForNotification(recipient: TestOwner, expected: object) {
-  const query = getCollection(getAdminDb(), notificationCollection).where(
-    'recipientId',
-    '==',
-    recipient.uid,
-  );
-  return waitUntil(async () => expect(listData(await query.get())).toMatchObject([expected]));
 }
 
 beforeEach(async () => {
@@ -96,11 +86,14 @@ describe('sendMessage in a direct conversation', () => {
   it('notifies the recipient', async () => {
     await sendText(ana, conversationId, 'Hello');
 
-    await waitForNotification(bruno, {
-      type: 'direct-message',
-      params: { text: 'Hello' },
-      target: { type: 'conversation', id: conversationId },
-    });
+    expect(await listNotifications(conversationId)).toMatchObject([
+      {
+        recipientId: bruno.uid,
+        type: 'direct-message',
+        params: { text: 'Hello' },
+        target: { type: 'conversation' },
+      },
+    ]);
   });
 
   it.each([
@@ -150,9 +143,13 @@ describe('sendMessage in a direct conversation', () => {
 
 describe("sendMessage in a walk's chat", () => {
   it('notifies the other members with the place name', async () => {
-    await sendPhoto(ana, await writeWalkChat([ana, bruno]));
+    const chatId = await writeWalkChat([ana, bruno]);
 
-    await waitForNotification(bruno, { type: 'group-photo', params: { placeName: 'Parque Rodó' } });
+    await sendPhoto(ana, chatId);
+
+    expect(await listNotifications(chatId)).toMatchObject([
+      { recipientId: bruno.uid, type: 'group-photo', params: { placeName: 'Parque Rodó' } },
+    ]);
   });
 
   it('rejects a member who left', async () => {

@@ -16,12 +16,12 @@ import { getCircleRef } from '@crosspaws/functions/circles/circle-queries';
 import { collection, onSnapshot, query, where } from 'firebase/firestore';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { changeMembership, createCircle } from '../../support/fixtures/circles';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createComment, createPost } from '../../support/fixtures/posts';
 import { requestSitter } from '../../support/fixtures/sit-requests';
 import { createBlock, createOwner, type TestOwner } from '../../support/owners';
 import { addTeardown } from '../../support/teardown';
 import { waitUntil } from '../../support/wait-until';
-import { listNotifiedUids } from '../gatherings/notified-uids';
 
 let admin: TestOwner;
 let member: TestOwner;

@@ -2,11 +2,11 @@ import { circleCollection } from '@crosspaws/domain/circles/circle';
 import { getMembershipRef } from '@crosspaws/functions/circles/circle-queries';
 import { circlesUserData } from '@crosspaws/functions/circles/user-data';
 import { getAdminDb, readDocument } from '../../support/admin';
+import { dumpCollections } from '../../support/collection-dump';
 import { changeMembership, createCircle, createCirclesData } from '../../support/fixtures/circles';
 import { createPost } from '../../support/fixtures/posts';
 import { createOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
-import { serializeCollections } from './serialize-collections';
 
 async function createOwnerWithCircles() {
   const owner = await createOwner();
@@ -28,7 +28,7 @@ it('leaves a deleted uid in no circle record', async () => {
 
   await circlesUserData.deleteData(createTestContext(), owner.uid);
 
-  expect(await serializeCollections('circles', 'circleMemberships')).not.toContain(owner.uid);
+  expect(await dumpCollections(['circles', 'circleMemberships'])).not.toContain(owner.uid);
 });
 
 it("transfers a deleted admin's circle to the member who was approved first", async () => {
@@ -59,9 +59,7 @@ it('removes a circle that has only a requester left, with its content', async ()
 
   await circlesUserData.deleteData(createTestContext(), admin.uid);
 
-  expect(await serializeCollections('circles', 'circleMemberships', 'posts')).not.toContain(
-    circleId,
-  );
+  expect(await dumpCollections(['circles', 'circleMemberships', 'posts'])).not.toContain(circleId);
 });
 
 it('resumes a removal that was interrupted after the memberships', async () => {

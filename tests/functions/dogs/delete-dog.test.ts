@@ -7,7 +7,8 @@ import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-w
 import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import { syncDog } from '@crosspaws/functions/dogs/sync-dog';
 import { vaccinationReminderCollection } from '@crosspaws/functions/health/vaccination-reminders';
-import { readDocument } from '../../support/admin';
+import { getWalkRef } from '@crosspaws/functions/planned-walks/walk-documents';
+import { getAdminDb, readDocument } from '../../support/admin';
 import { buildDog } from '../../support/documents';
 import { createDogsData } from '../../support/fixtures/dogs';
 import { createPhoto } from '../../support/fixtures/gallery';
@@ -129,6 +130,17 @@ describe('syncDog after a deletion', () => {
     await syncDog(createTestContext(), change);
 
     expect(await readDocument(photoCollection, otherPhoto.id)).toEqual(otherPhoto);
+  });
+
+  it("removes the dog from a walk when another user has reused the dog's id", async () => {
+    const { change } = await prepareDeletion();
+    const { id: walkId } = await createPlannedWalk(owner);
+    await getWalkRef(getAdminDb(), walkId).update({ dogIds: [change.id] });
+    await createDog({ uid: createId() }, { id: change.id });
+
+    await syncDog(createTestContext(), change);
+
+    expect(await readDocument(plannedWalkCollection, walkId)).toMatchObject({ dogIds: [] });
   });
 
   it("finishes when another user has reused the dog's id", async () => {

@@ -3,8 +3,9 @@ import { eventCollection, setEventAttendanceContract } from '@crosspaws/domain/e
 import { setBlockContract } from '@crosspaws/domain/moderation/block';
 import { readDocument } from '../../support/admin';
 import { createEvent, joinEvent } from '../../support/fixtures/events';
+import { blockOwner } from '../../support/fixtures/moderation';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createBlock, createOwner, type TestOwner } from '../../support/owners';
-import { listNotifiedUids } from '../gatherings/notified-uids';
 
 let host: TestOwner;
 let guest: TestOwner;
@@ -85,6 +86,14 @@ it('frees the seat of an attendee who blocks the host', async () => {
     status: 'open',
     attendeeIds: [],
   });
+});
+
+it('keeps no attendee whose join raced a block', async () => {
+  const event = await createEvent(host);
+
+  await Promise.allSettled([joinEvent(guest, event.id), blockOwner(host, guest)]);
+
+  expect(await readDocument(eventCollection, event.id)).toMatchObject({ attendeeIds: [] });
 });
 
 it('does not let the host leave', async () => {

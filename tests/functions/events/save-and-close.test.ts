@@ -7,9 +7,9 @@ import {
 import { closeEndedEvents } from '@crosspaws/functions/events/close-event';
 import { readDocument } from '../../support/admin';
 import { createEvent, joinEvent } from '../../support/fixtures/events';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createOwner, type TestOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
-import { listNotifiedUids } from '../gatherings/notified-uids';
 
 let host: TestOwner;
 let guest: TestOwner;

@@ -3,9 +3,9 @@ import { getCollection, listData } from '@crosspaws/functions/core/firestore';
 import { eventsUserData } from '@crosspaws/functions/events/user-data';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { createEventsData } from '../../support/fixtures/events';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
-import { listNotifiedUids } from '../gatherings/notified-uids';
 
 async function createOwnerWithEvents() {
   const [owner, otherOwner] = await Promise.all([createOwner(), createOwner()]);

@@ -8,10 +8,10 @@ import {
 import { readDocument, writeDocument } from '../../support/admin';
 import { buildProfile, buildSettings } from '../../support/documents';
 import { createVaccination } from '../../support/fixtures/health';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createId } from '../../support/ids';
 import { createDog } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
-import { listNotifiedUids } from '../gatherings/notified-uids';
 
 /** In the past, but recent enough that no reminder has expired from the inbox. */
 const DUE_AT = toUtcDate(Date.now() - 3 * DAY_MS);

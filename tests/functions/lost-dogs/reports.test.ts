@@ -19,7 +19,7 @@ import {
   createSighting,
   prepareReportInput,
 } from '../../support/fixtures/lost-dogs';
-import { listInboxRecords, waitForInboxRecords } from '../../support/inbox-records';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createDog, createOwner, type TestOwner } from '../../support/owners';
 import { createCallerContext, createTestContext } from '../../support/server-context';
 
@@ -39,6 +39,7 @@ afterEach(() => jest.restoreAllMocks());
 describe('the audience of a report that is sent twice', () => {
   let nearOwner: TestOwner;
   let farOwner: TestOwner;
+  let notifiedUids: string[];
 
   beforeAll(async () => {
     const poster = await createOwner();
@@ -47,15 +48,15 @@ describe('the audience of a report that is sent twice', () => {
     const input = await prepareReportInput(poster);
     await poster.call(saveLostReportContract, input);
     await poster.call(saveLostReportContract, input);
-    await waitForInboxRecords(nearOwner, 'lost-dog-nearby');
+    notifiedUids = await listNotifiedUids(input.id, 'lost-dog-nearby');
   });
 
-  it('includes an owner who lives 4.9 km away once', async () => {
-    expect(await listInboxRecords(nearOwner, 'lost-dog-nearby')).toHaveLength(1);
+  it('includes an owner who lives 4.9 km away once', () => {
+    expect(notifiedUids.filter((uid) => uid === nearOwner.uid)).toHaveLength(1);
   });
 
-  it('excludes an owner who lives 7 km away', async () => {
-    expect(await listInboxRecords(farOwner, 'lost-dog-nearby')).toEqual([]);
+  it('excludes an owner who lives 7 km away', () => {
+    expect(notifiedUids).not.toContain(farOwner.uid);
   });
 });
 
@@ -179,7 +180,7 @@ describe('markReunited', () => {
 
     await owner.call(markReunitedContract, { reportId: report.id });
 
-    expect(await waitForInboxRecords(reporter, 'lost-dog-reunited')).toHaveLength(1);
+    expect(await listNotifiedUids(report.id, 'lost-dog-reunited')).toEqual([reporter.uid]);
   });
 
   it('changes nothing on a retry', async () => {

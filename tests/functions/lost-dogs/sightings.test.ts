@@ -15,9 +15,8 @@ import {
   createSighting,
   type ReportInput,
 } from '../../support/fixtures/lost-dogs';
-import { listInboxRecords } from '../../support/inbox-records';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createBlock, createOwner, type TestOwner } from '../../support/owners';
-import { waitUntil } from '../../support/wait-until';
 
 let owner: TestOwner;
 let reporter: TestOwner;
@@ -33,9 +32,7 @@ describe('reportSighting', () => {
     await createSighting(reporter, report);
     await createSighting(reporter, report);
 
-    await waitUntil(async () => {
-      expect(await listInboxRecords(owner, 'lost-dog-sighting')).toHaveLength(2);
-    });
+    expect(await listNotifiedUids(report.id, 'lost-dog-sighting')).toEqual([owner.uid, owner.uid]);
   });
 
   it('publishes no field that identifies the reporter', async () => {

@@ -6,6 +6,7 @@ import {
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { getWalkRef } from '@crosspaws/functions/planned-walks/walk-documents';
 import { getAdminDb } from '../../support/admin';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import {
   createPlannedWalk,
   inviteFriend,
@@ -13,7 +14,6 @@ import {
 } from '../../support/fixtures/planned-walks';
 import { createId } from '../../support/ids';
 import { createBlock, createFriendship, createOwner, type TestOwner } from '../../support/owners';
-import { listNotifiedUids } from '../gatherings/notified-uids';
 import { listWalkRoles } from './walk-access';
 
 let host: TestOwner;

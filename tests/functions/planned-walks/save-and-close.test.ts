@@ -6,10 +6,10 @@ import {
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { closeEndedWalks } from '@crosspaws/functions/planned-walks/close-walk';
 import { readDocument } from '../../support/admin';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createPlannedWalk, joinPlannedWalk } from '../../support/fixtures/planned-walks';
 import { createDog, createFriendship, createOwner, type TestOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
-import { listNotifiedUids } from '../gatherings/notified-uids';
 
 let host: TestOwner;
 let nearbyFriend: TestOwner;

@@ -5,10 +5,10 @@ import { getCollection, listData } from '@crosspaws/functions/core/firestore';
 import { syncPlannedWalksDog } from '@crosspaws/functions/planned-walks/dog-references';
 import { plannedWalksUserData } from '@crosspaws/functions/planned-walks/user-data';
 import { getAdminDb, readDocument } from '../../support/admin';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createPlannedWalk, createPlannedWalksData } from '../../support/fixtures/planned-walks';
 import { createDog, createOwner, type TestOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
-import { listNotifiedUids } from '../gatherings/notified-uids';
 
 let owner: TestOwner;
 let otherOwner: TestOwner;

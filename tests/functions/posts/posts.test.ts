@@ -8,8 +8,10 @@ import { requireHome } from '@crosspaws/functions/account/account-queries';
 import { readEvidence } from '@crosspaws/functions/moderation/read-evidence';
 import { postsUserData } from '@crosspaws/functions/posts/user-data';
 import { getAdminDb, readDocument } from '../../support/admin';
+import { dumpCollections } from '../../support/collection-dump';
 import { uploadTestPhoto } from '../../support/dev-server';
 import { changeMembership, createCircle } from '../../support/fixtures/circles';
+import { listNotifiedUids, waitForFanOuts } from '../../support/fixtures/notifications';
 import {
   buildPostInput,
   createComment,
@@ -18,8 +20,6 @@ import {
 } from '../../support/fixtures/posts';
 import { createBlock, createOwner, type TestOwner } from '../../support/owners';
 import { createCallerContext, createTestContext } from '../../support/server-context';
-import { serializeCollections } from '../circles/serialize-collections';
-import { listNotifiedUids } from '../gatherings/notified-uids';
 
 let author: TestOwner;
 let reader: TestOwner;
@@ -113,7 +113,7 @@ describe('a post', () => {
 
     await author.call(deletePostContract, { postId });
 
-    expect(await serializeCollections('posts', 'comments')).not.toContain(postId);
+    expect(await dumpCollections(['posts', 'comments'])).not.toContain(postId);
   });
 
   it("is not copied into a non-member's abuse report", async () => {
@@ -176,6 +176,14 @@ describe('a comment', () => {
     expect(await readDocument(postCollection, postId)).toMatchObject({ commentCount: 0 });
   });
 
+  it("leaves the inbox of the post's author when deleted", async () => {
+    await waitForFanOuts(postId);
+
+    await reader.call(deleteCommentContract, { commentId: comment.id });
+
+    expect(await listNotifiedUids(postId, 'comment')).toEqual([]);
+  });
+
   it('is rejected from a blocked user', async () => {
     const blockedOwner = await createOwner();
     await createBlock(author, blockedOwner);
@@ -219,7 +227,7 @@ describe('postsUserData', () => {
   it('leaves a deleted uid in no document', async () => {
     await postsUserData.deleteData(createTestContext(), owner.uid);
 
-    expect(await serializeCollections('posts', 'comments')).not.toContain(owner.uid);
+    expect(await dumpCollections(['posts', 'comments'])).not.toContain(owner.uid);
   });
 
   it("corrects commentCount on other users' posts", async () => {

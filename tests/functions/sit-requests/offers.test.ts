@@ -14,10 +14,10 @@ import { setBlock } from '@crosspaws/functions/moderation/set-block';
 import { querySitOffers } from '@crosspaws/functions/sit-requests/sit-queries';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { createCircle } from '../../support/fixtures/circles';
+import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { acceptSitter, offerSitting, requestSitter } from '../../support/fixtures/sit-requests';
 import { createBlock, createOwner, type TestOwner } from '../../support/owners';
 import { createCallerContext } from '../../support/server-context';
-import { listNotifiedUids } from '../gatherings/notified-uids';
 
 let owner: TestOwner;
 let helper: TestOwner;

@@ -1,15 +1,16 @@
 import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import { DAY_MS } from '@crosspaws/domain/core/time';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
 import {
   createSitRequestContract,
   sitRequestCollection,
 } from '@crosspaws/domain/sit-requests/sit-request';
-import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { requireHome } from '@crosspaws/functions/account/account-queries';
 import { closePastSitRequests } from '@crosspaws/functions/sit-requests/close-sit-request';
 import { syncSitRequestsDog } from '@crosspaws/functions/sit-requests/dog-references';
 import { sitRequestsUserData } from '@crosspaws/functions/sit-requests/user-data';
 import { getAdminDb, readDocument } from '../../support/admin';
+import { dumpCollections } from '../../support/collection-dump';
 import { createCircle } from '../../support/fixtures/circles';
 import {
   buildSitRequestInput,
@@ -18,7 +19,6 @@ import {
 } from '../../support/fixtures/sit-requests';
 import { createDog, createOwner, type TestOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
-import { serializeCollections } from '../circles/serialize-collections';
 
 let owner: TestOwner;
 
@@ -116,5 +116,5 @@ it('leaves a deleted uid in no sitting record', async () => {
 
   await sitRequestsUserData.deleteData(createTestContext(), owner.uid);
 
-  expect(await serializeCollections('sitRequests', 'sitOffers')).not.toContain(owner.uid);
+  expect(await dumpCollections(['sitRequests', 'sitOffers'])).not.toContain(owner.uid);
 });

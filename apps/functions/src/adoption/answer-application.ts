@@ -10,7 +10,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { writeDirectConversation } from '../chat/conversation-writes';
 import type { CallerContext } from '../core/context';
 import { listData, requireData } from '../core/firestore';
-import { assertNotBlocked } from '../moderation/block-queries';
+import { assertCanContact } from '../moderation/contact-rules';
 import {
   getApplicationRef,
   getListingRef,
@@ -64,7 +64,7 @@ export async function answerApplication(
 
     if (status === 'accepted') {
       if (listing.status === 'pending') throw new CallableError('listing-closed');
-      await assertNotBlocked(context, applicantId, transaction);
+      await assertCanContact(context, transaction, applicantId);
       transaction.update(listingRef, { status: 'pending' });
       writeDirectConversation(context, transaction, uid, applicantId);
     } else if (application.status === 'accepted') {

@@ -6,7 +6,7 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { CallerContext } from '../core/context';
 import { requireData } from '../core/firestore';
-import { assertNotBlocked } from '../moderation/block-queries';
+import { assertCanContact } from '../moderation/contact-rules';
 import { getApplicationRef, getListingRef } from './adoption-queries';
 import { queueListingNotification } from './listing-notification';
 
@@ -25,7 +25,7 @@ export async function submitApplication(
     if (savedApplication) throw new CallableError('already-applied');
     if (listing.listerId === uid) throw new CallableError('own-listing');
     if (listing.status !== 'available') throw new CallableError('listing-closed');
-    await assertNotBlocked(context, listing.listerId, transaction);
+    await assertCanContact(context, transaction, listing.listerId);
 
     transaction.create(applicationRef, application);
     queueListingNotification(context, transaction, {

@@ -4,6 +4,7 @@ import { CallableError } from '@crosspaws/domain/core/errors';
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import type { ServerContext } from '../core/context';
 import { revokeSessions } from '../core/session-revocation';
+import { removeAllPushTokens } from '../notifications/push-tokens';
 
 /** Whoever registered an unverified address may not be its owner, so they lose their access. */
 async function revokeUnverifiedAccess(context: ServerContext, uid: string): Promise<void> {
@@ -12,6 +13,8 @@ async function revokeUnverifiedAccess(context: ServerContext, uid: string): Prom
   // Sign-in times are whole seconds: the old sessions and the new one must not share a second.
   await setTimeout(SECOND_MS);
   await revokeSessions({ ...context, now: Date.now() }, uid);
+  // A push needs no session, and it quotes chat messages.
+  await removeAllPushTokens(context.db, uid);
   await context.auth.updateUser(uid, { emailVerified: true });
 }
 

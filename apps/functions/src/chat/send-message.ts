@@ -17,7 +17,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 import { assertOwnMedia } from '../media/media-ownership';
-import { assertNotBlocked, fetchBlockedUids } from '../moderation/block-queries';
+import { fetchBlockedUids } from '../moderation/block-queries';
+import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 import { getConversationRef, getMessageRef } from './chat-queries';
 import { getNotificationContent } from './message-notification';
@@ -34,13 +35,12 @@ async function readDirectTarget(
   otherUid: string,
 ): Promise<MessageTarget> {
   const { db, uid, now } = context;
-  const profiles = getCollection(db, profileCollection);
-  const [snapshot, profileSnapshots] = await Promise.all([
+  const [snapshot, otherProfile] = await Promise.all([
     transaction.get(getConversationRef(db, getPairId(uid, otherUid))),
-    transaction.getAll(profiles.doc(uid), profiles.doc(otherUid)),
-    assertNotBlocked(context, otherUid, transaction),
+    transaction.get(getCollection(db, profileCollection).doc(otherUid)),
+    assertCanContact(context, transaction, otherUid),
   ]);
-  if (!profileSnapshots.every((profile) => profile.exists)) throw new CallableError('not-found');
+  if (!otherProfile.exists) throw new CallableError('not-found');
   const conversation = snapshot.data() ?? buildDirectConversation(uid, otherUid, now);
   return { conversation, recipientIds: [otherUid] };
 }

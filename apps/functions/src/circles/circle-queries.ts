@@ -35,8 +35,8 @@ export async function isInAudience(
 /** Throws `not-a-member`. No removal can commit between the check and the transaction's writes. */
 export async function assertInAudience(
   context: UserContext,
-  circleId: string | null,
   transaction: Transaction,
+  circleId: string | null,
 ): Promise<void> {
   if (!(await isInAudience(context, circleId, transaction)))
     throw new CallableError('not-a-member');

@@ -7,7 +7,7 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { CallerContext } from '../core/context';
 import { requireData } from '../core/firestore';
-import { assertNotBlocked } from '../moderation/block-queries';
+import { assertCanContact } from '../moderation/contact-rules';
 import { removeSitRecords } from '../sit-requests/remove-sit-records';
 import { getCircleRef, getMembershipRef } from './circle-queries';
 import { queueCircleNotification, writeMembershipDeletion } from './circle-writes';
@@ -32,7 +32,7 @@ async function requestMembership(
     const circle = requireData(await transaction.get(getCircleRef(db, circleId)));
     if ((await transaction.get(membershipRef)).exists) return;
     assertJoinable(circle);
-    await assertNotBlocked(context, circle.adminId, transaction);
+    await assertCanContact(context, transaction, circle.adminId);
 
     transaction.create(membershipRef, buildMembership(circleId, uid, 'pending', now));
     queueCircleNotification(context, transaction, {
@@ -58,7 +58,7 @@ async function approveMembership(
     const membership = requireData(await transaction.get(membershipRef));
     if (membership.status === 'member') return;
     assertJoinable(circle);
-    await assertNotBlocked(context, userId, transaction);
+    await assertCanContact(context, transaction, userId);
 
     transaction.update(membershipRef, { status: 'member', statusChangedAt: now });
     transaction.update(circleRef, { memberCount: circle.memberCount + 1 });

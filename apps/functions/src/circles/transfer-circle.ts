@@ -3,7 +3,7 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { CallerContext } from '../core/context';
 import { requireData } from '../core/firestore';
-import { assertNotBlocked } from '../moderation/block-queries';
+import { assertCanContact } from '../moderation/contact-rules';
 import { assertInAudience, getCircleRef } from './circle-queries';
 import { queueCircleNotification } from './circle-writes';
 
@@ -18,8 +18,8 @@ export async function transferCircle(
     const circle = requireData(await transaction.get(circleRef));
     if (circle.adminId === adminId) return;
     if (circle.adminId !== uid) throw new CallableError('forbidden');
-    await assertInAudience({ db, uid: adminId }, circleId, transaction);
-    await assertNotBlocked(context, adminId, transaction);
+    await assertInAudience({ db, uid: adminId }, transaction, circleId);
+    await assertCanContact(context, transaction, adminId);
 
     transaction.update(circleRef, { adminId });
     queueCircleNotification(context, transaction, {

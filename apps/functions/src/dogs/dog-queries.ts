@@ -1,12 +1,32 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { dogCollection, type Dog } from '@crosspaws/domain/dogs/dog';
+import type { DogRecord } from '@crosspaws/domain/dogs/dog-record';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
 
-/** Throws `dog-not-found` unless the dog exists and belongs to the caller. */
-export async function requireOwnDog({ db, uid }: CallerContext, dogId: string): Promise<Dog> {
-  const snapshot = await getCollection(db, dogCollection).doc(dogId).get();
+/** `dogId` alone is ambiguous, because another user can reuse the id of a deleted dog. */
+export type DogKey = Pick<DogRecord, 'ownerId' | 'dogId'>;
+
+/** Undefined when the dog is absent or belongs to another user. */
+export async function readDog(
+  db: Firestore,
+  { ownerId, dogId }: DogKey,
+  transaction?: Transaction,
+): Promise<Dog | undefined> {
+  const dogRef = getCollection(db, dogCollection).doc(dogId);
+  const snapshot = await (transaction ? transaction.get(dogRef) : dogRef.get());
   const dog = snapshot.data();
-  if (dog?.ownerId !== uid) throw new CallableError('dog-not-found');
+  return dog?.ownerId === ownerId ? dog : undefined;
+}
+
+/** Throws `dog-not-found`. No deletion can commit between the check and the transaction's writes. */
+export async function requireOwnDog(
+  { db, uid }: CallerContext,
+  transaction: Transaction,
+  dogId: string,
+): Promise<Dog> {
+  const dog = await readDog(db, { ownerId: uid, dogId }, transaction);
+  if (!dog) throw new CallableError('dog-not-found');
   return dog;
 }

@@ -4,12 +4,13 @@ import { healthRecordCollection } from '@crosspaws/domain/health/health-record';
 import { vaccinationCollection } from '@crosspaws/domain/health/vaccination';
 import type { DocumentChange } from '../core/background';
 import type { ServerContext } from '../core/context';
-import { deleteMatches, getCollection } from '../core/firestore';
+import { deleteMatches } from '../core/firestore';
 import { vaccinationReminderCollection } from '../health/vaccination-reminders';
 import { syncLostDogsDog } from '../lost-dogs/dog-references';
 import { syncPlannedWalksDog } from '../planned-walks/dog-references';
 import { refreshPresenceDogs } from '../presence/refresh-presence';
 import { syncSitRequestsDog } from '../sit-requests/dog-references';
+import { readDog } from './dog-queries';
 import { deleteMatchesWithMedia, queryDogRecords, removeReplacedMedia } from './owned-documents';
 
 async function deleteOrphanedRecords(
@@ -18,10 +19,9 @@ async function deleteOrphanedRecords(
   dogId: string,
 ): Promise<void> {
   const { db } = context;
-  const currentDog = (await getCollection(db, dogCollection).doc(dogId).get()).data();
-  if (currentDog?.ownerId === ownerId) return;
-
   const dogKey = { ownerId, dogId };
+  if (await readDog(db, dogKey)) return;
+
   const photos = queryDogRecords(db, photoCollection, dogKey);
   const healthRecords = queryDogRecords(db, healthRecordCollection, dogKey);
   await deleteMatches(queryDogRecords(db, vaccinationCollection, dogKey));

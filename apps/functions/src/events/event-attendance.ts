@@ -3,11 +3,10 @@ import { CallableError } from '@crosspaws/domain/core/errors';
 import { getEventStatus, type setEventAttendanceContract } from '@crosspaws/domain/events/event';
 import { without } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
-import { requireProfile } from '../account/account-queries';
 import type { CallerContext, ServerContext } from '../core/context';
 import { requireData } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
-import { assertNotBlocked } from '../moderation/block-queries';
+import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 import {
   assertEventNotClosed,
@@ -28,7 +27,7 @@ async function joinEvent(
 
   assertEventNotClosed(event, now);
   if (getEventStatus(event, now) === 'full') throw new CallableError('event-full');
-  await Promise.all([assertNotBlocked(context, event.hostId), requireProfile(db, uid)]);
+  await assertCanContact(context, transaction, event.hostId);
 
   writeAttendees(context, transaction, event, [...event.attendeeIds, uid]);
   queueNotification(context, transaction, {

@@ -10,7 +10,7 @@ import {
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { requireProfile } from '../account/account-queries';
 import type { CallerContext } from '../core/context';
-import { assertNotBlocked } from '../moderation/block-queries';
+import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 import { countFriends, getFriendshipRef } from './friend-queries';
 import { refreshViewers } from './refresh-viewers';
@@ -37,8 +37,8 @@ async function createRequest(
   addresseeId: string,
 ): Promise<void> {
   const { db, uid, now } = context;
-  await Promise.all([requireProfile(db, uid), requireProfile(db, addresseeId)]);
-  await assertNotBlocked(context, addresseeId, transaction);
+  await requireProfile(db, addresseeId);
+  await assertCanContact(context, transaction, addresseeId);
   await assertBelowFriendLimit(db, transaction, uid);
 
   transaction.create(

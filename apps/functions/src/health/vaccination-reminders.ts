@@ -2,7 +2,6 @@ import { settingsCollection, type Settings } from '@crosspaws/domain/account/set
 import { defineCollection } from '@crosspaws/domain/core/collection';
 import { calendarDateSchema } from '@crosspaws/domain/core/fields';
 import { DAY_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
-import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import { dogRecordSchema } from '@crosspaws/domain/dogs/dog-record';
 import {
   getDueStatus,
@@ -19,6 +18,7 @@ import {
   iteratePages,
   listData,
 } from '../core/firestore';
+import { readDog } from '../dogs/dog-queries';
 import { queryDogRecords } from '../dogs/owned-documents';
 import { queueNotification } from '../notifications/queue-notification';
 
@@ -76,10 +76,10 @@ function queueReminder(context: ServerContext, dose: DatedDose): Promise<void> {
   const { id, ownerId, dogId, vaccine, dueAt } = dose;
   const causeId = getCauseId(dose);
   return db.runTransaction(async (transaction) => {
-    const dog = (await transaction.get(getCollection(db, dogCollection).doc(dogId))).data();
+    const dog = await readDog(db, dose, transaction);
     const doses = listData(await transaction.get(queryDogRecords(db, vaccinationCollection, dose)));
     const isCurrent = partitionDoses(doses).currentDoses.map(getCauseId).includes(causeId);
-    if (dog?.ownerId !== ownerId || !isCurrent) return;
+    if (!dog || !isCurrent) return;
 
     const reminderRef = getCollection(db, vaccinationReminderCollection).doc(id);
     transaction.set(reminderRef, { id, ownerId, dogId, dueAt, createdAt: now });

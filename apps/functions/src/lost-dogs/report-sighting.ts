@@ -4,7 +4,7 @@ import { buildSighting, type reportSightingContract } from '@crosspaws/domain/lo
 import type { CallerContext } from '../core/context';
 import { requireData } from '../core/firestore';
 import { assertOwnMedia } from '../media/media-ownership';
-import { assertNotBlocked } from '../moderation/block-queries';
+import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 import { getLostReportRef, getSightingRef, getSightingReporterRef } from './lost-dog-queries';
 import { requirePastTime } from './past-time';
@@ -26,7 +26,7 @@ export async function reportSighting(
     if (savedReporter) throw new CallableError('forbidden');
     const report = requireData(await transaction.get(reportRef));
     if (report.status === 'reunited') throw new CallableError('already-reunited');
-    await assertNotBlocked(context, report.ownerId);
+    await assertCanContact(context, transaction, report.ownerId);
 
     const { sighting, reporter } = buildSighting({ ...input, seenAt }, report, uid);
     transaction.create(getSightingRef(db, input.id), { ...sighting, placeName });

@@ -13,6 +13,7 @@ import { isEqual } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
 import { requireOwnDog } from '../dogs/dog-queries';
+import { assertHasProfile } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 import { getLostReportRef, getOpenReportLockRef } from './lost-dog-queries';
 import { requirePastTime } from './past-time';
@@ -37,7 +38,8 @@ async function createReport(
   input: ReportInput,
 ): Promise<void> {
   const { db, uid, now } = context;
-  const dog = await requireOwnDog(context, input.dogId);
+  await assertHasProfile(context, transaction);
+  const dog = await requireOwnDog(context, transaction, input.dogId);
   const lock = await transaction.get(getOpenReportLockRef(db, dog.id));
   if (lock.exists) throw new CallableError('already-reported-lost');
 

@@ -10,8 +10,7 @@ import { flatMapAsync } from 'es-toolkit';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { getCollection, hasGrpcStatus } from '../core/firestore';
-import { hashText } from '../core/hash';
-import { notificationJobCollection, type NotificationJob } from './notification-job';
+import { getRecordId, notificationJobCollection, type NotificationJob } from './notification-job';
 import {
   createDeliveryClaim,
   pushDeliveryCollection,
@@ -35,7 +34,7 @@ function createRecord(job: ResolvedJob, recipientId: string): NotificationRecord
   const { causeHash, actorId, actorName, content, target, createdAt } = job;
   const isInInbox = CATEGORY_BY_TYPE[content.type] !== 'chat';
   return {
-    id: hashText(`${causeHash}/${recipientId}`),
+    id: getRecordId(causeHash, recipientId),
     recipientId,
     actorId,
     actorName,

@@ -1,9 +1,13 @@
 import { defineCollection } from '@crosspaws/domain/core/collection';
 import { idSchema, timestampSchema } from '@crosspaws/domain/core/fields';
 import { pointSchema } from '@crosspaws/domain/geo/point';
-import { notificationContentSchema } from '@crosspaws/domain/notifications/content';
+import {
+  notificationContentSchema,
+  type NotificationType,
+} from '@crosspaws/domain/notifications/content';
 import { notificationTargetSchema } from '@crosspaws/domain/notifications/notification';
 import { z } from 'zod';
+import { hashText } from '../core/hash';
 
 /** Owners whose home area or current Presence is in range of `center`. */
 const nearbyAudienceSchema = z.object({
@@ -37,6 +41,15 @@ export const notificationJobCollection = defineCollection(
   'notificationJobs',
   notificationJobSchema,
 );
+
+export function hashCause(type: NotificationType, causeId: string): string {
+  return hashText(`${type}/${causeId}`);
+}
+
+/** Deterministic, so that a recipient has at most one record per cause. */
+export function getRecordId(causeHash: string, recipientId: string): string {
+  return hashText(`${causeHash}/${recipientId}`);
+}
 
 /** False when the job's audience is a list that holds nobody but the actor. */
 export function hasPossibleRecipients({

@@ -10,7 +10,7 @@ import { chunk, flatMapAsync } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import type { CallerContext } from '../core/context';
-import { getCollection, listData } from '../core/firestore';
+import { deleteMatches, getCollection, listData } from '../core/firestore';
 import { hashText } from '../core/hash';
 
 const MAX_DEVICE_COUNT = 10;
@@ -57,6 +57,10 @@ export async function removePushToken(
     const token = await transaction.get(tokenRef);
     if (token.data()?.ownerId === uid) transaction.delete(tokenRef);
   });
+}
+
+export function removeAllPushTokens(db: Firestore, ownerId: string): Promise<void> {
+  return deleteMatches(getCollection(db, pushTokenCollection).where('ownerId', '==', ownerId));
 }
 
 export function listPushTokens(db: Firestore, ownerIds: string[]): Promise<StoredPushToken[]> {

@@ -3,8 +3,8 @@ import type { NotificationTarget } from '@crosspaws/domain/notifications/notific
 import type { DocumentReference } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { getCollection } from '../core/firestore';
-import { hashText } from '../core/hash';
 import {
+  hashCause,
   hasPossibleRecipients,
   notificationJobCollection,
   type Audience,
@@ -37,7 +37,7 @@ export function queueNotification(
   // Parsing strips undeclared fields, so a whole document passed as `params` reaches no recipient.
   const job = notificationJobCollection.schema.parse({
     id: jobRef.id,
-    causeHash: hashText(`${content.type}/${causeId}`),
+    causeHash: hashCause(content.type, causeId),
     actorId,
     content,
     target,

@@ -4,7 +4,7 @@ import { deleteMatches, getCollection, listData } from '../core/firestore';
 import type { UserDataHandler } from '../core/user-data';
 import { hasPossibleRecipients, notificationJobCollection } from './notification-job';
 import { pushDeliveryCollection } from './push-delivery';
-import { listPushTokens, pushTokenCollection } from './push-tokens';
+import { listPushTokens, pushTokenCollection, removeAllPushTokens } from './push-tokens';
 
 /** A job left with no recipient is deleted, because a direct conversation's id contains `uid`. */
 async function removeFromAudiences(db: Firestore, uid: string): Promise<void> {
@@ -48,7 +48,7 @@ export const notificationUserData: UserDataHandler = {
     // Jobs go first: a job creates records and deliveries.
     await deleteMatches(getCollection(db, notificationJobCollection).where('actorId', '==', uid));
     await removeFromAudiences(db, uid);
-    await deleteMatches(getCollection(db, pushTokenCollection).where('ownerId', '==', uid));
+    await removeAllPushTokens(db, uid);
     await deleteMatches(getCollection(db, pushDeliveryCollection).where(involvesUser));
     await deleteMatches(getCollection(db, notificationCollection).where(involvesUser));
   },

@@ -1,8 +1,7 @@
-import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import { without } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
+import { readDog } from '../dogs/dog-queries';
 import { getWalkRef, queryHostedWalks } from './walk-documents';
 
 /** Walks hold only dog ids, so only a deletion affects them. The walk itself still takes place. */
@@ -11,8 +10,7 @@ export async function syncPlannedWalksDog(
   ownerId: string,
   dogId: string,
 ): Promise<void> {
-  const { exists } = await getCollection(db, dogCollection).doc(dogId).get();
-  if (exists) return;
+  if (await readDog(db, { ownerId, dogId })) return;
 
   const walksWithDog = queryHostedWalks(db, ownerId).where('dogIds', 'array-contains', dogId);
   await updateMatches(walksWithDog, (transaction, walk) => {

@@ -77,7 +77,7 @@ export async function savePlannedWalk(
 
     if (savedWalk) assertWalkPlanned(savedWalk, now);
     await assertPublishable(context, walk, savedWalk);
-    await Promise.all(walk.dogIds.map((dogId) => requireOwnDog(context, dogId)));
+    await Promise.all(walk.dogIds.map((dogId) => requireOwnDog(context, transaction, dogId)));
 
     writeWalk(context, transaction, walk);
     if (savedWalk) notifyOfEdit(context, transaction, savedWalk, walk);

@@ -7,12 +7,11 @@ import {
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { without } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
-import { requireProfile } from '../account/account-queries';
 import type { CallerContext } from '../core/context';
 import { requireData } from '../core/firestore';
 import { listFriendIds } from '../friends/friend-queries';
 import { assertHost } from '../gatherings/gathering-rules';
-import { assertNotBlocked } from '../moderation/block-queries';
+import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 import { assertWalkPlanned, describeWalk, getWalkRef, writeWalk } from './walk-documents';
 import { applyVisibility } from './walk-viewers';
@@ -29,7 +28,7 @@ async function joinWalk(
   const friendIds = await listFriendIds(db, transaction, walk.hostId);
   const isViewer = applyVisibility(walk, friendIds).viewerIds.includes(uid);
   if (walk.visibility !== 'public' && !isViewer) throw new CallableError('not-found');
-  await Promise.all([assertNotBlocked(context, walk.hostId), requireProfile(db, uid)]);
+  await assertCanContact(context, transaction, walk.hostId);
   assertWalkPlanned(walk, now);
   if (walk.participantIds.length >= MAX_WALK_PARTICIPANT_COUNT) {
     throw new CallableError('walk-full');

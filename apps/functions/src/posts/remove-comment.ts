@@ -2,9 +2,11 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { deleteCommentContract } from '@crosspaws/domain/posts/comment';
 import type { CallerContext, ServerContext } from '../core/context';
+import { withdrawNotification } from '../notifications/inbox';
 import { getCommentRef, getPostRef } from './post-queries';
 
-export async function removeComment({ db }: ServerContext, commentId: string): Promise<void> {
+export async function removeComment(context: ServerContext, commentId: string): Promise<void> {
+  const { db } = context;
   const commentRef = getCommentRef(db, commentId);
 
   await db.runTransaction(async (transaction) => {
@@ -13,7 +15,13 @@ export async function removeComment({ db }: ServerContext, commentId: string): P
     const postRef = getPostRef(db, comment.postId);
     const post = (await transaction.get(postRef)).data();
     transaction.delete(commentRef);
-    if (post) transaction.update(postRef, { commentCount: post.commentCount - 1 });
+    if (!post) return;
+    transaction.update(postRef, { commentCount: post.commentCount - 1 });
+    withdrawNotification(context, transaction, {
+      type: 'comment',
+      causeId: commentId,
+      recipientId: post.authorId,
+    });
   });
 }
 

@@ -4,7 +4,7 @@ import type { saveCommentContract } from '@crosspaws/domain/posts/comment';
 import { assertInAudience, isInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
 import { requireData } from '../core/firestore';
-import { assertNotBlocked } from '../moderation/block-queries';
+import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 import { getCommentRef, getPostRef } from './post-queries';
 
@@ -24,8 +24,8 @@ export async function saveComment(
       if (savedComment.text === text) return;
     }
     const post = requireData(await transaction.get(postRef));
-    await assertInAudience(context, post.circleId, transaction);
-    await assertNotBlocked(context, post.authorId, transaction);
+    await assertInAudience(context, transaction, post.circleId);
+    await assertCanContact(context, transaction, post.authorId);
     if (savedComment) {
       transaction.update(commentRef, { text, isEdited: true });
       return;

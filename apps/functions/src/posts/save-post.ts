@@ -20,7 +20,7 @@ export async function savePost(
   const previousPhotoUrl = await db.runTransaction(async (transaction) => {
     const savedPost = (await transaction.get(postRef)).data();
     if (!savedPost) {
-      await assertInAudience(context, input.circleId, transaction);
+      await assertInAudience(context, transaction, input.circleId);
       transaction.create(postRef, {
         ...input,
         ...location,
@@ -35,7 +35,7 @@ export async function savePost(
     if (savedPost.authorId !== uid) throw new CallableError('forbidden');
     if (savedPost.circleId !== input.circleId) throw new CallableError('invalid-input');
     if (isEqual({ ...savedPost, ...input }, savedPost)) return null;
-    await assertInAudience(context, input.circleId, transaction);
+    await assertInAudience(context, transaction, input.circleId);
     transaction.update(postRef, { ...input, isEdited: true });
     return savedPost.photoUrl;
   });

@@ -6,7 +6,7 @@ import { writeDirectConversation } from '../chat/conversation-writes';
 import { assertInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
 import { listData } from '../core/firestore';
-import { assertNotBlocked } from '../moderation/block-queries';
+import { assertCanContact } from '../moderation/contact-rules';
 import { queueSitNotification } from './sit-notification';
 import {
   getSitOfferRef,
@@ -29,8 +29,8 @@ export async function acceptSitOffer(
     if (!chosenOffer) throw new CallableError('not-found');
     if (chosenOffer.status === 'accepted') return;
     if (getSitStatus(request, now) !== 'open') throw new CallableError('request-closed');
-    await assertInAudience({ db, uid: helperId }, request.circleId, transaction);
-    await assertNotBlocked(context, helperId, transaction);
+    await assertInAudience({ db, uid: helperId }, transaction, request.circleId);
+    await assertCanContact(context, transaction, helperId);
 
     transaction.update(getSitRequestRef(db, requestId), { status: 'matched' });
     transaction.update(getSitOfferRef(db, chosenOffer.id), { status: 'accepted' });

@@ -35,8 +35,8 @@ export async function createSitRequest(
     const savedRequest = (await transaction.get(requestRef)).data();
     if (savedRequest?.ownerId === uid) return;
     if (savedRequest) throw new CallableError('forbidden');
-    await assertInAudience(context, details.circleId, transaction);
-    const dog = toDogSummary(await requireOwnDog(context, dogId));
+    await assertInAudience(context, transaction, details.circleId);
+    const dog = toDogSummary(await requireOwnDog(context, transaction, dogId));
     const endAt = await requireValidEndAt(context, details.toDate);
 
     transaction.create(requestRef, {

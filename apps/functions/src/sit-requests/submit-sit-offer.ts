@@ -8,7 +8,7 @@ import { getSitStatus } from '@crosspaws/domain/sit-requests/sit-request';
 import { assertInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
 import { requireData } from '../core/firestore';
-import { assertNotBlocked } from '../moderation/block-queries';
+import { assertCanContact } from '../moderation/contact-rules';
 import { queueSitNotification } from './sit-notification';
 import { getSitOfferRef, getSitRequestRef } from './sit-queries';
 
@@ -25,8 +25,8 @@ export async function submitSitOffer(
     const savedOffer = (await transaction.get(offerRef)).data();
     if (savedOffer?.message === message) return;
     if (request.ownerId === uid) throw new CallableError('own-request');
-    await assertInAudience(context, request.circleId, transaction);
-    await assertNotBlocked(context, request.ownerId, transaction);
+    await assertInAudience(context, transaction, request.circleId);
+    await assertCanContact(context, transaction, request.ownerId);
     if (getSitStatus(request, now) !== 'open') throw new CallableError('request-closed');
 
     transaction.set(offerRef, offer);
