@@ -1,15 +1,6 @@
-const functionsPackage = require('./apps/functions/package.json');
-const mobilePackage = require('./apps/mobile/package.json');
-
-// Tests and dev code must load the very copy of a library that the apps use, so the root package
-// does not declare a second version of it.
-const APP_DEPENDENCIES = Object.keys({
-  ...functionsPackage.dependencies,
-  ...mobilePackage.dependencies,
-});
-
 /** @type {import('knip').KnipConfig} */
 module.exports = {
+  // A prerequisite, not a dependency.
   ignoreBinaries: ['firebase'],
   ignoreExportsUsedInFile: { interface: true, type: true },
   workspaces: {
@@ -22,12 +13,18 @@ module.exports = {
         'benchmarks/*.bench.ts',
         '**/*.test.{ts,tsx}',
       ],
-      ignoreDependencies: [...APP_DEPENDENCIES, '@firebase/.+', 'babel-jest'],
+      // jest.config.js selects a build of these dependencies of `firebase` and `firebase-admin`.
+      ignoreDependencies: ['@firebase/(app|auth|firestore|functions|util)', 'uuid'],
     },
     'apps/functions': { entry: ['**/*.test.ts'], includeEntryExports: true },
     'apps/mobile': { entry: ['**/*.test.{ts,tsx}'] },
     'packages/*': { entry: ['**/*.test.ts'], includeEntryExports: true },
-    // Linked natively; no source file imports it.
-    'dev/phone': { ignoreDependencies: ['expo-dev-client'] },
+    'dev/phone': {
+      // It re-exports the app's configuration, whose plugins apps/mobile declares.
+      expo: false,
+      entry: ['app.config.ts'],
+      // Linked natively; no source file imports it.
+      ignoreDependencies: ['expo-dev-client'],
+    },
   },
 };
