@@ -80,7 +80,7 @@ runCommand(async () => {
   const stopBrowserMetro = startMetro('browser', addresses);
   const stopPhoneMetro = startMetro('phone', addresses);
   const backend = await Promise.race([startSeededBackend(addresses), stopSignal]);
-  // Whatever had started by then ends with this process.
+  // The child processes that have already started exit with this process.
   if (!backend) process.exit();
   const stopScheduledJobs = startScheduledJobs(addresses, console.log);
   const stopWalkers = startWalkers(backend);

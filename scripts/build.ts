@@ -6,10 +6,9 @@ import { z } from 'zod';
 import { getFunctionsBuildOptions, writeFunctionsManifest } from './build-functions';
 import { assertHermesBundleSize, assertProductionSources } from './bundle-checks';
 import { runExpo } from './expo-cli';
-import { EXTRACTS_DIRECTORY, ROOT_DIRECTORY } from './paths';
+import { EXTRACTS_DIRECTORY, FUNCTIONS_OUTPUT_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import { CommandError, runCommand } from './run-command';
 
-const FUNCTIONS_OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'apps/functions/dist');
 const MOBILE_DIRECTORY = join(ROOT_DIRECTORY, 'apps/mobile');
 const PLATFORMS = ['ios', 'android'];
 const BYTES_PER_MB = 1_000_000;

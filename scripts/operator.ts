@@ -6,11 +6,10 @@ import { OperatorError } from '@crosspaws/functions/operator/operator-error';
 import { parseCommand } from '@crosspaws/functions/operator/parse-command';
 import { createProductionServices } from '@crosspaws/functions/production-services';
 import { initializeApp } from 'firebase-admin/app';
-import { ROOT_DIRECTORY } from './paths';
+import { FUNCTIONS_DIRECTORY, FUNCTIONS_OUTPUT_DIRECTORY } from './paths';
 import { CommandError, runCommand } from './run-command';
 
-const FUNCTIONS_DIRECTORY = join(ROOT_DIRECTORY, 'apps/functions');
-const REGIONS_DIRECTORY = join(FUNCTIONS_DIRECTORY, 'dist/regions');
+const REGIONS_DIRECTORY = join(FUNCTIONS_OUTPUT_DIRECTORY, 'regions');
 
 /** Uses the deployed settings, the secrets in the environment and Application Default Credentials. */
 function connectToProject(projectId: string) {

@@ -9,12 +9,12 @@ export async function listScheduledJobs(addresses: BackendAddresses): Promise<st
   return z.array(z.string()).parse(await response.json());
 }
 
-export async function runScheduledJob(addresses: BackendAddresses, name: string): Promise<void> {
+async function runScheduledJob(addresses: BackendAddresses, name: string): Promise<void> {
   await fetchOrThrow(getFunctionUrl(addresses, name), { method: 'POST' });
 }
 
 /**
- * The emulator never fires `onSchedule`, so this runs every job once a minute, whatever its
+ * The emulator never fires `onSchedule`, so this runs every job once a minute, regardless of its
  * schedule. Returns a function that stops the timer.
  */
 export function startScheduledJobs(addresses: BackendAddresses, log: Log): () => void {

@@ -1,7 +1,7 @@
 import { copyFile, mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { noop, once } from 'es-toolkit';
-import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../../scripts/paths';
+import { CACHE_DIRECTORY, ROOT_DIRECTORY, RULES_PATH } from '../../scripts/paths';
 import { CommandError } from '../../scripts/run-command';
 import { getListenHost, type BackendAddresses } from './addresses';
 import { prepareBasemap, prepareRegions } from './build-artifacts';
@@ -15,7 +15,6 @@ import type { Log } from './log';
 import { assertPortsFree, assertPrerequisites } from './preflight';
 import { listScheduledJobs } from './scheduled-jobs';
 
-const RULES_PATH = join(ROOT_DIRECTORY, 'firebase/firestore.rules');
 /** The emulator's file watcher ignores every path under a dot directory such as `.cache`. */
 const WATCHED_FUNCTIONS_DIRECTORY = join(ROOT_DIRECTORY, 'dev/functions/dist');
 

@@ -1,9 +1,9 @@
-import { readdir } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import { CommandError, runCommand } from '../../scripts/run-command';
+import { listModuleNames, selectNames } from '../../scripts/select-names';
 import { launchBrowser } from '../../tests/support/browser/launch-browser';
 import { startPreview } from '../../tests/support/browser/preview-server';
 import { startBackend } from '../backend/start-backend';
@@ -20,23 +20,11 @@ interface Selection {
   variants: Variant[];
 }
 
-/** No `requestedNames` selects all of `knownNames`. */
-function selectNames(kind: string, requestedNames: string[], knownNames: string[]): string[] {
-  const unknownName = requestedNames.find((name) => !knownNames.includes(name));
-  if (unknownName !== undefined) {
-    throw new CommandError(
-      `Unknown ${kind} "${unknownName}". Expected one of: ${knownNames.join(', ')}.`,
-    );
-  }
-  return requestedNames.length > 0 ? requestedNames : knownNames;
-}
-
-async function getSelection(features: string[], variantNames: string[]): Promise<Selection> {
-  const knownFeatures = (await readdir(SCENARIOS_DIRECTORY)).map((name) => basename(name, '.ts'));
+function getSelection(features: string[], variantNames: string[]): Selection {
   const knownVariantNames = VARIANTS.map(({ name }) => name);
   const selectedVariantNames = selectNames('variant', variantNames, knownVariantNames);
   return {
-    features: selectNames('feature', features, knownFeatures),
+    features: selectNames('feature', features, listModuleNames(SCENARIOS_DIRECTORY)),
     variants: VARIANTS.filter(({ name }) => selectedVariantNames.includes(name)),
   };
 }
@@ -88,6 +76,6 @@ runCommand(async () => {
     options: { url: { type: 'string' }, variants: { type: 'string' } },
     allowPositionals: true,
   });
-  const selection = await getSelection(positionals, values.variants?.split(',') ?? []);
+  const selection = getSelection(positionals, values.variants?.split(',') ?? []);
   await (values.url ? captureSelection(values.url, selection) : captureWithOwnBackend(selection));
 });

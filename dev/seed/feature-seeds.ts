@@ -1,5 +1,5 @@
-import { readdir } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
+import { listModuleNames } from '../../scripts/select-names';
 import type { SeedContext } from './seed-context';
 
 const FEATURES_DIRECTORY = join(__dirname, 'features');
@@ -9,9 +9,8 @@ interface FeatureSeedModule {
   seedFeature(seed: SeedContext): Promise<void>;
 }
 
-export async function listFeatureSeeds(): Promise<string[]> {
-  const fileNames = await readdir(FEATURES_DIRECTORY);
-  return fileNames.filter((name) => name.endsWith('.ts')).map((name) => basename(name, '.ts'));
+export function listFeatureSeeds(): string[] {
+  return listModuleNames(FEATURES_DIRECTORY);
 }
 
 export async function runFeatureSeed(seed: SeedContext, feature: string): Promise<void> {

@@ -13,7 +13,7 @@ async function fetchDevAddresses() {
 
 runCommand(async () => {
   const feature = process.argv[2];
-  const features = await listFeatureSeeds();
+  const features = listFeatureSeeds();
   if (!features.includes(feature)) {
     throw new CommandError(`Usage: npm run seed -- <${features.join('|')}>`);
   }

@@ -12,6 +12,6 @@ export async function seedBackend(addresses: BackendAddresses): Promise<void> {
   const seed = createSeedContext(addresses);
   await seedAccounts(seed);
   for (const feature of PREREQUISITE_FEATURES) await runFeatureSeed(seed, feature);
-  const otherFeatures = difference(await listFeatureSeeds(), PREREQUISITE_FEATURES);
+  const otherFeatures = difference(listFeatureSeeds(), PREREQUISITE_FEATURES);
   await Promise.all(otherFeatures.map((feature) => runFeatureSeed(seed, feature)));
 }

@@ -12,8 +12,7 @@ export async function uploadTestPhoto(owner: TestOwner): Promise<string> {
     contentType: 'image/jpeg',
     sizeBytes: body.length,
   });
-  const response = await fetch(uploadUrl, { method: 'PUT', headers, body });
-  if (!response.ok) throw new Error(`The upload failed with status ${response.status}`);
+  await devServerClient.fetchOrThrow(uploadUrl, { method: 'PUT', headers, body });
   return url;
 }
 

@@ -1,11 +1,10 @@
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import { settingsCollection } from '@crosspaws/domain/account/settings';
 import type { Contract } from '@crosspaws/domain/core/contract';
-import { getPairId, joinIds } from '@crosspaws/domain/core/fields';
 import { dogCollection, type Dog } from '@crosspaws/domain/dogs/dog';
-import { friendshipCollection } from '@crosspaws/domain/friends/friendship';
+import { buildFriendRequest, friendshipCollection } from '@crosspaws/domain/friends/friendship';
 import type { Point } from '@crosspaws/domain/geo/point';
-import { blockCollection } from '@crosspaws/domain/moderation/block';
+import { blockCollection, buildBlock } from '@crosspaws/domain/moderation/block';
 import { setHomeArea } from '@crosspaws/functions/account/set-home-area';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import type { z } from 'zod';
@@ -70,22 +69,10 @@ export async function createDog(owner: OwnerIdentity, overrides?: Partial<Dog>):
 }
 
 export function createFriendship(requester: OwnerIdentity, addressee: OwnerIdentity) {
-  return writeDocument(friendshipCollection, {
-    id: getPairId(requester.uid, addressee.uid),
-    requesterId: requester.uid,
-    addresseeId: addressee.uid,
-    memberIds: [requester.uid, addressee.uid],
-    status: 'accepted',
-    createdAt: Date.now(),
-  });
+  const request = buildFriendRequest(requester.uid, addressee.uid, Date.now());
+  return writeDocument(friendshipCollection, { ...request, status: 'accepted' });
 }
 
 export function createBlock(blocker: OwnerIdentity, blocked: OwnerIdentity) {
-  return writeDocument(blockCollection, {
-    id: joinIds(blocker.uid, blocked.uid),
-    blockerId: blocker.uid,
-    blockedId: blocked.uid,
-    memberIds: [blocker.uid, blocked.uid],
-    createdAt: Date.now(),
-  });
+  return writeDocument(blockCollection, buildBlock(blocker.uid, blocked.uid, Date.now()));
 }

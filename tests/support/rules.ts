@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { initializeTestEnvironment, type TokenOptions } from '@firebase/rules-unit-testing';
 import { deleteApp, initializeApp } from 'firebase/app';
 import {
@@ -11,10 +10,10 @@ import {
   type EmulatorMockTokenOptions,
   type Firestore,
 } from 'firebase/firestore';
+import { RULES_PATH } from '../../scripts/paths';
 import { backendAddresses } from './backend-addresses';
 import { createId } from './ids';
 
-const RULES_PATH = path.join(__dirname, '../../firebase/firestore.rules');
 /** The emulator applies no rules to a request with this token. */
 const ADMIN_TOKEN = 'owner';
 

@@ -34,7 +34,7 @@ async function receivePushes(addresses: BackendAddresses, launchedAt: number): P
   if (latestPush && latestPush.sentAt >= launchedAt) showBanner(latestPush);
 }
 
-/** Registers a made-up token, and polls the dev server for the pushes that were sent to it. */
+/** Registers a random token, and polls the dev server for the pushes that were sent to it. */
 export function createFakePushSender(addresses: BackendAddresses): PushSender {
   const launchedAt = Date.now();
 

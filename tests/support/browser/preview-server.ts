@@ -1,27 +1,18 @@
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { LOOPBACK_HOST, type BackendAddresses } from '../../../dev/backend/addresses';
 import { findFreePort } from '../../../dev/backend/free-ports';
 import { startHttpServer } from '../../../dev/backend/http-server';
-import { spawnExpo } from '../../../scripts/expo-cli';
+import { runExpo } from '../../../scripts/expo-cli';
 import { ROOT_DIRECTORY } from '../../../scripts/paths';
 
-async function exportPreview(outputDirectory: string): Promise<void> {
-  const expo = spawnExpo(
-    ['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory],
-    { cwd: join(ROOT_DIRECTORY, 'dev/browser') },
-  );
-  const [stdout, stderr] = await Promise.all([
-    text(expo.stdout),
-    text(expo.stderr),
-    once(expo, 'close'),
-  ]);
-  if (expo.exitCode !== 0) throw new Error(`The export of dev/browser failed:\n${stdout}${stderr}`);
+function exportPreview(outputDirectory: string): Promise<void> {
+  return runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory], {
+    cwd: join(ROOT_DIRECTORY, 'dev/browser'),
+  });
 }
 
 /** Exports dev/browser and serves it on a free port. The returned `url` selects `addresses`. */
