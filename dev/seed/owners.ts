@@ -17,7 +17,7 @@ export const SEED_OWNERS: SeedOwner[] = [
       createSeedDog(
         'Biscuit',
         'Golden Retriever',
-        'm',
+        'f',
         3,
         ['friendly', 'playful'],
         'Carries a tennis ball everywhere and wants to say hello to everyone in Parque Rodó.',
