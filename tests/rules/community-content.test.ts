@@ -12,6 +12,7 @@ import {
 } from 'firebase/firestore';
 import { setUpRulesEnvironment } from '../support/rules';
 import { seedCircleRoles } from './circle-roles';
+import { describeServerWrittenCollection } from './server-written-collection';
 
 const rules = setUpRulesEnvironment();
 
@@ -73,38 +74,22 @@ describe.each([
   });
 });
 
-describe('sitOffers', () => {
-  const offerPath = 'sitOffers/private_helper';
-  const offer = {
-    requestId: 'private',
+describeServerWrittenCollection(rules, {
+  path: 'sitOffers',
+  document: {
+    id: 'private_bruno',
     circleId: 'walkers',
-    ownerId: 'admin',
-    helperId: 'helper',
+    ownerId: 'ana',
+    helperId: 'bruno',
     status: 'offered',
-  };
-
-  beforeAll(() => rules.seedDocument(offerPath, offer));
-
-  it.each(['admin', 'helper'])('allows a read by the party %s', async (uid) => {
-    await assertSucceeds(getDoc(doc(rules.getDb(uid), offerPath)));
-  });
-
-  it.each([offerPath, 'sitOffers/private_absent'])(
-    'denies another member a read of %s',
-    async (path) => {
-      await assertFails(getDoc(doc(rules.getDb('member'), path)));
-    },
-  );
-
-  it('denies a read when signed out', async () => {
-    await assertFails(getDoc(doc(rules.getSignedOutDb(), offerPath)));
-  });
-
-  it.each(['admin', 'helper'])('denies the party %s an update of the status', async (uid) => {
-    await assertFails(updateDoc(doc(rules.getDb(uid), offerPath), { status: 'accepted' }));
-  });
-
-  it('denies a direct creation', async () => {
-    await assertFails(setDoc(doc(rules.getDb('helper'), 'sitOffers/public_helper'), offer));
-  });
+  },
+  forgeries: [{ status: 'accepted' }],
+  readerFields: ['ownerId', 'helperId'],
 });
+
+it.each(['private_bruno', 'private_absent'])(
+  'denies another member of the circle a read of the offer %s',
+  async (id) => {
+    await assertFails(getDoc(doc(rules.getDb('member'), 'sitOffers', id)));
+  },
+);

@@ -17,8 +17,8 @@ const UIDS = ['ana', 'bruno', 'carla'];
 interface ServerWrittenCollection {
   path: string;
   /** Involves ana and bruno; carla is a stranger to it. */
-  document: Record<string, string> & { id: string };
-  forgeries: Record<string, string | number>[];
+  document: Record<string, unknown> & { id: string };
+  forgeries: Record<string, string | number | string[]>[];
   /** The fields that name the only readers. Without them, every signed-in user reads. */
   readerFields?: string[];
 }
@@ -41,7 +41,7 @@ export function describeServerWrittenCollection(
 
     if (readerFields) {
       it.each(readerFields)('allows the user in %s to list it', async (field) => {
-        expect((await listByField(document[field], field)).size).toBe(1);
+        expect((await listByField(String(document[field]), field)).size).toBe(1);
       });
 
       it.each(readerFields)('denies another user a list by %s', async (field) => {
@@ -54,6 +54,10 @@ export function describeServerWrittenCollection(
     } else {
       it.each(UIDS)('allows a read by %s', async (uid) => {
         expect((await getDoc(getDocumentRef(uid))).data()).toEqual(document);
+      });
+
+      it('allows any signed-in user to list it', async () => {
+        expect((await listByField('carla', 'id')).size).toBe(1);
       });
     }
 

@@ -1,21 +1,10 @@
 import { conversationCollection } from '@crosspaws/domain/chat/conversation';
-import { messageCollection } from '@crosspaws/domain/chat/message';
 import { getPairId } from '@crosspaws/domain/core/fields';
-import {
-  removeConversation,
-  writeDirectConversation,
-} from '@crosspaws/functions/chat/conversation-writes';
+import { writeDirectConversation } from '@crosspaws/functions/chat/conversation-writes';
+import { removeConversation } from '@crosspaws/functions/chat/remove-conversation';
 import { removeMessage } from '@crosspaws/functions/chat/remove-messages';
-import { chatUserData } from '@crosspaws/functions/chat/user-data';
 import { getAdminDb, readDocument } from '../../support/admin';
-import {
-  createChatData,
-  listMessages,
-  readConversation,
-  sendPhoto,
-  sendText,
-  writeWalkChat,
-} from '../../support/fixtures/chat';
+import { readConversation, sendPhoto, sendText, writeWalkChat } from '../../support/fixtures/chat';
 import { createId } from '../../support/ids';
 import { createOwner, type TestOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
@@ -28,16 +17,6 @@ function openDirectConversation(): Promise<void> {
   return getAdminDb().runTransaction(async (transaction) => {
     writeDirectConversation(createTestContext(), transaction, ana.uid, bruno.uid);
   });
-}
-
-async function listChatDocumentsWith(uid: string): Promise<unknown[]> {
-  const snapshots = await Promise.all(
-    [conversationCollection, messageCollection].map(({ path }) =>
-      getAdminDb().collection(path).get(),
-    ),
-  );
-  const documents = snapshots.flatMap(({ docs }) => docs.map((snapshot) => snapshot.data()));
-  return documents.filter((document) => JSON.stringify(document).includes(uid));
 }
 
 beforeEach(async () => {
@@ -113,49 +92,5 @@ describe('removeConversation', () => {
     await removeConversation(createTestContext(), pairId);
 
     expect(await readDocument(conversationCollection, pairId)).toBeUndefined();
-  });
-});
-
-describe('chatUserData', () => {
-  it("exports only the user's own messages", async () => {
-    await createChatData(ana, bruno);
-
-    const { messages } = await chatUserData.exportData(createTestContext(), ana.uid);
-
-    expect(messages).toMatchObject(Array(3).fill({ senderId: ana.uid }));
-  });
-
-  it('leaves the uid in no document', async () => {
-    await createChatData(ana, bruno);
-
-    await chatUserData.deleteData(createTestContext(), ana.uid);
-
-    expect(await listChatDocumentsWith(ana.uid)).toEqual([]);
-  });
-
-  it('completes an interrupted deletion', async () => {
-    await createChatData(ana, bruno);
-    const context = createTestContext();
-    const mediaStorage = {
-      ...context.mediaStorage,
-      remove: () => Promise.reject(new Error('Timeout')),
-    };
-    await expect(chatUserData.deleteData({ ...context, mediaStorage }, ana.uid)).rejects.toThrow(
-      'Timeout',
-    );
-
-    await chatUserData.deleteData(context, ana.uid);
-
-    expect(await listChatDocumentsWith(ana.uid)).toEqual([]);
-  });
-
-  it("keeps the other members' messages in a walk's chat", async () => {
-    const chatId = await writeWalkChat([bruno, ana]);
-    await sendText(bruno, chatId, 'Kept');
-    await sendText(ana, chatId, 'Removed');
-
-    await chatUserData.deleteData(createTestContext(), ana.uid);
-
-    expect(await listMessages(chatId)).toMatchObject([{ text: 'Kept' }]);
   });
 });

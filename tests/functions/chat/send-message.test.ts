@@ -3,7 +3,7 @@ import { MAX_MESSAGE_LENGTH, sendMessageContract } from '@crosspaws/domain/chat/
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { getPairId } from '@crosspaws/domain/core/fields';
 import { sendMessage } from '@crosspaws/functions/chat/send-message';
-import { getCollection } from '@crosspaws/functions/core/firestore';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { getAdminDb } from '../../support/admin';
 import { uploadTestPhoto } from '../../support/dev-server';
 import {
@@ -135,7 +135,7 @@ describe('sendMessage in a direct conversation', () => {
   });
 
   it('rejects a deleted recipient', async () => {
-    await getCollection(getAdminDb(), profileCollection).doc(bruno.uid).delete();
+    await getDocumentRef(getAdminDb(), profileCollection, bruno.uid).delete();
 
     await expect(sendText(ana, conversationId, 'Hi')).rejects.toMatchObject({ code: 'not-found' });
   });

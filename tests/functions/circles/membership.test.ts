@@ -12,7 +12,7 @@ import { joinIds } from '@crosspaws/domain/core/fields';
 import { commentCollection } from '@crosspaws/domain/posts/comment';
 import { postCollection } from '@crosspaws/domain/posts/post';
 import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
-import { getCircleRef } from '@crosspaws/functions/circles/circle-queries';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { collection, onSnapshot, query, where } from 'firebase/firestore';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { changeMembership, createCircle } from '../../support/fixtures/circles';
@@ -101,7 +101,9 @@ describe('joining', () => {
 
   it('rejects an approval when the circle is full', async () => {
     await changeMembership(outsider, circleId, outsider, 'pending');
-    await getCircleRef(getAdminDb(), circleId).update({ memberCount: MAX_CIRCLE_MEMBER_COUNT });
+    await getDocumentRef(getAdminDb(), circleCollection, circleId).update({
+      memberCount: MAX_CIRCLE_MEMBER_COUNT,
+    });
 
     await expect(changeMembership(admin, circleId, outsider, 'member')).rejects.toMatchObject({
       code: 'circle-full',

@@ -5,9 +5,9 @@ import { vaccinationCollection } from '@crosspaws/domain/health/vaccination';
 import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
 import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
 import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { syncDog } from '@crosspaws/functions/dogs/sync-dog';
 import { vaccinationReminderCollection } from '@crosspaws/functions/health/vaccination-reminders';
-import { getWalkRef } from '@crosspaws/functions/planned-walks/walk-documents';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { buildDog } from '../../support/documents';
 import { createDogsData } from '../../support/fixtures/dogs';
@@ -135,7 +135,9 @@ describe('syncDog after a deletion', () => {
   it("removes the dog from a walk when another user has reused the dog's id", async () => {
     const { change } = await prepareDeletion();
     const { id: walkId } = await createPlannedWalk(owner);
-    await getWalkRef(getAdminDb(), walkId).update({ dogIds: [change.id] });
+    await getDocumentRef(getAdminDb(), plannedWalkCollection, walkId).update({
+      dogIds: [change.id],
+    });
     await createDog({ uid: createId() }, { id: change.id });
 
     await syncDog(createTestContext(), change);

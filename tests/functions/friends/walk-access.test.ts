@@ -1,34 +1,16 @@
-import { DAY_MS } from '@crosspaws/domain/core/time';
-import { movePoint } from '@crosspaws/domain/geo/point';
 import {
   plannedWalkCollection,
-  savePlannedWalkContract,
   setWalkParticipationContract,
-  type PlannedWalk,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { doc, getDoc } from 'firebase/firestore';
 import { readDocument } from '../../support/admin';
 import { changeFriendship } from '../../support/fixtures/friends';
 import { blockOwner } from '../../support/fixtures/moderation';
-import { createId } from '../../support/ids';
+import { createPlannedWalk } from '../../support/fixtures/planned-walks';
 import { createFriendship, createOwner, type TestOwner } from '../../support/owners';
 
 let host: TestOwner;
 let guest: TestOwner;
-
-async function planWalk(visibility: PlannedWalk['visibility']): Promise<string> {
-  const id = createId();
-  await host.call(savePlannedWalkContract, {
-    id,
-    visibility,
-    place: { ...movePoint(host.home, 2000, 0), parkId: null },
-    startAt: Date.now() + DAY_MS,
-    durationMin: 30,
-    dogIds: [],
-    note: '',
-  });
-  return id;
-}
 
 function readWalkAsGuest(walkId: string) {
   return getDoc(doc(guest.firebase.db, plannedWalkCollection.path, walkId));
@@ -40,7 +22,7 @@ beforeEach(async () => {
 
 describe('a friends-only walk', () => {
   it('is readable when the accept returns', async () => {
-    const walkId = await planWalk('friends');
+    const { id: walkId } = await createPlannedWalk(host, { visibility: 'friends' });
     await changeFriendship(host, 'request', guest);
 
     await changeFriendship(guest, 'accept', host);
@@ -49,7 +31,7 @@ describe('a friends-only walk', () => {
   });
 
   it('is readable after the retry of an accept that stopped after its commit', async () => {
-    const walkId = await planWalk('friends');
+    const { id: walkId } = await createPlannedWalk(host, { visibility: 'friends' });
     await createFriendship(host, guest);
 
     await changeFriendship(guest, 'accept', host);
@@ -59,7 +41,7 @@ describe('a friends-only walk', () => {
 
   it('is unreadable when the removal returns', async () => {
     await createFriendship(host, guest);
-    const walkId = await planWalk('friends');
+    const { id: walkId } = await createPlannedWalk(host, { visibility: 'friends' });
 
     await changeFriendship(host, 'remove', guest);
 
@@ -73,7 +55,7 @@ it.each([
 ])(
   'removes the participant from a public walk on a block by the $blocker',
   async ({ applyBlock }) => {
-    const walkId = await planWalk('public');
+    const { id: walkId } = await createPlannedWalk(host, { visibility: 'public' });
     await guest.call(setWalkParticipationContract, { walkId, isGoing: true });
 
     await applyBlock();

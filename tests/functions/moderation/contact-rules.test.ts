@@ -1,6 +1,6 @@
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import { getPairId } from '@crosspaws/domain/core/fields';
-import { getCollection } from '@crosspaws/functions/core/firestore';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { getAdminDb } from '../../support/admin';
 import { createApplication, createListing } from '../../support/fixtures/adoption';
 import { sendText } from '../../support/fixtures/chat';
@@ -18,7 +18,7 @@ let caller: TestOwner;
 
 beforeAll(async () => {
   [owner, caller] = await Promise.all([createOwner(), createOwner()]);
-  await getCollection(getAdminDb(), profileCollection).doc(caller.uid).delete();
+  await getDocumentRef(getAdminDb(), profileCollection, caller.uid).delete();
 });
 
 it.each<[string, () => Promise<unknown>]>([

@@ -1,5 +1,5 @@
 import { moderationUserData } from '@crosspaws/functions/moderation/user-data';
-import { getAdminDb } from '../../support/admin';
+import { dumpCollections } from '../../support/collection-dump';
 import { buildReportInput, createModerationData } from '../../support/fixtures/moderation';
 import { createOwner, type TestOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
@@ -35,6 +35,5 @@ it('exports only what the user entered in their own reports', async () => {
 it.each(['blocks', 'abuseReports'])('leaves the uid nowhere in %s', async (path) => {
   await moderationUserData.deleteData(createTestContext(), owner.uid);
 
-  const snapshot = await getAdminDb().collection(path).get();
-  expect(JSON.stringify(snapshot.docs.map((document) => document.data()))).not.toContain(owner.uid);
+  expect(await dumpCollections([path])).not.toContain(owner.uid);
 });

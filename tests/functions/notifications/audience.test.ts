@@ -6,7 +6,7 @@ import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { blockCollection } from '@crosspaws/domain/moderation/block';
 import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import type { ServerContext } from '@crosspaws/functions/core/context';
-import { getCollection } from '@crosspaws/functions/core/firestore';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { range } from 'es-toolkit';
 import { CENTER, createTestPipeline, LOST_DOG_REQUEST, MESSAGE_REQUEST } from './test-pipeline';
 
@@ -21,7 +21,7 @@ function createRing(distanceM: number) {
 }
 
 function writeCentralPresence({ db, now }: ServerContext, uid: string, lifetimeMs: number) {
-  const presenceRef = getCollection(db, presenceCollection).doc(uid);
+  const presenceRef = getDocumentRef(db, presenceCollection, uid);
   return presenceRef.set({
     id: uid,
     ...toLocated(CENTER),
@@ -125,7 +125,7 @@ describe('exclusions', () => {
     const pipeline = await createTestPipeline();
     const id = joinIds(blockerId, blockedId);
     const block = { id, blockerId, blockedId, memberIds: [blockerId, blockedId], createdAt: 0 };
-    await getCollection(pipeline.db, blockCollection).doc(id).set(block);
+    await getDocumentRef(pipeline.db, blockCollection, id).set(block);
 
     await pipeline.sendNotification(MESSAGE_REQUEST);
 
@@ -134,7 +134,7 @@ describe('exclusions', () => {
 
   test.each(['actor', 'bruno'])('nothing is sent after %s deleted their account', async (uid) => {
     const pipeline = await createTestPipeline();
-    await getCollection(pipeline.db, profileCollection).doc(uid).delete();
+    await getDocumentRef(pipeline.db, profileCollection, uid).delete();
 
     await pipeline.sendNotification(MESSAGE_REQUEST);
 

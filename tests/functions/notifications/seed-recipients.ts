@@ -4,7 +4,7 @@ import { settingsCollection, type Settings } from '@crosspaws/domain/account/set
 import { roundPoint, type Point } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { homeCollection } from '@crosspaws/functions/account/privacy-zone';
-import { getCollection } from '@crosspaws/functions/core/firestore';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { hashText } from '@crosspaws/functions/core/hash';
 import { pushTokenCollection } from '@crosspaws/functions/notifications/push-tokens';
 import { chunk } from 'es-toolkit';
@@ -24,12 +24,12 @@ export interface RecipientSeed {
 function writeRecipient(db: Firestore, batch: WriteBatch, seed: RecipientSeed): void {
   const { uid, home, settings, hasDevice = true } = seed;
   const homeArea = roundPoint(home, HOME_AREA_STEP_DEG);
-  batch.set(getCollection(db, profileCollection).doc(uid), buildProfile(uid));
+  batch.set(getDocumentRef(db, profileCollection, uid), buildProfile(uid));
   batch.set(
-    getCollection(db, settingsCollection).doc(uid),
+    getDocumentRef(db, settingsCollection, uid),
     buildSettings(uid, { homeArea, ...settings }),
   );
-  batch.set(getCollection(db, homeCollection).doc(uid), {
+  batch.set(getDocumentRef(db, homeCollection, uid), {
     id: uid,
     homeArea,
     tileIds: toLocated(homeArea).tileIds,
@@ -41,7 +41,7 @@ function writeRecipient(db: Firestore, batch: WriteBatch, seed: RecipientSeed): 
 
   const value = `${uid}-phone`;
   const tokenId = hashText(value);
-  batch.set(getCollection(db, pushTokenCollection).doc(tokenId), {
+  batch.set(getDocumentRef(db, pushTokenCollection, tokenId), {
     id: tokenId,
     ownerId: uid,
     value,

@@ -1,10 +1,11 @@
 import { DAY_MS } from '@crosspaws/domain/core/time';
 import {
   MAX_WALK_PARTICIPANT_COUNT,
+  plannedWalkCollection,
   setWalkInvitationContract,
   setWalkParticipationContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
-import { getWalkRef } from '@crosspaws/functions/planned-walks/walk-documents';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { getAdminDb } from '../../support/admin';
 import { listNotifiedUids } from '../../support/fixtures/notifications';
 import {
@@ -72,7 +73,7 @@ describe('a join', () => {
   it('rejects a full walk', async () => {
     const walk = await createPlannedWalk(host);
     const participantIds = Array.from({ length: MAX_WALK_PARTICIPANT_COUNT }, createId);
-    await getWalkRef(getAdminDb(), walk.id).update({ participantIds });
+    await getDocumentRef(getAdminDb(), plannedWalkCollection, walk.id).update({ participantIds });
 
     await expect(joinPlannedWalk(friend, walk.id)).rejects.toMatchObject({ code: 'walk-full' });
   });

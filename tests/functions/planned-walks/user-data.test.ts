@@ -1,13 +1,10 @@
 import { conversationCollection, getWalkConversationId } from '@crosspaws/domain/chat/conversation';
-import { dogCollection } from '@crosspaws/domain/dogs/dog';
-import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
-import { getCollection, listData } from '@crosspaws/functions/core/firestore';
-import { syncPlannedWalksDog } from '@crosspaws/functions/planned-walks/dog-references';
 import { plannedWalksUserData } from '@crosspaws/functions/planned-walks/user-data';
-import { getAdminDb, readDocument } from '../../support/admin';
+import { readDocument } from '../../support/admin';
+import { dumpCollections } from '../../support/collection-dump';
 import { listNotifiedUids } from '../../support/fixtures/notifications';
-import { createPlannedWalk, createPlannedWalksData } from '../../support/fixtures/planned-walks';
-import { createDog, createOwner, type TestOwner } from '../../support/owners';
+import { createPlannedWalksData } from '../../support/fixtures/planned-walks';
+import { createOwner, type TestOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
 
 let owner: TestOwner;
@@ -37,9 +34,7 @@ describe('deleteData', () => {
   });
 
   it('leaves the uid in no walk', async () => {
-    const walks = listData(await getCollection(getAdminDb(), plannedWalkCollection).get());
-
-    expect(JSON.stringify(walks)).not.toContain(owner.uid);
+    expect(await dumpCollections(['plannedWalks'])).not.toContain(owner.uid);
   });
 
   it('deletes the chat of a hosted walk', async () => {
@@ -50,17 +45,5 @@ describe('deleteData', () => {
 
   it('notifies the participants of a hosted walk', async () => {
     expect(await listNotifiedUids(hostedWalkId, 'walk-cancelled')).toEqual([otherOwner.uid]);
-  });
-});
-
-it('removes only a deleted dog from a walk', async () => {
-  const [deletedDog, keptDog] = await Promise.all([createDog(owner), createDog(owner)]);
-  const walk = await createPlannedWalk(owner, { dogIds: [deletedDog.id, keptDog.id] });
-  await getCollection(getAdminDb(), dogCollection).doc(deletedDog.id).delete();
-
-  for (const dogId of walk.dogIds) await syncPlannedWalksDog(createTestContext(), owner.uid, dogId);
-
-  expect(await readDocument(plannedWalkCollection, walk.id)).toMatchObject({
-    dogIds: [keptDog.id],
   });
 });

@@ -2,6 +2,7 @@ import { conversationCollection } from '@crosspaws/domain/chat/conversation';
 import { getPairId } from '@crosspaws/domain/core/fields';
 import {
   acceptSitOfferContract,
+  sitOfferCollection,
   submitSitOfferContract,
   withdrawSitOfferContract,
 } from '@crosspaws/domain/sit-requests/sit-offer';
@@ -9,9 +10,8 @@ import {
   closeSitRequestContract,
   sitRequestCollection,
 } from '@crosspaws/domain/sit-requests/sit-request';
-import { listData } from '@crosspaws/functions/core/firestore';
+import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import { setBlock } from '@crosspaws/functions/moderation/set-block';
-import { querySitOffers } from '@crosspaws/functions/sit-requests/sit-queries';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { createCircle } from '../../support/fixtures/circles';
 import { listNotifiedUids } from '../../support/fixtures/notifications';
@@ -35,7 +35,9 @@ beforeEach(async () => {
 });
 
 async function listAcceptedHelperIds(): Promise<string[]> {
-  const offers = listData(await querySitOffers(getAdminDb(), 'requestId', requestId).get());
+  const offers = listData(
+    await queryByField(getAdminDb(), sitOfferCollection, 'requestId', requestId).get(),
+  );
   return offers.filter(({ status }) => status === 'accepted').map(({ helperId }) => helperId);
 }
 

@@ -6,17 +6,11 @@ import {
   sitRequestCollection,
 } from '@crosspaws/domain/sit-requests/sit-request';
 import { requireHome } from '@crosspaws/functions/account/account-queries';
-import { closePastSitRequests } from '@crosspaws/functions/sit-requests/close-sit-request';
+import { closeEndedSitRequests } from '@crosspaws/functions/sit-requests/close-sit-request';
 import { syncSitRequestsDog } from '@crosspaws/functions/sit-requests/dog-references';
-import { sitRequestsUserData } from '@crosspaws/functions/sit-requests/user-data';
 import { getAdminDb, readDocument } from '../../support/admin';
-import { dumpCollections } from '../../support/collection-dump';
 import { createCircle } from '../../support/fixtures/circles';
-import {
-  buildSitRequestInput,
-  createSitRequestsData,
-  requestSitter,
-} from '../../support/fixtures/sit-requests';
+import { buildSitRequestInput, requestSitter } from '../../support/fixtures/sit-requests';
 import { createDog, createOwner, type TestOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
 
@@ -72,7 +66,7 @@ it('closes only requests whose last day has passed', async () => {
   const pastRequest = await requestSitter(owner, {}, Date.now() - 7 * DAY_MS);
   const currentRequest = await requestSitter(owner, {}, Date.now() - 3 * DAY_MS);
 
-  await closePastSitRequests(createTestContext());
+  await closeEndedSitRequests(createTestContext());
 
   expect(await readDocument(sitRequestCollection, pastRequest.id)).toMatchObject({
     status: 'closed',
@@ -98,23 +92,4 @@ it('removes the request of a deleted dog', async () => {
   await syncSitRequestsDog(createTestContext(), owner.uid, dogId);
 
   expect(await readDocument(sitRequestCollection, id)).toBeUndefined();
-});
-
-it("exports the user's own sitting records", async () => {
-  const { ownRequest, otherRequest } = await createSitRequestsData(owner, await createOwner());
-
-  const data = await sitRequestsUserData.exportData(createTestContext(), owner.uid);
-
-  expect(data).toMatchObject({
-    sitRequests: [{ id: ownRequest.id }],
-    sitOffers: [{ requestId: otherRequest.id }],
-  });
-});
-
-it('leaves a deleted uid in no sitting record', async () => {
-  await createSitRequestsData(owner, await createOwner());
-
-  await sitRequestsUserData.deleteData(createTestContext(), owner.uid);
-
-  expect(await dumpCollections(['sitRequests', 'sitOffers'])).not.toContain(owner.uid);
 });

@@ -3,18 +3,18 @@ import { listingCollection, type Listing } from '@crosspaws/domain/adoption/list
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { getCollection, requireData } from '../core/firestore';
+import { getCollection, getDocumentRef, queryByField, requireData } from '../core/firestore';
 
 export function getListingRef(db: Firestore, listingId: string) {
-  return getCollection(db, listingCollection).doc(listingId);
+  return getDocumentRef(db, listingCollection, listingId);
 }
 
 export function getApplicationRef(db: Firestore, applicationId: string) {
-  return getCollection(db, applicationCollection).doc(applicationId);
+  return getDocumentRef(db, applicationCollection, applicationId);
 }
 
 export function queryListerListings(db: Firestore, listerId: string) {
-  return getCollection(db, listingCollection).where('listerId', '==', listerId);
+  return queryByField(db, listingCollection, 'listerId', listerId);
 }
 
 export function queryApplications(db: Firestore, field: 'listingId' | 'applicantId', id: string) {
@@ -27,7 +27,9 @@ export async function requireOwnListing(
   transaction: Transaction,
   listingId: string,
 ): Promise<Listing> {
-  const listing = requireData(await transaction.get(getListingRef(db, listingId)));
+  const listing = requireData(
+    await transaction.get(getDocumentRef(db, listingCollection, listingId)),
+  );
   if (listing.listerId !== uid) throw new CallableError('forbidden');
   return listing;
 }

@@ -1,22 +1,22 @@
-import type {
-  answerApplicationContract,
-  Application,
+import {
+  applicationCollection,
+  type answerApplicationContract,
+  type Application,
 } from '@crosspaws/domain/adoption/application';
-import type { Listing, setListingStatusContract } from '@crosspaws/domain/adoption/listing';
+import {
+  listingCollection,
+  type Listing,
+  type setListingStatusContract,
+} from '@crosspaws/domain/adoption/listing';
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { joinIds } from '@crosspaws/domain/core/fields';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeDirectConversation } from '../chat/conversation-writes';
 import type { CallerContext } from '../core/context';
-import { listData, requireData } from '../core/firestore';
+import { getDocumentRef, listData, queryByField, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
-import {
-  getApplicationRef,
-  getListingRef,
-  queryApplications,
-  requireOwnListing,
-} from './adoption-queries';
+import { requireOwnListing } from './adoption-queries';
 import { queueListingNotification } from './listing-notification';
 
 const STATUS_BY_OUTCOME = {
@@ -37,7 +37,9 @@ function writeAnswer(
   { listing, applications, outcome }: Answer,
 ): void {
   for (const { id } of applications) {
-    transaction.update(getApplicationRef(context.db, id), { status: STATUS_BY_OUTCOME[outcome] });
+    transaction.update(getDocumentRef(context.db, applicationCollection, id), {
+      status: STATUS_BY_OUTCOME[outcome],
+    });
   }
   queueListingNotification(context, transaction, {
     type: outcome,
@@ -53,8 +55,8 @@ export async function answerApplication(
   { listingId, applicantId, status }: InputOf<typeof answerApplicationContract>,
 ): Promise<void> {
   const { db, uid } = context;
-  const listingRef = getListingRef(db, listingId);
-  const applicationRef = getApplicationRef(db, joinIds(listingId, applicantId));
+  const listingRef = getDocumentRef(db, listingCollection, listingId);
+  const applicationRef = getDocumentRef(db, applicationCollection, joinIds(listingId, applicantId));
 
   await db.runTransaction(async (transaction) => {
     const listing = await requireOwnListing(context, transaction, listingId);
@@ -85,7 +87,8 @@ export async function setListingStatus(
 ): Promise<void> {
   const { db } = context;
   const isAdopted = status === 'adopted';
-  const declinedQuery = queryApplications(db, 'listingId', listingId).where(
+  const listingApplications = queryByField(db, applicationCollection, 'listingId', listingId);
+  const declinedQuery = listingApplications.where(
     'status',
     '==',
     isAdopted ? 'submitted' : 'accepted',
@@ -98,7 +101,7 @@ export async function setListingStatus(
     if (listing.status === 'available') throw new CallableError('no-accepted-application');
 
     const applications = listData(await transaction.get(declinedQuery));
-    transaction.update(getListingRef(db, listingId), { status });
+    transaction.update(getDocumentRef(db, listingCollection, listingId), { status });
     writeAnswer(context, transaction, {
       listing,
       applications,

@@ -1,22 +1,24 @@
-import type { deleteListingContract } from '@crosspaws/domain/adoption/listing';
+import { applicationCollection } from '@crosspaws/domain/adoption/application';
+import { listingCollection, type deleteListingContract } from '@crosspaws/domain/adoption/listing';
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { CallerContext, ServerContext } from '../core/context';
-import { listData } from '../core/firestore';
+import { getDocumentRef, listData, queryByField } from '../core/firestore';
 import { removeOwnedMedia } from '../media/media-ownership';
-import { getListingRef, queryApplications } from './adoption-queries';
 import { queueListingNotification } from './listing-notification';
 
 /** Deletes the photos before the documents, so that a rerun completes an interrupted removal. */
 export async function removeListing(context: ServerContext, listingId: string): Promise<void> {
   const { db } = context;
-  const listingRef = getListingRef(db, listingId);
+  const listingRef = getDocumentRef(db, listingCollection, listingId);
   const listing = (await listingRef.get()).data();
   if (!listing) return;
   await removeOwnedMedia(context, listing.listerId, listing.photoUrls);
 
   await db.runTransaction(async (transaction) => {
-    const applications = await transaction.get(queryApplications(db, 'listingId', listingId));
+    const applications = await transaction.get(
+      queryByField(db, applicationCollection, 'listingId', listingId),
+    );
     for (const { ref } of applications.docs) transaction.delete(ref);
     transaction.delete(listingRef);
     if (listing.status === 'adopted') return;
@@ -35,7 +37,7 @@ export async function deleteListing(
   context: CallerContext,
   { listingId }: InputOf<typeof deleteListingContract>,
 ): Promise<void> {
-  const listing = (await getListingRef(context.db, listingId).get()).data();
+  const listing = (await getDocumentRef(context.db, listingCollection, listingId).get()).data();
   if (!listing) return;
   if (listing.listerId !== context.uid) throw new CallableError('forbidden');
   await removeListing(context, listingId);

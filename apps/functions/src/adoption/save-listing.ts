@@ -1,12 +1,15 @@
-import type { Listing, saveListingContract } from '@crosspaws/domain/adoption/listing';
+import {
+  listingCollection,
+  type Listing,
+  type saveListingContract,
+} from '@crosspaws/domain/adoption/listing';
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { difference, isEqual } from 'es-toolkit';
-import { requireHome } from '../account/account-queries';
+import { fetchDistrictLocation } from '../circles/district-location';
 import type { CallerContext } from '../core/context';
+import { getDocumentRef } from '../core/firestore';
 import { assertOwnMedia, removeOwnedMedia } from '../media/media-ownership';
-import { getListingRef } from './adoption-queries';
 
 export async function saveListing(
   context: CallerContext,
@@ -14,16 +17,15 @@ export async function saveListing(
 ): Promise<void> {
   const { db, uid, now } = context;
   assertOwnMedia(context, input.photoUrls);
-  const { district } = await requireHome(db, uid);
-  const listingRef = getListingRef(db, input.id);
+  const location = await fetchDistrictLocation(context);
+  const listingRef = getDocumentRef(db, listingCollection, input.id);
 
   const previousPhotoUrls = await db.runTransaction(async (transaction) => {
     const savedListing = (await transaction.get(listingRef)).data();
     if (savedListing && savedListing.listerId !== uid) throw new CallableError('forbidden');
     const listing: Listing = {
-      ...toLocated(district.center),
+      ...location,
       listerId: uid,
-      districtName: district.name,
       status: 'available',
       createdAt: now,
       ...savedListing,

@@ -1,13 +1,14 @@
 import {
+  applicationCollection,
   buildApplication,
   type submitApplicationContract,
 } from '@crosspaws/domain/adoption/application';
+import { listingCollection } from '@crosspaws/domain/adoption/listing';
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { CallerContext } from '../core/context';
-import { requireData } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
-import { getApplicationRef, getListingRef } from './adoption-queries';
 import { queueListingNotification } from './listing-notification';
 
 export async function submitApplication(
@@ -17,9 +18,11 @@ export async function submitApplication(
   const { db, uid, now } = context;
 
   await db.runTransaction(async (transaction) => {
-    const listing = requireData(await transaction.get(getListingRef(db, input.listingId)));
+    const listing = requireData(
+      await transaction.get(getDocumentRef(db, listingCollection, input.listingId)),
+    );
     const application = buildApplication(input, listing, uid, now);
-    const applicationRef = getApplicationRef(db, application.id);
+    const applicationRef = getDocumentRef(db, applicationCollection, application.id);
     const savedApplication = (await transaction.get(applicationRef)).data();
     if (savedApplication?.submissionId === input.submissionId) return;
     if (savedApplication) throw new CallableError('already-applied');

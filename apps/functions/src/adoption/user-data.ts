@@ -1,25 +1,24 @@
-import { omit } from 'es-toolkit';
-import { iteratePages, listData } from '../core/firestore';
-import type { UserDataHandler } from '../core/user-data';
-import { queryApplications, queryListerListings } from './adoption-queries';
+import { applicationCollection } from '@crosspaws/domain/adoption/application';
+import { listingCollection } from '@crosspaws/domain/adoption/listing';
+import { forEachMatch, queryByField } from '../core/firestore';
+import { exportMatches, type UserDataHandler } from '../core/user-data';
 import { removeApplication } from './remove-application';
 import { removeListing } from './remove-listing';
 
 export const adoptionUserData: UserDataHandler = {
   async exportData({ db }, uid) {
-    const listings = listData(await queryListerListings(db, uid).get());
     return {
-      adoptionListings: listings.map((listing) => omit(listing, ['tileIds'])),
-      applications: listData(await queryApplications(db, 'applicantId', uid).get()),
+      adoptionListings: await exportMatches(queryByField(db, listingCollection, 'listerId', uid)),
+      applications: await exportMatches(
+        queryByField(db, applicationCollection, 'applicantId', uid),
+      ),
     };
   },
 
   async deleteData(context, uid) {
-    for await (const page of iteratePages(queryListerListings(context.db, uid))) {
-      for (const { id } of page) await removeListing(context, id);
-    }
-    for await (const page of iteratePages(queryApplications(context.db, 'applicantId', uid))) {
-      for (const { id } of page) await removeApplication(context, id);
-    }
+    const listings = queryByField(context.db, listingCollection, 'listerId', uid);
+    const applications = queryByField(context.db, applicationCollection, 'applicantId', uid);
+    await forEachMatch(listings, ({ id }) => removeListing(context, id));
+    await forEachMatch(applications, ({ id }) => removeApplication(context, id));
   },
 };

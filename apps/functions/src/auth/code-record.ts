@@ -3,7 +3,7 @@ import { defineCollection } from '@crosspaws/domain/core/collection';
 import type { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { ServerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 
 /** The one valid code of an address. `id` is the keyed hash of that address. */
 const codeRecordSchema = z.object({
@@ -26,5 +26,5 @@ export function hashCode(context: ServerContext, email: string, code: string): s
 }
 
 export function getCodeRecordRef(context: ServerContext, email: string) {
-  return getCollection(context.db, codeRecordCollection).doc(hashWithKey(context, [email]));
+  return getDocumentRef(context.db, codeRecordCollection, hashWithKey(context, [email]));
 }

@@ -13,8 +13,9 @@ function reserveAttempt(context: ServerContext, email: string): Promise<string> 
   const recordRef = getCodeRecordRef(context, email);
   return context.db.runTransaction(async (transaction) => {
     const record = (await transaction.get(recordRef)).data();
-    if (!record || record.deleteAt.toMillis() <= context.now)
+    if (!record || record.deleteAt.toMillis() <= context.now) {
       throw new CallableError('expired-code');
+    }
     if (record.attemptCount >= MAX_ATTEMPT_COUNT) throw new CallableError('too-many-code-attempts');
     transaction.update(recordRef, { attemptCount: record.attemptCount + 1 });
     return record.codeHash;

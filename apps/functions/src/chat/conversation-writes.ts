@@ -1,13 +1,12 @@
 import {
   buildDirectConversation,
+  conversationCollection,
   getWalkConversationId,
   type Conversation,
 } from '@crosspaws/domain/chat/conversation';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
-import { iteratePages } from '../core/firestore';
-import { removeOwnedMedia } from '../media/media-ownership';
-import { getConversationRef, queryMessages } from './chat-queries';
+import { getDocumentRef } from '../core/firestore';
 
 interface WalkConversation extends Pick<Conversation, 'title' | 'memberIds'> {
   walkId: string;
@@ -33,7 +32,7 @@ function upsertConversation(
     lastSequence: storedOrZero,
     readStates: Object.fromEntries(memberIds.map((uid) => [uid, readState])),
   };
-  transaction.set(getConversationRef(db, id), fields, { merge: true });
+  transaction.set(getDocumentRef(db, conversationCollection, id), fields, { merge: true });
 }
 
 /** Puts the pair's conversation at the top of both chat lists, creating it if it is absent. */
@@ -57,31 +56,4 @@ export function writeWalkConversation(
   { walkId, title, memberIds }: WalkConversation,
 ): void {
   upsertConversation(context, transaction, { id: getWalkConversationId(walkId), title, memberIds });
-}
-
-/**
- * Deletes the conversation with its messages and photos. The members go first, so that no message
- * arrives meanwhile, and the document last, so that a rerun completes an interrupted removal.
- */
-export async function removeConversation(
-  context: ServerContext,
-  conversationId: string,
-): Promise<void> {
-  const { db } = context;
-  const conversationRef = getConversationRef(db, conversationId);
-  await db.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(conversationRef);
-    if (snapshot.exists) transaction.update(conversationRef, { memberIds: [] });
-  });
-
-  for await (const page of iteratePages(queryMessages(db, conversationId))) {
-    const messages = page.map((snapshot) => snapshot.data());
-    await Promise.all(
-      messages.map(({ senderId, photoUrl }) => removeOwnedMedia(context, senderId, [photoUrl])),
-    );
-    const batch = db.batch();
-    for (const snapshot of page) batch.delete(snapshot.ref);
-    await batch.commit();
-  }
-  await conversationRef.delete();
 }

@@ -1,10 +1,14 @@
-import type { markConversationReadContract } from '@crosspaws/domain/chat/conversation';
+import {
+  conversationCollection,
+  type markConversationReadContract,
+} from '@crosspaws/domain/chat/conversation';
+import { messageCollection } from '@crosspaws/domain/chat/message';
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { partition } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { listData } from '../core/firestore';
-import { getConversationRef, getMessageRef, queryMessages } from './chat-queries';
+import { getDocumentRef, listData } from '../core/firestore';
+import { queryMessages } from './chat-queries';
 
 /** Bounds the transaction. Older messages count as read, but their `readBy` is not updated. */
 const MAX_UPDATED_MESSAGE_COUNT = 200;
@@ -13,7 +17,7 @@ export async function markConversationRead(
   { db, uid }: CallerContext,
   input: InputOf<typeof markConversationReadContract>,
 ): Promise<void> {
-  const conversationRef = getConversationRef(db, input.conversationId);
+  const conversationRef = getDocumentRef(db, conversationCollection, input.conversationId);
 
   await db.runTransaction(async (transaction) => {
     const conversation = (await transaction.get(conversationRef)).data();
@@ -32,7 +36,9 @@ export async function markConversationRead(
       (message) => message.sequence <= sequence,
     );
     for (const { id } of readMessages) {
-      transaction.update(getMessageRef(db, id), { readBy: FieldValue.arrayUnion(uid) });
+      transaction.update(getDocumentRef(db, messageCollection, id), {
+        readBy: FieldValue.arrayUnion(uid),
+      });
     }
     const readState = { sequence, unreadCount: unreadMessages.length };
     transaction.set(conversationRef, { readStates: { [uid]: readState } }, { merge: true });

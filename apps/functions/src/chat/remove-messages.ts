@@ -1,10 +1,10 @@
-import type { Conversation } from '@crosspaws/domain/chat/conversation';
-import { summarizeMessage, type Message } from '@crosspaws/domain/chat/message';
+import { conversationCollection, type Conversation } from '@crosspaws/domain/chat/conversation';
+import { messageCollection, summarizeMessage, type Message } from '@crosspaws/domain/chat/message';
 import { mapValues, omit } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
-import { listData } from '../core/firestore';
+import { getDocumentRef, listData } from '../core/firestore';
 import { removeOwnedMedia } from '../media/media-ownership';
-import { getConversationRef, getMessageRef, queryMessages } from './chat-queries';
+import { queryMessages } from './chat-queries';
 
 function subtractUnreadMessage({ readStates }: Conversation, message: Message) {
   return mapValues(readStates, (readState, uid) => {
@@ -17,12 +17,12 @@ function subtractUnreadMessage({ readStates }: Conversation, message: Message) {
 /** Deletes the message and its photo, and corrects its conversation's preview and unread counts. */
 export async function removeMessage(context: ServerContext, messageId: string): Promise<void> {
   const { db } = context;
-  const messageRef = getMessageRef(db, messageId);
+  const messageRef = getDocumentRef(db, messageCollection, messageId);
   const message = (await messageRef.get()).data();
   if (!message) return;
   await removeOwnedMedia(context, message.senderId, [message.photoUrl]);
 
-  const conversationRef = getConversationRef(db, message.conversationId);
+  const conversationRef = getDocumentRef(db, conversationCollection, message.conversationId);
   await db.runTransaction(async (transaction) => {
     const [messageSnapshot, conversationSnapshot, newestMessages] = await Promise.all([
       transaction.get(messageRef),

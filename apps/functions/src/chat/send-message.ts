@@ -1,10 +1,12 @@
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import {
   buildDirectConversation,
+  conversationCollection,
   parseConversationId,
   type Conversation,
 } from '@crosspaws/domain/chat/conversation';
 import {
+  messageCollection,
   summarizeMessage,
   type Message,
   type sendMessageContract,
@@ -15,12 +17,11 @@ import { getPairId } from '@crosspaws/domain/core/fields';
 import { mapValues } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 import { assertOwnMedia } from '../media/media-ownership';
 import { fetchBlockedUids } from '../moderation/block-queries';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
-import { getConversationRef, getMessageRef } from './chat-queries';
 import { getNotificationContent } from './message-notification';
 
 interface MessageTarget {
@@ -36,8 +37,8 @@ async function readDirectTarget(
 ): Promise<MessageTarget> {
   const { db, uid, now } = context;
   const [snapshot, otherProfile] = await Promise.all([
-    transaction.get(getConversationRef(db, getPairId(uid, otherUid))),
-    transaction.get(getCollection(db, profileCollection).doc(otherUid)),
+    transaction.get(getDocumentRef(db, conversationCollection, getPairId(uid, otherUid))),
+    transaction.get(getDocumentRef(db, profileCollection, otherUid)),
     assertCanContact(context, transaction, otherUid),
   ]);
   if (!otherProfile.exists) throw new CallableError('not-found');
@@ -52,7 +53,7 @@ async function readWalkTarget(
   conversationId: string,
 ): Promise<MessageTarget> {
   const [snapshot, blockedUids] = await Promise.all([
-    transaction.get(getConversationRef(db, conversationId)),
+    transaction.get(getDocumentRef(db, conversationCollection, conversationId)),
     fetchBlockedUids(db, uid),
   ]);
   const conversation = snapshot.data();
@@ -86,12 +87,12 @@ export async function sendMessage(
   const subject = parseConversationId(input.conversationId, uid);
   if (!subject) throw new CallableError('forbidden');
   assertOwnMedia(context, [input.photoUrl]);
-  const messageRef = getMessageRef(db, input.id);
+  const messageRef = getDocumentRef(db, messageCollection, input.id);
 
   await db.runTransaction(async (transaction) => {
-    const storedMessage = (await transaction.get(messageRef)).data();
-    if (storedMessage?.senderId === uid) return;
-    if (storedMessage) throw new CallableError('forbidden');
+    const savedMessage = (await transaction.get(messageRef)).data();
+    if (savedMessage?.senderId === uid) return;
+    if (savedMessage) throw new CallableError('forbidden');
 
     const target =
       subject.type === 'direct'
@@ -109,7 +110,10 @@ export async function sendMessage(
       readBy: [],
     };
     transaction.create(messageRef, message);
-    transaction.set(getConversationRef(db, conversation.id), appendMessage(target, message));
+    transaction.set(
+      getDocumentRef(db, conversationCollection, conversation.id),
+      appendMessage(target, message),
+    );
     queueNotification(context, transaction, {
       ...getNotificationContent(subject, conversation, summarizeMessage(message).text),
       causeId: message.id,

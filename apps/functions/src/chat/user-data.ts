@@ -2,11 +2,16 @@ import { conversationCollection, parseConversationId } from '@crosspaws/domain/c
 import { messageCollection } from '@crosspaws/domain/chat/message';
 import { omit, pick, without } from 'es-toolkit';
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
-import { getCollection, iteratePages, listData } from '../core/firestore';
-import type { UserDataHandler } from '../core/user-data';
+import {
+  forEachMatch,
+  getCollection,
+  getDocumentRef,
+  listData,
+  queryByField,
+} from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
-import { getConversationRef } from './chat-queries';
-import { removeConversation } from './conversation-writes';
+import type { UserDataHandler } from '../core/user-data';
+import { removeConversation } from './remove-conversation';
 import { removeMessage } from './remove-messages';
 
 /** Unlike `memberIds`, `readStates` also covers the chats of walks that `uid` has left. */
@@ -19,13 +24,13 @@ export const chatUserData: UserDataHandler = {
   async exportData({ db }, uid) {
     const [conversations, messages] = await Promise.all([
       getCollection(db, conversationCollection).where('memberIds', 'array-contains', uid).get(),
-      getCollection(db, messageCollection).where('senderId', '==', uid).get(),
+      queryByField(db, messageCollection, 'senderId', uid).get(),
     ]);
     return {
-      [conversationCollection.path]: listData(conversations).map((conversation) =>
+      conversations: listData(conversations).map((conversation) =>
         pick(conversation, ['id', 'title', 'memberIds']),
       ),
-      [messageCollection.path]: listData(messages),
+      messages: listData(messages),
     };
   },
 
@@ -34,21 +39,19 @@ export const chatUserData: UserDataHandler = {
     const messages = getCollection(db, messageCollection);
 
     // A direct conversation's id contains `uid`, so both members' messages are deleted with it.
-    for await (const page of iteratePages(queryConversations(db, uid))) {
-      for (const { id } of page) {
-        if (parseConversationId(id, uid)?.type === 'direct') await removeConversation(context, id);
-      }
-    }
+    await forEachMatch(queryConversations(db, uid), async ({ id }) => {
+      if (parseConversationId(id, uid)?.type === 'direct') await removeConversation(context, id);
+    });
     await updateMatches(queryConversations(db, uid), (transaction, conversation) => {
-      transaction.set(getConversationRef(db, conversation.id), {
+      transaction.set(getDocumentRef(db, conversationCollection, conversation.id), {
         ...conversation,
         memberIds: without(conversation.memberIds, uid),
         readStates: omit(conversation.readStates, [uid]),
       });
     });
-    for await (const page of iteratePages(messages.where('senderId', '==', uid))) {
-      for (const { id } of page) await removeMessage(context, id);
-    }
+    await forEachMatch(messages.where('senderId', '==', uid), ({ id }) =>
+      removeMessage(context, id),
+    );
     await updateMatches(messages.where('readBy', 'array-contains', uid), (transaction, message) => {
       transaction.update(messages.doc(message.id), { readBy: without(message.readBy, uid) });
     });

@@ -4,16 +4,16 @@ import { CallableError } from '@crosspaws/domain/core/errors';
 import { joinIds } from '@crosspaws/domain/core/fields';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getCollection, getDocumentRef } from '../core/firestore';
 
 type UserContext = Pick<CallerContext, 'db' | 'uid'>;
 
 export function getCircleRef(db: Firestore, circleId: string) {
-  return getCollection(db, circleCollection).doc(circleId);
+  return getDocumentRef(db, circleCollection, circleId);
 }
 
 export function getMembershipRef(db: Firestore, circleId: string, userId: string) {
-  return getCollection(db, membershipCollection).doc(joinIds(circleId, userId));
+  return getDocumentRef(db, membershipCollection, joinIds(circleId, userId));
 }
 
 export function queryMemberships(db: Firestore, field: 'circleId' | 'userId', id: string) {
@@ -38,6 +38,7 @@ export async function assertInAudience(
   transaction: Transaction,
   circleId: string | null,
 ): Promise<void> {
-  if (!(await isInAudience(context, circleId, transaction)))
+  if (!(await isInAudience(context, circleId, transaction))) {
     throw new CallableError('not-a-member');
+  }
 }

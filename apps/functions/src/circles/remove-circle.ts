@@ -1,10 +1,11 @@
+import { circleCollection } from '@crosspaws/domain/circles/circle';
+import { membershipCollection } from '@crosspaws/domain/circles/membership';
+import { postCollection } from '@crosspaws/domain/posts/post';
+import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import type { ServerContext } from '../core/context';
-import { deleteMatches, iteratePages } from '../core/firestore';
-import { queryPosts } from '../posts/post-queries';
+import { deleteMatches, forEachMatch, getDocumentRef, queryByField } from '../core/firestore';
 import { removePost } from '../posts/remove-post';
 import { removeSitRequest } from '../sit-requests/close-sit-request';
-import { querySitRequests } from '../sit-requests/sit-queries';
-import { getCircleRef, queryMemberships } from './circle-queries';
 
 /**
  * Deletes the circle with its content. The memberships go first, so that nothing is added
@@ -12,18 +13,16 @@ import { getCircleRef, queryMemberships } from './circle-queries';
  */
 export async function removeCircle(context: ServerContext, circleId: string): Promise<void> {
   const { db } = context;
-  const circleRef = getCircleRef(db, circleId);
+  const circleRef = getDocumentRef(db, circleCollection, circleId);
   await db.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(circleRef);
     if (snapshot.exists) transaction.update(circleRef, { memberCount: 0 });
   });
-  await deleteMatches(queryMemberships(db, 'circleId', circleId));
+  await deleteMatches(queryByField(db, membershipCollection, 'circleId', circleId));
 
-  for await (const page of iteratePages(queryPosts(db, 'circleId', circleId))) {
-    for (const { id } of page) await removePost(context, id);
-  }
-  for await (const page of iteratePages(querySitRequests(db, 'circleId', circleId))) {
-    for (const { id } of page) await removeSitRequest(context, id);
-  }
+  const posts = queryByField(db, postCollection, 'circleId', circleId);
+  const requests = queryByField(db, sitRequestCollection, 'circleId', circleId);
+  await forEachMatch(posts, ({ id }) => removePost(context, id));
+  await forEachMatch(requests, ({ id }) => removeSitRequest(context, id));
   await circleRef.delete();
 }

@@ -1,9 +1,10 @@
-import type { saveCircleContract } from '@crosspaws/domain/circles/circle';
+import { circleCollection, type saveCircleContract } from '@crosspaws/domain/circles/circle';
 import { buildMembership } from '@crosspaws/domain/circles/membership';
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { CallerContext } from '../core/context';
-import { getCircleRef, getMembershipRef } from './circle-queries';
+import { getDocumentRef } from '../core/firestore';
+import { getMembershipRef } from './circle-queries';
 import { fetchDistrictLocation } from './district-location';
 
 export async function saveCircle(
@@ -12,7 +13,7 @@ export async function saveCircle(
 ): Promise<void> {
   const { db, uid, now } = context;
   const location = await fetchDistrictLocation(context);
-  const circleRef = getCircleRef(db, input.id);
+  const circleRef = getDocumentRef(db, circleCollection, input.id);
 
   await db.runTransaction(async (transaction) => {
     const savedCircle = (await transaction.get(circleRef)).data();

@@ -1,4 +1,8 @@
-import { MAX_CIRCLE_MEMBER_COUNT, type Circle } from '@crosspaws/domain/circles/circle';
+import {
+  circleCollection,
+  MAX_CIRCLE_MEMBER_COUNT,
+  type Circle,
+} from '@crosspaws/domain/circles/circle';
 import {
   buildMembership,
   type setCircleMembershipContract,
@@ -6,11 +10,12 @@ import {
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { CallerContext } from '../core/context';
-import { requireData } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
 import { removeSitRecords } from '../sit-requests/remove-sit-records';
-import { getCircleRef, getMembershipRef } from './circle-queries';
-import { queueCircleNotification, writeMembershipDeletion } from './circle-writes';
+import { queueCircleNotification } from './circle-notification';
+import { getMembershipRef } from './circle-queries';
+import { writeMembershipDeletion } from './circle-writes';
 import { removeCircle } from './remove-circle';
 
 type MembershipInput = InputOf<typeof setCircleMembershipContract>;
@@ -29,7 +34,9 @@ async function requestMembership(
   const membershipRef = getMembershipRef(db, circleId, uid);
 
   await db.runTransaction(async (transaction) => {
-    const circle = requireData(await transaction.get(getCircleRef(db, circleId)));
+    const circle = requireData(
+      await transaction.get(getDocumentRef(db, circleCollection, circleId)),
+    );
     if ((await transaction.get(membershipRef)).exists) return;
     assertJoinable(circle);
     await assertCanContact(context, transaction, circle.adminId);
@@ -49,7 +56,7 @@ async function approveMembership(
   { circleId, userId }: MembershipInput,
 ): Promise<void> {
   const { db, uid, now } = context;
-  const circleRef = getCircleRef(db, circleId);
+  const circleRef = getDocumentRef(db, circleCollection, circleId);
   const membershipRef = getMembershipRef(db, circleId, userId);
 
   await db.runTransaction(async (transaction) => {
@@ -76,7 +83,7 @@ async function endMembership(
   { circleId, userId }: MembershipInput,
 ): Promise<void> {
   const { db, uid } = context;
-  const circleRef = getCircleRef(db, circleId);
+  const circleRef = getDocumentRef(db, circleCollection, circleId);
 
   const isCircleEmpty = await db.runTransaction(async (transaction) => {
     const circle = (await transaction.get(circleRef)).data();

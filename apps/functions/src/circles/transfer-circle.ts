@@ -1,18 +1,18 @@
-import type { transferCircleContract } from '@crosspaws/domain/circles/circle';
+import { circleCollection, type transferCircleContract } from '@crosspaws/domain/circles/circle';
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { CallerContext } from '../core/context';
-import { requireData } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
-import { assertInAudience, getCircleRef } from './circle-queries';
-import { queueCircleNotification } from './circle-writes';
+import { queueCircleNotification } from './circle-notification';
+import { assertInAudience } from './circle-queries';
 
 export async function transferCircle(
   context: CallerContext,
   { circleId, adminId }: InputOf<typeof transferCircleContract>,
 ): Promise<void> {
   const { db, uid } = context;
-  const circleRef = getCircleRef(db, circleId);
+  const circleRef = getDocumentRef(db, circleCollection, circleId);
 
   await db.runTransaction(async (transaction) => {
     const circle = requireData(await transaction.get(circleRef));

@@ -1,20 +1,17 @@
 import { circleCollection } from '@crosspaws/domain/circles/circle';
-import { omit } from 'es-toolkit';
+import { membershipCollection } from '@crosspaws/domain/circles/membership';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
-import { getCollection, iteratePages, listData } from '../core/firestore';
-import type { UserDataHandler } from '../core/user-data';
-import { getCircleRef, getMembershipRef, queryMemberships } from './circle-queries';
-import { queueCircleNotification, writeMembershipDeletion } from './circle-writes';
+import { forEachMatch, getDocumentRef, listData, queryByField } from '../core/firestore';
+import { exportMatches, type UserDataHandler } from '../core/user-data';
+import { queueCircleNotification } from './circle-notification';
+import { getMembershipRef } from './circle-queries';
+import { writeMembershipDeletion } from './circle-writes';
 import { removeCircle } from './remove-circle';
-
-function queryAdminCircles(db: Firestore, adminId: string) {
-  return getCollection(db, circleCollection).where('adminId', '==', adminId);
-}
 
 /** Two, because one of them may be the current admin. */
 function queryEarliestMembers(db: Firestore, circleId: string) {
-  return queryMemberships(db, 'circleId', circleId)
+  return queryByField(db, membershipCollection, 'circleId', circleId)
     .where('status', '==', 'member')
     .orderBy('statusChangedAt')
     .limit(2);
@@ -27,7 +24,7 @@ async function removeUserFromCircle(
   uid: string,
 ): Promise<void> {
   const { db } = context;
-  const circleRef = getCircleRef(db, circleId);
+  const circleRef = getDocumentRef(db, circleCollection, circleId);
 
   const isCircleEmpty = await db.runTransaction(async (transaction) => {
     const circle = (await transaction.get(circleRef)).data();
@@ -57,21 +54,17 @@ async function removeUserFromCircle(
 
 export const circlesUserData: UserDataHandler = {
   async exportData({ db }, uid) {
-    const circles = listData(await queryAdminCircles(db, uid).get());
     return {
-      circles: circles.map((circle) => omit(circle, ['tileIds'])),
-      circleMemberships: listData(await queryMemberships(db, 'userId', uid).get()),
+      circles: await exportMatches(queryByField(db, circleCollection, 'adminId', uid)),
+      circleMemberships: await exportMatches(queryByField(db, membershipCollection, 'userId', uid)),
     };
   },
 
   async deleteData(context, uid) {
-    for await (const page of iteratePages(queryMemberships(context.db, 'userId', uid))) {
-      for (const snapshot of page)
-        await removeUserFromCircle(context, snapshot.data().circleId, uid);
-    }
+    const memberships = queryByField(context.db, membershipCollection, 'userId', uid);
+    await forEachMatch(memberships, ({ circleId }) => removeUserFromCircle(context, circleId, uid));
     // An interrupted removal leaves a circle that has its admin's uid but no membership.
-    for await (const page of iteratePages(queryAdminCircles(context.db, uid))) {
-      for (const { id } of page) await removeUserFromCircle(context, id, uid);
-    }
+    const adminCircles = queryByField(context.db, circleCollection, 'adminId', uid);
+    await forEachMatch(adminCircles, ({ id }) => removeUserFromCircle(context, id, uid));
   },
 };

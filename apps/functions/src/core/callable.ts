@@ -37,8 +37,9 @@ function createEndpoint<Output>(
       return await handleRequest(request);
     } catch (error) {
       if (error instanceof CallableError) throw toHttpsError(error);
-      if (hasGrpcStatus(error, GrpcStatus.ABORTED))
+      if (hasGrpcStatus(error, GrpcStatus.ABORTED)) {
         throw toHttpsError(new CallableError('unavailable'));
+      }
       throw error;
     }
   });

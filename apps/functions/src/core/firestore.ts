@@ -17,6 +17,23 @@ export function getCollection<T extends StoredDocument>(db: Firestore, { path }:
   return db.collection(path) as CollectionReference<T, T>;
 }
 
+export function getDocumentRef<T extends StoredDocument>(
+  db: Firestore,
+  collection: Collection<T>,
+  id: string,
+) {
+  return getCollection(db, collection).doc(id);
+}
+
+export function queryByField<T extends StoredDocument, Field extends keyof T & string>(
+  db: Firestore,
+  collection: Collection<T>,
+  field: Field,
+  value: T[Field],
+) {
+  return getCollection(db, collection).where(field, '==', value);
+}
+
 /** Throws `not-found` when the document does not exist. */
 export function requireData<T>(snapshot: DocumentSnapshot<T>): T {
   const data = snapshot.data();
@@ -28,7 +45,7 @@ export function listData<T>(snapshot: QuerySnapshot<T>): T[] {
   return snapshot.docs.map((document) => document.data());
 }
 
-/** Yields every match of `query`. The default `pageSize` is small enough for one write batch. */
+/** Yields every match of `query`. A page of the default size fits one commit. */
 export async function* iteratePages<T extends StoredDocument>(
   query: Query<T, T>,
   pageSize = PAGE_SIZE,
@@ -38,6 +55,16 @@ export async function* iteratePages<T extends StoredDocument>(
     yield page.docs;
     if (page.size < pageSize) return;
     page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
+  }
+}
+
+/** Handles one match at a time. */
+export async function forEachMatch<T extends StoredDocument>(
+  query: Query<T, T>,
+  handleMatch: (document: T) => Promise<void>,
+): Promise<void> {
+  for await (const page of iteratePages(query)) {
+    for (const snapshot of page) await handleMatch(snapshot.data());
   }
 }
 

@@ -2,7 +2,7 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { dogCollection, type deleteDogContract } from '@crosspaws/domain/dogs/dog';
 import type { CallerContext, ServerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 import { refreshPresenceDogs } from '../presence/refresh-presence';
 
 /** The marker is gone when this returns. The `syncDog` trigger, which is retried, does the rest. */
@@ -11,7 +11,7 @@ export async function deleteDog(
   { dogId }: InputOf<typeof deleteDogContract>,
 ): Promise<void> {
   const { db, uid } = context;
-  const dogRef = getCollection(db, dogCollection).doc(dogId);
+  const dogRef = getDocumentRef(db, dogCollection, dogId);
   await db.runTransaction(async (transaction) => {
     const dog = (await transaction.get(dogRef)).data();
     if (dog && dog.ownerId !== uid) throw new CallableError('forbidden');
@@ -22,5 +22,5 @@ export async function deleteDog(
 
 /** Deletes any owner's dog. The `syncDog` trigger removes what depends on it. */
 export async function removeDog({ db }: ServerContext, dogId: string): Promise<void> {
-  await getCollection(db, dogCollection).doc(dogId).delete();
+  await getDocumentRef(db, dogCollection, dogId).delete();
 }

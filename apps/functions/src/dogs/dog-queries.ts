@@ -1,12 +1,21 @@
+import type { Collection } from '@crosspaws/domain/core/collection';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { dogCollection, type Dog } from '@crosspaws/domain/dogs/dog';
 import type { DogRecord } from '@crosspaws/domain/dogs/dog-record';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getDocumentRef, queryByField } from '../core/firestore';
 
 /** `dogId` alone is ambiguous, because another user can reuse the id of a deleted dog. */
 export type DogKey = Pick<DogRecord, 'ownerId' | 'dogId'>;
+
+export function queryDogRecords<T extends DogRecord>(
+  db: Firestore,
+  collection: Collection<T>,
+  { ownerId, dogId }: DogKey,
+) {
+  return queryByField(db, collection, 'ownerId', ownerId).where('dogId', '==', dogId);
+}
 
 /** Undefined when the dog is absent or belongs to another user. */
 export async function readDog(
@@ -14,7 +23,7 @@ export async function readDog(
   { ownerId, dogId }: DogKey,
   transaction?: Transaction,
 ): Promise<Dog | undefined> {
-  const dogRef = getCollection(db, dogCollection).doc(dogId);
+  const dogRef = getDocumentRef(db, dogCollection, dogId);
   const snapshot = await (transaction ? transaction.get(dogRef) : dogRef.get());
   const dog = snapshot.data();
   return dog?.ownerId === ownerId ? dog : undefined;

@@ -7,11 +7,11 @@ import type { ServerContext } from '../core/context';
 import { deleteMatches } from '../core/firestore';
 import { vaccinationReminderCollection } from '../health/vaccination-reminders';
 import { syncLostDogsDog } from '../lost-dogs/dog-references';
+import { deleteMatchesWithMedia, removeReplacedMedia } from '../media/document-media';
 import { syncPlannedWalksDog } from '../planned-walks/dog-references';
 import { refreshPresenceDogs } from '../presence/refresh-presence';
 import { syncSitRequestsDog } from '../sit-requests/dog-references';
-import { readDog } from './dog-queries';
-import { deleteMatchesWithMedia, queryDogRecords, removeReplacedMedia } from './owned-documents';
+import { queryDogRecords, readDog } from './dog-queries';
 
 async function deleteOrphanedRecords(
   context: ServerContext,

@@ -8,11 +8,11 @@ import {
 } from '@crosspaws/domain/events/event';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
-import { getCollection, requireData } from '../core/firestore';
-import { assertHost } from '../gatherings/gathering-rules';
+import { getCollection, getDocumentRef, requireData } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
-import { queueNotification } from '../notifications/queue-notification';
-import { assertEventNotClosed, describeEvent, getEventRef } from './event-documents';
+import { assertHost } from '../gatherings/gathering-rules';
+import { assertEventNotClosed } from './event-documents';
+import { queueEventNotification } from './event-notification';
 
 /** The notification has no actor, so that it is delivered even if the host deletes their account. */
 function notifyOfCancellation(
@@ -20,9 +20,9 @@ function notifyOfCancellation(
   transaction: Transaction,
   event: EventRecord,
 ): void {
-  queueNotification(context, transaction, {
-    ...describeEvent(event),
+  queueEventNotification(context, transaction, {
     type: 'event-cancelled',
+    event,
     causeId: event.id,
     actorId: null,
     audience: { uids: event.attendeeIds },
@@ -33,7 +33,7 @@ export async function cancelEvent(
   context: CallerContext,
   { eventId }: InputOf<typeof cancelEventContract>,
 ): Promise<void> {
-  const eventRef = getEventRef(context.db, eventId);
+  const eventRef = getDocumentRef(context.db, eventCollection, eventId);
   await context.db.runTransaction(async (transaction) => {
     const event = requireData(await transaction.get(eventRef));
     assertHost(context, event);
@@ -45,7 +45,7 @@ export async function cancelEvent(
 }
 
 export async function removeEvent(context: ServerContext, eventId: string): Promise<void> {
-  const eventRef = getEventRef(context.db, eventId);
+  const eventRef = getDocumentRef(context.db, eventCollection, eventId);
   await context.db.runTransaction(async (transaction) => {
     const event = (await transaction.get(eventRef)).data();
     if (!event) return;
@@ -59,6 +59,8 @@ export async function closeEndedEvents({ db, now }: ServerContext): Promise<void
     .where('status', 'in', ['open', 'full'])
     .where('endAt', '<=', now);
   await updateMatches(endedEvents, (transaction, event) => {
-    transaction.update(getEventRef(db, event.id), { status: getEventStatus(event, now) });
+    transaction.update(getDocumentRef(db, eventCollection, event.id), {
+      status: getEventStatus(event, now),
+    });
   });
 }

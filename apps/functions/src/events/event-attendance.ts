@@ -1,20 +1,18 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { getEventStatus, type setEventAttendanceContract } from '@crosspaws/domain/events/event';
+import {
+  eventCollection,
+  getEventStatus,
+  type setEventAttendanceContract,
+} from '@crosspaws/domain/events/event';
 import { without } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
-import { requireData } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
 import { assertCanContact } from '../moderation/contact-rules';
-import { queueNotification } from '../notifications/queue-notification';
-import {
-  assertEventNotClosed,
-  describeEvent,
-  getEventRef,
-  queryMemberEvents,
-  writeAttendees,
-} from './event-documents';
+import { assertEventNotClosed, queryMemberEvents, writeAttendees } from './event-documents';
+import { queueEventNotification } from './event-notification';
 
 async function joinEvent(
   context: CallerContext,
@@ -22,7 +20,7 @@ async function joinEvent(
   eventId: string,
 ): Promise<void> {
   const { db, uid, now } = context;
-  const event = requireData(await transaction.get(getEventRef(db, eventId)));
+  const event = requireData(await transaction.get(getDocumentRef(db, eventCollection, eventId)));
   if (event.memberIds.includes(uid)) return;
 
   assertEventNotClosed(event, now);
@@ -30,9 +28,9 @@ async function joinEvent(
   await assertCanContact(context, transaction, event.hostId);
 
   writeAttendees(context, transaction, event, [...event.attendeeIds, uid]);
-  queueNotification(context, transaction, {
-    ...describeEvent(event),
+  queueEventNotification(context, transaction, {
     type: 'event-joined',
+    event,
     causeId: `${eventId}/${uid}`,
     actorId: uid,
     audience: { uids: [event.hostId] },
@@ -45,7 +43,7 @@ async function leaveEvent(
   eventId: string,
 ): Promise<void> {
   const { db, uid } = context;
-  const event = (await transaction.get(getEventRef(db, eventId))).data();
+  const event = (await transaction.get(getDocumentRef(db, eventCollection, eventId))).data();
   if (!event?.memberIds.includes(uid)) return;
   if (event.hostId === uid) throw new CallableError('host-cannot-leave');
   writeAttendees(context, transaction, event, without(event.attendeeIds, uid));

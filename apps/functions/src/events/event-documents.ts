@@ -7,10 +7,10 @@ import {
 } from '@crosspaws/domain/events/event';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getCollection, getDocumentRef } from '../core/firestore';
 
 export function getEventRef(db: Firestore, eventId: string) {
-  return getCollection(db, eventCollection).doc(eventId);
+  return getDocumentRef(db, eventCollection, eventId);
 }
 
 /** The events that `uid` hosts or attends. */
@@ -28,10 +28,8 @@ export function writeAttendees(
   event: EventRecord,
   attendeeIds: string[],
 ): void {
-  transaction.update(getEventRef(db, event.id), buildAttendance(event, attendeeIds, now));
-}
-
-/** The `params` and `target` of every notification about `event`. */
-export function describeEvent({ id, title, startAt }: EventRecord) {
-  return { params: { title, startAt }, target: { type: 'event', id } } as const;
+  transaction.update(
+    getDocumentRef(db, eventCollection, event.id),
+    buildAttendance(event, attendeeIds, now),
+  );
 }

@@ -1,22 +1,24 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import {
+  eventCollection,
   getEventStatus,
   type EventRecord,
   type saveEventContract,
 } from '@crosspaws/domain/events/event';
 import { isEqual } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
+import { getDocumentRef } from '../core/firestore';
 import { assertHost, assertPublishable, buildGathering } from '../gatherings/gathering-rules';
-import { queueNotification } from '../notifications/queue-notification';
-import { assertEventNotClosed, describeEvent, getEventRef } from './event-documents';
+import { assertEventNotClosed } from './event-documents';
+import { queueEventNotification } from './event-notification';
 
 export async function saveEvent(
   context: CallerContext,
   input: InputOf<typeof saveEventContract>,
 ): Promise<void> {
   const { db, uid, now } = context;
-  const eventRef = getEventRef(db, input.id);
+  const eventRef = getDocumentRef(db, eventCollection, input.id);
   await db.runTransaction(async (transaction) => {
     const savedEvent = (await transaction.get(eventRef)).data();
     if (savedEvent) assertHost(context, savedEvent);
@@ -40,9 +42,9 @@ export async function saveEvent(
 
     transaction.set(eventRef, { ...event, status: getEventStatus(event, now) });
     if (!savedEvent) return;
-    queueNotification(context, transaction, {
-      ...describeEvent(event),
+    queueEventNotification(context, transaction, {
       type: 'event-edited',
+      event,
       causeId: `${event.id}/${now}`,
       actorId: uid,
       audience: { uids: event.attendeeIds },

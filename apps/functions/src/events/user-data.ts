@@ -1,8 +1,8 @@
 import { omit, partition, without } from 'es-toolkit';
-import { iteratePages, listData } from '../core/firestore';
+import { forEachMatch, listData } from '../core/firestore';
+import { updateMatches } from '../core/update-matches';
 import type { UserDataHandler } from '../core/user-data';
 import { toGuestRecord } from '../gatherings/gathering-export';
-import { updateMatches } from '../core/update-matches';
 import { removeEvent } from './close-event';
 import { queryMemberEvents, writeAttendees } from './event-documents';
 
@@ -18,9 +18,9 @@ export const eventsUserData: UserDataHandler = {
 
   async deleteData(context, uid) {
     const memberEvents = queryMemberEvents(context.db, uid);
-    for await (const page of iteratePages(memberEvents.where('hostId', '==', uid))) {
-      for (const { id } of page) await removeEvent(context, id);
-    }
+    await forEachMatch(memberEvents.where('hostId', '==', uid), ({ id }) =>
+      removeEvent(context, id),
+    );
     await updateMatches(memberEvents, (transaction, event) => {
       writeAttendees(context, transaction, event, without(event.attendeeIds, uid));
     });

@@ -5,10 +5,10 @@ import {
   MAX_FRIEND_COUNT,
 } from '@crosspaws/domain/friends/friendship';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { getCollection, listData } from '../core/firestore';
+import { getCollection, getDocumentRef, listData } from '../core/firestore';
 
 export function getFriendshipRef(db: Firestore, uid: string, otherUid: string) {
-  return getCollection(db, friendshipCollection).doc(getPairId(uid, otherUid));
+  return getDocumentRef(db, friendshipCollection, getPairId(uid, otherUid));
 }
 
 /** Includes pending requests in both directions. */

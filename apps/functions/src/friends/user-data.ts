@@ -1,13 +1,14 @@
-import { friendshipCollection } from '@crosspaws/domain/friends/friendship';
-import { deleteMatches, getCollection, iteratePages, listData } from '../core/firestore';
-import type { UserDataHandler } from '../core/user-data';
+import { deleteMatches, forEachMatch, getCollection } from '../core/firestore';
+import { exportMatches, type UserDataHandler } from '../core/user-data';
 import { refreshPresenceViewers } from '../presence/refresh-presence';
 import { sharingPeriodCollection } from '../presence/sharing-record';
 import { queryFriendships } from './friend-queries';
 
 export const friendUserData: UserDataHandler = {
   async exportData({ db }, uid) {
-    return { [friendshipCollection.path]: listData(await queryFriendships(db, uid).get()) };
+    return {
+      friendships: await exportMatches(queryFriendships(db, uid)),
+    };
   },
 
   async deleteData(context, uid) {
@@ -15,8 +16,6 @@ export const friendUserData: UserDataHandler = {
     // The periods themselves name the former friends, so a resumed deletion still finds them.
     const periods = getCollection(context.db, sharingPeriodCollection);
     const viewedPeriods = periods.where('period.viewerIds', 'array-contains', uid);
-    for await (const page of iteratePages(viewedPeriods)) {
-      await Promise.all(page.map(({ id }) => refreshPresenceViewers(context, id)));
-    }
+    await forEachMatch(viewedPeriods, ({ id }) => refreshPresenceViewers(context, id));
   },
 };

@@ -1,12 +1,15 @@
-import { photoCollection } from '@crosspaws/domain/gallery/photo';
-import { createWriteTrigger } from '../core/background';
+import { photoCollection, type Photo } from '@crosspaws/domain/gallery/photo';
+import { createWriteTrigger, type DocumentChange } from '../core/background';
+import type { ServerContext } from '../core/context';
 import type { ServicesProvider } from '../core/services';
-import { removeReplacedMedia } from '../dogs/owned-documents';
+import { removeReplacedMedia } from '../media/document-media';
+
+function removePhotoFile(context: ServerContext, change: DocumentChange<Photo>): Promise<void> {
+  return removeReplacedMedia(context, photoCollection, change, (photo) => photo.url);
+}
 
 export function createGalleryFunctions(getServices: ServicesProvider) {
   return {
-    removePhotoFile: createWriteTrigger(getServices, photoCollection, (context, change) =>
-      removeReplacedMedia(context, photoCollection, change, (photo) => photo.url),
-    ),
+    removePhotoFile: createWriteTrigger(getServices, photoCollection, removePhotoFile),
   };
 }

@@ -1,8 +1,8 @@
 import { photoCollection } from '@crosspaws/domain/gallery/photo';
 import type { ServerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 
 /** The `removePhotoFile` trigger removes the file. */
 export async function removePhoto({ db }: ServerContext, photoId: string): Promise<void> {
-  await getCollection(db, photoCollection).doc(photoId).delete();
+  await getDocumentRef(db, photoCollection, photoId).delete();
 }

@@ -25,16 +25,16 @@ export function assertHost({ uid }: CallerContext, { hostId }: Gathering): void 
   if (hostId !== uid) throw new CallableError('forbidden');
 }
 
-/** The shared fields of the caller's gathering. `saved` is its stored version, if any. */
+/** The shared fields of the caller's gathering. `savedGathering` is its stored version, if any. */
 export function buildGathering(
   context: CallerContext,
   { id, place, startAt, durationMin, note }: GatheringInput,
-  saved: Gathering | undefined,
+  savedGathering: Gathering | undefined,
 ): Gathering {
   return {
     id,
     hostId: context.uid,
-    createdAt: saved?.createdAt ?? context.now,
+    createdAt: savedGathering?.createdAt ?? context.now,
     ...resolvePlace(context.regions, place),
     startAt,
     durationMin,
@@ -47,9 +47,9 @@ export function buildGathering(
 export async function assertPublishable(
   { db, now }: CallerContext,
   gathering: Gathering,
-  saved: Gathering | undefined,
+  savedGathering: Gathering | undefined,
 ): Promise<void> {
-  const startErrorCode = getStartErrorCode(gathering.startAt, now, saved?.startAt);
+  const startErrorCode = getStartErrorCode(gathering.startAt, now, savedGathering?.startAt);
   if (startErrorCode) throw new CallableError(startErrorCode);
 
   const home = await requireHome(db, gathering.hostId);

@@ -1,21 +1,28 @@
-import { healthRecordCollection } from '@crosspaws/domain/health/health-record';
-import { createScheduledJob, createWriteTrigger } from '../core/background';
+import { healthRecordCollection, type HealthRecord } from '@crosspaws/domain/health/health-record';
+import { createScheduledJob, createWriteTrigger, type DocumentChange } from '../core/background';
+import type { ServerContext } from '../core/context';
 import type { ServicesProvider } from '../core/services';
-import { removeReplacedMedia } from '../dogs/owned-documents';
+import { removeReplacedMedia } from '../media/document-media';
 import { sendVaccinationReminders } from './vaccination-reminders';
+
+function removeAttachmentFile(
+  context: ServerContext,
+  change: DocumentChange<HealthRecord>,
+): Promise<void> {
+  return removeReplacedMedia(
+    context,
+    healthRecordCollection,
+    change,
+    (record) => record.attachmentUrl,
+  );
+}
 
 export function createHealthFunctions(getServices: ServicesProvider) {
   return {
     removeAttachmentFile: createWriteTrigger(
       getServices,
       healthRecordCollection,
-      (context, change) =>
-        removeReplacedMedia(
-          context,
-          healthRecordCollection,
-          change,
-          (record) => record.attachmentUrl,
-        ),
+      removeAttachmentFile,
     ),
     sendVaccinationReminders: createScheduledJob(
       getServices,

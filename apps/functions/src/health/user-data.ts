@@ -1,21 +1,20 @@
 import { healthRecordCollection } from '@crosspaws/domain/health/health-record';
 import { vaccinationCollection } from '@crosspaws/domain/health/vaccination';
-import { deleteMatches, listData } from '../core/firestore';
-import type { UserDataHandler } from '../core/user-data';
-import { queryOwnedDocuments } from '../dogs/owned-documents';
+import { deleteMatches, queryByField } from '../core/firestore';
+import { exportMatches, type UserDataHandler } from '../core/user-data';
 import { vaccinationReminderCollection } from './vaccination-reminders';
 
 export const healthUserData: UserDataHandler = {
   async exportData({ db }, uid) {
     return {
-      healthRecords: listData(await queryOwnedDocuments(db, healthRecordCollection, uid).get()),
-      vaccinations: listData(await queryOwnedDocuments(db, vaccinationCollection, uid).get()),
+      healthRecords: await exportMatches(queryByField(db, healthRecordCollection, 'ownerId', uid)),
+      vaccinations: await exportMatches(queryByField(db, vaccinationCollection, 'ownerId', uid)),
     };
   },
 
   async deleteData({ db }, uid) {
-    await deleteMatches(queryOwnedDocuments(db, healthRecordCollection, uid));
-    await deleteMatches(queryOwnedDocuments(db, vaccinationCollection, uid));
-    await deleteMatches(queryOwnedDocuments(db, vaccinationReminderCollection, uid));
+    await deleteMatches(queryByField(db, healthRecordCollection, 'ownerId', uid));
+    await deleteMatches(queryByField(db, vaccinationCollection, 'ownerId', uid));
+    await deleteMatches(queryByField(db, vaccinationReminderCollection, 'ownerId', uid));
   },
 };

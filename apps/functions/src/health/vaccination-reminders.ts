@@ -15,11 +15,11 @@ import {
   deleteMatches,
   fetchByIds,
   getCollection,
+  getDocumentRef,
   iteratePages,
   listData,
 } from '../core/firestore';
-import { readDog } from '../dogs/dog-queries';
-import { queryDogRecords } from '../dogs/owned-documents';
+import { queryDogRecords, readDog } from '../dogs/dog-queries';
 import { queueNotification } from '../notifications/queue-notification';
 
 const DAYTIME_START_HOUR = 9;
@@ -81,7 +81,7 @@ function queueReminder(context: ServerContext, dose: DatedDose): Promise<void> {
     const isCurrent = partitionDoses(doses).currentDoses.map(getCauseId).includes(causeId);
     if (!dog || !isCurrent) return;
 
-    const reminderRef = getCollection(db, vaccinationReminderCollection).doc(id);
+    const reminderRef = getDocumentRef(db, vaccinationReminderCollection, id);
     transaction.set(reminderRef, { id, ownerId, dogId, dueAt, createdAt: now });
     queueNotification(context, transaction, {
       type: 'vaccination-due',
@@ -106,8 +106,9 @@ export async function sendVaccinationReminders(context: ServerContext): Promise<
 
   for await (const page of iteratePages(upcomingDoses)) {
     const doses = page.map((snapshot) => snapshot.data()).filter(hasValidDueDate);
-    for (const dose of await selectDosesToRemind(context, doses))
+    for (const dose of await selectDosesToRemind(context, doses)) {
       await queueReminder(context, dose);
+    }
   }
   await deleteMatches(
     getCollection(db, vaccinationReminderCollection).where('dueAt', '<', firstDueAt),

@@ -1,8 +1,6 @@
-import { dogCollection } from '@crosspaws/domain/dogs/dog';
-import { toLostDog } from '@crosspaws/domain/lost-dogs/lost-report';
+import { lostReportCollection, toLostDog } from '@crosspaws/domain/lost-dogs/lost-report';
 import type { ServerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
-import { queryOwnerReports } from './lost-dog-queries';
+import { refreshEmbeddedDog } from '../dogs/embedded-dog';
 import { removeLostReport } from './remove-lost-report';
 
 /** Refreshes the dog's copy in its reports, or removes them when the dog was deleted. */
@@ -11,15 +9,11 @@ export async function syncLostDogsDog(
   ownerId: string,
   dogId: string,
 ): Promise<void> {
-  const { db } = context;
-  const orphanedReports = await db.runTransaction(async (transaction) => {
-    const reports = await transaction.get(
-      queryOwnerReports(db, ownerId).where('dog.id', '==', dogId),
-    );
-    const dog = (await transaction.get(getCollection(db, dogCollection).doc(dogId))).data();
-    if (dog?.ownerId !== ownerId) return reports.docs;
-    for (const { ref } of reports.docs) transaction.update(ref, { dog: toLostDog(dog) });
-    return [];
-  });
-  for (const { id } of orphanedReports) await removeLostReport(context, id);
+  const { orphanedIds } = await refreshEmbeddedDog(
+    context.db,
+    lostReportCollection,
+    { ownerId, dogId },
+    toLostDog,
+  );
+  for (const id of orphanedIds) await removeLostReport(context, id);
 }

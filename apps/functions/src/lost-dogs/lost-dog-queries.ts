@@ -4,10 +4,10 @@ import {
   sightingReporterCollection,
 } from '@crosspaws/domain/lost-dogs/sighting';
 import type { Firestore } from 'firebase-admin/firestore';
-import { getCollection } from '../core/firestore';
+import { getCollection, getDocumentRef, queryByField } from '../core/firestore';
 
 export function getLostReportRef(db: Firestore, reportId: string) {
-  return getCollection(db, lostReportCollection).doc(reportId);
+  return getDocumentRef(db, lostReportCollection, reportId);
 }
 
 /** A server-only document that exists while the dog has an open report, which keeps that unique. */
@@ -16,15 +16,15 @@ export function getOpenReportLockRef(db: Firestore, dogId: string) {
 }
 
 export function getSightingRef(db: Firestore, sightingId: string) {
-  return getCollection(db, sightingCollection).doc(sightingId);
+  return getDocumentRef(db, sightingCollection, sightingId);
 }
 
 export function getSightingReporterRef(db: Firestore, sightingId: string) {
-  return getCollection(db, sightingReporterCollection).doc(sightingId);
+  return getDocumentRef(db, sightingReporterCollection, sightingId);
 }
 
 export function queryOwnerReports(db: Firestore, ownerId: string) {
-  return getCollection(db, lostReportCollection).where('ownerId', '==', ownerId);
+  return queryByField(db, lostReportCollection, 'ownerId', ownerId);
 }
 
 export function querySightingReporters(

@@ -1,18 +1,22 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import type { markReunitedContract } from '@crosspaws/domain/lost-dogs/lost-report';
+import {
+  lostReportCollection,
+  type markReunitedContract,
+} from '@crosspaws/domain/lost-dogs/lost-report';
+import { sightingReporterCollection } from '@crosspaws/domain/lost-dogs/sighting';
 import { uniq } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
-import { listData, requireData } from '../core/firestore';
+import { getDocumentRef, listData, queryByField, requireData } from '../core/firestore';
 import { queueNotification } from '../notifications/queue-notification';
-import { getLostReportRef, getOpenReportLockRef, querySightingReporters } from './lost-dog-queries';
+import { getOpenReportLockRef } from './lost-dog-queries';
 
 export async function markReunited(
   context: CallerContext,
   { reportId }: InputOf<typeof markReunitedContract>,
 ): Promise<void> {
   const { db, uid, now } = context;
-  const reportRef = getLostReportRef(db, reportId);
+  const reportRef = getDocumentRef(db, lostReportCollection, reportId);
 
   await db.runTransaction(async (transaction) => {
     const report = requireData(await transaction.get(reportRef));
@@ -20,7 +24,9 @@ export async function markReunited(
     if (report.status === 'reunited') return;
 
     // Every sighting updates the report, so none can commit between this read and the transaction.
-    const reporters = listData(await querySightingReporters(db, 'reportId', reportId).get());
+    const reporters = listData(
+      await queryByField(db, sightingReporterCollection, 'reportId', reportId).get(),
+    );
     transaction.update(reportRef, { status: 'reunited', resolvedAt: now });
     transaction.delete(getOpenReportLockRef(db, report.dog.id));
     queueNotification(context, transaction, {

@@ -1,12 +1,15 @@
+import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
+import { sightingReporterCollection } from '@crosspaws/domain/lost-dogs/sighting';
 import type { ServerContext } from '../core/context';
-import { getLostReportRef, getOpenReportLockRef, querySightingReporters } from './lost-dog-queries';
+import { getDocumentRef, queryByField } from '../core/firestore';
+import { getOpenReportLockRef } from './lost-dog-queries';
 import { deleteSightings } from './remove-sighting';
 
 /** Deletes the sightings before the report, so that a rerun completes an interrupted removal. */
 export async function removeLostReport(context: ServerContext, reportId: string): Promise<void> {
   const { db } = context;
-  const reportRef = getLostReportRef(db, reportId);
-  const reporters = querySightingReporters(db, 'reportId', reportId);
+  const reportRef = getDocumentRef(db, lostReportCollection, reportId);
+  const reporters = queryByField(db, sightingReporterCollection, 'reportId', reportId);
 
   await deleteSightings(context, reporters);
   await db.runTransaction(async (transaction) => {

@@ -1,14 +1,16 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import type {
-  dismissSightingContract,
-  SightingReporter,
+import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
+import {
+  sightingCollection,
+  sightingReporterCollection,
+  type dismissSightingContract,
+  type SightingReporter,
 } from '@crosspaws/domain/lost-dogs/sighting';
-import type { CallerContext, ServerContext } from '../core/context';
-import { iteratePages } from '../core/firestore';
-import { removeOwnedMedia } from '../media/media-ownership';
 import type { Query } from 'firebase-admin/firestore';
-import { getLostReportRef, getSightingRef, getSightingReporterRef } from './lost-dog-queries';
+import type { CallerContext, ServerContext } from '../core/context';
+import { forEachMatch, getDocumentRef } from '../core/firestore';
+import { removeOwnedMedia } from '../media/media-ownership';
 
 /** Keeps the reporter's record, so that a late retry of `reportSighting` cannot restore the pin. */
 async function unpublishSighting(
@@ -16,15 +18,15 @@ async function unpublishSighting(
   { id, reportId, reporterId, photoUrl }: SightingReporter,
 ): Promise<void> {
   const { db } = context;
-  const reportRef = getLostReportRef(db, reportId);
+  const reportRef = getDocumentRef(db, lostReportCollection, reportId);
   await removeOwnedMedia(context, reporterId, [photoUrl]);
 
   await db.runTransaction(async (transaction) => {
-    const sighting = await transaction.get(getSightingRef(db, id));
+    const sighting = await transaction.get(getDocumentRef(db, sightingCollection, id));
     if (!sighting.exists) return;
     const report = (await transaction.get(reportRef)).data();
     transaction.delete(sighting.ref);
-    transaction.update(getSightingReporterRef(db, id), { photoUrl: null });
+    transaction.update(getDocumentRef(db, sightingReporterCollection, id), { photoUrl: null });
     if (report) transaction.update(reportRef, { sightingCount: report.sightingCount - 1 });
   });
 }
@@ -33,14 +35,18 @@ export async function dismissSighting(
   context: CallerContext,
   { sightingId }: InputOf<typeof dismissSightingContract>,
 ): Promise<void> {
-  const reporter = (await getSightingReporterRef(context.db, sightingId).get()).data();
+  const reporter = (
+    await getDocumentRef(context.db, sightingReporterCollection, sightingId).get()
+  ).data();
   if (!reporter) return;
   if (reporter.ownerId !== context.uid) throw new CallableError('forbidden');
   await unpublishSighting(context, reporter);
 }
 
 export async function removeSighting(context: ServerContext, sightingId: string): Promise<void> {
-  const reporter = (await getSightingReporterRef(context.db, sightingId).get()).data();
+  const reporter = (
+    await getDocumentRef(context.db, sightingReporterCollection, sightingId).get()
+  ).data();
   if (reporter) await unpublishSighting(context, reporter);
 }
 
@@ -49,10 +55,8 @@ export async function deleteSightings(
   context: ServerContext,
   reporters: Query<SightingReporter, SightingReporter>,
 ): Promise<void> {
-  for await (const page of iteratePages(reporters)) {
-    for (const reporter of page) {
-      await unpublishSighting(context, reporter.data());
-      await reporter.ref.delete();
-    }
-  }
+  await forEachMatch(reporters, async (reporter) => {
+    await unpublishSighting(context, reporter);
+    await getDocumentRef(context.db, sightingReporterCollection, reporter.id).delete();
+  });
 }

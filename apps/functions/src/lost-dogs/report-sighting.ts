@@ -1,12 +1,17 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { buildSighting, type reportSightingContract } from '@crosspaws/domain/lost-dogs/sighting';
+import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
+import {
+  buildSighting,
+  sightingCollection,
+  sightingReporterCollection,
+  type reportSightingContract,
+} from '@crosspaws/domain/lost-dogs/sighting';
 import type { CallerContext } from '../core/context';
-import { requireData } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
 import { assertOwnMedia } from '../media/media-ownership';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
-import { getLostReportRef, getSightingRef, getSightingReporterRef } from './lost-dog-queries';
 import { requirePastTime } from './past-time';
 
 export async function reportSighting(
@@ -17,8 +22,8 @@ export async function reportSighting(
   assertOwnMedia(context, [input.photoUrl]);
   const seenAt = requirePastTime(input.seenAt, now);
   const placeName = regions.getPlaceName(input.point);
-  const reportRef = getLostReportRef(db, input.reportId);
-  const reporterRef = getSightingReporterRef(db, input.id);
+  const reportRef = getDocumentRef(db, lostReportCollection, input.reportId);
+  const reporterRef = getDocumentRef(db, sightingReporterCollection, input.id);
 
   await db.runTransaction(async (transaction) => {
     const savedReporter = (await transaction.get(reporterRef)).data();
@@ -29,7 +34,10 @@ export async function reportSighting(
     await assertCanContact(context, transaction, report.ownerId);
 
     const { sighting, reporter } = buildSighting({ ...input, seenAt }, report, uid);
-    transaction.create(getSightingRef(db, input.id), { ...sighting, placeName });
+    transaction.create(getDocumentRef(db, sightingCollection, input.id), {
+      ...sighting,
+      placeName,
+    });
     transaction.create(reporterRef, reporter);
     transaction.update(reportRef, { sightingCount: report.sightingCount + 1 });
     queueNotification(context, transaction, {

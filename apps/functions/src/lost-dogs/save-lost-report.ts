@@ -4,6 +4,7 @@ import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import {
   LOST_DOG_RADIUS_KM,
+  lostReportCollection,
   NEW_REPORT_STATE,
   toLostDog,
   type LostReport,
@@ -12,10 +13,11 @@ import {
 import { isEqual } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
+import { getDocumentRef } from '../core/firestore';
 import { requireOwnDog } from '../dogs/dog-queries';
 import { assertHasProfile } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
-import { getLostReportRef, getOpenReportLockRef } from './lost-dog-queries';
+import { getOpenReportLockRef } from './lost-dog-queries';
 import { requirePastTime } from './past-time';
 
 type ReportInput = InputOf<typeof saveLostReportContract>;
@@ -52,7 +54,7 @@ async function createReport(
     createdAt: now,
   };
   transaction.create(lock.ref, { id: dog.id });
-  transaction.create(getLostReportRef(db, report.id), report);
+  transaction.create(getDocumentRef(db, lostReportCollection, report.id), report);
   queueNotification(context, transaction, {
     type: 'lost-dog-nearby',
     params: { dogName: report.dog.name, areaName: report.districtName },
@@ -74,12 +76,14 @@ function editReport(
   const report = { ...savedReport, ...getPublishedDetails(context, input) };
   if (isEqual(report, savedReport)) return;
   if (savedReport.status === 'reunited') throw new CallableError('already-reunited');
-  transaction.set(getLostReportRef(context.db, report.id), report);
+  transaction.set(getDocumentRef(context.db, lostReportCollection, report.id), report);
 }
 
 export async function saveLostReport(context: CallerContext, input: ReportInput): Promise<void> {
   await context.db.runTransaction(async (transaction) => {
-    const savedReport = (await transaction.get(getLostReportRef(context.db, input.id))).data();
+    const savedReport = (
+      await transaction.get(getDocumentRef(context.db, lostReportCollection, input.id))
+    ).data();
     if (savedReport) editReport(context, transaction, savedReport, input);
     else await createReport(context, transaction, input);
   });

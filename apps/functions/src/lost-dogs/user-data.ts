@@ -1,19 +1,23 @@
-import { sightingCollection } from '@crosspaws/domain/lost-dogs/sighting';
-import { keyBy, omit } from 'es-toolkit';
-import { fetchByIds, iteratePages, listData } from '../core/firestore';
-import type { UserDataHandler } from '../core/user-data';
-import { queryOwnerReports, querySightingReporters } from './lost-dog-queries';
+import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
+import {
+  sightingCollection,
+  sightingReporterCollection,
+} from '@crosspaws/domain/lost-dogs/sighting';
+import { keyBy } from 'es-toolkit';
+import { fetchByIds, forEachMatch, listData, queryByField } from '../core/firestore';
+import { exportMatches, type UserDataHandler } from '../core/user-data';
 import { removeLostReport } from './remove-lost-report';
 import { deleteSightings } from './remove-sighting';
 
 export const lostDogsUserData: UserDataHandler = {
   async exportData({ db }, uid) {
-    const reports = listData(await queryOwnerReports(db, uid).get());
-    const reporters = listData(await querySightingReporters(db, 'reporterId', uid).get());
+    const reporters = listData(
+      await queryByField(db, sightingReporterCollection, 'reporterId', uid).get(),
+    );
     const reportersById = keyBy(reporters, ({ id }) => id);
     const sightings = await fetchByIds(db, sightingCollection, Object.keys(reportersById));
     return {
-      lostReports: reports.map((report) => omit(report, ['tileIds'])),
+      lostReports: await exportMatches(queryByField(db, lostReportCollection, 'ownerId', uid)),
       sightings: sightings.map((sighting) => ({
         ...sighting,
         photoUrl: reportersById[sighting.id].photoUrl,
@@ -22,9 +26,9 @@ export const lostDogsUserData: UserDataHandler = {
   },
 
   async deleteData(context, uid) {
-    await deleteSightings(context, querySightingReporters(context.db, 'reporterId', uid));
-    for await (const page of iteratePages(queryOwnerReports(context.db, uid))) {
-      for (const { id } of page) await removeLostReport(context, id);
-    }
+    const reporters = queryByField(context.db, sightingReporterCollection, 'reporterId', uid);
+    const reports = queryByField(context.db, lostReportCollection, 'ownerId', uid);
+    await deleteSightings(context, reporters);
+    await forEachMatch(reports, ({ id }) => removeLostReport(context, id));
   },
 };

@@ -1,10 +1,10 @@
 import { joinIds } from '@crosspaws/domain/core/fields';
 import { blockCollection, getBlockedUids } from '@crosspaws/domain/moderation/block';
 import type { Firestore } from 'firebase-admin/firestore';
-import { getCollection, listData } from '../core/firestore';
+import { getCollection, getDocumentRef, listData } from '../core/firestore';
 
 export function getBlockRef(db: Firestore, blockerId: string, blockedId: string) {
-  return getCollection(db, blockCollection).doc(joinIds(blockerId, blockedId));
+  return getDocumentRef(db, blockCollection, joinIds(blockerId, blockedId));
 }
 
 /** The blocks that `uid` made or received. */

@@ -3,9 +3,10 @@ import {
   parseConversationId,
   type Conversation,
 } from '@crosspaws/domain/chat/conversation';
-import { messageCollection, type Message } from '@crosspaws/domain/chat/message';
+import type { Message } from '@crosspaws/domain/chat/message';
+import { queryMessages } from '../chat/chat-queries';
 import type { CallerContext } from '../core/context';
-import { fetchByIds, getCollection, listData } from '../core/firestore';
+import { fetchByIds, listData } from '../core/firestore';
 import type { Evidence } from './abuse-report';
 import { buildEvidence } from './evidence-reader';
 
@@ -19,11 +20,7 @@ export async function readConversationEvidence(
   const subject = parseConversationId(id, uid);
   if (subject?.type !== 'direct') return null;
 
-  const snapshot = await getCollection(db, messageCollection)
-    .where('conversationId', '==', id)
-    .orderBy('sequence', 'desc')
-    .limit(MAX_MESSAGE_COUNT)
-    .get();
+  const snapshot = await queryMessages(db, id).limit(MAX_MESSAGE_COUNT).get();
   const messages = listData(snapshot)
     .filter(({ senderId }) => senderId === subject.otherUid)
     .reverse();

@@ -2,7 +2,7 @@ import { profileCollection } from '@crosspaws/domain/account/profile';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 import { getBlockRef } from './block-queries';
 
 /** Throws `onboarding-required`. Nobody could block a caller who has no profile. */
@@ -10,7 +10,7 @@ export async function assertHasProfile(
   { db, uid }: CallerContext,
   transaction: Transaction,
 ): Promise<void> {
-  const { exists } = await transaction.get(getCollection(db, profileCollection).doc(uid));
+  const { exists } = await transaction.get(getDocumentRef(db, profileCollection, uid));
   if (!exists) throw new CallableError('onboarding-required');
 }
 

@@ -1,7 +1,7 @@
 import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
 import { compact } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 import type { Evidence } from './abuse-report';
 
 type MaybePromise<T> = T | Promise<T>;
@@ -14,7 +14,7 @@ export function defineEvidenceReader<T extends StoredDocument>(
   return {
     path: collection.path,
     async readEvidence(context: CallerContext, documentId: string): Promise<Evidence | null> {
-      const document = (await getCollection(context.db, collection).doc(documentId).get()).data();
+      const document = (await getDocumentRef(context.db, collection, documentId).get()).data();
       return document ? toEvidence(document, context) : null;
     },
   };

@@ -3,7 +3,7 @@ import { CallableError } from '@crosspaws/domain/core/errors';
 import type { reportAbuseContract } from '@crosspaws/domain/moderation/abuse-report';
 import { compact, uniq } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 import { abuseReportCollection } from './abuse-report';
 import { readEvidence } from './read-evidence';
 
@@ -16,12 +16,12 @@ export async function reportAbuse(
   if (ownerId === uid) throw new CallableError('invalid-input');
   const evidence = await readEvidence(context, input);
   const referencedIds = uniq(compact([uid, ownerId, evidence?.authorId, ...documentId.split('_')]));
-  const reportRef = getCollection(db, abuseReportCollection).doc(id);
+  const reportRef = getDocumentRef(db, abuseReportCollection, id);
 
   await db.runTransaction(async (transaction) => {
-    const storedReport = (await transaction.get(reportRef)).data();
-    if (storedReport?.reporterId === uid) return;
-    if (storedReport) throw new CallableError('forbidden');
+    const savedReport = (await transaction.get(reportRef)).data();
+    if (savedReport?.reporterId === uid) return;
+    if (savedReport) throw new CallableError('forbidden');
     transaction.create(reportRef, {
       ...input,
       reporterId: uid,

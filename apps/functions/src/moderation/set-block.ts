@@ -7,7 +7,7 @@ import { removeAttendee } from '../events/event-attendance';
 import { getFriendshipRef } from '../friends/friend-queries';
 import { refreshViewers } from '../friends/refresh-viewers';
 import { restrictSharingToFriends } from '../presence/refresh-presence';
-import { removeSitOffersBetween } from '../sit-requests/remove-sit-records';
+import { removeHelper } from '../sit-requests/remove-sit-records';
 import { getBlockRef } from './block-queries';
 
 async function blockOwner(context: CallerContext, ownerId: string): Promise<void> {
@@ -22,12 +22,11 @@ async function blockOwner(context: CallerContext, ownerId: string): Promise<void
   });
   await restrictSharingToFriends(context, uid);
   await refreshViewers(context, [uid, ownerId]);
-  // A block hides the other's events, so the attendee could never free the seat.
   await Promise.all([removeAttendee(context, uid, ownerId), removeAttendee(context, ownerId, uid)]);
-  await removeSitOffersBetween(context, uid, ownerId);
+  await Promise.all([removeHelper(context, uid, ownerId), removeHelper(context, ownerId, uid)]);
 }
 
-/** Unblocking restores neither the friendship, the sharing audience nor a place in a walk. */
+/** Unblocking restores neither the friendship, the sharing audience nor any participation. */
 export async function setBlock(
   context: CallerContext,
   { ownerId, isBlocked }: InputOf<typeof setBlockContract>,

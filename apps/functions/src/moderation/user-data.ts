@@ -1,6 +1,6 @@
 import { blockCollection } from '@crosspaws/domain/moderation/block';
 import { omit } from 'es-toolkit';
-import { deleteMatches, getCollection, listData } from '../core/firestore';
+import { deleteMatches, getCollection, listData, queryByField } from '../core/firestore';
 import type { UserDataHandler } from '../core/user-data';
 import { abuseReportCollection } from './abuse-report';
 import { queryBlocks } from './block-queries';
@@ -8,15 +8,13 @@ import { queryBlocks } from './block-queries';
 export const moderationUserData: UserDataHandler = {
   async exportData({ db }, uid) {
     const [blocks, reports] = await Promise.all([
-      getCollection(db, blockCollection).where('blockerId', '==', uid).get(),
-      getCollection(db, abuseReportCollection).where('reporterId', '==', uid).get(),
+      queryByField(db, blockCollection, 'blockerId', uid).get(),
+      queryByField(db, abuseReportCollection, 'reporterId', uid).get(),
     ]);
     return {
-      [blockCollection.path]: listData(blocks),
+      blocks: listData(blocks),
       // These fields would tell the reporter whether a document exists and who made a sighting.
-      [abuseReportCollection.path]: listData(reports).map((report) =>
-        omit(report, ['evidence', 'referencedIds']),
-      ),
+      abuseReports: listData(reports).map((report) => omit(report, ['evidence', 'referencedIds'])),
     };
   },
 

@@ -9,7 +9,7 @@ import {
 import { flatMapAsync } from 'es-toolkit';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
-import { getCollection, hasGrpcStatus } from '../core/firestore';
+import { getDocumentRef, hasGrpcStatus } from '../core/firestore';
 import { getRecordId, notificationJobCollection, type NotificationJob } from './notification-job';
 import {
   createDeliveryClaim,
@@ -64,9 +64,9 @@ async function storeRecord(
     .map((token) => createDeliveryClaim(record, message, token, now));
 
   const batch = db.batch();
-  batch.create(getCollection(db, notificationCollection).doc(record.id), record);
+  batch.create(getDocumentRef(db, notificationCollection, record.id), record);
   for (const { delivery } of claims) {
-    batch.create(getCollection(db, pushDeliveryCollection).doc(delivery.id), delivery);
+    batch.create(getDocumentRef(db, pushDeliveryCollection, delivery.id), delivery);
   }
   try {
     await batch.commit();
@@ -98,13 +98,13 @@ async function resolveJob(
   job: NotificationJob,
 ): Promise<ResolvedJob | null> {
   if (job.actorId === null) return { ...job, actorName: null };
-  const actor = (await getCollection(db, profileCollection).doc(job.actorId).get()).data();
+  const actor = (await getDocumentRef(db, profileCollection, job.actorId).get()).data();
   return actor ? { ...job, actorName: actor.displayName } : null;
 }
 
 /** Stores every record before the first push, so that a slow gateway never delays an inbox. */
 export async function fanOutNotification(context: ServerContext, jobId: string): Promise<void> {
-  const jobRef = getCollection(context.db, notificationJobCollection).doc(jobId);
+  const jobRef = getDocumentRef(context.db, notificationJobCollection, jobId);
   const job = (await jobRef.get()).data();
   if (!job) return;
 

@@ -6,7 +6,7 @@ import {
 } from '@crosspaws/domain/notifications/notification';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
-import { deleteMatches, getCollection } from '../core/firestore';
+import { deleteMatches, getCollection, getDocumentRef } from '../core/firestore';
 import { getRecordId, hashCause } from './notification-job';
 
 interface RecordKey {
@@ -20,7 +20,7 @@ export async function markNotificationsRead(
   { db, uid }: CallerContext,
   { notificationIds }: InputOf<typeof markNotificationsReadContract>,
 ): Promise<void> {
-  const recordRefs = notificationIds.map((id) => getCollection(db, notificationCollection).doc(id));
+  const recordRefs = notificationIds.map((id) => getDocumentRef(db, notificationCollection, id));
 
   await db.runTransaction(async (transaction) => {
     for (const snapshot of await transaction.getAll(...recordRefs)) {
@@ -38,7 +38,7 @@ export function withdrawNotification(
   { type, causeId, recipientId }: RecordKey,
 ): void {
   const recordId = getRecordId(hashCause(type, causeId), recipientId);
-  transaction.delete(getCollection(db, notificationCollection).doc(recordId));
+  transaction.delete(getDocumentRef(db, notificationCollection, recordId));
 }
 
 export function pruneNotifications({ db, now }: ServerContext): Promise<void> {

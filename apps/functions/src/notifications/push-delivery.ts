@@ -6,7 +6,7 @@ import { forEachAsync, mapAsync } from 'es-toolkit';
 import { warn } from 'firebase-functions/logger';
 import { z } from 'zod';
 import type { ServerContext } from '../core/context';
-import { getCollection, iteratePages } from '../core/firestore';
+import { getCollection, getDocumentRef, iteratePages } from '../core/firestore';
 import { hashText } from '../core/hash';
 import type { PushToken } from '../core/services';
 import { redactPersonalData } from '../diagnostics/redact-personal-data';
@@ -65,13 +65,13 @@ export function createDeliveryClaim(
 
 /** Deletes a delivery that has expired or whose device has left the recipient's account. */
 function claimDelivery({ db, now }: ServerContext, id: string): Promise<DeliveryClaim | null> {
-  const deliveryRef = getCollection(db, pushDeliveryCollection).doc(id);
+  const deliveryRef = getDocumentRef(db, pushDeliveryCollection, id);
 
   return db.runTransaction(async (transaction) => {
     const delivery = (await transaction.get(deliveryRef)).data();
     if (!delivery || delivery.nextAttemptAt > now) return null;
 
-    const tokenRef = getCollection(db, pushTokenCollection).doc(delivery.tokenId);
+    const tokenRef = getDocumentRef(db, pushTokenCollection, delivery.tokenId);
     const token = (await transaction.get(tokenRef)).data();
     if (token?.ownerId !== delivery.recipientId || delivery.expiresAt <= now) {
       transaction.delete(deliveryRef);
@@ -86,7 +86,7 @@ async function postponeDelivery(
   { db, now }: ServerContext,
   { id, failureCount }: PushDelivery,
 ): Promise<void> {
-  const deliveryRef = getCollection(db, pushDeliveryCollection).doc(id);
+  const deliveryRef = getDocumentRef(db, pushDeliveryCollection, id);
   const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
 
   await db.runTransaction(async (transaction) => {
@@ -122,9 +122,9 @@ async function sendDelivery(context: ServerContext, claim: DeliveryClaim): Promi
   if (result === 'failed') return postponeDelivery(context, delivery);
 
   const batch = db.batch();
-  batch.delete(getCollection(db, pushDeliveryCollection).doc(delivery.id));
+  batch.delete(getDocumentRef(db, pushDeliveryCollection, delivery.id));
   if (result === 'token-rejected') {
-    batch.delete(getCollection(db, pushTokenCollection).doc(delivery.tokenId));
+    batch.delete(getDocumentRef(db, pushTokenCollection, delivery.tokenId));
   }
   await batch.commit();
 }

@@ -10,7 +10,13 @@ import { chunk, flatMapAsync } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import type { CallerContext } from '../core/context';
-import { deleteMatches, getCollection, listData } from '../core/firestore';
+import {
+  deleteMatches,
+  getCollection,
+  getDocumentRef,
+  listData,
+  queryByField,
+} from '../core/firestore';
 import { hashText } from '../core/hash';
 
 const MAX_DEVICE_COUNT = 10;
@@ -46,12 +52,12 @@ export async function registerPushToken(
   });
 }
 
-/** Leaves the token alone when the device has since moved to another account. */
+/** Keeps the token when the device has since moved to another account. */
 export async function removePushToken(
   { db, uid }: CallerContext,
   { value }: InputOf<typeof removePushTokenContract>,
 ): Promise<void> {
-  const tokenRef = getCollection(db, pushTokenCollection).doc(hashText(value));
+  const tokenRef = getDocumentRef(db, pushTokenCollection, hashText(value));
 
   await db.runTransaction(async (transaction) => {
     const token = await transaction.get(tokenRef);
@@ -60,7 +66,7 @@ export async function removePushToken(
 }
 
 export function removeAllPushTokens(db: Firestore, ownerId: string): Promise<void> {
-  return deleteMatches(getCollection(db, pushTokenCollection).where('ownerId', '==', ownerId));
+  return deleteMatches(queryByField(db, pushTokenCollection, 'ownerId', ownerId));
 }
 
 export function listPushTokens(db: Firestore, ownerIds: string[]): Promise<StoredPushToken[]> {

@@ -1,10 +1,11 @@
 import { notificationCollection } from '@crosspaws/domain/notifications/notification';
+import { pick } from 'es-toolkit';
 import { FieldValue, Filter, type Firestore } from 'firebase-admin/firestore';
-import { deleteMatches, getCollection, listData } from '../core/firestore';
+import { deleteMatches, getCollection, listData, queryByField } from '../core/firestore';
 import type { UserDataHandler } from '../core/user-data';
 import { hasPossibleRecipients, notificationJobCollection } from './notification-job';
 import { pushDeliveryCollection } from './push-delivery';
-import { listPushTokens, pushTokenCollection, removeAllPushTokens } from './push-tokens';
+import { listPushTokens, removeAllPushTokens } from './push-tokens';
 
 /** A job left with no recipient is deleted, because a direct conversation's id contains `uid`. */
 async function removeFromAudiences(db: Firestore, uid: string): Promise<void> {
@@ -26,17 +27,13 @@ async function removeFromAudiences(db: Firestore, uid: string): Promise<void> {
 export const notificationUserData: UserDataHandler = {
   async exportData({ db }, uid) {
     const [records, tokens] = await Promise.all([
-      getCollection(db, notificationCollection).where('recipientId', '==', uid).get(),
+      queryByField(db, notificationCollection, 'recipientId', uid).get(),
       listPushTokens(db, [uid]),
     ]);
     return {
-      [notificationCollection.path]: listData(records),
+      notifications: listData(records),
       // The download leaves through the share sheet, so it lists devices without their tokens.
-      [pushTokenCollection.path]: tokens.map(({ id, platform, registeredAt }) => ({
-        id,
-        platform,
-        registeredAt,
-      })),
+      pushTokens: tokens.map((token) => pick(token, ['id', 'platform', 'registeredAt'])),
     };
   },
 
@@ -46,7 +43,7 @@ export const notificationUserData: UserDataHandler = {
       Filter.where('actorId', '==', uid),
     );
     // Jobs go first: a job creates records and deliveries.
-    await deleteMatches(getCollection(db, notificationJobCollection).where('actorId', '==', uid));
+    await deleteMatches(queryByField(db, notificationJobCollection, 'actorId', uid));
     await removeFromAudiences(db, uid);
     await removeAllPushTokens(db, uid);
     await deleteMatches(getCollection(db, pushDeliveryCollection).where(involvesUser));

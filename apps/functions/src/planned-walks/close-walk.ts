@@ -7,13 +7,13 @@ import {
   type PlannedWalk,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import type { Transaction } from 'firebase-admin/firestore';
-import { removeConversation } from '../chat/conversation-writes';
+import { removeConversation } from '../chat/remove-conversation';
 import type { CallerContext, ServerContext } from '../core/context';
-import { getCollection, requireData } from '../core/firestore';
-import { assertHost } from '../gatherings/gathering-rules';
+import { getCollection, getDocumentRef, requireData } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
-import { queueNotification } from '../notifications/queue-notification';
-import { assertWalkPlanned, describeWalk, getWalkRef } from './walk-documents';
+import { assertHost } from '../gatherings/gathering-rules';
+import { assertWalkPlanned } from './walk-documents';
+import { queueWalkNotification } from './walk-notification';
 
 /** The notification has no actor, so that it is delivered even if the host deletes their account. */
 function writeCancellation(
@@ -21,13 +21,15 @@ function writeCancellation(
   transaction: Transaction,
   walk: PlannedWalk,
 ): void {
-  transaction.update(getWalkRef(context.db, walk.id), { status: 'cancelled' });
+  transaction.update(getDocumentRef(context.db, plannedWalkCollection, walk.id), {
+    status: 'cancelled',
+  });
   const guestIds = [...walk.participantIds, ...walk.inviteeIds].filter(
     (uid) => uid !== walk.hostId,
   );
-  queueNotification(context, transaction, {
-    ...describeWalk(walk),
+  queueWalkNotification(context, transaction, {
     type: 'walk-cancelled',
+    walk,
     causeId: walk.id,
     actorId: null,
     audience: { uids: guestIds },
@@ -39,7 +41,9 @@ export async function cancelPlannedWalk(
   { walkId }: InputOf<typeof cancelPlannedWalkContract>,
 ): Promise<void> {
   await context.db.runTransaction(async (transaction) => {
-    const walk = requireData(await transaction.get(getWalkRef(context.db, walkId)));
+    const walk = requireData(
+      await transaction.get(getDocumentRef(context.db, plannedWalkCollection, walkId)),
+    );
     assertHost(context, walk);
     if (walk.status === 'cancelled') return;
     assertWalkPlanned(walk, context.now);
@@ -49,7 +53,7 @@ export async function cancelPlannedWalk(
 
 /** Deletes the walk last, so that running this again completes an interrupted removal. */
 export async function removePlannedWalk(context: ServerContext, walkId: string): Promise<void> {
-  const walkRef = getWalkRef(context.db, walkId);
+  const walkRef = getDocumentRef(context.db, plannedWalkCollection, walkId);
   await context.db.runTransaction(async (transaction) => {
     const walk = (await transaction.get(walkRef)).data();
     if (walk && getWalkStatus(walk, context.now) === 'planned') {
@@ -65,6 +69,8 @@ export async function closeEndedWalks({ db, now }: ServerContext): Promise<void>
     .where('status', '==', 'planned')
     .where('endAt', '<=', now);
   await updateMatches(endedWalks, (transaction, walk) => {
-    transaction.update(getWalkRef(db, walk.id), { status: getWalkStatus(walk, now) });
+    transaction.update(getDocumentRef(db, plannedWalkCollection, walk.id), {
+      status: getWalkStatus(walk, now),
+    });
   });
 }

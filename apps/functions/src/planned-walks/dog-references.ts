@@ -1,8 +1,9 @@
+import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
 import { without } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
+import { getDocumentRef, queryByField } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
 import { readDog } from '../dogs/dog-queries';
-import { getWalkRef, queryHostedWalks } from './walk-documents';
 
 /** Walks hold only dog ids, so only a deletion affects them. The walk itself still takes place. */
 export async function syncPlannedWalksDog(
@@ -12,8 +13,14 @@ export async function syncPlannedWalksDog(
 ): Promise<void> {
   if (await readDog(db, { ownerId, dogId })) return;
 
-  const walksWithDog = queryHostedWalks(db, ownerId).where('dogIds', 'array-contains', dogId);
+  const walksWithDog = queryByField(db, plannedWalkCollection, 'hostId', ownerId).where(
+    'dogIds',
+    'array-contains',
+    dogId,
+  );
   await updateMatches(walksWithDog, (transaction, walk) => {
-    transaction.update(getWalkRef(db, walk.id), { dogIds: without(walk.dogIds, dogId) });
+    transaction.update(getDocumentRef(db, plannedWalkCollection, walk.id), {
+      dogIds: without(walk.dogIds, dogId),
+    });
   });
 }

@@ -1,16 +1,18 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
-import type {
-  PlannedWalk,
-  savePlannedWalkContract,
+import {
+  plannedWalkCollection,
+  type PlannedWalk,
+  type savePlannedWalkContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { difference, isEqual, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
+import { getDocumentRef } from '../core/firestore';
 import { requireOwnDog } from '../dogs/dog-queries';
 import { listFriendIds } from '../friends/friend-queries';
 import { assertHost, assertPublishable, buildGathering } from '../gatherings/gathering-rules';
-import { queueNotification } from '../notifications/queue-notification';
-import { assertWalkPlanned, describeWalk, getWalkRef, writeWalk } from './walk-documents';
+import { assertWalkPlanned, writeWalk } from './walk-documents';
+import { queueWalkNotification } from './walk-notification';
 import { applyVisibility } from './walk-viewers';
 
 function notifyNearbyOwners(
@@ -20,9 +22,9 @@ function notifyNearbyOwners(
 ): void {
   if (walk.visibility === 'private') return;
   const nearbyOwners = { center: walk, radiusKm: 'recipient' } as const;
-  queueNotification(context, transaction, {
-    ...describeWalk(walk),
+  queueWalkNotification(context, transaction, {
     type: 'walk-nearby',
+    walk,
     causeId: walk.id,
     actorId: context.uid,
     audience:
@@ -37,17 +39,17 @@ function notifyOfEdit(
   walk: PlannedWalk,
 ): void {
   const cause = { causeId: `${walk.id}/${context.now}`, actorId: context.uid };
-  queueNotification(context, transaction, {
-    ...describeWalk(walk),
+  queueWalkNotification(context, transaction, {
     ...cause,
     type: 'walk-edited',
+    walk,
     audience: { uids: [...walk.participantIds, ...walk.inviteeIds] },
   });
   // Participants whom a narrower visibility removes must not learn the new place or time.
-  queueNotification(context, transaction, {
-    ...describeWalk(savedWalk),
+  queueWalkNotification(context, transaction, {
     ...cause,
     type: 'walk-cancelled',
+    walk: savedWalk,
     audience: { uids: difference(savedWalk.participantIds, walk.participantIds) },
   });
 }
@@ -58,7 +60,9 @@ export async function savePlannedWalk(
 ): Promise<void> {
   const { db, uid, now } = context;
   await db.runTransaction(async (transaction) => {
-    const savedWalk = (await transaction.get(getWalkRef(db, input.id))).data();
+    const savedWalk = (
+      await transaction.get(getDocumentRef(db, plannedWalkCollection, input.id))
+    ).data();
     if (savedWalk) assertHost(context, savedWalk);
     const friendIds = await listFriendIds(db, transaction, uid);
     const walk = applyVisibility(

@@ -1,11 +1,11 @@
 import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
 import { omit, partition, without } from 'es-toolkit';
-import { getCollection, iteratePages, listData } from '../core/firestore';
+import { forEachMatch, getCollection, listData, queryByField } from '../core/firestore';
+import { updateMatches } from '../core/update-matches';
 import type { UserDataHandler } from '../core/user-data';
 import { toGuestRecord } from '../gatherings/gathering-export';
-import { updateMatches } from '../core/update-matches';
 import { removePlannedWalk } from './close-walk';
-import { queryHostedWalks, writeWalk } from './walk-documents';
+import { writeWalk } from './walk-documents';
 
 export const plannedWalksUserData: UserDataHandler = {
   async exportData({ db }, uid) {
@@ -25,9 +25,9 @@ export const plannedWalksUserData: UserDataHandler = {
   },
 
   async deleteData(context, uid) {
-    for await (const page of iteratePages(queryHostedWalks(context.db, uid))) {
-      for (const { id } of page) await removePlannedWalk(context, id);
-    }
+    await forEachMatch(queryByField(context.db, plannedWalkCollection, 'hostId', uid), ({ id }) =>
+      removePlannedWalk(context, id),
+    );
 
     const walks = getCollection(context.db, plannedWalkCollection);
     await updateMatches(walks.where('viewerIds', 'array-contains', uid), (transaction, walk) => {

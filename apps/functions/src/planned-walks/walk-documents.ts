@@ -7,14 +7,14 @@ import {
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { writeWalkConversation } from '../chat/conversation-writes';
 import type { ServerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getDocumentRef, queryByField } from '../core/firestore';
 
 export function getWalkRef(db: Firestore, walkId: string) {
-  return getCollection(db, plannedWalkCollection).doc(walkId);
+  return getDocumentRef(db, plannedWalkCollection, walkId);
 }
 
 export function queryHostedWalks(db: Firestore, hostId: string) {
-  return getCollection(db, plannedWalkCollection).where('hostId', '==', hostId);
+  return queryByField(db, plannedWalkCollection, 'hostId', hostId);
 }
 
 export function assertWalkPlanned(walk: PlannedWalk, now: number): void {
@@ -27,15 +27,10 @@ export function writeWalk(
   transaction: Transaction,
   walk: PlannedWalk,
 ): void {
-  transaction.set(getWalkRef(context.db, walk.id), walk);
+  transaction.set(getDocumentRef(context.db, plannedWalkCollection, walk.id), walk);
   writeWalkConversation(context, transaction, {
     walkId: walk.id,
     title: walk.placeName,
     memberIds: walk.participantIds,
   });
-}
-
-/** The `params` and `target` of every notification about `walk`. */
-export function describeWalk({ id, placeName, startAt }: PlannedWalk) {
-  return { params: { placeName, startAt }, target: { type: 'planned-walk', id } } as const;
 }

@@ -2,18 +2,19 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import {
   MAX_WALK_PARTICIPANT_COUNT,
+  plannedWalkCollection,
   type setWalkInvitationContract,
   type setWalkParticipationContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { without } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { requireData } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
 import { listFriendIds } from '../friends/friend-queries';
 import { assertHost } from '../gatherings/gathering-rules';
 import { assertCanContact } from '../moderation/contact-rules';
-import { queueNotification } from '../notifications/queue-notification';
-import { assertWalkPlanned, describeWalk, getWalkRef, writeWalk } from './walk-documents';
+import { assertWalkPlanned, writeWalk } from './walk-documents';
+import { queueWalkNotification } from './walk-notification';
 import { applyVisibility } from './walk-viewers';
 
 async function joinWalk(
@@ -22,7 +23,9 @@ async function joinWalk(
   walkId: string,
 ): Promise<void> {
   const { db, uid, now } = context;
-  const walk = requireData(await transaction.get(getWalkRef(db, walkId)));
+  const walk = requireData(
+    await transaction.get(getDocumentRef(db, plannedWalkCollection, walkId)),
+  );
   if (walk.participantIds.includes(uid)) return;
 
   const friendIds = await listFriendIds(db, transaction, walk.hostId);
@@ -41,9 +44,9 @@ async function joinWalk(
     transaction,
     applyVisibility({ ...walk, participantIds, inviteeIds }, friendIds),
   );
-  queueNotification(context, transaction, {
-    ...describeWalk(walk),
+  queueWalkNotification(context, transaction, {
     type: 'walk-joined',
+    walk,
     causeId: `${walkId}/${uid}`,
     actorId: uid,
     audience: { uids: [walk.hostId] },
@@ -56,7 +59,7 @@ async function leaveWalk(
   walkId: string,
 ): Promise<void> {
   const { db, uid } = context;
-  const walk = (await transaction.get(getWalkRef(db, walkId))).data();
+  const walk = (await transaction.get(getDocumentRef(db, plannedWalkCollection, walkId))).data();
   if (!walk || ![...walk.participantIds, ...walk.inviteeIds].includes(uid)) return;
   if (walk.hostId === uid) throw new CallableError('host-cannot-leave');
 
@@ -87,7 +90,7 @@ export async function setWalkInvitation(
 ): Promise<void> {
   const { db, uid, now } = context;
   await db.runTransaction(async (transaction) => {
-    const walkRef = getWalkRef(db, walkId);
+    const walkRef = getDocumentRef(db, plannedWalkCollection, walkId);
     const walk = requireData(await transaction.get(walkRef));
     assertHost(context, walk);
     if (walk.participantIds.includes(friendId)) return;
@@ -102,9 +105,9 @@ export async function setWalkInvitation(
       : without(walk.inviteeIds, friendId);
     transaction.set(walkRef, applyVisibility({ ...walk, inviteeIds }, friendIds));
     if (!isInvited) return;
-    queueNotification(context, transaction, {
-      ...describeWalk(walk),
+    queueWalkNotification(context, transaction, {
       type: 'walk-invited',
+      walk,
       causeId: walkId,
       actorId: uid,
       audience: { uids: [friendId] },

@@ -1,10 +1,13 @@
-import type { PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
+import {
+  plannedWalkCollection,
+  type PlannedWalk,
+} from '@crosspaws/domain/planned-walks/planned-walk';
 import { intersection, isEqual, uniq } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
-import { iteratePages } from '../core/firestore';
+import { iteratePages, queryByField } from '../core/firestore';
 import { listFriendIds } from '../friends/friend-queries';
 import { fetchBlockedUids } from '../moderation/block-queries';
-import { queryHostedWalks, writeWalk } from './walk-documents';
+import { writeWalk } from './walk-documents';
 
 /**
  * Derives `viewerIds` from the host's `friendIds`. Only friends can be invitees, or participants
@@ -30,7 +33,9 @@ export function applyVisibility(
  */
 export async function refreshWalkViewers(context: ServerContext, hostId: string): Promise<void> {
   const { db } = context;
-  for await (const page of iteratePages(queryHostedWalks(db, hostId))) {
+  for await (const page of iteratePages(
+    queryByField(db, plannedWalkCollection, 'hostId', hostId),
+  )) {
     await db.runTransaction(async (transaction) => {
       const snapshots = await transaction.getAll(...page.map(({ ref }) => ref));
       const friendIds = await listFriendIds(db, transaction, hostId);

@@ -1,14 +1,14 @@
 import { commentCollection } from '@crosspaws/domain/posts/comment';
 import { postCollection } from '@crosspaws/domain/posts/post';
 import type { Firestore } from 'firebase-admin/firestore';
-import { getCollection } from '../core/firestore';
+import { getCollection, getDocumentRef } from '../core/firestore';
 
 export function getPostRef(db: Firestore, postId: string) {
-  return getCollection(db, postCollection).doc(postId);
+  return getDocumentRef(db, postCollection, postId);
 }
 
 export function getCommentRef(db: Firestore, commentId: string) {
-  return getCollection(db, commentCollection).doc(commentId);
+  return getDocumentRef(db, commentCollection, commentId);
 }
 
 export function queryPosts(db: Firestore, field: 'authorId' | 'circleId', id: string) {

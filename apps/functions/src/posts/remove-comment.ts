@@ -1,18 +1,19 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import type { deleteCommentContract } from '@crosspaws/domain/posts/comment';
+import { commentCollection, type deleteCommentContract } from '@crosspaws/domain/posts/comment';
+import { postCollection } from '@crosspaws/domain/posts/post';
 import type { CallerContext, ServerContext } from '../core/context';
+import { getDocumentRef } from '../core/firestore';
 import { withdrawNotification } from '../notifications/inbox';
-import { getCommentRef, getPostRef } from './post-queries';
 
 export async function removeComment(context: ServerContext, commentId: string): Promise<void> {
   const { db } = context;
-  const commentRef = getCommentRef(db, commentId);
+  const commentRef = getDocumentRef(db, commentCollection, commentId);
 
   await db.runTransaction(async (transaction) => {
     const comment = (await transaction.get(commentRef)).data();
     if (!comment) return;
-    const postRef = getPostRef(db, comment.postId);
+    const postRef = getDocumentRef(db, postCollection, comment.postId);
     const post = (await transaction.get(postRef)).data();
     transaction.delete(commentRef);
     if (!post) return;
@@ -29,7 +30,7 @@ export async function deleteComment(
   context: CallerContext,
   { commentId }: InputOf<typeof deleteCommentContract>,
 ): Promise<void> {
-  const comment = (await getCommentRef(context.db, commentId).get()).data();
+  const comment = (await getDocumentRef(context.db, commentCollection, commentId).get()).data();
   if (!comment) return;
   if (comment.authorId !== context.uid) throw new CallableError('forbidden');
   await removeComment(context, commentId);

@@ -1,16 +1,16 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import type { deletePostContract } from '@crosspaws/domain/posts/post';
+import { commentCollection } from '@crosspaws/domain/posts/comment';
+import { postCollection, type deletePostContract } from '@crosspaws/domain/posts/post';
 import type { CallerContext, ServerContext } from '../core/context';
-import { deleteMatches } from '../core/firestore';
+import { deleteMatches, getDocumentRef, queryByField } from '../core/firestore';
 import { removeOwnedMedia } from '../media/media-ownership';
-import { getPostRef, queryComments } from './post-queries';
 
 /** Deletes the post's document last, so that a rerun completes an interrupted removal. */
 export async function removePost(context: ServerContext, postId: string): Promise<void> {
   const { db } = context;
-  const postRef = getPostRef(db, postId);
-  const commentsQuery = queryComments(db, 'postId', postId);
+  const postRef = getDocumentRef(db, postCollection, postId);
+  const commentsQuery = queryByField(db, commentCollection, 'postId', postId);
   const post = (await postRef.get()).data();
   if (!post) return;
   await removeOwnedMedia(context, post.authorId, [post.photoUrl]);
@@ -27,7 +27,7 @@ export async function deletePost(
   context: CallerContext,
   { postId }: InputOf<typeof deletePostContract>,
 ): Promise<void> {
-  const post = (await getPostRef(context.db, postId).get()).data();
+  const post = (await getDocumentRef(context.db, postCollection, postId).get()).data();
   if (!post) return;
   if (post.authorId !== context.uid) throw new CallableError('forbidden');
   await removePost(context, postId);

@@ -1,20 +1,20 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import type { saveCommentContract } from '@crosspaws/domain/posts/comment';
+import { commentCollection, type saveCommentContract } from '@crosspaws/domain/posts/comment';
+import { postCollection } from '@crosspaws/domain/posts/post';
 import { assertInAudience, isInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
-import { requireData } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
-import { getCommentRef, getPostRef } from './post-queries';
 
 export async function saveComment(
   context: CallerContext,
   { id, postId, text }: InputOf<typeof saveCommentContract>,
 ): Promise<void> {
   const { db, uid, now } = context;
-  const commentRef = getCommentRef(db, id);
-  const postRef = getPostRef(db, postId);
+  const commentRef = getDocumentRef(db, commentCollection, id);
+  const postRef = getDocumentRef(db, postCollection, postId);
 
   await db.runTransaction(async (transaction) => {
     const savedComment = (await transaction.get(commentRef)).data();

@@ -1,12 +1,12 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import type { savePostContract } from '@crosspaws/domain/posts/post';
+import { postCollection, type savePostContract } from '@crosspaws/domain/posts/post';
 import { isEqual } from 'es-toolkit';
 import { assertInAudience } from '../circles/circle-queries';
 import { fetchDistrictLocation } from '../circles/district-location';
 import type { CallerContext } from '../core/context';
+import { getDocumentRef } from '../core/firestore';
 import { assertOwnMedia, removeOwnedMedia } from '../media/media-ownership';
-import { getPostRef } from './post-queries';
 
 export async function savePost(
   context: CallerContext,
@@ -15,7 +15,7 @@ export async function savePost(
   const { db, uid, now } = context;
   assertOwnMedia(context, [input.photoUrl]);
   const location = await fetchDistrictLocation(context);
-  const postRef = getPostRef(db, input.id);
+  const postRef = getDocumentRef(db, postCollection, input.id);
 
   const previousPhotoUrl = await db.runTransaction(async (transaction) => {
     const savedPost = (await transaction.get(postRef)).data();

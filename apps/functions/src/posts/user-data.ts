@@ -1,25 +1,22 @@
-import { omit } from 'es-toolkit';
-import { iteratePages, listData } from '../core/firestore';
-import type { UserDataHandler } from '../core/user-data';
-import { queryComments, queryPosts } from './post-queries';
+import { commentCollection } from '@crosspaws/domain/posts/comment';
+import { postCollection } from '@crosspaws/domain/posts/post';
+import { forEachMatch, queryByField } from '../core/firestore';
+import { exportMatches, type UserDataHandler } from '../core/user-data';
 import { removeComment } from './remove-comment';
 import { removePost } from './remove-post';
 
 export const postsUserData: UserDataHandler = {
   async exportData({ db }, uid) {
-    const posts = listData(await queryPosts(db, 'authorId', uid).get());
     return {
-      posts: posts.map((post) => omit(post, ['tileIds'])),
-      comments: listData(await queryComments(db, 'authorId', uid).get()),
+      posts: await exportMatches(queryByField(db, postCollection, 'authorId', uid)),
+      comments: await exportMatches(queryByField(db, commentCollection, 'authorId', uid)),
     };
   },
 
   async deleteData(context, uid) {
-    for await (const page of iteratePages(queryPosts(context.db, 'authorId', uid))) {
-      for (const { id } of page) await removePost(context, id);
-    }
-    for await (const page of iteratePages(queryComments(context.db, 'authorId', uid))) {
-      for (const { id } of page) await removeComment(context, id);
-    }
+    const posts = queryByField(context.db, postCollection, 'authorId', uid);
+    const comments = queryByField(context.db, commentCollection, 'authorId', uid);
+    await forEachMatch(posts, ({ id }) => removePost(context, id));
+    await forEachMatch(comments, ({ id }) => removeComment(context, id));
   },
 };

@@ -14,7 +14,7 @@ import {
 import { roundBearingDeg } from '@crosspaws/domain/walking/compass';
 import { homeCollection, isNearHome, type Home } from '../account/privacy-zone';
 import type { CallerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 import { drawOffset } from './offset';
 import {
   amendPeriod,
@@ -41,13 +41,14 @@ function requirePeriod(
   { record: { period }, now }: RequestContext,
   sharingId: string,
 ): SharingPeriod {
-  if (period?.sharingId !== sharingId || period.expiresAt <= now)
+  if (period?.sharingId !== sharingId || period.expiresAt <= now) {
     throw new CallableError('sharing-ended');
+  }
   return period;
 }
 
 async function readHome({ db, transaction, record }: RequestContext): Promise<Home> {
-  const snapshot = await transaction.get(getCollection(db, homeCollection).doc(record.id));
+  const snapshot = await transaction.get(getDocumentRef(db, homeCollection, record.id));
   const home = snapshot.data();
   if (!home) throw new CallableError('onboarding-required');
   return home;
@@ -74,7 +75,7 @@ function publishFix(
   const expiresAt = now + PRESENCE_LIFETIME_MS;
   writeRecord(context, { period: { ...settings, lastFixAt: fix.timestamp, expiresAt } });
 
-  const presenceRef = getCollection(db, presenceCollection).doc(record.id);
+  const presenceRef = getDocumentRef(db, presenceCollection, record.id);
   if (isNearHome(fix, home)) {
     transaction.delete(presenceRef);
     return toStatus(settings, true);
@@ -111,7 +112,7 @@ async function handleStart(context: RequestContext, request: RequestFor<'start'>
   const endedSharingIds = record.period
     ? appendEndedId(record, record.period.sharingId)
     : record.endedSharingIds;
-  transaction.update(getCollection(db, settingsCollection).doc(record.id), { shareLocation: true });
+  transaction.update(getDocumentRef(db, settingsCollection, record.id), { shareLocation: true });
   return publishFix({ ...context, record: { ...record, endedSharingIds } }, settings, home, fix);
 }
 
@@ -122,7 +123,7 @@ async function handleChange(context: RequestContext, request: RequestFor<'change
   return toStatus({ ...period, ...choice }, !isPublished);
 }
 
-/** A stop for another period leaves the current one running, and forestalls its own late start. */
+/** A stop for another period leaves the current one running, and makes its own late start fail. */
 async function handleStop(context: RequestContext, sharingId: string): Promise<undefined> {
   if (context.record.period?.sharingId === sharingId) await endPeriod(context);
   else writeRecord(context, { endedSharingIds: appendEndedId(context.record, sharingId) });

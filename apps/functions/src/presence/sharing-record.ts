@@ -11,7 +11,7 @@ import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import { sharingChoiceSchema } from '@crosspaws/domain/presence/sharing';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { getCollection } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 import { listFriendIds } from '../friends/friend-queries';
 
 const MAX_ENDED_ID_COUNT = 20;
@@ -55,7 +55,7 @@ export function runSharingTransaction<T>(
   update: (sharing: SharingTransaction) => Promise<T>,
 ): Promise<T> {
   return db.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(getCollection(db, sharingPeriodCollection).doc(uid));
+    const snapshot = await transaction.get(getDocumentRef(db, sharingPeriodCollection, uid));
     const record = snapshot.data() ?? { id: uid, period: null, endedSharingIds: [] };
     return update({ db, transaction, record });
   });
@@ -65,7 +65,7 @@ export function writeRecord(
   { db, transaction, record }: SharingTransaction,
   changes: Partial<SharingRecord>,
 ): void {
-  transaction.set(getCollection(db, sharingPeriodCollection).doc(record.id), {
+  transaction.set(getDocumentRef(db, sharingPeriodCollection, record.id), {
     ...record,
     ...changes,
   });
@@ -92,7 +92,7 @@ export async function readOwnDogs(
   dogIds: string[],
 ): Promise<DogSummary[]> {
   const snapshots = await transaction.getAll(
-    ...dogIds.map((id) => getCollection(db, dogCollection).doc(id)),
+    ...dogIds.map((id) => getDocumentRef(db, dogCollection, id)),
   );
   return snapshots
     .flatMap((snapshot) => snapshot.data() ?? [])
@@ -107,7 +107,7 @@ export async function amendPeriod(
   changes: Partial<Audience & Pick<SharingPeriod, 'dogs'>>,
 ): Promise<{ isPublished: boolean }> {
   const { db, transaction, record } = sharing;
-  const presence = await transaction.get(getCollection(db, presenceCollection).doc(record.id));
+  const presence = await transaction.get(getDocumentRef(db, presenceCollection, record.id));
   writeRecord(sharing, { period: { ...period, ...changes } });
   if (presence.exists) transaction.update(presence.ref, changes);
   return { isPublished: presence.exists };
@@ -116,9 +116,9 @@ export async function amendPeriod(
 export async function endPeriod(sharing: SharingTransaction): Promise<void> {
   const { db, transaction, record } = sharing;
   // Account deletion may already have removed the settings.
-  const settings = await transaction.get(getCollection(db, settingsCollection).doc(record.id));
+  const settings = await transaction.get(getDocumentRef(db, settingsCollection, record.id));
   if (settings.exists) transaction.update(settings.ref, { shareLocation: false });
-  transaction.delete(getCollection(db, presenceCollection).doc(record.id));
+  transaction.delete(getDocumentRef(db, presenceCollection, record.id));
   if (!record.period) return;
   writeRecord(sharing, {
     period: null,

@@ -1,19 +1,17 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import type { acceptSitOfferContract } from '@crosspaws/domain/sit-requests/sit-offer';
-import { getSitStatus } from '@crosspaws/domain/sit-requests/sit-request';
+import {
+  sitOfferCollection,
+  type acceptSitOfferContract,
+} from '@crosspaws/domain/sit-requests/sit-offer';
+import { getSitStatus, sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import { writeDirectConversation } from '../chat/conversation-writes';
 import { assertInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
-import { listData } from '../core/firestore';
+import { getDocumentRef, listData, queryByField } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueSitNotification } from './sit-notification';
-import {
-  getSitOfferRef,
-  getSitRequestRef,
-  querySitOffers,
-  requireOwnSitRequest,
-} from './sit-queries';
+import { requireOwnSitRequest } from './sit-queries';
 
 /** The transaction reads and writes the request, which serialises simultaneous accepts. */
 export async function acceptSitOffer(
@@ -24,7 +22,9 @@ export async function acceptSitOffer(
 
   await db.runTransaction(async (transaction) => {
     const request = await requireOwnSitRequest(context, transaction, requestId);
-    const offers = listData(await transaction.get(querySitOffers(db, 'requestId', requestId)));
+    const offers = listData(
+      await transaction.get(queryByField(db, sitOfferCollection, 'requestId', requestId)),
+    );
     const chosenOffer = offers.find((offer) => offer.helperId === helperId);
     if (!chosenOffer) throw new CallableError('not-found');
     if (chosenOffer.status === 'accepted') return;
@@ -32,8 +32,10 @@ export async function acceptSitOffer(
     await assertInAudience({ db, uid: helperId }, transaction, request.circleId);
     await assertCanContact(context, transaction, helperId);
 
-    transaction.update(getSitRequestRef(db, requestId), { status: 'matched' });
-    transaction.update(getSitOfferRef(db, chosenOffer.id), { status: 'accepted' });
+    transaction.update(getDocumentRef(db, sitRequestCollection, requestId), { status: 'matched' });
+    transaction.update(getDocumentRef(db, sitOfferCollection, chosenOffer.id), {
+      status: 'accepted',
+    });
     writeDirectConversation(context, transaction, uid, helperId);
     queueSitNotification(context, transaction, {
       type: 'sit-offer-accepted',

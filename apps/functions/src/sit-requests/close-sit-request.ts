@@ -1,5 +1,5 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
-import type { SitOffer } from '@crosspaws/domain/sit-requests/sit-offer';
+import { sitOfferCollection, type SitOffer } from '@crosspaws/domain/sit-requests/sit-offer';
 import {
   getSitStatus,
   sitRequestCollection,
@@ -8,10 +8,10 @@ import {
 } from '@crosspaws/domain/sit-requests/sit-request';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
-import { getCollection, listData } from '../core/firestore';
+import { getCollection, getDocumentRef, listData, queryByField } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
 import { queueSitNotification } from './sit-notification';
-import { getSitRequestRef, querySitOffers, requireOwnSitRequest } from './sit-queries';
+import { requireOwnSitRequest } from './sit-queries';
 
 interface Closure {
   request: SitRequest;
@@ -44,30 +44,34 @@ export async function closeSitRequest(
 
   await db.runTransaction(async (transaction) => {
     const request = await requireOwnSitRequest(context, transaction, requestId);
-    const offers = listData(await transaction.get(querySitOffers(db, 'requestId', requestId)));
-    transaction.update(getSitRequestRef(db, requestId), { status: 'closed' });
+    const offers = listData(
+      await transaction.get(queryByField(db, sitOfferCollection, 'requestId', requestId)),
+    );
+    transaction.update(getDocumentRef(db, sitRequestCollection, requestId), { status: 'closed' });
     queueClosureNotification(context, transaction, { request, offers, actorId: uid });
   });
 }
 
-export function closePastSitRequests({ db, now }: ServerContext): Promise<void> {
-  const pastRequests = getCollection(db, sitRequestCollection)
+export function closeEndedSitRequests({ db, now }: ServerContext): Promise<void> {
+  const endedRequests = getCollection(db, sitRequestCollection)
     .where('status', 'in', ['open', 'matched'])
     .where('endAt', '<=', now);
-  return updateMatches(pastRequests, (transaction, { id }) =>
-    transaction.update(getSitRequestRef(db, id), { status: 'closed' }),
+  return updateMatches(endedRequests, (transaction, { id }) =>
+    transaction.update(getDocumentRef(db, sitRequestCollection, id), { status: 'closed' }),
   );
 }
 
 /** Deletes the request with its offers. */
 export async function removeSitRequest(context: ServerContext, requestId: string): Promise<void> {
   const { db } = context;
-  const requestRef = getSitRequestRef(db, requestId);
+  const requestRef = getDocumentRef(db, sitRequestCollection, requestId);
 
   await db.runTransaction(async (transaction) => {
     const request = (await transaction.get(requestRef)).data();
     if (!request) return;
-    const offers = await transaction.get(querySitOffers(db, 'requestId', requestId));
+    const offers = await transaction.get(
+      queryByField(db, sitOfferCollection, 'requestId', requestId),
+    );
     for (const { ref } of offers.docs) transaction.delete(ref);
     transaction.delete(requestRef);
     queueClosureNotification(context, transaction, {

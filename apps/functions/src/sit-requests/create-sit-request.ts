@@ -5,18 +5,18 @@ import { toDogSummary } from '@crosspaws/domain/dogs/dog';
 import {
   getSitEndAt,
   MAX_SIT_LEAD_TIME_MS,
+  sitRequestCollection,
   type createSitRequestContract,
 } from '@crosspaws/domain/sit-requests/sit-request';
 import { assertInAudience } from '../circles/circle-queries';
 import { fetchDistrictLocation } from '../circles/district-location';
 import type { CallerContext } from '../core/context';
-import { getCollection, requireData } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
 import { requireOwnDog } from '../dogs/dog-queries';
-import { getSitRequestRef } from './sit-queries';
 
 /** `fromDate` is not checked: a request that was queued offline can arrive after its first day. */
 async function requireValidEndAt({ db, uid, now }: CallerContext, toDate: string): Promise<number> {
-  const { utcOffsetMin } = requireData(await getCollection(db, settingsCollection).doc(uid).get());
+  const { utcOffsetMin } = requireData(await getDocumentRef(db, settingsCollection, uid).get());
   const endAt = getSitEndAt(toDate, utcOffsetMin);
   if (endAt <= now) throw new CallableError('start-in-past');
   if (endAt > now + MAX_SIT_LEAD_TIME_MS) throw new CallableError('date-too-late');
@@ -29,7 +29,7 @@ export async function createSitRequest(
 ): Promise<void> {
   const { db, uid, now } = context;
   const location = await fetchDistrictLocation(context);
-  const requestRef = getSitRequestRef(db, details.id);
+  const requestRef = getDocumentRef(db, sitRequestCollection, details.id);
 
   await db.runTransaction(async (transaction) => {
     const savedRequest = (await transaction.get(requestRef)).data();

@@ -1,8 +1,8 @@
-import { dogCollection, toDogSummary } from '@crosspaws/domain/dogs/dog';
+import { toDogSummary } from '@crosspaws/domain/dogs/dog';
+import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import type { ServerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { refreshEmbeddedDog } from '../dogs/embedded-dog';
 import { removeSitRequest } from './close-sit-request';
-import { querySitRequests } from './sit-queries';
 
 /** Refreshes the dog's copy in its requests, or removes them when the dog was deleted. */
 export async function syncSitRequestsDog(
@@ -10,14 +10,11 @@ export async function syncSitRequestsDog(
   ownerId: string,
   dogId: string,
 ): Promise<void> {
-  const { db } = context;
-  const requestsQuery = querySitRequests(db, 'ownerId', ownerId).where('dog.id', '==', dogId);
-  const orphanedRequests = await db.runTransaction(async (transaction) => {
-    const requests = await transaction.get(requestsQuery);
-    const dog = (await transaction.get(getCollection(db, dogCollection).doc(dogId))).data();
-    if (dog?.ownerId !== ownerId) return requests.docs;
-    for (const { ref } of requests.docs) transaction.update(ref, { dog: toDogSummary(dog) });
-    return [];
-  });
-  for (const { id } of orphanedRequests) await removeSitRequest(context, id);
+  const { orphanedIds } = await refreshEmbeddedDog(
+    context.db,
+    sitRequestCollection,
+    { ownerId, dogId },
+    toDogSummary,
+  );
+  for (const id of orphanedIds) await removeSitRequest(context, id);
 }

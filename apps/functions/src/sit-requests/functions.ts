@@ -11,7 +11,7 @@ import { createScheduledJob } from '../core/background';
 import { createCallable } from '../core/callable';
 import type { ServicesProvider } from '../core/services';
 import { acceptSitOffer } from './accept-sit-offer';
-import { closePastSitRequests, closeSitRequest } from './close-sit-request';
+import { closeEndedSitRequests, closeSitRequest } from './close-sit-request';
 import { createSitRequest } from './create-sit-request';
 import { withdrawSitOffer } from './remove-sit-offer';
 import { submitSitOffer } from './submit-sit-offer';
@@ -23,6 +23,10 @@ export function createSitRequestFunctions(getServices: ServicesProvider) {
     submitSitOffer: createCallable(getServices, submitSitOfferContract, submitSitOffer),
     withdrawSitOffer: createCallable(getServices, withdrawSitOfferContract, withdrawSitOffer),
     acceptSitOffer: createCallable(getServices, acceptSitOfferContract, acceptSitOffer),
-    closePastSitRequests: createScheduledJob(getServices, 'every 60 minutes', closePastSitRequests),
+    closeEndedSitRequests: createScheduledJob(
+      getServices,
+      'every 60 minutes',
+      closeEndedSitRequests,
+    ),
   };
 }

@@ -1,21 +1,23 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { joinIds } from '@crosspaws/domain/core/fields';
-import type { withdrawSitOfferContract } from '@crosspaws/domain/sit-requests/sit-offer';
-import { getSitStatus } from '@crosspaws/domain/sit-requests/sit-request';
+import {
+  sitOfferCollection,
+  type withdrawSitOfferContract,
+} from '@crosspaws/domain/sit-requests/sit-offer';
+import { getSitStatus, sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import type { CallerContext, ServerContext } from '../core/context';
-import { requireData } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
 import { queueSitNotification } from './sit-notification';
-import { getSitOfferRef, getSitRequestRef } from './sit-queries';
 
 /** Removing the accepted offer reopens its request and notifies the owner. */
 export async function removeSitOffer(context: ServerContext, offerId: string): Promise<void> {
   const { db, now } = context;
-  const offerRef = getSitOfferRef(db, offerId);
+  const offerRef = getDocumentRef(db, sitOfferCollection, offerId);
 
   await db.runTransaction(async (transaction) => {
     const offer = (await transaction.get(offerRef)).data();
     if (!offer) return;
-    const requestRef = getSitRequestRef(db, offer.requestId);
+    const requestRef = getDocumentRef(db, sitRequestCollection, offer.requestId);
     const request = requireData(await transaction.get(requestRef));
     transaction.delete(offerRef);
     if (offer.status !== 'accepted' || getSitStatus(request, now) !== 'matched') return;

@@ -1,8 +1,9 @@
+import { sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
+import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import type { ServerContext } from '../core/context';
-import { iteratePages } from '../core/firestore';
+import { forEachMatch, queryByField } from '../core/firestore';
 import { removeSitRequest } from './close-sit-request';
 import { removeSitOffer } from './remove-sit-offer';
-import { querySitOffers, querySitRequests } from './sit-queries';
 
 /** Removes the requests and offers of `uid`: all of them, or only those in `circleId`. */
 export async function removeSitRecords(
@@ -10,30 +11,25 @@ export async function removeSitRecords(
   uid: string,
   circleId?: string,
 ): Promise<void> {
-  let requestsQuery = querySitRequests(context.db, 'ownerId', uid);
-  let offersQuery = querySitOffers(context.db, 'helperId', uid);
+  let requestsQuery = queryByField(context.db, sitRequestCollection, 'ownerId', uid);
+  let offersQuery = queryByField(context.db, sitOfferCollection, 'helperId', uid);
   if (circleId) {
     requestsQuery = requestsQuery.where('circleId', '==', circleId);
     offersQuery = offersQuery.where('circleId', '==', circleId);
   }
 
-  for await (const page of iteratePages(requestsQuery)) {
-    for (const { id } of page) await removeSitRequest(context, id);
-  }
-  for await (const page of iteratePages(offersQuery)) {
-    for (const { id } of page) await removeSitOffer(context, id);
-  }
+  await forEachMatch(requestsQuery, ({ id }) => removeSitRequest(context, id));
+  await forEachMatch(offersQuery, ({ id }) => removeSitOffer(context, id));
 }
 
-/** For a block: otherwise a request would stay matched to a sitter who can no longer see it. */
-export async function removeSitOffersBetween(
+/** Removes `helperId`'s offers to `ownerId`, whose requests a block hides from them. */
+export function removeHelper(
   context: ServerContext,
-  firstUid: string,
-  secondUid: string,
+  ownerId: string,
+  helperId: string,
 ): Promise<void> {
-  const snapshots = await Promise.all([
-    querySitOffers(context.db, 'helperId', firstUid).where('ownerId', '==', secondUid).get(),
-    querySitOffers(context.db, 'helperId', secondUid).where('ownerId', '==', firstUid).get(),
-  ]);
-  for (const { id } of snapshots.flatMap(({ docs }) => docs)) await removeSitOffer(context, id);
+  const offers = queryByField(context.db, sitOfferCollection, 'helperId', helperId);
+  return forEachMatch(offers.where('ownerId', '==', ownerId), ({ id }) =>
+    removeSitOffer(context, id),
+  );
 }

@@ -3,14 +3,14 @@ import { sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
 import { sitRequestCollection, type SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { getCollection, requireData } from '../core/firestore';
+import { getCollection, getDocumentRef, requireData } from '../core/firestore';
 
 export function getSitRequestRef(db: Firestore, requestId: string) {
-  return getCollection(db, sitRequestCollection).doc(requestId);
+  return getDocumentRef(db, sitRequestCollection, requestId);
 }
 
 export function getSitOfferRef(db: Firestore, offerId: string) {
-  return getCollection(db, sitOfferCollection).doc(offerId);
+  return getDocumentRef(db, sitOfferCollection, offerId);
 }
 
 export function querySitRequests(db: Firestore, field: 'ownerId' | 'circleId', id: string) {
@@ -26,7 +26,9 @@ export async function requireOwnSitRequest(
   transaction: Transaction,
   requestId: string,
 ): Promise<SitRequest> {
-  const request = requireData(await transaction.get(getSitRequestRef(db, requestId)));
+  const request = requireData(
+    await transaction.get(getDocumentRef(db, sitRequestCollection, requestId)),
+  );
   if (request.ownerId !== uid) throw new CallableError('forbidden');
   return request;
 }

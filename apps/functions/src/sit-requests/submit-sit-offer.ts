@@ -2,15 +2,15 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import {
   buildSitOffer,
+  sitOfferCollection,
   type submitSitOfferContract,
 } from '@crosspaws/domain/sit-requests/sit-offer';
-import { getSitStatus } from '@crosspaws/domain/sit-requests/sit-request';
+import { getSitStatus, sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import { assertInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
-import { requireData } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueSitNotification } from './sit-notification';
-import { getSitOfferRef, getSitRequestRef } from './sit-queries';
 
 export async function submitSitOffer(
   context: CallerContext,
@@ -19,9 +19,11 @@ export async function submitSitOffer(
   const { db, uid, now } = context;
 
   await db.runTransaction(async (transaction) => {
-    const request = requireData(await transaction.get(getSitRequestRef(db, requestId)));
+    const request = requireData(
+      await transaction.get(getDocumentRef(db, sitRequestCollection, requestId)),
+    );
     const offer = buildSitOffer(request, uid, message, now);
-    const offerRef = getSitOfferRef(db, offer.id);
+    const offerRef = getDocumentRef(db, sitOfferCollection, offer.id);
     const savedOffer = (await transaction.get(offerRef)).data();
     if (savedOffer?.message === message) return;
     if (request.ownerId === uid) throw new CallableError('own-request');

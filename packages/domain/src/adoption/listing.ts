@@ -1,5 +1,6 @@
 import { monthsInYear } from 'date-fns/constants';
 import { z } from 'zod';
+import { districtLocationSchema } from '../circles/district-location';
 import { defineCollection } from '../core/collection';
 import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import {
@@ -9,7 +10,6 @@ import {
   timestampSchema,
 } from '../core/fields';
 import { dogDetailsSchema } from '../dogs/dog';
-import { locatedSchema } from '../geo/tiles';
 
 export const MAX_LISTING_PHOTO_COUNT = 6;
 export const MAX_AGE_YEARS = 25;
@@ -27,12 +27,11 @@ export const listingDetailsSchema = dogDetailsSchema
     description: createRequiredTextSchema(1000),
   });
 
-/** Located at the centre of the lister's district. Public, so it never names an applicant. */
+/** Public, so it never names an applicant. */
 const listingSchema = listingDetailsSchema.extend({
-  ...locatedSchema.shape,
+  ...districtLocationSchema.shape,
   id: idSchema,
   listerId: idSchema,
-  districtName: z.string().nullable(),
   status: z.enum(['available', 'pending', 'adopted']),
   createdAt: timestampSchema,
 });

@@ -5,6 +5,10 @@ export interface StoredDocument {
   id: string;
 }
 
+export interface OwnedDocument extends StoredDocument {
+  ownerId: string;
+}
+
 /** A Firestore collection path with the schema of its documents. */
 export interface Collection<T extends StoredDocument> {
   path: string;

@@ -3,7 +3,7 @@ import { describeEvent, describeWalk, type NotificationTemplates } from './templ
 export const spanishTemplates: NotificationTemplates = {
   'friend-request': (_, { actorName }) => ({
     title: 'Nueva solicitud de amistad',
-    body: `${actorName} quiere añadirte a sus amigos.`,
+    body: `${actorName} quiere agregarte a sus amigos.`,
   }),
   'friend-accepted': (_, { actorName }) => ({
     title: 'Tienes una nueva amistad',
