@@ -8,15 +8,19 @@ import { connectEmulators } from '../app/connect-emulators';
 import { DemoShell } from '../app/DemoShell';
 import { createLocationSimulator } from '../app/location/location-simulator';
 import { noOpErrorReporter } from '../app/no-op-error-reporter';
-import { subscribeToSimulatedTaps } from '../app/notifications/banner-store';
+import {
+  subscribeToSimulatedTaps,
+  suppressSimulatedPushes,
+} from '../app/notifications/banner-store';
 import { createFakePushSender } from '../app/notifications/fake-push-sender';
 import { getMediaBaseUrl, parseBackendAddresses } from '../backend/addresses';
 import { isRealGpsSelected } from './location-source';
 import { LocationControls } from './LocationControls';
 
-function addSimulatedTaps(notifications: NotificationService): NotificationService {
+function addSimulatedPushes(notifications: NotificationService): NotificationService {
   return {
     ...notifications,
+    suppressPushes: suppressSimulatedPushes,
     subscribeToTaps(onTap) {
       const unsubscribeFromRealTaps = notifications.subscribeToTaps(onTap);
       const unsubscribeFromSimulatedTaps = subscribeToSimulatedTaps(onTap);
@@ -39,7 +43,7 @@ function createDevPhoneServices(): Services {
     ...phoneServices,
     location: isRealGpsSelected ? phoneServices.location : createLocationSimulator(),
     pushSender: createFakePushSender(addresses),
-    notifications: addSimulatedTaps(phoneServices.notifications),
+    notifications: addSimulatedPushes(phoneServices.notifications),
     errorReporter: noOpErrorReporter,
   };
 }

@@ -3,7 +3,7 @@ import type { Dog } from '@crosspaws/domain/dogs/dog';
 import { screen, userEvent } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { renderApp, type TestApp } from '../support/app/render-app';
-import { enterText, pressButton } from '../support/app/user-actions';
+import { enterText, pressButton, pressTab } from '../support/app/user-actions';
 import { createVaccination } from '../support/fixtures/health';
 import { createDog, createOwner } from '../support/owners';
 import { DISTANT_TIME_ZONES, setTimeZone } from '../support/time-zone';
@@ -24,7 +24,7 @@ describe.each(DISTANT_TIME_ZONES)('in $timeZone, a vaccination due in 7 days', (
     setTimeZone(zone);
     await renderAppWithDose(7);
 
-    await userEvent.press(await screen.findByLabelText('Profile'));
+    await pressTab('Profile');
     await pressButton(/Leptospirosis · Due in 7 days/);
     expect(await screen.findByText('Due in 7 days')).toBeOnTheScreen();
     await pressButton(/Vaccination card/);

@@ -3,7 +3,7 @@ import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
-import { enterText, pressButton } from '../support/app/user-actions';
+import { enterText, pressButton, pressTab } from '../support/app/user-actions';
 import { createDog, createOwner } from '../support/owners';
 import { readSignInCode } from '../support/sign-in-code';
 import { waitUntil } from '../support/wait-until';
@@ -30,7 +30,7 @@ it('shares the data download as one JSON file', async () => {
   const owner = await createOwner();
   await createDog(owner, { name: 'Biscuit' });
   const app = await renderApp({ owner });
-  await pressButton('Profile');
+  await pressTab('Profile');
 
   await pressButton('Download my data');
 
@@ -63,7 +63,7 @@ it('accepts a one-time code as the recent sign-in for a deletion', async () => {
   expect(await readDocument(profileCollection, owner.uid)).toBeUndefined();
 });
 
-it('refuses a deletion with the wrong password', async () => {
+it('rejects a deletion with the wrong password', async () => {
   await openAccountScreen('DeleteAccount');
   await enterText('Password', 'not the password');
 

@@ -1,13 +1,13 @@
 import { circleCollection } from '@crosspaws/domain/circles/circle';
 import { movePoint } from '@crosspaws/domain/geo/point';
-import { listData } from '@crosspaws/functions/core/firestore';
-import { queryPosts } from '@crosspaws/functions/posts/post-queries';
+import { postCollection } from '@crosspaws/domain/posts/post';
+import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { getAdminDb, readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
-import { enterText, pressButton } from '../support/app/user-actions';
+import { enterText, pressButton, pressTab } from '../support/app/user-actions';
 import { changeMembership, createCircle } from '../support/fixtures/circles';
 import { createComment, createPost } from '../support/fixtures/posts';
 import { offerSitting, requestSitter } from '../support/fixtures/sit-requests';
@@ -20,14 +20,14 @@ it('lists an own post while the author is far from their district', async () => 
   const post = await createPost(owner);
   await renderApp({ owner, position: movePoint(owner.home, DISTANT_POSITION_M, 0) });
 
-  await pressButton('Community');
+  await pressTab('Community');
 
   expect(await screen.findByText(post.text)).toBeOnTheScreen();
 });
 
 it('sends a post with its comment, both written offline, after reconnecting', async () => {
   const app = await renderApp({ owner: await createOwner() });
-  await pressButton('Community');
+  await pressTab('Community');
   await screen.findByText("It's quiet around here");
   await app.setOnline(false);
   await pressButton('New post');
@@ -57,7 +57,9 @@ it("uploads a new post's photo", async () => {
   await pressButton('Post');
 
   await waitFor(async () => {
-    const posts = listData(await queryPosts(getAdminDb(), 'authorId', owner.uid).get());
+    const posts = listData(
+      await queryByField(getAdminDb(), postCollection, 'authorId', owner.uid).get(),
+    );
     expect(posts).toMatchObject([{ photoUrl: expect.stringContaining(`/media/${owner.uid}/`) }]);
   });
 });
@@ -196,11 +198,10 @@ describe('an offer by a friend who shares a circle', () => {
     return app;
   }
 
-  it('shows both relationships to the owner', async () => {
+  it.each(['Friend', 'Early walkers'])('shows the owner the tag "%s"', async (tag) => {
     await openRequestWithOffer();
 
-    expect(await screen.findByText('Friend')).toBeOnTheScreen();
-    expect(await screen.findByText('Early walkers')).toBeOnTheScreen();
+    expect(await screen.findByText(tag)).toBeOnTheScreen();
   });
 
   it('opens the conversation when accepted', async () => {

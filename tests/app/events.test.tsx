@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '../support/app/render-app';
-import { enterText, pressButton } from '../support/app/user-actions';
+import { enterText, pressButton, pressTab } from '../support/app/user-actions';
 import { createEvent, joinEvent } from '../support/fixtures/events';
 import { createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
@@ -9,7 +9,7 @@ it('creates an event at a map pin', async () => {
   const app = await renderApp({ owner: await createOwner() });
   await app.openScreen('EventEditor', {});
   await enterText('Title', 'Beach day');
-  await enterText('Capacity', ' 8 ');
+  await enterText('Capacity (optional)', ' 8 ');
   await pressButton('Place, Choose a place');
   await pressButton(/Choose on the map/);
   await app.map.press(getIsolatedPoint());
@@ -27,7 +27,7 @@ it('lists only joined events under Going', async () => {
   await createEvent(host, { title: 'Recall class' });
   await joinEvent(owner, joinedEvent.id);
   await renderApp({ owner, position: owner.home });
-  await pressButton('Events');
+  await pressTab('Events');
   await screen.findByRole('button', { name: /Recall class/ });
 
   await userEvent.press(screen.getByRole('radio', { name: 'Going' }));

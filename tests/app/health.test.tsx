@@ -1,7 +1,6 @@
 import type { Dog } from '@crosspaws/domain/dogs/dog';
 import { healthRecordCollection } from '@crosspaws/domain/health/health-record';
-import { listData } from '@crosspaws/functions/core/firestore';
-import { queryOwnedDocuments } from '@crosspaws/functions/dogs/owned-documents';
+import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getAdminDb } from '../support/admin';
@@ -17,7 +16,7 @@ let dog: Dog;
 
 async function listStoredRecords() {
   return listData(
-    await queryOwnedDocuments(getAdminDb(), healthRecordCollection, dog.ownerId).get(),
+    await queryByField(getAdminDb(), healthRecordCollection, 'ownerId', dog.ownerId).get(),
   );
 }
 
@@ -115,20 +114,23 @@ it('shares the vaccination card as a PDF', async () => {
   );
 });
 
-it('shows health data that no screen has shown yet after a cold start offline', async () => {
-  await createHealthRecord(dog, { note: 'Sore paw' });
-  await createVaccination(dog, { vaccine: 'Giardia' });
-  await waitFor(async () => {
-    const storedText = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-    expect(storedText).toContain('Sore paw');
-    expect(storedText).toContain('Giardia');
-  });
+it.each([
+  { screenName: 'HealthRecords', text: 'Sore paw' },
+  { screenName: 'VaccinationCard', text: 'Giardia' },
+] as const)(
+  'opens $screenName for the first time after a cold start offline',
+  async ({ screenName, text }) => {
+    await createHealthRecord(dog, { note: 'Sore paw' });
+    await createVaccination(dog, { vaccine: 'Giardia' });
+    await waitFor(async () => {
+      const storedText = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+      expect(storedText).toContain(text);
+    });
 
-  await app.setOnline(false);
-  await app.restartApp();
+    await app.setOnline(false);
+    await app.restartApp();
+    await app.openScreen(screenName, { dogId: dog.id });
 
-  await app.openScreen('HealthRecords', { dogId: dog.id });
-  expect(await screen.findByText('Sore paw')).toBeOnTheScreen();
-  await app.openScreen('VaccinationCard', { dogId: dog.id });
-  expect(await screen.findByText('Giardia')).toBeOnTheScreen();
-});
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  },
+);

@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
 import { movePoint } from '@crosspaws/domain/geo/point';
 import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
-import { listData } from '@crosspaws/functions/core/firestore';
-import { queryOwnerReports } from '@crosspaws/functions/lost-dogs/lost-dog-queries';
+import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
+import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import { markReunited } from '@crosspaws/functions/lost-dogs/mark-reunited';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getAdminDb } from '../support/admin';
@@ -23,9 +23,9 @@ async function openReport(owner: TestOwner, report: ReportInput) {
 
 function waitForStoredReport(expectedFields: object) {
   return waitFor(async () => {
-    expect(listData(await queryOwnerReports(getAdminDb(), ana.uid).get())).toMatchObject([
-      expectedFields,
-    ]);
+    expect(
+      listData(await queryByField(getAdminDb(), lostReportCollection, 'ownerId', ana.uid).get()),
+    ).toMatchObject([expectedFields]);
   });
 }
 
@@ -64,7 +64,7 @@ it('edits a report', async () => {
   await openReport(ana, await createLostReport(ana));
 
   await pressButton('Edit report');
-  await enterText('Description', 'No collar');
+  await enterText('Description (optional)', 'No collar');
   await pressButton('Save');
 
   await waitForStoredReport({ description: 'No collar' });

@@ -1,4 +1,5 @@
 import { settingsCollection } from '@crosspaws/domain/account/settings';
+import { getPairId } from '@crosspaws/domain/core/fields';
 import { DAY_MS } from '@crosspaws/domain/core/time';
 import { notificationCollection } from '@crosspaws/domain/notifications/notification';
 import { listPushTokens } from '@crosspaws/functions/notifications/push-tokens';
@@ -8,9 +9,9 @@ import * as sessionModule from '../../apps/mobile/lib/offline/session';
 import { getAdminDb, readDocument, writeDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { runInAct } from '../support/app/run-in-act';
-import { pressButton } from '../support/app/user-actions';
+import { enterText, pressButton } from '../support/app/user-actions';
 import { createId } from '../support/ids';
-import { createBlock, createOwner, type TestOwner } from '../support/owners';
+import { createBlock, createDog, createOwner, type TestOwner } from '../support/owners';
 
 let ana: TestOwner;
 let bruno: TestOwner;
@@ -132,6 +133,28 @@ describe('the device token', () => {
     await waitForTokenCount(1);
   });
 
+  it('is registered once a lost report has prompted for permission', async () => {
+    await createDog(ana);
+    const app = await renderApp({ owner: ana, notificationPermission: 'undetermined' });
+    await app.openScreen('LostReportEditor', {});
+
+    await pressButton('Post');
+
+    await waitForTokenCount(1);
+  });
+
+  it('is registered once a vaccination with a due date has prompted for permission', async () => {
+    const dog = await createDog(ana);
+    const app = await renderApp({ owner: ana, notificationPermission: 'undetermined' });
+    await app.openScreen('VaccinationEditor', { dogId: dog.id });
+    await enterText('Vaccine', 'Rabies');
+    await userEvent.press(screen.getByRole('radio', { name: '1 year' }));
+
+    await pressButton('Save');
+
+    await waitForTokenCount(1);
+  });
+
   it('is registered when permission was granted in the system settings', async () => {
     const app = await renderApp({ owner: ana, notificationPermission: 'denied' });
     await app.setAppState('background');
@@ -159,6 +182,43 @@ describe('the device token', () => {
     await app.setOnline(true);
 
     await waitFor(() => expect(app.services.pushSender.unregisterDevice).toHaveBeenCalledTimes(1));
+  });
+});
+
+describe('a chat push in the foreground', () => {
+  function buildPushData(otherUid: string) {
+    return {
+      notificationId: createId(),
+      targetType: 'conversation',
+      targetId: getPairId(ana.uid, otherUid),
+    };
+  }
+
+  async function openChatWithBruno() {
+    const app = await renderApp({ owner: ana });
+    await app.openScreen('Conversation', { conversationId: getPairId(ana.uid, bruno.uid) });
+    await screen.findByText('No messages yet');
+    return app;
+  }
+
+  it('is suppressed for the open chat', async () => {
+    const app = await openChatWithBruno();
+
+    expect(app.notifications.isSuppressed(buildPushData(bruno.uid))).toBe(true);
+  });
+
+  it('is shown for another chat', async () => {
+    const app = await openChatWithBruno();
+
+    expect(app.notifications.isSuppressed(buildPushData(createId()))).toBe(false);
+  });
+
+  it('is shown after the chat closes', async () => {
+    const app = await openChatWithBruno();
+
+    await pressButton('Back');
+
+    expect(app.notifications.isSuppressed(buildPushData(bruno.uid))).toBe(false);
   });
 });
 

@@ -1,11 +1,11 @@
 import { DAY_MS } from '@crosspaws/domain/core/time';
 import { movePoint } from '@crosspaws/domain/geo/point';
-import { listData } from '@crosspaws/functions/core/firestore';
-import { queryHostedWalks } from '@crosspaws/functions/planned-walks/walk-documents';
+import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
+import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getAdminDb } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
-import { pressButton } from '../support/app/user-actions';
+import { pressButton, pressTab } from '../support/app/user-actions';
 import { createPlannedWalk, inviteFriend } from '../support/fixtures/planned-walks';
 import { createSavedPlace } from '../support/fixtures/saved-places';
 import { createFriendship, createOwner, type TestOwner } from '../support/owners';
@@ -13,7 +13,9 @@ import { createFriendship, createOwner, type TestOwner } from '../support/owners
 const PRADO = { lat: -34.8655, lng: -56.1985 };
 
 async function listHostedWalks(host: TestOwner) {
-  return listData(await queryHostedWalks(getAdminDb(), host.uid).get());
+  return listData(
+    await queryByField(getAdminDb(), plannedWalkCollection, 'hostId', host.uid).get(),
+  );
 }
 
 async function openEditorAtSavedPlace(owner: TestOwner, distanceFromHomeM: number) {
@@ -97,7 +99,7 @@ it('removes a declined private walk from the Events tab', async () => {
   const { host, friend, walk } = await createPrivateWalkWithFriend();
   await inviteFriend(host, friend, walk.id);
   const app = await renderApp({ owner: friend });
-  await pressButton('Events');
+  await pressTab('Events');
   await pressButton(/Walk with Ana/);
 
   await pressButton('Decline');

@@ -16,6 +16,7 @@ import { ChatsScreen } from '../screens/chat/ChatsScreen';
 import { EventsScreen } from '../screens/events/EventsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { CommunityScreen } from '../screens/posts/CommunityScreen';
+import { typography } from '../theme/tokens';
 import type { TabParams } from './route-params';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -64,7 +65,7 @@ export function TabNavigator() {
         tabBarIcon: ({ color }) => (
           <Icon name={TAB_ICONS[route.name]} size={TAB_ICON_SIZE} color={color} />
         ),
-        tabBarLabelStyle: styles.label,
+        tabBarLabelStyle: typography.tabLabel,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       })}
     >
@@ -82,6 +83,5 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
-  badge: { fontSize: 11, fontWeight: '600' },
+  badge: { fontSize: typography.tabLabel.fontSize, fontWeight: '600' },
 });

@@ -11,7 +11,6 @@ export const sizes = {
   row: 56,
   tile: 36,
   badge: 20,
-  avatarSmall: 28,
   avatar: 40,
   avatarLarge: 64,
   avatarHuge: 96,
@@ -40,6 +39,7 @@ export const typography = {
     letterSpacing: 0.4,
     textTransform: 'uppercase',
   },
+  tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
   metric: {
     fontSize: 30,
     lineHeight: 36,

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
+import type { PushPredicate } from '@crosspaws/mobile/services/notifications/notification-service';
 import { create } from 'zustand';
 
 const BANNER_DURATION_MS = 6 * SECOND_MS;
@@ -12,6 +13,7 @@ interface SimulatedNotification {
 }
 
 const tapListeners = new Set<TapListener>();
+const suppressions = new Set<PushPredicate>();
 let hideTimer: ReturnType<typeof setTimeout> | undefined;
 
 export const useBannerStore = create<{ notification: SimulatedNotification | null }>(() => ({
@@ -23,6 +25,7 @@ function hideBanner(): void {
 }
 
 export function showBanner(notification: SimulatedNotification): void {
+  if ([...suppressions].some((isSuppressed) => isSuppressed(notification.data))) return;
   clearTimeout(hideTimer);
   hideTimer = setTimeout(hideBanner, BANNER_DURATION_MS);
   useBannerStore.setState({ notification });
@@ -31,6 +34,11 @@ export function showBanner(notification: SimulatedNotification): void {
 export function tapNotification({ data }: SimulatedNotification): void {
   hideBanner();
   tapListeners.forEach((onTap) => onTap(data));
+}
+
+export function suppressSimulatedPushes(isSuppressed: PushPredicate): () => void {
+  suppressions.add(isSuppressed);
+  return () => void suppressions.delete(isSuppressed);
 }
 
 export function subscribeToSimulatedTaps(onTap: TapListener): () => void {

@@ -1,5 +1,9 @@
 import type { NotificationService } from '@crosspaws/mobile/services/notifications/notification-service';
-import { showBanner, subscribeToSimulatedTaps } from '../../app/notifications/banner-store';
+import {
+  showBanner,
+  subscribeToSimulatedTaps,
+  suppressSimulatedPushes,
+} from '../../app/notifications/banner-store';
 
 export const browserNotifications: NotificationService = {
   // An in-page banner needs no permission.
@@ -7,4 +11,5 @@ export const browserNotifications: NotificationService = {
   promptForPermission: async () => 'granted',
   showProximityAlert: async (content) => showBanner({ ...content, data: {} }),
   subscribeToTaps: subscribeToSimulatedTaps,
+  suppressPushes: suppressSimulatedPushes,
 };

@@ -16,7 +16,7 @@ async function captureOnboarding({ page, t, captureScreen }: ScenarioContext): P
   await getField(page, t('onboarding:name.label')).fill('Sofía');
   await captureScreen('onboarding-name');
 
-  await getButton(page, t('onboarding:continue')).click();
+  await getButton(page, t('common:actions.continue')).click();
   await getButton(page, t('onboarding:location.allow')).waitFor();
   await captureScreen('onboarding-location');
 

@@ -93,7 +93,7 @@ export const scenarios: Scenario[] = [
       await openScreen(page, 'Conversation', { conversationId: 'carla_deleted' });
       await composeOffline(context, 'Are you still walking on Sundays?');
       await setOnline(page, true);
-      await getButton(page, t('offline:outbox.discard')).waitFor();
+      await getButton(page, t('common:actions.discard')).waitFor();
       await waitForText(context, t('chat:thread.deletedTitle'));
       await captureScreen('failed');
     },

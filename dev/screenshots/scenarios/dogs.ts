@@ -30,7 +30,7 @@ export const scenarios: Scenario[] = [
       await getButton(page, t('actions.close')).click();
 
       await openScreen(page, 'DogProfile', { dogId: 'nala' });
-      await getButton(page, t('dogs:profile.message')).waitFor();
+      await getButton(page, t('common:actions.message')).waitFor();
       await firstPhoto.waitFor();
       await captureScreen('other-profile');
 

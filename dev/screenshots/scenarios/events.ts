@@ -45,7 +45,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('empty');
       await setOnline(page, false);
       await page.getByRole('radio', { name: t('events:agenda.scopes.past') }).click();
-      await getButton(page, t('offline:load.retry')).waitFor();
+      await getButton(page, t('common:actions.retry')).waitFor();
       await captureScreen('offline');
     },
   },

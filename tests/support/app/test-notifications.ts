@@ -4,6 +4,7 @@ import type {
   DeviceToken,
   NotificationPermission,
   NotificationService,
+  PushPredicate,
   PushSender,
 } from '../../../apps/mobile/services/notifications/notification-service';
 import { createId } from '../ids';
@@ -14,6 +15,7 @@ type TapData = Record<string, unknown>;
 export function createTestNotifications(initialPermission: NotificationPermission) {
   const alerts: { title: string; body: string }[] = [];
   const tapListeners = new Set<(data: TapData) => void>();
+  const suppressions = new Set<PushPredicate>();
   const deviceToken: DeviceToken = {
     value: createId(),
     platform: Platform.OS === 'android' ? 'android' : 'ios',
@@ -30,6 +32,10 @@ export function createTestNotifications(initialPermission: NotificationPermissio
       alerts.push(content);
       return Promise.resolve();
     },
+    suppressPushes(isSuppressed) {
+      suppressions.add(isSuppressed);
+      return () => void suppressions.delete(isSuppressed);
+    },
     subscribeToTaps(onTap) {
       tapListeners.add(onTap);
       return () => tapListeners.delete(onTap);
@@ -44,6 +50,7 @@ export function createTestNotifications(initialPermission: NotificationPermissio
   const controls = {
     alerts,
     deviceToken,
+    isSuppressed: (data: TapData) => [...suppressions].some((isSuppressed) => isSuppressed(data)),
     async tap(data: TapData) {
       await waitFor(() => expect(tapListeners.size).toBeGreaterThan(0));
       await runInAct(() => {

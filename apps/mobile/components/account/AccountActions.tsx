@@ -31,7 +31,7 @@ export function AccountActions() {
         onPress={isSigningOut ? undefined : confirmSignOut}
       />
       <ListRow
-        leading={<IconTile icon="delete" tone="red" />}
+        leading={<IconTile icon="trash-can-outline" tone="red" />}
         title={t('deletion.title')}
         isDestructive
         onPress={() => navigation.navigate('DeleteAccount')}

@@ -51,9 +51,7 @@ export function ApplicationCard({
         isFlush
         ownerId={applicantId}
         subtitle={formatTimeAgo(application.createdAt, now)}
-        trailing={
-          <OverflowMenu variant="plain" label={t('common:actions.more')} items={menuItems} />
-        }
+        trailing={<OverflowMenu variant="plain" items={menuItems} />}
       />
       <AppText selectable>{application.message}</AppText>
       <TagRow>
@@ -67,7 +65,7 @@ export function ApplicationCard({
       </TagRow>
       <WriteStatusLabel status={application.writeStatus} />
       {status === 'accepted' && (
-        <Button size="small" label={t('listing.message')} onPress={onMessage} />
+        <Button size="small" label={t('common:actions.message')} onPress={onMessage} />
       )}
       {status === 'submitted' && (
         <ButtonRow>

@@ -28,7 +28,7 @@ interface ListingPageProps {
 
 /** The part of a listing's screen that the lister and visitors share. */
 export function ListingPage({ listing, menuItems, summary, footer, children }: ListingPageProps) {
-  const { t } = useTranslation(['adoption', 'common']);
+  const { t } = useTranslation('adoption');
   const origin = useNearbyCenter();
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
   const { name, photoUrls } = listing;
@@ -47,7 +47,7 @@ export function ListingPage({ listing, menuItems, summary, footer, children }: L
     <HeroScreen
       isHeroFaded
       hero={hero}
-      headerAction={<OverflowMenu label={t('common:actions.more')} items={menuItems} />}
+      headerAction={<OverflowMenu items={menuItems} />}
       footer={footer}
     >
       <View>

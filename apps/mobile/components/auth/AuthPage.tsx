@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme/tokens';
+import { FormScrollView } from '../form/FormScrollView';
 import { AppText } from '../ui/AppText';
 import { BrandMark } from '../ui/BrandMark';
 import { GoBackButton } from '../ui/GoBackButton';
@@ -19,10 +19,8 @@ interface AuthPageProps {
 export function AuthPage({ title, message, isFirstPage = false, children }: AuthPageProps) {
   return (
     <SafeAreaView style={styles.screen}>
-      <KeyboardAwareScrollView
-        bottomOffset={sizes.row}
+      <FormScrollView
         contentContainerStyle={[styles.content, isFirstPage && styles.centeredContent]}
-        keyboardShouldPersistTaps="handled"
       >
         <View style={[styles.header, isFirstPage && styles.centeredHeader]}>
           {isFirstPage ? <BrandMark size={sizes.avatarHuge} /> : <GoBackButton />}
@@ -35,7 +33,7 @@ export function AuthPage({ title, message, isFirstPage = false, children }: Auth
         </View>
         <OfflineNotice />
         {children}
-      </KeyboardAwareScrollView>
+      </FormScrollView>
     </SafeAreaView>
   );
 }

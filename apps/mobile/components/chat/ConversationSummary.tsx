@@ -14,7 +14,6 @@ import { spacing } from '../../theme/tokens';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
 import { CountBadge } from '../ui/CountBadge';
-import { TagRow } from '../ui/TagRow';
 import { Touchable } from '../ui/Touchable';
 
 interface ConversationSummaryProps {
@@ -73,11 +72,7 @@ export function ConversationSummary({
             label={t('list.unreadCount', { count: unreadCount })}
           />
         </View>
-        {conversation.writeStatus && (
-          <TagRow>
-            <WriteStatusLabel status={conversation.writeStatus} />
-          </TagRow>
-        )}
+        <WriteStatusLabel status={conversation.writeStatus} />
       </Touchable>
     </View>
   );

@@ -12,7 +12,7 @@ interface FailedMessageActionsProps {
 }
 
 export function FailedMessageActions({ messageId }: FailedMessageActionsProps) {
-  const { t } = useTranslation(['chat', 'offline', 'errors']);
+  const { t } = useTranslation(['chat', 'errors', 'common']);
   const { retryEntry, confirmDiscard } = useOutboxActions();
   const entry = useStore(useSession().outbox.store, ({ entries }) =>
     entries.find(({ write }) => write.previews.some(({ id }) => id === messageId)),
@@ -28,14 +28,14 @@ export function FailedMessageActions({ messageId }: FailedMessageActionsProps) {
         <Button
           size="small"
           variant="secondary"
-          label={t('offline:outbox.discard')}
+          label={t('common:actions.discard')}
           onPress={() => confirmDiscard(entry)}
         />
         <Button
           size="small"
           variant="secondary"
           icon="refresh"
-          label={t('offline:load.retry')}
+          label={t('common:actions.retry')}
           onPress={() => retryEntry(entry)}
         />
       </View>

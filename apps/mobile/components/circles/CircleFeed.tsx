@@ -14,7 +14,7 @@ import { SectionLabel } from '../ui/SectionLabel';
 import { StateMessage } from '../ui/StateMessage';
 import { Tag } from '../ui/Tag';
 import { CircleHeading } from './CircleHeading';
-import { ListHeader } from './ListHeader';
+import { ListHeader } from '../ui/ListHeader';
 
 interface CircleFeedProps {
   circle: Synced<Circle>;

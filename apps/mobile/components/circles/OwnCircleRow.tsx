@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCircle, useJoinRequests } from '../../hooks/circles/use-circles';
 import type { Synced } from '../../lib/offline/pending-changes';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import { LoadStateRow } from '../offline/LoadStateRow';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
-import { Skeleton } from '../ui/Skeleton';
 import { Tag } from '../ui/Tag';
 import { TagRow } from '../ui/TagRow';
 import { CircleRow } from './CircleRow';
@@ -36,8 +36,8 @@ function AdminTags({ circle }: AdminTagsProps) {
 export function OwnCircleRow({ membership }: OwnCircleRowProps) {
   const { t } = useTranslation('circles');
   const { circleId, userId, status, writeStatus } = membership;
-  const circle = useCircle(circleId).document;
-  if (!circle) return <Skeleton height={sizes.row} radius={0} />;
+  const { document: circle, status: loadStatus } = useCircle(circleId);
+  if (!circle) return <LoadStateRow status={loadStatus} />;
 
   const isAdmin = circle.adminId === userId;
   if (!isAdmin && status === 'member') return <CircleRow circle={circle} />;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/core/use-theme';
 import { sizes } from '../../theme/tokens';
-import { StatusBarFade } from '../map/StatusBarFade';
 import { Icon } from '../ui/Icon';
 import { StoredImage } from '../ui/StoredImage';
 
@@ -16,19 +15,16 @@ export function DogCoverPhoto({ dog }: DogCoverPhotoProps) {
   const { background, foreground } = useTheme().tones.blue;
 
   return (
-    <>
-      <StoredImage
-        url={dog.photoUrl}
-        label={t('profile.photo', { name: dog.name })}
-        style={styles.photo}
-        fallback={
-          <View style={[styles.placeholder, { backgroundColor: background }]}>
-            <Icon name="dog" size={sizes.avatarHuge} color={foreground} />
-          </View>
-        }
-      />
-      <StatusBarFade />
-    </>
+    <StoredImage
+      url={dog.photoUrl}
+      label={t('profile.photo', { name: dog.name })}
+      style={styles.photo}
+      fallback={
+        <View style={[styles.placeholder, { backgroundColor: background }]}>
+          <Icon name="dog" size={sizes.avatarHuge} color={foreground} />
+        </View>
+      }
+    />
   );
 }
 

@@ -4,12 +4,12 @@ import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/core/use-now';
-import { useDogOptions } from '../../hooks/dogs/use-dog-options';
-import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
 import { MultiChoiceField } from '../form/MultiChoiceField';
 import { TextField } from '../form/TextField';
 import { PhotoField } from '../media/PhotoField';
+import { DogSexField } from './DogSexField';
+import { DogSizeField } from './DogSizeField';
 import { TEMPERAMENT_TONES } from './TemperamentTag';
 
 interface DogFieldsProps {
@@ -19,7 +19,6 @@ interface DogFieldsProps {
 export function DogFields({ control }: DogFieldsProps) {
   const { t } = useTranslation('dogs');
   const today = toCalendarDate(useNow());
-  const { sizeOptions, sexOptions } = useDogOptions();
   const temperamentOptions = temperamentSchema.options.map((value) => ({
     value,
     label: t(`temperament.${value}`),
@@ -44,20 +43,8 @@ export function DogFields({ control }: DogFieldsProps) {
         maximumDate={today}
         isClearable
       />
-      <ChoiceField
-        control={control}
-        name="size"
-        variant="segmented"
-        label={t('fields.size')}
-        options={sizeOptions}
-      />
-      <ChoiceField
-        control={control}
-        name="sex"
-        variant="segmented"
-        label={t('fields.sex')}
-        options={sexOptions}
-      />
+      <DogSizeField control={control} name="size" />
+      <DogSexField control={control} name="sex" />
       <MultiChoiceField
         control={control}
         name="temperament"

@@ -6,8 +6,7 @@ import type { Synced } from '../../lib/offline/pending-changes';
 import { spacing } from '../../theme/tokens';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
-import { TagRow } from '../ui/TagRow';
-import { TemperamentTag } from './TemperamentTag';
+import { TemperamentTags } from './TemperamentTags';
 
 interface DogIntroductionProps {
   dog: Synced<Dog>;
@@ -24,13 +23,7 @@ export function DogIntroduction({ dog }: DogIntroductionProps) {
         </AppText>
         <AppText variant="secondary">{formatDogTraits(dog, now)}</AppText>
       </View>
-      {dog.temperament.length > 0 && (
-        <TagRow>
-          {dog.temperament.map((tag) => (
-            <TemperamentTag key={tag} temperament={tag} />
-          ))}
-        </TagRow>
-      )}
+      <TemperamentTags temperaments={dog.temperament} />
       {dog.bio !== '' && <AppText>{dog.bio}</AppText>}
       <WriteStatusLabel status={dog.writeStatus} />
     </View>

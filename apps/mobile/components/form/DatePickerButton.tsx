@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/core/use-services';

@@ -3,6 +3,7 @@ import { calendarDateSchema, createRequiredTextSchema } from '@crosspaws/domain/
 import { NavigationContainer, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit/function';
 import { z } from 'zod';
 import { useZodForm } from '../../hooks/core/use-zod-form';
 import type { DatePickerProps } from '../../services/date-picker/date-picker-service';
@@ -48,8 +49,8 @@ function EditorScreen() {
       tags: ['calm'],
       birthDate: '2020-06-01',
     },
-    onSubmit(values) {
-      saveDog(values);
+    async onSubmit(values) {
+      await saveDog(values);
       navigation.goBack();
     },
   });
@@ -151,6 +152,14 @@ describe('submission', () => {
     const error = new TypeError('dog is undefined');
     await submitWithError(error);
     expect(report).toHaveBeenCalledWith(error);
+  });
+
+  test('cannot be cancelled while it runs', async () => {
+    saveDog.mockReturnValueOnce(new Promise(noop));
+    await renderEditor('Rex');
+    await pressButton('Save');
+    await pressButton('Cancel');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rex');
   });
 
   test('can be retried after a rejection', async () => {

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -14,7 +13,9 @@ import { TitleBar } from '../ui/TitleBar';
 import { useContentStyle } from '../ui/use-content-style';
 import { useIsTextLarge } from '../ui/use-is-text-large';
 import { FormError } from './FormError';
+import { FormScrollView } from './FormScrollView';
 import { useDiscardPrompt } from './use-discard-prompt';
+import { useDismissalLock } from './use-dismissal-lock';
 
 interface FormScreenProps<TValues extends FieldValues, TOutput> {
   title: string;
@@ -39,12 +40,15 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
 
   useDiscardPrompt(isDirty && !isSubmitting && !isSubmitSuccessful);
+  // Only the mounted form can show a rejection, and only it holds the rejected input.
+  useDismissalLock(isSubmitting);
 
   const cancelButton = (
     <Button
       label={t('actions.cancel')}
       variant="secondary"
       size="small"
+      isDisabled={isSubmitting}
       onPress={() => navigation.goBack()}
     />
   );
@@ -74,18 +78,14 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
 
   return (
     <ScreenFrame header={header}>
-      <KeyboardAwareScrollView
-        bottomOffset={sizes.row}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[contentStyle, styles.fields]}
-      >
+      <FormScrollView contentContainerStyle={[contentStyle, styles.fields]}>
         {isTextLarge && (
           <AppText role="heading" variant="title">
             {title}
           </AppText>
         )}
         {children}
-      </KeyboardAwareScrollView>
+      </FormScrollView>
     </ScreenFrame>
   );
 }

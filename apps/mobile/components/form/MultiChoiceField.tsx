@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array';
 import { useController, type FieldValues } from 'react-hook-form';
 import { ChoiceChip } from '../ui/ChoiceChip';
 import type { ChoiceOption } from '../ui/types';

@@ -3,7 +3,7 @@ import { getPairId } from '@crosspaws/domain/core/fields';
 import { getFriendshipState } from '@crosspaws/domain/friends/friendship';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppNavigation } from '../../hooks/core/use-app-navigation';
+import { useOpenDirectChat } from '../../hooks/chat/use-open-direct-chat';
 import { useSession } from '../../hooks/core/use-session';
 import { useFriendshipActions } from '../../hooks/friends/use-friendship-actions';
 import { useFriendships } from '../../hooks/friends/use-friendships';
@@ -19,9 +19,9 @@ interface FriendshipControlsProps {
 
 /** Message, and the next step of the user's friendship with the owner of `profile`. */
 export function FriendshipControls({ profile }: FriendshipControlsProps) {
-  const { t } = useTranslation('friends');
+  const { t } = useTranslation(['friends', 'common']);
   const { uid } = useSession();
-  const navigation = useAppNavigation();
+  const openDirectChat = useOpenDirectChat();
   const actions = useFriendshipActions(profile.id, profile.displayName);
   const friendships = useFriendships();
   const pairId = getPairId(uid, profile.id);
@@ -34,8 +34,8 @@ export function FriendshipControls({ profile }: FriendshipControlsProps) {
         <Button
           variant={state === 'accepted' ? 'primary' : 'secondary'}
           icon="chat"
-          label={t('profile.message')}
-          onPress={() => navigation.navigate('Conversation', { conversationId: pairId })}
+          label={t('common:actions.message')}
+          onPress={() => openDirectChat(profile.id)}
         />
         {state === 'none' && (
           <Button

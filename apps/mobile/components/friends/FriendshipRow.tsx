@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFriendshipActions } from '../../hooks/friends/use-friendship-actions';
 import type { FriendshipRowItem } from '../../hooks/friends/use-friendship-rows';
 import { useOwnerIdentity } from '../../hooks/friends/use-owner-identity';
-import { spacing } from '../../theme/tokens';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ListGroupItem } from '../ui/ListGroupItem';
-import { SectionLabel } from '../ui/SectionLabel';
-import { TagRow } from '../ui/TagRow';
+import { ListGroupLabel } from '../ui/ListGroupLabel';
 import { OwnerRow } from './OwnerRow';
 
 interface FriendshipRowProps {
@@ -58,25 +55,15 @@ export function FriendshipRow({ item }: FriendshipRowProps) {
 
   return (
     <>
-      {rowIndex === 0 && (
-        <View style={styles.sectionLabel}>
-          <SectionLabel title={t(`sections.${section}`, { count: rowCount })} />
-        </View>
-      )}
+      {rowIndex === 0 && <ListGroupLabel title={t(`sections.${section}`, { count: rowCount })} />}
       <ListGroupItem index={rowIndex} count={rowCount}>
         <OwnerRow
           ownerId={ownerId}
           trailing={section !== 'accepted' && <RequestButtons item={item} />}
         >
-          <TagRow>
-            <WriteStatusLabel status={writeStatus} />
-          </TagRow>
+          <WriteStatusLabel status={writeStatus} />
         </OwnerRow>
       </ListGroupItem>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  sectionLabel: { paddingVertical: spacing.md },
-});

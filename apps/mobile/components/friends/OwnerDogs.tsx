@@ -6,14 +6,13 @@ import { useLiveList } from '../../hooks/core/use-live-list';
 import { getOwnerDogsQuery } from '../../lib/dogs/dog-queries';
 import { sizes, spacing } from '../../theme/tokens';
 import { DogPortrait } from '../dogs/DogPortrait';
-import { TemperamentTag } from '../dogs/TemperamentTag';
+import { TemperamentTags } from '../dogs/TemperamentTags';
 import { LoadStateView } from '../offline/LoadStateView';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
-import { TagRow } from '../ui/TagRow';
 
 interface OwnerDogCardProps {
   dog: Dog;
@@ -35,11 +34,7 @@ function OwnerDogCard({ dog }: OwnerDogCardProps) {
             <AppText variant="title">{dog.name}</AppText>
             {dog.breed !== '' && <AppText variant="secondary">{dog.breed}</AppText>}
           </View>
-          <TagRow>
-            {dog.temperament.map((temperament) => (
-              <TemperamentTag key={temperament} temperament={temperament} />
-            ))}
-          </TagRow>
+          <TemperamentTags temperaments={dog.temperament} />
         </View>
       </View>
       {dog.bio !== '' && <AppText variant="secondary">{dog.bio}</AppText>}

@@ -10,7 +10,7 @@ interface GalleryOverlayProps {
 }
 
 export function GalleryOverlay({ gallery }: GalleryOverlayProps) {
-  const { t } = useTranslation(['gallery', 'offline', 'errors']);
+  const { t } = useTranslation(['gallery', 'errors', 'common']);
   const { retryEntry, confirmDiscard } = useOutboxActions();
   const { overlay, viewablePhotos, isOwnDog, closeOverlay } = gallery;
 
@@ -21,10 +21,10 @@ export function GalleryOverlay({ gallery }: GalleryOverlayProps) {
   if (overlay.type === 'failed-upload') {
     const { entry } = overlay;
     const items: MenuItem[] = [
-      { label: t('offline:load.retry'), icon: 'refresh', onPress: () => retryEntry(entry) },
+      { label: t('common:actions.retry'), icon: 'refresh', onPress: () => retryEntry(entry) },
       {
-        label: t('offline:outbox.discard'),
-        icon: 'delete',
+        label: t('common:actions.discard'),
+        icon: 'trash-can-outline',
         isDestructive: true,
         onPress: () => confirmDiscard(entry),
       },
@@ -45,7 +45,7 @@ export function GalleryOverlay({ gallery }: GalleryOverlayProps) {
       initialIndex={overlay.initialIndex}
       onClose={closeOverlay}
       action={{
-        icon: isOwnDog ? 'delete-outline' : 'flag-outline',
+        icon: isOwnDog ? 'trash-can-outline' : 'flag-outline',
         label: isOwnDog ? t('delete') : t('report'),
         onPress: (index) => handleAction(viewablePhotos[index]),
       }}

@@ -47,7 +47,7 @@ export function GatheringPage({
   const headerAction = onEdit ? (
     <Chip label={t('actions.edit')} onPress={onEdit} />
   ) : (
-    <OverflowMenu label={t('actions.more')} items={safetyItems} />
+    <OverflowMenu items={safetyItems} />
   );
 
   return (

@@ -1,8 +1,8 @@
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDogOptions } from '../../hooks/dogs/use-dog-options';
 import type { ReportFormValues } from '../../lib/lost-dogs/report-form';
-import { ChoiceField } from '../form/ChoiceField';
+import { DogSexField } from '../dogs/DogSexField';
+import { DogSizeField } from '../dogs/DogSizeField';
 import { TextField } from '../form/TextField';
 import { PhotoField } from '../media/PhotoField';
 
@@ -13,7 +13,6 @@ interface NewDogFieldsProps {
 /** The least that a dog's profile needs. */
 export function NewDogFields({ control }: NewDogFieldsProps) {
   const { t } = useTranslation('dogs');
-  const { sizeOptions, sexOptions } = useDogOptions();
 
   return (
     <>
@@ -30,20 +29,8 @@ export function NewDogFields({ control }: NewDogFieldsProps) {
         label={t('fields.name')}
         autoCapitalize="words"
       />
-      <ChoiceField
-        control={control}
-        name="newDog.size"
-        label={t('fields.size')}
-        options={sizeOptions}
-        variant="segmented"
-      />
-      <ChoiceField
-        control={control}
-        name="newDog.sex"
-        label={t('fields.sex')}
-        options={sexOptions}
-        variant="segmented"
-      />
+      <DogSizeField control={control} name="newDog.size" />
+      <DogSexField control={control} name="newDog.sex" />
     </>
   );
 }

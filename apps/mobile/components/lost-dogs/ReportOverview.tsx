@@ -1,15 +1,12 @@
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { isWarningTemperament } from '@crosspaws/domain/dogs/temperament';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { sizes } from '../../theme/tokens';
 import { DogPortrait } from '../dogs/DogPortrait';
-import { TemperamentTag } from '../dogs/TemperamentTag';
+import { TemperamentTags } from '../dogs/TemperamentTags';
 import { AppText } from '../ui/AppText';
-import { PhotoViewer } from '../ui/PhotoViewer';
-import { TagRow } from '../ui/TagRow';
-import { Touchable } from '../ui/Touchable';
+import { PhotoButton } from '../ui/PhotoButton';
 import { ReportHeading } from './ReportHeading';
 
 interface ReportOverviewProps {
@@ -18,39 +15,22 @@ interface ReportOverviewProps {
 
 export function ReportOverview({ report }: ReportOverviewProps) {
   const { t } = useTranslation('lost-dogs');
-  const [isViewingPhoto, setIsViewingPhoto] = useState(false);
   const { dog, description } = report;
   const warnings = dog.temperament.filter(isWarningTemperament);
   const portrait = <DogPortrait dog={dog} size={sizes.avatarLarge} />;
-  const photoButton = (
-    <Touchable
-      aria-label={t('report.viewPhoto', { name: dog.name })}
-      onPress={() => setIsViewingPhoto(true)}
-    >
+  const photoButton = dog.photoUrl !== null && (
+    <PhotoButton url={dog.photoUrl} label={t('report.viewPhoto', { name: dog.name })}>
       {portrait}
-    </Touchable>
+    </PhotoButton>
   );
 
   return (
     <>
-      <ReportHeading report={report} portrait={dog.photoUrl ? photoButton : portrait}>
+      <ReportHeading report={report} portrait={photoButton || portrait}>
         {dog.breed !== '' && <AppText variant="caption">{dog.breed}</AppText>}
       </ReportHeading>
-      {warnings.length > 0 && (
-        <TagRow>
-          {warnings.map((temperament) => (
-            <TemperamentTag key={temperament} temperament={temperament} />
-          ))}
-        </TagRow>
-      )}
+      <TemperamentTags temperaments={warnings} />
       {description !== '' && <AppText selectable>{description}</AppText>}
-      {isViewingPhoto && dog.photoUrl && (
-        <PhotoViewer
-          urls={[dog.photoUrl]}
-          initialIndex={0}
-          onClose={() => setIsViewingPhoto(false)}
-        />
-      )}
     </>
   );
 }

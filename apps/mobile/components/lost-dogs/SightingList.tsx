@@ -2,8 +2,8 @@ import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/core/use-now';
 import type { LostReportViewModel } from '../../hooks/lost-dogs/use-lost-report-view-model';
+import { LoadMoreButton } from '../offline/LoadMoreButton';
 import { LoadStateView } from '../offline/LoadStateView';
-import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -16,7 +16,7 @@ interface SightingListProps {
 }
 
 export function SightingList({ report, viewModel }: SightingListProps) {
-  const { t } = useTranslation(['lost-dogs', 'offline']);
+  const { t } = useTranslation('lost-dogs');
   const now = useNow();
   const { sightings, isOwner, isMissing, openRoute, selectSighting } = viewModel;
   const latestSighting = sightings.items.at(0);
@@ -56,9 +56,7 @@ export function SightingList({ report, viewModel }: SightingListProps) {
           />
         )}
       </ListGroup>
-      {sightings.hasMore && (
-        <Button variant="plain" label={t('offline:load.more')} onPress={sightings.loadMore} />
-      )}
+      <LoadMoreButton list={sightings} />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { sightingCollection } from '@crosspaws/domain/lost-dogs/sighting';
 import { compact } from 'es-toolkit/array';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/core/use-now';
@@ -15,9 +14,8 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { ModalSheet } from '../ui/ModalSheet';
 import { OverflowMenu } from '../ui/OverflowMenu';
-import { PhotoViewer } from '../ui/PhotoViewer';
+import { PhotoButton } from '../ui/PhotoButton';
 import { StoredImage } from '../ui/StoredImage';
-import { Touchable } from '../ui/Touchable';
 
 interface SightingSheetProps {
   sighting: NumberedSighting;
@@ -27,7 +25,6 @@ interface SightingSheetProps {
 export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
   const { t } = useTranslation(['lost-dogs', 'common']);
   const now = useNow();
-  const [isViewingPhoto, setIsViewingPhoto] = useState(false);
   const { isOwner, isMissing, selectSighting, confirmDismissal, openChat, openRoute } = viewModel;
   const { id, number, placeName, seenAt, note, reporter } = sighting;
   const photoUrl = reporter?.photoUrl;
@@ -50,13 +47,13 @@ export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
             {compact([formatDayAndTime(seenAt, now), placeName]).join(' · ')}
           </AppText>
         </View>
-        <OverflowMenu variant="plain" label={t('common:actions.more')} items={safetyItems} />
+        <OverflowMenu variant="plain" items={safetyItems} />
       </View>
       {note !== '' && <AppText selectable>{note}</AppText>}
       {photoUrl && (
-        <Touchable aria-label={t('sightings.photo')} onPress={() => setIsViewingPhoto(true)}>
+        <PhotoButton url={photoUrl} label={t('sightings.photo')}>
           <StoredImage url={photoUrl} style={styles.photo} />
-        </Touchable>
+        </PhotoButton>
       )}
       {helperId && (
         <OwnerRow
@@ -67,7 +64,7 @@ export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
             <Button
               size="small"
               variant="secondary"
-              label={t('report.message')}
+              label={t('common:actions.message')}
               onPress={() => openChat(helperId)}
             />
           }
@@ -89,9 +86,6 @@ export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
             onPress={() => openRoute(sighting)}
           />
         </ButtonRow>
-      )}
-      {isViewingPhoto && photoUrl && (
-        <PhotoViewer urls={[photoUrl]} initialIndex={0} onClose={() => setIsViewingPhoto(false)} />
       )}
     </ModalSheet>
   );

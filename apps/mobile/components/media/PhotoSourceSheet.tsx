@@ -23,7 +23,12 @@ export function PhotoSourceSheet({
     { label: t('chooseFromLibrary'), icon: 'image-multiple', onPress: () => onSelect('library') },
   ];
   if (onRemove) {
-    items.push({ label: t('removePhoto'), icon: 'delete', isDestructive: true, onPress: onRemove });
+    items.push({
+      label: t('removePhoto'),
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: onRemove,
+    });
   }
   return <ActionSheet items={items} onClose={onClose} />;
 }

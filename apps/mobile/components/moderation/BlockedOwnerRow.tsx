@@ -6,7 +6,6 @@ import type { Synced } from '../../lib/offline/pending-changes';
 import { OwnerRow } from '../friends/OwnerRow';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { Button } from '../ui/Button';
-import { TagRow } from '../ui/TagRow';
 
 interface BlockedOwnerRowProps {
   block: Synced<Block>;
@@ -29,9 +28,7 @@ export function BlockedOwnerRow({ block: { blockedId, writeStatus } }: BlockedOw
 
   return (
     <OwnerRow ownerId={blockedId} trailing={unblockButton}>
-      <TagRow>
-        <WriteStatusLabel status={writeStatus} />
-      </TagRow>
+      <WriteStatusLabel status={writeStatus} />
     </OwnerRow>
   );
 }

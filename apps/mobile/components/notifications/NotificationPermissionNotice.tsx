@@ -2,22 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/core/use-action';
 import { useServices } from '../../hooks/core/use-services';
 import { promptForNotifications } from '../../lib/notifications/notification-permission';
-import type { NotificationPermission } from '../../services/notifications/notification-service';
+import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import { Notice } from '../ui/Notice';
 
-interface NotificationPermissionNoticeProps {
-  permission: NotificationPermission;
-}
-
-/** The system permission's state, with the action that grants it. */
-export function NotificationPermissionNotice({ permission }: NotificationPermissionNoticeProps) {
+/** The action that grants the system permission. Renders nothing once it is granted. */
+export function NotificationPermissionNotice() {
   const { t } = useTranslation(['notifications', 'common']);
   const services = useServices();
+  const permission = useNotificationPermissionStore((state) => state.permission);
   const { runAction } = useAction();
 
   switch (permission) {
+    case null:
     case 'granted':
-      return <Notice tone="green" icon="bell-check" title={t('permission.grantedTitle')} />;
+      return null;
     case 'undetermined':
       return (
         <Notice

@@ -11,7 +11,7 @@ interface LoadStateScreenProps {
 /** Stands in for a detail screen or an editor whose document is not available. */
 export function LoadStateScreen({ title, state }: LoadStateScreenProps) {
   return (
-    <Screen title={title} variant="pushed">
+    <Screen title={title}>
       <ScrollContent>
         <LoadStateView state={state} />
       </ScrollContent>

@@ -7,10 +7,10 @@ interface LoadStateViewProps {
   state: LoadState;
 }
 
-/** What a screen shows in place of data that is loading, out of reach or gone. */
+/** What a screen shows in place of data that is loading, unreachable or deleted. */
 export function LoadStateView({ state }: LoadStateViewProps) {
-  const { t } = useTranslation(['offline', 'errors']);
-  const retryAction = { label: t('load.retry'), onPress: state.retryLoad };
+  const { t } = useTranslation(['offline', 'errors', 'common']);
+  const retryAction = { label: t('common:actions.retry'), onPress: state.retryLoad };
 
   if (state.status === 'loading') return <SkeletonList />;
   if (state.status === 'offline') {

@@ -17,7 +17,7 @@ export function OutboxEntryCard({
   onRetry,
   onDiscard,
 }: OutboxEntryCardProps) {
-  const { t } = useTranslation(['offline', 'errors']);
+  const { t } = useTranslation(['offline', 'errors', 'common']);
 
   return (
     <Card>
@@ -38,10 +38,10 @@ export function OutboxEntryCard({
             <Button
               size="small"
               variant="secondary"
-              label={t('outbox.discard')}
+              label={t('common:actions.discard')}
               onPress={onDiscard}
             />
-            <Button size="small" label={t('load.retry')} onPress={onRetry} />
+            <Button size="small" label={t('common:actions.retry')} onPress={onRetry} />
           </ButtonRow>
         </>
       )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { WriteStatus } from '../../lib/offline/pending-changes';
 import { PendingLabel } from '../ui/PendingLabel';
 import { Tag } from '../ui/Tag';
+import { TagRow } from '../ui/TagRow';
 
 interface WriteStatusLabelProps {
   status: WriteStatus | undefined;
@@ -12,7 +13,11 @@ export function WriteStatusLabel({ status }: WriteStatusLabelProps) {
   const { t } = useTranslation('offline');
 
   if (status === 'pending') return <PendingLabel />;
-  if (status === 'failed')
-    return <Tag tone="red" icon="alert-circle" label={t('outbox.notSent')} />;
-  return null;
+  if (status !== 'failed') return null;
+
+  return (
+    <TagRow>
+      <Tag tone="red" icon="alert-circle" label={t('outbox.notSent')} />
+    </TagRow>
+  );
 }

@@ -2,10 +2,10 @@ import { range } from 'es-toolkit/math';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/core/use-theme';
 import { radii, spacing, type Tone } from '../../theme/tokens';
+import { FormScrollView } from '../form/FormScrollView';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { OfflineNotice } from '../ui/OfflineNotice';
@@ -35,10 +35,7 @@ export function OnboardingStep({
 
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: colors.background }]}>
-      <KeyboardAwareScrollView
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
+      <FormScrollView contentContainerStyle={styles.content}>
         <View
           accessible
           role="progressbar"
@@ -66,7 +63,7 @@ export function OnboardingStep({
           {message}
         </AppText>
         {children}
-      </KeyboardAwareScrollView>
+      </FormScrollView>
     </SafeAreaView>
   );
 }

@@ -2,12 +2,11 @@ import type { Post } from '@crosspaws/domain/posts/post';
 import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/core/use-now';
-import { formatTimeAgo } from '../../lib/i18n/format';
+import { formatTimeAgo, NO_BREAK_SPACE } from '../../lib/i18n/format';
 import type { Tone } from '../../theme/tokens';
 import { OwnerRow } from '../friends/OwnerRow';
 import { Tag } from '../ui/Tag';
 
-const NO_BREAK_SPACE = '\u00a0';
 const TONE_BY_KIND: Record<Post['kind'], Tone> = { news: 'teal', event: 'purple', meetup: 'blue' };
 
 interface PostBylineProps {

@@ -1,5 +1,4 @@
 import type { Post } from '@crosspaws/domain/posts/post';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Synced } from '../../lib/offline/pending-changes';
@@ -8,10 +7,9 @@ import { CircleTag } from '../circles/CircleTag';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { PhotoViewer } from '../ui/PhotoViewer';
+import { PhotoButton } from '../ui/PhotoButton';
 import { StoredImage } from '../ui/StoredImage';
 import { TagRow } from '../ui/TagRow';
-import { Touchable } from '../ui/Touchable';
 import { PostByline } from './PostByline';
 
 interface PostDetailCardProps {
@@ -20,7 +18,6 @@ interface PostDetailCardProps {
 
 export function PostDetailCard({ post }: PostDetailCardProps) {
   const { t } = useTranslation('posts');
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const { text, photoUrl, circleId, writeStatus } = post;
 
   return (
@@ -28,18 +25,15 @@ export function PostDetailCard({ post }: PostDetailCardProps) {
       <PostByline post={post} />
       <AppText selectable>{text}</AppText>
       {photoUrl !== null && (
-        <Touchable aria-label={t('post.openPhoto')} onPress={() => setIsViewerOpen(true)}>
+        <PhotoButton url={photoUrl} label={t('post.openPhoto')}>
           <StoredImage url={photoUrl} style={styles.photo} />
-        </Touchable>
+        </PhotoButton>
       )}
       {(circleId !== null || writeStatus) && (
         <TagRow>
           {circleId !== null && <CircleTag circleId={circleId} />}
           <WriteStatusLabel status={writeStatus} />
         </TagRow>
-      )}
-      {photoUrl !== null && isViewerOpen && (
-        <PhotoViewer urls={[photoUrl]} initialIndex={0} onClose={() => setIsViewerOpen(false)} />
       )}
     </Card>
   );

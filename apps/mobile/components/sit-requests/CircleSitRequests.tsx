@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useCircle } from '../../hooks/circles/use-circles';
 import { useCircleSitRequests } from '../../hooks/sit-requests/use-sit-requests';
-import { Button } from '../ui/Button';
+import { LoadMoreButton } from '../offline/LoadMoreButton';
 import { SectionLabel } from '../ui/SectionLabel';
 import { SitRequestCard } from './SitRequestCard';
 
@@ -13,7 +12,6 @@ interface CircleSitRequestsProps {
 
 /** A section with the circle's open requests, or nothing when it has none. */
 export function CircleSitRequests({ circleId, title }: CircleSitRequestsProps) {
-  const { t } = useTranslation('offline');
   const circle = useCircle(circleId).document;
   const requests = useCircleSitRequests(circleId);
   if (!circle || requests.items.length === 0) return null;
@@ -24,9 +22,7 @@ export function CircleSitRequests({ circleId, title }: CircleSitRequestsProps) {
       {requests.items.map((request) => (
         <SitRequestCard key={request.id} request={request} />
       ))}
-      {requests.hasMore && (
-        <Button variant="plain" label={t('load.more')} onPress={requests.loadMore} />
-      )}
+      <LoadMoreButton list={requests} />
     </>
   );
 }

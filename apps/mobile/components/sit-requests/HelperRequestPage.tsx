@@ -38,14 +38,16 @@ export function HelperRequestPage({ request }: HelperRequestPageProps) {
         label={t('withdraw.action')}
         onPress={() => confirmWithdrawal(offer)}
       />
-      {state === 'accepted' && <Button label={t('message')} onPress={() => openChat(offer)} />}
+      {state === 'accepted' && (
+        <Button label={t('common:actions.message')} onPress={() => openChat(request.ownerId)} />
+      )}
     </ButtonRow>
   );
 
   return (
     <Screen
       title={t('request.title')}
-      headerAction={<OverflowMenu label={t('common:actions.more')} items={menuItems} />}
+      headerAction={<OverflowMenu items={menuItems} />}
       footer={offerButton || activeOfferButtons}
     >
       <ScrollContent>

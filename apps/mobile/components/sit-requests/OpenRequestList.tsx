@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useJoinedCircleIds } from '../../hooks/circles/use-circles';
 import { useNearbySitRequests } from '../../hooks/sit-requests/use-sit-requests';
-import { ListHeader } from '../circles/ListHeader';
+import { ListHeader } from '../ui/ListHeader';
 import { LiveFlatList } from '../offline/LiveFlatList';
 import { SectionLabel } from '../ui/SectionLabel';
 import { StateMessage } from '../ui/StateMessage';

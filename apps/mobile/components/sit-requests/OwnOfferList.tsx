@@ -4,8 +4,9 @@ import { useOwnSitOffers, useSitRequest } from '../../hooks/sit-requests/use-sit
 import type { Synced } from '../../lib/offline/pending-changes';
 import { getHelperState } from '../../lib/sit-requests/sit-state';
 import { LiveFlatList } from '../offline/LiveFlatList';
+import { LoadStateRow } from '../offline/LoadStateRow';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
-import { SkeletonList } from '../ui/SkeletonList';
+import { ListGroup } from '../ui/ListGroup';
 import { StateMessage } from '../ui/StateMessage';
 import type { LabeledAction } from '../ui/types';
 import { SitRequestCard } from './SitRequestCard';
@@ -20,8 +21,14 @@ interface OwnOfferListProps {
 }
 
 function OwnOfferCard({ offer }: OwnOfferCardProps) {
-  const request = useSitRequest(offer.requestId).document;
-  if (!request) return <SkeletonList rowCount={1} />;
+  const { document: request, status } = useSitRequest(offer.requestId);
+  if (!request) {
+    return (
+      <ListGroup>
+        <LoadStateRow status={status} />
+      </ListGroup>
+    );
+  }
 
   return (
     <SitRequestCard request={request}>

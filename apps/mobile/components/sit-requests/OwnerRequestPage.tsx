@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSitActions } from '../../hooks/sit-requests/use-sit-actions';
 import { useReceivedSitOffers } from '../../hooks/sit-requests/use-sit-requests';
 import type { Synced } from '../../lib/offline/pending-changes';
-import { ListHeader } from '../circles/ListHeader';
+import { ListHeader } from '../ui/ListHeader';
 import { LiveFlatList } from '../offline/LiveFlatList';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';

@@ -42,9 +42,7 @@ export function SitOfferCard({ request, offer }: SitOfferCardProps) {
       <OwnerRow
         isFlush
         ownerId={helperId}
-        trailing={
-          <OverflowMenu variant="plain" label={t('common:actions.more')} items={menuItems} />
-        }
+        trailing={<OverflowMenu variant="plain" items={menuItems} />}
       />
       {message ? <AppText selectable>{message}</AppText> : null}
       <TagRow>
@@ -58,8 +56,8 @@ export function SitOfferCard({ request, offer }: SitOfferCardProps) {
         <Button
           size="small"
           variant={isAccepted ? 'primary' : 'secondary'}
-          label={t('message')}
-          onPress={() => openChat(offer)}
+          label={t('common:actions.message')}
+          onPress={() => openChat(helperId)}
         />
         {request.status === 'open' && (
           <Button

@@ -10,6 +10,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/core/use-theme';
 import { sizes, spacing } from '../../theme/tokens';
+import { StatusBarFade } from './StatusBarFade';
 import { GoBackButton } from './GoBackButton';
 import { OfflineNotice } from './OfflineNotice';
 import { ScreenFooter } from './ScreenFooter';
@@ -45,6 +46,7 @@ export function HeroScreen({ hero, isHeroFaded, headerAction, footer, children }
   return (
     <View style={[styles.screen, backgroundStyle]}>
       <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+        <StatusBarFade />
         <Animated.View style={[styles.headerBackground, backgroundStyle, headerFadeStyle]} />
         <GoBackButton />
         <View style={styles.headerActions}>{headerAction}</View>

@@ -6,8 +6,9 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../../hooks/core/use-hardware-back';
 import { useTheme } from '../../hooks/core/use-theme';
 import { radii, spacing } from '../../theme/tokens';
 import { Grabber } from './Grabber';
@@ -40,14 +41,8 @@ export function ModalSheet({ onClose, children }: ModalSheetProps) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
 
-  useEffect(() => {
-    sheetRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheetRef.current?.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => sheetRef.current?.present(), []);
+  useHardwareBack(() => sheetRef.current?.dismiss());
 
   function handleDismiss() {
     // An unmounted sheet reports its dismissal too, which must not close the one that replaced it.

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme/tokens';
@@ -52,6 +52,8 @@ export function Screen({
       {/* The keyboard covers the home bar, so the offset cancels the footer's inset. */}
       <KeyboardAvoidingView
         behavior="padding"
+        // On iOS, a screen that a notification opens above a form is a sheet, offset from the top.
+        automaticOffset={Platform.OS === 'ios'}
         keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
         style={styles.fill}
       >

@@ -26,9 +26,9 @@ export function useDeleteAccountViewModel() {
       message: t('deletion.warningTitle'),
       confirmLabel: t('common:actions.delete'),
     });
-    if (isDeleted)
+    if (isDeleted) {
       dialogs.showMessage({ title: t('deletion.done'), dismissLabel: t('common:actions.ok') });
-    else setIsCodeSent(false);
+    } else setIsCodeSent(false);
   }
 
   async function submitPassword({ password }: { password: string }) {

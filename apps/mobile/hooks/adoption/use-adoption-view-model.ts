@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 import { useState } from 'react';
 import { DEFAULT_LISTING_FILTERS, matchesListingFilters } from '../../lib/adoption/listing-filters';
 import { mergeLiveLists } from '../core/use-live-list';

@@ -1,31 +1,29 @@
 import type { Application } from '@crosspaws/domain/adoption/application';
 import type { Listing } from '@crosspaws/domain/adoption/listing';
-import { getPairId } from '@crosspaws/domain/core/fields';
 import { useTranslation } from 'react-i18next';
 import { getListingApplicationsQuery } from '../../lib/adoption/adoption-queries';
 import { buildApplicationAnswer } from '../../lib/adoption/adoption-writes';
+import { useOpenDirectChat } from '../chat/use-open-direct-chat';
 import { useAction } from '../core/use-action';
-import { useAppNavigation } from '../core/use-app-navigation';
 import { useLiveList } from '../core/use-live-list';
 import { useSession } from '../core/use-session';
-import { useBlockedUids } from '../moderation/use-blocked-uids';
+import { useUnblockedList } from '../moderation/use-unblocked-list';
 
 const STATUS_ORDER: Application['status'][] = ['accepted', 'submitted', 'declined'];
 
 export function useApplicationsViewModel(listing: Listing) {
   const { t } = useTranslation('adoption');
   const { uid, outbox } = useSession();
-  const navigation = useAppNavigation();
+  const openDirectChat = useOpenDirectChat();
   const { runAction } = useAction();
-  const blockedUids = useBlockedUids();
   const list = useLiveList(getListingApplicationsQuery(listing.id, uid));
-  const applications = list.items.filter(({ applicantId }) => !blockedUids.has(applicantId));
+  const applications = useUnblockedList(list, 'applicantId').items;
   const items = STATUS_ORDER.flatMap((status) =>
     applications.filter((application) => application.status === status),
   );
 
   function openChat({ applicantId }: Application) {
-    navigation.navigate('Conversation', { conversationId: getPairId(uid, applicantId) });
+    openDirectChat(applicantId);
   }
 
   async function confirmAnswer(application: Application, status: 'accepted' | 'declined') {

@@ -1,5 +1,4 @@
 import type { Listing, ListingDetails } from '@crosspaws/domain/adoption/listing';
-import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { randomUUID } from 'expo-crypto';
 import { buildListingCreation, buildListingUpdate } from '../../lib/adoption/adoption-writes';
 import {
@@ -7,24 +6,23 @@ import {
   listingFormSchema,
   toListingFormValues,
 } from '../../lib/adoption/listing-form';
-import { useAccount } from '../account/use-account';
+import { usePreviewLocation } from '../circles/use-community-location';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
 
 export function useListingEditorViewModel(listing: Listing | null) {
   const { uid, outbox } = useSession();
-  const { profile, homeArea } = useAccount();
+  const location = usePreviewLocation();
   const navigation = useAppNavigation();
 
   async function saveListing(details: ListingDetails) {
     const write = listing
       ? buildListingUpdate(listing.id, details)
       : buildListingCreation(details, {
-          ...toLocated(homeArea),
+          ...location,
           id: randomUUID(),
           listerId: uid,
-          districtName: profile.districtName,
           status: 'available',
           createdAt: Date.now(),
         });

@@ -1,10 +1,9 @@
 import { getOwnApplicationsQuery } from '../../lib/adoption/adoption-queries';
 import { useLiveList } from '../core/use-live-list';
 import { useSession } from '../core/use-session';
-import { useBlockedUids } from '../moderation/use-blocked-uids';
+import { useUnblockedList } from '../moderation/use-unblocked-list';
 
 export function useOwnApplications() {
-  const blockedUids = useBlockedUids();
   const list = useLiveList(getOwnApplicationsQuery(useSession().uid));
-  return { ...list, items: list.items.filter(({ listerId }) => !blockedUids.has(listerId)) };
+  return useUnblockedList(list, 'listerId');
 }

@@ -1,6 +1,6 @@
 import { listingCollection, type Listing } from '@crosspaws/domain/adoption/listing';
-import { getPairId } from '@crosspaws/domain/core/fields';
 import { getOwnApplicationQuery } from '../../lib/adoption/adoption-queries';
+import { useOpenDirectChat } from '../chat/use-open-direct-chat';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useLiveDocument } from '../core/use-live-document';
 import { useSession } from '../core/use-session';
@@ -10,6 +10,7 @@ import { useSafetyMenuItems } from '../moderation/use-safety-menu-items';
 export function useVisitorViewModel({ id: listingId, listerId, status }: Listing) {
   const { uid } = useSession();
   const navigation = useAppNavigation();
+  const openDirectChat = useOpenDirectChat();
   const ownApplication = useLiveDocument(getOwnApplicationQuery(listingId, uid));
   const menuItems = useSafetyMenuItems({
     ownerId: listerId,
@@ -26,7 +27,6 @@ export function useVisitorViewModel({ id: listingId, listerId, status }: Listing
     canApply: noticeKind === 'available' && ownApplication.status !== 'loading',
     menuItems,
     openApplicationEditor: () => navigation.navigate('ApplicationEditor', { listingId }),
-    openChat: () =>
-      navigation.navigate('Conversation', { conversationId: getPairId(uid, listerId) }),
+    openChat: () => openDirectChat(listerId),
   };
 }

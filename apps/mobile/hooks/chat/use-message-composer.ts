@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { buildMessageCreation } from '../../lib/chat/chat-writes';
-import { useChatDraftStore } from '../../stores/chat-draft-store';
 import { useAction } from '../core/use-action';
+import { useDraft } from '../core/use-draft';
 import { useSession } from '../core/use-session';
 import { usePhotoPicker, type PhotoSource } from '../media/use-photo-picker';
 
@@ -11,16 +11,6 @@ export function useMessageComposer(conversationId: string) {
   const { uid, outbox } = useSession();
   const { runAction } = useAction();
   const { pickPhotos, isProcessing } = usePhotoPicker();
-  const draftKey = `${uid}/${conversationId}`;
-  const draft = useChatDraftStore((drafts) => drafts[draftKey] ?? '');
-
-  function getCurrentDraft(): string {
-    return useChatDraftStore.getState()[draftKey] ?? '';
-  }
-
-  function setDraft(text: string): void {
-    useChatDraftStore.setState({ [draftKey]: text });
-  }
 
   function enqueueMessage(text: string, photoUrl: string | null): Promise<boolean> {
     const message = {
@@ -34,14 +24,7 @@ export function useMessageComposer(conversationId: string) {
     return runAction(() => outbox.enqueueWrite(buildMessageCreation(message)));
   }
 
-  /** Clears the draft before the write, so that a second press cannot send it twice. */
-  async function sendDraft(): Promise<void> {
-    const text = getCurrentDraft().trim();
-    if (text === '') return;
-    setDraft('');
-    const isQueued = await enqueueMessage(text, null);
-    if (!isQueued) setDraft(`${text} ${getCurrentDraft()}`.trim());
-  }
+  const draft = useDraft(`conversation/${conversationId}`, (text) => enqueueMessage(text, null));
 
   async function sendPhotos(source: PhotoSource): Promise<void> {
     for (const uri of await pickPhotos(source, MAX_PICKED_PHOTO_COUNT)) {
@@ -50,5 +33,5 @@ export function useMessageComposer(conversationId: string) {
     }
   }
 
-  return { draft, setDraft, sendDraft, sendPhotos, isProcessingPhotos: isProcessing };
+  return { ...draft, sendPhotos, isProcessingPhotos: isProcessing };
 }

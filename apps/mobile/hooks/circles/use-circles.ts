@@ -8,6 +8,7 @@ import { useLiveDocument } from '../core/use-live-document';
 import { useLiveList } from '../core/use-live-list';
 import { useSession } from '../core/use-session';
 import { useBlockedUids } from '../moderation/use-blocked-uids';
+import { useUnblockedList } from '../moderation/use-unblocked-list';
 
 export function useCircle(circleId: string | null | undefined) {
   return useLiveDocument(circleId ? getCircleQuery(circleId) : null);
@@ -39,16 +40,14 @@ export function useIsContentVisible(
 /** Empty unless the user is the circle's admin. */
 export function useJoinRequests({ id, adminId }: Circle) {
   const { uid } = useSession();
-  const blockedUids = useBlockedUids();
   const requests = useLiveList(adminId === uid ? getCircleMembershipsQuery(id, 'pending') : null);
-  return { ...requests, items: requests.items.filter(({ userId }) => !blockedUids.has(userId)) };
+  return useUnblockedList(requests, 'userId');
 }
 
 /** The admin also sees blocked members, in order to remove them. */
 export function useCircleMembers({ id, adminId }: Circle) {
   const { uid } = useSession();
-  const blockedUids = useBlockedUids();
   const members = useLiveList(getCircleMembershipsQuery(id, 'member'));
-  if (adminId === uid) return members;
-  return { ...members, items: members.items.filter(({ userId }) => !blockedUids.has(userId)) };
+  const unblockedMembers = useUnblockedList(members, 'userId');
+  return adminId === uid ? members : unblockedMembers;
 }

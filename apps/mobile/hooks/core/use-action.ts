@@ -9,13 +9,13 @@ type Confirmation = Omit<ConfirmOptions, 'cancelLabel'> & { cancelLabel?: string
 
 /** Runs what a button does outside a form: asks first if needed, and shows a failure in a dialog. */
 export function useAction() {
-  const { t } = useTranslation('offline');
+  const { t } = useTranslation();
   const { dialogs, errorReporter } = useServices();
   const [runningCount, setRunningCount] = useState(0);
 
   function showFailure(error: unknown): false {
     if (toCallableError(error).code === 'unexpected') errorReporter.report(error);
-    dialogs.showMessage({ title: getErrorMessage(error), dismissLabel: t('dialog.dismiss') });
+    dialogs.showMessage({ title: getErrorMessage(error), dismissLabel: t('actions.ok') });
     return false;
   }
 
@@ -25,7 +25,7 @@ export function useAction() {
     confirmation?: Confirmation,
   ): Promise<boolean> {
     if (confirmation) {
-      const defaults = { cancelLabel: t('dialog.cancel'), isDestructive: true };
+      const defaults = { cancelLabel: t('actions.cancel'), isDestructive: true };
       const isConfirmed = await dialogs.confirmAction({ ...defaults, ...confirmation });
       if (!isConfirmed) return false;
     }

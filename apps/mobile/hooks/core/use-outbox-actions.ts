@@ -5,7 +5,7 @@ import { useSession } from './use-session';
 
 /** What the user can do with a failed write. */
 export function useOutboxActions() {
-  const { t } = useTranslation('offline');
+  const { t } = useTranslation(['offline', 'common']);
   const { outbox } = useSession();
   const { runAction } = useAction();
 
@@ -15,7 +15,7 @@ export function useOutboxActions() {
       runAction(() => outbox.discardEntry(entry), {
         title: t('outbox.discardTitle'),
         message: t('outbox.discardMessage'),
-        confirmLabel: t('outbox.discard'),
+        confirmLabel: t('common:actions.discard'),
       }),
   };
 }

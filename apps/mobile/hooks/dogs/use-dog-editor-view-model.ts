@@ -5,7 +5,7 @@ import { buildDogCreation, buildDogDeletion, buildDogUpdate } from '../../lib/do
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
-import { useEditorDeletion } from './use-editor-deletion';
+import { useEditorDeletion } from '../core/use-editor-deletion';
 
 const NEW_DOG_DETAILS: DogDetails = {
   name: '',

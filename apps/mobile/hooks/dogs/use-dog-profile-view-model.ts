@@ -1,5 +1,5 @@
-import { getPairId } from '@crosspaws/domain/core/fields';
 import { dogCollection, type Dog } from '@crosspaws/domain/dogs/dog';
+import { useOpenDirectChat } from '../chat/use-open-direct-chat';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useOwnLostReports } from '../lost-dogs/use-lost-report';
@@ -8,6 +8,7 @@ import { useSafetyMenuItems } from '../moderation/use-safety-menu-items';
 export function useDogProfileViewModel({ id: dogId, ownerId }: Dog) {
   const { uid } = useSession();
   const navigation = useAppNavigation();
+  const openDirectChat = useOpenDirectChat();
   const menuItems = useSafetyMenuItems({
     ownerId,
     collectionPath: dogCollection.path,
@@ -28,7 +29,6 @@ export function useDogProfileViewModel({ id: dogId, ownerId }: Dog) {
     menuItems,
     openLostReport,
     openEditor: () => navigation.navigate('DogEditor', { dogId }),
-    openConversation: () =>
-      navigation.navigate('Conversation', { conversationId: getPairId(uid, ownerId) }),
+    openChat: () => openDirectChat(ownerId),
   };
 }

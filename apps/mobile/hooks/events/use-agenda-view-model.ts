@@ -5,14 +5,13 @@ import { getJoinedWalksQuery } from '../../lib/planned-walks/planned-walk-querie
 import { mergeLiveLists, useLiveList } from '../core/use-live-list';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
-import { useBlockedUids } from '../moderation/use-blocked-uids';
+import { useUnblockedList } from '../moderation/use-unblocked-list';
 import { useAgendaWalks } from '../planned-walks/use-planned-walk';
 import { useAgendaEvents } from './use-events';
 
 export function useAgendaViewModel() {
   const { uid } = useSession();
   const now = useNow();
-  const blockedUids = useBlockedUids();
   const [filter, setFilter] = useState<AgendaFilter>({ scope: 'nearby', type: 'all' });
   const isPast = filter.scope === 'past';
 
@@ -24,7 +23,7 @@ export function useAgendaViewModel() {
   const list = mergeLiveLists<AgendaItem>(
     isPast ? [pastWalks, pastEvents] : [upcomingWalks, upcomingEvents],
   );
-  const items = list.items.filter(({ hostId }) => !blockedUids.has(hostId));
+  const { items } = useUnblockedList(list, 'hostId');
 
   return {
     filter,

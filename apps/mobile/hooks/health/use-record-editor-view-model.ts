@@ -13,7 +13,7 @@ import { useAppNavigation } from '../core/use-app-navigation';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
-import { useEditorDeletion } from '../dogs/use-editor-deletion';
+import { useEditorDeletion } from '../core/use-editor-deletion';
 
 export function useRecordEditorViewModel(
   dogId: string,

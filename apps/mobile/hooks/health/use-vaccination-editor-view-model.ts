@@ -6,24 +6,21 @@ import {
 } from '@crosspaws/domain/health/vaccination';
 import { useTranslation } from 'react-i18next';
 import { buildVaccinationDeletion, buildVaccinationSave } from '../../lib/health/health-writes';
-import { promptForNotifications } from '../../lib/notifications/notification-permission';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
-import { useEditorDeletion } from '../dogs/use-editor-deletion';
+import { useEditorDeletion } from '../core/use-editor-deletion';
 
 export function useVaccinationEditorViewModel(dogId: string, dose: Vaccination | null) {
   const { t } = useTranslation('health');
-  const { uid, outbox, services } = useSession();
+  const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
   const today = toCalendarDate(useNow());
 
   async function saveDose(details: VaccinationDetails) {
     await outbox.submitWrite(buildVaccinationSave({ id: dogId, ownerId: uid }, dose?.id, details));
     navigation.goBack();
-    // The reminder arrives by push.
-    if (details.dueAt) promptForNotifications(services).catch(services.errorReporter.report);
   }
 
   const { form, control, submitForm } = useZodForm({

@@ -1,10 +1,10 @@
-import { getPairId } from '@crosspaws/domain/core/fields';
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { lostReportCollection, type LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildReunion, buildSightingDismissal } from '../../lib/lost-dogs/lost-dog-writes';
+import { useOpenDirectChat } from '../chat/use-open-direct-chat';
 import { useAction } from '../core/use-action';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
@@ -17,6 +17,7 @@ export function useLostReportViewModel(report: LostReport) {
   const { t } = useTranslation('lost-dogs');
   const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
+  const openChat = useOpenDirectChat();
   const isFocused = useIsFocused();
   const reunion = useAction();
   const dismissal = useAction();
@@ -73,8 +74,7 @@ export function useLostReportViewModel(report: LostReport) {
     isReuniting: reunion.isRunning,
     confirmDismissal,
     openRoute,
-    openChat: (otherUid: string) =>
-      navigation.navigate('Conversation', { conversationId: getPairId(uid, otherUid) }),
+    openChat,
     openEditor: () => navigation.navigate('LostReportEditor', { reportId }),
     openPoster: () => navigation.navigate('Poster', { reportId }),
     openSightingEditor: () => navigation.navigate('SightingEditor', { reportId }),

@@ -20,8 +20,9 @@ export function useLostReport(reportId: string | undefined): LiveDocument<LostRe
     ({ id }) => id === reportId,
   );
 
-  if (liveReport.status !== 'ready' && listedReport)
+  if (liveReport.status !== 'ready' && listedReport) {
     return { ...liveReport, status: 'ready', document: listedReport };
+  }
   const isBlocked = liveReport.document && blockedUids.has(liveReport.document.ownerId);
   return isBlocked ? { ...liveReport, document: null } : liveReport;
 }

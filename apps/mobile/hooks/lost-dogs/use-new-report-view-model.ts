@@ -7,7 +7,6 @@ import { useWatch } from 'react-hook-form';
 import { buildDogCreation } from '../../lib/dogs/dog-writes';
 import { buildReportCreation } from '../../lib/lost-dogs/lost-dog-writes';
 import { reportFormSchema, type ReportFormValues } from '../../lib/lost-dogs/report-form';
-import { promptForNotifications } from '../../lib/notifications/notification-permission';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
@@ -17,7 +16,7 @@ import { useInitialPosition } from './use-initial-position';
 
 /** Without a `defaultDogId`, the form starts with the fields of a new dog. */
 export function useNewReportViewModel(dogs: Dog[], defaultDogId: string | undefined) {
-  const { uid, outbox, services } = useSession();
+  const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
   const position = useUserPosition();
   const now = useNow();
@@ -39,8 +38,9 @@ export function useNewReportViewModel(dogs: Dog[], defaultDogId: string | undefi
   const isNewDog = useWatch({ control, name: 'isNewDog' });
 
   useInitialPosition((point) => {
-    if (!form.getFieldState('lastSeenPoint').isDirty)
+    if (!form.getFieldState('lastSeenPoint').isDirty) {
       form.resetField('lastSeenPoint', { defaultValue: point });
+    }
   });
 
   function setIsNewDog(value: boolean) {
@@ -77,8 +77,6 @@ export function useNewReportViewModel(dogs: Dog[], defaultDogId: string | undefi
     const report = { id: randomUUID(), ownerId: uid, dog: toLostDog(dog), createdAt: Date.now() };
     await outbox.submitWrite(buildReportCreation(report, details));
     navigation.replace('LostReport', { reportId: report.id });
-    // Sightings reach the owner by push.
-    promptForNotifications(services).catch(services.errorReporter.report);
   }
 
   return { form, control, submitForm, isNewDog, setIsNewDog };

@@ -1,4 +1,4 @@
-import { buildReadStateUpdate } from '../../lib/notifications/notification-writes';
+import { buildInboxReadUpdate } from '../../lib/notifications/notification-writes';
 import { useAction } from '../core/use-action';
 import { useSession } from '../core/use-session';
 import { useInboxNotifications, useUnreadNotifications } from './use-notification-lists';
@@ -12,6 +12,6 @@ export function useInboxViewModel() {
   return {
     notifications,
     unreadCount: unreadIds.length,
-    markAllRead: () => runAction(() => outbox.submitWrite(buildReadStateUpdate(unreadIds))),
+    markAllRead: () => runAction(() => outbox.submitWrite(buildInboxReadUpdate(unreadIds))),
   };
 }

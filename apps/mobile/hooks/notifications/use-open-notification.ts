@@ -1,7 +1,7 @@
 import type { NotificationRecord } from '@crosspaws/domain/notifications/notification';
 import { StackActions } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit/predicate';
-import { buildReadStateUpdate } from '../../lib/notifications/notification-writes';
+import { buildInboxReadUpdate } from '../../lib/notifications/notification-writes';
 import { getTargetRoute } from '../../lib/notifications/target-route';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
@@ -14,7 +14,7 @@ export function useOpenNotification() {
 
   return function openNotification({ id, target, isRead }: OpenedNotification): void {
     if (!isRead) {
-      outbox.enqueueWrite(buildReadStateUpdate([id])).catch(services.errorReporter.report);
+      outbox.enqueueWrite(buildInboxReadUpdate([id])).catch(services.errorReporter.report);
     }
     const { name, params } = getTargetRoute(target);
     // The container has no state until the first navigation.

@@ -1,6 +1,6 @@
 import { pushDataSchema } from '@crosspaws/domain/notifications/notification';
 import { useEffect, useEffectEvent } from 'react';
-import { promptAfterFirstContact } from '../../lib/notifications/first-contact-prompt';
+import { promptWhenPushIsExpected } from '../../lib/notifications/permission-prompt';
 import { watchNotificationPermission } from '../../lib/notifications/notification-permission';
 import { useSession } from '../core/use-session';
 import { useOpenNotification } from './use-open-notification';
@@ -25,6 +25,6 @@ export function usePushNotifications(): void {
 
   useTokenRegistration();
   useEffect(() => watchNotificationPermission(services), [services]);
-  useEffect(() => promptAfterFirstContact(session), [session]);
+  useEffect(() => promptWhenPushIsExpected(session), [session]);
   useEffect(() => services.notifications.subscribeToTaps((data) => handleTap(data)), [services]);
 }

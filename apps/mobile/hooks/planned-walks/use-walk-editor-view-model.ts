@@ -36,12 +36,12 @@ export function useWalkEditorViewModel(savedWalk: PlannedWalk | null, ownDogs: D
     onSubmit: saveWalk,
   });
   const visibility = useWatch({ control, name: 'visibility' });
-  const strangerIds = difference(savedWalk?.participantIds ?? [], [uid, ...friendIds]);
+  const nonFriendIds = difference(savedWalk?.participantIds ?? [], [uid, ...friendIds]);
 
   return {
     control,
     submitForm,
     visibility,
-    removedParticipantCount: visibility === 'public' ? 0 : strangerIds.length,
+    removedParticipantCount: visibility === 'public' ? 0 : nonFriendIds.length,
   };
 }

@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 import { buildCommentCreation, buildCommentUpdate } from '../../lib/posts/post-writes';
 import { useAction } from '../core/use-action';
 import { useSession } from '../core/use-session';
-import { useDraft } from './use-draft';
+import { useDraft } from '../core/use-draft';
 
 export function useCommentComposer({ id: postId, circleId }: Post) {
   const { uid, outbox } = useSession();

@@ -1,5 +1,4 @@
 import type { Post } from '@crosspaws/domain/posts/post';
-import type { ListQuery } from '../../lib/firebase/live-query';
 import {
   getCommentsQuery,
   getFeedQuery,
@@ -10,24 +9,18 @@ import { useIsContentVisible } from '../circles/use-circles';
 import { useCommunityAreas } from '../circles/use-community-location';
 import { useLiveDocument, type LiveDocument } from '../core/use-live-document';
 import { useLiveList } from '../core/use-live-list';
-import { useBlockedUids } from '../moderation/use-blocked-uids';
-
-function useUnblockedList<T extends { id: string; authorId: string }>(query: ListQuery<T>) {
-  const blockedUids = useBlockedUids();
-  const list = useLiveList(query);
-  return { ...list, items: list.items.filter(({ authorId }) => !blockedUids.has(authorId)) };
-}
+import { useUnblockedList } from '../moderation/use-unblocked-list';
 
 export function useNeighbourhoodFeed() {
-  return useUnblockedList(getNeighbourhoodFeedQuery(useCommunityAreas()));
+  return useUnblockedList(useLiveList(getNeighbourhoodFeedQuery(useCommunityAreas())), 'authorId');
 }
 
 export function useCircleFeed(circleId: string) {
-  return useUnblockedList(getFeedQuery(circleId));
+  return useUnblockedList(useLiveList(getFeedQuery(circleId)), 'authorId');
 }
 
 export function useComments(post: Post) {
-  return useUnblockedList(getCommentsQuery(post));
+  return useUnblockedList(useLiveList(getCommentsQuery(post)), 'authorId');
 }
 
 /** A post of the neighbourhood feed comes from that persisted list, so that it opens offline. */

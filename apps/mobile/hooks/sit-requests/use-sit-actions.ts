@@ -1,4 +1,3 @@
-import { getPairId } from '@crosspaws/domain/core/fields';
 import type { SitOffer } from '@crosspaws/domain/sit-requests/sit-offer';
 import type { SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
 import { useTranslation } from 'react-i18next';
@@ -7,20 +6,16 @@ import {
   buildSitOfferWithdrawal,
   buildSitRequestClosure,
 } from '../../lib/sit-requests/sit-writes';
+import { useOpenDirectChat } from '../chat/use-open-direct-chat';
 import { useAction } from '../core/use-action';
-import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 
 export function useSitActions(request: SitRequest) {
   const { t } = useTranslation('sit-requests');
   const { outbox } = useSession();
-  const navigation = useAppNavigation();
+  const openChat = useOpenDirectChat();
   const { runAction } = useAction();
   const dogName = request.dog.name;
-
-  function openChat({ ownerId, helperId }: SitOffer) {
-    navigation.navigate('Conversation', { conversationId: getPairId(ownerId, helperId) });
-  }
 
   async function confirmAcceptance(offer: SitOffer, helperName: string) {
     const isAccepted = await runAction(
@@ -32,7 +27,7 @@ export function useSitActions(request: SitRequest) {
         isDestructive: false,
       },
     );
-    if (isAccepted) openChat(offer);
+    if (isAccepted) openChat(offer.helperId);
   }
 
   function confirmWithdrawal(offer: SitOffer) {

@@ -17,6 +17,7 @@ import { useLiveList } from '../core/use-live-list';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useBlockedUids } from '../moderation/use-blocked-uids';
+import { useUnblockedList } from '../moderation/use-unblocked-list';
 
 function applyCurrentStatus(request: Synced<SitRequest>, now: number): Synced<SitRequest> {
   return { ...request, status: getSitStatus(request, now) };
@@ -67,14 +68,12 @@ export function useSitRequest(requestId: string): LiveDocument<SitRequest> {
 
 /** The offers on the user's own request, with the accepted one first. */
 export function useReceivedSitOffers(request: SitRequest) {
-  const blockedUids = useBlockedUids();
   const offers = useLiveList(getReceivedSitOffersQuery(request));
-  const visibleOffers = offers.items.filter(({ helperId }) => !blockedUids.has(helperId));
+  const visibleOffers = useUnblockedList(offers, 'helperId').items;
   return { ...offers, items: sortBy(visibleOffers, [({ status }) => status !== 'accepted']) };
 }
 
 export function useOwnSitOffers() {
-  const blockedUids = useBlockedUids();
   const offers = useLiveList(getOwnSitOffersQuery(useSession().uid));
-  return { ...offers, items: offers.items.filter(({ ownerId }) => !blockedUids.has(ownerId)) };
+  return useUnblockedList(offers, 'ownerId');
 }

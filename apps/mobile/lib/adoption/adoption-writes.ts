@@ -96,8 +96,9 @@ export function buildApplicationAnswer(
   status: 'accepted' | 'declined',
 ): Write {
   const previews = [describeUpdate(applicationCollection, id, { status })];
-  if (status === 'accepted')
+  if (status === 'accepted') {
     previews.push(describeUpdate(listingCollection, listingId, { status: 'pending' }));
+  }
   return buildCallWrite(
     answerApplicationContract,
     { listingId, applicantId, status },

@@ -18,7 +18,7 @@ export const listingFormSchema = listingDetailsSchema
   .extend({ age: ageSchema, ageUnit: ageUnitSchema })
   .superRefine(({ age, ageUnit }, context) => {
     const maximum = (MAX_AGE_YEARS * monthsInYear) / MONTHS_PER_UNIT[ageUnit];
-    if (age > maximum)
+    if (age > maximum) {
       context.addIssue({
         code: 'too_big',
         origin: 'number',
@@ -26,6 +26,7 @@ export const listingFormSchema = listingDetailsSchema
         maximum,
         path: ['age'],
       });
+    }
   })
   .transform(({ age, ageUnit, ...details }): ListingDetails => ({
     ...details,

@@ -15,7 +15,9 @@ function prepareFile(name: string, mimeType: string | undefined, sizeBytes = 100
 }
 
 it('shows a size one byte over the limit as more than the limit', () => {
-  expect(getSizeErrorMessage(10_000_001)).toBe('That file is 10.1 MB. The limit is 10 MB.');
+  expect(getSizeErrorMessage(10_000_001)).toBe(
+    'That file is 10.1\u00a0MB. The limit is 10\u00a0MB.',
+  );
 });
 
 it('re-encodes an image as a JPEG', async () => {

@@ -37,8 +37,9 @@ export async function prepareAttachment(
   files: Pick<FileService, 'getSizeBytes' | 'deleteFile'>,
   { uri, name, mimeType }: DocumentPickerAsset,
 ): Promise<Attachment> {
-  if (mimeType?.startsWith('image/'))
+  if (mimeType?.startsWith('image/')) {
     return toImageAttachment(await compressPhoto(files, uri), name);
+  }
 
   // Some document providers report no MIME type, or a generic one.
   const isPdf = mimeType === 'application/pdf' || name.toLowerCase().endsWith('.pdf');

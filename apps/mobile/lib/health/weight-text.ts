@@ -1,6 +1,6 @@
 import type { WeightRecord } from '@crosspaws/domain/health/health-record';
 import { round } from 'es-toolkit/math';
-import { formatCalendarDate, formatDecimal } from '../i18n/format';
+import { formatCalendarDate, formatDecimal, formatQuantity } from '../i18n/format';
 import { i18n } from '../i18n/i18n';
 
 const FRACTION_DIGIT_COUNT = 3;
@@ -10,7 +10,7 @@ export function formatWeightValue(weightKg: number): string {
 }
 
 export function formatWeight(weightKg: number): string {
-  return `${formatWeightValue(weightKg)} kg`;
+  return formatQuantity(formatWeightValue(weightKg), 'kg');
 }
 
 export function formatWeightChange(previous: WeightRecord, latest: WeightRecord): string {

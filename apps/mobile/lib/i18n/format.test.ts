@@ -28,18 +28,18 @@ beforeEach(async () => {
 });
 
 test.each([
-  [0, '0 m'],
-  [847, '850 m'],
-  [996, '1 km'],
-  [1420, '1.4 km'],
+  [0, '0\u00a0m'],
+  [847, '850\u00a0m'],
+  [996, '1\u00a0km'],
+  [1420, '1.4\u00a0km'],
 ])('formats %d metres as %s', (lengthM, expected) => {
   expect(formatLength(lengthM)).toBe(expected);
 });
 
 test.each([
-  [11, '11 min'],
-  [59.7, '1 h'],
-  [65, '1 h 5 min'],
+  [11, '11\u00a0min'],
+  [59.7, '1\u00a0h'],
+  [65, '1\u00a0h 5\u00a0min'],
 ])('formats %d minutes as %s', (durationMin, expected) => {
   expect(formatMinutes(durationMin)).toBe(expected);
 });
@@ -72,8 +72,8 @@ test.each([
 
 test.each([
   [-MINUTE_MS, 'just now'],
-  [25 * MINUTE_MS, '25 min ago'],
-  [2.9 * HOUR_MS, '2 h ago'],
+  [25 * MINUTE_MS, '25\u00a0min ago'],
+  [2.9 * HOUR_MS, '2\u00a0h ago'],
   [DAY_MS, '1 day ago'],
   [7 * DAY_MS, '2 Nov'],
 ])('formats %d elapsed milliseconds as %s', (elapsedMs, expected) => {
@@ -98,9 +98,9 @@ test.each([
 });
 
 test.each([
-  [200, '1 KB'],
-  [999_900, '1 MB'],
-  [11_300_000, '11.3 MB'],
+  [200, '1\u00a0KB'],
+  [999_900, '1\u00a0MB'],
+  [11_300_000, '11.3\u00a0MB'],
 ])('formats %d bytes as %s', (sizeBytes, expected) => {
   expect(formatFileSize(sizeBytes)).toBe(expected);
 });
@@ -109,7 +109,7 @@ describe('in Spanish', () => {
   beforeEach(() => i18n.changeLanguage('es'));
 
   test('uses a decimal comma', () => {
-    expect(formatLength(1420)).toBe('1,4 km');
+    expect(formatLength(1420)).toBe('1,4\u00a0km');
   });
 
   test('translates a date', () => {

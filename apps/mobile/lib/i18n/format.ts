@@ -10,6 +10,7 @@ import { getCalendars } from 'expo-localization';
 import { getCurrentLanguage, i18n } from './i18n';
 
 const DATE_LOCALES = { en: enGB, es };
+export const NO_BREAK_SPACE = '\u00a0';
 const KILOMETRE_M = 1000;
 const LENGTH_STEP_M = 10;
 const KILOBYTE_BYTES = 1000;
@@ -27,6 +28,11 @@ export function formatDecimal(value: number, maximumFractionDigits = 1): string 
   return value.toLocaleString(getCurrentLanguage(), { maximumFractionDigits });
 }
 
+/** A line never wraps between `value` and `unit`. */
+export function formatQuantity(value: string | number, unit: string): string {
+  return `${value}${NO_BREAK_SPACE}${unit}`;
+}
+
 /** Rounds to 10 m: no position in the app is more precise than that. */
 export function getLengthParts(lengthM: number): { value: string; unit: string } {
   const roundedM = Math.round(lengthM / LENGTH_STEP_M) * LENGTH_STEP_M;
@@ -36,15 +42,16 @@ export function getLengthParts(lengthM: number): { value: string; unit: string }
 
 export function formatLength(lengthM: number): string {
   const { value, unit } = getLengthParts(lengthM);
-  return `${value} ${unit}`;
+  return formatQuantity(value, unit);
 }
 
 export function formatMinutes(durationMin: number): string {
   const roundedMin = Math.round(durationMin);
   const hours = Math.floor(roundedMin / minutesInHour);
   const minutes = roundedMin % minutesInHour;
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  if (hours === 0) return formatQuantity(minutes, 'min');
+  if (minutes === 0) return formatQuantity(hours, 'h');
+  return `${formatQuantity(hours, 'h')} ${formatQuantity(minutes, 'min')}`;
 }
 
 export function formatTimeOfDay(timestamp: number): string {
@@ -83,8 +90,8 @@ export function formatTimeAgo(timestamp: number, now: number): string {
 }
 
 function formatLargestUnit(durationMs: number): string {
-  if (durationMs < HOUR_MS) return `${Math.floor(durationMs / MINUTE_MS)} min`;
-  if (durationMs < DAY_MS) return `${Math.floor(durationMs / HOUR_MS)} h`;
+  if (durationMs < HOUR_MS) return formatQuantity(Math.floor(durationMs / MINUTE_MS), 'min');
+  if (durationMs < DAY_MS) return formatQuantity(Math.floor(durationMs / HOUR_MS), 'h');
   return i18n.t('format.days', { count: Math.floor(durationMs / DAY_MS) });
 }
 
@@ -104,6 +111,6 @@ export function formatNameList(names: readonly string[]): string {
 
 export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / KILOBYTE_BYTES);
-  if (kilobytes * KILOBYTE_BYTES < MEGABYTE_BYTES) return `${kilobytes} KB`;
-  return `${formatDecimal(sizeBytes / MEGABYTE_BYTES)} MB`;
+  if (kilobytes * KILOBYTE_BYTES < MEGABYTE_BYTES) return formatQuantity(kilobytes, 'KB');
+  return formatQuantity(formatDecimal(sizeBytes / MEGABYTE_BYTES), 'MB');
 }

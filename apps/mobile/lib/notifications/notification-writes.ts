@@ -5,7 +5,7 @@ import {
 import { i18n } from '../i18n/i18n';
 import { buildCallWrite, describeUpdate, type Write } from '../offline/write';
 
-export function buildReadStateUpdate(notificationIds: string[]): Write {
+export function buildInboxReadUpdate(notificationIds: string[]): Write {
   return buildCallWrite(
     markNotificationsReadContract,
     { notificationIds },

@@ -22,10 +22,10 @@ const STATE = {
 };
 
 test.each([
-  [360, 'Left onto Hepburn Street', 'in 40 m'],
+  [360, 'Left onto Hepburn Street', 'in 40\u00a0m'],
   [397, 'Left onto Hepburn Street', 'now'],
-  [500, 'Turn right', 'in 100 m'],
-  [700, 'Continue to Western Park', 'in 300 m'],
+  [500, 'Turn right', 'in 100\u00a0m'],
+  [700, 'Continue to Western Park', 'in 300\u00a0m'],
 ])('at %i m along the route, says "%s" "%s"', (progressM, title, detail) => {
   expect(getInstruction({ ...STATE, walk: { ...WALK, progressM } })).toMatchObject({
     title,
@@ -34,7 +34,7 @@ test.each([
 });
 
 test('points to the destination without a route', () => {
-  expect(getInstruction({ ...STATE, route: null }).detail).toBe('1 km north of you');
+  expect(getInstruction({ ...STATE, route: null }).detail).toBe('1\u00a0km north of you');
 });
 
 test('gives no turn while off the route', () => {

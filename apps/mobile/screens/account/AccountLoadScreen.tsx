@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { CenteredPage } from '../../components/core/CenteredPage';
+import { CenteredPage } from '../../components/ui/CenteredPage';
 import { LoadStateView } from '../../components/offline/LoadStateView';
 import { Button } from '../../components/ui/Button';
 import { StateMessage } from '../../components/ui/StateMessage';
@@ -12,7 +12,7 @@ interface AccountLoadScreenProps {
   state: LoadState;
 }
 
-/** Shown while signed in without an account: it is loading, out of reach, revoked or deleted. */
+/** Shown while signed in without an account: it is loading, unreachable, revoked or deleted. */
 export function AccountLoadScreen({ state }: AccountLoadScreenProps) {
   const { t } = useTranslation('account');
   const { confirmSignOut } = useSignOut();

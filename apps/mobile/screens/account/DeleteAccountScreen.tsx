@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { SignInCodeForm } from '../../components/auth/SignInCodeForm';
 import { FormError } from '../../components/form/FormError';
+import { FormScrollView } from '../../components/form/FormScrollView';
 import { TextField } from '../../components/form/TextField';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { GoBackButton } from '../../components/ui/GoBackButton';
 import { Notice } from '../../components/ui/Notice';
-import { Screen } from '../../components/ui/Screen';
-import { ScrollContent } from '../../components/ui/ScrollContent';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { TitleBar } from '../../components/ui/TitleBar';
+import { useContentStyle } from '../../components/ui/use-content-style';
 import { useDeleteAccountViewModel } from '../../hooks/account/use-delete-account-view-model';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation(['account', 'auth']);
+  const contentStyle = useContentStyle();
   const {
     email,
     control,
@@ -23,8 +27,8 @@ export function DeleteAccountScreen() {
   } = useDeleteAccountViewModel();
 
   return (
-    <Screen title={t('deletion.title')}>
-      <ScrollContent>
+    <ScreenFrame header={<TitleBar title={t('deletion.title')} leading={<GoBackButton />} />}>
+      <FormScrollView contentContainerStyle={contentStyle}>
         <Notice
           tone="red"
           icon="alert"
@@ -61,7 +65,7 @@ export function DeleteAccountScreen() {
             />
           </>
         )}
-      </ScrollContent>
-    </Screen>
+      </FormScrollView>
+    </ScreenFrame>
   );
 }

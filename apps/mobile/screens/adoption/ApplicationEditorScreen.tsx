@@ -15,7 +15,11 @@ import { formatListingTraits } from '../../lib/adoption/listing-text';
 import type { ScreenProps } from '../../navigation/route-params';
 import { sizes } from '../../theme/tokens';
 
-function ApplicationEditor({ listing }: { listing: Listing }) {
+interface ApplicationEditorProps {
+  listing: Listing;
+}
+
+function ApplicationEditor({ listing }: ApplicationEditorProps) {
   const { t } = useTranslation(['adoption', 'common']);
   const { control, submitForm } = useApplicationEditorViewModel(listing);
   const { name, photoUrls } = listing;

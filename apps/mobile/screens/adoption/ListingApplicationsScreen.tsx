@@ -9,7 +9,11 @@ import { useApplicationsViewModel } from '../../hooks/adoption/use-applications-
 import { useListing } from '../../hooks/adoption/use-listing';
 import type { ScreenProps } from '../../navigation/route-params';
 
-function ApplicationList({ listing }: { listing: Listing }) {
+interface ApplicationListProps {
+  listing: Listing;
+}
+
+function ApplicationList({ listing }: ApplicationListProps) {
   const { t } = useTranslation('adoption');
   const { applications, confirmAnswer, openChat } = useApplicationsViewModel(listing);
 
@@ -40,8 +44,9 @@ export function ListingApplicationsScreen({ route }: ScreenProps<'ListingApplica
   const { t } = useTranslation('adoption');
   const liveListing = useListing(route.params.listingId);
 
-  if (!liveListing.document)
+  if (!liveListing.document) {
     return <LoadStateScreen title={t('applications.title')} state={liveListing} />;
+  }
   return (
     <Screen title={t('applications.title')}>
       <ApplicationList listing={liveListing.document} />

@@ -1,12 +1,13 @@
 import { MAX_LISTING_PHOTO_COUNT, type Listing } from '@crosspaws/domain/adoption/listing';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DogSexField } from '../../components/dogs/DogSexField';
+import { DogSizeField } from '../../components/dogs/DogSizeField';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { PhotoListField } from '../../components/media/PhotoListField';
 import { EditorLoader } from '../../components/offline/EditorLoader';
-import { useDogOptions } from '../../hooks/dogs/use-dog-options';
 import { useListing } from '../../hooks/adoption/use-listing';
 import { useListingEditorViewModel } from '../../hooks/adoption/use-listing-editor-view-model';
 import { ageUnitSchema } from '../../lib/adoption/listing-form';
@@ -21,7 +22,6 @@ interface ListingEditorProps {
 function ListingEditor({ title, listing }: ListingEditorProps) {
   const { t } = useTranslation(['adoption', 'dogs']);
   const { control, submitForm } = useListingEditorViewModel(listing);
-  const { sizeOptions, sexOptions } = useDogOptions();
   const unitOptions = ageUnitSchema.options.map((value) => ({
     value,
     label: t(`editor.${value}`),
@@ -42,31 +42,21 @@ function ListingEditor({ title, listing }: ListingEditorProps) {
         autoCapitalize="words"
       />
       <View style={styles.age}>
-        <View style={styles.agePart}>
+        <View style={styles.ageValue}>
           <TextField control={control} name="age" label={t('filters.age')} inputMode="decimal" />
         </View>
-        <ChoiceField
-          control={control}
-          name="ageUnit"
-          label={t('editor.ageUnit')}
-          options={unitOptions}
-          variant="segmented"
-        />
+        <View style={styles.ageUnit}>
+          <ChoiceField
+            control={control}
+            name="ageUnit"
+            label={t('editor.ageUnit')}
+            options={unitOptions}
+            variant="segmented"
+          />
+        </View>
       </View>
-      <ChoiceField
-        control={control}
-        name="size"
-        label={t('dogs:fields.size')}
-        options={sizeOptions}
-        variant="segmented"
-      />
-      <ChoiceField
-        control={control}
-        name="sex"
-        label={t('dogs:fields.sex')}
-        options={sexOptions}
-        variant="segmented"
-      />
+      <DogSizeField control={control} name="size" />
+      <DogSexField control={control} name="sex" />
       <TextField
         control={control}
         name="description"
@@ -92,6 +82,7 @@ export function ListingEditorScreen({ route }: ScreenProps<'ListingEditor'>) {
 }
 
 const styles = StyleSheet.create({
-  age: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  agePart: { flex: 1, minWidth: '35%' },
+  age: { flexDirection: 'row', gap: spacing.md },
+  ageValue: { flexGrow: 1, flexBasis: '30%' },
+  ageUnit: { flexGrow: 1, flexBasis: '55%' },
 });

@@ -65,7 +65,7 @@ function ListerView({ listing }: ListingViewProps) {
 }
 
 function VisitorView({ listing }: ListingViewProps) {
-  const { t } = useTranslation('adoption');
+  const { t } = useTranslation(['adoption', 'common']);
   const { application, noticeKind, canApply, menuItems, openApplicationEditor, openChat } =
     useVisitorViewModel(listing);
 
@@ -84,7 +84,7 @@ function VisitorView({ listing }: ListingViewProps) {
     />
   );
   const messageButton = application?.status === 'accepted' && (
-    <Button label={t('listing.message')} onPress={openChat} />
+    <Button label={t('common:actions.message')} onPress={openChat} />
   );
 
   return (

@@ -4,6 +4,7 @@ import { DirectThread } from '../../components/chat/DirectThread';
 import { WalkThread } from '../../components/chat/WalkThread';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { useChatPushSuppression } from '../../hooks/chat/use-chat-push-suppression';
 import { useSession } from '../../hooks/core/use-session';
 import type { ScreenProps } from '../../navigation/route-params';
 
@@ -11,6 +12,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
   const { t } = useTranslation(['chat', 'offline']);
   const { conversationId } = route.params;
   const subject = parseConversationId(conversationId, useSession().uid);
+  useChatPushSuppression(conversationId);
 
   if (!subject) {
     return (

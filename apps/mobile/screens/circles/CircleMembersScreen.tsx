@@ -1,11 +1,11 @@
 import type { Circle } from '@crosspaws/domain/circles/circle';
 import { useTranslation } from 'react-i18next';
 import { JoinRequestCard } from '../../components/circles/JoinRequestCard';
-import { ListHeader } from '../../components/circles/ListHeader';
+import { LoadMoreButton } from '../../components/offline/LoadMoreButton';
+import { ListHeader } from '../../components/ui/ListHeader';
 import { MemberRow } from '../../components/circles/MemberRow';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
-import { Button } from '../../components/ui/Button';
 import { ListGroupItem } from '../../components/ui/ListGroupItem';
 import { Screen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
@@ -15,6 +15,7 @@ import {
   useCircleMembers,
   useJoinedCircleIds,
   useJoinRequests,
+  useOwnMemberships,
 } from '../../hooks/circles/use-circles';
 import type { ScreenProps } from '../../navigation/route-params';
 
@@ -23,7 +24,7 @@ interface MemberListProps {
 }
 
 function MemberList({ circle }: MemberListProps) {
-  const { t } = useTranslation(['circles', 'offline']);
+  const { t } = useTranslation('circles');
   const requests = useJoinRequests(circle);
   const members = useCircleMembers(circle);
 
@@ -35,9 +36,7 @@ function MemberList({ circle }: MemberListProps) {
       {requests.items.map(({ userId }) => (
         <JoinRequestCard key={userId} circle={circle} userId={userId} />
       ))}
-      {requests.hasMore && (
-        <Button variant="plain" label={t('offline:load.more')} onPress={requests.loadMore} />
-      )}
+      <LoadMoreButton list={requests} />
       <SectionLabel title={t('memberCount', { count: circle.memberCount })} />
     </ListHeader>
   );
@@ -61,9 +60,11 @@ export function CircleMembersScreen({ route }: ScreenProps<'CircleMembers'>) {
   const { t } = useTranslation('circles');
   const liveCircle = useCircle(route.params.circleId);
   const isMember = useJoinedCircleIds().includes(route.params.circleId);
+  const memberships = useOwnMemberships();
 
   if (!liveCircle.document || !isMember) {
-    return <LoadStateScreen title={t('members.title')} state={liveCircle} />;
+    const loadState = liveCircle.document ? memberships : liveCircle;
+    return <LoadStateScreen title={t('members.title')} state={loadState} />;
   }
   return (
     <Screen title={t('members.title')}>

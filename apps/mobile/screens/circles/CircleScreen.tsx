@@ -29,7 +29,7 @@ interface CircleViewProps {
 }
 
 function CircleView({ circle }: CircleViewProps) {
-  const { t } = useTranslation(['circles', 'common', 'posts']);
+  const { t } = useTranslation(['circles', 'posts']);
   const navigation = useAppNavigation();
   const {
     isMember,
@@ -40,7 +40,7 @@ function CircleView({ circle }: CircleViewProps) {
     requestMembership,
     withdrawRequest,
   } = useCircleViewModel(circle);
-  const menu = <OverflowMenu label={t('common:actions.more')} items={menuItems} />;
+  const menu = <OverflowMenu items={menuItems} />;
 
   if (membershipState.status !== 'ready') {
     return <LoadStateScreen title={t('title')} state={membershipState} />;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CircleCard } from '../../components/circles/CircleCard';
-import { ListHeader } from '../../components/circles/ListHeader';
+import { ListHeader } from '../../components/ui/ListHeader';
 import { OwnCircleRow } from '../../components/circles/OwnCircleRow';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { IconButton } from '../../components/ui/IconButton';

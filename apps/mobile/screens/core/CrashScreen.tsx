@@ -1,6 +1,6 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { CenteredPage } from '../../components/core/CenteredPage';
+import { CenteredPage } from '../../components/ui/CenteredPage';
 import { StateMessage } from '../../components/ui/StateMessage';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {

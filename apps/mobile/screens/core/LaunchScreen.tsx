@@ -1,4 +1,4 @@
-import { CenteredPage } from '../../components/core/CenteredPage';
+import { CenteredPage } from '../../components/ui/CenteredPage';
 import { BrandMark } from '../../components/ui/BrandMark';
 
 const MARK_SIZE = 120;

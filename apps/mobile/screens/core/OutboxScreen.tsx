@@ -17,7 +17,7 @@ export function OutboxScreen() {
   const contentStyle = useContentStyle();
 
   return (
-    <Screen title={t('outbox.title')} variant="pushed">
+    <Screen title={t('outbox.title')}>
       <FlatList
         data={entries}
         keyExtractor={(entry) => String(entry.sequence)}

@@ -25,7 +25,7 @@ interface DogProfileProps {
 
 function DogProfile({ dog }: DogProfileProps) {
   const { t } = useTranslation(['dogs', 'common']);
-  const { isOwnDog, isMissing, menuItems, openEditor, openConversation, openLostReport } =
+  const { isOwnDog, isMissing, menuItems, openEditor, openChat, openLostReport } =
     useDogProfileViewModel(dog);
 
   if (!isOwnDog) {
@@ -33,8 +33,8 @@ function DogProfile({ dog }: DogProfileProps) {
       <HeroScreen
         isHeroFaded
         hero={<DogCoverPhoto dog={dog} />}
-        headerAction={<OverflowMenu label={t('common:actions.more')} items={menuItems} />}
-        footer={<Button icon="chat" label={t('profile.message')} onPress={openConversation} />}
+        headerAction={<OverflowMenu items={menuItems} />}
+        footer={<Button icon="chat" label={t('common:actions.message')} onPress={openChat} />}
       >
         <DogIntroduction dog={dog} />
         <SectionLabel title={t('profile.owner')} />

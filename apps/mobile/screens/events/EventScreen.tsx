@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { APPEARANCE_BY_EVENT_TYPE } from '../../components/events/event-appearance';
 import { EventButtons } from '../../components/events/EventButtons';
 import { EventTags } from '../../components/events/EventTags';
-import { DestructiveRow } from '../../components/gatherings/DestructiveRow';
+import { DestructiveRow } from '../../components/ui/DestructiveRow';
 import { GatheringPage } from '../../components/gatherings/GatheringPage';
 import { PeopleSection } from '../../components/gatherings/PeopleSection';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
@@ -26,8 +26,9 @@ function EventPage({ event }: EventPageProps) {
   const canEdit = isHost && !isClosed;
 
   function renderNotice() {
-    if (status === 'cancelled')
+    if (status === 'cancelled') {
       return <Notice tone="red" icon="calendar-remove" title={t('detail.cancelled')} />;
+    }
     if (status !== 'full' || isHost || isAttendee) return null;
     return (
       <Notice

@@ -40,16 +40,13 @@ function OwnerDetails({ profile, isOwnProfile, hasBlocked }: OwnerDetailsProps) 
 }
 
 export function OwnerProfileScreen({ route }: ScreenProps<'OwnerProfile'>) {
-  const { t } = useTranslation(['friends', 'common']);
+  const { t } = useTranslation('friends');
   const { profile, loadState, isOwnProfile, hasBlocked, menuItems } = useOwnerProfileViewModel(
     route.params.ownerId,
   );
 
   return (
-    <Screen
-      title={t('profile.title')}
-      headerAction={<OverflowMenu label={t('common:actions.more')} items={menuItems} />}
-    >
+    <Screen title={t('profile.title')} headerAction={<OverflowMenu items={menuItems} />}>
       <ScrollContent>
         {profile ? (
           <OwnerDetails profile={profile} isOwnProfile={isOwnProfile} hasBlocked={hasBlocked} />

@@ -1,6 +1,5 @@
 import type { Dog } from '@crosspaws/domain/dogs/dog';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { DogLoader } from '../../components/dogs/DogLoader';
 import { DoseRow } from '../../components/health/DoseRow';
 import { HealthListHeader } from '../../components/health/HealthListHeader';
@@ -8,12 +7,11 @@ import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListGroupItem } from '../../components/ui/ListGroupItem';
+import { ListGroupLabel } from '../../components/ui/ListGroupLabel';
 import { Screen } from '../../components/ui/Screen';
-import { SectionLabel } from '../../components/ui/SectionLabel';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useVaccinationCardViewModel } from '../../hooks/health/use-vaccination-card-view-model';
 import type { ScreenProps } from '../../navigation/route-params';
-import { spacing } from '../../theme/tokens';
 
 interface VaccinationCardProps {
   dog: Dog;
@@ -53,11 +51,7 @@ function VaccinationCard({ dog }: VaccinationCardProps) {
         }
         renderItem={({ item: { dose, badge, section, index, count } }) => (
           <>
-            {index === 0 && (
-              <View style={styles.sectionLabel}>
-                <SectionLabel title={t(`card.${section}`)} />
-              </View>
-            )}
+            {index === 0 && <ListGroupLabel title={t(`card.${section}`)} />}
             <ListGroupItem index={index} count={count}>
               <DoseRow dose={dose} badge={badge} onEdit={() => openEditor(dose.id)} />
             </ListGroupItem>
@@ -77,7 +71,3 @@ export function VaccinationCardScreen({ route }: ScreenProps<'VaccinationCard'>)
     </DogLoader>
   );
 }
-
-const styles = StyleSheet.create({
-  sectionLabel: { paddingVertical: spacing.md },
-});

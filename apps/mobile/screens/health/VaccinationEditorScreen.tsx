@@ -49,8 +49,9 @@ export function VaccinationEditorScreen({ route }: ScreenProps<'VaccinationEdito
   const { t } = useTranslation('health');
   const { dogId, vaccinationId } = route.params;
   const doses = useVaccinations(dogId);
-  if (!vaccinationId)
+  if (!vaccinationId) {
     return <VaccinationEditor title={t('vaccinationEditor.newTitle')} dogId={dogId} dose={null} />;
+  }
 
   const title = t('vaccinationEditor.editTitle');
   const document = doses.items.find(({ id }) => id === vaccinationId) ?? null;

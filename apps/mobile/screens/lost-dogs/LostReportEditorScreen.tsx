@@ -69,7 +69,11 @@ function NewReportForm({ dogs, defaultDogId }: NewReportFormProps) {
   );
 }
 
-function ReportEditor({ report }: { report: LostReport }) {
+interface ReportEditorProps {
+  report: LostReport;
+}
+
+function ReportEditor({ report }: ReportEditorProps) {
   const { t } = useTranslation('lost-dogs');
   const { form, control, submitForm } = useReportEditorViewModel(report);
 

@@ -5,6 +5,7 @@ import { ReportOverview } from '../../components/lost-dogs/ReportOverview';
 import { SightingList } from '../../components/lost-dogs/SightingList';
 import { SightingSheet } from '../../components/lost-dogs/SightingSheet';
 import { SightingsMap } from '../../components/lost-dogs/SightingsMap';
+import { NotificationPermissionNotice } from '../../components/notifications/NotificationPermissionNotice';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
@@ -36,7 +37,7 @@ function ReportDetail({ report }: ReportDetailProps) {
       {isMissing && isOwner && (
         <IconButton icon="pencil" label={t('report.edit')} onPress={viewModel.openEditor} />
       )}
-      <OverflowMenu label={t('common:actions.more')} items={viewModel.safetyItems} />
+      <OverflowMenu items={viewModel.safetyItems} />
     </>
   );
   const footer = isMissing && (
@@ -60,7 +61,7 @@ function ReportDetail({ report }: ReportDetailProps) {
     <Button
       size="small"
       variant="secondary"
-      label={t('report.message')}
+      label={t('common:actions.message')}
       onPress={() => viewModel.openChat(report.ownerId)}
     />
   );
@@ -87,7 +88,10 @@ function ReportDetail({ report }: ReportDetailProps) {
         />
       )}
       {isMissing && isOwner && (
-        <Notice tone="amber" icon="shield-alert" title={t('report.scamWarning')} />
+        <>
+          <NotificationPermissionNotice />
+          <Notice tone="amber" icon="shield-alert" title={t('report.scamWarning')} />
+        </>
       )}
       {!isOwner && (
         <ListGroup>

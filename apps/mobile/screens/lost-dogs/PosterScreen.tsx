@@ -8,7 +8,11 @@ import { useLostReport } from '../../hooks/lost-dogs/use-lost-report';
 import { usePosterViewModel } from '../../hooks/lost-dogs/use-poster-view-model';
 import type { ScreenProps } from '../../navigation/route-params';
 
-function PosterForm({ report }: { report: LostReport }) {
+interface PosterFormProps {
+  report: LostReport;
+}
+
+function PosterForm({ report }: PosterFormProps) {
   const { t } = useTranslation(['lost-dogs', 'common']);
   const { control, submitForm, content } = usePosterViewModel(report);
 

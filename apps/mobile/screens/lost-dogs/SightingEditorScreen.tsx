@@ -10,7 +10,11 @@ import { useLostReport } from '../../hooks/lost-dogs/use-lost-report';
 import { useSightingEditorViewModel } from '../../hooks/lost-dogs/use-sighting-editor-view-model';
 import type { ScreenProps } from '../../navigation/route-params';
 
-function SightingEditor({ report }: { report: LostReport }) {
+interface SightingEditorProps {
+  report: LostReport;
+}
+
+function SightingEditor({ report }: SightingEditorProps) {
   const { t } = useTranslation(['lost-dogs', 'common']);
   const { control, submitForm, now } = useSightingEditorViewModel(report);
 

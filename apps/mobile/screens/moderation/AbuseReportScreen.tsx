@@ -8,7 +8,7 @@ import { useAbuseReportViewModel } from '../../hooks/moderation/use-abuse-report
 import type { ScreenProps } from '../../navigation/route-params';
 
 export function AbuseReportScreen({ route }: ScreenProps<'AbuseReport'>) {
-  const { t } = useTranslation('moderation');
+  const { t } = useTranslation(['moderation', 'common']);
   const { control, submitForm } = useAbuseReportViewModel(route.params);
   const reasonOptions = abuseReasonSchema.options.map((value) => ({
     value,
@@ -18,7 +18,7 @@ export function AbuseReportScreen({ route }: ScreenProps<'AbuseReport'>) {
   return (
     <FormScreen
       title={t('report.title')}
-      submitLabel={t('report.submit')}
+      submitLabel={t('common:actions.send')}
       control={control}
       onSubmit={submitForm}
     >

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { BlockedOwnerRow } from '../../components/moderation/BlockedOwnerRow';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { AppText } from '../../components/ui/AppText';
 import { ListGroupItem } from '../../components/ui/ListGroupItem';
+import { ListHeader } from '../../components/ui/ListHeader';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useOwnBlocks } from '../../hooks/moderation/use-own-blocks';
-import { spacing } from '../../theme/tokens';
 
 export function BlockedOwnersScreen() {
   const { t } = useTranslation('moderation');
@@ -15,9 +14,9 @@ export function BlockedOwnersScreen() {
   const blockCount = blocks.items.length;
 
   const explanation = (
-    <AppText variant="secondary" style={styles.explanation}>
-      {t('blocked.explanation')}
-    </AppText>
+    <ListHeader isGrouped>
+      <AppText variant="secondary">{t('blocked.explanation')}</AppText>
+    </ListHeader>
   );
 
   return (
@@ -43,7 +42,3 @@ export function BlockedOwnersScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  explanation: { paddingBottom: spacing.lg },
-});

@@ -1,23 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { NotificationPermissionNotice } from '../../components/notifications/NotificationPermissionNotice';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListGroupItem } from '../../components/ui/ListGroupItem';
+import { ListHeader } from '../../components/ui/ListHeader';
 import { Screen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useNow } from '../../hooks/core/use-now';
 import { useInboxViewModel } from '../../hooks/notifications/use-inbox-view-model';
 import type { ScreenProps } from '../../navigation/route-params';
-import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
-import { spacing } from '../../theme/tokens';
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   const { t } = useTranslation('notifications');
   const now = useNow();
-  const permission = useNotificationPermissionStore((state) => state.permission);
   const { notifications, unreadCount, markAllRead } = useInboxViewModel();
   const rowCount = notifications.items.length;
   const openPreferences = () => navigation.navigate('NotificationPreferences');
@@ -48,12 +45,10 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
           </ListGroupItem>
         )}
         ListHeaderComponent={
-          <View style={styles.header}>
-            {permission && permission !== 'granted' && (
-              <NotificationPermissionNotice permission={permission} />
-            )}
+          <ListHeader isGrouped>
+            <NotificationPermissionNotice />
             {rowCount > 0 && readStateLabel}
-          </View>
+          </ListHeader>
         }
         emptyState={
           <StateMessage
@@ -67,7 +62,3 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.md },
-});

@@ -3,6 +3,7 @@ import { CategoryTile } from '../../components/notifications/CategoryTile';
 import { NotificationPermissionNotice } from '../../components/notifications/NotificationPermissionNotice';
 import { AppText } from '../../components/ui/AppText';
 import { ListGroup } from '../../components/ui/ListGroup';
+import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionLabel } from '../../components/ui/SectionLabel';
@@ -18,7 +19,10 @@ export function NotificationPreferencesScreen() {
   return (
     <Screen title={t('preferences.title')}>
       <ScrollContent>
-        {permission && <NotificationPermissionNotice permission={permission} />}
+        <NotificationPermissionNotice />
+        {permission === 'granted' && (
+          <Notice tone="green" icon="bell-check" title={t('permission.grantedTitle')} />
+        )}
         <SectionLabel title={t('preferences.section')} />
         <ListGroup>
           {preferences.map(({ category, isEnabled }) => (

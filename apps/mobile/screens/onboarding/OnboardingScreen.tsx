@@ -1,3 +1,4 @@
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { HomeAreaPicker } from '../../components/account/HomeAreaPicker';
 import { FormError } from '../../components/form/FormError';
@@ -16,9 +17,10 @@ interface OnboardingScreenProps {
 }
 
 export function OnboardingScreen({ isAccountReady, onAddDog, onSkipDog }: OnboardingScreenProps) {
-  const { t } = useTranslation('onboarding');
+  const { t } = useTranslation(['onboarding', 'common']);
   const { step, nameForm, fix, isRunning, locateUser, skipLocation, saveHome } =
     useOnboardingViewModel();
+  const { isSubmitting } = useFormState({ control: nameForm.control });
   const { confirmSignOut } = useSignOut();
 
   switch (step) {
@@ -40,7 +42,11 @@ export function OnboardingScreen({ isAccountReady, onAddDog, onSkipDog }: Onboar
             onSubmitEditing={nameForm.submitForm}
           />
           <FormError control={nameForm.control} />
-          <Button label={t('continue')} onPress={nameForm.submitForm} />
+          <Button
+            label={t('common:actions.continue')}
+            isLoading={isSubmitting}
+            onPress={nameForm.submitForm}
+          />
           <Button variant="plain" label={t('name.useAnotherAccount')} onPress={confirmSignOut} />
         </OnboardingStep>
       );

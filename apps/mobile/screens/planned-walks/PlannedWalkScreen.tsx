@@ -4,7 +4,7 @@ import {
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { useTranslation } from 'react-i18next';
 import { DogRow } from '../../components/dogs/DogRow';
-import { DestructiveRow } from '../../components/gatherings/DestructiveRow';
+import { DestructiveRow } from '../../components/ui/DestructiveRow';
 import { GatheringPage } from '../../components/gatherings/GatheringPage';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
 import { PlannedWalkButtons } from '../../components/planned-walks/PlannedWalkButtons';
@@ -31,8 +31,9 @@ function PlannedWalkPage({ walk }: PlannedWalkPageProps) {
   const hasButtons = isParticipant || !isClosed;
 
   function renderNotice() {
-    if (walk.status === 'cancelled')
+    if (walk.status === 'cancelled') {
       return <Notice tone="red" icon="calendar-remove" title={t('detail.cancelled')} />;
+    }
     if (!isInvited || isClosed) return null;
     return <Notice tone="blue" icon="email" title={t('detail.invitation', { name: hostName })} />;
   }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ListHeader } from '../../components/circles/ListHeader';
+import { ListHeader } from '../../components/ui/ListHeader';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { CommunityTiles } from '../../components/posts/CommunityTiles';
 import { PostCard } from '../../components/posts/PostCard';

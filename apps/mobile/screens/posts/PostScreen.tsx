@@ -1,7 +1,7 @@
 import { MAX_COMMENT_LENGTH } from '@crosspaws/domain/posts/comment';
 import type { Post } from '@crosspaws/domain/posts/post';
 import { useTranslation } from 'react-i18next';
-import { ListHeader } from '../../components/circles/ListHeader';
+import { ListHeader } from '../../components/ui/ListHeader';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
 import { CommentRow } from '../../components/posts/CommentRow';
@@ -49,7 +49,7 @@ function PostView({ post }: PostViewProps) {
   return (
     <Screen
       title={t('post.title')}
-      headerAction={<OverflowMenu label={t('common:actions.more')} items={menuItems} />}
+      headerAction={<OverflowMenu items={menuItems} />}
       footer={footer}
     >
       <LiveFlatList

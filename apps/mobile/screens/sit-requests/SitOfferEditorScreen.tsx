@@ -5,7 +5,7 @@ import { TextField } from '../../components/form/TextField';
 import { EditorLoader } from '../../components/offline/EditorLoader';
 import { SitSummary } from '../../components/sit-requests/SitSummary';
 import { Card } from '../../components/ui/Card';
-import { useSitOfferEditorViewModel } from '../../hooks/sit-requests/use-sit-editor-view-models';
+import { useSitOfferEditorViewModel } from '../../hooks/sit-requests/use-sit-offer-editor-view-model';
 import { useSitRequest } from '../../hooks/sit-requests/use-sit-requests';
 import type { ScreenProps } from '../../navigation/route-params';
 

@@ -10,7 +10,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useMyDogs } from '../../hooks/dogs/use-dogs';
-import { useSitRequestEditorViewModel } from '../../hooks/sit-requests/use-sit-editor-view-models';
+import { useSitRequestEditorViewModel } from '../../hooks/sit-requests/use-sit-request-editor-view-model';
 import type { ScreenProps } from '../../navigation/route-params';
 
 interface SitRequestEditorProps {

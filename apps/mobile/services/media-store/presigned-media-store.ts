@@ -4,7 +4,7 @@ import {
   MAX_MEDIA_SIZE_BYTES,
   removeMediaContract,
 } from '@crosspaws/domain/media/media';
-import { trimEnd } from 'es-toolkit';
+import { trimEnd } from 'es-toolkit/string';
 import { callFunction } from '../../lib/firebase/call-function';
 import type { FirebaseClient } from '../../lib/firebase/client';
 import type { FileService } from '../files/file-service';

@@ -6,6 +6,8 @@ export interface ChannelNames {
   updates: string;
 }
 
+export type PushPredicate = (data: unknown) => boolean;
+
 export interface NotificationService {
   getPermission(): Promise<NotificationPermission>;
   /** Creates the Android channels first: without one, Android 13 shows no prompt. */
@@ -17,6 +19,8 @@ export interface NotificationService {
    * app. Returns the unsubscribe function.
    */
   subscribeToTaps(onTap: (data: Record<string, unknown>) => void): () => void;
+  /** Hides foreground pushes whose data `isSuppressed` accepts. Returns the undo function. */
+  suppressPushes(isSuppressed: PushPredicate): () => void;
 }
 
 export interface DeviceToken {

@@ -100,6 +100,27 @@ test('a proximity alert sounds on its own channel', async () => {
   });
 });
 
+describe('a push in the foreground', () => {
+  function receivePush() {
+    const [handler] = native.setNotificationHandler.mock.calls[0];
+    return handler?.handleNotification(createResponse('push').notification);
+  }
+
+  test('is hidden while its data is suppressed', async () => {
+    createPhoneNotificationService().suppressPushes((data) => data === TAP_DATA);
+
+    expect(await receivePush()).toMatchObject({ shouldShowBanner: false, shouldPlaySound: false });
+  });
+
+  test('is shown after the suppression ends', async () => {
+    const endSuppression = createPhoneNotificationService().suppressPushes(() => true);
+
+    endSuppression();
+
+    expect(await receivePush()).toMatchObject({ shouldShowBanner: true });
+  });
+});
+
 describe('a launch by a tap', () => {
   const onTap = jest.fn();
 

@@ -4,6 +4,7 @@ import type {
   ChannelNames,
   NotificationPermission,
   NotificationService,
+  PushPredicate,
 } from './notification-service';
 
 const PROXIMITY_CHANNEL_ID = 'proximity';
@@ -41,16 +42,19 @@ async function areChannelsMissing(): Promise<boolean> {
 
 export function createPhoneNotificationService(): NotificationService {
   const handledTapKeys = new Set<string>();
+  const suppressions = new Set<PushPredicate>();
 
   // Without a handler, a notification that arrives in the foreground is discarded.
   Notifications.setNotificationHandler({
-    handleNotification: () =>
-      Promise.resolve({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: true,
+    async handleNotification({ request }) {
+      const isShown = ![...suppressions].some((isSuppressed) => isSuppressed(request.content.data));
+      return {
+        shouldShowBanner: isShown,
+        shouldShowList: isShown,
+        shouldPlaySound: isShown,
         shouldSetBadge: false,
-      }),
+      };
+    },
   });
 
   return {
@@ -72,6 +76,11 @@ export function createPhoneNotificationService(): NotificationService {
         content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
         trigger: { channelId: PROXIMITY_CHANNEL_ID },
       });
+    },
+
+    suppressPushes(isSuppressed) {
+      suppressions.add(isSuppressed);
+      return () => void suppressions.delete(isSuppressed);
     },
 
     subscribeToTaps(onTap) {

@@ -1,17 +1,17 @@
-import { useChatDraftStore } from '../../stores/chat-draft-store';
-import { useSession } from '../core/use-session';
+import { useDraftStore } from '../../stores/draft-store';
+import { useSession } from './use-session';
 
 /** A composer's text, which outlives its screen. `enqueueText` resolves to false on failure. */
 export function useDraft(draftId: string, enqueueText: (text: string) => Promise<boolean>) {
   const draftKey = `${useSession().uid}/${draftId}`;
-  const draft = useChatDraftStore((drafts) => drafts[draftKey] ?? '');
+  const draft = useDraftStore((drafts) => drafts[draftKey] ?? '');
 
   function getCurrentDraft(): string {
-    return useChatDraftStore.getState()[draftKey] ?? '';
+    return useDraftStore.getState()[draftKey] ?? '';
   }
 
   function setDraft(text: string): void {
-    useChatDraftStore.setState({ [draftKey]: text });
+    useDraftStore.setState({ [draftKey]: text });
   }
 
   /** Clears the draft before the write, so that a second press cannot send it twice. */

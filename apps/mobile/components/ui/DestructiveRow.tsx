@@ -1,7 +1,7 @@
-import type { MenuItem } from '../ui/ActionSheet';
-import { IconTile } from '../ui/IconTile';
-import { ListGroup } from '../ui/ListGroup';
-import { ListRow } from '../ui/ListRow';
+import type { MenuItem } from './ActionSheet';
+import { IconTile } from './IconTile';
+import { ListGroup } from './ListGroup';
+import { ListRow } from './ListRow';
 
 export function DestructiveRow({ label, icon, onPress }: Omit<MenuItem, 'isDestructive'>) {
   return (

@@ -5,6 +5,8 @@ import { saveCircleContract } from '@crosspaws/domain/circles/circle';
 import { setCircleMembershipContract } from '@crosspaws/domain/circles/membership';
 import { saveEventContract, setEventAttendanceContract } from '@crosspaws/domain/events/event';
 import { setFriendshipContract } from '@crosspaws/domain/friends/friendship';
+import { vaccinationCollection } from '@crosspaws/domain/health/vaccination';
+import { saveLostReportContract } from '@crosspaws/domain/lost-dogs/lost-report';
 import {
   savePlannedWalkContract,
   setWalkParticipationContract,
@@ -32,6 +34,7 @@ const CONTACT_CONTRACTS = [
   saveCircleContract,
   setCircleMembershipContract,
   savePostContract,
+  saveLostReportContract,
   createSitRequestContract,
   submitSitOfferContract,
   saveListingContract,
@@ -41,8 +44,13 @@ const CONTACT_CONTRACTS = [
 /** Android reports `undetermined` again after one refusal, so the app remembers that it asked. */
 const storedHasPrompted = defineStoredValue('notification-prompt', FORMAT_VERSION, z.boolean());
 
-function isContact({ write: { operation } }: OutboxEntry): boolean {
-  return operation.type === 'call' && CONTACT_CONTRACTS.some(({ name }) => name === operation.name);
+/** True when a reply or a vaccination reminder follows the write as a push. */
+function expectsPush({ write: { operation } }: OutboxEntry): boolean {
+  if (operation.type === 'delete') return false;
+  if (operation.type === 'call') {
+    return CONTACT_CONTRACTS.some(({ name }) => name === operation.name);
+  }
+  return operation.path === vaccinationCollection.path && operation.fields.dueAt !== null;
 }
 
 async function promptOnce(session: Session): Promise<void> {
@@ -53,9 +61,9 @@ async function promptOnce(session: Session): Promise<void> {
 }
 
 /** Asks for permission when its purpose is evident. Returns the unsubscribe function. */
-export function promptAfterFirstContact(session: Session): () => void {
+export function promptWhenPushIsExpected(session: Session): () => void {
   const unsubscribe = session.outbox.store.subscribe(({ sentEntries }) => {
-    if (!sentEntries.some(isContact)) return;
+    if (!sentEntries.some(expectsPush)) return;
     unsubscribe();
     promptOnce(session).catch(session.services.errorReporter.report);
   });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Write } from '../../lib/offline/write';
-import { useAction } from '../core/use-action';
-import { useSession } from '../core/use-session';
+import { useAction } from './use-action';
+import { useSession } from './use-session';
 
 /** Deletes an editor's document after one confirmation. A failed deletion keeps the form's edits. */
 export function useEditorDeletion(resetForm: () => void, leaveEditor: () => void) {

@@ -1,7 +1,6 @@
 import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { toDogSummary, type Dog } from '@crosspaws/domain/dogs/dog';
-import { sitOfferDetailsSchema } from '@crosspaws/domain/sit-requests/sit-offer';
 import {
   getSitEndAt,
   sitRequestDetailsSchema,
@@ -12,10 +11,7 @@ import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import {
-  buildSitOfferSubmission,
-  buildSitRequestCreation,
-} from '../../lib/sit-requests/sit-writes';
+import { buildSitRequestCreation } from '../../lib/sit-requests/sit-writes';
 import { useAccount } from '../account/use-account';
 import { usePreviewLocation } from '../circles/use-community-location';
 import { useAppNavigation } from '../core/use-app-navigation';
@@ -66,18 +62,4 @@ export function useSitRequestEditorViewModel(dogs: Dog[], circleId: string | nul
   }, [form, fromDate]);
 
   return { control, submitForm, today: toCalendarDate(now), fromDate };
-}
-
-export function useSitOfferEditorViewModel(request: SitRequest) {
-  const { uid, outbox } = useSession();
-  const navigation = useAppNavigation();
-
-  return useZodForm({
-    schema: sitOfferDetailsSchema,
-    defaultValues: { message: '' },
-    async onSubmit({ message }) {
-      await outbox.submitWrite(buildSitOfferSubmission(request, uid, message));
-      navigation.goBack();
-    },
-  });
 }
