@@ -1,6 +1,6 @@
-import { queryListerListings } from '@crosspaws/functions/adoption/adoption-queries';
-import { listData } from '@crosspaws/functions/core/firestore';
+import { listingCollection } from '@crosspaws/domain/adoption/listing';
 import { movePoint } from '@crosspaws/domain/geo/point';
+import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getAdminDb } from '../support/admin';
 import { sendApplicationForm } from '../support/app/adoption-actions';
@@ -14,9 +14,9 @@ let visitor: TestOwner;
 
 function waitForStoredListing(expectedFields: object) {
   return waitFor(async () => {
-    expect(listData(await queryListerListings(getAdminDb(), lister.uid).get())).toMatchObject([
-      expectedFields,
-    ]);
+    expect(
+      listData(await queryByField(getAdminDb(), listingCollection, 'listerId', lister.uid).get()),
+    ).toMatchObject([expectedFields]);
   });
 }
 

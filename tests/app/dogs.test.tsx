@@ -1,7 +1,7 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { dogCollection, type Dog } from '@crosspaws/domain/dogs/dog';
 import { photoCollection } from '@crosspaws/domain/gallery/photo';
-import { queryOwnedDocuments } from '@crosspaws/functions/dogs/owned-documents';
+import { queryByField } from '@crosspaws/functions/core/firestore';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getAdminDb, readDocument } from '../support/admin';
 import { renderApp, type TestApp } from '../support/app/render-app';
@@ -14,7 +14,7 @@ let owner: TestOwner;
 let dog: Dog;
 
 async function countStoredPhotos(): Promise<number> {
-  return (await queryOwnedDocuments(getAdminDb(), photoCollection, owner.uid).get()).size;
+  return (await queryByField(getAdminDb(), photoCollection, 'ownerId', owner.uid).get()).size;
 }
 
 async function addLibraryPhotos(count: number): Promise<void> {

@@ -1,11 +1,12 @@
+import { listingCollection } from '@crosspaws/domain/adoption/listing';
 import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
-import { getListingRef } from '@crosspaws/functions/adoption/adoption-queries';
 import {
   answerApplication,
   setListingStatus,
 } from '@crosspaws/functions/adoption/answer-application';
 import { saveListing } from '@crosspaws/functions/adoption/save-listing';
 import { submitApplication } from '@crosspaws/functions/adoption/submit-application';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { getBreedAppearance } from '../../portraits/breeds';
 import { drawDogPortrait } from '../../portraits/draw-dog-portrait';
 import type { SeedContext } from '../seed-context';
@@ -32,7 +33,7 @@ function uploadPhotos(
 async function seedListing(seed: SeedContext, listing: SeedListing, index: number): Promise<void> {
   const { listerId, name, size, sex, ageMonths, description, applications = [] } = listing;
   const listingId = `adopt-${name.toLowerCase()}`;
-  if ((await getListingRef(seed.db, listingId).get()).exists) return;
+  if ((await getDocumentRef(seed.db, listingCollection, listingId).get()).exists) return;
 
   let stepTime = seed.now - (index + 1) * DAY_MS;
   function getNextContext(uid: string) {

@@ -1,7 +1,7 @@
-import type { EventRecord } from '@crosspaws/domain/events/event';
+import { eventCollection, type EventRecord } from '@crosspaws/domain/events/event';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { cancelEvent } from '@crosspaws/functions/events/close-event';
 import { setEventAttendance } from '@crosspaws/functions/events/event-attendance';
-import { getEventRef } from '@crosspaws/functions/events/event-documents';
 import { saveEvent } from '@crosspaws/functions/events/save-event';
 import type { SeedContext } from '../seed-context';
 import { getAnnouncedAt, toGatheringInput, type SeedGathering } from './gatherings/gathering-input';
@@ -95,7 +95,7 @@ const EVENTS: SeedEvent[] = [
 
 async function seedEvent(seed: SeedContext, event: SeedEvent, index: number): Promise<void> {
   const { id: eventId, hostId, type, title, capacity } = event;
-  const { exists } = await getEventRef(seed.db, eventId).get();
+  const { exists } = await getDocumentRef(seed.db, eventCollection, eventId).get();
   if (exists) return;
 
   const input = toGatheringInput(seed, event);

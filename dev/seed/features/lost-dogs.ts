@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
 import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import type { Point } from '@crosspaws/domain/geo/point';
-import { getCollection } from '@crosspaws/functions/core/firestore';
-import { getLostReportRef } from '@crosspaws/functions/lost-dogs/lost-dog-queries';
+import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
+import { getCollection, getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { markReunited } from '@crosspaws/functions/lost-dogs/mark-reunited';
 import { reportSighting } from '@crosspaws/functions/lost-dogs/report-sighting';
 import { saveLostReport } from '@crosspaws/functions/lost-dogs/save-lost-report';
@@ -125,7 +125,7 @@ async function seedMissingDog(seed: SeedContext, ownerId: string, dog: SeedDog):
 async function seedReport(seed: SeedContext, report: SeedReport): Promise<void> {
   const { ownerId, dogId, description, reunitedAgeMin } = report;
   const reportId = `lost-${dogId}`;
-  if ((await getLostReportRef(seed.db, reportId).get()).exists) return;
+  if ((await getDocumentRef(seed.db, lostReportCollection, reportId).get()).exists) return;
 
   function getPastContext(uid: string, ageMin: number) {
     return seed.getCallerContext(uid, seed.now - ageMin * MINUTE_MS);

@@ -1,7 +1,10 @@
-import type { PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
+import {
+  plannedWalkCollection,
+  type PlannedWalk,
+} from '@crosspaws/domain/planned-walks/planned-walk';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { cancelPlannedWalk } from '@crosspaws/functions/planned-walks/close-walk';
 import { savePlannedWalk } from '@crosspaws/functions/planned-walks/save-planned-walk';
-import { getWalkRef } from '@crosspaws/functions/planned-walks/walk-documents';
 import {
   setWalkInvitation,
   setWalkParticipation,
@@ -101,7 +104,7 @@ const WALKS: SeedWalk[] = [
 
 async function seedWalk(seed: SeedContext, walk: SeedWalk, index: number): Promise<void> {
   const { id: walkId, hostId, visibility, guestIds, inviteeIds = [] } = walk;
-  const { exists } = await getWalkRef(seed.db, walkId).get();
+  const { exists } = await getDocumentRef(seed.db, plannedWalkCollection, walkId).get();
   if (exists) return;
 
   const input = toGatheringInput(seed, walk);

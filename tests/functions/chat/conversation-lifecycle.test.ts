@@ -2,7 +2,7 @@ import { conversationCollection } from '@crosspaws/domain/chat/conversation';
 import { getPairId } from '@crosspaws/domain/core/fields';
 import { writeDirectConversation } from '@crosspaws/functions/chat/conversation-writes';
 import { removeConversation } from '@crosspaws/functions/chat/remove-conversation';
-import { removeMessage } from '@crosspaws/functions/chat/remove-messages';
+import { removeMessage } from '@crosspaws/functions/chat/remove-message';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { readConversation, sendPhoto, sendText, writeWalkChat } from '../../support/fixtures/chat';
 import { createId } from '../../support/ids';

@@ -1,7 +1,7 @@
 import { getFriendshipRef, queryFriendships } from '@crosspaws/functions/friends/friend-queries';
-import { friendUserData } from '@crosspaws/functions/friends/user-data';
+import { friendsUserData } from '@crosspaws/functions/friends/user-data';
 import { getAdminDb } from '../../support/admin';
-import { createFriendData } from '../../support/fixtures/friends';
+import { createFriendsData } from '../../support/fixtures/friends';
 import { createOwner, type TestOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
 import { createSharer } from '../presence/sharer';
@@ -11,17 +11,17 @@ let friend: Awaited<ReturnType<typeof createSharer>>;
 
 beforeEach(async () => {
   [owner, friend] = await Promise.all([createOwner(), createSharer()]);
-  await createFriendData(owner, friend);
+  await createFriendsData(owner, friend);
 });
 
 it('exports friendships of every status', async () => {
-  const { friendships } = await friendUserData.exportData(createTestContext(), owner.uid);
+  const { friendships } = await friendsUserData.exportData(createTestContext(), owner.uid);
 
   expect(friendships).toHaveLength(3);
 });
 
 it('deletes friendships of every status', async () => {
-  await friendUserData.deleteData(createTestContext(), owner.uid);
+  await friendsUserData.deleteData(createTestContext(), owner.uid);
 
   expect((await queryFriendships(getAdminDb(), owner.uid).get()).size).toBe(0);
 });
@@ -30,7 +30,7 @@ it("removes the uid from a friend's Presence when the deletion resumes", async (
   await friend.startSharing('friends');
   await getFriendshipRef(getAdminDb(), owner.uid, friend.uid).delete();
 
-  await friendUserData.deleteData(createTestContext(), owner.uid);
+  await friendsUserData.deleteData(createTestContext(), owner.uid);
 
   expect((await friend.requirePresence()).viewerIds).not.toContain(owner.uid);
 });

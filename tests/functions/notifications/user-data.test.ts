@@ -1,5 +1,5 @@
 import { notificationJobCollection } from '@crosspaws/functions/notifications/notification-job';
-import { notificationUserData } from '@crosspaws/functions/notifications/user-data';
+import { notificationsUserData } from '@crosspaws/functions/notifications/user-data';
 import { createTestPipeline, LOST_DOG_REQUEST, MESSAGE_REQUEST } from './test-pipeline';
 
 const COLLECTION_PATHS = ['notifications', 'notificationJobs', 'pushDeliveries', 'pushTokens'];
@@ -8,7 +8,7 @@ test("the download holds the user's records", async () => {
   const pipeline = await createTestPipeline();
   await pipeline.sendNotification({ ...LOST_DOG_REQUEST, actorId: null });
 
-  const data = await notificationUserData.exportData(pipeline.context, 'bruno');
+  const data = await notificationsUserData.exportData(pipeline.context, 'bruno');
 
   expect(data.notifications).toMatchObject([{ recipientId: 'bruno', type: 'lost-dog-nearby' }]);
 });
@@ -16,7 +16,7 @@ test("the download holds the user's records", async () => {
 test('the download lists devices without their tokens', async () => {
   const pipeline = await createTestPipeline();
 
-  const data = await notificationUserData.exportData(pipeline.context, 'bruno');
+  const data = await notificationsUserData.exportData(pipeline.context, 'bruno');
 
   expect(data.pushTokens).toEqual([{ id: expect.any(String), platform: 'ios', registeredAt: 0 }]);
 });
@@ -27,7 +27,7 @@ test.each(['actor', 'bruno'])('deletion leaves the uid %j in no document', async
   await pipeline.sendNotification(MESSAGE_REQUEST);
   await pipeline.queueJob({ ...MESSAGE_REQUEST, causeId: 'message-2' });
 
-  await notificationUserData.deleteData(pipeline.context, uid);
+  await notificationsUserData.deleteData(pipeline.context, uid);
 
   for (const path of COLLECTION_PATHS) {
     const { docs } = await pipeline.db.collection(path).get();
@@ -41,7 +41,7 @@ test('deletion keeps a pending job for its other recipients', async () => {
   const pipeline = await createTestPipeline();
   await pipeline.queueJob({ ...LOST_DOG_REQUEST, audience: { uids: ['bruno', 'carla'] } });
 
-  await notificationUserData.deleteData(pipeline.context, 'bruno');
+  await notificationsUserData.deleteData(pipeline.context, 'bruno');
 
   const [job] = await pipeline.listDocuments(notificationJobCollection);
   expect(job.audience).toEqual({ uids: ['carla'] });

@@ -1,16 +1,19 @@
 import { profileCollection, type Profile } from '@crosspaws/domain/account/profile';
 import { CallableError } from '@crosspaws/domain/core/errors';
+import type { DistrictLocation } from '@crosspaws/domain/geo/district-location';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
-import { getCollection, requireData } from '../core/firestore';
+import type { CallerContext } from '../core/context';
+import { getDocumentRef, requireData } from '../core/firestore';
 import { homeCollection, type Home } from './privacy-zone';
 
 export async function requireProfile(db: Firestore, uid: string): Promise<Profile> {
-  return requireData(await getCollection(db, profileCollection).doc(uid).get());
+  return requireData(await getDocumentRef(db, profileCollection, uid).get());
 }
 
 export async function requireHome(db: Firestore, uid: string): Promise<Home> {
-  const snapshot = await getCollection(db, homeCollection).doc(uid).get();
+  const snapshot = await getDocumentRef(db, homeCollection, uid).get();
   const home = snapshot.data();
   if (!home) throw new CallableError('onboarding-required');
   return home;
@@ -19,4 +22,9 @@ export async function requireHome(db: Firestore, uid: string): Promise<Home> {
 export async function hasAuthUser(auth: Auth, uid: string): Promise<boolean> {
   const { users } = await auth.getUsers([{ uid }]);
   return users.length > 0;
+}
+
+export async function fetchDistrictLocation({ db, uid }: CallerContext): Promise<DistrictLocation> {
+  const { district } = await requireHome(db, uid);
+  return { ...toLocated(district.center), districtName: district.name };
 }

@@ -5,7 +5,7 @@ import { idSchema, timestampSchema } from '@crosspaws/domain/core/fields';
 import { HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
 import { z } from 'zod';
 import type { CallerContext, ServerContext } from '../core/context';
-import { getCollection, listData } from '../core/firestore';
+import { getCollection, getDocumentRef, listData } from '../core/firestore';
 import { hasAuthUser } from './account-queries';
 import { disableAccount } from './disable-account';
 import { USER_DATA_HANDLERS } from './user-data-handlers';
@@ -36,12 +36,12 @@ export async function deleteAccount(context: CallerContext): Promise<void> {
   if (now - signedInAt > MAX_SIGN_IN_AGE_MS) throw new CallableError('recent-sign-in-required');
 
   // Recorded first, because the caller cannot retry once their session has ended.
-  const deletionRef = getCollection(db, accountDeletionCollection).doc(uid);
+  const deletionRef = getDocumentRef(db, accountDeletionCollection, uid);
   await deletionRef.set({ id: uid, requestedAt: now, nextPassAt: now + LEASE_DURATION_MS });
   await disableAccount(context, uid);
   await db
     .batch()
-    .delete(getCollection(db, profileCollection).doc(uid))
+    .delete(getDocumentRef(db, profileCollection, uid))
     .update(deletionRef, { nextPassAt: now })
     .commit();
 }
@@ -58,7 +58,7 @@ async function runDeletionPass(
   context: ServerContext,
   { id: uid, requestedAt }: AccountDeletion,
 ): Promise<void> {
-  const deletionRef = getCollection(context.db, accountDeletionCollection).doc(uid);
+  const deletionRef = getDocumentRef(context.db, accountDeletionCollection, uid);
   await deletionRef.update({ nextPassAt: context.now + LEASE_DURATION_MS });
 
   await deleteAuthUser(context, uid);

@@ -7,7 +7,7 @@ import { roundPoint } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import type { CallerContext } from '../core/context';
-import { getCollection } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 import { choosePrivacyZoneCenter, homeCollection } from './privacy-zone';
 
 /** `selectedPoint` is the user's address: it must never be stored or logged. */
@@ -15,9 +15,9 @@ export async function setHomeArea(
   { db, uid, random, regions }: CallerContext,
   { selectedPoint }: InputOf<typeof setHomeAreaContract>,
 ): Promise<void> {
-  const homeRef = getCollection(db, homeCollection).doc(uid);
-  const profileRef = getCollection(db, profileCollection).doc(uid);
-  const settingsRef = getCollection(db, settingsCollection).doc(uid);
+  const homeRef = getDocumentRef(db, homeCollection, uid);
+  const profileRef = getDocumentRef(db, profileCollection, uid);
+  const settingsRef = getDocumentRef(db, settingsCollection, uid);
   const homeArea = roundPoint(selectedPoint, HOME_AREA_STEP_DEG);
 
   await db.runTransaction(async (transaction) => {
@@ -42,6 +42,6 @@ export async function setHomeArea(
     transaction.update(settingsRef, { homeArea });
     transaction.update(profileRef, { districtName: district.name });
     // The published point may lie inside the new zone; the next update restores it if not.
-    transaction.delete(getCollection(db, presenceCollection).doc(uid));
+    transaction.delete(getDocumentRef(db, presenceCollection, uid));
   });
 }

@@ -4,12 +4,12 @@ import { circlesUserData } from '../circles/user-data';
 import type { UserDataHandler } from '../core/user-data';
 import { dogsUserData } from '../dogs/user-data';
 import { eventsUserData } from '../events/user-data';
-import { friendUserData } from '../friends/user-data';
+import { friendsUserData } from '../friends/user-data';
 import { galleryUserData } from '../gallery/user-data';
 import { healthUserData } from '../health/user-data';
 import { lostDogsUserData } from '../lost-dogs/user-data';
 import { moderationUserData } from '../moderation/user-data';
-import { notificationUserData } from '../notifications/user-data';
+import { notificationsUserData } from '../notifications/user-data';
 import { plannedWalksUserData } from '../planned-walks/user-data';
 import { postsUserData } from '../posts/user-data';
 import { presenceUserData } from '../presence/user-data';
@@ -25,7 +25,7 @@ import { accountUserData } from './user-data';
 export const USER_DATA_HANDLERS: UserDataHandler[] = [
   presenceUserData,
   accountUserData,
-  friendUserData,
+  friendsUserData,
   plannedWalksUserData,
   eventsUserData,
   lostDogsUserData,
@@ -39,5 +39,5 @@ export const USER_DATA_HANDLERS: UserDataHandler[] = [
   savedPlacesUserData,
   chatUserData,
   moderationUserData,
-  notificationUserData,
+  notificationsUserData,
 ];

@@ -1,6 +1,6 @@
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import { settingsCollection } from '@crosspaws/domain/account/settings';
-import { fetchByIds, getCollection } from '../core/firestore';
+import { fetchByIds, getDocumentRef } from '../core/firestore';
 import type { UserDataHandler } from '../core/user-data';
 import { homeCollection } from './privacy-zone';
 
@@ -15,9 +15,9 @@ export const accountUserData: UserDataHandler = {
 
   async deleteData({ db }, uid) {
     const batch = db.batch();
-    batch.delete(getCollection(db, profileCollection).doc(uid));
-    batch.delete(getCollection(db, settingsCollection).doc(uid));
-    batch.delete(getCollection(db, homeCollection).doc(uid));
+    batch.delete(getDocumentRef(db, profileCollection, uid));
+    batch.delete(getDocumentRef(db, settingsCollection, uid));
+    batch.delete(getDocumentRef(db, homeCollection, uid));
     await batch.commit();
   },
 };

@@ -6,7 +6,7 @@ import {
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { difference, isEqual } from 'es-toolkit';
-import { fetchDistrictLocation } from '../circles/district-location';
+import { fetchDistrictLocation } from '../account/account-queries';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
 import { assertOwnMedia, removeOwnedMedia } from '../media/media-ownership';

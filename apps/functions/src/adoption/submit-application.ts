@@ -18,9 +18,8 @@ export async function submitApplication(
   const { db, uid, now } = context;
 
   await db.runTransaction(async (transaction) => {
-    const listing = requireData(
-      await transaction.get(getDocumentRef(db, listingCollection, input.listingId)),
-    );
+    const listingRef = getDocumentRef(db, listingCollection, input.listingId);
+    const listing = requireData(await transaction.get(listingRef));
     const application = buildApplication(input, listing, uid, now);
     const applicationRef = getDocumentRef(db, applicationCollection, application.id);
     const savedApplication = (await transaction.get(applicationRef)).data();

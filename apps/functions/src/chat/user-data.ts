@@ -12,7 +12,7 @@ import {
 import { updateMatches } from '../core/update-matches';
 import type { UserDataHandler } from '../core/user-data';
 import { removeConversation } from './remove-conversation';
-import { removeMessage } from './remove-messages';
+import { removeMessage } from './remove-message';
 
 /** Unlike `memberIds`, `readStates` also covers the chats of walks that `uid` has left. */
 function queryConversations(db: Firestore, uid: string) {

@@ -1,23 +1,14 @@
-import { circleCollection } from '@crosspaws/domain/circles/circle';
 import { membershipCollection } from '@crosspaws/domain/circles/membership';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { joinIds } from '@crosspaws/domain/core/fields';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { getCollection, getDocumentRef } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 
 type UserContext = Pick<CallerContext, 'db' | 'uid'>;
 
-export function getCircleRef(db: Firestore, circleId: string) {
-  return getDocumentRef(db, circleCollection, circleId);
-}
-
 export function getMembershipRef(db: Firestore, circleId: string, userId: string) {
   return getDocumentRef(db, membershipCollection, joinIds(circleId, userId));
-}
-
-export function queryMemberships(db: Firestore, field: 'circleId' | 'userId', id: string) {
-  return getCollection(db, membershipCollection).where(field, '==', id);
 }
 
 /** Mirrors the rules' `isInAudience`: a null `circleId` admits everyone. */

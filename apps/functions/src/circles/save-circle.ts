@@ -2,10 +2,10 @@ import { circleCollection, type saveCircleContract } from '@crosspaws/domain/cir
 import { buildMembership } from '@crosspaws/domain/circles/membership';
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
+import { fetchDistrictLocation } from '../account/account-queries';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
 import { getMembershipRef } from './circle-queries';
-import { fetchDistrictLocation } from './district-location';
 
 export async function saveCircle(
   context: CallerContext,

@@ -34,9 +34,8 @@ async function requestMembership(
   const membershipRef = getMembershipRef(db, circleId, uid);
 
   await db.runTransaction(async (transaction) => {
-    const circle = requireData(
-      await transaction.get(getDocumentRef(db, circleCollection, circleId)),
-    );
+    const circleRef = getDocumentRef(db, circleCollection, circleId);
+    const circle = requireData(await transaction.get(circleRef));
     if ((await transaction.get(membershipRef)).exists) return;
     assertJoinable(circle);
     await assertCanContact(context, transaction, circle.adminId);

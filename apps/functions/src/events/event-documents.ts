@@ -9,10 +9,6 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { getCollection, getDocumentRef } from '../core/firestore';
 
-export function getEventRef(db: Firestore, eventId: string) {
-  return getDocumentRef(db, eventCollection, eventId);
-}
-
 /** The events that `uid` hosts or attends. */
 export function queryMemberEvents(db: Firestore, uid: string) {
   return getCollection(db, eventCollection).where('memberIds', 'array-contains', uid);

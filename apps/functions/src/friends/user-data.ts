@@ -4,7 +4,7 @@ import { refreshPresenceViewers } from '../presence/refresh-presence';
 import { sharingPeriodCollection } from '../presence/sharing-record';
 import { queryFriendships } from './friend-queries';
 
-export const friendUserData: UserDataHandler = {
+export const friendsUserData: UserDataHandler = {
   async exportData({ db }, uid) {
     return {
       friendships: await exportMatches(queryFriendships(db, uid)),

@@ -9,7 +9,7 @@ import { uniq } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, listData, queryByField, requireData } from '../core/firestore';
 import { queueNotification } from '../notifications/queue-notification';
-import { getOpenReportLockRef } from './lost-dog-queries';
+import { getOpenReportLockRef } from './open-report-lock';
 
 export async function markReunited(
   context: CallerContext,

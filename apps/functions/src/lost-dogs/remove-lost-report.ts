@@ -2,7 +2,7 @@ import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
 import { sightingReporterCollection } from '@crosspaws/domain/lost-dogs/sighting';
 import type { ServerContext } from '../core/context';
 import { getDocumentRef, queryByField } from '../core/firestore';
-import { getOpenReportLockRef } from './lost-dog-queries';
+import { getOpenReportLockRef } from './open-report-lock';
 import { deleteSightings } from './remove-sighting';
 
 /** Deletes the sightings before the report, so that a rerun completes an interrupted removal. */

@@ -35,18 +35,16 @@ export async function dismissSighting(
   context: CallerContext,
   { sightingId }: InputOf<typeof dismissSightingContract>,
 ): Promise<void> {
-  const reporter = (
-    await getDocumentRef(context.db, sightingReporterCollection, sightingId).get()
-  ).data();
+  const reporterRef = getDocumentRef(context.db, sightingReporterCollection, sightingId);
+  const reporter = (await reporterRef.get()).data();
   if (!reporter) return;
   if (reporter.ownerId !== context.uid) throw new CallableError('forbidden');
   await unpublishSighting(context, reporter);
 }
 
 export async function removeSighting(context: ServerContext, sightingId: string): Promise<void> {
-  const reporter = (
-    await getDocumentRef(context.db, sightingReporterCollection, sightingId).get()
-  ).data();
+  const reporterRef = getDocumentRef(context.db, sightingReporterCollection, sightingId);
+  const reporter = (await reporterRef.get()).data();
   if (reporter) await unpublishSighting(context, reporter);
 }
 

@@ -17,7 +17,7 @@ import { getDocumentRef } from '../core/firestore';
 import { requireOwnDog } from '../dogs/dog-queries';
 import { assertHasProfile } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
-import { getOpenReportLockRef } from './lost-dog-queries';
+import { getOpenReportLockRef } from './open-report-lock';
 import { requirePastTime } from './past-time';
 
 type ReportInput = InputOf<typeof saveLostReportContract>;
@@ -81,9 +81,8 @@ function editReport(
 
 export async function saveLostReport(context: CallerContext, input: ReportInput): Promise<void> {
   await context.db.runTransaction(async (transaction) => {
-    const savedReport = (
-      await transaction.get(getDocumentRef(context.db, lostReportCollection, input.id))
-    ).data();
+    const reportRef = getDocumentRef(context.db, lostReportCollection, input.id);
+    const savedReport = (await transaction.get(reportRef)).data();
     if (savedReport) editReport(context, transaction, savedReport, input);
     else await createReport(context, transaction, input);
   });

@@ -7,7 +7,7 @@ import { removeAttendee } from '../events/event-attendance';
 import { getFriendshipRef } from '../friends/friend-queries';
 import { refreshViewers } from '../friends/refresh-viewers';
 import { restrictSharingToFriends } from '../presence/refresh-presence';
-import { removeHelper } from '../sit-requests/remove-sit-records';
+import { removeHelperOffers } from '../sit-requests/remove-sit-records';
 import { getBlockRef } from './block-queries';
 
 async function blockOwner(context: CallerContext, ownerId: string): Promise<void> {
@@ -22,8 +22,10 @@ async function blockOwner(context: CallerContext, ownerId: string): Promise<void
   });
   await restrictSharingToFriends(context, uid);
   await refreshViewers(context, [uid, ownerId]);
-  await Promise.all([removeAttendee(context, uid, ownerId), removeAttendee(context, ownerId, uid)]);
-  await Promise.all([removeHelper(context, uid, ownerId), removeHelper(context, ownerId, uid)]);
+  await removeAttendee(context, uid, ownerId);
+  await removeAttendee(context, ownerId, uid);
+  await removeHelperOffers(context, uid, ownerId);
+  await removeHelperOffers(context, ownerId, uid);
 }
 
 /** Unblocking restores neither the friendship, the sharing audience nor any participation. */

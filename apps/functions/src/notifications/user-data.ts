@@ -24,7 +24,7 @@ async function removeFromAudiences(db: Firestore, uid: string): Promise<void> {
   });
 }
 
-export const notificationUserData: UserDataHandler = {
+export const notificationsUserData: UserDataHandler = {
   async exportData({ db }, uid) {
     const [records, tokens] = await Promise.all([
       queryByField(db, notificationCollection, 'recipientId', uid).get(),

@@ -17,10 +17,10 @@ import { sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
 import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import { removeApplication } from '../adoption/remove-application';
 import { removeListing } from '../adoption/remove-listing';
-import { removeMessage } from '../chat/remove-messages';
+import { removeMessage } from '../chat/remove-message';
 import { removeCircle } from '../circles/remove-circle';
 import type { ServerContext } from '../core/context';
-import { getCollection, iteratePages } from '../core/firestore';
+import { forEachMatch, getDocumentRef, queryByField } from '../core/firestore';
 import { removeDog } from '../dogs/delete-dog';
 import { removeEvent } from '../events/close-event';
 import { removePhoto } from '../gallery/remove-photo';
@@ -44,7 +44,7 @@ type ContentRemover = (
 
 /** An account cannot work without its profile, so only the name and the avatar are removed. */
 async function resetProfile(context: ServerContext, uid: string): Promise<void> {
-  const profileRef = getCollection(context.db, profileCollection).doc(uid);
+  const profileRef = getDocumentRef(context.db, profileCollection, uid);
   const profile = (await profileRef.get()).data();
   if (!profile) return;
   await removeOwnedMedia(context, uid, [profile.avatarUrl]);
@@ -56,12 +56,13 @@ async function removeSentMessages(
   conversationId: string,
   senderId: string,
 ): Promise<void> {
-  const sentMessages = getCollection(context.db, messageCollection)
-    .where('conversationId', '==', conversationId)
-    .where('senderId', '==', senderId);
-  for await (const page of iteratePages(sentMessages)) {
-    for (const { id } of page) await removeMessage(context, id);
-  }
+  const sentMessages = queryByField(
+    context.db,
+    messageCollection,
+    'conversationId',
+    conversationId,
+  ).where('senderId', '==', senderId);
+  await forEachMatch(sentMessages, ({ id }) => removeMessage(context, id));
 }
 
 const REMOVER_BY_COLLECTION_PATH: Record<string, ContentRemover> = {

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../core/context';
-import { fetchByIds, getCollection, listData } from '../core/firestore';
+import { fetchByIds, getCollection, getDocumentRef, listData } from '../core/firestore';
 import { abuseReportCollection, type AbuseReport } from '../moderation/abuse-report';
 import { formatReport } from './format-report';
 import { OperatorError } from './operator-error';
@@ -32,9 +32,7 @@ export async function listOpenReports(context: ServerContext): Promise<string> {
 
 export async function dismissReport(context: ServerContext, reportId: string): Promise<string> {
   await requireReport(context, reportId);
-  await getCollection(context.db, abuseReportCollection)
-    .doc(reportId)
-    .update({ status: 'resolved' });
+  await getDocumentRef(context.db, abuseReportCollection, reportId).update({ status: 'resolved' });
   return `Dismissed report ${reportId}`;
 }
 

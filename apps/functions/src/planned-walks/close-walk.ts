@@ -41,9 +41,8 @@ export async function cancelPlannedWalk(
   { walkId }: InputOf<typeof cancelPlannedWalkContract>,
 ): Promise<void> {
   await context.db.runTransaction(async (transaction) => {
-    const walk = requireData(
-      await transaction.get(getDocumentRef(context.db, plannedWalkCollection, walkId)),
-    );
+    const walkRef = getDocumentRef(context.db, plannedWalkCollection, walkId);
+    const walk = requireData(await transaction.get(walkRef));
     assertHost(context, walk);
     if (walk.status === 'cancelled') return;
     assertWalkPlanned(walk, context.now);

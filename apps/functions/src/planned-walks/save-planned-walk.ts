@@ -60,9 +60,8 @@ export async function savePlannedWalk(
 ): Promise<void> {
   const { db, uid, now } = context;
   await db.runTransaction(async (transaction) => {
-    const savedWalk = (
-      await transaction.get(getDocumentRef(db, plannedWalkCollection, input.id))
-    ).data();
+    const walkRef = getDocumentRef(db, plannedWalkCollection, input.id);
+    const savedWalk = (await transaction.get(walkRef)).data();
     if (savedWalk) assertHost(context, savedWalk);
     const friendIds = await listFriendIds(db, transaction, uid);
     const walk = applyVisibility(

@@ -1,6 +1,6 @@
 import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
 import { omit, partition, without } from 'es-toolkit';
-import { forEachMatch, getCollection, listData, queryByField } from '../core/firestore';
+import { forEachMatch, getCollection, listData } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
 import type { UserDataHandler } from '../core/user-data';
 import { toGuestRecord } from '../gatherings/gathering-export';
@@ -9,11 +9,8 @@ import { writeWalk } from './walk-documents';
 
 export const plannedWalksUserData: UserDataHandler = {
   async exportData({ db }, uid) {
-    const query = getCollection(db, plannedWalkCollection).where(
-      'participantIds',
-      'array-contains',
-      uid,
-    );
+    const walks = getCollection(db, plannedWalkCollection);
+    const query = walks.where('participantIds', 'array-contains', uid);
     const [hostedWalks, joinedWalks] = partition(
       listData(await query.get()),
       (walk) => walk.hostId === uid,
@@ -25,11 +22,10 @@ export const plannedWalksUserData: UserDataHandler = {
   },
 
   async deleteData(context, uid) {
-    await forEachMatch(queryByField(context.db, plannedWalkCollection, 'hostId', uid), ({ id }) =>
+    const walks = getCollection(context.db, plannedWalkCollection);
+    await forEachMatch(walks.where('hostId', '==', uid), ({ id }) =>
       removePlannedWalk(context, id),
     );
-
-    const walks = getCollection(context.db, plannedWalkCollection);
     await updateMatches(walks.where('viewerIds', 'array-contains', uid), (transaction, walk) => {
       writeWalk(context, transaction, {
         ...walk,

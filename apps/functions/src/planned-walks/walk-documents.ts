@@ -4,18 +4,10 @@ import {
   plannedWalkCollection,
   type PlannedWalk,
 } from '@crosspaws/domain/planned-walks/planned-walk';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import { writeWalkConversation } from '../chat/conversation-writes';
 import type { ServerContext } from '../core/context';
-import { getDocumentRef, queryByField } from '../core/firestore';
-
-export function getWalkRef(db: Firestore, walkId: string) {
-  return getDocumentRef(db, plannedWalkCollection, walkId);
-}
-
-export function queryHostedWalks(db: Firestore, hostId: string) {
-  return queryByField(db, plannedWalkCollection, 'hostId', hostId);
-}
+import { getDocumentRef } from '../core/firestore';
 
 export function assertWalkPlanned(walk: PlannedWalk, now: number): void {
   if (getWalkStatus(walk, now) !== 'planned') throw new CallableError('walk-closed');

@@ -23,9 +23,8 @@ async function joinWalk(
   walkId: string,
 ): Promise<void> {
   const { db, uid, now } = context;
-  const walk = requireData(
-    await transaction.get(getDocumentRef(db, plannedWalkCollection, walkId)),
-  );
+  const walkRef = getDocumentRef(db, plannedWalkCollection, walkId);
+  const walk = requireData(await transaction.get(walkRef));
   if (walk.participantIds.includes(uid)) return;
 
   const friendIds = await listFriendIds(db, transaction, walk.hostId);

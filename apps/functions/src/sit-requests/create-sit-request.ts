@@ -8,8 +8,8 @@ import {
   sitRequestCollection,
   type createSitRequestContract,
 } from '@crosspaws/domain/sit-requests/sit-request';
+import { fetchDistrictLocation } from '../account/account-queries';
 import { assertInAudience } from '../circles/circle-queries';
-import { fetchDistrictLocation } from '../circles/district-location';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { requireOwnDog } from '../dogs/dog-queries';

@@ -23,7 +23,7 @@ export async function removeSitRecords(
 }
 
 /** Removes `helperId`'s offers to `ownerId`, whose requests a block hides from them. */
-export function removeHelper(
+export function removeHelperOffers(
   context: ServerContext,
   ownerId: string,
   helperId: string,

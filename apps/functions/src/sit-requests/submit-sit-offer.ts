@@ -19,9 +19,8 @@ export async function submitSitOffer(
   const { db, uid, now } = context;
 
   await db.runTransaction(async (transaction) => {
-    const request = requireData(
-      await transaction.get(getDocumentRef(db, sitRequestCollection, requestId)),
-    );
+    const requestRef = getDocumentRef(db, sitRequestCollection, requestId);
+    const request = requireData(await transaction.get(requestRef));
     const offer = buildSitOffer(request, uid, message, now);
     const offerRef = getDocumentRef(db, sitOfferCollection, offer.id);
     const savedOffer = (await transaction.get(offerRef)).data();

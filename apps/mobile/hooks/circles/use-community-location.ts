@@ -1,4 +1,4 @@
-import type { DistrictLocation } from '@crosspaws/domain/circles/district-location';
+import type { DistrictLocation } from '@crosspaws/domain/geo/district-location';
 import { toLocated, type Area } from '@crosspaws/domain/geo/tiles';
 import { useAccount } from '../account/use-account';
 import { useNearbyCenter } from '../map/use-nearby-center';

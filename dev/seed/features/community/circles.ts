@@ -1,7 +1,8 @@
+import { circleCollection } from '@crosspaws/domain/circles/circle';
 import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
-import { getCircleRef } from '@crosspaws/functions/circles/circle-queries';
 import { saveCircle } from '@crosspaws/functions/circles/save-circle';
 import { setCircleMembership } from '@crosspaws/functions/circles/set-membership';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import type { SeedContext } from '../../seed-context';
 
 interface SeedCircle {
@@ -61,7 +62,7 @@ async function seedCircle(
   { adminId, memberIds, requesterIds = [], ...circle }: SeedCircle,
 ): Promise<void> {
   const circleId = circle.id;
-  if ((await getCircleRef(seed.db, circleId).get()).exists) return;
+  if ((await getDocumentRef(seed.db, circleCollection, circleId).get()).exists) return;
   const createdAt = seed.now - CIRCLE_AGE_MS;
 
   await saveCircle(seed.getCallerContext(adminId, createdAt), circle);

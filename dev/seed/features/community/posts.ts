@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
-import type { Post } from '@crosspaws/domain/posts/post';
-import { getPostRef } from '@crosspaws/functions/posts/post-queries';
+import { postCollection, type Post } from '@crosspaws/domain/posts/post';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { saveComment } from '@crosspaws/functions/posts/save-comment';
 import { savePost } from '@crosspaws/functions/posts/save-post';
 import { drawSeedDog } from '../../dog-portraits';
@@ -91,7 +91,7 @@ async function seedPost(
   seed: SeedContext,
   { authorId, ageMs, circleId, photo, comments = [], ...post }: SeedPost,
 ): Promise<void> {
-  if ((await getPostRef(seed.db, post.id).get()).exists) return;
+  if ((await getDocumentRef(seed.db, postCollection, post.id).get()).exists) return;
   const createdAt = seed.now - ageMs;
   const photoUrl = photo ? await seed.uploadPhoto(authorId, await drawSeedDog(...photo)) : null;
 

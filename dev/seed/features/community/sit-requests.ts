@@ -1,8 +1,9 @@
 import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
+import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { acceptSitOffer } from '@crosspaws/functions/sit-requests/accept-sit-offer';
 import { createSitRequest } from '@crosspaws/functions/sit-requests/create-sit-request';
-import { getSitRequestRef } from '@crosspaws/functions/sit-requests/sit-queries';
 import { submitSitOffer } from '@crosspaws/functions/sit-requests/submit-sit-offer';
 import type { SeedContext } from '../../seed-context';
 
@@ -90,7 +91,7 @@ async function seedSitRequest(
   { ownerId, dogId, dayOffsets, note, circleId, offers = [], acceptedHelperId }: SeedSitRequest,
 ): Promise<void> {
   const requestId = `sit-${dogId}`;
-  if ((await getSitRequestRef(seed.db, requestId).get()).exists) return;
+  if ((await getDocumentRef(seed.db, sitRequestCollection, requestId).get()).exists) return;
   const [fromDate, toDate] = dayOffsets.map((offset) => toCalendarDate(seed.now + offset * DAY_MS));
   const createdAt = seed.now + (Math.min(0, ...dayOffsets) - 1) * DAY_MS;
 

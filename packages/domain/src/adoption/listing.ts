@@ -1,6 +1,5 @@
 import { monthsInYear } from 'date-fns/constants';
 import { z } from 'zod';
-import { districtLocationSchema } from '../circles/district-location';
 import { defineCollection } from '../core/collection';
 import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import {
@@ -10,6 +9,7 @@ import {
   timestampSchema,
 } from '../core/fields';
 import { dogDetailsSchema } from '../dogs/dog';
+import { districtLocationSchema } from '../geo/district-location';
 
 export const MAX_LISTING_PHOTO_COUNT = 6;
 export const MAX_AGE_YEARS = 25;

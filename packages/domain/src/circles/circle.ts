@@ -7,7 +7,7 @@ import {
   idSchema,
   timestampSchema,
 } from '../core/fields';
-import { districtLocationSchema } from './district-location';
+import { districtLocationSchema } from '../geo/district-location';
 
 export const MAX_CIRCLE_MEMBER_COUNT = 200;
 

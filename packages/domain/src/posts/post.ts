@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { districtLocationSchema } from '../circles/district-location';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import {
@@ -8,6 +7,7 @@ import {
   mediaUrlSchema,
   timestampSchema,
 } from '../core/fields';
+import { districtLocationSchema } from '../geo/district-location';
 
 export const postKindSchema = z.enum(['news', 'event', 'meetup']);
 

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { districtLocationSchema } from '../circles/district-location';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import {
@@ -11,6 +10,7 @@ import {
 } from '../core/fields';
 import { DAY_MS, MINUTE_MS } from '../core/time';
 import { dogSummarySchema } from '../dogs/dog';
+import { districtLocationSchema } from '../geo/district-location';
 
 export const MAX_SIT_LEAD_TIME_MS = 366 * DAY_MS;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { locatedSchema } from '../geo/tiles';
+import { locatedSchema } from './tiles';
 
 /** The centre and name of the author's district: the only location of community content. */
 export const districtLocationSchema = locatedSchema.extend({ districtName: z.string().nullable() });
