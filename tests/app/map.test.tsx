@@ -1,11 +1,14 @@
+import { CallableError } from '@crosspaws/domain/core/errors';
 import { movePoint } from '@crosspaws/domain/geo/point';
 import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import { savedPlaceCollection } from '@crosspaws/domain/saved-places/saved-place';
 import { screen, userEvent } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
 import { readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { enterText, pressButton } from '../support/app/user-actions';
 import { createSavedPlace } from '../support/fixtures/saved-places';
+import { createId } from '../support/ids';
 import { createDog, createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
 import { placeDog, startSharing } from '../support/presence';
@@ -42,6 +45,39 @@ describe('browsing', () => {
     await pressButton('View profile');
 
     expect(await screen.findByText('Loves puddles')).toBeOnTheScreen();
+  });
+
+  it("opens a chat with a dog's owner from its card", async () => {
+    const sharer = await createOwner();
+    const position = getIsolatedPoint();
+    await placeDog(position, { name: 'Miso', temperament: ['shy'] }, { id: sharer.uid });
+    await renderApp({ owner: await createOwner(), position });
+
+    await pressButton('Miso, Shy');
+    await pressButton('Message');
+
+    expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
+  it('shows the closest dog although 200 others fill the query', async () => {
+    const position = getIsolatedPoint();
+    await Promise.all(range(200).map(() => placeDog(movePoint(position, 950, 0))));
+    const lastId = `zzz-${createId()}`;
+    await placeDog(position, { name: 'Miso', temperament: ['shy'] }, { id: lastId });
+
+    await renderApp({ owner: await createOwner(), position });
+
+    await screen.findByText('There are more dogs out than we can show');
+    expect(await screen.findByRole('button', { name: 'Miso, Shy' })).toBeOnTheScreen();
+  });
+
+  it('says when the phone finds no position', async () => {
+    const app = await renderApp({ owner: await createOwner() });
+    await screen.findByLabelText('Your position');
+
+    await app.location.emitError(new CallableError('location-unavailable'));
+
+    expect(screen.getByText("We can't find your position")).toBeOnTheScreen();
   });
 
   it('shows the position once an undetermined permission is granted', async () => {

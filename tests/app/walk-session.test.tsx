@@ -9,7 +9,8 @@ import { renderApp } from '../support/app/render-app';
 import { runInAct } from '../support/app/run-in-act';
 import { createDog, createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
-import { moveWalker, placeDog } from '../support/presence';
+import { placeDog } from '../support/presence';
+import { waitUntil } from '../support/wait-until';
 
 async function renderWalkingApp() {
   const owner = await createOwner();
@@ -18,12 +19,20 @@ async function renderWalkingApp() {
   const app = await renderApp({ owner, position });
   const session = { uid: owner.uid, services: app.services };
   await runInAct(() => startWalk(session, { destination: null }));
-  await moveWalker(app, position);
-  return { app, session, dog, position };
+
+  /** Keeps emitting fixes, as a phone does: alerts pause 30 s after the latest one. */
+  function waitWithFixes(check: () => void) {
+    return waitUntil(async () => {
+      await app.location.emitFix(position);
+      check();
+    });
+  }
+
+  return { app, session, dog, position, waitWithFixes };
 }
 
 it('vibrates when a friends-only dog comes out close by', async () => {
-  const { app, session, position } = await renderWalkingApp();
+  const { app, session, position, waitWithFixes } = await renderWalkingApp();
 
   await placeDog(
     movePoint(position, 100, 0),
@@ -31,17 +40,20 @@ it('vibrates when a friends-only dog comes out close by', async () => {
     { visibility: 'friends', viewerIds: [session.uid] },
   );
 
-  await waitFor(() => expect(app.services.system.playWarningVibration).toHaveBeenCalledTimes(1));
+  await waitWithFixes(() =>
+    expect(app.services.system.playWarningVibration).toHaveBeenCalledTimes(1),
+  );
 });
 
 it('notifies a locked phone when a dog comes out close by', async () => {
-  const { app, position } = await renderWalkingApp();
+  const { app, position, waitWithFixes } = await renderWalkingApp();
   await app.setAppState('background');
+
   await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
 
-  await moveWalker(app, position);
-
-  await waitFor(() => expect(app.notifications.alerts).toMatchObject([{ title: 'Rex is close' }]));
+  await waitWithFixes(() =>
+    expect(app.notifications.alerts).toMatchObject([{ title: 'Rex is close' }]),
+  );
 });
 
 it('deletes Presence after a restart for a stop made offline', async () => {

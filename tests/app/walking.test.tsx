@@ -1,3 +1,4 @@
+import { CallableError } from '@crosspaws/domain/core/errors';
 import { movePoint } from '@crosspaws/domain/geo/point';
 import {
   getPointAtOffset,
@@ -6,283 +7,195 @@ import {
 } from '@crosspaws/domain/walking/polyline';
 import { AVOIDANCE_RADIUS_M } from '@crosspaws/domain/walking/route';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 import { renderApp } from '../support/app/render-app';
-import { runInAct } from '../support/app/run-in-act';
-import { enterText, pressButton } from '../support/app/user-actions';
+import { pressButton } from '../support/app/user-actions';
 import {
   findEndWalkControl,
   getLinePoints,
   previewParkRoute,
+  renderIsolatedApp,
   slideToEndWalk,
   startFirstWalk,
   startWalkWithoutDestination,
 } from '../support/app/walk-actions';
-import { createOwner } from '../support/owners';
-import { getIsolatedPoint } from '../support/points';
 import { moveWalker, placeDog } from '../support/presence';
-import { createParkWalker, placeDogBesideRoute } from '../support/walking/park-walker';
+import { createParkWalker, MID_ROUTE, placeDogBesideRoute } from '../support/walking/park-walker';
 
-const MID_ROUTE = { offsetM: 400, distanceM: 10 };
-
-/** Renders the app outside every region. */
-async function renderIsolatedApp(options?: Parameters<typeof renderApp>[0]) {
-  const position = getIsolatedPoint();
-  const app = await renderApp({ owner: await createOwner(), position, ...options });
-  const destination = { ...movePoint(position, 500, 90), name: 'The pond', parkId: null };
-  const previewDestination = () =>
-    app.openScreen('Tabs', { screen: 'Map', params: { destination } });
-  return { app, position, destination, previewDestination };
-}
-
-describe('before the walk', () => {
-  it('counts the dogs at a park', async () => {
-    const walker = await createParkWalker();
-    await placeDogBesideRoute(walker, { offsetM: walker.route.distanceM - 1, distanceM: 0 }, {});
-    await renderApp(walker);
-
-    await pressButton('Start a walk');
-    await enterText('Search parks and places', 'JOSE ENRIQUE rodó');
-
-    expect(await screen.findByText('1 dog there')).toBeOnTheScreen();
+it('detours around a dog that the user marks', async () => {
+  const walker = await createParkWalker();
+  const miso = await placeDogBesideRoute(walker, MID_ROUTE, {
+    name: 'Miso',
+    temperament: ['friendly'],
   });
+  const app = await renderApp(walker);
+  await previewParkRoute();
+  await startFirstWalk();
 
-  it('goes back from the preview to the destinations', async () => {
-    await renderApp(await createParkWalker());
-    await previewParkRoute();
+  await pressButton(/^Miso, Friendly, \d min/);
+  await userEvent.press(await screen.findByRole('switch', { name: 'Avoid Miso' }));
+  await pressButton(/^Avoid Miso \+\d+ min$/);
 
-    await pressButton('Back');
-
-    expect(await screen.findByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
-  });
-
-  it("leaves the destinations on Android's back button", async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await renderIsolatedApp();
-    await pressButton('Start a walk');
-
-    await runInAct(() => {
-      addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
-    });
-
-    expect(await screen.findByRole('button', { name: 'Community' })).toBeVisible();
-  });
-
-  it('walks the accepted detour around a reactive dog', async () => {
-    const walker = await createParkWalker();
-    const rex = await placeDogBesideRoute(walker, MID_ROUTE, {
-      name: 'Rex',
-      temperament: ['reactive'],
-    });
-    const app = await renderApp(walker);
-    await previewParkRoute();
-
-    await pressButton(/^Avoid Rex \+\d+ min$/);
-    await startFirstWalk();
-
-    const points = getLinePoints(app, 'route-remaining');
-    expect(getPolylineLengthM(points)).toBeGreaterThan(walker.route.distanceM);
-    expect(listPolylineMatches(points, rex, { radiusM: AVOIDANCE_RADIUS_M - 1 })).toEqual([]);
-  });
-
-  it('names a dog that no detour avoids', async () => {
-    const walker = await createParkWalker();
-    await placeDogBesideRoute(
-      walker,
-      { offsetM: 60, distanceM: 0 },
-      { name: 'Rex', temperament: ['reactive'] },
-    );
-    await renderApp(walker);
-
-    await previewParkRoute();
-
-    expect(await screen.findByText('No way around Rex from here.')).toBeOnTheScreen();
-  });
-
-  it('warns offline that the route cannot be loaded', async () => {
-    const { app, previewDestination } = await renderIsolatedApp();
-    await app.setOnline(false);
-
-    await previewDestination();
-
-    expect(await screen.findByText("The route can't be loaded")).toBeOnTheScreen();
-    expect(app.map.getLines()).toEqual([]);
-  });
-
-  it('explains only the first walk', async () => {
-    await renderIsolatedApp();
-    await startWalkWithoutDestination();
-    await slideToEndWalk();
-    await pressButton('Done');
-
-    await pressButton('Start a walk');
-    await pressButton(/Just walk/);
-
-    expect(await findEndWalkControl()).toBeOnTheScreen();
-  });
-
-  it('says that a locked phone will not alert when notifications are denied', async () => {
-    await renderIsolatedApp({ notificationPermission: 'denied' });
-
-    await startWalkWithoutDestination();
-
-    expect(await screen.findByText(/A locked phone won't alert you/)).toBeOnTheScreen();
-  });
+  const points = getLinePoints(app, 'route-remaining');
+  expect(getPolylineLengthM(points)).toBeGreaterThan(walker.route.distanceM);
+  expect(listPolylineMatches(points, miso, { radiusM: AVOIDANCE_RADIUS_M - 1 })).toEqual([]);
 });
 
-describe('during the walk', () => {
-  it('detours around a dog that the user marks', async () => {
-    const walker = await createParkWalker();
-    const miso = await placeDogBesideRoute(walker, MID_ROUTE, {
-      name: 'Miso',
-      temperament: ['friendly'],
-    });
-    const app = await renderApp(walker);
-    await previewParkRoute();
-    await startFirstWalk();
+it('draws the walked part as its own line', async () => {
+  const walker = await createParkWalker();
+  const app = await renderApp(walker);
+  await previewParkRoute();
+  await startFirstWalk();
 
-    await pressButton(/^Miso, Friendly, \d min/);
-    await userEvent.press(await screen.findByRole('switch', { name: 'Avoid Miso' }));
-    await pressButton(/^Avoid Miso \+\d+ min$/);
+  for (const offsetM of [20, 40, 60, 80]) {
+    await moveWalker(app, getPointAtOffset(walker.route.polyline, offsetM));
+  }
 
-    const points = getLinePoints(app, 'route-remaining');
-    expect(getPolylineLengthM(points)).toBeGreaterThan(walker.route.distanceM);
-    expect(listPolylineMatches(points, miso, { radiusM: AVOIDANCE_RADIUS_M - 1 })).toEqual([]);
-  });
+  const walkedPoints = getLinePoints(app, 'route-walked');
+  expect(getPolylineLengthM(walkedPoints)).toBeGreaterThan(50);
+  expect(walkedPoints.at(-1)).toEqual(getLinePoints(app, 'route-remaining')[0]);
+});
 
-  it('draws the walked part as its own line', async () => {
-    const walker = await createParkWalker();
-    const app = await renderApp(walker);
-    await previewParkRoute();
-    await startFirstWalk();
+it('hides the tab bar', async () => {
+  await renderIsolatedApp();
 
-    for (const offsetM of [20, 40, 60, 80]) {
-      await moveWalker(app, getPointAtOffset(walker.route.polyline, offsetM));
-    }
+  await startWalkWithoutDestination();
 
-    const walkedPoints = getLinePoints(app, 'route-walked');
-    expect(getPolylineLengthM(walkedPoints)).toBeGreaterThan(50);
-    expect(walkedPoints.at(-1)).toEqual(getLinePoints(app, 'route-remaining')[0]);
-  });
+  expect(screen.queryByRole('button', { name: 'Community' })).toBeNull();
+});
 
-  it('hides the tab bar', async () => {
-    await renderIsolatedApp();
+it('suspends the camera after a pan', async () => {
+  const { app } = await renderIsolatedApp();
+  await startWalkWithoutDestination();
 
-    await startWalkWithoutDestination();
+  await app.map.startGesture();
 
-    expect(screen.queryByRole('button', { name: 'Community' })).toBeNull();
-  });
+  expect(app.map.getCamera()).toBeNull();
+});
 
-  it('suspends the camera after a pan', async () => {
-    const { app } = await renderIsolatedApp();
-    await startWalkWithoutDestination();
+it('follows the walker again after "Centre the map"', async () => {
+  const { app, position } = await renderIsolatedApp();
+  await startWalkWithoutDestination();
+  await app.map.startGesture();
+  const center = movePoint(position, 200, 90);
 
-    await app.map.startGesture();
+  await pressButton('Centre the map');
+  await moveWalker(app, { ...center, headingDeg: 90 });
 
-    expect(app.map.getCamera()).toBeNull();
-  });
+  expect(app.map.getCamera()).toMatchObject({ center, headingDeg: 90 });
+});
 
-  it('follows the walker again after "Centre the map"', async () => {
-    const { app, position } = await renderIsolatedApp();
-    await startWalkWithoutDestination();
-    await app.map.startGesture();
-    const center = movePoint(position, 200, 90);
+it('points to a destination outside every region', async () => {
+  const { previewDestination } = await renderIsolatedApp();
+  await previewDestination();
 
-    await pressButton('Centre the map');
-    await moveWalker(app, { ...center, headingDeg: 90 });
+  await startFirstWalk('Start without a route');
 
-    expect(app.map.getCamera()).toMatchObject({ center, headingDeg: 90 });
-  });
+  expect(screen.getByText(/Routes aren't available here/)).toBeOnTheScreen();
+  expect(screen.getByText('500 m east of you')).toBeOnTheScreen();
+});
 
-  it('points to a destination outside every region', async () => {
-    const { previewDestination } = await renderIsolatedApp();
-    await previewDestination();
+it('announces the arrival', async () => {
+  const { app, destination, previewDestination } = await renderIsolatedApp();
+  await previewDestination();
+  await startFirstWalk('Start without a route');
 
-    await startFirstWalk('Start without a route');
+  await moveWalker(app, destination);
 
-    expect(screen.getByText(/Routes aren't available here/)).toBeOnTheScreen();
-    expect(screen.getByText('500 m east of you')).toBeOnTheScreen();
-  });
+  expect(await screen.findByText("You've arrived at The pond")).toBeOnTheScreen();
+});
 
-  it('announces the arrival', async () => {
-    const { app, destination, previewDestination } = await renderIsolatedApp();
-    await previewDestination();
-    await startFirstWalk('Start without a route');
+it('says offline that the dog list is out of date', async () => {
+  const { app } = await renderIsolatedApp();
+  await startWalkWithoutDestination();
 
-    await moveWalker(app, destination);
+  await app.setOnline(false);
 
-    expect(await screen.findByText("You've arrived at The pond")).toBeOnTheScreen();
-  });
+  expect(await screen.findByText(/This list is out of date/)).toBeOnTheScreen();
+});
 
-  it('says offline that the dog list is out of date', async () => {
-    const { app } = await renderIsolatedApp();
-    await startWalkWithoutDestination();
+it.each([
+  ['denied', 'Location access was turned off'],
+  ['approximate', 'Your location is only approximate'],
+] as const)('reports a permission that becomes %s', async (permission, title) => {
+  const { app } = await renderIsolatedApp();
+  await startWalkWithoutDestination();
+  await app.setAppState('background');
 
-    await app.setOnline(false);
+  app.location.setPermission(permission);
+  await app.setAppState('active');
 
-    expect(await screen.findByText(/This list is out of date/)).toBeOnTheScreen();
-  });
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
 
-  it.each([
-    ['denied', 'Location access was turned off'],
-    ['approximate', 'Your location is only approximate'],
-  ] as const)('reports a permission that becomes %s', async (permission, title) => {
-    const { app } = await renderIsolatedApp();
-    await startWalkWithoutDestination();
-    await app.setAppState('background');
+it('keeps the sharing toggle in the minimised panel', async () => {
+  await renderIsolatedApp();
+  await startWalkWithoutDestination();
 
-    app.location.setPermission(permission);
-    await app.setAppState('active');
+  await pressButton('Minimise panel');
 
-    expect(await screen.findByText(title)).toBeOnTheScreen();
-  });
+  await screen.findByRole('button', { name: 'Expand panel' });
+  expect(screen.getByRole('switch', { name: 'Share my location' })).toBeOnTheScreen();
+});
 
-  it('keeps the sharing toggle in the minimised panel', async () => {
-    await renderIsolatedApp();
-    await startWalkWithoutDestination();
+it('keeps its alert cooldowns when it takes a new destination', async () => {
+  const { app, position, previewDestination } = await renderIsolatedApp();
+  await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
+  await startWalkWithoutDestination();
+  await screen.findByText('Rex is close');
 
-    await pressButton('Minimise panel');
+  await previewDestination();
+  await pressButton('Go here instead');
+  await findEndWalkControl();
+  await moveWalker(app, position);
 
-    expect(screen.queryByRole('button', { name: 'End walk' })).toBeNull();
-    expect(screen.getByRole('switch', { name: 'Share my location' })).toBeOnTheScreen();
-  });
+  expect(screen.getByText('The pond')).toBeOnTheScreen();
+  expect(app.services.system.playWarningVibration).toHaveBeenCalledTimes(1);
+});
 
-  it('keeps its alert cooldowns when it takes a new destination', async () => {
-    const { app, position, previewDestination } = await renderIsolatedApp();
-    await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
-    await startWalkWithoutDestination();
-    await screen.findByText('Rex is close');
+it('ends with a summary of the dogs crossed', async () => {
+  const { app, position } = await renderIsolatedApp();
+  await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
+  await startWalkWithoutDestination();
+  await screen.findByText('Rex is close');
 
-    await previewDestination();
-    await pressButton('Go here instead');
-    await findEndWalkControl();
-    await moveWalker(app, position);
+  await slideToEndWalk();
 
-    expect(screen.getByText('The pond')).toBeOnTheScreen();
-    expect(app.services.system.playWarningVibration).toHaveBeenCalledTimes(1);
-  });
+  expect(await screen.findByText('Dog crossed')).toBeOnTheScreen();
+  await waitFor(() => expect(app.location.isTracking()).toBe(false));
+});
 
-  it('ends with a summary of the dogs crossed', async () => {
-    const { app, position } = await renderIsolatedApp();
-    await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
-    await startWalkWithoutDestination();
-    await screen.findByText('Rex is close');
+it('resumes on its route after a restart', async () => {
+  const app = await renderApp(await createParkWalker());
+  await previewParkRoute();
+  await startFirstWalk();
+  const routeEnd = getLinePoints(app, 'route-remaining').at(-1);
 
-    await slideToEndWalk();
+  await app.restartApp();
 
-    expect(await screen.findByText('Dog crossed')).toBeOnTheScreen();
-    await waitFor(() => expect(app.location.isTracking()).toBe(false));
-  });
+  await findEndWalkControl();
+  expect(getLinePoints(app, 'route-remaining')).toContainEqual(routeEnd);
+});
 
-  it('resumes on its route after a restart', async () => {
-    const app = await renderApp(await createParkWalker());
-    await previewParkRoute();
-    await startFirstWalk();
-    const routeEnd = getLinePoints(app, 'route-remaining').at(-1);
+it('alerts with a notification while another screen covers the map', async () => {
+  const { app, position } = await renderIsolatedApp();
+  await placeDog(movePoint(position, 300, 0), { name: 'Rex' });
+  await startWalkWithoutDestination();
+  await screen.findByRole('button', { name: /^Rex, .*4 min/ });
+  await app.openScreen('SavedPlaces');
 
-    await app.restartApp();
+  await moveWalker(app, movePoint(position, 200, 0));
 
-    await findEndWalkControl();
-    expect(getLinePoints(app, 'route-remaining')).toContainEqual(routeEnd);
-  });
+  expect(app.notifications.alerts).toMatchObject([{ title: 'Rex is close' }]);
+});
+
+it('keeps the camera on the walk when the permission is revoked', async () => {
+  const { app, position } = await renderIsolatedApp();
+  await startWalkWithoutDestination();
+  await moveWalker(app, position);
+
+  app.location.setPermission('denied');
+  await app.location.emitError(new CallableError('location-unavailable'));
+
+  await screen.findByText('Location access was turned off');
+  expect(app.map.getCamera()).toMatchObject({ center: position });
 });

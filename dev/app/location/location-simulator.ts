@@ -5,7 +5,6 @@ import type {
   LocationFix,
   LocationService,
 } from '@crosspaws/mobile/services/location/location-service';
-import { useRouteProgressStore } from '@crosspaws/mobile/stores/route-progress-store';
 import { configureSimulator, moveWalker, useSimulatorStore } from './simulator-store';
 
 const ACCURACY_M = { granted: 5, approximate: 2000 };
@@ -25,8 +24,7 @@ function createFix(): LocationFix | null {
 function walkOneSecond(): void {
   const { speedFactor } = useSimulatorStore.getState();
   if (speedFactor === 0) return;
-  const polyline = useRouteProgressStore.getState().route?.polyline ?? null;
-  moveWalker(polyline, WALKING_SPEED_M_PER_S * speedFactor);
+  moveWalker(WALKING_SPEED_M_PER_S * speedFactor);
 }
 
 /** Emits a fix every second, and walks the active route while the tracking task runs. */

@@ -1,5 +1,6 @@
 import { movePoint, type Point } from '@crosspaws/domain/geo/point';
 import type { LocationPermission } from '@crosspaws/mobile/services/location/location-service';
+import { useRouteProgressStore } from '@crosspaws/mobile/stores/route-progress-store';
 import { create } from 'zustand';
 import { DEMO_POSITION } from '../../seed/logins';
 import { advanceWalker, getWaypoints, type Walker } from './walker-motion';
@@ -17,6 +18,10 @@ interface SimulatorState extends SimulatorSettings {
   walker: Walker;
   /** The polyline that `walker.waypoints` was taken from. */
   polyline: Point[] | null;
+}
+
+function getRoutePolyline(): Point[] | null {
+  return useRouteProgressStore.getState().route?.polyline ?? null;
 }
 
 function createStandingState(position: Point) {
@@ -42,11 +47,15 @@ export function setWalkerPosition(position: Point): void {
 export function takeWrongTurn(): void {
   const { walker } = useSimulatorStore.getState();
   const waypoint = movePoint(walker.position, WRONG_TURN_LENGTH_M, (walker.headingDeg ?? 0) + 90);
-  useSimulatorStore.setState({ walker: { ...walker, waypoints: [waypoint] } });
+  useSimulatorStore.setState({
+    polyline: getRoutePolyline(),
+    walker: { ...walker, waypoints: [waypoint] },
+  });
 }
 
-/** Moves the walker by `distanceM`, first joining `polyline` if it is new. */
-export function moveWalker(polyline: Point[] | null, distanceM: number): void {
+/** Moves the walker by `distanceM`, first joining the app's route if it is new. */
+export function moveWalker(distanceM: number): void {
+  const polyline = getRoutePolyline();
   const { walker, polyline: previousPolyline } = useSimulatorStore.getState();
   const isSameRoute = polyline === previousPolyline;
   const waypoints = isSameRoute

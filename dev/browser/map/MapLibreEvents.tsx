@@ -66,7 +66,8 @@ export function MapLibreEvents({
     onGesture?.();
   });
   useMapEvent('moveend', () => {
-    onViewportChange?.({ center: toPoint(map.getCenter().wrap()), zoom: map.getZoom() });
+    const center = toPoint(map.getCenter().wrap());
+    onViewportChange?.({ center, zoom: map.getZoom(), headingDeg: map.getBearing() });
   });
 
   return null;

@@ -17,7 +17,7 @@ function createMarker(): Marker {
 export function MapLibreMarker({
   point,
   anchor = CENTER_ANCHOR,
-  isSelected = false,
+  isOnTop = false,
   children,
 }: MapMarkerProps) {
   const map = useMap();
@@ -25,8 +25,8 @@ export function MapLibreMarker({
 
   useLayoutEffect(() => {
     marker.setLngLat([point.lng, point.lat]);
-    marker.getElement().style.setProperty('z-index', isSelected ? '1' : '0');
-  }, [marker, point.lat, point.lng, isSelected]);
+    marker.getElement().style.setProperty('z-index', isOnTop ? '1' : '0');
+  }, [marker, point.lat, point.lng, isOnTop]);
 
   useLayoutEffect(() => {
     marker.addTo(map);

@@ -1,9 +1,10 @@
 import { getButton } from '../../../tests/support/browser/locators';
-import { setOnline } from '../../../tests/support/browser/preview-page';
+import { configureSimulator, setOnline } from '../../../tests/support/browser/preview-page';
+import { PARADE_POSITION } from '../../seed/features/dog-parade';
 import type { Scenario } from '../scenario';
 
 /** Over 1 km from every simulated walker. */
-const QUIET_POSITION = { lat: -34.9065, lng: -56.2055 };
+const EMPTY_AREA_POSITION = { lat: -34.9065, lng: -56.2055 };
 
 export const scenarios: Scenario[] = [
   {
@@ -44,7 +45,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'empty',
     email: 'carla@example.com',
-    position: QUIET_POSITION,
+    position: EMPTY_AREA_POSITION,
     async run({ page, t, captureScreen }) {
       await page.getByText(t('presence:empty.title')).waitFor();
       await captureScreen('empty');
@@ -57,6 +58,19 @@ export const scenarios: Scenario[] = [
     async run({ page, t, captureScreen }) {
       await page.getByText(t('presence:notices.deniedTitle')).waitFor();
       await captureScreen('location-denied');
+
+      await configureSimulator(page, { permission: 'approximate' });
+      await page.getByText(t('presence:notices.approximateTitle')).waitFor();
+      await captureScreen('location-approximate');
+    },
+  },
+  {
+    name: 'truncated',
+    email: 'ana@example.com',
+    position: PARADE_POSITION,
+    async run({ page, t, captureScreen }) {
+      await page.getByText(t('presence:notices.truncatedTitle')).waitFor();
+      await captureScreen('truncated');
     },
   },
 ];

@@ -1,21 +1,42 @@
 import { getButton } from '../../../tests/support/browser/locators';
-import { configureSimulator, setOnline } from '../../../tests/support/browser/preview-page';
+import {
+  configureSimulator,
+  openScreen,
+  setOnline,
+} from '../../../tests/support/browser/preview-page';
 import { slideControl } from '../../../tests/support/browser/slide-control';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const PARK_NAME = 'Parque José Enrique Rodo';
-const FAST_SPEED_FACTOR = 12;
+const FAST_SPEED_FACTOR = 25;
+/** The detour's cost, which reads the same in both languages. */
+const DETOUR_BUTTON_NAME = /\+\d+\smin$/;
+/** In Punta del Este, which no bundled region covers. */
+const UNMAPPED_POSITION = { lat: -34.9626, lng: -54.9451 };
+const UNMAPPED_DESTINATION = { lat: -34.9688, lng: -54.9516, name: 'Lighthouse', parkId: null };
+
+async function captureText(context: ScenarioContext, name: string, text: string): Promise<void> {
+  await context.page.getByText(text, { exact: true }).waitFor();
+  await configureSimulator(context.page, { speedFactor: 0 });
+  await context.captureScreen(name);
+}
 
 async function capturePlanning({ page, t, captureScreen }: ScenarioContext): Promise<void> {
   await getButton(page, t('walking:startWalk')).click();
   await page.getByRole('heading', { name: t('walking:picker.parks') }).waitFor();
+  await page.getByRole('heading', { name: t('saved-places:title') }).waitFor();
   await captureScreen('destinations');
 
   await page.getByRole('searchbox').fill('rodo');
   await page.getByRole('button', { name: PARK_NAME }).first().click();
-  await page.getByText(t('walking:preview.loading')).waitFor({ state: 'detached' });
-  await page.getByText(t('walking:dogs.loading')).waitFor({ state: 'detached' });
+  const detourButton = page.getByRole('button', { name: DETOUR_BUTTON_NAME });
+  await detourButton.waitFor();
   await captureScreen('preview');
+
+  await detourButton.click();
+  await page.getByText(t('walking:dogs.loading')).waitFor({ state: 'detached' });
+  await captureScreen('preview-detour');
+  await getButton(page, t('walking:detour.direct')).click();
 
   await getButton(page, t('walking:preview.start')).click();
   const continueButton = getButton(page, t('common:actions.continue'));
@@ -24,35 +45,102 @@ async function capturePlanning({ page, t, captureScreen }: ScenarioContext): Pro
   await continueButton.click();
 }
 
-async function captureWalk({ page, t, captureScreen }: ScenarioContext): Promise<void> {
+async function captureDogs({ page, t, captureScreen }: ScenarioContext): Promise<void> {
+  const dismissButton = getButton(page, t('common:actions.dismiss'));
+  const detourButton = page.getByRole('button', { name: DETOUR_BUTTON_NAME });
   await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
-  // The first alert can come before the first step, and the picture should show some progress.
-  await getButton(page, t('common:actions.dismiss')).click();
-  await getButton(page, t('common:actions.dismiss')).waitFor();
+  await dismissButton.waitFor();
   await configureSimulator(page, { speedFactor: 0 });
+  await detourButton.waitFor();
   await captureScreen('alert');
+
+  await page.getByRole('button', { name: /^Rocco, .*\smin/ }).click();
+  await getButton(page, t('presence:card.message')).click({ trial: true });
+  await captureScreen('dog-card');
+  await getButton(page, t('presence:card.message')).click();
+  await page.getByRole('textbox').waitFor();
+  await captureScreen('message');
+  await openScreen(page, 'Tabs', { screen: 'Map' });
+
+  await detourButton.click();
+  await captureScreen('detour');
 
   await getButton(page, t('common:panel.minimize')).click();
   await captureScreen('minimized');
   await getButton(page, t('common:panel.expand')).click();
+}
 
+async function captureRerouteToArrival(context: ScenarioContext): Promise<void> {
+  const { page, t } = context;
   await setOnline(page, false);
-  await page.getByText(t('walking:dogs.stale')).waitFor();
-  await captureScreen('offline');
+  await captureText(context, 'offline', t('walking:dogs.stale'));
+
+  await page.evaluate(() => previewControls.takeWrongTurn());
+  await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
+  await captureText(context, 'reroute-failed', t('walking:route.rerouteErrorTitle'));
+
   await setOnline(page, true);
+  await page.getByText(t('walking:route.rerouteErrorTitle')).waitFor({ state: 'detached' });
+  await context.captureScreen('rerouted');
+
+  await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
+  await captureText(context, 'arrival', t('proximity:arrival.title', { name: PARK_NAME }));
 
   await slideControl(page, t('walking:endWalk'));
-  await page.getByText(t('walking:summary.title')).waitFor();
-  await captureScreen('summary');
+  await captureText(context, 'summary', t('walking:summary.title'));
+}
+
+async function captureLocationProblems(context: ScenarioContext): Promise<void> {
+  const { page, t } = context;
+  await configureSimulator(page, { isGpsLost: true, permission: 'approximate' });
+  await captureText(context, 'approximate', t('walking:notices.approximateTitle'));
+
+  await configureSimulator(page, { permission: 'granted' });
+  await captureText(context, 'gps-lost', t('walking:notices.lostTitle'));
+
+  await configureSimulator(page, { permission: 'denied' });
+  await captureText(context, 'permission-revoked', t('walking:notices.deniedTitle'));
 }
 
 export const scenarios: Scenario[] = [
   {
     name: 'park',
     email: 'ana@example.com',
+    simulator: { speedFactor: 0 },
     async run(context) {
       await capturePlanning(context);
-      await captureWalk(context);
+      await captureDogs(context);
+      await captureRerouteToArrival(context);
+    },
+  },
+  {
+    name: 'just-walk',
+    email: 'ana@example.com',
+    simulator: { speedFactor: 0 },
+    async run(context) {
+      const { page, t, captureScreen } = context;
+      await getButton(page, t('walking:startWalk')).click();
+      await page.getByRole('button', { name: t('walking:picker.justWalk') }).click();
+      await getButton(page, t('common:actions.continue')).click();
+      await page.getByRole('button', { name: /^Nala, .*\smin/ }).waitFor();
+      await captureScreen('just-walk');
+      await captureLocationProblems(context);
+    },
+  },
+  {
+    name: 'no-region',
+    email: 'ana@example.com',
+    position: UNMAPPED_POSITION,
+    simulator: { speedFactor: 0 },
+    async run(context) {
+      const { page, t } = context;
+      const params = { destination: UNMAPPED_DESTINATION };
+      await openScreen(page, 'Tabs', { screen: 'Map', params });
+      await captureText(context, 'no-region-preview', t('walking:route.errorTitle'));
+
+      await getButton(page, t('walking:preview.startWithoutRoute')).click();
+      await getButton(page, t('common:actions.continue')).click();
+      await captureText(context, 'no-region', t('walking:dogs.noneNearby'));
     },
   },
 ];

@@ -1,7 +1,20 @@
+import { movePoint } from '@crosspaws/domain/geo/point';
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { createOwner } from '../owners';
+import { getIsolatedPoint } from '../points';
 import { PARK_NAME } from '../walking/park-walker';
-import type { TestApp } from './render-app';
+import { renderApp, type TestApp } from './render-app';
 import { enterText, pressButton } from './user-actions';
+
+/** Renders the app outside every region. */
+export async function renderIsolatedApp(options?: Parameters<typeof renderApp>[0]) {
+  const position = getIsolatedPoint();
+  const app = await renderApp({ owner: await createOwner(), position, ...options });
+  const destination = { ...movePoint(position, 500, 90), name: 'The pond', parkId: null };
+  const previewDestination = () =>
+    app.openScreen('Tabs', { screen: 'Map', params: { destination } });
+  return { app, position, destination, previewDestination };
+}
 
 export function getLinePoints({ map }: TestApp, id: 'route-walked' | 'route-remaining') {
   return map.getLines().find((line) => line.id === id)?.points ?? [];

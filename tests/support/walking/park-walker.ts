@@ -11,6 +11,7 @@ import { createOwner, type TestOwner } from '../owners';
 import { placeDog } from '../presence';
 
 export const PARK_NAME = 'Parque José Enrique Rodo';
+export const MID_ROUTE = { offsetM: 400, distanceM: 10 };
 
 /** A new owner in Montevideo, with the route that the app will get to `PARK_NAME`. */
 export async function createParkWalker() {

@@ -10,7 +10,7 @@ import { createTestAppState } from '../app/test-app-state';
 import { createTestLocation } from '../app/test-location';
 import { resetStores } from '../jest/zustand-mock';
 import { addTeardown } from '../teardown';
-import { buildDestination, buildFix, buildPresence, ORIGIN } from './builders';
+import { buildDestination, buildFix, buildPresence, ORIGIN, STRAIGHT_ROUTE } from './builders';
 import { createFakeBackend } from './fake-backend';
 import type { Trace } from './traces';
 
@@ -66,6 +66,8 @@ export async function startTestPhone() {
     location: location.controls,
     setAppState: appState.setAppState,
     openApp,
+    /** As when a session is revoked: the UI unmounts and the stores stay. */
+    disconnectSession: () => disconnect?.(),
     /** Only AsyncStorage survives. The next fix is a headless launch, unless `openApp` precedes it. */
     async killProcess() {
       disconnect?.();
@@ -90,4 +92,10 @@ export async function startTestPhone() {
       }
     },
   };
+}
+
+export async function startWalkingPhone(route = STRAIGHT_ROUTE) {
+  const phone = await startTestPhone();
+  await phone.startRoute(route);
+  return phone;
 }

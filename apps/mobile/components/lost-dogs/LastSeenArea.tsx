@@ -28,6 +28,7 @@ export function LastSeenArea({ report, caption, onPress }: LastSeenAreaProps) {
         opacity={AREA_OPACITY}
       />
       <MapPin
+        isOnTop
         point={report}
         symbol={isMissing ? 'alert' : 'paw'}
         color={color}

@@ -11,14 +11,15 @@ interface MapPinProps extends PinBadgeProps {
   point: Point;
   label: string;
   caption?: string;
+  isOnTop?: boolean;
   onPress?: () => void;
 }
 
-export function MapPin({ point, symbol, color, label, caption, onPress }: MapPinProps) {
+export function MapPin({ point, symbol, color, label, caption, isOnTop, onPress }: MapPinProps) {
   const { map } = useServices();
 
   return (
-    <map.Marker point={point} anchor={caption ? CAPTIONED_ANCHOR : undefined}>
+    <map.Marker point={point} anchor={caption ? CAPTIONED_ANCHOR : undefined} isOnTop={isOnTop}>
       <Pressable
         role={onPress ? 'button' : 'img'}
         aria-label={label}

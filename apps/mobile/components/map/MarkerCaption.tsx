@@ -4,7 +4,7 @@ import { useTheme } from '../../hooks/core/use-theme';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 
-const MAX_CAPTION_WIDTH = 200;
+export const MAX_CAPTION_WIDTH = 200;
 
 interface MarkerCaptionProps {
   children: ReactNode;

@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/core/use-theme';
-import { radii, shadows } from '../../theme/tokens';
+import { radii, shadows, sizes } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
-
-const BADGE_SIZE = 44;
 
 export interface PinBadgeProps {
   /** An icon, or a number for pins in a sequence. */
@@ -30,8 +28,8 @@ export function PinBadge({ symbol, color }: PinBadgeProps) {
 
 const styles = StyleSheet.create({
   badge: {
-    width: BADGE_SIZE,
-    height: BADGE_SIZE,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

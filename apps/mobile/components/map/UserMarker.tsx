@@ -18,9 +18,9 @@ export function UserMarker({ point }: UserMarkerProps) {
   const { colors } = useTheme();
 
   return (
-    <map.Marker point={point} isSelected>
+    <map.Marker point={point} isOnTop>
       <View accessible role="img" aria-label={t('map.you')} style={styles.marker}>
-        <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: colors.accent }]} />
+        <View style={[styles.halo, { backgroundColor: colors.accent }]} />
         <View
           style={[styles.dot, { backgroundColor: colors.accent, borderColor: colors.onMedia }]}
         />
@@ -30,14 +30,15 @@ export function UserMarker({ point }: UserMarkerProps) {
 }
 
 const styles = StyleSheet.create({
-  marker: {
+  marker: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  // Outside the marker's bounds, within which Mapbox blocks taps on the dogs underneath.
+  halo: {
+    position: 'absolute',
     width: sizes.avatar,
     height: sizes.avatar,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'none',
+    borderRadius: radii.pill,
+    opacity: HALO_OPACITY,
   },
-  halo: { borderRadius: radii.pill, opacity: HALO_OPACITY },
   dot: {
     ...shadows.floating,
     width: sizes.icon,

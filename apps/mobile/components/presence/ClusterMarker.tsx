@@ -5,52 +5,43 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
-import type { DogGroup } from '../../lib/map/marker-layout';
+import type { DogMarker } from '../../lib/map/marker-layout';
 import type { MapViewport } from '../../services/map/map-service';
-import { spacing, typography } from '../../theme/tokens';
-import { MarkerCaption } from '../map/MarkerCaption';
-import { Icon } from '../ui/Icon';
+import { radii, shadows, sizes } from '../../theme/tokens';
+import { DogPortrait } from '../dogs/DogPortrait';
 import { Touchable } from '../ui/Touchable';
-import { PortraitStack } from './PortraitStack';
+import { MarkerBadge } from './MarkerBadge';
 
 const ZOOM_STEP = 1.5;
 
 interface ClusterMarkerProps {
-  group: DogGroup;
+  marker: DogMarker;
   zoom: number;
   onExpand: (viewport: MapViewport) => void;
 }
 
 export const ClusterMarker = memo(function ClusterMarker({
-  group,
+  marker,
   zoom,
   onExpand,
 }: ClusterMarkerProps) {
   const { t } = useTranslation('presence');
   const { map } = useServices();
-  const { tones } = useTheme();
-  const hasWarning = group.dogs.some(hasWarningTemperament);
-  const dogs = t('map.cluster', { count: group.dogs.length });
+  const { colors } = useTheme();
+  const { point, dogs, portraitSize } = marker;
+  const hasWarning = dogs.some(hasWarningTemperament);
+  const dogCount = dogs.length;
 
   return (
-    <map.Marker point={group.point}>
+    <map.Marker point={point}>
       <Touchable
-        aria-label={t(hasWarning ? 'map.zoomInWithWarning' : 'map.zoomIn', { dogs })}
-        onPress={() => onExpand({ center: group.point, zoom: zoom + ZOOM_STEP })}
-        style={styles.marker}
+        aria-label={t(hasWarning ? 'map.clusterWithWarning' : 'map.cluster', { dogCount })}
+        onPress={() => onExpand({ center: point, zoom: zoom + ZOOM_STEP })}
+        style={styles.target}
       >
-        <PortraitStack dogs={group.dogs} />
-        <View style={styles.caption}>
-          <MarkerCaption>
-            {hasWarning && (
-              <Icon
-                name="alert"
-                size={typography.caption.fontSize}
-                color={tones.amber.foreground}
-              />
-            )}
-            {hasWarning ? ` ${dogs}` : dogs}
-          </MarkerCaption>
+        <View style={styles.portrait}>
+          <DogPortrait dog={dogs[0]} size={portraitSize} ringColor={colors.card} />
+          <MarkerBadge hasWarning={hasWarning} dogCount={dogCount} />
         </View>
       </Touchable>
     </map.Marker>
@@ -58,6 +49,11 @@ export const ClusterMarker = memo(function ClusterMarker({
 }, isEqual);
 
 const styles = StyleSheet.create({
-  marker: { alignItems: 'center' },
-  caption: { marginTop: -spacing.xs },
+  target: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  portrait: { ...shadows.floating, borderRadius: radii.pill },
 });

@@ -15,7 +15,9 @@ jest.mock('../../hooks/core/use-services', () => ({
 const DOGS = range(20).map((index) => buildActiveDog(`dog-${index}`, buildPoint(index * 200, 0)));
 const PROPS = {
   dogs: DOGS,
-  crossedDogs: [],
+  priorityDogs: [],
+  route: null,
+  pins: [],
   selectedDog: null,
   position: ORIGIN,
   viewport: { center: ORIGIN, zoom: 16 },

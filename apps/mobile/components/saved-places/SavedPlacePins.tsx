@@ -25,7 +25,8 @@ export function SavedPlacePins({ center, onSelect }: SavedPlacePinsProps) {
   const { colors, tones } = useTheme();
   const places = sortBy(useSavedPlaces().items, [(place) => getDistanceM(center, place)]);
 
-  return places.slice(0, MAX_PIN_COUNT).map((place) => (
+  // The native map removes and re-adds a child whose index changes.
+  return sortBy(places.slice(0, MAX_PIN_COUNT), ['id']).map((place) => (
     <map.Marker key={place.id} point={place}>
       <Touchable
         aria-label={t('walkTo', { name: place.name })}

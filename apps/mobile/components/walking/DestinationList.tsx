@@ -10,6 +10,7 @@ import { SearchField } from '../ui/SearchField';
 import { SectionLabel } from '../ui/SectionLabel';
 import { StateMessage } from '../ui/StateMessage';
 import { DestinationRow } from './DestinationRow';
+import { ListEdgeFade } from './ListEdgeFade';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -68,6 +69,7 @@ export function DestinationList({ onSelect, header }: DestinationListProps) {
         keyboardDismissMode="on-drag"
         stickySectionHeadersEnabled={false}
         showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.rows}
         ListHeaderComponent={isSearching ? null : header}
         ListFooterComponent={renderFooter()}
         ListFooterComponentStyle={styles.footer}
@@ -82,12 +84,14 @@ export function DestinationList({ onSelect, header }: DestinationListProps) {
           </ListGroupItem>
         )}
       />
+      <ListEdgeFade surface="background" height={spacing.xl} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, gap: spacing.xs },
+  rows: { paddingBottom: spacing.xl },
   sectionHeader: { paddingVertical: spacing.sm },
   footer: { paddingTop: spacing.md },
 });

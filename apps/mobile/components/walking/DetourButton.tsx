@@ -1,8 +1,8 @@
 import type { Detour } from '@crosspaws/domain/walking/detour';
-import { secondsInMinute } from 'date-fns/constants';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMinutes } from '../../lib/i18n/format';
+import { toWalkingMinutes } from '../../lib/walking/guidance-text';
 import { Button } from '../ui/Button';
 
 interface DetourButtonProps extends Pick<ComponentProps<typeof Button>, 'size'> {
@@ -16,7 +16,7 @@ export function DetourButton({ detour, onAccept, size }: DetourButtonProps) {
   const label = t('detour.avoid', {
     count: avoidedDogs.length,
     name: avoidedDogs[0].name,
-    duration: formatMinutes(extraDurationS / secondsInMinute),
+    duration: formatMinutes(toWalkingMinutes(extraDurationS)),
   });
 
   return <Button size={size} variant="secondary" label={label} onPress={() => onAccept(detour)} />;

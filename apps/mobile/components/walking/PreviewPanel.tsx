@@ -24,7 +24,7 @@ import { DogListHeading } from './DogListHeading';
 import { ListedDogList } from './ListedDogList';
 import { PanelHeading } from './PanelHeading';
 
-const LIST_HEIGHT_RATIO = 0.235;
+const VISIBLE_ROW_COUNT = 3;
 
 interface PreviewPanelProps {
   destination: Destination;
@@ -82,7 +82,7 @@ export function PreviewPanel({
   return (
     <FloatingPanel>
       <ListedDogList
-        maxHeightRatio={LIST_HEIGHT_RATIO}
+        visibleRowCount={VISIBLE_ROW_COUNT}
         listedDogs={listedDogs}
         avoidance={avoidance}
         onSelectDog={onSelectDog}

@@ -1,6 +1,6 @@
 import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
 import { formatProximityAlert } from '../../lib/walking/alert-text';
-import { dismissAlert } from '../../lib/walking/announcements';
+import { dismissAlert } from '../../lib/walking/alerts';
 import { useRouteProgressStore } from '../../stores/route-progress-store';
 import { PortraitStack } from '../presence/PortraitStack';
 import { Notice } from '../ui/Notice';

@@ -2,6 +2,7 @@ import type { WalkSummary } from '@crosspaws/domain/walking/walk';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
+import { useSharingStore } from '../../stores/sharing-store';
 import { sizes, spacing } from '../../theme/tokens';
 import { DogPortrait } from '../dogs/DogPortrait';
 import { SharingToggle } from '../presence/SharingToggle';
@@ -23,13 +24,15 @@ export function SummaryPanel({ summary, onDismiss }: SummaryPanelProps) {
   const navigation = useAppNavigation();
   const { durationMs, distanceM, crossedDogs, endReason } = summary;
   const wasIdle = endReason === 'idle';
+  const isSharing = useSharingStore((state) => state.period !== null);
+  const endMessage = t(wasIdle ? 'proximity:idle.body' : 'summary.sharingOff');
 
   return (
     <FloatingPanel>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <PanelHeading
           title={t(wasIdle ? 'proximity:idle.title' : 'summary.title')}
-          subtitle={t(wasIdle ? 'proximity:idle.body' : 'summary.sharingOff')}
+          subtitle={isSharing ? t('summary.alertsOff') : endMessage}
           trailing={<SharingToggle />}
         />
         <TotalMetrics durationMs={durationMs} distanceM={distanceM} dogCount={crossedDogs.length} />

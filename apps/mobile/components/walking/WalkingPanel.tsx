@@ -20,7 +20,7 @@ import { InstructionRow } from './InstructionRow';
 import { ListedDogList } from './ListedDogList';
 import { ProgressMetrics } from './ProgressMetrics';
 
-const LIST_HEIGHT_RATIO = 0.17;
+const VISIBLE_ROW_COUNT = 2;
 
 interface WalkingPanelProps {
   walk: Walk;
@@ -42,6 +42,8 @@ export function WalkingPanel({ walk, avoidance, onSelectDog }: WalkingPanelProps
     routeAhead && destination && { destination, route: routeAhead, progressM, avoidance },
     listedDogs,
   );
+  const count = listedDogs.filter(({ isPassed }) => !isPassed).length;
+  const listName = routeAhead ? 'ahead' : 'nearby';
   const emptyMessage = t(routeAhead ? 'dogs.noneAhead' : 'dogs.noneNearby');
 
   function acceptDetour(detour: Detour) {
@@ -51,7 +53,7 @@ export function WalkingPanel({ walk, avoidance, onSelectDog }: WalkingPanelProps
   return (
     <FloatingPanel isMinimized={isMinimized} onMinimizedChange={setIsMinimized}>
       <ListedDogList
-        maxHeightRatio={LIST_HEIGHT_RATIO}
+        visibleRowCount={VISIBLE_ROW_COUNT}
         listedDogs={isMinimized ? [] : listedDogs}
         avoidance={avoidance}
         onSelectDog={onSelectDog}
@@ -61,7 +63,7 @@ export function WalkingPanel({ walk, avoidance, onSelectDog }: WalkingPanelProps
         {!isMinimized && (
           <>
             <DogListHeading
-              title={t(routeAhead ? 'dogs.ahead' : 'dogs.nearby')}
+              title={count > 0 ? t(`dogs.${listName}Count`, { count }) : t(`dogs.${listName}`)}
               emptyMessage={listedDogs.length > 0 ? null : emptyMessage}
               status={dogsStatus}
               action={

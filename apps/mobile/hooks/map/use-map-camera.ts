@@ -3,12 +3,17 @@ import type { Route } from '@crosspaws/domain/walking/route';
 import { getTravelHeadingDeg } from '@crosspaws/domain/walking/walk';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { getAreaCamera, getOverviewCamera, getStreetCamera } from '../../lib/map/cameras';
+import {
+  getAreaCamera,
+  getOverviewCamera,
+  getStableHeadingDeg,
+  getStreetCamera,
+} from '../../lib/map/cameras';
 import type { MapCamera, MapViewport } from '../../services/map/map-service';
 import { useSessionStore } from '../../stores/session-store';
+import { useAccount } from '../account/use-account';
 import { useKeyedState } from './use-keyed-state';
 import type { MapMode } from './use-map-mode';
-import { useUserPosition } from './use-user-position';
 
 const INITIAL_ZOOM = 14;
 
@@ -21,12 +26,20 @@ interface CameraOptions {
   selectedPoint: Point | null;
 }
 
-/** Keeps the last known heading, so that the map does not swing north whenever the user stops. */
+/** Without a fix, a walk stays where it was instead of moving to the home area. */
+function useFollowedPosition(mode: MapMode): Point {
+  const { homeArea } = useAccount();
+  const fix = useSessionStore((state) => state.fix);
+  const lastWalkedPoint = mode.name === 'walking' ? mode.walk.movedTo : null;
+  return fix ?? lastWalkedPoint ?? homeArea;
+}
+
 function useHeadingDeg({ mode, route }: CameraOptions): number {
   const fix = useSessionStore((state) => state.fix);
   const [lastHeadingDeg, setLastHeadingDeg] = useState(0);
   if (mode.name !== 'walking') return 0;
-  const headingDeg = (fix && getTravelHeadingDeg(mode.walk, route, fix)) ?? lastHeadingDeg;
+  const courseDeg = fix && getTravelHeadingDeg(mode.walk, route, fix);
+  const headingDeg = getStableHeadingDeg(lastHeadingDeg, courseDeg);
   if (headingDeg !== lastHeadingDeg) setLastHeadingDeg(headingDeg);
   return headingDeg;
 }
@@ -34,7 +47,7 @@ function useHeadingDeg({ mode, route }: CameraOptions): number {
 /** The camera follows the mode until a gesture suspends it. A new mode or radius resumes it. */
 export function useMapCamera(options: CameraOptions) {
   const { mode, route, radiusM, dogs, selectedPoint } = options;
-  const position = useUserPosition();
+  const position = useFollowedPosition(mode);
   const headingDeg = useHeadingDeg(options);
   const { width } = useWindowDimensions();
   const previewedPoints = mode.name === 'preview' ? (route?.polyline ?? [mode.destination]) : null;
@@ -52,8 +65,9 @@ export function useMapCamera(options: CameraOptions) {
     if (selectedPoint) return getStreetCamera(selectedPoint, headingDeg);
     if (override === 'gesture') return null;
     if (override) return { type: 'center', ...override, headingDeg };
-    if (previewedPoints)
+    if (previewedPoints) {
       return getOverviewCamera(route ? previewedPoints : [position, ...previewedPoints]);
+    }
     if (mode.name !== 'browse') return getStreetCamera(position, headingDeg);
     return getAreaCamera({ center: position, radiusM }, dogs, width);
   }

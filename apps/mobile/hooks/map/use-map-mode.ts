@@ -2,11 +2,12 @@ import { destinationSchema, type Destination } from '@crosspaws/domain/walking/d
 import type { Walk, WalkSummary } from '@crosspaws/domain/walking/walk';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { useEffect, useLayoutEffect } from 'react';
 import { dismissSummary } from '../../lib/walking/end-walk';
 import type { TabParams } from '../../navigation/route-params';
+import { useMapVisibilityStore } from '../../stores/map-visibility-store';
 import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useHardwareBack } from '../core/use-hardware-back';
 import { useKeyedState } from './use-keyed-state';
 
 export type MapMode =
@@ -16,24 +17,11 @@ export type MapMode =
   | { name: 'walking'; walk: Walk }
   | { name: 'summary'; summary: WalkSummary };
 
-function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
-  const isFocused = useIsFocused();
-  const handleBackPress = useEffectEvent(() => {
-    onBack();
-    return true;
-  });
-
-  useEffect(() => {
-    if (!isEnabled || !isFocused) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isEnabled, isFocused]);
-}
-
 /** Decides which overlay the map shows. The previewed destination is the tab's route parameter. */
 export function useMapMode() {
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Map'>>();
   const { params } = useRoute<RouteProp<TabParams, 'Map'>>();
+  const isFocused = useIsFocused();
   const walk = useRouteProgressStore((state) => state.walk);
   const summary = useRouteProgressStore((state) => state.summary);
   const [isPicking, setIsPicking] = useKeyedState<boolean>(walk?.startedAt);
@@ -60,7 +48,13 @@ export function useMapMode() {
     if (mode.name === 'summary') dismissSummary();
   }
 
-  useHardwareBack(mode.name !== 'browse' && mode.name !== 'walking', goBack);
+  useHardwareBack(goBack, isFocused && mode.name !== 'browse' && mode.name !== 'walking');
+
+  useEffect(() => useMapVisibilityStore.setState({ isMapCovered: !isFocused }), [isFocused]);
+
+  useEffect(() => {
+    if (mode.name === 'preview') dismissSummary();
+  }, [mode.name]);
 
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: hasTabBar ? 'flex' : 'none' } });

@@ -1,6 +1,6 @@
 import type { Point } from '@crosspaws/domain/geo/point';
 import { buildPoint, ORIGIN } from '../../../../tests/support/walking/builders';
-import { getAreaCamera, getMetresPerPt } from './cameras';
+import { getAreaCamera, getMetresPerPt, getStableHeadingDeg } from './cameras';
 
 const WIDTH_PT = 400;
 
@@ -16,4 +16,12 @@ test('shows the inner part of the area when a dog is in it', () => {
 
 test('zooms out when the only dog is at the edge of the area', () => {
   expect(getVisibleRadiusM([buildPoint(950, 0)])).toBeGreaterThan(1000);
+});
+
+test.each([
+  ['an unknown course', null, 350],
+  ['noise across north', 5, 350],
+  ['a turn', 80, 80],
+])('from a heading of 350°, %s (%p) gives %p°', (_description, courseDeg, expectedDeg) => {
+  expect(getStableHeadingDeg(350, courseDeg)).toBe(expectedDeg);
 });

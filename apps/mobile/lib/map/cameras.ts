@@ -4,6 +4,7 @@ import {
   movePoint,
   toPoint,
   toRadians,
+  wrapDegrees,
   type Point,
 } from '@crosspaws/domain/geo/point';
 import type { Area } from '@crosspaws/domain/geo/tiles';
@@ -18,6 +19,8 @@ const INNER_RADIUS_RATIO = 0.65;
 const OUTER_RADIUS_RATIO = 1.2;
 const MIN_FIT_MARGIN_M = 160;
 const FIT_MARGIN_RATIO = 0.2;
+/** A GPS course varies by about this much along a straight street. */
+const HEADING_NOISE_DEG = 20;
 
 export function getMetresPerPt({ center, zoom }: MapViewport): number {
   const worldWidthM = 360 * METRES_PER_DEGREE * Math.cos(toRadians(center.lat));
@@ -36,6 +39,12 @@ export function getAreaCamera(
   const widthM = 2 * (hidesAllDogs ? radiusM * OUTER_RADIUS_RATIO : innerRadiusM);
   const scale = (widthPt * getMetresPerPt({ center, zoom: 0 })) / widthM;
   return { type: 'center', center: toPoint(center), zoom: round(Math.log2(scale), 2) };
+}
+
+/** Keeps `currentDeg` while the course is unknown or differs from it only by noise. */
+export function getStableHeadingDeg(currentDeg: number, courseDeg: number | null): number {
+  if (courseDeg === null) return currentDeg;
+  return Math.abs(wrapDegrees(courseDeg - currentDeg)) > HEADING_NOISE_DEG ? courseDeg : currentDeg;
 }
 
 export function getStreetCamera(center: Point, headingDeg: number): MapCamera {

@@ -1,62 +1,86 @@
-import { range } from 'es-toolkit/math';
-import { buildActiveDog, buildPoint, ORIGIN } from '../../../../tests/support/walking/builders';
-import { layOutMarkers, MAX_MARKER_COUNT, type DogGroup } from './marker-layout';
+import {
+  buildActiveDog,
+  buildPoint,
+  ORIGIN,
+  STRAIGHT_ROUTE,
+} from '../../../../tests/support/walking/builders';
+import { layOutMarkers, PORTRAIT_SIZES, type LayoutOptions } from './marker-layout';
 
-const OPTIONS = { viewport: { center: ORIGIN, zoom: 13.5 }, position: ORIGIN, priorityDogs: [] };
-const CROWD = range(10).map((index) => buildActiveDog(`dog-${index}`, buildPoint(0, 800 + index)));
+/** At this zoom a point is about a metre. */
+const OPTIONS: LayoutOptions = {
+  viewport: { center: ORIGIN, zoom: 16 },
+  position: ORIGIN,
+  priorityDogs: [],
+  selectedDog: null,
+  route: null,
+  pins: [],
+  mapWidth: 1000,
+};
+const ROUTE_OPTIONS = { ...OPTIONS, route: STRAIGHT_ROUTE };
+const LUNA = buildActiveDog('Luna', buildPoint(200, 300));
 
-function listUnclusteredIds(groups: DogGroup[]): string[] {
-  return groups
-    .filter(({ isCluster }) => !isCluster)
-    .flatMap(({ dogs }) => dogs.map(({ id }) => id));
-}
-
-test('clusters dogs whose markers would overlap', () => {
-  const clusters = layOutMarkers(CROWD, OPTIONS).filter(({ isCluster }) => isCluster);
-  expect(clusters.map(({ dogs }) => dogs.length)).toEqual([8]);
-});
-
-test('leaves the closest dogs out of clusters', () => {
-  expect(listUnclusteredIds(layOutMarkers(CROWD, OPTIONS))).toEqual(['dog-0', 'dog-1']);
-});
-
-test('leaves every dog within the alert radius out of clusters', () => {
-  const groups = layOutMarkers(CROWD, { ...OPTIONS, position: buildPoint(0, 700) });
-  expect(listUnclusteredIds(groups)).toHaveLength(CROWD.length);
-});
-
-test('leaves a priority dog out of clusters', () => {
-  const groups = layOutMarkers(CROWD, { ...OPTIONS, priorityDogs: [CROWD[7]] });
-  expect(listUnclusteredIds(groups)).toContain('dog-7');
-});
-
-test('clusters nothing at the closest zoom', () => {
-  const groups = layOutMarkers(CROWD, { ...OPTIONS, viewport: { center: ORIGIN, zoom: 18 } });
-  expect(listUnclusteredIds(groups)).toHaveLength(CROWD.length);
-});
-
-test("puts an owner's dogs in one marker, the reactive one first", () => {
-  const luna = buildActiveDog('Luna', ORIGIN);
-  const rex = { ...buildActiveDog('Rex', ORIGIN, ['reactive']), ownerId: luna.ownerId };
-  expect(layOutMarkers([luna, rex], OPTIONS)).toMatchObject([
-    { isCluster: false, dogs: [rex, luna] },
+test('draws a dog with room around it in full', () => {
+  expect(layOutMarkers([LUNA], OPTIONS)).toMatchObject([
+    { portraitSize: PORTRAIT_SIZES.regular, captionSide: 'bottom' },
   ]);
 });
 
-test("keeps only the reactive dog's caption where two would overlap", () => {
-  const dogs = [
-    buildActiveDog('Luna', ORIGIN),
-    buildActiveDog('Rex', buildPoint(0, 100), ['reactive']),
-  ];
-  expect(layOutMarkers(dogs, OPTIONS).map(({ hasCaptions }) => hasCaptions)).toEqual([false, true]);
+test('shrinks the friendly dog where it would cover a reactive one', () => {
+  const rex = buildActiveDog('Rex', buildPoint(230, 300), ['reactive']);
+
+  expect(layOutMarkers([LUNA, rex], OPTIONS)).toMatchObject([
+    { portraitSize: PORTRAIT_SIZES.compact },
+    { portraitSize: PORTRAIT_SIZES.regular },
+  ]);
 });
 
-test('limits the marker count without omitting a distant priority dog', () => {
-  const dogs = range(300).map((index) => buildActiveDog(`dog-${index}`, buildPoint(index * 20, 0)));
-  const viewport = { center: ORIGIN, zoom: 18 };
+test("moves a caption off the user's dot", () => {
+  const dog = buildActiveDog('Miso', buildPoint(0, 40));
 
-  const groups = layOutMarkers(dogs, { ...OPTIONS, viewport, priorityDogs: [dogs[299]] });
+  expect(layOutMarkers([dog], OPTIONS)).toMatchObject([{ captionSide: 'right' }]);
+});
 
-  expect(groups).toHaveLength(MAX_MARKER_COUNT);
-  expect(listUnclusteredIds(groups)).toContain('dog-299');
+test('moves a caption off a pin', () => {
+  const pins = [{ point: buildPoint(200, 250), hasCaption: true }];
+
+  expect(layOutMarkers([LUNA], { ...OPTIONS, pins })).toMatchObject([{ captionSide: 'right' }]);
+});
+
+test("moves a caption that the map's edge would cut", () => {
+  expect(layOutMarkers([LUNA], { ...OPTIONS, mapWidth: 460 })).toMatchObject([
+    { captionSide: 'left' },
+  ]);
+});
+
+describe('with a route', () => {
+  test("puts a crossed dog's caption on the side away from it", () => {
+    const dogs = [buildActiveDog('Miso', buildPoint(-40, 300))];
+
+    expect(layOutMarkers(dogs, { ...ROUTE_OPTIONS, priorityDogs: dogs })).toMatchObject([
+      { captionSide: 'left' },
+    ]);
+  });
+
+  test('shrinks a portrait that covers it', () => {
+    const dogs = [buildActiveDog('Miso', buildPoint(5, 300))];
+
+    expect(layOutMarkers(dogs, { ...ROUTE_OPTIONS, priorityDogs: dogs })).toMatchObject([
+      { portraitSize: PORTRAIT_SIZES.compact },
+    ]);
+  });
+
+  test('reduces a dog that is off it to a small portrait', () => {
+    expect(layOutMarkers([LUNA], ROUTE_OPTIONS)).toMatchObject([
+      { portraitSize: PORTRAIT_SIZES.small, captionSide: null },
+    ]);
+  });
+
+  test.each([
+    ['selected', { selectedDog: LUNA }],
+    ['within the alert radius', { position: buildPoint(100, 300) }],
+  ])('keeps the caption of a dog that is off it but %s', (_description, options) => {
+    expect(layOutMarkers([LUNA], { ...ROUTE_OPTIONS, ...options })).toMatchObject([
+      { captionSide: 'bottom' },
+    ]);
+  });
 });

@@ -1,115 +1,141 @@
-import { getDistanceM, toPoint, type Point } from '@crosspaws/domain/geo/point';
+import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
 import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
-import { groupBy, partition, sortBy, uniq } from 'es-toolkit/array';
-import Supercluster from 'supercluster';
-import { toPosition } from '../../services/map/map-geometry';
-import type { MapViewport } from '../../services/map/map-service';
-import { getMetresPerPt } from './cameras';
+import type { Route } from '@crosspaws/domain/walking/route';
+import { compact, partition, sortBy, without } from 'es-toolkit/array';
+import { sizes } from '../../theme/tokens';
+import { groupDogs, type DogGroup, type GroupingOptions } from './dog-groups';
+import {
+  createAdjacentBox,
+  createBox,
+  overlapsAnyBox,
+  overlapsPolyline,
+  type Box,
+  type Side,
+} from './screen-boxes';
 
-/** Mapbox slows down above about 100 marker views; the remainder is left for the other pins. */
-export const MAX_MARKER_COUNT = 60;
-const MAX_PRIORITY_OWNER_COUNT = 30;
-const CLOSEST_DOG_COUNT = 2;
-const CLUSTER_RADIUS_PT = 88;
-const MAX_CLUSTER_ZOOM = 17;
-const MIN_CAPTION_SPACING_PT = 60;
+export const PORTRAIT_SIZES = { regular: sizes.touchTarget, compact: 32, small: 24 };
+export const MAX_PORTRAITS_PER_ROW = 4;
+/** A dog walker's further dogs show as portraits only. */
+export const MAX_CAPTION_COUNT = 3;
 
-/** One owner's dogs, or a cluster of several owners' dogs. Dogs with a warning come first. */
-export interface DogGroup {
-  id: string;
+/** In order of preference. */
+const CAPTION_SIDES: Side[] = ['bottom', 'right', 'left', 'top'];
+/** An estimate, since text can be measured only after it is drawn. */
+const CAPTION_SIZE = { width: 120, height: 24 };
+const PIN_SIZE = { width: sizes.touchTarget, height: sizes.touchTarget };
+const USER_DOT_SIZE = { width: sizes.icon, height: sizes.icon };
+
+export interface DogMarker extends DogGroup {
+  portraitSize: number;
+  /** Null for a marker without captions. */
+  captionSide: Side | null;
+}
+
+export interface Pin {
   point: Point;
-  dogs: ActiveDog[];
-  isCluster: boolean;
-  /** False where the names would cover those of a more important marker. */
-  hasCaptions: boolean;
+  hasCaption: boolean;
 }
 
-interface LayoutOptions {
-  viewport: MapViewport;
-  position: Point;
-  /** Dogs that must not be clustered, most important first. */
-  priorityDogs: ActiveDog[];
+export interface LayoutOptions extends GroupingOptions {
+  selectedDog: ActiveDog | null;
+  /** With a route, only the priority dogs and those within the alert radius are prominent. */
+  route: Route | null;
+  /** The map's other markers, which dogs leave room for. */
+  pins: Pin[];
+  mapWidth: number;
 }
 
-function createGroup(dogs: ActiveDog[], point: Point, isCluster: boolean): DogGroup {
-  const orderedDogs = partition(dogs, hasWarningTemperament).flat();
-  return {
-    id: dogs[0].ownerId,
-    point: toPoint(point),
-    dogs: orderedDogs,
-    isCluster,
-    hasCaptions: true,
-  };
+function isProminent(group: DogGroup, { route, position, priorityDogs }: LayoutOptions): boolean {
+  if (!route || getDistanceM(position, group.point) <= PROXIMITY_RADIUS_M) return true;
+  return priorityDogs.some(({ ownerId }) => ownerId === group.id);
 }
 
-function listPriorityOwnerIds(
-  dogs: ActiveDog[],
-  { position, priorityDogs }: LayoutOptions,
-): string[] {
-  const closestDogs = sortBy(dogs, [(dog) => getDistanceM(position, dog)]).filter(
-    (dog, index) => index < CLOSEST_DOG_COUNT || getDistanceM(position, dog) <= PROXIMITY_RADIUS_M,
-  );
-  return [priorityDogs, closestDogs].flatMap((rankedDogs) =>
-    uniq(rankedDogs.map(({ ownerId }) => ownerId)).slice(0, MAX_PRIORITY_OWNER_COUNT),
-  );
+/** A group of lower rank chooses its space first. */
+function getRank(group: DogGroup, options: LayoutOptions): number {
+  if (group.id === options.selectedDog?.ownerId) return 0;
+  if (group.isCluster) return 3;
+  return group.dogs.some(hasWarningTemperament) ? 1 : 2;
 }
 
-function clusterGroups(groups: DogGroup[], zoom: number): DogGroup[] {
-  if (zoom > MAX_CLUSTER_ZOOM || groups.length === 0) return groups;
-  // Supercluster has integer zooms only, so the radius absorbs the fraction.
-  const integerZoom = Math.max(0, Math.floor(zoom));
-  const radius = CLUSTER_RADIUS_PT / 2 ** (zoom - integerZoom);
-  const index = new Supercluster<{ group: DogGroup }, object>({
-    radius,
-    minZoom: integerZoom,
-    maxZoom: integerZoom,
+function listFixedBoxes({ viewport, position, pins }: LayoutOptions): Box[] {
+  const pinBoxes = pins.flatMap(({ point, hasCaption }) => {
+    const box = createBox(viewport, point, PIN_SIZE);
+    return hasCaption ? [box, createAdjacentBox(box, 'bottom', CAPTION_SIZE)] : box;
   });
-  index.load(
-    groups.map((group) => ({
-      type: 'Feature',
-      properties: { group },
-      geometry: { type: 'Point', coordinates: toPosition(group.point) },
-    })),
-  );
-
-  return index.getClusters([-180, -90, 180, 90], integerZoom).map(({ properties, geometry }) => {
-    if ('group' in properties) return properties.group;
-    const leaves = index.getLeaves(properties.cluster_id, Infinity);
-    const dogs = leaves.flatMap((leaf) => leaf.properties.group.dogs);
-    const [lng, lat] = geometry.coordinates;
-    return createGroup(dogs, { lat, lng }, true);
-  });
+  return [createBox(viewport, position, USER_DOT_SIZE), ...pinBoxes];
 }
 
-/** Of markers that are too close together, one with a warning keeps its captions, or else the first. */
-function hideOverlappingCaptions(groups: DogGroup[], viewport: MapViewport): DogGroup[] {
-  const minSpacingM = MIN_CAPTION_SPACING_PT * getMetresPerPt(viewport);
-  const rankedGroups = partition(groups, ({ dogs }) => dogs.some(hasWarningTemperament)).flat();
-  const captionedGroups: DogGroup[] = [];
-  for (const group of rankedGroups) {
-    const isClear = captionedGroups.every(
-      ({ point }) => getDistanceM(point, group.point) >= minSpacingM,
-    );
-    if (isClear && !group.isCluster) captionedGroups.push(group);
+function coversRoute(box: Box, { route, viewport }: LayoutOptions): boolean {
+  return route !== null && overlapsPolyline(box, route.polyline, viewport);
+}
+
+function fitsMapWidth({ x, width }: Box, { mapWidth }: LayoutOptions): boolean {
+  return Math.abs(x) + width / 2 <= mapWidth / 2;
+}
+
+function createPortraits(group: DogGroup, portraitSize: number, { viewport }: LayoutOptions) {
+  const portraitCount = group.isCluster ? 1 : group.dogs.length;
+  const box = createBox(viewport, group.point, {
+    width: portraitSize * Math.min(portraitCount, MAX_PORTRAITS_PER_ROW),
+    height: portraitSize * Math.ceil(portraitCount / MAX_PORTRAITS_PER_ROW),
+  });
+  return { group, portraitSize, box };
+}
+
+function fitPortraits(group: DogGroup, occupiedBoxes: Box[], options: LayoutOptions) {
+  const portraits = createPortraits(group, PORTRAIT_SIZES.regular, options);
+  const isClear =
+    !overlapsAnyBox(portraits.box, occupiedBoxes) && !coversRoute(portraits.box, options);
+  return isClear ? portraits : createPortraits(group, PORTRAIT_SIZES.compact, options);
+}
+
+/** Only the caption of a dog with a warning may cover the route, and none covers a marker. */
+function fitCaptions(group: DogGroup, box: Box, occupiedBoxes: Box[], options: LayoutOptions) {
+  if (group.isCluster) return undefined;
+  const captionCount = Math.min(group.dogs.length, MAX_CAPTION_COUNT);
+  const size = { ...CAPTION_SIZE, height: CAPTION_SIZE.height * captionCount };
+  const candidates = CAPTION_SIDES.map((side) => ({
+    side,
+    box: createAdjacentBox(box, side, size),
+  })).filter((candidate) => !overlapsAnyBox(candidate.box, occupiedBoxes));
+
+  const fallback = group.dogs.some(hasWarningTemperament) ? candidates[0] : undefined;
+  const clearCandidates = candidates.filter((candidate) => !coversRoute(candidate.box, options));
+  const uncutCandidate = clearCandidates.find((candidate) => fitsMapWidth(candidate.box, options));
+  return uncutCandidate ?? clearCandidates.at(0) ?? fallback;
+}
+
+/** Sizes every portrait first, so that no caption takes a portrait's space. */
+function fitMarkers(groups: DogGroup[], options: LayoutOptions): DogMarker[] {
+  const occupiedBoxes = listFixedBoxes(options);
+  const fittedPortraits = [];
+  for (const group of groups) {
+    const portraits = fitPortraits(group, occupiedBoxes, options);
+    occupiedBoxes.push(portraits.box);
+    fittedPortraits.push(portraits);
   }
-  return groups.map((group) => ({ ...group, hasCaptions: captionedGroups.includes(group) }));
+
+  const markers: DogMarker[] = [];
+  for (const { group, portraitSize, box } of fittedPortraits) {
+    const captions = fitCaptions(group, box, without(occupiedBoxes, box), options);
+    if (captions) occupiedBoxes.push(captions.box);
+    markers.push({ ...group, portraitSize, captionSide: captions?.side ?? null });
+  }
+  return markers;
 }
 
-/** The markers to draw. Over the limit, those furthest from the viewport's centre are omitted. */
-export function layOutMarkers(dogs: ActiveDog[], options: LayoutOptions): DogGroup[] {
-  const { center, zoom } = options.viewport;
-  const dogsByOwner = Object.values(groupBy(dogs, ({ ownerId }) => ownerId));
-  const ownerGroups = dogsByOwner.map((ownerDogs) => createGroup(ownerDogs, ownerDogs[0], false));
-  const priorityIds = listPriorityOwnerIds(dogs, options);
-  const [priorityGroups, otherGroups] = partition(ownerGroups, ({ id }) =>
-    priorityIds.includes(id),
-  );
-
-  const clusters = sortBy(clusterGroups(otherGroups, zoom), [
-    ({ point }) => getDistanceM(center, point),
-  ]);
-  const groups = [...priorityGroups, ...clusters].slice(0, MAX_MARKER_COUNT);
-  return hideOverlappingCaptions(groups, options.viewport);
+/** The markers to draw, by id: the native map removes and re-adds a child whose index changes. */
+export function layOutMarkers(dogs: ActiveDog[], layoutOptions: LayoutOptions): DogMarker[] {
+  const priorityDogs = compact([layoutOptions.selectedDog, ...layoutOptions.priorityDogs]);
+  const options = { ...layoutOptions, priorityDogs };
+  const groups = sortBy(groupDogs(dogs, options), [(group) => getRank(group, options), 'id']);
+  const [prominentGroups, otherGroups] = partition(groups, (group) => isProminent(group, options));
+  const smallMarkers = otherGroups.map((group) => ({
+    ...group,
+    portraitSize: PORTRAIT_SIZES.small,
+    captionSide: null,
+  }));
+  return sortBy([...fitMarkers(prominentGroups, options), ...smallMarkers], ['id']);
 }

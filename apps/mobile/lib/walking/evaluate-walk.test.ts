@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
 import { range } from 'es-toolkit/math';
-import { AccessibilityInfo } from 'react-native';
 import {
   buildActiveDog,
   buildPoint,
@@ -9,7 +8,7 @@ import {
   ORIGIN,
   STRAIGHT_ROUTE,
 } from '../../../../tests/support/walking/builders';
-import { startTestPhone } from '../../../../tests/support/walking/test-phone';
+import { startTestPhone, startWalkingPhone } from '../../../../tests/support/walking/test-phone';
 import { createStandingTrace, createWalkingTrace } from '../../../../tests/support/walking/traces';
 import { useRouteProgressStore } from '../../stores/route-progress-store';
 import { useSessionStore } from '../../stores/session-store';
@@ -22,99 +21,13 @@ jest.mock('../firebase/read-documents');
 const { getState } = useRouteProgressStore;
 const CLOSE_POINT = buildPoint(20, 100);
 
-async function startWalking(route = STRAIGHT_ROUTE) {
-  const phone = await startTestPhone();
-  await phone.startRoute(route);
-  return phone;
-}
-
 function listDogNames(): string[] {
   return getState().listedDogs.map(({ dog }) => dog.name);
 }
 
-describe('alerts', () => {
-  it('groups the public and friends-only dogs that are close at the start', async () => {
-    const phone = await startTestPhone();
-    await phone.backend.setPresences([
-      buildPresence(buildActiveDog('Rex', CLOSE_POINT)),
-      buildPresence(buildActiveDog('Luna', buildPoint(0, -60)), {
-        visibility: 'friends',
-        viewerIds: [phone.session.uid],
-      }),
-    ]);
-
-    await phone.startRoute(STRAIGHT_ROUTE);
-
-    expect(getState().alert?.dogs).toMatchObject([
-      { name: 'Luna', direction: 'behind' },
-      { name: 'Rex', direction: 'ahead' },
-    ]);
-    expect(phone.playWarningVibration).toHaveBeenCalledTimes(1);
-  });
-
-  it('announces an alert to screen readers', async () => {
-    const phone = await startWalking();
-
-    await phone.setDogs(buildActiveDog('Miso', CLOSE_POINT));
-
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Miso is close, ahead of you. Friendly.',
-    );
-  });
-
-  it('removes the banner after 30 s', async () => {
-    const phone = await startWalking();
-    await phone.setDogs(buildActiveDog('Rex', CLOSE_POINT));
-    expect(getState().alert).not.toBeNull();
-
-    await phone.replayTrace(createStandingTrace(ORIGIN, 30));
-
-    expect(getState().alert).toBeNull();
-  });
-
-  it.each(['active', 'background'] as const)(
-    "ignores a blocked owner's dog while %s",
-    async (appState) => {
-      const phone = await startTestPhone();
-      const dog = buildActiveDog('Rex', CLOSE_POINT);
-      await phone.setDogs(dog);
-      await phone.backend.setBlock(dog.ownerId, phone.session.uid);
-      await phone.startRoute(STRAIGHT_ROUTE);
-      await phone.setAppState(appState);
-
-      await phone.replayTrace(createStandingTrace(ORIGIN, 20));
-
-      expect(getState()).toMatchObject({ activeDogs: [], walk: { encounters: [] } });
-    },
-  );
-
-  it('ignores expired Presence', async () => {
-    const phone = await startWalking();
-
-    await phone.backend.setPresences([
-      buildPresence(buildActiveDog('Rex', CLOSE_POINT), { expiresAt: Date.now() }),
-    ]);
-
-    expect(getState().alert).toBeNull();
-  });
-
-  it('continues after arrival', async () => {
-    const route = buildRoute([ORIGIN, buildPoint(0, 100)]);
-    const phone = await startWalking(route);
-    await phone.replayTrace(createWalkingTrace(route.polyline));
-
-    await phone.setDogs(buildActiveDog('Rex', buildPoint(130, 100)));
-
-    expect(getState()).toMatchObject({
-      walk: { hasArrived: true },
-      alert: { dogs: [{ name: 'Rex' }] },
-    });
-  });
-});
-
 describe('the dog list', () => {
   it('covers the far end of the route', async () => {
-    const phone = await startWalking(buildRoute([ORIGIN, buildPoint(0, 8000)]));
+    const phone = await startWalkingPhone(buildRoute([ORIGIN, buildPoint(0, 8000)]));
 
     await phone.setDogs(buildActiveDog('Rex', buildPoint(95, 7950)));
 
@@ -122,7 +35,7 @@ describe('the dog list', () => {
   });
 
   it('includes a close dog when distant ones fill the limit', async () => {
-    const phone = await startWalking();
+    const phone = await startWalkingPhone();
     const distantDogs = range(600).map((index) =>
       buildActiveDog(`Dog-${index}`, buildPoint(0, 900)),
     );
@@ -155,7 +68,7 @@ describe('the dog list', () => {
   });
 
   it('keeps the identity of a dog that did not move', async () => {
-    const phone = await startWalking();
+    const phone = await startWalkingPhone();
     const luna = buildActiveDog('Luna', buildPoint(0, 600));
     await phone.setDogs(luna, buildActiveDog('Rex', buildPoint(0, 700)));
     const [previousLuna, previousRex] = getState().activeDogs;
@@ -167,7 +80,7 @@ describe('the dog list', () => {
   });
 
   it('stays, marked as stale, when the phone goes offline', async () => {
-    const phone = await startWalking();
+    const phone = await startWalkingPhone();
     await phone.setDogs(buildActiveDog('Rex', buildPoint(0, 600)));
 
     await phone.setOnline(false);
@@ -179,7 +92,7 @@ describe('the dog list', () => {
   });
 
   it('is marked as stale when the server is unreachable on a connected phone', async () => {
-    const phone = await startWalking();
+    const phone = await startWalkingPhone();
     await phone.backend.setReachable(false);
 
     await phone.replayTrace(createStandingTrace(ORIGIN, 15));
@@ -188,7 +101,7 @@ describe('the dog list', () => {
   });
 
   it('is current again after reconnecting', async () => {
-    const phone = await startWalking();
+    const phone = await startWalkingPhone();
     await phone.setOnline(false);
 
     await phone.setOnline(true);
@@ -197,7 +110,7 @@ describe('the dog list', () => {
   });
 
   it('drops a dog whose Presence expires while offline', async () => {
-    const phone = await startWalking();
+    const phone = await startWalkingPhone();
     await phone.setDogs(buildActiveDog('Rex', buildPoint(0, 600)));
     await phone.setOnline(false);
 
@@ -211,7 +124,7 @@ describe('location status', () => {
   it.each(['approximate', 'denied'] as const)(
     'reports that the permission became %s',
     async (permission) => {
-      await startWalking();
+      await startWalkingPhone();
 
       useSessionStore.setState({ locationPermission: permission });
       await jest.advanceTimersByTimeAsync(0);
@@ -236,7 +149,7 @@ describe('location status', () => {
 
 describe('ending the walk', () => {
   it('leaves a summary', async () => {
-    const phone = await startWalking();
+    const phone = await startWalkingPhone();
     await phone.setDogs(
       buildActiveDog('Rex', buildPoint(50, 250)),
       buildActiveDog('Luna', buildPoint(0, 900)),
@@ -253,7 +166,7 @@ describe('ending the walk', () => {
   });
 
   it('leaves nothing running', async () => {
-    const phone = await startWalking();
+    const phone = await startWalkingPhone();
 
     await endWalk(phone.session);
 

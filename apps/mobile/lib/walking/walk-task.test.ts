@@ -211,3 +211,26 @@ describe('after the process is killed', () => {
     phone.report.mockClear();
   });
 });
+
+describe('when another user signs in after a revoked session', () => {
+  async function switchUser() {
+    const phone = await startLockedWalk();
+    phone.disconnectSession();
+    phone.auth.currentUser = { uid: 'another-user' };
+    await phone.openApp('another-user');
+    await phone.replayTrace(FIRST_200_M);
+    return phone;
+  }
+
+  it("stops the first user's tracking", async () => {
+    const phone = await switchUser();
+
+    expect(phone.location.isTracking()).toBe(false);
+  });
+
+  it("publishes nothing in the first user's sharing period", async () => {
+    const phone = await switchUser();
+
+    expect(phone.backend.listPresenceRequests('update')).toEqual([]);
+  });
+});

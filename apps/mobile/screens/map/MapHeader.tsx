@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LostDogsChip } from '../../components/lost-dogs/LostDogsChip';
-import { LocationPermissionNotice } from '../../components/map/LocationPermissionNotice';
+import { LocationNotice } from '../../components/map/LocationNotice';
 import { NearbyDogsNotice } from '../../components/presence/NearbyDogsNotice';
 import { RadiusPicker } from '../../components/presence/RadiusPicker';
 import { SharingToggle } from '../../components/presence/SharingToggle';
@@ -19,7 +19,7 @@ interface MapHeaderProps {
 /** The controls and notices that float over the top of the map. */
 export function MapHeader({ viewModel }: MapHeaderProps) {
   const { t } = useTranslation();
-  const { mode, hasTabBar, nearbyDogs, preview, goBack } = viewModel;
+  const { mode, hasTabBar, isSignalLost, nearbyDogs, preview, goBack } = viewModel;
   const { errorCode, retryLoad } = preview.loadState;
 
   return (
@@ -37,7 +37,11 @@ export function MapHeader({ viewModel }: MapHeaderProps) {
           <SharingToggle isFloating />
         </View>
       )}
-      {mode.name === 'walking' ? <WalkStatusNotice /> : <LocationPermissionNotice />}
+      {mode.name === 'walking' ? (
+        <WalkStatusNotice />
+      ) : (
+        <LocationNotice isSignalLost={isSignalLost} />
+      )}
       {hasTabBar && <NearbyDogsNotice list={nearbyDogs} />}
       {mode.name === 'preview' && errorCode && (
         <RouteErrorNotice errorCode={errorCode} hasRoute={false} onRetry={retryLoad} />

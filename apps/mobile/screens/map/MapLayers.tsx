@@ -1,12 +1,15 @@
 import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
+import { useTranslation } from 'react-i18next';
 import { LostDogPins } from '../../components/lost-dogs/LostDogPins';
+import { MapPin } from '../../components/map/MapPin';
 import { UserMarker } from '../../components/map/UserMarker';
 import { PlannedWalkPins } from '../../components/planned-walks/PlannedWalkPins';
 import { DogMarkers } from '../../components/presence/DogMarkers';
 import { SavedPlacePins } from '../../components/saved-places/SavedPlacePins';
-import { RouteLayer } from '../../components/walking/RouteLayer';
+import { RouteLine } from '../../components/walking/RouteLine';
 import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
+import { useCaptionedPins } from '../../hooks/map/use-captioned-pins';
 import type { MapViewModel } from '../../hooks/map/use-map-view-model';
 import { useSessionStore } from '../../stores/session-store';
 
@@ -17,11 +20,14 @@ interface MapLayersProps {
 }
 
 export function MapLayers({ viewModel }: MapLayersProps) {
+  const { t } = useTranslation('walking');
   const { map } = useServices();
   const { colors } = useTheme();
   const fix = useSessionStore((state) => state.fix);
   const { mode, isWalking, destination, route, area, cameraControls } = viewModel;
   const walk = mode.name === 'walking' ? mode.walk : null;
+  const pins = useCaptionedPins(area, viewModel.hasTabBar);
+  const endPoint = route?.polyline.at(-1) ?? destination;
 
   return (
     <>
@@ -43,19 +49,28 @@ export function MapLayers({ viewModel }: MapLayersProps) {
           <PlannedWalkPins area={area} />
         </>
       )}
-      {mode.name !== 'preview' && <LostDogPins />}
+      {route && <RouteLine route={route} progressM={walk?.progressM ?? 0} />}
       <DogMarkers
         dogs={viewModel.dogs}
-        crossedDogs={viewModel.hasRouteAhead ? viewModel.listedDogs.map(({ dog }) => dog) : []}
+        priorityDogs={viewModel.routeDogs}
         selectedDog={viewModel.selectedDog}
+        route={viewModel.routeAhead}
+        pins={endPoint ? [...pins, { point: endPoint, hasCaption: false }] : pins}
         position={fix ?? area.center}
         viewport={cameraControls.viewport}
         onSelectDog={viewModel.selectDog}
         onExpandCluster={cameraControls.showViewport}
       />
-      {destination && (
-        <RouteLayer route={route} progressM={walk?.progressM ?? 0} destination={destination} />
+      {destination && endPoint && (
+        <MapPin
+          isOnTop
+          point={endPoint}
+          symbol="flag-checkered"
+          color={colors.success}
+          label={t('route.destination', { name: destination.name })}
+        />
       )}
+      <LostDogPins />
       {fix && <UserMarker point={fix} />}
     </>
   );

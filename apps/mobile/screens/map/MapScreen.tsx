@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StatusBarFade } from '../../components/map/StatusBarFade';
+import { StatusBarFade } from '../../components/ui/StatusBarFade';
 import { ThemedMap } from '../../components/map/ThemedMap';
 import { DogCardSheet } from '../../components/presence/DogCardSheet';
 import { IconButton } from '../../components/ui/IconButton';
@@ -10,23 +10,31 @@ import { AvoidDogRow } from '../../components/walking/AvoidDogRow';
 import { FirstWalkSheet } from '../../components/walking/FirstWalkSheet';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useMapViewModel } from '../../hooks/map/use-map-view-model';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { MapHeader } from './MapHeader';
 import { MapLayers } from './MapLayers';
 import { MapPanel } from './MapPanel';
 
 /** Clears the map's attribution, which sits in the same corner. */
 const RECENTER_BUTTON_BOTTOM = 44;
+/** Mapbox cannot fit a route into padding that leaves no height. */
+const MIN_CAMERA_HEIGHT = 120;
 
 export function MapScreen() {
   const { t } = useTranslation('presence');
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const viewModel = useMapViewModel();
   const { hasTabBar, cameraControls, selectedDog, launcher } = viewModel;
   // The panel's own margin covers part of the safe area.
   const bottomInset = hasTabBar ? 0 : Math.max(0, insets.bottom - spacing.sm);
+
+  function handleFreeAreaLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const missingHeight = Math.max(0, MIN_CAMERA_HEIGHT - layout.height);
+    setHeaderHeight(Math.max(0, layout.y - missingHeight));
+  }
 
   return (
     <View style={styles.screen}>
@@ -34,7 +42,7 @@ export function MapScreen() {
         <ThemedMap
           accessibilityLabel={t('map.label')}
           camera={cameraControls.camera}
-          padding={{ top: insets.top + sizes.row, right: 0, bottom: panelHeight, left: 0 }}
+          padding={{ top: headerHeight, right: 0, bottom: panelHeight, left: 0 }}
           onGesture={cameraControls.suspendFollowing}
           onViewportChange={cameraControls.setRestingViewport}
           onLongPress={
@@ -48,7 +56,7 @@ export function MapScreen() {
 
       <View style={[styles.overlay, { paddingTop: insets.top }]}>
         <MapHeader viewModel={viewModel} />
-        <View style={styles.overlay}>
+        <View onLayout={handleFreeAreaLayout} style={styles.overlay}>
           {!cameraControls.isFollowing && (
             <View style={styles.recenterButton}>
               <IconButton
@@ -69,7 +77,7 @@ export function MapScreen() {
 
       {selectedDog && (
         <DogCardSheet dog={selectedDog} onClose={() => viewModel.selectDog(null)}>
-          {viewModel.hasRouteAhead && (
+          {viewModel.routeAhead && (
             <AvoidDogRow
               dog={selectedDog}
               avoidance={viewModel.avoidance}

@@ -43,31 +43,36 @@ function subscribeToFixes(onFix: FixListener, onError: ErrorListener): () => voi
 /** A native watcher ends at its first error and can stop silently, so both cause a resubscription. */
 export function watchFixes(onFix: FixListener, onError: ErrorListener): () => void {
   let unsubscribe = subscribeToFixes(handleFix, handleError);
-  let restartTimer = setTimeout(restartSubscription, SILENCE_TIMEOUT_MS);
+  let timer = setTimeout(handleSilence, SILENCE_TIMEOUT_MS);
 
-  function scheduleRestart(delayMs: number) {
-    clearTimeout(restartTimer);
-    restartTimer = setTimeout(restartSubscription, delayMs);
+  function replaceTimer(callback: () => void, delayMs: number) {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
   }
 
   function restartSubscription() {
     unsubscribe();
-    scheduleRestart(SILENCE_TIMEOUT_MS);
+    replaceTimer(handleSilence, SILENCE_TIMEOUT_MS);
     unsubscribe = subscribeToFixes(handleFix, handleError);
   }
 
   function handleFix(fix: LocationFix) {
-    scheduleRestart(SILENCE_TIMEOUT_MS);
+    replaceTimer(handleSilence, SILENCE_TIMEOUT_MS);
     onFix(fix);
   }
 
   function handleError(error: unknown) {
-    scheduleRestart(RETRY_DELAY_MS);
+    replaceTimer(restartSubscription, RETRY_DELAY_MS);
     onError(error);
   }
 
+  function handleSilence() {
+    restartSubscription();
+    onError(new CallableError('location-unavailable'));
+  }
+
   return () => {
-    clearTimeout(restartTimer);
+    clearTimeout(timer);
     unsubscribe();
   };
 }

@@ -21,7 +21,7 @@ export interface LocationService {
   promptForPermission(): Promise<LocationPermission>;
   /** Throws `location-unavailable` after a timeout. */
   getCurrentFix(): Promise<LocationFix>;
-  /** Foreground updates; resubscribes after signal loss. Returns the unsubscribe function. */
+  /** Foreground updates. Signal loss calls `onError` and resubscribes. Returns the unsubscribe function. */
   watchFixes(onFix: (fix: LocationFix) => void, onError: (error: unknown) => void): () => void;
   /** Sets the receiver of tracked fixes. Call it at module scope: a headless launch mounts no UI. */
   defineTrackingTask(

@@ -122,6 +122,14 @@ describe('watchFixes', () => {
     expect(native.watchPositionAsync).toHaveBeenCalledTimes(2);
   });
 
+  test('reports 30 s of silence as an error', async () => {
+    const { onError } = startWatching();
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(onError).toHaveBeenCalledWith(UNAVAILABLE_ERROR);
+  });
+
   test('keeps a watcher that delivers fixes', async () => {
     const { emitLocation } = startWatching();
 

@@ -60,7 +60,8 @@ export function MapboxView({
 
   function handleIdle({ properties }: MapState) {
     wasGestureActive.current = false;
-    onViewportChange?.({ center: fromPosition(properties.center), zoom: properties.zoom });
+    const { center, zoom, heading } = properties;
+    onViewportChange?.({ center: fromPosition(center), zoom, headingDeg: heading });
   }
 
   return (

@@ -8,14 +8,14 @@ export interface MapPadding {
   left: number;
 }
 
-export type MapCamera =
-  | { type: 'center'; center: Point; zoom: number; headingDeg?: number }
-  | { type: 'fit'; points: Point[] };
-
 export interface MapViewport {
   center: Point;
   zoom: number;
+  /** The compass direction that points up. Defaults to north. */
+  headingDeg?: number;
 }
+
+export type MapCamera = ({ type: 'center' } & MapViewport) | { type: 'fit'; points: Point[] };
 
 export interface MapViewProps {
   /** The map moves whenever `camera` or `padding` changes by value. Null leaves it to the user. */
@@ -40,7 +40,7 @@ export interface MapMarkerProps {
   /** The position in the child that lies on `point`, as fractions. Defaults to the centre. */
   anchor?: { x: number; y: number };
   /** Draws this marker above the others. */
-  isSelected?: boolean;
+  isOnTop?: boolean;
   children: ReactElement;
 }
 

@@ -118,9 +118,9 @@ describe('view', () => {
     const onViewportChange = jest.fn();
     const { mapView } = renderMap({ onViewportChange });
 
-    fireEvent(mapView, 'mapIdle', { properties: { center: POSITION, zoom: 14 } });
+    fireEvent(mapView, 'mapIdle', { properties: { center: POSITION, zoom: 14, heading: 90 } });
 
-    expect(onViewportChange).toHaveBeenCalledWith({ center: POINT, zoom: 14 });
+    expect(onViewportChange).toHaveBeenCalledWith({ center: POINT, zoom: 14, headingDeg: 90 });
   });
 });
 

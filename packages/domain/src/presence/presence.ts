@@ -26,12 +26,3 @@ export interface ActiveDog extends DogSummary, Point {
   ownerId: string;
   updatedAt: number;
 }
-
-/** Every dog of every unexpired Presence, except the dogs of `viewerId`. */
-export function listActiveDogs(presences: Presence[], viewerId: string, now: number): ActiveDog[] {
-  return presences
-    .filter((presence) => presence.id !== viewerId && presence.expiresAt > now)
-    .flatMap(({ id, dogs, lat, lng, updatedAt }) =>
-      dogs.map((dog) => ({ ...dog, ownerId: id, lat, lng, updatedAt })),
-    );
-}

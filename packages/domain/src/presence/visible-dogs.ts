@@ -1,4 +1,5 @@
-import { listActiveDogs, type ActiveDog, type Presence } from './presence';
+import { orderBy, uniqBy } from 'es-toolkit/array';
+import type { ActiveDog, Presence } from './presence';
 
 interface Viewer {
   uid: string;
@@ -10,13 +11,11 @@ interface Viewer {
  * Presence, ordered by owner id, without own, expired or blocked ones.
  */
 export function listVisibleDogs(presences: Presence[], viewer: Viewer, now: number): ActiveDog[] {
-  const sortedPresences = presences
-    .filter(({ id }) => !viewer.blockedUids.has(id))
-    .sort(
-      (first, second) => first.id.localeCompare(second.id) || second.updatedAt - first.updatedAt,
+  const sortedPresences = orderBy(presences, ['id', 'updatedAt'], ['asc', 'desc']);
+  return uniqBy(sortedPresences, ({ id }) => id)
+    .filter(({ id }) => id !== viewer.uid && !viewer.blockedUids.has(id))
+    .filter(({ expiresAt }) => expiresAt > now)
+    .flatMap(({ id, dogs, lat, lng, updatedAt }) =>
+      dogs.map((dog) => ({ ...dog, ownerId: id, lat, lng, updatedAt })),
     );
-  const latestPresences = sortedPresences.filter(
-    ({ id }, index) => id !== sortedPresences[index - 1]?.id,
-  );
-  return listActiveDogs(latestPresences, viewer.uid, now);
 }

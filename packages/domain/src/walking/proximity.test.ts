@@ -2,7 +2,7 @@ import { buildActiveDog, buildPoint, ORIGIN } from '../../../../tests/support/wa
 import { MINUTE_MS } from '../core/time';
 import { findProximityAlert, recordEncounters } from './proximity';
 
-const WALKER = { ...ORIGIN, headingDeg: 0 };
+const WALKER = { ...ORIGIN, headingDeg: 0, upcomingDogIds: [] };
 const REX = buildActiveDog('Rex', buildPoint(0, 149), ['reactive']);
 const LUNA = buildActiveDog('Luna', buildPoint(0, 40));
 
@@ -16,12 +16,26 @@ it('puts a dog with a warning before a nearer one', () => {
 
 it.each([
   [350, 'ahead'],
-  [100, 'behind'],
+  [120, 'behind'],
+  [95, 'unknown'],
   [null, 'unknown'],
 ])('with heading %p, calls a dog to the north %s', (headingDeg, direction) => {
-  expect(findProximityAlert([REX], { ...ORIGIN, headingDeg }, [], 0)?.dogs).toMatchObject([
+  expect(findProximityAlert([REX], { ...WALKER, headingDeg }, [], 0)?.dogs).toMatchObject([
     { direction },
   ]);
+});
+
+it('calls a dog on the remaining route ahead, whatever the heading', () => {
+  const walker = { ...WALKER, headingDeg: 180, upcomingDogIds: [REX.id] };
+
+  expect(findProximityAlert([REX], walker, [], 0)?.dogs).toMatchObject([{ direction: 'ahead' }]);
+});
+
+it('gives no direction for a dog that is nearer than its offset', () => {
+  const dog = buildActiveDog('Miso', buildPoint(0, 20));
+  const walker = { ...WALKER, upcomingDogIds: [dog.id] };
+
+  expect(findProximityAlert([dog], walker, [], 0)?.dogs).toMatchObject([{ direction: 'unknown' }]);
 });
 
 it('keeps a separate cooldown for each dog', () => {

@@ -1,13 +1,14 @@
+import { partition } from 'es-toolkit/array';
 import { z } from 'zod';
 import { MINUTE_MS } from '../core/time';
 import { dogSummarySchema, toDogSummary } from '../dogs/dog';
-import { getBearingDeg, getDistanceM, wrapDegrees, type Point } from '../geo/point';
+import { getBearingDeg, getDistanceM, toRadians, type Point } from '../geo/point';
 import type { ActiveDog } from '../presence/presence';
+import { MIN_OFFSET_M } from '../presence/sharing';
 import { hasWarningTemperament } from './avoidance';
 
 export const PROXIMITY_RADIUS_M = 150;
 const ALERT_COOLDOWN_MS = 15 * MINUTE_MS;
-const MAX_AHEAD_ANGLE_DEG = 90;
 
 /** A dog that came close during a walk, with the time of its latest alert. */
 export const encounterSchema = z.object({ dog: dogSummarySchema, alertedAt: z.number() });
@@ -22,12 +23,20 @@ export interface ProximityAlert {
 
 interface Walker extends Point {
   headingDeg: number | null;
+  /** The dogs along the remaining route, which are ahead even around a corner. */
+  upcomingDogIds: string[];
 }
 
-function getDirection(walker: Walker, dog: Point) {
+/** Unknown where the offset of a shared point could reverse the answer. */
+function getDirection(walker: Walker, dog: ActiveDog) {
+  const distanceM = getDistanceM(walker, dog);
+  if (distanceM < MIN_OFFSET_M) return 'unknown';
+  if (walker.upcomingDogIds.includes(dog.id)) return 'ahead';
   if (walker.headingDeg === null) return 'unknown';
-  const angleDeg = Math.abs(wrapDegrees(getBearingDeg(walker, dog) - walker.headingDeg));
-  return angleDeg <= MAX_AHEAD_ANGLE_DEG ? 'ahead' : 'behind';
+
+  const forwardM = distanceM * Math.cos(toRadians(getBearingDeg(walker, dog) - walker.headingDeg));
+  if (Math.abs(forwardM) < MIN_OFFSET_M) return 'unknown';
+  return forwardM > 0 ? 'ahead' : 'behind';
 }
 
 /** One alert for all the close dogs that are not in their cooldown; null when there is none. */
@@ -46,10 +55,7 @@ export function findProximityAlert(
     .sort((first, second) => getDistanceM(walker, first) - getDistanceM(walker, second));
   if (closeDogs.length === 0) return null;
 
-  const orderedDogs = [
-    ...closeDogs.filter(hasWarningTemperament),
-    ...closeDogs.filter((dog) => !hasWarningTemperament(dog)),
-  ];
+  const orderedDogs = partition(closeDogs, hasWarningTemperament).flat();
   return {
     dogs: orderedDogs.map((dog) => ({ ...dog, direction: getDirection(walker, dog) })),
     raisedAt: now,

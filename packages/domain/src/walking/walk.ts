@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { errorCodeSchema } from '../core/errors';
 import { HOUR_MS, SECOND_MS } from '../core/time';
 import type { DogSummary } from '../dogs/dog';
-import { getDistanceM, pointSchema, toPoint, type Point } from '../geo/point';
+import { getBearingDeg, getDistanceM, pointSchema, toPoint, type Point } from '../geo/point';
 import { avoidanceSchema } from './avoidance';
 import { destinationSchema } from './destination';
 import type { Fix } from './fix-filter';
-import { getBearingAtOffset, getPointAtOffset, getPolylineLengthM } from './polyline';
+import { getPointAtOffset, getPolylineLengthM } from './polyline';
 import { matchProgress } from './progress';
 import { encounterSchema } from './proximity';
 import type { Route } from './route';
@@ -15,6 +15,8 @@ const IDLE_TIMEOUT_MS = HOUR_MS;
 /** Distance is counted in steps longer than GPS noise, so that standing still adds none. */
 const MIN_MOVEMENT_M = 25;
 const ARRIVAL_RADIUS_M = 25;
+/** Long enough to ignore a street crossing, or the first steps to a corner. */
+const HEADING_LOOKAHEAD_M = 80;
 
 /** Consecutive fixes off the route. Distances are from the point where the user left it. */
 const deviationSchema = z.object({
@@ -132,7 +134,10 @@ export function advanceWalk(
 export function getTravelHeadingDeg(walk: Walk, route: Route | null, fix: Fix): number | null {
   if (fix.headingDeg !== null) return fix.headingDeg;
   if (!route || walk.deviation || walk.hasArrived) return null;
-  return getBearingAtOffset(route.polyline, walk.progressM);
+  return getBearingDeg(
+    getPointAtOffset(route.polyline, walk.progressM),
+    getPointAtOffset(route.polyline, walk.progressM + HEADING_LOOKAHEAD_M),
+  );
 }
 
 export function isWalkIdle(walk: Walk, now: number): boolean {

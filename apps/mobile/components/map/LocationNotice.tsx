@@ -6,12 +6,29 @@ import { promptForLocationPermission } from '../../lib/location/location-permiss
 import { useSessionStore } from '../../stores/session-store';
 import { Notice } from '../ui/Notice';
 
-export function LocationPermissionNotice() {
+interface LocationNoticeProps {
+  isSignalLost: boolean;
+}
+
+/** Outside a walk, says why the user's position is missing or imprecise. */
+export function LocationNotice({ isSignalLost }: LocationNoticeProps) {
   const { t } = useTranslation('presence');
   const services = useServices();
   const { runAction } = useAction();
   const settingsAction = useOpenSettingsAction();
   const permission = useSessionStore((state) => state.locationPermission);
+
+  if (permission === 'granted' && isSignalLost) {
+    return (
+      <Notice
+        isFloating
+        tone="amber"
+        icon="crosshairs-off"
+        title={t('notices.lostTitle')}
+        message={t('notices.lostMessage')}
+      />
+    );
+  }
   if (permission === null || permission === 'granted') return null;
 
   const canPrompt = permission === 'undetermined';

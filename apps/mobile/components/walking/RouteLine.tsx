@@ -1,0 +1,27 @@
+import { splitPolyline } from '@crosspaws/domain/walking/polyline';
+import type { Route } from '@crosspaws/domain/walking/route';
+import { useServices } from '../../hooks/core/use-services';
+import { useTheme } from '../../hooks/core/use-theme';
+
+const LINE_WIDTH = 6;
+const CASING_WIDTH = 10;
+
+interface RouteLineProps {
+  route: Route;
+  progressM: number;
+}
+
+export function RouteLine({ route: { polyline }, progressM }: RouteLineProps) {
+  const { map } = useServices();
+  const { colors } = useTheme();
+  const { walked, remaining } = splitPolyline(polyline, progressM);
+  const dimmedColor = `${colors.secondaryText}99`;
+
+  return (
+    <>
+      <map.Line id="route-casing" points={polyline} color={colors.card} width={CASING_WIDTH} />
+      <map.Line id="route-walked" points={walked} color={dimmedColor} width={LINE_WIDTH} />
+      <map.Line id="route-remaining" points={remaining} color={colors.accent} width={LINE_WIDTH} />
+    </>
+  );
+}

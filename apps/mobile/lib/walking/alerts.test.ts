@@ -1,0 +1,139 @@
+import { AccessibilityInfo } from 'react-native';
+import {
+  buildActiveDog,
+  buildPoint,
+  buildPresence,
+  buildRoute,
+  ORIGIN,
+  STRAIGHT_ROUTE,
+} from '../../../../tests/support/walking/builders';
+import { startTestPhone, startWalkingPhone } from '../../../../tests/support/walking/test-phone';
+import { createStandingTrace, createWalkingTrace } from '../../../../tests/support/walking/traces';
+import { useMapVisibilityStore } from '../../stores/map-visibility-store';
+import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
+import { useRouteProgressStore } from '../../stores/route-progress-store';
+
+jest.mock('../firebase/call-function');
+jest.mock('../firebase/read-documents');
+
+const { getState } = useRouteProgressStore;
+const CLOSE_POINT = buildPoint(20, 100);
+
+it('groups the dogs of every audience that are close at the start', async () => {
+  const phone = await startTestPhone();
+  await phone.backend.setPresences([
+    buildPresence(buildActiveDog('Rex', CLOSE_POINT)),
+    buildPresence(buildActiveDog('Luna', buildPoint(0, -60)), {
+      visibility: 'friends',
+      viewerIds: [phone.session.uid],
+    }),
+  ]);
+
+  await phone.startRoute(STRAIGHT_ROUTE);
+
+  expect(getState().alert?.dogs).toMatchObject([
+    { name: 'Luna', direction: 'behind' },
+    { name: 'Rex', direction: 'ahead' },
+  ]);
+  expect(phone.playWarningVibration).toHaveBeenCalledTimes(1);
+});
+
+it('announces an alert to screen readers', async () => {
+  const phone = await startWalkingPhone();
+
+  await phone.setDogs(buildActiveDog('Miso', CLOSE_POINT));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Miso is close, ahead of you. Friendly.',
+  );
+});
+
+it('removes the banner after 30 s', async () => {
+  const phone = await startWalkingPhone();
+  await phone.setDogs(buildActiveDog('Rex', CLOSE_POINT));
+  expect(getState().alert).not.toBeNull();
+
+  await phone.replayTrace(createStandingTrace(ORIGIN, 30));
+
+  expect(getState().alert).toBeNull();
+});
+
+it.each(['active', 'background'] as const)(
+  "ignores a blocked owner's dog while %s",
+  async (appState) => {
+    const phone = await startTestPhone();
+    const dog = buildActiveDog('Rex', CLOSE_POINT);
+    await phone.setDogs(dog);
+    await phone.backend.setBlock(dog.ownerId, phone.session.uid);
+    await phone.startRoute(STRAIGHT_ROUTE);
+    await phone.setAppState(appState);
+
+    await phone.replayTrace(createStandingTrace(ORIGIN, 20));
+
+    expect(getState()).toMatchObject({ activeDogs: [], walk: { encounters: [] } });
+  },
+);
+
+it('ignores expired Presence', async () => {
+  const phone = await startWalkingPhone();
+
+  await phone.backend.setPresences([
+    buildPresence(buildActiveDog('Rex', CLOSE_POINT), { expiresAt: Date.now() }),
+  ]);
+
+  expect(getState().alert).toBeNull();
+});
+
+it('continues after arrival', async () => {
+  const route = buildRoute([ORIGIN, buildPoint(0, 100)]);
+  const phone = await startWalkingPhone(route);
+  await phone.replayTrace(createWalkingTrace(route.polyline));
+
+  await phone.setDogs(buildActiveDog('Rex', buildPoint(130, 100)));
+
+  expect(getState()).toMatchObject({
+    walk: { hasArrived: true },
+    alert: { dogs: [{ name: 'Rex' }] },
+  });
+});
+
+it('keeps a reactive dog on the banner when a friendly one comes close', async () => {
+  const phone = await startWalkingPhone();
+  const rex = buildActiveDog('Rex', CLOSE_POINT, ['reactive']);
+  await phone.setDogs(rex);
+
+  await phone.setDogs(rex, buildActiveDog('Miso', CLOSE_POINT));
+
+  expect(getState().alert?.dogs).toMatchObject([{ name: 'Rex' }, { name: 'Miso' }]);
+});
+
+it('calls a dog around the next corner ahead', async () => {
+  const phone = await startWalkingPhone(
+    buildRoute([ORIGIN, buildPoint(0, 100), buildPoint(90, 100), buildPoint(90, -300)]),
+  );
+
+  await phone.setDogs(buildActiveDog('Miso', buildPoint(95, -80)));
+
+  expect(getState().alert?.dogs).toMatchObject([{ direction: 'ahead' }]);
+});
+
+it('shows the banner to a user who unlocks the phone after the notification', async () => {
+  const phone = await startWalkingPhone();
+  await phone.setAppState('background');
+  await phone.setDogs(buildActiveDog('Rex', CLOSE_POINT));
+  await phone.replayTrace(createStandingTrace(ORIGIN, 20));
+
+  await phone.setAppState('active');
+
+  expect(getState().alert?.dogs).toMatchObject([{ name: 'Rex' }]);
+});
+
+it('vibrates under another screen when notifications are denied', async () => {
+  const phone = await startWalkingPhone();
+  useMapVisibilityStore.setState({ isMapCovered: true });
+  useNotificationPermissionStore.setState({ permission: 'denied' });
+
+  await phone.setDogs(buildActiveDog('Rex', CLOSE_POINT));
+
+  expect(phone.playWarningVibration).toHaveBeenCalledTimes(1);
+});
