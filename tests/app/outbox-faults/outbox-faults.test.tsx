@@ -1,0 +1,140 @@
+import { photoCollection } from '@crosspaws/domain/gallery/photo';
+import { commentCollection } from '@crosspaws/domain/posts/comment';
+import { postCollection } from '@crosspaws/domain/posts/post';
+import { savedPlaceCollection } from '@crosspaws/domain/saved-places/saved-place';
+import { getCollection, listData, queryByField } from '@crosspaws/functions/core/firestore';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { chunk, sortBy, uniq } from 'es-toolkit/array';
+import type { Write } from '../../../apps/mobile/lib/offline/write';
+import { createSeededRandom } from '../../../benchmarks/support/random';
+import { getAdminDb, readDocument } from '../../support/admin';
+import { createTestFiles } from '../../support/app/test-files';
+import { listMessages } from '../../support/fixtures/chat';
+import { createPost } from '../../support/fixtures/posts';
+import { createDog, createOwner } from '../../support/owners';
+import { createFaultyPhone } from './faulty-phone';
+import { createWorkload } from './workload';
+
+const SEED = Number(process.env.OUTBOX_FAULT_SEED ?? 1);
+const WRITE_COUNT = 1000;
+/** The queue is emptied after this many writes. After a fault, it grows until then. */
+const WRITES_PER_ROUND = 25;
+
+async function runWorkload() {
+  const owner = await createOwner();
+  const recipient = await createOwner();
+  const post = await createPost(owner);
+  const files = createTestFiles(() => true);
+  const random = createSeededRandom(SEED);
+  const workload = createWorkload({
+    writeCount: WRITE_COUNT,
+    random,
+    dog: await createDog(owner),
+    recipientId: recipient.uid,
+    postId: post.id,
+    createFile: (text) => files.addFile(new Uint8Array(Buffer.from(text))),
+  });
+
+  const phone = createFaultyPhone(owner, files.service, random);
+  for (const writes of chunk(workload.writes, WRITES_PER_ROUND)) {
+    for (const write of writes) await phone.enqueueWrite(write);
+    await phone.sendQueuedWrites();
+  }
+  const storageKeys = await AsyncStorage.getAllKeys();
+  return { ...workload, phone, storageKeys, uid: owner.uid, postId: post.id };
+}
+
+/** Omits the address of a file, which changes with its upload. */
+function formatOperation(operation: Write['operation']): string {
+  return JSON.stringify(operation).replace(/"(file|http):[^"]+"/, '"file"');
+}
+
+function downloadTexts(urls: string[]): Promise<string[]> {
+  return Promise.all(urls.map(async (url) => (await fetch(url)).text()));
+}
+
+describe(`${WRITE_COUNT} writes through an outbox with faults (seed ${SEED})`, () => {
+  let run: Awaited<ReturnType<typeof runWorkload>>;
+
+  beforeAll(async () => {
+    run = await runWorkload();
+  });
+
+  test('every kind of fault occurs', () => {
+    const faults = uniq(run.phone.injectedFaults);
+
+    expect(faults.sort()).toEqual([
+      'crash-after',
+      'crash-before',
+      'disconnection',
+      'lost-reply',
+      'storage-full',
+    ]);
+  });
+
+  test('the server receives every write in order, repeating only the latest', () => {
+    const operations = run.phone.committedOperations.map(formatOperation);
+
+    const withoutRepeats = operations.filter(
+      (operation, index) => operation !== operations[index - 1],
+    );
+
+    expect(withoutRepeats).toEqual(run.writes.map(({ operation }) => formatOperation(operation)));
+  });
+
+  test('directly written documents end in their last state', async () => {
+    const places = listData(
+      await queryByField(getAdminDb(), savedPlaceCollection, 'ownerId', run.uid).get(),
+    );
+
+    expect(sortBy(places, ['id'])).toEqual(sortBy(run.expectedState.places, ['id']));
+  });
+
+  test('the thread has each message once, in order', async () => {
+    const messages = await listMessages(run.conversationId);
+
+    expect(messages.map(({ sequence, text }) => [sequence, text])).toEqual(
+      run.expectedState.messages.map((text, index) => [index + 1, text]),
+    );
+  });
+
+  test('each photo message refers to its own file', async () => {
+    const messages = await listMessages(run.conversationId);
+
+    const fileTexts = await downloadTexts(messages.flatMap(({ photoUrl }) => photoUrl ?? []));
+
+    expect(fileTexts).toEqual(run.expectedState.messageFiles);
+  });
+
+  test('the gallery has each file once', async () => {
+    const photos = listData(
+      await queryByField(getAdminDb(), photoCollection, 'ownerId', run.uid).get(),
+    );
+
+    const fileTexts = await downloadTexts(photos.map(({ url }) => url));
+
+    expect(fileTexts.sort()).toEqual(run.expectedState.galleryFiles);
+  });
+
+  test('the post has each comment once', async () => {
+    const query = getCollection(getAdminDb(), commentCollection).where('postId', '==', run.postId);
+
+    const texts = listData(await query.get()).map(({ text }) => text);
+
+    expect(texts.sort()).toEqual(run.expectedState.comments);
+  });
+
+  test('the post counts each comment once', async () => {
+    const post = await readDocument(postCollection, run.postId);
+
+    expect(post?.commentCount).toBe(run.expectedState.comments.length);
+  });
+
+  test('no entry remains in storage', () => {
+    expect(run.storageKeys).toEqual([]);
+  });
+
+  test('full storage is the only error that is reported', () => {
+    expect(run.phone.unexpectedErrors).toEqual([]);
+  });
+});
