@@ -1,8 +1,10 @@
 import { exportAccountDataContract } from '@crosspaws/domain/account/account-data';
 import { profileCollection } from '@crosspaws/domain/account/profile';
+import { registerPushTokenContract } from '@crosspaws/domain/notifications/push-token';
 import { postCollection } from '@crosspaws/domain/posts/post';
 import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import { readEvidence } from '@crosspaws/functions/moderation/read-evidence';
+import { listPushTokens } from '@crosspaws/functions/notifications/push-tokens';
 import { parseCommand } from '@crosspaws/functions/operator/parse-command';
 import { without } from 'es-toolkit';
 import { signInWithEmailAndPassword } from 'firebase/auth';
@@ -199,6 +201,7 @@ describe('disable', () => {
   beforeAll(async () => {
     owner = await createOwner();
     await startSharing(owner, [await createDog(owner)], getIsolatedPoint());
+    await owner.call(registerPushTokenContract, { value: createId(), platform: 'ios' });
     await runOperator('disable', owner.uid);
   });
 
@@ -210,6 +213,10 @@ describe('disable', () => {
 
   it('prevents sign-in', async () => {
     await expect(signIn(owner)).rejects.toMatchObject({ code: 'auth/user-disabled' });
+  });
+
+  it('unregisters the devices', async () => {
+    expect(await listPushTokens(getAdminDb(), [owner.uid])).toEqual([]);
   });
 
   it('deletes the Presence', async () => {
