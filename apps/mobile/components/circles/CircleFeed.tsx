@@ -9,12 +9,12 @@ import { PostCard } from '../posts/PostCard';
 import { CircleSitRequests } from '../sit-requests/CircleSitRequests';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
+import { ListHeader } from '../ui/ListHeader';
 import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
 import { StateMessage } from '../ui/StateMessage';
 import { Tag } from '../ui/Tag';
 import { CircleHeading } from './CircleHeading';
-import { ListHeader } from '../ui/ListHeader';
 
 interface CircleFeedProps {
   circle: Synced<Circle>;

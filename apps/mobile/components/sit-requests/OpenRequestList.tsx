@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useJoinedCircleIds } from '../../hooks/circles/use-circles';
 import { useNearbySitRequests } from '../../hooks/sit-requests/use-sit-requests';
-import { ListHeader } from '../ui/ListHeader';
 import { LiveFlatList } from '../offline/LiveFlatList';
+import { ListHeader } from '../ui/ListHeader';
 import { SectionLabel } from '../ui/SectionLabel';
 import { StateMessage } from '../ui/StateMessage';
 import type { LabeledAction } from '../ui/types';

@@ -10,10 +10,10 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/core/use-theme';
 import { sizes, spacing } from '../../theme/tokens';
-import { StatusBarFade } from './StatusBarFade';
 import { GoBackButton } from './GoBackButton';
 import { OfflineNotice } from './OfflineNotice';
 import { ScreenFooter } from './ScreenFooter';
+import { StatusBarFade } from './StatusBarFade';
 import { useContentStyle } from './use-content-style';
 
 const HERO_FADE_HEIGHT = 64;

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/core/use-theme';
 import { spacing } from '../../theme/tokens';
 
-/** Keeps the clock legible when markers pass under it. */
+/** Keeps the status bar legible over a map or a photo. */
 export function StatusBarFade() {
   const { background } = useTheme().colors;
   const insets = useSafeAreaInsets();

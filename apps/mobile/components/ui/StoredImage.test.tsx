@@ -1,5 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { useSessionStore } from '../../stores/session-store';
 import { StoredImage } from './StoredImage';
 
 jest.mock('../../hooks/core/use-services', () => ({
@@ -30,6 +31,14 @@ test('shows the fallback after a load error', () => {
   render(createPhoto('https://media.test/rex.jpg'));
   failImageLoad();
   expect(screen.getByText('No photo')).toBeOnTheScreen();
+});
+
+test('retries an offline load error on reconnection', () => {
+  useSessionStore.setState({ isOnline: false });
+  render(createPhoto('https://media.test/rex.jpg'));
+  failImageLoad();
+  act(() => useSessionStore.setState({ isOnline: true }));
+  expect(screen.getByLabelText('Rex')).toBeOnTheScreen();
 });
 
 test('loads a new URL after a load error', () => {

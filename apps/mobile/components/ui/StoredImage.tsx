@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
 import { isLocalUri } from '../../lib/media/local-uri';
+import { useSessionStore } from '../../stores/session-store';
 import { sizes } from '../../theme/tokens';
 import { Icon } from './Icon';
 
@@ -29,9 +30,13 @@ export function StoredImage({
 }: StoredImageProps) {
   const { mediaStore } = useServices();
   const { colors } = useTheme();
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const isOnline = useSessionStore((state) => state.isOnline);
+  const [failure, setFailure] = useState<{ url: string; wasOnline: boolean } | null>(null);
   const fillStyle = { backgroundColor: colors.fill };
-  const isLoadable = url && url !== failedUrl && (isLocalUri(url) || mediaStore.isStoredUrl(url));
+  // A load that failed offline is retried on reconnection.
+  if (failure && !failure.wasOnline && isOnline) setFailure(null);
+  const isLoadable =
+    url && url !== failure?.url && (isLocalUri(url) || mediaStore.isStoredUrl(url));
 
   if (!isLoadable) {
     return (
@@ -55,7 +60,7 @@ export function StoredImage({
         recyclingKey={url}
         cachePolicy="memory-disk"
         contentFit={contentFit}
-        onError={() => setFailedUrl(url)}
+        onError={() => setFailure({ url, wasOnline: isOnline })}
         style={StyleSheet.absoluteFill}
       />
     </View>

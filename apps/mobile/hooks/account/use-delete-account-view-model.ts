@@ -28,7 +28,9 @@ export function useDeleteAccountViewModel() {
     });
     if (isDeleted) {
       dialogs.showMessage({ title: t('deletion.done'), dismissLabel: t('common:actions.ok') });
-    } else setIsCodeSent(false);
+    } else {
+      setIsCodeSent(false);
+    }
   }
 
   async function submitPassword({ password }: { password: string }) {

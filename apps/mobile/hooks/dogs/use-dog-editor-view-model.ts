@@ -3,9 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { buildDogCreation, buildDogDeletion, buildDogUpdate } from '../../lib/dogs/dog-writes';
 import { useAppNavigation } from '../core/use-app-navigation';
+import { useEditorDeletion } from '../core/use-editor-deletion';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
-import { useEditorDeletion } from '../core/use-editor-deletion';
 
 const NEW_DOG_DETAILS: DogDetails = {
   name: '',

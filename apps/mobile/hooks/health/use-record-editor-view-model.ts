@@ -10,10 +10,10 @@ import {
   type RecordFormValues,
 } from '../../lib/health/record-form';
 import { useAppNavigation } from '../core/use-app-navigation';
+import { useEditorDeletion } from '../core/use-editor-deletion';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
-import { useEditorDeletion } from '../core/use-editor-deletion';
 
 export function useRecordEditorViewModel(
   dogId: string,

@@ -7,10 +7,10 @@ import {
 import { useTranslation } from 'react-i18next';
 import { buildVaccinationDeletion, buildVaccinationSave } from '../../lib/health/health-writes';
 import { useAppNavigation } from '../core/use-app-navigation';
+import { useEditorDeletion } from '../core/use-editor-deletion';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
-import { useEditorDeletion } from '../core/use-editor-deletion';
 
 export function useVaccinationEditorViewModel(dogId: string, dose: Vaccination | null) {
   const { t } = useTranslation('health');

@@ -1,7 +1,7 @@
 import { pushDataSchema } from '@crosspaws/domain/notifications/notification';
 import { useEffect, useEffectEvent } from 'react';
-import { promptWhenPushIsExpected } from '../../lib/notifications/permission-prompt';
 import { watchNotificationPermission } from '../../lib/notifications/notification-permission';
+import { promptWhenPushIsExpected } from '../../lib/notifications/permission-prompt';
 import { useSession } from '../core/use-session';
 import { useOpenNotification } from './use-open-notification';
 import { useTokenRegistration } from './use-token-registration';

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { buildCommentCreation, buildCommentUpdate } from '../../lib/posts/post-writes';
 import { useAction } from '../core/use-action';
-import { useSession } from '../core/use-session';
 import { useDraft } from '../core/use-draft';
+import { useSession } from '../core/use-session';
 
 export function useCommentComposer({ id: postId, circleId }: Post) {
   const { uid, outbox } = useSession();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { CenteredPage } from '../../components/ui/CenteredPage';
 import { LoadStateView } from '../../components/offline/LoadStateView';
 import { Button } from '../../components/ui/Button';
+import { CenteredPage } from '../../components/ui/CenteredPage';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useSignOut } from '../../hooks/account/use-sign-out';
 import type { LoadState } from '../../hooks/core/use-listener';

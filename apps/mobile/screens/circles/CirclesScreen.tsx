@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { CircleCard } from '../../components/circles/CircleCard';
-import { ListHeader } from '../../components/ui/ListHeader';
 import { OwnCircleRow } from '../../components/circles/OwnCircleRow';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListGroup } from '../../components/ui/ListGroup';
+import { ListHeader } from '../../components/ui/ListHeader';
 import { Screen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { StateMessage } from '../../components/ui/StateMessage';

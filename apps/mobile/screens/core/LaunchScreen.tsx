@@ -1,5 +1,5 @@
-import { CenteredPage } from '../../components/ui/CenteredPage';
 import { BrandMark } from '../../components/ui/BrandMark';
+import { CenteredPage } from '../../components/ui/CenteredPage';
 
 const MARK_SIZE = 120;
 

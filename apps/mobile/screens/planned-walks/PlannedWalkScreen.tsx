@@ -4,13 +4,13 @@ import {
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { useTranslation } from 'react-i18next';
 import { DogRow } from '../../components/dogs/DogRow';
-import { DestructiveRow } from '../../components/ui/DestructiveRow';
 import { GatheringPage } from '../../components/gatherings/GatheringPage';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
 import { PlannedWalkButtons } from '../../components/planned-walks/PlannedWalkButtons';
 import { PlannedWalkPeople } from '../../components/planned-walks/PlannedWalkPeople';
 import { PlannedWalkRow } from '../../components/planned-walks/PlannedWalkRow';
 import { PlannedWalkTags } from '../../components/planned-walks/PlannedWalkTags';
+import { DestructiveRow } from '../../components/ui/DestructiveRow';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { Notice } from '../../components/ui/Notice';
 import { SectionLabel } from '../../components/ui/SectionLabel';

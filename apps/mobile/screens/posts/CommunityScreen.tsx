@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ListHeader } from '../../components/ui/ListHeader';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { CommunityTiles } from '../../components/posts/CommunityTiles';
 import { PostCard } from '../../components/posts/PostCard';
 import { IconButton } from '../../components/ui/IconButton';
+import { ListHeader } from '../../components/ui/ListHeader';
 import { Screen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { StateMessage } from '../../components/ui/StateMessage';

@@ -1,13 +1,13 @@
 import { MAX_COMMENT_LENGTH } from '@crosspaws/domain/posts/comment';
 import type { Post } from '@crosspaws/domain/posts/post';
 import { useTranslation } from 'react-i18next';
-import { ListHeader } from '../../components/ui/ListHeader';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
 import { CommentRow } from '../../components/posts/CommentRow';
 import { PostDetailCard } from '../../components/posts/PostDetailCard';
 import { Composer } from '../../components/ui/Composer';
 import { ListGroupItem } from '../../components/ui/ListGroupItem';
+import { ListHeader } from '../../components/ui/ListHeader';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
 import { Screen } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionLabel';
