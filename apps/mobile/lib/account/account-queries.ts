@@ -1,10 +1,10 @@
 import { profileCollection, type Profile } from '@crosspaws/domain/account/profile';
 import { settingsCollection, type Settings } from '@crosspaws/domain/account/settings';
 import type { DocumentQuery } from '../firebase/live-query';
-import { ACCOUNT_CACHE_PREFIX } from '../offline/persisted-cache';
+import { ACCOUNT_CACHE_PREFIX, PROFILE_CACHE_PREFIX } from '../offline/persisted-cache';
 
 export function getProfileQuery(uid: string): DocumentQuery<Profile> {
-  return { collection: profileCollection, id: uid, cacheKey: `profiles/${uid}` };
+  return { collection: profileCollection, id: uid, cacheKey: `${PROFILE_CACHE_PREFIX}${uid}` };
 }
 
 export function getOwnProfileQuery(uid: string): DocumentQuery<Profile> {

@@ -49,3 +49,18 @@ describe('past the total size', () => {
     expect(await loadDocuments('ana', 'account/settings')).toEqual(['settings']);
   });
 });
+
+describe('after a list of 500 owners has been scrolled', () => {
+  beforeEach(async () => {
+    await storeDocuments('ana', 'vaccinations', ['Rabies']);
+    for (const index of range(500)) await storeDocuments('ana', `profiles/${index}`, ['Owner']);
+  });
+
+  test('own records are kept', async () => {
+    expect(await loadDocuments('ana', 'vaccinations')).toEqual(['Rabies']);
+  });
+
+  test('the least recently written profile is evicted', async () => {
+    expect(await loadDocuments('ana', 'profiles/0')).toBeUndefined();
+  });
+});

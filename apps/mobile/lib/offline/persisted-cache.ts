@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { difference } from 'es-toolkit/array';
 import { throttle } from 'es-toolkit/function';
 import { z } from 'zod';
 import type { ErrorReporter } from '../../services/error-reporter/error-reporter';
@@ -12,9 +13,12 @@ const WRITE_INTERVAL_MS = 5 * SECOND_MS;
 const MAX_VALUE_LENGTH = 200_000;
 const MAX_TOTAL_LENGTH = 1_200_000;
 const MAX_KEY_COUNT = 400;
+/** Each profile has its own key, so a long list of owners would otherwise evict every other value. */
+const MAX_PROFILE_KEY_COUNT = 150;
 
 /** Values under this prefix are never evicted for space: the app cannot open offline without them. */
 export const ACCOUNT_CACHE_PREFIX = 'account/';
+export const PROFILE_CACHE_PREFIX = 'profiles/';
 
 /** Most recently written first. */
 const indexSchema = z.array(z.object({ key: z.string(), length: z.number() }));
@@ -51,12 +55,17 @@ export function createPersistedCache(uid: string, errorReporter: ErrorReporter) 
       { key, length: value.length },
       ...storedIndex.filter((item) => item.key !== key),
     ];
+    const excessProfiles = index
+      .filter((item) => item.key.startsWith(getStorageKey(PROFILE_CACHE_PREFIX)))
+      .slice(MAX_PROFILE_KEY_COUNT);
     let totalLength = 0;
-    const keptItems = index.slice(0, MAX_KEY_COUNT).filter((item) => {
-      totalLength += item.length;
-      return totalLength <= MAX_TOTAL_LENGTH;
-    });
-    await AsyncStorage.multiRemove(index.slice(keptItems.length).map((item) => item.key));
+    const keptItems = difference(index, excessProfiles)
+      .slice(0, MAX_KEY_COUNT)
+      .filter((item) => {
+        totalLength += item.length;
+        return totalLength <= MAX_TOTAL_LENGTH;
+      });
+    await AsyncStorage.multiRemove(difference(index, keptItems).map((item) => item.key));
     await AsyncStorage.multiSet([
       [indexKey, JSON.stringify(keptItems)],
       [key, value],
