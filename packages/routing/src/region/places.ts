@@ -30,7 +30,7 @@ const getParkExtent = memoize(({ center, polygon }: RegionPark) =>
 export function listNearestParks(region: Region, center: Point, searchText: string): Park[] {
   const position = projectPoint(region.projection, center);
   const matches = region.parks
-    .filter(({ name }) => matchesSearchText(name ?? '', searchText))
+    .filter(({ name }) => searchText === '' || matchesSearchText(name ?? '', searchText))
     .map((park) => ({ park, distanceM: getBoxDistanceM(getParkExtent(park), ...position) }));
   const nearestParks = sortBy(matches, ['distanceM'])
     .slice(0, MAX_LISTED_PARK_COUNT)

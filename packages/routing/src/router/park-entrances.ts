@@ -1,4 +1,4 @@
-import { isNotNil, minBy } from 'es-toolkit';
+import { isNotNil, minBy, uniqBy } from 'es-toolkit';
 import { getBoundingBox } from '../geometry/box';
 import { isInPolygon, listPolygonSides } from '../geometry/polygon';
 import { findIntersectionFraction, locateOnSegment, type Segment } from '../geometry/segment';
@@ -51,7 +51,8 @@ function findClosestApproach(graph: WalkingGraph, park: RegionPark): Snap | unde
 
 function findEntrances(graph: WalkingGraph, park: RegionPark): EdgeLocation[] {
   const contacts = listPolygonSides(park.polygon).flatMap((side) => listSideContacts(graph, side));
-  if (contacts.length > 0) return contacts;
+  // An edge's end touches every short side of a curved outline that is near it.
+  if (contacts.length > 0) return uniqBy(contacts, ({ edge, fraction }) => `${edge}/${fraction}`);
   const approach = findClosestApproach(graph, park);
   return approach ? [approach] : [];
 }
