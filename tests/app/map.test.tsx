@@ -67,7 +67,7 @@ describe('browsing', () => {
 
     await renderApp({ owner: await createOwner(), position });
 
-    await screen.findByText('There are more dogs out than we can show');
+    await screen.findByText('Too many dogs to show them all');
     expect(await screen.findByRole('button', { name: 'Miso, Shy' })).toBeOnTheScreen();
   });
 

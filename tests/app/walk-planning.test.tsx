@@ -1,7 +1,7 @@
 import { getPolylineLengthM, listPolylineMatches } from '@crosspaws/domain/walking/polyline';
 import { AVOIDANCE_RADIUS_M } from '@crosspaws/domain/walking/route';
 import { screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { useHardwareBack } from '../../apps/mobile/hooks/core/use-hardware-back';
 import { renderApp } from '../support/app/render-app';
 import { runInAct } from '../support/app/run-in-act';
 import { enterText, pressButton } from '../support/app/user-actions';
@@ -14,8 +14,15 @@ import {
   startFirstWalk,
   startWalkWithoutDestination,
 } from '../support/app/walk-actions';
-import { addTeardown } from '../support/teardown';
 import { createParkWalker, MID_ROUTE, placeDogBesideRoute } from '../support/walking/park-walker';
+
+// This project runs as iOS, where the hook does nothing.
+jest.mock('../../apps/mobile/hooks/core/use-hardware-back');
+
+async function pressHardwareBack(): Promise<void> {
+  const [onBack, isEnabled] = jest.mocked(useHardwareBack).mock.lastCall ?? [];
+  if (onBack && isEnabled) await runInAct(onBack);
+}
 
 it('counts the dogs at a park', async () => {
   const walker = await createParkWalker();
@@ -38,14 +45,10 @@ it('goes back from the preview to the destinations', async () => {
 });
 
 it("leaves the destinations on Android's back button", async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderIsolatedApp();
-  addTeardown(jest.replaceProperty(Platform, 'OS', 'android').restore);
   await pressButton('Start a walk');
 
-  await runInAct(() => {
-    addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
-  });
+  await pressHardwareBack();
 
   expect(await screen.findByRole('button', { name: 'Community' })).toBeVisible();
 });

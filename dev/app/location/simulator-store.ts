@@ -1,4 +1,4 @@
-import { movePoint, type Point } from '@crosspaws/domain/geo/point';
+import { getBearingDeg, movePoint, type Point } from '@crosspaws/domain/geo/point';
 import type { LocationPermission } from '@crosspaws/mobile/services/location/location-service';
 import { useRouteProgressStore } from '@crosspaws/mobile/stores/route-progress-store';
 import { create } from 'zustand';
@@ -6,6 +6,7 @@ import { DEMO_POSITION } from '../../seed/logins';
 import { advanceWalker, getWaypoints, type Walker } from './walker-motion';
 
 const WRONG_TURN_LENGTH_M = 300;
+const WRONG_TURN_ANGLE_DEG = -120;
 
 export interface SimulatorSettings {
   /** A multiple of walking speed; 0 pauses the walker. */
@@ -43,14 +44,15 @@ export function setWalkerPosition(position: Point): void {
   useSimulatorStore.setState(createStandingState(position));
 }
 
-/** Turns the walker right, away from its route, until the app supplies a new polyline. */
+/** Turns the walker away from its destination, until the app supplies a new polyline. */
 export function takeWrongTurn(): void {
   const { walker } = useSimulatorStore.getState();
-  const waypoint = movePoint(walker.position, WRONG_TURN_LENGTH_M, (walker.headingDeg ?? 0) + 90);
-  useSimulatorStore.setState({
-    polyline: getRoutePolyline(),
-    walker: { ...walker, waypoints: [waypoint] },
-  });
+  const polyline = getRoutePolyline();
+  const destination = polyline?.at(-1);
+  const courseDeg = destination ? getBearingDeg(walker.position, destination) : walker.headingDeg;
+  const bearingDeg = (courseDeg ?? 0) + WRONG_TURN_ANGLE_DEG;
+  const waypoint = movePoint(walker.position, WRONG_TURN_LENGTH_M, bearingDeg);
+  useSimulatorStore.setState({ polyline, walker: { ...walker, waypoints: [waypoint] } });
 }
 
 /** Moves the walker by `distanceM`, first joining the app's route if it is new. */

@@ -1,3 +1,4 @@
+import type { Locator, Page } from 'playwright-core';
 import { getButton } from '../../../tests/support/browser/locators';
 import { configureSimulator, setOnline } from '../../../tests/support/browser/preview-page';
 import { PARADE_POSITION } from '../../seed/features/dog-parade';
@@ -6,13 +7,16 @@ import type { Scenario } from '../scenario';
 /** Over 1 km from every simulated walker. */
 const EMPTY_AREA_POSITION = { lat: -34.9065, lng: -56.2055 };
 
+function getDogMarker(page: Page): Locator {
+  return page.locator('.map [aria-selected]').first();
+}
+
 export const scenarios: Scenario[] = [
   {
     name: 'browse',
     email: 'ana@example.com',
     async run({ page, t, captureScreen }) {
-      const map = page.getByRole('group', { name: t('presence:map.label') });
-      const dogMarker = map.locator('[aria-selected]').first();
+      const dogMarker = getDogMarker(page);
       await dogMarker.waitFor();
       await captureScreen('browse');
 
@@ -32,6 +36,7 @@ export const scenarios: Scenario[] = [
     async run({ page, t, captureScreen }) {
       const toggle = page.getByRole('switch', { name: t('presence:sharing.toggle') });
       const startButton = getButton(page, t('presence:sheet.start'));
+      await getDogMarker(page).waitFor();
       await toggle.click();
       await startButton.click({ trial: true });
       await captureScreen('sharing-sheet');
@@ -57,6 +62,7 @@ export const scenarios: Scenario[] = [
     simulator: { permission: 'denied' },
     async run({ page, t, captureScreen }) {
       await page.getByText(t('presence:notices.deniedTitle')).waitFor();
+      await getDogMarker(page).waitFor();
       await captureScreen('location-denied');
 
       await configureSimulator(page, { permission: 'approximate' });

@@ -58,7 +58,7 @@ async function captureDogs({ page, t, captureScreen }: ScenarioContext): Promise
   await getButton(page, t('presence:card.message')).click({ trial: true });
   await captureScreen('dog-card');
   await getButton(page, t('presence:card.message')).click();
-  await page.getByRole('textbox').waitFor();
+  await page.getByText(t('chat:thread.emptyTitle')).waitFor();
   await captureScreen('message');
   await openScreen(page, 'Tabs', { screen: 'Map' });
 

@@ -5,6 +5,7 @@ import { useSharingControl } from '../../hooks/presence/use-sharing-control';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Toggle } from '../ui/Toggle';
+import { useIsTextLarge } from '../ui/use-is-text-large';
 import { SharingSheet } from './SharingSheet';
 
 const MAX_STACKED_WIDTH = 96;
@@ -19,16 +20,19 @@ export function SharingToggle({ isFloating = false }: SharingToggleProps) {
   const { t } = useTranslation('presence');
   const { colors } = useTheme();
   const { status, toggleProps, isSheetOpen, closeSheet } = useSharingControl();
+  // With large text, the toggle wraps onto its own line of the panel.
+  const isStacked = !useIsTextLarge() && !isFloating;
+  const pillStyle = [styles.pill, { backgroundColor: colors.card }];
 
   return (
-    <View style={isFloating ? [styles.pill, { backgroundColor: colors.card }] : styles.column}>
+    <View style={[isStacked ? styles.column : styles.row, isFloating && pillStyle]}>
       <Toggle {...toggleProps} />
       <AppText
         variant="caption"
         isCentered
         isStrong={isFloating}
         maxFontSizeMultiplier={1.3}
-        style={!isFloating && styles.stackedCaption}
+        style={isStacked && styles.stackedCaption}
       >
         {t(`sharing.caption.${status}`)}
       </AppText>
@@ -38,11 +42,10 @@ export function SharingToggle({ isFloating = false }: SharingToggleProps) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   pill: {
     ...shadows.floating,
     flexDirection: 'row-reverse',
-    alignItems: 'center',
-    gap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     borderRadius: radii.pill,

@@ -1,7 +1,7 @@
 import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
 import type { Destination } from '@crosspaws/domain/walking/destination';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNow } from '../../hooks/core/use-now';
 import { useHasPreciseLocation } from '../../hooks/map/use-has-precise-location';
 import { useDetourOffer } from '../../hooks/walking/use-detour-offer';
@@ -25,6 +25,8 @@ import { ListedDogList } from './ListedDogList';
 import { PanelHeading } from './PanelHeading';
 
 const VISIBLE_ROW_COUNT = 3;
+/** In a narrower window, a detour's label fits beside Start only without Start's icon. */
+const MIN_ICON_WINDOW_WIDTH = 380;
 
 interface PreviewPanelProps {
   destination: Destination;
@@ -51,6 +53,7 @@ export function PreviewPanel({
   const fix = useSessionStore((state) => state.fix);
   const hasPreciseLocation = useHasPreciseLocation();
   const now = useNow();
+  const isNarrow = useWindowDimensions().width < MIN_ICON_WINDOW_WIDTH;
   const offer = useDetourOffer(
     route && { destination, route, progressM: 0, avoidance },
     listedDogs,
@@ -79,6 +82,15 @@ export function PreviewPanel({
     return t(loadState.errorCode ? 'preview.startWithoutRoute' : 'preview.start');
   }
 
+  function renderRouteButton() {
+    if (offer.detour) return <DetourButton detour={offer.detour} onAccept={setDetour} />;
+    if (!detour) return null;
+    return (
+      <Button variant="secondary" label={t('detour.direct')} onPress={() => setDetour(null)} />
+    );
+  }
+
+  const routeButton = renderRouteButton();
   return (
     <FloatingPanel>
       <ListedDogList
@@ -99,20 +111,17 @@ export function PreviewPanel({
         )}
       </ListedDogList>
       <View style={styles.actions}>
-        <View style={styles.startButton}>
+        <View style={styles.action}>
           <Button
             variant="success"
-            icon="play"
+            icon={offer.detour && isNarrow ? undefined : 'play'}
             label={getStartLabel()}
             isDisabled={!hasPreciseLocation}
             isLoading={isStarting}
             onPress={() => onStart(plan)}
           />
         </View>
-        {offer.detour && <DetourButton detour={offer.detour} onAccept={setDetour} />}
-        {!offer.detour && detour && (
-          <Button variant="secondary" label={t('detour.direct')} onPress={() => setDetour(null)} />
-        )}
+        {routeButton && <View style={styles.action}>{routeButton}</View>}
       </View>
     </FloatingPanel>
   );
@@ -121,5 +130,5 @@ export function PreviewPanel({
 // Unlike in a ButtonRow, the detour's long label may take more than half of the width.
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-  startButton: { flexGrow: 1, maxWidth: '100%' },
+  action: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -11,7 +11,7 @@ import type { MapViewport } from '../../services/map/map-service';
 export const MAX_MARKER_COUNT = 60;
 const MAX_PRIORITY_OWNER_COUNT = 30;
 const CLOSEST_DOG_COUNT = 2;
-const CLUSTER_RADIUS_PT = 72;
+const CLUSTER_RADIUS_PT = 96;
 const MAX_CLUSTER_ZOOM = 17;
 
 /** One owner's dogs, or a cluster of several owners' dogs. Dogs with a warning come first. */

@@ -3,7 +3,6 @@ import { range } from 'es-toolkit/math';
 import {
   buildActiveDog,
   buildPoint,
-  buildPresence,
   buildRoute,
   ORIGIN,
   STRAIGHT_ROUTE,

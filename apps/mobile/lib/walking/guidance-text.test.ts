@@ -33,6 +33,20 @@ test.each([
   });
 });
 
+test('moves a long street name out of the title', () => {
+  const streetName = 'General Arquitecto Alfredo Baldomir';
+  const route = { ...STRAIGHT_ROUTE, turns: [{ ...TURNS[0], streetName, offsetM: 5 }] };
+
+  expect(getInstruction({ ...STATE, route })).toMatchObject({
+    title: 'Turn left',
+    detail: `now · ${streetName}`,
+  });
+});
+
+test('gives no turn while a new route is loading', () => {
+  expect(getInstruction({ ...STATE, isLoadingRoute: true }).title).toBe('Finding a new route…');
+});
+
 test('points to the destination without a route', () => {
   expect(getInstruction({ ...STATE, route: null }).detail).toBe('1\u00a0km north of you');
 });

@@ -10,6 +10,8 @@ import { formatLength, formatTimeOfDay } from '../i18n/format';
 import { i18n } from '../i18n/i18n';
 
 const IMMINENT_TURN_M = 10;
+/** About two lines on a narrow phone. */
+const MAX_TITLE_LENGTH = 40;
 
 const t = i18n.getFixedT(null, ['walking', 'proximity']);
 
@@ -55,7 +57,9 @@ function getRouteInstruction(route: Route, progressM: number, name: string): Ins
   }
   const { direction, streetName: street, distanceM } = nextTurn;
   const title = street ? t(`turnOnto.${direction}`, { street }) : t(`turn.${direction}`);
-  return { kind: direction, title, detail: formatDistanceAhead(distanceM) };
+  const detail = formatDistanceAhead(distanceM);
+  if (!street || title.length <= MAX_TITLE_LENGTH) return { kind: direction, title, detail };
+  return { kind: direction, title: t(`turn.${direction}`), detail: `${detail} · ${street}` };
 }
 
 /** What the user should do next. */

@@ -11,6 +11,7 @@ import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
 import { useCaptionedPins } from '../../hooks/map/use-captioned-pins';
 import type { MapViewModel } from '../../hooks/map/use-map-view-model';
+import { useRouteProgressStore } from '../../stores/route-progress-store';
 import { useSessionStore } from '../../stores/session-store';
 
 const ALERT_AREA_OPACITY = 0.12;
@@ -24,6 +25,7 @@ export function MapLayers({ viewModel }: MapLayersProps) {
   const { map } = useServices();
   const { colors } = useTheme();
   const fix = useSessionStore((state) => state.fix);
+  const areAlertsPaused = useRouteProgressStore((state) => state.locationStatus !== 'ok');
   const { mode, isWalking, destination, route, area, cameraControls } = viewModel;
   const walk = mode.name === 'walking' ? mode.walk : null;
   const pins = useCaptionedPins(area, viewModel.hasTabBar);
@@ -31,7 +33,7 @@ export function MapLayers({ viewModel }: MapLayersProps) {
 
   return (
     <>
-      {isWalking && fix && (
+      {isWalking && !areAlertsPaused && fix && (
         <map.Circle
           id="alert-area"
           center={fix}
@@ -50,6 +52,14 @@ export function MapLayers({ viewModel }: MapLayersProps) {
         </>
       )}
       {route && <RouteLine route={route} progressM={walk?.progressM ?? 0} />}
+      {destination && endPoint && (
+        <MapPin
+          point={endPoint}
+          symbol="flag-checkered"
+          color={colors.success}
+          label={t('route.destination', { name: destination.name })}
+        />
+      )}
       <DogMarkers
         dogs={viewModel.dogs}
         priorityDogs={viewModel.routeDogs}
@@ -61,15 +71,6 @@ export function MapLayers({ viewModel }: MapLayersProps) {
         onSelectDog={viewModel.selectDog}
         onExpandCluster={cameraControls.showViewport}
       />
-      {destination && endPoint && (
-        <MapPin
-          isOnTop
-          point={endPoint}
-          symbol="flag-checkered"
-          color={colors.success}
-          label={t('route.destination', { name: destination.name })}
-        />
-      )}
       <LostDogPins />
       {fix && <UserMarker point={fix} />}
     </>

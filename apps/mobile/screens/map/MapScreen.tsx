@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusBarFade } from '../../components/ui/StatusBarFade';
 import { ThemedMap } from '../../components/map/ThemedMap';
 import { DogCardSheet } from '../../components/presence/DogCardSheet';
+import { DogsLoadingLabel } from '../../components/presence/DogsLoadingLabel';
 import { IconButton } from '../../components/ui/IconButton';
 import { AvoidDogRow } from '../../components/walking/AvoidDogRow';
 import { FirstWalkSheet } from '../../components/walking/FirstWalkSheet';
@@ -57,6 +58,7 @@ export function MapScreen() {
       <View style={[styles.overlay, { paddingTop: insets.top }]}>
         <MapHeader viewModel={viewModel} />
         <View onLayout={handleFreeAreaLayout} style={styles.overlay}>
+          {hasTabBar && viewModel.nearbyDogs.status === 'loading' && <DogsLoadingLabel />}
           {!cameraControls.isFollowing && (
             <View style={styles.recenterButton}>
               <IconButton
