@@ -55,7 +55,7 @@ test.each([
 });
 
 test('follows a 12-hour device clock', () => {
-  expect(formatDayAndTime(NOW, NOW)).toBe('Today 5:30 pm');
+  expect(formatDayAndTime(NOW, NOW)).toBe('Today 5:30\u00a0pm');
 });
 
 test('follows a 24-hour device clock', () => {

@@ -56,7 +56,7 @@ export function formatMinutes(durationMin: number): string {
 
 export function formatTimeOfDay(timestamp: number): string {
   const [{ uses24hourClock }] = getCalendars();
-  return formatPattern(timestamp, uses24hourClock ? 'H:mm' : 'h:mm aaa');
+  return formatPattern(timestamp, uses24hourClock ? 'H:mm' : `h:mm${NO_BREAK_SPACE}aaa`);
 }
 
 export function formatDay(timestamp: number, now: number): string {
