@@ -37,13 +37,13 @@ export async function deleteAccount(context: CallerContext): Promise<void> {
 
   // Recorded first, because the caller cannot retry once their session has ended.
   const deletionRef = getDocumentRef(db, accountDeletionCollection, uid);
-  await deletionRef.set({ id: uid, requestedAt: now, nextPassAt: now + LEASE_DURATION_MS });
-  await disableAccount(context, uid);
   await db
     .batch()
+    .set(deletionRef, { id: uid, requestedAt: now, nextPassAt: now + LEASE_DURATION_MS })
     .delete(getDocumentRef(db, profileCollection, uid))
-    .update(deletionRef, { nextPassAt: now })
     .commit();
+  await disableAccount(context, uid);
+  await deletionRef.update({ nextPassAt: now });
 }
 
 async function deleteAuthUser(context: ServerContext, uid: string): Promise<void> {
