@@ -3,7 +3,10 @@ import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 
 /** An APNs device token or an FCM registration token. */
 export const pushTokenSchema = z.strictObject({
-  value: z.string().max(1024).regex(/^\S+$/),
+  value: z
+    .string()
+    .max(1024)
+    .regex(/^[!-~]+$/),
   platform: z.enum(['ios', 'android']),
 });
 
