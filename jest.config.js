@@ -26,17 +26,24 @@ const REACT_NATIVE_PACKAGE_PREFIXES = [
   'standard-navigation',
 ];
 
-// The phone builds of these packages need WebChannel and ES modules, so tests load the Node builds.
-// Auth keeps its React Native build, which persists the session in AsyncStorage.
-const FIREBASE_MODULES = {
+function resolvePackageFile(packageName, filePath) {
+  return path.join(path.dirname(require.resolve(`${packageName}/package.json`)), filePath);
+}
+
+// Firestore's WebChannel build, whose transport phones use. The Node build uses gRPC, whose streams
+// the emulator can corrupt: https://github.com/firebase/firebase-tools/issues/8654
+const NODE_PROJECT_MODULES = {
+  '^@?firebase/firestore$': resolvePackageFile('@firebase/firestore', 'dist/index.cjs.js'),
+};
+
+// Under the React Native presets these resolve to ES modules, so tests load their CommonJS builds.
+const MOBILE_PROJECT_MODULES = {
   '^@?firebase/app$': require.resolve('@firebase/app'),
+  // gRPC, because the emulator never removes the listeners of a disconnected WebChannel client.
   '^firebase/firestore$': require.resolve('@firebase/firestore'),
   '^firebase/functions$': require.resolve('@firebase/functions'),
   '^@firebase/util$': require.resolve('@firebase/util'),
-  '^firebase/auth$': path.join(
-    path.dirname(require.resolve('@firebase/auth/package.json')),
-    'dist/rn/index.js',
-  ),
+  '^firebase/auth$': resolvePackageFile('@firebase/auth', 'dist/rn/index.js'),
   // A dependency of firebase-admin, which the test helpers use.
   '^uuid$': require.resolve('uuid'),
 };
@@ -54,6 +61,7 @@ function createNodeProject(displayName, testPattern) {
     displayName,
     testMatch: [`<rootDir>/${testPattern}`],
     testEnvironment: 'node',
+    moduleNameMapper: NODE_PROJECT_MODULES,
     transform: { '\\.m?[jt]s$': `${SETUP_DIRECTORY}/esbuild-transformer.js` },
     transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
     setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-teardown.ts`],
@@ -62,7 +70,7 @@ function createNodeProject(displayName, testPattern) {
 
 function createMobileProject(displayName, testPattern, preset) {
   const platform = preset.haste.defaultPlatform;
-  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  const babelTransform = [`${SETUP_DIRECTORY}/babel-transformer.js`, { platform }];
   const transformedPackages = [...REACT_NATIVE_PACKAGE_PREFIXES, ...ESM_ONLY_PACKAGES];
   return {
     ...commonOptions,
@@ -72,14 +80,18 @@ function createMobileProject(displayName, testPattern, preset) {
     testEnvironment: `${SETUP_DIRECTORY}/mobile-environment.js`,
     haste: preset.haste,
     moduleFileExtensions: preset.moduleFileExtensions,
-    moduleNameMapper: { ...preset.moduleNameMapper, ...FIREBASE_MODULES },
+    moduleNameMapper: { ...preset.moduleNameMapper, ...MOBILE_PROJECT_MODULES },
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: {
       ...preset.transform,
-      '\\.[jt]sx?$': [`${SETUP_DIRECTORY}/babel-transformer.js`, { caller }],
-      '\\.mjs$': [`${SETUP_DIRECTORY}/babel-transformer.js`, { caller }],
+      '\\.[jt]sx?$': babelTransform,
+      '\\.mjs$': babelTransform,
     },
-    transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${transformedPackages.join('|')})`,
+      // Already compiled, and the largest input by far.
+      '/react-native/Libraries/Renderer/implementations/',
+    ],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
       `${SETUP_DIRECTORY}/setup-mobile.ts`,
@@ -101,6 +113,7 @@ module.exports = {
   // The emulators need the remaining cores; on two cores, the default would be a single worker.
   maxWorkers: 2,
   workerIdleMemoryLimit: '1500MB',
+  testSequencer: `${SETUP_DIRECTORY}/sequencer.js`,
   watchman: false,
   projects: [
     createNodeProject('unit', '{packages,apps/functions,benchmarks,dev,scripts}/**/*.test.ts'),

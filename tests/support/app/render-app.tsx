@@ -8,6 +8,7 @@ import type { TestOwner } from '../owners';
 import { addTeardown } from '../teardown';
 import { appModules, reloadAppModules, type AppModules } from './app-modules';
 import { runInAct } from './run-in-act';
+import { reconnectOnCorruptStream } from './stream-recovery';
 import { startTestDevice, type DeviceOptions, type TestDevice } from './test-device';
 
 type Credentials = Pick<TestOwner, 'email' | 'password'>;
@@ -26,6 +27,7 @@ async function startProcess(
   const { auth } = services.firebase;
   const disconnect = once(() => deleteApp(auth.app));
   addTeardown(disconnect);
+  reconnectOnCorruptStream(services);
   if (credentials) await signInWithEmailAndPassword(auth, credentials.email, credentials.password);
 
   registerWalkTask(services);

@@ -17,8 +17,8 @@ jest.mock('expo-image-manipulator', () => ({
 
 configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
 
-// Firestore logs every failed connection attempt of a test that is offline.
-setLogLevel('silent');
+// Firestore warns of every failed connection attempt; `stream-recovery.ts` needs its errors.
+setLogLevel('error');
 
 // The emulators deliver snapshots at any time, so React cannot expect every update inside `act`.
 beforeEach(() => {
