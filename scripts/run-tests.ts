@@ -2,8 +2,10 @@ import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { dirname, join, sep } from 'node:path';
+import { createIsolatedAddresses } from '../dev/backend/free-ports';
 import { assertQueriesIndexed } from '../dev/backend/index-check';
-import { startBackend, type Backend } from '../dev/backend/start-backend';
+import { startBackend } from '../dev/backend/start-backend';
+import { startPreview } from '../tests/support/browser/preview-server';
 import { ROOT_DIRECTORY } from './paths';
 import { runCommand } from './run-command';
 
@@ -36,21 +38,13 @@ function includesLayer(testPaths: string[], layers: string[]): boolean {
   return testPaths.some((path) => directories.some((directory) => path.startsWith(directory)));
 }
 
-async function runSelectedTests(jestArguments: string[]): Promise<void> {
-  const jestProcess = spawn(process.execPath, [JEST_PATH, ...jestArguments], { stdio: 'inherit' });
+async function runJest(jestArguments: string[], env?: Partial<NodeJS.ProcessEnv>): Promise<void> {
+  const jestProcess = spawn(process.execPath, [JEST_PATH, ...jestArguments], {
+    stdio: 'inherit',
+    env: { ...process.env, ...env },
+  });
   await once(jestProcess, 'exit');
   if (jestProcess.exitCode !== 0) process.exitCode = 1;
-}
-
-async function runWithPreview(jestArguments: string[], backend: Backend): Promise<void> {
-  const { startPreview } = await import('../tests/support/browser/preview-server');
-  const preview = await startPreview(backend);
-  try {
-    process.env.PREVIEW_URL = preview.url;
-    await runSelectedTests(jestArguments);
-  } finally {
-    await preview.stop();
-  }
 }
 
 async function runTests(): Promise<void> {
@@ -59,19 +53,26 @@ async function runTests(): Promise<void> {
   const needsPreview = includesLayer(testPaths, ['browser']);
   const needsFunctions = includesLayer(testPaths, ['functions', 'acceptance', 'app', 'browser']);
   if (!needsFunctions && !includesLayer(testPaths, ['rules'])) {
-    return runSelectedTests(jestArguments);
+    return runJest(jestArguments);
   }
 
   console.log('Starting the emulators…');
-  const backend = await startBackend({ withFunctions: needsFunctions, withBasemap: needsPreview });
+  const addresses = await createIsolatedAddresses();
+  const [backend, preview] = await Promise.all([
+    startBackend({ addresses, withFunctions: needsFunctions, withBasemap: needsPreview }),
+    needsPreview ? startPreview({ addresses }) : undefined,
+  ]);
   try {
-    process.env.POINT_CLAIMS_DIRECTORY = join(dirname(backend.logPath), 'point-claims');
-    await mkdir(process.env.POINT_CLAIMS_DIRECTORY);
-    await (needsPreview ? runWithPreview(jestArguments, backend) : runSelectedTests(jestArguments));
+    const pointClaimsDirectory = join(dirname(backend.logPath), 'point-claims');
+    await mkdir(pointClaimsDirectory);
+    await runJest(jestArguments, {
+      POINT_CLAIMS_DIRECTORY: pointClaimsDirectory,
+      PREVIEW_URL: preview?.url,
+    });
     if (process.exitCode) console.log(`Emulator log: ${backend.logPath}`);
-    await assertQueriesIndexed(backend.addresses);
+    await assertQueriesIndexed(addresses);
   } finally {
-    await backend.stop();
+    await Promise.all([preview?.stop(), backend.stop()]);
   }
 }
 

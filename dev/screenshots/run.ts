@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
-import { CommandError, runCommand } from '../../scripts/run-command';
+import { runCommand } from '../../scripts/run-command';
 import { listModuleNames, selectNames } from '../../scripts/select-names';
 import { launchBrowser } from '../../tests/support/browser/launch-browser';
 import { startPreview } from '../../tests/support/browser/preview-server';

@@ -118,6 +118,6 @@ export function configureSimulator(
   return page.evaluate((value) => previewControls.configureSimulator(value), settings);
 }
 
-export function setWalkerPosition(page: Page, position: Point): Promise<void> {
+function setWalkerPosition(page: Page, position: Point): Promise<void> {
   return page.evaluate((value) => previewControls.setWalkerPosition(value), position);
 }
