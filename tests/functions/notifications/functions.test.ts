@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@crosspaws/domain/core/time';
 import {
   markNotificationsReadContract,
   notificationCollection,
@@ -7,14 +8,18 @@ import {
   registerPushTokenContract,
   removePushTokenContract,
 } from '@crosspaws/domain/notifications/push-token';
-import { listPushTokens } from '@crosspaws/functions/notifications/push-tokens';
+import {
+  listActivePushTokens,
+  listPushTokens,
+  registerPushToken,
+} from '@crosspaws/functions/notifications/push-tokens';
 import { queueNotification } from '@crosspaws/functions/notifications/queue-notification';
 import { range } from 'es-toolkit';
-import { getAdminDb, readDocument } from '../../support/admin';
+import { getAdminAuth, getAdminDb, readDocument } from '../../support/admin';
 import { listPushes } from '../../support/dev-server';
 import { createId } from '../../support/ids';
 import { createOwner, type TestOwner } from '../../support/owners';
-import { createTestContext } from '../../support/server-context';
+import { createCallerContext, createTestContext } from '../../support/server-context';
 import { waitUntil } from '../../support/wait-until';
 
 async function registerDevice(owner: TestOwner, value = createId()): Promise<string> {
@@ -68,6 +73,16 @@ test('markNotificationsRead marks a record although another id was pruned', asyn
   expect(await readDocument(notificationCollection, notificationId)).toMatchObject({
     isRead: true,
   });
+});
+
+test('a device that signed in before a password reset is not pushed to', async () => {
+  const { uid } = await createOwner();
+  const context = createCallerContext(uid, { signedInAt: Date.now() - MINUTE_MS });
+  await registerPushToken(context, { value: createId(), platform: 'ios' });
+
+  await getAdminAuth().updateUser(uid, { password: 'a new password' });
+
+  expect(await listActivePushTokens(context, [uid])).toEqual([]);
 });
 
 describe('registerPushToken', () => {

@@ -47,6 +47,7 @@ function writeRecipient(db: Firestore, batch: WriteBatch, seed: RecipientSeed): 
     value,
     platform: 'ios',
     registeredAt: 0,
+    signedInAt: 0,
   });
 }
 

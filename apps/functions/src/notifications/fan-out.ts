@@ -18,7 +18,7 @@ import {
   type DeliveryClaim,
 } from './push-delivery';
 import { createPushMessage } from './push-message';
-import { listPushTokens, type StoredPushToken } from './push-tokens';
+import { listActivePushTokens, type StoredPushToken } from './push-tokens';
 import { iterateRecipientPages } from './recipients';
 
 const INBOX_RETENTION_MS = 30 * DAY_MS;
@@ -81,7 +81,7 @@ async function storeAllRecords(context: ServerContext, job: ResolvedJob): Promis
   const claims: DeliveryClaim[] = [];
   for await (const recipients of iterateRecipientPages(context, job)) {
     const recipientIds = recipients.map((recipient) => recipient.id);
-    const tokens = await listPushTokens(context.db, recipientIds);
+    const tokens = await listActivePushTokens(context, recipientIds);
     const pageClaims = await flatMapAsync(
       recipients,
       (recipient) => storeRecord(context, job, recipient, tokens),

@@ -9,7 +9,7 @@ import {
 import { chunk, flatMapAsync } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import type { CallerContext } from '../core/context';
+import type { CallerContext, ServerContext } from '../core/context';
 import {
   deleteMatches,
   getCollection,
@@ -22,12 +22,16 @@ import { hashText } from '../core/hash';
 const MAX_DEVICE_COUNT = 10;
 /** Firestore's limit on the values of one `in` filter. */
 const MAX_FILTER_VALUE_COUNT = 30;
+/** Firebase Authentication's limit for one `getUsers` call. */
+const MAX_USER_LOOKUP_COUNT = 100;
 
 /** Server-only. `id` is the hash of `value`, so a device belongs to one account. */
 const storedPushTokenSchema = pushTokenSchema.extend({
   id: idSchema,
   ownerId: idSchema,
   registeredAt: timestampSchema,
+  /** The start of the session that registered the device. */
+  signedInAt: timestampSchema,
 });
 
 export type StoredPushToken = z.infer<typeof storedPushTokenSchema>;
@@ -36,7 +40,7 @@ export const pushTokenCollection = defineCollection('pushTokens', storedPushToke
 
 /** Past `MAX_DEVICE_COUNT`, the caller's least recently registered device is removed. */
 export async function registerPushToken(
-  { db, uid, now }: CallerContext,
+  { db, uid, now, signedInAt }: CallerContext,
   { value, platform }: InputOf<typeof registerPushTokenContract>,
 ): Promise<void> {
   const tokens = getCollection(db, pushTokenCollection);
@@ -48,7 +52,14 @@ export async function registerPushToken(
       .sort((first, second) => second.registeredAt - first.registeredAt)
       .slice(MAX_DEVICE_COUNT - 1);
     for (const token of evictedTokens) transaction.delete(tokens.doc(token.id));
-    transaction.set(tokens.doc(id), { id, ownerId: uid, value, platform, registeredAt: now });
+    transaction.set(tokens.doc(id), {
+      id,
+      ownerId: uid,
+      value,
+      platform,
+      registeredAt: now,
+      signedInAt,
+    });
   });
 }
 
@@ -74,4 +85,22 @@ export function listPushTokens(db: Firestore, ownerIds: string[]): Promise<Store
   return flatMapAsync(chunk(ownerIds, MAX_FILTER_VALUE_COUNT), async (filterValues) =>
     listData(await tokens.where('ownerId', 'in', filterValues).get()),
   );
+}
+
+/**
+ * Leaves out the devices of revoked sessions. A password reset revokes them without running any of
+ * our code, so only Firebase Authentication knows.
+ */
+export async function listActivePushTokens(
+  { db, auth }: ServerContext,
+  ownerIds: string[],
+): Promise<StoredPushToken[]> {
+  const tokens = await listPushTokens(db, ownerIds);
+  return flatMapAsync(chunk(tokens, MAX_USER_LOOKUP_COUNT), async (tokenBatch) => {
+    const { users } = await auth.getUsers(tokenBatch.map(({ ownerId }) => ({ uid: ownerId })));
+    return tokenBatch.filter(({ ownerId, signedInAt }) => {
+      const revocationTime = users.find(({ uid }) => uid === ownerId)?.tokensValidAfterTime;
+      return revocationTime === undefined || signedInAt >= Date.parse(revocationTime);
+    });
+  });
 }
