@@ -44,30 +44,42 @@ function parseDocuments<T extends StoredDocument>(
   });
 }
 
+/** Parses only the documents that changed, so a snapshot's cost hardly depends on the list's length. */
+function listenToList<T extends StoredDocument>(
+  services: ReadServices,
+  query: ListQuery<T>,
+  observer: QueryObserver<T>,
+): () => void {
+  const documentsById = new Map<string, T>();
+
+  function handleSnapshot(snapshot: firestore.QuerySnapshot): void {
+    for (const { type, doc } of snapshot.docChanges()) {
+      const [document] = type === 'removed' ? [] : parseDocuments(services, query, [doc]);
+      if (document) documentsById.set(doc.id, document);
+      else documentsById.delete(doc.id);
+    }
+    const documents = snapshot.docs.flatMap(({ id }) => documentsById.get(id) ?? []);
+    observer.onSnapshot(documents, snapshot.metadata.fromCache);
+  }
+
+  const firestoreQuery = toFirestoreQuery(services.firebase.db, query);
+  return firestore.onSnapshot(firestoreQuery, LISTEN_OPTIONS, handleSnapshot, observer.onError);
+}
+
 /** Returns the unsubscribe function. */
 export function listenToQuery<T extends StoredDocument>(
   services: ReadServices,
   query: LiveQuery<T>,
   observer: QueryObserver<T>,
 ): () => void {
-  const { db } = services.firebase;
-
-  function emitSnapshot(snapshots: firestore.DocumentSnapshot[], isFromCache: boolean) {
-    observer.onSnapshot(parseDocuments(services, query, snapshots), isFromCache);
-  }
-
-  if ('id' in query) {
-    return firestore.onSnapshot(
-      firestore.doc(db, query.collection.path, query.id),
-      LISTEN_OPTIONS,
-      (snapshot) => emitSnapshot(snapshot.exists() ? [snapshot] : [], snapshot.metadata.fromCache),
-      observer.onError,
-    );
-  }
+  if (!('id' in query)) return listenToList(services, query, observer);
   return firestore.onSnapshot(
-    toFirestoreQuery(db, query),
+    firestore.doc(services.firebase.db, query.collection.path, query.id),
     LISTEN_OPTIONS,
-    (snapshot) => emitSnapshot(snapshot.docs, snapshot.metadata.fromCache),
+    (snapshot) => {
+      const documents = parseDocuments(services, query, snapshot.exists() ? [snapshot] : []);
+      observer.onSnapshot(documents, snapshot.metadata.fromCache);
+    },
     observer.onError,
   );
 }
