@@ -2,14 +2,11 @@ import { errorDetailsSchema, type ErrorCode } from '@crosspaws/domain/core/error
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { createFunctions } from '@crosspaws/functions/create-functions';
 import { uniq } from 'es-toolkit';
-import { WriteBatch } from 'firebase-admin/firestore';
 import { HttpsError, type HttpsFunction } from 'firebase-functions/https';
 import { getAdminDb } from '../../support/admin';
+import { recordOperations } from '../../support/firestore-operations';
 import type { DumpedDocument } from '../../support/isolated-database';
 import { createTestContext } from '../../support/server-context';
-
-/** Documents, batches and transactions all write through these methods of `WriteBatch`. */
-const WRITE_METHODS = ['create', 'set', 'update', 'delete'] as const;
 
 type CloudFunction = Pick<HttpsFunction, '__endpoint'>;
 
@@ -41,7 +38,7 @@ for (const [name, cloudFunction] of Object.entries<CloudFunction>(
 }
 
 /** Rethrows an error that would reach the client as `internal`. */
-async function runCallable({ name, input, uid }: Call): Promise<CallResult> {
+export async function runCallable({ name, input, uid }: Call): Promise<CallResult> {
   const auth = uid && { uid, token: { auth_time: Date.now() / SECOND_MS } };
   try {
     const output = await DEPLOYED_CALLABLES[name].run({
@@ -56,7 +53,7 @@ async function runCallable({ name, input, uid }: Call): Promise<CallResult> {
   }
 }
 
-async function restoreDocuments(paths: string[], baseline: DumpedDocument[]): Promise<void> {
+export async function restoreDocuments(paths: string[], baseline: DumpedDocument[]): Promise<void> {
   if (paths.length === 0) return;
   const db = getAdminDb();
   const batch = db.batch();
@@ -73,13 +70,12 @@ async function restoreDocuments(paths: string[], baseline: DumpedDocument[]): Pr
  * rate limit nor the result of an earlier call can keep an input from reaching the handler's logic.
  */
 export async function runWithRollback(call: Call, baseline: DumpedDocument[]) {
-  const spies = WRITE_METHODS.map((method) => jest.spyOn(WriteBatch.prototype, method));
-  const listWrittenPaths = () =>
-    uniq(spies.flatMap((spy) => spy.mock.calls.map(([ref]) => ref.path)));
+  const recording = recordOperations();
+  const listWrittenPaths = () => uniq(recording.listWrittenPaths());
   try {
     return { ...(await runCallable(call)), writtenPaths: listWrittenPaths() };
   } finally {
+    recording.stopRecording();
     await restoreDocuments(listWrittenPaths(), baseline);
-    for (const spy of spies) spy.mockRestore();
   }
 }
