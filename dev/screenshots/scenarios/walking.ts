@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@crosspaws/domain/core/time';
 import { getButton } from '../../../tests/support/browser/locators';
 import {
   configureSimulator,
@@ -9,6 +10,8 @@ import type { Scenario, ScenarioContext } from '../scenario';
 
 const PARK_NAME = 'Parque José Enrique Rodo';
 const FAST_SPEED_FACTOR = 25;
+/** Covers a simulated walk to the park on a slow machine. */
+const TEXT_TIMEOUT_MS = 2 * MINUTE_MS;
 /** The detour's cost, which reads the same in both languages. */
 const DETOUR_BUTTON_NAME = /\+\d+\smin$/;
 /** In Punta del Este, which no bundled region covers. */
@@ -16,7 +19,7 @@ const UNMAPPED_POSITION = { lat: -34.9626, lng: -54.9451 };
 const UNMAPPED_DESTINATION = { lat: -34.9688, lng: -54.9516, name: 'Lighthouse', parkId: null };
 
 async function captureText(context: ScenarioContext, name: string, text: string): Promise<void> {
-  await context.page.getByText(text, { exact: true }).waitFor();
+  await context.page.getByText(text, { exact: true }).waitFor({ timeout: TEXT_TIMEOUT_MS });
   await configureSimulator(context.page, { speedFactor: 0 });
   await context.captureScreen(name);
 }

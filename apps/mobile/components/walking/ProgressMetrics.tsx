@@ -32,7 +32,7 @@ export function ProgressMetrics({ walk, route }: ProgressMetricsProps) {
     );
   }
   const { remainingM, remainingS } = getRouteGuidance(route, walk.progressM);
-  const [clockTime, dayPeriod] = formatArrivalTime(remainingS, now).split(' ');
+  const [clockTime, dayPeriod] = formatArrivalTime(remainingS, now).split(/\s/);
   return (
     <MetricGroup>
       <MetricValue
