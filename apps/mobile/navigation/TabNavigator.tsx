@@ -6,10 +6,10 @@ import {
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailedWritesNotice } from '../components/offline/FailedWritesNotice';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { useUnreadConversationCount } from '../hooks/chat/use-conversations';
+import { useTabBarHeight } from '../hooks/core/use-tab-bar-height';
 import { useTheme } from '../hooks/core/use-theme';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { ChatsScreen } from '../screens/chat/ChatsScreen';
@@ -21,8 +21,6 @@ import type { TabParams } from './route-params';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-/** Without the bottom inset. The default of 49 clips labels of this size. */
-const TAB_BAR_HEIGHT = 54;
 const TAB_ICON_SIZE = 26;
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Map: 'map',
@@ -44,7 +42,7 @@ function renderTabBar(props: BottomTabBarProps) {
 export function TabNavigator() {
   const { t, i18n } = useTranslation(['navigation', 'chat']);
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const height = useTabBarHeight();
   const unreadCount = useUnreadConversationCount();
   const unreadOptions = {
     tabBarBadge: unreadCount,
@@ -66,7 +64,7 @@ export function TabNavigator() {
           <Icon name={TAB_ICONS[route.name]} size={TAB_ICON_SIZE} color={color} />
         ),
         tabBarLabelStyle: typography.tabLabel,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height },
       })}
     >
       <Tab.Screen name="Map" component={MapScreen} />

@@ -8,6 +8,7 @@ import type { TabParams } from '../../navigation/route-params';
 import { useMapVisibilityStore } from '../../stores/map-visibility-store';
 import { useRouteProgressStore } from '../../stores/route-progress-store';
 import { useHardwareBack } from '../core/use-hardware-back';
+import { useTabBarHeight } from '../core/use-tab-bar-height';
 import { useKeyedState } from './use-keyed-state';
 
 export type MapMode =
@@ -22,6 +23,7 @@ export function useMapMode() {
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Map'>>();
   const { params } = useRoute<RouteProp<TabParams, 'Map'>>();
   const isFocused = useIsFocused();
+  const height = useTabBarHeight();
   const walk = useRouteProgressStore((state) => state.walk);
   const summary = useRouteProgressStore((state) => state.summary);
   const [isPicking, setIsPicking] = useKeyedState<boolean>(walk?.startedAt);
@@ -57,8 +59,8 @@ export function useMapMode() {
   }, [mode.name]);
 
   useLayoutEffect(() => {
-    navigation.setOptions({ tabBarStyle: { display: hasTabBar ? 'flex' : 'none' } });
-  }, [navigation, hasTabBar]);
+    navigation.setOptions({ tabBarStyle: { height, display: hasTabBar ? 'flex' : 'none' } });
+  }, [navigation, hasTabBar, height]);
 
   return { mode, hasTabBar, openPicker: () => setIsPicking(true), setDestination, goBack };
 }
