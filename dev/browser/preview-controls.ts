@@ -4,6 +4,7 @@ import type { RouteParams } from '@crosspaws/mobile/navigation/route-params';
 import type { Services } from '@crosspaws/mobile/services/services';
 import { useSessionStore } from '@crosspaws/mobile/stores/session-store';
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
+import { disableNetwork } from 'firebase/firestore';
 import {
   configureSimulator,
   setWalkerPosition,
@@ -18,6 +19,7 @@ export interface PreviewControls {
   isNavigationReady(): boolean;
   openScreen(routeName: string, params?: object): void;
   isOnline(): boolean;
+  closeListeners(): Promise<void>;
   configureSimulator(settings: Partial<SimulatorSettings>): void;
   setWalkerPosition(position: Point): void;
   takeWrongTurn(): void;
@@ -36,6 +38,7 @@ export function exposePreviewControls({ firebase }: Services): void {
     openScreen: (routeName, params) =>
       navigationRef.dispatch(CommonActions.navigate(routeName, params, { pop: true })),
     isOnline: () => useSessionStore.getState().isOnline,
+    closeListeners: () => disableNetwork(firebase.db),
     configureSimulator,
     setWalkerPosition,
     takeWrongTurn,

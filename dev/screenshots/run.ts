@@ -77,5 +77,9 @@ runCommand(async () => {
     allowPositionals: true,
   });
   const selection = getSelection(positionals, values.variants?.split(',') ?? []);
-  await (values.url ? captureSelection(values.url, selection) : captureWithOwnBackend(selection));
+  if (values.url) return captureSelection(values.url, selection);
+  // Scenarios change data and leave offline listeners behind, so each variant gets a new backend.
+  for (const variant of selection.variants) {
+    await captureWithOwnBackend({ ...selection, variants: [variant] });
+  }
 });

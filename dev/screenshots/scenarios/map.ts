@@ -1,7 +1,6 @@
 import type { Locator, Page } from 'playwright-core';
 import { getButton } from '../../../tests/support/browser/locators';
 import { configureSimulator, setOnline } from '../../../tests/support/browser/preview-page';
-import { PARADE_POSITION } from '../../seed/features/dog-parade';
 import type { Scenario } from '../scenario';
 
 /** Over 1 km from every simulated walker. */
@@ -68,15 +67,6 @@ export const scenarios: Scenario[] = [
       await configureSimulator(page, { permission: 'approximate' });
       await page.getByText(t('presence:notices.approximateTitle')).waitFor();
       await captureScreen('location-approximate');
-    },
-  },
-  {
-    name: 'truncated',
-    email: 'ana@example.com',
-    position: PARADE_POSITION,
-    async run({ page, t, captureScreen }) {
-      await page.getByText(t('presence:notices.truncatedTitle')).waitFor();
-      await captureScreen('truncated');
     },
   },
 ];

@@ -89,6 +89,8 @@ export async function openPreview(browser: Browser, options: PreviewOptions): Pr
 export async function closePreview(page: Page): Promise<void> {
   try {
     await assertNoPageErrors(page);
+    // The emulator would keep running a closed page's queries after every write.
+    await page.evaluate(() => previewControls.closeListeners());
   } finally {
     await page.context().close();
   }
