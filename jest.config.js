@@ -26,24 +26,17 @@ const REACT_NATIVE_PACKAGE_PREFIXES = [
   'standard-navigation',
 ];
 
-function resolvePackageFile(packageName, filePath) {
-  return path.join(path.dirname(require.resolve(`${packageName}/package.json`)), filePath);
-}
-
-// Firestore's WebChannel build, whose transport phones use. The Node build uses gRPC, whose streams
-// the emulator can corrupt: https://github.com/firebase/firebase-tools/issues/8654
-const NODE_PROJECT_MODULES = {
-  '^@?firebase/firestore$': resolvePackageFile('@firebase/firestore', 'dist/index.cjs.js'),
-};
-
-// Under the React Native presets these resolve to ES modules, so tests load their CommonJS builds.
-const MOBILE_PROJECT_MODULES = {
+// The phone builds of these packages need WebChannel and ES modules, so tests load the Node builds.
+// Auth keeps its React Native build, which persists the session in AsyncStorage.
+const FIREBASE_MODULES = {
   '^@?firebase/app$': require.resolve('@firebase/app'),
-  // gRPC, because the emulator never removes the listeners of a disconnected WebChannel client.
   '^firebase/firestore$': require.resolve('@firebase/firestore'),
   '^firebase/functions$': require.resolve('@firebase/functions'),
   '^@firebase/util$': require.resolve('@firebase/util'),
-  '^firebase/auth$': resolvePackageFile('@firebase/auth', 'dist/rn/index.js'),
+  '^firebase/auth$': path.join(
+    path.dirname(require.resolve('@firebase/auth/package.json')),
+    'dist/rn/index.js',
+  ),
   // A dependency of firebase-admin, which the test helpers use.
   '^uuid$': require.resolve('uuid'),
 };
@@ -61,7 +54,6 @@ function createNodeProject(displayName, testPattern) {
     displayName,
     testMatch: [`<rootDir>/${testPattern}`],
     testEnvironment: 'node',
-    moduleNameMapper: NODE_PROJECT_MODULES,
     transform: { '\\.m?[jt]s$': `${SETUP_DIRECTORY}/esbuild-transformer.js` },
     transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
     setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-teardown.ts`],
@@ -80,7 +72,7 @@ function createMobileProject(displayName, testPattern, preset) {
     testEnvironment: `${SETUP_DIRECTORY}/mobile-environment.js`,
     haste: preset.haste,
     moduleFileExtensions: preset.moduleFileExtensions,
-    moduleNameMapper: { ...preset.moduleNameMapper, ...MOBILE_PROJECT_MODULES },
+    moduleNameMapper: { ...preset.moduleNameMapper, ...FIREBASE_MODULES },
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: {
       ...preset.transform,

@@ -1,5 +1,5 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { doc, getDoc } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore/lite';
 import { setUpRulesEnvironment } from '../support/rules';
 import { describeServerWrittenCollection } from './server-written-collection';
 

@@ -11,7 +11,7 @@ import {
   updateDoc,
   where,
   type Firestore,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { setUpRulesEnvironment } from '../support/rules';
 
 const CONVERSATION = buildDirectConversation('ana', 'bruno', 1);

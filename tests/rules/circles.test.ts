@@ -8,7 +8,7 @@ import {
   query,
   setDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { setUpRulesEnvironment } from '../support/rules';
 import { seedCircleRoles } from './circle-roles';
 

@@ -9,7 +9,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { setUpRulesEnvironment } from '../support/rules';
 import { seedCircleRoles } from './circle-roles';
 import { describeServerWrittenCollection } from './server-written-collection';

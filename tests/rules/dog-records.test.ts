@@ -10,7 +10,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { buildDog } from '../support/documents';
 import { buildHealthRecord, buildPhoto, buildVaccination } from '../support/dog-records';
 import { setUpRulesEnvironment } from '../support/rules';

@@ -12,7 +12,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { buildDog } from '../support/documents';
 import { setUpRulesEnvironment } from '../support/rules';
 

@@ -11,7 +11,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { setUpRulesEnvironment } from '../support/rules';
 
 const PAIR_ID = 'ana_bruno';

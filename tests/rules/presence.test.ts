@@ -10,7 +10,7 @@ import {
   updateDoc,
   where,
   type QueryConstraint,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { setUpRulesEnvironment } from '../support/rules';
 import { buildActiveDog, buildPresence, ORIGIN } from '../support/walking/builders';
 

@@ -10,7 +10,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { createId } from '../support/ids';
 import { setUpRulesEnvironment } from '../support/rules';
 

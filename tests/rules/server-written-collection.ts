@@ -9,7 +9,7 @@ import {
   setDoc,
   updateDoc,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import type { setUpRulesEnvironment } from '../support/rules';
 
 const UIDS = ['ana', 'bruno', 'carla'];

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { hashText } from '@crosspaws/functions/core/hash';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { doc, getDoc, setDoc } from 'firebase/firestore';
+import { doc, getDoc, setDoc } from 'firebase/firestore/lite';
 import { buildDog, buildProfile, buildSettings } from '../support/documents';
 import { setUpRulesEnvironment } from '../support/rules';
 

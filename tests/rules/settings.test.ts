@@ -1,6 +1,14 @@
 import { notificationCategorySchema } from '@crosspaws/domain/notifications/category';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore/lite';
 import { buildSettings } from '../support/documents';
 import { createId } from '../support/ids';
 import { setUpRulesEnvironment } from '../support/rules';

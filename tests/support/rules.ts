@@ -9,7 +9,7 @@ import {
   setLogLevel,
   type EmulatorMockTokenOptions,
   type Firestore,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { RULES_PATH } from '../../scripts/paths';
 import { backendAddresses } from './backend-addresses';
 import { createId } from './ids';
@@ -17,7 +17,10 @@ import { createId } from './ids';
 /** The emulator applies no rules to a request with this token. */
 const ADMIN_TOKEN = 'owner';
 
-/** Call once per file. The file gets its own project id, so its writes fire no trigger. */
+/**
+ * Call once per file. The file gets its own project id, so its writes fire no trigger. Its clients
+ * are Firestore Lite, which has no cache and no stream: every result is the emulator's reply.
+ */
 export function setUpRulesEnvironment() {
   const { host, ports } = backendAddresses;
   const projectId = `demo-rules-${createId()}`;
@@ -35,7 +38,7 @@ export function setUpRulesEnvironment() {
   }
 
   beforeAll(async () => {
-    // The SDK logs a warning for every denied write.
+    // The SDK logs a warning for every denied request.
     setLogLevel('error');
     const rules = readFileSync(RULES_PATH, 'utf8');
     await initializeTestEnvironment({

@@ -3,8 +3,8 @@ import { profileCollection } from '@crosspaws/domain/account/profile';
 import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { getDistanceM, movePoint } from '@crosspaws/domain/geo/point';
 import { requireHome } from '@crosspaws/functions/account/account-queries';
-import { doc, getDoc } from 'firebase/firestore';
 import { getAdminDb, readDocument } from '../../support/admin';
+import { fetchDocumentAs } from '../../support/client-reads';
 import { createOwner } from '../../support/owners';
 import { getIsolatedPoint } from '../../support/points';
 
@@ -70,7 +70,7 @@ it('shows another user the district name as the only location in the profile', a
   const { owner } = await createOwnerWithHome(POINT_IN_CARRASCO);
   const neighbour = await createOwner();
 
-  const profile = await getDoc(doc(neighbour.firebase.db, 'profiles', owner.uid));
+  const profile = await fetchDocumentAs(neighbour, 'profiles', owner.uid);
 
   expect(profile.data()).toEqual({
     id: owner.uid,
@@ -91,7 +91,7 @@ it.each(['settings', 'homes'])('hides the document in %s from another user', asy
   const { owner } = await createOwnerWithHome();
   const neighbour = await createOwner();
 
-  const result = getDoc(doc(neighbour.firebase.db, path, owner.uid));
+  const result = fetchDocumentAs(neighbour, path, owner.uid);
 
   await expect(result).rejects.toMatchObject({ code: 'permission-denied' });
 });
@@ -99,7 +99,7 @@ it.each(['settings', 'homes'])('hides the document in %s from another user', asy
 it('hides the privacy zone from its own user', async () => {
   const { owner } = await createOwnerWithHome();
 
-  const result = getDoc(doc(owner.firebase.db, 'homes', owner.uid));
+  const result = fetchDocumentAs(owner, 'homes', owner.uid);
 
   await expect(result).rejects.toMatchObject({ code: 'permission-denied' });
 });

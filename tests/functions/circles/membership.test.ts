@@ -20,6 +20,7 @@ import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createComment, createPost } from '../../support/fixtures/posts';
 import { requestSitter } from '../../support/fixtures/sit-requests';
 import { createBlock, createOwner, type TestOwner } from '../../support/owners';
+import { reconnectOnCorruptStream } from '../../support/stream-recovery';
 import { addTeardown } from '../../support/teardown';
 import { waitUntil } from '../../support/wait-until';
 
@@ -129,6 +130,7 @@ describe('leaving', () => {
     const firstPost = await createPost(admin, { circleId });
     const deliveredIds = new Set<string>();
     const onError = jest.fn();
+    reconnectOnCorruptStream({ firebase: member.firebase, errorReporter: { report: onError } });
     const feed = query(collection(member.firebase.db, 'posts'), where('circleId', '==', circleId));
     addTeardown(
       onSnapshot(feed, (snapshot) => snapshot.forEach(({ id }) => deliveredIds.add(id)), onError),

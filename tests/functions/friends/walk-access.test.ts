@@ -2,8 +2,8 @@ import {
   plannedWalkCollection,
   setWalkParticipationContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
-import { doc, getDoc } from 'firebase/firestore';
 import { readDocument } from '../../support/admin';
+import { fetchDocumentAs } from '../../support/client-reads';
 import { changeFriendship } from '../../support/fixtures/friends';
 import { blockOwner } from '../../support/fixtures/moderation';
 import { createPlannedWalk } from '../../support/fixtures/planned-walks';
@@ -13,7 +13,7 @@ let host: TestOwner;
 let guest: TestOwner;
 
 function readWalkAsGuest(walkId: string) {
-  return getDoc(doc(guest.firebase.db, plannedWalkCollection.path, walkId));
+  return fetchDocumentAs(guest, plannedWalkCollection.path, walkId);
 }
 
 beforeEach(async () => {

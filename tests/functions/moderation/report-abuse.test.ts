@@ -3,8 +3,8 @@ import { getPairId } from '@crosspaws/domain/core/fields';
 import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import { reportAbuseContract } from '@crosspaws/domain/moderation/abuse-report';
 import { abuseReportCollection } from '@crosspaws/functions/moderation/abuse-report';
-import { doc, getDoc } from 'firebase/firestore';
 import { getAdminDb, readDocument, writeDocument } from '../../support/admin';
+import { fetchDocumentAs } from '../../support/client-reads';
 import { buildReportInput, fileReport } from '../../support/fixtures/moderation';
 import { createId } from '../../support/ids';
 import { createDog, createOwner, type TestOwner } from '../../support/owners';
@@ -58,7 +58,7 @@ it('accepts a report of absent content', async () => {
 it('hides the stored report from its reporter', async () => {
   const reportId = await fileReport(reporter, author);
 
-  await expect(getDoc(doc(reporter.firebase.db, 'abuseReports', reportId))).rejects.toMatchObject({
+  await expect(fetchDocumentAs(reporter, 'abuseReports', reportId)).rejects.toMatchObject({
     code: 'permission-denied',
   });
 });

@@ -1,8 +1,8 @@
 import { getPairId, joinIds } from '@crosspaws/domain/core/fields';
 import { friendshipCollection } from '@crosspaws/domain/friends/friendship';
 import { blockCollection, setBlockContract } from '@crosspaws/domain/moderation/block';
-import { doc, getDoc } from 'firebase/firestore';
 import { readDocument } from '../../support/admin';
+import { fetchDocumentAs } from '../../support/client-reads';
 import { changeFriendship } from '../../support/fixtures/friends';
 import { blockOwner } from '../../support/fixtures/moderation';
 import { createBlock, createFriendship, createOwner, type TestOwner } from '../../support/owners';
@@ -38,7 +38,7 @@ describe('a block', () => {
 
     await blockOwner(ana, bruno);
 
-    await expect(getDoc(doc(bruno.firebase.db, 'presence', ana.uid))).rejects.toMatchObject({
+    await expect(fetchDocumentAs(bruno, 'presence', ana.uid)).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });

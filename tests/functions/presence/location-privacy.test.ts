@@ -10,9 +10,9 @@ import { setPresenceContract } from '@crosspaws/domain/presence/sharing';
 import { setPresence } from '@crosspaws/functions/presence/set-presence';
 import { sharingPeriodCollection } from '@crosspaws/functions/presence/sharing-record';
 import { meanBy, range } from 'es-toolkit';
-import { doc, getDoc } from 'firebase/firestore';
 import { createSeededRandom } from '../../../benchmarks/support/random';
 import { readDocument } from '../../support/admin';
+import { fetchDocumentAs } from '../../support/client-reads';
 import { createOwner } from '../../support/owners';
 import { getIsolatedPoint } from '../../support/points';
 import { createCallerContext } from '../../support/server-context';
@@ -41,7 +41,7 @@ describe('the true position', () => {
       const [sharer, viewer] = await Promise.all([createSharer(), createOwner()]);
       await sharer.startSharing();
 
-      const read = getDoc(doc(viewer.firebase.db, path, sharer.uid));
+      const read = fetchDocumentAs(viewer, path, sharer.uid);
 
       await expect(read).rejects.toMatchObject({ code: 'permission-denied' });
     },

@@ -5,10 +5,10 @@ import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import type { RouteParams } from '../../../apps/mobile/navigation/route-params';
 import type { TestOwner } from '../owners';
+import { reconnectOnCorruptStream } from '../stream-recovery';
 import { addTeardown } from '../teardown';
 import { appModules, reloadAppModules, type AppModules } from './app-modules';
 import { runInAct } from './run-in-act';
-import { reconnectOnCorruptStream } from './stream-recovery';
 import { startTestDevice, type DeviceOptions, type TestDevice } from './test-device';
 
 type Credentials = Pick<TestOwner, 'email' | 'password'>;

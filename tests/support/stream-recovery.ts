@@ -1,7 +1,7 @@
 import { onLog } from 'firebase/app';
-import { restartListeners } from '../../../apps/mobile/lib/firebase/read-documents';
-import type { Services } from '../../../apps/mobile/services/services';
-import { addTeardown } from '../teardown';
+import { restartListeners } from '../../apps/mobile/lib/firebase/read-documents';
+import type { Services } from '../../apps/mobile/services/services';
+import { addTeardown } from './teardown';
 
 const CORRUPT_STREAM_MESSAGE = 'Received message larger than max';
 
