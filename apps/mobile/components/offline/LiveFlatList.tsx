@@ -6,6 +6,9 @@ import { Button } from '../ui/Button';
 import { useContentStyle } from '../ui/use-content-style';
 import { LoadStateView } from './LoadStateView';
 
+/** In screen heights. The default of 21 mounts over 100 rows, and many rows start a listener. */
+const WINDOW_SIZE = 5;
+
 interface LiveFlatListProps<Item> extends Pick<
   FlatListProps<Item>,
   | 'renderItem'
@@ -45,6 +48,7 @@ export function LiveFlatList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
+      windowSize={WINDOW_SIZE}
       onEndReached={list.loadMore}
       onEndReachedThreshold={0.5}
       ListEmptyComponent={renderEmptyContent()}
