@@ -1,7 +1,7 @@
 import { assertHermesBundleSize, assertProductionSources } from './bundle-checks';
 
 describe('assertProductionSources', () => {
-  it.each([
+  test.each([
     'dev/seed/logins.ts',
     '/dev/seed/logins.ts',
     '../../dev/seed/logins.ts',
@@ -13,7 +13,7 @@ describe('assertProductionSources', () => {
     expect(() => assertProductionSources('ios', sourcePaths)).toThrow(sourcePath);
   });
 
-  it('accepts a library that has its own dev directory', () => {
+  test('accepts a library that has its own dev directory', () => {
     const sourcePaths = ['/node_modules/expo/src/dev/index.js'];
 
     expect(() => assertProductionSources('ios', sourcePaths)).not.toThrow();
@@ -21,11 +21,11 @@ describe('assertProductionSources', () => {
 });
 
 describe('assertHermesBundleSize', () => {
-  it('accepts a bundle of exactly 8 MB', () => {
+  test('accepts a bundle of exactly 8 MB', () => {
     expect(() => assertHermesBundleSize('ios', 8_000_000)).not.toThrow();
   });
 
-  it('rejects a bundle over 8 MB', () => {
+  test('rejects a bundle over 8 MB', () => {
     expect(() => assertHermesBundleSize('ios', 8_000_001)).toThrow('ios is 8000001 bytes');
   });
 });

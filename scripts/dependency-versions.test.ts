@@ -6,7 +6,7 @@ import domainPackage from '../packages/domain/package.json';
 import routingPackage from '../packages/routing/package.json';
 
 // With two versions, npm installs two copies, and a test would mock the one that the app ignores.
-it('declares one version of each dependency', () => {
+test('declares one version of each dependency', () => {
   const declarations = [
     rootPackage.devDependencies,
     functionsPackage.dependencies,

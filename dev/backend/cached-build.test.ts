@@ -24,7 +24,7 @@ beforeEach(async () => {
 
 afterEach(() => rm(rootDirectory, { recursive: true }));
 
-it('skips the build when no input changed', async () => {
+test('skips the build when no input changed', async () => {
   const build = jest.fn();
 
   await buildIfChanged([inputDirectory], outputDirectory, build);
@@ -32,7 +32,7 @@ it('skips the build when no input changed', async () => {
   expect(build).not.toHaveBeenCalled();
 });
 
-it('rebuilds when an input is added', async () => {
+test('rebuilds when an input is added', async () => {
   await writeFile(join(inputDirectory, 'second'), '');
 
   await buildIfChanged([inputDirectory], outputDirectory, compileInputs);
@@ -40,7 +40,7 @@ it('rebuilds when an input is added', async () => {
   expect(await readdir(outputDirectory)).toContain('second.out');
 });
 
-it('deletes an output that the new build did not produce', async () => {
+test('deletes an output that the new build did not produce', async () => {
   await rename(join(inputDirectory, 'first'), join(inputDirectory, 'second'));
 
   await buildIfChanged([inputDirectory], outputDirectory, compileInputs);
@@ -48,7 +48,7 @@ it('deletes an output that the new build did not produce', async () => {
   expect(await readdir(outputDirectory)).not.toContain('first.out');
 });
 
-it('keeps the previous output when the build fails', async () => {
+test('keeps the previous output when the build fails', async () => {
   await writeFile(join(inputDirectory, 'second'), '');
   const build = jest.fn().mockRejectedValue(new Error('Corrupt input'));
 

@@ -13,7 +13,7 @@ async function openAsAcceptedApplicant(screenName: 'Listing' | 'ApplicationEdito
   await app.openScreen(screenName, { listingId });
 }
 
-it('rejects a second application by the accepted applicant', async () => {
+test('rejects a second application by the accepted applicant', async () => {
   await openAsAcceptedApplicant('ApplicationEditor');
 
   await sendApplicationForm('Asking again');
@@ -21,13 +21,13 @@ it('rejects a second application by the accepted applicant', async () => {
   expect(await screen.findByText("You've already applied for this dog.")).toBeOnTheScreen();
 });
 
-it('shows the listing as pending', async () => {
+test('shows the listing as pending', async () => {
   await openAsAcceptedApplicant('Listing');
 
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
 });
 
-it('replaces "Apply" with the answer', async () => {
+test('replaces "Apply" with the answer', async () => {
   await openAsAcceptedApplicant('Listing');
 
   await screen.findByText('Your application was accepted');

@@ -4,7 +4,7 @@ import { renderApp } from '../support/app/render-app';
 import { getLinePoints, previewParkRoute, startFirstWalk } from '../support/app/walk-actions';
 import { createParkWalker, placeDogBesideRoute } from '../support/walking/park-walker';
 
-it('draws the route to the park', async () => {
+test('draws the route to the park', async () => {
   const walker = await createParkWalker();
   const app = await renderApp(walker);
   await previewParkRoute();
@@ -16,7 +16,7 @@ it('draws the route to the park', async () => {
   expect(getPolylineLengthM(points)).toBeCloseTo(walker.route.distanceM, -1);
 });
 
-it('lists a dog 50 m off the route with its minutes to reach', async () => {
+test('lists a dog 50 m off the route with its minutes to reach', async () => {
   const walker = await createParkWalker();
   await placeDogBesideRoute(
     walker,

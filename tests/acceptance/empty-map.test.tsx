@@ -7,11 +7,11 @@ beforeEach(async () => {
   await renderApp({ owner: await createOwner() });
 });
 
-it('says that no dogs are out', async () => {
+test('says that no dogs are out', async () => {
   expect(await screen.findByText('No dogs out nearby right now.')).toBeOnTheScreen();
 });
 
-it('leads a new account from "Add your first dog" to the dog editor', async () => {
+test('leads a new account from "Add your first dog" to the dog editor', async () => {
   await pressButton(/Add your first dog/);
 
   expect(await screen.findByLabelText('Name')).toBeOnTheScreen();

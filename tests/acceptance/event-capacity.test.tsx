@@ -18,7 +18,7 @@ async function openEventWithCapacityTwo(attendeeCount: number) {
   return { app, owner, event };
 }
 
-it('tells a third user who joins that the event is full', async () => {
+test('tells a third user who joins that the event is full', async () => {
   const { app } = await openEventWithCapacityTwo(2);
 
   await pressButton('Join');
@@ -29,7 +29,7 @@ it('tells a third user who joins that the event is full', async () => {
   expect(screen.getByRole('heading', { name: '2 of 2 going' })).toBeOnTheScreen();
 });
 
-it('gives the last seat to a second user', async () => {
+test('gives the last seat to a second user', async () => {
   const { owner, event } = await openEventWithCapacityTwo(1);
 
   await pressButton('Join');

@@ -14,16 +14,16 @@ beforeEach(async () => {
   await screen.findByRole('alert', { name: /Location is off/ });
 });
 
-it('centres the map on the home area', () => {
+test('centres the map on the home area', () => {
   expect(app.map.getCamera()).toMatchObject({ center: roundPoint(owner.home, 0.01) });
 });
 
-it('disables everything that needs a position', () => {
+test('disables everything that needs a position', () => {
   expect(screen.getByRole('switch', { name: 'Share my location' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Start a walk' })).toBeDisabled();
 });
 
-it('links to the system settings', async () => {
+test('links to the system settings', async () => {
   await pressButton('Open settings');
 
   expect(app.services.system.openSettings).toHaveBeenCalledTimes(1);

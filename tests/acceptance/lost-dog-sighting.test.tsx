@@ -32,7 +32,7 @@ beforeEach(async () => {
   await ana.call(saveLostReportContract, report);
 });
 
-it('sends the owner a push when a neighbour reports a sighting', async () => {
+test('sends the owner a push when a neighbour reports a sighting', async () => {
   const token = createId();
   await ana.call(registerPushTokenContract, { value: token, platform: 'ios' });
   await openReport(bruno);
@@ -46,7 +46,7 @@ it('sends the owner a push when a neighbour reports a sighting', async () => {
   });
 });
 
-it("shows the sighting's pin on the owner's map", async () => {
+test("shows the sighting's pin on the owner's map", async () => {
   const app = await openReport(ana);
   const sighting = buildSightingInput(report);
 
@@ -58,13 +58,13 @@ it("shows the sighting's pin on the owner's map", async () => {
   );
 });
 
-it('offers "Mark reunited" to the owner', async () => {
+test('offers "Mark reunited" to the owner', async () => {
   await openReport(ana);
 
   expect(screen.getByRole('button', { name: 'Mark reunited' })).toBeOnTheScreen();
 });
 
-it('does not offer "Mark reunited" to a neighbour', async () => {
+test('does not offer "Mark reunited" to a neighbour', async () => {
   await openReport(bruno);
 
   expect(screen.queryByRole('button', { name: 'Mark reunited' })).not.toBeOnTheScreen();

@@ -20,14 +20,14 @@ async function openMapNearSharedDog() {
   return { app, marker, photoUrl, truePoint };
 }
 
-it('identifies a dog that is out 500 m away', async () => {
+test('identifies a dog that is out 500 m away', async () => {
   const { marker, photoUrl } = await openMapNearSharedDog();
 
   expect(within(marker).getByLabelText('Rex')).toHaveProp('source', [{ uri: photoUrl }]);
   expect(screen.getByText('Rex Playful', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-it('draws the dog 30–80 m from its true position', async () => {
+test('draws the dog 30–80 m from its true position', async () => {
   const { app, truePoint } = await openMapNearSharedDog();
 
   const offsetM = Math.min(

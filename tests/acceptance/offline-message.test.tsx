@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 describe('a chat message in airplane mode', () => {
-  it('shows "Waiting for connection" until it is sent on reconnect', async () => {
+  test('shows "Waiting for connection" until it is sent on reconnect', async () => {
     await composeText('See you at the north gate');
     await screen.findByText('See you at the north gate');
     expect(screen.getByText('Waiting for connection')).toBeOnTheScreen();
@@ -38,7 +38,7 @@ describe('a chat message in airplane mode', () => {
     ]);
   });
 
-  it('delivers 50 messages once each in order, across a restart, despite a lost reply', async () => {
+  test('delivers 50 messages once each in order, across a restart, despite a lost reply', async () => {
     const texts = range(50).map((index) => (index % 10 === 2 ? '' : `Text ${index}`));
     await composeMessages(texts.slice(0, 25));
     await screen.findByText('Text 24');

@@ -23,7 +23,7 @@ async function startWalkTowardsDog() {
   return { app, moveToDistance };
 }
 
-it('does not alert 160 m from a dog', async () => {
+test('does not alert 160 m from a dog', async () => {
   const { app, moveToDistance } = await startWalkTowardsDog();
 
   await moveToDistance(160);
@@ -32,7 +32,7 @@ it('does not alert 160 m from a dog', async () => {
   expect(app.services.system.playWarningVibration).not.toHaveBeenCalled();
 });
 
-it('alerts on coming within 150 m of a dog', async () => {
+test('alerts on coming within 150 m of a dog', async () => {
   const { app, moveToDistance } = await startWalkTowardsDog();
 
   await moveToDistance(140);
@@ -43,7 +43,7 @@ it('alerts on coming within 150 m of a dog', async () => {
   expect(app.services.system.playWarningVibration).toHaveBeenCalledTimes(1);
 });
 
-it('does not repeat the alert when the user meets the dog again', async () => {
+test('does not repeat the alert when the user meets the dog again', async () => {
   const { app, moveToDistance } = await startWalkTowardsDog();
   await moveToDistance(140);
   await pressButton('Dismiss');

@@ -9,7 +9,7 @@ import { startSharing } from '../support/presence';
 
 const REMOVAL_DEADLINE = { timeout: 5000 };
 
-it('deletes Presence within 5 s of switching sharing off', async () => {
+test('deletes Presence within 5 s of switching sharing off', async () => {
   const owner = await createOwner();
   await createDog(owner, { name: 'Rex' });
   await renderApp({ owner });
@@ -27,7 +27,7 @@ it('deletes Presence within 5 s of switching sharing off', async () => {
   }, REMOVAL_DEADLINE);
 });
 
-it("removes the marker from another owner's map within 5 s", async () => {
+test("removes the marker from another owner's map within 5 s", async () => {
   const sharer = await createOwner();
   const dog = await createDog(sharer, { name: 'Rex', temperament: ['calm'] });
   const position = getIsolatedPoint();

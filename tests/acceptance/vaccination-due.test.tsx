@@ -20,7 +20,7 @@ async function renderAppWithDose(daysUntilDue: number): Promise<{ app: TestApp; 
 }
 
 describe.each(DISTANT_TIME_ZONES)('in $timeZone, a vaccination due in 7 days', (zone) => {
-  it('shows its due badge on each screen from My dogs to the card', async () => {
+  test('shows its due badge on each screen from My dogs to the card', async () => {
     setTimeZone(zone);
     await renderAppWithDose(7);
 
@@ -34,7 +34,7 @@ describe.each(DISTANT_TIME_ZONES)('in $timeZone, a vaccination due in 7 days', (
   });
 });
 
-it('clears an overdue badge when a newer dose is recorded', async () => {
+test('clears an overdue badge when a newer dose is recorded', async () => {
   const { app, dog } = await renderAppWithDose(-1);
   await app.openScreen('VaccinationCard', { dogId: dog.id });
   await screen.findByText('Overdue');

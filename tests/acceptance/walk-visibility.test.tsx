@@ -19,7 +19,7 @@ async function acceptFriendship(requester: TestOwner, addressee: TestOwner): Pro
   await addressee.call(setFriendshipContract, { ownerId: requester.uid, action: 'accept' });
 }
 
-it('lists a friends-only walk only after the viewer becomes a friend', async () => {
+test('lists a friends-only walk only after the viewer becomes a friend', async () => {
   const { app, host, viewer } = await renderViewerNearFriendsWalk();
   await app.openScreen('Tabs', { screen: 'Events' });
   expect(await screen.findByText('Nothing planned nearby')).toBeOnTheScreen();
@@ -29,7 +29,7 @@ it('lists a friends-only walk only after the viewer becomes a friend', async () 
   expect(await screen.findByRole('button', WALK_CARD)).toBeOnTheScreen();
 });
 
-it('does not open a friends-only walk for a non-friend', async () => {
+test('does not open a friends-only walk for a non-friend', async () => {
   const { app, walk } = await renderViewerNearFriendsWalk();
 
   await app.openScreen('PlannedWalk', { walkId: walk.id });
@@ -37,7 +37,7 @@ it('does not open a friends-only walk for a non-friend', async () => {
   expect(await screen.findByText("This isn't available")).toBeOnTheScreen();
 });
 
-it('shows a friends-only walk on the map of a new friend', async () => {
+test('shows a friends-only walk on the map of a new friend', async () => {
   const { host, viewer } = await renderViewerNearFriendsWalk();
 
   await acceptFriendship(viewer, host);
@@ -45,7 +45,7 @@ it('shows a friends-only walk on the map of a new friend', async () => {
   expect(await screen.findByRole('button', { name: /^Planned walk: / })).toBeOnTheScreen();
 });
 
-it('hides a friends-only walk when the friendship ends', async () => {
+test('hides a friends-only walk when the friendship ends', async () => {
   const { app, host, viewer } = await renderViewerNearFriendsWalk();
   await acceptFriendship(viewer, host);
   await app.openScreen('Tabs', { screen: 'Events' });

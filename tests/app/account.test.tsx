@@ -15,7 +15,7 @@ async function openAccountScreen(name: 'ProfileEditor' | 'Preferences' | 'Delete
   return { owner, app };
 }
 
-it('saves a new display name', async () => {
+test('saves a new display name', async () => {
   const { owner } = await openAccountScreen('ProfileEditor');
   await enterText('Display name', 'Анна');
 
@@ -26,7 +26,7 @@ it('saves a new display name', async () => {
   });
 });
 
-it('shares the data download as one JSON file', async () => {
+test('shares the data download as one JSON file', async () => {
   const owner = await createOwner();
   await createDog(owner, { name: 'Biscuit' });
   const app = await renderApp({ owner });
@@ -42,7 +42,7 @@ it('shares the data download as one JSON file', async () => {
   });
 });
 
-it('returns to sign-in after a deletion confirmed by password', async () => {
+test('returns to sign-in after a deletion confirmed by password', async () => {
   const { owner, app } = await openAccountScreen('DeleteAccount');
   await enterText('Password', owner.password);
 
@@ -52,7 +52,7 @@ it('returns to sign-in after a deletion confirmed by password', async () => {
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
-it('accepts a one-time code as the recent sign-in for a deletion', async () => {
+test('accepts a one-time code as the recent sign-in for a deletion', async () => {
   const { owner, app } = await openAccountScreen('DeleteAccount');
   await pressButton('Use a code instead');
 
@@ -63,7 +63,7 @@ it('accepts a one-time code as the recent sign-in for a deletion', async () => {
   expect(await readDocument(profileCollection, owner.uid)).toBeUndefined();
 });
 
-it('rejects a deletion with the wrong password', async () => {
+test('rejects a deletion with the wrong password', async () => {
   await openAccountScreen('DeleteAccount');
   await enterText('Password', 'not the password');
 
@@ -72,7 +72,7 @@ it('rejects a deletion with the wrong password', async () => {
   expect(await screen.findByText("That email and password don't match.")).toBeOnTheScreen();
 });
 
-it('tells the server the chosen language', async () => {
+test('tells the server the chosen language', async () => {
   const { owner } = await openAccountScreen('Preferences');
 
   await userEvent.press(await screen.findByRole('radio', { name: 'Español' }));

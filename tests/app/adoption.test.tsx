@@ -25,7 +25,7 @@ beforeEach(async () => {
   visitor = await createOwner({ displayName: 'Bruno', home: lister.home });
 });
 
-it.each(['10 km', 'Small', '1–2 years'])('filters listings by "%s"', async (filterName) => {
+test.each(['10 km', 'Small', '1–2 years'])('filters listings by "%s"', async (filterName) => {
   const distantLister = await createOwner({ home: movePoint(lister.home, 17_000, 0) });
   await createListing(lister, { name: 'Nube', size: 'small', ageMonths: 24 });
   await createListing(distantLister, { name: 'Gaucho', size: 'large', ageMonths: 100 });
@@ -39,7 +39,7 @@ it.each(['10 km', 'Small', '1–2 years'])('filters listings by "%s"', async (fi
   expect(screen.getByText('Nube')).toBeOnTheScreen();
 });
 
-it('creates a listing with several photos', async () => {
+test('creates a listing with several photos', async () => {
   const app = await renderApp({ owner: lister });
   await app.openScreen('ListingEditor', {});
 
@@ -56,7 +56,7 @@ it('creates a listing with several photos', async () => {
   await waitForStoredListing({ name: 'Sol', ageMonths: 18, photoUrls: [uploadedUrl, uploadedUrl] });
 });
 
-it('shows a sent application in "My applications"', async () => {
+test('shows a sent application in "My applications"', async () => {
   const { id: listingId } = await createListing(lister);
   const app = await renderApp({ owner: visitor });
   await app.openScreen('Listing', { listingId });
@@ -69,7 +69,7 @@ it('shows a sent application in "My applications"', async () => {
   expect(await screen.findByText('Awaiting answer')).toBeOnTheScreen();
 });
 
-it('opens a chat when the lister accepts an application', async () => {
+test('opens a chat when the lister accepts an application', async () => {
   const { id: listingId } = await createListing(lister);
   await createApplication(visitor, listingId);
   const app = await renderApp({ owner: lister });
@@ -82,7 +82,7 @@ it('opens a chat when the lister accepts an application', async () => {
   expect(await screen.findByPlaceholderText('Message')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   { buttonName: 'Confirm adopted', status: 'adopted' },
   { buttonName: 'Reopen', status: 'available' },
 ])('sets a pending listing to $status with "$buttonName"', async ({ buttonName, status }) => {

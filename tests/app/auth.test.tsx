@@ -29,7 +29,7 @@ async function requestCode(email: string): Promise<string> {
   return readSignInCode(email);
 }
 
-it('signs in as soon as a whole code is pasted', async () => {
+test('signs in as soon as a whole code is pasted', async () => {
   const owner = await createOwner();
   const code = await requestCode(owner.email);
 
@@ -38,7 +38,7 @@ it('signs in as soon as a whole code is pasted', async () => {
   expect(await screen.findByRole('button', { name: 'Community' })).toBeOnTheScreen();
 });
 
-it('says that a code is wrong', async () => {
+test('says that a code is wrong', async () => {
   const code = await requestCode(`${createId()}@example.com`);
 
   await enterText('6-digit code', getWrongCode(code));
@@ -46,7 +46,7 @@ it('says that a code is wrong', async () => {
   expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
 });
 
-it('sends a verification email at password sign-up', async () => {
+test('sends a verification email at password sign-up', async () => {
   const email = `${createId()}@example.com`;
   await renderApp();
   await pressButton('Create an account');
@@ -59,7 +59,7 @@ it('sends a verification email at password sign-up', async () => {
   await waitUntil(async () => expect(await listSentLinkTypes(email)).toEqual(['VERIFY_EMAIL']));
 });
 
-it('sends a password reset email', async () => {
+test('sends a password reset email', async () => {
   const { email } = await createOwner();
   await renderApp();
   await enterText('Email', email);

@@ -55,7 +55,7 @@ beforeEach(async () => {
 });
 
 describe('the chat list', () => {
-  it('clears the tab badge once the unread conversation was opened', async () => {
+  test('clears the tab badge once the unread conversation was opened', async () => {
     await sendText(bruno, conversationId, 'Park?');
     await openChats();
     await screen.findByLabelText('Chats, 1 unread chat');
@@ -69,7 +69,7 @@ describe('the chat list', () => {
     expect(await screen.findByLabelText('Chats')).toBeOnTheScreen();
   });
 
-  it('lists a new conversation whose first message was written offline', async () => {
+  test('lists a new conversation whose first message was written offline', async () => {
     const app = await openChats();
     await screen.findByText('No chats yet');
     await app.setOnline(false);
@@ -83,7 +83,7 @@ describe('the chat list', () => {
     );
   });
 
-  it('opens a recent thread after a cold start offline', async () => {
+  test('opens a recent thread after a cold start offline', async () => {
     await sendText(bruno, conversationId, 'Park?');
     await sendText(ana, conversationId, 'Yes');
     const app = await openChats();
@@ -101,7 +101,7 @@ describe('the chat list', () => {
 });
 
 describe('a direct thread', () => {
-  it('shows "Read" once the recipient has read the last message', async () => {
+  test('shows "Read" once the recipient has read the last message', async () => {
     await openDirectThread(ana, bruno);
     await composeText('Hello');
     await screen.findByText('Sent');
@@ -111,7 +111,7 @@ describe('a direct thread', () => {
     expect(await screen.findByText('Read')).toBeOnTheScreen();
   });
 
-  it('queues one read receipt however often it is opened offline', async () => {
+  test('queues one read receipt however often it is opened offline', async () => {
     const app = await openDirectThread(ana, bruno);
     await app.setAppState('background');
     await sendText(bruno, conversationId, 'Park?');
@@ -127,7 +127,7 @@ describe('a direct thread', () => {
     expect(await screen.findAllByText('Mark a chat as read')).toHaveLength(1);
   });
 
-  it('loads the previous page on request', async () => {
+  test('loads the previous page on request', async () => {
     for (const index of range(31)) await sendText(ana, conversationId, `Text ${index}`);
     await openDirectThread(ana, bruno);
 
@@ -140,7 +140,7 @@ describe('a direct thread', () => {
     expect(await screen.findByText('Text 0')).toBeOnTheScreen();
   });
 
-  it('opens a photo full screen', async () => {
+  test('opens a photo full screen', async () => {
     await sendPhoto(bruno, conversationId);
     await openDirectThread(ana, bruno);
 
@@ -149,7 +149,7 @@ describe('a direct thread', () => {
     expect(await screen.findByLabelText('Photo 1 of 1')).toBeOnTheScreen();
   });
 
-  it('opens the report form from a received message', async () => {
+  test('opens the report form from a received message', async () => {
     await sendText(bruno, conversationId, 'Send me money');
     await openDirectThread(ana, bruno);
 
@@ -159,7 +159,7 @@ describe('a direct thread', () => {
     expect(await screen.findByRole('radio', { name: /scam/i })).toBeOnTheScreen();
   });
 
-  it('keeps the draft after leaving the thread', async () => {
+  test('keeps the draft after leaving the thread', async () => {
     const app = await openDirectThread(ana, bruno);
     await enterText('Message', 'Half a thought');
 
@@ -169,7 +169,7 @@ describe('a direct thread', () => {
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
   });
 
-  it('keeps the draft when storage is full', async () => {
+  test('keeps the draft when storage is full', async () => {
     const app = await openDirectThread(ana, bruno);
 
     await jest.mocked(AsyncStorage.setItem).withImplementation(
@@ -183,7 +183,7 @@ describe('a direct thread', () => {
     expect(await screen.findByDisplayValue('Hello')).toBeOnTheScreen();
   });
 
-  it('sends a failed message on retry', async () => {
+  test('sends a failed message on retry', async () => {
     await composeRejectedMessage();
     await getBlockRef(getAdminDb(), bruno.uid, ana.uid).delete();
 
@@ -193,7 +193,7 @@ describe('a direct thread', () => {
     expect(await listMessages(conversationId)).toMatchObject([{ text: 'Hello' }]);
   });
 
-  it('discards a failed message', async () => {
+  test('discards a failed message', async () => {
     const app = await composeRejectedMessage();
 
     await pressButton('Discard');
@@ -202,7 +202,7 @@ describe('a direct thread', () => {
     await waitFor(() => expect(screen.queryByText('Hello')).not.toBeOnTheScreen());
   });
 
-  it('has no composer for a blocked pair', async () => {
+  test('has no composer for a blocked pair', async () => {
     await createBlock(bruno, ana);
 
     await openDirectThread(ana, bruno);
@@ -211,7 +211,7 @@ describe('a direct thread', () => {
     expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
   });
 
-  it('says when the other account was deleted', async () => {
+  test('says when the other account was deleted', async () => {
     await sendText(bruno, conversationId, 'Park?');
     await openDirectThread(ana, bruno);
 
@@ -225,7 +225,7 @@ describe('a direct thread', () => {
 });
 
 describe("a walk's thread", () => {
-  it('appears when the user becomes a member', async () => {
+  test('appears when the user becomes a member', async () => {
     const walkId = createId();
     const chatId = await writeWalkChat([bruno], walkId);
     await sendText(bruno, chatId, 'By the lake');
@@ -237,7 +237,7 @@ describe("a walk's thread", () => {
     expect(await screen.findByLabelText('Bruno: By the lake')).toBeOnTheScreen();
   });
 
-  it('opens the walk from the header', async () => {
+  test('opens the walk from the header', async () => {
     const walk = await createPlannedWalk(ana, { note: 'Two laps of the lake' });
     await openWalkChat(getWalkConversationId(walk.id));
 
@@ -246,7 +246,7 @@ describe("a walk's thread", () => {
     expect(await screen.findByText('Two laps of the lake')).toBeOnTheScreen();
   });
 
-  it("hides a blocked member's messages", async () => {
+  test("hides a blocked member's messages", async () => {
     const chatId = await writeWalkChat([bruno, ana]);
     await sendText(bruno, chatId, 'By the lake');
     await openWalkChat(chatId);

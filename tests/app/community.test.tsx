@@ -15,7 +15,7 @@ import { createDog, createFriendship, createOwner } from '../support/owners';
 
 const DISTANT_POSITION_M = 50_000;
 
-it('lists an own post while the author is far from their district', async () => {
+test('lists an own post while the author is far from their district', async () => {
   const owner = await createOwner();
   const post = await createPost(owner);
   await renderApp({ owner, position: movePoint(owner.home, DISTANT_POSITION_M, 0) });
@@ -25,7 +25,7 @@ it('lists an own post while the author is far from their district', async () => 
   expect(await screen.findByText(post.text)).toBeOnTheScreen();
 });
 
-it('sends a post with its comment, both written offline, after reconnecting', async () => {
+test('sends a post with its comment, both written offline, after reconnecting', async () => {
   const app = await renderApp({ owner: await createOwner() });
   await pressTab('Community');
   await screen.findByText("It's quiet around here");
@@ -44,7 +44,7 @@ it('sends a post with its comment, both written offline, after reconnecting', as
   expect(await screen.findByText('1 comment')).toBeOnTheScreen();
 });
 
-it("uploads a new post's photo", async () => {
+test("uploads a new post's photo", async () => {
   const owner = await createOwner();
   const app = await renderApp({ owner });
   await app.openScreen('PostEditor', {});
@@ -64,7 +64,7 @@ it("uploads a new post's photo", async () => {
   });
 });
 
-it('keeps an unsent comment while another comment is edited', async () => {
+test('keeps an unsent comment while another comment is edited', async () => {
   const owner = await createOwner();
   const { id: postId } = await createPost(owner);
   await createComment(owner, postId);
@@ -82,7 +82,7 @@ it('keeps an unsent comment while another comment is edited', async () => {
   expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('Unsent text');
 });
 
-it('opens the feed of a new circle', async () => {
+test('opens the feed of a new circle', async () => {
   const app = await renderApp({ owner: await createOwner() });
   await app.openScreen('CircleEditor', {});
   await enterText('Name', 'Night owls');
@@ -92,7 +92,7 @@ it('opens the feed of a new circle', async () => {
   expect(await screen.findByRole('heading', { name: 'No posts yet' })).toBeOnTheScreen();
 });
 
-it('lets the admin approve a join request', async () => {
+test('lets the admin approve a join request', async () => {
   const [admin, requester] = await Promise.all([
     createOwner(),
     createOwner({ displayName: 'Bruno' }),
@@ -107,7 +107,7 @@ it('lets the admin approve a join request', async () => {
   expect(await screen.findByRole('heading', { name: '2 members' })).toBeOnTheScreen();
 });
 
-it('lets the admin leave after choosing a successor', async () => {
+test('lets the admin leave after choosing a successor', async () => {
   const [admin, member] = await Promise.all([createOwner(), createOwner({ displayName: 'Bruno' })]);
   const circleId = await createCircle(admin, [member]);
   const app = await renderApp({ owner: admin });
@@ -133,7 +133,7 @@ it('lets the admin leave after choosing a successor', async () => {
   });
 });
 
-it("hides an open circle's feed when the member is removed", async () => {
+test("hides an open circle's feed when the member is removed", async () => {
   const [admin, member] = await Promise.all([createOwner(), createOwner()]);
   const circleId = await createCircle(admin, [member]);
   const post = await createPost(admin, { circleId });
@@ -147,7 +147,7 @@ it("hides an open circle's feed when the member is removed", async () => {
   expect(screen.queryByText(post.text)).not.toBeOnTheScreen();
 });
 
-it('opens a new sitting request', async () => {
+test('opens a new sitting request', async () => {
   const owner = await createOwner();
   await createDog(owner);
   const app = await renderApp({ owner });
@@ -158,7 +158,7 @@ it('opens a new sitting request', async () => {
   expect(await screen.findByText('Needs a sitter')).toBeOnTheScreen();
 });
 
-it("moves a request's last day forward with its first day", async () => {
+test("moves a request's last day forward with its first day", async () => {
   const owner = await createOwner();
   await createDog(owner);
   const app = await renderApp({ owner });
@@ -172,7 +172,7 @@ it("moves a request's last day forward with its first day", async () => {
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
-it('sends an offer to help', async () => {
+test('sends an offer to help', async () => {
   const request = await requestSitter(await createOwner());
   const app = await renderApp({ owner: await createOwner() });
   await app.openScreen('SitRequest', { requestId: request.id });
@@ -198,13 +198,13 @@ describe('an offer by a friend who shares a circle', () => {
     return app;
   }
 
-  it.each(['Friend', 'Early walkers'])('shows the owner the tag "%s"', async (tag) => {
+  test.each(['Friend', 'Early walkers'])('shows the owner the tag "%s"', async (tag) => {
     await openRequestWithOffer();
 
     expect(await screen.findByText(tag)).toBeOnTheScreen();
   });
 
-  it('opens the conversation when accepted', async () => {
+  test('opens the conversation when accepted', async () => {
     const app = await openRequestWithOffer();
 
     await pressButton("Accept Bruno's offer");

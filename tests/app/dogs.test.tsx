@@ -36,7 +36,7 @@ beforeEach(async () => {
 describe("the owner's view of a dog", () => {
   beforeEach(() => openDogProfile(owner));
 
-  it('deletes a dog with unsaved edits after a single confirmation', async () => {
+  test('deletes a dog with unsaved edits after a single confirmation', async () => {
     await pressButton('Edit');
     await enterText('Name', 'Bizcocho');
 
@@ -48,7 +48,7 @@ describe("the owner's view of a dog", () => {
     expect(await readDocument(dogCollection, dog.id)).toBeUndefined();
   });
 
-  it('uploads photos that were chosen offline on reconnect', async () => {
+  test('uploads photos that were chosen offline on reconnect', async () => {
     await screen.findByText('Add photos');
     await app.setOnline(false);
     await addLibraryPhotos(3);
@@ -59,7 +59,7 @@ describe("the owner's view of a dog", () => {
     await waitFor(async () => expect(await countStoredPhotos()).toBe(3));
   });
 
-  it('retries a failed upload from its tile', async () => {
+  test('retries a failed upload from its tile', async () => {
     jest
       .spyOn(app.services.mediaStore, 'put')
       .mockRejectedValueOnce(new CallableError('forbidden'));
@@ -71,7 +71,7 @@ describe("the owner's view of a dog", () => {
     await waitFor(async () => expect(await countStoredPhotos()).toBe(1));
   });
 
-  it('removes the file of a photo that is deleted in the viewer', async () => {
+  test('removes the file of a photo that is deleted in the viewer', async () => {
     const photo = await createPhoto(owner, dog);
     await pressButton('See all');
     await pressButton('Open photo 1');
@@ -83,7 +83,7 @@ describe("the owner's view of a dog", () => {
     await waitFor(async () => expect((await fetch(photo.url)).status).toBe(404));
   });
 
-  it('links to settings when the camera permission is denied', async () => {
+  test('links to settings when the camera permission is denied', async () => {
     app.pickers.denyCameraPermission();
     await pressButton(/Add photos/);
 
@@ -97,19 +97,19 @@ describe("the owner's view of a dog", () => {
 describe("another owner's view of a dog", () => {
   beforeEach(async () => openDogProfile(await createOwner({ displayName: 'Bruno' })));
 
-  it('omits what only the owner may use', async () => {
+  test('omits what only the owner may use', async () => {
     await screen.findByText('No photos yet');
 
     expect(screen.queryByText(/^(Health|Edit|Report lost|Add photos)$/)).not.toBeOnTheScreen();
   });
 
-  it('opens a conversation with the owner', async () => {
+  test('opens a conversation with the owner', async () => {
     await pressButton('Message');
 
     expect(await screen.findByRole('button', { name: 'Send' })).toBeOnTheScreen();
   });
 
-  it('hides the dog once its owner is blocked', async () => {
+  test('hides the dog once its owner is blocked', async () => {
     await pressButton(/^More/);
     await pressButton('Block Ana');
     await app.dialogs.confirm();

@@ -5,7 +5,7 @@ import { createEvent, joinEvent } from '../support/fixtures/events';
 import { createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
 
-it('creates an event at a map pin', async () => {
+test('creates an event at a map pin', async () => {
   const app = await renderApp({ owner: await createOwner() });
   await app.openScreen('EventEditor', {});
   await enterText('Title', 'Beach day');
@@ -20,7 +20,7 @@ it('creates an event at a map pin', async () => {
   expect(await screen.findByRole('heading', { name: '0 of 8 going' })).toBeOnTheScreen();
 });
 
-it('lists only joined events under Going', async () => {
+test('lists only joined events under Going', async () => {
   const host = await createOwner();
   const owner = await createOwner({ home: host.home });
   const joinedEvent = await createEvent(host, { title: 'Beach day' });
@@ -36,7 +36,7 @@ it('lists only joined events under Going', async () => {
   expect(screen.queryByRole('button', { name: /Recall class/ })).not.toBeOnTheScreen();
 });
 
-it('cancels an event after confirmation', async () => {
+test('cancels an event after confirmation', async () => {
   const host = await createOwner();
   const event = await createEvent(host);
   const app = await renderApp({ owner: host });

@@ -42,7 +42,7 @@ beforeEach(async () => {
 });
 
 describe('friends', () => {
-  it("opens an owner's dogs from their profile link", async () => {
+  test("opens an owner's dogs from their profile link", async () => {
     await createDog(bruno, { name: 'Thor' });
     jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`crosspaws://owners/${bruno.uid}`);
 
@@ -51,7 +51,7 @@ describe('friends', () => {
     expect(await screen.findByRole('button', { name: /Thor/ })).toBeOnTheScreen();
   });
 
-  it("shares the user's profile link", async () => {
+  test("shares the user's profile link", async () => {
     const app = await openFriends();
 
     await pressButton('Share my profile');
@@ -61,7 +61,7 @@ describe('friends', () => {
     );
   });
 
-  it('sends a request that was made offline after reconnecting', async () => {
+  test('sends a request that was made offline after reconnecting', async () => {
     const app = await openOtherProfile();
     await screen.findByRole('button', { name: 'Add friend', busy: false });
     await app.setOnline(false);
@@ -73,7 +73,7 @@ describe('friends', () => {
     await waitForStatus('pending');
   });
 
-  it('moves an accepted request to the friends section', async () => {
+  test('moves an accepted request to the friends section', async () => {
     await changeFriendship(bruno, 'request', ana);
     await openFriends();
 
@@ -83,7 +83,7 @@ describe('friends', () => {
     expect(await screen.findByRole('heading', { name: '1 friend' })).toBeOnTheScreen();
   });
 
-  it('removes a friend after a confirmation', async () => {
+  test('removes a friend after a confirmation', async () => {
     await createFriendship(ana, bruno);
     const app = await openOtherProfile();
     await pressButton('Friends');
@@ -102,19 +102,19 @@ describe('safety', () => {
     await app.dialogs.confirm();
   }
 
-  it("replaces a blocked owner's profile", async () => {
+  test("replaces a blocked owner's profile", async () => {
     await blockFromProfile();
 
     expect(await screen.findByRole('heading', { name: 'You blocked Bruno' })).toBeOnTheScreen();
   });
 
-  it('remembers the friends-only audience after a block', async () => {
+  test('remembers the friends-only audience after a block', async () => {
     await blockFromProfile();
 
     await waitFor(() => expect(useSharingStore.getState().choice.visibility).toBe('friends'));
   });
 
-  it('hides the profile of an owner who blocks the user', async () => {
+  test('hides the profile of an owner who blocks the user', async () => {
     await openOtherProfile();
     await screen.findByRole('heading', { name: 'Bruno' });
 
@@ -123,7 +123,7 @@ describe('safety', () => {
     await waitFor(() => expect(screen.queryByText('Bruno')).not.toBeOnTheScreen());
   });
 
-  it('unblocks an owner from the list', async () => {
+  test('unblocks an owner from the list', async () => {
     await createBlock(ana, bruno);
     const app = await renderApp({ owner: ana });
     await app.openScreen('BlockedOwners');
@@ -134,7 +134,7 @@ describe('safety', () => {
     expect(await screen.findByText("You haven't blocked anyone")).toBeOnTheScreen();
   });
 
-  it('files a report from a profile', async () => {
+  test('files a report from a profile', async () => {
     const app = await openOtherProfile();
     await pressButton('More options');
     await pressButton('Report');

@@ -41,7 +41,7 @@ beforeEach(async () => {
   app = await renderApp({ owner });
 });
 
-it('saves a weight typed with a decimal comma', async () => {
+test('saves a weight typed with a decimal comma', async () => {
   await app.openScreen('DogProfile', { dogId: dog.id });
   await app.openScreen('HealthRecordEditor', { dogId: dog.id, kind: 'weight' });
 
@@ -52,7 +52,7 @@ it('saves a weight typed with a decimal comma', async () => {
   expect(await listStoredRecords()).toMatchObject([{ kind: 'weight', weightKg: 12.5 }]);
 });
 
-it("rejects an 11 MB attachment without losing the form's text", async () => {
+test("rejects an 11 MB attachment without losing the form's text", async () => {
   await composeVisitWithPdf(11_000_000);
 
   expect(await screen.findByText('That file is 11 MB. The limit is 10 MB.')).toBeOnTheScreen();
@@ -60,7 +60,7 @@ it("rejects an 11 MB attachment without losing the form's text", async () => {
   expect(screen.queryByText('results.pdf')).not.toBeOnTheScreen();
 });
 
-it('opens a saved 10 MB attachment', async () => {
+test('opens a saved 10 MB attachment', async () => {
   await saveVisitWithPdf(10_000_000);
 
   await pressButton('Open attachment');
@@ -71,7 +71,7 @@ it('opens a saved 10 MB attachment', async () => {
   expect((await response.arrayBuffer()).byteLength).toBe(10_000_000);
 });
 
-it('keeps the attachment of a record that is edited before it is sent', async () => {
+test('keeps the attachment of a record that is edited before it is sent', async () => {
   await app.openScreen('DogProfile', { dogId: dog.id });
   await screen.findByRole('heading', { name: dog.name });
   await app.setOnline(false);
@@ -90,7 +90,7 @@ it('keeps the attachment of a record that is edited before it is sent', async ()
   );
 });
 
-it('deletes a record after a confirmation', async () => {
+test('deletes a record after a confirmation', async () => {
   await createHealthRecord(dog, { note: 'Sore paw' });
   await app.openScreen('HealthRecords', { dogId: dog.id });
   await pressButton(/Sore paw/);
@@ -102,7 +102,7 @@ it('deletes a record after a confirmation', async () => {
   expect(await listStoredRecords()).toEqual([]);
 });
 
-it('shares the vaccination card as a PDF', async () => {
+test('shares the vaccination card as a PDF', async () => {
   await createVaccination(dog, { vaccine: 'Rabies' });
   await app.openScreen('VaccinationCard', { dogId: dog.id });
 
@@ -114,7 +114,7 @@ it('shares the vaccination card as a PDF', async () => {
   );
 });
 
-it.each([
+test.each([
   { screenName: 'HealthRecords', text: 'Sore paw' },
   { screenName: 'VaccinationCard', text: 'Giardia' },
 ] as const)(

@@ -39,7 +39,7 @@ beforeEach(async () => {
   [ana, bruno] = await Promise.all([createOwner(), createOwner({ displayName: 'Bruno' })]);
 });
 
-it('posts the prefilled form with one press', async () => {
+test('posts the prefilled form with one press', async () => {
   await createDog(ana, { name: 'Pepper' });
   const position = movePoint(ana.home, 3000, 0);
   const app = await renderApp({ owner: ana, position });
@@ -50,7 +50,7 @@ it('posts the prefilled form with one press', async () => {
   await waitForStoredReport({ dog: { name: 'Pepper' }, ...snapLastSeenPoint(position) });
 });
 
-it('posts a dog that has no profile', async () => {
+test('posts a dog that has no profile', async () => {
   const app = await renderApp({ owner: ana });
   await app.openScreen('LostReportEditor', {});
 
@@ -60,7 +60,7 @@ it('posts a dog that has no profile', async () => {
   await waitForStoredReport({ dog: { name: 'Sombra' } });
 });
 
-it('edits a report', async () => {
+test('edits a report', async () => {
   await openReport(ana, await createLostReport(ana));
 
   await pressButton('Edit report');
@@ -70,7 +70,7 @@ it('edits a report', async () => {
   await waitForStoredReport({ description: 'No collar' });
 });
 
-it('offers no Message when contact by chat is off', async () => {
+test('offers no Message when contact by chat is off', async () => {
   await openReport(bruno, await createLostReport(ana, { isChatEnabled: false }));
 
   await screen.findByText('Owner');
@@ -78,7 +78,7 @@ it('offers no Message when contact by chat is off', async () => {
   expect(screen.queryByRole('button', { name: 'Message' })).not.toBeOnTheScreen();
 });
 
-it('numbers sightings by seenAt rather than by arrival', async () => {
+test('numbers sightings by seenAt rather than by arrival', async () => {
   const report = await createLostReport(ana);
   await createSighting(bruno, report, { note: 'Later' });
   await createSighting(bruno, report, { note: 'Earlier', seenAt: Date.now() - HOUR_MS });
@@ -88,7 +88,7 @@ it('numbers sightings by seenAt rather than by arrival', async () => {
   expect(await screen.findByRole('button', { name: /Earlier/ })).toHaveTextContent(/^1/);
 });
 
-it('lets the owner dismiss a sighting', async () => {
+test('lets the owner dismiss a sighting', async () => {
   const report = await createLostReport(ana);
   await createSighting(bruno, report);
   const app = await openReport(ana, report);
@@ -100,7 +100,7 @@ it('lets the owner dismiss a sighting', async () => {
   await waitForStoredReport({ sightingCount: 0 });
 });
 
-it('sends an offline sighting with its photo on reconnection', async () => {
+test('sends an offline sighting with its photo on reconnection', async () => {
   const app = await openReport(bruno, await createLostReport(ana));
   await pressButton('Report sighting');
   await app.setOnline(false);
@@ -116,7 +116,7 @@ it('sends an offline sighting with its photo on reconnection', async () => {
   await waitForStoredReport({ sightingCount: 1 });
 });
 
-it('removes the map pin when the owner marks the dog reunited', async () => {
+test('removes the map pin when the owner marks the dog reunited', async () => {
   await createLostReport(ana);
   const app = await renderApp({ owner: ana, position: ana.home });
   await pressButton('Lost: Pepper');
@@ -128,7 +128,7 @@ it('removes the map pin when the owner marks the dog reunited', async () => {
   expect(screen.queryByText('Lost: Pepper', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
-it('lists a reunited dog for 7 days', async () => {
+test('lists a reunited dog for 7 days', async () => {
   await Promise.all([createReunitedReport('Recent', 6), createReunitedReport('Expired', 8)]);
   const app = await renderApp({ owner: bruno, position: ana.home });
   await app.location.emitFix(ana.home);
@@ -139,7 +139,7 @@ it('lists a reunited dog for 7 days', async () => {
   expect(screen.queryByText('Expired')).not.toBeOnTheScreen();
 });
 
-it('shares a poster with the typed phone number', async () => {
+test('shares a poster with the typed phone number', async () => {
   const app = await openReport(ana, await createLostReport(ana));
 
   await pressButton('Share poster');

@@ -20,7 +20,7 @@ async function openSharingSheet() {
 }
 
 describe('browsing', () => {
-  it('finds a dog 2 km away after widening an empty search', async () => {
+  test('finds a dog 2 km away after widening an empty search', async () => {
     const position = getIsolatedPoint();
     await placeDog(movePoint(position, 2000, 0), { name: 'Miso', temperament: ['shy'] });
     await renderApp({ owner: await createOwner(), position });
@@ -30,7 +30,7 @@ describe('browsing', () => {
     expect(await screen.findByRole('button', { name: 'Miso, Shy' })).toBeOnTheScreen();
   });
 
-  it("opens a dog's profile from its card", async () => {
+  test("opens a dog's profile from its card", async () => {
     const sharer = await createOwner();
     const dog = await createDog(sharer, {
       name: 'Miso',
@@ -47,7 +47,7 @@ describe('browsing', () => {
     expect(await screen.findByText('Loves puddles')).toBeOnTheScreen();
   });
 
-  it("opens a chat with a dog's owner from its card", async () => {
+  test("opens a chat with a dog's owner from its card", async () => {
     const sharer = await createOwner();
     const position = getIsolatedPoint();
     await placeDog(position, { name: 'Miso', temperament: ['shy'] }, { id: sharer.uid });
@@ -59,7 +59,7 @@ describe('browsing', () => {
     expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
   });
 
-  it('shows the closest dog although 200 others fill the query', async () => {
+  test('shows the closest dog although 200 others fill the query', async () => {
     const position = getIsolatedPoint();
     await Promise.all(range(200).map(() => placeDog(movePoint(position, 950, 0))));
     const lastId = `zzz-${createId()}`;
@@ -71,7 +71,7 @@ describe('browsing', () => {
     expect(await screen.findByRole('button', { name: 'Miso, Shy' })).toBeOnTheScreen();
   });
 
-  it('says when the phone finds no position', async () => {
+  test('says when the phone finds no position', async () => {
     const app = await renderApp({ owner: await createOwner() });
     await screen.findByLabelText('Your position');
 
@@ -80,7 +80,7 @@ describe('browsing', () => {
     expect(screen.getByText("We can't find your position")).toBeOnTheScreen();
   });
 
-  it('shows the position once an undetermined permission is granted', async () => {
+  test('shows the position once an undetermined permission is granted', async () => {
     await renderApp({ owner: await createOwner(), locationPermission: 'undetermined' });
 
     await pressButton('Allow location');
@@ -90,7 +90,7 @@ describe('browsing', () => {
 });
 
 describe('sharing', () => {
-  it("publishes the sheet's choice", async () => {
+  test("publishes the sheet's choice", async () => {
     const owner = await createOwner();
     await createDog(owner, { name: 'Biscuit' });
     await createDog(owner, { name: 'Luna' });
@@ -108,7 +108,7 @@ describe('sharing', () => {
     });
   });
 
-  it('says "Hidden near home" at home', async () => {
+  test('says "Hidden near home" at home', async () => {
     const owner = await createOwner();
     await createDog(owner);
     await renderApp({ owner, position: owner.home });
@@ -121,7 +121,7 @@ describe('sharing', () => {
 });
 
 describe('saved places', () => {
-  it('pins a named place where the map was long-pressed', async () => {
+  test('pins a named place where the map was long-pressed', async () => {
     const point = getIsolatedPoint();
     const app = await renderApp({ owner: await createOwner() });
 
@@ -135,7 +135,7 @@ describe('saved places', () => {
     );
   });
 
-  it('lists a place renamed offline as waiting', async () => {
+  test('lists a place renamed offline as waiting', async () => {
     const owner = await createOwner();
     await createSavedPlace(owner, { name: 'Beach' });
     const app = await renderApp({ owner });
@@ -151,7 +151,7 @@ describe('saved places', () => {
     );
   });
 
-  it('deletes a place after confirmation', async () => {
+  test('deletes a place after confirmation', async () => {
     const owner = await createOwner();
     const place = await createSavedPlace(owner, { name: 'Beach' });
     const app = await renderApp({ owner });

@@ -71,7 +71,7 @@ describe('the inbox', () => {
     await app.openScreen('Inbox');
   }
 
-  it("opens a notification's target", async () => {
+  test("opens a notification's target", async () => {
     await createNotification();
     await openInbox();
 
@@ -80,7 +80,7 @@ describe('the inbox', () => {
     expect(await findTargetScreen()).toBeOnTheScreen();
   });
 
-  it('marks every notification as read', async () => {
+  test('marks every notification as read', async () => {
     const { notificationId } = await createNotification();
     await openInbox();
 
@@ -89,7 +89,7 @@ describe('the inbox', () => {
     await waitUntilRead(notificationId);
   });
 
-  it('hides what a blocked owner caused', async () => {
+  test('hides what a blocked owner caused', async () => {
     await Promise.all([createNotification(), createBlock(ana, bruno)]);
 
     await openInbox();
@@ -99,7 +99,7 @@ describe('the inbox', () => {
 });
 
 describe('preferences', () => {
-  it('mutes a category', async () => {
+  test('mutes a category', async () => {
     const app = await renderApp({ owner: ana });
     await app.openScreen('NotificationPreferences');
 
@@ -111,7 +111,7 @@ describe('preferences', () => {
     });
   });
 
-  it('links to the system settings when permission is denied', async () => {
+  test('links to the system settings when permission is denied', async () => {
     const app = await renderApp({ owner: ana, notificationPermission: 'denied' });
     await app.openScreen('NotificationPreferences');
 
@@ -122,7 +122,7 @@ describe('preferences', () => {
 });
 
 describe('the device token', () => {
-  it('is registered once the first friend request has prompted for permission', async () => {
+  test('is registered once the first friend request has prompted for permission', async () => {
     const app = await renderApp({ owner: ana, notificationPermission: 'undetermined' });
     await app.openScreen('OwnerProfile', { ownerId: bruno.uid });
     await findTargetScreen();
@@ -133,7 +133,7 @@ describe('the device token', () => {
     await waitForTokenCount(1);
   });
 
-  it('is registered once a lost report has prompted for permission', async () => {
+  test('is registered once a lost report has prompted for permission', async () => {
     await createDog(ana);
     const app = await renderApp({ owner: ana, notificationPermission: 'undetermined' });
     await app.openScreen('LostReportEditor', {});
@@ -143,7 +143,7 @@ describe('the device token', () => {
     await waitForTokenCount(1);
   });
 
-  it('is registered once a vaccination with a due date has prompted for permission', async () => {
+  test('is registered once a vaccination with a due date has prompted for permission', async () => {
     const dog = await createDog(ana);
     const app = await renderApp({ owner: ana, notificationPermission: 'undetermined' });
     await app.openScreen('VaccinationEditor', { dogId: dog.id });
@@ -155,7 +155,7 @@ describe('the device token', () => {
     await waitForTokenCount(1);
   });
 
-  it('is registered when permission was granted in the system settings', async () => {
+  test('is registered when permission was granted in the system settings', async () => {
     const app = await renderApp({ owner: ana, notificationPermission: 'denied' });
     await app.setAppState('background');
     jest.spyOn(app.services.notifications, 'getPermission').mockResolvedValue('granted');
@@ -165,7 +165,7 @@ describe('the device token', () => {
     await waitForTokenCount(1);
   });
 
-  it('is removed from the server at sign-out', async () => {
+  test('is removed from the server at sign-out', async () => {
     const { signOut } = await renderRegisteredApp();
 
     await signOut();
@@ -173,7 +173,7 @@ describe('the device token', () => {
     expect(await listPushTokens(getAdminDb(), [ana.uid])).toEqual([]);
   });
 
-  it('is invalidated at the first connection after an offline sign-out', async () => {
+  test('is invalidated at the first connection after an offline sign-out', async () => {
     const { app, signOut } = await renderRegisteredApp();
     await app.setOnline(false);
     await signOut();
@@ -201,19 +201,19 @@ describe('a chat push in the foreground', () => {
     return app;
   }
 
-  it('is suppressed for the open chat', async () => {
+  test('is suppressed for the open chat', async () => {
     const app = await openChatWithBruno();
 
     expect(app.notifications.isSuppressed(buildPushData(bruno.uid))).toBe(true);
   });
 
-  it('is shown for another chat', async () => {
+  test('is shown for another chat', async () => {
     const app = await openChatWithBruno();
 
     expect(app.notifications.isSuppressed(buildPushData(createId()))).toBe(false);
   });
 
-  it('is shown after the chat closes', async () => {
+  test('is shown after the chat closes', async () => {
     const app = await openChatWithBruno();
 
     await pressButton('Back');
@@ -223,7 +223,7 @@ describe('a chat push in the foreground', () => {
 });
 
 describe('a tap on a push', () => {
-  it('opens its target', async () => {
+  test('opens its target', async () => {
     const app = await renderApp({ owner: ana });
 
     await app.notifications.tap(await createNotification());
@@ -231,7 +231,7 @@ describe('a tap on a push', () => {
     expect(await findTargetScreen()).toBeOnTheScreen();
   });
 
-  it('marks its notification as read', async () => {
+  test('marks its notification as read', async () => {
     const app = await renderApp({ owner: ana });
     const pushData = await createNotification();
 
@@ -240,7 +240,7 @@ describe('a tap on a push', () => {
     await waitUntilRead(pushData.notificationId);
   });
 
-  it('does not open a second copy of the current screen', async () => {
+  test('does not open a second copy of the current screen', async () => {
     const app = await renderApp({ owner: ana });
     await app.openScreen('OwnerProfile', { ownerId: bruno.uid });
     await app.notifications.tap(await createNotification());
@@ -250,7 +250,7 @@ describe('a tap on a push', () => {
     expect(await screen.findByRole('button', { name: /^Community/ })).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     { targetType: 'unknown-type' },
     { targetId: '../settings/ana' },
     { notificationId: undefined },
@@ -262,7 +262,7 @@ describe('a tap on a push', () => {
     expect(screen.getByRole('button', { name: /^Community/ })).toBeOnTheScreen();
   });
 
-  it('opens its target when it launches the app', async () => {
+  test('opens its target when it launches the app', async () => {
     const app = await renderApp({ owner: ana });
     const pushData = await createNotification();
     jest.spyOn(app.services.notifications, 'subscribeToTaps').mockImplementationOnce((onTap) => {

@@ -32,7 +32,7 @@ function findDogStep() {
   return screen.findByRole('heading', { name: 'Add your first dog' });
 }
 
-it('opens the tabs after a new user skips the first dog', async () => {
+test('opens the tabs after a new user skips the first dog', async () => {
   await renderApp({ locationPermission: 'undetermined' });
   await signUp();
   await setHomeAtCurrentPosition();
@@ -42,7 +42,7 @@ it('opens the tabs after a new user skips the first dog', async () => {
   expect(await screen.findByRole('button', { name: 'Community' })).toBeOnTheScreen();
 });
 
-it('stores the display name without surrounding spaces', async () => {
+test('stores the display name without surrounding spaces', async () => {
   await renderApp();
 
   const uid = await signUp('  María José ');
@@ -51,7 +51,7 @@ it('stores the display name without surrounding spaces', async () => {
   expect(await readDocument(profileCollection, uid)).toMatchObject({ displayName: 'María José' });
 });
 
-it("starts the home pin at the user's position", async () => {
+test("starts the home pin at the user's position", async () => {
   const position = getIsolatedPoint();
   const app = await renderApp({ position, locationPermission: 'undetermined' });
   await signUp();
@@ -62,7 +62,7 @@ it("starts the home pin at the user's position", async () => {
   expect(app.map.getCircles()).toEqual([expect.objectContaining({ center: position })]);
 });
 
-it('lets a user who denies location choose the home area on the map', async () => {
+test('lets a user who denies location choose the home area on the map', async () => {
   const home = getIsolatedPoint();
   const app = await renderApp({ locationPermission: 'undetermined' });
   app.location.setPromptResult('denied');
@@ -78,7 +78,7 @@ it('lets a user who denies location choose the home area on the map', async () =
   expect(settings?.homeArea).toEqual(roundPoint(home, HOME_AREA_STEP_DEG));
 });
 
-it('finishes when the reply to setHomeArea is lost', async () => {
+test('finishes when the reply to setHomeArea is lost', async () => {
   const app = await renderApp();
   await signUp();
   app.loseNextReply(setHomeAreaContract);
@@ -89,7 +89,7 @@ it('finishes when the reply to setHomeArea is lost', async () => {
   expect(await screen.findByRole('button', { name: 'Community' })).toBeOnTheScreen();
 });
 
-it('saves the first dog', async () => {
+test('saves the first dog', async () => {
   const app = await renderApp();
   const uid = await signUp();
   await setHomeAtCurrentPosition();
@@ -108,7 +108,7 @@ it('saves the first dog', async () => {
   });
 });
 
-it('keeps the display name when the app restarts during onboarding', async () => {
+test('keeps the display name when the app restarts during onboarding', async () => {
   const app = await renderApp();
   await signUp('Bruno');
   await screen.findByRole('button', { name: 'Use my location' });

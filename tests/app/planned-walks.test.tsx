@@ -37,7 +37,7 @@ async function createPrivateWalkWithFriend() {
   return { host, friend, walk: await createPlannedWalk(host, { visibility: 'private' }) };
 }
 
-it('keeps the name of a saved place out of the walk', async () => {
+test('keeps the name of a saved place out of the walk', async () => {
   const host = await createOwner();
   await openEditorAtSavedPlace(host, 800);
 
@@ -47,7 +47,7 @@ it('keeps the name of a saved place out of the walk', async () => {
   expect(await listHostedWalks(host)).toMatchObject([{ placeName: null, visibility: 'friends' }]);
 });
 
-it('offers the nearest park in place of the home', async () => {
+test('offers the nearest park in place of the home', async () => {
   const host = await createOwner({ home: PRADO });
   await openEditorAtSavedPlace(host, 0);
   await pressButton('Save');
@@ -59,7 +59,7 @@ it('offers the nearest park in place of the home', async () => {
   expect(await listHostedWalks(host)).toMatchObject([{ parkId: expect.any(String) }]);
 });
 
-it('rejects a start in the past without asking the server', async () => {
+test('rejects a start in the past without asking the server', async () => {
   const app = await openEditorAtSavedPlace(await createOwner(), 800);
   await app.setOnline(false);
   await pressButton(/^Starts, /);
@@ -70,7 +70,7 @@ it('rejects a start in the past without asking the server', async () => {
   expect(await screen.findByText('Choose a start in the future.')).toBeOnTheScreen();
 });
 
-it('sends a walk that was planned offline on reconnection', async () => {
+test('sends a walk that was planned offline on reconnection', async () => {
   const host = await createOwner();
   const app = await openEditorAtSavedPlace(host, 800);
   await app.setOnline(false);
@@ -82,7 +82,7 @@ it('sends a walk that was planned offline on reconnection', async () => {
   await waitFor(async () => expect(await listHostedWalks(host)).toHaveLength(1));
 });
 
-it('invites a friend to a private walk', async () => {
+test('invites a friend to a private walk', async () => {
   const { host, friend, walk } = await createPrivateWalkWithFriend();
   const app = await renderApp({ owner: host });
   await app.openScreen('PlannedWalk', { walkId: walk.id });
@@ -95,7 +95,7 @@ it('invites a friend to a private walk', async () => {
   );
 });
 
-it('removes a declined private walk from the Events tab', async () => {
+test('removes a declined private walk from the Events tab', async () => {
   const { host, friend, walk } = await createPrivateWalkWithFriend();
   await inviteFriend(host, friend, walk.id);
   const app = await renderApp({ owner: friend });

@@ -11,7 +11,7 @@ function findTabs() {
   return screen.findByRole('button', { name: 'Community' });
 }
 
-it('stays signed in after a restart', async () => {
+test('stays signed in after a restart', async () => {
   const app = await renderApp({ owner: await createOwner() });
 
   await app.restartApp();
@@ -19,7 +19,7 @@ it('stays signed in after a restart', async () => {
   expect(await findTabs()).toBeOnTheScreen();
 });
 
-it('opens the tabs, not onboarding, after a restart offline', async () => {
+test('opens the tabs, not onboarding, after a restart offline', async () => {
   const app = await renderApp({ owner: await createOwner() });
   await app.setOnline(false);
 
@@ -28,7 +28,7 @@ it('opens the tabs, not onboarding, after a restart offline', async () => {
   expect(await findTabs()).toBeOnTheScreen();
 });
 
-it('stays signed out after a restart', async () => {
+test('stays signed out after a restart', async () => {
   const app = await renderApp({ owner: await createOwner() });
   await signOut(app.services.firebase.auth);
 
@@ -37,7 +37,7 @@ it('stays signed out after a restart', async () => {
   expect(await screen.findByRole('button', { name: 'Create an account' })).toBeOnTheScreen();
 });
 
-it('sends an offline edit once the restarted app is online', async () => {
+test('sends an offline edit once the restarted app is online', async () => {
   const owner = await createOwner();
   const dog = await createDog(owner, { name: 'Luna' });
   const app = await renderApp({ owner });

@@ -24,7 +24,7 @@ async function pressHardwareBack(): Promise<void> {
   if (onBack && isEnabled) await runInAct(onBack);
 }
 
-it('counts the dogs at a park', async () => {
+test('counts the dogs at a park', async () => {
   const walker = await createParkWalker();
   await placeDogBesideRoute(walker, { offsetM: walker.route.distanceM - 1, distanceM: 0 }, {});
   await renderApp(walker);
@@ -35,7 +35,7 @@ it('counts the dogs at a park', async () => {
   expect(await screen.findByText('1 dog there')).toBeOnTheScreen();
 });
 
-it('goes back from the preview to the destinations', async () => {
+test('goes back from the preview to the destinations', async () => {
   await renderApp(await createParkWalker());
   await previewParkRoute();
 
@@ -44,7 +44,7 @@ it('goes back from the preview to the destinations', async () => {
   expect(await screen.findByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
 });
 
-it("leaves the destinations on Android's back button", async () => {
+test("leaves the destinations on Android's back button", async () => {
   await renderIsolatedApp();
   await pressButton('Start a walk');
 
@@ -53,7 +53,7 @@ it("leaves the destinations on Android's back button", async () => {
   expect(await screen.findByRole('button', { name: 'Community' })).toBeVisible();
 });
 
-it('walks the accepted detour around a reactive dog', async () => {
+test('walks the accepted detour around a reactive dog', async () => {
   const walker = await createParkWalker();
   const rex = await placeDogBesideRoute(walker, MID_ROUTE, {
     name: 'Rex',
@@ -70,7 +70,7 @@ it('walks the accepted detour around a reactive dog', async () => {
   expect(listPolylineMatches(points, rex, { radiusM: AVOIDANCE_RADIUS_M - 1 })).toEqual([]);
 });
 
-it('names a dog that no detour avoids', async () => {
+test('names a dog that no detour avoids', async () => {
   const walker = await createParkWalker();
   await placeDogBesideRoute(
     walker,
@@ -84,7 +84,7 @@ it('names a dog that no detour avoids', async () => {
   expect(await screen.findByText('No way around Rex from here.')).toBeOnTheScreen();
 });
 
-it('warns offline that the route cannot be loaded', async () => {
+test('warns offline that the route cannot be loaded', async () => {
   const { app, previewDestination } = await renderIsolatedApp();
   await app.setOnline(false);
 
@@ -94,7 +94,7 @@ it('warns offline that the route cannot be loaded', async () => {
   expect(app.map.getLines()).toEqual([]);
 });
 
-it('explains only the first walk', async () => {
+test('explains only the first walk', async () => {
   await renderIsolatedApp();
   await startWalkWithoutDestination();
   await slideToEndWalk();
@@ -106,7 +106,7 @@ it('explains only the first walk', async () => {
   expect(await findEndWalkControl()).toBeOnTheScreen();
 });
 
-it('says that a locked phone will not alert when notifications are denied', async () => {
+test('says that a locked phone will not alert when notifications are denied', async () => {
   await renderIsolatedApp({ notificationPermission: 'denied' });
 
   await startWalkWithoutDestination();

@@ -31,7 +31,7 @@ async function renderWalkingApp() {
   return { app, session, dog, position, waitWithFixes };
 }
 
-it('vibrates when a friends-only dog comes out close by', async () => {
+test('vibrates when a friends-only dog comes out close by', async () => {
   const { app, session, position, waitWithFixes } = await renderWalkingApp();
 
   await placeDog(
@@ -45,7 +45,7 @@ it('vibrates when a friends-only dog comes out close by', async () => {
   );
 });
 
-it('notifies a locked phone when a dog comes out close by', async () => {
+test('notifies a locked phone when a dog comes out close by', async () => {
   const { app, position, waitWithFixes } = await renderWalkingApp();
   await app.setAppState('background');
 
@@ -56,7 +56,7 @@ it('notifies a locked phone when a dog comes out close by', async () => {
   );
 });
 
-it('deletes Presence after a restart for a stop made offline', async () => {
+test('deletes Presence after a restart for a stop made offline', async () => {
   const { app, session, dog } = await renderWalkingApp();
   await runInAct(() => shareLocation(session, { dogIds: [dog.id], visibility: 'public' }));
   await app.setOnline(false);

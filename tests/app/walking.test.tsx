@@ -21,7 +21,7 @@ import {
 import { moveWalker, placeDog } from '../support/presence';
 import { createParkWalker, MID_ROUTE, placeDogBesideRoute } from '../support/walking/park-walker';
 
-it('detours around a dog that the user marks', async () => {
+test('detours around a dog that the user marks', async () => {
   const walker = await createParkWalker();
   const miso = await placeDogBesideRoute(walker, MID_ROUTE, {
     name: 'Miso',
@@ -40,7 +40,7 @@ it('detours around a dog that the user marks', async () => {
   expect(listPolylineMatches(points, miso, { radiusM: AVOIDANCE_RADIUS_M - 1 })).toEqual([]);
 });
 
-it('draws the walked part as its own line', async () => {
+test('draws the walked part as its own line', async () => {
   const walker = await createParkWalker();
   const app = await renderApp(walker);
   await previewParkRoute();
@@ -55,7 +55,7 @@ it('draws the walked part as its own line', async () => {
   expect(walkedPoints.at(-1)).toEqual(getLinePoints(app, 'route-remaining')[0]);
 });
 
-it('hides the tab bar', async () => {
+test('hides the tab bar', async () => {
   await renderIsolatedApp();
 
   await startWalkWithoutDestination();
@@ -63,7 +63,7 @@ it('hides the tab bar', async () => {
   expect(screen.queryByRole('button', { name: 'Community' })).toBeNull();
 });
 
-it('suspends the camera after a pan', async () => {
+test('suspends the camera after a pan', async () => {
   const { app } = await renderIsolatedApp();
   await startWalkWithoutDestination();
 
@@ -72,7 +72,7 @@ it('suspends the camera after a pan', async () => {
   expect(app.map.getCamera()).toBeNull();
 });
 
-it('follows the walker again after "Centre the map"', async () => {
+test('follows the walker again after "Centre the map"', async () => {
   const { app, position } = await renderIsolatedApp();
   await startWalkWithoutDestination();
   await app.map.startGesture();
@@ -84,7 +84,7 @@ it('follows the walker again after "Centre the map"', async () => {
   expect(app.map.getCamera()).toMatchObject({ center, headingDeg: 90 });
 });
 
-it('points to a destination outside every region', async () => {
+test('points to a destination outside every region', async () => {
   const { previewDestination } = await renderIsolatedApp();
   await previewDestination();
 
@@ -94,7 +94,7 @@ it('points to a destination outside every region', async () => {
   expect(screen.getByText('500 m east of you')).toBeOnTheScreen();
 });
 
-it('announces the arrival', async () => {
+test('announces the arrival', async () => {
   const { app, destination, previewDestination } = await renderIsolatedApp();
   await previewDestination();
   await startFirstWalk('Start without a route');
@@ -104,7 +104,7 @@ it('announces the arrival', async () => {
   expect(await screen.findByText("You've arrived at The pond")).toBeOnTheScreen();
 });
 
-it('says offline that the dog list is out of date', async () => {
+test('says offline that the dog list is out of date', async () => {
   const { app } = await renderIsolatedApp();
   await startWalkWithoutDestination();
 
@@ -113,7 +113,7 @@ it('says offline that the dog list is out of date', async () => {
   expect(await screen.findByText(/This list is out of date/)).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['denied', 'Location access was turned off'],
   ['approximate', 'Your location is only approximate'],
 ] as const)('reports a permission that becomes %s', async (permission, title) => {
@@ -127,7 +127,7 @@ it.each([
   expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
-it('keeps the sharing toggle in the minimised panel', async () => {
+test('keeps the sharing toggle in the minimised panel', async () => {
   await renderIsolatedApp();
   await startWalkWithoutDestination();
 
@@ -137,7 +137,7 @@ it('keeps the sharing toggle in the minimised panel', async () => {
   expect(screen.getByRole('switch', { name: 'Share my location' })).toBeOnTheScreen();
 });
 
-it('keeps its alert cooldowns when it takes a new destination', async () => {
+test('keeps its alert cooldowns when it takes a new destination', async () => {
   const { app, position, previewDestination } = await renderIsolatedApp();
   await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
   await startWalkWithoutDestination();
@@ -152,7 +152,7 @@ it('keeps its alert cooldowns when it takes a new destination', async () => {
   expect(app.services.system.playWarningVibration).toHaveBeenCalledTimes(1);
 });
 
-it('ends with a summary of the dogs crossed', async () => {
+test('ends with a summary of the dogs crossed', async () => {
   const { app, position } = await renderIsolatedApp();
   await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
   await startWalkWithoutDestination();
@@ -164,7 +164,7 @@ it('ends with a summary of the dogs crossed', async () => {
   await waitFor(() => expect(app.location.isTracking()).toBe(false));
 });
 
-it('resumes on its route after a restart', async () => {
+test('resumes on its route after a restart', async () => {
   const app = await renderApp(await createParkWalker());
   await previewParkRoute();
   await startFirstWalk();
@@ -176,7 +176,7 @@ it('resumes on its route after a restart', async () => {
   expect(getLinePoints(app, 'route-remaining')).toContainEqual(routeEnd);
 });
 
-it('alerts with a notification while another screen covers the map', async () => {
+test('alerts with a notification while another screen covers the map', async () => {
   const { app, position } = await renderIsolatedApp();
   await placeDog(movePoint(position, 300, 0), { name: 'Rex' });
   await startWalkWithoutDestination();
@@ -188,7 +188,7 @@ it('alerts with a notification while another screen covers the map', async () =>
   expect(app.notifications.alerts).toMatchObject([{ title: 'Rex is close' }]);
 });
 
-it('keeps the camera on the walk when the permission is revoked', async () => {
+test('keeps the camera on the walk when the permission is revoked', async () => {
   const { app, position } = await renderIsolatedApp();
   await startWalkWithoutDestination();
   await moveWalker(app, position);

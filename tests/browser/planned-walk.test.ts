@@ -23,7 +23,7 @@ async function joinWalk(page: Page, title: string): Promise<void> {
   await getButton(page, 'Join').click();
 }
 
-it('delivers a message from an owner who joined a walk to the owner who planned it', async () => {
+test('delivers a message from an owner who joined a walk to the owner who planned it', async () => {
   const host = await createOwner({ displayName: 'Ana' });
   const guest = await createOwner({ displayName: 'Bruno', home: host.home });
   const place = await createSavedPlace(host, movePoint(host.home, 800, 0));

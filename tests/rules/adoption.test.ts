@@ -18,10 +18,10 @@ describeServerWrittenCollection(rules, {
   readerFields: ['listerId', 'applicantId'],
 });
 
-it('allows a user to read their own absent application', async () => {
+test('allows a user to read their own absent application', async () => {
   await assertSucceeds(getDoc(doc(rules.getDb('carla'), 'applications/listing_carla')));
 });
 
-it("hides the absence of another user's application", async () => {
+test("hides the absence of another user's application", async () => {
   await assertFails(getDoc(doc(rules.getDb('carla'), 'applications/listing_diego')));
 });

@@ -46,37 +46,37 @@ beforeAll(async () => {
 });
 
 describe.each(['conversations/ana_bruno', 'messages/hello'])('%s', (path) => {
-  it.each(['ana', 'bruno'])('is readable by the member %s', async (uid) => {
+  test.each(['ana', 'bruno'])('is readable by the member %s', async (uid) => {
     await assertSucceeds(getDoc(doc(rules.getDb(uid), path)));
   });
 
-  it('is not readable by a stranger', async () => {
+  test('is not readable by a stranger', async () => {
     await assertFails(getDoc(doc(rules.getDb('stranger'), path)));
   });
 
-  it('is not readable signed out', async () => {
+  test('is not readable signed out', async () => {
     await assertFails(getDoc(doc(rules.getSignedOutDb(), path)));
   });
 
-  it('cannot be deleted by a member', async () => {
+  test('cannot be deleted by a member', async () => {
     await assertFails(deleteDoc(doc(rules.getDb('ana'), path)));
   });
 });
 
 describe('conversations', () => {
-  it('lets a user list their own', async () => {
+  test('lets a user list their own', async () => {
     await assertSucceeds(listConversations(rules.getDb('ana'), 'ana'));
   });
 
-  it("denies listing another user's", async () => {
+  test("denies listing another user's", async () => {
     await assertFails(listConversations(rules.getDb('stranger'), 'ana'));
   });
 
-  it('does not reveal that two other users have none', async () => {
+  test('does not reveal that two other users have none', async () => {
     await assertFails(getDoc(doc(rules.getDb('stranger'), 'conversations/ana_carla')));
   });
 
-  it('denies a client creation', async () => {
+  test('denies a client creation', async () => {
     await assertFails(
       setDoc(
         doc(rules.getDb('ana'), 'conversations/ana_carla'),
@@ -85,7 +85,7 @@ describe('conversations', () => {
     );
   });
 
-  it.each(['ana', 'stranger'])('denies %s a change of members', async (uid) => {
+  test.each(['ana', 'stranger'])('denies %s a change of members', async (uid) => {
     await assertFails(
       updateDoc(doc(rules.getDb(uid), 'conversations/ana_bruno'), {
         memberIds: ['ana', 'bruno', 'stranger'],
@@ -95,27 +95,27 @@ describe('conversations', () => {
 });
 
 describe('messages', () => {
-  it('lets a member list a thread', async () => {
+  test('lets a member list a thread', async () => {
     await assertSucceeds(listMessages(rules.getDb('bruno'), 'ana_bruno'));
   });
 
-  it('denies a stranger the thread', async () => {
+  test('denies a stranger the thread', async () => {
     await assertFails(listMessages(rules.getDb('stranger'), 'ana_bruno'));
   });
 
-  it('denies a former member the thread', async () => {
+  test('denies a former member the thread', async () => {
     await assertFails(listMessages(rules.getDb('ana'), 'walk_left'));
   });
 
-  it('denies a query across conversations', async () => {
+  test('denies a query across conversations', async () => {
     await assertFails(getDocs(collection(rules.getDb('ana'), 'messages')));
   });
 
-  it('denies a client creation', async () => {
+  test('denies a client creation', async () => {
     await assertFails(setDoc(doc(rules.getDb('ana'), 'messages/new'), { ...MESSAGE, id: 'new' }));
   });
 
-  it('denies a client change of readBy', async () => {
+  test('denies a client change of readBy', async () => {
     await assertFails(
       updateDoc(doc(rules.getDb('bruno'), 'messages/hello'), { readBy: ['bruno'] }),
     );

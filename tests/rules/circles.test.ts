@@ -23,18 +23,18 @@ function listMemberships(uid: string, status: string) {
   );
 }
 
-it('allows any signed-in user to list circles', async () => {
+test('allows any signed-in user to list circles', async () => {
   await assertSucceeds(getDocs(collection(rules.getDb('stranger'), 'circles')));
 });
 
-it.each(['circles/walkers', 'circleMemberships/walkers_member'])(
+test.each(['circles/walkers', 'circleMemberships/walkers_member'])(
   'denies a read of %s when signed out',
   async (path) => {
     await assertFails(getDoc(doc(rules.getSignedOutDb(), path)));
   },
 );
 
-it.each([
+test.each([
   ['admin', 'member'],
   ['member', 'member'],
   ['admin', 'pending'],
@@ -42,7 +42,7 @@ it.each([
   await assertSucceeds(listMemberships(uid, status));
 });
 
-it.each([
+test.each([
   ['requester', 'member'],
   ['stranger', 'member'],
   ['member', 'pending'],
@@ -51,20 +51,20 @@ it.each([
   await assertFails(listMemberships(uid, status));
 });
 
-it('allows a requester to read their own request', async () => {
+test('allows a requester to read their own request', async () => {
   await assertSucceeds(
     getDoc(doc(rules.getDb('requester'), 'circleMemberships/walkers_requester')),
   );
 });
 
-it.each(['walkers_member', 'walkers_absent'])(
+test.each(['walkers_member', 'walkers_absent'])(
   'denies a stranger a read of the membership %s',
   async (id) => {
     await assertFails(getDoc(doc(rules.getDb('stranger'), 'circleMemberships', id)));
   },
 );
 
-it.each([
+test.each([
   ['member', 'circles/walkers', { adminId: 'member' }],
   ['admin', 'circles/walkers', { memberCount: 99 }],
   ['stranger', 'circles/new', { id: 'new', adminId: 'stranger' }],
@@ -79,7 +79,7 @@ it.each([
   await assertFails(setDoc(doc(rules.getDb(uid), path), fields, { merge: true }));
 });
 
-it.each(['circles/walkers', 'circleMemberships/walkers_member'])(
+test.each(['circles/walkers', 'circleMemberships/walkers_member'])(
   'denies the admin a direct deletion of %s',
   async (path) => {
     await assertFails(deleteDoc(doc(rules.getDb('admin'), path)));

@@ -32,44 +32,44 @@ describe.each([
     await rules.seedDocument(`${path}/private`, { ...authorFields, circleId: 'walkers' });
   });
 
-  it('allows a stranger to list neighbourhood documents', async () => {
+  test('allows a stranger to list neighbourhood documents', async () => {
     await assertSucceeds(listDocuments('stranger', null));
   });
 
-  it("allows a member to list the circle's documents", async () => {
+  test("allows a member to list the circle's documents", async () => {
     await assertSucceeds(listDocuments('member', 'walkers'));
   });
 
-  it.each(['requester', 'stranger'])(
+  test.each(['requester', 'stranger'])(
     "denies a %s a list of the circle's documents",
     async (uid) => {
       await assertFails(listDocuments(uid, 'walkers'));
     },
   );
 
-  it("denies a stranger a read of a circle's document by id", async () => {
+  test("denies a stranger a read of a circle's document by id", async () => {
     await assertFails(getDoc(doc(rules.getDb('stranger'), path, 'private')));
   });
 
-  it('denies a list with no circleId filter', async () => {
+  test('denies a list with no circleId filter', async () => {
     await assertFails(getDocs(collection(rules.getDb('member'), path)));
   });
 
-  it('denies a read when signed out', async () => {
+  test('denies a read when signed out', async () => {
     await assertFails(getDoc(doc(rules.getSignedOutDb(), path, 'public')));
   });
 
-  it('denies a direct creation', async () => {
+  test('denies a direct creation', async () => {
     await assertFails(
       setDoc(doc(rules.getDb('admin'), path, 'new'), { ...authorFields, circleId: null }),
     );
   });
 
-  it.each(['admin', 'stranger'])('denies the %s an update of a server field', async (uid) => {
+  test.each(['admin', 'stranger'])('denies the %s an update of a server field', async (uid) => {
     await assertFails(updateDoc(doc(rules.getDb(uid), path, 'public'), forgedFields));
   });
 
-  it.each(['admin', 'stranger'])('denies the %s a direct deletion', async (uid) => {
+  test.each(['admin', 'stranger'])('denies the %s a direct deletion', async (uid) => {
     await assertFails(deleteDoc(doc(rules.getDb(uid), path, 'public')));
   });
 });
@@ -87,7 +87,7 @@ describeServerWrittenCollection(rules, {
   readerFields: ['ownerId', 'helperId'],
 });
 
-it.each(['private_bruno', 'private_absent'])(
+test.each(['private_bruno', 'private_absent'])(
   'denies another member of the circle a read of the offer %s',
   async (id) => {
     await assertFails(getDoc(doc(rules.getDb('member'), 'sitOffers', id)));

@@ -61,29 +61,29 @@ describe.each<Path>(['photos', 'healthRecords', 'vaccinations'])('a document in 
     record = await seedRecord(path);
   });
 
-  it('can be created by its owner', async () => {
+  test('can be created by its owner', async () => {
     await assertSucceeds(createRecord(OWNER_UID, path));
   });
 
-  it('can be listed by its owner', async () => {
+  test('can be listed by its owner', async () => {
     await assertSucceeds(listRecords(OWNER_UID, path));
   });
 
-  it('accepts a retried creation', async () => {
+  test('accepts a retried creation', async () => {
     await assertSucceeds(setDoc(getRecordRef(OWNER_UID), record));
   });
 
-  it('accepts a retried deletion', async () => {
+  test('accepts a retried deletion', async () => {
     await deleteDoc(getRecordRef(OWNER_UID));
 
     await assertSucceeds(deleteDoc(getRecordRef(OWNER_UID)));
   });
 
-  it('cannot be created on behalf of another user', async () => {
+  test('cannot be created on behalf of another user', async () => {
     await assertFails(createRecord(OTHER_UID, path));
   });
 
-  it.each([
+  test.each([
     ["another user's dog", { dogId: otherDog.id }],
     ['a deleted dog', { dogId: 'deleted-dog' }],
     ['an unknown field', { isVerified: true }],
@@ -91,46 +91,46 @@ describe.each<Path>(['photos', 'healthRecords', 'vaccinations'])('a document in 
     await assertFails(createRecord(OWNER_UID, path, fields));
   });
 
-  it('cannot be taken over by another user', async () => {
+  test('cannot be taken over by another user', async () => {
     await assertFails(
       updateDoc(getRecordRef(OTHER_UID), { ownerId: OTHER_UID, dogId: otherDog.id }),
     );
   });
 
-  it('cannot be deleted by another user', async () => {
+  test('cannot be deleted by another user', async () => {
     await assertFails(deleteDoc(getRecordRef(OTHER_UID)));
   });
 
-  it('cannot be read when signed out', async () => {
+  test('cannot be read when signed out', async () => {
     await assertFails(getDoc(doc(rules.getSignedOutDb(), path, record.id)));
   });
 
-  it('cannot be written when signed out', async () => {
+  test('cannot be written when signed out', async () => {
     await assertFails(setDoc(doc(rules.getSignedOutDb(), path, record.id), record));
   });
 });
 
 describe.each<Path>(['healthRecords', 'vaccinations'])("another user's access to %s", (path) => {
-  it('is denied by id', async () => {
+  test('is denied by id', async () => {
     const { id } = await seedRecord(path);
 
     await assertFails(getDoc(doc(rules.getDb(OTHER_UID), path, id)));
   });
 
-  it("is denied by the app's query", async () => {
+  test("is denied by the app's query", async () => {
     await assertFails(listRecords(OTHER_UID, path));
   });
 
-  it('is denied by an unfiltered query', async () => {
+  test('is denied by an unfiltered query', async () => {
     await assertFails(getDocs(collection(rules.getDb(OTHER_UID), path)));
   });
 });
 
-it("lets another user list a dog's photos", async () => {
+test("lets another user list a dog's photos", async () => {
   await assertSucceeds(listRecords(OTHER_UID, 'photos'));
 });
 
-it.each<[Path, string, object]>([
+test.each<[Path, string, object]>([
   ['healthRecords', 'the lowest weight', { kind: 'weight', weightKg: 0.1 }],
   ['healthRecords', 'the highest weight', { kind: 'weight', weightKg: 150 }],
   ['healthRecords', 'the longest note', { note: 'ñ'.repeat(1000) }],
@@ -140,7 +140,7 @@ it.each<[Path, string, object]>([
   await assertSucceeds(createRecord(OWNER_UID, path, fields));
 });
 
-it.each<[Path, string, object]>([
+test.each<[Path, string, object]>([
   ['photos', 'a local url', { url: 'file:///photo.jpg' }],
   ['healthRecords', 'an unknown kind', { kind: 'surgery' }],
   ['healthRecords', 'a malformed date', { date: '12/11/2024' }],

@@ -31,11 +31,11 @@ beforeEach(() => {
 });
 
 describe('creating a dog', () => {
-  it('is allowed for its owner', async () => {
+  test('is allowed for its owner', async () => {
     await assertSucceeds(setDoc(getDogRef(OWNER_UID), dog));
   });
 
-  it.each([
+  test.each([
     ['every temperament', { temperament: temperamentSchema.options }],
     ['no optional details', { breed: '', birthDate: null, temperament: [], bio: '' }],
     ['the longest texts', { name: 'ñ'.repeat(30), breed: '犬'.repeat(60), bio: 'é'.repeat(300) }],
@@ -44,15 +44,15 @@ describe('creating a dog', () => {
     await assertSucceeds(setDoc(getDogRef(OWNER_UID), { ...dog, ...fields }));
   });
 
-  it('is denied on behalf of another user', async () => {
+  test('is denied on behalf of another user', async () => {
     await assertFails(setDoc(getDogRef(OTHER_UID), dog));
   });
 
-  it('is denied when signed out', async () => {
+  test('is denied when signed out', async () => {
     await assertFails(setDoc(doc(rules.getSignedOutDb(), 'dogs', dog.id), dog));
   });
 
-  it.each([
+  test.each([
     ['an unknown field', { isVerified: true }],
     ['an id that differs from the document id', { id: 'another-id' }],
     ['a blank name', { name: ' ' }],
@@ -73,7 +73,7 @@ describe('creating a dog', () => {
 describe('an existing dog', () => {
   beforeEach(() => rules.seedDocument(`dogs/${dog.id}`, dog));
 
-  it("appears when another user lists its owner's dogs", async () => {
+  test("appears when another user lists its owner's dogs", async () => {
     const dogs = collection(rules.getDb(OTHER_UID), 'dogs');
 
     const snapshot = await getDocs(query(dogs, where('ownerId', '==', OWNER_UID)));
@@ -81,27 +81,27 @@ describe('an existing dog', () => {
     expect(snapshot.docs.map(({ id }) => id)).toContain(dog.id);
   });
 
-  it('is not readable when signed out', async () => {
+  test('is not readable when signed out', async () => {
     await assertFails(getDoc(doc(rules.getSignedOutDb(), 'dogs', dog.id)));
   });
 
-  it('can be edited by its owner', async () => {
+  test('can be edited by its owner', async () => {
     await assertSucceeds(updateDoc(getDogRef(OWNER_UID), { name: 'Luna' }));
   });
 
-  it('cannot lose a field', async () => {
+  test('cannot lose a field', async () => {
     await assertFails(updateDoc(getDogRef(OWNER_UID), { bio: deleteField() }));
   });
 
-  it('cannot be edited by another user', async () => {
+  test('cannot be edited by another user', async () => {
     await assertFails(updateDoc(getDogRef(OTHER_UID), { name: 'Luna' }));
   });
 
-  it.each([OWNER_UID, OTHER_UID])('rejects a change of ownerId by user "%s"', async (uid) => {
+  test.each([OWNER_UID, OTHER_UID])('rejects a change of ownerId by user "%s"', async (uid) => {
     await assertFails(updateDoc(getDogRef(uid), { ownerId: OTHER_UID }));
   });
 
-  it.each([OWNER_UID, OTHER_UID])('rejects direct deletion by user "%s"', async (uid) => {
+  test.each([OWNER_UID, OTHER_UID])('rejects direct deletion by user "%s"', async (uid) => {
     await assertFails(deleteDoc(getDogRef(uid)));
   });
 });

@@ -29,43 +29,43 @@ describe.each([
 
   beforeAll(() => rules.seedDocument(`${path}/${PAIR_ID}`, buildDocument('ana', 'bruno', 0)));
 
-  it.each(['ana', 'bruno'])('allows the member %s to list it', async (uid) => {
+  test.each(['ana', 'bruno'])('allows the member %s to list it', async (uid) => {
     const snapshot = await listByMember(uid, uid);
 
     expect(snapshot.docs.map(({ id }) => id)).toEqual([PAIR_ID]);
   });
 
-  it('denies a read by another user', async () => {
+  test('denies a read by another user', async () => {
     await assertFails(getDoc(doc(rules.getDb('carla'), path, PAIR_ID)));
   });
 
-  it("denies a list of another user's documents", async () => {
+  test("denies a list of another user's documents", async () => {
     await assertFails(listByMember('carla', 'ana'));
   });
 
-  it('denies a read when signed out', async () => {
+  test('denies a read when signed out', async () => {
     await assertFails(getDoc(doc(rules.getSignedOutDb(), path, PAIR_ID)));
   });
 
-  it('hides the absence of a document between two other users', async () => {
+  test('hides the absence of a document between two other users', async () => {
     await assertFails(getDoc(doc(rules.getDb('carla'), path, 'ana_diego')));
   });
 
-  it('denies a create by a member', async () => {
+  test('denies a create by a member', async () => {
     const document = buildDocument('ana', 'carla', 0);
 
     await assertFails(setDoc(doc(rules.getDb('ana'), path, document.id), document));
   });
 
-  it.each(['ana', 'bruno', 'carla'])('denies an update by %s', async (uid) => {
+  test.each(['ana', 'bruno', 'carla'])('denies an update by %s', async (uid) => {
     await assertFails(updateDoc(doc(rules.getDb(uid), path, PAIR_ID), forgery));
   });
 
-  it.each(['ana', 'bruno', 'carla'])('denies a delete by %s', async (uid) => {
+  test.each(['ana', 'bruno', 'carla'])('denies a delete by %s', async (uid) => {
     await assertFails(deleteDoc(doc(rules.getDb(uid), path, PAIR_ID)));
   });
 });
 
-it('allows a user to read their own absent friendship', async () => {
+test('allows a user to read their own absent friendship', async () => {
   await assertSucceeds(getDoc(doc(rules.getDb('ana'), 'friendships', 'ana_diego')));
 });

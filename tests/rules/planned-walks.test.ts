@@ -46,7 +46,7 @@ beforeAll(async () => {
 });
 
 describe('get', () => {
-  it.each([
+  test.each([
     ['stranger', 'public'],
     ['friend', 'friends'],
     ['invitee', 'private'],
@@ -55,7 +55,7 @@ describe('get', () => {
     await assertSucceeds(getDoc(getWalkRef(uid, walkId)));
   });
 
-  it.each([
+  test.each([
     ['stranger', 'friends'],
     ['stranger', 'private'],
     ['friend', 'private'],
@@ -63,31 +63,31 @@ describe('get', () => {
     await assertFails(getDoc(getWalkRef(uid, walkId)));
   });
 
-  it('denies a public walk when signed out', async () => {
+  test('denies a public walk when signed out', async () => {
     await assertFails(getDoc(doc(rules.getSignedOutDb(), 'plannedWalks/public')));
   });
 });
 
 describe('list', () => {
-  it('allows the public walks of an area', async () => {
+  test('allows the public walks of an area', async () => {
     expect(await listWalkIds('stranger', AREA_FILTER, where('visibility', '==', 'public'))).toEqual(
       ['public'],
     );
   });
 
-  it('allows the walks that list the user as a viewer', async () => {
+  test('allows the walks that list the user as a viewer', async () => {
     expect(await listWalkIds('friend', where('viewerIds', 'array-contains', 'friend'))).toEqual([
       'friends',
     ]);
   });
 
-  it('allows the walks that list the user as a participant', async () => {
+  test('allows the walks that list the user as a participant', async () => {
     expect(
       await listWalkIds('host', where('participantIds', 'array-contains', 'host')),
     ).toHaveLength(3);
   });
 
-  it.each([
+  test.each([
     ['area alone', AREA_FILTER],
     ['friends visibility', where('visibility', '==', 'friends')],
     ['private visibility', where('visibility', '==', 'private')],
@@ -100,18 +100,18 @@ describe('list', () => {
 });
 
 describe.each(['host', 'stranger'])('a write by the %s', (uid) => {
-  it('cannot create a walk', async () => {
+  test('cannot create a walk', async () => {
     await assertFails(setDoc(getWalkRef(uid, 'new'), { ...WALK, id: 'new', hostId: uid }));
   });
 
-  it.each([{ viewerIds: [uid] }, { participantIds: [uid] }, { status: 'cancelled' }])(
+  test.each([{ viewerIds: [uid] }, { participantIds: [uid] }, { status: 'cancelled' }])(
     'cannot set %j',
     async (fields) => {
       await assertFails(updateDoc(getWalkRef(uid, 'public'), fields));
     },
   );
 
-  it('cannot delete a walk', async () => {
+  test('cannot delete a walk', async () => {
     await assertFails(deleteDoc(getWalkRef(uid, 'public')));
   });
 });

@@ -39,7 +39,7 @@ beforeAll(async () => {
 });
 
 describe('public Presence', () => {
-  it('allows an area query by any signed-in user', async () => {
+  test('allows an area query by any signed-in user', async () => {
     const snapshot = await listPresence(
       'stranger',
       AREA_FILTER,
@@ -49,51 +49,51 @@ describe('public Presence', () => {
     expect(snapshot.docs.map(({ id }) => id)).toEqual(['public-owner']);
   });
 
-  it('denies a read when signed out', async () => {
+  test('denies a read when signed out', async () => {
     await assertFails(getDoc(doc(rules.getSignedOutDb(), 'presence/public-owner')));
   });
 });
 
 describe('friends-only Presence', () => {
-  it('allows a friend to query it', async () => {
+  test('allows a friend to query it', async () => {
     const snapshot = await listPresence('friend', where('viewerIds', 'array-contains', 'friend'));
 
     expect(snapshot.docs.map(({ id }) => id)).toEqual(['owner']);
   });
 
-  it('allows its owner to read it', async () => {
+  test('allows its owner to read it', async () => {
     await assertSucceeds(getDoc(getPresenceRef('owner', 'owner')));
   });
 
-  it('denies a read by a stranger', async () => {
+  test('denies a read by a stranger', async () => {
     await assertFails(getDoc(getPresenceRef('stranger', 'owner')));
   });
 
-  it('cannot be told from absent Presence by a stranger', async () => {
+  test('cannot be told from absent Presence by a stranger', async () => {
     await assertFails(getDoc(getPresenceRef('stranger', 'absent-owner')));
   });
 
-  it('denies an area query that could include it', async () => {
+  test('denies an area query that could include it', async () => {
     await assertFails(listPresence('stranger', AREA_FILTER));
   });
 
-  it("denies a query for another viewer's results", async () => {
+  test("denies a query for another viewer's results", async () => {
     await assertFails(listPresence('stranger', where('viewerIds', 'array-contains', 'friend')));
   });
 });
 
-it('denies a user the creation of their own Presence', async () => {
+test('denies a user the creation of their own Presence', async () => {
   await assertFails(
     setDoc(getPresenceRef('friend', 'friend'), { ...PUBLIC_PRESENCE, id: 'friend' }),
   );
 });
 
 describe.each(['owner', 'friend', 'stranger'])('a write by the %s', (uid) => {
-  it('cannot change the audience', async () => {
+  test('cannot change the audience', async () => {
     await assertFails(updateDoc(getPresenceRef(uid, 'owner'), { visibility: 'public' }));
   });
 
-  it('cannot delete Presence', async () => {
+  test('cannot delete Presence', async () => {
     await assertFails(deleteDoc(getPresenceRef(uid, 'owner')));
   });
 });

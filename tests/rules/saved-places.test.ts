@@ -42,15 +42,15 @@ beforeEach(() => {
 });
 
 describe('creating a place', () => {
-  it('is allowed for its owner', async () => {
+  test('is allowed for its owner', async () => {
     await assertSucceeds(setDoc(getPlaceRef(OWNER_UID), place));
   });
 
-  it.each([OTHER_UID, null])('is denied for user %p', async (uid) => {
+  test.each([OTHER_UID, null])('is denied for user %p', async (uid) => {
     await assertFails(setDoc(getPlaceRef(uid), place));
   });
 
-  it.each([
+  test.each([
     ['an unknown field', { kind: 'park' }],
     ['a blank name', { name: ' ' }],
     ['a name over 60 characters', { name: 'a'.repeat(61) }],
@@ -64,35 +64,35 @@ describe('creating a place', () => {
 describe('an existing place', () => {
   beforeEach(() => rules.seedDocument(`savedPlaces/${place.id}`, place));
 
-  it('can be listed by its owner', async () => {
+  test('can be listed by its owner', async () => {
     await assertSucceeds(listOwnerPlaces(OWNER_UID));
   });
 
-  it('can be renamed by its owner', async () => {
+  test('can be renamed by its owner', async () => {
     await assertSucceeds(updateDoc(getPlaceRef(OWNER_UID), { name: 'Beach' }));
   });
 
-  it('can be deleted by its owner', async () => {
+  test('can be deleted by its owner', async () => {
     await assertSucceeds(deleteDoc(getPlaceRef(OWNER_UID)));
   });
 
-  it('cannot be listed by another user', async () => {
+  test('cannot be listed by another user', async () => {
     await assertFails(listOwnerPlaces(OTHER_UID));
   });
 
-  it.each([OTHER_UID, null])('cannot be read by user %p', async (uid) => {
+  test.each([OTHER_UID, null])('cannot be read by user %p', async (uid) => {
     await assertFails(getDoc(getPlaceRef(uid)));
   });
 
-  it.each([OTHER_UID, null])('cannot be renamed by user %p', async (uid) => {
+  test.each([OTHER_UID, null])('cannot be renamed by user %p', async (uid) => {
     await assertFails(updateDoc(getPlaceRef(uid), { name: 'Beach' }));
   });
 
-  it.each([OTHER_UID, null])('cannot be deleted by user %p', async (uid) => {
+  test.each([OTHER_UID, null])('cannot be deleted by user %p', async (uid) => {
     await assertFails(deleteDoc(getPlaceRef(uid)));
   });
 
-  it.each([OWNER_UID, OTHER_UID])('rejects a change of ownerId by user %p', async (uid) => {
+  test.each([OWNER_UID, OTHER_UID])('rejects a change of ownerId by user %p', async (uid) => {
     await assertFails(updateDoc(getPlaceRef(uid), { ownerId: OTHER_UID }));
   });
 });

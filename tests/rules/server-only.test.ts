@@ -36,29 +36,29 @@ describe.each([
 ])('%s', (path) => {
   beforeAll(() => rules.seedDocument(`${path}/${UID}`, buildOwnedDocument(UID)));
 
-  it('denies a read by the user whom the document describes', async () => {
+  test('denies a read by the user whom the document describes', async () => {
     await assertFails(getDoc(doc(rules.getDb(UID), path, UID)));
   });
 
-  it('denies a read when signed out', async () => {
+  test('denies a read when signed out', async () => {
     await assertFails(getDoc(doc(rules.getSignedOutDb(), path, UID)));
   });
 
-  it('denies a list', async () => {
+  test('denies a list', async () => {
     await assertFails(getDocs(collection(rules.getDb(UID), path)));
   });
 
-  it('denies a create', async () => {
+  test('denies a create', async () => {
     await assertFails(
       setDoc(doc(rules.getDb(NEW_UID), path, NEW_UID), buildOwnedDocument(NEW_UID)),
     );
   });
 
-  it('denies an update', async () => {
+  test('denies an update', async () => {
     await assertFails(updateDoc(doc(rules.getDb(UID), path, UID), { count: 0 }));
   });
 
-  it('denies a delete', async () => {
+  test('denies a delete', async () => {
     await assertFails(deleteDoc(doc(rules.getDb(UID), path, UID)));
   });
 });

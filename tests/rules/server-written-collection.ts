@@ -40,43 +40,43 @@ export function describeServerWrittenCollection(
     beforeAll(() => rules.seedDocument(`${path}/${document.id}`, document));
 
     if (readerFields) {
-      it.each(readerFields)('allows the user in %s to list it', async (field) => {
+      test.each(readerFields)('allows the user in %s to list it', async (field) => {
         expect((await listByField(String(document[field]), field)).size).toBe(1);
       });
 
-      it.each(readerFields)('denies another user a list by %s', async (field) => {
+      test.each(readerFields)('denies another user a list by %s', async (field) => {
         await assertFails(listByField('carla', field));
       });
 
-      it('denies a read by another user', async () => {
+      test('denies a read by another user', async () => {
         await assertFails(getDoc(getDocumentRef('carla')));
       });
     } else {
-      it.each(UIDS)('allows a read by %s', async (uid) => {
+      test.each(UIDS)('allows a read by %s', async (uid) => {
         expect((await getDoc(getDocumentRef(uid))).data()).toEqual(document);
       });
 
-      it('allows any signed-in user to list it', async () => {
+      test('allows any signed-in user to list it', async () => {
         expect((await listByField('carla', 'id')).size).toBe(1);
       });
     }
 
-    it('denies a read when signed out', async () => {
+    test('denies a read when signed out', async () => {
       await assertFails(getDoc(doc(rules.getSignedOutDb(), path, document.id)));
     });
 
     describe.each(UIDS)('written by %s', (uid) => {
-      it('denies a create', async () => {
+      test('denies a create', async () => {
         const id = `other_${uid}`;
 
         await assertFails(setDoc(getDocumentRef(uid, id), { ...document, id }));
       });
 
-      it.each(forgeries)('denies the update %o', async (forgery) => {
+      test.each(forgeries)('denies the update %o', async (forgery) => {
         await assertFails(updateDoc(getDocumentRef(uid), forgery));
       });
 
-      it('denies a delete', async () => {
+      test('denies a delete', async () => {
         await assertFails(deleteDoc(getDocumentRef(uid)));
       });
     });

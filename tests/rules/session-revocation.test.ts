@@ -20,23 +20,23 @@ beforeAll(async () => {
 });
 
 describe('a session that began before the revocation', () => {
-  it.each(['settings', 'profiles'])('cannot read %s', async (path) => {
+  test.each(['settings', 'profiles'])('cannot read %s', async (path) => {
     await assertFails(getDoc(doc(rules.getDb(UID, EARLIER_SESSION), path, UID)));
   });
 
-  it('cannot write', async () => {
+  test('cannot write', async () => {
     const dog = buildDog(UID);
 
     await assertFails(setDoc(doc(rules.getDb(UID, EARLIER_SESSION), 'dogs', dog.id), dog));
   });
 });
 
-it('accepts a session that began in the second of the revocation', async () => {
+test('accepts a session that began in the second of the revocation', async () => {
   const db = rules.getDb(UID, { auth_time: REVOKED_AT_S });
 
   await assertSucceeds(getDoc(doc(db, 'settings', UID)));
 });
 
-it("accepts another user's earlier session", async () => {
+test("accepts another user's earlier session", async () => {
   await assertSucceeds(getDoc(doc(rules.getDb('other', EARLIER_SESSION), 'profiles', UID)));
 });

@@ -25,17 +25,17 @@ describe('creating settings', () => {
     });
   }
 
-  it('is allowed for their owner', async () => {
+  test('is allowed for their owner', async () => {
     const uid = createId();
 
     await assertSucceeds(createSettings(uid, uid));
   });
 
-  it('is denied to another user', async () => {
+  test('is denied to another user', async () => {
     await assertFails(createSettings(createId(), createId()));
   });
 
-  it.each([
+  test.each([
     { homeArea: HOME_AREA },
     { shareLocation: true },
     { isPremium: true },
@@ -58,23 +58,23 @@ describe('existing settings', () => {
 
   beforeEach(() => rules.seedDocument(path, buildSettings(uid, { homeArea: HOME_AREA })));
 
-  it('are readable by their owner', async () => {
+  test('are readable by their owner', async () => {
     await assertSucceeds(getDoc(doc(rules.getDb(uid), path)));
   });
 
-  it('are not readable by another user', async () => {
+  test('are not readable by another user', async () => {
     await assertFails(getDoc(doc(rules.getDb(createId()), path)));
   });
 
-  it('are not readable when signed out', async () => {
+  test('are not readable when signed out', async () => {
     await assertFails(getDoc(doc(rules.getSignedOutDb(), path)));
   });
 
-  it('cannot be listed', async () => {
+  test('cannot be listed', async () => {
     await assertFails(getDocs(collection(rules.getDb(uid), 'settings')));
   });
 
-  it.each([
+  test.each([
     { radiusKm: 5 },
     { language: 'es' },
     { utcOffsetMin: -180 },
@@ -83,22 +83,22 @@ describe('existing settings', () => {
     await assertSucceeds(updateDoc(doc(rules.getDb(uid), path), fields));
   });
 
-  it.each([{ homeArea: null }, { shareLocation: true }, { termsAcceptedAt: 0 }])(
+  test.each([{ homeArea: null }, { shareLocation: true }, { termsAcceptedAt: 0 }])(
     'do not let their owner set %j',
     async (fields) => {
       await assertFails(updateDoc(doc(rules.getDb(uid), path), fields));
     },
   );
 
-  it('cannot be updated by another user', async () => {
+  test('cannot be updated by another user', async () => {
     await assertFails(updateDoc(doc(rules.getDb(createId()), path), { radiusKm: 5 }));
   });
 
-  it('cannot be updated when signed out', async () => {
+  test('cannot be updated when signed out', async () => {
     await assertFails(updateDoc(doc(rules.getSignedOutDb(), path), { radiusKm: 5 }));
   });
 
-  it('cannot be deleted by their owner', async () => {
+  test('cannot be deleted by their owner', async () => {
     await assertFails(deleteDoc(doc(rules.getDb(uid), path)));
   });
 });

@@ -7,21 +7,21 @@ const end = movePoint(corner, 100, 90);
 const walker = { position: start, headingDeg: null, waypoints: [start, corner, end] };
 
 describe('advanceWalker', () => {
-  it('carries the remaining distance around a corner', () => {
+  test('carries the remaining distance around a corner', () => {
     const { position } = advanceWalker(walker, 130);
 
     expect(getDistanceM(position, movePoint(corner, 30, 90))).toBeCloseTo(0);
   });
 
-  it('heads along the current segment', () => {
+  test('heads along the current segment', () => {
     expect(advanceWalker(walker, 130).headingDeg).toBeCloseTo(90);
   });
 
-  it('stops at the last waypoint', () => {
+  test('stops at the last waypoint', () => {
     expect(advanceWalker(walker, 500).position).toEqual(end);
   });
 
-  it('strolls when there is no route', () => {
+  test('strolls when there is no route', () => {
     const { position } = advanceWalker({ ...walker, waypoints: null }, 5);
 
     expect(getDistanceM(start, position)).toBeCloseTo(5);
@@ -29,7 +29,7 @@ describe('advanceWalker', () => {
 });
 
 describe('getWaypoints', () => {
-  it('skips the vertices before the nearest one', () => {
+  test('skips the vertices before the nearest one', () => {
     expect(getWaypoints(movePoint(corner, 10, 180), [start, corner, end])).toEqual([corner, end]);
   });
 });

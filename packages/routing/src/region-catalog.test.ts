@@ -67,19 +67,19 @@ test('an unknown id finds no park', () => {
 });
 
 describe('a point outside every region', () => {
-  it('is not in a region', () => {
+  test('is not in a region', () => {
     expect(catalog.isInRegion(MADRID)).toBe(false);
   });
 
-  it('has no nearby parks', () => {
+  test('has no nearby parks', () => {
     expect(catalog.listNearbyParks(MADRID, '')).toEqual([]);
   });
 
-  it('has an unnamed district on a 0.05° grid', () => {
+  test('has an unnamed district on a 0.05° grid', () => {
     expect(catalog.getDistrict(MADRID)).toEqual({ name: null, center: { lat: 40.4, lng: -3.7 } });
   });
 
-  it('has no place name', () => {
+  test('has no place name', () => {
     expect(catalog.getPlaceName(MADRID)).toBeNull();
   });
 });

@@ -43,21 +43,21 @@ describe('as soon as deleteAccount returns', () => {
     await owner.call(deleteAccountContract, { isConfirmed: true });
   });
 
-  it('the user has no profile', async () => {
+  test('the user has no profile', async () => {
     expect(await readDocument(profileCollection, owner.uid)).toBeUndefined();
   });
 
-  it('the user has no Presence', async () => {
+  test('the user has no Presence', async () => {
     expect(await readDocument(presenceCollection, owner.uid)).toBeUndefined();
   });
 
-  it('the unexpired ID token is refused', async () => {
+  test('the unexpired ID token is refused', async () => {
     await expect(owner.call(exportAccountDataContract, {})).rejects.toMatchObject({
       code: 'unauthenticated',
     });
   });
 
-  it('the user cannot sign in', async () => {
+  test('the user cannot sign in', async () => {
     const result = signInWithEmailAndPassword(owner.firebase.auth, owner.email, owner.password);
 
     await expect(result).rejects.toMatchObject({ code: 'auth/user-disabled' });

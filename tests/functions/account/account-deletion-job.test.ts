@@ -88,18 +88,18 @@ describe.each([
     documentsAfter = await dumpDatabase();
   });
 
-  it.each(['uid', 'displayName', 'email'] as const)('leaves the %s in no document', (field) => {
+  test.each(['uid', 'displayName', 'email'] as const)('leaves the %s in no document', (field) => {
     expect(findMentions(documentsAfter, account.owner[field])).toEqual([]);
   });
 
-  it('removes the records that do not name their owner', () => {
+  test('removes the records that do not name their owner', () => {
     const { ownSighting, ownReport } = account.lostDogs;
 
     expect(findMentions(documentsAfter, ownSighting.id)).toEqual([]);
     expect(findMentions(documentsAfter, ownReport.dogId)).toEqual([]);
   });
 
-  it("leaves none of the user's files", async () => {
+  test("leaves none of the user's files", async () => {
     const urls = [...findFileUrls(documentsBefore, account.owner.uid), account.unusedPhotoUrl];
 
     const statuses = await Promise.all(urls.map(fetchStatus));
@@ -107,39 +107,39 @@ describe.each([
     expect(new Set(statuses)).toEqual(new Set([404]));
   });
 
-  it("keeps another user's files", async () => {
+  test("keeps another user's files", async () => {
     expect(await fetchStatus(account.adoption.otherListing.photoUrls[0])).toBe(200);
   });
 
-  it('deletes the Auth user', async () => {
+  test('deletes the Auth user', async () => {
     expect(await hasAuthUser(getAdminAuth(), account.owner.uid)).toBe(false);
   });
 
-  it("frees the user's seat at a full event", async () => {
+  test("frees the user's seat at a full event", async () => {
     const event = await readDocument(eventCollection, account.events.joinedEvent.id);
 
     expect(event).toMatchObject({ status: 'open', attendeeIds: [] });
   });
 
-  it('keeps a joined walk for its host', async () => {
+  test('keeps a joined walk for its host', async () => {
     const walk = await readDocument(plannedWalkCollection, account.walks.joinedWalk.id);
 
     expect(walk).toMatchObject({ status: 'planned', participantIds: [account.otherOwner.uid] });
   });
 
-  it('transfers a circle to its remaining member', async () => {
+  test('transfers a circle to its remaining member', async () => {
     const circle = await readDocument(circleCollection, account.circles.sharedCircleId);
 
     expect(circle).toMatchObject({ adminId: account.otherOwner.uid, memberCount: 1 });
   });
 
-  it("subtracts the user's comment from another user's post once", async () => {
+  test("subtracts the user's comment from another user's post once", async () => {
     const post = await readDocument(postCollection, account.posts.otherPost.id);
 
     expect(post?.commentCount).toBe(0);
   });
 
-  it.each([
+  test.each([
     'application-declined',
     'circle-admin',
     'event-cancelled',
@@ -154,7 +154,7 @@ describe.each([
 });
 
 describe('runAccountDeletions', () => {
-  it('removes a write that lands after the first pass', async () => {
+  test('removes a write that lands after the first pass', async () => {
     const owner = await createOwner();
     await deleteAccount(createCallerContext(owner.uid));
     await runJobAfter(0);
@@ -165,7 +165,7 @@ describe('runAccountDeletions', () => {
     expect(findMentions(await dumpDatabase(), owner.uid)).toEqual([]);
   });
 
-  it('completes a request that failed before it disabled the account', async () => {
+  test('completes a request that failed before it disabled the account', async () => {
     const owner = await createOwner();
     jest.spyOn(getAdminAuth(), 'updateUser').mockRejectedValueOnce(new Error('Interrupted'));
     await expect(deleteAccount(createCallerContext(owner.uid))).rejects.toThrow('Interrupted');
@@ -175,7 +175,7 @@ describe('runAccountDeletions', () => {
     expect(await hasAuthUser(getAdminAuth(), owner.uid)).toBe(false);
   });
 
-  it('postpones a failed deletion, so that it cannot starve later ones', async () => {
+  test('postpones a failed deletion, so that it cannot starve later ones', async () => {
     const owner = await createOwner();
     await deleteAccount(createCallerContext(owner.uid));
     const removeOwnerFiles = jest.fn().mockRejectedValue(new Error('Storage unreachable'));

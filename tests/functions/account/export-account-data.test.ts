@@ -81,7 +81,7 @@ beforeAll(async () => {
 });
 
 describe('every collection that the source defines', () => {
-  it('has data in the fixture of the download and deletion tests', () => {
+  test('has data in the fixture of the download and deletion tests', () => {
     const populatedPaths = findMentions(documents, account.owner.uid).map(
       ({ collectionPath }) => collectionPath,
     );
@@ -89,7 +89,7 @@ describe('every collection that the source defines', () => {
     expect(union(populatedPaths, ANONYMOUS_PATHS).sort()).toEqual(listDefinedCollectionPaths());
   });
 
-  it('is either exported or deliberately withheld', () => {
+  test('is either exported or deliberately withheld', () => {
     const exportedPaths = EXPORTED_COLLECTIONS.map(({ path }) => path);
 
     expect([...exportedPaths, ...ANONYMOUS_PATHS, ...SERVER_ONLY_PATHS].sort()).toEqual(
@@ -99,7 +99,7 @@ describe('every collection that the source defines', () => {
 });
 
 describe('the download', () => {
-  it.each(EXPORTED_COLLECTIONS)(
+  test.each(EXPORTED_COLLECTIONS)(
     "holds exactly the user's $path",
     ({ path, ownerField, omittedFields = [] }) => {
       const expectedRecords = documents
@@ -112,32 +112,32 @@ describe('the download', () => {
     },
   );
 
-  it("holds the user's sightings with their private photos", () => {
+  test("holds the user's sightings with their private photos", () => {
     const { id, note, photoUrl } = account.lostDogs.ownSighting;
 
     expect(download.records.sightings).toMatchObject([{ id, note, photoUrl }]);
   });
 
-  it('holds the walks that the user joined', () => {
+  test('holds the walks that the user joined', () => {
     expect(download.records.joinedWalks).toMatchObject([{ id: account.walks.joinedWalk.id }]);
   });
 
-  it('holds the events that the user joined', () => {
+  test('holds the events that the user joined', () => {
     expect(download.records.joinedEvents).toMatchObject([{ id: account.events.joinedEvent.id }]);
   });
 
-  it('holds the email address', () => {
+  test('holds the email address', () => {
     expect(download.email).toBe(account.owner.email);
   });
 
-  it("links every one of the user's files", () => {
+  test("links every one of the user's files", () => {
     const fileUrls = findFileUrls(documents, account.owner.uid);
 
     expect(fileUrls).not.toEqual([]);
     for (const url of fileUrls) expect(JSON.stringify(download)).toContain(url);
   });
 
-  it('holds nothing that locates the home', async () => {
+  test('holds nothing that locates the home', async () => {
     const { uid, home } = account.owner;
     const { privacyZoneCenter } = await requireHome(getAdminDb(), uid);
     // The fixture puts public places due north of the home, so only latitudes are secret.
@@ -148,7 +148,7 @@ describe('the download', () => {
     for (const value of secretValues) expect(json).not.toContain(String(value));
   });
 
-  it('holds no offset of the shared position', async () => {
+  test('holds no offset of the shared position', async () => {
     const { offsetBearingDeg } = await requireHome(getAdminDb(), account.owner.uid);
     const sharing = await readDocument(sharingPeriodCollection, account.owner.uid);
     const secretValues = [offsetBearingDeg, ...Object.values(sharing?.period?.offset ?? {})];

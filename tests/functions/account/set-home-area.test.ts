@@ -23,7 +23,7 @@ async function createOwnerWithHome(selectedPoint = getIsolatedPoint()) {
   return { owner, selectedPoint, home: await requireHome(getAdminDb(), owner.uid) };
 }
 
-it('stores homeArea rounded to 0.01°', async () => {
+test('stores homeArea rounded to 0.01°', async () => {
   const { owner } = await createOwnerWithHome({ lat: 40.12789, lng: -30.56234 });
 
   const settings = await readDocument(settingsCollection, owner.uid);
@@ -31,7 +31,7 @@ it('stores homeArea rounded to 0.01°', async () => {
   expect(settings?.homeArea).toEqual({ lat: 40.13, lng: -30.56 });
 });
 
-it('stores selectedPoint in no document', async () => {
+test('stores selectedPoint in no document', async () => {
   const { home } = await createOwnerWithHome({ lat: 45.123456789, lng: -35.987654321 });
 
   const databaseJson = await serializeDatabase();
@@ -40,13 +40,13 @@ it('stores selectedPoint in no document', async () => {
   expect(databaseJson).not.toMatch(/45\.12345678|35\.98765432/);
 });
 
-it('centres the privacy zone within 100 m of selectedPoint', async () => {
+test('centres the privacy zone within 100 m of selectedPoint', async () => {
   const { selectedPoint, home } = await createOwnerWithHome();
 
   expect(getDistanceM(home.privacyZoneCenter, selectedPoint)).toBeLessThanOrEqual(100);
 });
 
-it('keeps the privacy zone when selectedPoint stays within 100 m of its centre', async () => {
+test('keeps the privacy zone when selectedPoint stays within 100 m of its centre', async () => {
   const { owner, home } = await createOwnerWithHome();
 
   await owner.call(setHomeAreaContract, {
@@ -57,7 +57,7 @@ it('keeps the privacy zone when selectedPoint stays within 100 m of its centre',
   expect(privacyZoneCenter).toEqual(home.privacyZoneCenter);
 });
 
-it('keeps the secret offset bearing when the home moves', async () => {
+test('keeps the secret offset bearing when the home moves', async () => {
   const { owner, home } = await createOwnerWithHome();
 
   await owner.call(setHomeAreaContract, { selectedPoint: getIsolatedPoint() });
@@ -66,7 +66,7 @@ it('keeps the secret offset bearing when the home moves', async () => {
   expect(offsetBearingDeg).toBe(home.offsetBearingDeg);
 });
 
-it('shows another user the district name as the only location in the profile', async () => {
+test('shows another user the district name as the only location in the profile', async () => {
   const { owner } = await createOwnerWithHome(POINT_IN_CARRASCO);
   const neighbour = await createOwner();
 
@@ -81,13 +81,13 @@ it('shows another user the district name as the only location in the profile', a
   });
 });
 
-it('leaves the district unnamed outside every region', async () => {
+test('leaves the district unnamed outside every region', async () => {
   const { owner } = await createOwnerWithHome();
 
   expect(await readDocument(profileCollection, owner.uid)).toMatchObject({ districtName: null });
 });
 
-it.each(['settings', 'homes'])('hides the document in %s from another user', async (path) => {
+test.each(['settings', 'homes'])('hides the document in %s from another user', async (path) => {
   const { owner } = await createOwnerWithHome();
   const neighbour = await createOwner();
 
@@ -96,7 +96,7 @@ it.each(['settings', 'homes'])('hides the document in %s from another user', asy
   await expect(result).rejects.toMatchObject({ code: 'permission-denied' });
 });
 
-it('hides the privacy zone from its own user', async () => {
+test('hides the privacy zone from its own user', async () => {
   const { owner } = await createOwnerWithHome();
 
   const result = fetchDocumentAs(owner, 'homes', owner.uid);

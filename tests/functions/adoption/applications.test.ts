@@ -45,13 +45,13 @@ beforeEach(async () => {
 });
 
 describe('submitApplication', () => {
-  it('notifies the lister', async () => {
+  test('notifies the lister', async () => {
     await firstApplicant.call(submitApplicationContract, buildApplicationInput(listingId));
 
     expect(await listNotifiedUids(listingId, 'application-received')).toEqual([lister.uid]);
   });
 
-  it('accepts a retry that arrives after the answer', async () => {
+  test('accepts a retry that arrives after the answer', async () => {
     const input = await createApplication(firstApplicant, listingId);
     await acceptApplication(lister, listingId, firstApplicant);
 
@@ -60,7 +60,7 @@ describe('submitApplication', () => {
     expect(await readStatuses()).toMatchObject({ first: 'accepted' });
   });
 
-  it('rejects a second application with the same text', async () => {
+  test('rejects a second application with the same text', async () => {
     await createApplication(firstApplicant, listingId);
 
     await expect(createApplication(firstApplicant, listingId)).rejects.toMatchObject({
@@ -68,13 +68,13 @@ describe('submitApplication', () => {
     });
   });
 
-  it('rejects the lister', async () => {
+  test('rejects the lister', async () => {
     await expect(createApplication(lister, listingId)).rejects.toMatchObject({
       code: 'own-listing',
     });
   });
 
-  it('rejects a blocked applicant', async () => {
+  test('rejects a blocked applicant', async () => {
     await createBlock(lister, firstApplicant);
 
     await expect(createApplication(firstApplicant, listingId)).rejects.toMatchObject({
@@ -82,7 +82,7 @@ describe('submitApplication', () => {
     });
   });
 
-  it('rejects an application to a pending listing', async () => {
+  test('rejects an application to a pending listing', async () => {
     await createApplication(firstApplicant, listingId);
     await acceptApplication(lister, listingId, firstApplicant);
 
@@ -91,7 +91,7 @@ describe('submitApplication', () => {
     });
   });
 
-  it('rejects a forged status', async () => {
+  test('rejects a forged status', async () => {
     const input = { ...buildApplicationInput(listingId), status: 'accepted' };
 
     await expect(firstApplicant.call(submitApplicationContract, input)).rejects.toMatchObject({
@@ -111,7 +111,7 @@ describe('answerApplication', () => {
 
   beforeEach(createBothApplications);
 
-  it('leaves exactly one of two simultaneous accepts', async () => {
+  test('leaves exactly one of two simultaneous accepts', async () => {
     const results = await Promise.allSettled(
       [firstApplicant, secondApplicant].map((applicant) =>
         acceptApplication(lister, listingId, applicant),
@@ -125,7 +125,7 @@ describe('answerApplication', () => {
     ]);
   });
 
-  it('sets the listing to pending, also on a retry', async () => {
+  test('sets the listing to pending, also on a retry', async () => {
     await answerFirstApplication(lister, 'accepted');
     await answerFirstApplication(lister, 'accepted');
 
@@ -136,7 +136,7 @@ describe('answerApplication', () => {
     });
   });
 
-  it('opens a chat with the accepted applicant', async () => {
+  test('opens a chat with the accepted applicant', async () => {
     await answerFirstApplication(lister, 'accepted');
 
     expect(
@@ -144,15 +144,18 @@ describe('answerApplication', () => {
     ).toBeDefined();
   });
 
-  it.each(['accepted', 'declined'] as const)('notifies an applicant who is %s', async (status) => {
-    await answerFirstApplication(lister, status);
+  test.each(['accepted', 'declined'] as const)(
+    'notifies an applicant who is %s',
+    async (status) => {
+      await answerFirstApplication(lister, status);
 
-    expect(await listNotifiedUids(listingId, `application-${status}`)).toEqual([
-      firstApplicant.uid,
-    ]);
-  });
+      expect(await listNotifiedUids(listingId, `application-${status}`)).toEqual([
+        firstApplicant.uid,
+      ]);
+    },
+  );
 
-  it('reopens the listing when the accepted application is declined', async () => {
+  test('reopens the listing when the accepted application is declined', async () => {
     await answerFirstApplication(lister, 'accepted');
 
     await answerFirstApplication(lister, 'declined');
@@ -160,7 +163,7 @@ describe('answerApplication', () => {
     expect(await readStatuses()).toMatchObject({ listing: 'available' });
   });
 
-  it('rejects an applicant who accepts their own application', async () => {
+  test('rejects an applicant who accepts their own application', async () => {
     await expect(answerFirstApplication(firstApplicant, 'accepted')).rejects.toMatchObject({
       code: 'forbidden',
     });
@@ -177,7 +180,7 @@ describe('setListingStatus', () => {
     await acceptApplication(lister, listingId, firstApplicant);
   });
 
-  it('declines the remaining applications on adoption', async () => {
+  test('declines the remaining applications on adoption', async () => {
     await setStatus(lister, 'adopted');
 
     expect(await readStatuses()).toEqual({
@@ -187,13 +190,13 @@ describe('setListingStatus', () => {
     });
   });
 
-  it('notifies the remaining applicants of the adoption', async () => {
+  test('notifies the remaining applicants of the adoption', async () => {
     await setStatus(lister, 'adopted');
 
     expect(await listNotifiedUids(listingId, 'dog-adopted')).toEqual([secondApplicant.uid]);
   });
 
-  it('declines only the accepted application on reopening', async () => {
+  test('declines only the accepted application on reopening', async () => {
     await setStatus(lister, 'available');
 
     expect(await readStatuses()).toEqual({
@@ -203,7 +206,7 @@ describe('setListingStatus', () => {
     });
   });
 
-  it('rejects an adoption without an accepted application', async () => {
+  test('rejects an adoption without an accepted application', async () => {
     await setStatus(lister, 'available');
 
     await expect(setStatus(lister, 'adopted')).rejects.toMatchObject({
@@ -211,13 +214,13 @@ describe('setListingStatus', () => {
     });
   });
 
-  it('rejects reopening an adopted listing', async () => {
+  test('rejects reopening an adopted listing', async () => {
     await setStatus(lister, 'adopted');
 
     await expect(setStatus(lister, 'available')).rejects.toMatchObject({ code: 'listing-closed' });
   });
 
-  it('rejects a caller who is not the lister', async () => {
+  test('rejects a caller who is not the lister', async () => {
     await expect(setStatus(firstApplicant, 'adopted')).rejects.toMatchObject({ code: 'forbidden' });
   });
 });

@@ -27,7 +27,7 @@ beforeEach(async () => {
 });
 
 describe('saveListing', () => {
-  it("locates a listing at the centre of the lister's district", async () => {
+  test("locates a listing at the centre of the lister's district", async () => {
     const { district } = await requireHome(getAdminDb(), lister.uid);
 
     expect(await readDocument(listingCollection, listing.id)).toMatchObject(
@@ -35,7 +35,7 @@ describe('saveListing', () => {
     );
   });
 
-  it('keeps the status through an edit', async () => {
+  test('keeps the status through an edit', async () => {
     await createApplication(visitor, listing.id);
     await acceptApplication(lister, listing.id, visitor);
 
@@ -47,7 +47,7 @@ describe('saveListing', () => {
     });
   });
 
-  it('removes the file of a replaced photo', async () => {
+  test('removes the file of a replaced photo', async () => {
     await lister.call(saveListingContract, {
       ...listing,
       photoUrls: [await uploadTestPhoto(lister)],
@@ -56,19 +56,19 @@ describe('saveListing', () => {
     expect((await fetch(listing.photoUrls[0])).status).toBe(404);
   });
 
-  it('rejects an edit by another user', async () => {
+  test('rejects an edit by another user', async () => {
     await expect(createListing(visitor, { id: listing.id })).rejects.toMatchObject({
       code: 'forbidden',
     });
   });
 
-  it("rejects another user's photo", async () => {
+  test("rejects another user's photo", async () => {
     await expect(createListing(visitor, { photoUrls: listing.photoUrls })).rejects.toMatchObject({
       code: 'forbidden',
     });
   });
 
-  it.each([{ status: 'adopted' }, { listerId: 'carla' }, { lat: 0 }, { photoUrls: [] }])(
+  test.each([{ status: 'adopted' }, { listerId: 'carla' }, { lat: 0 }, { photoUrls: [] }])(
     'rejects the field %o',
     async (field) => {
       await expect(
@@ -81,19 +81,19 @@ describe('saveListing', () => {
 describe('deleteListing', () => {
   beforeEach(() => createApplication(visitor, listing.id));
 
-  it('removes the listing with its applications', async () => {
+  test('removes the listing with its applications', async () => {
     await lister.call(deleteListingContract, { listingId: listing.id });
 
     expect(await dumpCollections(['adoptionListings', 'applications'])).not.toContain(listing.id);
   });
 
-  it('answers an open application', async () => {
+  test('answers an open application', async () => {
     await lister.call(deleteListingContract, { listingId: listing.id });
 
     expect(await listNotifiedUids(listing.id, 'application-declined')).toEqual([visitor.uid]);
   });
 
-  it('rejects another user', async () => {
+  test('rejects another user', async () => {
     await expect(
       visitor.call(deleteListingContract, { listingId: listing.id }),
     ).rejects.toMatchObject({ code: 'forbidden' });

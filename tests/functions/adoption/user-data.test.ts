@@ -14,20 +14,20 @@ beforeEach(async () => {
   records = await createAdoptionData(owner, await createOwner());
 });
 
-it("exports only the user's own records", async () => {
+test("exports only the user's own records", async () => {
   expect(await adoptionUserData.exportData(createTestContext(), owner.uid)).toMatchObject({
     adoptionListings: [records.ownListing],
     applications: [{ listingId: records.otherListing.id }],
   });
 });
 
-it('leaves the uid in no document', async () => {
+test('leaves the uid in no document', async () => {
   await adoptionUserData.deleteData(createTestContext(), owner.uid);
 
   expect(await dumpCollections(['adoptionListings', 'applications'])).not.toContain(owner.uid);
 });
 
-it("reopens a listing that was pending on the user's application", async () => {
+test("reopens a listing that was pending on the user's application", async () => {
   await adoptionUserData.deleteData(createTestContext(), owner.uid);
 
   expect(await readDocument(listingCollection, records.otherListing.id)).toMatchObject({

@@ -80,7 +80,7 @@ test.each(SIGNED_IN_CALLS)(
 );
 
 describe.each(VALID_CALLS)('$contract.name', (call) => {
-  it('accepts the input that the other tests mutate', async () => {
+  test('accepts the input that the other tests mutate', async () => {
     const { errorCode, writtenPaths } = await callAsOwner(call, call.buildInput(scenario));
 
     expect(errorCode).toBeNull();
@@ -95,16 +95,16 @@ describe.each(VALID_CALLS)('$contract.name', (call) => {
     });
   }
 
-  it('refuses invalid input without a write', () =>
+  test('refuses invalid input without a write', () =>
     assertForEach(sampleInputs(call).invalidInputs, assertRefused));
 
-  it('refuses oversized input without a write', () => {
+  test('refuses oversized input without a write', () => {
     const inputs = createOversizedInputs(call.buildInput(scenario));
 
     return fc.assert(fc.asyncProperty(inputs, assertRefused), { seed: SEED, numRuns: 50 });
   });
 
-  it('never fails internally on unusual input that passes validation', () => {
+  test('never fails internally on unusual input that passes validation', () => {
     const inputs = sampleInputs(call).wellFormedInputs.slice(0, MAX_HANDLED_INPUT_COUNT);
 
     return assertForEach(inputs, async (input) => {
@@ -115,7 +115,7 @@ describe.each(VALID_CALLS)('$contract.name', (call) => {
     });
   });
 
-  it('sends its refusal to the client as a CallableError', async () => {
+  test('sends its refusal to the client as a CallableError', async () => {
     const result = callFunctionByName(scenario.owner.firebase, call.contract.name, ['malformed']);
 
     await expect(result).rejects.toMatchObject({ name: 'CallableError', code: 'invalid-input' });

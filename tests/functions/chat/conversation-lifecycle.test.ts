@@ -25,7 +25,7 @@ beforeEach(async () => {
 });
 
 describe('conversation writers', () => {
-  it('creates a valid direct conversation with no message', async () => {
+  test('creates a valid direct conversation with no message', async () => {
     await openDirectConversation();
 
     expect(conversationCollection.schema.parse(await readConversation(pairId))).toMatchObject({
@@ -34,7 +34,7 @@ describe('conversation writers', () => {
     });
   });
 
-  it('keeps the state of an existing direct conversation', async () => {
+  test('keeps the state of an existing direct conversation', async () => {
     await sendText(ana, pairId, 'Hello');
     const expected = await readConversation(pairId);
 
@@ -43,7 +43,7 @@ describe('conversation writers', () => {
     expect(await readConversation(pairId)).toEqual({ ...expected, updatedAt: expect.any(Number) });
   });
 
-  it("adds a walk's new member with nothing unread", async () => {
+  test("adds a walk's new member with nothing unread", async () => {
     const walkId = createId();
     const chatId = await writeWalkChat([ana], walkId);
     await sendText(ana, chatId, 'Hello');
@@ -60,7 +60,7 @@ describe('conversation writers', () => {
 });
 
 describe('removeMessage', () => {
-  it('restores the previous message as the preview', async () => {
+  test('restores the previous message as the preview', async () => {
     await sendText(ana, pairId, 'Kept');
 
     await removeMessage(createTestContext(), await sendText(ana, pairId, 'Removed'));
@@ -68,7 +68,7 @@ describe('removeMessage', () => {
     expect((await readConversation(pairId)).lastMessage?.text).toBe('Kept');
   });
 
-  it('lowers the unread count once when it runs twice', async () => {
+  test('lowers the unread count once when it runs twice', async () => {
     await sendText(ana, pairId, 'Kept');
     const messageId = await sendText(ana, pairId, 'Removed');
 
@@ -80,7 +80,7 @@ describe('removeMessage', () => {
 });
 
 describe('removeConversation', () => {
-  it('deletes the photos', async () => {
+  test('deletes the photos', async () => {
     const photoUrl = await sendPhoto(bruno, pairId);
 
     await removeConversation(createTestContext(), pairId);
@@ -88,7 +88,7 @@ describe('removeConversation', () => {
     expect((await fetch(photoUrl)).status).toBe(404);
   });
 
-  it('leaves an absent conversation absent', async () => {
+  test('leaves an absent conversation absent', async () => {
     await removeConversation(createTestContext(), pairId);
 
     expect(await readDocument(conversationCollection, pairId)).toBeUndefined();

@@ -27,13 +27,13 @@ beforeEach(async () => {
 });
 
 describe('markConversationRead', () => {
-  it('clears the unread count', async () => {
+  test('clears the unread count', async () => {
     await reader.call(markConversationReadContract, { conversationId, sequence: 2 });
 
     expect(await getReadState()).toEqual({ sequence: 2, unreadCount: 0 });
   });
 
-  it('adds the caller to readBy only up to the sequence', async () => {
+  test('adds the caller to readBy only up to the sequence', async () => {
     await markRead(reader, conversationId, 1);
 
     expect(await listMessages(conversationId)).toMatchObject([
@@ -42,7 +42,7 @@ describe('markConversationRead', () => {
     ]);
   });
 
-  it("counts only other members' later messages as unread", async () => {
+  test("counts only other members' later messages as unread", async () => {
     await sendText(reader, conversationId, 'Third');
 
     await markRead(reader, conversationId, 1);
@@ -50,7 +50,7 @@ describe('markConversationRead', () => {
     expect(await getReadState()).toEqual({ sequence: 1, unreadCount: 1 });
   });
 
-  it('ignores a late call with an earlier sequence', async () => {
+  test('ignores a late call with an earlier sequence', async () => {
     await markRead(reader, conversationId, 2);
 
     await markRead(reader, conversationId, 1);
@@ -58,7 +58,7 @@ describe('markConversationRead', () => {
     expect(await getReadState()).toEqual({ sequence: 2, unreadCount: 0 });
   });
 
-  it('does not mark future messages as read', async () => {
+  test('does not mark future messages as read', async () => {
     await markRead(reader, conversationId, 1000);
 
     await sendText(sender, conversationId, 'Third');
@@ -66,7 +66,7 @@ describe('markConversationRead', () => {
     expect(await getReadState()).toEqual({ sequence: 2, unreadCount: 1 });
   });
 
-  it('changes nothing for a caller who is not a member', async () => {
+  test('changes nothing for a caller who is not a member', async () => {
     const expected = await readConversation(conversationId);
 
     await markRead(await createOwner(), conversationId, 2);

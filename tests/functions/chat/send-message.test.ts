@@ -32,7 +32,7 @@ beforeEach(async () => {
 });
 
 describe('sendMessage in a direct conversation', () => {
-  it('stores the trimmed text under the caller', async () => {
+  test('stores the trimmed text under the caller', async () => {
     await ana.call(sendMessageContract, buildInput({ text: '  ¡Hola! 🐕\n' }));
 
     expect(await listMessages(conversationId)).toMatchObject([
@@ -40,7 +40,7 @@ describe('sendMessage in a direct conversation', () => {
     ]);
   });
 
-  it('creates the conversation with the first message unread for the recipient', async () => {
+  test('creates the conversation with the first message unread for the recipient', async () => {
     await sendText(ana, conversationId, 'Hello');
 
     expect(await readConversation(conversationId)).toMatchObject({
@@ -49,13 +49,13 @@ describe('sendMessage in a direct conversation', () => {
     });
   });
 
-  it('puts two simultaneous first messages in one conversation', async () => {
+  test('puts two simultaneous first messages in one conversation', async () => {
     await Promise.all([sendText(ana, conversationId, 'Hi'), sendText(bruno, conversationId, 'Hi')]);
 
     expect(await listMessages(conversationId)).toMatchObject([{ sequence: 1 }, { sequence: 2 }]);
   });
 
-  it('counts a retried message once', async () => {
+  test('counts a retried message once', async () => {
     const input = buildInput();
     await ana.call(sendMessageContract, input);
 
@@ -67,7 +67,7 @@ describe('sendMessage in a direct conversation', () => {
     });
   });
 
-  it('accepts the retry of a committed message after a block', async () => {
+  test('accepts the retry of a committed message after a block', async () => {
     const input = buildInput();
     await ana.call(sendMessageContract, input);
     await createBlock(bruno, ana);
@@ -75,7 +75,7 @@ describe('sendMessage in a direct conversation', () => {
     await expect(ana.call(sendMessageContract, input)).resolves.toBeUndefined();
   });
 
-  it('never dates a message before its predecessor', async () => {
+  test('never dates a message before its predecessor', async () => {
     await sendMessage(createCallerContext(ana.uid, { now: 2000 }), buildInput());
 
     await sendMessage(createCallerContext(bruno.uid, { now: 1000 }), buildInput());
@@ -83,7 +83,7 @@ describe('sendMessage in a direct conversation', () => {
     expect(await listMessages(conversationId)).toMatchObject([{ sentAt: 2000 }, { sentAt: 2000 }]);
   });
 
-  it('notifies the recipient', async () => {
+  test('notifies the recipient', async () => {
     await sendText(ana, conversationId, 'Hello');
 
     expect(await listNotifications(conversationId)).toMatchObject([
@@ -96,7 +96,7 @@ describe('sendMessage in a direct conversation', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['blank', '  '],
     ['oversized', 'a'.repeat(MAX_MESSAGE_LENGTH + 1)],
   ])('rejects %s text', async (_description, text) => {
@@ -105,7 +105,7 @@ describe('sendMessage in a direct conversation', () => {
     });
   });
 
-  it("rejects the id of another owner's message", async () => {
+  test("rejects the id of another owner's message", async () => {
     const id = await sendText(bruno, conversationId, 'Hello');
 
     await expect(ana.call(sendMessageContract, buildInput({ id }))).rejects.toMatchObject({
@@ -113,7 +113,7 @@ describe('sendMessage in a direct conversation', () => {
     });
   });
 
-  it("rejects another owner's photo", async () => {
+  test("rejects another owner's photo", async () => {
     const photoUrl = await uploadTestPhoto(bruno);
 
     await expect(ana.call(sendMessageContract, buildInput({ photoUrl }))).rejects.toMatchObject({
@@ -121,20 +121,20 @@ describe('sendMessage in a direct conversation', () => {
     });
   });
 
-  it('rejects a caller outside the pair', async () => {
+  test('rejects a caller outside the pair', async () => {
     await expect(sendText(await createOwner(), conversationId, 'Hello')).rejects.toMatchObject({
       code: 'forbidden',
     });
   });
 
-  it('rejects a blocked pair in both directions', async () => {
+  test('rejects a blocked pair in both directions', async () => {
     await createBlock(ana, bruno);
 
     await expect(sendText(ana, conversationId, 'Hi')).rejects.toMatchObject({ code: 'blocked' });
     await expect(sendText(bruno, conversationId, 'Hi')).rejects.toMatchObject({ code: 'blocked' });
   });
 
-  it('rejects a deleted recipient', async () => {
+  test('rejects a deleted recipient', async () => {
     await getDocumentRef(getAdminDb(), profileCollection, bruno.uid).delete();
 
     await expect(sendText(ana, conversationId, 'Hi')).rejects.toMatchObject({ code: 'not-found' });
@@ -142,7 +142,7 @@ describe('sendMessage in a direct conversation', () => {
 });
 
 describe("sendMessage in a walk's chat", () => {
-  it('notifies the other members with the place name', async () => {
+  test('notifies the other members with the place name', async () => {
     const chatId = await writeWalkChat([ana, bruno]);
 
     await sendPhoto(ana, chatId);
@@ -152,7 +152,7 @@ describe("sendMessage in a walk's chat", () => {
     ]);
   });
 
-  it('rejects a member who left', async () => {
+  test('rejects a member who left', async () => {
     const walkId = createId();
     await writeWalkChat([ana, bruno], walkId);
     const chatId = await writeWalkChat([ana], walkId);
@@ -160,7 +160,7 @@ describe("sendMessage in a walk's chat", () => {
     await expect(sendText(bruno, chatId, 'Hi')).rejects.toMatchObject({ code: 'forbidden' });
   });
 
-  it('adds no unread message for a member who blocked the sender', async () => {
+  test('adds no unread message for a member who blocked the sender', async () => {
     const host = await createOwner();
     const chatId = await writeWalkChat([host, ana, bruno]);
     await createBlock(bruno, ana);

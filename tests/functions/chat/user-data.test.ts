@@ -11,7 +11,7 @@ beforeEach(async () => {
   [ana, bruno] = await Promise.all([createOwner(), createOwner()]);
 });
 
-it("exports only the user's own messages", async () => {
+test("exports only the user's own messages", async () => {
   await createChatData(ana, bruno);
 
   const { messages } = await chatUserData.exportData(createTestContext(), ana.uid);
@@ -19,7 +19,7 @@ it("exports only the user's own messages", async () => {
   expect(messages).toMatchObject(Array(3).fill({ senderId: ana.uid }));
 });
 
-it('leaves the uid in no document', async () => {
+test('leaves the uid in no document', async () => {
   await createChatData(ana, bruno);
 
   await chatUserData.deleteData(createTestContext(), ana.uid);
@@ -27,7 +27,7 @@ it('leaves the uid in no document', async () => {
   expect(await dumpCollections(['conversations', 'messages'])).not.toContain(ana.uid);
 });
 
-it('completes an interrupted deletion', async () => {
+test('completes an interrupted deletion', async () => {
   await createChatData(ana, bruno);
   const context = createTestContext();
   const mediaStorage = {
@@ -43,7 +43,7 @@ it('completes an interrupted deletion', async () => {
   expect(await dumpCollections(['conversations', 'messages'])).not.toContain(ana.uid);
 });
 
-it("keeps the other members' messages in a walk's chat", async () => {
+test("keeps the other members' messages in a walk's chat", async () => {
   const chatId = await writeWalkChat([bruno, ana]);
   await sendText(bruno, chatId, 'Kept');
   await sendText(ana, chatId, 'Removed');

@@ -42,7 +42,7 @@ function readMembership(user: TestOwner) {
 }
 
 describe('joining', () => {
-  it('stores a request as pending', async () => {
+  test('stores a request as pending', async () => {
     await outsider.call(setCircleMembershipContract, {
       circleId,
       userId: outsider.uid,
@@ -52,23 +52,23 @@ describe('joining', () => {
     expect(await readMembership(outsider)).toMatchObject({ status: 'pending' });
   });
 
-  it('keeps a member whose request is retried after approval', async () => {
+  test('keeps a member whose request is retried after approval', async () => {
     await changeMembership(member, circleId, member, 'pending');
 
     expect(await readMembership(member)).toMatchObject({ status: 'member' });
   });
 
-  it('counts a member once when the approval is retried', async () => {
+  test('counts a member once when the approval is retried', async () => {
     await changeMembership(admin, circleId, member, 'member');
 
     expect(await readDocument(circleCollection, circleId)).toMatchObject({ memberCount: 2 });
   });
 
-  it('notifies an approved member', async () => {
+  test('notifies an approved member', async () => {
     expect(await listNotifiedUids(circleId, 'circle-approved')).toEqual([member.uid]);
   });
 
-  it('rejects a self-approval', async () => {
+  test('rejects a self-approval', async () => {
     await changeMembership(outsider, circleId, outsider, 'pending');
 
     await expect(changeMembership(outsider, circleId, outsider, 'member')).rejects.toMatchObject({
@@ -76,7 +76,7 @@ describe('joining', () => {
     });
   });
 
-  it('rejects the approval of a withdrawn request', async () => {
+  test('rejects the approval of a withdrawn request', async () => {
     await changeMembership(outsider, circleId, outsider, 'pending');
     await changeMembership(outsider, circleId, outsider, 'none');
 
@@ -85,13 +85,13 @@ describe('joining', () => {
     });
   });
 
-  it('rejects a request on behalf of another user', async () => {
+  test('rejects a request on behalf of another user', async () => {
     await expect(changeMembership(admin, circleId, outsider, 'pending')).rejects.toMatchObject({
       code: 'forbidden',
     });
   });
 
-  it('rejects a request by a user whom the admin blocked', async () => {
+  test('rejects a request by a user whom the admin blocked', async () => {
     const blockedOwner = await createOwner();
     await createBlock(admin, blockedOwner);
 
@@ -100,7 +100,7 @@ describe('joining', () => {
     ).rejects.toMatchObject({ code: 'blocked' });
   });
 
-  it('rejects an approval when the circle is full', async () => {
+  test('rejects an approval when the circle is full', async () => {
     await changeMembership(outsider, circleId, outsider, 'pending');
     await getDocumentRef(getAdminDb(), circleCollection, circleId).update({
       memberCount: MAX_CIRCLE_MEMBER_COUNT,
@@ -113,20 +113,20 @@ describe('joining', () => {
 });
 
 describe('leaving', () => {
-  it('decrements memberCount once when leaving is retried', async () => {
+  test('decrements memberCount once when leaving is retried', async () => {
     await changeMembership(member, circleId, member, 'none');
     await changeMembership(member, circleId, member, 'none');
 
     expect(await readDocument(circleCollection, circleId)).toMatchObject({ memberCount: 1 });
   });
 
-  it('rejects a removal by a member', async () => {
+  test('rejects a removal by a member', async () => {
     await expect(changeMembership(member, circleId, admin, 'none')).rejects.toMatchObject({
       code: 'forbidden',
     });
   });
 
-  it("ends a removed member's open listener before it delivers another post", async () => {
+  test("ends a removed member's open listener before it delivers another post", async () => {
     const firstPost = await createPost(admin, { circleId });
     const deliveredIds = new Set<string>();
     const onError = jest.fn();
@@ -146,7 +146,7 @@ describe('leaving', () => {
     expect([...deliveredIds]).toEqual([firstPost.id]);
   });
 
-  it("removes only a removed member's sitting requests in that circle", async () => {
+  test("removes only a removed member's sitting requests in that circle", async () => {
     const circleRequest = await requestSitter(member, { circleId });
     const publicRequest = await requestSitter(member);
 
@@ -156,7 +156,7 @@ describe('leaving', () => {
     expect(await readDocument(sitRequestCollection, publicRequest.id)).toBeDefined();
   });
 
-  it('deletes the circle with its content when the last member leaves', async () => {
+  test('deletes the circle with its content when the last member leaves', async () => {
     const post = await createPost(member, { circleId });
     const comment = await createComment(admin, post.id);
     await changeMembership(member, circleId, member, 'none');
@@ -171,13 +171,13 @@ describe('leaving', () => {
 });
 
 describe('the admin role', () => {
-  it('prevents leaving while other members remain', async () => {
+  test('prevents leaving while other members remain', async () => {
     await expect(changeMembership(admin, circleId, admin, 'none')).rejects.toMatchObject({
       code: 'admin-cannot-leave',
     });
   });
 
-  it('allows leaving after a transfer', async () => {
+  test('allows leaving after a transfer', async () => {
     await admin.call(transferCircleContract, { circleId, adminId: member.uid });
 
     await changeMembership(admin, circleId, admin, 'none');
@@ -188,19 +188,19 @@ describe('the admin role', () => {
     });
   });
 
-  it('cannot be claimed by a member', async () => {
+  test('cannot be claimed by a member', async () => {
     await expect(
       member.call(transferCircleContract, { circleId, adminId: member.uid }),
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
 
-  it('cannot be claimed by saving a circle with the same id', async () => {
+  test('cannot be claimed by saving a circle with the same id', async () => {
     await expect(
       member.call(saveCircleContract, { id: circleId, name: 'Mine', description: '' }),
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
 
-  it('cannot be transferred to a non-member', async () => {
+  test('cannot be transferred to a non-member', async () => {
     await expect(
       admin.call(transferCircleContract, { circleId, adminId: outsider.uid }),
     ).rejects.toMatchObject({ code: 'not-a-member' });

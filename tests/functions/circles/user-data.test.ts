@@ -14,7 +14,7 @@ async function createOwnerWithCircles() {
   return owner;
 }
 
-it("exports the user's circle records", async () => {
+test("exports the user's circle records", async () => {
   const owner = await createOwnerWithCircles();
 
   const data = await circlesUserData.exportData(createTestContext(), owner.uid);
@@ -23,7 +23,7 @@ it("exports the user's circle records", async () => {
   expect(data.circleMemberships).toHaveLength(4);
 });
 
-it('leaves a deleted uid in no circle record', async () => {
+test('leaves a deleted uid in no circle record', async () => {
   const owner = await createOwnerWithCircles();
 
   await circlesUserData.deleteData(createTestContext(), owner.uid);
@@ -31,7 +31,7 @@ it('leaves a deleted uid in no circle record', async () => {
   expect(await dumpCollections(['circles', 'circleMemberships'])).not.toContain(owner.uid);
 });
 
-it("transfers a deleted admin's circle to the member who was approved first", async () => {
+test("transfers a deleted admin's circle to the member who was approved first", async () => {
   const [admin, earlyRequester, earlyMember] = await Promise.all([
     createOwner(),
     createOwner(),
@@ -51,7 +51,7 @@ it("transfers a deleted admin's circle to the member who was approved first", as
   });
 });
 
-it('removes a circle that has only a requester left, with its content', async () => {
+test('removes a circle that has only a requester left, with its content', async () => {
   const [admin, requester] = await Promise.all([createOwner(), createOwner()]);
   const circleId = await createCircle(admin);
   await changeMembership(requester, circleId, requester, 'pending');
@@ -62,7 +62,7 @@ it('removes a circle that has only a requester left, with its content', async ()
   expect(await dumpCollections(['circles', 'circleMemberships', 'posts'])).not.toContain(circleId);
 });
 
-it('resumes a removal that was interrupted after the memberships', async () => {
+test('resumes a removal that was interrupted after the memberships', async () => {
   const admin = await createOwner();
   const circleId = await createCircle(admin);
   await getMembershipRef(getAdminDb(), circleId, admin.uid).delete();

@@ -30,7 +30,7 @@ async function exhaustRateLimit({ uid }: TestOwner): Promise<void> {
 }
 
 describe('a callable', () => {
-  it('rejects a signed-out caller', async () => {
+  test('rejects a signed-out caller', async () => {
     const input = { selectedPoint: getIsolatedPoint() };
 
     const result = callFunction(createSignedOutClient(), setHomeAreaContract, input);
@@ -38,7 +38,7 @@ describe('a callable', () => {
     await expect(result).rejects.toMatchObject({ code: 'unauthenticated' });
   });
 
-  it.each([
+  test.each([
     ['no input', null],
     ['a missing field', {}],
     ['a value of the wrong type', { selectedPoint: { lat: '1', lng: 1 } }],
@@ -52,7 +52,7 @@ describe('a callable', () => {
     await expect(result).rejects.toMatchObject({ code: 'invalid-input' });
   });
 
-  it("sends a handler's rejection as a stable code with an English message", async () => {
+  test("sends a handler's rejection as a stable code with an English message", async () => {
     const owner = await createOwner();
     await getAdminDb().doc(`profiles/${owner.uid}`).delete();
     const setHomeArea = httpsCallable(owner.firebase.functions, setHomeAreaContract.name);
@@ -64,7 +64,7 @@ describe('a callable', () => {
     });
   });
 
-  it('does not run its handler for a caller over the rate limit', async () => {
+  test('does not run its handler for a caller over the rate limit', async () => {
     const owner = await createOwner();
     const settings = await readDocument(settingsCollection, owner.uid);
     await exhaustRateLimit(owner);
@@ -74,20 +74,20 @@ describe('a callable', () => {
     expect(await readDocument(settingsCollection, owner.uid)).toEqual(settings);
   });
 
-  it("does not count one caller's calls against another", async () => {
+  test("does not count one caller's calls against another", async () => {
     await exhaustRateLimit(await createOwner());
 
     await expect(moveHome(await createOwner())).resolves.toBeUndefined();
   });
 
-  it('rejects an unexpired ID token of a revoked session', async () => {
+  test('rejects an unexpired ID token of a revoked session', async () => {
     const owner = await createOwner();
     await revokeSessions(createTestContext({ now: Date.now() + SECOND_MS }), owner.uid);
 
     await expect(moveHome(owner)).rejects.toMatchObject({ code: 'unauthenticated' });
   });
 
-  it('accepts a sign-in that follows a revocation', async () => {
+  test('accepts a sign-in that follows a revocation', async () => {
     const owner = await createOwner();
     await revokeSessions(createTestContext(), owner.uid);
     await signInWithEmailAndPassword(owner.firebase.auth, owner.email, owner.password);
@@ -99,7 +99,7 @@ describe('a callable', () => {
 describe('enforceRateLimit', () => {
   const rateLimit = { maxCount: 2, windowMs: MINUTE_MS };
 
-  it('admits exactly maxCount sequential uses', async () => {
+  test('admits exactly maxCount sequential uses', async () => {
     const context = createTestContext();
     const key = createId();
     await enforceRateLimit(context, key, rateLimit);
@@ -110,7 +110,7 @@ describe('enforceRateLimit', () => {
     });
   });
 
-  it('admits at most maxCount parallel uses', async () => {
+  test('admits at most maxCount parallel uses', async () => {
     const context = createTestContext();
     const key = createId();
 
@@ -122,7 +122,7 @@ describe('enforceRateLimit', () => {
     expect(admittedCount).toBeLessThanOrEqual(rateLimit.maxCount);
   });
 
-  it('starts a new count in the next window', async () => {
+  test('starts a new count in the next window', async () => {
     const context = createTestContext();
     const key = createId();
     await enforceRateLimit(context, key, rateLimit);

@@ -14,11 +14,11 @@ async function checkDogsOrderedBy(direction: 'asc' | 'desc'): Promise<void> {
 }
 
 describe('assertQueriesIndexed', () => {
-  it('accepts a query whose index is declared', async () => {
+  test('accepts a query whose index is declared', async () => {
     await expect(checkDogsOrderedBy('asc')).resolves.toBeUndefined();
   });
 
-  it('names the index that a query lacks', async () => {
+  test('names the index that a query lacks', async () => {
     await expect(checkDogsOrderedBy('desc')).rejects.toThrow(
       'dogs: ownerId ASCENDING, createdAt DESCENDING',
     );

@@ -29,7 +29,7 @@ beforeAll(async () => {
 });
 
 describe('deleteDog', () => {
-  it('has removed Presence when it returns', async () => {
+  test('has removed Presence when it returns', async () => {
     const sharer = await createSharer();
     await sharer.startSharing();
 
@@ -38,7 +38,7 @@ describe('deleteDog', () => {
     expect(await sharer.readPresence()).toBeUndefined();
   });
 
-  it('removes every photo with its file', async () => {
+  test('removes every photo with its file', async () => {
     const { dog, photoUrl } = await createDogsData(owner);
     const photo = await createPhoto(owner, dog);
 
@@ -51,7 +51,7 @@ describe('deleteDog', () => {
     });
   });
 
-  it('removes the health data with its attachments', async () => {
+  test('removes the health data with its attachments', async () => {
     const { dog, record, attachmentUrl, vaccination } = await createHealthData(owner);
 
     await owner.call(deleteDogContract, { dogId: dog.id });
@@ -64,7 +64,7 @@ describe('deleteDog', () => {
     });
   });
 
-  it('removes every reference to the dog', async () => {
+  test('removes every reference to the dog', async () => {
     const { id: dogId } = await createDog(owner);
     const report = await createLostReport(owner, { dogId });
     const request = await requestSitter(owner, { dogId });
@@ -79,7 +79,7 @@ describe('deleteDog', () => {
     });
   });
 
-  it('succeeds when it is retried', async () => {
+  test('succeeds when it is retried', async () => {
     const { id: dogId } = await createDog(owner);
     await owner.call(deleteDogContract, { dogId });
 
@@ -88,7 +88,7 @@ describe('deleteDog', () => {
     expect(await readDocument(dogCollection, dogId)).toBeUndefined();
   });
 
-  it("rejects another owner's dog", async () => {
+  test("rejects another owner's dog", async () => {
     const dog = await createDog({ uid: createId() });
 
     await expect(owner.call(deleteDogContract, { dogId: dog.id })).rejects.toMatchObject({
@@ -108,7 +108,7 @@ describe('syncDog after a deletion', () => {
     };
   }
 
-  it('resumes after a storage failure', async () => {
+  test('resumes after a storage failure', async () => {
     const { photo, change } = await prepareDeletion();
     const context = createTestContext();
     const mediaStorage = {
@@ -123,7 +123,7 @@ describe('syncDog after a deletion', () => {
     expect((await fetch(photo.url)).status).toBe(404);
   });
 
-  it("keeps the records of the owner's other dogs", async () => {
+  test("keeps the records of the owner's other dogs", async () => {
     const { change } = await prepareDeletion();
     const otherPhoto = await createPhoto(owner, await createDog(owner));
 
@@ -132,7 +132,7 @@ describe('syncDog after a deletion', () => {
     expect(await readDocument(photoCollection, otherPhoto.id)).toEqual(otherPhoto);
   });
 
-  it("removes the dog from a walk when another user has reused the dog's id", async () => {
+  test("removes the dog from a walk when another user has reused the dog's id", async () => {
     const { change } = await prepareDeletion();
     const { id: walkId } = await createPlannedWalk(owner);
     await getDocumentRef(getAdminDb(), plannedWalkCollection, walkId).update({
@@ -145,7 +145,7 @@ describe('syncDog after a deletion', () => {
     expect(await readDocument(plannedWalkCollection, walkId)).toMatchObject({ dogIds: [] });
   });
 
-  it("finishes when another user has reused the dog's id", async () => {
+  test("finishes when another user has reused the dog's id", async () => {
     const { photo, change } = await prepareDeletion();
     await createDog({ uid: createId() }, { id: change.id });
 

@@ -20,7 +20,7 @@ beforeAll(async () => {
   owner = await createOwner();
 });
 
-it("copies a dog's edit to its Presence", async () => {
+test("copies a dog's edit to its Presence", async () => {
   const sharer = await createSharer();
   await sharer.startSharing();
 
@@ -33,7 +33,7 @@ it("copies a dog's edit to its Presence", async () => {
   });
 });
 
-it("removes only the previous file of a dog's replaced photo", async () => {
+test("removes only the previous file of a dog's replaced photo", async () => {
   const { dog, photoUrl } = await createDogsData(owner);
   const newUrl = await uploadTestPhoto(owner);
 
@@ -43,7 +43,7 @@ it("removes only the previous file of a dog's replaced photo", async () => {
   expect((await fetch(newUrl)).status).toBe(200);
 });
 
-it('keeps a file that the dog uses again when a late event arrives', async () => {
+test('keeps a file that the dog uses again when a late event arrives', async () => {
   const { dog, photoUrl } = await createDogsData(owner);
 
   await syncDog(createTestContext(), {
@@ -55,7 +55,7 @@ it('keeps a file that the dog uses again when a late event arrives', async () =>
   expect((await fetch(photoUrl)).status).toBe(200);
 });
 
-it("keeps a file that another user's deleted dog referred to", async () => {
+test("keeps a file that another user's deleted dog referred to", async () => {
   const photoUrl = await uploadTestPhoto(owner);
   const otherDog = buildDog(createId(), { photoUrl });
 
@@ -64,7 +64,7 @@ it("keeps a file that another user's deleted dog referred to", async () => {
   expect((await fetch(photoUrl)).status).toBe(200);
 });
 
-it('removes the file of a cleared attachment', async () => {
+test('removes the file of a cleared attachment', async () => {
   const { record, attachmentUrl } = await createHealthData(owner);
 
   await writeDocument(healthRecordCollection, { ...record, attachmentUrl: null });
@@ -72,7 +72,7 @@ it('removes the file of a cleared attachment', async () => {
   await waitUntil(async () => expect((await fetch(attachmentUrl)).status).toBe(404));
 });
 
-it('removes the file of a deleted gallery photo', async () => {
+test('removes the file of a deleted gallery photo', async () => {
   const photo = await createGalleryData(owner);
 
   await removePhoto(createTestContext(), photo.id);

@@ -23,7 +23,7 @@ beforeAll(async () => {
   keptData = await createOwnerData();
 });
 
-it("exports the user's dogs with their records", async () => {
+test("exports the user's dogs with their records", async () => {
   const { uid, dog, record, vaccination, photo } = keptData;
   const handlers = [dogsUserData, healthUserData, galleryUserData];
 
@@ -38,7 +38,7 @@ it("exports the user's dogs with their records", async () => {
   ]);
 });
 
-it.each([
+test.each([
   [['dogs'], dogsUserData],
   [['healthRecords', 'vaccinations', 'vaccinationReminders'], healthUserData],
   [['photos'], galleryUserData],

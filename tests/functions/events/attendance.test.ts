@@ -14,7 +14,7 @@ beforeEach(async () => {
   [host, guest] = await Promise.all([createOwner(), createOwner()]);
 });
 
-it('admits exactly 2 of 20 simultaneous joins on capacity 2', async () => {
+test('admits exactly 2 of 20 simultaneous joins on capacity 2', async () => {
   const { id: eventId } = await createEvent(host, { capacity: 2 });
   const owners = await Promise.all(Array.from({ length: 20 }, () => createOwner()));
 
@@ -31,7 +31,7 @@ it('admits exactly 2 of 20 simultaneous joins on capacity 2', async () => {
   expect(event?.attendeeIds.sort()).toEqual(admittedOwners.map(({ uid }) => uid).sort());
 });
 
-it('accepts a retry of the join that filled the event', async () => {
+test('accepts a retry of the join that filled the event', async () => {
   const event = await createEvent(host, { capacity: 1 });
   await joinEvent(guest, event.id);
 
@@ -43,7 +43,7 @@ it('accepts a retry of the join that filled the event', async () => {
   });
 });
 
-it('reopens a full event when an attendee leaves', async () => {
+test('reopens a full event when an attendee leaves', async () => {
   const { id: eventId } = await createEvent(host, { capacity: 1 });
   await joinEvent(guest, eventId);
 
@@ -55,7 +55,7 @@ it('reopens a full event when an attendee leaves', async () => {
   });
 });
 
-it('notifies the host of a join', async () => {
+test('notifies the host of a join', async () => {
   const event = await createEvent(host);
 
   await joinEvent(guest, event.id);
@@ -63,20 +63,20 @@ it('notifies the host of a join', async () => {
   expect(await listNotifiedUids(event.id, 'event-joined')).toEqual([host.uid]);
 });
 
-it('rejects a join after the event has ended', async () => {
+test('rejects a join after the event has ended', async () => {
   const event = await createEvent(host, { startAt: Date.now() - DAY_MS });
 
   await expect(joinEvent(guest, event.id)).rejects.toMatchObject({ code: 'event-closed' });
 });
 
-it('rejects a join by a blocked owner', async () => {
+test('rejects a join by a blocked owner', async () => {
   const event = await createEvent(host);
   await createBlock(host, guest);
 
   await expect(joinEvent(guest, event.id)).rejects.toMatchObject({ code: 'blocked' });
 });
 
-it('frees the seat of an attendee who blocks the host', async () => {
+test('frees the seat of an attendee who blocks the host', async () => {
   const event = await createEvent(host, { capacity: 1 });
   await joinEvent(guest, event.id);
 
@@ -88,7 +88,7 @@ it('frees the seat of an attendee who blocks the host', async () => {
   });
 });
 
-it('keeps no attendee whose join raced a block', async () => {
+test('keeps no attendee whose join raced a block', async () => {
   const event = await createEvent(host);
 
   await Promise.allSettled([joinEvent(guest, event.id), blockOwner(host, guest)]);
@@ -96,7 +96,7 @@ it('keeps no attendee whose join raced a block', async () => {
   expect(await readDocument(eventCollection, event.id)).toMatchObject({ attendeeIds: [] });
 });
 
-it('does not let the host leave', async () => {
+test('does not let the host leave', async () => {
   const { id: eventId } = await createEvent(host);
 
   await expect(

@@ -25,7 +25,7 @@ async function createAttendedEvent(capacity: number | null = null) {
 }
 
 describe('saveEvent', () => {
-  it('reopens a full event when its capacity grows', async () => {
+  test('reopens a full event when its capacity grows', async () => {
     const event = await createAttendedEvent(1);
 
     await host.call(saveEventContract, { ...event, capacity: 2 });
@@ -36,7 +36,7 @@ describe('saveEvent', () => {
     });
   });
 
-  it('rejects a capacity below the attendee count', async () => {
+  test('rejects a capacity below the attendee count', async () => {
     const event = await createAttendedEvent();
     await joinEvent(await createOwner(), event.id);
 
@@ -45,7 +45,7 @@ describe('saveEvent', () => {
     });
   });
 
-  it('notifies an attendee once of a retried edit', async () => {
+  test('notifies an attendee once of a retried edit', async () => {
     const editedEvent = { ...(await createAttendedEvent()), title: 'Beach day' };
 
     await host.call(saveEventContract, editedEvent);
@@ -54,7 +54,7 @@ describe('saveEvent', () => {
     expect(await listNotifiedUids(editedEvent.id, 'event-edited')).toEqual([guest.uid]);
   });
 
-  it('rejects an edit of a cancelled event', async () => {
+  test('rejects an edit of a cancelled event', async () => {
     const event = await createEvent(host);
     await host.call(cancelEventContract, { eventId: event.id });
 
@@ -65,7 +65,7 @@ describe('saveEvent', () => {
 });
 
 describe('cancelEvent', () => {
-  it('notifies an attendee once when it is retried', async () => {
+  test('notifies an attendee once when it is retried', async () => {
     const { id: eventId } = await createAttendedEvent();
 
     await host.call(cancelEventContract, { eventId });
@@ -74,7 +74,7 @@ describe('cancelEvent', () => {
     expect(await listNotifiedUids(eventId, 'event-cancelled')).toEqual([guest.uid]);
   });
 
-  it('rejects a caller who is not the host', async () => {
+  test('rejects a caller who is not the host', async () => {
     const { id: eventId } = await createAttendedEvent();
 
     await expect(guest.call(cancelEventContract, { eventId })).rejects.toMatchObject({
@@ -83,7 +83,7 @@ describe('cancelEvent', () => {
   });
 });
 
-it('marks an ended event as past', async () => {
+test('marks an ended event as past', async () => {
   const event = await createEvent(host, { startAt: Date.now() - DAY_MS });
 
   await closeEndedEvents(createTestContext());

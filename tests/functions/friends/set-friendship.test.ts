@@ -43,7 +43,7 @@ beforeEach(async () => {
 });
 
 describe('request', () => {
-  it('stores a pending friendship', async () => {
+  test('stores a pending friendship', async () => {
     await ana.call(setFriendshipContract, { ownerId: bruno.uid, action: 'request' });
 
     expect(await readFriendship()).toMatchObject({
@@ -53,7 +53,7 @@ describe('request', () => {
     });
   });
 
-  it('stays pending when it is retried', async () => {
+  test('stays pending when it is retried', async () => {
     await changeFriendship(ana, 'request', bruno);
 
     await changeFriendship(ana, 'request', bruno);
@@ -61,7 +61,7 @@ describe('request', () => {
     expect(await readFriendship()).toMatchObject({ status: 'pending' });
   });
 
-  it('makes one friendship from two crossing requests', async () => {
+  test('makes one friendship from two crossing requests', async () => {
     await Promise.all([
       changeFriendship(ana, 'request', bruno),
       changeFriendship(bruno, 'request', ana),
@@ -70,7 +70,7 @@ describe('request', () => {
     expect(await readFriendship()).toMatchObject({ status: 'accepted' });
   });
 
-  it('notifies the addressee once when it is sent again after a cancellation', async () => {
+  test('notifies the addressee once when it is sent again after a cancellation', async () => {
     await changeFriendship(ana, 'request', bruno);
     await changeFriendship(ana, 'remove', bruno);
 
@@ -81,13 +81,13 @@ describe('request', () => {
     ]);
   });
 
-  it("rejects the caller's own uid", async () => {
+  test("rejects the caller's own uid", async () => {
     await expect(changeFriendship(ana, 'request', ana)).rejects.toMatchObject({
       code: 'invalid-input',
     });
   });
 
-  it('rejects a uid without a profile', async () => {
+  test('rejects a uid without a profile', async () => {
     await expect(changeFriendship(ana, 'request', { uid: createId() })).rejects.toMatchObject({
       code: 'not-found',
     });
@@ -97,13 +97,13 @@ describe('request', () => {
 describe('a pending request', () => {
   beforeEach(() => changeFriendship(ana, 'request', bruno));
 
-  it('becomes a friendship when the addressee accepts', async () => {
+  test('becomes a friendship when the addressee accepts', async () => {
     await changeFriendship(bruno, 'accept', ana);
 
     expect(await readFriendship()).toMatchObject({ status: 'accepted' });
   });
 
-  it('notifies the requester once when the accept is retried', async () => {
+  test('notifies the requester once when the accept is retried', async () => {
     await changeFriendship(bruno, 'accept', ana);
 
     await changeFriendship(bruno, 'accept', ana);
@@ -113,13 +113,13 @@ describe('a pending request', () => {
     ]);
   });
 
-  it('cannot be accepted by its requester', async () => {
+  test('cannot be accepted by its requester', async () => {
     await expect(changeFriendship(ana, 'accept', bruno)).rejects.toMatchObject({
       code: 'not-found',
     });
   });
 
-  it("cannot be accepted once the requester's list is full", async () => {
+  test("cannot be accepted once the requester's list is full", async () => {
     await fillFriendList(ana);
 
     await expect(changeFriendship(bruno, 'accept', ana)).rejects.toMatchObject({
@@ -127,13 +127,13 @@ describe('a pending request', () => {
     });
   });
 
-  it('is deleted when the addressee declines', async () => {
+  test('is deleted when the addressee declines', async () => {
     await changeFriendship(bruno, 'decline', ana);
 
     expect(await readFriendship()).toBeUndefined();
   });
 
-  it('is deleted when the requester cancels', async () => {
+  test('is deleted when the requester cancels', async () => {
     await changeFriendship(ana, 'remove', bruno);
 
     expect(await readFriendship()).toBeUndefined();
@@ -143,7 +143,7 @@ describe('a pending request', () => {
 describe('a stale retry', () => {
   beforeEach(() => createFriendship(ana, bruno));
 
-  it('of an accept creates no request after a removal', async () => {
+  test('of an accept creates no request after a removal', async () => {
     await changeFriendship(ana, 'remove', bruno);
 
     await expect(changeFriendship(bruno, 'accept', ana)).rejects.toMatchObject({
@@ -153,7 +153,7 @@ describe('a stale retry', () => {
     expect(await readFriendship()).toBeUndefined();
   });
 
-  it('of a decline keeps a later friendship', async () => {
+  test('of a decline keeps a later friendship', async () => {
     await changeFriendship(bruno, 'decline', ana);
 
     expect(await readFriendship()).toMatchObject({ status: 'accepted' });
@@ -161,7 +161,7 @@ describe('a stale retry', () => {
 });
 
 describe('friends-only Presence', () => {
-  it('excludes a pending requester', async () => {
+  test('excludes a pending requester', async () => {
     await ana.startSharing('friends');
 
     await changeFriendship(bruno, 'request', ana);
@@ -169,7 +169,7 @@ describe('friends-only Presence', () => {
     expect((await ana.requirePresence()).viewerIds).not.toContain(bruno.uid);
   });
 
-  it('includes the new friend when the accept returns', async () => {
+  test('includes the new friend when the accept returns', async () => {
     await ana.startSharing('friends');
     await changeFriendship(ana, 'request', bruno);
 
@@ -178,7 +178,7 @@ describe('friends-only Presence', () => {
     expect((await ana.requirePresence()).viewerIds).toContain(bruno.uid);
   });
 
-  it('excludes the former friend when the removal returns', async () => {
+  test('excludes the former friend when the removal returns', async () => {
     await createFriendship(ana, bruno);
     await ana.startSharing('friends');
 
@@ -187,7 +187,7 @@ describe('friends-only Presence', () => {
     expect((await ana.requirePresence()).viewerIds).not.toContain(bruno.uid);
   });
 
-  it('is repaired by the retry of a removal that stopped after its commit', async () => {
+  test('is repaired by the retry of a removal that stopped after its commit', async () => {
     await createFriendship(ana, bruno);
     await ana.startSharing('friends');
     await getFriendshipRef(getAdminDb(), ana.uid, bruno.uid).delete();

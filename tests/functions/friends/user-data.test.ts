@@ -14,19 +14,19 @@ beforeEach(async () => {
   await createFriendsData(owner, friend);
 });
 
-it('exports friendships of every status', async () => {
+test('exports friendships of every status', async () => {
   const { friendships } = await friendsUserData.exportData(createTestContext(), owner.uid);
 
   expect(friendships).toHaveLength(3);
 });
 
-it('deletes friendships of every status', async () => {
+test('deletes friendships of every status', async () => {
   await friendsUserData.deleteData(createTestContext(), owner.uid);
 
   expect((await queryFriendships(getAdminDb(), owner.uid).get()).size).toBe(0);
 });
 
-it("removes the uid from a friend's Presence when the deletion resumes", async () => {
+test("removes the uid from a friend's Presence when the deletion resumes", async () => {
   await friend.startSharing('friends');
   await getFriendshipRef(getAdminDb(), owner.uid, friend.uid).delete();
 

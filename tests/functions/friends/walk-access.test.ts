@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 describe('a friends-only walk', () => {
-  it('is readable when the accept returns', async () => {
+  test('is readable when the accept returns', async () => {
     const { id: walkId } = await createPlannedWalk(host, { visibility: 'friends' });
     await changeFriendship(host, 'request', guest);
 
@@ -30,7 +30,7 @@ describe('a friends-only walk', () => {
     expect((await readWalkAsGuest(walkId)).exists()).toBe(true);
   });
 
-  it('is readable after the retry of an accept that stopped after its commit', async () => {
+  test('is readable after the retry of an accept that stopped after its commit', async () => {
     const { id: walkId } = await createPlannedWalk(host, { visibility: 'friends' });
     await createFriendship(host, guest);
 
@@ -39,7 +39,7 @@ describe('a friends-only walk', () => {
     expect((await readWalkAsGuest(walkId)).exists()).toBe(true);
   });
 
-  it('is unreadable when the removal returns', async () => {
+  test('is unreadable when the removal returns', async () => {
     await createFriendship(host, guest);
     const { id: walkId } = await createPlannedWalk(host, { visibility: 'friends' });
 
@@ -49,7 +49,7 @@ describe('a friends-only walk', () => {
   });
 });
 
-it.each([
+test.each([
   { blocker: 'host', applyBlock: () => blockOwner(host, guest) },
   { blocker: 'participant', applyBlock: () => blockOwner(guest, host) },
 ])(

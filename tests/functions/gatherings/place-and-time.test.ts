@@ -40,13 +40,13 @@ describe.each([
     host = await createOwner();
   });
 
-  it('rejects a point inside the privacy zone of the host', async () => {
+  test('rejects a point inside the privacy zone of the host', async () => {
     const input = { ...buildGatheringInput(host), place: { ...host.home, parkId: null } };
 
     await expect(saveGathering(host, input)).rejects.toMatchObject({ code: 'inside-privacy-zone' });
   });
 
-  it('accepts a park inside the privacy zone of the host', async () => {
+  test('accepts a park inside the privacy zone of the host', async () => {
     const neighbour = await createOwner({ home: toPoint(park) });
     const input = {
       ...buildGatheringInput(neighbour),
@@ -58,7 +58,7 @@ describe.each([
     expect(await readGathering(input.id)).toMatchObject({ placeName: 'Parque Villa Biarritz' });
   });
 
-  it('takes the coordinates of a park from the map data', async () => {
+  test('takes the coordinates of a park from the map data', async () => {
     const input = { ...buildGatheringInput(host), place: { ...host.home, parkId: park.id } };
 
     await saveGathering(host, input);
@@ -66,7 +66,7 @@ describe.each([
     expect(await readGathering(input.id)).toMatchObject(toPoint(park));
   });
 
-  it('names a point after the nearest street', async () => {
+  test('names a point after the nearest street', async () => {
     const input = { ...buildGatheringInput(host), place: { ...POCITOS, parkId: null } };
 
     await saveGathering(host, input);
@@ -74,7 +74,7 @@ describe.each([
     expect((await readGathering(input.id))?.placeName).toBe(String(regions.getPlaceName(POCITOS)));
   });
 
-  it.each([
+  test.each([
     ['a start in the past', { startAt: Date.now() - MINUTE_MS }, 'start-in-past'],
     ['a start in 61 days', { startAt: Date.now() + 61 * DAY_MS }, 'start-too-late'],
     ['a duration of 9 minutes', { durationMin: 9 }, 'invalid-input'],
@@ -92,7 +92,7 @@ describe.each([
     await expect(saveGathering(host, input)).rejects.toMatchObject({ code });
   });
 
-  it('rejects an id that belongs to another host', async () => {
+  test('rejects an id that belongs to another host', async () => {
     const input = buildGatheringInput(host);
     await saveGathering(host, input);
 

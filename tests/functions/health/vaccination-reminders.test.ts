@@ -40,7 +40,7 @@ async function createDueDose(utcOffsetMin = 0, dueAt = DUE_AT) {
 }
 
 describe.each([-600, 780])('with utcOffsetMin %d', (utcOffsetMin) => {
-  it.each([
+  test.each([
     ['at 09:00, 7 days before', 7, 9],
     ['the next day after missed runs', 6, 12],
     ['at 19:00 on the due date after missed runs', 0, 19],
@@ -52,7 +52,7 @@ describe.each([-600, 780])('with utcOffsetMin %d', (utcOffsetMin) => {
     expect(await listRecipients()).toEqual([uid]);
   });
 
-  it.each([
+  test.each([
     ['8 days before', 8, 19],
     ['before 09:00', 7, 8],
     ['from 20:00', 7, 20],
@@ -66,7 +66,7 @@ describe.each([-600, 780])('with utcOffsetMin %d', (utcOffsetMin) => {
   });
 });
 
-it('reminds once when runs overlap', async () => {
+test('reminds once when runs overlap', async () => {
   const { uid, runJob, listRecipients } = await createDueDose();
 
   await Promise.all([runJob(7, 9), runJob(7, 9)]);
@@ -74,7 +74,7 @@ it('reminds once when runs overlap', async () => {
   expect(await listRecipients()).toEqual([uid]);
 });
 
-it('does not queue a sent reminder again', async () => {
+test('does not queue a sent reminder again', async () => {
   const { uid, dose, runJob, listRecipients } = await createDueDose();
   await runJob(7, 9);
   const sentReminder = await readDocument(vaccinationReminderCollection, dose.id);
@@ -85,7 +85,7 @@ it('does not queue a sent reminder again', async () => {
   expect(await listRecipients()).toEqual([uid]);
 });
 
-it('reminds again for a changed due date', async () => {
+test('reminds again for a changed due date', async () => {
   const { uid, dog, dose, runJob, listRecipients } = await createDueDose();
   await runJob(7, 9);
   await createVaccination(dog, { ...dose, dueAt: toUtcDate(Date.parse(DUE_AT) + DAY_MS) });
@@ -95,7 +95,7 @@ it('reminds again for a changed due date', async () => {
   expect(await listRecipients()).toEqual([uid, uid]);
 });
 
-it('sends nothing for a superseded dose', async () => {
+test('sends nothing for a superseded dose', async () => {
   const { dog, runJob, listRecipients } = await createDueDose();
   await createVaccination(dog, { vaccine: 'rabies', givenAt: '2025-03-01' });
 
@@ -104,7 +104,7 @@ it('sends nothing for a superseded dose', async () => {
   expect(await listRecipients()).toEqual([]);
 });
 
-it("continues after another user's impossible due date", async () => {
+test("continues after another user's impossible due date", async () => {
   await createDueDose(0, '2025-02-31');
   const { dose, runJob } = await createDueDose(0, '2025-03-04');
 

@@ -51,23 +51,23 @@ describe('the audience of a report that is sent twice', () => {
     notifiedUids = await listNotifiedUids(input.id, 'lost-dog-nearby');
   });
 
-  it('includes an owner who lives 4.9 km away once', () => {
+  test('includes an owner who lives 4.9 km away once', () => {
     expect(notifiedUids.filter((uid) => uid === nearOwner.uid)).toHaveLength(1);
   });
 
-  it('excludes an owner who lives 7 km away', () => {
+  test('excludes an owner who lives 7 km away', () => {
     expect(notifiedUids).not.toContain(farOwner.uid);
   });
 });
 
 describe('the last-seen point', () => {
-  it('is stored snapped', async () => {
+  test('is stored snapped', async () => {
     const report = await readReport(await createLostReport(owner));
 
     expect(report).toMatchObject(toLocated(snapLastSeenPoint(owner.home)));
   });
 
-  it('is exact in neither the report nor the notification job', async () => {
+  test('is exact in neither the report nor the notification job', async () => {
     const createDocument = jest.spyOn(Transaction.prototype, 'create');
 
     await createLostReport(owner);
@@ -79,7 +79,7 @@ describe('the last-seen point', () => {
     expect(JSON.stringify(documents)).not.toContain(`"lat":${owner.home.lat},`);
   });
 
-  it('is snapped before it names the district', async () => {
+  test('is snapped before it names the district', async () => {
     const context = createCallerContext(owner.uid);
     const getDistrict = jest.spyOn(context.regions, 'getDistrict');
 
@@ -90,7 +90,7 @@ describe('the last-seen point', () => {
 });
 
 describe('saveLostReport', () => {
-  it('keeps one of two simultaneous reports for a dog', async () => {
+  test('keeps one of two simultaneous reports for a dog', async () => {
     const { id: dogId } = await createDog(owner);
 
     const results = await Promise.allSettled([
@@ -103,7 +103,7 @@ describe('saveLostReport', () => {
     ]);
   });
 
-  it('accepts a new report for a dog that was reunited', async () => {
+  test('accepts a new report for a dog that was reunited', async () => {
     const { id, dogId } = await createLostReport(owner);
     await owner.call(markReunitedContract, { reportId: id });
 
@@ -112,7 +112,7 @@ describe('saveLostReport', () => {
     expect(await readReport(secondReport)).toMatchObject({ status: 'missing' });
   });
 
-  it('accepts a new report for a dog whose report was removed', async () => {
+  test('accepts a new report for a dog whose report was removed', async () => {
     const { id, dogId } = await createLostReport(owner);
     await removeLostReport(createTestContext(), id);
 
@@ -121,7 +121,7 @@ describe('saveLostReport', () => {
     expect(await readReport(secondReport)).toMatchObject({ status: 'missing' });
   });
 
-  it('keeps sightingCount through an edit', async () => {
+  test('keeps sightingCount through an edit', async () => {
     const report = await createLostReport(owner);
     await createSighting(otherOwner, report);
 
@@ -130,7 +130,7 @@ describe('saveLostReport', () => {
     expect(await readReport(report)).toMatchObject({ description: 'No collar', sightingCount: 1 });
   });
 
-  it('rejects an edit by another user', async () => {
+  test('rejects an edit by another user', async () => {
     const report = await createLostReport(owner);
 
     await expect(otherOwner.call(saveLostReportContract, report)).rejects.toMatchObject({
@@ -138,7 +138,7 @@ describe('saveLostReport', () => {
     });
   });
 
-  it("rejects another owner's dog", async () => {
+  test("rejects another owner's dog", async () => {
     const { id: dogId } = await createDog(otherOwner);
 
     await expect(createLostReport(owner, { dogId })).rejects.toMatchObject({
@@ -146,13 +146,13 @@ describe('saveLostReport', () => {
     });
   });
 
-  it('rejects a lastSeenAt in the future', async () => {
+  test('rejects a lastSeenAt in the future', async () => {
     await expect(
       createLostReport(owner, { lastSeenAt: Date.now() + HOUR_MS }),
     ).rejects.toMatchObject({ code: 'date-in-future' });
   });
 
-  it.each([{ status: 'reunited' }, { ownerId: 'carla' }])(
+  test.each([{ status: 'reunited' }, { ownerId: 'carla' }])(
     'rejects the forged field %o',
     async (forgery) => {
       const input = { ...(await prepareReportInput(owner)), ...forgery };
@@ -165,7 +165,7 @@ describe('saveLostReport', () => {
 });
 
 describe('markReunited', () => {
-  it('rejects a caller who is not the owner', async () => {
+  test('rejects a caller who is not the owner', async () => {
     const { id: reportId } = await createLostReport(owner);
 
     await expect(otherOwner.call(markReunitedContract, { reportId })).rejects.toMatchObject({
@@ -173,7 +173,7 @@ describe('markReunited', () => {
     });
   });
 
-  it('notifies a reporter of two sightings once', async () => {
+  test('notifies a reporter of two sightings once', async () => {
     const [report, reporter] = await Promise.all([createLostReport(owner), createOwner()]);
     await createSighting(reporter, report);
     await createSighting(reporter, report);
@@ -183,7 +183,7 @@ describe('markReunited', () => {
     expect(await listNotifiedUids(report.id, 'lost-dog-reunited')).toEqual([reporter.uid]);
   });
 
-  it('changes nothing on a retry', async () => {
+  test('changes nothing on a retry', async () => {
     const report = await createLostReport(owner);
     await owner.call(markReunitedContract, { reportId: report.id });
     const reunitedReport = await readReport(report);
@@ -195,7 +195,7 @@ describe('markReunited', () => {
 });
 
 describe('syncLostDogsDog', () => {
-  it("copies a dog's edit into its report", async () => {
+  test("copies a dog's edit into its report", async () => {
     const report = await createLostReport(owner);
     await createDog(owner, { id: report.dogId, name: 'Salt' });
 
@@ -204,7 +204,7 @@ describe('syncLostDogsDog', () => {
     expect(await readReport(report)).toMatchObject({ dog: { name: 'Salt' } });
   });
 
-  it("removes a deleted dog's report with its sightings", async () => {
+  test("removes a deleted dog's report with its sightings", async () => {
     const report = await createLostReport(owner);
     await createSighting(otherOwner, report);
     await getAdminDb().collection(dogCollection.path).doc(report.dogId).delete();

@@ -28,14 +28,14 @@ beforeEach(async () => {
 });
 
 describe('reportSighting', () => {
-  it('notifies the owner of each sighting', async () => {
+  test('notifies the owner of each sighting', async () => {
     await createSighting(reporter, report);
     await createSighting(reporter, report);
 
     expect(await listNotifiedUids(report.id, 'lost-dog-sighting')).toEqual([owner.uid, owner.uid]);
   });
 
-  it('publishes no field that identifies the reporter', async () => {
+  test('publishes no field that identifies the reporter', async () => {
     const photoUrl = await uploadTestPhoto(reporter);
 
     const { id, point, seenAt, note } = await createSighting(reporter, report, { photoUrl });
@@ -50,7 +50,7 @@ describe('reportSighting', () => {
     });
   });
 
-  it('counts a retried sighting once', async () => {
+  test('counts a retried sighting once', async () => {
     const sighting = await createSighting(reporter, report);
 
     await reporter.call(reportSightingContract, sighting);
@@ -58,19 +58,19 @@ describe('reportSighting', () => {
     expect(await readDocument(lostReportCollection, report.id)).toMatchObject({ sightingCount: 1 });
   });
 
-  it('rejects a seenAt in the future', async () => {
+  test('rejects a seenAt in the future', async () => {
     await expect(
       createSighting(reporter, report, { seenAt: Date.now() + 10 * MINUTE_MS }),
     ).rejects.toMatchObject({ code: 'date-in-future' });
   });
 
-  it("caps seenAt when the phone's clock is slightly ahead", async () => {
+  test("caps seenAt when the phone's clock is slightly ahead", async () => {
     const { id } = await createSighting(reporter, report, { seenAt: Date.now() + MINUTE_MS });
 
     expect((await readDocument(sightingCollection, id))?.seenAt).toBeLessThanOrEqual(Date.now());
   });
 
-  it("rejects another user's photo", async () => {
+  test("rejects another user's photo", async () => {
     const photoUrl = await uploadTestPhoto(owner);
 
     await expect(createSighting(reporter, report, { photoUrl })).rejects.toMatchObject({
@@ -78,7 +78,7 @@ describe('reportSighting', () => {
     });
   });
 
-  it("rejects the id of another user's sighting", async () => {
+  test("rejects the id of another user's sighting", async () => {
     const { id } = await createSighting(reporter, report);
 
     await expect(createSighting(owner, report, { id })).rejects.toMatchObject({
@@ -86,13 +86,13 @@ describe('reportSighting', () => {
     });
   });
 
-  it('rejects a blocked reporter', async () => {
+  test('rejects a blocked reporter', async () => {
     await createBlock(owner, reporter);
 
     await expect(createSighting(reporter, report)).rejects.toMatchObject({ code: 'blocked' });
   });
 
-  it('rejects a sighting of a reunited dog', async () => {
+  test('rejects a sighting of a reunited dog', async () => {
     await owner.call(markReunitedContract, { reportId: report.id });
 
     await expect(createSighting(reporter, report)).rejects.toMatchObject({
@@ -102,7 +102,7 @@ describe('reportSighting', () => {
 });
 
 describe('dismissSighting', () => {
-  it("rejects a caller who is not the dog's owner", async () => {
+  test("rejects a caller who is not the dog's owner", async () => {
     const { id: sightingId } = await createSighting(reporter, report);
 
     await expect(reporter.call(dismissSightingContract, { sightingId })).rejects.toMatchObject({
@@ -110,7 +110,7 @@ describe('dismissSighting', () => {
     });
   });
 
-  it('decrements sightingCount once when retried', async () => {
+  test('decrements sightingCount once when retried', async () => {
     const { id: sightingId } = await createSighting(reporter, report);
 
     await owner.call(dismissSightingContract, { sightingId });
@@ -119,7 +119,7 @@ describe('dismissSighting', () => {
     expect(await readDocument(lostReportCollection, report.id)).toMatchObject({ sightingCount: 0 });
   });
 
-  it('removes the photo', async () => {
+  test('removes the photo', async () => {
     const photoUrl = await uploadTestPhoto(reporter);
     const { id: sightingId } = await createSighting(reporter, report, { photoUrl });
 
@@ -128,7 +128,7 @@ describe('dismissSighting', () => {
     expect((await fetch(photoUrl)).status).toBe(404);
   });
 
-  it('is not undone by a late retry of the sighting', async () => {
+  test('is not undone by a late retry of the sighting', async () => {
     const sighting = await createSighting(reporter, report);
     await owner.call(dismissSightingContract, { sightingId: sighting.id });
 

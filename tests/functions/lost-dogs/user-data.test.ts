@@ -14,7 +14,7 @@ beforeEach(async () => {
   records = await createLostDogsData(owner, await createOwner());
 });
 
-it("exports only the user's own records", async () => {
+test("exports only the user's own records", async () => {
   const { ownReport, ownSighting } = records;
 
   expect(await lostDogsUserData.exportData(createTestContext(), owner.uid)).toMatchObject({
@@ -23,7 +23,7 @@ it("exports only the user's own records", async () => {
   });
 });
 
-it('leaves the uid in no document', async () => {
+test('leaves the uid in no document', async () => {
   await lostDogsUserData.deleteData(createTestContext(), owner.uid);
 
   expect(await dumpCollections(['lostReports', 'sightings', 'sightingReporters'])).not.toContain(
@@ -31,7 +31,7 @@ it('leaves the uid in no document', async () => {
   );
 });
 
-it("corrects another owner's sightingCount once when run twice", async () => {
+test("corrects another owner's sightingCount once when run twice", async () => {
   await lostDogsUserData.deleteData(createTestContext(), owner.uid);
   await lostDogsUserData.deleteData(createTestContext(), owner.uid);
 

@@ -21,7 +21,7 @@ beforeAll(async () => {
   await getDocumentRef(getAdminDb(), profileCollection, caller.uid).delete();
 });
 
-it.each<[string, () => Promise<unknown>]>([
+test.each<[string, () => Promise<unknown>]>([
   ['a friend request', () => changeFriendship(caller, 'request', owner)],
   ['a message', () => sendText(caller, getPairId(caller.uid, owner.uid), 'Hello')],
   ['a walk join', async () => joinPlannedWalk(caller, (await createPlannedWalk(owner)).id)],

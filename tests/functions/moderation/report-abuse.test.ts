@@ -24,7 +24,7 @@ beforeAll(async () => {
   [reporter, author, stranger] = await Promise.all([createOwner(), createOwner(), createOwner()]);
 });
 
-it('keeps the first copy of the content when the report is retried after an edit', async () => {
+test('keeps the first copy of the content when the report is retried after an edit', async () => {
   const dog = await createDog(author, { bio: ABUSIVE_TEXT });
   const input = buildReportInput(author, { collectionPath: 'dogs', documentId: dog.id });
   await reporter.call(reportAbuseContract, input);
@@ -35,7 +35,7 @@ it('keeps the first copy of the content when the report is retried after an edit
   expect((await readEvidence(input.id))?.texts).toContain(ABUSIVE_TEXT);
 });
 
-it('records the true author when the reporter names another owner', async () => {
+test('records the true author when the reporter names another owner', async () => {
   const dog = await createDog(author);
 
   const reportId = await fileReport(reporter, stranger, {
@@ -46,7 +46,7 @@ it('records the true author when the reporter names another owner', async () => 
   expect(await readEvidence(reportId)).toMatchObject({ authorId: author.uid });
 });
 
-it('accepts a report of absent content', async () => {
+test('accepts a report of absent content', async () => {
   const reportId = await fileReport(reporter, author, {
     collectionPath: 'dogs',
     documentId: createId(),
@@ -55,7 +55,7 @@ it('accepts a report of absent content', async () => {
   expect(await readEvidence(reportId)).toBeNull();
 });
 
-it('hides the stored report from its reporter', async () => {
+test('hides the stored report from its reporter', async () => {
   const reportId = await fileReport(reporter, author);
 
   await expect(fetchDocumentAs(reporter, 'abuseReports', reportId)).rejects.toMatchObject({
@@ -63,7 +63,7 @@ it('hides the stored report from its reporter', async () => {
   });
 });
 
-it("rejects the id of another user's report", async () => {
+test("rejects the id of another user's report", async () => {
   const id = await fileReport(reporter, author);
 
   await expect(
@@ -73,7 +73,7 @@ it("rejects the id of another user's report", async () => {
   });
 });
 
-it.each(['homes', 'settings', 'healthRecords'])(
+test.each(['homes', 'settings', 'healthRecords'])(
   'rejects the collection %s',
   async (collectionPath) => {
     await expect(fileReport(reporter, author, { collectionPath })).rejects.toMatchObject({
@@ -150,7 +150,7 @@ describe('restricted content', () => {
       documentId = await createContent(collectionPath);
     });
 
-    it('is copied for a reporter who can read it', async () => {
+    test('is copied for a reporter who can read it', async () => {
       const reportId = await fileReport(reporter, author, { collectionPath, documentId });
 
       expect(await readEvidence(reportId)).toMatchObject({
@@ -159,7 +159,7 @@ describe('restricted content', () => {
       });
     });
 
-    it('is not copied for a reporter who cannot read it', async () => {
+    test('is not copied for a reporter who cannot read it', async () => {
       const reportId = await fileReport(stranger, author, { collectionPath, documentId });
 
       expect(await readEvidence(reportId)).toBeNull();

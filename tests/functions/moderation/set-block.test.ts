@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 describe('a block', () => {
-  it('ends the friendship', async () => {
+  test('ends the friendship', async () => {
     await createFriendship(ana, bruno);
 
     await ana.call(setBlockContract, { ownerId: bruno.uid, isBlocked: true });
@@ -32,7 +32,7 @@ describe('a block', () => {
     expect(await readFriendship()).toBeUndefined();
   });
 
-  it("hides the blocker's public Presence from a former friend", async () => {
+  test("hides the blocker's public Presence from a former friend", async () => {
     await createFriendship(ana, bruno);
     await ana.startSharing('public');
 
@@ -43,7 +43,7 @@ describe('a block', () => {
     });
   });
 
-  it("removes the blocker from the blocked owner's friends-only Presence", async () => {
+  test("removes the blocker from the blocked owner's friends-only Presence", async () => {
     await createFriendship(ana, bruno);
     await ana.startSharing('friends');
 
@@ -52,7 +52,7 @@ describe('a block', () => {
     expect((await ana.requirePresence()).viewerIds).not.toContain(bruno.uid);
   });
 
-  it('restricts sharing on the retry of a call that stopped after its commit', async () => {
+  test('restricts sharing on the retry of a call that stopped after its commit', async () => {
     await ana.startSharing('public');
     await createBlock(ana, bruno);
 
@@ -61,7 +61,7 @@ describe('a block', () => {
     expect(await ana.requirePresence()).toMatchObject({ visibility: 'friends' });
   });
 
-  it('rejects a friend request from the blocked owner', async () => {
+  test('rejects a friend request from the blocked owner', async () => {
     await blockOwner(ana, bruno);
 
     await expect(changeFriendship(bruno, 'request', ana)).rejects.toMatchObject({
@@ -69,7 +69,7 @@ describe('a block', () => {
     });
   });
 
-  it('rejects a friend request from the blocker', async () => {
+  test('rejects a friend request from the blocker', async () => {
     await blockOwner(ana, bruno);
 
     await expect(changeFriendship(ana, 'request', bruno)).rejects.toMatchObject({
@@ -77,13 +77,13 @@ describe('a block', () => {
     });
   });
 
-  it('leaves no friend request that raced it', async () => {
+  test('leaves no friend request that raced it', async () => {
     await Promise.allSettled([blockOwner(ana, bruno), changeFriendship(bruno, 'request', ana)]);
 
     expect(await readFriendship()).toBeUndefined();
   });
 
-  it("rejects the caller's own uid", async () => {
+  test("rejects the caller's own uid", async () => {
     await expect(blockOwner(ana, ana)).rejects.toMatchObject({ code: 'invalid-input' });
   });
 });
@@ -91,13 +91,13 @@ describe('a block', () => {
 describe('an unblock', () => {
   beforeEach(() => blockOwner(ana, bruno));
 
-  it("deletes the caller's block", async () => {
+  test("deletes the caller's block", async () => {
     await ana.call(setBlockContract, { ownerId: bruno.uid, isBlocked: false });
 
     expect(await readBlock()).toBeUndefined();
   });
 
-  it("keeps the other owner's block", async () => {
+  test("keeps the other owner's block", async () => {
     await bruno.call(setBlockContract, { ownerId: ana.uid, isBlocked: false });
 
     expect(await readBlock()).toMatchObject({ blockerId: ana.uid, blockedId: bruno.uid });

@@ -12,13 +12,13 @@ beforeEach(async () => {
   await createModerationData(owner, otherOwner);
 });
 
-it('exports only the blocks that the user made', async () => {
+test('exports only the blocks that the user made', async () => {
   const { blocks } = await moderationUserData.exportData(createTestContext(), owner.uid);
 
   expect(blocks).toMatchObject([{ blockerId: owner.uid }]);
 });
 
-it('exports only what the user entered in their own reports', async () => {
+test('exports only what the user entered in their own reports', async () => {
   const { abuseReports } = await moderationUserData.exportData(createTestContext(), owner.uid);
 
   expect(abuseReports).toEqual([
@@ -32,7 +32,7 @@ it('exports only what the user entered in their own reports', async () => {
   ]);
 });
 
-it.each(['blocks', 'abuseReports'])('leaves the uid nowhere in %s', async (path) => {
+test.each(['blocks', 'abuseReports'])('leaves the uid nowhere in %s', async (path) => {
   await moderationUserData.deleteData(createTestContext(), owner.uid);
 
   expect(await dumpCollections([path])).not.toContain(owner.uid);

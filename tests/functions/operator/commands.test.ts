@@ -60,7 +60,7 @@ function signIn({ firebase, email, password }: TestOwner) {
 }
 
 describe('reports', () => {
-  it('lists an open report with its evidence', async () => {
+  test('lists an open report with its evidence', async () => {
     const { reportId, photoUrl } = await reportContent('posts');
 
     const output = await runOperator('reports');
@@ -69,7 +69,7 @@ describe('reports', () => {
     expect(output).toContain(`Photo:    "${photoUrl}"`);
   });
 
-  it('omits a photo URL outside the media store', async () => {
+  test('omits a photo URL outside the media store', async () => {
     const dog = await createDog(author, { photoUrl: 'https://tracker.invalid/pixel.jpg' });
     await fileReport(reporter, author, { collectionPath: 'dogs', documentId: dog.id });
 
@@ -78,7 +78,7 @@ describe('reports', () => {
 });
 
 describe('remove', () => {
-  it('is tested for every collection that can be reported', async () => {
+  test('is tested for every collection that can be reported', async () => {
     const paths = listDefinedCollectionPaths();
     const context = createCallerContext(reporter.uid);
 
@@ -93,7 +93,7 @@ describe('remove', () => {
     );
   });
 
-  it.each(without(REPORTABLE_PATHS, 'conversations', 'profiles'))(
+  test.each(without(REPORTABLE_PATHS, 'conversations', 'profiles'))(
     'deletes a document of %s',
     async (path) => {
       const { reportId, documentId } = await reportContent(path);
@@ -104,7 +104,7 @@ describe('remove', () => {
     },
   );
 
-  it.each(PATHS_WITH_FILES)('deletes the file of a document of %s', async (path) => {
+  test.each(PATHS_WITH_FILES)('deletes the file of a document of %s', async (path) => {
     const { reportId, photoUrl } = await reportContent(path);
 
     await runOperator('remove', reportId);
@@ -114,7 +114,7 @@ describe('remove', () => {
     });
   });
 
-  it('resets a profile instead of deleting it', async () => {
+  test('resets a profile instead of deleting it', async () => {
     const { reportId } = await reportContent('profiles');
 
     await runOperator('remove', reportId);
@@ -125,7 +125,7 @@ describe('remove', () => {
     });
   });
 
-  it("keeps only the reporter's messages of a conversation", async () => {
+  test("keeps only the reporter's messages of a conversation", async () => {
     const { reportId, documentId } = await reportContent('conversations');
     await sendText(reporter, documentId, 'Please stop.');
 
@@ -134,7 +134,7 @@ describe('remove', () => {
     expect(await listMessages(documentId)).toMatchObject([{ text: 'Please stop.' }]);
   });
 
-  it('resolves every report of the same content', async () => {
+  test('resolves every report of the same content', async () => {
     const { reportId, target } = await reportContent('posts');
     await fileReport(await createOwner(), author, target);
 
@@ -143,7 +143,7 @@ describe('remove', () => {
     expect(await runOperator('reports')).not.toContain(target.documentId);
   });
 
-  it("leaves the other member's report of a conversation open", async () => {
+  test("leaves the other member's report of a conversation open", async () => {
     const { reportId, target } = await reportContent('conversations');
     const counterReportId = await fileReport(author, reporter, target);
 
@@ -152,7 +152,7 @@ describe('remove', () => {
     expect(await runOperator('reports')).toContain(counterReportId);
   });
 
-  it('leaves the report open when a file cannot be removed', async () => {
+  test('leaves the report open when a file cannot be removed', async () => {
     const { reportId } = await reportContent('posts');
     const remove = () => Promise.reject(new Error('Storage unreachable'));
     const context = createTestContext({
@@ -166,7 +166,7 @@ describe('remove', () => {
     expect(await runOperator('reports')).toContain(reportId);
   });
 
-  it('refuses a report of content that the reporter could not read', async () => {
+  test('refuses a report of content that the reporter could not read', async () => {
     const walk = await createPlannedWalk(author, { visibility: 'private' });
     const reportId = await fileReport(reporter, author, {
       collectionPath: 'plannedWalks',
@@ -178,7 +178,7 @@ describe('remove', () => {
 });
 
 describe('dismiss', () => {
-  it('resolves the report', async () => {
+  test('resolves the report', async () => {
     const { reportId } = await reportContent('posts');
 
     await runOperator('dismiss', reportId);
@@ -186,7 +186,7 @@ describe('dismiss', () => {
     expect(await runOperator('reports')).not.toContain(reportId);
   });
 
-  it('keeps the content', async () => {
+  test('keeps the content', async () => {
     const { reportId, documentId } = await reportContent('posts');
 
     await runOperator('dismiss', reportId);
@@ -205,21 +205,21 @@ describe('disable', () => {
     await runOperator('disable', owner.uid);
   });
 
-  it('ends the current session', async () => {
+  test('ends the current session', async () => {
     await expect(owner.call(exportAccountDataContract, {})).rejects.toMatchObject({
       code: 'unauthenticated',
     });
   });
 
-  it('prevents sign-in', async () => {
+  test('prevents sign-in', async () => {
     await expect(signIn(owner)).rejects.toMatchObject({ code: 'auth/user-disabled' });
   });
 
-  it('unregisters the devices', async () => {
+  test('unregisters the devices', async () => {
     expect(await listPushTokens(getAdminDb(), [owner.uid])).toEqual([]);
   });
 
-  it('deletes the Presence', async () => {
+  test('deletes the Presence', async () => {
     expect(await readDocument(presenceCollection, owner.uid)).toBeUndefined();
   });
 });

@@ -7,7 +7,7 @@ import { createPlannedWalk } from '../../support/fixtures/planned-walks';
 import { createDog, createOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
 
-it('removes only a deleted dog from a walk', async () => {
+test('removes only a deleted dog from a walk', async () => {
   const owner = await createOwner();
   const [deletedDog, keptDog] = await Promise.all([createDog(owner), createDog(owner)]);
   const walk = await createPlannedWalk(owner, { dogIds: [deletedDog.id, keptDog.id] });

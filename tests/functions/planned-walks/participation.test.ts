@@ -27,7 +27,7 @@ beforeAll(async () => {
 });
 
 describe('a join', () => {
-  it('admits a stranger to a public walk', async () => {
+  test('admits a stranger to a public walk', async () => {
     const { id: walkId } = await createPlannedWalk(host);
 
     await stranger.call(setWalkParticipationContract, { walkId, isGoing: true });
@@ -35,7 +35,7 @@ describe('a join', () => {
     expect(await listWalkRoles(stranger, walkId)).toEqual(['viewer', 'participant', 'chatMember']);
   });
 
-  it('notifies the host once when it is retried', async () => {
+  test('notifies the host once when it is retried', async () => {
     const walk = await createPlannedWalk(host);
 
     await joinPlannedWalk(friend, walk.id);
@@ -44,19 +44,19 @@ describe('a join', () => {
     expect(await listNotifiedUids(walk.id, 'walk-joined')).toEqual([host.uid]);
   });
 
-  it('hides a friends-only walk from a stranger', async () => {
+  test('hides a friends-only walk from a stranger', async () => {
     const walk = await createPlannedWalk(host, { visibility: 'friends' });
 
     await expect(joinPlannedWalk(stranger, walk.id)).rejects.toMatchObject({ code: 'not-found' });
   });
 
-  it('hides a private walk from an uninvited friend', async () => {
+  test('hides a private walk from an uninvited friend', async () => {
     const walk = await createPlannedWalk(host, { visibility: 'private' });
 
     await expect(joinPlannedWalk(friend, walk.id)).rejects.toMatchObject({ code: 'not-found' });
   });
 
-  it('rejects a blocked owner', async () => {
+  test('rejects a blocked owner', async () => {
     const walk = await createPlannedWalk(host);
     const blockedOwner = await createOwner();
     await createBlock(host, blockedOwner);
@@ -64,13 +64,13 @@ describe('a join', () => {
     await expect(joinPlannedWalk(blockedOwner, walk.id)).rejects.toMatchObject({ code: 'blocked' });
   });
 
-  it('rejects a walk that has ended', async () => {
+  test('rejects a walk that has ended', async () => {
     const walk = await createPlannedWalk(host, { startAt: Date.now() - DAY_MS });
 
     await expect(joinPlannedWalk(friend, walk.id)).rejects.toMatchObject({ code: 'walk-closed' });
   });
 
-  it('rejects a full walk', async () => {
+  test('rejects a full walk', async () => {
     const walk = await createPlannedWalk(host);
     const participantIds = Array.from({ length: MAX_WALK_PARTICIPANT_COUNT }, createId);
     await getDocumentRef(getAdminDb(), plannedWalkCollection, walk.id).update({ participantIds });
@@ -80,7 +80,7 @@ describe('a join', () => {
 });
 
 describe('leaving', () => {
-  it('keeps a friend only as a viewer of a friends-only walk', async () => {
+  test('keeps a friend only as a viewer of a friends-only walk', async () => {
     const { id: walkId } = await createPlannedWalk(host, { visibility: 'friends' });
     await joinPlannedWalk(friend, walkId);
 
@@ -89,7 +89,7 @@ describe('leaving', () => {
     expect(await listWalkRoles(friend, walkId)).toEqual(['viewer']);
   });
 
-  it('is rejected for the host', async () => {
+  test('is rejected for the host', async () => {
     const { id: walkId } = await createPlannedWalk(host);
 
     await expect(
@@ -106,39 +106,39 @@ describe('an invitation to a private walk', () => {
     await inviteFriend(host, friend, walkId);
   });
 
-  it('lets the friend read the walk without its chat', async () => {
+  test('lets the friend read the walk without its chat', async () => {
     expect(await listWalkRoles(friend, walkId)).toEqual(['viewer', 'invitee']);
   });
 
-  it('notifies the friend', async () => {
+  test('notifies the friend', async () => {
     expect(await listNotifiedUids(walkId, 'walk-invited')).toEqual([friend.uid]);
   });
 
-  it('lets the friend join', async () => {
+  test('lets the friend join', async () => {
     await joinPlannedWalk(friend, walkId);
 
     expect(await listWalkRoles(friend, walkId)).toEqual(['viewer', 'participant', 'chatMember']);
   });
 
-  it('grants nothing once declined', async () => {
+  test('grants nothing once declined', async () => {
     await friend.call(setWalkParticipationContract, { walkId, isGoing: false });
 
     expect(await listWalkRoles(friend, walkId)).toEqual([]);
   });
 
-  it('grants nothing once withdrawn', async () => {
+  test('grants nothing once withdrawn', async () => {
     await host.call(setWalkInvitationContract, { walkId, friendId: friend.uid, isInvited: false });
 
     expect(await listWalkRoles(friend, walkId)).toEqual([]);
   });
 
-  it('cannot go to a stranger', async () => {
+  test('cannot go to a stranger', async () => {
     await expect(inviteFriend(host, stranger, walkId)).rejects.toMatchObject({
       code: 'not-friends',
     });
   });
 
-  it('cannot come from an invitee', async () => {
+  test('cannot come from an invitee', async () => {
     await expect(inviteFriend(friend, stranger, walkId)).rejects.toMatchObject({
       code: 'forbidden',
     });

@@ -25,26 +25,26 @@ beforeAll(async () => {
 });
 
 describe('a new walk', () => {
-  it('notifies every nearby owner when public', async () => {
+  test('notifies every nearby owner when public', async () => {
     const walk = await createPlannedWalk(host, { visibility: 'public' });
 
     const notifiedUids = await listNotifiedUids(walk.id, 'walk-nearby');
     expect(notifiedUids.sort()).toEqual([nearbyFriend.uid, nearbyStranger.uid].sort());
   });
 
-  it('notifies only nearby friends when friends-only', async () => {
+  test('notifies only nearby friends when friends-only', async () => {
     const walk = await createPlannedWalk(host, { visibility: 'friends' });
 
     expect(await listNotifiedUids(walk.id, 'walk-nearby')).toEqual([nearbyFriend.uid]);
   });
 
-  it('notifies nobody when private', async () => {
+  test('notifies nobody when private', async () => {
     const walk = await createPlannedWalk(host, { visibility: 'private' });
 
     expect(await listNotifiedUids(walk.id, 'walk-nearby')).toEqual([]);
   });
 
-  it("rejects another owner's dog", async () => {
+  test("rejects another owner's dog", async () => {
     const dog = await createDog(nearbyFriend);
 
     await expect(createPlannedWalk(host, { dogIds: [dog.id] })).rejects.toMatchObject({
@@ -52,7 +52,7 @@ describe('a new walk', () => {
     });
   });
 
-  it('accepts a retry after the walk has ended', async () => {
+  test('accepts a retry after the walk has ended', async () => {
     const walk = await createPlannedWalk(host, { startAt: Date.now() - DAY_MS });
 
     await expect(host.call(savePlannedWalkContract, walk)).resolves.toBeUndefined();
@@ -60,7 +60,7 @@ describe('a new walk', () => {
 });
 
 describe('an edit', () => {
-  it('notifies a participant once when it is retried', async () => {
+  test('notifies a participant once when it is retried', async () => {
     const walk = await createPlannedWalk(host);
     await joinPlannedWalk(nearbyFriend, walk.id);
     const editedWalk = { ...walk, startAt: walk.startAt + HOUR_MS };
@@ -71,7 +71,7 @@ describe('an edit', () => {
     expect(await listNotifiedUids(walk.id, 'walk-edited')).toEqual([nearbyFriend.uid]);
   });
 
-  it('extends a walk in progress', async () => {
+  test('extends a walk in progress', async () => {
     const walk = await createPlannedWalk(host, { startAt: Date.now() - MINUTE_MS });
 
     await host.call(savePlannedWalkContract, { ...walk, durationMin: 120 });
@@ -81,7 +81,7 @@ describe('an edit', () => {
     });
   });
 
-  it('cancels the walk for a stranger when it becomes friends-only', async () => {
+  test('cancels the walk for a stranger when it becomes friends-only', async () => {
     const walk = await createPlannedWalk(host);
     await joinPlannedWalk(nearbyStranger, walk.id);
 
@@ -93,7 +93,7 @@ describe('an edit', () => {
     expect(await listNotifiedUids(walk.id, 'walk-cancelled')).toEqual([nearbyStranger.uid]);
   });
 
-  it('is rejected once the walk has ended', async () => {
+  test('is rejected once the walk has ended', async () => {
     const walk = await createPlannedWalk(host, { startAt: Date.now() - DAY_MS });
 
     const edit = host.call(savePlannedWalkContract, { ...walk, startAt: Date.now() + DAY_MS });
@@ -103,7 +103,7 @@ describe('an edit', () => {
 });
 
 describe('cancelPlannedWalk', () => {
-  it('notifies a participant once when it is retried', async () => {
+  test('notifies a participant once when it is retried', async () => {
     const { id: walkId } = await createPlannedWalk(host);
     await joinPlannedWalk(nearbyFriend, walkId);
 
@@ -113,7 +113,7 @@ describe('cancelPlannedWalk', () => {
     expect(await listNotifiedUids(walkId, 'walk-cancelled')).toEqual([nearbyFriend.uid]);
   });
 
-  it('closes the walk to joins', async () => {
+  test('closes the walk to joins', async () => {
     const { id: walkId } = await createPlannedWalk(host);
 
     await host.call(cancelPlannedWalkContract, { walkId });
@@ -123,7 +123,7 @@ describe('cancelPlannedWalk', () => {
     });
   });
 
-  it('rejects a caller who is not the host', async () => {
+  test('rejects a caller who is not the host', async () => {
     const { id: walkId } = await createPlannedWalk(host);
 
     await expect(nearbyFriend.call(cancelPlannedWalkContract, { walkId })).rejects.toMatchObject({
@@ -133,7 +133,7 @@ describe('cancelPlannedWalk', () => {
 });
 
 describe('closeEndedWalks', () => {
-  it.each([
+  test.each([
     [61, 'done'],
     [30, 'planned'],
   ])(

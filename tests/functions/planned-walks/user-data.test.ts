@@ -14,7 +14,7 @@ beforeEach(async () => {
   [owner, otherOwner] = await Promise.all([createOwner(), createOwner()]);
 });
 
-it('exports the walks in which the user takes part', async () => {
+test('exports the walks in which the user takes part', async () => {
   const { hostedWalk, joinedWalk } = await createPlannedWalksData(owner, otherOwner);
 
   const data = await plannedWalksUserData.exportData(createTestContext(), owner.uid);
@@ -33,17 +33,17 @@ describe('deleteData', () => {
     await plannedWalksUserData.deleteData(createTestContext(), owner.uid);
   });
 
-  it('leaves the uid in no walk', async () => {
+  test('leaves the uid in no walk', async () => {
     expect(await dumpCollections(['plannedWalks'])).not.toContain(owner.uid);
   });
 
-  it('deletes the chat of a hosted walk', async () => {
+  test('deletes the chat of a hosted walk', async () => {
     expect(
       await readDocument(conversationCollection, getWalkConversationId(hostedWalkId)),
     ).toBeUndefined();
   });
 
-  it('notifies the participants of a hosted walk', async () => {
+  test('notifies the participants of a hosted walk', async () => {
     expect(await listNotifiedUids(hostedWalkId, 'walk-cancelled')).toEqual([otherOwner.uid]);
   });
 });

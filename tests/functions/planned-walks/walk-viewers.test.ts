@@ -21,7 +21,7 @@ function removeFriendship(): Promise<void> {
   return setFriendship(createCallerContext(guest.uid), { ownerId: host.uid, action: 'remove' });
 }
 
-it.each([
+test.each([
   ['friends', ['viewer']],
   ['private', []],
 ] as const)(
@@ -36,7 +36,7 @@ it.each([
   },
 );
 
-it.each([
+test.each([
   ['friends', []],
   ['private', []],
   ['public', ['viewer', 'participant', 'chatMember']],
@@ -54,7 +54,7 @@ it.each([
   },
 );
 
-it('hides a finished walk from a removed friend', async () => {
+test('hides a finished walk from a removed friend', async () => {
   await createFriendship(host, guest);
   const walk = await createPlannedWalk(host, {
     visibility: 'friends',

@@ -26,17 +26,17 @@ describe('a comment', () => {
     comment = await createComment(reader, postId);
   });
 
-  it("notifies the post's author", async () => {
+  test("notifies the post's author", async () => {
     expect(await listNotifiedUids(postId, 'comment')).toEqual([author.uid]);
   });
 
-  it('is counted once when retried', async () => {
+  test('is counted once when retried', async () => {
     await reader.call(saveCommentContract, comment);
 
     expect(await readDocument(postCollection, postId)).toMatchObject({ commentCount: 1 });
   });
 
-  it('can be edited by its author', async () => {
+  test('can be edited by its author', async () => {
     await reader.call(saveCommentContract, { ...comment, text: 'Noted.' });
 
     expect(await readDocument(commentCollection, comment.id)).toMatchObject({
@@ -45,26 +45,26 @@ describe('a comment', () => {
     });
   });
 
-  it('cannot be edited by another user', async () => {
+  test('cannot be edited by another user', async () => {
     await expect(author.call(saveCommentContract, comment)).rejects.toMatchObject({
       code: 'forbidden',
     });
   });
 
-  it('cannot be deleted by another user', async () => {
+  test('cannot be deleted by another user', async () => {
     await expect(
       author.call(deleteCommentContract, { commentId: comment.id }),
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
 
-  it('decrements commentCount once when its deletion is retried', async () => {
+  test('decrements commentCount once when its deletion is retried', async () => {
     await reader.call(deleteCommentContract, { commentId: comment.id });
     await reader.call(deleteCommentContract, { commentId: comment.id });
 
     expect(await readDocument(postCollection, postId)).toMatchObject({ commentCount: 0 });
   });
 
-  it("leaves the inbox of the post's author when deleted", async () => {
+  test("leaves the inbox of the post's author when deleted", async () => {
     await waitForFanOuts(postId);
 
     await reader.call(deleteCommentContract, { commentId: comment.id });
@@ -72,20 +72,20 @@ describe('a comment', () => {
     expect(await listNotifiedUids(postId, 'comment')).toEqual([]);
   });
 
-  it('is rejected from a blocked user', async () => {
+  test('is rejected from a blocked user', async () => {
     const blockedOwner = await createOwner();
     await createBlock(author, blockedOwner);
 
     await expect(createComment(blockedOwner, postId)).rejects.toMatchObject({ code: 'blocked' });
   });
 
-  it("is rejected from a non-member on a circle's post", async () => {
+  test("is rejected from a non-member on a circle's post", async () => {
     const post = await createPost(author, { circleId: await createCircle(author) });
 
     await expect(createComment(reader, post.id)).rejects.toMatchObject({ code: 'not-a-member' });
   });
 
-  it("does not notify a post's author who was removed from the circle", async () => {
+  test("does not notify a post's author who was removed from the circle", async () => {
     const circleId = await createCircle(reader, [author]);
     const post = await createPost(author, { circleId });
     await changeMembership(reader, circleId, author, 'none');

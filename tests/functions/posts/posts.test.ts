@@ -15,7 +15,7 @@ beforeAll(async () => {
 });
 
 describe('a post', () => {
-  it("is located at its author's district centre", async () => {
+  test("is located at its author's district centre", async () => {
     const { district } = await requireHome(getAdminDb(), author.uid);
 
     const { id } = await createPost(author);
@@ -23,25 +23,25 @@ describe('a post', () => {
     expect(await readDocument(postCollection, id)).toMatchObject(district.center);
   });
 
-  it('is rejected with 1001 characters', async () => {
+  test('is rejected with 1001 characters', async () => {
     await expect(
       author.call(savePostContract, buildPostInput({ text: 'a'.repeat(1001) })),
     ).rejects.toMatchObject({ code: 'invalid-input' });
   });
 
-  it("is rejected with another user's photo", async () => {
+  test("is rejected with another user's photo", async () => {
     const photoUrl = await uploadTestPhoto(reader);
 
     await expect(createPost(author, { photoUrl })).rejects.toMatchObject({ code: 'forbidden' });
   });
 
-  it('is rejected in a circle of which its author is not a member', async () => {
+  test('is rejected in a circle of which its author is not a member', async () => {
     const circleId = await createCircle(reader);
 
     await expect(createPost(author, { circleId })).rejects.toMatchObject({ code: 'not-a-member' });
   });
 
-  it('is not marked as edited by a retry', async () => {
+  test('is not marked as edited by a retry', async () => {
     const post = await createPost(author);
 
     await author.call(savePostContract, post);
@@ -49,7 +49,7 @@ describe('a post', () => {
     expect(await readDocument(postCollection, post.id)).toMatchObject({ isEdited: false });
   });
 
-  it('keeps its commentCount when edited', async () => {
+  test('keeps its commentCount when edited', async () => {
     const post = await createPost(author);
     await createComment(reader, post.id);
 
@@ -62,7 +62,7 @@ describe('a post', () => {
     });
   });
 
-  it('cannot change its audience', async () => {
+  test('cannot change its audience', async () => {
     const post = await createPost(author, { circleId: await createCircle(author) });
 
     await expect(author.call(savePostContract, { ...post, circleId: null })).rejects.toMatchObject({
@@ -70,7 +70,7 @@ describe('a post', () => {
     });
   });
 
-  it('loses its file when the photo is removed', async () => {
+  test('loses its file when the photo is removed', async () => {
     const photoUrl = await uploadTestPhoto(author);
     const post = await createPost(author, { photoUrl });
 
@@ -79,13 +79,13 @@ describe('a post', () => {
     expect((await fetch(photoUrl)).status).toBe(404);
   });
 
-  it('cannot be edited by another user', async () => {
+  test('cannot be edited by another user', async () => {
     const post = await createPost(author);
 
     await expect(reader.call(savePostContract, post)).rejects.toMatchObject({ code: 'forbidden' });
   });
 
-  it('cannot be deleted by another user', async () => {
+  test('cannot be deleted by another user', async () => {
     const { id: postId } = await createPost(author);
 
     await expect(reader.call(deletePostContract, { postId })).rejects.toMatchObject({
@@ -93,7 +93,7 @@ describe('a post', () => {
     });
   });
 
-  it('is deleted with its comments', async () => {
+  test('is deleted with its comments', async () => {
     const { id: postId } = await createPost(author);
     await createComment(reader, postId);
 

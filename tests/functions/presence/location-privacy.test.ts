@@ -19,7 +19,7 @@ import { createCallerContext } from '../../support/server-context';
 import { createSharer } from './sharer';
 
 describe('the true position', () => {
-  it('is in neither Presence nor the sharing period', async () => {
+  test('is in neither Presence nor the sharing period', async () => {
     const sharer = await createSharer();
 
     await sharer.startSharing();
@@ -35,7 +35,7 @@ describe('the true position', () => {
     expect(presence.tileIds).toEqual(toLocated(presence).tileIds);
   });
 
-  it.each(['sharingPeriods', 'homes', 'settings'])(
+  test.each(['sharingPeriods', 'homes', 'settings'])(
     'cannot be derived by another client from %s',
     async (path) => {
       const [sharer, viewer] = await Promise.all([createSharer(), createOwner()]);
@@ -47,7 +47,7 @@ describe('the true position', () => {
     },
   );
 
-  it('is not revealed by an exact heading', async () => {
+  test('is not revealed by an exact heading', async () => {
     const sharer = await createSharer();
     const { updatePosition } = await sharer.startSharing();
 
@@ -58,7 +58,7 @@ describe('the true position', () => {
 });
 
 describe('near home', () => {
-  it('hides an owner within 200 m of a home in the corner of its 0.01° cell', async () => {
+  test('hides an owner within 200 m of a home in the corner of its 0.01° cell', async () => {
     const homeArea = roundPoint(getIsolatedPoint(), 0.01);
     const sharer = await createSharer({ lat: homeArea.lat + 0.00499, lng: homeArea.lng + 0.00499 });
     const { updatePosition } = await sharer.startSharing();
@@ -71,7 +71,7 @@ describe('near home', () => {
     }
   });
 
-  it('hides an owner within 200 m of homeArea', async () => {
+  test('hides an owner within 200 m of homeArea', async () => {
     const sharer = await createSharer();
     const { updatePosition } = await sharer.startSharing();
 
@@ -80,7 +80,7 @@ describe('near home', () => {
     expect(await sharer.readPresence()).toBeUndefined();
   });
 
-  it('publishes again in the same period after the owner leaves', async () => {
+  test('publishes again in the same period after the owner leaves', async () => {
     const sharer = await createSharer();
     const { updatePosition } = await sharer.startSharing();
     const sharedPoint = toPoint(await sharer.requirePresence());
@@ -92,7 +92,7 @@ describe('near home', () => {
   });
 });
 
-it('draws no second offset for a repeated start', async () => {
+test('draws no second offset for a repeated start', async () => {
   const sharer = await createSharer();
   const request = sharer.buildStartRequest();
   await sharer.call(setPresenceContract, request);
@@ -123,21 +123,21 @@ describe('500 shared points of a stationary owner over 50 sharing periods', () =
     }
   });
 
-  it('have a mean at least 30 m from the true point', () => {
+  test('have a mean at least 30 m from the true point', () => {
     const points = pointsByPeriod.flat();
     const mean = { lat: meanBy(points, ({ lat }) => lat), lng: meanBy(points, ({ lng }) => lng) };
 
     expect(getDistanceM(mean, truePoint)).toBeGreaterThanOrEqual(30);
   });
 
-  it('are each 30–80 m from the true point', () => {
+  test('are each 30–80 m from the true point', () => {
     const distancesM = pointsByPeriod.flat().map((point) => getDistanceM(point, truePoint));
 
     expect(Math.min(...distancesM)).toBeGreaterThanOrEqual(30);
     expect(Math.max(...distancesM)).toBeLessThanOrEqual(80);
   });
 
-  it('take one value per period', () => {
+  test('take one value per period', () => {
     expect(new Set(pointsByPeriod.flat().map(({ lat }) => lat)).size).toBe(50);
   });
 });

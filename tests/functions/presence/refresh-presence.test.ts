@@ -15,7 +15,7 @@ import { createTestContext } from '../../support/server-context';
 import { createSharer } from './sharer';
 
 describe('refreshPresenceViewers', () => {
-  it('replaces the viewers with the current friends', async () => {
+  test('replaces the viewers with the current friends', async () => {
     const sharer = await createSharer();
     const [formerFriendId, newFriendId] = [createId(), createId()];
     await createFriendship(sharer, { uid: formerFriendId });
@@ -30,7 +30,7 @@ describe('refreshPresenceViewers', () => {
     expect(await sharer.readPresence()).toMatchObject({ viewerIds: [sharer.uid, newFriendId] });
   });
 
-  it('puts no friend list in public Presence', async () => {
+  test('puts no friend list in public Presence', async () => {
     const sharer = await createSharer();
     await sharer.startSharing();
     await createFriendship(sharer, { uid: createId() });
@@ -42,7 +42,7 @@ describe('refreshPresenceViewers', () => {
 });
 
 describe('restrictSharingToFriends', () => {
-  it('restricts the published Presence', async () => {
+  test('restricts the published Presence', async () => {
     const sharer = await createSharer();
     await sharer.startSharing();
 
@@ -54,7 +54,7 @@ describe('restrictSharingToFriends', () => {
     });
   });
 
-  it('restricts a period that is hidden near home', async () => {
+  test('restricts a period that is hidden near home', async () => {
     const sharer = await createSharer();
     const { updatePosition } = await startSharing(sharer, [sharer.dog], sharer.home);
 
@@ -66,7 +66,7 @@ describe('restrictSharingToFriends', () => {
 });
 
 describe('refreshPresenceDogs', () => {
-  it('publishes an edit', async () => {
+  test('publishes an edit', async () => {
     const sharer = await createSharer();
     await sharer.startSharing();
     await writeDocument(dogCollection, { ...sharer.dog, temperament: ['reactive'] });
@@ -76,7 +76,7 @@ describe('refreshPresenceDogs', () => {
     expect(await sharer.readPresence()).toMatchObject({ dogs: [{ temperament: ['reactive'] }] });
   });
 
-  it('removes a deleted dog from later updates too', async () => {
+  test('removes a deleted dog from later updates too', async () => {
     const sharer = await createSharer();
     const deletedDog = await createDog(sharer);
     const { updatePosition } = await startSharing(
@@ -92,7 +92,7 @@ describe('refreshPresenceDogs', () => {
     expect(await sharer.readPresence()).toMatchObject({ dogs: [{ id: sharer.dog.id }] });
   });
 
-  it('ends sharing with the last dog', async () => {
+  test('ends sharing with the last dog', async () => {
     const sharer = await createSharer();
     await sharer.startSharing();
     await getAdminDb().doc(`dogs/${sharer.dog.id}`).delete();
@@ -104,7 +104,7 @@ describe('refreshPresenceDogs', () => {
   });
 });
 
-it('ends sharing for a user whose settings are already deleted', async () => {
+test('ends sharing for a user whose settings are already deleted', async () => {
   const sharer = await createSharer();
   const { updatePosition } = await sharer.startSharing();
   await getAdminDb().doc(`settings/${sharer.uid}`).delete();
@@ -115,7 +115,7 @@ it('ends sharing for a user whose settings are already deleted', async () => {
   expect(await sharer.readPresence()).toBeUndefined();
 });
 
-it.each([endSharing, refreshPresenceDogs, refreshPresenceViewers, restrictSharingToFriends])(
+test.each([endSharing, refreshPresenceDogs, refreshPresenceViewers, restrictSharingToFriends])(
   '%p creates no record for a user who has none',
   async (operation) => {
     const uid = createId();

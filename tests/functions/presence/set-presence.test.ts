@@ -11,7 +11,7 @@ import { createCallerContext, createTestContext } from '../../support/server-con
 import { createSharer } from './sharer';
 
 describe('start', () => {
-  it("publishes the dog's summary for 10 minutes", async () => {
+  test("publishes the dog's summary for 10 minutes", async () => {
     const sharer = await createSharer();
 
     const { status } = await sharer.startSharing();
@@ -27,7 +27,7 @@ describe('start', () => {
     expect(await sharer.readShareLocation()).toBe(true);
   });
 
-  it("rejects another owner's dog", async () => {
+  test("rejects another owner's dog", async () => {
     const sharer = await createSharer();
     const otherDog = await createDog({ uid: createId() });
 
@@ -39,7 +39,7 @@ describe('start', () => {
     await expect(start).rejects.toMatchObject({ code: 'dog-not-found' });
   });
 
-  it.each([
+  test.each([
     ['no dogs', { dogIds: [] }],
     ['an invalid latitude', { fix: buildReportedFix({ lat: 91, lng: 0 }) }],
   ])('rejects %s', async (_fault, overrides) => {
@@ -52,7 +52,7 @@ describe('start', () => {
 });
 
 describe('update', () => {
-  it('rejects a fix older than the previous one', async () => {
+  test('rejects a fix older than the previous one', async () => {
     const sharer = await createSharer();
     const { updatePosition } = await sharer.startSharing();
 
@@ -61,7 +61,7 @@ describe('update', () => {
     await expect(update).rejects.toMatchObject({ code: 'stale-fix' });
   });
 
-  it('rejects the id of a replaced period', async () => {
+  test('rejects the id of a replaced period', async () => {
     const sharer = await createSharer();
     const { updatePosition } = await sharer.startSharing();
     await sharer.startSharing();
@@ -69,7 +69,7 @@ describe('update', () => {
     await expect(updatePosition(sharer.position)).rejects.toMatchObject({ code: 'sharing-ended' });
   });
 
-  it.each([-DAY_MS, DAY_MS])(
+  test.each([-DAY_MS, DAY_MS])(
     "expires by the server's clock when the phone's is off by %i ms",
     async (skewMs) => {
       const sharer = await createSharer();
@@ -85,7 +85,7 @@ describe('update', () => {
   );
 });
 
-it('changes the choice without moving the shared point', async () => {
+test('changes the choice without moving the shared point', async () => {
   const sharer = await createSharer();
   const friend = { uid: createId() };
   await createFriendship(sharer, friend);
@@ -109,7 +109,7 @@ it('changes the choice without moving the shared point', async () => {
 });
 
 describe('stop', () => {
-  it('ends sharing before it replies', async () => {
+  test('ends sharing before it replies', async () => {
     const sharer = await createSharer();
     const { stopSharing } = await sharer.startSharing();
 
@@ -119,7 +119,7 @@ describe('stop', () => {
     expect(await sharer.readShareLocation()).toBe(false);
   });
 
-  it('leaves no Presence when updates race it', async () => {
+  test('leaves no Presence when updates race it', async () => {
     const sharer = await createSharer();
 
     for (let round = 0; round < 3; round += 1) {
@@ -135,7 +135,7 @@ describe('stop', () => {
     }
   });
 
-  it('rejects its own start when that arrives later', async () => {
+  test('rejects its own start when that arrives later', async () => {
     const sharer = await createSharer();
     const request = sharer.buildStartRequest();
     await sharer.call(setPresenceContract, { action: 'stop', sharingId: request.sharingId });
@@ -145,7 +145,7 @@ describe('stop', () => {
     });
   });
 
-  it('does not end a later period when it is retried', async () => {
+  test('does not end a later period when it is retried', async () => {
     const sharer = await createSharer();
     const { stopSharing } = await sharer.startSharing();
     await stopSharing();
@@ -165,7 +165,7 @@ describe('expiry', () => {
     return { sharer, request };
   }
 
-  it('rejects an update 10 minutes after the previous one', async () => {
+  test('rejects an update 10 minutes after the previous one', async () => {
     const {
       sharer,
       request: { sharingId, fix },
@@ -176,7 +176,7 @@ describe('expiry', () => {
     await expect(update).rejects.toMatchObject({ code: 'sharing-ended' });
   });
 
-  it('sweeps only expired Presence', async () => {
+  test('sweeps only expired Presence', async () => {
     const [expired, current] = await Promise.all([
       startInPast(10 * MINUTE_MS),
       startInPast(5 * MINUTE_MS),
@@ -188,7 +188,7 @@ describe('expiry', () => {
     expect(await current.sharer.readPresence()).toBeDefined();
   });
 
-  it('sweeps a period that expired while hidden near home', async () => {
+  test('sweeps a period that expired while hidden near home', async () => {
     const { sharer } = await startInPast(10 * MINUTE_MS, 'home');
 
     await sweepPresence(createTestContext());

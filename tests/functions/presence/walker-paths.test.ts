@@ -46,7 +46,7 @@ function drawActiveDogs(seed: number): ActiveDog[] {
 const samples = range(200).map(drawActiveDogs);
 const route = findParkRoute();
 
-it('keeps every walker out of their privacy zone', () => {
+test('keeps every walker out of their privacy zone', () => {
   const hiddenPaths = paths.filter(({ owner: { home }, polyline }) => {
     const zoneMatches = listPolylineMatches(polyline, home, { radiusM: 400 });
     const homeAreaMatches = listPolylineMatches(polyline, roundPoint(home, HOME_AREA_STEP_DEG), {
@@ -58,12 +58,12 @@ it('keeps every walker out of their privacy zone', () => {
   expect(hiddenPaths.map(({ owner }) => owner.uid)).toEqual([]);
 });
 
-it('always has 8 or more dogs within 1 km of DEMO_POSITION', () => {
+test('always has 8 or more dogs within 1 km of DEMO_POSITION', () => {
   for (const dogs of samples)
     expect(listDogsByDistance(DEMO_POSITION, dogs).length).toBeGreaterThanOrEqual(8);
 });
 
-it('always has dogs in 3 or more parks', () => {
+test('always has dogs in 3 or more parks', () => {
   const parks = regions.listNearbyParks(DEMO_POSITION, '');
 
   for (const dogs of samples) {
@@ -74,12 +74,12 @@ it('always has dogs in 3 or more parks', () => {
 });
 
 describe('the walk to Parque Rodó', () => {
-  it('always crosses 3 or more dogs', () => {
+  test('always crosses 3 or more dogs', () => {
     for (const dogs of samples)
       expect(listCrossedDogs(route, dogs).length).toBeGreaterThanOrEqual(3);
   });
 
-  it('always comes close to a dog within two minutes', () => {
+  test('always comes close to a dog within two minutes', () => {
     const position = getPointAtOffset(route.polyline, 120 * WALKING_SPEED_M_PER_S);
 
     for (const dogs of samples) {
@@ -89,7 +89,7 @@ describe('the walk to Parque Rodó', () => {
     }
   });
 
-  it('always has a detour around a reactive dog', () => {
+  test('always has a detour around a reactive dog', () => {
     const destination = { ...park, name: 'Parque Rodó', parkId: park.id };
     const request = {
       origin: DEMO_POSITION,

@@ -42,38 +42,38 @@ async function listAcceptedHelperIds(): Promise<string[]> {
 }
 
 describe('an open request', () => {
-  it('rejects an offer by its owner', async () => {
+  test('rejects an offer by its owner', async () => {
     await expect(
       owner.call(submitSitOfferContract, { requestId, message: '' }),
     ).rejects.toMatchObject({ code: 'own-request' });
   });
 
-  it('rejects an offer by a blocked user', async () => {
+  test('rejects an offer by a blocked user', async () => {
     const blockedOwner = await createOwner();
     await createBlock(owner, blockedOwner);
 
     await expect(offerSitting(blockedOwner, requestId)).rejects.toMatchObject({ code: 'blocked' });
   });
 
-  it('rejects an offer from outside its circle', async () => {
+  test('rejects an offer from outside its circle', async () => {
     const { id } = await requestSitter(owner, { circleId: await createCircle(owner) });
 
     await expect(offerSitting(helper, id)).rejects.toMatchObject({ code: 'not-a-member' });
   });
 
-  it('rejects a helper who accepts their own offer', async () => {
+  test('rejects a helper who accepts their own offer', async () => {
     await expect(
       helper.call(acceptSitOfferContract, { requestId, helperId: helper.uid }),
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
 
-  it('cannot be closed by a helper', async () => {
+  test('cannot be closed by a helper', async () => {
     await expect(helper.call(closeSitRequestContract, { requestId })).rejects.toMatchObject({
       code: 'forbidden',
     });
   });
 
-  it('has exactly one accepted offer after two simultaneous accepts', async () => {
+  test('has exactly one accepted offer after two simultaneous accepts', async () => {
     const results = await Promise.allSettled([
       acceptSitter(owner, requestId, helper),
       acceptSitter(owner, requestId, otherHelper),
@@ -85,7 +85,7 @@ describe('an open request', () => {
     expect(await listAcceptedHelperIds()).toHaveLength(1);
   });
 
-  it('notifies each helper once when closing is retried', async () => {
+  test('notifies each helper once when closing is retried', async () => {
     await owner.call(closeSitRequestContract, { requestId });
     await owner.call(closeSitRequestContract, { requestId });
 
@@ -97,39 +97,39 @@ describe('an open request', () => {
 describe('a matched request', () => {
   beforeEach(() => acceptSitter(owner, requestId, helper));
 
-  it('does not name its sitter', async () => {
+  test('does not name its sitter', async () => {
     const request = await readDocument(sitRequestCollection, requestId);
 
     expect(request?.status).toBe('matched');
     expect(JSON.stringify(request)).not.toContain(helper.uid);
   });
 
-  it('has a conversation with its sitter', async () => {
+  test('has a conversation with its sitter', async () => {
     expect(
       await readDocument(conversationCollection, getPairId(owner.uid, helper.uid)),
     ).toBeDefined();
   });
 
-  it('notifies every helper of the outcome once when the accept is retried', async () => {
+  test('notifies every helper of the outcome once when the accept is retried', async () => {
     await acceptSitter(owner, requestId, helper);
 
     expect(await listNotifiedUids(requestId, 'sit-offer-accepted')).toEqual([helper.uid]);
     expect(await listNotifiedUids(requestId, 'sit-offer-not-chosen')).toEqual([otherHelper.uid]);
   });
 
-  it('keeps the accepted offer when its submission is retried', async () => {
+  test('keeps the accepted offer when its submission is retried', async () => {
     await offerSitting(helper, requestId);
 
     expect(await listAcceptedHelperIds()).toEqual([helper.uid]);
   });
 
-  it('rejects a new offer', async () => {
+  test('rejects a new offer', async () => {
     await expect(offerSitting(await createOwner(), requestId)).rejects.toMatchObject({
       code: 'request-closed',
     });
   });
 
-  it('accepts another offer after its sitter withdraws', async () => {
+  test('accepts another offer after its sitter withdraws', async () => {
     await helper.call(withdrawSitOfferContract, { requestId });
 
     await acceptSitter(owner, requestId, otherHelper);
@@ -137,13 +137,13 @@ describe('a matched request', () => {
     expect(await listAcceptedHelperIds()).toEqual([otherHelper.uid]);
   });
 
-  it('notifies its owner when the sitter withdraws', async () => {
+  test('notifies its owner when the sitter withdraws', async () => {
     await helper.call(withdrawSitOfferContract, { requestId });
 
     expect(await listNotifiedUids(requestId, 'sit-offer-withdrawn')).toEqual([owner.uid]);
   });
 
-  it('stays matched when another helper withdraws', async () => {
+  test('stays matched when another helper withdraws', async () => {
     await otherHelper.call(withdrawSitOfferContract, { requestId });
 
     expect(await readDocument(sitRequestCollection, requestId)).toMatchObject({
@@ -151,14 +151,14 @@ describe('a matched request', () => {
     });
   });
 
-  it('notifies only its sitter when closed', async () => {
+  test('notifies only its sitter when closed', async () => {
     await owner.call(closeSitRequestContract, { requestId });
 
     expect(await listNotifiedUids(requestId, 'sit-request-closed')).toEqual([helper.uid]);
   });
 });
 
-it.each(['owner', 'sitter'])(
+test.each(['owner', 'sitter'])(
   'reopens a matched request when the %s blocks the other',
   async (role) => {
     const sitter = await createOwner();

@@ -20,7 +20,7 @@ beforeEach(async () => {
   owner = await createOwner();
 });
 
-it("locates a request at its owner's district centre", async () => {
+test("locates a request at its owner's district centre", async () => {
   const { district } = await requireHome(getAdminDb(), owner.uid);
   const input = buildSitRequestInput((await createDog(owner)).id);
 
@@ -31,7 +31,7 @@ it("locates a request at its owner's district centre", async () => {
   );
 });
 
-it("rejects another owner's dog", async () => {
+test("rejects another owner's dog", async () => {
   const dog = await createDog(await createOwner());
 
   await expect(requestSitter(owner, { dogId: dog.id })).rejects.toMatchObject({
@@ -39,19 +39,19 @@ it("rejects another owner's dog", async () => {
   });
 });
 
-it("rejects the id of another owner's request", async () => {
+test("rejects the id of another owner's request", async () => {
   const { id } = await requestSitter(await createOwner());
 
   await expect(requestSitter(owner, { id })).rejects.toMatchObject({ code: 'forbidden' });
 });
 
-it('rejects a circle of which the owner is not a member', async () => {
+test('rejects a circle of which the owner is not a member', async () => {
   const circleId = await createCircle(await createOwner());
 
   await expect(requestSitter(owner, { circleId })).rejects.toMatchObject({ code: 'not-a-member' });
 });
 
-it.each([
+test.each([
   [-3, 'start-in-past'],
   [400, 'date-too-late'],
 ])('rejects a date %i days from today with %s', async (dayOffset, code) => {
@@ -62,7 +62,7 @@ it.each([
   });
 });
 
-it('closes only requests whose last day has passed', async () => {
+test('closes only requests whose last day has passed', async () => {
   const pastRequest = await requestSitter(owner, {}, Date.now() - 7 * DAY_MS);
   const currentRequest = await requestSitter(owner, {}, Date.now() - 3 * DAY_MS);
 
@@ -76,7 +76,7 @@ it('closes only requests whose last day has passed', async () => {
   });
 });
 
-it('refreshes the copy of an edited dog', async () => {
+test('refreshes the copy of an edited dog', async () => {
   const { id, dogId } = await requestSitter(owner);
   await createDog(owner, { id: dogId, name: 'Galleta' });
 
@@ -85,7 +85,7 @@ it('refreshes the copy of an edited dog', async () => {
   expect(await readDocument(sitRequestCollection, id)).toMatchObject({ dog: { name: 'Galleta' } });
 });
 
-it('removes the request of a deleted dog', async () => {
+test('removes the request of a deleted dog', async () => {
   const { id, dogId } = await requestSitter(owner);
   await getAdminDb().doc(`dogs/${dogId}`).delete();
 

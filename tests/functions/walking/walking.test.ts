@@ -26,7 +26,7 @@ async function searchParks(searchText: string): Promise<Park[]> {
 }
 
 describe('getRoute', () => {
-  it('ends at the edge of a park', async () => {
+  test('ends at the edge of a park', async () => {
     const [park] = await searchParks('Parque José Enrique Rodo');
     const endpoints = { origin: POCITOS, destination: { lat: park.lat, lng: park.lng } };
     const routeToCenter = await owner.call(getRouteContract, endpoints);
@@ -36,7 +36,7 @@ describe('getRoute', () => {
     expect(route.distanceM).toBeLessThan(routeToCenter.distanceM - 100);
   });
 
-  it('names the streets of its turns', async () => {
+  test('names the streets of its turns', async () => {
     const [{ id: parkId, lat, lng }] = await searchParks('Parque José Enrique Rodo');
 
     const { turns } = await owner.call(getRouteContract, {
@@ -48,7 +48,7 @@ describe('getRoute', () => {
     expect(turns).toContainEqual(expect.objectContaining({ streetName: 'Libertad' }));
   });
 
-  it('avoids a point on the shortest route', async () => {
+  test('avoids a point on the shortest route', async () => {
     const { polyline } = await owner.call(getRouteContract, SHORT_WALK);
     const midpoint = polyline[Math.floor(polyline.length / 2)];
 
@@ -58,7 +58,7 @@ describe('getRoute', () => {
     expect(Math.min(...distancesM)).toBeGreaterThanOrEqual(180);
   });
 
-  it('accepts 200 avoided points', async () => {
+  test('accepts 200 avoided points', async () => {
     const avoidedPoints = Array(MAX_AVOIDED_POINT_COUNT).fill(POCITOS);
 
     const route = await owner.call(getRouteContract, { ...SHORT_WALK, avoidedPoints });
@@ -66,7 +66,7 @@ describe('getRoute', () => {
     expect(route.unavoidedIndexes).toHaveLength(MAX_AVOIDED_POINT_COUNT);
   });
 
-  it.each([
+  test.each([
     ['a latitude of 91', { origin: { lat: 91, lng: 0 } }, 'invalid-coordinates'],
     ['a coordinate as text', { destination: { lat: '1', lng: 0 } }, 'invalid-coordinates'],
     ['an incomplete avoided point', { avoidedPoints: [{ lat: 0 }] }, 'invalid-coordinates'],
@@ -82,7 +82,7 @@ describe('getRoute', () => {
     await expect(result).rejects.toMatchObject({ code });
   });
 
-  it('rejects a signed-out caller', async () => {
+  test('rejects a signed-out caller', async () => {
     const result = callFunction(createSignedOutClient(), getRouteContract, SHORT_WALK);
 
     await expect(result).rejects.toMatchObject({ code: 'unauthenticated' });
@@ -90,25 +90,25 @@ describe('getRoute', () => {
 });
 
 describe('getNearbyParks', () => {
-  it('lists the nearest park first', async () => {
+  test('lists the nearest park first', async () => {
     const [nearestPark] = await searchParks('');
 
     expect(nearestPark.name).toBe('Plazuela Salvador Allende');
   });
 
-  it('finds a park by a name typed without accents', async () => {
+  test('finds a park by a name typed without accents', async () => {
     expect(await searchParks(' parque JOSE rodo')).toMatchObject([
       { name: 'Parque José Enrique Rodo' },
     ]);
   });
 
-  it('distinguishes a search with no match from a missing region', async () => {
+  test('distinguishes a search with no match from a missing region', async () => {
     const result = await owner.call(getNearbyParksContract, { center: POCITOS, searchText: 'zzz' });
 
     expect(result).toEqual({ isInRegion: true, parks: [] });
   });
 
-  it('reports a centre outside every region', async () => {
+  test('reports a centre outside every region', async () => {
     const result = await owner.call(getNearbyParksContract, { center: MADRID });
 
     expect(result).toEqual({ isInRegion: false, parks: [] });

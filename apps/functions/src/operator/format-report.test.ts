@@ -18,7 +18,7 @@ function buildReport(userText: string): AbuseReport {
 }
 
 describe('formatReport', () => {
-  it.each([
+  test.each([
     ['an ANSI escape sequence', '\u001b[2J', '"\\u001b[2J"'],
     ['an 8-bit control sequence', '\u009b2J', '"\\u{9b}2J"'],
     ['a right-to-left override', '\u202eabc', '"\\u{202e}abc"'],
@@ -31,11 +31,11 @@ describe('formatReport', () => {
     expect(output).not.toContain(userText);
   });
 
-  it('keeps printable text in any script', () => {
+  test('keeps printable text in any script', () => {
     expect(formatReport(buildReport('Ñandú 犬 🐕'))).toContain('"Ñandú 犬 🐕"');
   });
 
-  it("names the content's author instead of the one that the reporter claimed", () => {
+  test("names the content's author instead of the one that the reporter claimed", () => {
     const output = formatReport(buildReport(''));
 
     expect(output).toContain('Author:   bruno');

@@ -1,6 +1,6 @@
 import { AGE_GROUPS, DEFAULT_LISTING_FILTERS, matchesListingFilters } from './listing-filters';
 
-it.each([
+test.each([
   [11, 'puppy'],
   [12, 'young'],
   [35, 'young'],

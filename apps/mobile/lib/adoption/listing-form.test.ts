@@ -9,7 +9,7 @@ const VALUES = {
   age: '2',
 };
 
-it.each([
+test.each([
   { age: '1,5', ageUnit: 'years', ageMonths: 18 },
   { age: ' 1.5 ', ageUnit: 'years', ageMonths: 18 },
   { age: '18', ageUnit: 'months', ageMonths: 18 },
@@ -17,13 +17,13 @@ it.each([
   expect(listingFormSchema.parse({ ...VALUES, ...fields }).ageMonths).toBe(ageMonths);
 });
 
-it.each(['', 'two', '-1', '26'])('rejects the age "%s" beside its field', (age) => {
+test.each(['', 'two', '-1', '26'])('rejects the age "%s" beside its field', (age) => {
   expect(listingFormSchema.safeParse({ ...VALUES, age }).error?.issues).toMatchObject([
     { path: ['age'] },
   ]);
 });
 
-it('names the maximum age in the chosen unit', () => {
+test('names the maximum age in the chosen unit', () => {
   const { error } = listingFormSchema.safeParse(
     { ...VALUES, age: '26' },
     { error: getValidationMessage },
@@ -32,7 +32,7 @@ it('names the maximum age in the chosen unit', () => {
   expect(error?.issues[0].message).toContain('25');
 });
 
-it.each([0, 5, 24, 26])('keeps an age of %d months through an edit', (ageMonths) => {
+test.each([0, 5, 24, 26])('keeps an age of %d months through an edit', (ageMonths) => {
   const details = { ...listingFormSchema.parse(VALUES), ageMonths };
 
   expect(listingFormSchema.parse(toListingFormValues(details))).toEqual(details);

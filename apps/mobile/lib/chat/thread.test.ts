@@ -22,7 +22,7 @@ function buildMessage(id: string, overrides?: Partial<Synced<Message>>): Synced<
 describe('appendPreviews', () => {
   const stored = buildMessage('stored');
 
-  it("keeps unsent messages last in outbox order when the phone's clock runs backwards", () => {
+  test("keeps unsent messages last in outbox order when the phone's clock runs backwards", () => {
     const previews = [
       buildMessage('first', { writeStatus: 'pending', sentAt: NOON - HOUR_MS }),
       buildMessage('second', { writeStatus: 'pending', sentAt: NOON - DAY_MS }),
@@ -31,23 +31,23 @@ describe('appendPreviews', () => {
     expect(appendPreviews([stored], previews)).toEqual([stored, ...previews]);
   });
 
-  it('shows a message once while its lost reply is retried', () => {
+  test('shows a message once while its lost reply is retried', () => {
     expect(appendPreviews([stored], [{ ...stored, writeStatus: 'pending' }])).toEqual([stored]);
   });
 
-  it('keeps a confirmed message until the listener delivers it', () => {
+  test('keeps a confirmed message until the listener delivers it', () => {
     const confirmed = buildMessage('confirmed');
 
     expect(appendPreviews([stored], [stored, confirmed])).toEqual([stored, confirmed]);
   });
 
-  it('drops a confirmed message that has left the newest page', () => {
+  test('drops a confirmed message that has left the newest page', () => {
     expect(appendPreviews([stored], [buildMessage('earlier'), stored])).toEqual([stored]);
   });
 });
 
 describe('buildThreadRows', () => {
-  it.each([
+  test.each([
     [MINUTE_MS, null],
     [HOUR_MS, 'time'],
     [DAY_MS, 'day'],
@@ -58,7 +58,7 @@ describe('buildThreadRows', () => {
     expect(buildThreadRows(messages)).toMatchObject([{ separator: 'day' }, { separator }]);
   });
 
-  it('starts a group when the sender changes', () => {
+  test('starts a group when the sender changes', () => {
     const messages = ['ana', 'ana', 'bruno'].map((senderId) =>
       buildMessage(senderId, { senderId }),
     );

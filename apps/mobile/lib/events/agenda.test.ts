@@ -43,7 +43,7 @@ const EVENTS = [
   buildEvent('ended', -2),
 ];
 
-it.each<[AgendaFilter, string[]]>([
+test.each<[AgendaFilter, string[]]>([
   [{ scope: 'nearby', type: 'all' }, ['joined-in-progress', 'joined-cancelled', 'training']],
   [{ scope: 'nearby', type: 'training' }, ['training']],
   [{ scope: 'going', type: 'all' }, ['joined-in-progress', 'joined-cancelled']],
@@ -54,7 +54,7 @@ it.each<[AgendaFilter, string[]]>([
   expect(rows.map(({ id }) => id)).toEqual(expectedIds);
 });
 
-it('marks the first row of each local day', () => {
+test('marks the first row of each local day', () => {
   const rows = buildAgendaRows(EVENTS, { scope: 'nearby', type: 'all' }, 'ana', LOCAL_NOON);
 
   expect(rows.map(({ isFirstOfDay }) => isFirstOfDay)).toEqual([true, false, true]);

@@ -2,7 +2,7 @@ import { createEventFormSchema } from './event-form';
 
 const capacitySchema = createEventFormSchema(null).shape.capacity;
 
-it.each([
+test.each([
   ['', null],
   ['  ', null],
   [' 12 ', 12],
@@ -11,6 +11,6 @@ it.each([
   expect(capacitySchema.parse(text)).toBe(expectedCapacity);
 });
 
-it.each(['0', '-3', '2.5', '501', 'ten'])('rejects the capacity "%s"', (text) => {
+test.each(['0', '-3', '2.5', '501', 'ten'])('rejects the capacity "%s"', (text) => {
   expect(capacitySchema.safeParse(text).success).toBe(false);
 });

@@ -14,26 +14,26 @@ function prepareFile(name: string, mimeType: string | undefined, sizeBytes = 100
   });
 }
 
-it('shows a size one byte over the limit as more than the limit', () => {
+test('shows a size one byte over the limit as more than the limit', () => {
   expect(getSizeErrorMessage(10_000_001)).toBe(
     'That file is 10.1\u00a0MB. The limit is 10\u00a0MB.',
   );
 });
 
-it('re-encodes an image as a JPEG', async () => {
+test('re-encodes an image as a JPEG', async () => {
   expect(await prepareFile('scan.heic', 'image/heic')).toEqual({
     uri: 'file:///cache/encoded.jpg',
     newFile: { name: 'scan.heic', contentType: 'image/jpeg' },
   });
 });
 
-it('recognises a PDF without a MIME type by its name', async () => {
+test('recognises a PDF without a MIME type by its name', async () => {
   const { newFile } = await prepareFile('REPORT.PDF', undefined);
 
   expect(newFile?.contentType).toBe('application/pdf');
 });
 
-it.each([
+test.each([
   ['notes.zip', 'application/zip', 1000],
   ['empty.pdf', 'application/pdf', 0],
 ])('rejects %s', async (name, mimeType, sizeBytes) => {

@@ -2,7 +2,7 @@ import { DISTANT_TIME_ZONES, setTimeZone } from '../../../../tests/support/time-
 import { getDueBadge } from './due-badge';
 
 describe.each(DISTANT_TIME_ZONES)('in $timeZone', (zone) => {
-  it.each([
+  test.each([
     ['2027-02-12T23:59', 'Up to date'],
     ['2027-02-13T00:00', 'Due in 30 days'],
     ['2027-03-08T00:00', 'Due in 7 days'],

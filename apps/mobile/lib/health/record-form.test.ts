@@ -3,11 +3,11 @@ import { recordFormSchema } from './record-form';
 
 const VALUES = { kind: 'weight', date: '2026-01-01', note: '', attachment: null };
 
-it("ignores the weight field's text for a visit", () => {
+test("ignores the weight field's text for a visit", () => {
   expect(recordFormSchema.parse({ ...VALUES, kind: 'visit', weightKg: '12' }).weightKg).toBeNull();
 });
 
-it.each([
+test.each([
   ['27 lb', /Enter a number/],
   ['284', /150/],
   ['0', /0\.1/],

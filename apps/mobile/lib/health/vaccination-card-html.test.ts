@@ -4,7 +4,7 @@ import { buildVaccinationCardHtml } from './vaccination-card-html';
 
 const NOW = new Date(2026, 5, 1).getTime();
 
-it('escapes every text that a user wrote', () => {
+test('escapes every text that a user wrote', () => {
   const markup = '<img src="x">';
   const dog = buildDog('owner', { name: markup, breed: markup });
   const doses = [buildVaccination(dog, { vaccine: markup })];
@@ -15,7 +15,7 @@ it('escapes every text that a user wrote', () => {
   expect(html).toContain('Owner: &lt;img src=&quot;x&quot;&gt;');
 });
 
-it('does not print a superseded dose as overdue', () => {
+test('does not print a superseded dose as overdue', () => {
   const dog = buildDog('owner');
   const doses = [
     buildVaccination(dog, { givenAt: '2025-03-01', dueAt: '2026-03-01' }),

@@ -2,7 +2,7 @@ import { getPlotPoints } from './weight-plot';
 
 const FRAME = { width: 120, height: 60, inset: 10 };
 
-it('spaces points by date, with the heaviest at the top', () => {
+test('spaces points by date, with the heaviest at the top', () => {
   const weights = [
     { date: '2026-01-01', weightKg: 10 },
     { date: '2026-01-02', weightKg: 12 },
@@ -16,7 +16,7 @@ it('spaces points by date, with the heaviest at the top', () => {
   ]);
 });
 
-it('centres points that have no range', () => {
+test('centres points that have no range', () => {
   const weight = { date: '2026-01-01', weightKg: 10 };
 
   expect(getPlotPoints([weight, weight], FRAME)).toEqual([

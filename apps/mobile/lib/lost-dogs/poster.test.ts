@@ -31,7 +31,7 @@ function renderPoster(overrides: Partial<LostReport> = {}): string {
   );
 }
 
-it.each([
+test.each([
   ['description', { description: MARKUP }],
   ['district', { districtName: MARKUP }],
   ['name', { dog: { ...DOG, name: MARKUP } }],
@@ -43,26 +43,26 @@ it.each([
   expect(html).not.toContain('<script');
 });
 
-it('loads a photo from the media store', () => {
+test('loads a photo from the media store', () => {
   expect(renderPoster()).toContain(`<img src="${STORED_URL}"`);
 });
 
-it.each(['https://other.example/pepper.jpg', 'file:///pepper.jpg', null])(
+test.each(['https://other.example/pepper.jpg', 'file:///pepper.jpg', null])(
   'omits the photo %s',
   (photoUrl) => {
     expect(renderPoster({ dog: { ...DOG, photoUrl } })).not.toContain('<img');
   },
 );
 
-it('prints an absolute last-seen date', () => {
+test('prints an absolute last-seen date', () => {
   expect(renderPoster()).toContain('Last seen in Pocitos\n3 May 2026, 7:15');
 });
 
-it('asks for no call without a phone number', () => {
+test('asks for no call without a phone number', () => {
   expect(renderPoster()).not.toContain('Please call');
 });
 
-it.each([
+test.each([
   '099123456',
   '(09) 555-0100',
   '(+598) 99 123 456',
@@ -72,6 +72,6 @@ it.each([
   expect(isPhoneNumber(normalizePhoneNumber(text))).toBe(true);
 });
 
-it.each(['call me', '12', '<b>099</b>'])('rejects the phone number %s', (text) => {
+test.each(['call me', '12', '<b>099</b>'])('rejects the phone number %s', (text) => {
   expect(isPhoneNumber(text)).toBe(false);
 });

@@ -32,7 +32,7 @@ async function replyAfterOneSecond() {
 }
 
 describe('starting', () => {
-  it('publishes nothing until the user shares', async () => {
+  test('publishes nothing until the user shares', async () => {
     const phone = await startTestPhone();
 
     await publishCurrentPosition(phone.session);
@@ -42,7 +42,7 @@ describe('starting', () => {
     expect(phone.backend.setPresence).not.toHaveBeenCalled();
   });
 
-  it('is never queued', async () => {
+  test('is never queued', async () => {
     const phone = await startTestPhone();
     await phone.setOnline(false);
 
@@ -54,7 +54,7 @@ describe('starting', () => {
     expect(phone.backend.setPresence).not.toHaveBeenCalled();
   });
 
-  it('refuses an approximate position', async () => {
+  test('refuses an approximate position', async () => {
     const phone = await startTestPhone();
     useSessionStore.setState({ fix: null });
     await phone.location.emitFix({ ...ORIGIN, accuracyM: 2000 });
@@ -66,7 +66,7 @@ describe('starting', () => {
     expect(phone.backend.listPresenceRequests('start')).toEqual([]);
   });
 
-  it('stops a period whose start got no reply', async () => {
+  test('stops a period whose start got no reply', async () => {
     const { session, backend } = await startTestPhone();
     backend.setPresence.mockRejectedValueOnce(new CallableError('unavailable'));
 
@@ -76,7 +76,7 @@ describe('starting', () => {
     expect(backend.listPresenceRequests('stop')).toMatchObject([{ sharingId }]);
   });
 
-  it('stays off when the user stops before the reply', async () => {
+  test('stays off when the user stops before the reply', async () => {
     const { session, backend } = await startTestPhone();
     backend.setPresence.mockImplementationOnce(replyAfterOneSecond);
     const start = shareLocation(session, CHOICE);
@@ -89,7 +89,7 @@ describe('starting', () => {
     expect(backend.listPresenceRequests('stop')).toHaveLength(1);
   });
 
-  it('stops a period whose process was killed before the reply', async () => {
+  test('stops a period whose process was killed before the reply', async () => {
     const phone = await startTestPhone();
     phone.backend.setPresence.mockImplementationOnce(replyAfterOneSecond);
     void shareLocation(phone.session, CHOICE);
@@ -103,7 +103,7 @@ describe('starting', () => {
 });
 
 describe('while sharing', () => {
-  it('sends only one update when the Map tab opens', async () => {
+  test('sends only one update when the Map tab opens', async () => {
     const { session, backend, sharingId } = await startSharingPhone();
 
     await publishCurrentPosition(session);
@@ -112,7 +112,7 @@ describe('while sharing', () => {
     expect(backend.listPresenceRequests('update')).toMatchObject([{ sharingId }]);
   });
 
-  it('changes the choice within the same period', async () => {
+  test('changes the choice within the same period', async () => {
     const { session, sharingId } = await startSharingPhone();
 
     await shareLocation(session, FRIENDS_CHOICE);
@@ -120,7 +120,7 @@ describe('while sharing', () => {
     expect(getState().period).toMatchObject({ ...FRIENDS_CHOICE, sharingId });
   });
 
-  it('ignores the reply to an update that a change overtook', async () => {
+  test('ignores the reply to an update that a change overtook', async () => {
     const { session, backend } = await startSharingPhone();
     backend.setPresence.mockImplementationOnce(replyAfterOneSecond);
     const update = publishCurrentPosition(session);
@@ -132,7 +132,7 @@ describe('while sharing', () => {
     expect(getState().period).toMatchObject(FRIENDS_CHOICE);
   });
 
-  it('adopts the status that the server reports', async () => {
+  test('adopts the status that the server reports', async () => {
     const { session, backend } = await startSharingPhone();
     backend.setPresence.mockResolvedValueOnce({ ...FRIENDS_CHOICE, isHiddenNearHome: true });
 
@@ -144,7 +144,7 @@ describe('while sharing', () => {
     });
   });
 
-  it('remembers a restricted audience after a restart', async () => {
+  test('remembers a restricted audience after a restart', async () => {
     const phone = await startSharingPhone();
     await restrictRememberedAudience(phone.session);
 
@@ -156,7 +156,7 @@ describe('while sharing', () => {
 });
 
 describe('ending', () => {
-  it('ends 10 minutes after the last update', async () => {
+  test('ends 10 minutes after the last update', async () => {
     const { session } = await startSharingPhone();
     await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
     await publishCurrentPosition(session);
@@ -168,7 +168,7 @@ describe('ending', () => {
     expect(getState().period).toBeNull();
   });
 
-  it('publishes nothing when a suspended app opens the map tomorrow', async () => {
+  test('publishes nothing when a suspended app opens the map tomorrow', async () => {
     const { session, backend } = await startSharingPhone();
     jest.setSystemTime(Date.now() + DAY_MS);
 
@@ -177,7 +177,7 @@ describe('ending', () => {
     expect(backend.listPresenceRequests('update')).toEqual([]);
   });
 
-  it('ends when the server has ended the period', async () => {
+  test('ends when the server has ended the period', async () => {
     const { session, backend } = await startSharingPhone();
     backend.setPresence.mockRejectedValueOnce(new CallableError('sharing-ended'));
 
@@ -186,7 +186,7 @@ describe('ending', () => {
     expect(getState().period).toBeNull();
   });
 
-  it('ends when the location permission is revoked', async () => {
+  test('ends when the location permission is revoked', async () => {
     await startSharingPhone();
 
     useSessionStore.setState({ locationPermission: 'denied' });
@@ -194,7 +194,7 @@ describe('ending', () => {
     expect(getState().period).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['"End walk"', endWalk],
     ['sign-out', closeWalkSession],
   ])('ends at %s', async (_name, end) => {
@@ -216,7 +216,7 @@ describe('a stop made offline', () => {
     return phone;
   }
 
-  it('halts updates at once', async () => {
+  test('halts updates at once', async () => {
     const phone = await stopOffline();
 
     await phone.backend.setReachable(true);
@@ -225,7 +225,7 @@ describe('a stop made offline', () => {
     expect(phone.backend.listPresenceRequests('update')).toEqual([]);
   });
 
-  it('is sent when the connection returns', async () => {
+  test('is sent when the connection returns', async () => {
     const { backend, setOnline, sharingId } = await stopOffline();
 
     await setOnline(true);
@@ -234,7 +234,7 @@ describe('a stop made offline', () => {
     expect(getState().pendingStopIds).toEqual([]);
   });
 
-  it('is sent after a restart', async () => {
+  test('is sent after a restart', async () => {
     const { backend, killProcess, openApp, sharingId } = await stopOffline();
     await killProcess();
     await backend.setReachable(true);
@@ -244,7 +244,7 @@ describe('a stop made offline', () => {
     expect(backend.listPresenceRequests('stop')).toMatchObject([{ sharingId }]);
   });
 
-  it('does not end a later period', async () => {
+  test('does not end a later period', async () => {
     const { session, backend, sharingId } = await startSharingPhone();
     await backend.setReachable(false);
     await stopSharing(session);

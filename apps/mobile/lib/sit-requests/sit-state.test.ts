@@ -1,6 +1,6 @@
 import { getHelperState } from './sit-state';
 
-it.each([
+test.each([
   ['open', undefined, 'open'],
   ['matched', undefined, 'matched'],
   ['open', 'offered', 'offered'],

@@ -13,7 +13,7 @@ function buildAlertDog(
   return { ...buildActiveDog(name, ORIGIN, temperament), direction };
 }
 
-it('names the warning temperament of a dog that has several', () => {
+test('names the warning temperament of a dog that has several', () => {
   const dogs = [buildAlertDog('Rex', 'behind', ['playful', 'reactive'])];
 
   expect(formatProximityAlert({ dogs, raisedAt: 0 })).toEqual({
@@ -22,7 +22,7 @@ it('names the warning temperament of a dog that has several', () => {
   });
 });
 
-it('claims nothing that is unknown', () => {
+test('claims nothing that is unknown', () => {
   const dogs = [buildAlertDog('Rex', 'unknown', [])];
 
   expect(formatProximityAlert({ dogs, raisedAt: 0 })).toEqual({
@@ -31,7 +31,7 @@ it('claims nothing that is unknown', () => {
   });
 });
 
-it('names the first three dogs of a group', () => {
+test('names the first three dogs of a group', () => {
   const dogs = ['Rex', 'Luna', 'Miso', 'Toby'].map((name) =>
     buildAlertDog(name, 'ahead', ['calm']),
   );

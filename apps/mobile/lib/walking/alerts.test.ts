@@ -19,7 +19,7 @@ jest.mock('../firebase/read-documents');
 const { getState } = useRouteProgressStore;
 const CLOSE_POINT = buildPoint(20, 100);
 
-it('groups the dogs of every audience that are close at the start', async () => {
+test('groups the dogs of every audience that are close at the start', async () => {
   const phone = await startTestPhone();
   await phone.backend.setPresences([
     buildPresence(buildActiveDog('Rex', CLOSE_POINT)),
@@ -38,7 +38,7 @@ it('groups the dogs of every audience that are close at the start', async () => 
   expect(phone.playWarningVibration).toHaveBeenCalledTimes(1);
 });
 
-it('announces an alert to screen readers', async () => {
+test('announces an alert to screen readers', async () => {
   const phone = await startWalkingPhone();
 
   await phone.setDogs(buildActiveDog('Miso', CLOSE_POINT));
@@ -48,7 +48,7 @@ it('announces an alert to screen readers', async () => {
   );
 });
 
-it('removes the banner after 30 s', async () => {
+test('removes the banner after 30 s', async () => {
   const phone = await startWalkingPhone();
   await phone.setDogs(buildActiveDog('Rex', CLOSE_POINT));
   expect(getState().alert).not.toBeNull();
@@ -58,7 +58,7 @@ it('removes the banner after 30 s', async () => {
   expect(getState().alert).toBeNull();
 });
 
-it.each(['active', 'background'] as const)(
+test.each(['active', 'background'] as const)(
   "ignores a blocked owner's dog while %s",
   async (appState) => {
     const phone = await startTestPhone();
@@ -74,7 +74,7 @@ it.each(['active', 'background'] as const)(
   },
 );
 
-it('ignores expired Presence', async () => {
+test('ignores expired Presence', async () => {
   const phone = await startWalkingPhone();
 
   await phone.backend.setPresences([
@@ -84,7 +84,7 @@ it('ignores expired Presence', async () => {
   expect(getState().alert).toBeNull();
 });
 
-it('continues after arrival', async () => {
+test('continues after arrival', async () => {
   const route = buildRoute([ORIGIN, buildPoint(0, 100)]);
   const phone = await startWalkingPhone(route);
   await phone.replayTrace(createWalkingTrace(route.polyline));
@@ -97,7 +97,7 @@ it('continues after arrival', async () => {
   });
 });
 
-it('keeps a reactive dog on the banner when a friendly one comes close', async () => {
+test('keeps a reactive dog on the banner when a friendly one comes close', async () => {
   const phone = await startWalkingPhone();
   const rex = buildActiveDog('Rex', CLOSE_POINT, ['reactive']);
   await phone.setDogs(rex);
@@ -107,7 +107,7 @@ it('keeps a reactive dog on the banner when a friendly one comes close', async (
   expect(getState().alert?.dogs).toMatchObject([{ name: 'Rex' }, { name: 'Miso' }]);
 });
 
-it('calls a dog around the next corner ahead', async () => {
+test('calls a dog around the next corner ahead', async () => {
   const phone = await startWalkingPhone(
     buildRoute([ORIGIN, buildPoint(0, 100), buildPoint(90, 100), buildPoint(90, -300)]),
   );
@@ -117,7 +117,7 @@ it('calls a dog around the next corner ahead', async () => {
   expect(getState().alert?.dogs).toMatchObject([{ direction: 'ahead' }]);
 });
 
-it('shows the banner to a user who unlocks the phone after the notification', async () => {
+test('shows the banner to a user who unlocks the phone after the notification', async () => {
   const phone = await startWalkingPhone();
   await phone.setAppState('background');
   await phone.setDogs(buildActiveDog('Rex', CLOSE_POINT));
@@ -128,7 +128,7 @@ it('shows the banner to a user who unlocks the phone after the notification', as
   expect(getState().alert?.dogs).toMatchObject([{ name: 'Rex' }]);
 });
 
-it('vibrates under another screen when notifications are denied', async () => {
+test('vibrates under another screen when notifications are denied', async () => {
   const phone = await startWalkingPhone();
   useMapVisibilityStore.setState({ isMapCovered: true });
   useNotificationPermissionStore.setState({ permission: 'denied' });

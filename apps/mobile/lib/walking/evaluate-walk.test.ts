@@ -25,7 +25,7 @@ function listDogNames(): string[] {
 }
 
 describe('the dog list', () => {
-  it('covers the far end of the route', async () => {
+  test('covers the far end of the route', async () => {
     const phone = await startWalkingPhone(buildRoute([ORIGIN, buildPoint(0, 8000)]));
 
     await phone.setDogs(buildActiveDog('Rex', buildPoint(95, 7950)));
@@ -33,7 +33,7 @@ describe('the dog list', () => {
     expect(listDogNames()).toEqual(['Rex']);
   });
 
-  it('includes a close dog when distant ones fill the limit', async () => {
+  test('includes a close dog when distant ones fill the limit', async () => {
     const phone = await startWalkingPhone();
     const distantDogs = range(600).map((index) =>
       buildActiveDog(`Dog-${index}`, buildPoint(0, 900)),
@@ -44,7 +44,7 @@ describe('the dog list', () => {
     expect(listDogNames()[0]).toBe('Rex');
   });
 
-  it('is ordered by distance in "Just walk"', async () => {
+  test('is ordered by distance in "Just walk"', async () => {
     const phone = await startTestPhone();
     await startWalk(phone.session, { destination: null });
 
@@ -56,7 +56,7 @@ describe('the dog list', () => {
     expect(listDogNames()).toEqual(['Near', 'Far']);
   });
 
-  it('follows the user in "Just walk"', async () => {
+  test('follows the user in "Just walk"', async () => {
     const phone = await startTestPhone();
     await phone.setDogs(buildActiveDog('Rex', buildPoint(0, 1500)));
     await startWalk(phone.session, { destination: null });
@@ -66,7 +66,7 @@ describe('the dog list', () => {
     expect(listDogNames()).toEqual(['Rex']);
   });
 
-  it('keeps the identity of a dog that did not move', async () => {
+  test('keeps the identity of a dog that did not move', async () => {
     const phone = await startWalkingPhone();
     const luna = buildActiveDog('Luna', buildPoint(0, 600));
     await phone.setDogs(luna, buildActiveDog('Rex', buildPoint(0, 700)));
@@ -78,7 +78,7 @@ describe('the dog list', () => {
     expect(getState().activeDogs[1]).not.toBe(previousRex);
   });
 
-  it('stays, marked as stale, when the phone goes offline', async () => {
+  test('stays, marked as stale, when the phone goes offline', async () => {
     const phone = await startWalkingPhone();
     await phone.setDogs(buildActiveDog('Rex', buildPoint(0, 600)));
 
@@ -90,7 +90,7 @@ describe('the dog list', () => {
     });
   });
 
-  it('is marked as stale when the server is unreachable on a connected phone', async () => {
+  test('is marked as stale when the server is unreachable on a connected phone', async () => {
     const phone = await startWalkingPhone();
     await phone.backend.setReachable(false);
 
@@ -99,7 +99,7 @@ describe('the dog list', () => {
     expect(getState().dogsStatus).toBe('stale');
   });
 
-  it('is current again after reconnecting', async () => {
+  test('is current again after reconnecting', async () => {
     const phone = await startWalkingPhone();
     await phone.setOnline(false);
 
@@ -108,7 +108,7 @@ describe('the dog list', () => {
     expect(getState().dogsStatus).toBe('current');
   });
 
-  it('drops a dog whose Presence expires while offline', async () => {
+  test('drops a dog whose Presence expires while offline', async () => {
     const phone = await startWalkingPhone();
     await phone.setDogs(buildActiveDog('Rex', buildPoint(0, 600)));
     await phone.setOnline(false);
@@ -120,7 +120,7 @@ describe('the dog list', () => {
 });
 
 describe('location status', () => {
-  it.each(['approximate', 'denied'] as const)(
+  test.each(['approximate', 'denied'] as const)(
     'reports that the permission became %s',
     async (permission) => {
       await startWalkingPhone();
@@ -132,7 +132,7 @@ describe('location status', () => {
     },
   );
 
-  it('starts no walk when tracking cannot start', async () => {
+  test('starts no walk when tracking cannot start', async () => {
     const { session } = await startTestPhone();
     jest
       .spyOn(session.services.location, 'startTrackingTask')
@@ -147,7 +147,7 @@ describe('location status', () => {
 });
 
 describe('ending the walk', () => {
-  it('leaves a summary', async () => {
+  test('leaves a summary', async () => {
     const phone = await startWalkingPhone();
     await phone.setDogs(
       buildActiveDog('Rex', buildPoint(50, 250)),
@@ -164,7 +164,7 @@ describe('ending the walk', () => {
     });
   });
 
-  it('leaves nothing running', async () => {
+  test('leaves nothing running', async () => {
     const phone = await startWalkingPhone();
 
     await endWalk(phone.session);

@@ -52,11 +52,11 @@ async function measureProgressErrorM(route: Route, seed: number): Promise<number
 describe.each(SEEDS)('10 m noise, seed %i', (seed) => {
   const trace = addNoise(createWalkingTrace(STRAIGHT_ROUTE.polyline), seed);
 
-  it('keeps progress within 25 m of the truth', async () => {
+  test('keeps progress within 25 m of the truth', async () => {
     expect(await measureProgressErrorM(STRAIGHT_ROUTE, seed)).toBeLessThan(25);
   });
 
-  it('arrives without a reroute', async () => {
+  test('arrives without a reroute', async () => {
     const phone = await startSharedWalk();
 
     await phone.replayTrace(trace);
@@ -65,7 +65,7 @@ describe.each(SEEDS)('10 m noise, seed %i', (seed) => {
     expect(phone.backend.getRoute).not.toHaveBeenCalled();
   });
 
-  it('publishes every 25 m, which is every 18 s', async () => {
+  test('publishes every 25 m, which is every 18 s', async () => {
     const phone = await startSharedWalk();
 
     await phone.replayTrace(trace);
@@ -74,7 +74,7 @@ describe.each(SEEDS)('10 m noise, seed %i', (seed) => {
     expect(Math.abs(updateCount - 1000 / 25)).toBeLessThanOrEqual(4);
   });
 
-  it('measures the walked distance within 5%', async () => {
+  test('measures the walked distance within 5%', async () => {
     const phone = await startSharedWalk();
 
     await phone.replayTrace(trace);
@@ -82,7 +82,7 @@ describe.each(SEEDS)('10 m noise, seed %i', (seed) => {
     expect(getState().walk?.walkedM).toBeCloseTo(1000, -2);
   });
 
-  it('alerts once for a dog beside the route', async () => {
+  test('alerts once for a dog beside the route', async () => {
     const phone = await startSharedWalk();
     await phone.setDogs(buildActiveDog('Rex', buildPoint(50, 400)));
 
@@ -104,7 +104,7 @@ describe.each([
     truePoint,
   ];
 
-  it('does not move progress', async () => {
+  test('does not move progress', async () => {
     const phone = await startSharedWalk();
 
     await phone.replayTrace(trace);
@@ -112,7 +112,7 @@ describe.each([
     expect(getState().walk?.progressM).toBeLessThan(115);
   });
 
-  it('causes no reroute', async () => {
+  test('causes no reroute', async () => {
     const phone = await startSharedWalk();
 
     await phone.replayTrace(trace);
@@ -120,7 +120,7 @@ describe.each([
     expect(phone.backend.getRoute).not.toHaveBeenCalled();
   });
 
-  it('is not published', async () => {
+  test('is not published', async () => {
     const phone = await startSharedWalk();
 
     await phone.replayTrace(trace);
@@ -132,7 +132,7 @@ describe.each([
     expect(fixes.filter((fix) => getDistanceM(fix, spike) < 180)).toEqual([]);
   });
 
-  it('raises no alert for a dog at the spike', async () => {
+  test('raises no alert for a dog at the spike', async () => {
     const phone = await startSharedWalk();
     await phone.setDogs(buildActiveDog('Rex', spike));
 
@@ -147,7 +147,7 @@ describe('a two-minute gap', () => {
   const traceUntilSignal = [...fullTrace.slice(0, 60), ...createSignalGap(120)];
   const firstFix = fullTrace[180];
 
-  it('reports the lost signal', async () => {
+  test('reports the lost signal', async () => {
     const phone = await startSharedWalk();
 
     await phone.replayTrace(traceUntilSignal);
@@ -155,7 +155,7 @@ describe('a two-minute gap', () => {
     expect(getState().locationStatus).toBe('lost');
   });
 
-  it('publishes nothing without a signal', async () => {
+  test('publishes nothing without a signal', async () => {
     const phone = await startSharedWalk();
 
     await phone.replayTrace(createSignalGap(120));
@@ -163,7 +163,7 @@ describe('a two-minute gap', () => {
     expect(phone.backend.listPresenceRequests('update')).toEqual([]);
   });
 
-  it('recovers progress at the first fix', async () => {
+  test('recovers progress at the first fix', async () => {
     const phone = await startSharedWalk();
 
     await phone.replayTrace([...traceUntilSignal, firstFix]);
@@ -172,7 +172,7 @@ describe('a two-minute gap', () => {
     expect(getProgressErrorM(181)).toBeLessThan(25);
   });
 
-  it('alerts at the first fix for a dog that came into range', async () => {
+  test('alerts at the first fix for a dog that came into range', async () => {
     const phone = await startSharedWalk();
     await phone.setDogs(buildActiveDog('Rex', buildPoint(0, 320)));
 
@@ -186,7 +186,7 @@ describe.each(SEEDS)('a wrong turn, seed %i', (seed) => {
   const wrongPath = [ORIGIN, buildPoint(0, 200), buildPoint(100, 200)];
   const trace = addNoise(createWalkingTrace([...wrongPath, buildPoint(0, 1000)]), seed);
 
-  it('reroutes once', async () => {
+  test('reroutes once', async () => {
     const phone = await startSharedWalk();
 
     await phone.replayTrace(trace);
@@ -195,7 +195,7 @@ describe.each(SEEDS)('a wrong turn, seed %i', (seed) => {
     expect(getState().walk?.hasArrived).toBe(true);
   });
 
-  it('lists the dogs of the new route', async () => {
+  test('lists the dogs of the new route', async () => {
     const phone = await startSharedWalk();
     await phone.setDogs(
       buildActiveDog('West', buildPoint(-90, 500)),
@@ -209,11 +209,11 @@ describe.each(SEEDS)('a wrong turn, seed %i', (seed) => {
 });
 
 describe.each(SEEDS)('a route that doubles back, seed %i', (seed) => {
-  it('keeps progress on the right leg', async () => {
+  test('keeps progress on the right leg', async () => {
     expect(await measureProgressErrorM(OUT_AND_BACK_ROUTE, seed)).toBeLessThan(40);
   });
 
-  it('arrives without a reroute', async () => {
+  test('arrives without a reroute', async () => {
     const phone = await startSharedWalk(OUT_AND_BACK_ROUTE);
 
     await phone.replayTrace(addNoise(createWalkingTrace(OUT_AND_BACK_ROUTE.polyline), seed));
@@ -222,7 +222,7 @@ describe.each(SEEDS)('a route that doubles back, seed %i', (seed) => {
     expect(phone.backend.getRoute).not.toHaveBeenCalled();
   });
 
-  it('alerts once for a dog that is passed twice', async () => {
+  test('alerts once for a dog that is passed twice', async () => {
     const phone = await startSharedWalk(OUT_AND_BACK_ROUTE);
     await phone.setDogs(buildActiveDog('Rex', buildPoint(50, 180)));
 
@@ -235,7 +235,7 @@ describe.each(SEEDS)('a route that doubles back, seed %i', (seed) => {
 describe.each(SEEDS)('15 minutes standing still, seed %i', (seed) => {
   const trace = addNoise(createStandingTrace(ORIGIN, QUARTER_HOUR_S), seed);
 
-  it('makes no progress', async () => {
+  test('makes no progress', async () => {
     const phone = await startSharedWalk();
 
     await phone.replayTrace(trace);
@@ -244,7 +244,7 @@ describe.each(SEEDS)('15 minutes standing still, seed %i', (seed) => {
     expect(getState().walk?.walkedM).toBe(0);
   });
 
-  it('publishes every 20 s', async () => {
+  test('publishes every 20 s', async () => {
     const phone = await startSharedWalk();
 
     await phone.replayTrace(trace);
@@ -252,7 +252,7 @@ describe.each(SEEDS)('15 minutes standing still, seed %i', (seed) => {
     expect(phone.backend.listPresenceRequests('update')).toHaveLength(QUARTER_HOUR_S / 20);
   });
 
-  it('causes no reroute 50 m off the route', async () => {
+  test('causes no reroute 50 m off the route', async () => {
     const phone = await startSharedWalk();
     const bench = buildPoint(50, 0);
 
@@ -266,7 +266,7 @@ describe.each(SEEDS)('15 minutes standing still, seed %i', (seed) => {
     expect(phone.backend.getRoute).not.toHaveBeenCalled();
   });
 
-  it('repeats an alert only when the 15 minutes have passed', async () => {
+  test('repeats an alert only when the 15 minutes have passed', async () => {
     const phone = await startSharedWalk();
     const dog = buildActiveDog('Rex', buildPoint(50, 50));
     await phone.backend.setPresences([buildPresence(dog, { expiresAt: Date.now() + HOUR_MS })]);

@@ -24,7 +24,7 @@ const destination = buildDestination(STRAIGHT_ROUTE);
 const WRONG_TURN = createWalkingTrace([ORIGIN, buildPoint(-100, 0)]);
 
 describe('without a route', () => {
-  it('loads the route at a retry', async () => {
+  test('loads the route at a retry', async () => {
     const { session } = await startTestPhone();
     await startWalk(session, { destination, routeErrorCode: 'no-nearby-street' });
 
@@ -36,7 +36,7 @@ describe('without a route', () => {
     });
   });
 
-  it('loads the route when the connection returns', async () => {
+  test('loads the route when the connection returns', async () => {
     const phone = await startTestPhone();
     await phone.setOnline(false);
     await startWalk(phone.session, { destination, routeErrorCode: 'unavailable' });
@@ -46,7 +46,7 @@ describe('without a route', () => {
     expect(getState().route).not.toBeNull();
   });
 
-  it('requests a route that the caller did not wait for', async () => {
+  test('requests a route that the caller did not wait for', async () => {
     const phone = await startTestPhone();
     await startWalk(phone.session, { destination });
 
@@ -55,7 +55,7 @@ describe('without a route', () => {
     expect(getState().route).not.toBeNull();
   });
 
-  it('arrives outside every region without requesting a route', async () => {
+  test('arrives outside every region without requesting a route', async () => {
     const phone = await startTestPhone();
     await startWalk(phone.session, { destination, routeErrorCode: 'outside-regions' });
 
@@ -67,7 +67,7 @@ describe('without a route', () => {
 });
 
 describe('rerouting', () => {
-  it('keeps the loaded route while offline', async () => {
+  test('keeps the loaded route while offline', async () => {
     const phone = await startTestPhone();
     await phone.startRoute(STRAIGHT_ROUTE);
     await phone.setOnline(false);
@@ -80,7 +80,7 @@ describe('rerouting', () => {
     });
   });
 
-  it('waits 30 s between requests that fail', async () => {
+  test('waits 30 s between requests that fail', async () => {
     const phone = await startTestPhone();
     await phone.startRoute(STRAIGHT_ROUTE);
     phone.backend.getRoute.mockRejectedValue(new CallableError('unavailable'));
@@ -92,7 +92,7 @@ describe('rerouting', () => {
     expect(phone.backend.getRoute).toHaveBeenCalledTimes(4);
   });
 
-  it('does not repeat a rejected request while the user stands still', async () => {
+  test('does not repeat a rejected request while the user stands still', async () => {
     const phone = await startTestPhone();
     await phone.startRoute(STRAIGHT_ROUTE);
     phone.backend.getRoute.mockRejectedValue(new CallableError('no-route'));
@@ -102,7 +102,7 @@ describe('rerouting', () => {
     expect(phone.backend.getRoute).toHaveBeenCalledTimes(1);
   });
 
-  it('does not reroute a user who walks towards the start of the route', async () => {
+  test('does not reroute a user who walks towards the start of the route', async () => {
     const phone = await startTestPhone();
     const routeStart = buildPoint(200, 0);
     await phone.startRoute(buildRoute([routeStart, buildPoint(200, 500)]));
@@ -112,7 +112,7 @@ describe('rerouting', () => {
     expect(phone.backend.getRoute).not.toHaveBeenCalled();
   });
 
-  it('discards a route that arrives after the walk ended', async () => {
+  test('discards a route that arrives after the walk ended', async () => {
     const phone = await startTestPhone();
     await phone.startRoute(STRAIGHT_ROUTE);
 
@@ -131,7 +131,7 @@ describe('a detour', () => {
     avoidance: getAvoidance([], ['Marked']),
   };
 
-  it('also avoids a reactive dog that is off the current route', async () => {
+  test('also avoids a reactive dog that is off the current route', async () => {
     const phone = await startTestPhone();
     await phone.setDogs(
       buildActiveDog('Marked', buildPoint(0, 500)),
@@ -147,7 +147,7 @@ describe('a detour', () => {
     ]);
   });
 
-  it('is kept by a reroute, at the current position of the dog', async () => {
+  test('is kept by a reroute, at the current position of the dog', async () => {
     const phone = await startTestPhone();
     await phone.setDogs(buildActiveDog('Marked', buildPoint(0, 500)));
     await phone.startRoute(STRAIGHT_ROUTE);
@@ -160,7 +160,7 @@ describe('a detour', () => {
   });
 });
 
-it('keeps the alert cooldowns when the destination changes', async () => {
+test('keeps the alert cooldowns when the destination changes', async () => {
   const phone = await startTestPhone();
   await phone.setDogs(buildActiveDog('Rex', buildPoint(0, 100)));
   await phone.startRoute(STRAIGHT_ROUTE);

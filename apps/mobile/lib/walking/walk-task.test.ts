@@ -31,7 +31,7 @@ async function startLockedWalk(route = STRAIGHT_ROUTE) {
 }
 
 describe('on a locked phone', () => {
-  it('alerts with a local notification for a dog that came out later', async () => {
+  test('alerts with a local notification for a dog that came out later', async () => {
     const phone = await startLockedWalk();
     await phone.setDogs(buildActiveDog('Rex', buildPoint(20, 300), ['reactive']));
 
@@ -43,7 +43,7 @@ describe('on a locked phone', () => {
     expect(phone.playWarningVibration).not.toHaveBeenCalled();
   });
 
-  it('does not alert for a dog that stopped sharing after the phone was locked', async () => {
+  test('does not alert for a dog that stopped sharing after the phone was locked', async () => {
     const phone = await startTestPhone();
     await phone.setDogs(buildActiveDog('Rex', buildPoint(20, 300)));
     await phone.startRoute(STRAIGHT_ROUTE);
@@ -55,7 +55,7 @@ describe('on a locked phone', () => {
     expect(phone.showProximityAlert).not.toHaveBeenCalled();
   });
 
-  it('keeps publishing', async () => {
+  test('keeps publishing', async () => {
     const phone = await startLockedWalk();
 
     await phone.replayTrace(createStandingTrace(ORIGIN, 60));
@@ -63,7 +63,7 @@ describe('on a locked phone', () => {
     expect(phone.backend.listPresenceRequests('update')).toHaveLength(3);
   });
 
-  it('replaces the listeners with three queries every 15 s', async () => {
+  test('replaces the listeners with three queries every 15 s', async () => {
     const phone = await startLockedWalk();
 
     await phone.replayTrace(createStandingTrace(ORIGIN, 59));
@@ -72,7 +72,7 @@ describe('on a locked phone', () => {
     expect(fetchDocuments).toHaveBeenCalledTimes(4 * 3);
   });
 
-  it('announces arrival once', async () => {
+  test('announces arrival once', async () => {
     const phone = await startLockedWalk(buildRoute([ORIGIN, buildPoint(0, 200)]));
 
     await phone.replayTrace(FIRST_200_M);
@@ -82,7 +82,7 @@ describe('on a locked phone', () => {
     ]);
   });
 
-  it('stops tracking after 60 minutes without movement', async () => {
+  test('stops tracking after 60 minutes without movement', async () => {
     const phone = await startLockedWalk();
 
     await phone.replayTrace(createStandingTrace(ORIGIN, 3599));
@@ -93,7 +93,7 @@ describe('on a locked phone', () => {
     expect(phone.showProximityAlert.mock.calls).toMatchObject([[{ title: 'Your walk has ended' }]]);
   });
 
-  it('notices a revoked permission from the task error', async () => {
+  test('notices a revoked permission from the task error', async () => {
     const phone = await startLockedWalk();
     phone.location.setPermission('denied');
 
@@ -104,7 +104,7 @@ describe('on a locked phone', () => {
 });
 
 describe('after the process is killed', () => {
-  it('resumes on the route where it was', async () => {
+  test('resumes on the route where it was', async () => {
     const phone = await startLockedWalk();
     await phone.replayTrace(FIRST_200_M);
     await phone.killProcess();
@@ -115,7 +115,7 @@ describe('after the process is killed', () => {
     expect(getState().walk?.progressM).toBeGreaterThan(170);
   });
 
-  it('keeps the alert cooldowns', async () => {
+  test('keeps the alert cooldowns', async () => {
     const phone = await startLockedWalk();
     await phone.setDogs(buildActiveDog('Rex', buildPoint(20, 300)));
     await phone.replayTrace(FIRST_200_M);
@@ -127,7 +127,7 @@ describe('after the process is killed', () => {
     expect(phone.showProximityAlert).toHaveBeenCalledTimes(1);
   });
 
-  it('alerts within the first task of a headless launch', async () => {
+  test('alerts within the first task of a headless launch', async () => {
     const phone = await startLockedWalk();
     await phone.killProcess();
     await phone.setDogs(buildActiveDog('Rex', buildPoint(20, 100)));
@@ -137,7 +137,7 @@ describe('after the process is killed', () => {
     expect(phone.showProximityAlert).toHaveBeenCalledTimes(1);
   });
 
-  it('continues the same sharing period in a headless launch', async () => {
+  test('continues the same sharing period in a headless launch', async () => {
     const phone = await startLockedWalk();
     const [{ sharingId }] = phone.backend.listPresenceRequests('start');
     await phone.killProcess();
@@ -147,7 +147,7 @@ describe('after the process is killed', () => {
     expect(phone.backend.listPresenceRequests('update')).toMatchObject([{ sharingId }]);
   });
 
-  it('restarts tracking that the system ended', async () => {
+  test('restarts tracking that the system ended', async () => {
     const phone = await startLockedWalk();
     await phone.killProcess();
     await phone.session.services.location.stopTrackingTask();
@@ -157,7 +157,7 @@ describe('after the process is killed', () => {
     expect(phone.location.isTracking()).toBe(true);
   });
 
-  it("ends yesterday's walk without publishing", async () => {
+  test("ends yesterday's walk without publishing", async () => {
     const phone = await startLockedWalk();
     await phone.killProcess();
     jest.advanceTimersByTime(20 * HOUR_MS);
@@ -170,7 +170,7 @@ describe('after the process is killed', () => {
     expect(phone.location.isTracking()).toBe(false);
   });
 
-  it('does not resume a walk that was ended', async () => {
+  test('does not resume a walk that was ended', async () => {
     const phone = await startLockedWalk();
     await endWalk(phone.session);
     await phone.killProcess();
@@ -180,7 +180,7 @@ describe('after the process is killed', () => {
     expect(getState().walk).toBeNull();
   });
 
-  it("does not resume another user's walk", async () => {
+  test("does not resume another user's walk", async () => {
     const phone = await startLockedWalk();
     await phone.killProcess();
 
@@ -189,7 +189,7 @@ describe('after the process is killed', () => {
     expect(getState().walk).toBeNull();
   });
 
-  it('stops tracking when nobody is signed in', async () => {
+  test('stops tracking when nobody is signed in', async () => {
     const phone = await startLockedWalk();
     await phone.killProcess();
     phone.auth.currentUser = null;
@@ -199,7 +199,7 @@ describe('after the process is killed', () => {
     expect(phone.location.isTracking()).toBe(false);
   });
 
-  it('reports a stored walk of an unknown version', async () => {
+  test('reports a stored walk of an unknown version', async () => {
     const phone = await startLockedWalk();
     await phone.killProcess();
     await AsyncStorage.setItem(getUserStorageKey(phone.session.uid, 'walk'), '{"version":99}');
@@ -222,13 +222,13 @@ describe('when another user signs in after a revoked session', () => {
     return phone;
   }
 
-  it("stops the first user's tracking", async () => {
+  test("stops the first user's tracking", async () => {
     const phone = await switchUser();
 
     expect(phone.location.isTracking()).toBe(false);
   });
 
-  it("publishes nothing in the first user's sharing period", async () => {
+  test("publishes nothing in the first user's sharing period", async () => {
     const phone = await switchUser();
 
     expect(phone.backend.listPresenceRequests('update')).toEqual([]);

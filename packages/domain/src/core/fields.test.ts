@@ -4,7 +4,7 @@ describe.each([
   ['required', createRequiredTextSchema],
   ['optional', createOptionalTextSchema],
 ])('%s text', (_description, createSchema) => {
-  it('loses only the incomplete emoji', () => {
+  test('loses only the incomplete emoji', () => {
     expect(createSchema(20).parse('Good dog 🐕 \ud83d')).toBe('Good dog 🐕');
   });
 });

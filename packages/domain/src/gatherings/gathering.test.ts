@@ -4,7 +4,7 @@ import { getStartErrorCode } from './gathering';
 const NOW = Date.UTC(2027, 0, 8);
 
 describe('getStartErrorCode', () => {
-  it.each([
+  test.each([
     [0, 'start-in-past'],
     [1, null],
     [60 * DAY_MS, null],
@@ -13,7 +13,7 @@ describe('getStartErrorCode', () => {
     expect(getStartErrorCode(NOW + offsetMs, NOW)).toBe(expectedCode);
   });
 
-  it('accepts a past start that is already saved', () => {
+  test('accepts a past start that is already saved', () => {
     expect(getStartErrorCode(NOW - 1, NOW, NOW - 1)).toBeNull();
   });
 });

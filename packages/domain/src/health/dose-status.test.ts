@@ -11,7 +11,7 @@ function buildDose(
 }
 
 describe('getDueStatus', () => {
-  it.each([
+  test.each([
     ['2028-02-09', 'overdue', 1],
     ['2028-02-10', 'due', 0],
     ['2028-02-17', 'due', 7],
@@ -23,7 +23,7 @@ describe('getDueStatus', () => {
 });
 
 describe('partitionDoses', () => {
-  it.each(['Antirrábica', 'ANTIRRABICA', 'anti-rrábica', 'Anti rrábica'])(
+  test.each(['Antirrábica', 'ANTIRRABICA', 'anti-rrábica', 'Anti rrábica'])(
     'lets a newer dose named %j supersede "Antirrábica"',
     (vaccine) => {
       const olderDose = buildDose('Antirrábica', '2025-01-10', '2026-01-10');
@@ -36,21 +36,21 @@ describe('partitionDoses', () => {
     },
   );
 
-  it('keeps the latest dose current when an older one is entered afterwards', () => {
+  test('keeps the latest dose current when an older one is entered afterwards', () => {
     const latestDose = buildDose('Rabies', '2026-01-12', '2027-01-12', 1);
     const backfilledDose = buildDose('Rabies', '2025-01-10', '2026-01-10', 2);
 
     expect(partitionDoses([backfilledDose, latestDose]).currentDoses).toEqual([latestDose]);
   });
 
-  it('prefers the later entry of two doses given on one day', () => {
+  test('prefers the later entry of two doses given on one day', () => {
     const firstEntry = buildDose('Rabies', '2026-01-12', '2026-02-12', 1);
     const secondEntry = buildDose('Rabies', '2026-01-12', '2027-01-12', 2);
 
     expect(partitionDoses([firstEntry, secondEntry]).currentDoses).toEqual([secondEntry]);
   });
 
-  it('orders current doses by due date, with undated ones last', () => {
+  test('orders current doses by due date, with undated ones last', () => {
     const { currentDoses } = partitionDoses([
       buildDose('Giardia', '2026-03-01', null),
       buildDose('Rabies', '2026-02-01', '2029-02-01'),

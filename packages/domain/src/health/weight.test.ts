@@ -1,7 +1,7 @@
 import { getIssueErrorCode } from '../core/errors';
 import { weightTextSchema } from './weight';
 
-it.each([
+test.each([
   '12.5',
   '12,5',
   ' 12,5 ',
@@ -20,7 +20,7 @@ it.each([
   expect(weightTextSchema.parse(text)).toBe(12.5);
 });
 
-it.each([
+test.each([
   [',5', 0.5],
   ['12.', 12],
   ['0.1', 0.1],
@@ -29,7 +29,7 @@ it.each([
   expect(weightTextSchema.parse(text)).toBe(expected);
 });
 
-it.each(['kg', ',', 'heavy', '12 5', '1.2.5', '1,200.5', '27 lb', '500 g', '1e1', '0x10', '12½'])(
+test.each(['kg', ',', 'heavy', '12 5', '1.2.5', '1,200.5', '27 lb', '500 g', '1e1', '0x10', '12½'])(
   'rejects %j as not a number',
   (text) => {
     const { error } = weightTextSchema.safeParse(text);
@@ -38,7 +38,7 @@ it.each(['kg', ',', 'heavy', '12 5', '1.2.5', '1,200.5', '27 lb', '500 g', '1e1'
   },
 );
 
-it.each([
+test.each([
   ['0', 'too_small'],
   ['-3', 'too_small'],
   ['150,1', 'too_big'],

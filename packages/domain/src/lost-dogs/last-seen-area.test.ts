@@ -9,7 +9,7 @@ const anyPoint = fc.record({
   lng: fc.integer({ min: -180e6, max: 180e6 }).map((microdegrees) => microdegrees / 1e6),
 });
 
-it('keeps the exact point inside the drawn area', () => {
+test('keeps the exact point inside the drawn area', () => {
   const property = fc.property(anyPoint, (point) => {
     expect(getDistanceM(point, snapLastSeenPoint(point))).toBeLessThanOrEqual(LAST_SEEN_RADIUS_M);
   });
@@ -17,7 +17,7 @@ it('keeps the exact point inside the drawn area', () => {
   fc.assert(property, OPTIONS);
 });
 
-it('does not move a snapped point', () => {
+test('does not move a snapped point', () => {
   const property = fc.property(anyPoint.map(snapLastSeenPoint), (snappedPoint) => {
     expect(snapLastSeenPoint(snappedPoint)).toEqual(snappedPoint);
   });
@@ -25,7 +25,7 @@ it('does not move a snapped point', () => {
   fc.assert(property, OPTIONS);
 });
 
-it.each([0, -34.9, 69.6])('has cells at least 190 m wide at latitude %d', (lat) => {
+test.each([0, -34.9, 69.6])('has cells at least 190 m wide at latitude %d', (lat) => {
   const center = snapLastSeenPoint({ lat, lng: 18.9 });
 
   const edgePoints = [0, 90, 180, 270].map((bearingDeg) => movePoint(center, 95, bearingDeg));

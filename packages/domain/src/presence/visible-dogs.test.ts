@@ -10,7 +10,7 @@ const VIEWER = { uid: 'viewer', blockedUids: new Set(['blocked']) };
 const REX = buildActiveDog('Rex', ORIGIN);
 const NOW = REX.updatedAt;
 
-it.each([
+test.each([
   ["the viewer's own", { id: 'viewer' }],
   ["a blocked owner's", { id: 'blocked' }],
   ['expired', { expiresAt: NOW }],
@@ -18,7 +18,7 @@ it.each([
   expect(listVisibleDogs([buildPresence(REX, overrides)], VIEWER, NOW)).toEqual([]);
 });
 
-it("lists each of an owner's dogs", () => {
+test("lists each of an owner's dogs", () => {
   const presence = buildPresence(REX, { dogs: [REX, buildActiveDog('Luna', ORIGIN)] });
 
   expect(listVisibleDogs([presence], VIEWER, NOW)).toMatchObject([
@@ -27,7 +27,7 @@ it("lists each of an owner's dogs", () => {
   ]);
 });
 
-it('keeps the latest of two results for one owner', () => {
+test('keeps the latest of two results for one owner', () => {
   const movedRex = { ...REX, ...buildPoint(0, 30), updatedAt: NOW + 1 };
 
   expect(listVisibleDogs([buildPresence(REX), buildPresence(movedRex)], VIEWER, NOW)).toEqual([

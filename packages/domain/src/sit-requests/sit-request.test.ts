@@ -10,30 +10,30 @@ const INPUT = {
   note: '',
 };
 
-it('accepts a request for a single day', () => {
+test('accepts a request for a single day', () => {
   expect(createSitRequestContract.input.parse(INPUT)).toEqual(INPUT);
 });
 
-it('rejects a toDate before fromDate', () => {
+test('rejects a toDate before fromDate', () => {
   const result = createSitRequestContract.input.safeParse({ ...INPUT, toDate: '2027-03-09' });
 
   expect(result.error?.issues.map(getIssueErrorCode)).toEqual(['end-before-start']);
 });
 
-it('rejects a status in the input', () => {
+test('rejects a status in the input', () => {
   expect(createSitRequestContract.input.safeParse({ ...INPUT, status: 'matched' }).success).toBe(
     false,
   );
 });
 
-it.each([
+test.each([
   [-600, '2027-03-11T10:00Z'],
   [780, '2027-03-10T11:00Z'],
 ])('ends at local midnight at a UTC offset of %i minutes', (utcOffsetMin, expected) => {
   expect(getSitEndAt('2027-03-10', utcOffsetMin)).toBe(Date.parse(expected));
 });
 
-it.each([
+test.each([
   [999, 'open'],
   [1000, 'closed'],
 ])('at time %i, reports a request with endAt 1000 as %s', (now, expected) => {

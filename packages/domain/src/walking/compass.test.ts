@@ -2,7 +2,7 @@ import { ORIGIN } from '../../../../tests/support/walking/builders';
 import { movePoint } from '../geo/point';
 import { getCompassDirection } from './compass';
 
-it.each([
+test.each([
   [350, 'north'],
   [23, 'north-east'],
   [225, 'south-west'],

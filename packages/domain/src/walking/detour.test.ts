@@ -21,17 +21,17 @@ const REQUEST: DetourRequest = {
   avoidance: getAvoidance([FRIENDLY_DOG], []),
 };
 
-it('avoids the dogs with a warning temperament', () => {
+test('avoids the dogs with a warning temperament', () => {
   expect(selectDogsToAvoid(REQUEST, DOGS)).toEqual([REACTIVE_DOG, SOLITARY_DOG]);
 });
 
-it('avoids a marked dog too', () => {
+test('avoids a marked dog too', () => {
   expect(
     selectDogsToAvoid({ ...REQUEST, avoidance: getAvoidance([], [FRIENDLY_DOG.id]) }, DOGS),
   ).toEqual(DOGS);
 });
 
-it.each([REACTIVE_DOG, SOLITARY_DOG])(
+test.each([REACTIVE_DOG, SOLITARY_DOG])(
   "avoids every dog when the user's dog is $temperament",
   (ownDog) => {
     expect(selectDogsToAvoid({ ...REQUEST, avoidance: getAvoidance([ownDog], []) }, DOGS)).toEqual(
@@ -40,7 +40,7 @@ it.each([REACTIVE_DOG, SOLITARY_DOG])(
   },
 );
 
-it('keeps the dogs on the route when more than 200 qualify', () => {
+test('keeps the dogs on the route when more than 200 qualify', () => {
   const offRouteDogs = Array.from({ length: 250 }, (_, index) =>
     buildActiveDog(`Dog-${index}`, buildPoint(300, 0), ['reactive']),
   );
@@ -51,7 +51,7 @@ it('keeps the dogs on the route when more than 200 qualify', () => {
   expect(selectedDogs).toContain(SOLITARY_DOG);
 });
 
-it('counts the cost against the remaining route', () => {
+test('counts the cost against the remaining route', () => {
   const detour = createDetour({ ...REQUEST, progressM: 500 }, [], {
     ...STRAIGHT_ROUTE,
     durationS: 480,
@@ -60,7 +60,7 @@ it('counts the cost against the remaining route', () => {
   expect(detour.extraDurationS).toBeCloseTo(120);
 });
 
-it('names the dogs that the router could not avoid', () => {
+test('names the dogs that the router could not avoid', () => {
   const detour = createDetour(REQUEST, [REACTIVE_DOG, SOLITARY_DOG], {
     ...STRAIGHT_ROUTE,
     unavoidedIndexes: [1],

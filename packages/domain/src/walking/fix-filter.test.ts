@@ -11,31 +11,31 @@ function filterFixes(...fixes: Fix[]): Fix | null {
   return fixes.reduce((filter, fix) => filterFix(filter, fix, NOW), EMPTY_FIX_FILTER).fix;
 }
 
-it('rejects a fix older than 30 s', () => {
+test('rejects a fix older than 30 s', () => {
   expect(filterFixes({ ...FIRST_FIX, timestamp: NOW - 31 * SECOND_MS })).toBeNull();
 });
 
-it('rejects a fix less accurate than 50 m', () => {
+test('rejects a fix less accurate than 50 m', () => {
   expect(filterFixes({ ...FIRST_FIX, accuracyM: 51 })).toBeNull();
 });
 
-it('rejects a fix older than the previous one', () => {
+test('rejects a fix older than the previous one', () => {
   expect(filterFixes(FIRST_FIX, buildFix(ORIGIN, { timestamp: NOW - 2 * SECOND_MS }))).toBe(
     FIRST_FIX,
   );
 });
 
-it('accepts a jump that three consecutive fixes confirm', () => {
+test('accepts a jump that three consecutive fixes confirm', () => {
   expect(filterFixes(FIRST_FIX, DISTANT_FIX, DISTANT_FIX, DISTANT_FIX)).toBe(DISTANT_FIX);
 });
 
-it('rejects three jumps that disagree', () => {
+test('rejects three jumps that disagree', () => {
   const oppositeFix = buildFix(buildPoint(0, -200), { timestamp: NOW });
 
   expect(filterFixes(FIRST_FIX, DISTANT_FIX, oppositeFix, DISTANT_FIX)).toBe(FIRST_FIX);
 });
 
-it('damps a displacement within the noise', () => {
+test('damps a displacement within the noise', () => {
   const fix = filterFixes(
     FIRST_FIX,
     buildFix(buildPoint(0, 20), { timestamp: NOW, accuracyM: 12 }),
@@ -44,13 +44,13 @@ it('damps a displacement within the noise', () => {
   expect(fix && getDistanceM(ORIGIN, fix)).toBeCloseTo(4);
 });
 
-it('follows fast movement without lag', () => {
+test('follows fast movement without lag', () => {
   const fixes = [30, 60].map((northM) => buildFix(buildPoint(0, northM), { timestamp: NOW }));
 
   expect(filterFixes(FIRST_FIX, ...fixes)).toBe(fixes[1]);
 });
 
-it('keeps accepting fixes after the clock is set back', () => {
+test('keeps accepting fixes after the clock is set back', () => {
   const fix = buildFix(ORIGIN, { timestamp: NOW - HOUR_MS });
 
   expect(filterFix({ ...EMPTY_FIX_FILTER, fix: FIRST_FIX }, fix, NOW - HOUR_MS).fix).toBe(fix);

@@ -12,7 +12,7 @@ const PARK: Park = {
   ],
 };
 
-it.each([
+test.each([
   ['in the middle', ORIGIN, 1],
   ['offset just outside the closing edge', buildPoint(-575, 0), 1],
   ['further outside than any offset', buildPoint(0, 290), 0],
@@ -20,6 +20,6 @@ it.each([
   expect(countDogsInPark(PARK, [point])).toBe(expectedCount);
 });
 
-it('counts the dogs around a park that has no outline', () => {
+test('counts the dogs around a park that has no outline', () => {
   expect(countDogsInPark({ ...PARK, outline: [] }, [buildPoint(70, 0), buildPoint(90, 0)])).toBe(1);
 });

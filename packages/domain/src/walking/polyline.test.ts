@@ -26,7 +26,7 @@ const nearPointArbitrary = fc
     };
   });
 
-it('covers every point within the margin with the corridor areas', () => {
+test('covers every point within the margin with the corridor areas', () => {
   fc.assert(
     fc.property(nearPointArbitrary, ({ polyline, point }) => {
       expect(getCorridorAreas(polyline, 100).some((area) => isInArea(point, area))).toBe(true);
@@ -35,7 +35,7 @@ it('covers every point within the margin with the corridor areas', () => {
   );
 });
 
-it('matches a near point at its haversine distance', () => {
+test('matches a near point at its haversine distance', () => {
   fc.assert(
     fc.property(nearPointArbitrary, ({ polyline, point }) => {
       const [{ offsetM, distanceM }] = listPolylineMatches(polyline, point, { radiusM: 100 });
@@ -45,7 +45,7 @@ it('matches a near point at its haversine distance', () => {
   );
 });
 
-it.each([0, 250, 400, 1000])('splits 1 km at %i m', (offsetM) => {
+test.each([0, 250, 400, 1000])('splits 1 km at %i m', (offsetM) => {
   const { walked, remaining } = splitPolyline(STRAIGHT_ROUTE.polyline, offsetM);
 
   expect(getPolylineLengthM(walked)).toBeCloseTo(offsetM);

@@ -14,25 +14,25 @@ const ROUTE_WITH_TURNS = buildRoute(STRAIGHT_ROUTE.polyline, {
   ],
 });
 
-it('stays on the outward leg when the return leg is nearer', () => {
+test('stays on the outward leg when the return leg is nearer', () => {
   const route = buildRoute([ORIGIN, buildPoint(0, 400), buildPoint(20, 400), buildPoint(20, 0)]);
 
   expect(matchProgress(route, 98, buildPoint(18, 100), 1)).toBeCloseTo(100, 1);
 });
 
-it('chooses the return leg after a gap that spans the turnaround', () => {
+test('chooses the return leg after a gap that spans the turnaround', () => {
   expect(matchProgress(OUT_AND_BACK_ROUTE, 300, buildPoint(0, 330), 120)).toBeCloseTo(470, 1);
 });
 
-it('never moves backwards', () => {
+test('never moves backwards', () => {
   expect(matchProgress(STRAIGHT_ROUTE, 100, buildPoint(0, 85), 1)).toBe(100);
 });
 
-it('does not match a position more than 40 m from the route', () => {
+test('does not match a position more than 40 m from the route', () => {
   expect(matchProgress(STRAIGHT_ROUTE, 100, buildPoint(41, 100), 1)).toBeNull();
 });
 
-it('gives guidance from the progress', () => {
+test('gives guidance from the progress', () => {
   expect(getRouteGuidance(ROUTE_WITH_TURNS, 500)).toMatchObject({
     remainingM: expect.closeTo(500),
     remainingS: expect.closeTo(360),
@@ -40,6 +40,6 @@ it('gives guidance from the progress', () => {
   });
 });
 
-it('has no next turn after the last one', () => {
+test('has no next turn after the last one', () => {
   expect(getRouteGuidance(ROUTE_WITH_TURNS, 541).nextTurn).toBeNull();
 });

@@ -6,15 +6,15 @@ const WALKER = { ...ORIGIN, headingDeg: 0, upcomingDogIds: [] };
 const REX = buildActiveDog('Rex', buildPoint(0, 149), ['reactive']);
 const LUNA = buildActiveDog('Luna', buildPoint(0, 40));
 
-it('raises no alert beyond 150 m', () => {
+test('raises no alert beyond 150 m', () => {
   expect(findProximityAlert([buildActiveDog('Far', buildPoint(0, 151))], WALKER, [], 0)).toBeNull();
 });
 
-it('puts a dog with a warning before a nearer one', () => {
+test('puts a dog with a warning before a nearer one', () => {
   expect(findProximityAlert([LUNA, REX], WALKER, [], 0)?.dogs).toMatchObject([REX, LUNA]);
 });
 
-it.each([
+test.each([
   [350, 'ahead'],
   [120, 'behind'],
   [95, 'unknown'],
@@ -25,20 +25,20 @@ it.each([
   ]);
 });
 
-it('calls a dog on the remaining route ahead, whatever the heading', () => {
+test('calls a dog on the remaining route ahead, whatever the heading', () => {
   const walker = { ...WALKER, headingDeg: 180, upcomingDogIds: [REX.id] };
 
   expect(findProximityAlert([REX], walker, [], 0)?.dogs).toMatchObject([{ direction: 'ahead' }]);
 });
 
-it('gives no direction for a dog that is nearer than its offset', () => {
+test('gives no direction for a dog that is nearer than its offset', () => {
   const dog = buildActiveDog('Miso', buildPoint(0, 20));
   const walker = { ...WALKER, upcomingDogIds: [dog.id] };
 
   expect(findProximityAlert([dog], walker, [], 0)?.dogs).toMatchObject([{ direction: 'unknown' }]);
 });
 
-it('keeps a separate cooldown for each dog', () => {
+test('keeps a separate cooldown for each dog', () => {
   const alert = findProximityAlert(
     [REX, LUNA],
     WALKER,
@@ -49,7 +49,7 @@ it('keeps a separate cooldown for each dog', () => {
   expect(alert?.dogs).toMatchObject([LUNA]);
 });
 
-it('keeps one encounter for a dog that alerts twice', () => {
+test('keeps one encounter for a dog that alerts twice', () => {
   const encounters = recordEncounters([{ dog: REX, alertedAt: 0 }], {
     dogs: [{ ...REX, direction: 'ahead' }],
     raisedAt: 1,

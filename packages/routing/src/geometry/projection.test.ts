@@ -22,11 +22,11 @@ describe('a point across the antimeridian', () => {
   const point = { lat: 0, lng: -179.995 };
   const projection = createProjection([{ lat: 0, lng: 179.995 }]);
 
-  it('projects beside the origin', () => {
+  test('projects beside the origin', () => {
     expect(projectPoint(projection, point)).toEqual([expect.closeTo(1112, 0), 0]);
   });
 
-  it('unprojects to its own longitude', () => {
+  test('unprojects to its own longitude', () => {
     expect(unprojectPosition(projection, projectPoint(projection, point))).toEqual(point);
   });
 });

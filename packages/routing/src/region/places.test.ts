@@ -17,29 +17,29 @@ function listParkNames(map: TestMap, searchText = ''): (string | null)[] {
 }
 
 describe('listNearestParks', () => {
-  it('lists the nearest park first', () => {
+  test('lists the nearest park first', () => {
     expect(listParkNames(createMapWithPlazas(3))).toEqual(['Plaza 1', 'Plaza 2', 'Plaza 3']);
   });
 
-  it('lists at most 30 parks', () => {
+  test('lists at most 30 parks', () => {
     expect(listParkNames(createMapWithPlazas(40))).toHaveLength(30);
   });
 
-  it('lists a large park whose edge is near', () => {
+  test('lists a large park whose edge is near', () => {
     const map = createMapWithPlazas(40);
     map.addPark('0,-20 4000,-20 4000,-4000 0,-4000', { name: 'Forest' });
 
     expect(listParkNames(map)).toContain('Forest');
   });
 
-  it('searches beyond the nearest parks', () => {
+  test('searches beyond the nearest parks', () => {
     const map = createMapWithPlazas(40);
     map.addNode('9000,50', { leisure: 'park', name: 'Parque Rodó' });
 
     expect(listParkNames(map, ' RODO ')).toEqual(['Parque Rodó']);
   });
 
-  it('bounds the size of an outline', () => {
+  test('bounds the size of an outline', () => {
     const map = createMapWithPlazas(0);
     const jaggedSide = range(1000).map((index) => `${index * 5},${500 + (index % 2) * 10}`);
     map.addPark(`${jaggedSide.join(' ')} 5000,10 0,10`);
@@ -51,7 +51,7 @@ describe('listNearestParks', () => {
 });
 
 describe('findNearestDistrict', () => {
-  it.each([
+  test.each([
     ['the nearest district', '500,0', 'neighbourhood', 'Other'],
     ['a district rather than a nearer town', '500,0', 'town', 'Pocitos'],
   ])('finds %s', (_description, position, place, expectedName) => {
@@ -62,7 +62,7 @@ describe('findNearestDistrict', () => {
     expect(findNearestDistrict(map.buildRegion(), ORIGIN)?.name).toBe(expectedName);
   });
 
-  it('ignores a district more than 3 km away', () => {
+  test('ignores a district more than 3 km away', () => {
     const map = createStreetMap('0,0 1000,0');
     map.addNode('3100,0', { place: 'suburb', name: 'Pocitos' });
 
@@ -71,7 +71,7 @@ describe('findNearestDistrict', () => {
 });
 
 describe('findPlaceName', () => {
-  it.each([
+  test.each([
     ['inside a park', '20,20', 'Outer Park'],
     ['inside nested parks', '150,150', 'Rose Garden'],
     ['on an unnamed street', '900,200', 'Avenida Brasil'],
