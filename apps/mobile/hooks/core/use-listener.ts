@@ -60,7 +60,7 @@ export function useListener<T extends StoredDocument>(query: LiveQuery<T> | null
   return {
     loadState,
     documents: query ? applyPendingChanges(query.collection, storedDocuments, outboxState) : [],
-    storedCount: storedDocuments.length,
+    storedCount: storedDocuments.length + (state?.invalidCount ?? 0),
     isReloading: isPreviousResult && ownStatus === 'loading',
   };
 }

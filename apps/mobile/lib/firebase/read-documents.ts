@@ -8,7 +8,7 @@ import type { ListQuery, LiveQuery } from './live-query';
 type ReadServices = Pick<Services, 'firebase' | 'errorReporter'>;
 
 interface QueryObserver<T> {
-  onSnapshot: (documents: T[], isFromCache: boolean) => void;
+  onSnapshot: (documents: T[], isFromCache: boolean, invalidCount?: number) => void;
   onError: (error: unknown) => void;
 }
 
@@ -59,7 +59,7 @@ function listenToList<T extends StoredDocument>(
       else documentsById.delete(doc.id);
     }
     const documents = snapshot.docs.flatMap(({ id }) => documentsById.get(id) ?? []);
-    observer.onSnapshot(documents, snapshot.metadata.fromCache);
+    observer.onSnapshot(documents, snapshot.metadata.fromCache, snapshot.size - documents.length);
   }
 
   const firestoreQuery = toFirestoreQuery(services.firebase.db, query);

@@ -9,6 +9,8 @@ import type { Session } from './session';
 export interface QueryState<T> {
   /** Undefined until the server or a cache has answered. */
   documents: T[] | undefined;
+  /** Skipped documents, which still count towards the query's limit. */
+  invalidCount?: number;
   isStale: boolean;
   errorCode: ErrorCode | null;
 }
@@ -50,9 +52,9 @@ export function startQueryFeed<T extends StoredDocument>(
     queryCache.setQueryData(queryKey, state);
   }
 
-  function handleSnapshot(documents: T[], isFromCache: boolean): void {
+  function handleSnapshot(documents: T[], isFromCache: boolean, invalidCount?: number): void {
     if (!isFromCache) {
-      setState({ documents, isStale: false, errorCode: null });
+      setState({ documents, invalidCount, isStale: false, errorCode: null });
       if (query.cacheKey) persistedCache.writeDocuments(query.cacheKey, documents);
       return;
     }
