@@ -27,14 +27,12 @@ function formatDogs(dogs: AlertDog[]): AlertText {
       body: `${formatTemperament(dog)}.`,
     };
   }
-  const sentences: string[] = dogs
-    .slice(0, MAX_NAMED_DOG_COUNT)
-    .map((dog) =>
-      t(`alert.groupMember.${dog.direction}`, {
-        name: dog.name,
-        temperament: formatTemperament(dog),
-      }),
-    );
+  const sentences: string[] = dogs.slice(0, MAX_NAMED_DOG_COUNT).map((dog) =>
+    t(`alert.groupMember.${dog.direction}`, {
+      name: dog.name,
+      temperament: formatTemperament(dog),
+    }),
+  );
   const unnamedCount = dogs.length - sentences.length;
   if (unnamedCount > 0) sentences.push(t('alert.groupRest', { dogCount: unnamedCount }));
   return { title: t('alert.groupTitle', { dogCount: dogs.length }), body: sentences.join(' ') };
