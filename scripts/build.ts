@@ -5,7 +5,7 @@ import { build } from 'esbuild';
 import { z } from 'zod';
 import { getFunctionsBuildOptions, writeFunctionsManifest } from './build-functions';
 import { assertHermesBundleSize, assertProductionSources } from './bundle-checks';
-import { runExpo } from './expo-cli';
+import { runExpoExport } from './expo-cli';
 import { EXTRACTS_DIRECTORY, FUNCTIONS_OUTPUT_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import { CommandError, runCommand } from './run-command';
 
@@ -48,7 +48,7 @@ async function checkHermesBundle(platform: string): Promise<void> {
 async function buildMobile(): Promise<void> {
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   console.log('Exporting the iOS and Android bundles…');
-  await runExpo(['export', '--source-maps', ...platformArgs], { cwd: MOBILE_DIRECTORY });
+  await runExpoExport(['--source-maps', ...platformArgs], { cwd: MOBILE_DIRECTORY });
   for (const platform of PLATFORMS) await checkHermesBundle(platform);
 }
 

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { text } from 'node:stream/consumers';
 import { CommandError } from './run-command';
 
@@ -10,6 +11,9 @@ const EXPO_ENVIRONMENT = {
   // The root tsconfig.json covers every workspace; Expo would write one in each.
   EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
+
+/** On two cores, Metro's default is a single worker. */
+const EXPORT_WORKER_COUNT = Math.min(availableParallelism(), 8);
 
 interface ExpoOptions {
   cwd: string;
@@ -26,13 +30,14 @@ export function spawnExpo(args: string[], { cwd, env }: ExpoOptions) {
   return expo;
 }
 
-/** Runs an Expo command to completion. Its output appears only in the error of a failure. */
-export async function runExpo(args: string[], options: ExpoOptions): Promise<void> {
-  const expo = spawnExpo(args, options);
+/** Runs `expo export` to completion. Its output appears only in the error of a failure. */
+export async function runExpoExport(args: string[], options: ExpoOptions): Promise<void> {
+  const workerArgs = ['--max-workers', String(EXPORT_WORKER_COUNT)];
+  const expo = spawnExpo(['export', ...workerArgs, ...args], options);
   const [stdout, stderr] = await Promise.all([
     text(expo.stdout),
     text(expo.stderr),
     once(expo, 'exit'),
   ]);
-  if (expo.exitCode !== 0) throw new CommandError(`expo ${args[0]} failed:\n${stdout}${stderr}`);
+  if (expo.exitCode !== 0) throw new CommandError(`expo export failed:\n${stdout}${stderr}`);
 }

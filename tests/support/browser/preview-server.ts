@@ -6,11 +6,11 @@ import { Hono } from 'hono';
 import { LOOPBACK_HOST, type BackendAddresses } from '../../../dev/backend/addresses';
 import { findFreePort } from '../../../dev/backend/free-ports';
 import { startHttpServer } from '../../../dev/backend/http-server';
-import { runExpo } from '../../../scripts/expo-cli';
+import { runExpoExport } from '../../../scripts/expo-cli';
 import { ROOT_DIRECTORY } from '../../../scripts/paths';
 
 function exportPreview(outputDirectory: string): Promise<void> {
-  return runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory], {
+  return runExpoExport(['--platform', 'web', '--no-minify', '--output-dir', outputDirectory], {
     cwd: join(ROOT_DIRECTORY, 'dev/browser'),
   });
 }
