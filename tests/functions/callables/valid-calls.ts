@@ -56,7 +56,7 @@ function getDirectConversationId({ owner, otherOwner }: Scenario): string {
   return getPairId(owner.uid, otherOwner.uid);
 }
 
-export const PUBLIC_CALLS = [
+const PUBLIC_CALLS = [
   defineCall(signInCode.requestSignInCodeContract, ({ signIn }) => ({
     email: signIn.email,
     language: 'es',
