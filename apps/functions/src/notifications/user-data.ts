@@ -33,7 +33,9 @@ export const notificationsUserData: UserDataHandler = {
     return {
       notifications: listData(records),
       // The download leaves through the share sheet, so it lists devices without their tokens.
-      pushTokens: tokens.map((token) => pick(token, ['id', 'platform', 'registeredAt'])),
+      pushTokens: tokens.map((token) =>
+        pick(token, ['id', 'platform', 'registeredAt', 'signedInAt']),
+      ),
     };
   },
 
