@@ -18,7 +18,9 @@ test('the download lists devices without their tokens', async () => {
 
   const data = await notificationsUserData.exportData(pipeline.context, 'bruno');
 
-  expect(data.pushTokens).toEqual([{ id: expect.any(String), platform: 'ios', registeredAt: 0 }]);
+  expect(data.pushTokens).toEqual([
+    { id: expect.any(String), platform: 'ios', registeredAt: 0, signedInAt: 0 },
+  ]);
 });
 
 test.each(['actor', 'bruno'])('deletion leaves the uid %j in no document', async (uid) => {
