@@ -10,6 +10,7 @@ import {
   type NotificationRequest,
 } from '@crosspaws/functions/notifications/queue-notification';
 import { Firestore } from 'firebase-admin/firestore';
+import { translateTransactionErrors } from '../../../dev/backend/transaction-errors';
 import { createId } from '../../support/ids';
 import { createTestContext } from '../../support/server-context';
 import { addTeardown } from '../../support/teardown';
@@ -61,6 +62,7 @@ export async function createTestPipeline(
   seeds: RecipientSeed[] = [{ uid: 'bruno', home: CENTER }],
 ) {
   const db = new Firestore({ projectId: `demo-${createId()}` });
+  translateTransactionErrors(db);
   addTeardown(() => db.terminate());
   const gateway = new TestGateway();
   const context = createTestContext({ db, pushSender: gateway });
