@@ -8,6 +8,7 @@ import { closePreview, openPreview, openScreen } from '../support/browser/previe
 import { createDog, createOwner } from '../support/owners';
 import { addTeardown } from '../support/teardown';
 import { waitUntil } from '../support/wait-until';
+import '../support/jest/retry-listener-tests';
 
 const EXIF_ROTATE_CLOCKWISE = 6;
 const GPS_TAGS = {

@@ -5,6 +5,7 @@ import { closePreview, openPreview } from '../support/browser/preview-page';
 import { slideControl } from '../support/browser/slide-control';
 import { addTeardown } from '../support/teardown';
 import { createParkWalker, PARK_NAME, placeDogBesideRoute } from '../support/walking/park-walker';
+import '../support/jest/retry-listener-tests';
 
 test('a new user walks past a dog on the way to a park', async () => {
   const walker = await createParkWalker();
