@@ -3,7 +3,6 @@ import { movePoint } from '@crosspaws/domain/geo/point';
 import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import { savedPlaceCollection } from '@crosspaws/domain/saved-places/saved-place';
 import { screen, userEvent } from '@testing-library/react-native';
-import { range } from 'es-toolkit/math';
 import { readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { enterText, pressButton } from '../support/app/user-actions';
@@ -11,7 +10,7 @@ import { createSavedPlace } from '../support/fixtures/saved-places';
 import { createId } from '../support/ids';
 import { createDog, createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
-import { placeDog, startSharing } from '../support/presence';
+import { placeDog, placeManyDogs, startSharing } from '../support/presence';
 
 async function openSharingSheet() {
   await userEvent.press(
@@ -61,7 +60,7 @@ describe('browsing', () => {
 
   test('shows the closest dog although 200 others fill the query', async () => {
     const position = getIsolatedPoint();
-    await Promise.all(range(200).map(() => placeDog(movePoint(position, 950, 0))));
+    await placeManyDogs(movePoint(position, 950, 0), 200);
     const lastId = `zzz-${createId()}`;
     await placeDog(position, { name: 'Miso', temperament: ['shy'] }, { id: lastId });
 

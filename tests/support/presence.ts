@@ -3,12 +3,13 @@ import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { presenceCollection, type Presence } from '@crosspaws/domain/presence/presence';
 import { setPresenceContract, type ReportedFix } from '@crosspaws/domain/presence/sharing';
 import { JUMP_CONFIRMATION_COUNT } from '@crosspaws/domain/walking/fix-filter';
-import { writeDocument } from './admin';
+import { getAdminDb, writeDocument } from './admin';
 import type { TestApp } from './app/render-app';
 import { buildDog } from './documents';
 import { createId } from './ids';
 import type { TestOwner } from './owners';
 import { buildPresence } from './walking/builders';
+import { addTeardown } from './teardown';
 
 export function buildReportedFix(point: Point, overrides?: Partial<ReportedFix>): ReportedFix {
   return { ...toPoint(point), headingDeg: null, timestamp: Date.now(), ...overrides };
@@ -56,6 +57,25 @@ export async function placeDog(
   const presence = buildPresence(activeDog, overrides);
   await writeDocument(presenceCollection, presence);
   return presence;
+}
+
+/**
+ * Writes in one commit and deletes after the test: after each commit the emulator scans every
+ * Presence for every listener, which would stall the other test files.
+ */
+export async function placeManyDogs(sharedPoint: Point, dogCount: number): Promise<void> {
+  const db = getAdminDb();
+  const creations = db.batch();
+  const deletions = db.batch();
+  for (let index = 0; index < dogCount; index += 1) {
+    const dog = { ...buildDog(createId()), ...toPoint(sharedPoint), updatedAt: Date.now() };
+    const presence = buildPresence(dog);
+    const presenceRef = db.collection(presenceCollection.path).doc(presence.id);
+    creations.set(presenceRef, presence);
+    deletions.delete(presenceRef);
+  }
+  await creations.commit();
+  addTeardown(() => deletions.commit());
 }
 
 /** Repeats the fix, because a walk rejects one distant fix as a GPS spike. */

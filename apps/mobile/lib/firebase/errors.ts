@@ -31,6 +31,9 @@ const ERROR_CODE_BY_FIREBASE_CODE: Partial<Record<string, ErrorCode>> = {
   'resource-exhausted': 'rate-limited',
   unauthenticated: 'unauthenticated',
   unavailable: 'unavailable',
+  // Firestore's own SDK treats these two as transient too.
+  internal: 'unavailable',
+  unknown: 'unavailable',
 };
 
 function getErrorCode(error: unknown): ErrorCode {
