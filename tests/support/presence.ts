@@ -75,7 +75,9 @@ export async function placeManyDogs(sharedPoint: Point, dogCount: number): Promi
     deletions.delete(presenceRef);
   }
   await creations.commit();
-  addTeardown(() => deletions.commit());
+  addTeardown(async () => {
+    await deletions.commit();
+  });
 }
 
 /** Repeats the fix, because a walk rejects one distant fix as a GPS spike. */
