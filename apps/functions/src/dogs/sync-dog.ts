@@ -40,5 +40,8 @@ export async function syncDog(context: ServerContext, change: DocumentChange<Dog
   await syncPlannedWalksDog(context, ownerId, dogId);
   await syncSitRequestsDog(context, ownerId, dogId);
   if (!change.after) await deleteOrphanedRecords(context, ownerId, dogId);
-  await removeReplacedMedia(context, dogCollection, change, (dog) => dog.photoUrl);
+  await removeReplacedMedia(context, dogCollection, change, (dog) => ({
+    ownerId: dog.ownerId,
+    urls: [dog.photoUrl],
+  }));
 }

@@ -5,7 +5,10 @@ import type { ServicesProvider } from '../core/services';
 import { removeReplacedMedia } from '../media/document-media';
 
 function removePhotoFile(context: ServerContext, change: DocumentChange<Photo>): Promise<void> {
-  return removeReplacedMedia(context, photoCollection, change, (photo) => photo.url);
+  return removeReplacedMedia(context, photoCollection, change, (photo) => ({
+    ownerId: photo.ownerId,
+    urls: [photo.url],
+  }));
 }
 
 export function createGalleryFunctions(getServices: ServicesProvider) {

@@ -9,12 +9,10 @@ function removeAttachmentFile(
   context: ServerContext,
   change: DocumentChange<HealthRecord>,
 ): Promise<void> {
-  return removeReplacedMedia(
-    context,
-    healthRecordCollection,
-    change,
-    (record) => record.attachmentUrl,
-  );
+  return removeReplacedMedia(context, healthRecordCollection, change, (record) => ({
+    ownerId: record.ownerId,
+    urls: [record.attachmentUrl],
+  }));
 }
 
 export function createHealthFunctions(getServices: ServicesProvider) {

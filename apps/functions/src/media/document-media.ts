@@ -1,4 +1,5 @@
-import type { Collection, OwnedDocument } from '@crosspaws/domain/core/collection';
+import type { Collection, OwnedDocument, StoredDocument } from '@crosspaws/domain/core/collection';
+import { compact, difference } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import type { DocumentChange } from '../core/background';
 import type { ServerContext } from '../core/context';
@@ -23,17 +24,19 @@ export async function deleteMatchesWithMedia<T extends OwnedDocument>(
   }
 }
 
-/** Removes the file that a write replaced or deleted, unless a later write has restored its URL. */
-export async function removeReplacedMedia<T extends OwnedDocument>(
+/** Removes the files that a write replaced or deleted, except those that a later write restored. */
+export async function removeReplacedMedia<T extends StoredDocument>(
   context: ServerContext,
   collection: Collection<T>,
   { id, before, after }: DocumentChange<T>,
-  getMediaUrl: MediaUrlGetter<T>,
+  getMedia: (document: T) => { ownerId: string; urls: (string | null)[] },
 ): Promise<void> {
-  const previousUrl = before && getMediaUrl(before);
-  if (!previousUrl || (after && getMediaUrl(after) === previousUrl)) return;
+  if (!before) return;
+  const { ownerId, urls } = getMedia(before);
+  const replacedUrls = difference(compact(urls), after ? getMedia(after).urls : []);
+  if (replacedUrls.length === 0) return;
 
   const currentDocuments = await fetchByIds(context.db, collection, [id]);
-  if (currentDocuments.map(getMediaUrl).includes(previousUrl)) return;
-  await removeOwnedMedia(context, before.ownerId, [previousUrl]);
+  const currentUrls = currentDocuments.flatMap((document) => getMedia(document).urls);
+  await removeOwnedMedia(context, ownerId, difference(replacedUrls, currentUrls));
 }
