@@ -5,7 +5,7 @@ import type { Services } from '../../services/services';
 import { toCallableError } from './errors';
 import type { ListQuery, LiveQuery } from './live-query';
 
-type ReadServices = Pick<Services, 'firebase' | 'errorReporter'>;
+export type ReadServices = Pick<Services, 'firebase' | 'errorReporter'>;
 
 interface QueryObserver<T> {
   onSnapshot: (documents: T[], isFromCache: boolean, invalidCount?: number) => void;

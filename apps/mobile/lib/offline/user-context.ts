@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@crosspaws/domain/core/errors';
+import type { Services } from '../../services/services';
 import { toCallableError } from '../firebase/errors';
 import type { Session } from './session';
 
@@ -7,7 +8,7 @@ export type UserContext = Pick<Session, 'uid' | 'services'>;
 
 /** For unattended calls, where a network failure or a rejection is routine. Returns the code. */
 export function reportIfUnexpected(
-  { services }: Pick<UserContext, 'services'>,
+  { services }: { services: Pick<Services, 'errorReporter'> },
   error: unknown,
 ): ErrorCode {
   const { code } = toCallableError(error);

@@ -3,13 +3,11 @@ import { getBlockedUids } from '@crosspaws/domain/moderation/block';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { DogFeed } from '../../stores/route-progress-store';
 import type { ListQuery } from '../firebase/live-query';
-import { listenToQuery } from '../firebase/read-documents';
+import { listenToQuery, type ReadServices } from '../firebase/read-documents';
 import { getBlocksQuery } from '../moderation/block-queries';
 import { getQueryKey } from '../offline/query-feed';
 import { getFriendPresenceQuery } from '../presence/presence-queries';
-import { reportIfUnexpected, type UserContext } from '../offline/user-context';
-import { updateFeed } from './dog-feed';
-import { evaluateWalk } from './evaluate-walk';
+import { reportIfUnexpected } from '../offline/user-context';
 import { getCloseQuery, getDistantQuery, type FeedScope } from './feed-queries';
 
 interface Listener {
@@ -17,8 +15,17 @@ interface Listener {
   unsubscribe: () => void;
 }
 
+interface FeedObserver {
+  updateFeed: (values: Partial<DogFeed>) => void;
+  /** Follows each snapshot that arrives while every listener is connected. */
+  onLiveSnapshot: () => void;
+}
+
 /** The listeners that keep a walk's feed current while the app is on screen. */
-export function createDogListeners(context: UserContext) {
+export function createDogListeners(
+  context: { uid: string; services: ReadServices },
+  { updateFeed, onLiveSnapshot }: FeedObserver,
+) {
   const { uid, services } = context;
   const listeners = new Map<keyof DogFeed, Listener>();
   const disconnectedFields = new Set<keyof DogFeed>();
@@ -36,7 +43,7 @@ export function createDogListeners(context: UserContext) {
     // Waiting for every query puts the dogs that are close at the start into one alert.
     if (!isLive) return;
     updateFeed({ status: 'current' });
-    evaluateWalk(context).catch(services.errorReporter.report);
+    onLiveSnapshot();
   }
 
   /** Keeps the field's listener when `query` matches the same documents as before. */

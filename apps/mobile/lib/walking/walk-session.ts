@@ -6,9 +6,10 @@ import { useSharingStore } from '../../stores/sharing-store';
 import { resetSharing, restoreSharing } from '../presence/sharing-storage';
 import { maintainSharing, sendPendingStops, stopSharing } from '../presence/stop-sharing';
 import type { UserContext } from '../offline/user-context';
-import { getFeedScope } from './dog-feed';
+import { getFeedScope, updateFeed } from './dog-feed';
 import { createDogListeners } from './dog-listeners';
 import { endWalk } from './end-walk';
+import { evaluateWalk } from './evaluate-walk';
 import { startLocationTask } from './start-walk';
 import { updateWalk } from './update-walk';
 import { reloadRoute } from './walk-route';
@@ -42,7 +43,10 @@ async function retryRequests(context: UserContext): Promise<void> {
 /** Returns the disconnect function. */
 function connectToDevice(context: UserContext): () => void {
   const { report } = context.services.errorReporter;
-  const dogListeners = createDogListeners(context);
+  const dogListeners = createDogListeners(context, {
+    updateFeed,
+    onLiveSnapshot: () => evaluateWalk(context).catch(report),
+  });
 
   function syncListeners(): void {
     dogListeners.setScope(AppState.currentState === 'background' ? null : getFeedScope());
