@@ -7,6 +7,7 @@ import type { Browser, Page } from 'playwright-core';
 import { ROOT_DIRECTORY } from '../../scripts/paths';
 import { closePreview, openPreview } from '../../tests/support/browser/preview-page';
 import { saveScreenshot } from '../../tests/support/browser/save-screenshot';
+import { parseBackendAddresses } from '../backend/addresses';
 import type { Scenario } from './scenario';
 import type { Variant } from './variants';
 
@@ -48,6 +49,7 @@ export async function runScenario(
   try {
     await scenario.run({
       page,
+      addresses: parseBackendAddresses(new URL(url).searchParams.get('backend')),
       t,
       captureScreen: (name) => saveScreenshot(page, getScreenshotPath(name)),
     });

@@ -1,9 +1,12 @@
 import type { FlatNamespace, TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
 import type { PreviewOptions } from '../../tests/support/browser/preview-page';
+import type { BackendAddresses } from '../backend/addresses';
 
 export interface ScenarioContext {
   page: Page;
+  /** Of the backend that the page uses. */
+  addresses: BackendAddresses;
   /** The app's own translations in the variant's language, by `namespace:key`. */
   t: TFunction<['common', ...FlatNamespace[]]>;
   /** Saves screenshots/<variant>/<feature>-<name>.png. */
