@@ -1,7 +1,8 @@
 import { getButton } from '../../../tests/support/browser/locators';
 import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
+import { REMOTE_OWNER } from '../../seed/owners';
+import { captureWithText } from '../capture-with-text';
 import type { Scenario } from '../scenario';
-import { captureNewAccount } from './auth';
 
 export const scenarios: Scenario[] = [
   {
@@ -26,14 +27,12 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'empty',
+    email: 'irene@example.com',
+    position: REMOTE_OWNER.home,
     async run(context) {
-      const { page, t, captureScreen } = context;
-      // Every seeded owner is notified of the seeded walks and lost dogs near their home.
-      await captureNewAccount({ ...context, captureScreen: () => Promise.resolve() });
-      await getButton(page, t('onboarding:dog.skip')).click();
+      const { page, t } = context;
       await openScreen(page, 'Inbox');
-      await page.getByText(t('notifications:inbox.emptyTitle')).waitFor();
-      await captureScreen('inbox-empty');
+      await captureWithText(context, t('notifications:inbox.emptyTitle'), 'inbox-empty');
     },
   },
 ];

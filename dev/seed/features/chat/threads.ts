@@ -33,7 +33,7 @@ export const SEED_THREADS: SeedThread[] = [
       ['bruno', 2 * DAY_MIN, 'Thanks for crossing the street this morning. Thor stayed calm.'],
       ['ana', 2 * DAY_MIN - 6, 'Any time. He is doing so much better.'],
       ['bruno', 7, { dogId: 'thor', variant: 3 }],
-      ['bruno', 6, 'Our trainer suggests a parallel walk. Would Luna be up for it?'],
+      ['bruno', 6, 'Our trainer suggests a parallel walk. Would Biscuit be up for it?'],
     ],
   },
   {
