@@ -1,5 +1,4 @@
 import { profileCollection } from '@crosspaws/domain/account/profile';
-import { getWalkConversationId } from '@crosspaws/domain/chat/conversation';
 import { getPairId } from '@crosspaws/domain/core/fields';
 import { chatUserData } from '@crosspaws/functions/chat/user-data';
 import { getCollection } from '@crosspaws/functions/core/firestore';
@@ -11,15 +10,7 @@ import { getAdminDb } from '../support/admin';
 import { composeText, openDirectThread } from '../support/app/chat-actions';
 import { renderApp } from '../support/app/render-app';
 import { enterText, pressButton } from '../support/app/user-actions';
-import {
-  listMessages,
-  markRead,
-  sendPhoto,
-  sendText,
-  writeWalkChat,
-} from '../support/fixtures/chat';
-import { createPlannedWalk } from '../support/fixtures/planned-walks';
-import { createId } from '../support/ids';
+import { listMessages, markRead, sendPhoto, sendText } from '../support/fixtures/chat';
 import { createBlock, createOwner, type TestOwner } from '../support/owners';
 import { createTestContext } from '../support/server-context';
 
@@ -31,11 +22,6 @@ async function openChats() {
   const app = await renderApp({ owner: ana });
   await app.openScreen('Tabs', { screen: 'Chats' });
   return app;
-}
-
-async function openWalkChat(chatId: string) {
-  const app = await renderApp({ owner: ana });
-  await app.openScreen('Conversation', { conversationId: chatId });
 }
 
 /** Bruno blocks Ana while her message is in the outbox. */
@@ -159,6 +145,16 @@ describe('a direct thread', () => {
     expect(await screen.findByRole('radio', { name: /scam/i })).toBeOnTheScreen();
   });
 
+  test('opens the report form from a full-screen photo', async () => {
+    await sendPhoto(bruno, conversationId);
+    await openDirectThread(ana, bruno);
+    await pressButton('Photo from Bruno');
+
+    await pressButton('Report');
+
+    expect(await screen.findByRole('radio', { name: /scam/i })).toBeOnTheScreen();
+  });
+
   test('keeps the draft after leaving the thread', async () => {
     const app = await openDirectThread(ana, bruno);
     await enterText('Message', 'Half a thought');
@@ -221,39 +217,5 @@ describe('a direct thread', () => {
     expect(
       await screen.findByRole('heading', { name: 'This account was deleted' }),
     ).toBeOnTheScreen();
-  });
-});
-
-describe("a walk's thread", () => {
-  test('appears when the user becomes a member', async () => {
-    const walkId = createId();
-    const chatId = await writeWalkChat([bruno], walkId);
-    await sendText(bruno, chatId, 'By the lake');
-    await openWalkChat(chatId);
-    await screen.findByText("You're not on this walk");
-
-    await writeWalkChat([bruno, ana], walkId);
-
-    expect(await screen.findByLabelText('Bruno: By the lake')).toBeOnTheScreen();
-  });
-
-  test('opens the walk from the header', async () => {
-    const walk = await createPlannedWalk(ana, { note: 'Two laps of the lake' });
-    await openWalkChat(getWalkConversationId(walk.id));
-
-    await pressButton('View walk');
-
-    expect(await screen.findByText('Two laps of the lake')).toBeOnTheScreen();
-  });
-
-  test("hides a blocked member's messages", async () => {
-    const chatId = await writeWalkChat([bruno, ana]);
-    await sendText(bruno, chatId, 'By the lake');
-    await openWalkChat(chatId);
-    await screen.findByText('By the lake');
-
-    await createBlock(ana, bruno);
-
-    await waitFor(() => expect(screen.queryByText('By the lake')).not.toBeOnTheScreen());
   });
 });

@@ -35,6 +35,7 @@ export function DirectThread({ conversationId, otherUid }: DirectThreadProps) {
     icon: 'account-outline',
     onPress: openProfile,
   };
+  const menuItems = isDeleted ? [] : [profileItem, ...safetyItems];
 
   function renderFooter() {
     if (canSend) return <MessageComposer conversationId={conversationId} />;
@@ -58,8 +59,8 @@ export function DirectThread({ conversationId, otherUid }: DirectThreadProps) {
   return (
     <Screen
       title={name}
-      onTitlePress={openProfile}
-      headerAction={<OverflowMenu label={t('thread.menu')} items={[profileItem, ...safetyItems]} />}
+      onTitlePress={isDeleted ? undefined : openProfile}
+      headerAction={<OverflowMenu label={t('thread.menu')} items={menuItems} />}
       footer={renderFooter()}
     >
       <ThreadContent

@@ -14,7 +14,7 @@ interface MessageBubbleProps {
   message: Message;
   /** Absent for the user's own message. */
   senderName?: string;
-  onOpenPhoto: (url: string) => void;
+  onOpenPhoto: () => void;
   onOpenMenu?: () => void;
 }
 
@@ -33,7 +33,7 @@ export function MessageBubble({
       {photoUrl !== null && (
         <Touchable
           aria-label={isOwn ? t('message.ownPhoto') : t('message.otherPhoto', { name: senderName })}
-          onPress={() => onOpenPhoto(photoUrl)}
+          onPress={onOpenPhoto}
           onLongPress={onOpenMenu}
         >
           <StoredImage url={photoUrl} style={styles.photo} />

@@ -6,9 +6,9 @@ import type { Thread } from '../../hooks/chat/use-thread';
 import { useSession } from '../../hooks/core/use-session';
 import { buildThreadRows, type ThreadRow } from '../../lib/chat/thread';
 import { spacing } from '../../theme/tokens';
-import { PhotoViewer } from '../ui/PhotoViewer';
 import { EarlierMessages } from './EarlierMessages';
 import { MessageMenu } from './MessageMenu';
+import { MessagePhotoViewer } from './MessagePhotoViewer';
 import { OwnMessage } from './OwnMessage';
 import { ReceivedMessage } from './ReceivedMessage';
 import { TimeSeparator } from './TimeSeparator';
@@ -26,7 +26,7 @@ export function MessageList({ thread, isGroupChat }: MessageListProps) {
   const { t } = useTranslation('chat');
   const { uid } = useSession();
   const listRef = useRef<FlatList<ThreadRow>>(null);
-  const [openPhotoUrl, setOpenPhotoUrl] = useState<string | null>(null);
+  const [photoMessage, setPhotoMessage] = useState<Message | null>(null);
   const [menuMessage, setMenuMessage] = useState<Message | null>(null);
 
   const lastMessage = thread.messages.at(-1);
@@ -36,7 +36,7 @@ export function MessageList({ thread, isGroupChat }: MessageListProps) {
   }, [pendingMessageId]);
 
   function renderRow({ item: row, index }: ListRenderItemInfo<ThreadRow>) {
-    const sharedProps = { isGroupChat, onOpenPhoto: setOpenPhotoUrl };
+    const sharedProps = { isGroupChat, onOpenPhoto: () => setPhotoMessage(row.message) };
     return (
       <View style={row.isGroupStart ? styles.groupStart : styles.groupContinuation}>
         {row.separator && <TimeSeparator row={row} />}
@@ -70,8 +70,8 @@ export function MessageList({ thread, isGroupChat }: MessageListProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {openPhotoUrl !== null && (
-        <PhotoViewer urls={[openPhotoUrl]} initialIndex={0} onClose={() => setOpenPhotoUrl(null)} />
+      {photoMessage && (
+        <MessagePhotoViewer message={photoMessage} onClose={() => setPhotoMessage(null)} />
       )}
       {menuMessage && <MessageMenu message={menuMessage} onClose={() => setMenuMessage(null)} />}
     </>

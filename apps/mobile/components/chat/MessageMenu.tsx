@@ -1,6 +1,7 @@
-import { messageCollection, type Message } from '@crosspaws/domain/chat/message';
+import type { Message } from '@crosspaws/domain/chat/message';
 import { useNow } from '../../hooks/core/use-now';
 import { useSafetyMenuItems } from '../../hooks/moderation/use-safety-menu-items';
+import { getMessageReportTarget } from '../../lib/chat/message-report';
 import { formatDayAndTime } from '../../lib/i18n/format';
 import { ActionSheet } from '../ui/ActionSheet';
 
@@ -11,11 +12,7 @@ interface MessageMenuProps {
 
 export function MessageMenu({ message, onClose }: MessageMenuProps) {
   const now = useNow();
-  const safetyItems = useSafetyMenuItems({
-    ownerId: message.senderId,
-    collectionPath: messageCollection.path,
-    documentId: message.id,
-  });
+  const safetyItems = useSafetyMenuItems(getMessageReportTarget(message));
 
   return (
     <ActionSheet

@@ -13,7 +13,7 @@ interface OwnMessageProps {
   isGroupChat: boolean;
   /** Only the thread's last message shows its read state. */
   isLast: boolean;
-  onOpenPhoto: (url: string) => void;
+  onOpenPhoto: () => void;
 }
 
 export function OwnMessage({ message, isGroupChat, isLast, onOpenPhoto }: OwnMessageProps) {

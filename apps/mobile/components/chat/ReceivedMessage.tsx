@@ -9,7 +9,7 @@ import { MessageBubble } from './MessageBubble';
 interface ReceivedMessageProps {
   row: ThreadRow;
   isGroupChat: boolean;
-  onOpenPhoto: (url: string) => void;
+  onOpenPhoto: () => void;
   onOpenMenu: () => void;
 }
 

@@ -21,7 +21,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
       </Screen>
     );
   }
-  // The key resets paging and read state when a notification replaces this screen's params.
+  // The key resets paging and read state when `navigate` replaces this screen's params.
   return subject.type === 'direct' ? (
     <DirectThread
       key={conversationId}
