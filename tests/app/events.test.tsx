@@ -36,6 +36,21 @@ test('lists only joined events under Going', async () => {
   expect(screen.queryByRole('button', { name: /Recall class/ })).not.toBeOnTheScreen();
 });
 
+test('lists an event that was joined offline under Going', async () => {
+  const host = await createOwner();
+  await createEvent(host, { title: 'Beach day' });
+  const app = await renderApp({ owner: await createOwner(), position: host.home });
+  await pressTab('Events');
+  await pressButton(/Beach day/);
+  await app.setOnline(false);
+  await pressButton('Join');
+  await pressButton('Back');
+
+  await userEvent.press(await screen.findByRole('radio', { name: 'Going' }));
+
+  expect(await screen.findByRole('button', { name: /Beach day/ })).toBeOnTheScreen();
+});
+
 test('cancels an event after confirmation', async () => {
   const host = await createOwner();
   const event = await createEvent(host);

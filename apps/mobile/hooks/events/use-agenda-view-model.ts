@@ -13,22 +13,20 @@ export function useAgendaViewModel() {
   const { uid } = useSession();
   const now = useNow();
   const [filter, setFilter] = useState<AgendaFilter>({ scope: 'nearby', type: 'all' });
-  const isPast = filter.scope === 'past';
+  const period = filter.scope === 'past' ? 'past' : 'upcoming';
 
-  const upcomingWalks = useAgendaWalks();
-  const upcomingEvents = useAgendaEvents();
-  const pastWalks = useLiveList(isPast ? getJoinedWalksQuery(uid, 'past', now) : null);
-  const pastEvents = useLiveList(isPast ? getMemberEventsQuery(uid, 'past', now) : null);
-
-  const list = mergeLiveLists<AgendaItem>(
-    isPast ? [pastWalks, pastEvents] : [upcomingWalks, upcomingEvents],
-  );
-  const { items } = useUnblockedList(list, 'hostId');
+  const ownWalks = useLiveList(getJoinedWalksQuery(uid, period, now));
+  const ownEvents = useLiveList(getMemberEventsQuery(uid, period, now));
+  const ownList = mergeLiveLists<AgendaItem>([ownWalks, ownEvents]);
+  const nearbyList = mergeLiveLists<AgendaItem>([useAgendaWalks(), useAgendaEvents()]);
+  const pagedList = filter.scope === 'nearby' ? nearbyList : ownList;
+  // Every scope filters both lists, because an unsent join changes only the copy in `nearbyList`.
+  const { items } = useUnblockedList(mergeLiveLists([ownList, nearbyList]), 'hostId');
 
   return {
     filter,
     setFilter,
-    rows: { ...list, items: buildAgendaRows(items, filter, uid, now) },
+    rows: { ...pagedList, items: buildAgendaRows(items, filter, uid, now) },
     hasRowsOfAnyType: buildAgendaRows(items, { ...filter, type: 'all' }, uid, now).length > 0,
   };
 }

@@ -52,7 +52,7 @@ export function buildEventCancellation({ id, title }: EventRecord): Write {
 
 export function buildAttendanceChange(event: EventRecord, uid: string, isGoing: boolean): Write {
   const attendeeIds = isGoing ? union(event.attendeeIds, [uid]) : without(event.attendeeIds, uid);
-  // A join of a full event is sent in case a seat was freed, but it must not preview as accepted.
+  // A join of a full event is sent in case an attendee left, but it must not preview as accepted.
   const isRejectionExpected = isGoing && event.status === 'full';
   const fields = isRejectionExpected ? {} : buildAttendance(event, attendeeIds, Date.now());
   return buildCallWrite(
