@@ -115,7 +115,7 @@ export async function sendMessage(
       appendMessage(target, message),
     );
     queueNotification(context, transaction, {
-      ...getNotificationContent(subject, conversation, summarizeMessage(message).text),
+      ...getNotificationContent(subject, conversation, message.text),
       causeId: message.id,
       actorId: uid,
       target: { type: 'conversation', id: conversation.id },
