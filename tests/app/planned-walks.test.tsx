@@ -6,7 +6,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getAdminDb } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { pressButton, pressTab } from '../support/app/user-actions';
-import { createPlannedWalk, inviteFriend } from '../support/fixtures/planned-walks';
+import {
+  createPlannedWalk,
+  inviteFriend,
+  joinPlannedWalk,
+} from '../support/fixtures/planned-walks';
 import { createSavedPlace } from '../support/fixtures/saved-places';
 import { createFriendship, createOwner, type TestOwner } from '../support/owners';
 
@@ -106,4 +110,27 @@ test('removes a declined private walk from the Events tab', async () => {
   await app.dialogs.confirm();
 
   expect(await screen.findByRole('button', { name: 'Plan a walk' })).toBeOnTheScreen();
+});
+
+test('previews the route to a walk on "Walk there"', async () => {
+  const host = await createOwner();
+  const walk = await createPlannedWalk(host);
+  const app = await renderApp({ owner: host, position: host.home });
+  await app.openScreen('PlannedWalk', { walkId: walk.id });
+
+  await pressButton('Walk there');
+
+  expect(await screen.findByRole('heading', { name: 'Meeting point' })).toBeOnTheScreen();
+});
+
+test("offers the earliest of the user's walks as a destination", async () => {
+  const [owner, host] = await Promise.all([createOwner(), createOwner()]);
+  await createPlannedWalk(owner, { startAt: Date.now() + 2 * DAY_MS });
+  const earliestWalk = await createPlannedWalk(host, { startAt: Date.now() + DAY_MS });
+  await joinPlannedWalk(owner, earliestWalk.id);
+  await renderApp({ owner, position: owner.home });
+
+  await pressButton('Start a walk');
+
+  expect(await screen.findByRole('button', { name: /2 going/ })).toBeOnTheScreen();
 });
