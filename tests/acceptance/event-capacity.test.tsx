@@ -29,7 +29,7 @@ test('tells a third user who joins that the event is full', async () => {
   expect(screen.getByRole('heading', { name: '2 of 2 going' })).toBeOnTheScreen();
 });
 
-test('gives the last seat to a second user', async () => {
+test('admits a second user', async () => {
   const { owner, event } = await openEventWithCapacityTwo(1);
 
   await pressButton('Join');

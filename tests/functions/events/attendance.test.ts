@@ -76,7 +76,7 @@ test('rejects a join by a blocked owner', async () => {
   await expect(joinEvent(guest, event.id)).rejects.toMatchObject({ code: 'blocked' });
 });
 
-test('frees the seat of an attendee who blocks the host', async () => {
+test('removes an attendee who blocks the host', async () => {
   const event = await createEvent(host, { capacity: 1 });
   await joinEvent(guest, event.id);
 

@@ -6,10 +6,12 @@ import {
   setFriendshipContract,
 } from '@crosspaws/domain/friends/friendship';
 import { getFriendshipRef } from '@crosspaws/functions/friends/friend-queries';
+import { setFriendship } from '@crosspaws/functions/friends/set-friendship';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { changeFriendship } from '../../support/fixtures/friends';
 import { createId } from '../../support/ids';
 import { createFriendship, createOwner, type TestOwner } from '../../support/owners';
+import { createCallerContext } from '../../support/server-context';
 import { waitUntil } from '../../support/wait-until';
 import { createSharer } from '../presence/sharer';
 
@@ -71,10 +73,11 @@ describe('request', () => {
   });
 
   test('notifies the addressee once when it is sent again after a cancellation', async () => {
-    await changeFriendship(ana, 'request', bruno);
-    await changeFriendship(ana, 'remove', bruno);
+    const context = createCallerContext(ana.uid);
+    await setFriendship(context, { ownerId: bruno.uid, action: 'request' });
+    await setFriendship(context, { ownerId: bruno.uid, action: 'remove' });
 
-    await changeFriendship(ana, 'request', bruno);
+    await setFriendship(context, { ownerId: bruno.uid, action: 'request' });
 
     expect(await listCausedNotifications(ana)).toMatchObject([
       { type: 'friend-request', recipientId: bruno.uid },

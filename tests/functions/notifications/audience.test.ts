@@ -1,9 +1,8 @@
 import { profileCollection } from '@crosspaws/domain/account/profile';
-import { joinIds } from '@crosspaws/domain/core/fields';
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
 import { movePoint } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
-import { blockCollection } from '@crosspaws/domain/moderation/block';
+import { blockCollection, buildBlock } from '@crosspaws/domain/moderation/block';
 import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import type { ServerContext } from '@crosspaws/functions/core/context';
 import { getDocumentRef } from '@crosspaws/functions/core/firestore';
@@ -123,9 +122,8 @@ describe('exclusions', () => {
     ['bruno', 'actor'],
   ])('nothing is sent after %s blocked %s', async (blockerId, blockedId) => {
     const pipeline = await createTestPipeline();
-    const id = joinIds(blockerId, blockedId);
-    const block = { id, blockerId, blockedId, memberIds: [blockerId, blockedId], createdAt: 0 };
-    await getDocumentRef(pipeline.db, blockCollection, id).set(block);
+    const block = buildBlock(blockerId, blockedId, 0);
+    await getDocumentRef(pipeline.db, blockCollection, block.id).set(block);
 
     await pipeline.sendNotification(MESSAGE_REQUEST);
 

@@ -27,7 +27,7 @@ async function createPipelineWithStalledPush() {
   return pipeline;
 }
 
-describe('owners 4.9 km away are notified once, and one 7 km away is not', () => {
+describe('only the owners in range are notified, once each', () => {
   let pipeline: Awaited<ReturnType<typeof createTestPipeline>>;
 
   async function expectNearOwnersNotifiedOnce(): Promise<void> {
@@ -76,8 +76,8 @@ describe('owners 4.9 km away are notified once, and one 7 km away is not', () =>
     await pipeline.sendNotification(LOST_DOG_REQUEST);
     pipeline.gateway.capacity = Infinity;
 
-    await pipeline.retryAfter(MINUTE_MS);
-    await pipeline.retryAfter(HOUR_MS);
+    await pipeline.retryPushesAfter(MINUTE_MS);
+    await pipeline.retryPushesAfter(HOUR_MS);
 
     await expectNearOwnersNotifiedOnce();
   });
@@ -119,7 +119,7 @@ describe('retryPushDeliveries', () => {
     await pipeline.sendNotification(LOST_DOG_REQUEST);
     pipeline.gateway.capacity = Infinity;
 
-    await pipeline.retryAfter(MINUTE_MS);
+    await pipeline.retryPushesAfter(MINUTE_MS);
 
     expect(pipeline.gateway.listTokens()).toEqual(['bruno-phone', 'bruno-tablet']);
   });
@@ -127,7 +127,7 @@ describe('retryPushDeliveries', () => {
   test('overlapping runs send a push once', async () => {
     const pipeline = await createPipelineWithFailedPush();
 
-    await Promise.all([pipeline.retryAfter(MINUTE_MS), pipeline.retryAfter(MINUTE_MS)]);
+    await Promise.all([pipeline.retryPushesAfter(MINUTE_MS), pipeline.retryPushesAfter(MINUTE_MS)]);
 
     expect(pipeline.gateway.listTokens()).toEqual(['bruno-phone']);
   });
@@ -136,7 +136,7 @@ describe('retryPushDeliveries', () => {
     const pipeline = await createPipelineWithFailedPush();
     pipeline.gateway.capacity = 0;
 
-    await pipeline.retryAfter(MINUTE_MS);
+    await pipeline.retryPushesAfter(MINUTE_MS);
 
     const [delivery] = await pipeline.listDocuments(pushDeliveryCollection);
     expect(delivery.nextAttemptAt).toBe(pipeline.context.now + MINUTE_MS + 2 * MINUTE_MS);
@@ -145,7 +145,7 @@ describe('retryPushDeliveries', () => {
   test('a push that is a day old is dropped', async () => {
     const pipeline = await createPipelineWithFailedPush();
 
-    await pipeline.retryAfter(DAY_MS);
+    await pipeline.retryPushesAfter(DAY_MS);
 
     expect(pipeline.gateway.pushes).toEqual([]);
     expect(await pipeline.listDocuments(pushDeliveryCollection)).toEqual([]);
@@ -156,7 +156,7 @@ describe('retryPushDeliveries', () => {
     const carla = createCallerContext('carla', pipeline.context);
     await registerPushToken(carla, { value: 'bruno-phone', platform: 'ios' });
 
-    await pipeline.retryAfter(MINUTE_MS);
+    await pipeline.retryPushesAfter(MINUTE_MS);
 
     expect(pipeline.gateway.pushes).toEqual([]);
   });
@@ -164,7 +164,7 @@ describe('retryPushDeliveries', () => {
   test('a push that another invocation is still sending is left alone', async () => {
     const pipeline = await createPipelineWithStalledPush();
 
-    await pipeline.retryAfter(9 * MINUTE_MS);
+    await pipeline.retryPushesAfter(9 * MINUTE_MS);
 
     expect(pipeline.gateway.pushes).toEqual([]);
   });
@@ -172,7 +172,7 @@ describe('retryPushDeliveries', () => {
   test('a push whose invocation timed out is sent', async () => {
     const pipeline = await createPipelineWithStalledPush();
 
-    await pipeline.retryAfter(10 * MINUTE_MS);
+    await pipeline.retryPushesAfter(10 * MINUTE_MS);
 
     expect(pipeline.gateway.listTokens()).toEqual(['bruno-phone']);
   });

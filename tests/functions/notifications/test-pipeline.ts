@@ -90,7 +90,7 @@ export async function createTestPipeline(
     await fanOutNotification(context, await queueJob(request));
   }
 
-  function retryAfter(delayMs: number): Promise<void> {
+  function retryPushesAfter(delayMs: number): Promise<void> {
     return retryPushDeliveries({ ...context, now: context.now + delayMs });
   }
 
@@ -102,6 +102,6 @@ export async function createTestPipeline(
     listRecipientIds,
     queueJob,
     sendNotification,
-    retryAfter,
+    retryPushesAfter,
   };
 }

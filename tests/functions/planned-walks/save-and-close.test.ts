@@ -81,24 +81,33 @@ describe('an edit', () => {
     });
   });
 
-  test('cancels the walk for a stranger when it becomes friends-only', async () => {
-    const walk = await createPlannedWalk(host);
-    await joinPlannedWalk(nearbyStranger, walk.id);
-
-    await host.call(savePlannedWalkContract, { ...walk, visibility: 'friends' });
-
-    expect(await readDocument(plannedWalkCollection, walk.id)).toMatchObject({
-      participantIds: [host.uid],
-    });
-    expect(await listNotifiedUids(walk.id, 'walk-cancelled')).toEqual([nearbyStranger.uid]);
-  });
-
   test('is rejected once the walk has ended', async () => {
     const walk = await createPlannedWalk(host, { startAt: Date.now() - DAY_MS });
 
     const edit = host.call(savePlannedWalkContract, { ...walk, startAt: Date.now() + DAY_MS });
 
     await expect(edit).rejects.toMatchObject({ code: 'walk-closed' });
+  });
+});
+
+describe('an edit from public to friends-only', () => {
+  let walkId: string;
+
+  beforeAll(async () => {
+    const walk = await createPlannedWalk(host);
+    walkId = walk.id;
+    await joinPlannedWalk(nearbyStranger, walkId);
+    await host.call(savePlannedWalkContract, { ...walk, visibility: 'friends' });
+  });
+
+  test('removes a participant who is not a friend', async () => {
+    expect(await readDocument(plannedWalkCollection, walkId)).toMatchObject({
+      participantIds: [host.uid],
+    });
+  });
+
+  test('notifies the removed participant of a cancellation', async () => {
+    expect(await listNotifiedUids(walkId, 'walk-cancelled')).toEqual([nearbyStranger.uid]);
   });
 });
 

@@ -57,7 +57,7 @@ export async function setEventAttendance(
   await context.db.runTransaction((transaction) => changeAttendance(context, transaction, eventId));
 }
 
-/** Frees `attendeeId`'s seats in the events of `hostId`, which a block hides from them. */
+/** Removes `attendeeId` from the events of `hostId`, which a block hides from them. */
 export async function removeAttendee(
   context: ServerContext,
   hostId: string,

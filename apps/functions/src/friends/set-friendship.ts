@@ -26,7 +26,7 @@ async function assertBelowFriendLimit(
   if (friendCount >= MAX_FRIEND_COUNT) throw new CallableError('friend-limit');
 }
 
-/** One cause per caller and day, so that cancelling and requesting again cannot flood a phone. */
+/** One cause per caller and day, so that cancelling and requesting again does not notify twice. */
 function getCauseId({ uid, now }: CallerContext): string {
   return `${uid}/${Math.floor(now / DAY_MS)}`;
 }

@@ -1,12 +1,11 @@
 import {
+  MAX_MARKED_COUNT,
   notificationCollection,
   type NotificationRecord,
 } from '@crosspaws/domain/notifications/notification';
 import type { Filter, ListQuery } from '../firebase/live-query';
 
 const PAGE_SIZE = 30;
-/** One more than a badge shows, and as many as one `markNotificationsRead` call accepts. */
-const MAX_UNREAD_COUNT = 100;
 
 function getInboxFilters(uid: string): Filter<NotificationRecord>[] {
   return [
@@ -25,11 +24,12 @@ export function getInboxQuery(uid: string): ListQuery<NotificationRecord> {
   };
 }
 
+/** Its limit exceeds the largest count that a badge shows. */
 export function getUnreadNotificationsQuery(uid: string): ListQuery<NotificationRecord> {
   return {
     collection: notificationCollection,
     filters: [...getInboxFilters(uid), ['isRead', '==', false]],
-    limit: MAX_UNREAD_COUNT,
+    limit: MAX_MARKED_COUNT,
     cacheKey: 'notifications/unread',
   };
 }

@@ -4,7 +4,7 @@ import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import { compositeIdSchema, idSchema, timestampSchema } from '../core/fields';
 import { notificationContentSchema } from './content';
 
-const MAX_MARKED_COUNT = 100;
+export const MAX_MARKED_COUNT = 100;
 
 const targetTypeSchema = z.enum([
   'owner',
