@@ -5,6 +5,7 @@ import {
 } from '@crosspaws/domain/adoption/listing';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { requireHome } from '@crosspaws/functions/account/account-queries';
+import { saveListing } from '@crosspaws/functions/adoption/save-listing';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { dumpCollections } from '../../support/collection-dump';
 import { uploadTestPhoto } from '../../support/dev-server';
@@ -16,6 +17,8 @@ import {
 } from '../../support/fixtures/adoption';
 import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createOwner, type TestOwner } from '../../support/owners';
+import { createStorageOutageContext } from '../../support/storage-outage';
+import { waitUntil } from '../../support/wait-until';
 
 let lister: TestOwner;
 let visitor: TestOwner;
@@ -47,13 +50,23 @@ describe('saveListing', () => {
     });
   });
 
-  test('removes the file of a replaced photo', async () => {
-    await lister.call(saveListingContract, {
-      ...listing,
-      photoUrls: [await uploadTestPhoto(lister)],
-    });
+  test('removes only the file of the photo that an edit dropped', async () => {
+    const [droppedUrl] = listing.photoUrls;
+    const keptUrl = await uploadTestPhoto(lister);
+    await lister.call(saveListingContract, { ...listing, photoUrls: [droppedUrl, keptUrl] });
 
-    expect((await fetch(listing.photoUrls[0])).status).toBe(404);
+    await lister.call(saveListingContract, { ...listing, photoUrls: [keptUrl] });
+
+    await waitUntil(async () => expect((await fetch(droppedUrl)).status).toBe(404));
+    expect((await fetch(keptUrl)).status).toBe(200);
+  });
+
+  test('removes the file of a photo that was replaced during a storage outage', async () => {
+    const photoUrls = [await uploadTestPhoto(lister)];
+
+    await saveListing(createStorageOutageContext(lister.uid), { ...listing, photoUrls });
+
+    await waitUntil(async () => expect((await fetch(listing.photoUrls[0])).status).toBe(404));
   });
 
   test('rejects an edit by another user', async () => {

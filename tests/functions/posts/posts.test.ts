@@ -1,11 +1,14 @@
 import { deletePostContract, postCollection, savePostContract } from '@crosspaws/domain/posts/post';
 import { requireHome } from '@crosspaws/functions/account/account-queries';
+import { savePost } from '@crosspaws/functions/posts/save-post';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { dumpCollections } from '../../support/collection-dump';
 import { uploadTestPhoto } from '../../support/dev-server';
 import { createCircle } from '../../support/fixtures/circles';
 import { buildPostInput, createComment, createPost } from '../../support/fixtures/posts';
 import { createOwner, type TestOwner } from '../../support/owners';
+import { createStorageOutageContext } from '../../support/storage-outage';
+import { waitUntil } from '../../support/wait-until';
 
 let author: TestOwner;
 let reader: TestOwner;
@@ -70,13 +73,13 @@ describe('a post', () => {
     });
   });
 
-  test('loses its file when the photo is removed', async () => {
+  test('loses its file when the photo is removed during a storage outage', async () => {
     const photoUrl = await uploadTestPhoto(author);
     const post = await createPost(author, { photoUrl });
 
-    await author.call(savePostContract, { ...post, photoUrl: null });
+    await savePost(createStorageOutageContext(author.uid), { ...post, photoUrl: null });
 
-    expect((await fetch(photoUrl)).status).toBe(404);
+    await waitUntil(async () => expect((await fetch(photoUrl)).status).toBe(404));
   });
 
   test('cannot be edited by another user', async () => {

@@ -4,15 +4,30 @@ import {
 } from '@crosspaws/domain/adoption/application';
 import {
   deleteListingContract,
+  listingCollection,
   saveListingContract,
   setListingStatusContract,
+  type Listing,
 } from '@crosspaws/domain/adoption/listing';
+import { createWriteTrigger, type DocumentChange } from '../core/background';
 import { createCallable } from '../core/callable';
+import type { ServerContext } from '../core/context';
 import type { ServicesProvider } from '../core/services';
+import { removeReplacedMedia } from '../media/document-media';
 import { answerApplication, setListingStatus } from './answer-application';
 import { deleteListing } from './remove-listing';
 import { saveListing } from './save-listing';
 import { submitApplication } from './submit-application';
+
+function removeListingFiles(
+  context: ServerContext,
+  change: DocumentChange<Listing>,
+): Promise<void> {
+  return removeReplacedMedia(context, listingCollection, change, (listing) => ({
+    ownerId: listing.listerId,
+    urls: listing.photoUrls,
+  }));
+}
 
 export function createAdoptionFunctions(getServices: ServicesProvider) {
   return {
@@ -21,5 +36,6 @@ export function createAdoptionFunctions(getServices: ServicesProvider) {
     deleteListing: createCallable(getServices, deleteListingContract, deleteListing),
     submitApplication: createCallable(getServices, submitApplicationContract, submitApplication),
     answerApplication: createCallable(getServices, answerApplicationContract, answerApplication),
+    removeListingFiles: createWriteTrigger(getServices, listingCollection, removeListingFiles),
   };
 }

@@ -4,18 +4,16 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getDocumentRef, listData, queryByField } from '../core/firestore';
-import { removeOwnedMedia } from '../media/media-ownership';
 import { queueListingNotification } from './listing-notification';
 
-/** Deletes the photos before the documents, so that a rerun completes an interrupted removal. */
+/** Deletes the listing with its applications. The `removeListingFiles` trigger removes its photos. */
 export async function removeListing(context: ServerContext, listingId: string): Promise<void> {
   const { db } = context;
   const listingRef = getDocumentRef(db, listingCollection, listingId);
-  const listing = (await listingRef.get()).data();
-  if (!listing) return;
-  await removeOwnedMedia(context, listing.listerId, listing.photoUrls);
 
   await db.runTransaction(async (transaction) => {
+    const listing = (await transaction.get(listingRef)).data();
+    if (!listing) return;
     const applications = await transaction.get(
       queryByField(db, applicationCollection, 'listingId', listingId),
     );

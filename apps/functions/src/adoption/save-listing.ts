@@ -5,12 +5,13 @@ import {
 } from '@crosspaws/domain/adoption/listing';
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { difference, isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { fetchDistrictLocation } from '../account/account-queries';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
-import { assertOwnMedia, removeOwnedMedia } from '../media/media-ownership';
+import { assertOwnMedia } from '../media/media-ownership';
 
+/** The `removeListingFiles` trigger, which is retried, removes the files of replaced photos. */
 export async function saveListing(
   context: CallerContext,
   input: InputOf<typeof saveListingContract>,
@@ -20,7 +21,7 @@ export async function saveListing(
   const location = await fetchDistrictLocation(context);
   const listingRef = getDocumentRef(db, listingCollection, input.id);
 
-  const previousPhotoUrls = await db.runTransaction(async (transaction) => {
+  await db.runTransaction(async (transaction) => {
     const savedListing = (await transaction.get(listingRef)).data();
     if (savedListing && savedListing.listerId !== uid) throw new CallableError('forbidden');
     const listing: Listing = {
@@ -31,10 +32,8 @@ export async function saveListing(
       ...savedListing,
       ...input,
     };
-    if (isEqual(listing, savedListing)) return [];
+    if (isEqual(listing, savedListing)) return;
     if (listing.status === 'adopted') throw new CallableError('listing-closed');
     transaction.set(listingRef, listing);
-    return savedListing?.photoUrls ?? [];
   });
-  await removeOwnedMedia(context, uid, difference(previousPhotoUrls, input.photoUrls));
 }

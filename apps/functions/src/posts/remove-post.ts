@@ -4,16 +4,14 @@ import { commentCollection } from '@crosspaws/domain/posts/comment';
 import { postCollection, type deletePostContract } from '@crosspaws/domain/posts/post';
 import type { CallerContext, ServerContext } from '../core/context';
 import { deleteMatches, getDocumentRef, queryByField } from '../core/firestore';
-import { removeOwnedMedia } from '../media/media-ownership';
 
-/** Deletes the post's document last, so that a rerun completes an interrupted removal. */
-export async function removePost(context: ServerContext, postId: string): Promise<void> {
-  const { db } = context;
+/**
+ * Deletes the post's document last, so that a rerun completes an interrupted removal. The
+ * `removePostFile` trigger removes its photo.
+ */
+export async function removePost({ db }: ServerContext, postId: string): Promise<void> {
   const postRef = getDocumentRef(db, postCollection, postId);
   const commentsQuery = queryByField(db, commentCollection, 'postId', postId);
-  const post = (await postRef.get()).data();
-  if (!post) return;
-  await removeOwnedMedia(context, post.authorId, [post.photoUrl]);
   await deleteMatches(commentsQuery);
 
   await db.runTransaction(async (transaction) => {

@@ -6,8 +6,9 @@ import { fetchDistrictLocation } from '../account/account-queries';
 import { assertInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
-import { assertOwnMedia, removeOwnedMedia } from '../media/media-ownership';
+import { assertOwnMedia } from '../media/media-ownership';
 
+/** The `removePostFile` trigger, which is retried, removes the file of a replaced photo. */
 export async function savePost(
   context: CallerContext,
   input: InputOf<typeof savePostContract>,
@@ -17,7 +18,7 @@ export async function savePost(
   const location = await fetchDistrictLocation(context);
   const postRef = getDocumentRef(db, postCollection, input.id);
 
-  const previousPhotoUrl = await db.runTransaction(async (transaction) => {
+  await db.runTransaction(async (transaction) => {
     const savedPost = (await transaction.get(postRef)).data();
     if (!savedPost) {
       await assertInAudience(context, transaction, input.circleId);
@@ -29,15 +30,13 @@ export async function savePost(
         isEdited: false,
         createdAt: now,
       });
-      return null;
+      return;
     }
 
     if (savedPost.authorId !== uid) throw new CallableError('forbidden');
     if (savedPost.circleId !== input.circleId) throw new CallableError('invalid-input');
-    if (isEqual({ ...savedPost, ...input }, savedPost)) return null;
+    if (isEqual({ ...savedPost, ...input }, savedPost)) return;
     await assertInAudience(context, transaction, input.circleId);
     transaction.update(postRef, { ...input, isEdited: true });
-    return savedPost.photoUrl;
   });
-  if (previousPhotoUrl !== input.photoUrl) await removeOwnedMedia(context, uid, [previousPhotoUrl]);
 }
