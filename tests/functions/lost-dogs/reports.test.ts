@@ -60,6 +60,23 @@ describe('the audience of a report that is sent twice', () => {
   });
 });
 
+test('notifies only the owners who are newly in range when an edit moves a report', async () => {
+  const poster = await createOwner();
+  const [nearOwner, farOwner] = await Promise.all([
+    createOwner({ home: movePoint(poster.home, 2000, 40) }),
+    createOwner({ home: movePoint(poster.home, 7000, 40) }),
+  ]);
+  const report = await createLostReport(poster);
+
+  await poster.call(saveLostReportContract, {
+    ...report,
+    lastSeenPoint: movePoint(poster.home, 4000, 40),
+  });
+
+  const notifiedUids = await listNotifiedUids(report.id, 'lost-dog-nearby');
+  expect(notifiedUids.sort()).toEqual([nearOwner.uid, farOwner.uid].sort());
+});
+
 describe('the last-seen point', () => {
   test('is stored snapped', async () => {
     const report = await readReport(await createLostReport(owner));

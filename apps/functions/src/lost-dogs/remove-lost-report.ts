@@ -17,6 +17,6 @@ export async function removeLostReport(context: ServerContext, reportId: string)
     if (report?.status === 'missing') transaction.delete(getOpenReportLockRef(db, report.dog.id));
     transaction.delete(reportRef);
   });
-  // A sighting can arrive until the report is gone.
+  // A sighting can arrive until the report's deletion commits.
   await deleteSightings(context, reporters);
 }

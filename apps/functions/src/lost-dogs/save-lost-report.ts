@@ -1,5 +1,6 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
+import { toPoint } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import {
@@ -34,6 +35,22 @@ function getPublishedDetails({ regions, now }: CallerContext, input: ReportInput
   };
 }
 
+/** `causeId` is the report's id, so a second call reaches only owners who were not yet notified. */
+function queueNearbyNotification(
+  context: CallerContext,
+  transaction: Transaction,
+  report: LostReport,
+): void {
+  queueNotification(context, transaction, {
+    type: 'lost-dog-nearby',
+    params: { dogName: report.dog.name, areaName: report.districtName },
+    causeId: report.id,
+    actorId: report.ownerId,
+    target: { type: 'lost-report', id: report.id },
+    audience: { center: report, radiusKm: LOST_DOG_RADIUS_KM },
+  });
+}
+
 async function createReport(
   context: CallerContext,
   transaction: Transaction,
@@ -55,14 +72,7 @@ async function createReport(
   };
   transaction.create(lock.ref, { id: dog.id });
   transaction.create(getDocumentRef(db, lostReportCollection, report.id), report);
-  queueNotification(context, transaction, {
-    type: 'lost-dog-nearby',
-    params: { dogName: report.dog.name, areaName: report.districtName },
-    causeId: report.id,
-    actorId: uid,
-    target: { type: 'lost-report', id: report.id },
-    audience: { center: report, radiusKm: LOST_DOG_RADIUS_KM },
-  });
+  queueNearbyNotification(context, transaction, report);
 }
 
 function editReport(
@@ -77,6 +87,9 @@ function editReport(
   if (isEqual(report, savedReport)) return;
   if (savedReport.status === 'reunited') throw new CallableError('already-reunited');
   transaction.set(getDocumentRef(context.db, lostReportCollection, report.id), report);
+
+  const hasMoved = !isEqual(toPoint(report), toPoint(savedReport));
+  if (hasMoved) queueNearbyNotification(context, transaction, report);
 }
 
 export async function saveLostReport(context: CallerContext, input: ReportInput): Promise<void> {
