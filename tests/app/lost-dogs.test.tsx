@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
 import { movePoint } from '@crosspaws/domain/geo/point';
 import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
+import { sightingCollection } from '@crosspaws/domain/lost-dogs/sighting';
 import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import { markReunited } from '@crosspaws/functions/lost-dogs/mark-reunited';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -98,6 +99,51 @@ test('lets the owner dismiss a sighting', async () => {
   await app.dialogs.confirm();
 
   await waitForStoredReport({ sightingCount: 0 });
+});
+
+test("opens the owner's chat with a sighting's reporter", async () => {
+  const report = await createLostReport(ana);
+  await createSighting(bruno, report);
+  await openReport(ana, report);
+
+  await pressButton('Sighting 1');
+  await pressButton('Message');
+
+  expect(await screen.findByPlaceholderText('Message')).toBeOnTheScreen();
+});
+
+test('previews a walk to the latest sighting', async () => {
+  const report = await createLostReport(ana);
+  const sighting = await createSighting(bruno, report);
+  const app = await renderApp({ owner: ana, position: ana.home });
+  await app.openScreen('LostReport', { reportId: report.id });
+  await screen.findByRole('button', { name: 'Sighting 1' });
+
+  await pressButton('Walk there');
+  await screen.findByText(/Where Pepper was seen/);
+
+  expect(app.map.getMarkers().map(({ point }) => point)).toContainEqual(
+    expect.objectContaining(sighting.point),
+  );
+});
+
+test('warns the owner against scams', async () => {
+  await openReport(ana, await createLostReport(ana));
+
+  expect(await screen.findByText(/asks for money or a sign-in code/)).toBeOnTheScreen();
+});
+
+test("starts a sighting at the last-seen area when the reporter's position is unknown", async () => {
+  const report = await createLostReport(ana);
+  const app = await renderApp({ owner: bruno, locationPermission: 'denied' });
+  await app.openScreen('SightingEditor', { reportId: report.id });
+
+  await pressButton('Send');
+
+  await waitFor(async () => {
+    const sightings = queryByField(getAdminDb(), sightingCollection, 'reportId', report.id);
+    expect(listData(await sightings.get())).toMatchObject([snapLastSeenPoint(ana.home)]);
+  });
 });
 
 test('sends an offline sighting with its photo on reconnection', async () => {

@@ -3,17 +3,18 @@ import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { sightingDetailsSchema, type SightingDetails } from '@crosspaws/domain/lost-dogs/sighting';
 import { randomUUID } from 'expo-crypto';
 import { buildSightingCreation } from '../../lib/lost-dogs/lost-dog-writes';
+import { useSessionStore } from '../../stores/session-store';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
-import { useUserPosition } from '../map/use-user-position';
 import { useInitialPosition } from './use-initial-position';
 
 export function useSightingEditorViewModel(report: LostReport) {
   const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
-  const position = useUserPosition();
+  // A sighting's point is published exactly, so it must not default to the private `homeArea`.
+  const defaultPoint = useSessionStore((state) => state.fix) ?? report;
   const now = useNow();
 
   async function sendSighting(details: SightingDetails) {
@@ -23,7 +24,7 @@ export function useSightingEditorViewModel(report: LostReport) {
 
   const { form, control, submitForm } = useZodForm({
     schema: sightingDetailsSchema,
-    defaultValues: { point: toPoint(position), seenAt: now, note: '', photoUrl: null },
+    defaultValues: { point: toPoint(defaultPoint), seenAt: now, note: '', photoUrl: null },
     fieldByErrorCode: { 'date-in-future': 'seenAt' },
     onSubmit: sendSighting,
   });
