@@ -69,6 +69,18 @@ describe('joining', () => {
     expect(await listNotifiedUids(circleId, 'circle-approved')).toEqual([member.uid]);
   });
 
+  test('notifies the admin of a request', async () => {
+    expect(await listNotifiedUids(circleId, 'circle-request')).toEqual([admin.uid]);
+  });
+
+  test('notifies a declined requester', async () => {
+    await changeMembership(outsider, circleId, outsider, 'pending');
+
+    await changeMembership(admin, circleId, outsider, 'none');
+
+    expect(await listNotifiedUids(circleId, 'circle-declined')).toEqual([outsider.uid]);
+  });
+
   test('rejects a self-approval', async () => {
     await changeMembership(outsider, circleId, outsider, 'pending');
 

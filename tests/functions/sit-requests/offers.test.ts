@@ -42,6 +42,10 @@ async function listAcceptedHelperIds(): Promise<string[]> {
 }
 
 describe('an open request', () => {
+  test('notifies its owner of each offer', async () => {
+    expect(await listNotifiedUids(requestId, 'sit-offer')).toEqual([owner.uid, owner.uid]);
+  });
+
   test('rejects an offer by its owner', async () => {
     await expect(
       owner.call(submitSitOfferContract, { requestId, message: '' }),

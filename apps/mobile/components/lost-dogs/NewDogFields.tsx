@@ -10,7 +10,7 @@ interface NewDogFieldsProps {
   control: Control<ReportFormValues>;
 }
 
-/** The least that a dog's profile needs. */
+/** The required fields of a dog's profile, plus its photo. */
 export function NewDogFields({ control }: NewDogFieldsProps) {
   const { t } = useTranslation('dogs');
 

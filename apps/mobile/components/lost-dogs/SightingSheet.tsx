@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/core/use-now';
+import { useSession } from '../../hooks/core/use-session';
 import type { LostReportViewModel } from '../../hooks/lost-dogs/use-lost-report-view-model';
 import type { NumberedSighting } from '../../hooks/lost-dogs/use-sightings';
 import { useSafetyMenuItems } from '../../hooks/moderation/use-safety-menu-items';
@@ -24,12 +25,13 @@ interface SightingSheetProps {
 
 export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
   const { t } = useTranslation(['lost-dogs', 'common']);
+  const { uid } = useSession();
   const now = useNow();
   const { isOwner, isMissing, selectSighting, confirmDismissal, openChat, openRoute } = viewModel;
   const { id, number, placeName, seenAt, note, reporter } = sighting;
   const photoUrl = reporter?.photoUrl;
-  const helperId =
-    isOwner && reporter?.reporterId !== reporter?.ownerId ? reporter?.reporterId : undefined;
+  // Only the dog's owner can read a reporter other than themselves.
+  const helperId = reporter?.reporterId === uid ? undefined : reporter?.reporterId;
   const safetyItems = useSafetyMenuItems(
     helperId
       ? { ownerId: helperId, collectionPath: sightingCollection.path, documentId: id }

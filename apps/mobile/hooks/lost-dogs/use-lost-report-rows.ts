@@ -4,7 +4,7 @@ import { mergeLiveLists, useLiveList } from '../core/use-live-list';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useNearbyCenter } from '../map/use-nearby-center';
-import { useBlockedUids } from '../moderation/use-blocked-uids';
+import { useUnblockedList } from '../moderation/use-unblocked-list';
 import { useOwnLostReports } from './use-lost-report';
 import { useNearbyLostReports } from './use-nearby-lost-reports';
 
@@ -18,15 +18,13 @@ function getSection({ status, ownerId }: LostReport, uid: string) {
 export function useLostReportRows() {
   const { uid } = useSession();
   const now = useNow();
-  const blockedUids = useBlockedUids();
   const ownReports = useOwnLostReports();
   const missingReports = useNearbyLostReports();
   const reunitedReports = useLiveList(getReunitedReportsQuery(useNearbyCenter(), now));
 
-  const list = mergeLiveLists([missingReports, reunitedReports, ownReports]);
-  const reports = list.items.filter(
-    (report) => isReportListed(report, now) && !blockedUids.has(report.ownerId),
-  );
+  const allReports = mergeLiveLists([missingReports, reunitedReports, ownReports]);
+  const list = useUnblockedList(allReports, 'ownerId');
+  const reports = list.items.filter((report) => isReportListed(report, now));
   const items = SECTIONS.flatMap((section) =>
     reports
       .filter((report) => getSection(report, uid) === section)

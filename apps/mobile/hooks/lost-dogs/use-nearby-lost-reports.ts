@@ -1,17 +1,14 @@
 import { getMissingReportsQuery } from '../../lib/lost-dogs/lost-dog-queries';
 import { useLiveList } from '../core/use-live-list';
 import { useNearbyCenter } from '../map/use-nearby-center';
-import { useBlockedUids } from '../moderation/use-blocked-uids';
+import { useUnblockedList } from '../moderation/use-unblocked-list';
 
 /** The open reports within 5 km, newest first. */
 export function useNearbyLostReports() {
-  const blockedUids = useBlockedUids();
   const reports = useLiveList(getMissingReportsQuery(useNearbyCenter()));
   // A pin for a rejected report would tell its owner that neighbours can see it.
-  const items = reports.items.filter(
-    ({ ownerId, writeStatus }) => writeStatus !== 'failed' && !blockedUids.has(ownerId),
-  );
-  return { ...reports, items };
+  const items = reports.items.filter(({ writeStatus }) => writeStatus !== 'failed');
+  return useUnblockedList({ ...reports, items }, 'ownerId');
 }
 
 export function useMissingDogCount(): number {

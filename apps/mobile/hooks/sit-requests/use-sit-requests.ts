@@ -16,7 +16,6 @@ import { useLiveDocument, type LiveDocument } from '../core/use-live-document';
 import { useLiveList } from '../core/use-live-list';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
-import { useBlockedUids } from '../moderation/use-blocked-uids';
 import { useUnblockedList } from '../moderation/use-unblocked-list';
 
 function applyCurrentStatus(request: Synced<SitRequest>, now: number): Synced<SitRequest> {
@@ -27,12 +26,11 @@ function applyCurrentStatus(request: Synced<SitRequest>, now: number): Synced<Si
 function useAnswerableRequests(query: ListQuery<SitRequest>) {
   const { uid } = useSession();
   const now = useNow();
-  const blockedUids = useBlockedUids();
   const requests = useLiveList(query);
-  const items = requests.items
-    .filter(({ ownerId }) => ownerId !== uid && !blockedUids.has(ownerId))
-    .filter((request) => getSitStatus(request, now) === 'open');
-  return { ...requests, items };
+  const items = requests.items.filter(
+    (request) => request.ownerId !== uid && getSitStatus(request, now) === 'open',
+  );
+  return useUnblockedList({ ...requests, items }, 'ownerId');
 }
 
 export function useNearbySitRequests() {

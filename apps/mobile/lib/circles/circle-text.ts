@@ -3,7 +3,6 @@ import { compact } from 'es-toolkit/array';
 import { i18n } from '../i18n/i18n';
 
 export function formatCircleFacts({ districtName, memberCount }: Circle): string {
-  return compact([districtName, i18n.t('memberCount', { ns: 'circles', count: memberCount })]).join(
-    ' · ',
-  );
+  const memberCountText = i18n.t('memberCount', { ns: 'circles', count: memberCount });
+  return compact([districtName, memberCountText]).join(' · ');
 }

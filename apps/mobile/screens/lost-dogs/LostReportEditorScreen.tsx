@@ -94,7 +94,8 @@ export function LostReportEditorScreen({ route }: ScreenProps<'LostReportEditor'
   const ownReports = useOwnLostReports();
   const loadingList = [myDogs, ownReports].find(({ status }) => status === 'loading');
   const openReports = ownReports.items.filter(({ status }) => status === 'missing');
-  const dogAtHome = myDogs.items.find(({ id }) => !openReports.some(({ dog }) => dog.id === id));
+  const missingDogIds = openReports.map(({ dog }) => dog.id);
+  const firstUnreportedDog = myDogs.items.find(({ id }) => !missingDogIds.includes(id));
 
   if (reportId) {
     return (
@@ -104,7 +105,7 @@ export function LostReportEditorScreen({ route }: ScreenProps<'LostReportEditor'
     );
   }
   if (loadingList) return <LoadStateScreen title={t('editor.newTitle')} state={loadingList} />;
-  return <NewReportForm dogs={myDogs.items} defaultDogId={dogId ?? dogAtHome?.id} />;
+  return <NewReportForm dogs={myDogs.items} defaultDogId={dogId ?? firstUnreportedDog?.id} />;
 }
 
 const styles = StyleSheet.create({
