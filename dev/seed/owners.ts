@@ -4,6 +4,14 @@ import { createSeedDog, type SeedOwner } from './seed-owner';
 
 const [ana, bruno, carla] = TEST_LOGINS;
 
+/** Lives in Punta del Este, outside the region and over 100 km from all seeded content. */
+export const REMOTE_OWNER: SeedOwner = {
+  uid: 'irene',
+  displayName: 'Irene Bianchi',
+  home: { lat: -34.96, lng: -54.94 },
+  dogs: [],
+};
+
 /**
  * The homes of the test logins are over 600 m from `DEMO_POSITION` and from the route to Parque
  * Rodó, so their privacy zones never hide that walk.
@@ -47,4 +55,5 @@ export const SEED_OWNERS: SeedOwner[] = [
     dogs: [],
   },
   ...NEIGHBOURS,
+  REMOTE_OWNER,
 ];

@@ -1,15 +1,9 @@
-import { getButton } from '../../../tests/support/browser/locators';
+import { getButton, getField } from '../../../tests/support/browser/locators';
 import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
+import { getSeedEmail } from '../../seed/logins';
+import { REMOTE_OWNER } from '../../seed/owners';
+import { captureWithText } from '../capture-with-text';
 import type { Scenario, ScenarioContext } from '../scenario';
-
-async function captureWithText(
-  { page, captureScreen }: ScenarioContext,
-  text: string,
-  screenName: string,
-): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await captureScreen(screenName);
-}
 
 async function capturePosts(context: ScenarioContext): Promise<void> {
   const { page, t } = context;
@@ -34,6 +28,8 @@ async function captureCircles(context: ScenarioContext): Promise<void> {
   await captureWithText(context, 'Gabriela Costa', 'circle-members');
   await openScreen(page, 'Circle', { circleId: 'circle-instituto' });
   await captureWithText(context, 'Natalia Sosa', 'circle-locked');
+  await openScreen(page, 'Circle', { circleId: 'circle-puppies' });
+  await captureWithText(context, 'Tomás Ferreira', 'circle-pending');
   await openScreen(page, 'CircleEditor', {});
   await captureWithText(context, t('circles:editor.privacyTitle'), 'circle-editor');
   await getButton(page, t('actions.cancel')).click();
@@ -87,6 +83,44 @@ export const scenarios: Scenario[] = [
       await setOnline(page, false);
       await openScreen(page, 'Circles');
       await captureWithText(context, t('offline:load.offlineTitle'), 'offline');
+    },
+  },
+  {
+    name: 'no-replies',
+    email: 'paula@example.com',
+    async run(context) {
+      const { page, t } = context;
+
+      await openScreen(page, 'Circle', { circleId: 'circle-puppies' });
+      await captureWithText(context, t('circles:feed.emptyTitle'), 'circle-empty');
+      await openScreen(page, 'SitRequest', { requestId: 'sit-pecas' });
+      await captureWithText(context, t('sit-requests:offers.emptyMessage'), 'no-offers');
+    },
+  },
+  {
+    name: 'remote',
+    email: getSeedEmail(REMOTE_OWNER.uid),
+    position: REMOTE_OWNER.home,
+    async run(context) {
+      const { page, t } = context;
+
+      await openScreen(page, 'Tabs', { screen: 'Community' });
+      await captureWithText(context, t('posts:feed.emptyTitle'), 'tab-empty');
+      await openScreen(page, 'Circles');
+      await captureWithText(context, t('circles:browse.emptyTitle'), 'circles-empty');
+      await getButton(page, t('actions.back')).click();
+      await openScreen(page, 'SitRequests');
+      await captureWithText(context, t('sit-requests:browse.emptyTitle'), 'sitting-empty');
+      await page.getByRole('radio', { name: t('sit-requests:ownOffers.title') }).click();
+      await captureWithText(context, t('sit-requests:ownOffers.emptyTitle'), 'no-own-offers');
+      await getButton(page, t('actions.back')).click();
+
+      // The page closes while offline, so the post never reaches the seeded data.
+      await setOnline(page, false);
+      await getButton(page, t('posts:feed.emptyAction')).click();
+      await getField(page, t('posts:editor.text')).fill('Anyone walking on Playa Mansa tonight?');
+      await getButton(page, t('posts:editor.publish')).click();
+      await captureWithText(context, t('status.waitingForConnection'), 'tab-offline');
     },
   },
 ];
