@@ -26,6 +26,32 @@ test('saves a new display name', async () => {
   });
 });
 
+test('keeps a photo whose upload completes while the name is being edited', async () => {
+  const { owner, app } = await openAccountScreen('ProfileEditor');
+  await app.setOnline(false);
+  app.pickers.supplyPhotos(1);
+  await pressButton('Photo, Add photo');
+  await pressButton('Choose from library');
+  await screen.findByRole('button', { name: 'Photo, Change photo' });
+  await pressButton('Save');
+  await pressTab('Profile');
+  await pressButton('Edit profile');
+  await enterText('Display name', 'Анна');
+  await app.setOnline(true);
+  await waitFor(async () => {
+    expect((await readDocument(profileCollection, owner.uid))?.avatarUrl).toMatch(/^http/);
+  });
+
+  await pressButton('Save');
+
+  await waitFor(async () => {
+    expect(await readDocument(profileCollection, owner.uid)).toMatchObject({
+      displayName: 'Анна',
+      avatarUrl: expect.stringMatching(/^http/),
+    });
+  });
+});
+
 test('shares the data download as one JSON file', async () => {
   const owner = await createOwner();
   await createDog(owner, { name: 'Biscuit' });

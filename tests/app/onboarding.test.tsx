@@ -3,9 +3,10 @@ import { profileCollection } from '@crosspaws/domain/account/profile';
 import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { roundPoint } from '@crosspaws/domain/geo/point';
 import { screen } from '@testing-library/react-native';
-import { getAdminAuth, getAdminDb, readDocument } from '../support/admin';
+import { getAdminAuth, getAdminDb, readDocument, writeDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { enterText, pressButton } from '../support/app/user-actions';
+import { buildProfile } from '../support/documents';
 import { createId } from '../support/ids';
 import { getIsolatedPoint } from '../support/points';
 import { waitUntil } from '../support/wait-until';
@@ -84,6 +85,24 @@ test('finishes when the reply to setHomeArea is lost', async () => {
   app.loseNextReply(setHomeAreaContract);
 
   await setHomeAtCurrentPosition();
+  await pressButton('Skip for now');
+
+  expect(await screen.findByRole('button', { name: 'Community' })).toBeOnTheScreen();
+});
+
+test('finishes after a retry of a home area that failed in the outbox', async () => {
+  const app = await renderApp();
+  const uid = await signUp();
+  await pressButton('Use my location');
+  await app.setOnline(false);
+  await pressButton('Set home area');
+  await findDogStep();
+  await getAdminDb().collection(profileCollection.path).doc(uid).delete();
+  await app.setOnline(true);
+  await screen.findByRole('alert');
+  await writeDocument(profileCollection, buildProfile(uid));
+
+  await pressButton('Try again');
   await pressButton('Skip for now');
 
   expect(await screen.findByRole('button', { name: 'Community' })).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { displayNameSchema } from '@crosspaws/domain/account/profile';
 import type { Point } from '@crosspaws/domain/geo/point';
 import { useState } from 'react';
 import { z } from 'zod';
+import { useStore } from 'zustand';
 import { getSettingsQuery } from '../../lib/account/account-queries';
 import {
   buildHomeAreaUpdate,
@@ -10,6 +11,7 @@ import {
   buildSettingsCreation,
 } from '../../lib/account/account-writes';
 import { promptForLocationPermission } from '../../lib/location/location-permission';
+import type { Write } from '../../lib/offline/write';
 import { recordFix, useSessionStore } from '../../stores/session-store';
 import { useProfile } from '../account/use-profile';
 import { useAction } from '../core/use-action';
@@ -26,12 +28,25 @@ export function useOnboardingViewModel() {
   const { document: settings } = useLiveDocument(getSettingsQuery(uid));
   const fix = useSessionStore((state) => state.fix);
   const [step, setStep] = useState<'name' | 'location' | 'home' | 'dog'>('name');
+  const failedEntries = useStore(outbox.store).entries.filter(
+    ({ errorCode }) => errorCode !== null,
+  );
+
+  /** Each write depends on the earlier ones, and the outbox screen is not reachable from here. */
+  async function retryFailedWrites() {
+    for (const entry of failedEntries) await outbox.retryEntry(entry);
+  }
+
+  async function submitAfterRetry(write: Write) {
+    await retryFailedWrites();
+    await outbox.submitWrite(write);
+  }
 
   async function saveName({ displayName }: z.infer<typeof nameFormSchema>) {
     const profileWrite = profile
-      ? buildProfileUpdate(uid, { displayName, avatarUrl: profile.avatarUrl })
+      ? buildProfileUpdate(uid, { displayName })
       : buildProfileCreation(uid, displayName, Date.now());
-    await outbox.submitWrite(profileWrite);
+    await submitAfterRetry(profileWrite);
     if (!settings) await outbox.submitWrite(buildSettingsCreation(uid, Date.now()));
     setStep('location');
   }
@@ -47,7 +62,7 @@ export function useOnboardingViewModel() {
   }
 
   async function saveHome(selectedPoint: Point) {
-    const isSaved = await runAction(() => outbox.submitWrite(buildHomeAreaUpdate(selectedPoint)));
+    const isSaved = await runAction(() => submitAfterRetry(buildHomeAreaUpdate(selectedPoint)));
     if (isSaved) setStep('dog');
   }
 
@@ -65,5 +80,7 @@ export function useOnboardingViewModel() {
     locateUser,
     skipLocation: () => setStep('home'),
     saveHome,
+    writeErrorCode: failedEntries.at(0)?.errorCode,
+    retryWrites: () => runAction(retryFailedWrites),
   };
 }

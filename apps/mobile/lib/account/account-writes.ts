@@ -13,7 +13,7 @@ import {
   type Write,
 } from '../offline/write';
 
-type ProfileDetails = Pick<Profile, 'displayName' | 'avatarUrl'>;
+type ProfileDetails = Pick<Profile, 'displayName'> & Partial<Pick<Profile, 'avatarUrl'>>;
 type Preferences = Pick<Settings, 'radiusKm' | 'mutedCategories' | 'language' | 'utcOffsetMin'>;
 
 export function getUtcOffsetMin(now: number): number {
@@ -33,7 +33,7 @@ export function buildProfileUpdate(uid: string, details: ProfileDetails): Write 
   return buildDocumentWrite(describeUpdate(profileCollection, uid, details), {
     title: i18n.t('writes.profile', { ns: 'account' }),
     text: details.displayName,
-    uploads: listPhotoUploads([details.avatarUrl]),
+    uploads: listPhotoUploads([details.avatarUrl ?? null]),
   });
 }
 

@@ -6,6 +6,7 @@ import { TextField } from '../../components/form/TextField';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
 import { PrivacyPromises } from '../../components/onboarding/PrivacyPromises';
 import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import { useSignOut } from '../../hooks/account/use-sign-out';
 import { useOnboardingViewModel } from '../../hooks/onboarding/use-onboarding-view-model';
 
@@ -17,9 +18,18 @@ interface OnboardingScreenProps {
 }
 
 export function OnboardingScreen({ isAccountReady, onAddDog, onSkipDog }: OnboardingScreenProps) {
-  const { t } = useTranslation(['onboarding', 'common']);
-  const { step, nameForm, fix, isRunning, locateUser, skipLocation, saveHome } =
-    useOnboardingViewModel();
+  const { t } = useTranslation(['onboarding', 'common', 'errors']);
+  const {
+    step,
+    nameForm,
+    fix,
+    isRunning,
+    locateUser,
+    skipLocation,
+    saveHome,
+    writeErrorCode,
+    retryWrites,
+  } = useOnboardingViewModel();
   const { isSubmitting } = useFormState({ control: nameForm.control });
   const { confirmSignOut } = useSignOut();
 
@@ -75,11 +85,20 @@ export function OnboardingScreen({ isAccountReady, onAddDog, onSkipDog }: Onboar
           title={t('dog.title')}
           message={t('dog.message')}
         >
+          {writeErrorCode && !isAccountReady && (
+            <Notice
+              tone="red"
+              icon="alert-circle"
+              title={t(`errors:${writeErrorCode}`)}
+              action={{ label: t('common:actions.retry'), onPress: retryWrites }}
+            />
+          )}
           <Button
             variant="success"
             icon="plus"
             label={t('dog.add')}
-            isLoading={!isAccountReady}
+            isLoading={!isAccountReady && !writeErrorCode}
+            isDisabled={!isAccountReady}
             onPress={onAddDog}
           />
           <Button
