@@ -1,5 +1,6 @@
 /** The `kind` property of a basemap feature. */
 export type BasemapKind =
+  | 'sea'
   | 'green'
   | 'sand'
   | 'water'

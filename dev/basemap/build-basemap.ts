@@ -1,4 +1,4 @@
-import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { roundPoint, type Point } from '@crosspaws/domain/geo/point';
 import { toPosition } from '@crosspaws/mobile/services/map/map-geometry';
@@ -13,6 +13,8 @@ import { getAreaKind, getLabelKind, getLineKind } from './classify-tags';
 const COORDINATE_STEP_DEG = 0.00001;
 /** Excludes named traffic islands, whose labels would crowd the markers. */
 const MIN_LABELLED_PARK_AREA_M2 = 2500;
+/** The Montevideo extract has no coastline. */
+const SEA_FEATURE_PATH = join(__dirname, 'montevideo-sea.geojson');
 
 function toRoundedPosition(point: Point): GeoJSON.Position {
   return toPosition(roundPoint(point, COORDINATE_STEP_DEG));
@@ -74,6 +76,7 @@ export async function buildBasemap(regionsDirectory: string, outputPath: string)
     ...createLineFeatures(extract),
     ...createLabelFeatures(extract),
   ]);
+  features.push(JSON.parse(await readFile(SEA_FEATURE_PATH, 'utf8')));
   await mkdir(dirname(outputPath), { recursive: true });
   await writeFile(outputPath, JSON.stringify({ type: 'FeatureCollection', features }));
 }

@@ -32,11 +32,11 @@ function selectFeatures(kind: BasemapKind, layerType: string, minzoom: number) {
   return { id: `${SOURCE_ID}-${kind}-${layerType}`, source: SOURCE_ID, filter, minzoom };
 }
 
-function createFillLayer(kind: BasemapKind & ColorName): LayerSpecification {
+function createFillLayer(kind: BasemapKind, color: ColorName): LayerSpecification {
   return {
     ...selectFeatures(kind, 'fill', 0),
     type: 'fill',
-    paint: { 'fill-color': getColor(kind) },
+    paint: { 'fill-color': getColor(color) },
   };
 }
 
@@ -103,9 +103,10 @@ export function createBasemapStyle(basemapUrl: string): StyleSpecification {
         type: 'background',
         paint: { 'background-color': getColor('land') },
       },
-      createFillLayer('sand'),
-      createFillLayer('green'),
-      createFillLayer('water'),
+      createFillLayer('sea', 'water'),
+      createFillLayer('sand', 'sand'),
+      createFillLayer('green', 'green'),
+      createFillLayer('water', 'water'),
       createLineLayer('stream', 'water', { width: 3, minZoom: 11 }),
       createLineLayer('path', 'road', { width: 1, minZoom: 14.5 }),
       createLineLayer('street', 'road', { width: 4, minZoom: 12.5 }),
