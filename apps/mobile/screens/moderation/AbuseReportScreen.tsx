@@ -1,8 +1,7 @@
-import { abuseReasonSchema } from '@crosspaws/domain/moderation/abuse-report';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
+import { ReasonField } from '../../components/moderation/ReasonField';
 import { Notice } from '../../components/ui/Notice';
 import { useAbuseReportViewModel } from '../../hooks/moderation/use-abuse-report-view-model';
 import type { ScreenProps } from '../../navigation/route-params';
@@ -10,10 +9,6 @@ import type { ScreenProps } from '../../navigation/route-params';
 export function AbuseReportScreen({ route }: ScreenProps<'AbuseReport'>) {
   const { t } = useTranslation(['moderation', 'common']);
   const { control, submitForm } = useAbuseReportViewModel(route.params);
-  const reasonOptions = abuseReasonSchema.options.map((value) => ({
-    value,
-    label: t(`report.reasons.${value}`),
-  }));
 
   return (
     <FormScreen
@@ -22,12 +17,7 @@ export function AbuseReportScreen({ route }: ScreenProps<'AbuseReport'>) {
       control={control}
       onSubmit={submitForm}
     >
-      <ChoiceField
-        control={control}
-        name="reason"
-        label={t('report.reasonLabel')}
-        options={reasonOptions}
-      />
+      <ReasonField control={control} />
       <TextField
         control={control}
         name="note"
