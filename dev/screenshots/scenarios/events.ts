@@ -1,14 +1,16 @@
-import { getButton } from '../../../tests/support/browser/locators';
+import { getButton, getField } from '../../../tests/support/browser/locators';
 import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
+import { REMOTE_OWNER } from '../../seed/owners';
+import { captureWithText } from '../capture-with-text';
 import type { Scenario } from '../scenario';
-
-const COLONIA = { lat: -34.4711, lng: -57.8442 };
 
 export const scenarios: Scenario[] = [
   {
     name: 'agenda',
     email: 'ana@example.com',
-    async run({ page, t, captureScreen }) {
+    async run(context) {
+      const { page, t, captureScreen } = context;
+
       async function captureEvent(eventId: string, title: string, name: string) {
         await openScreen(page, 'Event', { eventId });
         await page.getByRole('heading', { name: title }).waitFor();
@@ -24,6 +26,8 @@ export const scenarios: Scenario[] = [
       await page.getByRole('radio', { name: t('events:agenda.scopes.past') }).click();
       await page.getByRole('button', { name: 'Loose-lead walking' }).waitFor();
       await captureScreen('past');
+      await page.getByRole('radio', { name: t('events:agenda.types.meetup') }).click();
+      await captureWithText(context, t('events:agenda.emptyTitle.filtered'), 'no-matches');
 
       await captureEvent('puppy-playtime', 'Puppy playtime', 'open');
       await captureEvent('recall-class', 'Recall for beginners', 'full');
@@ -37,16 +41,26 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'empty',
-    email: 'carla@example.com',
-    position: COLONIA,
-    async run({ page, t, captureScreen }) {
+    email: 'irene@example.com',
+    position: REMOTE_OWNER.home,
+    async run(context) {
+      const { page, t, captureScreen } = context;
       await openScreen(page, 'Tabs', { screen: 'Events' });
-      await page.getByText(t('events:agenda.emptyTitle.nearby')).waitFor();
-      await captureScreen('empty');
+      await captureWithText(context, t('events:agenda.emptyTitle.nearby'), 'empty');
+      await page.getByRole('radio', { name: t('events:agenda.scopes.going') }).click();
+      await captureWithText(context, t('events:agenda.emptyTitle.going'), 'going-empty');
+
       await setOnline(page, false);
       await page.getByRole('radio', { name: t('events:agenda.scopes.past') }).click();
       await getButton(page, t('common:actions.retry')).waitFor();
       await captureScreen('offline');
+
+      await getButton(page, t('events:agenda.add')).click();
+      await captureWithText(context, t('events:agenda.createEvent'), 'menu');
+      await getButton(page, t('events:agenda.createEvent')).click();
+      await getField(page, t('events:editor.capacity')).fill('0');
+      await getButton(page, t('actions.save')).click();
+      await captureWithText(context, t('common:validation.required'), 'editor-errors');
     },
   },
 ];

@@ -1,6 +1,7 @@
 import { getButton } from '../../../tests/support/browser/locators';
 import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
 import { SEED_OWNERS } from '../../seed/owners';
+import { captureWithText } from '../capture-with-text';
 import type { Scenario } from '../scenario';
 
 const [ana] = SEED_OWNERS;
@@ -13,6 +14,10 @@ export const scenarios: Scenario[] = [
       await openScreen(page, 'PlannedWalk', { walkId: 'thor-quiet' });
       await page.getByRole('heading', { name: 'Bruno' }).first().waitFor();
       await captureScreen('invited');
+
+      await openScreen(page, 'PlannedWalk', { walkId: 'lighthouse-loop' });
+      await page.getByRole('heading', { name: 'Gabriela' }).first().waitFor();
+      await captureScreen('cancelled');
 
       await openScreen(page, 'PlannedWalk', { walkId: 'rodo-sunset' });
       await page.getByRole('heading', { name: 'Elena' }).first().waitFor();
@@ -59,6 +64,23 @@ export const scenarios: Scenario[] = [
       await getButton(page, t('actions.save')).click();
       await page.getByRole('heading', { name: t('planned-walks:ownWalk') }).waitFor();
       await captureScreen('offline');
+    },
+  },
+  {
+    name: 'first-walk',
+    email: 'carla@example.com',
+    async run(context) {
+      const { page, t } = context;
+      await openScreen(page, 'PlannedWalkEditor', {});
+      await page.getByRole('button', { name: t('events:place.placeholder') }).click();
+      await page.getByRole('button', { name: t('events:place.dropPin') }).click();
+      await captureWithText(context, t('navigation:pointPicker.confirm'), 'map-pin');
+      await getButton(page, t('navigation:pointPicker.confirm')).click();
+
+      await setOnline(page, false);
+      await getButton(page, t('actions.save')).click();
+      await getButton(page, t('planned-walks:invitations.title')).click();
+      await captureWithText(context, t('planned-walks:invitations.emptyTitle'), 'no-friends');
     },
   },
 ];

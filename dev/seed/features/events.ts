@@ -43,7 +43,7 @@ const EVENTS: SeedEvent[] = [
     hostId: 'hernan',
     type: 'walk',
     title: 'Rambla pack walk',
-    place: { lat: -34.9128, lng: -56.1461 },
+    place: { lat: -34.9126, lng: -56.1464 },
     dayOffset: 1,
     hour: 18,
     durationMin: 90,
