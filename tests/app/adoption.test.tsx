@@ -69,6 +69,16 @@ test('shows a sent application in "My applications"', async () => {
   expect(await screen.findByText('Awaiting answer')).toBeOnTheScreen();
 });
 
+test('shows the applicant what they wrote', async () => {
+  const { id: listingId } = await createListing(lister);
+  const { message } = await createApplication(visitor, listingId);
+  const app = await renderApp({ owner: visitor });
+
+  await app.openScreen('Listing', { listingId });
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
 test('opens a chat when the lister accepts an application', async () => {
   const { id: listingId } = await createListing(lister);
   await createApplication(visitor, listingId);

@@ -8,13 +8,11 @@ import type { Synced } from '../../lib/offline/pending-changes';
 import { spacing } from '../../theme/tokens';
 import { OwnerRow } from '../friends/OwnerRow';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { OverflowMenu } from '../ui/OverflowMenu';
-import { Tag } from '../ui/Tag';
-import { TagRow } from '../ui/TagRow';
+import { ApplicationContent } from './ApplicationContent';
 import { ApplicationStatusTag } from './ApplicationStatusTag';
 
 interface ApplicationCardProps {
@@ -32,7 +30,7 @@ export function ApplicationCard({
 }: ApplicationCardProps) {
   const { t } = useTranslation(['adoption', 'common']);
   const now = useNow();
-  const { id, applicantId, status, homeType, hasPets } = application;
+  const { id, applicantId, status } = application;
   const safetyItems = useSafetyMenuItems({
     ownerId: applicantId,
     collectionPath: applicationCollection.path,
@@ -53,16 +51,10 @@ export function ApplicationCard({
         subtitle={formatTimeAgo(application.createdAt, now)}
         trailing={<OverflowMenu variant="plain" items={menuItems} />}
       />
-      <AppText selectable>{application.message}</AppText>
-      <TagRow>
-        {status !== 'submitted' && <ApplicationStatusTag status={status} />}
-        <Tag tone="teal" icon="home" label={t(`homeType.${homeType}`)} />
-        <Tag
-          tone="purple"
-          icon="paw"
-          label={t(hasPets ? 'applications.hasPets' : 'applications.hasNoPets')}
-        />
-      </TagRow>
+      <ApplicationContent
+        application={application}
+        statusTag={status !== 'submitted' && <ApplicationStatusTag status={status} />}
+      />
       <WriteStatusLabel status={application.writeStatus} />
       {status === 'accepted' && (
         <Button size="small" label={t('common:actions.message')} onPress={onMessage} />

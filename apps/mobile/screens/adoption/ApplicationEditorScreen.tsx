@@ -1,19 +1,15 @@
 import { homeTypeSchema } from '@crosspaws/domain/adoption/application';
 import type { Listing } from '@crosspaws/domain/adoption/listing';
 import { useTranslation } from 'react-i18next';
-import { DogPortrait } from '../../components/dogs/DogPortrait';
+import { ListingSummary } from '../../components/adoption/ListingSummary';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { EditorLoader } from '../../components/offline/EditorLoader';
-import { ListGroup } from '../../components/ui/ListGroup';
-import { ListRow } from '../../components/ui/ListRow';
 import { useApplicationEditorViewModel } from '../../hooks/adoption/use-application-editor-view-model';
 import { useListing } from '../../hooks/adoption/use-listing';
-import { formatListingTraits } from '../../lib/adoption/listing-text';
 import type { ScreenProps } from '../../navigation/route-params';
-import { sizes } from '../../theme/tokens';
 
 interface ApplicationEditorProps {
   listing: Listing;
@@ -22,7 +18,6 @@ interface ApplicationEditorProps {
 function ApplicationEditor({ listing }: ApplicationEditorProps) {
   const { t } = useTranslation(['adoption', 'common']);
   const { control, submitForm } = useApplicationEditorViewModel(listing);
-  const { name, photoUrls } = listing;
   const homeOptions = homeTypeSchema.options.map((value) => ({
     value,
     label: t(`homeType.${value}`),
@@ -35,19 +30,13 @@ function ApplicationEditor({ listing }: ApplicationEditorProps) {
       control={control}
       onSubmit={submitForm}
     >
-      <ListGroup>
-        <ListRow
-          title={name}
-          subtitle={formatListingTraits(listing)}
-          leading={<DogPortrait dog={{ name, photoUrl: photoUrls[0] }} size={sizes.avatarLarge} />}
-        />
-      </ListGroup>
+      <ListingSummary listing={listing} />
       <TextField
         control={control}
         name="message"
         label={t('apply.message')}
         placeholder={t('apply.messagePlaceholder')}
-        hint={t('apply.privacy', { name })}
+        hint={t('apply.privacy', { name: listing.name })}
         multiline
       />
       <ChoiceField

@@ -1,6 +1,7 @@
 import type { Listing } from '@crosspaws/domain/adoption/listing';
 import { useTranslation } from 'react-i18next';
 import { ApplicationCard } from '../../components/adoption/ApplicationCard';
+import { ListingSummary } from '../../components/adoption/ListingSummary';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
 import { Screen } from '../../components/ui/Screen';
@@ -28,6 +29,7 @@ function ApplicationList({ listing }: ApplicationListProps) {
           onMessage={() => openChat(item)}
         />
       )}
+      ListHeaderComponent={<ListingSummary listing={listing} />}
       emptyState={
         <StateMessage
           icon="email-open-heart-outline"

@@ -1,5 +1,6 @@
 import type { Listing } from '@crosspaws/domain/adoption/listing';
 import { useTranslation } from 'react-i18next';
+import { ApplicationContent } from '../../components/adoption/ApplicationContent';
 import { ListingNotice } from '../../components/adoption/ListingNotice';
 import { ListingPage } from '../../components/adoption/ListingPage';
 import { OwnerRow } from '../../components/friends/OwnerRow';
@@ -7,6 +8,7 @@ import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
 import { WriteStatusLabel } from '../../components/offline/WriteStatusLabel';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
+import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
@@ -98,6 +100,14 @@ function VisitorView({ listing }: ListingViewProps) {
       <ListGroup>
         <OwnerRow ownerId={listing.listerId} />
       </ListGroup>
+      {application && (
+        <>
+          <SectionLabel title={t('listing.ownApplication')} />
+          <Card>
+            <ApplicationContent application={application} />
+          </Card>
+        </>
+      )}
     </ListingPage>
   );
 }
