@@ -3,7 +3,11 @@ import { join, relative } from 'node:path';
 import { compileRegions } from '@crosspaws/routing/compile-regions';
 import { build } from 'esbuild';
 import { z } from 'zod';
-import { getFunctionsBuildOptions, writeFunctionsManifest } from './build-functions';
+import {
+  getFunctionsBuildOptions,
+  writeFunctionsLockfile,
+  writeFunctionsManifest,
+} from './build-functions';
 import { assertHermesBundleSize, assertProductionSources } from './bundle-checks';
 import { runExpoExport } from './expo-cli';
 import { EXTRACTS_DIRECTORY, FUNCTIONS_OUTPUT_DIRECTORY, ROOT_DIRECTORY } from './paths';
@@ -22,6 +26,7 @@ function printBundleSize(path: string, sizeBytes: number): void {
 async function buildFunctions(): Promise<void> {
   await rm(FUNCTIONS_OUTPUT_DIRECTORY, { recursive: true, force: true });
   await writeFunctionsManifest(FUNCTIONS_OUTPUT_DIRECTORY);
+  await writeFunctionsLockfile(FUNCTIONS_OUTPUT_DIRECTORY);
   await compileRegions(EXTRACTS_DIRECTORY, join(FUNCTIONS_OUTPUT_DIRECTORY, 'regions'));
   const options = getFunctionsBuildOptions(
     'apps/functions/src/index.ts',
