@@ -11,6 +11,7 @@ const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 const RETRY_COUNT = 3;
 const LIST_PAGE_SIZE = 200;
 const DELETE_CONCURRENCY = 10;
+const ERROR_CODE_PATTERN = /<Code>(\w+)<\/Code>/;
 
 export interface S3Config {
   /** The bucket's API address, path-style or virtual-hosted, with no trailing slash. */
@@ -34,6 +35,17 @@ const listingParser = new XMLParser({
   isArray: (tagName) => tagName === 'Contents',
 });
 
+class S3Error extends Error {
+  /** Such as `AccessDenied`. Undefined when the body is not S3's, as in a proxy's error page. */
+  readonly code: string | undefined;
+
+  constructor(method: string, status: number, body: string) {
+    const code = ERROR_CODE_PATTERN.exec(body)?.[1];
+    super(`S3 ${method} request failed with status ${status} (${code ?? 'no error code'})`);
+    this.code = code;
+  }
+}
+
 export function createS3MediaStorage(config: S3Config): MediaStorage {
   const { bucketUrl, mediaBaseUrl, ...signingOptions } = config;
   const client = new AwsClient({ ...signingOptions, service: 's3', retries: RETRY_COUNT });
@@ -42,12 +54,18 @@ export function createS3MediaStorage(config: S3Config): MediaStorage {
     const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
     const response = await client.fetch(url, { method, signal });
     const body = await response.text();
-    if (!response.ok) throw new Error(`S3 ${method} request failed with status ${response.status}`);
+    if (!response.ok) throw new S3Error(method, response.status, body);
     return body;
   }
 
   async function deleteObject(key: string): Promise<void> {
-    await sendRequest('DELETE', `${bucketUrl}/${key}`);
+    try {
+      await sendRequest('DELETE', `${bucketUrl}/${key}`);
+    } catch (error) {
+      // For an absent object, Amazon S3 reports success but Google Cloud Storage reports this code.
+      const isAbsent = error instanceof S3Error && error.code === 'NoSuchKey';
+      if (!isAbsent) throw error;
+    }
   }
 
   async function* iterateKeyPages(prefix: string): AsyncGenerator<string[]> {
