@@ -14,7 +14,11 @@ const getServices = memoize(() =>
 
 // Declared values make `firebase deploy` ask for any that is missing.
 for (const name of REQUIRED_SETTING_NAMES) defineString(name);
-setGlobalOptions({ secrets: SECRET_NAMES.map((name) => defineSecret(name)) });
+setGlobalOptions({
+  // An instance that serves its 80 concurrent calls comes close to the default of 256 MiB.
+  memory: '512MiB',
+  secrets: SECRET_NAMES.map((name) => defineSecret(name)),
+});
 
 // A deployment loads this module without secrets, so validation waits for an instance's start.
 onInit(getServices);
