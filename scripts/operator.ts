@@ -1,6 +1,7 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { parseConfig } from '@crosspaws/functions/config';
+import { parseEnv } from 'node:util';
+import { parseConfig, type Config } from '@crosspaws/functions/config';
 import { createServerContext } from '@crosspaws/functions/core/context';
 import { OperatorError } from '@crosspaws/functions/operator/operator-error';
 import { parseCommand } from '@crosspaws/functions/operator/parse-command';
@@ -11,14 +12,23 @@ import { CommandError, runCommand } from './run-command';
 
 const REGIONS_DIRECTORY = join(FUNCTIONS_OUTPUT_DIRECTORY, 'regions');
 
+function loadConfig(settingsPath: string): Config {
+  if (!existsSync(settingsPath)) throw new CommandError(`${settingsPath} does not exist`);
+  // The file takes precedence, so that a variable left in the shell cannot select another bucket.
+  const environment = { ...process.env, ...parseEnv(readFileSync(settingsPath, 'utf8')) };
+  try {
+    return parseConfig(environment);
+  } catch (cause) {
+    throw new CommandError(`${String(cause)}\nSee "Moderation" in docs/deployment.md.`, { cause });
+  }
+}
+
 /** Uses the deployed settings, the secrets in the environment and Application Default Credentials. */
 function connectToProject(projectId: string) {
-  const settingsPath = join(FUNCTIONS_DIRECTORY, `.env.${projectId}`);
-  if (!existsSync(settingsPath)) throw new CommandError(`${settingsPath} does not exist`);
-  if (!existsSync(REGIONS_DIRECTORY))
+  const config = loadConfig(join(FUNCTIONS_DIRECTORY, `.env.${projectId}`));
+  if (!existsSync(REGIONS_DIRECTORY)) {
     throw new CommandError('Run `npm run build -- functions` first');
-  process.loadEnvFile(settingsPath);
-  const config = parseConfig(process.env);
+  }
   initializeApp({ projectId });
   return createServerContext(createProductionServices(config, REGIONS_DIRECTORY));
 }
