@@ -3,6 +3,7 @@ import { pointSchema } from '@crosspaws/domain/geo/point';
 import { importRegion } from '@crosspaws/routing/compile-regions';
 import type { Region } from '@crosspaws/routing/region/region';
 import { planRoute } from '@crosspaws/routing/router/plan-route';
+import { statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { CommandError, runCommand } from './run-command';
@@ -13,8 +14,14 @@ const pairSchema = z.object({ origin: pointSchema, destination: pointSchema });
 
 type Pair = z.infer<typeof pairSchema>;
 
+function assertFileExists(path: string): void {
+  const isFile = statSync(path, { throwIfNoEntry: false })?.isFile();
+  if (!isFile) throw new CommandError(`${path} does not exist or is not a file`);
+}
+
 async function readPairs(path: string): Promise<Pair[]> {
-  const text = await readFile(path, 'utf8');
+  // Unlike `readFile`, `TextDecoder` drops a byte order mark, which `JSON.parse` rejects.
+  const text = new TextDecoder().decode(await readFile(path));
   try {
     return z.array(pairSchema).parse(JSON.parse(text));
   } catch (cause) {
@@ -35,14 +42,16 @@ function measureRoute(region: Region, pair: Pair, pairIndex: number) {
     return { distanceM, durationS };
   } catch (error) {
     if (!(error instanceof CallableError)) throw error;
-    console.error(`Pair ${pairIndex}: ${error.code}`);
+    console.error(`${error.code} at index ${pairIndex}: ${JSON.stringify(pair)}`);
     return null;
   }
 }
 
 runCommand(async () => {
-  const [extractPath, pairsPath] = process.argv.slice(2);
-  if (!extractPath || !pairsPath) throw new CommandError(USAGE);
+  const paths = process.argv.slice(2);
+  const [extractPath, pairsPath] = paths;
+  if (paths.length !== 2 || pairsPath.endsWith('.pbf')) throw new CommandError(USAGE);
+  for (const path of paths) assertFileExists(path);
   const pairs = await readPairs(pairsPath);
   const region = await importRegion(extractPath);
   console.log(JSON.stringify(pairs.map((pair, index) => measureRoute(region, pair, index))));
