@@ -73,10 +73,10 @@ export async function startEmulators(config: EmulatorConfig, log: Log) {
     );
   });
 
-  async function stop(): Promise<void> {
+  async function stopEmulators(): Promise<void> {
     isReady = false;
     cli.stdin?.end();
     await exited;
   }
-  return { logPath, exited, stop };
+  return { logPath, exited, stop: stopEmulators };
 }

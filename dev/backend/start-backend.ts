@@ -107,15 +107,15 @@ export async function startBackend(options: BackendOptions = {}): Promise<Backen
     runDirectory,
     cleanups: [],
   };
-  const stop = once(async () => {
+  const stopBackend = once(async () => {
     for (const cleanup of run.cleanups.reverse()) await cleanup();
   });
 
   try {
     const { logPath, exited } = await startServices(run);
-    return { addresses, logPath, exited, stop };
+    return { addresses, logPath, exited, stop: stopBackend };
   } catch (error) {
-    await stop();
+    await stopBackend();
     throw error;
   }
 }

@@ -153,10 +153,10 @@ describe('remove', () => {
   });
 
   test('leaves the report open when a file cannot be removed', async () => {
-    const { reportId } = await reportContent('posts');
-    const remove = () => Promise.reject(new Error('Storage unreachable'));
+    const { reportId } = await reportContent('sightings');
+    const rejectRemoval = () => Promise.reject(new Error('Storage unreachable'));
     const context = createTestContext({
-      mediaStorage: { ...createTestContext().mediaStorage, remove },
+      mediaStorage: { ...createTestContext().mediaStorage, remove: rejectRemoval },
     });
 
     await expect(parseCommand(['remove', reportId])(context)).rejects.toThrow(
