@@ -15,6 +15,8 @@ const ROUTINE_LINE_PREFIXES = [
   'Skipping',
   'React Compiler enabled',
   '› Stop',
+  // Offline, Expo cannot fetch the schema that locates the manifest's icon. The app does not use it.
+  'Warning: Unable to resolve manifest assets',
 ];
 
 function isRoutineLine(line: string): boolean {
