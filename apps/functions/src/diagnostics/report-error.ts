@@ -1,7 +1,7 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import type { reportErrorContract } from '@crosspaws/domain/diagnostics/error-report';
+import { redactPersonalData } from '@crosspaws/domain/diagnostics/redact-personal-data';
 import { write, type LogEntry } from 'firebase-functions/logger';
-import { redactPersonalData } from './redact-personal-data';
 
 type ErrorReport = InputOf<typeof reportErrorContract>;
 
