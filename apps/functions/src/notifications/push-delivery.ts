@@ -1,6 +1,7 @@
 import { defineCollection } from '@crosspaws/domain/core/collection';
 import { idSchema, timestampSchema } from '@crosspaws/domain/core/fields';
 import { DAY_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
+import { redactPersonalData } from '@crosspaws/domain/diagnostics/redact-personal-data';
 import type { NotificationRecord } from '@crosspaws/domain/notifications/notification';
 import { forEachAsync, mapAsync } from 'es-toolkit';
 import { warn } from 'firebase-functions/logger';
@@ -9,7 +10,6 @@ import type { ServerContext } from '../core/context';
 import { getCollection, getDocumentRef, iteratePages } from '../core/firestore';
 import { hashText } from '../core/hash';
 import type { PushToken } from '../core/services';
-import { redactPersonalData } from '../diagnostics/redact-personal-data';
 import { pushMessageSchema } from './push-message';
 import { pushTokenCollection, type StoredPushToken } from './push-tokens';
 

@@ -1,20 +1,8 @@
 import { MAX_ERROR_TEXT_LENGTH } from '@crosspaws/domain/diagnostics/error-report';
+import { redactPersonalData } from '@crosspaws/domain/diagnostics/redact-personal-data';
 import { z } from 'zod';
 
 const MAX_CAUSE_DEPTH = 5;
-
-/** Applied in order: a URL or an email address can contain the later patterns. */
-const REDACTIONS = [
-  { pattern: /\b(?:[a-z][a-z\d+.-]*:\/\/|data:)\S+/gi, replacement: '[url]' },
-  { pattern: /[^\s@]+@[^\s@]+/g, replacement: '[email]' },
-  { pattern: /\beyJ[\w.-]+/g, replacement: '[token]' },
-  { pattern: /-?\d{1,3}\.\d{2,}/g, replacement: '[number]' },
-  // Push tokens and UUIDs.
-  { pattern: /(?=[\w:-]*\d)[\w:-]{20,}/g, replacement: '[id]' },
-  // A Firebase uid has 28 characters, and about one in 140 has no digit.
-  { pattern: /(?<![a-z])[a-z]{28}(?![a-z])/gi, replacement: '[id]' },
-  { pattern: /\b\d{6}\b/g, replacement: '[code]' },
-];
 
 /** Captures a frame's function name, line and column, and skips its file path. */
 const STACK_FRAME_PATTERN = /^\s*at (\S+) \(.*:(\d+):(\d+)\)$/gm;
@@ -43,11 +31,7 @@ function parseThrownValue(value: unknown): ErrorDescription {
 
 function redactText(text: string, maxLength: number): string {
   // The first truncation bounds the matching time, and leaves a value that spans `maxLength` whole.
-  let redactedText = text.slice(0, 2 * maxLength);
-  for (const { pattern, replacement } of REDACTIONS) {
-    redactedText = redactedText.replace(pattern, replacement);
-  }
-  return redactedText.slice(0, maxLength);
+  return redactPersonalData(text.slice(0, 2 * maxLength)).slice(0, maxLength);
 }
 
 /** Keeps only what a source map needs: a stack repeats the message and holds installation paths. */
