@@ -9,6 +9,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getAdminDb } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { enterText, pressButton } from '../support/app/user-actions';
+import { uploadTestPhoto } from '../support/dev-server';
 import { createLostReport, createSighting, type ReportInput } from '../support/fixtures/lost-dogs';
 import { createDog, createOwner, type TestOwner } from '../support/owners';
 import { createCallerContext } from '../support/server-context';
@@ -196,6 +197,22 @@ test('shares a poster with the typed phone number', async () => {
     expect(app.services.sharing.sharePdf).toHaveBeenCalledWith(
       'Lost dog Pepper.pdf',
       expect.stringContaining('>+598 99 123 456<'),
+    );
+  });
+});
+
+test('omits the photo from a poster that is shared offline', async () => {
+  const dog = await createDog(ana, { photoUrl: await uploadTestPhoto(ana) });
+  const app = await openReport(ana, await createLostReport(ana, { dogId: dog.id }));
+  await pressButton('Share poster');
+  await app.setOnline(false);
+
+  await pressButton('Share');
+
+  await waitFor(() => {
+    expect(app.services.sharing.sharePdf).toHaveBeenCalledWith(
+      expect.any(String),
+      expect.not.stringContaining('<img'),
     );
   });
 });

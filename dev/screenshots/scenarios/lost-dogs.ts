@@ -1,9 +1,8 @@
 import { getButton, getField } from '../../../tests/support/browser/locators';
 import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
+import { getSeedEmail } from '../../seed/logins';
+import { REMOTE_OWNER } from '../../seed/owners';
 import type { Scenario } from '../scenario';
-
-/** Punta del Este, over 100 km from the seeded data. */
-const REMOTE_POSITION = { lat: -34.96, lng: -54.94 };
 
 export const scenarios: Scenario[] = [
   {
@@ -23,6 +22,12 @@ export const scenarios: Scenario[] = [
 
       await captureReport('lost-pimienta', 'Sniffing around the bakery', 'visitor');
       await captureReport('lost-chicho', t('lost-dogs:sightings.emptyTitle'), 'no-sightings');
+      await getButton(page, t('lost-dogs:poster.share')).click();
+      await getField(page, t('lost-dogs:poster.phone')).fill('099 123 456');
+      await captureScreen('poster');
+      await getField(page, t('lost-dogs:poster.phone')).clear();
+      await getButton(page, t('actions.cancel')).click();
+
       await captureReport('lost-milo', 'Waiting outside', 'reunited');
       await captureReport('lost-luna', 'Valentina Rossi', 'owner');
 
@@ -40,6 +45,11 @@ export const scenarios: Scenario[] = [
       await captureScreen('editor');
       await getButton(page, t('actions.cancel')).click();
 
+      await openScreen(page, 'LostReportEditor', { reportId: 'lost-luna' });
+      await getButton(page, t('actions.save')).waitFor();
+      await captureScreen('report-editor');
+      await getButton(page, t('actions.cancel')).click();
+
       await openScreen(page, 'LostReport', { reportId: 'lost-chicho' });
       await page.getByText(t('lost-dogs:sightings.emptyTitle')).waitFor();
       await getButton(page, t('lost-dogs:sightings.report')).click();
@@ -54,15 +64,14 @@ export const scenarios: Scenario[] = [
 
       await getButton(page, t('lost-dogs:poster.share')).click();
       await getField(page, t('lost-dogs:poster.phone')).fill('099 123 456');
-      await captureScreen('poster');
+      await captureScreen('poster-offline');
     },
   },
   {
     name: 'empty',
-    email: 'carla@example.com',
-    position: REMOTE_POSITION,
+    email: getSeedEmail(REMOTE_OWNER.uid),
+    position: REMOTE_OWNER.home,
     async run({ page, t, captureScreen }) {
-      await page.getByText(t('presence:empty.title')).waitFor();
       await openScreen(page, 'LostDogs');
       await page.getByText(t('lost-dogs:list.emptyTitle')).waitFor();
       await captureScreen('empty');

@@ -7,7 +7,9 @@ import {
   getPosterContent,
   isPhoneNumber,
   normalizePhoneNumber,
+  type PosterContent,
 } from '../../lib/lost-dogs/poster';
+import { useSessionStore } from '../../stores/session-store';
 import { useServices } from '../core/use-services';
 import { useZodForm } from '../core/use-zod-form';
 
@@ -17,9 +19,17 @@ const phoneNumberSchema = z.string().overwrite(normalizePhoneNumber).max(24);
 export function usePosterViewModel(report: LostReport) {
   const { t } = useTranslation('lost-dogs');
   const { sharing, mediaStore } = useServices();
+  // The PDF renderer downloads the photo itself: it cannot read the app's image cache.
+  const isOnline = useSessionStore((state) => state.isOnline);
+  const isPhotoOmitted = !isOnline && report.dog.photoUrl !== null;
+
+  function getContent(phoneNumber: string): PosterContent {
+    const content = getPosterContent(report, phoneNumber, mediaStore);
+    return isPhotoOmitted ? { ...content, photoUrl: '' } : content;
+  }
 
   function sharePoster({ phoneNumber }: { phoneNumber: string }) {
-    const html = buildPosterHtml(getPosterContent(report, phoneNumber, mediaStore));
+    const html = buildPosterHtml(getContent(phoneNumber));
     return sharing.sharePdf(t('poster.fileName', { name: report.dog.name }), html);
   }
 
@@ -38,6 +48,7 @@ export function usePosterViewModel(report: LostReport) {
   return {
     control,
     submitForm,
-    content: getPosterContent(report, normalizePhoneNumber(typedNumber), mediaStore),
+    content: getContent(normalizePhoneNumber(typedNumber)),
+    isPhotoOmitted,
   };
 }

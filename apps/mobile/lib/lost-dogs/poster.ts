@@ -18,7 +18,7 @@ const POSTER_STYLE = `
   h1 { padding: 8px; border-radius: 16px; background: ${palettes.light.colors.danger}; color: white; font-size: 96px; line-height: 1.15; text-transform: uppercase; }
   img { flex: 1 1 0; width: 100%; min-height: 0; object-fit: contain; }
   section { display: grid; gap: 8px; align-content: center; font-size: 20px; }
-  h1 + section { flex: 1; gap: 20px; font-size: 26px; }
+  h1 + section { flex: 1; gap: 16px; font-size: 22px; }
   h2 { font-size: 2.6em; line-height: 1.1; }
   strong { font-size: 1.25em; white-space: pre-line; }
   footer { padding-top: 12px; border-top: 4px solid ${palettes.light.colors.danger}; font-size: 20px; }

@@ -4,6 +4,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { PosterPreview } from '../../components/lost-dogs/PosterPreview';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
+import { Notice } from '../../components/ui/Notice';
 import { useLostReport } from '../../hooks/lost-dogs/use-lost-report';
 import { usePosterViewModel } from '../../hooks/lost-dogs/use-poster-view-model';
 import type { ScreenProps } from '../../navigation/route-params';
@@ -14,7 +15,7 @@ interface PosterFormProps {
 
 function PosterForm({ report }: PosterFormProps) {
   const { t } = useTranslation(['lost-dogs', 'common']);
-  const { control, submitForm, content } = usePosterViewModel(report);
+  const { control, submitForm, content, isPhotoOmitted } = usePosterViewModel(report);
 
   return (
     <FormScreen
@@ -31,6 +32,9 @@ function PosterForm({ report }: PosterFormProps) {
         inputMode="tel"
         autoComplete="tel"
       />
+      {isPhotoOmitted && (
+        <Notice tone="blue" icon="image-off-outline" title={t('poster.noPhoto')} />
+      )}
       <PosterPreview content={content} />
     </FormScreen>
   );
