@@ -17,6 +17,7 @@ import { LastSeenArea } from './LastSeenArea';
 const TRAIL_WIDTH = 3;
 /** The camera's margin, as a fraction of the trail's extent. */
 const MARGIN_RATIO = 0.3;
+const MIN_MARGIN_M = 1.5 * LAST_SEEN_RADIUS_M;
 const CARDINAL_BEARINGS_DEG = [0, 90, 180, 270];
 
 interface SightingsMapProps {
@@ -29,7 +30,7 @@ interface SightingsMapProps {
 /** Adds a margin for pins and captions. Map padding would move the attribution inwards too. */
 function getFramePoints(trail: Point[]): Point[] {
   const extentM = Math.max(...trail.map((point) => getDistanceM(trail[0], point)));
-  const marginM = Math.max(LAST_SEEN_RADIUS_M, MARGIN_RATIO * extentM);
+  const marginM = Math.max(MIN_MARGIN_M, MARGIN_RATIO * extentM);
   return trail.flatMap((point) =>
     CARDINAL_BEARINGS_DEG.map((bearingDeg) => movePoint(point, marginM, bearingDeg)),
   );
@@ -53,7 +54,7 @@ export function SightingsMap({ report, sightings, onSelect }: SightingsMapProps)
       <map.Line
         id="sighting-trail"
         points={sightings.length > 0 ? trail : []}
-        color={colors.danger}
+        color={report.status === 'missing' ? colors.danger : colors.secondaryText}
         width={TRAIL_WIDTH}
         isDashed
       />
