@@ -4,22 +4,15 @@ import { useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { useMap } from './map-context';
 
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-
 function createMarker(): Marker {
   const element = document.createElement('div');
   // MapLibre would otherwise make the element a button named "Map marker", around the child's own.
   element.role = 'presentation';
   element.ariaLabel = '';
-  return new Marker({ element, anchor: 'top-left' });
+  return new Marker({ element });
 }
 
-export function MapLibreMarker({
-  point,
-  anchor = CENTER_ANCHOR,
-  isOnTop = false,
-  children,
-}: MapMarkerProps) {
+export function MapLibreMarker({ point, isOnTop = false, children }: MapMarkerProps) {
   const map = useMap();
   const [marker] = useState(createMarker);
 
@@ -35,8 +28,5 @@ export function MapLibreMarker({
     };
   }, [map, marker]);
 
-  return createPortal(
-    <div style={{ translate: `${-100 * anchor.x}% ${-100 * anchor.y}%` }}>{children}</div>,
-    marker.getElement(),
-  );
+  return createPortal(children, marker.getElement());
 }

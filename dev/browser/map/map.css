@@ -14,13 +14,7 @@
   text-decoration: none;
 }
 
-/* Only the translated child takes presses, not the box that it was translated out of. */
 .map .maplibregl-marker {
-  pointer-events: none;
-}
-
-.map .maplibregl-marker > div {
   display: flex;
   width: max-content;
-  pointer-events: auto;
 }

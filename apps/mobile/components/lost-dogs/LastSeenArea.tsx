@@ -2,6 +2,7 @@ import { LAST_SEEN_RADIUS_M } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
+import type { Placement } from '../../lib/map/marker-layout';
 import { MapPin } from '../map/MapPin';
 
 const AREA_OPACITY = 0.16;
@@ -9,10 +10,11 @@ const AREA_OPACITY = 0.16;
 interface LastSeenAreaProps {
   report: LostReport;
   caption: string;
+  placement?: Placement;
   onPress?: () => void;
 }
 
-export function LastSeenArea({ report, caption, onPress }: LastSeenAreaProps) {
+export function LastSeenArea({ report, caption, placement, onPress }: LastSeenAreaProps) {
   const { map } = useServices();
   const { colors } = useTheme();
   const isMissing = report.status === 'missing';
@@ -34,6 +36,7 @@ export function LastSeenArea({ report, caption, onPress }: LastSeenAreaProps) {
         color={color}
         label={caption}
         caption={caption}
+        placement={placement}
         onPress={onPress}
       />
     </>

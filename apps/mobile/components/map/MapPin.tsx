@@ -1,38 +1,54 @@
 import type { Point } from '@crosspaws/domain/geo/point';
 import { Pressable, StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/core/use-services';
+import type { Placement } from '../../lib/map/marker-layout';
+import { opacities } from '../../theme/tokens';
 import { MarkerCaption } from './MarkerCaption';
+import { MarkerCaptions } from './MarkerCaptions';
 import { PinBadge, type PinBadgeProps } from './PinBadge';
-
-/** The centre of the badge when a caption hangs below it. */
-const CAPTIONED_ANCHOR = { x: 0.5, y: 0.33 };
 
 interface MapPinProps extends PinBadgeProps {
   point: Point;
   label: string;
   caption?: string;
+  /** Defaults to `point`, with the caption below. */
+  placement?: Placement;
   isOnTop?: boolean;
   onPress?: () => void;
 }
 
-export function MapPin({ point, symbol, color, label, caption, isOnTop, onPress }: MapPinProps) {
+export function MapPin({
+  point,
+  symbol,
+  color,
+  label,
+  caption,
+  placement = { point, captionSide: 'bottom' },
+  isOnTop,
+  onPress,
+}: MapPinProps) {
   const { map } = useServices();
 
   return (
-    <map.Marker point={point} anchor={caption ? CAPTIONED_ANCHOR : undefined} isOnTop={isOnTop}>
+    <map.Marker point={placement.point} isOnTop={isOnTop}>
       <Pressable
         role={onPress ? 'button' : 'img'}
         aria-label={label}
         onPress={onPress}
-        style={styles.pin}
+        style={({ pressed }) => [styles.pin, pressed && onPress && styles.pressed]}
       >
         <PinBadge symbol={symbol} color={color} />
-        {caption ? <MarkerCaption>{caption}</MarkerCaption> : null}
+        {caption && placement.captionSide ? (
+          <MarkerCaptions side={placement.captionSide}>
+            <MarkerCaption>{caption}</MarkerCaption>
+          </MarkerCaptions>
+        ) : null}
       </Pressable>
     </map.Marker>
   );
 }
 
 const styles = StyleSheet.create({
-  pin: { alignItems: 'center' },
+  pin: { alignItems: 'center', justifyContent: 'center' },
+  pressed: { opacity: opacities.pressed },
 });

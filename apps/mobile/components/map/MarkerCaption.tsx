@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/core/use-theme';
+import { MAX_CAPTION_FONT_SCALE, MAX_CAPTION_WIDTH } from '../../lib/map/caption-size';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-
-export const MAX_CAPTION_WIDTH = 200;
 
 interface MarkerCaptionProps {
   children: ReactNode;
 }
 
-/** The pill of text under a map marker. */
+/** The pill of text beside a map marker. */
 export function MarkerCaption({ children }: MarkerCaptionProps) {
   const { colors } = useTheme();
 
@@ -19,7 +18,7 @@ export function MarkerCaption({ children }: MarkerCaptionProps) {
       <AppText
         variant="caption"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
         color="text"
         isStrong
       >

@@ -1,8 +1,10 @@
+import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import { renderAsync, screen } from '@testing-library/react-native';
-import { cloneDeep } from 'es-toolkit/object';
 import { range } from 'es-toolkit/math';
+import { cloneDeep } from 'es-toolkit/object';
 import { buildActiveDog, buildPoint, ORIGIN } from '../../../../tests/support/walking/builders';
-import '../../lib/i18n/i18n';
+import { LAYOUT_OPTIONS } from '../../../../tests/support/walking/layout-options';
+import { layOutMarkers } from '../../lib/map/marker-layout';
 import type { MapMarkerProps } from '../../services/map/map-service';
 import { DogMarkers } from './DogMarkers';
 
@@ -12,36 +14,31 @@ jest.mock('../../hooks/core/use-services', () => ({
   useServices: () => ({ map: { Marker: mockMarker } }),
 }));
 
-const DOGS = range(20).map((index) => buildActiveDog(`dog-${index}`, buildPoint(index * 200, 0)));
-const PROPS = {
-  dogs: DOGS,
-  priorityDogs: [],
-  route: null,
-  pins: [],
-  selectedDog: null,
-  position: ORIGIN,
-  viewport: { center: ORIGIN, zoom: 16 },
-  onSelectDog: jest.fn(),
-  onExpandCluster: jest.fn(),
-};
+const DOGS = range(20).map((index) => buildActiveDog(`dog-${index}`, buildPoint(index * 200, 200)));
+const PROPS = { selectedDog: null, zoom: 16, onSelectDog: jest.fn(), onExpandCluster: jest.fn() };
+
+function createMarkers(dogs: ActiveDog[], position = ORIGIN) {
+  const { dogMarkers } = layOutMarkers(dogs, { ...LAYOUT_OPTIONS, position });
+  return <DogMarkers {...PROPS} markers={dogMarkers} />;
+}
 
 test('re-renders one marker when one dog moves', async () => {
-  await renderAsync(<DogMarkers {...PROPS} />);
-  const point = buildPoint(1000, 25);
+  await renderAsync(createMarkers(DOGS));
+  const point = buildPoint(1000, 225);
   const dogs = cloneDeep(DOGS);
   dogs[5] = { ...dogs[5], ...point };
   mockMarker.mockClear();
 
-  await screen.rerenderAsync(<DogMarkers {...PROPS} dogs={dogs} />);
+  await screen.rerenderAsync(createMarkers(dogs));
 
   expect(mockMarker.mock.calls.map(([props]) => props.point)).toEqual([point]);
 });
 
 test('re-renders no marker when the user moves', async () => {
-  await renderAsync(<DogMarkers {...PROPS} />);
+  await renderAsync(createMarkers(DOGS));
   mockMarker.mockClear();
 
-  await screen.rerenderAsync(<DogMarkers {...PROPS} position={buildPoint(10, 0)} />);
+  await screen.rerenderAsync(createMarkers(DOGS, buildPoint(10, 0)));
 
   expect(mockMarker).not.toHaveBeenCalled();
 });
@@ -52,7 +49,7 @@ test("gives each of an owner's dogs its own button", async () => {
     ownerId: 'walker',
   }));
 
-  await renderAsync(<DogMarkers {...PROPS} dogs={dogs} />);
+  await renderAsync(createMarkers(dogs));
 
   expect(screen.getAllByRole('button', { name: /, Friendly$/ })).toHaveLength(5);
 });

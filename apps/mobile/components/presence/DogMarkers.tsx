@@ -1,28 +1,27 @@
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
-import { useWindowDimensions } from 'react-native';
-import { layOutMarkers, type LayoutOptions } from '../../lib/map/marker-layout';
+import type { DogMarker } from '../../lib/map/marker-layout';
 import type { MapViewport } from '../../services/map/map-service';
 import { ClusterMarker } from './ClusterMarker';
 import { OwnerMarker } from './OwnerMarker';
 
-interface DogMarkersProps extends Omit<LayoutOptions, 'mapWidth'> {
-  dogs: ActiveDog[];
+interface DogMarkersProps {
+  markers: DogMarker[];
+  selectedDog: ActiveDog | null;
+  zoom: number;
   onSelectDog: (dogId: string) => void;
   onExpandCluster: (viewport: MapViewport) => void;
 }
 
-export function DogMarkers({ dogs, onSelectDog, onExpandCluster, ...options }: DogMarkersProps) {
-  const { viewport, selectedDog } = options;
-  const mapWidth = useWindowDimensions().width;
-
-  return layOutMarkers(dogs, { ...options, mapWidth }).map((marker) =>
+export function DogMarkers({
+  markers,
+  selectedDog,
+  zoom,
+  onSelectDog,
+  onExpandCluster,
+}: DogMarkersProps) {
+  return markers.map((marker) =>
     marker.isCluster ? (
-      <ClusterMarker
-        key={marker.id}
-        marker={marker}
-        zoom={viewport.zoom}
-        onExpand={onExpandCluster}
-      />
+      <ClusterMarker key={marker.id} marker={marker} zoom={zoom} onExpand={onExpandCluster} />
     ) : (
       <OwnerMarker
         key={marker.id}

@@ -15,10 +15,10 @@ import {
 import { radii, shadows, sizes } from '../../theme/tokens';
 import { TEMPERAMENT_TONES } from '../dogs/TemperamentTag';
 import { MarkerCaption } from '../map/MarkerCaption';
+import { MarkerCaptions } from '../map/MarkerCaptions';
 import { Avatar } from '../ui/Avatar';
 import { Touchable } from '../ui/Touchable';
 import { MarkerBadge } from './MarkerBadge';
-import { MarkerCaptions } from './MarkerCaptions';
 
 interface OwnerMarkerProps {
   marker: DogMarker;

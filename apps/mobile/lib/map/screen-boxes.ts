@@ -15,13 +15,17 @@ export interface Size {
   height: number;
 }
 
-/** In points. `x` and `y` locate its centre, rightwards and downwards from the viewport's centre. */
-export interface Box extends Size {
+/** In points, rightwards and downwards. */
+export interface Offset {
   x: number;
   y: number;
 }
 
-export type Side = 'bottom' | 'right' | 'left' | 'top';
+/** `x` and `y` are the offset of its centre from the viewport's centre. */
+export interface Box extends Size, Offset {}
+
+/** `bottomRight` is below a box and extends rightwards from its left edge, and so on. */
+export type Side = 'right' | 'left' | `${'bottom' | 'top'}${'' | 'Right' | 'Left'}`;
 
 export function createBox(viewport: MapViewport, point: Point, size: Size): Box {
   const { center, headingDeg = 0 } = viewport;
@@ -30,14 +34,28 @@ export function createBox(viewport: MapViewport, point: Point, size: Size): Box 
   return { ...size, x: distancePt * Math.sin(angle), y: -distancePt * Math.cos(angle) };
 }
 
-export function createAdjacentBox(box: Box, side: Side, size: Size): Box {
-  const offsetX = (box.width + size.width) / 2;
-  const offsetY = (box.height + size.height) / 2;
+/** The point that `viewport` shows at `offset` from `point`. */
+export function translatePoint(viewport: MapViewport, point: Point, { x, y }: Offset): Point {
+  if (x === 0 && y === 0) return point;
+  const { zoom, headingDeg = 0 } = viewport;
+  const metresPerPt = getMetresPerPt({ center: point, zoom });
+  const rowOrigin = movePoint(point, -y * metresPerPt, headingDeg);
+  return movePoint(rowOrigin, x * metresPerPt, headingDeg + 90);
+}
+
+export function createAdjacentBox({ x, y, width, height }: Box, side: Side, size: Size): Box {
+  const offsetX = (width + size.width) / 2;
+  const offsetY = (height + size.height) / 2;
+  const overhang = (size.width - width) / 2;
   const centers = {
-    bottom: { x: box.x, y: box.y + offsetY },
-    right: { x: box.x + offsetX, y: box.y },
-    left: { x: box.x - offsetX, y: box.y },
-    top: { x: box.x, y: box.y - offsetY },
+    right: { x: x + offsetX, y },
+    left: { x: x - offsetX, y },
+    bottom: { x, y: y + offsetY },
+    bottomRight: { x: x + overhang, y: y + offsetY },
+    bottomLeft: { x: x - overhang, y: y + offsetY },
+    top: { x, y: y - offsetY },
+    topRight: { x: x + overhang, y: y - offsetY },
+    topLeft: { x: x - overhang, y: y - offsetY },
   };
   return { ...size, ...centers[side] };
 }
@@ -50,17 +68,21 @@ export function overlapsAnyBox(box: Box, otherBoxes: Box[]): boolean {
   );
 }
 
+export function isInViewport({ x, y, width, height }: Box, viewportSize: Size): boolean {
+  return (
+    Math.abs(x) + width / 2 <= viewportSize.width / 2 &&
+    Math.abs(y) + height / 2 <= viewportSize.height / 2
+  );
+}
+
 /** Approximates `box` with a row of circles. */
 export function overlapsPolyline(box: Box, polyline: Point[], viewport: MapViewport): boolean {
-  const { center, headingDeg = 0 } = viewport;
-  const metresPerPt = getMetresPerPt(viewport);
-  const radiusM = (box.height / 2) * metresPerPt;
-  const rowOrigin = movePoint(center, -box.y * metresPerPt, headingDeg);
+  const radiusM = (box.height / 2) * getMetresPerPt(viewport);
   const circleCount = Math.ceil(box.width / box.height);
 
   return range(circleCount).some((index) => {
     const x = box.x + box.width * ((index + 0.5) / circleCount - 0.5);
-    const circleCenter = movePoint(rowOrigin, x * metresPerPt, headingDeg + 90);
+    const circleCenter = translatePoint(viewport, viewport.center, { x, y: box.y });
     return listPolylineMatches(polyline, circleCenter, { radiusM }).length > 0;
   });
 }

@@ -1,7 +1,7 @@
-import { getPrimaryTemperament } from '@crosspaws/domain/dogs/temperament';
 import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
 import type { ProximityAlert } from '@crosspaws/domain/walking/proximity';
 import { i18n } from '../i18n/i18n';
+import { formatPrimaryTemperament } from '../presence/temperament-text';
 
 const MAX_NAMED_DOG_COUNT = 3;
 
@@ -13,9 +13,7 @@ export interface AlertText {
 }
 
 function formatTemperament(dog: AlertDog): string {
-  const temperament = getPrimaryTemperament(dog.temperament);
-  if (!temperament) return i18n.t('alert.noTemperament', { ns: 'proximity' });
-  return i18n.t(`temperament.${temperament}`, { ns: 'dogs' });
+  return formatPrimaryTemperament(dog) ?? i18n.t('alert.noTemperament', { ns: 'proximity' });
 }
 
 function formatDogs(dogs: AlertDog[]): AlertText {

@@ -1,16 +1,16 @@
 import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
 import { useTranslation } from 'react-i18next';
-import { LostDogPins } from '../../components/lost-dogs/LostDogPins';
+import { LastSeenArea } from '../../components/lost-dogs/LastSeenArea';
 import { MapPin } from '../../components/map/MapPin';
 import { UserMarker } from '../../components/map/UserMarker';
-import { PlannedWalkPins } from '../../components/planned-walks/PlannedWalkPins';
 import { DogMarkers } from '../../components/presence/DogMarkers';
-import { SavedPlacePins } from '../../components/saved-places/SavedPlacePins';
+import { SavedPlacePin } from '../../components/saved-places/SavedPlacePin';
 import { RouteLine } from '../../components/walking/RouteLine';
 import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
-import { useCaptionedPins } from '../../hooks/map/use-captioned-pins';
+import { useMapMarkers } from '../../hooks/map/use-map-markers';
 import type { MapViewModel } from '../../hooks/map/use-map-view-model';
+import type { Size } from '../../lib/map/screen-boxes';
 import { useRouteProgressStore } from '../../stores/route-progress-store';
 import { useSessionStore } from '../../stores/session-store';
 
@@ -18,18 +18,21 @@ const ALERT_AREA_OPACITY = 0.12;
 
 interface MapLayersProps {
   viewModel: MapViewModel;
+  viewportSize: Size;
 }
 
-export function MapLayers({ viewModel }: MapLayersProps) {
+export function MapLayers({ viewModel, viewportSize }: MapLayersProps) {
   const { t } = useTranslation('walking');
   const { map } = useServices();
   const { colors } = useTheme();
   const fix = useSessionStore((state) => state.fix);
   const areAlertsPaused = useRouteProgressStore((state) => state.locationStatus !== 'ok');
-  const { mode, isWalking, destination, route, area, cameraControls } = viewModel;
+  const { mode, isWalking, destination, route, cameraControls } = viewModel;
   const walk = mode.name === 'walking' ? mode.walk : null;
-  const pins = useCaptionedPins(area, viewModel.hasTabBar);
-  const endPoint = route?.polyline.at(-1) ?? destination;
+  const { dogMarkers, lostDogPins, walkPins, placePins, pinPlacements, endPoint } = useMapMarkers(
+    viewModel,
+    viewportSize,
+  );
 
   return (
     <>
@@ -42,15 +45,23 @@ export function MapLayers({ viewModel }: MapLayersProps) {
           opacity={ALERT_AREA_OPACITY}
         />
       )}
-      {viewModel.hasTabBar && (
-        <>
-          <SavedPlacePins
-            center={cameraControls.viewport.center}
-            onSelect={viewModel.setDestination}
-          />
-          <PlannedWalkPins area={area} />
-        </>
-      )}
+      {placePins.map((pin) => (
+        <SavedPlacePin
+          key={pin.id}
+          point={pinPlacements[pin.id].point}
+          name={pin.destination.name}
+          onPress={() => viewModel.setDestination(pin.destination)}
+        />
+      ))}
+      {walkPins.map(({ id, ...pin }) => (
+        <MapPin
+          key={id}
+          {...pin}
+          placement={pinPlacements[id]}
+          symbol="walk"
+          color={colors.accent}
+        />
+      ))}
       {route && <RouteLine route={route} progressM={walk?.progressM ?? 0} />}
       {destination && endPoint && (
         <MapPin
@@ -61,17 +72,15 @@ export function MapLayers({ viewModel }: MapLayersProps) {
         />
       )}
       <DogMarkers
-        dogs={viewModel.dogs}
-        priorityDogs={viewModel.routeDogs}
+        markers={dogMarkers}
         selectedDog={viewModel.selectedDog}
-        route={viewModel.routeAhead}
-        pins={endPoint ? [...pins, { point: endPoint, hasCaption: false }] : pins}
-        position={fix ?? area.center}
-        viewport={cameraControls.viewport}
+        zoom={cameraControls.viewport.zoom}
         onSelectDog={viewModel.selectDog}
         onExpandCluster={cameraControls.showViewport}
       />
-      <LostDogPins />
+      {lostDogPins.map(({ id, ...pin }) => (
+        <LastSeenArea key={id} {...pin} placement={pinPlacements[id]} />
+      ))}
       {fix && <UserMarker point={fix} />}
     </>
   );

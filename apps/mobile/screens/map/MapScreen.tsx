@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StatusBarFade } from '../../components/ui/StatusBarFade';
 import { ThemedMap } from '../../components/map/ThemedMap';
 import { DogCardSheet } from '../../components/presence/DogCardSheet';
 import { DogsLoadingLabel } from '../../components/presence/DogsLoadingLabel';
 import { IconButton } from '../../components/ui/IconButton';
+import { StatusBarFade } from '../../components/ui/StatusBarFade';
 import { AvoidDogRow } from '../../components/walking/AvoidDogRow';
 import { FirstWalkSheet } from '../../components/walking/FirstWalkSheet';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
@@ -25,17 +25,15 @@ export function MapScreen() {
   const { t } = useTranslation('presence');
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const [headerHeight, setHeaderHeight] = useState(0);
+  const { width, height } = useWindowDimensions();
+  const [freeArea, setFreeArea] = useState({ y: 0, height });
   const [panelHeight, setPanelHeight] = useState(0);
   const viewModel = useMapViewModel();
   const { hasTabBar, cameraControls, selectedDog, launcher } = viewModel;
   // The panel's own margin covers part of the safe area.
   const bottomInset = hasTabBar ? 0 : Math.max(0, insets.bottom - spacing.sm);
-
-  function handleFreeAreaLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    const missingHeight = Math.max(0, MIN_CAMERA_HEIGHT - layout.height);
-    setHeaderHeight(Math.max(0, layout.y - missingHeight));
-  }
+  const viewportHeight = Math.max(freeArea.height, MIN_CAMERA_HEIGHT);
+  const topPadding = Math.max(0, freeArea.y + freeArea.height - viewportHeight);
 
   return (
     <View style={styles.screen}>
@@ -43,21 +41,24 @@ export function MapScreen() {
         <ThemedMap
           accessibilityLabel={t('map.label')}
           camera={cameraControls.camera}
-          padding={{ top: headerHeight, right: 0, bottom: panelHeight, left: 0 }}
+          padding={{ top: topPadding, right: 0, bottom: panelHeight, left: 0 }}
           onGesture={cameraControls.suspendFollowing}
           onViewportChange={cameraControls.setRestingViewport}
           onLongPress={
             hasTabBar ? (point) => navigation.navigate('SavedPlaceEditor', { point }) : undefined
           }
         >
-          <MapLayers viewModel={viewModel} />
+          <MapLayers viewModel={viewModel} viewportSize={{ width, height: viewportHeight }} />
         </ThemedMap>
         <StatusBarFade />
       </View>
 
       <View style={[styles.overlay, { paddingTop: insets.top }]}>
         <MapHeader viewModel={viewModel} />
-        <View onLayout={handleFreeAreaLayout} style={styles.overlay}>
+        <View
+          onLayout={({ nativeEvent }) => setFreeArea(nativeEvent.layout)}
+          style={styles.overlay}
+        >
           {hasTabBar && viewModel.nearbyDogs.status === 'loading' && <DogsLoadingLabel />}
           {!cameraControls.isFollowing && (
             <View style={styles.recenterButton}>

@@ -7,12 +7,11 @@ const EMPTY_SHAPE: GeoJSON.FeatureCollection = { type: 'FeatureCollection', feat
 /** Dash and gap lengths are in line widths. */
 const DASHED_LINE_STYLE = { lineDasharray: [1, 2] };
 
-export function MapboxMarker({ point, anchor, isOnTop, children }: MapMarkerProps) {
+export function MapboxMarker({ point, isOnTop, children }: MapMarkerProps) {
   // Both overlap flags default to false, which hides the dogs closest to each other or to the user.
   return (
     <MarkerView
       coordinate={toPosition(point)}
-      anchor={anchor}
       isSelected={isOnTop}
       allowOverlap
       allowOverlapWithPuck

@@ -36,9 +36,8 @@ export interface MapViewProps {
 }
 
 export interface MapMarkerProps {
+  /** The child is centred on it. */
   point: Point;
-  /** The position in the child that lies on `point`, as fractions. Defaults to the centre. */
-  anchor?: { x: number; y: number };
   /** Draws this marker above the others. */
   isOnTop?: boolean;
   children: ReactElement;

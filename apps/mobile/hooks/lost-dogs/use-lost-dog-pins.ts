@@ -1,17 +1,17 @@
+import { toPoint } from '@crosspaws/domain/geo/point';
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { groupBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/core/use-app-navigation';
-import { useNearbyLostReports } from '../../hooks/lost-dogs/use-nearby-lost-reports';
 import { getPlaceKey } from '../../lib/gatherings/gathering-place';
 import { formatNameList } from '../../lib/i18n/format';
-import { LastSeenArea } from './LastSeenArea';
+import { useAppNavigation } from '../core/use-app-navigation';
+import { useNearbyLostReports } from './use-nearby-lost-reports';
 
 /** Leaves most of the map's budget of about 100 markers to dogs that are out. */
 const MAX_PIN_COUNT = 15;
 
 /** One pin per last-seen area, because dogs that ran off together have the same snapped point. */
-export function LostDogPins() {
+export function useLostDogPins() {
   const { t } = useTranslation('lost-dogs');
   const navigation = useAppNavigation();
   const reportsByArea = groupBy(useNearbyLostReports().items, getPlaceKey);
@@ -22,12 +22,11 @@ export function LostDogPins() {
     else navigation.navigate('LostReport', { reportId: reports[0].id });
   }
 
-  return pinGroups.map((reports) => (
-    <LastSeenArea
-      key={reports[0].id}
-      report={reports[0]}
-      caption={t('map.pin', { name: formatNameList(reports.map(({ dog }) => dog.name)) })}
-      onPress={() => openReports(reports)}
-    />
-  ));
+  return pinGroups.map((reports) => ({
+    id: reports[0].id,
+    point: toPoint(reports[0]),
+    report: reports[0],
+    caption: t('map.pin', { name: formatNameList(reports.map(({ dog }) => dog.name)) }),
+    onPress: () => openReports(reports),
+  }));
 }
