@@ -1,6 +1,8 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
+import type { SharingChoice } from '@crosspaws/domain/presence/sharing';
 import type { Route } from '@crosspaws/domain/walking/route';
+import { shareLocation } from '../../../apps/mobile/lib/presence/sharing';
 import { startWalk } from '../../../apps/mobile/lib/walking/start-walk';
 import { connectWalkSession } from '../../../apps/mobile/lib/walking/walk-session';
 import { registerWalkTask } from '../../../apps/mobile/lib/walking/walk-task';
@@ -15,6 +17,8 @@ import { createFakeBackend } from './fake-backend';
 import type { Trace } from './traces';
 
 const UID = 'walker';
+
+export const PUBLIC_CHOICE: SharingChoice = { dogIds: ['biscuit'], visibility: 'public' };
 
 /** Runs the walk engine and sharing with no UI, under fake timers, on a phone at `ORIGIN`. */
 export async function startTestPhone() {
@@ -96,6 +100,19 @@ export async function startTestPhone() {
 
 export async function startWalkingPhone(route = STRAIGHT_ROUTE) {
   const phone = await startTestPhone();
+  await phone.startRoute(route);
+  return phone;
+}
+
+export async function startSharingPhone() {
+  const phone = await startTestPhone();
+  await shareLocation(phone.session, PUBLIC_CHOICE);
+  const [{ sharingId }] = phone.backend.listPresenceRequests('start');
+  return { ...phone, sharingId };
+}
+
+export async function startSharedWalk(route = STRAIGHT_ROUTE) {
+  const phone = await startSharingPhone();
   await phone.startRoute(route);
   return phone;
 }

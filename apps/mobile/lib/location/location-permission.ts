@@ -2,9 +2,16 @@ import type { LocationPermission } from '../../services/location/location-servic
 import type { Services } from '../../services/services';
 import { useSessionStore } from '../../stores/session-store';
 
+/** An "Allow once" permission returns to `undetermined` when it lapses. Null means not yet checked. */
+export function isPermissionMissing(permission: LocationPermission | null): boolean {
+  return permission === 'denied' || permission === 'undetermined';
+}
+
 function storePermission(locationPermission: LocationPermission): LocationPermission {
   useSessionStore.setState({ locationPermission });
-  if (locationPermission === 'denied') useSessionStore.setState({ fix: null, queryCenter: null });
+  if (isPermissionMissing(locationPermission)) {
+    useSessionStore.setState({ fix: null, queryCenter: null });
+  }
   return locationPermission;
 }
 

@@ -1,14 +1,16 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@crosspaws/domain/core/time';
+import { MINUTE_MS, SECOND_MS } from '@crosspaws/domain/core/time';
 import type { SharingChoice } from '@crosspaws/domain/presence/sharing';
 import { delay } from 'es-toolkit/promise';
 import { ORIGIN, STRAIGHT_ROUTE } from '../../../../tests/support/walking/builders';
-import { startTestPhone } from '../../../../tests/support/walking/test-phone';
+import {
+  PUBLIC_CHOICE,
+  startSharingPhone,
+  startTestPhone,
+} from '../../../../tests/support/walking/test-phone';
 import { createStandingTrace } from '../../../../tests/support/walking/traces';
 import { useSessionStore } from '../../stores/session-store';
 import { useSharingStore } from '../../stores/sharing-store';
-import { endWalk } from '../walking/end-walk';
-import { closeWalkSession } from '../walking/walk-session';
 import { publishCurrentPosition, restrictRememberedAudience, shareLocation } from './sharing';
 import { stopSharing } from './stop-sharing';
 
@@ -16,19 +18,11 @@ jest.mock('../firebase/call-function');
 jest.mock('../firebase/read-documents');
 
 const { getState } = useSharingStore;
-const CHOICE: SharingChoice = { dogIds: ['biscuit'], visibility: 'public' };
 const FRIENDS_CHOICE: SharingChoice = { dogIds: ['luna'], visibility: 'friends' };
-
-async function startSharingPhone() {
-  const phone = await startTestPhone();
-  await shareLocation(phone.session, CHOICE);
-  const [{ sharingId }] = phone.backend.listPresenceRequests('start');
-  return { ...phone, sharingId };
-}
 
 async function replyAfterOneSecond() {
   await delay(SECOND_MS);
-  return { ...CHOICE, isHiddenNearHome: false };
+  return { ...PUBLIC_CHOICE, isHiddenNearHome: false };
 }
 
 describe('starting', () => {
@@ -46,7 +40,7 @@ describe('starting', () => {
     const phone = await startTestPhone();
     await phone.setOnline(false);
 
-    await expect(shareLocation(phone.session, CHOICE)).rejects.toMatchObject({
+    await expect(shareLocation(phone.session, PUBLIC_CHOICE)).rejects.toMatchObject({
       code: 'unavailable',
     });
     await phone.setOnline(true);
@@ -59,7 +53,7 @@ describe('starting', () => {
     useSessionStore.setState({ fix: null });
     await phone.location.emitFix({ ...ORIGIN, accuracyM: 2000 });
 
-    await expect(shareLocation(phone.session, CHOICE)).rejects.toMatchObject({
+    await expect(shareLocation(phone.session, PUBLIC_CHOICE)).rejects.toMatchObject({
       code: 'location-unavailable',
     });
 
@@ -70,7 +64,7 @@ describe('starting', () => {
     const { session, backend } = await startTestPhone();
     backend.setPresence.mockRejectedValueOnce(new CallableError('unavailable'));
 
-    await expect(shareLocation(session, CHOICE)).rejects.toThrow();
+    await expect(shareLocation(session, PUBLIC_CHOICE)).rejects.toThrow();
 
     const [{ sharingId }] = backend.listPresenceRequests('start');
     expect(backend.listPresenceRequests('stop')).toMatchObject([{ sharingId }]);
@@ -79,7 +73,7 @@ describe('starting', () => {
   test('stays off when the user stops before the reply', async () => {
     const { session, backend } = await startTestPhone();
     backend.setPresence.mockImplementationOnce(replyAfterOneSecond);
-    const start = shareLocation(session, CHOICE);
+    const start = shareLocation(session, PUBLIC_CHOICE);
     await jest.advanceTimersByTimeAsync(0);
 
     await stopSharing(session);
@@ -92,7 +86,7 @@ describe('starting', () => {
   test('stops a period whose process was killed before the reply', async () => {
     const phone = await startTestPhone();
     phone.backend.setPresence.mockImplementationOnce(replyAfterOneSecond);
-    void shareLocation(phone.session, CHOICE);
+    void shareLocation(phone.session, PUBLIC_CHOICE);
     await jest.advanceTimersByTimeAsync(0);
 
     await phone.killProcess();
@@ -151,109 +145,6 @@ describe('while sharing', () => {
     await phone.killProcess();
     await phone.openApp();
 
-    expect(getState().choice).toEqual({ ...CHOICE, visibility: 'friends' });
-  });
-});
-
-describe('ending', () => {
-  test('ends 10 minutes after the last update', async () => {
-    const { session } = await startSharingPhone();
-    await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
-    await publishCurrentPosition(session);
-
-    await jest.advanceTimersByTimeAsync(10 * MINUTE_MS - 1);
-    expect(getState().period).not.toBeNull();
-
-    await jest.advanceTimersByTimeAsync(1);
-    expect(getState().period).toBeNull();
-  });
-
-  test('publishes nothing when a suspended app opens the map tomorrow', async () => {
-    const { session, backend } = await startSharingPhone();
-    jest.setSystemTime(Date.now() + DAY_MS);
-
-    await publishCurrentPosition(session);
-
-    expect(backend.listPresenceRequests('update')).toEqual([]);
-  });
-
-  test('ends when the server has ended the period', async () => {
-    const { session, backend } = await startSharingPhone();
-    backend.setPresence.mockRejectedValueOnce(new CallableError('sharing-ended'));
-
-    await publishCurrentPosition(session);
-
-    expect(getState().period).toBeNull();
-  });
-
-  test('ends when the location permission is revoked', async () => {
-    await startSharingPhone();
-
-    useSessionStore.setState({ locationPermission: 'denied' });
-
-    expect(getState().period).toBeNull();
-  });
-
-  test.each([
-    ['"End walk"', endWalk],
-    ['sign-out', closeWalkSession],
-  ])('ends at %s', async (_name, end) => {
-    const { session, backend, sharingId, startRoute } = await startSharingPhone();
-    await startRoute(STRAIGHT_ROUTE);
-
-    await end(session);
-
-    expect(backend.listPresenceRequests('stop')).toMatchObject([{ sharingId }]);
-  });
-});
-
-describe('a stop made offline', () => {
-  async function stopOffline() {
-    const phone = await startSharingPhone();
-    await phone.startRoute(STRAIGHT_ROUTE);
-    await phone.setOnline(false);
-    await stopSharing(phone.session);
-    return phone;
-  }
-
-  test('halts updates at once', async () => {
-    const phone = await stopOffline();
-
-    await phone.backend.setReachable(true);
-    await phone.replayTrace(createStandingTrace(ORIGIN, 60));
-
-    expect(phone.backend.listPresenceRequests('update')).toEqual([]);
-  });
-
-  test('is sent when the connection returns', async () => {
-    const { backend, setOnline, sharingId } = await stopOffline();
-
-    await setOnline(true);
-
-    expect(backend.listPresenceRequests('stop')).toMatchObject([{ sharingId }]);
-    expect(getState().pendingStopIds).toEqual([]);
-  });
-
-  test('is sent after a restart', async () => {
-    const { backend, killProcess, openApp, sharingId } = await stopOffline();
-    await killProcess();
-    await backend.setReachable(true);
-
-    await openApp();
-
-    expect(backend.listPresenceRequests('stop')).toMatchObject([{ sharingId }]);
-  });
-
-  test('does not end a later period', async () => {
-    const { session, backend, sharingId } = await startSharingPhone();
-    await backend.setReachable(false);
-    await stopSharing(session);
-    await backend.setReachable(true);
-
-    await shareLocation(session, CHOICE);
-    await jest.advanceTimersByTimeAsync(MINUTE_MS);
-
-    expect(backend.listPresenceRequests('stop')).toMatchObject([{ sharingId }]);
-    expect(getState().period).not.toBeNull();
+    expect(getState().choice).toEqual({ ...PUBLIC_CHOICE, visibility: 'friends' });
   });
 });

@@ -157,6 +157,6 @@ export async function publishCurrentPosition(context: UserContext): Promise<void
 
 /** Publishes a walk's filtered fix every 20 s or 25 m. Does nothing unless sharing. */
 export async function publishWalkFix(context: UserContext, fix: LocationFix): Promise<void> {
-  if (isPresenceUpdateDue(useSharingStore.getState().lastSentFix, fix))
-    await sendUpdate(context, fix);
+  const { lastSentFix } = useSharingStore.getState();
+  if (isPresenceUpdateDue(lastSentFix, fix)) await sendUpdate(context, fix);
 }

@@ -12,6 +12,7 @@ import type { Walk } from '@crosspaws/domain/walking/walk';
 import { isEqual } from 'es-toolkit/predicate';
 import { useRouteProgressStore, type LocationStatus } from '../../stores/route-progress-store';
 import { useSessionStore } from '../../stores/session-store';
+import { isPermissionMissing } from '../location/location-permission';
 import type { UserContext } from '../offline/user-context';
 import { raiseAlert } from './alerts';
 
@@ -23,8 +24,7 @@ function reuseIfEqual<T>(previous: T | undefined, next: T): T {
 
 function getLocationStatus(now: number): LocationStatus {
   const { locationPermission } = useSessionStore.getState();
-  // An "Allow once" permission returns to `undetermined` when it lapses.
-  if (locationPermission === 'denied' || locationPermission === 'undetermined') return 'denied';
+  if (isPermissionMissing(locationPermission)) return 'denied';
   if (locationPermission === 'approximate') return 'approximate';
   return now - useRouteProgressStore.getState().signalAt > MAX_FIX_AGE_MS ? 'lost' : 'ok';
 }

@@ -9,7 +9,7 @@ import {
   OUT_AND_BACK_ROUTE,
   STRAIGHT_ROUTE,
 } from '../../../../tests/support/walking/builders';
-import { startTestPhone } from '../../../../tests/support/walking/test-phone';
+import { startSharedWalk } from '../../../../tests/support/walking/test-phone';
 import {
   addNoise,
   createSignalGap,
@@ -18,7 +18,6 @@ import {
   type Trace,
 } from '../../../../tests/support/walking/traces';
 import { useRouteProgressStore } from '../../stores/route-progress-store';
-import { shareLocation } from '../presence/sharing';
 
 jest.mock('../firebase/call-function');
 jest.mock('../firebase/read-documents');
@@ -26,13 +25,6 @@ jest.mock('../firebase/read-documents');
 const SEEDS = [1, 2, 3];
 const QUARTER_HOUR_S = 900;
 const { getState } = useRouteProgressStore;
-
-async function startSharedWalk(route = STRAIGHT_ROUTE) {
-  const phone = await startTestPhone();
-  await shareLocation(phone.session, { dogIds: ['biscuit'], visibility: 'public' });
-  await phone.startRoute(route);
-  return phone;
-}
 
 function getProgressErrorM(elapsedS: number): number {
   return Math.abs((getState().walk?.progressM ?? Infinity) - elapsedS * WALKING_SPEED_M_PER_S);

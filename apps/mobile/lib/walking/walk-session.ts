@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { resetRouteProgress, useRouteProgressStore } from '../../stores/route-progress-store';
 import { useSessionStore } from '../../stores/session-store';
 import { useSharingStore } from '../../stores/sharing-store';
+import { isPermissionMissing } from '../location/location-permission';
 import { resetSharing, restoreSharing } from '../presence/sharing-storage';
 import { maintainSharing, sendPendingStops, stopSharing } from '../presence/stop-sharing';
 import type { UserContext } from '../offline/user-context';
@@ -19,8 +20,8 @@ import { restoreWalk } from './walk-storage';
 const TICK_INTERVAL_MS = 5 * SECOND_MS;
 
 async function runTick(context: UserContext): Promise<void> {
-  const isDenied = useSessionStore.getState().locationPermission === 'denied';
-  const mustStopSharing = isDenied && useSharingStore.getState().period !== null;
+  const isRevoked = isPermissionMissing(useSessionStore.getState().locationPermission);
+  const mustStopSharing = isRevoked && useSharingStore.getState().period !== null;
   await Promise.all([
     mustStopSharing ? stopSharing(context) : maintainSharing(context),
     updateWalk(context),
@@ -31,8 +32,9 @@ async function runTick(context: UserContext): Promise<void> {
 async function resumeLocationTask(context: UserContext): Promise<void> {
   const isGranted = useSessionStore.getState().locationPermission === 'granted';
   const isWalking = useRouteProgressStore.getState().walk !== null;
-  if (isWalking && isGranted && AppState.currentState === 'active')
+  if (isWalking && isGranted && AppState.currentState === 'active') {
     await startLocationTask(context);
+  }
 }
 
 async function retryRequests(context: UserContext): Promise<void> {

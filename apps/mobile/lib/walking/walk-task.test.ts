@@ -8,12 +8,12 @@ import {
   ORIGIN,
   STRAIGHT_ROUTE,
 } from '../../../../tests/support/walking/builders';
-import { startTestPhone } from '../../../../tests/support/walking/test-phone';
+import { startSharedWalk, startTestPhone } from '../../../../tests/support/walking/test-phone';
 import { createStandingTrace, createWalkingTrace } from '../../../../tests/support/walking/traces';
 import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useSessionStore } from '../../stores/session-store';
 import { fetchDocuments } from '../firebase/read-documents';
 import { getUserStorageKey } from '../offline/storage-keys';
-import { shareLocation } from '../presence/sharing';
 import { endWalk } from './end-walk';
 
 jest.mock('../firebase/call-function');
@@ -23,9 +23,7 @@ const { getState } = useRouteProgressStore;
 const FIRST_200_M = createWalkingTrace([ORIGIN, buildPoint(0, 200)]);
 
 async function startLockedWalk(route = STRAIGHT_ROUTE) {
-  const phone = await startTestPhone();
-  await shareLocation(phone.session, { dogIds: ['biscuit'], visibility: 'public' });
-  await phone.startRoute(route);
+  const phone = await startSharedWalk(route);
   await phone.setAppState('background');
   return phone;
 }
@@ -100,6 +98,15 @@ describe('on a locked phone', () => {
     await phone.location.emitError(new CallableError('location-unavailable'));
 
     expect(getState().locationStatus).toBe('denied');
+  });
+
+  test('discards the position when "Allow once" lapses', async () => {
+    const phone = await startLockedWalk();
+    phone.location.setPermission('undetermined');
+
+    await phone.location.emitError(new CallableError('location-unavailable'));
+
+    expect(useSessionStore.getState().fix).toBeNull();
   });
 });
 
