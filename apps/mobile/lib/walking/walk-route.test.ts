@@ -120,6 +120,20 @@ describe('rerouting', () => {
 
     expect(getState()).toMatchObject({ walk: null, route: null });
   });
+
+  test('reports no failure that follows the arrival', async () => {
+    const phone = await startTestPhone();
+    const route = buildRoute([ORIGIN, buildPoint(0, 40)]);
+    await phone.startRoute(route);
+    phone.backend.getRoute.mockImplementationOnce(async () => {
+      await phone.replayTrace(createWalkingTrace(route.polyline));
+      throw new CallableError('unavailable');
+    });
+
+    await reloadRoute(phone.session);
+
+    expect(getState().walk).toMatchObject({ hasArrived: true, routeErrorCode: null });
+  });
 });
 
 describe('a detour', () => {

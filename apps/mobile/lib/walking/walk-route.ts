@@ -40,9 +40,10 @@ export async function reloadRoute(context: UserContext): Promise<void> {
   if (!walk?.destination || isLoadingRoute) return;
   const { startedAt, destination } = walk;
 
-  /** Null when the walk ended, took a detour or changed its destination during the request. */
+  /** Null when the walk ended, arrived, or changed its route or destination during the request. */
   function findWaitingWalk(): Walk | null {
     const state = useRouteProgressStore.getState();
+    if (state.walk?.hasArrived) return null;
     const isSameWalk =
       state.walk?.startedAt === startedAt && state.walk.destination === destination;
     return isSameWalk && state.route === route ? state.walk : null;

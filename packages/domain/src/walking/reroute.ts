@@ -17,8 +17,9 @@ function getDepartureM({ deviation }: Walk): number {
 
 export function isRouteRequestDue(walk: Walk, route: Route | null, now: number): boolean {
   if (!walk.destination || walk.hasArrived) return false;
-  if (walk.routeRequestedAt !== null && now - walk.routeRequestedAt < REQUEST_COOLDOWN_MS)
+  if (walk.routeRequestedAt !== null && now - walk.routeRequestedAt < REQUEST_COOLDOWN_MS) {
     return false;
+  }
   if (walk.routeErrorCode === 'unavailable') return true;
   if (!route) return walk.routeErrorCode === null;
   return isOffRoute(walk) && getDepartureM(walk) >= MIN_DEPARTURE_M;
