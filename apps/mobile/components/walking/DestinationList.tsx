@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useDestinationOptions } from '../../hooks/walking/use-destination-options';
 import { spacing } from '../../theme/tokens';
-import { LoadStateView } from '../offline/LoadStateView';
 import { ListGroupItem } from '../ui/ListGroupItem';
+import { Notice } from '../ui/Notice';
 import { SearchField } from '../ui/SearchField';
 import { SectionLabel } from '../ui/SectionLabel';
+import { SkeletonList } from '../ui/SkeletonList';
 import { StateMessage } from '../ui/StateMessage';
 import { DestinationRow } from './DestinationRow';
 import { ListEdgeFade } from './ListEdgeFade';
@@ -22,7 +23,7 @@ interface DestinationListProps {
 
 /** Fills its parent and scrolls. Has no horizontal padding. */
 export function DestinationList({ onSelect, header }: DestinationListProps) {
-  const { t } = useTranslation(['walking', 'saved-places']);
+  const { t } = useTranslation(['walking', 'saved-places', 'errors', 'common']);
   const [searchText, setSearchText] = useState('');
   const { placeOptions, parkOptions, parksState } = useDestinationOptions(searchText);
   const isSearching = searchText.trim() !== '';
@@ -33,8 +34,20 @@ export function DestinationList({ onSelect, header }: DestinationListProps) {
 
   function renderFooter() {
     if (parkOptions.length > 0) return null;
-    if (parksState.status !== 'ready') return <LoadStateView state={parksState} />;
-    if (!isSearching) {
+    if (parksState.status === 'loading') return <SkeletonList />;
+    if (parksState.errorCode) {
+      return (
+        <Notice
+          tone="amber"
+          icon={parksState.status === 'offline' ? 'cloud-off-outline' : 'alert-circle'}
+          title={t('picker.parksErrorTitle')}
+          message={t(`errors:${parksState.errorCode}`)}
+          action={{ label: t('common:actions.retry'), onPress: parksState.retryLoad }}
+        />
+      );
+    }
+    if (isSearching && placeOptions.length > 0) return null;
+    if (!isSearching || !parksState.isInRegion) {
       return (
         <StateMessage
           icon="tree"
@@ -44,7 +57,6 @@ export function DestinationList({ onSelect, header }: DestinationListProps) {
         />
       );
     }
-    if (placeOptions.length > 0) return null;
     return (
       <StateMessage
         icon="magnify"

@@ -12,5 +12,5 @@ export function useNearbyParks(center: Point, searchText = '') {
     fetchResult: () => fetchNearbyParks(services, center, searchText),
     maxAgeMs: HOUR_MS,
   });
-  return { ...loadState, parks: result?.parks ?? [] };
+  return { ...loadState, parks: result?.parks ?? [], isInRegion: result?.isInRegion ?? true };
 }
