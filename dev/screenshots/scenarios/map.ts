@@ -1,10 +1,13 @@
 import type { Locator, Page } from 'playwright-core';
 import { getButton } from '../../../tests/support/browser/locators';
 import { configureSimulator, setOnline } from '../../../tests/support/browser/preview-page';
+import { CROWD_CENTER, runWithCrowd } from '../crowd';
 import type { Scenario } from '../scenario';
 
 /** Over 1 km from every simulated walker. */
 const EMPTY_AREA_POSITION = { lat: -34.9065, lng: -56.2055 };
+/** Inside Ana's privacy zone. */
+const HOME_POSITION = { lat: -34.9055, lng: -56.1505 };
 
 function getDogMarker(page: Page): Locator {
   return page.locator('.map [aria-selected]').first();
@@ -47,6 +50,41 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'near-home',
+    email: 'ana@example.com',
+    position: HOME_POSITION,
+    async run({ page, t, captureScreen }) {
+      const toggle = page.getByRole('switch', { name: t('presence:sharing.toggle') });
+      await getDogMarker(page).waitFor();
+      await toggle.click();
+      await getButton(page, t('presence:sheet.start')).click();
+      await page.getByText(t('presence:sharing.message.hidden')).waitFor();
+      await captureScreen('hidden-near-home');
+      await toggle.click();
+    },
+  },
+  {
+    name: 'radius',
+    // The radius is a stored setting, so this is an owner whom no other scenario signs in.
+    email: 'julieta@example.com',
+    async run({ page, captureScreen }) {
+      await page.getByRole('radio', { name: /^5/ }).click();
+      await page.getByRole('radio', { name: /^5/, checked: true }).waitFor();
+      await getDogMarker(page).waitFor();
+      await captureScreen('widest-radius');
+    },
+  },
+  {
+    name: 'truncated',
+    email: 'ana@example.com',
+    position: CROWD_CENTER,
+    run: ({ page, t, addresses, captureScreen }) =>
+      runWithCrowd(addresses, async () => {
+        await page.getByText(t('presence:notices.truncatedTitle')).waitFor();
+        await captureScreen('truncated');
+      }),
+  },
+  {
     name: 'empty',
     email: 'carla@example.com',
     position: EMPTY_AREA_POSITION,
@@ -67,6 +105,10 @@ export const scenarios: Scenario[] = [
       await configureSimulator(page, { permission: 'approximate' });
       await page.getByText(t('presence:notices.approximateTitle')).waitFor();
       await captureScreen('location-approximate');
+
+      await configureSimulator(page, { permission: 'undetermined' });
+      await getButton(page, t('presence:notices.allowLocation')).waitFor();
+      await captureScreen('location-undetermined');
     },
   },
 ];

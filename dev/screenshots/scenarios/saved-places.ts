@@ -15,6 +15,10 @@ export const scenarios: Scenario[] = [
       await row.click();
       await getButton(page, t('saved-places:editor.delete')).waitFor();
       await captureScreen('editor');
+
+      await getButton(page, t('navigation:pointPicker.move')).click();
+      await getButton(page, t('navigation:pointPicker.confirm')).click({ trial: true });
+      await captureScreen('point-picker');
     },
   },
   {

@@ -9,6 +9,7 @@ import { slideControl } from '../../../tests/support/browser/slide-control';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const PARK_NAME = 'Parque José Enrique Rodo';
+const PLACE_NAME = 'The swimming spot';
 const FAST_SPEED_FACTOR = 25;
 /** Covers a simulated walk to the park on a slow machine. */
 const TEXT_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -29,6 +30,10 @@ async function capturePlanning({ page, t, captureScreen }: ScenarioContext): Pro
   await page.getByRole('heading', { name: t('walking:picker.parks') }).waitFor();
   await page.getByRole('heading', { name: t('saved-places:title') }).waitFor();
   await captureScreen('destinations');
+
+  await page.getByRole('searchbox').fill('zzz');
+  await page.getByText(t('walking:picker.noMatchTitle')).waitFor();
+  await captureScreen('destinations-no-match');
 
   await page.getByRole('searchbox').fill('rodo');
   await page.getByRole('button', { name: PARK_NAME }).first().click();
@@ -53,6 +58,8 @@ async function captureDogs({ page, t, captureScreen }: ScenarioContext): Promise
   const detourButton = page.getByRole('button', { name: DETOUR_BUTTON_NAME });
   await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
   await dismissButton.waitFor();
+  // The camera points along the route only after the first turn.
+  await page.getByText(t('walking:turn.right'), { exact: true }).waitFor({ state: 'detached' });
   await configureSimulator(page, { speedFactor: 0 });
   await detourButton.waitFor();
   await captureScreen('alert');
@@ -131,12 +138,34 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'offline-planning',
+    email: 'ana@example.com',
+    async run(context) {
+      const { page, t } = context;
+      await getButton(page, t('saved-places:walkTo', { name: PLACE_NAME })).waitFor();
+      await setOnline(page, false);
+      await getButton(page, t('walking:startWalk')).click();
+      await captureText(context, 'destinations-offline', PLACE_NAME);
+
+      await page.getByText(PLACE_NAME, { exact: true }).click();
+      await captureText(context, 'preview-offline', t('walking:route.errorTitle'));
+
+      await setOnline(page, true);
+      await page.getByRole('button', { name: /^Nala, .*\smin/ }).waitFor();
+      await context.captureScreen('preview-saved-place');
+    },
+  },
+  {
     name: 'no-region',
     email: 'ana@example.com',
     position: UNMAPPED_POSITION,
     simulator: { speedFactor: 0 },
     async run(context) {
       const { page, t } = context;
+      await getButton(page, t('walking:startWalk')).click();
+      await page.getByRole('searchbox').fill('plaza');
+      await captureText(context, 'no-region-destinations', t('walking:picker.noParksTitle'));
+
       const params = { destination: UNMAPPED_DESTINATION };
       await openScreen(page, 'Tabs', { screen: 'Map', params });
       await captureText(context, 'no-region-preview', t('walking:route.errorTitle'));

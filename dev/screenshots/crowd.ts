@@ -1,0 +1,49 @@
+import { dogCollection, toDogSummary, type Dog } from '@crosspaws/domain/dogs/dog';
+import { movePoint, type Point } from '@crosspaws/domain/geo/point';
+import { presenceCollection, type Presence } from '@crosspaws/domain/presence/presence';
+import { getCollection } from '@crosspaws/functions/core/firestore';
+import { range } from 'es-toolkit';
+import { getFirestore } from 'firebase-admin/firestore';
+import { buildPresence } from '../../tests/support/walking/builders';
+import type { BackendAddresses } from '../backend/addresses';
+import { connectAdmin } from '../backend/admin';
+
+/** In Carrasco, beyond the largest search radius of the seeded owners. */
+export const CROWD_CENTER: Point = { lat: -34.882, lng: -56.06 };
+/** More than the map reads. */
+const OWNER_COUNT = 210;
+const CROWD_RADIUS_M = 800;
+/** The golden angle, which spreads the points of a spiral evenly. */
+const BEARING_STEP_DEG = 137.5;
+
+function buildCrowdPresence(dog: Dog, index: number): Presence {
+  const id = `crowd-${index}`;
+  const distanceM = CROWD_RADIUS_M * Math.sqrt((index + 1) / OWNER_COUNT);
+  const point = movePoint(CROWD_CENTER, distanceM, index * BEARING_STEP_DEG);
+  return buildPresence({ ...toDogSummary(dog), ...point, id, ownerId: id, updatedAt: Date.now() });
+}
+
+/** The crowd exists only while `action` runs, because it slows every listener of the emulator. */
+export async function runWithCrowd(
+  addresses: BackendAddresses,
+  action: () => Promise<void>,
+): Promise<void> {
+  connectAdmin(addresses);
+  const db = getFirestore();
+  const { docs: dogSnapshots } = await getCollection(db, dogCollection).get();
+  const creations = db.batch();
+  const deletions = db.batch();
+  for (const index of range(OWNER_COUNT)) {
+    const presence = buildCrowdPresence(dogSnapshots[index % dogSnapshots.length].data(), index);
+    const presenceRef = getCollection(db, presenceCollection).doc(presence.id);
+    creations.set(presenceRef, presence);
+    deletions.delete(presenceRef);
+  }
+
+  await creations.commit();
+  try {
+    await action();
+  } finally {
+    await deletions.commit();
+  }
+}
