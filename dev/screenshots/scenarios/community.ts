@@ -21,6 +21,7 @@ async function captureCircles(context: ScenarioContext): Promise<void> {
   const { page, t } = context;
 
   await openScreen(page, 'Circles');
+  await page.getByText('Villa Biarritz regulars').waitFor();
   await captureWithText(context, t('circles:members.requestCount', { count: 2 }), 'circles');
   await page.getByRole('button', { name: 'Rambla early walkers' }).click();
   await captureWithText(context, 'Valentina Rossi', 'circle');
@@ -49,6 +50,8 @@ async function captureSitting(context: ScenarioContext): Promise<void> {
   await openScreen(page, 'SitRequest', { requestId: 'sit-pipa' });
   await captureWithText(context, 'Dachshund', 'sit-request-accepted');
   await openScreen(page, 'SitRequest', { requestId: 'sit-milo' });
+  await getButton(page, t('sit-requests:offer.title')).waitFor();
+  await page.getByRole('button', { name: 'Beagle' }).waitFor();
   await captureWithText(context, 'Joaquín Viera', 'sit-request');
   await getButton(page, t('sit-requests:offer.title')).click();
   await captureWithText(context, t('sit-requests:offer.message'), 'sit-offer-editor');
