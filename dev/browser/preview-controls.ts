@@ -1,10 +1,12 @@
+import { deleteAccountContract } from '@crosspaws/domain/account/account-data';
 import type { Point } from '@crosspaws/domain/geo/point';
 import { signInWithPassword } from '@crosspaws/mobile/lib/auth/password-auth';
+import { callFunction } from '@crosspaws/mobile/lib/firebase/call-function';
 import type { RouteParams } from '@crosspaws/mobile/navigation/route-params';
 import type { Services } from '@crosspaws/mobile/services/services';
 import { useSessionStore } from '@crosspaws/mobile/stores/session-store';
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
-import { disableNetwork } from 'firebase/firestore';
+import { terminate } from 'firebase/firestore';
 import {
   configureSimulator,
   setWalkerPosition,
@@ -19,7 +21,10 @@ export interface PreviewControls {
   isNavigationReady(): boolean;
   openScreen(routeName: string, params?: object): void;
   isOnline(): boolean;
+  /** Terminates the Firestore client, so every later read fails too. */
   closeListeners(): Promise<void>;
+  /** Leaves this page signed in, as a deletion on another phone does. */
+  deleteAccountOnServer(): Promise<void>;
   configureSimulator(settings: Partial<SimulatorSettings>): void;
   setWalkerPosition(position: Point): void;
   takeWrongTurn(): void;
@@ -38,7 +43,9 @@ export function exposePreviewControls({ firebase }: Services): void {
     openScreen: (routeName, params) =>
       navigationRef.dispatch(CommonActions.navigate(routeName, params, { pop: true })),
     isOnline: () => useSessionStore.getState().isOnline,
-    closeListeners: () => disableNetwork(firebase.db),
+    closeListeners: () => terminate(firebase.db),
+    deleteAccountOnServer: () =>
+      callFunction(firebase, deleteAccountContract, { isConfirmed: true }),
     configureSimulator,
     setWalkerPosition,
     takeWrongTurn,

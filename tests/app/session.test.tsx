@@ -1,3 +1,4 @@
+import { deleteAccountContract } from '@crosspaws/domain/account/account-data';
 import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import { screen } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
@@ -35,6 +36,16 @@ test('stays signed out after a restart', async () => {
   await app.restartApp();
 
   expect(await screen.findByRole('button', { name: 'Create an account' })).toBeOnTheScreen();
+});
+
+test('leads to sign-in when another device deletes the account', async () => {
+  const owner = await createOwner();
+  await renderApp({ owner });
+
+  await owner.call(deleteAccountContract, { isConfirmed: true });
+  await pressButton('Go to sign-in');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
 test('sends an offline edit once the restarted app is online', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getButton, getField } from '../../../tests/support/browser/locators';
+import { openScreen } from '../../../tests/support/browser/preview-page';
 import { TEST_PASSWORD } from '../../seed/logins';
 import type { Scenario, ScenarioContext } from '../scenario';
 
@@ -29,7 +30,7 @@ async function captureOnboarding({ page, t, captureScreen }: ScenarioContext): P
   await captureScreen('onboarding-dog');
 }
 
-export async function captureNewAccount(context: ScenarioContext): Promise<void> {
+async function captureNewAccount(context: ScenarioContext): Promise<void> {
   await captureSignUp(context);
   await captureOnboarding(context);
 }
@@ -61,6 +62,9 @@ export const scenarios: Scenario[] = [
       await getButton(page, t('auth:code.request')).click();
       await getField(page, t('auth:code.label')).fill('481');
       await captureScreen('code');
+      await getButton(page, t('auth:code.submit')).click();
+      await page.getByText(t('errors:incomplete-code')).waitFor();
+      await captureScreen('code-error');
 
       await getButton(page, t('auth:terms.open')).click();
       await page.getByText(t('auth:terms.conduct.title')).waitFor();
@@ -69,6 +73,32 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'new-account',
-    run: captureNewAccount,
+    async run(context) {
+      const { page, t, captureScreen } = context;
+      await captureNewAccount(context);
+
+      await getButton(page, t('onboarding:dog.add')).click();
+      await getButton(page, t('common:actions.save')).waitFor();
+      await captureScreen('first-dog');
+      await getButton(page, t('common:actions.save')).click();
+      await page.getByText(t('common:form.checkFields')).waitFor();
+      await captureScreen('first-dog-invalid');
+
+      await openScreen(page, 'Tabs', { screen: 'Profile' });
+      await page.getByText(t('dogs:myDogs.emptyHint')).waitFor();
+      await captureScreen('empty-profile');
+
+      await openScreen(page, 'DeleteAccount');
+      await getButton(page, t('auth:code.requestInstead')).click();
+      await getField(page, t('auth:code.label')).waitFor();
+      await captureScreen('deletion-code');
+
+      await page.evaluate(() => previewControls.deleteAccountOnServer());
+      await page.getByText(t('account:sessionEnded.title')).waitFor();
+      await captureScreen('session-ended');
+
+      await getButton(page, t('account:sessionEnded.action')).click();
+      await getButton(page, t('auth:signIn')).waitFor();
+    },
   },
 ];

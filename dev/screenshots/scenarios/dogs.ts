@@ -1,7 +1,16 @@
+import { createUploadContract } from '@crosspaws/domain/media/media';
 import { getButton } from '../../../tests/support/browser/locators';
 import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
 import { drawSeedDog } from '../../seed/dog-portraits';
-import type { Scenario } from '../scenario';
+import type { Scenario, ScenarioContext } from '../scenario';
+
+async function addGalleryPhoto({ page, t }: Pick<ScenarioContext, 'page' | 't'>): Promise<void> {
+  await getButton(page, t('gallery:add')).first().click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, t('media:chooseFromLibrary')).click();
+  const buffer = await drawSeedDog('thor', 1);
+  await (await fileChooser).setFiles({ name: 'thor.jpg', mimeType: 'image/jpeg', buffer });
+}
 
 export const scenarios: Scenario[] = [
   {
@@ -30,13 +39,15 @@ export const scenarios: Scenario[] = [
       await getButton(page, t('actions.close')).click();
 
       await openScreen(page, 'DogProfile', { dogId: 'nala' });
-      await getButton(page, t('common:actions.message')).waitFor();
+      await page.getByRole('button', { name: 'Elena Rodríguez' }).waitFor();
       await firstPhoto.waitFor();
       await captureScreen('other-profile');
 
       await openScreen(page, 'DogEditor', { dogId: 'biscuit' });
       await getButton(page, t('actions.save')).waitFor();
       await captureScreen('editor');
+      await getButton(page, t('dogs:editor.delete', { name: 'Biscuit' })).scrollIntoViewIfNeeded();
+      await captureScreen('editor-end');
     },
   },
   {
@@ -52,13 +63,32 @@ export const scenarios: Scenario[] = [
       await captureScreen('empty-gallery');
 
       await setOnline(page, false);
-      await getButton(page, t('gallery:add')).first().click();
-      const fileChooser = page.waitForEvent('filechooser');
-      await getButton(page, t('media:chooseFromLibrary')).click();
-      const buffer = await drawSeedDog('thor', 1);
-      await (await fileChooser).setFiles({ name: 'thor.jpg', mimeType: 'image/jpeg', buffer });
+      await addGalleryPhoto({ page, t });
       await getButton(page, t('gallery:photo', { position: 1 })).waitFor();
       await captureScreen('offline-gallery');
+    },
+  },
+  {
+    name: 'failed-upload',
+    email: 'bruno@example.com',
+    async run({ page, t, captureScreen }) {
+      await page.route(`**/${createUploadContract.name}`, (route) =>
+        route.fulfill({ status: 403 }),
+      );
+      await openScreen(page, 'Gallery', { dogId: 'thor' });
+      await addGalleryPhoto({ page, t });
+      await getButton(page, t('gallery:failedPhoto', { position: 1 })).click();
+      await getButton(page, t('actions.retry')).waitFor();
+      await captureScreen('failed-upload');
+      await getButton(page, t('actions.cancel')).click();
+
+      await openScreen(page, 'Tabs', { screen: 'Profile' });
+      await page.getByText('bruno@example.com').waitFor();
+      await captureScreen('failed-upload-notice');
+
+      await getButton(page, t('offline:outbox.review')).click();
+      await getButton(page, t('actions.discard')).waitFor();
+      await captureScreen('failed-upload-outbox');
     },
   },
 ];

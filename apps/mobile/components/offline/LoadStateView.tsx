@@ -5,10 +5,12 @@ import { StateMessage } from '../ui/StateMessage';
 
 interface LoadStateViewProps {
   state: LoadState;
+  /** Names the data where no screen title does. */
+  errorTitle?: string;
 }
 
 /** What a screen shows in place of data that is loading, unreachable or deleted. */
-export function LoadStateView({ state }: LoadStateViewProps) {
+export function LoadStateView({ state, errorTitle }: LoadStateViewProps) {
   const { t } = useTranslation(['offline', 'errors', 'common']);
   const retryAction = { label: t('common:actions.retry'), onPress: state.retryLoad };
 
@@ -29,7 +31,7 @@ export function LoadStateView({ state }: LoadStateViewProps) {
       <StateMessage
         icon="alert-circle-outline"
         tone="red"
-        title={t('load.errorTitle')}
+        title={errorTitle ?? t('load.errorTitle')}
         message={t(`errors:${state.errorCode}`)}
         action={retryAction}
       />

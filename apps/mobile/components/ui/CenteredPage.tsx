@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/core/use-theme';
 import { spacing } from '../../theme/tokens';
@@ -15,12 +15,21 @@ export function CenteredPage({ children }: CenteredPageProps) {
   // Equal padding keeps the launch screen's mark where the splash screen drew it.
   const paddingVertical = Math.max(insets.top, insets.bottom, spacing.lg);
   return (
-    <View style={[styles.page, { paddingVertical, backgroundColor: colors.background }]}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={{ backgroundColor: colors.background }}
+      contentContainerStyle={[styles.content, { paddingVertical }]}
+    >
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
 });

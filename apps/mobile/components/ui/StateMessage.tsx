@@ -58,6 +58,7 @@ export function StateMessage({
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
+    alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,

@@ -29,11 +29,17 @@ export function useAccountLoader() {
   const profile = liveProfile.document;
   const settings = liveSettings.document;
   const homeArea = settings?.homeArea;
+  const blockingState = liveSettings.isStale ? liveSettings : liveProfile;
+
+  function retryLoad() {
+    liveSettings.retryLoad();
+    liveProfile.retryLoad();
+  }
 
   return {
     account: profile && settings && homeArea ? { profile, settings, homeArea } : null,
     // Only the server can say that an account is new; an empty cache cannot.
     needsOnboarding: !liveSettings.isStale && !liveProfile.isStale && !homeArea,
-    loadState: liveSettings.isStale ? liveSettings : liveProfile,
+    loadState: { ...blockingState, retryLoad },
   };
 }

@@ -8,15 +8,24 @@ export function useSignOut() {
   const session = useSession();
   const { runAction, isRunning } = useAction();
 
-  async function confirmSignOut() {
+  function countUnsentWrites(): number {
     const { entries, unreadableCount } = session.outbox.store.getState();
-    const count = entries.length + unreadableCount;
-    await runAction(() => signOutOfDevice(session), {
+    return entries.length + unreadableCount;
+  }
+
+  function confirmSignOut() {
+    const count = countUnsentWrites();
+    return runAction(() => signOutOfDevice(session), {
       title: t('signOut.title'),
       message: count > 0 ? t('signOut.unsentWarning', { count }) : undefined,
       confirmLabel: t('signOut.confirm'),
     });
   }
 
-  return { confirmSignOut, isSigningOut: isRunning };
+  /** Asks first only when signing out would discard unsent writes. */
+  function returnToSignIn() {
+    return countUnsentWrites() > 0 ? confirmSignOut() : runAction(() => signOutOfDevice(session));
+  }
+
+  return { confirmSignOut, returnToSignIn, isSigningOut: isRunning };
 }

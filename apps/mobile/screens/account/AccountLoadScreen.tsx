@@ -15,20 +15,29 @@ interface AccountLoadScreenProps {
 /** Shown while signed in without an account: it is loading, unreachable, revoked or deleted. */
 export function AccountLoadScreen({ state }: AccountLoadScreenProps) {
   const { t } = useTranslation('account');
-  const { confirmSignOut } = useSignOut();
+  const { confirmSignOut, returnToSignIn, isSigningOut } = useSignOut();
   const isOnline = useSessionStore((session) => session.isOnline);
   const hasSessionEnded = state.errorCode === 'forbidden' || !state.isStale;
   const status = isOnline ? state.status : 'offline';
   const hasFailed = status === 'offline' || status === 'error';
 
-  if (!hasSessionEnded && !hasFailed) return <LaunchScreen />;
+  if (isSigningOut) return <LaunchScreen />;
+  if (hasSessionEnded) {
+    return (
+      <CenteredPage>
+        <StateMessage
+          icon="account-lock"
+          title={t('sessionEnded.title')}
+          message={t('sessionEnded.message')}
+          action={{ label: t('sessionEnded.action'), onPress: returnToSignIn }}
+        />
+      </CenteredPage>
+    );
+  }
+  if (!hasFailed) return <LaunchScreen />;
   return (
     <CenteredPage>
-      {hasSessionEnded ? (
-        <StateMessage icon="account-lock" title={t('signOut.sessionEnded')} />
-      ) : (
-        <LoadStateView state={{ ...state, status }} />
-      )}
+      <LoadStateView state={{ ...state, status }} errorTitle={t('loadErrorTitle')} />
       <Button variant="plain" label={t('signOut.confirm')} onPress={confirmSignOut} />
     </CenteredPage>
   );

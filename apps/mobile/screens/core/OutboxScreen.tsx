@@ -40,7 +40,12 @@ export function OutboxScreen() {
         }
         ListEmptyComponent={
           unreadableCount > 0 ? null : (
-            <StateMessage icon="cloud-check-outline" tone="green" title={t('outbox.empty')} />
+            <StateMessage
+              icon="cloud-check-outline"
+              tone="green"
+              title={t('outbox.emptyTitle')}
+              message={t('outbox.emptyMessage')}
+            />
           )
         }
       />
