@@ -63,6 +63,8 @@ export function TabNavigator() {
         tabBarIcon: ({ color }) => (
           <Icon name={TAB_ICONS[route.name]} size={TAB_ICON_SIZE} color={color} />
         ),
+        // Scaled labels do not fit five tabs. This is already the default on iOS.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: typography.tabLabel,
         tabBarStyle: { height },
       })}

@@ -29,9 +29,7 @@ export function CodeInput({ label, digits, onChangeDigits }: CodeInputProps) {
               },
             ]}
           >
-            <AppText variant="metric" maxFontSizeMultiplier={1.3}>
-              {digits[index]}
-            </AppText>
+            <AppText variant="metric">{digits[index]}</AppText>
           </View>
         ))}
       </View>

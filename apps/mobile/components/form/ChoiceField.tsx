@@ -2,6 +2,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { ChoiceChip } from '../ui/ChoiceChip';
 import { SegmentedPicker } from '../ui/SegmentedPicker';
 import type { ChoiceOption, ChoiceValue } from '../ui/types';
+import { useIsTextLarge } from '../ui/use-is-text-large';
 import { ChipGroup } from './ChipGroup';
 import type { FieldProps } from './field-props';
 import { FieldFrame } from './FieldFrame';
@@ -12,6 +13,7 @@ interface ChoiceFieldProps<TValues extends FieldValues, TOutput> extends FieldPr
   TOutput
 > {
   options: readonly ChoiceOption[];
+  /** Large text always uses `chips`, because its segments do not fit one row. */
   variant?: 'chips' | 'segmented';
 }
 
@@ -24,10 +26,11 @@ export function ChoiceField<TValues extends FieldValues, TOutput>({
   variant = 'chips',
 }: ChoiceFieldProps<TValues, TOutput>) {
   const { field, fieldState } = useController({ control, name });
+  const isTextLarge = useIsTextLarge();
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      {variant === 'segmented' ? (
+      {variant === 'segmented' && !isTextLarge ? (
         <SegmentedPicker<ChoiceValue>
           label={label}
           options={options}

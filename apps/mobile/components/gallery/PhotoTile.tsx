@@ -33,7 +33,7 @@ export function PhotoTile({ photo, index, onOpen }: PhotoTileProps) {
     <Touchable aria-label={label} onPress={() => onOpen(photo)} style={styles.tile}>
       <StoredImage url={url} style={styles.image} />
       <View style={[styles.status, pendingStyle]}>
-        <WriteStatusLabel status={writeStatus} />
+        <WriteStatusLabel status={writeStatus} allowFontScaling={false} />
       </View>
     </Touchable>
   );

@@ -62,7 +62,9 @@ export function WeightChart({ weights }: WeightChartProps) {
         </View>
         <View style={styles.dates}>
           <AppText variant="caption">{extent.firstDate}</AppText>
-          <AppText variant="caption">{extent.lastDate}</AppText>
+          <AppText variant="caption" style={styles.lastDate}>
+            {extent.lastDate}
+          </AppText>
         </View>
       </View>
     </View>
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: spacing.sm },
   plot: { flex: 1, gap: spacing.xs },
   grid: { paddingVertical: PLOT_INSET },
-  dates: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  dates: { flexDirection: 'row', flexWrap: 'wrap' },
+  lastDate: { marginStart: 'auto' },
 });

@@ -6,7 +6,11 @@ import { spacing, typography } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export function PendingLabel() {
+interface PendingLabelProps {
+  allowFontScaling?: boolean;
+}
+
+export function PendingLabel({ allowFontScaling }: PendingLabelProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useSessionStore((state) => state.isOnline);
@@ -14,7 +18,7 @@ export function PendingLabel() {
   return (
     <View style={styles.row}>
       <Icon name="clock-outline" size={typography.caption.fontSize} color={colors.secondaryText} />
-      <AppText variant="caption" style={styles.label}>
+      <AppText variant="caption" allowFontScaling={allowFontScaling} style={styles.label}>
         {isOnline ? t('status.sending') : t('status.waitingForConnection')}
       </AppText>
     </View>

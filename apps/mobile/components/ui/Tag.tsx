@@ -8,15 +8,22 @@ interface TagProps {
   label: string;
   tone: Tone;
   icon?: IconName;
+  allowFontScaling?: boolean;
 }
 
-export function Tag({ label, tone, icon }: TagProps) {
+export function Tag({ label, tone, icon, allowFontScaling }: TagProps) {
   const { background, foreground } = useTheme().tones[tone];
 
   return (
     <View style={[styles.tag, { backgroundColor: background }]}>
       {icon && <Icon name={icon} size={typography.caption.fontSize} color={foreground} />}
-      <AppText variant="caption" tone={tone} isStrong style={styles.label}>
+      <AppText
+        variant="caption"
+        tone={tone}
+        isStrong
+        allowFontScaling={allowFontScaling}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
