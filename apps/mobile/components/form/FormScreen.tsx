@@ -2,20 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Notice } from '../ui/Notice';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { TitleBar } from '../ui/TitleBar';
-import { useContentStyle } from '../ui/use-content-style';
 import { useIsTextLarge } from '../ui/use-is-text-large';
 import { FormError } from './FormError';
 import { FormScrollView } from './FormScrollView';
 import { useDiscardPrompt } from './use-discard-prompt';
 import { useDismissalLock } from './use-dismissal-lock';
+import { useFormContentStyle } from './use-form-content-style';
 
 interface FormScreenProps<TValues extends FieldValues, TOutput> {
   title: string;
@@ -34,7 +32,7 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
 }: FormScreenProps<TValues, TOutput>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const contentStyle = useContentStyle();
+  const contentStyle = useFormContentStyle();
   const isTextLarge = useIsTextLarge();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
@@ -78,7 +76,7 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
 
   return (
     <ScreenFrame header={header}>
-      <FormScrollView contentContainerStyle={[contentStyle, styles.fields]}>
+      <FormScrollView contentContainerStyle={contentStyle}>
         {isTextLarge && (
           <AppText role="heading" variant="title">
             {title}
@@ -89,7 +87,3 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.xl, paddingTop: spacing.md },
-});

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ExplanationRow } from '../../components/account/ExplanationRow';
-import { ListGroup } from '../../components/ui/ListGroup';
+import { ExplanationCard } from '../../components/account/ExplanationCard';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { useAction } from '../../hooks/core/use-action';
@@ -30,18 +29,16 @@ export function CreditsScreen() {
   return (
     <Screen title={t('screens.Credits')}>
       <ScrollContent>
-        <ListGroup>
-          {SOURCES.map(({ name, icon, tone, url }) => (
-            <ExplanationRow
-              key={name}
-              icon={icon}
-              tone={tone}
-              title={t(`credits.${name}.title`)}
-              text={t(`credits.${name}.text`)}
-              onPress={() => runAction(() => system.openUrl(url))}
-            />
-          ))}
-        </ListGroup>
+        {SOURCES.map(({ name, icon, tone, url }) => (
+          <ExplanationCard
+            key={name}
+            icon={icon}
+            tone={tone}
+            title={t(`credits.${name}.title`)}
+            text={t(`credits.${name}.text`)}
+            onOpenLink={() => runAction(() => system.openUrl(url))}
+          />
+        ))}
       </ScrollContent>
     </Screen>
   );

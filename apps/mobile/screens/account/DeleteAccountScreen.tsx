@@ -3,18 +3,18 @@ import { SignInCodeForm } from '../../components/auth/SignInCodeForm';
 import { FormError } from '../../components/form/FormError';
 import { FormScrollView } from '../../components/form/FormScrollView';
 import { TextField } from '../../components/form/TextField';
+import { useFormContentStyle } from '../../components/form/use-form-content-style';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { GoBackButton } from '../../components/ui/GoBackButton';
 import { Notice } from '../../components/ui/Notice';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { TitleBar } from '../../components/ui/TitleBar';
-import { useContentStyle } from '../../components/ui/use-content-style';
 import { useDeleteAccountViewModel } from '../../hooks/account/use-delete-account-view-model';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation(['account', 'auth']);
-  const contentStyle = useContentStyle();
+  const contentStyle = useFormContentStyle();
   const {
     email,
     control,
@@ -57,7 +57,7 @@ export function DeleteAccountScreen() {
               onPress={submitForm}
             />
             <Button
-              variant="secondary"
+              variant="plain"
               icon="email-outline"
               label={t('auth:code.requestInstead')}
               isDisabled={isRunning}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../components/form/FieldFrame';
+import { useFormContentStyle } from '../../components/form/use-form-content-style';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SegmentedPicker } from '../../components/ui/SegmentedPicker';
@@ -15,10 +16,11 @@ const LANGUAGE_PREFERENCES: LanguagePreference[] = ['system', 'en', 'es'];
 export function PreferencesScreen() {
   const { t } = useTranslation('account');
   const { appearance, language, setAppearance, setLanguage } = usePreferencesStore();
+  const contentStyle = useFormContentStyle();
 
   return (
     <Screen title={t('screens.Preferences')}>
-      <ScrollContent>
+      <ScrollContent contentContainerStyle={contentStyle}>
         <FieldFrame label={t('appearance.label')} hint={t('appearance.hint')}>
           <SegmentedPicker
             label={t('appearance.label')}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ExplanationRow } from '../../components/account/ExplanationRow';
-import { ListGroup } from '../../components/ui/ListGroup';
+import { ExplanationCard } from '../../components/account/ExplanationCard';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 
@@ -20,17 +19,15 @@ export function PrivacyScreen() {
   return (
     <Screen title={t('screens.Privacy')}>
       <ScrollContent>
-        <ListGroup>
-          {TOPICS.map(({ name, icon, tone }) => (
-            <ExplanationRow
-              key={name}
-              icon={icon}
-              tone={tone}
-              title={t(`privacy.${name}.title`)}
-              text={t(`privacy.${name}.text`)}
-            />
-          ))}
-        </ListGroup>
+        {TOPICS.map(({ name, icon, tone }) => (
+          <ExplanationCard
+            key={name}
+            icon={icon}
+            tone={tone}
+            title={t(`privacy.${name}.title`)}
+            text={t(`privacy.${name}.text`)}
+          />
+        ))}
       </ScrollContent>
     </Screen>
   );
