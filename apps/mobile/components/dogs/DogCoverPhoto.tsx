@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/core/use-theme';
 import { sizes } from '../../theme/tokens';
 import { Icon } from '../ui/Icon';
+import { getPlaceholderTone } from '../ui/placeholder-tone';
 import { StoredImage } from '../ui/StoredImage';
 
 interface DogCoverPhotoProps {
@@ -12,7 +13,7 @@ interface DogCoverPhotoProps {
 
 export function DogCoverPhoto({ dog }: DogCoverPhotoProps) {
   const { t } = useTranslation('dogs');
-  const { background, foreground } = useTheme().tones.blue;
+  const { background, foreground } = useTheme().tones[getPlaceholderTone(dog.name)];
 
   return (
     <StoredImage

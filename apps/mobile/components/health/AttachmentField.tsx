@@ -40,6 +40,7 @@ export function AttachmentField({ control }: AttachmentFieldProps) {
         icon="paperclip"
         valueText={isPreparing ? null : fileName}
         placeholder={isPreparing ? t('attachment.preparing') : t('attachment.add')}
+        hasError={sizeErrorMessage !== undefined}
         onPress={() => setIsSheetOpen(true)}
         onClear={() => onChange(null)}
       />

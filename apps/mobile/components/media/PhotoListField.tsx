@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePhotoPicker, type PhotoSource } from '../../hooks/media/use-photo-picker';
-import { radii, sizes, spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import type { FieldProps } from '../form/field-props';
 import { FieldFrame } from '../form/FieldFrame';
 import { StoredImage } from '../ui/StoredImage';
@@ -11,6 +11,9 @@ import { Touchable } from '../ui/Touchable';
 import { PhotoPlaceholder } from './PhotoPlaceholder';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { RemovePhotoButton } from './RemovePhotoButton';
+
+/** Three columns. An exact third could wrap after rounding. */
+const CELL_WIDTH = '33.3%';
 
 interface PhotoListFieldProps<TValues extends FieldValues, TOutput> extends FieldProps<
   TValues,
@@ -44,11 +47,13 @@ export function PhotoListField<TValues extends FieldValues, TOutput>({
     <FieldFrame
       label={label}
       hint={hint ?? t('photoCount', { photoCount: photoUrls.length, maxCount })}
-      error={fieldState.error?.message}
+      error={
+        fieldState.error?.type === 'too_small' ? t('photoRequired') : fieldState.error?.message
+      }
     >
       <View style={styles.grid}>
         {photoUrls.map((url, index) => (
-          <View key={url}>
+          <View key={url} style={styles.cell}>
             <StoredImage
               url={url}
               label={t('photoNumber', { number: index + 1 })}
@@ -67,6 +72,7 @@ export function PhotoListField<TValues extends FieldValues, TOutput>({
             aria-busy={isProcessing}
             disabled={isProcessing}
             onPress={() => setIsSheetVisible(true)}
+            style={styles.cell}
           >
             <PhotoPlaceholder isProcessing={isProcessing} style={styles.tile} />
           </Touchable>
@@ -82,6 +88,8 @@ export function PhotoListField<TValues extends FieldValues, TOutput>({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { width: sizes.avatarHuge, height: sizes.avatarHuge, borderRadius: radii.card },
+  // The negative margin cancels the padding of the outer cells.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: CELL_WIDTH, padding: spacing.xs },
+  tile: { aspectRatio: 1, borderRadius: radii.card },
 });

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'flex-end',
-    padding: spacing.xs,
+    padding: spacing.sm,
   },
   badge: { padding: spacing.xs, borderRadius: radii.pill },
 });

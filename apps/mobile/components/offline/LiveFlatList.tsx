@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps } from 'react-native';
 import type { LiveList } from '../../hooks/core/use-live-list';
-import { Button } from '../ui/Button';
 import { useContentStyle } from '../ui/use-content-style';
+import { LoadMoreButton } from './LoadMoreButton';
 import { LoadStateView } from './LoadStateView';
 
 /** In screen heights. The default of 21 mounts over 100 rows, and many rows start a listener. */
@@ -31,7 +30,6 @@ export function LiveFlatList<Item extends { id: string }>({
   isGrouped,
   ...listProps
 }: LiveFlatListProps<Item>) {
-  const { t } = useTranslation('offline');
   const contentStyle = useContentStyle({ isGrouped });
   const canPage = list.hasMore || list.isLoadingMore;
 
@@ -52,16 +50,7 @@ export function LiveFlatList<Item extends { id: string }>({
       onEndReached={list.loadMore}
       onEndReachedThreshold={0.5}
       ListEmptyComponent={renderEmptyContent()}
-      ListFooterComponent={
-        canPage ? (
-          <Button
-            variant="plain"
-            label={t('load.more')}
-            isLoading={list.isLoadingMore}
-            onPress={list.loadMore}
-          />
-        ) : null
-      }
+      ListFooterComponent={canPage ? <LoadMoreButton list={list} /> : null}
     />
   );
 }

@@ -1,13 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/core/use-theme';
-import { radii, sizes, type Tone } from '../../theme/tokens';
+import { radii, sizes } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { getInitials } from './initials';
+import { getPlaceholderTone } from './placeholder-tone';
 import { StoredImage } from './StoredImage';
 
-/** Excludes amber and red, which mean a warning and a lost dog. */
-const PLACEHOLDER_TONES: Tone[] = ['blue', 'teal', 'purple', 'green'];
 const INITIALS_SIZE_RATIO = 0.38;
 const ICON_SIZE_RATIO = 0.55;
 
@@ -20,11 +19,6 @@ interface AvatarProps {
   ringColor?: string;
   /** Describes the photo to screen readers. */
   label?: string;
-}
-
-function getPlaceholderTone(name: string): Tone {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return PLACEHOLDER_TONES[checksum % PLACEHOLDER_TONES.length];
 }
 
 export function Avatar({

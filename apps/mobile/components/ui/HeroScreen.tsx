@@ -18,8 +18,9 @@ import { useContentStyle } from './use-content-style';
 
 const HERO_FADE_HEIGHT = 64;
 
-/** Scroll offsets between which the header becomes opaque, before text can pass under it. */
-const HEADER_FADE_OFFSETS = [140, 200];
+const HERO_FADE_OUT_OFFSET = 140;
+/** The scroll offset at which the hero has faded out, before text can pass under the header. */
+const OPAQUE_HEADER_OFFSET = 200;
 
 interface HeroScreenProps {
   hero: ReactNode;
@@ -36,8 +37,12 @@ export function HeroScreen({ hero, isHeroFaded, headerAction, footer, children }
   const contentStyle = useContentStyle();
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  const headerFadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), HEADER_FADE_OFFSETS, [0, 1], 'clamp'),
+  const heroCoverStyle = useAnimatedStyle(() => {
+    const offsets = [HERO_FADE_OUT_OFFSET, OPAQUE_HEADER_OFFSET];
+    return { opacity: interpolate(scrollOffset.get(), offsets, [0, 1], 'clamp') };
+  });
+  const headerCoverStyle = useAnimatedStyle(() => ({
+    opacity: scrollOffset.get() >= OPAQUE_HEADER_OFFSET ? 1 : 0,
   }));
   const backgroundStyle = { backgroundColor: colors.background };
   // The keyword `transparent` is transparent black, which turns a gradient grey on iOS.
@@ -47,7 +52,7 @@ export function HeroScreen({ hero, isHeroFaded, headerAction, footer, children }
     <View style={[styles.screen, backgroundStyle]}>
       <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
         <StatusBarFade />
-        <Animated.View style={[styles.headerBackground, backgroundStyle, headerFadeStyle]} />
+        <Animated.View style={[styles.cover, backgroundStyle, headerCoverStyle]} />
         <GoBackButton />
         <View style={styles.headerActions}>{headerAction}</View>
       </View>
@@ -60,6 +65,7 @@ export function HeroScreen({ hero, isHeroFaded, headerAction, footer, children }
               style={styles.heroFade}
             />
           )}
+          <Animated.View style={[styles.cover, backgroundStyle, heroCoverStyle]} />
         </View>
         <View style={[contentStyle, !isHeroFaded && styles.contentBelowEdge]}>
           <OfflineNotice />
@@ -86,7 +92,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  headerBackground: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  cover: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   headerActions: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm },
   hero: { height: sizes.hero, overflow: 'hidden' },
   heroFade: {
