@@ -7,6 +7,7 @@ import { useSession } from '../../hooks/core/use-session';
 import { useZodForm } from '../../hooks/core/use-zod-form';
 import { useMyDogs } from '../../hooks/dogs/use-dogs';
 import { shareLocation } from '../../lib/presence/sharing';
+import { useRouteProgressStore } from '../../stores/route-progress-store';
 import { useSharingStore } from '../../stores/sharing-store';
 import { DogMultiChoiceField } from '../dogs/DogMultiChoiceField';
 import { ChoiceField } from '../form/ChoiceField';
@@ -28,6 +29,7 @@ function SharingForm({ dogs, onClose }: SharingSheetProps & { dogs: Dog[] }) {
   const { t } = useTranslation(['presence', 'common']);
   const session = useSession();
   const { period, choice } = useSharingStore();
+  const isWalking = useRouteProgressStore((state) => state.walk !== null);
   const previousChoice = period ?? choice;
   const ownDogIds = dogs.map(({ id }) => id);
   const previousDogIds = intersection(ownDogIds, previousChoice.dogIds);
@@ -47,6 +49,7 @@ function SharingForm({ dogs, onClose }: SharingSheetProps & { dogs: Dog[] }) {
   });
   const visibility = useWatch({ control, name: 'visibility' });
   const { isSubmitting } = useFormState({ control });
+  const privacyMessage = t('sheet.privacyMessage');
 
   return (
     <>
@@ -66,7 +69,7 @@ function SharingForm({ dogs, onClose }: SharingSheetProps & { dogs: Dog[] }) {
         tone="blue"
         icon="shield-lock"
         title={t('sheet.privacyTitle')}
-        message={t('sheet.privacyMessage')}
+        message={isWalking ? privacyMessage : `${privacyMessage} ${t('sheet.walkHint')}`}
       />
       <FormError control={control} />
       <Button

@@ -43,7 +43,8 @@ export function WalkingPanel({ walk, avoidance, onSelectDog }: WalkingPanelProps
     listedDogs,
   );
   const count = listedDogs.filter(({ isPassed }) => !isPassed).length;
-  const listName = routeAhead ? 'ahead' : 'nearby';
+  const hasOnlyPassedDogs = count === 0 && listedDogs.length > 0;
+  const listName = routeAhead && !hasOnlyPassedDogs ? 'ahead' : 'nearby';
   const emptyMessage = t(routeAhead ? 'dogs.noneAhead' : 'dogs.noneNearby');
 
   function acceptDetour(detour: Detour) {
