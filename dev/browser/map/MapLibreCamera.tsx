@@ -3,6 +3,7 @@ import type { MapCamera, MapPadding } from '@crosspaws/mobile/services/map/map-s
 import { LngLatBounds, type CameraOptions, type Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useMap } from './map-context';
+import { serializeRounded } from './serialize-rounded';
 
 const ANIMATION_DURATION_MS = 500;
 
@@ -36,7 +37,7 @@ function getCameraOptions(map: MapLibreMap, camera: MapCamera, padding: MapPaddi
 export function MapLibreCamera({ camera, padding }: MapLibreCameraProps) {
   const map = useMap();
   const hasMoved = useRef(false);
-  const serializedProps = JSON.stringify({ camera, padding });
+  const serializedProps = serializeRounded({ camera, padding });
 
   const moveCamera = useEffectEvent(() => {
     if (!camera) return;

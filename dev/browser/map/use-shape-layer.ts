@@ -1,6 +1,7 @@
 import type { FillLayerSpecification, GeoJSONSource, LineLayerSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent } from 'react';
 import { useMap } from './map-context';
+import { serializeRounded } from './serialize-rounded';
 
 type ShapeStyle =
   | Pick<LineLayerSpecification, 'type' | 'layout' | 'paint'>
@@ -15,7 +16,7 @@ export function useShapeLayer(
   style: ShapeStyle,
 ): void {
   const map = useMap();
-  const serializedGeometry = JSON.stringify(geometry);
+  const serializedGeometry = serializeRounded(geometry);
   const serializedPaint = JSON.stringify(style.paint);
 
   const addLayer = useEffectEvent(() => {

@@ -66,6 +66,7 @@ async function captureDogs({ page, t, captureScreen }: ScenarioContext): Promise
 
   await page.getByRole('button', { name: /^Rocco, .*\smin/ }).click();
   await getButton(page, t('presence:card.message')).click({ trial: true });
+  await page.getByText('Facundo Suárez').waitFor();
   await captureScreen('dog-card');
   await getButton(page, t('presence:card.message')).click();
   await page.getByText(t('chat:thread.emptyTitle')).waitFor();
