@@ -6,7 +6,7 @@ import { LoadMoreButton } from './LoadMoreButton';
 import { LoadStateView } from './LoadStateView';
 
 /** In screen heights. The default of 21 mounts over 100 rows, and many rows start a listener. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
 
 interface LiveFlatListProps<Item> extends Pick<
   FlatListProps<Item>,
