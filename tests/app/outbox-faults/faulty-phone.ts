@@ -6,6 +6,7 @@ import { createPersistedCache } from '../../../apps/mobile/lib/offline/persisted
 import { sendOperation } from '../../../apps/mobile/lib/offline/send-operation';
 import type { Write } from '../../../apps/mobile/lib/offline/write';
 import type { FileService } from '../../../apps/mobile/services/files/file-service';
+import type { MediaStore } from '../../../apps/mobile/services/media-store/media-store';
 import { createMediaStore } from '../../../apps/mobile/services/media-store/presigned-media-store';
 import { getMediaBaseUrl } from '../../../dev/backend/addresses';
 import { backendAddresses } from '../../support/backend-addresses';
@@ -30,8 +31,13 @@ export function createFaultyPhone(
   };
   const files: FileService = {
     ...reliableFiles,
-    uploadFile: (...args) => injector.runRequest(() => reliableFiles.uploadFile(...args)),
     deleteFile: (uri) => injector.runRemoval(() => reliableFiles.deleteFile(uri)),
+  };
+  const reliableMediaStore = createMediaStore(firebase, files, getMediaBaseUrl(backendAddresses));
+  // `put` makes two requests. One that the injector did not track would outlive a crash.
+  const mediaStore: MediaStore = {
+    ...reliableMediaStore,
+    put: (file, kind) => injector.runRequest(() => reliableMediaStore.put(file, kind)),
   };
   jest
     .mocked(AsyncStorage.setItem)
@@ -54,7 +60,7 @@ export function createFaultyPhone(
       storage,
       files,
       errorReporter,
-      mediaStore: createMediaStore(firebase, files, getMediaBaseUrl(backendAddresses)),
+      mediaStore,
       sendOperation: (operation): Promise<void> =>
         injector.runRequest(() => commitOperation(operation)),
     });
