@@ -3,6 +3,8 @@ import { runCommand } from '../../scripts/run-command';
 import { selectNames } from '../../scripts/select-names';
 import { launchBrowser } from '../../tests/support/browser/launch-browser';
 import { startPreview } from '../../tests/support/browser/preview-server';
+import type { BackendAddresses } from '../backend/addresses';
+import { createIsolatedAddresses } from '../backend/free-ports';
 import { startBackend } from '../backend/start-backend';
 import { seedBackend } from '../seed/seed-backend';
 import { startWalkers } from '../walkers/walkers';
@@ -25,16 +27,31 @@ async function captureScenarios(url: string, scenarios: FeatureScenario[], varia
   await browser.close();
 }
 
-async function captureWithOwnBackend(scenarios: FeatureScenario[], variant: Variant) {
-  const backend = await startBackend({ withBasemap: true });
-  await seedBackend(backend.addresses);
+async function runWithSeededBackend(addresses: BackendAddresses, task: () => Promise<void>) {
+  const backend = await startBackend({ addresses, withBasemap: true });
+  await seedBackend(addresses);
   const stopWalkers = startWalkers(backend);
-  const preview = await startPreview(backend);
   try {
-    await captureScenarios(preview.url, scenarios, variant);
+    await task();
   } finally {
-    await Promise.all([preview.stop(), stopWalkers()]);
+    await stopWalkers();
     await backend.stop();
+  }
+}
+
+/** Scenarios change data and leave offline listeners behind, so each variant gets a new backend. */
+async function captureWithOwnBackends(scenarios: FeatureScenario[], variants: Variant[]) {
+  // `firebase-admin` keeps its first addresses for the life of the process.
+  const addresses = await createIsolatedAddresses();
+  const preview = await startPreview({ addresses });
+  try {
+    for (const variant of variants) {
+      await runWithSeededBackend(addresses, () =>
+        captureScenarios(preview.url, scenarios, variant),
+      );
+    }
+  } finally {
+    await preview.stop();
   }
 }
 
@@ -49,9 +66,7 @@ runCommand(async () => {
     values.variants?.split(',') ?? [],
     VARIANTS.map(({ name }) => name),
   );
-  for (const variant of VARIANTS.filter(({ name }) => variantNames.includes(name))) {
-    if (values.url) await captureScenarios(values.url, scenarios, variant);
-    // Scenarios change data and leave offline listeners behind, so each variant gets a new backend.
-    else await captureWithOwnBackend(scenarios, variant);
-  }
+  const variants = VARIANTS.filter(({ name }) => variantNames.includes(name));
+  if (!values.url) return captureWithOwnBackends(scenarios, variants);
+  for (const variant of variants) await captureScenarios(values.url, scenarios, variant);
 });
