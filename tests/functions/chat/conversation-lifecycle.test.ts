@@ -68,6 +68,15 @@ describe('removeMessage', () => {
     expect((await readConversation(pairId)).lastMessage?.text).toBe('Kept');
   });
 
+  test("restores the conversation's previous time", async () => {
+    await sendText(ana, pairId, 'Kept');
+    const { updatedAt } = await readConversation(pairId);
+
+    await removeMessage(createTestContext(), await sendText(ana, pairId, 'Removed'));
+
+    expect(await readConversation(pairId)).toMatchObject({ updatedAt });
+  });
+
   test('lowers the unread count once when it runs twice', async () => {
     await sendText(ana, pairId, 'Kept');
     const messageId = await sendText(ana, pairId, 'Removed');

@@ -37,7 +37,10 @@ export async function removeMessage(context: ServerContext, messageId: string): 
     const lastMessage = listData(newestMessages).find(({ id }) => id !== messageId);
     transaction.set(conversationRef, {
       ...omit(conversation, ['lastMessage']),
-      ...(lastMessage && { lastMessage: summarizeMessage(lastMessage) }),
+      ...(lastMessage && {
+        lastMessage: summarizeMessage(lastMessage),
+        updatedAt: lastMessage.sentAt,
+      }),
       readStates: subtractUnreadMessage(conversation, message),
     });
   });
