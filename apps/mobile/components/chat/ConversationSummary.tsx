@@ -15,6 +15,7 @@ import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
 import { CountBadge } from '../ui/CountBadge';
 import { Touchable } from '../ui/Touchable';
+import { useIsTextLarge } from '../ui/use-is-text-large';
 
 interface ConversationSummaryProps {
   conversation: Synced<Conversation>;
@@ -33,6 +34,7 @@ export function ConversationSummary({
   const { uid } = useSession();
   const navigation = useAppNavigation();
   const now = useNow();
+  const isTextLarge = useIsTextLarge();
   const lastMessageText = useLastMessageText(conversation);
   const { unreadCount } = conversation.readStates[uid];
   const activeAt = getActiveAt(conversation);
@@ -44,8 +46,8 @@ export function ConversationSummary({
         onPress={() => navigation.navigate('Conversation', { conversationId: conversation.id })}
         style={styles.content}
       >
-        <View style={styles.line}>
-          <AppText variant="headline" numberOfLines={1} style={styles.fill}>
+        <View style={!isTextLarge && styles.line}>
+          <AppText variant="headline" numberOfLines={1} style={!isTextLarge && styles.fill}>
             {title}
           </AppText>
           <AppText variant="caption" color={unreadCount > 0 ? 'accent' : 'secondaryText'}>
