@@ -11,6 +11,8 @@ import {
   buildSettingsCreation,
 } from '../../lib/account/account-writes';
 import { promptForLocationPermission } from '../../lib/location/location-permission';
+import type { Outbox } from '../../lib/offline/outbox';
+import type { OutboxEntry, OutboxState } from '../../lib/offline/outbox-storage';
 import type { Write } from '../../lib/offline/write';
 import { recordFix, useSessionStore } from '../../stores/session-store';
 import { useProfile } from '../account/use-profile';
@@ -21,6 +23,20 @@ import { useZodForm } from '../core/use-zod-form';
 
 const nameFormSchema = z.object({ displayName: displayNameSchema });
 
+function listFailedEntries({ entries }: OutboxState): OutboxEntry[] {
+  return entries.filter(({ errorCode }) => errorCode !== null);
+}
+
+/** Each write depends on the earlier ones, and onboarding cannot open the outbox screen. */
+async function retryFailedWrites(outbox: Outbox): Promise<void> {
+  for (const entry of listFailedEntries(outbox.store.getState())) await outbox.retryEntry(entry);
+}
+
+async function submitAfterRetry(outbox: Outbox, write: Write): Promise<void> {
+  await retryFailedWrites(outbox);
+  await outbox.submitWrite(write);
+}
+
 export function useOnboardingViewModel() {
   const { uid, outbox, services } = useSession();
   const { runAction, isRunning } = useAction();
@@ -28,25 +44,16 @@ export function useOnboardingViewModel() {
   const { document: settings } = useLiveDocument(getSettingsQuery(uid));
   const fix = useSessionStore((state) => state.fix);
   const [step, setStep] = useState<'name' | 'location' | 'home' | 'dog'>('name');
-  const failedEntries = useStore(outbox.store).entries.filter(
-    ({ errorCode }) => errorCode !== null,
+  const writeErrorCode = useStore(
+    outbox.store,
+    (state) => listFailedEntries(state).at(0)?.errorCode,
   );
-
-  /** Each write depends on the earlier ones, and the outbox screen is not reachable from here. */
-  async function retryFailedWrites() {
-    for (const entry of failedEntries) await outbox.retryEntry(entry);
-  }
-
-  async function submitAfterRetry(write: Write) {
-    await retryFailedWrites();
-    await outbox.submitWrite(write);
-  }
 
   async function saveName({ displayName }: z.infer<typeof nameFormSchema>) {
     const profileWrite = profile
       ? buildProfileUpdate(uid, { displayName })
       : buildProfileCreation(uid, displayName, Date.now());
-    await submitAfterRetry(profileWrite);
+    await submitAfterRetry(outbox, profileWrite);
     if (!settings) await outbox.submitWrite(buildSettingsCreation(uid, Date.now()));
     setStep('location');
   }
@@ -62,7 +69,9 @@ export function useOnboardingViewModel() {
   }
 
   async function saveHome(selectedPoint: Point) {
-    const isSaved = await runAction(() => submitAfterRetry(buildHomeAreaUpdate(selectedPoint)));
+    const isSaved = await runAction(() =>
+      submitAfterRetry(outbox, buildHomeAreaUpdate(selectedPoint)),
+    );
     if (isSaved) setStep('dog');
   }
 
@@ -80,7 +89,7 @@ export function useOnboardingViewModel() {
     locateUser,
     skipLocation: () => setStep('home'),
     saveHome,
-    writeErrorCode: failedEntries.at(0)?.errorCode,
-    retryWrites: () => runAction(retryFailedWrites),
+    writeErrorCode,
+    retryWrites: () => runAction(() => retryFailedWrites(outbox)),
   };
 }
