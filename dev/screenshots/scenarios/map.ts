@@ -29,6 +29,9 @@ export const scenarios: Scenario[] = [
       await setOnline(page, true);
       await dogMarker.press('Enter');
       await getButton(page, t('presence:card.viewProfile')).click({ trial: true });
+      await page
+        .getByText(t('friends:owner.unknown'), { exact: true })
+        .waitFor({ state: 'detached' });
       await captureScreen('dog-card');
     },
   },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { useIsTextLarge } from '../ui/use-is-text-large';
 
 interface PanelHeadingProps {
   title: string;
@@ -10,9 +11,11 @@ interface PanelHeadingProps {
 }
 
 export function PanelHeading({ title, subtitle, trailing }: PanelHeadingProps) {
+  const isTextLarge = useIsTextLarge();
+
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
+    <View style={!isTextLarge && styles.row}>
+      <View style={[styles.text, !isTextLarge && styles.rowText]}>
         <AppText variant="title" role="heading">
           {title}
         </AppText>
@@ -25,5 +28,6 @@ export function PanelHeading({ title, subtitle, trailing }: PanelHeadingProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: spacing.xxs },
+  text: { gap: spacing.xxs },
+  rowText: { flex: 1 },
 });
