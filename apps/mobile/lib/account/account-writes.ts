@@ -2,7 +2,6 @@ import { setHomeAreaContract } from '@crosspaws/domain/account/home-area';
 import { profileCollection, type Profile } from '@crosspaws/domain/account/profile';
 import { settingsCollection, type Settings } from '@crosspaws/domain/account/settings';
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
-import { removeMediaContract } from '@crosspaws/domain/media/media';
 import { getCurrentLanguage, i18n } from '../i18n/i18n';
 import {
   buildCallWrite,
@@ -35,14 +34,6 @@ export function buildProfileUpdate(uid: string, details: ProfileDetails): Write 
     text: details.displayName,
     uploads: listPhotoUploads([details.avatarUrl ?? null]),
   });
-}
-
-export function buildAvatarRemoval(url: string): Write {
-  return buildCallWrite(
-    removeMediaContract,
-    { url },
-    { title: i18n.t('writes.avatarRemoval', { ns: 'account' }) },
-  );
 }
 
 export function buildSettingsCreation(uid: string, now: number): Write {
