@@ -68,6 +68,17 @@ test('shares the data download as one JSON file', async () => {
   });
 });
 
+test('deletes the shared files at sign-out', async () => {
+  const app = await renderApp({ owner: await createOwner() });
+  await pressTab('Profile');
+
+  await pressButton('Sign out');
+  await app.dialogs.confirm();
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(app.services.sharing.deleteSharedFiles).toHaveBeenCalledTimes(1);
+});
+
 test('returns to sign-in after a deletion confirmed by password', async () => {
   const { owner, app } = await openAccountScreen('DeleteAccount');
   await enterText('Password', owner.password);

@@ -1,10 +1,12 @@
 import { getPairId } from '@crosspaws/domain/core/fields';
 import { friendshipCollection, type Friendship } from '@crosspaws/domain/friends/friendship';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { signInWithEmailAndPassword } from 'firebase/auth';
 import { Linking } from 'react-native';
 import { useSharingStore } from '../../apps/mobile/stores/sharing-store';
 import { getAdminDb, readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
+import { runInAct } from '../support/app/run-in-act';
 import { enterText, pressButton } from '../support/app/user-actions';
 import { changeFriendship } from '../support/fixtures/friends';
 import {
@@ -30,6 +32,13 @@ async function openFriends() {
   return app;
 }
 
+function receiveLink(url: string) {
+  const { calls } = jest.mocked(Linking.addEventListener).mock;
+  return runInAct(() => {
+    for (const [, listener] of calls) listener({ url });
+  });
+}
+
 function waitForStatus(expectedStatus: Friendship['status'] | undefined) {
   return waitFor(async () => {
     const friendship = await readDocument(friendshipCollection, getPairId(ana.uid, bruno.uid));
@@ -38,6 +47,7 @@ function waitForStatus(expectedStatus: Friendship['status'] | undefined) {
 }
 
 beforeEach(async () => {
+  jest.mocked(Linking.addEventListener).mockClear();
   [ana, bruno] = await Promise.all([createOwner(), createOwner({ displayName: 'Bruno' })]);
 });
 
@@ -49,6 +59,15 @@ describe('friends', () => {
     await renderApp({ owner: ana });
 
     expect(await screen.findByRole('button', { name: /Thor/ })).toBeOnTheScreen();
+  });
+
+  test('opens a profile link that arrived before sign-in', async () => {
+    const app = await renderApp();
+    await receiveLink(`crosspaws://owners/${bruno.uid}`);
+
+    await signInWithEmailAndPassword(app.services.firebase.auth, ana.email, ana.password);
+
+    expect(await screen.findByRole('heading', { name: 'Bruno' })).toBeOnTheScreen();
   });
 
   test("shares the user's profile link", async () => {

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useSettingsSync } from '../hooks/account/use-settings-sync';
+import { useAppNavigation } from '../hooks/core/use-app-navigation';
 import { usePushNotifications } from '../hooks/notifications/use-push-notifications';
 import { OutboxScreen } from '../screens/core/OutboxScreen';
 import { accountScreens } from './groups/account-screens';
@@ -19,9 +21,19 @@ import { sitRequestScreens } from './groups/sit-request-screens';
 import { Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 
-export function MainStack() {
+interface MainStackProps {
+  /** Opens the editor for a new dog above the initial screen. */
+  opensDogEditor: boolean;
+}
+
+export function MainStack({ opensDogEditor }: MainStackProps) {
+  const navigation = useAppNavigation();
   useSettingsSync();
   usePushNotifications();
+
+  useEffect(() => {
+    if (opensDogEditor) navigation.navigate('DogEditor', {});
+  }, [opensDogEditor, navigation]);
 
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>

@@ -5,7 +5,8 @@ import { HealthPrefetcher } from '../components/health/HealthPrefetcher';
 import { AccountContext, useAccountLoader } from '../hooks/account/use-account';
 import { AccountLoadScreen } from '../screens/account/AccountLoadScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { linking } from './linking';
+import { useSessionStore } from '../stores/session-store';
+import { getLinkingOptions } from './linking';
 import { MainStack } from './MainStack';
 import type { RouteParams } from './route-params';
 import { useContainerProps } from './use-container-props';
@@ -14,10 +15,9 @@ export interface SignedInNavigatorProps {
   navigationRef?: Ref<NavigationContainerRef<RouteParams>>;
 }
 
-const FIRST_DOG_STATE = { routes: [{ name: 'Tabs' }, { name: 'DogEditor', params: {} }] };
-
 export function SignedInNavigator({ navigationRef }: SignedInNavigatorProps) {
   const containerProps = useContainerProps();
+  const linkUrl = useSessionStore((state) => state.linkUrl);
   const { account, needsOnboarding, loadState } = useAccountLoader();
   // Onboarding has one more step after the account is complete, so it ends itself.
   const [phase, setPhase] = useState<'onboarding' | 'first-dog' | 'tabs'>('tabs');
@@ -39,11 +39,10 @@ export function SignedInNavigator({ navigationRef }: SignedInNavigatorProps) {
       <NavigationContainer
         {...containerProps}
         ref={navigationRef}
-        linking={linking}
-        initialState={phase === 'first-dog' ? FIRST_DOG_STATE : undefined}
+        linking={getLinkingOptions(linkUrl)}
       >
         <BottomSheetModalProvider>
-          <MainStack />
+          <MainStack opensDogEditor={phase === 'first-dog'} />
         </BottomSheetModalProvider>
       </NavigationContainer>
     </AccountContext>

@@ -13,6 +13,8 @@ interface SessionState {
   fix: LocationFix | null;
   /** Follows `fix` in steps, so that listeners do not restart with every fix. */
   queryCenter: Point | null;
+  /** The latest link that the running app received. */
+  linkUrl: string | null;
 }
 
 export const useSessionStore = create<SessionState>()(() => ({
@@ -21,6 +23,7 @@ export const useSessionStore = create<SessionState>()(() => ({
   locationPermission: null,
   fix: null,
   queryCenter: null,
+  linkUrl: null,
 }));
 
 export function recordFix(fix: LocationFix): void {

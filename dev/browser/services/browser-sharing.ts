@@ -24,4 +24,6 @@ export const browserSharing: SharingService = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  // The page keeps no copy of a download or a printed document.
+  deleteSharedFiles() {},
 };

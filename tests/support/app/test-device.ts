@@ -36,6 +36,7 @@ function createRecordingServices() {
       shareText: createAsyncMock<[text: string]>(),
       sharePdf: createAsyncMock<[fileName: string, html: string]>(),
       shareJson: createAsyncMock<[fileName: string, json: string]>(),
+      deleteSharedFiles: jest.fn(),
     },
     system: {
       openSettings: createAsyncMock<[]>(),

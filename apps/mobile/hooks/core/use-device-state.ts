@@ -1,12 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { subscribeToUid } from '../../lib/auth/auth-state';
 import { refreshLocationPermission } from '../../lib/location/location-permission';
 import { useSessionStore } from '../../stores/session-store';
 import { useServices } from './use-services';
 
-/** Keeps the session store's user, connectivity and location permission current. */
+/** Keeps the session store's user, connectivity, link and location permission current. */
 export function useDeviceState(): void {
   const services = useServices();
 
@@ -18,6 +18,13 @@ export function useDeviceState(): void {
     return NetInfo.addEventListener(({ isConnected }) => {
       useSessionStore.setState({ isOnline: isConnected !== false });
     });
+  }, []);
+
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      useSessionStore.setState({ linkUrl: url });
+    });
+    return () => subscription.remove();
   }, []);
 
   useEffect(() => {

@@ -1,10 +1,13 @@
 import { signOut } from 'firebase/auth';
+import { useSessionStore } from '../../stores/session-store';
 import { removeDeviceToken } from '../notifications/device-token';
 import { clearSessionData, type Session } from '../offline/session';
 import { closeWalkSession } from '../walking/walk-session';
 
 export async function discardLocalSession(session: Session): Promise<void> {
   await clearSessionData(session);
+  session.services.sharing.deleteSharedFiles();
+  useSessionStore.setState({ linkUrl: null });
   await signOut(session.services.firebase.auth);
 }
 

@@ -33,3 +33,11 @@ test('a slash in fileName is not a directory separator', async () => {
 
   expect(getSharedFile().name).toBe('AC-DC.json');
 });
+
+test('deleteSharedFiles deletes a shared file', async () => {
+  await sharing.shareJson('data.json', '{}');
+
+  sharing.deleteSharedFiles();
+
+  expect(getSharedFile().exists).toBe(false);
+});

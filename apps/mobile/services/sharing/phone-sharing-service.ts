@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -6,9 +6,15 @@ import type { SharingService } from './sharing-service';
 
 const RESERVED_PATH_CHARACTERS = /[\\/:*?"<>|#%]/g;
 
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
 /** `fileName` can contain a user's text, such as a dog's name. */
-function getCacheFile(fileName: string): File {
-  return new File(Paths.cache, fileName.replace(RESERVED_PATH_CHARACTERS, '-'));
+function prepareSharedFile(fileName: string): File {
+  const directory = getSharedDirectory();
+  directory.create({ idempotent: true });
+  return new File(directory, fileName.replace(RESERVED_PATH_CHARACTERS, '-'));
 }
 
 // Shared files stay in the cache: the receiving app can read them after the sheet has closed.
@@ -19,15 +25,20 @@ export const phoneSharingService: SharingService = {
 
   async sharePdf(fileName, html) {
     const printedPdf = await printToFileAsync({ html });
-    const file = getCacheFile(fileName);
+    const file = prepareSharedFile(fileName);
     await new File(printedPdf.uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
   async shareJson(fileName, json) {
-    const file = getCacheFile(fileName);
+    const file = prepareSharedFile(fileName);
     file.create({ overwrite: true });
     file.write(json);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+
+  deleteSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
   },
 };
