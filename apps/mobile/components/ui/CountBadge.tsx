@@ -4,6 +4,8 @@ import { radii, sizes, spacing, type ColorName } from '../../theme/tokens';
 import { AppText } from './AppText';
 
 const MAX_SHOWN_COUNT = 99;
+/** A larger badge would cover the icon that it marks. */
+const MAX_FONT_SCALE = 1.3;
 
 interface CountBadgeProps {
   count: number;
@@ -18,7 +20,14 @@ export function CountBadge({ count, label, color = 'danger' }: CountBadgeProps) 
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[color] }]}>
-      <AppText aria-label={label} variant="caption" color="onAccent" isStrong isCentered>
+      <AppText
+        aria-label={label}
+        variant="caption"
+        color="onAccent"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        isStrong
+        isCentered
+      >
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </AppText>
     </View>
