@@ -35,6 +35,9 @@ const IMPORT_ZONES = [
 
 const FIREBASE_IMPORTS = { regex: '^@?firebase', message: 'Only lib/ and apps/functions use it.' };
 
+/** The DOM types declare these, so a missing local variable of the same name would type-check. */
+const BROWSER_GLOBALS = ['document', 'event', 'length', 'location', 'name', 'origin', 'status'];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', '{apps,dev}/*/{ios,android}/']),
   expoConfig,
@@ -75,6 +78,7 @@ module.exports = defineConfig([
       'no-restricted-globals': [
         'error',
         { name: '__DEV__', message: 'Pass the stand-in from an entry point in dev/.' },
+        ...BROWSER_GLOBALS,
       ],
     },
   },
