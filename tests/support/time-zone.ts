@@ -3,7 +3,7 @@ import { addTeardown } from './teardown';
 /** Defined by `jest/mobile-environment.js`. Without `timeZone` it restores the default. */
 declare function setProcessTimeZone(timeZone?: string): void;
 
-/** Neither has daylight saving time. At any instant, one of them has a date other than UTC's. */
+/** Neither has daylight saving time. */
 export const DISTANT_TIME_ZONES = [
   { timeZone: 'Pacific/Honolulu', utcOffsetMin: -600 },
   { timeZone: 'Pacific/Tongatapu', utcOffsetMin: 780 },
