@@ -1,7 +1,8 @@
+import { HOME_AREA_STEP_DEG } from '@crosspaws/domain/account/home-area';
 import { DAY_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
 import { eventCollection, saveEventContract } from '@crosspaws/domain/events/event';
 import type { GatheringInput } from '@crosspaws/domain/gatherings/gathering';
-import { toPoint } from '@crosspaws/domain/geo/point';
+import { roundPoint, toPoint } from '@crosspaws/domain/geo/point';
 import {
   plannedWalkCollection,
   savePlannedWalkContract,
@@ -42,6 +43,13 @@ describe.each([
 
   test('rejects a point inside the privacy zone of the host', async () => {
     const input = { ...buildGatheringInput(host), place: { ...host.home, parkId: null } };
+
+    await expect(saveGathering(host, input)).rejects.toMatchObject({ code: 'inside-privacy-zone' });
+  });
+
+  test('rejects the home area of the host, where the pin starts without a position', async () => {
+    const homeArea = roundPoint(host.home, HOME_AREA_STEP_DEG);
+    const input = { ...buildGatheringInput(host), place: { ...homeArea, parkId: null } };
 
     await expect(saveGathering(host, input)).rejects.toMatchObject({ code: 'inside-privacy-zone' });
   });

@@ -39,14 +39,13 @@ export function choosePrivacyZoneCenter(
   return movePoint(selectedPoint, MAX_ZONE_SHIFT_M * Math.sqrt(random()), 360 * random());
 }
 
-export function isInPrivacyZone(point: Point, home: Pick<Home, 'privacyZoneCenter'>): boolean {
-  return getDistanceM(point, home.privacyZoneCenter) <= PRIVACY_ZONE_RADIUS_M;
-}
-
-/** True where Presence is hidden. */
+/** True where Presence is hidden and a gathering's pin is rejected. */
 export function isNearHome(
   point: Point,
   home: Pick<Home, 'privacyZoneCenter' | 'homeArea'>,
 ): boolean {
-  return isInPrivacyZone(point, home) || getDistanceM(point, home.homeArea) <= HOME_AREA_RADIUS_M;
+  return (
+    getDistanceM(point, home.privacyZoneCenter) <= PRIVACY_ZONE_RADIUS_M ||
+    getDistanceM(point, home.homeArea) <= HOME_AREA_RADIUS_M
+  );
 }

@@ -8,7 +8,7 @@ import {
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import type { RegionCatalog } from '@crosspaws/routing/region-catalog';
 import { requireHome } from '../account/account-queries';
-import { isInPrivacyZone } from '../account/privacy-zone';
+import { isNearHome } from '../account/privacy-zone';
 import type { CallerContext } from '../core/context';
 
 /** A park's coordinates come from the map data, so `parkId` cannot exempt an arbitrary point. */
@@ -53,7 +53,7 @@ export async function assertPublishable(
   if (startErrorCode) throw new CallableError(startErrorCode);
 
   const home = await requireHome(db, gathering.hostId);
-  if (gathering.parkId === null && isInPrivacyZone(gathering, home)) {
+  if (gathering.parkId === null && isNearHome(gathering, home)) {
     throw new CallableError('inside-privacy-zone');
   }
 }

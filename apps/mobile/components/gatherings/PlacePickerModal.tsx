@@ -6,6 +6,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/core/use-theme';
+import { useInitialPosition } from '../../hooks/map/use-initial-position';
 import { useUserPosition } from '../../hooks/map/use-user-position';
 import { spacing } from '../../theme/tokens';
 import { PointPicker } from '../map/PointPicker';
@@ -28,7 +29,8 @@ export function PlacePickerModal({ initialPoint, onSelect, onCancel }: PlacePick
   const { t } = useTranslation(['events', 'navigation', 'common']);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const userPosition = useUserPosition();
+  const [userPosition, setUserPosition] = useState(useUserPosition());
+  useInitialPosition(setUserPosition);
   const [isMapVisible, setIsMapVisible] = useState(false);
   const hideMap = () => setIsMapVisible(false);
 

@@ -12,7 +12,7 @@ import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
 import { useUserPosition } from '../map/use-user-position';
-import { useInitialPosition } from './use-initial-position';
+import { useInitialPosition } from '../map/use-initial-position';
 
 /** Without a `defaultDogId`, the form starts with the fields of a new dog. */
 export function useNewReportViewModel(dogs: Dog[], defaultDogId: string | undefined) {

@@ -8,7 +8,7 @@ import { useAppNavigation } from '../core/use-app-navigation';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
-import { useInitialPosition } from './use-initial-position';
+import { useInitialPosition } from '../map/use-initial-position';
 
 export function useSightingEditorViewModel(report: LostReport) {
   const { uid, outbox } = useSession();
