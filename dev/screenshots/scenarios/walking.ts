@@ -152,7 +152,10 @@ export const scenarios: Scenario[] = [
       await captureText(context, 'preview-offline', t('walking:route.errorTitle'));
 
       await setOnline(page, true);
-      await page.getByRole('button', { name: /^Nala, .*\smin/ }).waitFor();
+      await page
+        .getByRole('button', { name: /, \d+\smin, / })
+        .first()
+        .waitFor();
       await context.captureScreen('preview-saved-place');
     },
   },
