@@ -10,14 +10,26 @@ function getSharedFile(): File {
   return new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '');
 }
 
-test('a PDF is shared under fileName', async () => {
+function mockPrintedPdf(): void {
   const printedPdf = new File(Paths.cache, 'printed.pdf');
   printedPdf.create();
   jest.mocked(printToFileAsync).mockResolvedValue({ uri: printedPdf.uri, numberOfPages: 1 });
+}
+
+test('a PDF is shared under fileName', async () => {
+  mockPrintedPdf();
 
   await sharing.sharePdf('Luna.pdf', '<p>Rabies</p>');
 
   expect(getSharedFile()).toMatchObject({ name: 'Luna.pdf', exists: true });
+});
+
+test("a PDF's textZoom overrides the system font scale", async () => {
+  mockPrintedPdf();
+
+  await sharing.sharePdf('Luna.pdf', '<p>Rabies</p>');
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith({ html: '<p>Rabies</p>', textZoom: 100 });
 });
 
 test('sharing the same fileName again replaces the content', async () => {
@@ -32,6 +44,14 @@ test('a slash in fileName is not a directory separator', async () => {
   await sharing.shareJson('AC/DC.json', '{}');
 
   expect(getSharedFile().name).toBe('AC-DC.json');
+});
+
+test('square brackets in fileName are replaced', async () => {
+  mockPrintedPdf();
+
+  await sharing.sharePdf('Luna[2].pdf', '<p>Rabies</p>');
+
+  expect(getSharedFile().name).toBe('Luna-2-.pdf');
 });
 
 test('deleteSharedFiles deletes a shared file', async () => {

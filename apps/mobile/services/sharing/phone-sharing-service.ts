@@ -4,7 +4,11 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { SharingService } from './sharing-service';
 
-const RESERVED_PATH_CHARACTERS = /[\\/:*?"<>|#%]/g;
+/** Includes square brackets: expo-file-system leaves them unencoded, and `java.net.URI` throws. */
+const RESERVED_PATH_CHARACTERS = /[\\/:*?"<>|#%[\]]/g;
+
+/** Without `textZoom`, Android scales a PDF's text by the system's font size. */
+const PDF_TEXT_ZOOM_PERCENT = 100;
 
 function getSharedDirectory(): Directory {
   return new Directory(Paths.cache, 'shared');
@@ -24,7 +28,7 @@ export const phoneSharingService: SharingService = {
   },
 
   async sharePdf(fileName, html) {
-    const printedPdf = await printToFileAsync({ html });
+    const printedPdf = await printToFileAsync({ html, textZoom: PDF_TEXT_ZOOM_PERCENT });
     const file = prepareSharedFile(fileName);
     await new File(printedPdf.uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
