@@ -4,6 +4,6 @@ import { createCallerContext } from './server-context';
 /** A context whose `mediaStorage.remove` rejects. The emulator's triggers keep working storage. */
 export function createStorageOutageContext(uid: string): CallerContext {
   const context = createCallerContext(uid);
-  const remove = () => Promise.reject(new Error('The storage server is unreachable'));
-  return { ...context, mediaStorage: { ...context.mediaStorage, remove } };
+  const rejectRemoval = () => Promise.reject(new Error('The storage server is unreachable'));
+  return { ...context, mediaStorage: { ...context.mediaStorage, remove: rejectRemoval } };
 }

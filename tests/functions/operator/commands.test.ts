@@ -18,6 +18,7 @@ import { createDog, createOwner, type TestOwner } from '../../support/owners';
 import { getIsolatedPoint } from '../../support/points';
 import { startSharing } from '../../support/presence';
 import { createCallerContext, createTestContext } from '../../support/server-context';
+import { createStorageOutageContext } from '../../support/storage-outage';
 import { waitUntil } from '../../support/wait-until';
 import { CONTENT_FACTORY_BY_PATH } from './reportable-content';
 
@@ -154,13 +155,10 @@ describe('remove', () => {
 
   test('leaves the report open when a file cannot be removed', async () => {
     const { reportId } = await reportContent('sightings');
-    const rejectRemoval = () => Promise.reject(new Error('Storage unreachable'));
-    const context = createTestContext({
-      mediaStorage: { ...createTestContext().mediaStorage, remove: rejectRemoval },
-    });
+    const context = createStorageOutageContext(createId());
 
     await expect(parseCommand(['remove', reportId])(context)).rejects.toThrow(
-      'Storage unreachable',
+      'The storage server is unreachable',
     );
 
     expect(await runOperator('reports')).toContain(reportId);
