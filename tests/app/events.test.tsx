@@ -20,6 +20,19 @@ test('creates an event at a map pin', async () => {
   expect(await screen.findByRole('heading', { name: '0 of 8 going' })).toBeOnTheScreen();
 });
 
+test('lists events around a first fix that arrives after leaving the map', async () => {
+  const host = await createOwner();
+  await createEvent(host, { title: 'Beach day' });
+  const owner = await createOwner();
+  const app = await renderApp({ owner, position: host.home, locationPermission: 'denied' });
+  await pressTab('Events');
+
+  app.location.setPermission('granted');
+  await app.setAppState('active');
+
+  expect(await screen.findByRole('button', { name: /Beach day/ })).toBeOnTheScreen();
+});
+
 test('lists only joined events under Going', async () => {
   const host = await createOwner();
   const owner = await createOwner({ home: host.home });

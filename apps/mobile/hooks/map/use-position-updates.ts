@@ -11,15 +11,18 @@ import { useKeyedState } from './use-keyed-state';
 export function usePositionUpdates(isVisible: boolean) {
   const session = useSession();
   const permission = useSessionStore((state) => state.locationPermission);
+  const hasFix = useSessionStore((state) => state.fix !== null);
   const isWalking = useRouteProgressStore((state) => state.walk !== null);
   const isSharingRestored = useSharingStore((state) => state.uid !== null);
   // During a walk, the location task records and publishes the fixes.
-  const isActive =
-    isVisible && !isWalking && (permission === 'granted' || permission === 'approximate');
-  const [isSignalLost, setIsSignalLost] = useKeyedState<boolean>(isActive);
+  const canWatch = !isWalking && (permission === 'granted' || permission === 'approximate');
+  const isActive = canWatch && isVisible;
+  // The other tabs need one fix, even when the user leaves the map before it arrives.
+  const isWatching = canWatch && (isVisible || !hasFix);
+  const [isSignalLost, setIsSignalLost] = useKeyedState<boolean>(isWatching);
 
   useEffect(() => {
-    if (!isActive) return undefined;
+    if (!isWatching) return undefined;
     return session.services.location.watchFixes(
       (fix) => {
         recordFix(fix);
@@ -30,7 +33,7 @@ export function usePositionUpdates(isVisible: boolean) {
         setIsSignalLost(true);
       },
     );
-  }, [session, isActive, setIsSignalLost]);
+  }, [session, isWatching, setIsSignalLost]);
 
   useEffect(() => {
     if (isActive && isSharingRestored) void publishCurrentPosition(session);
