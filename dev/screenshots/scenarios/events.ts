@@ -14,7 +14,8 @@ export const scenarios: Scenario[] = [
       async function captureEvent(eventId: string, title: string, name: string) {
         await openScreen(page, 'Event', { eventId });
         await page.getByRole('heading', { name: title }).waitFor();
-        await page.getByText(t('friends:owner.unknown')).first().waitFor({ state: 'hidden' });
+        const unloadedNames = page.getByText(t('friends:owner.unknown'), { exact: true });
+        await unloadedNames.first().waitFor({ state: 'hidden' });
         await captureScreen(name);
       }
 
