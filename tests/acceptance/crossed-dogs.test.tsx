@@ -2,7 +2,7 @@ import { getPolylineLengthM } from '@crosspaws/domain/walking/polyline';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/app/render-app';
 import { getLinePoints, previewParkRoute, startFirstWalk } from '../support/app/walk-actions';
-import { createParkWalker, placeDogBesideRoute } from '../support/walking/park-walker';
+import { createParkWalker, writeDogPresenceBesideRoute } from '../support/walking/park-walker';
 
 test('draws the route to the park', async () => {
   const walker = await createParkWalker();
@@ -18,7 +18,7 @@ test('draws the route to the park', async () => {
 
 test('lists a dog 50 m off the route with its minutes to reach', async () => {
   const walker = await createParkWalker();
-  await placeDogBesideRoute(
+  await writeDogPresenceBesideRoute(
     walker,
     { offsetM: 420, distanceM: 50 },
     { name: 'Miso', temperament: ['friendly'] },

@@ -5,11 +5,11 @@ import { pressButton } from '../support/app/user-actions';
 import { startWalkWithoutDestination } from '../support/app/walk-actions';
 import { createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
-import { moveWalker, placeDog } from '../support/presence';
+import { moveWalker, writeDogPresence } from '../support/presence';
 
 async function startWalkTowardsDog() {
   const dogPoint = getIsolatedPoint();
-  await placeDog(dogPoint, { name: 'Rex', temperament: ['reactive'] });
+  await writeDogPresence(dogPoint, { name: 'Rex', temperament: ['reactive'] });
   const app = await renderApp({
     owner: await createOwner(),
     position: movePoint(dogPoint, 400, 180),

@@ -61,7 +61,7 @@ test('shares the data download as one JSON file', async () => {
   await pressButton('Download my data');
 
   await waitFor(() => {
-    expect(app.services.sharing.shareJson).toHaveBeenCalledWith(
+    expect(app.services.shareSheet.shareJson).toHaveBeenCalledWith(
       expect.stringMatching(/^crosspaws-.*\.json$/),
       expect.stringContaining('"name": "Biscuit"'),
     );
@@ -76,7 +76,7 @@ test('deletes the shared files at sign-out', async () => {
   await app.dialogs.confirm();
 
   await screen.findByRole('button', { name: 'Sign in' });
-  expect(app.services.sharing.deleteSharedFiles).toHaveBeenCalledTimes(1);
+  expect(app.services.shareSheet.deleteSharedFiles).toHaveBeenCalledTimes(1);
 });
 
 test('returns to sign-in after a deletion confirmed by password', async () => {

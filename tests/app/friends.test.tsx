@@ -75,7 +75,7 @@ describe('friends', () => {
 
     await pressButton('Share my profile');
 
-    expect(app.services.sharing.shareText).toHaveBeenCalledWith(
+    expect(app.services.shareSheet.shareText).toHaveBeenCalledWith(
       expect.stringContaining(`crosspaws://owners/${ana.uid}`),
     );
   });

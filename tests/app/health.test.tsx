@@ -108,7 +108,7 @@ test('shares the vaccination card as a PDF', async () => {
 
   await pressButton('Share as PDF');
 
-  expect(app.services.sharing.sharePdf).toHaveBeenCalledWith(
+  expect(app.services.shareSheet.sharePdf).toHaveBeenCalledWith(
     'Vaccination card - Biscuit.pdf',
     expect.stringContaining('Rabies'),
   );

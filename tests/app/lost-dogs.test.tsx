@@ -194,7 +194,7 @@ test('shares a poster with the typed phone number', async () => {
   await pressButton('Share');
 
   await waitFor(() => {
-    expect(app.services.sharing.sharePdf).toHaveBeenCalledWith(
+    expect(app.services.shareSheet.sharePdf).toHaveBeenCalledWith(
       'Lost dog Pepper.pdf',
       expect.stringContaining('>+598 99 123 456<'),
     );
@@ -210,7 +210,7 @@ test('omits the photo from a poster that is shared offline', async () => {
   await pressButton('Share');
 
   await waitFor(() => {
-    expect(app.services.sharing.sharePdf).toHaveBeenCalledWith(
+    expect(app.services.shareSheet.sharePdf).toHaveBeenCalledWith(
       expect.any(String),
       expect.not.stringContaining('<img'),
     );

@@ -10,7 +10,7 @@ import { createSavedPlace } from '../support/fixtures/saved-places';
 import { createId } from '../support/ids';
 import { createDog, createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
-import { placeDog, placeManyDogs, startSharing } from '../support/presence';
+import { writeDogPresence, placeManyDogs, startSharing } from '../support/presence';
 
 async function openSharingSheet() {
   await userEvent.press(
@@ -21,7 +21,7 @@ async function openSharingSheet() {
 describe('browsing', () => {
   test('finds a dog 2 km away after widening an empty search', async () => {
     const position = getIsolatedPoint();
-    await placeDog(movePoint(position, 2000, 0), { name: 'Miso', temperament: ['shy'] });
+    await writeDogPresence(movePoint(position, 2000, 0), { name: 'Miso', temperament: ['shy'] });
     await renderApp({ owner: await createOwner(), position });
 
     await pressButton('Look within 3 km');
@@ -49,7 +49,7 @@ describe('browsing', () => {
   test("opens a chat with a dog's owner from its card", async () => {
     const sharer = await createOwner();
     const position = getIsolatedPoint();
-    await placeDog(position, { name: 'Miso', temperament: ['shy'] }, { id: sharer.uid });
+    await writeDogPresence(position, { name: 'Miso', temperament: ['shy'] }, { id: sharer.uid });
     await renderApp({ owner: await createOwner(), position });
 
     await pressButton('Miso, Shy');
@@ -62,7 +62,7 @@ describe('browsing', () => {
     const position = getIsolatedPoint();
     await placeManyDogs(movePoint(position, 950, 0), 200);
     const lastId = `zzz-${createId()}`;
-    await placeDog(position, { name: 'Miso', temperament: ['shy'] }, { id: lastId });
+    await writeDogPresence(position, { name: 'Miso', temperament: ['shy'] }, { id: lastId });
 
     await renderApp({ owner: await createOwner(), position });
 

@@ -14,7 +14,11 @@ import {
   startFirstWalk,
   startWalkWithoutDestination,
 } from '../support/app/walk-actions';
-import { createParkWalker, MID_ROUTE, placeDogBesideRoute } from '../support/walking/park-walker';
+import {
+  createParkWalker,
+  MID_ROUTE,
+  writeDogPresenceBesideRoute,
+} from '../support/walking/park-walker';
 
 // This project runs as iOS, where the hook does nothing.
 jest.mock('../../apps/mobile/hooks/core/use-hardware-back');
@@ -26,7 +30,11 @@ async function pressHardwareBack(): Promise<void> {
 
 test('counts the dogs at a park', async () => {
   const walker = await createParkWalker();
-  await placeDogBesideRoute(walker, { offsetM: walker.route.distanceM - 1, distanceM: 0 }, {});
+  await writeDogPresenceBesideRoute(
+    walker,
+    { offsetM: walker.route.distanceM - 1, distanceM: 0 },
+    {},
+  );
   await renderApp(walker);
 
   await pressButton('Start a walk');
@@ -55,7 +63,7 @@ test("leaves the destinations on Android's back button", async () => {
 
 test('walks the accepted detour around a reactive dog', async () => {
   const walker = await createParkWalker();
-  const rex = await placeDogBesideRoute(walker, MID_ROUTE, {
+  const rex = await writeDogPresenceBesideRoute(walker, MID_ROUTE, {
     name: 'Rex',
     temperament: ['reactive'],
   });
@@ -72,7 +80,7 @@ test('walks the accepted detour around a reactive dog', async () => {
 
 test('names a dog that no detour avoids', async () => {
   const walker = await createParkWalker();
-  await placeDogBesideRoute(
+  await writeDogPresenceBesideRoute(
     walker,
     { offsetM: 60, distanceM: 0 },
     { name: 'Rex', temperament: ['reactive'] },

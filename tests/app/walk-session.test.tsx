@@ -9,7 +9,7 @@ import { renderApp } from '../support/app/render-app';
 import { runInAct } from '../support/app/run-in-act';
 import { createDog, createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
-import { placeDog } from '../support/presence';
+import { writeDogPresence } from '../support/presence';
 import { waitUntil } from '../support/wait-until';
 
 async function renderWalkingApp() {
@@ -34,7 +34,7 @@ async function renderWalkingApp() {
 test('vibrates when a friends-only dog comes out close by', async () => {
   const { app, session, position, waitWithFixes } = await renderWalkingApp();
 
-  await placeDog(
+  await writeDogPresence(
     movePoint(position, 100, 0),
     {},
     { visibility: 'friends', viewerIds: [session.uid] },
@@ -49,7 +49,7 @@ test('notifies a locked phone when a dog comes out close by', async () => {
   const { app, position, waitWithFixes } = await renderWalkingApp();
   await app.setAppState('background');
 
-  await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
+  await writeDogPresence(movePoint(position, 100, 0), { name: 'Rex' });
 
   await waitWithFixes(() =>
     expect(app.notifications.alerts).toMatchObject([{ title: 'Rex is close' }]),

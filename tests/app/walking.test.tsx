@@ -18,12 +18,16 @@ import {
   startFirstWalk,
   startWalkWithoutDestination,
 } from '../support/app/walk-actions';
-import { moveWalker, placeDog } from '../support/presence';
-import { createParkWalker, MID_ROUTE, placeDogBesideRoute } from '../support/walking/park-walker';
+import { moveWalker, writeDogPresence } from '../support/presence';
+import {
+  createParkWalker,
+  MID_ROUTE,
+  writeDogPresenceBesideRoute,
+} from '../support/walking/park-walker';
 
 test('detours around a dog that the user marks', async () => {
   const walker = await createParkWalker();
-  const miso = await placeDogBesideRoute(walker, MID_ROUTE, {
+  const miso = await writeDogPresenceBesideRoute(walker, MID_ROUTE, {
     name: 'Miso',
     temperament: ['friendly'],
   });
@@ -139,7 +143,7 @@ test('keeps the sharing toggle in the minimised panel', async () => {
 
 test('keeps its alert cooldowns when it takes a new destination', async () => {
   const { app, position, previewDestination } = await renderIsolatedApp();
-  await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
+  await writeDogPresence(movePoint(position, 100, 0), { name: 'Rex' });
   await startWalkWithoutDestination();
   await screen.findByText('Rex is close');
 
@@ -154,7 +158,7 @@ test('keeps its alert cooldowns when it takes a new destination', async () => {
 
 test('ends with a summary of the dogs crossed', async () => {
   const { app, position } = await renderIsolatedApp();
-  await placeDog(movePoint(position, 100, 0), { name: 'Rex' });
+  await writeDogPresence(movePoint(position, 100, 0), { name: 'Rex' });
   await startWalkWithoutDestination();
   await screen.findByText('Rex is close');
 
@@ -178,7 +182,7 @@ test('resumes on its route after a restart', async () => {
 
 test('alerts with a notification while another screen covers the map', async () => {
   const { app, position } = await renderIsolatedApp();
-  await placeDog(movePoint(position, 300, 0), { name: 'Rex' });
+  await writeDogPresence(movePoint(position, 300, 0), { name: 'Rex' });
   await startWalkWithoutDestination();
   await screen.findByRole('button', { name: /^Rex, .*4 min/ });
   await app.openScreen('SavedPlaces');

@@ -4,12 +4,16 @@ import { getButton } from '../support/browser/locators';
 import { closePreview, openPreview } from '../support/browser/preview-page';
 import { slideControl } from '../support/browser/slide-control';
 import { addTeardown } from '../support/teardown';
-import { createParkWalker, PARK_NAME, placeDogBesideRoute } from '../support/walking/park-walker';
+import {
+  createParkWalker,
+  PARK_NAME,
+  writeDogPresenceBesideRoute,
+} from '../support/walking/park-walker';
 import '../support/jest/retry-listener-tests';
 
 test('a new user walks past a dog on the way to a park', async () => {
   const walker = await createParkWalker();
-  await placeDogBesideRoute(
+  await writeDogPresenceBesideRoute(
     walker,
     { offsetM: 250, distanceM: 20 },
     { name: 'Miso', temperament: ['friendly'] },

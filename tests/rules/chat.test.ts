@@ -50,8 +50,8 @@ describe.each(['conversations/ana_bruno', 'messages/hello'])('%s', (path) => {
     await assertSucceeds(getDoc(doc(rules.getDb(uid), path)));
   });
 
-  test('is not readable by a stranger', async () => {
-    await assertFails(getDoc(doc(rules.getDb('stranger'), path)));
+  test('is not readable by a non-member', async () => {
+    await assertFails(getDoc(doc(rules.getDb('nonMember'), path)));
   });
 
   test('is not readable signed out', async () => {
@@ -69,11 +69,11 @@ describe('conversations', () => {
   });
 
   test("denies listing another user's", async () => {
-    await assertFails(listConversations(rules.getDb('stranger'), 'ana'));
+    await assertFails(listConversations(rules.getDb('nonMember'), 'ana'));
   });
 
   test('does not reveal that two other users have none', async () => {
-    await assertFails(getDoc(doc(rules.getDb('stranger'), 'conversations/ana_carla')));
+    await assertFails(getDoc(doc(rules.getDb('nonMember'), 'conversations/ana_carla')));
   });
 
   test('denies a client creation', async () => {
@@ -85,10 +85,10 @@ describe('conversations', () => {
     );
   });
 
-  test.each(['ana', 'stranger'])('denies %s a change of members', async (uid) => {
+  test.each(['ana', 'nonMember'])('denies %s a change of members', async (uid) => {
     await assertFails(
       updateDoc(doc(rules.getDb(uid), 'conversations/ana_bruno'), {
-        memberIds: ['ana', 'bruno', 'stranger'],
+        memberIds: ['ana', 'bruno', 'nonMember'],
       }),
     );
   });
@@ -99,8 +99,8 @@ describe('messages', () => {
     await assertSucceeds(listMessages(rules.getDb('bruno'), 'ana_bruno'));
   });
 
-  test('denies a stranger the thread', async () => {
-    await assertFails(listMessages(rules.getDb('stranger'), 'ana_bruno'));
+  test('denies a non-member the thread', async () => {
+    await assertFails(listMessages(rules.getDb('nonMember'), 'ana_bruno'));
   });
 
   test('denies a former member the thread', async () => {

@@ -24,7 +24,7 @@ function listMemberships(uid: string, status: string) {
 }
 
 test('allows any signed-in user to list circles', async () => {
-  await assertSucceeds(getDocs(collection(rules.getDb('stranger'), 'circles')));
+  await assertSucceeds(getDocs(collection(rules.getDb('nonMember'), 'circles')));
 });
 
 test.each(['circles/walkers', 'circleMemberships/walkers_member'])(
@@ -44,7 +44,7 @@ test.each([
 
 test.each([
   ['requester', 'member'],
-  ['stranger', 'member'],
+  ['nonMember', 'member'],
   ['member', 'pending'],
   ['requester', 'pending'],
 ])('denies the %s a list of memberships with status %s', async (uid, status) => {
@@ -58,22 +58,22 @@ test('allows a requester to read their own request', async () => {
 });
 
 test.each(['walkers_member', 'walkers_absent'])(
-  'denies a stranger a read of the membership %s',
+  'denies a non-member a read of the membership %s',
   async (id) => {
-    await assertFails(getDoc(doc(rules.getDb('stranger'), 'circleMemberships', id)));
+    await assertFails(getDoc(doc(rules.getDb('nonMember'), 'circleMemberships', id)));
   },
 );
 
 test.each([
   ['member', 'circles/walkers', { adminId: 'member' }],
   ['admin', 'circles/walkers', { memberCount: 99 }],
-  ['stranger', 'circles/new', { id: 'new', adminId: 'stranger' }],
+  ['nonMember', 'circles/new', { id: 'new', adminId: 'nonMember' }],
   ['requester', 'circleMemberships/walkers_requester', { status: 'member' }],
   ['admin', 'circleMemberships/walkers_requester', { status: 'member' }],
   [
-    'stranger',
-    'circleMemberships/walkers_stranger',
-    { circleId: 'walkers', userId: 'stranger', status: 'member' },
+    'nonMember',
+    'circleMemberships/walkers_nonMember',
+    { circleId: 'walkers', userId: 'nonMember', status: 'member' },
   ],
 ])('denies the %s a write to %s of %j', async (uid, path, fields) => {
   await assertFails(setDoc(doc(rules.getDb(uid), path), fields, { merge: true }));

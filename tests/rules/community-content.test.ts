@@ -32,23 +32,23 @@ describe.each([
     await rules.seedDocument(`${path}/private`, { ...authorFields, circleId: 'walkers' });
   });
 
-  test('allows a stranger to list neighbourhood documents', async () => {
-    await assertSucceeds(listDocuments('stranger', null));
+  test('allows a non-member to list neighbourhood documents', async () => {
+    await assertSucceeds(listDocuments('nonMember', null));
   });
 
   test("allows a member to list the circle's documents", async () => {
     await assertSucceeds(listDocuments('member', 'walkers'));
   });
 
-  test.each(['requester', 'stranger'])(
+  test.each(['requester', 'nonMember'])(
     "denies a %s a list of the circle's documents",
     async (uid) => {
       await assertFails(listDocuments(uid, 'walkers'));
     },
   );
 
-  test("denies a stranger a read of a circle's document by id", async () => {
-    await assertFails(getDoc(doc(rules.getDb('stranger'), path, 'private')));
+  test("denies a non-member a read of a circle's document by id", async () => {
+    await assertFails(getDoc(doc(rules.getDb('nonMember'), path, 'private')));
   });
 
   test('denies a list with no circleId filter', async () => {
@@ -65,11 +65,11 @@ describe.each([
     );
   });
 
-  test.each(['admin', 'stranger'])('denies the %s an update of a server field', async (uid) => {
+  test.each(['admin', 'nonMember'])('denies the %s an update of a server field', async (uid) => {
     await assertFails(updateDoc(doc(rules.getDb(uid), path, 'public'), forgedFields));
   });
 
-  test.each(['admin', 'stranger'])('denies the %s a direct deletion', async (uid) => {
+  test.each(['admin', 'nonMember'])('denies the %s a direct deletion', async (uid) => {
     await assertFails(deleteDoc(doc(rules.getDb(uid), path, 'public')));
   });
 });

@@ -47,7 +47,7 @@ beforeAll(async () => {
 
 describe('get', () => {
   test.each([
-    ['stranger', 'public'],
+    ['unrelatedOwner', 'public'],
     ['friend', 'friends'],
     ['invitee', 'private'],
     ['host', 'private'],
@@ -56,8 +56,8 @@ describe('get', () => {
   });
 
   test.each([
-    ['stranger', 'friends'],
-    ['stranger', 'private'],
+    ['unrelatedOwner', 'friends'],
+    ['unrelatedOwner', 'private'],
     ['friend', 'private'],
   ])('denies the %s a %s walk', async (uid, walkId) => {
     await assertFails(getDoc(getWalkRef(uid, walkId)));
@@ -70,9 +70,9 @@ describe('get', () => {
 
 describe('list', () => {
   test('allows the public walks of an area', async () => {
-    expect(await listWalkIds('stranger', AREA_FILTER, where('visibility', '==', 'public'))).toEqual(
-      ['public'],
-    );
+    expect(
+      await listWalkIds('unrelatedOwner', AREA_FILTER, where('visibility', '==', 'public')),
+    ).toEqual(['public']);
   });
 
   test('allows the walks that list the user as a viewer', async () => {
@@ -94,12 +94,12 @@ describe('list', () => {
     ['host', where('hostId', '==', 'host')],
     ['another viewer', where('viewerIds', 'array-contains', 'friend')],
     ['another participant', where('participantIds', 'array-contains', 'host')],
-  ])('denies a stranger a query by %s', async (_description, filter) => {
-    await assertFails(listWalkIds('stranger', filter));
+  ])('denies an unrelated owner a query by %s', async (_description, filter) => {
+    await assertFails(listWalkIds('unrelatedOwner', filter));
   });
 });
 
-describe.each(['host', 'stranger'])('a write by the %s', (uid) => {
+describe.each(['host', 'unrelatedOwner'])('a write by the %s', (uid) => {
   test('cannot create a walk', async () => {
     await assertFails(setDoc(getWalkRef(uid, 'new'), { ...WALK, id: 'new', hostId: uid }));
   });

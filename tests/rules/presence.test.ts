@@ -41,7 +41,7 @@ beforeAll(async () => {
 describe('public Presence', () => {
   test('allows an area query by any signed-in user', async () => {
     const snapshot = await listPresence(
-      'stranger',
+      'unrelatedOwner',
       AREA_FILTER,
       where('visibility', '==', 'public'),
     );
@@ -65,20 +65,22 @@ describe('friends-only Presence', () => {
     await assertSucceeds(getDoc(getPresenceRef('owner', 'owner')));
   });
 
-  test('denies a read by a stranger', async () => {
-    await assertFails(getDoc(getPresenceRef('stranger', 'owner')));
+  test('denies a read by an unrelated owner', async () => {
+    await assertFails(getDoc(getPresenceRef('unrelatedOwner', 'owner')));
   });
 
-  test('cannot be told from absent Presence by a stranger', async () => {
-    await assertFails(getDoc(getPresenceRef('stranger', 'absent-owner')));
+  test('cannot be told from absent Presence by an unrelated owner', async () => {
+    await assertFails(getDoc(getPresenceRef('unrelatedOwner', 'absent-owner')));
   });
 
   test('denies an area query that could include it', async () => {
-    await assertFails(listPresence('stranger', AREA_FILTER));
+    await assertFails(listPresence('unrelatedOwner', AREA_FILTER));
   });
 
   test("denies a query for another viewer's results", async () => {
-    await assertFails(listPresence('stranger', where('viewerIds', 'array-contains', 'friend')));
+    await assertFails(
+      listPresence('unrelatedOwner', where('viewerIds', 'array-contains', 'friend')),
+    );
   });
 });
 
@@ -88,7 +90,7 @@ test('denies a user the creation of their own Presence', async () => {
   );
 });
 
-describe.each(['owner', 'friend', 'stranger'])('a write by the %s', (uid) => {
+describe.each(['owner', 'friend', 'unrelatedOwner'])('a write by the %s', (uid) => {
   test('cannot change the audience', async () => {
     await assertFails(updateDoc(getPresenceRef(uid, 'owner'), { visibility: 'public' }));
   });

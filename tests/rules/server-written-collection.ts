@@ -16,7 +16,7 @@ const UIDS = ['ana', 'bruno', 'carla'];
 
 interface ServerWrittenCollection {
   path: string;
-  /** Involves ana and bruno; carla is a stranger to it. */
+  /** Involves ana and bruno; carla is an unrelated owner to it. */
   document: Record<string, unknown> & { id: string };
   forgeries: Record<string, string | number | string[]>[];
   /** The fields that name the only readers. Without them, every signed-in user reads. */

@@ -44,7 +44,7 @@ export async function startSharing(
 }
 
 /** Writes Presence at exactly `sharedPoint`. Its owner has no account unless `overrides.id` names one. */
-export async function placeDog(
+export async function writeDogPresence(
   sharedPoint: Point,
   dog?: Partial<Dog>,
   overrides?: Partial<Presence>,

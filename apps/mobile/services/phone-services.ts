@@ -12,7 +12,7 @@ import { createMediaStore } from './media-store/presigned-media-store';
 import { createPhoneNotificationService } from './notifications/phone-notification-service';
 import { phonePushSender } from './notifications/phone-push-sender';
 import type { Services } from './services';
-import { phoneSharingService } from './sharing/phone-sharing-service';
+import { phoneShareSheetService } from './share-sheet/phone-share-sheet-service';
 import { phoneSystemService } from './system/phone-system-service';
 
 interface PhoneServicesOptions {
@@ -41,7 +41,7 @@ export function createPhoneServices({
     dialogs: phoneDialogService,
     datePicker: { Picker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker },
     files: phoneFileService,
-    sharing: phoneSharingService,
+    shareSheet: phoneShareSheetService,
     system: phoneSystemService,
   };
 }

@@ -7,7 +7,7 @@ import type { LocationService } from './location/location-service';
 import type { MapService } from './map/map-service';
 import type { MediaStore } from './media-store/media-store';
 import type { NotificationService, PushSender } from './notifications/notification-service';
-import type { SharingService } from './sharing/sharing-service';
+import type { ShareSheetService } from './share-sheet/share-sheet-service';
 import type { SystemService } from './system/system-service';
 
 /** Everything that an entry point chooses. */
@@ -22,6 +22,6 @@ export interface Services {
   dialogs: DialogService;
   datePicker: DatePickerService;
   files: FileService;
-  sharing: SharingService;
+  shareSheet: ShareSheetService;
   system: SystemService;
 }

@@ -1,6 +1,6 @@
 import { getBearingDeg, movePoint, type Point } from '@crosspaws/domain/geo/point';
 import type { LocationPermission } from '@crosspaws/mobile/services/location/location-service';
-import { useRouteProgressStore } from '@crosspaws/mobile/stores/route-progress-store';
+import { useActiveWalkStore } from '@crosspaws/mobile/stores/active-walk-store';
 import { create } from 'zustand';
 import { DEMO_POSITION } from '../../seed/logins';
 import { advanceWalker, getWaypoints, type Walker } from './walker-motion';
@@ -22,7 +22,7 @@ interface SimulatorState extends SimulatorSettings {
 }
 
 function getRoutePolyline(): Point[] | null {
-  return useRouteProgressStore.getState().route?.polyline ?? null;
+  return useActiveWalkStore.getState().route?.polyline ?? null;
 }
 
 function createStandingState(position: Point) {

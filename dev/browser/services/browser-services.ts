@@ -15,7 +15,7 @@ import { BrowserDatePicker } from '../dialogs/BrowserDatePicker';
 import { createMapLibreMap } from '../map/maplibre-map';
 import { browserFiles } from './browser-files';
 import { browserNotifications } from './browser-notifications';
-import { browserSharing } from './browser-sharing';
+import { browserShareSheet } from './browser-share-sheet';
 import { browserSystem } from './browser-system';
 
 /** The browser build of `firebase/auth` has no React Native persistence. */
@@ -38,7 +38,7 @@ export function createBrowserServices(addresses: BackendAddresses): Services {
     dialogs: browserDialogs,
     datePicker: { Picker: BrowserDatePicker },
     files: browserFiles,
-    sharing: browserSharing,
+    shareSheet: browserShareSheet,
     system: browserSystem,
   };
 }

@@ -22,7 +22,7 @@ export const scenarios: Scenario[] = [
       await captureProfile('elena', t('friends:actions.friends'), 'profile-friend');
       await captureProfile('ines', t('friends:actions.accept'), 'profile-incoming');
       await captureProfile('ana', t('friends:share.action'), 'profile-own');
-      await captureProfile('nicolas', t('friends:actions.add'), 'profile-stranger');
+      await captureProfile('nicolas', t('friends:actions.add'), 'profile-unrelatedOwner');
 
       // The page closes while offline, so the request never reaches the seeded data.
       await setOnline(page, false);

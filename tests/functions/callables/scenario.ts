@@ -10,17 +10,17 @@ import { readSignInCode } from '../../support/sign-in-code';
 /** A state in which `owner` can call every callable successfully. */
 export async function createScenario() {
   const account = await createFullAccount();
-  const stranger = await createOwner();
-  const { uid, email } = stranger;
+  const unrelatedOwner = await createOwner();
+  const { uid, email } = unrelatedOwner;
   await requestSignInCode(createTestContext(), { email, language: 'en' });
   return {
     ...account,
     signIn: { email, code: await readSignInCode(email) },
-    stranger: {
+    unrelatedOwner: {
       uid,
-      listingId: (await createListing(stranger)).id,
-      sitRequestId: (await requestSitter(stranger)).id,
-      sightingId: (await createSighting(stranger, account.lostDogs.ownReport)).id,
+      listingId: (await createListing(unrelatedOwner)).id,
+      sitRequestId: (await requestSitter(unrelatedOwner)).id,
+      sightingId: (await createSighting(unrelatedOwner, account.lostDogs.ownReport)).id,
     },
   };
 }

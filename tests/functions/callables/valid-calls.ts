@@ -115,8 +115,8 @@ export const SIGNED_IN_CALLS = [
   })),
   defineCall(setPresenceContract, ({ sharingId }) => ({ action: 'stop', sharingId })),
 
-  defineCall(setFriendshipContract, ({ stranger }) => ({
-    ownerId: stranger.uid,
+  defineCall(setFriendshipContract, ({ unrelatedOwner }) => ({
+    ownerId: unrelatedOwner.uid,
     action: 'request',
   })),
   defineCall(setBlockContract, ({ otherOwner }) => ({ ownerId: otherOwner.uid, isBlocked: true })),
@@ -168,8 +168,8 @@ export const SIGNED_IN_CALLS = [
     ...lostDogs.ownSighting,
     id: NEW_ID,
   })),
-  defineCall(sighting.dismissSightingContract, ({ stranger }) => ({
-    sightingId: stranger.sightingId,
+  defineCall(sighting.dismissSightingContract, ({ unrelatedOwner }) => ({
+    sightingId: unrelatedOwner.sightingId,
   })),
 
   defineCall(saveCircleContract, () => ({ id: NEW_ID, name: 'Beagles', description: 'Sundays' })),
@@ -192,8 +192,8 @@ export const SIGNED_IN_CALLS = [
   defineCall(sitRequest.closeSitRequestContract, ({ sitting }) => ({
     requestId: sitting.ownRequest.id,
   })),
-  defineCall(sitOffer.submitSitOfferContract, ({ stranger }) => ({
-    requestId: stranger.sitRequestId,
+  defineCall(sitOffer.submitSitOfferContract, ({ unrelatedOwner }) => ({
+    requestId: unrelatedOwner.sitRequestId,
     message: 'I can help',
   })),
   defineCall(sitOffer.withdrawSitOfferContract, ({ sitting }) => ({
@@ -215,8 +215,8 @@ export const SIGNED_IN_CALLS = [
   defineCall(listing.deleteListingContract, ({ adoption }) => ({
     listingId: adoption.ownListing.id,
   })),
-  defineCall(application.submitApplicationContract, ({ stranger }) =>
-    buildApplicationInput(stranger.listingId),
+  defineCall(application.submitApplicationContract, ({ unrelatedOwner }) =>
+    buildApplicationInput(unrelatedOwner.listingId),
   ),
   defineCall(application.answerApplicationContract, ({ adoption, otherOwner }) => ({
     listingId: adoption.ownListing.id,

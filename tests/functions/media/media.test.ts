@@ -58,9 +58,9 @@ describe('removeMedia', () => {
   });
 
   test("another user cannot remove the owner's file", async () => {
-    const [url, stranger] = await Promise.all([uploadTestPhoto(owner), createOwner()]);
+    const [url, unrelatedOwner] = await Promise.all([uploadTestPhoto(owner), createOwner()]);
 
-    const result = stranger.call(removeMediaContract, { url });
+    const result = unrelatedOwner.call(removeMediaContract, { url });
 
     await expect(result).rejects.toMatchObject({ code: 'forbidden' });
     expect((await fetch(url)).status).toBe(200);

@@ -13,7 +13,7 @@ const ABUSIVE_TEXT = 'Send me money';
 
 let reporter: TestOwner;
 let author: TestOwner;
-let stranger: TestOwner;
+let unrelatedOwner: TestOwner;
 
 async function readEvidence(reportId: string) {
   return abuseReportCollection.schema.parse(await readDocument(abuseReportCollection, reportId))
@@ -21,7 +21,11 @@ async function readEvidence(reportId: string) {
 }
 
 beforeAll(async () => {
-  [reporter, author, stranger] = await Promise.all([createOwner(), createOwner(), createOwner()]);
+  [reporter, author, unrelatedOwner] = await Promise.all([
+    createOwner(),
+    createOwner(),
+    createOwner(),
+  ]);
 });
 
 test('keeps the first copy of the content when the report is retried after an edit', async () => {
@@ -38,7 +42,7 @@ test('keeps the first copy of the content when the report is retried after an ed
 test('records the true author when the reporter names another owner', async () => {
   const dog = await createDog(author);
 
-  const reportId = await fileReport(reporter, stranger, {
+  const reportId = await fileReport(reporter, unrelatedOwner, {
     collectionPath: 'dogs',
     documentId: dog.id,
   });
@@ -67,7 +71,7 @@ test("rejects the id of another user's report", async () => {
   const id = await fileReport(reporter, author);
 
   await expect(
-    stranger.call(reportAbuseContract, { ...buildReportInput(author), id }),
+    unrelatedOwner.call(reportAbuseContract, { ...buildReportInput(author), id }),
   ).rejects.toMatchObject({
     code: 'forbidden',
   });
@@ -160,7 +164,7 @@ describe('restricted content', () => {
     });
 
     test('is not copied for a reporter who cannot read it', async () => {
-      const reportId = await fileReport(stranger, author, { collectionPath, documentId });
+      const reportId = await fileReport(unrelatedOwner, author, { collectionPath, documentId });
 
       expect(await readEvidence(reportId)).toBeNull();
     });

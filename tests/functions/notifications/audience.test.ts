@@ -89,7 +89,7 @@ describe('nearby owners', () => {
     const pipeline = await createTestPipeline([
       { uid: 'near-friend', home: CENTER },
       { uid: 'far-friend', home: DISTANT_POINT },
-      { uid: 'stranger', home: CENTER },
+      { uid: 'unrelatedOwner', home: CENTER },
     ]);
     const audience = { center: CENTER, radiusKm: 5, uids: ['near-friend', 'far-friend'] };
 

@@ -126,10 +126,10 @@ describe('removePushToken', () => {
   });
 
   test("another account's token is kept", async () => {
-    const [owner, stranger] = await Promise.all([createOwner(), createOwner()]);
+    const [owner, unrelatedOwner] = await Promise.all([createOwner(), createOwner()]);
     const value = await registerDevice(owner);
 
-    await stranger.call(removePushTokenContract, { value });
+    await unrelatedOwner.call(removePushTokenContract, { value });
 
     expect(await listTokenValues(owner)).toEqual([value]);
   });

@@ -19,20 +19,24 @@ import { listWalkRoles } from './walk-access';
 
 let host: TestOwner;
 let friend: TestOwner;
-let stranger: TestOwner;
+let unrelatedOwner: TestOwner;
 
 beforeAll(async () => {
-  [host, friend, stranger] = await Promise.all([createOwner(), createOwner(), createOwner()]);
+  [host, friend, unrelatedOwner] = await Promise.all([createOwner(), createOwner(), createOwner()]);
   await createFriendship(host, friend);
 });
 
 describe('a join', () => {
-  test('admits a stranger to a public walk', async () => {
+  test('admits an unrelated owner to a public walk', async () => {
     const { id: walkId } = await createPlannedWalk(host);
 
-    await stranger.call(setWalkParticipationContract, { walkId, isGoing: true });
+    await unrelatedOwner.call(setWalkParticipationContract, { walkId, isGoing: true });
 
-    expect(await listWalkRoles(stranger, walkId)).toEqual(['viewer', 'participant', 'chatMember']);
+    expect(await listWalkRoles(unrelatedOwner, walkId)).toEqual([
+      'viewer',
+      'participant',
+      'chatMember',
+    ]);
   });
 
   test('notifies the host once when it is retried', async () => {
@@ -44,10 +48,12 @@ describe('a join', () => {
     expect(await listNotifiedUids(walk.id, 'walk-joined')).toEqual([host.uid]);
   });
 
-  test('hides a friends-only walk from a stranger', async () => {
+  test('hides a friends-only walk from an unrelated owner', async () => {
     const walk = await createPlannedWalk(host, { visibility: 'friends' });
 
-    await expect(joinPlannedWalk(stranger, walk.id)).rejects.toMatchObject({ code: 'not-found' });
+    await expect(joinPlannedWalk(unrelatedOwner, walk.id)).rejects.toMatchObject({
+      code: 'not-found',
+    });
   });
 
   test('hides a private walk from an uninvited friend', async () => {
@@ -132,14 +138,14 @@ describe('an invitation to a private walk', () => {
     expect(await listWalkRoles(friend, walkId)).toEqual([]);
   });
 
-  test('cannot go to a stranger', async () => {
-    await expect(inviteFriend(host, stranger, walkId)).rejects.toMatchObject({
+  test('cannot go to an unrelated owner', async () => {
+    await expect(inviteFriend(host, unrelatedOwner, walkId)).rejects.toMatchObject({
       code: 'not-friends',
     });
   });
 
   test('cannot come from an invitee', async () => {
-    await expect(inviteFriend(friend, stranger, walkId)).rejects.toMatchObject({
+    await expect(inviteFriend(friend, unrelatedOwner, walkId)).rejects.toMatchObject({
       code: 'forbidden',
     });
   });

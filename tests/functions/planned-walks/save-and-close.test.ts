@@ -13,12 +13,12 @@ import { createTestContext } from '../../support/server-context';
 
 let host: TestOwner;
 let nearbyFriend: TestOwner;
-let nearbyStranger: TestOwner;
+let nearbyNonFriend: TestOwner;
 
 beforeAll(async () => {
   host = await createOwner();
   nearbyFriend = await createOwner({ home: host.home });
-  nearbyStranger = await createOwner({ home: host.home });
+  nearbyNonFriend = await createOwner({ home: host.home });
   const distantFriend = await createOwner();
   await createFriendship(host, nearbyFriend);
   await createFriendship(host, distantFriend);
@@ -29,7 +29,7 @@ describe('a new walk', () => {
     const walk = await createPlannedWalk(host, { visibility: 'public' });
 
     const notifiedUids = await listNotifiedUids(walk.id, 'walk-nearby');
-    expect(notifiedUids.sort()).toEqual([nearbyFriend.uid, nearbyStranger.uid].sort());
+    expect(notifiedUids.sort()).toEqual([nearbyFriend.uid, nearbyNonFriend.uid].sort());
   });
 
   test('notifies only nearby friends when friends-only', async () => {
@@ -96,7 +96,7 @@ describe('an edit from public to friends-only', () => {
   beforeAll(async () => {
     const walk = await createPlannedWalk(host);
     walkId = walk.id;
-    await joinPlannedWalk(nearbyStranger, walkId);
+    await joinPlannedWalk(nearbyNonFriend, walkId);
     await host.call(savePlannedWalkContract, { ...walk, visibility: 'friends' });
   });
 
@@ -107,7 +107,7 @@ describe('an edit from public to friends-only', () => {
   });
 
   test('notifies the removed participant of a cancellation', async () => {
-    expect(await listNotifiedUids(walkId, 'walk-cancelled')).toEqual([nearbyStranger.uid]);
+    expect(await listNotifiedUids(walkId, 'walk-cancelled')).toEqual([nearbyNonFriend.uid]);
   });
 });
 

@@ -9,7 +9,7 @@ import { countDogsInPark } from '@crosspaws/domain/walking/park-dogs';
 import { getPointAtOffset, listPolylineMatches } from '@crosspaws/domain/walking/polyline';
 import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
 import { WALKING_SPEED_M_PER_S } from '@crosspaws/domain/walking/route';
-import { drawOffset } from '@crosspaws/functions/presence/offset';
+import { sampleOffset } from '@crosspaws/functions/presence/offset';
 import { range } from 'es-toolkit';
 import { createSeededRandom } from '../../../benchmarks/support/random';
 import { DEMO_POSITION } from '../../../dev/seed/logins';
@@ -35,7 +35,7 @@ function drawActiveDogs(seed: number): ActiveDog[] {
   const random = createSeededRandom(seed);
   const timestamp = DAY_MS * random();
   return paths.flatMap(({ owner, polyline }) => {
-    const { distanceM, bearingDeg } = drawOffset(360 * random(), random);
+    const { distanceM, bearingDeg } = sampleOffset(360 * random(), random);
     const sharedPoint = movePoint(getWalkerFix(polyline, timestamp), distanceM, bearingDeg);
     return owner.dogs.map(({ name, temperament }) =>
       buildActiveDog(name, sharedPoint, temperament),

@@ -32,7 +32,7 @@ function createAsyncMock<Parameters extends unknown[]>() {
 function createRecordingServices() {
   return {
     errorReporter: { report: jest.fn<void, [error: unknown]>() },
-    sharing: {
+    shareSheet: {
       shareText: createAsyncMock<[text: string]>(),
       sharePdf: createAsyncMock<[fileName: string, html: string]>(),
       shareJson: createAsyncMock<[fileName: string, json: string]>(),

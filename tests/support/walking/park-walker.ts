@@ -8,7 +8,7 @@ import {
 } from '@crosspaws/domain/walking/route';
 import { DEMO_POSITION } from '../../../dev/seed/logins';
 import { createOwner, type TestOwner } from '../owners';
-import { placeDog } from '../presence';
+import { writeDogPresence } from '../presence';
 
 export const PARK_NAME = 'Parque José Enrique Rodo';
 export const MID_ROUTE = { offsetM: 400, distanceM: 10 };
@@ -31,12 +31,12 @@ export async function createParkWalker() {
 }
 
 /** The dog is visible only to `owner`, because concurrent tests walk the same streets. */
-export function placeDogBesideRoute(
+export function writeDogPresenceBesideRoute(
   { owner, route }: { owner: TestOwner; route: Route },
   { offsetM, distanceM }: { offsetM: number; distanceM: number },
   dog: Partial<Dog>,
 ) {
   const bearingDeg = getBearingAtOffset(route.polyline, offsetM) + 90;
   const point = movePoint(getPointAtOffset(route.polyline, offsetM), distanceM, bearingDeg);
-  return placeDog(point, dog, { visibility: 'friends', viewerIds: [owner.uid] });
+  return writeDogPresence(point, dog, { visibility: 'friends', viewerIds: [owner.uid] });
 }

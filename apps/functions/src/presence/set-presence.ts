@@ -15,7 +15,7 @@ import { roundBearingDeg } from '@crosspaws/domain/walking/compass';
 import { homeCollection, isNearHome, type Home } from '../account/privacy-zone';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
-import { drawOffset } from './offset';
+import { sampleOffset } from './offset';
 import {
   amendPeriod,
   appendEndedId,
@@ -108,7 +108,7 @@ async function handleStart(context: RequestContext, request: RequestFor<'start'>
   if (record.period?.sharingId === sharingId) return handleUpdate(context, sharingId, fix);
 
   const [home, choice] = await Promise.all([readHome(context), resolveChoice(context, request)]);
-  const settings = { sharingId, ...choice, offset: drawOffset(home.offsetBearingDeg, random) };
+  const settings = { sharingId, ...choice, offset: sampleOffset(home.offsetBearingDeg, random) };
   const endedSharingIds = record.period
     ? appendEndedId(record, record.period.sharingId)
     : record.endedSharingIds;

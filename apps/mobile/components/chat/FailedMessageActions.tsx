@@ -15,7 +15,7 @@ export function FailedMessageActions({ messageId }: FailedMessageActionsProps) {
   const { t } = useTranslation(['chat', 'errors', 'common']);
   const { retryEntry, confirmDiscard } = useOutboxActions();
   const entry = useStore(useSession().outbox.store, ({ entries }) =>
-    entries.find(({ write }) => write.previews.some(({ id }) => id === messageId)),
+    entries.find(({ write }) => write.optimisticUpdates.some(({ id }) => id === messageId)),
   );
   if (!entry?.errorCode) return null;
 

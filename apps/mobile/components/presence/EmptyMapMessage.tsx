@@ -12,7 +12,7 @@ import { Separator } from '../ui/Separator';
 
 export function EmptyMapMessage() {
   const { t } = useTranslation('presence');
-  const { sharing } = useServices();
+  const { shareSheet } = useServices();
   const { runAction } = useAction();
   const { radiusKm, options, setRadiusKm } = useSearchRadius();
   const widerOption = options.find(({ value }) => value > radiusKm);
@@ -34,7 +34,7 @@ export function EmptyMapMessage() {
             size="small"
             variant="secondary"
             label={t('empty.invite')}
-            onPress={() => runAction(() => sharing.shareText(t('empty.invitation')))}
+            onPress={() => runAction(() => shareSheet.shareText(t('empty.invitation')))}
           />
         </ButtonRow>
       </View>

@@ -7,7 +7,7 @@ import { useSession } from '../../hooks/core/use-session';
 import { useZodForm } from '../../hooks/core/use-zod-form';
 import { useMyDogs } from '../../hooks/dogs/use-dogs';
 import { shareLocation } from '../../lib/presence/sharing';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSharingStore } from '../../stores/sharing-store';
 import { DogMultiChoiceField } from '../dogs/DogMultiChoiceField';
 import { ChoiceField } from '../form/ChoiceField';
@@ -29,7 +29,7 @@ function SharingForm({ dogs, onClose }: SharingSheetProps & { dogs: Dog[] }) {
   const { t } = useTranslation(['presence', 'common']);
   const session = useSession();
   const { period, choice } = useSharingStore();
-  const isWalking = useRouteProgressStore((state) => state.walk !== null);
+  const isWalking = useActiveWalkStore((state) => state.walk !== null);
   const previousChoice = period ?? choice;
   const ownDogIds = dogs.map(({ id }) => id);
   const previousDogIds = intersection(ownDogIds, previousChoice.dogIds);

@@ -1,12 +1,12 @@
 import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
 import { formatProximityAlert } from '../../lib/walking/alert-text';
 import { dismissAlert } from '../../lib/walking/alerts';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { PortraitStack } from '../presence/PortraitStack';
 import { Notice } from '../ui/Notice';
 
 export function ProximityBanner() {
-  const alert = useRouteProgressStore((state) => state.alert);
+  const alert = useActiveWalkStore((state) => state.alert);
   if (!alert) return null;
 
   const { title, body } = formatProximityAlert(alert);

@@ -5,7 +5,7 @@ import { useKeyedState } from '../../hooks/map/use-keyed-state';
 import { useOpenSettingsAction } from '../../hooks/map/use-open-settings-action';
 import { reloadRoute } from '../../lib/walking/walk-route';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { Notice } from '../ui/Notice';
 import { RouteErrorNotice } from './RouteErrorNotice';
 
@@ -14,9 +14,9 @@ export function WalkStatusNotice() {
   const { t } = useTranslation('walking');
   const session = useSession();
   const settingsAction = useOpenSettingsAction();
-  const locationStatus = useRouteProgressStore((state) => state.locationStatus);
-  const routeErrorCode = useRouteProgressStore((state) => state.walk?.routeErrorCode);
-  const hasRoute = useRouteProgressStore((state) => state.route !== null);
+  const locationStatus = useActiveWalkStore((state) => state.locationStatus);
+  const routeErrorCode = useActiveWalkStore((state) => state.walk?.routeErrorCode);
+  const hasRoute = useActiveWalkStore((state) => state.route !== null);
   const areNotificationsOff = useNotificationPermissionStore(
     (state) => state.permission === 'denied',
   );

@@ -9,7 +9,7 @@ import { useDetourOffer } from '../../hooks/walking/use-detour-offer';
 import { endWalk } from '../../lib/walking/end-walk';
 import { getInstruction } from '../../lib/walking/guidance-text';
 import { applyDetour } from '../../lib/walking/walk-route';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { FloatingPanel } from '../ui/FloatingPanel';
 import { SlideToConfirm } from '../ui/SlideToConfirm';
@@ -32,7 +32,7 @@ export function WalkingPanel({ walk, avoidance, onSelectDog }: WalkingPanelProps
   const { t } = useTranslation('walking');
   const session = useSession();
   const { runAction } = useAction();
-  const { route, isLoadingRoute, listedDogs, dogsStatus } = useRouteProgressStore();
+  const { route, isLoadingRoute, listedDogs, dogsStatus } = useActiveWalkStore();
   const position = useSessionStore((state) => state.fix);
   const [isMinimized, setIsMinimized] = useState(false);
 

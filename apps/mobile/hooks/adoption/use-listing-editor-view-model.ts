@@ -6,14 +6,14 @@ import {
   listingFormSchema,
   toListingFormValues,
 } from '../../lib/adoption/listing-form';
-import { usePreviewLocation } from '../circles/use-community-location';
+import { useOptimisticLocation } from '../circles/use-community-location';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
 
 export function useListingEditorViewModel(listing: Listing | null) {
   const { uid, outbox } = useSession();
-  const location = usePreviewLocation();
+  const location = useOptimisticLocation();
   const navigation = useAppNavigation();
 
   async function saveListing(details: ListingDetails) {

@@ -5,13 +5,13 @@ import { useIsScreenVisible } from '../core/use-is-screen-visible';
 import type { Thread } from './use-thread';
 
 /**
- * Marks the loaded messages as read while the thread is on screen. The write's preview clears the
+ * Marks the loaded messages as read while the thread is on screen. The write's optimistic update clears the
  * unread count until the server has confirmed it, so a burst of messages queues one write at a time.
  */
 export function useReadReceipt({ conversation, lastLoadedSequence }: Thread): void {
   const { uid, outbox, services } = useSession();
   const isVisible = useIsScreenVisible();
-  // A failed write loses its preview, and would otherwise be queued again without end.
+  // A failed write loses its optimistic update, and would otherwise be queued again without end.
   const requestedSequenceRef = useRef(0);
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { messageCollection } from '@crosspaws/domain/chat/message';
 import { useStore } from 'zustand';
 import { getConversationQuery, getMessagesQuery } from '../../lib/chat/chat-queries';
-import { appendPreviews, PREVIEW_SEQUENCE } from '../../lib/chat/thread';
+import { appendOptimisticMessages, OPTIMISTIC_SEQUENCE } from '../../lib/chat/thread';
 import { applyPendingChanges } from '../../lib/offline/pending-changes';
 import type { LoadState } from '../core/use-listener';
 import { useLiveList } from '../core/use-live-list';
@@ -16,17 +16,19 @@ export function useThread(conversationId: string) {
   const messageList = useLiveList(hasStoredMessages ? getMessagesQuery(conversationId) : null);
 
   const storedMessages = messageList.items
-    .filter(({ sequence }) => sequence !== PREVIEW_SEQUENCE)
+    .filter(({ sequence }) => sequence !== OPTIMISTIC_SEQUENCE)
     .reverse();
-  const previews = applyPendingChanges(messageCollection, [], useStore(outbox.store)).filter(
-    (message) => message.conversationId === conversationId,
-  );
+  const optimisticMessages = applyPendingChanges(
+    messageCollection,
+    [],
+    useStore(outbox.store),
+  ).filter((message) => message.conversationId === conversationId);
   const loadState: LoadState = hasStoredMessages ? messageList : conversationList;
 
   return {
     conversation,
     loadState,
-    messages: appendPreviews(storedMessages, previews),
+    messages: appendOptimisticMessages(storedMessages, optimisticMessages),
     lastLoadedSequence: storedMessages.at(-1)?.sequence ?? 0,
     hasEarlier: messageList.hasMore,
     isLoadingEarlier: messageList.isLoadingMore,

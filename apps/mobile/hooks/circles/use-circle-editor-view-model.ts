@@ -8,12 +8,12 @@ import { buildCircleCreation, buildCircleUpdate } from '../../lib/circles/circle
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
-import { usePreviewLocation } from './use-community-location';
+import { useOptimisticLocation } from './use-community-location';
 
 export function useCircleEditorViewModel(circle: Circle | null) {
   const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
-  const location = usePreviewLocation();
+  const location = useOptimisticLocation();
 
   async function saveCircle(details: CircleDetails) {
     const circleId = circle?.id ?? randomUUID();

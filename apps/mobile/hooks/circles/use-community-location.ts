@@ -12,8 +12,8 @@ export function useCommunityAreas(): Area[] {
   return [nearbyCenter, homeArea].map((center) => ({ center, radiusM: COMMUNITY_RADIUS_M }));
 }
 
-/** Locates the preview of an unsent record. It is never sent: the server sets the location. */
-export function usePreviewLocation(): DistrictLocation {
+/** Locates the optimistic update of an unsent record. It is never sent: the server sets the location. */
+export function useOptimisticLocation(): DistrictLocation {
   const { homeArea, profile } = useAccount();
   return { ...toLocated(homeArea), districtName: profile.districtName };
 }

@@ -9,7 +9,7 @@ function usePendingFriendships() {
 
 export function useAcceptedFriendships() {
   const list = useLiveList(getFriendshipsQuery(useSession().uid, 'accepted'));
-  // The preview of a rejected `accept` is not a friendship.
+  // The optimistic update of a rejected `accept` is not a friendship.
   return { ...list, items: list.items.filter(({ writeStatus }) => writeStatus !== 'failed') };
 }
 

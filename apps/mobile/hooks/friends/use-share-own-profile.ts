@@ -8,11 +8,11 @@ const PROFILE_LINK_PREFIX = 'crosspaws://owners/';
 
 export function useShareOwnProfile() {
   const { t } = useTranslation('friends');
-  const { sharing } = useServices();
+  const { shareSheet } = useServices();
   const { profile } = useAccount();
   const { runAction } = useAction();
   const link = `${PROFILE_LINK_PREFIX}${profile.id}`;
   const text = t('share.text', { name: profile.displayName, link });
 
-  return () => runAction(() => sharing.shareText(text));
+  return () => runAction(() => shareSheet.shareText(text));
 }

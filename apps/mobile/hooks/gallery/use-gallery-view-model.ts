@@ -42,7 +42,9 @@ export function useGalleryViewModel(dog: Dog) {
       return;
     }
     const { entries } = outbox.store.getState();
-    const entry = entries.find(({ write }) => write.previews.some((change) => change.id === id));
+    const entry = entries.find(({ write }) =>
+      write.optimisticUpdates.some((change) => change.id === id),
+    );
     if (entry) setOverlay({ type: 'failed-upload', entry });
   }
 

@@ -29,7 +29,7 @@ function toSectionRows(
 
 export function useVaccinationCardViewModel(dog: Dog) {
   const { t } = useTranslation('health');
-  const { sharing } = useServices();
+  const { shareSheet } = useServices();
   const { profile } = useAccount();
   const navigation = useAppNavigation();
   const now = useNow();
@@ -44,7 +44,7 @@ export function useVaccinationCardViewModel(dog: Dog) {
   function shareCard() {
     const card = { dog, ownerName: profile.displayName, doses: doses.items };
     const fileName = t('card.fileName', { name: dog.name });
-    return runAction(() => sharing.sharePdf(fileName, buildVaccinationCardHtml(card, now)));
+    return runAction(() => shareSheet.sharePdf(fileName, buildVaccinationCardHtml(card, now)));
   }
 
   function openEditor(vaccinationId?: string) {

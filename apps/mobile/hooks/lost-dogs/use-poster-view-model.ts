@@ -18,7 +18,7 @@ const phoneNumberSchema = z.string().overwrite(normalizePhoneNumber).max(24);
 /** The phone number exists only in the form's state and in the shared PDF. */
 export function usePosterViewModel(report: LostReport) {
   const { t } = useTranslation('lost-dogs');
-  const { sharing, mediaStore } = useServices();
+  const { shareSheet, mediaStore } = useServices();
   // The PDF renderer downloads the photo itself: it cannot read the app's image cache.
   const isOnline = useSessionStore((state) => state.isOnline);
   const isPhotoOmitted = !isOnline && report.dog.photoUrl !== null;
@@ -30,7 +30,7 @@ export function usePosterViewModel(report: LostReport) {
 
   function sharePoster({ phoneNumber }: { phoneNumber: string }) {
     const html = buildPosterHtml(getContent(phoneNumber));
-    return sharing.sharePdf(t('poster.fileName', { name: report.dog.name }), html);
+    return shareSheet.sharePdf(t('poster.fileName', { name: report.dog.name }), html);
   }
 
   const { control, submitForm } = useZodForm({

@@ -6,7 +6,7 @@ import { useEffect, useLayoutEffect } from 'react';
 import { dismissSummary } from '../../lib/walking/end-walk';
 import type { TabParams } from '../../navigation/route-params';
 import { useMapVisibilityStore } from '../../stores/map-visibility-store';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useHardwareBack } from '../core/use-hardware-back';
 import { useTabBarHeight } from '../core/use-tab-bar-height';
 import { useKeyedState } from './use-keyed-state';
@@ -24,8 +24,8 @@ export function useMapMode() {
   const { params } = useRoute<RouteProp<TabParams, 'Map'>>();
   const isFocused = useIsFocused();
   const height = useTabBarHeight();
-  const walk = useRouteProgressStore((state) => state.walk);
-  const summary = useRouteProgressStore((state) => state.summary);
+  const walk = useActiveWalkStore((state) => state.walk);
+  const summary = useActiveWalkStore((state) => state.summary);
   const [isPicking, setIsPicking] = useKeyedState<boolean>(walk?.startedAt);
   // A deep link can put any string in a parameter.
   const destination = destinationSchema.optional().safeParse(params?.destination).data;

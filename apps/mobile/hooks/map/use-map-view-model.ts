@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { useShallow } from 'zustand/react/shallow';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useNearbyDogs } from '../presence/use-nearby-dogs';
 import { useAvoidance } from '../walking/use-avoidance';
 import { useRoutePreview } from '../walking/use-route-preview';
@@ -22,7 +22,7 @@ export function useMapViewModel() {
   const launcher = useWalkLauncher(() => setDestination(undefined));
   const { avoidance, setDogMarked } = useAvoidance();
 
-  const progress = useRouteProgressStore(
+  const progress = useActiveWalkStore(
     useShallow((state) => pick(state, ['walk', 'route', 'activeDogs', 'listedDogs'])),
   );
   const previewedDestination = mode.name === 'preview' ? mode.destination : null;

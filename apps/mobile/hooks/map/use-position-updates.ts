@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { publishCurrentPosition } from '../../lib/presence/sharing';
 import { reportIfUnexpected } from '../../lib/offline/user-context';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { recordFix, useSessionStore } from '../../stores/session-store';
 import { useSharingStore } from '../../stores/sharing-store';
 import { useSession } from '../core/use-session';
@@ -12,7 +12,7 @@ export function usePositionUpdates(isVisible: boolean) {
   const session = useSession();
   const permission = useSessionStore((state) => state.locationPermission);
   const hasFix = useSessionStore((state) => state.fix !== null);
-  const isWalking = useRouteProgressStore((state) => state.walk !== null);
+  const isWalking = useActiveWalkStore((state) => state.walk !== null);
   const isSharingRestored = useSharingStore((state) => state.uid !== null);
   // During a walk, the location task records and publishes the fixes.
   const canWatch = !isWalking && (permission === 'granted' || permission === 'approximate');

@@ -1,7 +1,7 @@
 import { postDetailsSchema, type Post, type PostDetails } from '@crosspaws/domain/posts/post';
 import { randomUUID } from 'expo-crypto';
 import { buildPostCreation, buildPostUpdate } from '../../lib/posts/post-writes';
-import { usePreviewLocation } from '../circles/use-community-location';
+import { useOptimisticLocation } from '../circles/use-community-location';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
@@ -10,7 +10,7 @@ import { useZodForm } from '../core/use-zod-form';
 export function usePostEditorViewModel(post: Post | null, circleId: string | null) {
   const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
-  const location = usePreviewLocation();
+  const location = useOptimisticLocation();
 
   async function savePost(details: PostDetails) {
     const write = post

@@ -13,7 +13,7 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { buildSitRequestCreation } from '../../lib/sit-requests/sit-writes';
 import { useAccount } from '../account/use-account';
-import { usePreviewLocation } from '../circles/use-community-location';
+import { useOptimisticLocation } from '../circles/use-community-location';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
@@ -23,7 +23,7 @@ export function useSitRequestEditorViewModel(dogs: Dog[], circleId: string | nul
   const { uid, outbox } = useSession();
   const { settings } = useAccount();
   const navigation = useAppNavigation();
-  const location = usePreviewLocation();
+  const location = useOptimisticLocation();
   const now = useNow();
   const tomorrow = toCalendarDate(addDays(now, 1));
 

@@ -1,6 +1,6 @@
 import { getAvoidance } from '@crosspaws/domain/walking/avoidance';
 import { union, without } from 'es-toolkit/array';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSharingStore } from '../../stores/sharing-store';
 import { useMyDogs } from '../dogs/use-dogs';
 import { useKeyedState } from '../map/use-keyed-state';
@@ -9,8 +9,8 @@ import { useKeyedState } from '../map/use-keyed-state';
 export function useAvoidance() {
   const myDogs = useMyDogs();
   const sharedDogIds = useSharingStore((state) => state.period?.dogIds);
-  const storedDogIds = useRouteProgressStore((state) => state.walk?.avoidance?.markedDogIds);
-  const hasEnded = useRouteProgressStore((state) => state.summary !== null);
+  const storedDogIds = useActiveWalkStore((state) => state.walk?.avoidance?.markedDogIds);
+  const hasEnded = useActiveWalkStore((state) => state.summary !== null);
   const [editedDogIds, setEditedDogIds] = useKeyedState<string[]>(hasEnded);
   const markedDogIds = editedDogIds ?? storedDogIds ?? [];
   // With sharing off, any of the user's dogs may be on the walk.

@@ -3,7 +3,7 @@ import { listCrossedDogs } from '@crosspaws/domain/walking/crossed-dogs';
 import type { Detour } from '@crosspaws/domain/walking/detour';
 import { getRoutePresenceQuery } from '../../lib/presence/presence-queries';
 import { fetchRoute } from '../../lib/walking/route-requests';
-import type { DogsStatus } from '../../stores/route-progress-store';
+import type { DogsStatus } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { useSession } from '../core/use-session';
 import { useKeyedState } from '../map/use-keyed-state';

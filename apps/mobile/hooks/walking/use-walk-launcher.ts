@@ -3,7 +3,7 @@ import { promptForNotifications } from '../../lib/notifications/notification-per
 import { introReadFlag } from '../../lib/walking/intro-storage';
 import { startWalk, type WalkPlan } from '../../lib/walking/start-walk';
 import { changeDestination } from '../../lib/walking/walk-route';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useAction } from '../core/use-action';
 import { useSession } from '../core/use-session';
 
@@ -11,7 +11,7 @@ import { useSession } from '../core/use-session';
 export function useWalkLauncher(onLaunched: () => void) {
   const session = useSession();
   const { runAction, isRunning } = useAction();
-  const isWalking = useRouteProgressStore((state) => state.walk !== null);
+  const isWalking = useActiveWalkStore((state) => state.walk !== null);
   const [firstPlan, setFirstPlan] = useState<WalkPlan | null>(null);
 
   async function applyPlan(plan: WalkPlan) {

@@ -11,7 +11,7 @@ import { discardLocalSession } from './sign-out';
 export async function shareAccountData({ services }: Session): Promise<void> {
   const data = await callFunction(services.firebase, exportAccountDataContract, {});
   const fileName = `crosspaws-${toCalendarDate(data.exportedAt)}.json`;
-  await services.sharing.shareJson(fileName, JSON.stringify(data, null, 2));
+  await services.shareSheet.shareJson(fileName, JSON.stringify(data, null, 2));
 }
 
 /** Never queued: the server accepts it only just after a sign-in. */

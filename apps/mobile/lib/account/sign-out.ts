@@ -6,7 +6,7 @@ import { closeWalkSession } from '../walking/walk-session';
 
 export async function discardLocalSession(session: Session): Promise<void> {
   await clearSessionData(session);
-  session.services.sharing.deleteSharedFiles();
+  session.services.shareSheet.deleteSharedFiles();
   useSessionStore.setState({ linkUrl: null });
   await signOut(session.services.firebase.auth);
 }

@@ -23,7 +23,7 @@ import {
   type Write,
 } from '../offline/write';
 
-function buildListingSave(id: string, details: ListingDetails, preview: Change): Write {
+function buildListingSave(id: string, details: ListingDetails, optimisticUpdate: Change): Write {
   return buildCallWrite(
     saveListingContract,
     { ...details, id },
@@ -31,18 +31,18 @@ function buildListingSave(id: string, details: ListingDetails, preview: Change):
       title: i18n.t('writes.save', { ns: 'adoption', name: details.name }),
       text: details.description,
       uploads: listPhotoUploads(details.photoUrls),
-      previews: [preview],
+      optimisticUpdates: [optimisticUpdate],
     },
   );
 }
 
-/** `serverFields` are only previewed; the server sets its own. */
+/** `serverFields` appear only in the optimistic update; the server sets its own. */
 export function buildListingCreation(
   details: ListingDetails,
   serverFields: Omit<Listing, keyof ListingDetails>,
 ): Write {
-  const preview = describeCreation(listingCollection, { ...details, ...serverFields });
-  return buildListingSave(serverFields.id, details, preview);
+  const optimisticUpdate = describeCreation(listingCollection, { ...details, ...serverFields });
+  return buildListingSave(serverFields.id, details, optimisticUpdate);
 }
 
 export function buildListingUpdate(listingId: string, details: ListingDetails): Write {
@@ -62,7 +62,7 @@ export function buildListingStatusChange(
     { listingId: id, status },
     {
       title: i18n.t(`writes.${status}`, { ns: 'adoption', name }),
-      previews: [describeUpdate(listingCollection, id, { status })],
+      optimisticUpdates: [describeUpdate(listingCollection, id, { status })],
     },
   );
 }
@@ -73,7 +73,7 @@ export function buildListingDeletion({ id, name }: Listing): Write {
     { listingId: id },
     {
       title: i18n.t('writes.delete', { ns: 'adoption', name }),
-      previews: [describeDeletion(listingCollection, id)],
+      optimisticUpdates: [describeDeletion(listingCollection, id)],
     },
   );
 }
@@ -86,7 +86,7 @@ export function buildApplicationSubmission(application: Application): Write {
     {
       title: i18n.t('writes.apply', { ns: 'adoption', name: dogName }),
       text: message,
-      previews: [describeCreation(applicationCollection, application)],
+      optimisticUpdates: [describeCreation(applicationCollection, application)],
     },
   );
 }
@@ -95,13 +95,13 @@ export function buildApplicationAnswer(
   { id, listingId, applicantId, dogName }: Application,
   status: 'accepted' | 'declined',
 ): Write {
-  const previews = [describeUpdate(applicationCollection, id, { status })];
+  const optimisticUpdates = [describeUpdate(applicationCollection, id, { status })];
   if (status === 'accepted') {
-    previews.push(describeUpdate(listingCollection, listingId, { status: 'pending' }));
+    optimisticUpdates.push(describeUpdate(listingCollection, listingId, { status: 'pending' }));
   }
   return buildCallWrite(
     answerApplicationContract,
     { listingId, applicantId, status },
-    { title: i18n.t(`writes.${status}`, { ns: 'adoption', name: dogName }), previews },
+    { title: i18n.t(`writes.${status}`, { ns: 'adoption', name: dogName }), optimisticUpdates },
   );
 }

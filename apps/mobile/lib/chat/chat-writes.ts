@@ -20,24 +20,24 @@ import {
   type Change,
   type Write,
 } from '../offline/write';
-import { PREVIEW_UPDATED_AT } from './conversation-time';
-import { PREVIEW_SEQUENCE } from './thread';
+import { OPTIMISTIC_UPDATED_AT } from './conversation-time';
+import { OPTIMISTIC_SEQUENCE } from './thread';
 
-function listConversationPreviews(message: Message): Change[] {
+function listConversationUpdates(message: Message): Change[] {
   const { conversationId, senderId } = message;
-  const fields = { lastMessage: summarizeMessage(message), updatedAt: PREVIEW_UPDATED_AT };
+  const fields = { lastMessage: summarizeMessage(message), updatedAt: OPTIMISTIC_UPDATED_AT };
   const update = describeUpdate(conversationCollection, conversationId, fields);
   const subject = parseConversationId(conversationId, senderId);
   if (subject?.type !== 'direct') return [update];
 
-  // A creation preview has no effect where the conversation already exists.
+  // An optimistic creation has no effect where the conversation already exists.
   const conversation = buildDirectConversation(senderId, subject.otherUid, message.sentAt);
   return [describeCreation(conversationCollection, { ...conversation, ...fields }), update];
 }
 
 export function buildMessageCreation(fields: Omit<Message, 'sequence' | 'readBy'>): Write {
   const { id, conversationId, text, photoUrl } = fields;
-  const message = { ...fields, sequence: PREVIEW_SEQUENCE, readBy: [] };
+  const message = { ...fields, sequence: OPTIMISTIC_SEQUENCE, readBy: [] };
   return buildCallWrite(
     sendMessageContract,
     { id, conversationId, text, photoUrl },
@@ -45,9 +45,9 @@ export function buildMessageCreation(fields: Omit<Message, 'sequence' | 'readBy'
       title: i18n.t(photoUrl ? 'writes.photo' : 'writes.message', { ns: 'chat' }),
       text,
       uploads: listPhotoUploads([photoUrl]),
-      previews: [
+      optimisticUpdates: [
         describeCreation(messageCollection, message),
-        ...listConversationPreviews(message),
+        ...listConversationUpdates(message),
       ],
     },
   );
@@ -60,12 +60,12 @@ export function buildReadStateUpdate(
 ): Write {
   const laterMessageCount = Math.max(0, lastSequence - sequence);
   const unreadCount = Math.min(readStates[uid].unreadCount, laterMessageCount);
-  const preview = describeUpdate(conversationCollection, id, {
+  const optimisticUpdate = describeUpdate(conversationCollection, id, {
     readStates: { ...readStates, [uid]: { sequence, unreadCount } },
   });
   return buildCallWrite(
     markConversationReadContract,
     { conversationId: id, sequence },
-    { title: i18n.t('writes.markRead', { ns: 'chat' }), previews: [preview] },
+    { title: i18n.t('writes.markRead', { ns: 'chat' }), optimisticUpdates: [optimisticUpdate] },
   );
 }

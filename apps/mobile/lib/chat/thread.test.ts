@@ -1,7 +1,7 @@
 import type { Message } from '@crosspaws/domain/chat/message';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
 import type { Synced } from '../offline/pending-changes';
-import { appendPreviews, buildThreadRows } from './thread';
+import { appendOptimisticMessages, buildThreadRows } from './thread';
 
 const NOON = new Date(2027, 0, 8, 12).getTime();
 
@@ -19,30 +19,35 @@ function buildMessage(id: string, overrides?: Partial<Synced<Message>>): Synced<
   };
 }
 
-describe('appendPreviews', () => {
+describe('appendOptimisticMessages', () => {
   const stored = buildMessage('stored');
 
   test("keeps unsent messages last in outbox order when the phone's clock runs backwards", () => {
-    const previews = [
+    const optimisticMessages = [
       buildMessage('first', { writeStatus: 'pending', sentAt: NOON - HOUR_MS }),
       buildMessage('second', { writeStatus: 'pending', sentAt: NOON - DAY_MS }),
     ];
 
-    expect(appendPreviews([stored], previews)).toEqual([stored, ...previews]);
+    expect(appendOptimisticMessages([stored], optimisticMessages)).toEqual([
+      stored,
+      ...optimisticMessages,
+    ]);
   });
 
   test('shows a message once while its lost reply is retried', () => {
-    expect(appendPreviews([stored], [{ ...stored, writeStatus: 'pending' }])).toEqual([stored]);
+    expect(appendOptimisticMessages([stored], [{ ...stored, writeStatus: 'pending' }])).toEqual([
+      stored,
+    ]);
   });
 
   test('keeps a confirmed message until the listener delivers it', () => {
     const confirmed = buildMessage('confirmed');
 
-    expect(appendPreviews([stored], [stored, confirmed])).toEqual([stored, confirmed]);
+    expect(appendOptimisticMessages([stored], [stored, confirmed])).toEqual([stored, confirmed]);
   });
 
   test('drops a confirmed message that has left the newest page', () => {
-    expect(appendPreviews([stored], [buildMessage('earlier'), stored])).toEqual([stored]);
+    expect(appendOptimisticMessages([stored], [buildMessage('earlier'), stored])).toEqual([stored]);
   });
 });
 

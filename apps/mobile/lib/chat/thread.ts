@@ -5,12 +5,12 @@ import { partition, takeRightWhile } from 'es-toolkit/array';
 import type { Synced } from '../offline/pending-changes';
 
 /** The `sequence` of a message in the outbox. The server's start at 1. */
-export const PREVIEW_SEQUENCE = 0;
+export const OPTIMISTIC_SEQUENCE = 0;
 const TIME_SEPARATOR_GAP_MS = 30 * MINUTE_MS;
 
 export interface ThreadRow {
   message: Synced<Message>;
-  /** `sentAt`, raised to the previous row's, because a preview carries the phone's clock. */
+  /** `sentAt`, raised to the previous row's, because an optimistic update carries the phone's clock. */
   shownAt: number;
   /** The label above the message. */
   separator: 'day' | 'time' | null;
@@ -18,15 +18,18 @@ export interface ThreadRow {
   isGroupStart: boolean;
 }
 
-/** Appends the outbox's `previews` that `storedMessages` does not cover. All lists are oldest first. */
-export function appendPreviews(
+/** Appends the outbox's `optimisticMessages` that `storedMessages` does not cover. All lists are oldest first. */
+export function appendOptimisticMessages(
   storedMessages: Message[],
-  previews: Synced<Message>[],
+  optimisticMessages: Synced<Message>[],
 ): Synced<Message>[] {
   const storedIds = new Set(storedMessages.map(({ id }) => id));
   const isAbsent = ({ id }: Message) => !storedIds.has(id);
-  const [confirmed, unsent] = partition(previews, ({ writeStatus }) => writeStatus === undefined);
-  // A confirmed preview that was sent before a stored message belongs to an earlier page.
+  const [confirmed, unsent] = partition(
+    optimisticMessages,
+    ({ writeStatus }) => writeStatus === undefined,
+  );
+  // A confirmed optimistic update that was sent before a stored message belongs to an earlier page.
   return [...storedMessages, ...takeRightWhile(confirmed, isAbsent), ...unsent.filter(isAbsent)];
 }
 

@@ -24,13 +24,13 @@ import {
 function buildCircleSave(
   id: string,
   { name, description }: CircleDetails,
-  previews: Change[],
+  optimisticUpdates: Change[],
 ): Write {
   const title = i18n.t('writes.save', { ns: 'circles', name });
   return buildCallWrite(
     saveCircleContract,
     { id, name, description },
-    { title, text: description, previews },
+    { title, text: description, optimisticUpdates },
   );
 }
 
@@ -48,13 +48,17 @@ export function buildCircleUpdate(circleId: string, details: CircleDetails): Wri
 
 export function buildCircleTransfer({ id: circleId, name }: Circle, adminId: string): Write {
   const title = i18n.t('writes.transfer', { ns: 'circles', name });
-  const previews = [describeUpdate(circleCollection, circleId, { adminId })];
-  return buildCallWrite(transferCircleContract, { circleId, adminId }, { title, previews });
+  const optimisticUpdates = [describeUpdate(circleCollection, circleId, { adminId })];
+  return buildCallWrite(
+    transferCircleContract,
+    { circleId, adminId },
+    { title, optimisticUpdates },
+  );
 }
 
 export function buildMembershipRequest({ id: circleId, name }: Circle, userId: string): Write {
   const title = i18n.t('writes.request', { ns: 'circles', name });
-  const previews = [
+  const optimisticUpdates = [
     describeCreation(
       membershipCollection,
       buildMembership(circleId, userId, 'pending', Date.now()),
@@ -63,19 +67,19 @@ export function buildMembershipRequest({ id: circleId, name }: Circle, userId: s
   return buildCallWrite(
     setCircleMembershipContract,
     { circleId, userId, status: 'pending' },
-    { title, previews },
+    { title, optimisticUpdates },
   );
 }
 
 export function buildMembershipApproval({ id: circleId, name }: Circle, userId: string): Write {
   const title = i18n.t('writes.approve', { ns: 'circles', name });
-  const previews = [
+  const optimisticUpdates = [
     describeUpdate(membershipCollection, joinIds(circleId, userId), { status: 'member' }),
   ];
   return buildCallWrite(
     setCircleMembershipContract,
     { circleId, userId, status: 'member' },
-    { title, previews },
+    { title, optimisticUpdates },
   );
 }
 
@@ -85,11 +89,11 @@ export function buildMembershipDeletion(
   userId: string,
 ): Write {
   const title = i18n.t('writes.membership', { ns: 'circles', name });
-  const previews = [describeDeletion(membershipCollection, joinIds(circleId, userId))];
-  if (userId === adminId) previews.push(describeDeletion(circleCollection, circleId));
+  const optimisticUpdates = [describeDeletion(membershipCollection, joinIds(circleId, userId))];
+  if (userId === adminId) optimisticUpdates.push(describeDeletion(circleCollection, circleId));
   return buildCallWrite(
     setCircleMembershipContract,
     { circleId, userId, status: 'none' },
-    { title, previews },
+    { title, optimisticUpdates },
   );
 }

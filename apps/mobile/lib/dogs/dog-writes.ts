@@ -42,7 +42,7 @@ export function buildDogDeletion({ id, name }: Dog): Write {
     { dogId: id },
     {
       title: i18n.t('writes.delete', { ns: 'dogs', name }),
-      previews: [describeDeletion(dogCollection, id)],
+      optimisticUpdates: [describeDeletion(dogCollection, id)],
     },
   );
 }

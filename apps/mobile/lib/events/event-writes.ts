@@ -23,7 +23,7 @@ export function buildEventSave(
 ): Write {
   const { place, ...details } = values;
   const fields = { ...details, ...predictDerivedFields(values, savedEvent) };
-  const preview = savedEvent
+  const optimisticUpdate = savedEvent
     ? describeUpdate(eventCollection, id, fields)
     : describeCreation(eventCollection, {
         ...fields,
@@ -37,22 +37,26 @@ export function buildEventSave(
   return buildCallWrite(
     saveEventContract,
     { ...details, id, place: toPlaceInput(place) },
-    { title: getWriteTitle('save', details.title), text: details.note, previews: [preview] },
+    {
+      title: getWriteTitle('save', details.title),
+      text: details.note,
+      optimisticUpdates: [optimisticUpdate],
+    },
   );
 }
 
 export function buildEventCancellation({ id, title }: EventRecord): Write {
-  const previews = [describeUpdate(eventCollection, id, { status: 'cancelled' })];
+  const optimisticUpdates = [describeUpdate(eventCollection, id, { status: 'cancelled' })];
   return buildCallWrite(
     cancelEventContract,
     { eventId: id },
-    { title: getWriteTitle('cancel', title), previews },
+    { title: getWriteTitle('cancel', title), optimisticUpdates },
   );
 }
 
 export function buildAttendanceChange(event: EventRecord, uid: string, isGoing: boolean): Write {
   const attendeeIds = isGoing ? union(event.attendeeIds, [uid]) : without(event.attendeeIds, uid);
-  // A join of a full event is sent in case an attendee left, but it must not preview as accepted.
+  // A join of a full event is sent in case an attendee left, but it must not appear as accepted.
   const isRejectionExpected = isGoing && event.status === 'full';
   const fields = isRejectionExpected ? {} : buildAttendance(event, attendeeIds, Date.now());
   return buildCallWrite(
@@ -60,7 +64,7 @@ export function buildAttendanceChange(event: EventRecord, uid: string, isGoing: 
     { eventId: event.id, isGoing },
     {
       title: getWriteTitle(isGoing ? 'join' : 'leave', event.title),
-      previews: [describeUpdate(eventCollection, event.id, fields)],
+      optimisticUpdates: [describeUpdate(eventCollection, event.id, fields)],
     },
   );
 }

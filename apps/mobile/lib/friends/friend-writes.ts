@@ -17,7 +17,11 @@ import {
 
 export type FriendshipChange = InputOf<typeof setFriendshipContract>;
 
-function listPreviews(uid: string, { ownerId, action }: FriendshipChange, now: number): Change[] {
+function listOptimisticUpdates(
+  uid: string,
+  { ownerId, action }: FriendshipChange,
+  now: number,
+): Change[] {
   const id = getPairId(uid, ownerId);
   switch (action) {
     case 'request':
@@ -45,6 +49,6 @@ export function buildFriendshipChange(
 ): Write {
   return buildCallWrite(setFriendshipContract, change, {
     title: i18n.t(`writes.${change.action}`, { ns: 'friends', name }),
-    previews: listPreviews(uid, change, now),
+    optimisticUpdates: listOptimisticUpdates(uid, change, now),
   });
 }

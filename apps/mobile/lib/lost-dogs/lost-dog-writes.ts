@@ -36,19 +36,23 @@ function getWriteTitle(
   return i18n.t(`writes.${action}`, { ns: 'lost-dogs', name: dog.name });
 }
 
-function toPreviewFields({ lastSeenPoint, ...details }: LostReportDetails) {
+function toOptimisticFields({ lastSeenPoint, ...details }: LostReportDetails) {
   return { ...details, ...toLocated(snapLastSeenPoint(lastSeenPoint)) };
 }
 
 function buildReportSave(
   report: ReportIdentity,
   details: LostReportDetails,
-  preview: Change,
+  optimisticUpdate: Change,
 ): Write {
   return buildCallWrite(
     saveLostReportContract,
     { ...details, id: report.id, dogId: report.dog.id },
-    { title: getWriteTitle('save', report), text: details.description, previews: [preview] },
+    {
+      title: getWriteTitle('save', report),
+      text: details.description,
+      optimisticUpdates: [optimisticUpdate],
+    },
   );
 }
 
@@ -56,15 +60,19 @@ export function buildReportCreation(report: ReportIdentity, details: LostReportD
   const document = {
     ...NEW_REPORT_STATE,
     ...report,
-    ...toPreviewFields(details),
+    ...toOptimisticFields(details),
     districtName: null,
   };
   return buildReportSave(report, details, describeCreation(lostReportCollection, document));
 }
 
 export function buildReportUpdate(report: LostReport, details: LostReportDetails): Write {
-  const preview = describeUpdate(lostReportCollection, report.id, toPreviewFields(details));
-  return buildReportSave(report, details, preview);
+  const optimisticUpdate = describeUpdate(
+    lostReportCollection,
+    report.id,
+    toOptimisticFields(details),
+  );
+  return buildReportSave(report, details, optimisticUpdate);
 }
 
 export function buildReunion(report: LostReport, now: number): Write {
@@ -73,7 +81,7 @@ export function buildReunion(report: LostReport, now: number): Write {
     { reportId: report.id },
     {
       title: getWriteTitle('reunite', report),
-      previews: [
+      optimisticUpdates: [
         describeUpdate(lostReportCollection, report.id, { status: 'reunited', resolvedAt: now }),
       ],
     },
@@ -93,7 +101,7 @@ export function buildSightingCreation(
       title: getWriteTitle('sighting', report),
       text: details.note,
       uploads: listPhotoUploads([details.photoUrl]),
-      previews: [
+      optimisticUpdates: [
         describeCreation(sightingCollection, sighting),
         describeCreation(sightingReporterCollection, reporter),
       ],
@@ -107,7 +115,7 @@ export function buildSightingDismissal(report: LostReport, sightingId: string): 
     { sightingId },
     {
       title: getWriteTitle('dismiss', report),
-      previews: [describeDeletion(sightingCollection, sightingId)],
+      optimisticUpdates: [describeDeletion(sightingCollection, sightingId)],
     },
   );
 }

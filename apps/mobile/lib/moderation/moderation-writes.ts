@@ -12,7 +12,7 @@ export function buildBlockCreation(block: Block, name: string): Write {
     { ownerId: block.blockedId, isBlocked: true },
     {
       title: i18n.t('block.action', { ns: 'moderation', name }),
-      previews: [
+      optimisticUpdates: [
         describeCreation(blockCollection, block),
         describeDeletion(friendshipCollection, getPairId(block.blockerId, block.blockedId)),
       ],
@@ -26,7 +26,7 @@ export function buildBlockDeletion(uid: string, ownerId: string, name: string): 
     { ownerId, isBlocked: false },
     {
       title: i18n.t('unblock.action', { ns: 'moderation', name }),
-      previews: [describeDeletion(blockCollection, joinIds(uid, ownerId))],
+      optimisticUpdates: [describeDeletion(blockCollection, joinIds(uid, ownerId))],
     },
   );
 }

@@ -11,7 +11,7 @@ export function buildInboxReadUpdate(notificationIds: string[]): Write {
     { notificationIds },
     {
       title: i18n.t('inbox.write', { ns: 'notifications' }),
-      previews: notificationIds.map((id) =>
+      optimisticUpdates: notificationIds.map((id) =>
         describeUpdate(notificationCollection, id, { isRead: true }),
       ),
     },

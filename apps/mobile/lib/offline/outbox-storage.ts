@@ -26,7 +26,7 @@ export type OutboxEntry = z.infer<typeof entrySchema>;
 export interface OutboxState {
   /** Queued and failed entries, oldest first. */
   entries: OutboxEntry[];
-  /** Confirmed entries whose previews stay until the listeners have had time to catch up. */
+  /** Confirmed entries whose optimistic updates stay until the listeners have had time to catch up. */
   sentEntries: OutboxEntry[];
   /** Entries in an unknown format. They stay on disk for the version that can read them. */
   unreadableCount: number;

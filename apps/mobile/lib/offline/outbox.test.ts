@@ -13,7 +13,7 @@ function createWrite(text: string, photoUrl: string | null = null): Write {
     text,
     operation: { type: 'call', name: 'sendMessage', input: { text, photoUrl } },
     uploads: listPhotoUploads([photoUrl]),
-    previews: [],
+    optimisticUpdates: [],
   };
 }
 

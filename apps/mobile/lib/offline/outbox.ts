@@ -8,7 +8,7 @@ import { replaceUri, type Write } from './write';
 const MAX_FAILURE_COUNT = 5;
 /** Delays of 1, 4, 16 and 64 s, which outlast a one-minute rate limit. */
 const BACKOFF_FACTOR = 4;
-const SENT_PREVIEW_DURATION_MS = 2 * SECOND_MS;
+const SENT_ENTRY_RETENTION_MS = 2 * SECOND_MS;
 const RETRIED_ERROR_CODES: ErrorCode[] = [
   'unavailable',
   'unauthenticated',
@@ -74,7 +74,7 @@ export function createOutbox(dependencies: OutboxDependencies) {
     store.setState(({ sentEntries }) => ({ sentEntries: [...sentEntries, entry] }));
     setTimeout(() => {
       store.setState(({ sentEntries }) => ({ sentEntries: sentEntries.slice(1) }));
-    }, SENT_PREVIEW_DURATION_MS);
+    }, SENT_ENTRY_RETENTION_MS);
     await storage.removeEntry(entry.sequence);
     waiters.get(entry.sequence)?.resolve('sent');
     waiters.delete(entry.sequence);

@@ -7,7 +7,7 @@ export type WriteStatus = 'pending' | 'failed';
 /** A document as the user should see it. `writeStatus` is absent once the server has it. */
 export type Synced<T> = T & { writeStatus?: WriteStatus };
 
-/** Applies the previews of the outbox's entries for `collection` to `documents`. */
+/** Applies the optimistic updates of the outbox's entries for `collection` to `documents`. */
 export function applyPendingChanges<T extends StoredDocument>(
   collection: Collection<T>,
   documents: T[],
@@ -32,10 +32,11 @@ export function applyPendingChanges<T extends StoredDocument>(
   }
 
   for (const { write } of sentEntries) {
-    for (const change of write.previews) applyChange(change, undefined);
+    for (const change of write.optimisticUpdates) applyChange(change, undefined);
   }
   for (const { write, errorCode } of entries) {
-    for (const change of write.previews) applyChange(change, errorCode ? 'failed' : 'pending');
+    for (const change of write.optimisticUpdates)
+      applyChange(change, errorCode ? 'failed' : 'pending');
   }
   return [...documentsById.values()];
 }

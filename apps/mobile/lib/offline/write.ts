@@ -30,7 +30,7 @@ export const writeSchema = z.object({
   /** Uploaded first. Each `uri` is then replaced by its URL wherever it occurs in the write. */
   uploads: z.array(uploadSchema),
   /** What queries show until the server confirms the write. */
-  previews: z.array(changeSchema),
+  optimisticUpdates: z.array(changeSchema),
 });
 
 export type Change = z.infer<typeof changeSchema>;
@@ -61,20 +61,20 @@ export function describeDeletion<T extends StoredDocument>(
   return { type: 'delete', path, id };
 }
 
-/** A direct write to a document that the user owns. It is its own preview. */
+/** A direct write to a document that the user owns. It is its own optimistic update. */
 export function buildDocumentWrite(change: Change, options: WriteOptions): Write {
-  return { text: '', uploads: [], ...options, operation: change, previews: [change] };
+  return { text: '', uploads: [], ...options, operation: change, optimisticUpdates: [change] };
 }
 
 export function buildCallWrite<Input extends z.ZodType>(
   { name }: Contract<Input>,
   input: z.input<Input>,
-  options: WriteOptions & { previews?: Change[] },
+  options: WriteOptions & { optimisticUpdates?: Change[] },
 ): Write {
   return {
     text: '',
     uploads: [],
-    previews: [],
+    optimisticUpdates: [],
     ...options,
     operation: { type: 'call', name, input },
   };

@@ -20,7 +20,7 @@ function describeChange(
 ) {
   return {
     title: i18n.t(`writes.${action}`, { ns: 'planned-walks', place: formatPlaceName(walk) }),
-    previews: [describeUpdate(plannedWalkCollection, walk.id, fields)],
+    optimisticUpdates: [describeUpdate(plannedWalkCollection, walk.id, fields)],
   };
 }
 
@@ -31,7 +31,7 @@ export function buildWalkSave(
 ): Write {
   const { place, ...details } = values;
   const fields = { ...details, ...predictDerivedFields(values, savedWalk) };
-  const preview = savedWalk
+  const optimisticUpdate = savedWalk
     ? describeUpdate(plannedWalkCollection, id, fields)
     : describeCreation(plannedWalkCollection, {
         ...fields,
@@ -49,7 +49,7 @@ export function buildWalkSave(
     {
       title: i18n.t('writes.save', { ns: 'planned-walks', place: place.name }),
       text: details.note,
-      previews: [preview],
+      optimisticUpdates: [optimisticUpdate],
     },
   );
 }

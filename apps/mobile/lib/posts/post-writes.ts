@@ -25,7 +25,7 @@ import {
 function buildPostSave(
   id: string,
   { circleId, kind, text, photoUrl }: PostDetails,
-  preview: Change,
+  optimisticUpdate: Change,
 ): Write {
   return buildCallWrite(
     savePostContract,
@@ -34,7 +34,7 @@ function buildPostSave(
       title: i18n.t('post.title', { ns: 'posts' }),
       text,
       uploads: listPhotoUploads([photoUrl]),
-      previews: [preview],
+      optimisticUpdates: [optimisticUpdate],
     },
   );
 }
@@ -49,16 +49,16 @@ export function buildPostUpdate(postId: string, details: PostDetails): Write {
 
 export function buildPostDeletion(postId: string): Write {
   const title = i18n.t('post.delete', { ns: 'posts' });
-  const previews = [describeDeletion(postCollection, postId)];
-  return buildCallWrite(deletePostContract, { postId }, { title, previews });
+  const optimisticUpdates = [describeDeletion(postCollection, postId)];
+  return buildCallWrite(deletePostContract, { postId }, { title, optimisticUpdates });
 }
 
-function buildCommentSave({ id, postId, text }: PostComment, preview: Change): Write {
+function buildCommentSave({ id, postId, text }: PostComment, optimisticUpdate: Change): Write {
   const title = i18n.t('comment.title', { ns: 'posts' });
   return buildCallWrite(
     saveCommentContract,
     { id, postId, text },
-    { title, text, previews: [preview] },
+    { title, text, optimisticUpdates: [optimisticUpdate] },
   );
 }
 
@@ -75,6 +75,6 @@ export function buildCommentUpdate(comment: PostComment, text: string): Write {
 
 export function buildCommentDeletion(commentId: string): Write {
   const title = i18n.t('comment.delete', { ns: 'posts' });
-  const previews = [describeDeletion(commentCollection, commentId)];
-  return buildCallWrite(deleteCommentContract, { commentId }, { title, previews });
+  const optimisticUpdates = [describeDeletion(commentCollection, commentId)];
+  return buildCallWrite(deleteCommentContract, { commentId }, { title, optimisticUpdates });
 }

@@ -36,15 +36,21 @@ export function buildSitRequestCreation(request: SitRequest): Write {
     {
       title: getWriteTitle('create', request),
       text: note,
-      previews: [describeCreation(sitRequestCollection, request)],
+      optimisticUpdates: [describeCreation(sitRequestCollection, request)],
     },
   );
 }
 
 export function buildSitRequestClosure(request: SitRequest): Write {
   const title = getWriteTitle('close', request);
-  const previews = [describeUpdate(sitRequestCollection, request.id, { status: 'closed' })];
-  return buildCallWrite(closeSitRequestContract, { requestId: request.id }, { title, previews });
+  const optimisticUpdates = [
+    describeUpdate(sitRequestCollection, request.id, { status: 'closed' }),
+  ];
+  return buildCallWrite(
+    closeSitRequestContract,
+    { requestId: request.id },
+    { title, optimisticUpdates },
+  );
 }
 
 export function buildSitOfferSubmission(
@@ -59,15 +65,19 @@ export function buildSitOfferSubmission(
     {
       title: getWriteTitle('offer', request),
       text: message,
-      previews: [describeCreation(sitOfferCollection, offer)],
+      optimisticUpdates: [describeCreation(sitOfferCollection, offer)],
     },
   );
 }
 
 export function buildSitOfferWithdrawal(request: SitRequest, offer: SitOffer): Write {
   const title = getWriteTitle('withdraw', request);
-  const previews = [describeDeletion(sitOfferCollection, offer.id)];
-  return buildCallWrite(withdrawSitOfferContract, { requestId: request.id }, { title, previews });
+  const optimisticUpdates = [describeDeletion(sitOfferCollection, offer.id)];
+  return buildCallWrite(
+    withdrawSitOfferContract,
+    { requestId: request.id },
+    { title, optimisticUpdates },
+  );
 }
 
 export function buildSitOfferAcceptance(
@@ -75,9 +85,13 @@ export function buildSitOfferAcceptance(
   { id, requestId, helperId }: SitOffer,
 ): Write {
   const title = getWriteTitle('accept', request);
-  const previews = [
+  const optimisticUpdates = [
     describeUpdate(sitRequestCollection, requestId, { status: 'matched' }),
     describeUpdate(sitOfferCollection, id, { status: 'accepted' }),
   ];
-  return buildCallWrite(acceptSitOfferContract, { requestId, helperId }, { title, previews });
+  return buildCallWrite(
+    acceptSitOfferContract,
+    { requestId, helperId },
+    { title, optimisticUpdates },
+  );
 }

@@ -11,12 +11,12 @@ import { startTestPhone, startWalkingPhone } from '../../../../tests/support/wal
 import { createStandingTrace, createWalkingTrace } from '../../../../tests/support/walking/traces';
 import { useMapVisibilityStore } from '../../stores/map-visibility-store';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 
 jest.mock('../firebase/call-function');
 jest.mock('../firebase/read-documents');
 
-const { getState } = useRouteProgressStore;
+const { getState } = useActiveWalkStore;
 const CLOSE_POINT = buildPoint(20, 100);
 
 test('groups the dogs of every audience that are close at the start', async () => {

@@ -2,13 +2,13 @@ import { MIN_OFFSET_M } from '@crosspaws/domain/presence/sharing';
 import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
 import { findProximityAlert, recordEncounters } from '@crosspaws/domain/walking/proximity';
 import { getTravelHeadingDeg, type Walk } from '@crosspaws/domain/walking/walk';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import type { UserContext } from '../offline/user-context';
 import { announceAlert } from './announcements';
 import { saveWalk } from './walk-storage';
 
 function listUpcomingDogIds({ deviation, hasArrived }: Walk): string[] {
-  const { route, listedDogs } = useRouteProgressStore.getState();
+  const { route, listedDogs } = useActiveWalkStore.getState();
   if (!route || deviation || hasArrived) return [];
   return listedDogs
     .filter(({ isPassed, distanceM }) => !isPassed && distanceM >= MIN_OFFSET_M)
@@ -16,13 +16,13 @@ function listUpcomingDogIds({ deviation, hasArrived }: Walk): string[] {
 }
 
 function isWarningOnBanner(dogId: string): boolean {
-  const bannerDogs = useRouteProgressStore.getState().alert?.dogs ?? [];
+  const bannerDogs = useActiveWalkStore.getState().alert?.dogs ?? [];
   return bannerDogs.some((dog) => dog.id === dogId && hasWarningTemperament(dog));
 }
 
 /** Alerts for the close dogs that are not in their cooldown, if there are any. */
 export async function raiseAlert(context: UserContext, now: number): Promise<void> {
-  const { walk, route, fixFilter, activeDogs, locationStatus } = useRouteProgressStore.getState();
+  const { walk, route, fixFilter, activeDogs, locationStatus } = useActiveWalkStore.getState();
   const { fix } = fixFilter;
   if (!walk || !fix || locationStatus !== 'ok') return;
   const walker = {
@@ -35,7 +35,7 @@ export async function raiseAlert(context: UserContext, now: number): Promise<voi
 
   // A friendly dog must not replace the warning about a reactive one that is still close.
   const bannerCooldowns = walk.encounters.filter(({ dog }) => !isWarningOnBanner(dog.id));
-  useRouteProgressStore.setState({
+  useActiveWalkStore.setState({
     walk: { ...walk, encounters: recordEncounters(walk.encounters, alert) },
     alert: findProximityAlert(activeDogs, walker, bannerCooldowns, now),
   });
@@ -43,5 +43,5 @@ export async function raiseAlert(context: UserContext, now: number): Promise<voi
 }
 
 export function dismissAlert(): void {
-  useRouteProgressStore.setState({ alert: null });
+  useActiveWalkStore.setState({ alert: null });
 }

@@ -1,6 +1,6 @@
 import { getBlockedUids } from '@crosspaws/domain/moderation/block';
 import { AppState } from 'react-native';
-import { useRouteProgressStore, type DogFeed } from '../../stores/route-progress-store';
+import { useActiveWalkStore, type DogFeed } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { fetchDocuments } from '../firebase/read-documents';
 import { getBlocksQuery } from '../moderation/block-queries';
@@ -10,14 +10,14 @@ import { getCloseQuery, getDistantQuery, POLL_INTERVAL_MS, type FeedScope } from
 
 /** Null outside a walk, and until any position is known. */
 export function getFeedScope(): FeedScope | null {
-  const { walk, route } = useRouteProgressStore.getState();
+  const { walk, route } = useActiveWalkStore.getState();
   const center = useSessionStore.getState().queryCenter ?? walk?.movedTo ?? route?.polyline[0];
   if (!walk || !center) return null;
   return { center, route: walk.hasArrived ? null : route };
 }
 
 export function updateFeed(values: Partial<DogFeed>): void {
-  useRouteProgressStore.setState(({ feed }) => ({ feed: { ...feed, ...values } }));
+  useActiveWalkStore.setState(({ feed }) => ({ feed: { ...feed, ...values } }));
 }
 
 /** Reads the parts of the feed that depend on the user instead of on an area. */
@@ -42,7 +42,7 @@ async function fetchFeed(context: UserContext, scope: FeedScope): Promise<Partia
 /** A throttled read for when listeners deliver nothing: in the background, or after a failure. */
 export async function pollDogFeed(context: UserContext): Promise<void> {
   const scope = getFeedScope();
-  const { feed } = useRouteProgressStore.getState();
+  const { feed } = useActiveWalkStore.getState();
   const requestedAt = Date.now();
   if (!scope || feed.isLive || requestedAt - feed.requestedAt < POLL_INTERVAL_MS) return;
 
@@ -51,7 +51,7 @@ export async function pollDogFeed(context: UserContext): Promise<void> {
     reportIfUnexpected(context, error);
     return null;
   });
-  const latestFeed = useRouteProgressStore.getState().feed;
+  const latestFeed = useActiveWalkStore.getState().feed;
   const isSuperseded = latestFeed.isLive || latestFeed.requestedAt !== requestedAt;
   if (!isSuperseded) updateFeed({ ...results, status: results ? 'current' : 'stale' });
 }

@@ -1,7 +1,7 @@
 import type { StoredDocument } from '@crosspaws/domain/core/collection';
 import { getBlockedUids } from '@crosspaws/domain/moderation/block';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { DogFeed } from '../../stores/route-progress-store';
+import type { DogFeed } from '../../stores/active-walk-store';
 import type { ListQuery } from '../firebase/live-query';
 import { listenToQuery, type ReadServices } from '../firebase/read-documents';
 import { getBlocksQuery } from '../moderation/block-queries';

@@ -1,5 +1,5 @@
 import { summarizeWalk, type WalkEndReason } from '@crosspaws/domain/walking/walk';
-import { resetRouteProgress, useRouteProgressStore } from '../../stores/route-progress-store';
+import { resetActiveWalk, useActiveWalkStore } from '../../stores/active-walk-store';
 import { stopSharing } from '../presence/stop-sharing';
 import type { UserContext } from '../offline/user-context';
 import { saveWalk } from './walk-storage';
@@ -10,9 +10,9 @@ export async function endWalk(
   endReason: WalkEndReason = 'user',
 ): Promise<void> {
   const { location, errorReporter } = context.services;
-  const { uid, walk, fixFilter } = useRouteProgressStore.getState();
+  const { uid, walk, fixFilter } = useActiveWalkStore.getState();
   if (!walk) return;
-  resetRouteProgress({ uid, summary: summarizeWalk(walk, fixFilter.fix, endReason, Date.now()) });
+  resetActiveWalk({ uid, summary: summarizeWalk(walk, fixFilter.fix, endReason, Date.now()) });
   await Promise.all([
     stopSharing(context),
     saveWalk(context),
@@ -21,5 +21,5 @@ export async function endWalk(
 }
 
 export function dismissSummary(): void {
-  useRouteProgressStore.setState({ summary: null });
+  useActiveWalkStore.setState({ summary: null });
 }

@@ -9,7 +9,7 @@ import {
 } from '../../../../tests/support/walking/builders';
 import { startTestPhone, startWalkingPhone } from '../../../../tests/support/walking/test-phone';
 import { createStandingTrace, createWalkingTrace } from '../../../../tests/support/walking/traces';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { endWalk } from './end-walk';
 import { startWalk } from './start-walk';
@@ -17,7 +17,7 @@ import { startWalk } from './start-walk';
 jest.mock('../firebase/call-function');
 jest.mock('../firebase/read-documents');
 
-const { getState } = useRouteProgressStore;
+const { getState } = useActiveWalkStore;
 const CLOSE_POINT = buildPoint(20, 100);
 
 function listDogNames(): string[] {

@@ -10,7 +10,7 @@ import { MAX_FIX_AGE_MS } from '@crosspaws/domain/walking/fix-filter';
 import { getPointAtOffset } from '@crosspaws/domain/walking/polyline';
 import type { Walk } from '@crosspaws/domain/walking/walk';
 import { isEqual } from 'es-toolkit/predicate';
-import { useRouteProgressStore, type LocationStatus } from '../../stores/route-progress-store';
+import { useActiveWalkStore, type LocationStatus } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { isPermissionMissing } from '../location/location-permission';
 import type { UserContext } from '../offline/user-context';
@@ -26,11 +26,11 @@ function getLocationStatus(now: number): LocationStatus {
   const { locationPermission } = useSessionStore.getState();
   if (isPermissionMissing(locationPermission)) return 'denied';
   if (locationPermission === 'approximate') return 'approximate';
-  return now - useRouteProgressStore.getState().signalAt > MAX_FIX_AGE_MS ? 'lost' : 'ok';
+  return now - useActiveWalkStore.getState().signalAt > MAX_FIX_AGE_MS ? 'lost' : 'ok';
 }
 
 function getActiveDogs(uid: string, now: number): ActiveDog[] {
-  const { feed, activeDogs } = useRouteProgressStore.getState();
+  const { feed, activeDogs } = useActiveWalkStore.getState();
   const { close, distant, friends, blockedUids } = feed;
   if (!blockedUids) return activeDogs;
   const previousDogs = new Map(activeDogs.map((dog) => [dog.id, dog]));
@@ -40,7 +40,7 @@ function getActiveDogs(uid: string, now: number): ActiveDog[] {
 }
 
 function getListedDogs({ progressM, hasArrived }: Walk, dogs: ActiveDog[]): ListedDog[] {
-  const { route, fixFilter } = useRouteProgressStore.getState();
+  const { route, fixFilter } = useActiveWalkStore.getState();
   const fix = fixFilter.fix ?? useSessionStore.getState().fix;
   if (!route || hasArrived) return fix ? listDogsByDistance(fix, dogs) : [];
   const position = fix ?? getPointAtOffset(route.polyline, progressM);
@@ -49,11 +49,11 @@ function getListedDogs({ progressM, hasArrived }: Walk, dogs: ActiveDog[]): List
 
 /** Derives what the screen shows from the latest fix, Presence and time, then alerts if needed. */
 export async function evaluateWalk(context: UserContext): Promise<void> {
-  const { walk, alert, listedDogs, feed } = useRouteProgressStore.getState();
+  const { walk, alert, listedDogs, feed } = useActiveWalkStore.getState();
   if (!walk) return;
   const now = Date.now();
   const activeDogs = getActiveDogs(context.uid, now);
-  useRouteProgressStore.setState({
+  useActiveWalkStore.setState({
     activeDogs,
     listedDogs: reuseIfEqual(listedDogs, getListedDogs(walk, activeDogs)),
     dogsStatus: useSessionStore.getState().isOnline ? feed.status : 'stale',

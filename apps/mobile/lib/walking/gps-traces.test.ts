@@ -17,14 +17,14 @@ import {
   createWalkingTrace,
   type Trace,
 } from '../../../../tests/support/walking/traces';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 
 jest.mock('../firebase/call-function');
 jest.mock('../firebase/read-documents');
 
 const SEEDS = [1, 2, 3];
 const QUARTER_HOUR_S = 900;
-const { getState } = useRouteProgressStore;
+const { getState } = useActiveWalkStore;
 
 function getProgressErrorM(elapsedS: number): number {
   return Math.abs((getState().walk?.progressM ?? Infinity) - elapsedS * WALKING_SPEED_M_PER_S);

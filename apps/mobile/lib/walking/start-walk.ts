@@ -3,7 +3,7 @@ import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
 import type { Destination } from '@crosspaws/domain/walking/destination';
 import type { Route } from '@crosspaws/domain/walking/route';
 import { createWalk } from '@crosspaws/domain/walking/walk';
-import { resetRouteProgress } from '../../stores/route-progress-store';
+import { resetActiveWalk } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { i18n } from '../i18n/i18n';
 import type { UserContext } from '../offline/user-context';
@@ -37,11 +37,11 @@ export async function startWalk(
   const now = Date.now();
   // The walk comes first, because the location task stops itself when it finds none.
   const walk = createWalk({ destination, avoidance, routeErrorCode }, now);
-  resetRouteProgress({ uid, walk, route, signalAt: now });
+  resetActiveWalk({ uid, walk, route, signalAt: now });
   try {
     await startLocationTask(context);
   } catch (cause) {
-    resetRouteProgress({ uid });
+    resetActiveWalk({ uid });
     throw new CallableError('location-unavailable', { cause });
   } finally {
     await saveWalk(context);

@@ -3,7 +3,7 @@ import { filterFix } from '@crosspaws/domain/walking/fix-filter';
 import { isRouteRequestDue } from '@crosspaws/domain/walking/reroute';
 import { advanceWalk, isWalkIdle, type Walk } from '@crosspaws/domain/walking/walk';
 import type { LocationFix } from '../../services/location/location-service';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { recordFix } from '../../stores/session-store';
 import { publishWalkFix } from '../presence/sharing';
 import type { UserContext } from '../offline/user-context';
@@ -18,7 +18,7 @@ const SAVE_INTERVAL_MS = 15 * SECOND_MS;
 
 /** `acceptedFix` is the latest of `fixes` that passed the filter. */
 function applyFixes(initialWalk: Walk, fixes: LocationFix[], now: number) {
-  const { route, fixFilter: initialFilter } = useRouteProgressStore.getState();
+  const { route, fixFilter: initialFilter } = useActiveWalkStore.getState();
   let fixFilter = initialFilter;
   let walk = initialWalk;
   let acceptedFix: LocationFix | null = null;
@@ -29,7 +29,7 @@ function applyFixes(initialWalk: Walk, fixes: LocationFix[], now: number) {
     acceptedFix = fixFilter.fix;
     walk = advanceWalk(walk, route, acceptedFix, previousFix);
   }
-  useRouteProgressStore.setState(acceptedFix ? { fixFilter, walk, signalAt: now } : { fixFilter });
+  useActiveWalkStore.setState(acceptedFix ? { fixFilter, walk, signalAt: now } : { fixFilter });
   if (acceptedFix) recordFix(acceptedFix);
   return { walk, acceptedFix };
 }
@@ -40,7 +40,7 @@ function applyFixes(initialWalk: Walk, fixes: LocationFix[], now: number) {
  * overlap, so a slow request delays neither progress nor alerts.
  */
 export async function updateWalk(context: UserContext, fixes: LocationFix[] = []): Promise<void> {
-  const { walk: previousWalk, route, savedAt } = useRouteProgressStore.getState();
+  const { walk: previousWalk, route, savedAt } = useActiveWalkStore.getState();
   if (!previousWalk) return;
   const now = Date.now();
   if (isWalkIdle(previousWalk, now)) {

@@ -10,7 +10,7 @@ import {
 } from '../../../../tests/support/walking/builders';
 import { startTestPhone } from '../../../../tests/support/walking/test-phone';
 import { createStandingTrace, createWalkingTrace } from '../../../../tests/support/walking/traces';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { endWalk } from './end-walk';
 import { fetchDetour } from './route-requests';
 import { startWalk } from './start-walk';
@@ -19,7 +19,7 @@ import { applyDetour, changeDestination, reloadRoute } from './walk-route';
 jest.mock('../firebase/call-function');
 jest.mock('../firebase/read-documents');
 
-const { getState } = useRouteProgressStore;
+const { getState } = useActiveWalkStore;
 const destination = buildDestination(STRAIGHT_ROUTE);
 const WRONG_TURN = createWalkingTrace([ORIGIN, buildPoint(-100, 0)]);
 

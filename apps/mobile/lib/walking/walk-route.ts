@@ -4,7 +4,7 @@ import type { Detour } from '@crosspaws/domain/walking/detour';
 import { recordRouteRequest, resetProgress } from '@crosspaws/domain/walking/reroute';
 import type { Route } from '@crosspaws/domain/walking/route';
 import type { Walk } from '@crosspaws/domain/walking/walk';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { reportIfUnexpected, type UserContext } from '../offline/user-context';
 import { evaluateWalk } from './evaluate-walk';
@@ -13,7 +13,7 @@ import type { WalkPlan } from './start-walk';
 import { saveWalk } from './walk-storage';
 
 async function replaceRoute(context: UserContext, walk: Walk, route: Route | null): Promise<void> {
-  useRouteProgressStore.setState({ walk: resetProgress(walk), route, isLoadingRoute: false });
+  useActiveWalkStore.setState({ walk: resetProgress(walk), route, isLoadingRoute: false });
   await Promise.all([saveWalk(context), evaluateWalk(context)]);
 }
 
@@ -22,7 +22,7 @@ async function fetchNextRoute(
   walk: Walk,
   destination: Destination,
 ): Promise<Route> {
-  const { route } = useRouteProgressStore.getState();
+  const { route } = useActiveWalkStore.getState();
   const origin = useSessionStore.getState().fix;
   if (!origin) throw new CallableError('location-unavailable');
   const { avoidance, progressM } = walk;
@@ -36,20 +36,20 @@ async function fetchNextRoute(
  * sets the walk's `routeErrorCode`.
  */
 export async function reloadRoute(context: UserContext): Promise<void> {
-  const { walk, route, isLoadingRoute } = useRouteProgressStore.getState();
+  const { walk, route, isLoadingRoute } = useActiveWalkStore.getState();
   if (!walk?.destination || isLoadingRoute) return;
   const { startedAt, destination } = walk;
 
   /** Null when the walk ended, arrived, or changed its route or destination during the request. */
   function findWaitingWalk(): Walk | null {
-    const state = useRouteProgressStore.getState();
+    const state = useActiveWalkStore.getState();
     if (state.walk?.hasArrived) return null;
     const isSameWalk =
       state.walk?.startedAt === startedAt && state.walk.destination === destination;
     return isSameWalk && state.route === route ? state.walk : null;
   }
 
-  useRouteProgressStore.setState({
+  useActiveWalkStore.setState({
     walk: recordRouteRequest(walk, Date.now()),
     isLoadingRoute: true,
   });
@@ -61,7 +61,7 @@ export async function reloadRoute(context: UserContext): Promise<void> {
     const routeErrorCode = reportIfUnexpected(context, error);
     const waitingWalk = findWaitingWalk();
     if (!waitingWalk) return;
-    useRouteProgressStore.setState({
+    useActiveWalkStore.setState({
       walk: { ...waitingWalk, routeErrorCode },
       isLoadingRoute: false,
     });
@@ -73,7 +73,7 @@ export async function applyDetour(
   context: UserContext,
   { route, avoidance }: Detour,
 ): Promise<void> {
-  const { walk } = useRouteProgressStore.getState();
+  const { walk } = useActiveWalkStore.getState();
   if (walk && !walk.hasArrived) await replaceRoute(context, { ...walk, avoidance }, route);
 }
 
@@ -85,7 +85,7 @@ export async function changeDestination(
   context: UserContext,
   { destination, route = null, avoidance = null }: WalkPlan,
 ): Promise<void> {
-  const { walk } = useRouteProgressStore.getState();
+  const { walk } = useActiveWalkStore.getState();
   if (!walk) return;
   const nextWalk = { ...walk, destination, avoidance, hasArrived: false, routeRequestedAt: null };
   await replaceRoute(context, nextWalk, route);

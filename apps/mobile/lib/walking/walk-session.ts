@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { AppState } from 'react-native';
-import { resetRouteProgress, useRouteProgressStore } from '../../stores/route-progress-store';
+import { resetActiveWalk, useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { useSharingStore } from '../../stores/sharing-store';
 import { isPermissionMissing } from '../location/location-permission';
@@ -31,14 +31,14 @@ async function runTick(context: UserContext): Promise<void> {
 /** The system ends tracking with the process, and when the permission is revoked. */
 async function resumeLocationTask(context: UserContext): Promise<void> {
   const isGranted = useSessionStore.getState().locationPermission === 'granted';
-  const isWalking = useRouteProgressStore.getState().walk !== null;
+  const isWalking = useActiveWalkStore.getState().walk !== null;
   if (isWalking && isGranted && AppState.currentState === 'active') {
     await startLocationTask(context);
   }
 }
 
 async function retryRequests(context: UserContext): Promise<void> {
-  const needsRoute = useRouteProgressStore.getState().walk?.routeErrorCode === 'unavailable';
+  const needsRoute = useActiveWalkStore.getState().walk?.routeErrorCode === 'unavailable';
   await Promise.all([sendPendingStops(context), needsRoute && reloadRoute(context)]);
 }
 
@@ -62,7 +62,7 @@ function connectToDevice(context: UserContext): () => void {
 
   const timer = setInterval(() => runTick(context).catch(report), TICK_INTERVAL_MS);
   const appStateSubscription = AppState.addEventListener('change', handleDeviceChange);
-  const unsubscribeFromWalk = useRouteProgressStore.subscribe(syncListeners);
+  const unsubscribeFromWalk = useActiveWalkStore.subscribe(syncListeners);
   const unsubscribeFromSession = useSessionStore.subscribe((state, previousState) => {
     if (state.queryCenter !== previousState.queryCenter) syncListeners();
     if (state.locationPermission !== previousState.locationPermission) handleDeviceChange();
@@ -102,8 +102,8 @@ export function connectWalkSession(context: UserContext): () => void {
 
 /** Ends the walk and sharing. Await it before signing out, because the stop needs the user's token. */
 export async function closeWalkSession(context: UserContext): Promise<void> {
-  const isWalking = useRouteProgressStore.getState().walk !== null;
+  const isWalking = useActiveWalkStore.getState().walk !== null;
   await (isWalking ? endWalk(context) : stopSharing(context));
-  resetRouteProgress();
+  resetActiveWalk();
   resetSharing();
 }

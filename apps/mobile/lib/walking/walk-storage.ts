@@ -1,7 +1,7 @@
 import { getRouteContract } from '@crosspaws/domain/walking/route';
 import { walkSchema } from '@crosspaws/domain/walking/walk';
 import { z } from 'zod';
-import { resetRouteProgress, useRouteProgressStore } from '../../stores/route-progress-store';
+import { resetActiveWalk, useActiveWalkStore } from '../../stores/active-walk-store';
 import { defineStoredValue } from '../offline/stored-value';
 import type { UserContext } from '../offline/user-context';
 
@@ -14,17 +14,17 @@ const storedWalk = defineStoredValue(
 );
 
 export async function saveWalk(context: UserContext): Promise<void> {
-  const { uid, walk, route } = useRouteProgressStore.getState();
+  const { uid, walk, route } = useActiveWalkStore.getState();
   if (uid !== context.uid) return;
-  useRouteProgressStore.setState({ savedAt: Date.now() });
+  useActiveWalkStore.setState({ savedAt: Date.now() });
   await storedWalk.writeValue(context, { walk, route });
 }
 
 /** Loads the user's stored walk, unless this process already has. */
 export async function restoreWalk(context: UserContext): Promise<void> {
-  const isRestored = () => useRouteProgressStore.getState().uid === context.uid;
+  const isRestored = () => useActiveWalkStore.getState().uid === context.uid;
   if (isRestored()) return;
-  resetRouteProgress();
+  resetActiveWalk();
   const storedState = await storedWalk.readValue(context);
-  if (!isRestored()) resetRouteProgress({ ...storedState, uid: context.uid, signalAt: Date.now() });
+  if (!isRestored()) resetActiveWalk({ ...storedState, uid: context.uid, signalAt: Date.now() });
 }

@@ -10,7 +10,7 @@ import {
 } from '../../../../tests/support/walking/builders';
 import { startSharedWalk, startTestPhone } from '../../../../tests/support/walking/test-phone';
 import { createStandingTrace, createWalkingTrace } from '../../../../tests/support/walking/traces';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { fetchDocuments } from '../firebase/read-documents';
 import { getUserStorageKey } from '../offline/storage-keys';
@@ -19,7 +19,7 @@ import { endWalk } from './end-walk';
 jest.mock('../firebase/call-function');
 jest.mock('../firebase/read-documents');
 
-const { getState } = useRouteProgressStore;
+const { getState } = useActiveWalkStore;
 const FIRST_200_M = createWalkingTrace([ORIGIN, buildPoint(0, 200)]);
 
 async function startLockedWalk(route = STRAIGHT_ROUTE) {

@@ -1,6 +1,6 @@
 import type { LocationFix } from '../../services/location/location-service';
 import type { Services } from '../../services/services';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { refreshLocationPermission } from '../location/location-permission';
 import { restoreSharing } from '../presence/sharing-storage';
 import { maintainSharing } from '../presence/stop-sharing';
@@ -15,7 +15,7 @@ async function handleFixes(services: Services, fixes: LocationFix[]): Promise<vo
 
   const context = { uid: auth.currentUser.uid, services };
   await Promise.all([restoreSharing(context), restoreWalk(context)]);
-  if (!useRouteProgressStore.getState().walk) return services.location.stopTrackingTask();
+  if (!useActiveWalkStore.getState().walk) return services.location.stopTrackingTask();
   await Promise.all([maintainSharing(context), updateWalk(context, fixes)]);
 }
 

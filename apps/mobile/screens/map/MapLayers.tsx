@@ -11,7 +11,7 @@ import { useTheme } from '../../hooks/core/use-theme';
 import { useMapMarkers } from '../../hooks/map/use-map-markers';
 import type { MapViewModel } from '../../hooks/map/use-map-view-model';
 import type { Size } from '../../lib/map/screen-boxes';
-import { useRouteProgressStore } from '../../stores/route-progress-store';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 
 const ALERT_AREA_OPACITY = 0.12;
@@ -26,7 +26,7 @@ export function MapLayers({ viewModel, viewportSize }: MapLayersProps) {
   const { map } = useServices();
   const { colors } = useTheme();
   const fix = useSessionStore((state) => state.fix);
-  const areAlertsPaused = useRouteProgressStore((state) => state.locationStatus !== 'ok');
+  const areAlertsPaused = useActiveWalkStore((state) => state.locationStatus !== 'ok');
   const { mode, isWalking, destination, route, cameraControls } = viewModel;
   const walk = mode.name === 'walking' ? mode.walk : null;
   const { dogMarkers, lostDogPins, walkPins, placePins, pinPlacements, endPoint } = useMapMarkers(

@@ -124,7 +124,7 @@ export const SEED_LISTINGS: SeedListing[] = [
     sex: 'f',
     ageMonths: 40,
     description:
-      'Left guide-dog school for being too fond of strangers. Healthy, spayed and happiest in the water.',
+      'Left guide-dog school for being too fond of unrelated owners. Healthy, spayed and happiest in the water.',
   },
   {
     listerId: 'gabriela',

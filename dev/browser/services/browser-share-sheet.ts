@@ -1,7 +1,7 @@
-import type { SharingService } from '@crosspaws/mobile/services/sharing/sharing-service';
+import type { ShareSheetService } from '@crosspaws/mobile/services/share-sheet/share-sheet-service';
 import { browserDialogs } from '../dialogs/browser-dialogs';
 
-export const browserSharing: SharingService = {
+export const browserShareSheet: ShareSheetService = {
   async shareText(text) {
     browserDialogs.showMessage({ title: 'Share', message: text, dismissLabel: 'OK' });
   },

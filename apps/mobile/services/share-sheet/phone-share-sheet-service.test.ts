@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { phoneSharingService as sharing } from './phone-sharing-service';
+import { phoneShareSheetService as shareSheet } from './phone-share-sheet-service';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -19,7 +19,7 @@ function mockPrintedPdf(): void {
 test('a PDF is shared under fileName', async () => {
   mockPrintedPdf();
 
-  await sharing.sharePdf('Luna.pdf', '<p>Rabies</p>');
+  await shareSheet.sharePdf('Luna.pdf', '<p>Rabies</p>');
 
   expect(getSharedFile()).toMatchObject({ name: 'Luna.pdf', exists: true });
 });
@@ -27,21 +27,21 @@ test('a PDF is shared under fileName', async () => {
 test("a PDF's textZoom overrides the system font scale", async () => {
   mockPrintedPdf();
 
-  await sharing.sharePdf('Luna.pdf', '<p>Rabies</p>');
+  await shareSheet.sharePdf('Luna.pdf', '<p>Rabies</p>');
 
   expect(printToFileAsync).toHaveBeenLastCalledWith({ html: '<p>Rabies</p>', textZoom: 100 });
 });
 
 test('sharing the same fileName again replaces the content', async () => {
-  await sharing.shareJson('data.json', '[1, 2]');
+  await shareSheet.shareJson('data.json', '[1, 2]');
 
-  await sharing.shareJson('data.json', '[3]');
+  await shareSheet.shareJson('data.json', '[3]');
 
   expect(await getSharedFile().text()).toBe('[3]');
 });
 
 test('a slash in fileName is not a directory separator', async () => {
-  await sharing.shareJson('AC/DC.json', '{}');
+  await shareSheet.shareJson('AC/DC.json', '{}');
 
   expect(getSharedFile().name).toBe('AC-DC.json');
 });
@@ -49,15 +49,15 @@ test('a slash in fileName is not a directory separator', async () => {
 test('square brackets in fileName are replaced', async () => {
   mockPrintedPdf();
 
-  await sharing.sharePdf('Luna[2].pdf', '<p>Rabies</p>');
+  await shareSheet.sharePdf('Luna[2].pdf', '<p>Rabies</p>');
 
   expect(getSharedFile().name).toBe('Luna-2-.pdf');
 });
 
 test('deleteSharedFiles deletes a shared file', async () => {
-  await sharing.shareJson('data.json', '{}');
+  await shareSheet.shareJson('data.json', '{}');
 
-  sharing.deleteSharedFiles();
+  shareSheet.deleteSharedFiles();
 
   expect(getSharedFile().exists).toBe(false);
 });

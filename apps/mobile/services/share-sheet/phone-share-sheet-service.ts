@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import type { SharingService } from './sharing-service';
+import type { ShareSheetService } from './share-sheet-service';
 
 /** Includes square brackets: expo-file-system leaves them unencoded, and `java.net.URI` throws. */
 const RESERVED_PATH_CHARACTERS = /[\\/:*?"<>|#%[\]]/g;
@@ -22,7 +22,7 @@ function prepareSharedFile(fileName: string): File {
 }
 
 // Shared files stay in the cache: the receiving app can read them after the sheet has closed.
-export const phoneSharingService: SharingService = {
+export const phoneShareSheetService: ShareSheetService = {
   async shareText(text) {
     await Share.share({ message: text });
   },

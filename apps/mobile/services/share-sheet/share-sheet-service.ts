@@ -1,5 +1,5 @@
 /** Each `share` method opens the system's share sheet. */
-export interface SharingService {
+export interface ShareSheetService {
   shareText(text: string): Promise<void>;
   /** Renders `html` to a PDF. `fileName` includes the extension. */
   sharePdf(fileName: string, html: string): Promise<void>;

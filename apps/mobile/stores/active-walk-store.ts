@@ -22,7 +22,7 @@ export interface DogFeed {
   status: DogsStatus;
 }
 
-interface RouteProgressState {
+interface ActiveWalkState {
   /** Non-null while walking. */
   walk: Walk | null;
   route: Route | null;
@@ -47,7 +47,7 @@ interface RouteProgressState {
 }
 
 /** Written only by `lib/walking`. */
-export const useRouteProgressStore = create<RouteProgressState>()(() => ({
+export const useActiveWalkStore = create<ActiveWalkState>()(() => ({
   walk: null,
   route: null,
   isLoadingRoute: false,
@@ -73,6 +73,6 @@ export const useRouteProgressStore = create<RouteProgressState>()(() => ({
 }));
 
 /** Replaces the whole state with the initial one plus `values`. */
-export function resetRouteProgress(values: Partial<RouteProgressState> = {}): void {
-  useRouteProgressStore.setState({ ...useRouteProgressStore.getInitialState(), ...values });
+export function resetActiveWalk(values: Partial<ActiveWalkState> = {}): void {
+  useActiveWalkStore.setState({ ...useActiveWalkStore.getInitialState(), ...values });
 }
