@@ -2,6 +2,7 @@ import Flatbush from 'flatbush';
 import { getBoundingBox } from '../geometry/box';
 import { projectPoint, type Projection } from '../geometry/projection';
 import { getFeatureName, isTagSet } from '../osm/tags';
+import { getCostFactor } from '../osm/way-cost';
 import { EDGE_LEVELS, type WalkingGraph } from '../region/graph';
 import { groupLinksByNode } from './components';
 import type { Link } from './links';
@@ -63,6 +64,7 @@ export function buildGraph(components: Link[][], projection: Projection): Walkin
     ...buildTopology(links, projection),
     ...buildNameTable(links),
     edgeLengthsM: Float32Array.from(links, ({ lengthM }) => lengthM),
+    edgeCostsM: Float32Array.from(links, ({ lengthM, tags }) => lengthM * getCostFactor(tags)),
     edgeLevels: Uint8Array.from(links, getEdgeLevel),
     edgeComponents: Uint32Array.from(componentIndexes),
     spatialIndex: buildSpatialIndex(links, projection),

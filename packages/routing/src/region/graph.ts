@@ -15,6 +15,8 @@ export interface GraphArrays {
   edgeStarts: Uint32Array;
   edgeEnds: Uint32Array;
   edgeLengthsM: Float32Array;
+  /** What a path search minimises: at least the length, and more on a way that suits a dog less. */
+  edgeCostsM: Float32Array;
   /** Values of `EDGE_LEVELS`. */
   edgeLevels: Uint8Array;
   /** Connected components, numbered from the longest to the shortest. */

@@ -64,6 +64,7 @@ export function readRegion(directory: string, id: string): Region {
     edgeStarts: createView(Uint32Array, readBytes('edgeStarts')),
     edgeEnds: createView(Uint32Array, readBytes('edgeEnds')),
     edgeLengthsM: createView(Float32Array, readBytes('edgeLengthsM')),
+    edgeCostsM: createView(Float32Array, readBytes('edgeCostsM')),
     edgeLevels: createView(Uint8Array, readBytes('edgeLevels')),
     edgeComponents: createView(Uint32Array, readBytes('edgeComponents')),
     edgeNameIndexes: createView(Uint32Array, readBytes('edgeNameIndexes')),

@@ -2,13 +2,13 @@ import FlatQueue from 'flatqueue';
 import { getBoundingBox, getBoxDistanceM, type Box } from '../geometry/box';
 import { getEdgeNode, getEdgePosition, type WalkingGraph } from '../region/graph';
 import type { Endpoints } from './endpoints';
-import { getStepLengthM, type Path, type Step } from './path';
+import { getStepCostM, type Path, type Step } from './path';
 
 const END_FRACTIONS = [0, 1];
 /** The parent edge of a node that is reached directly from the source. */
 const NO_EDGE = -1;
 
-/** A non-negative cost, in metres, that a step has on top of its length. */
+/** A non-negative cost, in metres, that a step has on top of its share of `edgeCostsM`. */
 export type StepPenalty = (step: Step) => number;
 
 /** Per-node state. An entry is valid only while its `searchIds` entry is the current search's. */
@@ -44,7 +44,7 @@ function acquireLabels(graph: WalkingGraph): Labels {
 }
 
 function getStepCost({ graph, getPenalty }: Search, step: Step): number {
-  return getStepLengthM(graph, step) + (getPenalty?.(step) ?? 0);
+  return getStepCostM(graph, step) + (getPenalty?.(step) ?? 0);
 }
 
 /** A lower bound of the cost of a path through `node`. */
@@ -69,7 +69,7 @@ function expandNode(search: Search, node: number): void {
     const isForward = graph.edgeStarts[edge] === node;
     const neighbor = isForward ? graph.edgeEnds[edge] : graph.edgeStarts[edge];
     const penalty = getPenalty?.(createFullStep(edge, isForward)) ?? 0;
-    relaxNode(search, neighbor, labels.costs[node] + graph.edgeLengthsM[edge] + penalty, edge);
+    relaxNode(search, neighbor, labels.costs[node] + graph.edgeCostsM[edge] + penalty, edge);
   }
 }
 
@@ -140,7 +140,7 @@ function tracePath(search: Search, arrival: Arrival): Path {
   return path.length > 0 ? path : [arrival.step];
 }
 
-/** A*: the path from the source to any target with the least sum of lengths and penalties. */
+/** A*: the path from the source to any target with the least sum of edge costs and penalties. */
 export function findPath(
   graph: WalkingGraph,
   { source, targets }: Endpoints,

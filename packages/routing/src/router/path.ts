@@ -16,6 +16,10 @@ export function getStepLengthM(graph: WalkingGraph, step: Step): number {
   return graph.edgeLengthsM[step.edge] * Math.abs(step.toFraction - step.fromFraction);
 }
 
+export function getStepCostM(graph: WalkingGraph, step: Step): number {
+  return graph.edgeCostsM[step.edge] * Math.abs(step.toFraction - step.fromFraction);
+}
+
 export function getStepSegment(graph: WalkingGraph, step: Step): Segment {
   const edgeSegment = getEdgeSegment(graph, step.edge);
   return {
