@@ -30,9 +30,9 @@ export const browserFiles: FileService = {
     await cache.delete(getCacheKey(uri));
     URL.revokeObjectURL(uri);
   },
-  async uploadFile(uri, uploadUrl, headers) {
+  async uploadFile(uri, uploadUrl, headers, { signal }) {
     const body = await readBlob(uri);
-    const response = await fetch(uploadUrl, { method: 'PUT', headers, body }).catch(
+    const response = await fetch(uploadUrl, { method: 'PUT', headers, body, signal }).catch(
       (cause: unknown) => {
         throw new CallableError('unavailable', { cause });
       },

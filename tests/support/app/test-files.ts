@@ -26,13 +26,14 @@ export function createTestFiles(isOnline: () => boolean) {
       contentByUri.delete(uri);
       return Promise.resolve();
     },
-    async uploadFile(uri, uploadUrl, headers) {
+    async uploadFile(uri, uploadUrl, headers, { signal }) {
       if (!isOnline()) throw new CallableError('unavailable');
-      const response = await fetch(uploadUrl, {
-        method: 'PUT',
-        headers,
-        body: await readFile(uri),
-      });
+      const body = await readFile(uri);
+      const response = await fetch(uploadUrl, { method: 'PUT', headers, body, signal }).catch(
+        (cause: unknown) => {
+          throw new CallableError('unavailable', { cause });
+        },
+      );
       if (!response.ok) throw new Error(`The upload failed with status ${response.status}`);
     },
   };

@@ -3,6 +3,7 @@ import { phoneFileService as files } from './phone-file-service';
 
 const UPLOAD_URL = 'https://media.example.com/upload';
 const HEADERS = { 'Content-Type': 'image/jpeg' };
+const TRANSFER_OPTIONS = { signal: new AbortController().signal, onProgress: jest.fn() };
 const photo = new File(Paths.cache, 'photo.jpg');
 
 function mockUpload(status: number) {
@@ -46,9 +47,10 @@ test('deleting an absent file succeeds', async () => {
 test('an upload is a PUT with the signed headers', async () => {
   const upload = mockUpload(200);
 
-  await files.uploadFile(photo.uri, UPLOAD_URL, HEADERS);
+  await files.uploadFile(photo.uri, UPLOAD_URL, HEADERS, TRANSFER_OPTIONS);
 
   expect(upload).toHaveBeenCalledWith(UPLOAD_URL, {
+    ...TRANSFER_OPTIONS,
     httpMethod: 'PUT',
     headers: HEADERS,
     sessionType: 'foreground',
@@ -58,7 +60,9 @@ test('an upload is a PUT with the signed headers', async () => {
 test('a network failure throws unavailable', async () => {
   jest.spyOn(File.prototype, 'upload').mockRejectedValue(new Error('offline'));
 
-  await expect(files.uploadFile(photo.uri, UPLOAD_URL, HEADERS)).rejects.toMatchObject({
+  await expect(
+    files.uploadFile(photo.uri, UPLOAD_URL, HEADERS, TRANSFER_OPTIONS),
+  ).rejects.toMatchObject({
     code: 'unavailable',
   });
 });
@@ -66,7 +70,9 @@ test('a network failure throws unavailable', async () => {
 test.each([429, 503])('status %d throws unavailable', async (status) => {
   mockUpload(status);
 
-  await expect(files.uploadFile(photo.uri, UPLOAD_URL, HEADERS)).rejects.toMatchObject({
+  await expect(
+    files.uploadFile(photo.uri, UPLOAD_URL, HEADERS, TRANSFER_OPTIONS),
+  ).rejects.toMatchObject({
     code: 'unavailable',
   });
 });
@@ -74,13 +80,17 @@ test.each([429, 503])('status %d throws unavailable', async (status) => {
 test('a rejected upload names its status', async () => {
   mockUpload(403);
 
-  await expect(files.uploadFile(photo.uri, UPLOAD_URL, HEADERS)).rejects.toThrow('status 403');
+  await expect(files.uploadFile(photo.uri, UPLOAD_URL, HEADERS, TRANSFER_OPTIONS)).rejects.toThrow(
+    'status 403',
+  );
 });
 
 test('uploading an absent file throws not-found', async () => {
   photo.delete();
 
-  await expect(files.uploadFile(photo.uri, UPLOAD_URL, HEADERS)).rejects.toMatchObject({
+  await expect(
+    files.uploadFile(photo.uri, UPLOAD_URL, HEADERS, TRANSFER_OPTIONS),
+  ).rejects.toMatchObject({
     code: 'not-found',
   });
 });

@@ -41,10 +41,10 @@ export const phoneFileService: FileService = {
     if (file.exists) file.delete();
   },
 
-  async uploadFile(uri, uploadUrl, headers) {
+  async uploadFile(uri, uploadUrl, headers, options) {
     // iOS's default background session waits for a connection instead of failing.
     const { status } = await resolveExistingFile(uri)
-      .upload(uploadUrl, { httpMethod: 'PUT', headers, sessionType: 'foreground' })
+      .upload(uploadUrl, { ...options, httpMethod: 'PUT', headers, sessionType: 'foreground' })
       .catch((cause: unknown) => {
         throw new CallableError('unavailable', { cause });
       });

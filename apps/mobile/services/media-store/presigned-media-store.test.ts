@@ -42,7 +42,12 @@ test('put requests a signature for the exact size', async () => {
 test('put sends the file to the signed URL', async () => {
   await mediaStore.put(PHOTO, 'photo');
 
-  expect(files.uploadFile).toHaveBeenCalledWith(PHOTO.uri, UPLOAD.uploadUrl, UPLOAD.headers);
+  expect(files.uploadFile).toHaveBeenCalledWith(
+    PHOTO.uri,
+    UPLOAD.uploadUrl,
+    UPLOAD.headers,
+    expect.anything(),
+  );
 });
 
 test('put returns the public URL', async () => {

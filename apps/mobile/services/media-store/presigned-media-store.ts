@@ -9,6 +9,7 @@ import { callFunction } from '../../lib/firebase/call-function';
 import type { FirebaseClient } from '../../lib/firebase/client';
 import type { FileService } from '../files/file-service';
 import type { MediaStore } from './media-store';
+import { runTransfer } from './run-transfer';
 
 /** Admits no dot segment, escape, query or fragment, so a key cannot leave `mediaBaseUrl`. */
 const OBJECT_KEY_PATTERN = /^[\w-]+(\/[\w-]+)*\.(jpg|pdf)$/;
@@ -21,12 +22,15 @@ export function createMediaStore(
   const urlPrefix = `${trimEnd(mediaBaseUrl, '/')}/`;
 
   return {
-    async put({ uri, contentType }, kind) {
+    async put({ uri, contentType }, kind, signal) {
       const sizeBytes = await files.getSizeBytes(uri);
       if (sizeBytes > MAX_MEDIA_SIZE_BYTES[kind]) throw new CallableError('file-too-large');
       const request = { kind, contentType, sizeBytes };
       const upload = await callFunction(firebase, createUploadContract, request);
-      await files.uploadFile(uri, upload.uploadUrl, upload.headers);
+      await runTransfer(
+        (options) => files.uploadFile(uri, upload.uploadUrl, upload.headers, options),
+        signal,
+      );
       return upload.url;
     },
 
