@@ -1,5 +1,6 @@
 import { CallableError, errorCodeSchema } from '@crosspaws/domain/core/errors';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import type { Services } from '../../services/services';
@@ -14,6 +15,8 @@ const entrySchema = z.object({
   version: z.literal(FORMAT_VERSION),
   /** The position in the queue, and the last segment of the storage key. */
   sequence: z.number(),
+  /** Lets the server recognise a repeated attempt of `write.operation`. */
+  writeId: z.string(),
   write: writeSchema,
   uploadedUrls: z.array(z.string()),
   failureCount: z.number(),
@@ -98,6 +101,7 @@ export function createOutboxStorage(
       const entry: OutboxEntry = {
         version: FORMAT_VERSION,
         sequence: lastSequence,
+        writeId: randomUUID(),
         write: durableWrite,
         uploadedUrls: [],
         failureCount: 0,

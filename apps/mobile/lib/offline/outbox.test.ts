@@ -52,7 +52,9 @@ test('writes queued offline are sent in order after a restart', async () => {
   const { sendOperation } = setUpOutbox({ isOnline: true });
   await jest.runAllTimersAsync();
 
-  expect(sendOperation.mock.calls).toEqual(writes.map((write) => [write.operation]));
+  expect(sendOperation.mock.calls).toEqual(
+    writes.map((write) => [write.operation, expect.any(String)]),
+  );
 });
 
 test('a submitted write resolves as queued while offline', async () => {
@@ -120,7 +122,10 @@ test("the operation carries a photo's uploaded URL", async () => {
 
   await outbox.submitWrite(createWrite('hello', PHOTO_URI));
 
-  expect(sendOperation).toHaveBeenCalledWith(createWrite('hello', PHOTO_URL).operation);
+  expect(sendOperation).toHaveBeenCalledWith(
+    createWrite('hello', PHOTO_URL).operation,
+    expect.any(String),
+  );
 });
 
 test('a retry does not upload the photo again', async () => {

@@ -25,7 +25,7 @@ interface Waiter {
 
 interface OutboxDependencies extends Pick<Services, 'mediaStore' | 'files' | 'errorReporter'> {
   storage: OutboxStorage;
-  sendOperation: (operation: Write['operation']) => Promise<void>;
+  sendOperation: (operation: Write['operation'], writeId: string) => Promise<void>;
 }
 
 /** Sends writes one at a time, oldest first. It starts offline; `setOnline(true)` starts sending. */
@@ -70,7 +70,7 @@ export function createOutbox(dependencies: OutboxDependencies) {
   }
 
   async function commitEntry(entry: OutboxEntry): Promise<void> {
-    await sendOperation(entry.write.operation);
+    await sendOperation(entry.write.operation, entry.writeId);
     store.setState(({ sentEntries }) => ({ sentEntries: [...sentEntries, entry] }));
     setTimeout(() => {
       store.setState(({ sentEntries }) => ({ sentEntries: sentEntries.slice(1) }));

@@ -20,7 +20,17 @@ function applyChange(
 ) {
   const write = buildDocumentWrite(change, { title: 'Save' });
   return applyPendingChanges(collection, documents, {
-    entries: [{ version: 1, sequence: 1, write, uploadedUrls: [], failureCount: 0, errorCode }],
+    entries: [
+      {
+        version: 1,
+        sequence: 1,
+        writeId: 'a',
+        write,
+        uploadedUrls: [],
+        failureCount: 0,
+        errorCode,
+      },
+    ],
     sentEntries: [],
     unreadableCount: 0,
   });

@@ -21,7 +21,7 @@ const uploadSchema = z.object({
   kind: mediaKindSchema,
 });
 
-export const writeSchema = z.object({
+const singleWriteSchema = z.object({
   /** Names the write in the list of unsent changes. Already translated. */
   title: z.string(),
   /** What the user typed, shown in that list. */
@@ -29,15 +29,26 @@ export const writeSchema = z.object({
   operation: z.union([changeSchema, callSchema]),
   /** Uploaded first. Each `uri` is then replaced by its URL wherever it occurs in the write. */
   uploads: z.array(uploadSchema),
-  /** What queries show until the server confirms the write. */
+  /**
+   * What queries show until the server confirms the write. The first names the write's subject,
+   * from which the outbox derives its order and what it replaces.
+   */
   optimisticUpdates: z.array(changeSchema),
+  /** Made by the app, not the user: it is never listed, and a rejection removes it. */
+  isSilent: z.boolean().optional(),
+});
+
+export const writeSchema = singleWriteSchema.extend({
+  /** Takes this write's position once it is sent. It holds the uploads that must not delay it. */
+  followUp: singleWriteSchema.optional(),
 });
 
 export type Change = z.infer<typeof changeSchema>;
 export type Upload = z.infer<typeof uploadSchema>;
 export type Write = z.infer<typeof writeSchema>;
 
-type WriteOptions = Pick<Write, 'title'> & Partial<Pick<Write, 'text' | 'uploads'>>;
+type WriteOptions = Pick<Write, 'title'> &
+  Partial<Pick<Write, 'text' | 'uploads' | 'isSilent' | 'followUp'>>;
 
 export function describeCreation<T extends StoredDocument>(
   { path }: Collection<T>,
