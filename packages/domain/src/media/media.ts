@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import { mediaUrlSchema, withErrorCode } from '../core/fields';
-import { HOUR_MS } from '../core/time';
+import { DAY_MS, HOUR_MS } from '../core/time';
 
 export const MAX_PHOTO_SIDE_PX = 1600;
 export const MAX_MEDIA_SIZE_BYTES = { photo: 1_000_000, attachment: 10_000_000 };
+
+/** A write that is sent later than this after its upload uploads the file again. */
+export const UPLOAD_REUSE_MS = DAY_MS;
 
 export const mediaKindSchema = z.enum(['photo', 'attachment']);
 export const contentTypeSchema = z.enum(['image/jpeg', 'application/pdf']);
