@@ -24,6 +24,25 @@ service cloud.firestore {
       return isSignedIn() && request.auth.uid in uids;
     }
 
+    // Every rule that allows a list starts with this. The number is `MAX_LIST_LIMIT`.
+    function isBounded() {
+      return isBoundedBy(2000);
+    }
+
+    function isBoundedBy(maxLimit) {
+      return request.method == 'get' || request.query.limit <= maxLimit;
+    }
+
+    function hasBlocked(blockerId, blockedId) {
+      return exists(/databases/$(database)/documents/blocks/$(blockerId + '_' + blockedId));
+    }
+
+    // The block's path needs a known `ownerId`, so a query that does not fix it is denied.
+    function isReachedThroughOwner() {
+      return isUser(resource.data.ownerId)
+        || (isSignedIn() && !hasBlocked(resource.data.ownerId, request.auth.uid));
+    }
+
     // Lets a listener wait for a document, and a retried deletion succeed.
     function isAbsent() {
       return isSignedIn() && resource == null;
@@ -154,7 +173,8 @@ service cloud.firestore {
           && isText(data.bio, 0, 300);
       }
 
-      allow read: if isSignedIn();
+      allow read: if isBounded() && isReachedThroughOwner();
+      allow get: if isAbsent();
       allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
     }
 
@@ -166,7 +186,8 @@ service cloud.firestore {
           && isNumberBetween(data.lng, -180, 180);
       }
 
-      allow read, delete: if isOwnerOrAbsent();
+      allow read: if isBounded() && isOwnerOrAbsent();
+      allow delete: if isOwnerOrAbsent();
       allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
     }
 
@@ -177,7 +198,8 @@ service cloud.firestore {
           && isUrl(data.url);
       }
 
-      allow read: if isSignedIn();
+      allow read: if isBounded() && isReachedThroughOwner();
+      allow get: if isAbsent();
       allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
       allow delete: if isOwnerOrAbsent();
     }
@@ -195,7 +217,8 @@ service cloud.firestore {
           && (data.attachmentUrl == null || isUrl(data.attachmentUrl));
       }
 
-      allow read, delete: if isOwnerOrAbsent();
+      allow read: if isBounded() && isOwnerOrAbsent();
+      allow delete: if isOwnerOrAbsent();
       allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
     }
 
@@ -208,7 +231,8 @@ service cloud.firestore {
           && (data.dueAt == null || (isCalendarDate(data.dueAt) && data.dueAt >= data.givenAt));
       }
 
-      allow read, delete: if isOwnerOrAbsent();
+      allow read: if isBounded() && isOwnerOrAbsent();
+      allow delete: if isOwnerOrAbsent();
       allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
     }
 
@@ -222,90 +246,107 @@ service cloud.firestore {
     }
 
     match /friendships/{id} {
-      allow read: if isListed(resource.data.memberIds);
+      allow read: if isBounded() && isListed(resource.data.memberIds);
       allow get: if isOwnAbsentRecord(id);
     }
 
     match /blocks/{id} {
-      allow read: if isListed(resource.data.memberIds);
+      allow read: if isBounded() && isListed(resource.data.memberIds);
     }
 
     match /plannedWalks/{id} {
-      allow read: if isSignedIn() && resource.data.visibility == 'public';
-      allow read: if isListed(resource.data.viewerIds);
-      allow read: if isListed(resource.data.participantIds);
+      allow read: if isBounded() && isSignedIn() && resource.data.visibility == 'public';
+      allow read: if isBounded() && isListed(resource.data.viewerIds);
+      allow read: if isBounded() && isListed(resource.data.participantIds);
       allow get: if isAbsent();
     }
 
     match /events/{id} {
-      allow read: if isSignedIn();
+      allow read: if isBounded() && isSignedIn();
     }
 
     match /conversations/{id} {
-      allow read: if isListed(resource.data.memberIds);
+      allow read: if isBounded() && isListed(resource.data.memberIds);
       allow get: if isOwnAbsentRecord(id);
     }
 
     match /messages/{id} {
-      allow read: if isListed(
+      // `MAX_MESSAGE_LIMIT`.
+      allow read: if isBoundedBy(50000) && isListed(
         get(/databases/$(database)/documents/conversations/$(resource.data.conversationId)).data.memberIds
       );
     }
 
     match /notifications/{id} {
-      allow read: if isUser(resource.data.recipientId);
+      allow read: if isBounded() && isUser(resource.data.recipientId);
+    }
+
+    // A report says where its owner was, so it is public only while it is listed: 7 days after the
+    // reunion, and one more for the rounding of the query's bound and the phone's clock.
+    function isReportReadable(report) {
+      return isUser(report.ownerId) || (isSignedIn() && (
+        report.status == 'missing'
+          || report.resolvedAt > (request.time - duration.value(8, 'd')).toMillis()
+      ));
     }
 
     match /lostReports/{id} {
-      allow read: if isSignedIn();
+      allow read: if isBounded() && isReportReadable(resource.data);
+      allow get: if isAbsent();
     }
 
     match /sightings/{id} {
-      allow read: if isSignedIn();
+      function hasReadableReport(reportPath) {
+        return isSignedIn() && (!exists(reportPath) || isReportReadable(get(reportPath).data));
+      }
+
+      allow read: if isBounded() && hasReadableReport(
+        /databases/$(database)/documents/lostReports/$(resource.data.reportId)
+      );
     }
 
     // Who reported a sighting, kept apart because the sighting is an exact position.
     match /sightingReporters/{id} {
-      allow read: if isUser(resource.data.ownerId) || isUser(resource.data.reporterId);
+      allow read: if isBounded() && (isUser(resource.data.ownerId) || isUser(resource.data.reporterId));
       allow get: if isAbsent();
     }
 
     match /circles/{id} {
-      allow read: if isSignedIn();
+      allow read: if isBounded() && isSignedIn();
     }
 
     match /circleMemberships/{id} {
-      allow read: if isUser(resource.data.userId);
-      allow read: if resource.data.status == 'member' && isCircleMember(resource.data.circleId);
-      allow read: if isCircleAdmin(resource.data.circleId);
+      allow read: if isBounded() && isUser(resource.data.userId);
+      allow read: if isBounded() && resource.data.status == 'member' && isCircleMember(resource.data.circleId);
+      allow read: if isBounded() && isCircleAdmin(resource.data.circleId);
       allow get: if isOwnAbsentRecord(id);
     }
 
     match /posts/{id} {
-      allow read: if isInAudience(resource.data.circleId);
+      allow read: if isBounded() && isInAudience(resource.data.circleId);
       allow get: if isAbsent();
     }
 
     match /comments/{id} {
-      allow read: if isInAudience(resource.data.circleId);
+      allow read: if isBounded() && isInAudience(resource.data.circleId);
     }
 
     match /sitRequests/{id} {
-      allow read: if isUser(resource.data.ownerId) || isInAudience(resource.data.circleId);
+      allow read: if isBounded() && (isUser(resource.data.ownerId) || isInAudience(resource.data.circleId));
       allow get: if isAbsent();
     }
 
     match /sitOffers/{id} {
-      allow read: if isUser(resource.data.ownerId) || isUser(resource.data.helperId);
+      allow read: if isBounded() && (isUser(resource.data.ownerId) || isUser(resource.data.helperId));
       allow get: if isOwnAbsentRecord(id);
     }
 
     match /adoptionListings/{id} {
-      allow read: if isSignedIn();
+      allow read: if isBounded() && isSignedIn();
     }
 
     match /applications/{id} {
-      allow read: if isUser(resource.data.listerId) || isUser(resource.data.applicantId);
+      allow read: if isBounded() && (isUser(resource.data.listerId) || isUser(resource.data.applicantId));
       allow get: if isOwnAbsentRecord(id);
     }
   }

@@ -5,14 +5,13 @@ import {
   deleteDoc,
   doc,
   getDoc,
-  getDocs,
   query,
   setDoc,
   updateDoc,
   where,
   type Firestore,
 } from 'firebase/firestore/lite';
-import { setUpRulesEnvironment } from '../support/rules';
+import { fetchPage, setUpRulesEnvironment } from '../support/rules';
 
 const CONVERSATION = buildDirectConversation('ana', 'bruno', 1);
 const MESSAGE = {
@@ -26,13 +25,15 @@ const MESSAGE = {
 const rules = setUpRulesEnvironment();
 
 function listConversations(db: Firestore, memberId: string) {
-  return getDocs(
+  return fetchPage(
     query(collection(db, 'conversations'), where('memberIds', 'array-contains', memberId)),
   );
 }
 
 function listMessages(db: Firestore, conversationId: string) {
-  return getDocs(query(collection(db, 'messages'), where('conversationId', '==', conversationId)));
+  return fetchPage(
+    query(collection(db, 'messages'), where('conversationId', '==', conversationId)),
+  );
 }
 
 beforeAll(async () => {
@@ -108,7 +109,7 @@ describe('messages', () => {
   });
 
   test('denies a query across conversations', async () => {
-    await assertFails(getDocs(collection(rules.getDb('ana'), 'messages')));
+    await assertFails(fetchPage(collection(rules.getDb('ana'), 'messages')));
   });
 
   test('denies a client creation', async () => {

@@ -1,15 +1,6 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  setDoc,
-  where,
-} from 'firebase/firestore/lite';
-import { setUpRulesEnvironment } from '../support/rules';
+import { collection, deleteDoc, doc, getDoc, query, setDoc, where } from 'firebase/firestore/lite';
+import { fetchPage, setUpRulesEnvironment } from '../support/rules';
 import { seedCircleRoles } from './circle-roles';
 
 const rules = setUpRulesEnvironment();
@@ -18,13 +9,13 @@ beforeAll(() => seedCircleRoles(rules));
 
 function listMemberships(uid: string, status: string) {
   const memberships = collection(rules.getDb(uid), 'circleMemberships');
-  return getDocs(
+  return fetchPage(
     query(memberships, where('circleId', '==', 'walkers'), where('status', '==', status)),
   );
 }
 
 test('allows any signed-in user to list circles', async () => {
-  await assertSucceeds(getDocs(collection(rules.getDb('nonMember'), 'circles')));
+  await assertSucceeds(fetchPage(collection(rules.getDb('nonMember'), 'circles')));
 });
 
 test.each(['circles/walkers', 'circleMemberships/walkers_member'])(

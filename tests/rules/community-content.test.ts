@@ -4,13 +4,12 @@ import {
   deleteDoc,
   doc,
   getDoc,
-  getDocs,
   query,
   setDoc,
   updateDoc,
   where,
 } from 'firebase/firestore/lite';
-import { setUpRulesEnvironment } from '../support/rules';
+import { fetchPage, setUpRulesEnvironment } from '../support/rules';
 import { seedCircleRoles } from './circle-roles';
 import { describeServerWrittenCollection } from './server-written-collection';
 
@@ -24,7 +23,7 @@ describe.each([
   ['sitRequests', { ownerId: 'admin' }, { status: 'matched' }],
 ])('%s', (path, authorFields, forgedFields) => {
   function listDocuments(uid: string, circleId: string | null) {
-    return getDocs(query(collection(rules.getDb(uid), path), where('circleId', '==', circleId)));
+    return fetchPage(query(collection(rules.getDb(uid), path), where('circleId', '==', circleId)));
   }
 
   beforeAll(async () => {
@@ -52,7 +51,7 @@ describe.each([
   });
 
   test('denies a list with no circleId filter', async () => {
-    await assertFails(getDocs(collection(rules.getDb('member'), path)));
+    await assertFails(fetchPage(collection(rules.getDb('member'), path)));
   });
 
   test('denies a read when signed out', async () => {

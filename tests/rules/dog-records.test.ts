@@ -5,7 +5,6 @@ import {
   deleteDoc,
   doc,
   getDoc,
-  getDocs,
   query,
   setDoc,
   updateDoc,
@@ -13,7 +12,7 @@ import {
 } from 'firebase/firestore/lite';
 import { buildDog } from '../support/documents';
 import { buildHealthRecord, buildPhoto, buildVaccination } from '../support/dog-records';
-import { setUpRulesEnvironment } from '../support/rules';
+import { fetchPage, setUpRulesEnvironment } from '../support/rules';
 
 const OWNER_UID = 'owner';
 const OTHER_UID = 'other';
@@ -42,7 +41,7 @@ async function seedRecord(path: Path): Promise<DogRecord> {
 
 function listRecords(uid: string, path: Path) {
   const records = collection(rules.getDb(uid), path);
-  return getDocs(query(records, where('ownerId', '==', OWNER_UID), where('dogId', '==', dog.id)));
+  return fetchPage(query(records, where('ownerId', '==', OWNER_UID), where('dogId', '==', dog.id)));
 }
 
 beforeAll(async () => {
@@ -122,7 +121,7 @@ describe.each<Path>(['healthRecords', 'vaccinations'])("another user's access to
   });
 
   test('is denied by an unfiltered query', async () => {
-    await assertFails(getDocs(collection(rules.getDb(OTHER_UID), path)));
+    await assertFails(fetchPage(collection(rules.getDb(OTHER_UID), path)));
   });
 });
 

@@ -7,14 +7,13 @@ import {
   deleteField,
   doc,
   getDoc,
-  getDocs,
   query,
   setDoc,
   updateDoc,
   where,
 } from 'firebase/firestore/lite';
 import { buildDog } from '../support/documents';
-import { setUpRulesEnvironment } from '../support/rules';
+import { fetchPage, setUpRulesEnvironment } from '../support/rules';
 
 const OWNER_UID = 'owner';
 const OTHER_UID = 'other';
@@ -76,7 +75,7 @@ describe('an existing dog', () => {
   test("appears when another user lists its owner's dogs", async () => {
     const dogs = collection(rules.getDb(OTHER_UID), 'dogs');
 
-    const snapshot = await getDocs(query(dogs, where('ownerId', '==', OWNER_UID)));
+    const snapshot = await fetchPage(query(dogs, where('ownerId', '==', OWNER_UID)));
 
     expect(snapshot.docs.map(({ id }) => id)).toContain(dog.id);
   });

@@ -6,13 +6,12 @@ import {
   deleteDoc,
   doc,
   getDoc,
-  getDocs,
   query,
   setDoc,
   updateDoc,
   where,
 } from 'firebase/firestore/lite';
-import { setUpRulesEnvironment } from '../support/rules';
+import { fetchPage, setUpRulesEnvironment } from '../support/rules';
 
 const PAIR_ID = 'ana_bruno';
 
@@ -24,7 +23,7 @@ describe.each([
 ])('$path', ({ path, buildDocument, forgery }) => {
   function listByMember(uid: string, memberId: string) {
     const documents = collection(rules.getDb(uid), path);
-    return getDocs(query(documents, where('memberIds', 'array-contains', memberId)));
+    return fetchPage(query(documents, where('memberIds', 'array-contains', memberId)));
   }
 
   beforeAll(() => rules.seedDocument(`${path}/${PAIR_ID}`, buildDocument('ana', 'bruno', 0)));

@@ -4,14 +4,13 @@ import {
   deleteDoc,
   doc,
   getDoc,
-  getDocs,
   query,
   setDoc,
   updateDoc,
   where,
   type QueryConstraint,
 } from 'firebase/firestore/lite';
-import { setUpRulesEnvironment } from '../support/rules';
+import { fetchPage, setUpRulesEnvironment } from '../support/rules';
 
 const WALK = { hostId: 'host', status: 'planned', participantIds: ['host'], tileIds: ['tile'] };
 const VIEWER_IDS_BY_VISIBILITY = {
@@ -28,7 +27,7 @@ function getWalkRef(uid: string, walkId: string) {
 }
 
 async function listWalkIds(uid: string, ...constraints: QueryConstraint[]): Promise<string[]> {
-  const snapshot = await getDocs(
+  const snapshot = await fetchPage(
     query(collection(rules.getDb(uid), 'plannedWalks'), ...constraints),
   );
   return snapshot.docs.map(({ id }) => id);

@@ -1,16 +1,8 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  setDoc,
-  updateDoc,
-} from 'firebase/firestore/lite';
+import { collection, deleteDoc, doc, getDoc, setDoc, updateDoc } from 'firebase/firestore/lite';
 import { buildProfile } from '../support/documents';
 import { createId } from '../support/ids';
-import { setUpRulesEnvironment } from '../support/rules';
+import { fetchPage, setUpRulesEnvironment } from '../support/rules';
 
 const rules = setUpRulesEnvironment();
 let uid: string;
@@ -66,7 +58,7 @@ describe('an existing profile', () => {
   });
 
   test('cannot be found by listing profiles', async () => {
-    await assertFails(getDocs(collection(rules.getDb(createId()), 'profiles')));
+    await assertFails(fetchPage(collection(rules.getDb(createId()), 'profiles')));
   });
 
   test.each([{ displayName: 'Ana Paula' }, { avatarUrl: 'https://media.example.com/a.jpg' }])(

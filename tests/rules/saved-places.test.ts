@@ -5,14 +5,13 @@ import {
   deleteDoc,
   doc,
   getDoc,
-  getDocs,
   query,
   setDoc,
   updateDoc,
   where,
 } from 'firebase/firestore/lite';
 import { createId } from '../support/ids';
-import { setUpRulesEnvironment } from '../support/rules';
+import { fetchPage, setUpRulesEnvironment } from '../support/rules';
 
 const OWNER_UID = 'owner';
 const OTHER_UID = 'other';
@@ -25,7 +24,7 @@ function getPlaceRef(uid: string | null) {
 }
 
 function listOwnerPlaces(uid: string) {
-  return getDocs(
+  return fetchPage(
     query(collection(rules.getDb(uid), 'savedPlaces'), where('ownerId', '==', OWNER_UID)),
   );
 }

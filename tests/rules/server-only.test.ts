@@ -1,14 +1,6 @@
 import { assertFails } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  setDoc,
-  updateDoc,
-} from 'firebase/firestore/lite';
-import { setUpRulesEnvironment } from '../support/rules';
+import { collection, deleteDoc, doc, getDoc, setDoc, updateDoc } from 'firebase/firestore/lite';
+import { fetchPage, setUpRulesEnvironment } from '../support/rules';
 
 const UID = 'owner';
 const NEW_UID = 'new-owner';
@@ -45,7 +37,7 @@ describe.each([
   });
 
   test('denies a list', async () => {
-    await assertFails(getDocs(collection(rules.getDb(UID), path)));
+    await assertFails(fetchPage(collection(rules.getDb(UID), path)));
   });
 
   test('denies a create', async () => {

@@ -4,13 +4,12 @@ import {
   deleteDoc,
   doc,
   getDoc,
-  getDocs,
   query,
   setDoc,
   updateDoc,
   where,
 } from 'firebase/firestore/lite';
-import type { setUpRulesEnvironment } from '../support/rules';
+import { fetchPage, type setUpRulesEnvironment } from '../support/rules';
 
 const UIDS = ['ana', 'bruno', 'carla'];
 
@@ -21,19 +20,23 @@ interface ServerWrittenCollection {
   forgeries: Record<string, string | number | string[]>[];
   /** The fields that name the only readers. Without them, every signed-in user reads. */
   readerFields?: string[];
+  /** The field that a list by any signed-in user must fix. */
+  listField?: string;
 }
 
 /** Declares the tests of a collection that clients read but never write. */
 export function describeServerWrittenCollection(
   rules: ReturnType<typeof setUpRulesEnvironment>,
-  { path, document, forgeries, readerFields }: ServerWrittenCollection,
+  { path, document, forgeries, readerFields, listField = 'id' }: ServerWrittenCollection,
 ): void {
   function getDocumentRef(uid: string, id = document.id) {
     return doc(rules.getDb(uid), path, id);
   }
 
   function listByField(uid: string, field: string) {
-    return getDocs(query(collection(rules.getDb(uid), path), where(field, '==', document[field])));
+    return fetchPage(
+      query(collection(rules.getDb(uid), path), where(field, '==', document[field])),
+    );
   }
 
   describe(path, () => {
@@ -57,7 +60,7 @@ export function describeServerWrittenCollection(
       });
 
       test('allows any signed-in user to list it', async () => {
-        expect((await listByField('carla', 'id')).size).toBe(1);
+        expect((await listByField('carla', listField)).size).toBe(1);
       });
     }
 

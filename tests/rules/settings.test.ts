@@ -1,17 +1,9 @@
 import { notificationCategorySchema } from '@crosspaws/domain/notifications/category';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  setDoc,
-  updateDoc,
-} from 'firebase/firestore/lite';
+import { collection, deleteDoc, doc, getDoc, setDoc, updateDoc } from 'firebase/firestore/lite';
 import { buildSettings } from '../support/documents';
 import { createId } from '../support/ids';
-import { setUpRulesEnvironment } from '../support/rules';
+import { fetchPage, setUpRulesEnvironment } from '../support/rules';
 
 const HOME_AREA = { lat: -34.91, lng: -56.16 };
 
@@ -71,7 +63,7 @@ describe('existing settings', () => {
   });
 
   test('cannot be listed', async () => {
-    await assertFails(getDocs(collection(rules.getDb(uid), 'settings')));
+    await assertFails(fetchPage(collection(rules.getDb(uid), 'settings')));
   });
 
   test.each([

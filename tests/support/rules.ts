@@ -4,11 +4,15 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import {
   connectFirestoreEmulator,
   doc,
+  getDocs,
   getFirestore,
+  limit,
+  query,
   setDoc,
   setLogLevel,
   type EmulatorMockTokenOptions,
   type Firestore,
+  type Query,
 } from 'firebase/firestore/lite';
 import { RULES_PATH } from '../../scripts/paths';
 import { backendAddresses } from './backend-addresses';
@@ -16,6 +20,11 @@ import { createId } from './ids';
 
 /** The emulator applies no rules to a request with this token. */
 const ADMIN_TOKEN = 'owner';
+
+/** Runs `unlimitedQuery` with a limit, which every list rule requires. */
+export function fetchPage(unlimitedQuery: Query) {
+  return getDocs(query(unlimitedQuery, limit(100)));
+}
 
 /**
  * Call once per file. The file gets its own project id, so its writes fire no trigger. Its clients

@@ -13,7 +13,7 @@ import { commentCollection } from '@crosspaws/domain/posts/comment';
 import { postCollection } from '@crosspaws/domain/posts/post';
 import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import { getDocumentRef } from '@crosspaws/functions/core/firestore';
-import { collection, onSnapshot, query, where } from 'firebase/firestore';
+import { collection, limit, onSnapshot, query, where } from 'firebase/firestore';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { changeMembership, createCircle } from '../../support/fixtures/circles';
 import { listNotifiedUids } from '../../support/fixtures/notifications';
@@ -144,7 +144,11 @@ describe('leaving', () => {
     const deliveredIds = new Set<string>();
     const onError = jest.fn();
     reconnectOnCorruptStream({ firebase: member.firebase, errorReporter: { report: onError } });
-    const feed = query(collection(member.firebase.db, 'posts'), where('circleId', '==', circleId));
+    const feed = query(
+      collection(member.firebase.db, 'posts'),
+      where('circleId', '==', circleId),
+      limit(20),
+    );
     addTeardown(
       onSnapshot(feed, (snapshot) => snapshot.forEach(({ id }) => deliveredIds.add(id)), onError),
     );

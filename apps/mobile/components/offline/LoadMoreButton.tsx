@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { LiveList } from '../../hooks/core/use-live-list';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 
 interface LoadMoreButtonProps {
@@ -10,6 +11,9 @@ interface LoadMoreButtonProps {
 export function LoadMoreButton({ list }: LoadMoreButtonProps) {
   const { t } = useTranslation('offline');
   if (!list.hasMore && !list.isLoadingMore) return null;
+  if (list.isAtMaxLimit && !list.isLoadingMore) {
+    return <AppText variant="caption">{t('load.truncated')}</AppText>;
+  }
 
   return (
     <Button

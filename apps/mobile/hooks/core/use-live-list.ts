@@ -1,4 +1,4 @@
-import type { StoredDocument } from '@crosspaws/domain/core/collection';
+import { MAX_LIST_LIMIT, type StoredDocument } from '@crosspaws/domain/core/collection';
 import { uniqBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import type { ListQuery } from '../../lib/firebase/live-query';
@@ -10,6 +10,8 @@ export interface LiveList<Item> extends LoadState {
   items: Item[];
   /** True when the limit cut the result. */
   hasMore: boolean;
+  /** True when `loadMore` cannot raise the limit any further. */
+  isAtMaxLimit?: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
 }
@@ -19,21 +21,31 @@ export function useLiveList<T extends StoredDocument>(
   query: ListQuery<T> | null,
 ): LiveList<Synced<T>> {
   const [limitFactor, setLimitFactor] = useState(1);
-  const pagedQuery = query && { ...query, limit: query.limit * limitFactor };
+  const maxLimit = query?.maxLimit ?? MAX_LIST_LIMIT;
+  const pagedQuery = query && { ...query, limit: Math.min(query.limit * limitFactor, maxLimit) };
   const { loadState, documents, storedCount, isReloading } = useListener(pagedQuery);
 
   const items = query ? evaluateQuery(query, documents) : [];
   const hasMore = pagedQuery !== null && storedCount >= pagedQuery.limit;
+  const isAtMaxLimit = pagedQuery?.limit === maxLimit;
   const hasOnlyUnsentItems = loadState.status === 'offline' && items.length > 0;
 
   // A larger limit reads the earlier pages again. Doubling keeps the total under twice the list's
   // length, and every loaded row stays live in one listener.
   function loadMore() {
-    if (hasMore) setLimitFactor(limitFactor * 2);
+    if (hasMore && !isAtMaxLimit) setLimitFactor(limitFactor * 2);
   }
 
   const status = hasOnlyUnsentItems ? 'ready' : loadState.status;
-  return { ...loadState, status, items, hasMore, isLoadingMore: isReloading, loadMore };
+  return {
+    ...loadState,
+    status,
+    items,
+    hasMore,
+    isAtMaxLimit,
+    isLoadingMore: isReloading,
+    loadMore,
+  };
 }
 
 /** One unsorted list from several queries, such as the public and the `viewerIds` documents. */
@@ -53,6 +65,7 @@ export function mergeLiveLists<Item extends StoredDocument>(
     errorCode: blockingList?.errorCode ?? null,
     isStale: lists.some((list) => list.isStale),
     hasMore: lists.some((list) => list.hasMore),
+    isAtMaxLimit: lists.every((list) => !list.hasMore || list.isAtMaxLimit),
     isLoadingMore: lists.some((list) => list.isLoadingMore),
     retryLoad: () => lists.forEach((list) => list.retryLoad()),
     loadMore: () => lists.forEach((list) => list.loadMore()),

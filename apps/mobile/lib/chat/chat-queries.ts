@@ -3,6 +3,7 @@ import { messageCollection, type Message } from '@crosspaws/domain/chat/message'
 import type { ListQuery } from '../firebase/live-query';
 
 const PAGE_SIZE = 30;
+const MAX_MESSAGE_LIMIT = 50_000;
 
 export function getConversationsQuery(uid: string): ListQuery<Conversation> {
   return {
@@ -40,6 +41,7 @@ export function getMessagesQuery(conversationId: string): ListQuery<Message> {
     filters: [['conversationId', '==', conversationId]],
     orderBy: ['sequence', 'desc'],
     limit: PAGE_SIZE,
+    maxLimit: MAX_MESSAGE_LIMIT,
     cacheKey: `messages/${conversationId}`,
   };
 }

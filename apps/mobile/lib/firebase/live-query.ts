@@ -27,6 +27,8 @@ export interface ListQuery<T extends StoredDocument> extends BaseQuery<T> {
   areas?: Area[];
   orderBy?: [field: keyof T & string, direction: 'asc' | 'desc'];
   limit: number;
+  /** The largest limit that the collection's rule accepts. Defaults to `MAX_LIST_LIMIT`. */
+  maxLimit?: number;
 }
 
 export type LiveQuery<T extends StoredDocument> = DocumentQuery<T> | ListQuery<T>;

@@ -21,3 +21,6 @@ export function defineCollection<T extends StoredDocument>(
 ): Collection<T> {
   return { path, schema };
 }
+
+/** The largest limit that the security rules accept on a list. */
+export const MAX_LIST_LIMIT = 2000;
