@@ -26,6 +26,7 @@ function writeCentralPresence({ db, now }: ServerContext, uid: string, lifetimeM
     ...toLocated(CENTER),
     dogs: [],
     heading: null,
+    trail: [],
     visibility: 'public',
     viewerIds: [],
     updatedAt: now,

@@ -59,6 +59,7 @@ export function buildPresence(dog: ActiveDog, overrides?: Partial<Presence>): Pr
     ...toLocated(dog),
     dogs: [toDogSummary(dog)],
     heading: null,
+    trail: [{ ...toPoint(dog), recordedAt: dog.updatedAt }],
     visibility: 'public',
     viewerIds: [],
     updatedAt: dog.updatedAt,

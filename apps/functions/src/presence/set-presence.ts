@@ -11,6 +11,7 @@ import {
   type SharingChoice,
   type SharingStatus,
 } from '@crosspaws/domain/presence/sharing';
+import { appendTrailPoint } from '@crosspaws/domain/presence/trail';
 import { roundBearingDeg } from '@crosspaws/domain/walking/compass';
 import { homeCollection, isNearHome, type Home } from '../account/privacy-zone';
 import type { CallerContext } from '../core/context';
@@ -64,25 +65,29 @@ async function resolveChoice(context: RequestContext, choice: SharingChoice) {
   return { dogs, ...audience };
 }
 
-function publishFix(
+async function publishFix(
   context: RequestContext,
   settings: PeriodSettings,
   home: Home,
   fix: ReportedFix,
-): SharingStatus {
+): Promise<SharingStatus> {
   const { db, transaction, record, now } = context;
+  const presenceRef = getDocumentRef(db, presenceCollection, record.id);
+  const isNewPeriod = record.period?.sharingId !== settings.sharingId;
+  const previous = isNewPeriod ? undefined : (await transaction.get(presenceRef)).data();
   const { dogs, visibility, viewerIds, offset } = settings;
   const expiresAt = now + PRESENCE_LIFETIME_MS;
   writeRecord(context, { period: { ...settings, lastFixAt: fix.timestamp, expiresAt } });
 
-  const presenceRef = getDocumentRef(db, presenceCollection, record.id);
-  if (isNearHome(fix, home)) {
+  const sharedPoint = movePoint(fix, offset.distanceM, offset.bearingDeg);
+  if (isNearHome(fix, home) || isNearHome(sharedPoint, home)) {
     transaction.delete(presenceRef);
     return toStatus(settings, true);
   }
   transaction.set(presenceRef, {
     id: record.id,
-    ...toLocated(movePoint(fix, offset.distanceM, offset.bearingDeg)),
+    ...toLocated(sharedPoint),
+    trail: appendTrailPoint(previous?.trail ?? [], { ...sharedPoint, recordedAt: now }),
     // An exact course would identify the street, and with it the offset.
     heading: fix.headingDeg === null ? null : roundBearingDeg(fix.headingDeg),
     dogs,

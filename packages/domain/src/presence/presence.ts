@@ -4,12 +4,15 @@ import { idSchema, timestampSchema } from '../core/fields';
 import { dogSummarySchema, type DogSummary } from '../dogs/dog';
 import type { Point } from '../geo/point';
 import { locatedSchema } from '../geo/tiles';
+import { trailPointSchema } from './trail';
 
 /** An owner's published, offset position. `id` is the owner's uid. */
 const presenceSchema = locatedSchema.extend({
   id: idSchema,
   dogs: z.array(dogSummarySchema),
   heading: z.number().nullable(),
+  /** The latest shared points, oldest first, ending with the current one. */
+  trail: z.array(trailPointSchema).default([]),
   visibility: z.enum(['public', 'friends']),
   /** Empty when public; otherwise the owner and their friends. */
   viewerIds: z.array(idSchema),
