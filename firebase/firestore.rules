@@ -4,13 +4,18 @@ rules_version = '2';
 // involve nobody else; every other write goes through a callable.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // An ID token stays valid for up to an hour after its session is revoked.
     function isSignedIn() {
-      return request.auth != null && !isRevoked(
+      return request.auth != null && hasMailboxProof(request.auth.token) && !isRevoked(
         /databases/$(database)/documents/sessionRevocations/$(hashing.sha256(request.auth.uid).toHexString().lower())
       );
     }
 
+    // The claims reach every token of the user, so they name the address and the time of the proof.
+    function hasMailboxProof(token) {
+      return token.provedEmail == token.email && token.auth_time * 1000 >= token.provedAt;
+    }
+
+    // An ID token stays valid for up to an hour after its session is revoked.
     function isRevoked(revocationPath) {
       return exists(revocationPath)
         && request.auth.token.auth_time * 1000 < get(revocationPath).data.validFrom;
@@ -239,8 +244,7 @@ service cloud.firestore {
     // Written only by the server.
 
     match /presence/{uid} {
-      // Public Presence skips the revocation lookup, which would double the app's largest read cost.
-      allow read: if request.auth != null && resource.data.visibility == 'public';
+      allow read: if isSignedIn() && resource.data.visibility == 'public';
       allow read: if isListed(resource.data.viewerIds);
       allow get: if isUser(uid);
     }

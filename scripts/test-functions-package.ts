@@ -9,14 +9,15 @@ import { SECRET_NAMES } from '@crosspaws/functions/config';
 import { callFunction } from '@crosspaws/mobile/lib/firebase/call-function';
 import { differenceBy } from 'es-toolkit';
 import { deleteApp } from 'firebase/app';
-import { createUserWithEmailAndPassword } from 'firebase/auth';
 import { z } from 'zod';
 import { LOOPBACK_HOST, type BackendAddresses } from '../dev/backend/addresses';
+import { connectAdmin } from '../dev/backend/admin';
 import { startEmulators } from '../dev/backend/emulators';
 import { setBackendEnvironment } from '../dev/backend/environment';
 import { createIsolatedAddresses } from '../dev/backend/free-ports';
-import { DEMO_POSITION } from '../dev/seed/logins';
-import { createNodeClient } from '../dev/walkers/node-client';
+import { DEMO_POSITION, getSeedEmail, TEST_PASSWORD } from '../dev/seed/logins';
+import { createVerifiedUser } from '../dev/seed/verified-user';
+import { createNodeClient, signInSeedOwner } from '../dev/walkers/node-client';
 import { LOCKFILE_NAME, runPackageNpm } from './build-functions';
 import {
   FUNCTIONS_DIRECTORY,
@@ -26,6 +27,7 @@ import {
 } from './paths';
 import { CommandError, runCommand } from './run-command';
 
+const UID = 'walker';
 const STRAIGHT_DISTANCE_M = 1200;
 
 const lockfileSchema = z.object({
@@ -63,7 +65,9 @@ async function writeConfiguration(directory: string): Promise<void> {
 async function assertRouteServed(addresses: BackendAddresses): Promise<void> {
   const client = createNodeClient(addresses);
   try {
-    await createUserWithEmailAndPassword(client.auth, 'walker@example.com', randomUUID());
+    connectAdmin(addresses);
+    await createVerifiedUser({ uid: UID, email: getSeedEmail(UID), password: TEST_PASSWORD });
+    await signInSeedOwner(client, UID);
     const { distanceM, turns } = await callFunction(client, getRouteContract, {
       origin: DEMO_POSITION,
       destination: movePoint(DEMO_POSITION, STRAIGHT_DISTANCE_M, 0),

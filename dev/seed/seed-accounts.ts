@@ -9,6 +9,7 @@ import { drawSeedDog } from './dog-portraits';
 import { getSeedEmail, TEST_PASSWORD } from './logins';
 import type { SeedContext } from './seed-context';
 import type { SeedOwner } from './seed-owner';
+import { createVerifiedUser } from './verified-user';
 
 const ACCOUNT_AGE_MS = 120 * DAY_MS;
 const YEAR_MS = 365 * DAY_MS;
@@ -17,8 +18,7 @@ const MONTEVIDEO_UTC_OFFSET_MIN = -180;
 async function seedAccount(seed: SeedContext, owner: SeedOwner, createdAt: number) {
   const { uid, displayName, home } = owner;
   const context = seed.getCallerContext(uid, createdAt);
-  const email = getSeedEmail(uid);
-  await context.auth.createUser({ uid, email, emailVerified: true, password: TEST_PASSWORD });
+  await createVerifiedUser({ uid, email: getSeedEmail(uid), password: TEST_PASSWORD });
   await getCollection(seed.db, profileCollection)
     .doc(uid)
     .set({ id: uid, displayName, avatarUrl: null, districtName: null, createdAt });

@@ -10,7 +10,8 @@ import { signInWithEmailAndPassword } from 'firebase/auth';
 import type { z } from 'zod';
 import { callFunction } from '../../apps/mobile/lib/firebase/call-function';
 import type { FirebaseClient } from '../../apps/mobile/lib/firebase/client';
-import { getAdminAuth, writeDocument } from './admin';
+import { createVerifiedUser } from '../../dev/seed/verified-user';
+import { writeDocument } from './admin';
 import { buildDog, buildProfile, buildSettings } from './documents';
 import { createSignedOutClient } from './firebase-client';
 import { createId } from './ids';
@@ -49,7 +50,7 @@ export async function createOwner({
   await writeDocument(profileCollection, buildProfile(uid, { displayName }));
   await writeDocument(settingsCollection, buildSettings(uid));
   await setHomeArea(createCallerContext(uid), { selectedPoint: home });
-  await getAdminAuth().createUser({ uid, email, password: PASSWORD, emailVerified: true });
+  await createVerifiedUser({ uid, email, password: PASSWORD });
   await signInWithEmailAndPassword(firebase.auth, email, PASSWORD);
   return {
     uid,

@@ -1,22 +1,48 @@
 import type { RateLimit } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import { lru } from 'tiny-lru';
 import type { ServerContext } from './context';
 import { hashText } from './hash';
 
+const MAX_KNOWN_COUNTERS = 50_000;
+
+/** By counter id. A count only grows, so this is a lower bound of a counter stored in Firestore. */
+const knownCounts = lru<number>(MAX_KNOWN_COUNTERS);
+
+async function fetchCount(counterRef: DocumentReference): Promise<number> {
+  const count = Number((await counterRef.get()).get('count') ?? 0);
+  knownCounts.set(counterRef.id, count);
+  return count;
+}
+
+function assertWithinLimit(count: number, maxCount: number): void {
+  if (count > maxCount) throw new CallableError('rate-limited');
+}
+
 /**
- * Counts one use of `key` in the current fixed window and throws `rate-limited` past `maxCount`.
- * Incrementing before reading needs no lock, and parallel calls can never exceed the limit.
+ * Adds `weight` to the count of `key` in the current fixed window, or throws `rate-limited` when
+ * the sum would exceed `maxCount`. Refusing an exhausted key costs one read per instance and window.
  */
 export async function enforceRateLimit(
   { db, now }: ServerContext,
   key: string,
-  { maxCount, windowMs }: RateLimit,
+  { maxCount, windowMs, isPerInstance }: RateLimit,
+  weight = 1,
 ): Promise<void> {
   const windowIndex = Math.floor(now / windowMs);
-  const counterRef = db.collection('rateLimits').doc(hashText(`${key}/${windowMs}/${windowIndex}`));
+  const counterId = hashText(`${key}/${windowMs}/${windowIndex}`);
+  const knownCount = knownCounts.get(counterId) ?? 0;
+  assertWithinLimit(knownCount + weight, maxCount);
+  if (isPerInstance) {
+    knownCounts.set(counterId, knownCount + weight);
+    return;
+  }
+
+  const counterRef = db.collection('rateLimits').doc(counterId);
+  assertWithinLimit((await fetchCount(counterRef)) + weight, maxCount);
   const deleteAt = Timestamp.fromMillis((windowIndex + 1) * windowMs);
-  await counterRef.set({ count: FieldValue.increment(1), deleteAt }, { merge: true });
-  const counter = await counterRef.get();
-  if (counter.get('count') > maxCount) throw new CallableError('rate-limited');
+  await counterRef.set({ count: FieldValue.increment(weight), deleteAt }, { merge: true });
+  // Parallel calls can all pass the first read. Reading again holds the limit without a lock.
+  assertWithinLimit(await fetchCount(counterRef), maxCount);
 }

@@ -4,9 +4,17 @@ import { HOUR_MS, MINUTE_MS } from './time';
 export interface RateLimit {
   maxCount: number;
   windowMs: number;
+  /**
+   * Counts in the memory of each server instance instead of in Firestore. It costs no billed
+   * operation, and admits up to `maxCount` per instance.
+   */
+  isPerInstance?: boolean;
 }
 
 export const STANDARD_RATE_LIMIT: RateLimit = { maxCount: 120, windowMs: MINUTE_MS };
+
+/** For calls that a walk repeats, where a stored counter would cost more than the call itself. */
+export const FREQUENT_RATE_LIMIT: RateLimit = { ...STANDARD_RATE_LIMIT, isPerInstance: true };
 
 /** For calls that can notify many other owners. */
 export const BROADCAST_RATE_LIMIT: RateLimit = { maxCount: 30, windowMs: HOUR_MS };

@@ -1,0 +1,10 @@
+import type { Credentials } from '@crosspaws/domain/auth/credentials';
+import type { MailboxProof } from '@crosspaws/domain/auth/mailbox-proof';
+import { getAuth } from 'firebase-admin/auth';
+
+/** Creates an Auth user as a password sign-up leaves it once the mailed code has been entered. */
+export async function createVerifiedUser(user: Credentials & { uid: string }): Promise<void> {
+  const proof: MailboxProof = { provedEmail: user.email, provedAt: 0 };
+  await getAuth().createUser({ ...user, emailVerified: true });
+  await getAuth().setCustomUserClaims(user.uid, proof);
+}
