@@ -94,9 +94,14 @@ runCommand(async () => {
 
   const addresses = await createIsolatedAddresses();
   setBackendEnvironment(addresses);
-  const functions = { directory, port: addresses.ports.functions };
   const emulators = await startEmulators(
-    { addresses, runDirectory, rulesPath: RULES_PATH, withAuth: true, functions },
+    {
+      addresses,
+      runDirectory,
+      rulesPath: RULES_PATH,
+      withAuth: true,
+      functionsDirectory: directory,
+    },
     console.log,
   );
   try {

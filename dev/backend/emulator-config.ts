@@ -9,7 +9,7 @@ export interface EmulatorConfig {
   runDirectory: string;
   rulesPath: string;
   withAuth: boolean;
-  functions?: { directory: string; port: number };
+  functionsDirectory?: string;
 }
 
 async function findFreeEndpoint() {
@@ -18,16 +18,16 @@ async function findFreeEndpoint() {
 
 /** The CLI takes ports only from `firebase.json`, so each run writes its own. */
 export async function writeEmulatorConfig(config: EmulatorConfig): Promise<void> {
-  const { addresses, runDirectory, rulesPath, withAuth, functions } = config;
+  const { addresses, runDirectory, rulesPath, withAuth, functionsDirectory } = config;
   const { ports } = addresses;
   const host = getListenHost(addresses);
   const firebaseJson = {
     firestore: { rules: rulesPath },
-    functions: functions && { source: relative(runDirectory, functions.directory) },
+    functions: functionsDirectory && { source: relative(runDirectory, functionsDirectory) },
     emulators: {
       auth: withAuth ? { host, port: ports.auth } : undefined,
       firestore: { host, port: ports.firestore, websocketPort: await findFreePort() },
-      functions: functions && { host: LOOPBACK_HOST, port: functions.port },
+      functions: functionsDirectory && { host, port: ports.functions },
       hub: await findFreeEndpoint(),
       logging: await findFreeEndpoint(),
       eventarc: await findFreeEndpoint(),

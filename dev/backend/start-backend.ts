@@ -3,17 +3,16 @@ import { join } from 'node:path';
 import { noop, once } from 'es-toolkit';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY, RULES_PATH } from '../../scripts/paths';
 import { CommandError } from '../../scripts/run-command';
-import { getListenHost, type BackendAddresses } from './addresses';
+import { getFunctionUrl, getListenHost, type BackendAddresses } from './addresses';
 import { prepareBasemap, prepareRegions } from './build-artifacts';
 import { startDevServer } from './dev-server';
+import { fetchOrThrow } from './dev-server-client';
 import { startEmulators } from './emulators';
 import { setBackendEnvironment } from './environment';
-import { createIsolatedAddresses, findFreePort } from './free-ports';
+import { createIsolatedAddresses } from './free-ports';
 import { bundleDevFunctions, watchDevFunctions } from './functions-bundle';
-import { startFunctionsProxy } from './functions-proxy';
 import type { Log } from './log';
 import { assertPortsFree, assertPrerequisites } from './preflight';
-import { listScheduledJobs } from './scheduled-jobs';
 
 /** The emulator's file watcher ignores every path under a dot directory such as `.cache`. */
 const WATCHED_FUNCTIONS_DIRECTORY = join(ROOT_DIRECTORY, 'dev/functions/dist');
@@ -54,21 +53,22 @@ async function prepareRules({ watchSources, runDirectory }: BackendRun): Promise
   return snapshotPath;
 }
 
-async function prepareFunctions(run: BackendRun) {
-  const { addresses, watchSources, runDirectory, cleanups, log } = run;
+async function prepareFunctions(run: BackendRun): Promise<string> {
+  const { watchSources, runDirectory, cleanups, log } = run;
   const directory = watchSources ? WATCHED_FUNCTIONS_DIRECTORY : join(runDirectory, 'functions');
-  const port = await findFreePort();
   cleanups.push(() => rm(directory, { recursive: true, force: true }));
   await bundleDevFunctions(directory);
-  cleanups.push(await startFunctionsProxy(addresses, port));
   if (watchSources) cleanups.push(await watchDevFunctions(directory, log));
-  return { directory, port };
+  return directory;
 }
 
 /** The emulator reports itself ready even when the bundle throws. This also warms one worker. */
 async function assertFunctionsLoaded(addresses: BackendAddresses, logPath: string): Promise<void> {
   try {
-    await listScheduledJobs(addresses);
+    await fetchOrThrow(getFunctionUrl(addresses, 'api'), {
+      method: 'OPTIONS',
+      headers: { origin: getFunctionUrl(addresses, 'api') },
+    });
   } catch (cause) {
     throw new CommandError(`The functions did not load. See ${logPath}`, { cause });
   }
@@ -82,9 +82,9 @@ async function startServices(run: BackendRun) {
   if (withBasemap) await prepareBasemap();
   cleanups.push(await startDevServer(run));
   const rulesPath = await prepareRules(run);
-  const functions = withFunctions ? await prepareFunctions(run) : undefined;
+  const functionsDirectory = withFunctions ? await prepareFunctions(run) : undefined;
   const emulators = await startEmulators(
-    { addresses, runDirectory, rulesPath, withAuth, functions },
+    { addresses, runDirectory, rulesPath, withAuth, functionsDirectory },
     log,
   );
   cleanups.push(emulators.stop);

@@ -5,7 +5,6 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { parseBackendAddresses } from '../backend/addresses';
 import { createDevServices } from '../backend/dev-services';
 import { translateTransactionErrors } from '../backend/transaction-errors';
-import { groupHttpFunctions } from './group-functions';
 
 initializeApp();
 translateTransactionErrors(getFirestore());
@@ -13,4 +12,4 @@ translateTransactionErrors(getFirestore());
 const addresses = parseBackendAddresses(process.env.DEV_BACKEND);
 const services = createDevServices(addresses, join(__dirname, 'regions'));
 
-module.exports = groupHttpFunctions(createFunctions(() => services));
+module.exports = createFunctions(() => services);

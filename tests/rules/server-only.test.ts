@@ -19,6 +19,7 @@ describe.each([
   'openReportLocks',
   'pushDeliveries',
   'pushTokens',
+  'migrations',
   'rateLimits',
   'sessionRevocations',
   'sharingPeriods',

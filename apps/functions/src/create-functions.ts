@@ -1,3 +1,6 @@
+import { checkSessionContract } from '@crosspaws/domain/core/protocol';
+import { noop } from 'es-toolkit';
+import type { HttpsFunction } from 'firebase-functions/https';
 import { createAccountFunctions } from './account/functions';
 import { createAdoptionFunctions } from './adoption/functions';
 import { createAuthFunctions } from './auth/functions';
@@ -18,11 +21,17 @@ import { createPostFunctions } from './posts/functions';
 import { createPresenceFunctions } from './presence/functions';
 import { createSitRequestFunctions } from './sit-requests/functions';
 import { createWalkingFunctions } from './walking/functions';
+import { serveScheduledJobs, type ScheduledJob } from './core/background';
+import { createCallable, type Callable } from './core/callable';
+import { serveCallableGroup } from './core/callable-group';
 import type { ServicesProvider } from './core/services';
 
-/** Every Cloud Function, by deployed name. The entry point calls `initializeApp` first. */
-export function createFunctions(getServices: ServicesProvider) {
+type Trigger = Pick<HttpsFunction, '__endpoint'>;
+type Handler = Callable | ScheduledJob | Trigger;
+
+function createFeatureHandlers(getServices: ServicesProvider): Record<string, Handler> {
   return {
+    checkSession: createCallable(getServices, checkSessionContract, noop),
     ...createAccountFunctions(getServices),
     ...createAdoptionFunctions(getServices),
     ...createAuthFunctions(getServices),
@@ -43,5 +52,34 @@ export function createFunctions(getServices: ServicesProvider) {
     ...createPresenceFunctions(getServices),
     ...createSitRequestFunctions(getServices),
     ...createWalkingFunctions(getServices),
+  };
+}
+
+/** Every feature's handlers, by kind. */
+export function createHandlers(getServices: ServicesProvider) {
+  const callables: Callable[] = [];
+  const jobs: ScheduledJob[] = [];
+  const triggers: Record<string, Trigger> = {};
+  for (const [name, handler] of Object.entries(createFeatureHandlers(getServices))) {
+    if ('contract' in handler) callables.push(handler);
+    else if ('schedule' in handler) jobs.push(handler);
+    else triggers[name] = handler;
+  }
+  return { callables, jobs, triggers };
+}
+
+/**
+ * Every Cloud Function, by deployed name. Each is one Cloud Run service, of which a new project
+ * may have few, so callables and jobs share theirs. The entry point calls `initializeApp` first.
+ */
+export function createFunctions(getServices: ServicesProvider) {
+  const { callables, jobs, triggers } = createHandlers(getServices);
+  return {
+    ...triggers,
+    api: serveCallableGroup('api', callables),
+    presence: serveCallableGroup('presence', callables),
+    routing: serveCallableGroup('routing', callables),
+    runMinutelyJobs: serveScheduledJobs('every 1 minutes', jobs),
+    runHourlyJobs: serveScheduledJobs('every 60 minutes', jobs),
   };
 }

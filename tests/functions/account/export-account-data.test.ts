@@ -52,6 +52,7 @@ const EXPORTED_COLLECTIONS = [
 const ANONYMOUS_PATHS = [
   'accountDeletions',
   'openReportLocks',
+  'migrations',
   'rateLimits',
   'sessionRevocations',
   'sightings',

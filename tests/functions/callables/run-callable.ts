@@ -1,17 +1,14 @@
-import { errorDetailsSchema, type ErrorCode } from '@crosspaws/domain/core/errors';
+import { CallableError, type ErrorCode } from '@crosspaws/domain/core/errors';
 import { SECOND_MS } from '@crosspaws/domain/core/time';
-import { createFunctions } from '@crosspaws/functions/create-functions';
-import { uniq } from 'es-toolkit';
-import { HttpsError, type HttpsFunction } from 'firebase-functions/https';
+import { createHandlers } from '@crosspaws/functions/create-functions';
+import { keyBy, uniq } from 'es-toolkit';
 import { getAdminDb } from '../../support/admin';
 import { recordOperations } from '../../support/firestore-operations';
 import type { DumpedDocument } from '../../support/isolated-database';
 import { createTestContext } from '../../support/server-context';
 
-type CloudFunction = Pick<HttpsFunction, '__endpoint'>;
-
-interface Callable extends CloudFunction {
-  run(request: object): Promise<unknown>;
+interface Callable {
+  handleRequest(request: object): Promise<unknown>;
 }
 
 interface Call {
@@ -26,30 +23,24 @@ interface CallResult {
   output?: unknown;
 }
 
-function isCallable(cloudFunction: CloudFunction): cloudFunction is Callable {
-  return cloudFunction.__endpoint.callableTrigger !== undefined;
-}
-
-export const DEPLOYED_CALLABLES: Record<string, Callable> = {};
-for (const [name, cloudFunction] of Object.entries<CloudFunction>(
-  createFunctions(createTestContext),
-)) {
-  if (isCallable(cloudFunction)) DEPLOYED_CALLABLES[name] = cloudFunction;
-}
+export const DEPLOYED_CALLABLES: Record<string, Callable> = keyBy(
+  createHandlers(createTestContext).callables,
+  ({ contract }) => contract.name,
+);
 
 /** Rethrows an error that would reach the client as `internal`. */
 export async function runCallable({ name, input, uid }: Call): Promise<CallResult> {
   const auth = uid && { uid, token: { auth_time: Date.now() / SECOND_MS } };
   try {
-    const output = await DEPLOYED_CALLABLES[name].run({
+    const output = await DEPLOYED_CALLABLES[name].handleRequest({
       data: input,
       auth,
       rawRequest: new Headers(),
     });
     return { errorCode: null, output };
   } catch (error) {
-    if (!(error instanceof HttpsError)) throw error;
-    return errorDetailsSchema.parse(error.details);
+    if (!(error instanceof CallableError)) throw error;
+    return { errorCode: error.code };
   }
 }
 

@@ -3,6 +3,7 @@ import {
   exportAccountDataContract,
 } from '@crosspaws/domain/account/account-data';
 import { setHomeAreaContract } from '@crosspaws/domain/account/home-area';
+import { checkSessionContract } from '@crosspaws/domain/core/protocol';
 import * as application from '@crosspaws/domain/adoption/application';
 import * as listing from '@crosspaws/domain/adoption/listing';
 import * as signInCode from '@crosspaws/domain/auth/sign-in-code';
@@ -72,6 +73,7 @@ const PUBLIC_CALLS = [
 ];
 
 export const SIGNED_IN_CALLS = [
+  defineCall(checkSessionContract, () => ({})),
   defineCall(setHomeAreaContract, () => ({ selectedPoint: POCITOS })),
   defineCall(exportAccountDataContract, () => ({})),
   defineCall(deleteAccountContract, () => ({ isConfirmed: true })),

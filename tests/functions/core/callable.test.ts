@@ -1,6 +1,7 @@
 import { setHomeAreaContract } from '@crosspaws/domain/account/home-area';
 import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { ERROR_MESSAGES } from '@crosspaws/domain/core/errors';
+import { API_VERSION } from '@crosspaws/domain/core/protocol';
 import { MINUTE_MS, SECOND_MS } from '@crosspaws/domain/core/time';
 import { enforceRateLimit } from '@crosspaws/functions/core/rate-limit';
 import { revokeSessions } from '@crosspaws/functions/core/session-revocation';
@@ -55,9 +56,11 @@ describe('a callable', () => {
   test("sends a handler's rejection as a stable code with an English message", async () => {
     const owner = await createOwner();
     await getAdminDb().doc(`profiles/${owner.uid}`).delete();
-    const setHomeArea = httpsCallable(owner.firebase.functions, setHomeAreaContract.name);
+    const setHomeArea = httpsCallable(owner.firebase.functions, `api/${setHomeAreaContract.name}`);
 
-    await expect(setHomeArea({ selectedPoint: owner.home })).rejects.toMatchObject({
+    await expect(
+      setHomeArea({ apiVersion: API_VERSION, input: { selectedPoint: owner.home } }),
+    ).rejects.toMatchObject({
       code: 'functions/failed-precondition',
       message: expect.stringContaining(ERROR_MESSAGES['onboarding-required']),
       details: { errorCode: 'onboarding-required' },

@@ -77,7 +77,12 @@ describe('getRoute', () => {
   ])('rejects %s', async (_description, overrides, code) => {
     const input = { ...SHORT_WALK, ...overrides };
 
-    const result = callFunctionByName(owner.firebase, getRouteContract.name, input);
+    const result = callFunctionByName(
+      owner.firebase,
+      getRouteContract.name,
+      input,
+      getRouteContract.group,
+    );
 
     await expect(result).rejects.toMatchObject({ code });
   });

@@ -1,48 +1,17 @@
 import type { Contract } from '@crosspaws/domain/core/contract';
-import { CallableError, getIssueErrorCode, type ErrorCode } from '@crosspaws/domain/core/errors';
+import { CallableError, getIssueErrorCode } from '@crosspaws/domain/core/errors';
 import { SECOND_MS } from '@crosspaws/domain/core/time';
-import { GrpcStatus } from 'firebase-admin/firestore';
-import {
-  HttpsError,
-  onCall,
-  type CallableRequest,
-  type FunctionsErrorCode,
-} from 'firebase-functions/https';
+import type { CallableRequest } from 'firebase-functions/https';
 import type { z } from 'zod';
 import { createServerContext, type CallerContext, type ServerContext } from './context';
-import { hasGrpcStatus } from './firestore';
 import { enforceRateLimit } from './rate-limit';
 import type { ServicesProvider } from './services';
 import { isSessionRevoked } from './session-revocation';
 
-const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
-  unauthenticated: 'unauthenticated',
-  forbidden: 'permission-denied',
-  'not-found': 'not-found',
-  'invalid-input': 'invalid-argument',
-  'rate-limited': 'resource-exhausted',
-  unavailable: 'unavailable',
-};
-
-function toHttpsError({ code, message }: CallableError): HttpsError {
-  const status = STATUS_BY_ERROR_CODE[code] ?? 'failed-precondition';
-  return new HttpsError(status, message, { errorCode: code });
-}
-
-function createEndpoint<Output>(
-  handleRequest: (request: CallableRequest<unknown>) => Promise<Output>,
-) {
-  return onCall(async (request: CallableRequest<unknown>) => {
-    try {
-      return await handleRequest(request);
-    } catch (error) {
-      if (error instanceof CallableError) throw toHttpsError(error);
-      if (hasGrpcStatus(error, GrpcStatus.ABORTED)) {
-        throw toHttpsError(new CallableError('unavailable'));
-      }
-      throw error;
-    }
-  });
+/** One operation of a callable group. `request.data` is the contract's input, not yet validated. */
+export interface Callable {
+  contract: Contract;
+  handleRequest(request: CallableRequest<unknown>): Promise<unknown>;
 }
 
 function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.output<Input> {
@@ -64,8 +33,8 @@ export function createCallable<Input extends z.ZodType, Output extends z.ZodType
     context: CallerContext,
     input: z.output<Input>,
   ) => z.output<Output> | Promise<z.output<Output>>,
-) {
-  return createEndpoint(async ({ auth, data }) => {
+): Callable {
+  async function handleRequest({ auth, data }: CallableRequest<unknown>) {
     if (!auth) throw new CallableError('unauthenticated');
     const input = parseInput(contract.input, data);
     const context = {
@@ -79,7 +48,8 @@ export function createCallable<Input extends z.ZodType, Output extends z.ZodType
     ]);
     if (isRevoked) throw new CallableError('unauthenticated');
     return handler(context, input);
-  });
+  }
+  return { contract, handleRequest };
 }
 
 /** Like `createCallable`, but usable signed out; the rate limit is per IP address. */
@@ -90,12 +60,13 @@ export function createPublicCallable<Input extends z.ZodType, Output extends z.Z
     context: ServerContext,
     input: z.output<Input>,
   ) => z.output<Output> | Promise<z.output<Output>>,
-) {
-  return createEndpoint(async (request) => {
+): Callable {
+  async function handleRequest(request: CallableRequest<unknown>) {
     const input = parseInput(contract.input, request.data);
     const context = createServerContext(getServices());
     const rateLimitKey = `${contract.name}/${getCallerAddress(request)}`;
     await enforceRateLimit(context, rateLimitKey, contract.rateLimit);
     return handler(context, input);
-  });
+  }
+  return { contract, handleRequest };
 }

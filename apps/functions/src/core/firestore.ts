@@ -1,5 +1,6 @@
 import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
 import { CallableError } from '@crosspaws/domain/core/errors';
+import { identity } from 'es-toolkit';
 import type {
   CollectionReference,
   DocumentSnapshot,
@@ -9,12 +10,19 @@ import type {
   QueryDocumentSnapshot,
   QuerySnapshot,
 } from 'firebase-admin/firestore';
+import { parseDocument, skipIfInvalid } from './parse-document';
 
 const PAGE_SIZE = 300;
 
-/** Rules and callables validate every write, so the server reads documents without parsing them. */
-export function getCollection<T extends StoredDocument>(db: Firestore, { path }: Collection<T>) {
-  return db.collection(path) as CollectionReference<T, T>;
+/** `data()` of each snapshot parses the document, and throws when it is invalid. */
+export function getCollection<T extends StoredDocument>(
+  db: Firestore,
+  collection: Collection<T>,
+): CollectionReference<T, T> {
+  return db.collection(collection.path).withConverter<T, T>({
+    toFirestore: identity,
+    fromFirestore: (snapshot) => parseDocument(collection, snapshot),
+  });
 }
 
 export function getDocumentRef<T extends StoredDocument>(
@@ -41,20 +49,39 @@ export function requireData<T>(snapshot: DocumentSnapshot<T>): T {
   return data;
 }
 
-export function listData<T>(snapshot: QuerySnapshot<T>): T[] {
-  return snapshot.docs.map((document) => document.data());
+/** Undefined when the document is absent or invalid. */
+export function getValidData<T>(snapshot: DocumentSnapshot<T>): T | undefined {
+  return skipIfInvalid(() => snapshot.data());
 }
 
-/** Yields every match of `query`. A page of the default size fits one commit. */
-export async function* iteratePages<T extends StoredDocument>(
+function listValidData<T>(snapshots: DocumentSnapshot<T>[]): T[] {
+  return snapshots.map(getValidData).filter((data) => data !== undefined);
+}
+
+export function listData<T>(snapshot: QuerySnapshot<T>): T[] {
+  return listValidData(snapshot.docs);
+}
+
+async function* iterateUnparsedPages<T extends StoredDocument>(
   query: Query<T, T>,
-  pageSize = PAGE_SIZE,
+  pageSize: number,
 ): AsyncGenerator<QueryDocumentSnapshot<T, T>[]> {
   let page = await query.limit(pageSize).get();
   while (!page.empty) {
     yield page.docs;
     if (page.size < pageSize) return;
     page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
+  }
+}
+
+/** Yields every valid match of `query`. A page of the default size fits one commit. */
+export async function* iteratePages<T extends StoredDocument>(
+  query: Query<T, T>,
+  pageSize = PAGE_SIZE,
+): AsyncGenerator<QueryDocumentSnapshot<T, T>[]> {
+  for await (const page of iterateUnparsedPages(query, pageSize)) {
+    const validSnapshots = page.filter((snapshot) => getValidData(snapshot) !== undefined);
+    if (validSnapshots.length > 0) yield validSnapshots;
   }
 }
 
@@ -68,15 +95,16 @@ export async function forEachMatch<T extends StoredDocument>(
   }
 }
 
+/** Deletes invalid documents too. */
 export async function deleteMatches<T extends StoredDocument>(query: Query<T, T>): Promise<void> {
-  for await (const page of iteratePages(query)) {
+  for await (const page of iterateUnparsedPages(query, PAGE_SIZE)) {
     const batch = query.firestore.batch();
     for (const document of page) batch.delete(document.ref);
     await batch.commit();
   }
 }
 
-/** The documents with `ids` that exist, read in one request. */
+/** The documents with `ids` that exist and are valid, read in one request. */
 export async function fetchByIds<T extends StoredDocument>(
   db: Firestore,
   collection: Collection<T>,
@@ -85,7 +113,7 @@ export async function fetchByIds<T extends StoredDocument>(
   if (ids.length === 0) return [];
   const refs = ids.map((id) => getCollection(db, collection).doc(id));
   const snapshots = (await db.getAll(...refs)) as DocumentSnapshot<T, T>[];
-  return snapshots.map((snapshot) => snapshot.data()).filter((data) => data !== undefined);
+  return listValidData(snapshots);
 }
 
 export function hasGrpcStatus(error: unknown, status: GrpcStatus): boolean {

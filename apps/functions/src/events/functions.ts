@@ -15,6 +15,6 @@ export function createEventFunctions(getServices: ServicesProvider) {
     saveEvent: createCallable(getServices, saveEventContract, saveEvent),
     cancelEvent: createCallable(getServices, cancelEventContract, cancelEvent),
     setEventAttendance: createCallable(getServices, setEventAttendanceContract, setEventAttendance),
-    closeEndedEvents: createScheduledJob(getServices, 'every 5 minutes', closeEndedEvents),
+    closeEndedEvents: createScheduledJob(getServices, 'every 1 minutes', closeEndedEvents),
   };
 }

@@ -1,11 +1,14 @@
 import { idSchema } from '@crosspaws/domain/core/fields';
 import type { ServerContext } from '../core/context';
+import { MIGRATIONS } from '../migrations/migration-list';
+import { runMigrations } from '../migrations/run-migrations';
 import { disableUser, enableUser } from './account-commands';
 import { OperatorError } from './operator-error';
 import { dismissReport, listOpenReports, removeReportedContent } from './report-commands';
 
 const USAGE = `Usage: npm run operator -- <project id> <command>
 
+  migrate              Convert stored data to the current format; safe to interrupt and repeat
   reports              List the open abuse reports, oldest first
   remove <report id>   Remove the reported content with its files, and resolve its reports
   dismiss <report id>  Resolve a report and keep the content
@@ -24,6 +27,8 @@ type OperatorCommand = (context: ServerContext) => Promise<string>;
 
 export function parseCommand([name, ...ids]: string[]): OperatorCommand {
   if (name === 'reports' && ids.length === 0) return listOpenReports;
+  if (name === 'migrate' && ids.length === 0)
+    return (context) => runMigrations(context, MIGRATIONS);
 
   const handler = HANDLER_BY_NAME.get(name);
   if (!handler || ids.length !== 1) throw new OperatorError(USAGE);

@@ -21,6 +21,6 @@ export function createPlannedWalkFunctions(getServices: ServicesProvider) {
       setWalkParticipation,
     ),
     setWalkInvitation: createCallable(getServices, setWalkInvitationContract, setWalkInvitation),
-    closeEndedWalks: createScheduledJob(getServices, 'every 5 minutes', closeEndedWalks),
+    closeEndedWalks: createScheduledJob(getServices, 'every 1 minutes', closeEndedWalks),
   };
 }

@@ -1,7 +1,9 @@
-import type { Contract } from '@crosspaws/domain/core/contract';
+import { DEFAULT_CALLABLE_GROUP, type Contract } from '@crosspaws/domain/core/contract';
+import { API_VERSION, callReplySchema, type CallRequest } from '@crosspaws/domain/core/protocol';
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { httpsCallable } from 'firebase/functions';
 import type { z } from 'zod';
+import { useUpgradeStore } from '../../stores/upgrade-store';
 import type { FirebaseClient } from './client';
 import { toCallableError } from './errors';
 
@@ -12,13 +14,20 @@ export async function callFunctionByName(
   { functions }: FirebaseClient,
   name: string,
   input: unknown,
+  group = DEFAULT_CALLABLE_GROUP,
 ): Promise<unknown> {
+  const sendRequest = httpsCallable<CallRequest>(functions, `${group}/${name}`, {
+    timeout: CALL_TIMEOUT_MS,
+  });
   try {
-    const result = await httpsCallable(functions, name, { timeout: CALL_TIMEOUT_MS })(input);
-    // The callable protocol encodes an absent result as null.
-    return result.data ?? undefined;
-  } catch (error) {
-    throw toCallableError(error);
+    const { data } = await sendRequest({ apiVersion: API_VERSION, input });
+    const reply = callReplySchema.parse(data);
+    // The callable protocol encodes an absent output as null.
+    return reply.output ?? undefined;
+  } catch (cause) {
+    const error = toCallableError(cause);
+    if (error.code === 'update-required') useUpgradeStore.setState({ isUpdateRequired: true });
+    throw error;
   }
 }
 
@@ -28,5 +37,7 @@ export async function callFunction<Input extends z.ZodType, Output extends z.Zod
   contract: Contract<Input, Output>,
   input: z.input<Input>,
 ): Promise<z.output<Output>> {
-  return contract.output.parse(await callFunctionByName(firebase, contract.name, input));
+  return contract.output.parse(
+    await callFunctionByName(firebase, contract.name, input, contract.group),
+  );
 }

@@ -19,12 +19,19 @@ export const FREQUENT_RATE_LIMIT: RateLimit = { ...STANDARD_RATE_LIMIT, isPerIns
 /** For calls that can notify many other owners. */
 export const BROADCAST_RATE_LIMIT: RateLimit = { maxCount: 30, windowMs: HOUR_MS };
 
-/** What the app and the server agree on for one callable. `name` is the deployed function's name. */
+/** The Cloud Functions that serve callables. Each scales, and starts cold, on its own. */
+export type CallableGroup = 'api' | 'presence' | 'routing';
+
+export const DEFAULT_CALLABLE_GROUP: CallableGroup = 'api';
+
+/** What the app and the server agree on for one callable, which is served at `<group>/<name>`. */
 export interface Contract<
   Input extends z.ZodType = z.ZodType,
   Output extends z.ZodType = z.ZodType,
 > {
   name: string;
+  /** Defaults to `DEFAULT_CALLABLE_GROUP`, the only group that the outbox calls. */
+  group?: CallableGroup;
   input: Input;
   output: Output;
   rateLimit: RateLimit;

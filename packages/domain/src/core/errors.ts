@@ -9,6 +9,7 @@ export const ERROR_MESSAGES = {
   'rate-limited': "That's too many tries. Wait a little, then try again.",
   unavailable: "We can't reach Crosspaws. Check your connection and try again.",
   unexpected: 'Something went wrong. Please try again.',
+  'update-required': 'Update Crosspaws to continue.',
   'storage-full': "This phone's storage is full. Free some space and try again.",
 
   'invalid-email': 'Enter an email address like ana@example.com.',

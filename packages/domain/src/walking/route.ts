@@ -46,6 +46,7 @@ const coordinatesSchema = z.custom<Point>(
 
 export const getRouteContract = {
   name: 'getRoute',
+  group: 'routing',
   input: z.strictObject({
     origin: coordinatesSchema,
     destination: coordinatesSchema,
@@ -65,6 +66,7 @@ export const getRouteContract = {
 
 export const getNearbyParksContract = {
   name: 'getNearbyParks',
+  group: 'routing',
   input: z.strictObject({
     center: coordinatesSchema,
     /** Matches park names, ignoring case and accents. */

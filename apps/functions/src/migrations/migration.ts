@@ -1,0 +1,14 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { ServerContext } from '../core/context';
+
+/** One change to the documents of one collection, and to their files. */
+export interface Migration {
+  /** Names the migration's stored progress, so it never changes after a release. */
+  id: string;
+  collectionPath: string;
+  /**
+   * Receives each document unparsed. It must be idempotent and leave a document in the new format
+   * unchanged: an interrupted run repeats documents, and the new functions can already be writing.
+   */
+  migrateDocument(context: ServerContext, snapshot: QueryDocumentSnapshot): Promise<void>;
+}
