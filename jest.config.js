@@ -4,6 +4,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 
 const TEST_TIMEOUT_MS = 180_000;
 const SETUP_DIRECTORY = '<rootDir>/tests/support/jest';
+const SOURCE_DIRECTORIES = ['apps', 'benchmarks', 'dev', 'packages', 'scripts', 'tests'];
 
 const ESM_ONLY_PACKAGES = [
   'd3-polygon',
@@ -43,6 +44,8 @@ const FIREBASE_MODULES = {
 
 const commonOptions = {
   cacheDirectory: '<rootDir>/.cache/jest',
+  // By default Jest would scan node_modules at every start.
+  roots: SOURCE_DIRECTORIES.map((directory) => `<rootDir>/${directory}`),
   modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/(apps|dev)/[^/]+/dist/'],
 };
 

@@ -1,13 +1,18 @@
 import { sendMessageContract } from '@crosspaws/domain/chat/message';
-import { getPairId } from '@crosspaws/domain/core/fields';
+import { getPairId, joinIds } from '@crosspaws/domain/core/fields';
 import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import { reportAbuseContract } from '@crosspaws/domain/moderation/abuse-report';
 import { abuseReportCollection } from '@crosspaws/functions/moderation/abuse-report';
 import { getAdminDb, readDocument, writeDocument } from '../../support/admin';
 import { fetchDocumentAs } from '../../support/client-reads';
+import { createApplication, createListing } from '../../support/fixtures/adoption';
+import { createCircle } from '../../support/fixtures/circles';
 import { buildReportInput, fileReport } from '../../support/fixtures/moderation';
+import { createPlannedWalk } from '../../support/fixtures/planned-walks';
+import { createComment, createPost } from '../../support/fixtures/posts';
+import { offerSitting, requestSitter } from '../../support/fixtures/sit-requests';
 import { createId } from '../../support/ids';
-import { createDog, createOwner, type TestOwner } from '../../support/owners';
+import { createDog, createFriendship, createOwner, type TestOwner } from '../../support/owners';
 
 const ABUSIVE_TEXT = 'Send me money';
 
@@ -93,65 +98,53 @@ describe('restricted content', () => {
     return message;
   }
 
-  /** Stores only the fields that grant access or become evidence. */
-  async function writeContent(path: string, fields: object, id = createId()): Promise<string> {
-    await getAdminDb()
-      .collection(path)
-      .doc(id)
-      .set({ id, ...fields });
-    return id;
+  /** Resolves to the document's id. */
+  async function replaceText(documentPath: string, field: string): Promise<string> {
+    const documentRef = getAdminDb().doc(documentPath);
+    await documentRef.update({ [field]: ABUSIVE_TEXT });
+    return documentRef.id;
   }
 
-  async function createJoinedCircle(): Promise<string> {
-    const circleId = createId();
-    await writeContent('circleMemberships', { status: 'member' }, `${circleId}_${reporter.uid}`);
-    return circleId;
+  async function createCirclePost() {
+    return createPost(author, {
+      text: ABUSIVE_TEXT,
+      circleId: await createCircle(author, [reporter]),
+    });
   }
 
-  const CONTENT_FACTORIES: Record<string, (path: string) => Promise<string>> = {
+  const CONTENT_FACTORIES: Record<string, () => Promise<string>> = {
     messages: async () => (await sendMessage()).id,
     conversations: async () => (await sendMessage()).conversationId,
-    plannedWalks: (path) =>
-      writeContent(path, {
-        hostId: author.uid,
-        note: ABUSIVE_TEXT,
-        visibility: 'private',
-        viewerIds: [reporter.uid],
-      }),
-    posts: async (path) =>
-      writeContent(path, {
-        authorId: author.uid,
-        text: ABUSIVE_TEXT,
-        circleId: await createJoinedCircle(),
-      }),
-    comments: async (path) =>
-      writeContent(path, {
-        authorId: author.uid,
-        text: ABUSIVE_TEXT,
-        circleId: await createJoinedCircle(),
-      }),
-    sitRequests: async (path) =>
-      writeContent(path, {
-        ownerId: author.uid,
-        dog: { name: 'Thor' },
-        note: ABUSIVE_TEXT,
-        circleId: await createJoinedCircle(),
-      }),
-    sitOffers: (path) =>
-      writeContent(path, { helperId: author.uid, ownerId: reporter.uid, message: ABUSIVE_TEXT }),
-    applications: (path) =>
-      writeContent(path, {
-        applicantId: author.uid,
-        listerId: reporter.uid,
-        message: ABUSIVE_TEXT,
-      }),
+    async plannedWalks() {
+      await createFriendship(author, reporter);
+      return (await createPlannedWalk(author, { note: ABUSIVE_TEXT, visibility: 'friends' })).id;
+    },
+    posts: async () => (await createCirclePost()).id,
+    async comments() {
+      const { id } = await createComment(author, (await createCirclePost()).id);
+      return replaceText(`comments/${id}`, 'text');
+    },
+    async sitRequests() {
+      const circleId = await createCircle(author, [reporter]);
+      return (await requestSitter(author, { note: ABUSIVE_TEXT, circleId })).id;
+    },
+    async sitOffers() {
+      const request = await requestSitter(reporter);
+      await offerSitting(author, request.id);
+      return replaceText(`sitOffers/${joinIds(request.id, author.uid)}`, 'message');
+    },
+    async applications() {
+      const listing = await createListing(reporter);
+      await createApplication(author, listing.id);
+      return replaceText(`applications/${joinIds(listing.id, author.uid)}`, 'message');
+    },
   };
 
   describe.each(Object.entries(CONTENT_FACTORIES))('in %s', (collectionPath, createContent) => {
     let documentId: string;
 
     beforeAll(async () => {
-      documentId = await createContent(collectionPath);
+      documentId = await createContent();
     });
 
     test('is copied for a reporter who can read it', async () => {
