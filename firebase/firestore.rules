@@ -241,6 +241,19 @@ service cloud.firestore {
       allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
     }
 
+    match /writeReceipts/{id} {
+      function isValid(data) {
+        return hasExactFields(data, ['id', 'ownerId', 'deleteAt'])
+          && data.id == id
+          && id.size() <= 200
+          && data.ownerId == request.auth.uid
+          && data.deleteAt is timestamp;
+      }
+
+      allow get: if isUser(id.split('_')[0]);
+      allow create: if isUser(id.split('_')[0]) && isValid(request.resource.data);
+    }
+
     // Written only by the server.
 
     match /presence/{uid} {

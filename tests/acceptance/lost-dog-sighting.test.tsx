@@ -1,5 +1,5 @@
 import { movePoint } from '@crosspaws/domain/geo/point';
-import { saveLostReportContract } from '@crosspaws/domain/lost-dogs/lost-report';
+import { createLostReportContract } from '@crosspaws/domain/lost-dogs/lost-report';
 import { reportSightingContract } from '@crosspaws/domain/lost-dogs/sighting';
 import { registerPushTokenContract } from '@crosspaws/domain/notifications/push-token';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -29,7 +29,7 @@ beforeEach(async () => {
   ana = await createOwner();
   bruno = await createOwner({ displayName: 'Bruno', home: movePoint(ana.home, 700, 90) });
   report = await prepareReportInput(ana);
-  await ana.call(saveLostReportContract, report);
+  await ana.call(createLostReportContract, report);
 });
 
 test('sends the owner a push when a neighbour reports a sighting', async () => {

@@ -2,7 +2,7 @@ import { eventCollection, type EventRecord } from '@crosspaws/domain/events/even
 import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { cancelEvent } from '@crosspaws/functions/events/close-event';
 import { setEventAttendance } from '@crosspaws/functions/events/event-attendance';
-import { saveEvent } from '@crosspaws/functions/events/save-event';
+import { createEvent } from '@crosspaws/functions/events/save-event';
 import type { SeedContext } from '../seed-context';
 import { getAnnouncedAt, toGatheringInput, type SeedGathering } from './gatherings/gathering-input';
 
@@ -100,7 +100,7 @@ async function seedEvent(seed: SeedContext, event: SeedEvent, index: number): Pr
 
   const input = toGatheringInput(seed, event);
   const host = seed.getCallerContext(hostId, getAnnouncedAt(seed, input, index));
-  await saveEvent(host, { ...input, type, title, capacity });
+  await createEvent(host, { ...input, type, title, capacity });
   for (const attendeeId of event.attendeeIds) {
     await setEventAttendance(seed.getCallerContext(attendeeId, host.now), {
       eventId,

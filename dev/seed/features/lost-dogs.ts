@@ -5,7 +5,7 @@ import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
 import { getCollection, getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { markReunited } from '@crosspaws/functions/lost-dogs/mark-reunited';
 import { reportSighting } from '@crosspaws/functions/lost-dogs/report-sighting';
-import { saveLostReport } from '@crosspaws/functions/lost-dogs/save-lost-report';
+import { createLostReport } from '@crosspaws/functions/lost-dogs/save-lost-report';
 import { omit } from 'es-toolkit';
 import { getBreedAppearance } from '../../portraits/breeds';
 import { drawDogPortrait } from '../../portraits/draw-dog-portrait';
@@ -132,7 +132,7 @@ async function seedReport(seed: SeedContext, report: SeedReport): Promise<void> 
   }
 
   const ownerContext = getPastContext(ownerId, report.ageMin);
-  await saveLostReport(ownerContext, {
+  await createLostReport(ownerContext, {
     id: reportId,
     dogId,
     description,

@@ -4,7 +4,7 @@ import {
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { cancelPlannedWalk } from '@crosspaws/functions/planned-walks/close-walk';
-import { savePlannedWalk } from '@crosspaws/functions/planned-walks/save-planned-walk';
+import { createPlannedWalk } from '@crosspaws/functions/planned-walks/save-planned-walk';
 import {
   setWalkInvitation,
   setWalkParticipation,
@@ -110,7 +110,7 @@ async function seedWalk(seed: SeedContext, walk: SeedWalk, index: number): Promi
   const input = toGatheringInput(seed, walk);
   const host = seed.getCallerContext(hostId, getAnnouncedAt(seed, input, index));
   const dogIds = seed.getOwner(hostId).dogs.map((dog) => dog.id);
-  await savePlannedWalk(host, { ...input, visibility, dogIds });
+  await createPlannedWalk(host, { ...input, visibility, dogIds });
   for (const friendId of inviteeIds) {
     await setWalkInvitation(host, { walkId, friendId, isInvited: true });
   }

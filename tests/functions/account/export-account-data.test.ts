@@ -67,6 +67,7 @@ const SERVER_ONLY_PATHS = [
   'sharingPeriods',
   'sightingReporters',
   'vaccinationReminders',
+  'writeReceipts',
 ];
 
 isolateDatabase();

@@ -135,9 +135,20 @@ export const SIGNED_IN_CALLS = [
     sequence: 2,
   })),
 
-  defineCall(plannedWalk.savePlannedWalkContract, ({ owner, dog }) =>
+  defineCall(plannedWalk.createPlannedWalkContract, ({ owner, dog }) =>
     buildWalkInput(owner, { dogIds: [dog.id], place: { ...POCITOS, parkId: null } }),
   ),
+  defineCall(plannedWalk.updatePlannedWalkContract, ({ walks, dog }) => ({
+    id: walks.hostedWalk.id,
+    changes: {
+      note: 'Bring water',
+      place: { ...POCITOS, parkId: null },
+      dogIds: { added: [dog.id], removed: [NEW_ID] },
+    },
+  })),
+  defineCall(plannedWalk.declineWalkInvitationContract, ({ walks }) => ({
+    walkId: walks.privateWalk.id,
+  })),
   defineCall(plannedWalk.cancelPlannedWalkContract, ({ walks }) => ({
     walkId: walks.hostedWalk.id,
   })),
@@ -151,17 +162,25 @@ export const SIGNED_IN_CALLS = [
     isInvited: true,
   })),
 
-  defineCall(event.saveEventContract, ({ owner }) => buildEventInput(owner, { capacity: 10 })),
+  defineCall(event.createEventContract, ({ owner }) => buildEventInput(owner, { capacity: 10 })),
+  defineCall(event.updateEventContract, ({ events }) => ({
+    id: events.hostedEvent.id,
+    changes: { title: 'Beach day', durationMin: 90, capacity: 10 },
+  })),
   defineCall(event.cancelEventContract, ({ events }) => ({ eventId: events.hostedEvent.id })),
   defineCall(event.setEventAttendanceContract, ({ events }) => ({
     eventId: events.joinedEvent.id,
     isGoing: false,
   })),
 
-  defineCall(lostReport.saveLostReportContract, ({ lostDogs, dog }) => ({
+  defineCall(lostReport.createLostReportContract, ({ lostDogs, dog }) => ({
     ...lostDogs.ownReport,
     id: NEW_ID,
     dogId: dog.id,
+  })),
+  defineCall(lostReport.updateLostReportContract, ({ lostDogs }) => ({
+    id: lostDogs.ownReport.id,
+    changes: { description: 'No collar', lastSeenPoint: POCITOS },
   })),
   defineCall(lostReport.markReunitedContract, ({ lostDogs }) => ({
     reportId: lostDogs.ownReport.id,

@@ -2,7 +2,7 @@ import { DAY_MS } from '@crosspaws/domain/core/time';
 import {
   cancelEventContract,
   eventCollection,
-  saveEventContract,
+  updateEventContract,
 } from '@crosspaws/domain/events/event';
 import { closeEndedEvents } from '@crosspaws/functions/events/close-event';
 import { readDocument } from '../../support/admin';
@@ -24,11 +24,11 @@ async function createAttendedEvent(capacity: number | null = null) {
   return event;
 }
 
-describe('saveEvent', () => {
+describe('updateEvent', () => {
   test('reopens a full event when its capacity grows', async () => {
     const event = await createAttendedEvent(1);
 
-    await host.call(saveEventContract, { ...event, capacity: 2 });
+    await host.call(updateEventContract, { id: event.id, changes: { capacity: 2 } });
 
     expect(await readDocument(eventCollection, event.id)).toMatchObject({
       status: 'open',
@@ -40,18 +40,20 @@ describe('saveEvent', () => {
     const event = await createAttendedEvent();
     await joinEvent(await createOwner(), event.id);
 
-    await expect(host.call(saveEventContract, { ...event, capacity: 1 })).rejects.toMatchObject({
+    await expect(
+      host.call(updateEventContract, { id: event.id, changes: { capacity: 1 } }),
+    ).rejects.toMatchObject({
       code: 'capacity-below-attendance',
     });
   });
 
   test('notifies an attendee once of a retried edit', async () => {
-    const editedEvent = { ...(await createAttendedEvent()), title: 'Beach day' };
+    const edit = { id: (await createAttendedEvent()).id, changes: { title: 'Beach day' } };
 
-    await host.call(saveEventContract, editedEvent);
-    await host.call(saveEventContract, editedEvent);
+    await host.call(updateEventContract, edit);
+    await host.call(updateEventContract, edit);
 
-    expect(await listNotifiedUids(editedEvent.id, 'event-edited')).toEqual([guest.uid]);
+    expect(await listNotifiedUids(edit.id, 'event-edited')).toEqual([guest.uid]);
   });
 
   test('rejects an edit of a cancelled event', async () => {
@@ -59,7 +61,7 @@ describe('saveEvent', () => {
     await host.call(cancelEventContract, { eventId: event.id });
 
     await expect(
-      host.call(saveEventContract, { ...event, title: 'Beach day' }),
+      host.call(updateEventContract, { id: event.id, changes: { title: 'Beach day' } }),
     ).rejects.toMatchObject({ code: 'event-closed' });
   });
 });

@@ -75,7 +75,7 @@ describe('request', () => {
   test('notifies the addressee once when it is sent again after a cancellation', async () => {
     const context = createCallerContext(ana.uid);
     await setFriendship(context, { ownerId: bruno.uid, action: 'request' });
-    await setFriendship(context, { ownerId: bruno.uid, action: 'remove' });
+    await setFriendship(context, { ownerId: bruno.uid, action: 'cancel' });
 
     await setFriendship(context, { ownerId: bruno.uid, action: 'request' });
 
@@ -137,9 +137,15 @@ describe('a pending request', () => {
   });
 
   test('is deleted when the requester cancels', async () => {
-    await changeFriendship(ana, 'remove', bruno);
+    await changeFriendship(ana, 'cancel', bruno);
 
     expect(await readFriendship()).toBeUndefined();
+  });
+
+  test('outlasts a stale removal of an earlier friendship', async () => {
+    await changeFriendship(bruno, 'remove', ana);
+
+    expect(await readFriendship()).toMatchObject({ status: 'pending' });
   });
 });
 
@@ -156,8 +162,10 @@ describe('a stale retry', () => {
     expect(await readFriendship()).toBeUndefined();
   });
 
-  test('of a decline keeps a later friendship', async () => {
-    await changeFriendship(bruno, 'decline', ana);
+  test.each(['decline', 'cancel'] as const)('of a %s keeps a later friendship', async (action) => {
+    await expect(changeFriendship(bruno, action, ana)).rejects.toMatchObject({
+      code: 'already-accepted',
+    });
 
     expect(await readFriendship()).toMatchObject({ status: 'accepted' });
   });

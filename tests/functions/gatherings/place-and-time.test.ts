@@ -1,11 +1,11 @@
 import { HOME_AREA_STEP_DEG } from '@crosspaws/domain/account/home-area';
 import { DAY_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
-import { eventCollection, saveEventContract } from '@crosspaws/domain/events/event';
+import { eventCollection, createEventContract } from '@crosspaws/domain/events/event';
 import type { GatheringInput } from '@crosspaws/domain/gatherings/gathering';
 import { roundPoint, toPoint } from '@crosspaws/domain/geo/point';
 import {
   plannedWalkCollection,
-  savePlannedWalkContract,
+  createPlannedWalkContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { readDocument } from '../../support/admin';
 import { buildEventInput } from '../../support/fixtures/events';
@@ -20,18 +20,18 @@ const [park] = regions.listNearbyParks(POCITOS, 'Parque Villa Biarritz');
 
 describe.each([
   {
-    name: 'savePlannedWalk',
+    name: 'createPlannedWalk',
     saveGathering: (owner: TestOwner, input: GatheringInput) =>
       owner.call(
-        savePlannedWalkContract,
+        createPlannedWalkContract,
         buildWalkInput(owner, { ...input, visibility: 'private' }),
       ),
     readGathering: (id: string) => readDocument(plannedWalkCollection, id),
   },
   {
-    name: 'saveEvent',
+    name: 'createEvent',
     saveGathering: (owner: TestOwner, input: GatheringInput) =>
-      owner.call(saveEventContract, buildEventInput(owner, input)),
+      owner.call(createEventContract, buildEventInput(owner, input)),
     readGathering: (id: string) => readDocument(eventCollection, id),
   },
 ])('$name', ({ saveGathering, readGathering }) => {

@@ -4,13 +4,14 @@ import { movePoint } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import {
+  createLostReportContract,
   lostReportCollection,
   markReunitedContract,
-  saveLostReportContract,
+  updateLostReportContract,
 } from '@crosspaws/domain/lost-dogs/lost-report';
 import { syncLostDogsDog } from '@crosspaws/functions/lost-dogs/dog-references';
 import { removeLostReport } from '@crosspaws/functions/lost-dogs/remove-lost-report';
-import { saveLostReport } from '@crosspaws/functions/lost-dogs/save-lost-report';
+import * as handlers from '@crosspaws/functions/lost-dogs/save-lost-report';
 import { Transaction } from 'firebase-admin/firestore';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { dumpCollections } from '../../support/collection-dump';
@@ -46,8 +47,8 @@ describe('the audience of a report that is sent twice', () => {
     nearOwner = await createOwner({ home: movePoint(poster.home, 4900, 40) });
     farOwner = await createOwner({ home: movePoint(poster.home, 7000, 40) });
     const input = await prepareReportInput(poster);
-    await poster.call(saveLostReportContract, input);
-    await poster.call(saveLostReportContract, input);
+    await poster.call(createLostReportContract, input);
+    await poster.call(createLostReportContract, input);
     notifiedUids = await listNotifiedUids(input.id, 'lost-dog-nearby');
   });
 
@@ -68,9 +69,9 @@ test('notifies only the owners who are newly in range when an edit moves a repor
   ]);
   const report = await createLostReport(poster);
 
-  await poster.call(saveLostReportContract, {
-    ...report,
-    lastSeenPoint: movePoint(poster.home, 4000, 40),
+  await poster.call(updateLostReportContract, {
+    id: report.id,
+    changes: { lastSeenPoint: movePoint(poster.home, 4000, 40) },
   });
 
   const notifiedUids = await listNotifiedUids(report.id, 'lost-dog-nearby');
@@ -100,13 +101,13 @@ describe('the last-seen point', () => {
     const context = createCallerContext(owner.uid);
     const getDistrict = jest.spyOn(context.regions, 'getDistrict');
 
-    await saveLostReport(context, await prepareReportInput(owner));
+    await handlers.createLostReport(context, await prepareReportInput(owner));
 
     expect(getDistrict.mock.calls).toEqual([[snapLastSeenPoint(owner.home)]]);
   });
 });
 
-describe('saveLostReport', () => {
+describe('createLostReport', () => {
   test('keeps one of two simultaneous reports for a dog', async () => {
     const { id: dogId } = await createDog(owner);
 
@@ -142,15 +143,18 @@ describe('saveLostReport', () => {
     const report = await createLostReport(owner);
     await createSighting(otherOwner, report);
 
-    await owner.call(saveLostReportContract, { ...report, description: 'No collar' });
+    await owner.call(updateLostReportContract, {
+      id: report.id,
+      changes: { description: 'No collar' },
+    });
 
     expect(await readReport(report)).toMatchObject({ description: 'No collar', sightingCount: 1 });
   });
 
-  test('rejects an edit by another user', async () => {
+  test('rejects the id of a report by another user', async () => {
     const report = await createLostReport(owner);
 
-    await expect(otherOwner.call(saveLostReportContract, report)).rejects.toMatchObject({
+    await expect(otherOwner.call(createLostReportContract, report)).rejects.toMatchObject({
       code: 'forbidden',
     });
   });
@@ -174,7 +178,7 @@ describe('saveLostReport', () => {
     async (forgery) => {
       const input = { ...(await prepareReportInput(owner)), ...forgery };
 
-      await expect(owner.call(saveLostReportContract, input)).rejects.toMatchObject({
+      await expect(owner.call(createLostReportContract, input)).rejects.toMatchObject({
         code: 'invalid-input',
       });
     },

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@crosspaws/domain/core/time';
 import {
+  declineWalkInvitationContract,
   MAX_WALK_PARTICIPANT_COUNT,
   plannedWalkCollection,
   setWalkInvitationContract,
@@ -127,7 +128,7 @@ describe('an invitation to a private walk', () => {
   });
 
   test('grants nothing once declined', async () => {
-    await friend.call(setWalkParticipationContract, { walkId, isGoing: false });
+    await friend.call(declineWalkInvitationContract, { walkId });
 
     expect(await listWalkRoles(friend, walkId)).toEqual([]);
   });
@@ -136,6 +137,26 @@ describe('an invitation to a private walk', () => {
     await host.call(setWalkInvitationContract, { walkId, friendId: friend.uid, isInvited: false });
 
     expect(await listWalkRoles(friend, walkId)).toEqual([]);
+  });
+
+  test('cannot be declined once accepted', async () => {
+    await joinPlannedWalk(friend, walkId);
+
+    const decline = friend.call(declineWalkInvitationContract, { walkId });
+
+    await expect(decline).rejects.toMatchObject({ code: 'already-accepted' });
+  });
+
+  test('cannot be withdrawn once accepted', async () => {
+    await joinPlannedWalk(friend, walkId);
+
+    const withdrawal = host.call(setWalkInvitationContract, {
+      walkId,
+      friendId: friend.uid,
+      isInvited: false,
+    });
+
+    await expect(withdrawal).rejects.toMatchObject({ code: 'already-accepted' });
   });
 
   test('cannot go to an unrelated owner', async () => {

@@ -1,8 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
 import {
   cancelPlannedWalkContract,
+  createPlannedWalkContract,
   plannedWalkCollection,
-  savePlannedWalkContract,
+  updatePlannedWalkContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { closeEndedWalks } from '@crosspaws/functions/planned-walks/close-walk';
 import { readDocument } from '../../support/admin';
@@ -55,7 +56,7 @@ describe('a new walk', () => {
   test('accepts a retry after the walk has ended', async () => {
     const walk = await createPlannedWalk(host, { startAt: Date.now() - DAY_MS });
 
-    await expect(host.call(savePlannedWalkContract, walk)).resolves.toBeUndefined();
+    await expect(host.call(createPlannedWalkContract, walk)).resolves.toBeUndefined();
   });
 });
 
@@ -63,10 +64,10 @@ describe('an edit', () => {
   test('notifies a participant once when it is retried', async () => {
     const walk = await createPlannedWalk(host);
     await joinPlannedWalk(nearbyFriend, walk.id);
-    const editedWalk = { ...walk, startAt: walk.startAt + HOUR_MS };
+    const edit = { id: walk.id, changes: { startAt: walk.startAt + HOUR_MS } };
 
-    await host.call(savePlannedWalkContract, editedWalk);
-    await host.call(savePlannedWalkContract, editedWalk);
+    await host.call(updatePlannedWalkContract, edit);
+    await host.call(updatePlannedWalkContract, edit);
 
     expect(await listNotifiedUids(walk.id, 'walk-edited')).toEqual([nearbyFriend.uid]);
   });
@@ -74,7 +75,7 @@ describe('an edit', () => {
   test('extends a walk in progress', async () => {
     const walk = await createPlannedWalk(host, { startAt: Date.now() - MINUTE_MS });
 
-    await host.call(savePlannedWalkContract, { ...walk, durationMin: 120 });
+    await host.call(updatePlannedWalkContract, { id: walk.id, changes: { durationMin: 120 } });
 
     expect(await readDocument(plannedWalkCollection, walk.id)).toMatchObject({
       endAt: walk.startAt + 2 * HOUR_MS,
@@ -84,7 +85,10 @@ describe('an edit', () => {
   test('is rejected once the walk has ended', async () => {
     const walk = await createPlannedWalk(host, { startAt: Date.now() - DAY_MS });
 
-    const edit = host.call(savePlannedWalkContract, { ...walk, startAt: Date.now() + DAY_MS });
+    const edit = host.call(updatePlannedWalkContract, {
+      id: walk.id,
+      changes: { startAt: Date.now() + DAY_MS },
+    });
 
     await expect(edit).rejects.toMatchObject({ code: 'walk-closed' });
   });
@@ -97,7 +101,7 @@ describe('an edit from public to friends-only', () => {
     const walk = await createPlannedWalk(host);
     walkId = walk.id;
     await joinPlannedWalk(nearbyNonFriend, walkId);
-    await host.call(savePlannedWalkContract, { ...walk, visibility: 'friends' });
+    await host.call(updatePlannedWalkContract, { id: walk.id, changes: { visibility: 'friends' } });
   });
 
   test('removes a participant who is not a friend', async () => {

@@ -1,6 +1,7 @@
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import { settingsCollection } from '@crosspaws/domain/account/settings';
-import { fetchByIds, getDocumentRef } from '../core/firestore';
+import { writeReceiptCollection } from '@crosspaws/domain/core/write-receipt';
+import { deleteMatches, fetchByIds, getDocumentRef, queryByField } from '../core/firestore';
 import type { UserDataHandler } from '../core/user-data';
 import { homeCollection } from './privacy-zone';
 
@@ -19,5 +20,6 @@ export const accountUserData: UserDataHandler = {
     batch.delete(getDocumentRef(db, settingsCollection, uid));
     batch.delete(getDocumentRef(db, homeCollection, uid));
     await batch.commit();
+    await deleteMatches(queryByField(db, writeReceiptCollection, 'ownerId', uid));
   },
 };

@@ -3,45 +3,63 @@ import { CallableError } from '@crosspaws/domain/core/errors';
 import {
   eventCollection,
   getEventStatus,
+  type createEventContract,
   type EventRecord,
-  type saveEventContract,
+  type updateEventContract,
 } from '@crosspaws/domain/events/event';
 import { isEqual } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
-import { getDocumentRef } from '../core/firestore';
-import { assertHost, assertPublishable, buildGathering } from '../gatherings/gathering-rules';
+import { getDocumentRef, requireData } from '../core/firestore';
+import { createOnce } from '../core/write-receipts';
+import {
+  assertHost,
+  assertPublishable,
+  buildGathering,
+  updateDerivedFields,
+} from '../gatherings/gathering-rules';
 import { assertEventNotClosed } from './event-documents';
 import { queueEventNotification } from './event-notification';
 
-export async function saveEvent(
+export async function createEvent(
   context: CallerContext,
-  input: InputOf<typeof saveEventContract>,
+  input: InputOf<typeof createEventContract>,
 ): Promise<void> {
-  const { db, uid, now } = context;
-  const eventRef = getDocumentRef(db, eventCollection, input.id);
-  await db.runTransaction(async (transaction) => {
-    const savedEvent = (await transaction.get(eventRef)).data();
-    if (savedEvent) assertHost(context, savedEvent);
+  const target = { collection: eventCollection, id: input.id, ownerField: 'hostId' } as const;
+  await createOnce(context, target, async (transaction) => {
     const event: EventRecord = {
+      ...buildGathering(context, input),
       status: 'open',
       attendeeIds: [],
-      memberIds: [uid],
-      ...savedEvent,
-      ...buildGathering(context, input, savedEvent),
+      memberIds: [context.uid],
       type: input.type,
       title: input.title,
       capacity: input.capacity,
     };
+    await assertPublishable(context, event);
+    transaction.create(getDocumentRef(context.db, eventCollection, event.id), event);
+  });
+}
+
+export async function updateEvent(
+  context: CallerContext,
+  { id, changes }: InputOf<typeof updateEventContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const { place, ...details } = changes;
+  const eventRef = getDocumentRef(db, eventCollection, id);
+  await db.runTransaction(async (transaction) => {
+    const savedEvent = requireData(await transaction.get(eventRef));
+    assertHost(context, savedEvent);
+    const event = updateDerivedFields(context, { ...savedEvent, ...details }, place);
     if (isEqual(event, savedEvent)) return;
 
-    if (savedEvent) assertEventNotClosed(savedEvent, now);
+    assertEventNotClosed(savedEvent, now);
     await assertPublishable(context, event, savedEvent);
     if (event.capacity !== null && event.capacity < event.attendeeIds.length) {
       throw new CallableError('capacity-below-attendance');
     }
 
     transaction.set(eventRef, { ...event, status: getEventStatus(event, now) });
-    if (!savedEvent) return;
     queueEventNotification(context, transaction, {
       type: 'event-edited',
       event,

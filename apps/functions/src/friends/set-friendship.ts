@@ -17,6 +17,8 @@ import { refreshViewers } from './refresh-viewers';
 
 type FriendshipChange = InputOf<typeof setFriendshipContract>;
 
+const EXPECTED_STATE_BY_ACTION = { decline: 'incoming', cancel: 'sent', remove: 'accepted' };
+
 async function assertBelowFriendLimit(
   db: Firestore,
   transaction: Transaction,
@@ -95,10 +97,10 @@ async function applyChange(
       if (state !== 'incoming') throw new CallableError('not-found');
       return acceptRequest(context, transaction, ownerId);
     case 'decline':
-      if (state === 'incoming') transaction.delete(friendshipRef);
-      return;
+    case 'cancel':
     case 'remove':
-      transaction.delete(friendshipRef);
+      if (state === EXPECTED_STATE_BY_ACTION[action]) transaction.delete(friendshipRef);
+      else if (state === 'accepted') throw new CallableError('already-accepted');
   }
 }
 

@@ -25,16 +25,15 @@ export function assertHost({ uid }: CallerContext, { hostId }: Gathering): void 
   if (hostId !== uid) throw new CallableError('forbidden');
 }
 
-/** The shared fields of the caller's gathering. `savedGathering` is its stored version, if any. */
+/** The shared fields of the caller's gathering. */
 export function buildGathering(
   context: CallerContext,
   { id, place, startAt, durationMin, note }: GatheringInput,
-  savedGathering: Gathering | undefined,
 ): Gathering {
   return {
     id,
     hostId: context.uid,
-    createdAt: savedGathering?.createdAt ?? context.now,
+    createdAt: context.now,
     ...resolvePlace(context.regions, place),
     startAt,
     durationMin,
@@ -43,11 +42,20 @@ export function buildGathering(
   };
 }
 
+/** Recomputes `endAt` after an edit, and the location when the edit carries a `place`. */
+export function updateDerivedFields<T extends Gathering>(
+  { regions }: CallerContext,
+  gathering: T,
+  place: GatheringInput['place'] | undefined,
+): T {
+  return { ...gathering, ...(place && resolvePlace(regions, place)), endAt: getEndAt(gathering) };
+}
+
 /** Throws `start-in-past`, `start-too-late` or `inside-privacy-zone`. */
 export async function assertPublishable(
   { db, now }: CallerContext,
   gathering: Gathering,
-  savedGathering: Gathering | undefined,
+  savedGathering?: Gathering,
 ): Promise<void> {
   const startErrorCode = getStartErrorCode(gathering.startAt, now, savedGathering?.startAt);
   if (startErrorCode) throw new CallableError(startErrorCode);

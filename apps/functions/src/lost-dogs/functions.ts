@@ -1,6 +1,7 @@
 import {
+  createLostReportContract,
   markReunitedContract,
-  saveLostReportContract,
+  updateLostReportContract,
 } from '@crosspaws/domain/lost-dogs/lost-report';
 import {
   dismissSightingContract,
@@ -11,11 +12,12 @@ import type { ServicesProvider } from '../core/services';
 import { markReunited } from './mark-reunited';
 import { dismissSighting } from './remove-sighting';
 import { reportSighting } from './report-sighting';
-import { saveLostReport } from './save-lost-report';
+import { createLostReport, updateLostReport } from './save-lost-report';
 
 export function createLostDogFunctions(getServices: ServicesProvider) {
   return {
-    saveLostReport: createCallable(getServices, saveLostReportContract, saveLostReport),
+    createLostReport: createCallable(getServices, createLostReportContract, createLostReport),
+    updateLostReport: createCallable(getServices, updateLostReportContract, updateLostReport),
     markReunited: createCallable(getServices, markReunitedContract, markReunited),
     reportSighting: createCallable(getServices, reportSightingContract, reportSighting),
     dismissSighting: createCallable(getServices, dismissSightingContract, dismissSighting),

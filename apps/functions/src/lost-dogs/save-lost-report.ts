@@ -1,6 +1,6 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { toPoint } from '@crosspaws/domain/geo/point';
+import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import {
@@ -8,31 +8,25 @@ import {
   lostReportCollection,
   NEW_REPORT_STATE,
   toLostDog,
+  type createLostReportContract,
   type LostReport,
-  type saveLostReportContract,
+  type updateLostReportContract,
 } from '@crosspaws/domain/lost-dogs/lost-report';
 import { isEqual } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { getDocumentRef } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
+import { createOnce } from '../core/write-receipts';
 import { requireOwnDog } from '../dogs/dog-queries';
 import { assertHasProfile } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 import { getOpenReportLockRef } from './open-report-lock';
 import { requirePastTime } from './past-time';
 
-type ReportInput = InputOf<typeof saveLostReportContract>;
-
 /** The only reader of the exact `lastSeenPoint`: everything else derives from the snapped one. */
-function getPublishedDetails({ regions, now }: CallerContext, input: ReportInput) {
-  const point = snapLastSeenPoint(input.lastSeenPoint);
-  return {
-    ...toLocated(point),
-    districtName: regions.getDistrict(point).name,
-    lastSeenAt: requirePastTime(input.lastSeenAt, now),
-    description: input.description,
-    isChatEnabled: input.isChatEnabled,
-  };
+function getPublishedLocation({ regions }: CallerContext, lastSeenPoint: Point) {
+  const point = snapLastSeenPoint(lastSeenPoint);
+  return { ...toLocated(point), districtName: regions.getDistrict(point).name };
 }
 
 /** `causeId` is the report's id, so a second call reaches only owners who were not yet notified. */
@@ -51,52 +45,55 @@ function queueNearbyNotification(
   });
 }
 
-async function createReport(
+export async function createLostReport(
   context: CallerContext,
-  transaction: Transaction,
-  input: ReportInput,
+  { id, dogId, lastSeenPoint, ...details }: InputOf<typeof createLostReportContract>,
 ): Promise<void> {
   const { db, uid, now } = context;
-  await assertHasProfile(context, transaction);
-  const dog = await requireOwnDog(context, transaction, input.dogId);
-  const lock = await transaction.get(getOpenReportLockRef(db, dog.id));
-  if (lock.exists) throw new CallableError('already-reported-lost');
+  const target = { collection: lostReportCollection, id, ownerField: 'ownerId' } as const;
+  await createOnce(context, target, async (transaction) => {
+    await assertHasProfile(context, transaction);
+    const dog = await requireOwnDog(context, transaction, dogId);
+    const lock = await transaction.get(getOpenReportLockRef(db, dogId));
+    if (lock.exists) throw new CallableError('already-reported-lost');
 
-  const report: LostReport = {
-    ...NEW_REPORT_STATE,
-    ...getPublishedDetails(context, input),
-    id: input.id,
-    ownerId: uid,
-    dog: toLostDog(dog),
-    createdAt: now,
-  };
-  transaction.create(lock.ref, { id: dog.id });
-  transaction.create(getDocumentRef(db, lostReportCollection, report.id), report);
-  queueNearbyNotification(context, transaction, report);
+    const report: LostReport = {
+      ...NEW_REPORT_STATE,
+      ...details,
+      ...getPublishedLocation(context, lastSeenPoint),
+      lastSeenAt: requirePastTime(details.lastSeenAt, now),
+      id,
+      ownerId: uid,
+      dog: toLostDog(dog),
+      createdAt: now,
+    };
+    transaction.create(lock.ref, { id: dogId });
+    transaction.create(getDocumentRef(db, lostReportCollection, id), report);
+    queueNearbyNotification(context, transaction, report);
+  });
 }
 
-function editReport(
+export async function updateLostReport(
   context: CallerContext,
-  transaction: Transaction,
-  savedReport: LostReport,
-  input: ReportInput,
-): void {
-  if (savedReport.ownerId !== context.uid) throw new CallableError('forbidden');
-  if (savedReport.dog.id !== input.dogId) throw new CallableError('invalid-input');
-  const report = { ...savedReport, ...getPublishedDetails(context, input) };
-  if (isEqual(report, savedReport)) return;
-  if (savedReport.status === 'reunited') throw new CallableError('already-reunited');
-  transaction.set(getDocumentRef(context.db, lostReportCollection, report.id), report);
+  { id, changes }: InputOf<typeof updateLostReportContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const { lastSeenPoint, lastSeenAt, ...details } = changes;
+  const reportRef = getDocumentRef(db, lostReportCollection, id);
+  await db.runTransaction(async (transaction) => {
+    const savedReport = requireData(await transaction.get(reportRef));
+    if (savedReport.ownerId !== uid) throw new CallableError('forbidden');
+    const report = {
+      ...savedReport,
+      ...details,
+      ...(lastSeenPoint && getPublishedLocation(context, lastSeenPoint)),
+      ...(lastSeenAt !== undefined && { lastSeenAt: requirePastTime(lastSeenAt, now) }),
+    };
+    if (isEqual(report, savedReport)) return;
+    if (savedReport.status === 'reunited') throw new CallableError('already-reunited');
+    transaction.set(reportRef, report);
 
-  const hasMoved = !isEqual(toPoint(report), toPoint(savedReport));
-  if (hasMoved) queueNearbyNotification(context, transaction, report);
-}
-
-export async function saveLostReport(context: CallerContext, input: ReportInput): Promise<void> {
-  await context.db.runTransaction(async (transaction) => {
-    const reportRef = getDocumentRef(context.db, lostReportCollection, input.id);
-    const savedReport = (await transaction.get(reportRef)).data();
-    if (savedReport) editReport(context, transaction, savedReport, input);
-    else await createReport(context, transaction, input);
+    const hasMoved = !isEqual(toPoint(report), toPoint(savedReport));
+    if (hasMoved) queueNearbyNotification(context, transaction, report);
   });
 }

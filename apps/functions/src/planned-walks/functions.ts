@@ -1,24 +1,36 @@
 import {
   cancelPlannedWalkContract,
-  savePlannedWalkContract,
+  createPlannedWalkContract,
+  declineWalkInvitationContract,
   setWalkInvitationContract,
   setWalkParticipationContract,
+  updatePlannedWalkContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { createScheduledJob } from '../core/background';
 import { createCallable } from '../core/callable';
 import type { ServicesProvider } from '../core/services';
 import { cancelPlannedWalk, closeEndedWalks } from './close-walk';
-import { savePlannedWalk } from './save-planned-walk';
-import { setWalkInvitation, setWalkParticipation } from './walk-participation';
+import { createPlannedWalk, updatePlannedWalk } from './save-planned-walk';
+import {
+  declineWalkInvitation,
+  setWalkInvitation,
+  setWalkParticipation,
+} from './walk-participation';
 
 export function createPlannedWalkFunctions(getServices: ServicesProvider) {
   return {
-    savePlannedWalk: createCallable(getServices, savePlannedWalkContract, savePlannedWalk),
+    createPlannedWalk: createCallable(getServices, createPlannedWalkContract, createPlannedWalk),
+    updatePlannedWalk: createCallable(getServices, updatePlannedWalkContract, updatePlannedWalk),
     cancelPlannedWalk: createCallable(getServices, cancelPlannedWalkContract, cancelPlannedWalk),
     setWalkParticipation: createCallable(
       getServices,
       setWalkParticipationContract,
       setWalkParticipation,
+    ),
+    declineWalkInvitation: createCallable(
+      getServices,
+      declineWalkInvitationContract,
+      declineWalkInvitation,
     ),
     setWalkInvitation: createCallable(getServices, setWalkInvitationContract, setWalkInvitation),
     closeEndedWalks: createScheduledJob(getServices, 'every 1 minutes', closeEndedWalks),

@@ -1,16 +1,26 @@
+import { applyChanges } from '@crosspaws/domain/core/changes';
 import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { MAX_DOGS_PER_OWNER } from '@crosspaws/domain/dogs/dog';
 import {
   plannedWalkCollection,
+  type createPlannedWalkContract,
   type PlannedWalk,
-  type savePlannedWalkContract,
+  type updatePlannedWalkContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { difference, isEqual, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { getDocumentRef } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
+import { createOnce } from '../core/write-receipts';
 import { requireOwnDog } from '../dogs/dog-queries';
 import { listFriendIds } from '../friends/friend-queries';
-import { assertHost, assertPublishable, buildGathering } from '../gatherings/gathering-rules';
+import {
+  assertHost,
+  assertPublishable,
+  buildGathering,
+  updateDerivedFields,
+} from '../gatherings/gathering-rules';
 import { assertWalkPlanned, writeWalk } from './walk-documents';
 import { queueWalkNotification } from './walk-notification';
 import { applyVisibility } from './walk-viewers';
@@ -54,36 +64,56 @@ function notifyOfEdit(
   });
 }
 
-export async function savePlannedWalk(
+export async function createPlannedWalk(
   context: CallerContext,
-  input: InputOf<typeof savePlannedWalkContract>,
+  input: InputOf<typeof createPlannedWalkContract>,
 ): Promise<void> {
-  const { db, uid, now } = context;
-  await db.runTransaction(async (transaction) => {
-    const walkRef = getDocumentRef(db, plannedWalkCollection, input.id);
-    const savedWalk = (await transaction.get(walkRef)).data();
-    if (savedWalk) assertHost(context, savedWalk);
-    const friendIds = await listFriendIds(db, transaction, uid);
+  const { db, uid } = context;
+  const target = { collection: plannedWalkCollection, id: input.id, ownerField: 'hostId' } as const;
+  await createOnce(context, target, async (transaction) => {
     const walk = applyVisibility(
       {
+        ...buildGathering(context, input),
         status: 'planned',
         participantIds: [uid],
         inviteeIds: [],
-        ...savedWalk,
-        ...buildGathering(context, input, savedWalk),
         dogIds: uniq(input.dogIds),
         visibility: input.visibility,
       },
-      friendIds,
+      await listFriendIds(db, transaction, uid),
     );
-    if (isEqual(walk, savedWalk)) return;
-
-    if (savedWalk) assertWalkPlanned(savedWalk, now);
-    await assertPublishable(context, walk, savedWalk);
+    await assertPublishable(context, walk);
     await Promise.all(walk.dogIds.map((dogId) => requireOwnDog(context, transaction, dogId)));
 
     writeWalk(context, transaction, walk);
-    if (savedWalk) notifyOfEdit(context, transaction, savedWalk, walk);
-    if (walk.visibility !== savedWalk?.visibility) notifyNearbyOwners(context, transaction, walk);
+    notifyNearbyOwners(context, transaction, walk);
+  });
+}
+
+export async function updatePlannedWalk(
+  context: CallerContext,
+  { id, changes }: InputOf<typeof updatePlannedWalkContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const { place, ...details } = changes;
+  await db.runTransaction(async (transaction) => {
+    const walkRef = getDocumentRef(db, plannedWalkCollection, id);
+    const savedWalk = requireData(await transaction.get(walkRef));
+    assertHost(context, savedWalk);
+    const walk = applyVisibility(
+      updateDerivedFields(context, applyChanges(savedWalk, details), place),
+      await listFriendIds(db, transaction, uid),
+    );
+    if (isEqual(walk, savedWalk)) return;
+
+    assertWalkPlanned(savedWalk, now);
+    await assertPublishable(context, walk, savedWalk);
+    if (walk.dogIds.length > MAX_DOGS_PER_OWNER) throw new CallableError('invalid-input');
+    const addedDogIds = difference(walk.dogIds, savedWalk.dogIds);
+    await Promise.all(addedDogIds.map((dogId) => requireOwnDog(context, transaction, dogId)));
+
+    writeWalk(context, transaction, walk);
+    notifyOfEdit(context, transaction, savedWalk, walk);
+    if (walk.visibility !== savedWalk.visibility) notifyNearbyOwners(context, transaction, walk);
   });
 }

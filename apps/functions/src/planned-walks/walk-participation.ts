@@ -3,6 +3,7 @@ import { CallableError } from '@crosspaws/domain/core/errors';
 import {
   MAX_WALK_PARTICIPANT_COUNT,
   plannedWalkCollection,
+  type declineWalkInvitationContract,
   type setWalkInvitationContract,
   type setWalkParticipationContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
@@ -56,11 +57,15 @@ async function leaveWalk(
   context: CallerContext,
   transaction: Transaction,
   walkId: string,
+  expectedRole: 'participant' | 'invitee',
 ): Promise<void> {
   const { db, uid } = context;
   const walk = (await transaction.get(getDocumentRef(db, plannedWalkCollection, walkId))).data();
   if (!walk || ![...walk.participantIds, ...walk.inviteeIds].includes(uid)) return;
   if (walk.hostId === uid) throw new CallableError('host-cannot-leave');
+  if (expectedRole === 'invitee' && walk.participantIds.includes(uid)) {
+    throw new CallableError('already-accepted');
+  }
 
   const friendIds = await listFriendIds(db, transaction, walk.hostId);
   const participantIds = without(walk.participantIds, uid);
@@ -76,13 +81,23 @@ export async function setWalkParticipation(
   context: CallerContext,
   { walkId, isGoing }: InputOf<typeof setWalkParticipationContract>,
 ): Promise<void> {
-  const changeParticipation = isGoing ? joinWalk : leaveWalk;
   await context.db.runTransaction((transaction) =>
-    changeParticipation(context, transaction, walkId),
+    isGoing
+      ? joinWalk(context, transaction, walkId)
+      : leaveWalk(context, transaction, walkId, 'participant'),
   );
 }
 
-/** Has no effect on a friend who has already joined. */
+export async function declineWalkInvitation(
+  context: CallerContext,
+  { walkId }: InputOf<typeof declineWalkInvitationContract>,
+): Promise<void> {
+  await context.db.runTransaction((transaction) =>
+    leaveWalk(context, transaction, walkId, 'invitee'),
+  );
+}
+
+/** A friend who has joined stays: withdrawing their invitation throws `already-accepted`. */
 export async function setWalkInvitation(
   context: CallerContext,
   { walkId, friendId, isInvited }: InputOf<typeof setWalkInvitationContract>,
@@ -92,7 +107,10 @@ export async function setWalkInvitation(
     const walkRef = getDocumentRef(db, plannedWalkCollection, walkId);
     const walk = requireData(await transaction.get(walkRef));
     assertHost(context, walk);
-    if (walk.participantIds.includes(friendId)) return;
+    if (walk.participantIds.includes(friendId)) {
+      if (isInvited) return;
+      throw new CallableError('already-accepted');
+    }
     if (walk.inviteeIds.includes(friendId) === isInvited) return;
 
     assertWalkPlanned(walk, now);

@@ -1,16 +1,18 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { useEffect, useState } from 'react';
+import { useClockStore } from '../../stores/clock-store';
 
 const DEFAULT_INTERVAL_MS = 30 * SECOND_MS;
 
-/** The current time in epoch milliseconds, refreshed every `intervalMs`. */
+/** The server's time in epoch milliseconds, refreshed every `intervalMs`. */
 export function useNow(intervalMs = DEFAULT_INTERVAL_MS): number {
-  const [now, setNow] = useState(Date.now);
+  const [deviceTime, setDeviceTime] = useState(Date.now);
+  const offsetMs = useClockStore((state) => state.offsetMs);
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), intervalMs);
+    const timer = setInterval(() => setDeviceTime(Date.now()), intervalMs);
     return () => clearInterval(timer);
   }, [intervalMs]);
 
-  return now;
+  return deviceTime + offsetMs;
 }

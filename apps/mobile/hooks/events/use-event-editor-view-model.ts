@@ -5,7 +5,7 @@ import {
   getEventDefaults,
   type EventFormValues,
 } from '../../lib/events/event-form';
-import { buildEventSave } from '../../lib/events/event-writes';
+import { buildEventCreation, buildEventUpdate } from '../../lib/events/event-writes';
 import { GATHERING_FIELD_BY_ERROR_CODE } from '../../lib/gatherings/gathering-form';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useNow } from '../core/use-now';
@@ -19,7 +19,10 @@ export function useEventEditorViewModel(savedEvent: EventRecord | null) {
 
   async function saveEvent(values: EventFormValues) {
     const eventId = savedEvent?.id ?? randomUUID();
-    await outbox.submitWrite(buildEventSave({ id: eventId, hostId: uid }, values, savedEvent));
+    const write = savedEvent
+      ? buildEventUpdate(savedEvent, values)
+      : buildEventCreation({ id: eventId, hostId: uid }, values);
+    await outbox.submitWrite(write);
     navigation.goBack();
     if (!savedEvent) navigation.navigate('Event', { eventId });
   }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { buildFriendshipChange, type FriendshipChange } from '../../lib/friends/friend-writes';
 import { useAction } from '../core/use-action';
 import { useSession } from '../core/use-session';
@@ -9,7 +10,9 @@ export function useFriendshipActions(ownerId: string, name: string) {
   const { runAction } = useAction();
 
   function submitChange(action: FriendshipChange['action']) {
-    return outbox.submitWrite(buildFriendshipChange(uid, { ownerId, action }, name, Date.now()));
+    return outbox.submitWrite(
+      buildFriendshipChange(uid, { ownerId, action }, name, getServerNow()),
+    );
   }
 
   return {
@@ -22,7 +25,7 @@ export function useFriendshipActions(ownerId: string, name: string) {
         confirmLabel: t('actions.decline'),
       }),
     confirmCancellation: () =>
-      runAction(() => submitChange('remove'), {
+      runAction(() => submitChange('cancel'), {
         title: t('cancel.title', { name }),
         confirmLabel: t('cancel.confirm'),
         cancelLabel: t('cancel.keep'),

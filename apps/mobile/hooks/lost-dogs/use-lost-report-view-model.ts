@@ -3,6 +3,7 @@ import { lostReportCollection, type LostReport } from '@crosspaws/domain/lost-do
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { buildReunion, buildSightingDismissal } from '../../lib/lost-dogs/lost-dog-writes';
 import { useOpenDirectChat } from '../chat/use-open-direct-chat';
 import { useAction } from '../core/use-action';
@@ -32,7 +33,7 @@ export function useLostReportViewModel(report: LostReport) {
   });
 
   function confirmReunion() {
-    return reunion.runAction(() => outbox.submitWrite(buildReunion(report, Date.now())), {
+    return reunion.runAction(() => outbox.submitWrite(buildReunion(report, getServerNow())), {
       title: t('report.confirmTitle', { name }),
       message: t('report.confirmMessage'),
       confirmLabel: t('report.markReunited'),

@@ -4,11 +4,12 @@ import { toPoint } from '@crosspaws/domain/geo/point';
 import { toLostDog } from '@crosspaws/domain/lost-dogs/lost-report';
 import { randomUUID } from 'expo-crypto';
 import { useWatch } from 'react-hook-form';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { buildDogCreation } from '../../lib/dogs/dog-writes';
 import { buildReportCreation } from '../../lib/lost-dogs/lost-dog-writes';
 import { reportFormSchema, type ReportFormValues } from '../../lib/lost-dogs/report-form';
 import { useAppNavigation } from '../core/use-app-navigation';
-import { useNow } from '../core/use-now';
+import { useDefaultTime } from '../core/use-default-time';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
 import { useUserPosition } from '../map/use-user-position';
@@ -19,7 +20,7 @@ export function useNewReportViewModel(dogs: Dog[], defaultDogId: string | undefi
   const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
   const position = useUserPosition();
-  const now = useNow();
+  const { defaultTime, resolveTime } = useDefaultTime();
 
   const { form, control, submitForm } = useZodForm({
     schema: reportFormSchema,
@@ -28,7 +29,7 @@ export function useNewReportViewModel(dogs: Dog[], defaultDogId: string | undefi
       dogId: defaultDogId ?? '',
       newDog: { name: '', photoUrl: null, size: 'medium', sex: 'f' },
       lastSeenPoint: toPoint(position),
-      lastSeenAt: now,
+      lastSeenAt: defaultTime,
       description: '',
       isChatEnabled: true,
     },
@@ -54,7 +55,7 @@ export function useNewReportViewModel(dogs: Dog[], defaultDogId: string | undefi
       ...details,
       id: randomUUID(),
       ownerId: uid,
-      createdAt: Date.now(),
+      createdAt: getServerNow(),
       breed: '',
       birthDate: null,
       temperament: [],
@@ -74,8 +75,14 @@ export function useNewReportViewModel(dogs: Dog[], defaultDogId: string | undefi
   }: ReportFormValues): Promise<void> {
     const dog = needsDog ? await saveNewDog(newDog) : dogs.find(({ id }) => id === dogId);
     if (!dog) throw new CallableError('dog-not-found');
-    const report = { id: randomUUID(), ownerId: uid, dog: toLostDog(dog), createdAt: Date.now() };
-    await outbox.submitWrite(buildReportCreation(report, details));
+    const report = {
+      id: randomUUID(),
+      ownerId: uid,
+      dog: toLostDog(dog),
+      createdAt: getServerNow(),
+    };
+    const lastSeenAt = resolveTime(details.lastSeenAt);
+    await outbox.submitWrite(buildReportCreation(report, { ...details, lastSeenAt }));
     navigation.replace('LostReport', { reportId: report.id });
   }
 

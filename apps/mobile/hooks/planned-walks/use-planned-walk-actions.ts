@@ -1,6 +1,8 @@
 import type { PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
 import { useTranslation } from 'react-i18next';
+import type { Write } from '../../lib/offline/write';
 import {
+  buildInvitationDecline,
   buildParticipationChange,
   buildWalkCancellation,
 } from '../../lib/planned-walks/planned-walk-writes';
@@ -15,8 +17,8 @@ export function usePlannedWalkActions(walk: PlannedWalk) {
   const { runAction, isRunning } = useAction();
   const isPrivate = walk.visibility === 'private';
 
-  async function leaveWalk() {
-    await outbox.submitWrite(buildParticipationChange(walk, uid, false));
+  async function submitExit(write: Write) {
+    await outbox.submitWrite(write);
     if (isPrivate && navigation.isFocused()) navigation.goBack();
   }
 
@@ -24,14 +26,15 @@ export function usePlannedWalkActions(walk: PlannedWalk) {
     isRunning,
     joinWalk: () => runAction(() => outbox.submitWrite(buildParticipationChange(walk, uid, true))),
     confirmLeave: () =>
-      runAction(leaveWalk, {
+      runAction(() => submitExit(buildParticipationChange(walk, uid, false)), {
         title: t('detail.leaveTitle'),
         message: isPrivate ? t('detail.privateMessage') : t('detail.leaveMessage'),
         confirmLabel: t('detail.leave'),
       }),
     declineInvitation() {
-      if (!isPrivate) return runAction(leaveWalk);
-      return runAction(leaveWalk, {
+      const submitDecline = () => submitExit(buildInvitationDecline(walk, uid));
+      if (!isPrivate) return runAction(submitDecline);
+      return runAction(submitDecline, {
         title: t('detail.declineTitle'),
         message: t('detail.privateMessage'),
         confirmLabel: t('detail.decline'),

@@ -2,6 +2,7 @@ import type { Dog } from '@crosspaws/domain/dogs/dog';
 import type { PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
 import { difference } from 'es-toolkit/array';
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { GATHERING_FIELD_BY_ERROR_CODE } from '../../lib/gatherings/gathering-form';
 import {
@@ -9,7 +10,7 @@ import {
   getWalkDefaults,
   type WalkFormValues,
 } from '../../lib/planned-walks/planned-walk-form';
-import { buildWalkSave } from '../../lib/planned-walks/planned-walk-writes';
+import { buildWalkCreation, buildWalkUpdate } from '../../lib/planned-walks/planned-walk-writes';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
@@ -21,17 +22,21 @@ export function useWalkEditorViewModel(savedWalk: PlannedWalk | null, ownDogs: D
   const navigation = useAppNavigation();
   const now = useNow();
   const friendIds = useFriendIds();
+  const [defaultValues] = useState(() => getWalkDefaults(savedWalk, ownDogs, now));
 
   async function saveWalk(values: WalkFormValues) {
     const walkId = savedWalk?.id ?? randomUUID();
-    await outbox.submitWrite(buildWalkSave({ id: walkId, hostId: uid }, values, savedWalk));
+    const write = savedWalk
+      ? buildWalkUpdate({ ...savedWalk, dogIds: defaultValues.dogIds }, values)
+      : buildWalkCreation({ id: walkId, hostId: uid }, values);
+    await outbox.submitWrite(write);
     navigation.goBack();
     if (!savedWalk) navigation.navigate('PlannedWalk', { walkId });
   }
 
   const { control, submitForm } = useZodForm({
     schema: createWalkFormSchema(savedWalk),
-    defaultValues: getWalkDefaults(savedWalk, ownDogs, now),
+    defaultValues,
     fieldByErrorCode: GATHERING_FIELD_BY_ERROR_CODE,
     onSubmit: saveWalk,
   });

@@ -1,13 +1,21 @@
+import { getChanges } from '@crosspaws/domain/core/changes';
 import {
   buildAttendance,
   cancelEventContract,
+  createEventContract,
   eventCollection,
-  saveEventContract,
   setEventAttendanceContract,
+  updateEventContract,
   type EventRecord,
 } from '@crosspaws/domain/events/event';
 import { union, without } from 'es-toolkit/array';
-import { predictDerivedFields, toPlaceInput } from '../gatherings/gathering-form';
+import { omit } from 'es-toolkit/object';
+import { getServerNow } from '../clock/server-clock';
+import {
+  getDerivedChanges,
+  predictDerivedFields,
+  toPlaceInput,
+} from '../gatherings/gathering-form';
 import { i18n } from '../i18n/i18n';
 import { buildCallWrite, describeCreation, describeUpdate, type Write } from '../offline/write';
 import type { EventFormValues } from './event-form';
@@ -16,32 +24,41 @@ function getWriteTitle(action: 'save' | 'cancel' | 'join' | 'leave', title: stri
   return i18n.t(`writes.${action}`, { ns: 'events', title });
 }
 
-export function buildEventSave(
+export function buildEventCreation(
   { id, hostId }: Pick<EventRecord, 'id' | 'hostId'>,
   values: EventFormValues,
-  savedEvent: EventRecord | null,
 ): Write {
   const { place, ...details } = values;
-  const fields = { ...details, ...predictDerivedFields(values, savedEvent) };
-  const optimisticUpdate = savedEvent
-    ? describeUpdate(eventCollection, id, fields)
-    : describeCreation(eventCollection, {
-        ...fields,
-        id,
-        hostId,
-        createdAt: Date.now(),
-        status: 'open',
-        attendeeIds: [],
-        memberIds: [hostId],
-      });
+  const creation = describeCreation(eventCollection, {
+    ...details,
+    ...predictDerivedFields(values),
+    id,
+    hostId,
+    createdAt: getServerNow(),
+    status: 'open',
+    attendeeIds: [],
+    memberIds: [hostId],
+  });
   return buildCallWrite(
-    saveEventContract,
+    createEventContract,
     { ...details, id, place: toPlaceInput(place) },
     {
-      title: getWriteTitle('save', details.title),
-      text: details.note,
-      optimisticUpdates: [optimisticUpdate],
+      title: getWriteTitle('save', values.title),
+      text: values.note,
+      optimisticUpdates: [creation],
     },
+  );
+}
+
+export function buildEventUpdate(initialEvent: EventRecord, values: EventFormValues): Write {
+  const { id } = initialEvent;
+  const changes = getChanges(initialEvent, omit(values, ['place']));
+  const { placeChange, derivedChanges } = getDerivedChanges(initialEvent, values);
+  const update = describeUpdate(eventCollection, id, { ...changes, ...derivedChanges });
+  return buildCallWrite(
+    updateEventContract,
+    { id, changes: { ...changes, ...placeChange } },
+    { title: getWriteTitle('save', values.title), text: values.note, optimisticUpdates: [update] },
   );
 }
 
@@ -58,7 +75,7 @@ export function buildAttendanceChange(event: EventRecord, uid: string, isGoing: 
   const attendeeIds = isGoing ? union(event.attendeeIds, [uid]) : without(event.attendeeIds, uid);
   // A join of a full event is sent in case an attendee left, but it must not appear as accepted.
   const isRejectionExpected = isGoing && event.status === 'full';
-  const fields = isRejectionExpected ? {} : buildAttendance(event, attendeeIds, Date.now());
+  const fields = isRejectionExpected ? {} : buildAttendance(event, attendeeIds, getServerNow());
   return buildCallWrite(
     setEventAttendanceContract,
     { eventId: event.id, isGoing },

@@ -36,6 +36,7 @@ function listOptimisticUpdates(
         }),
       ];
     case 'decline':
+    case 'cancel':
     case 'remove':
       return [describeDeletion(friendshipCollection, id)];
   }

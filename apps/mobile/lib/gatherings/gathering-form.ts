@@ -1,3 +1,4 @@
+import { getChanges } from '@crosspaws/domain/core/changes';
 import { withErrorCode } from '@crosspaws/domain/core/fields';
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
 import {
@@ -11,6 +12,7 @@ import { toPoint } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { destinationSchema, type Destination } from '@crosspaws/domain/walking/destination';
 import type { z } from 'zod';
+import { getServerNow } from '../clock/server-clock';
 import { getPlaceKey, toGatheringDestination } from './gathering-place';
 
 const START_STEP_MS = 30 * MINUTE_MS;
@@ -26,7 +28,7 @@ export function createGatheringFormSchema(saved: Gathering | null) {
   return gatheringDetailsSchema.extend({
     place: destinationSchema.nullable().pipe(destinationSchema),
     startAt: gatheringDetailsSchema.shape.startAt.superRefine((startAt, context) => {
-      const errorCode = getStartErrorCode(startAt, Date.now(), saved?.startAt);
+      const errorCode = getStartErrorCode(startAt, getServerNow(), saved?.startAt);
       if (errorCode) context.addIssue({ code: 'custom', ...withErrorCode(errorCode) });
     }),
   });
@@ -51,20 +53,23 @@ export function toPlaceInput(place: Destination): GatheringInput['place'] {
   return { ...toPoint(place), parkId: place.parkId };
 }
 
-function predictPlaceName(place: Destination, saved: Gathering | null): string | null {
-  if (saved && getPlaceKey(saved) === getPlaceKey(place)) return saved.placeName;
-  return place.parkId ? place.name : null;
+/** The fields that the server derives from `place`, as far as the app can know them. */
+function predictPlaceFields(place: Destination) {
+  return { ...toLocated(place), parkId: place.parkId, placeName: place.parkId ? place.name : null };
 }
 
-/** The fields that the server derives from `values`, as far as the app can know them. */
-export function predictDerivedFields(
-  values: z.output<GatheringFormSchema>,
-  saved: Gathering | null,
-) {
+export function predictDerivedFields(values: z.output<GatheringFormSchema>) {
+  return { ...predictPlaceFields(values.place), endAt: getEndAt(values) };
+}
+
+/** The `place` that an edit sends, if it changed, and the derived fields that the edit changes. */
+export function getDerivedChanges(saved: Gathering, values: z.output<GatheringFormSchema>) {
+  const endChange = getChanges({ endAt: saved.endAt }, { endAt: getEndAt(values) });
+  if (getPlaceKey(saved) === getPlaceKey(values.place)) {
+    return { placeChange: {}, derivedChanges: endChange };
+  }
   return {
-    ...toLocated(values.place),
-    parkId: values.place.parkId,
-    placeName: predictPlaceName(values.place, saved),
-    endAt: getEndAt(values),
+    placeChange: { place: toPlaceInput(values.place) },
+    derivedChanges: { ...endChange, ...predictPlaceFields(values.place) },
   };
 }

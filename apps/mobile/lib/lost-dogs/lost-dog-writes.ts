@@ -1,10 +1,13 @@
+import { getChanges } from '@crosspaws/domain/core/changes';
+import { toPoint } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import {
-  NEW_REPORT_STATE,
+  createLostReportContract,
   lostReportCollection,
   markReunitedContract,
-  saveLostReportContract,
+  NEW_REPORT_STATE,
+  updateLostReportContract,
   type LostReport,
   type LostReportDetails,
 } from '@crosspaws/domain/lost-dogs/lost-report';
@@ -23,7 +26,6 @@ import {
   describeDeletion,
   describeUpdate,
   listPhotoUploads,
-  type Change,
   type Write,
 } from '../offline/write';
 
@@ -36,43 +38,43 @@ function getWriteTitle(
   return i18n.t(`writes.${action}`, { ns: 'lost-dogs', name: dog.name });
 }
 
-function toOptimisticFields({ lastSeenPoint, ...details }: LostReportDetails) {
-  return { ...details, ...toLocated(snapLastSeenPoint(lastSeenPoint)) };
-}
-
-function buildReportSave(
-  report: ReportIdentity,
-  details: LostReportDetails,
-  optimisticUpdate: Change,
-): Write {
+export function buildReportCreation(report: ReportIdentity, details: LostReportDetails): Write {
+  const { lastSeenPoint, ...fields } = details;
+  const creation = describeCreation(lostReportCollection, {
+    ...NEW_REPORT_STATE,
+    ...report,
+    ...fields,
+    ...toLocated(snapLastSeenPoint(lastSeenPoint)),
+    districtName: null,
+  });
   return buildCallWrite(
-    saveLostReportContract,
+    createLostReportContract,
     { ...details, id: report.id, dogId: report.dog.id },
     {
       title: getWriteTitle('save', report),
       text: details.description,
-      optimisticUpdates: [optimisticUpdate],
+      optimisticUpdates: [creation],
     },
   );
 }
 
-export function buildReportCreation(report: ReportIdentity, details: LostReportDetails): Write {
-  const document = {
-    ...NEW_REPORT_STATE,
-    ...report,
-    ...toOptimisticFields(details),
-    districtName: null,
-  };
-  return buildReportSave(report, details, describeCreation(lostReportCollection, document));
-}
-
-export function buildReportUpdate(report: LostReport, details: LostReportDetails): Write {
-  const optimisticUpdate = describeUpdate(
-    lostReportCollection,
-    report.id,
-    toOptimisticFields(details),
+export function buildReportUpdate(initialReport: LostReport, details: LostReportDetails): Write {
+  const { id } = initialReport;
+  const changes = getChanges({ ...initialReport, lastSeenPoint: toPoint(initialReport) }, details);
+  const { lastSeenPoint, ...fields } = changes;
+  const update = describeUpdate(lostReportCollection, id, {
+    ...fields,
+    ...(lastSeenPoint && toLocated(snapLastSeenPoint(lastSeenPoint))),
+  });
+  return buildCallWrite(
+    updateLostReportContract,
+    { id, changes },
+    {
+      title: getWriteTitle('save', initialReport),
+      text: details.description,
+      optimisticUpdates: [update],
+    },
   );
-  return buildReportSave(report, details, optimisticUpdate);
 }
 
 export function buildReunion(report: LostReport, now: number): Write {

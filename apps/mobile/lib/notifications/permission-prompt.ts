@@ -3,12 +3,12 @@ import { saveListingContract } from '@crosspaws/domain/adoption/listing';
 import { sendMessageContract } from '@crosspaws/domain/chat/message';
 import { saveCircleContract } from '@crosspaws/domain/circles/circle';
 import { setCircleMembershipContract } from '@crosspaws/domain/circles/membership';
-import { saveEventContract, setEventAttendanceContract } from '@crosspaws/domain/events/event';
+import { createEventContract, setEventAttendanceContract } from '@crosspaws/domain/events/event';
 import { setFriendshipContract } from '@crosspaws/domain/friends/friendship';
 import { vaccinationCollection } from '@crosspaws/domain/health/vaccination';
-import { saveLostReportContract } from '@crosspaws/domain/lost-dogs/lost-report';
+import { createLostReportContract } from '@crosspaws/domain/lost-dogs/lost-report';
 import {
-  savePlannedWalkContract,
+  createPlannedWalkContract,
   setWalkParticipationContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { savePostContract } from '@crosspaws/domain/posts/post';
@@ -27,14 +27,14 @@ const FORMAT_VERSION = 1;
 const CONTACT_CONTRACTS = [
   setFriendshipContract,
   sendMessageContract,
-  savePlannedWalkContract,
+  createPlannedWalkContract,
   setWalkParticipationContract,
-  saveEventContract,
+  createEventContract,
   setEventAttendanceContract,
   saveCircleContract,
   setCircleMembershipContract,
   savePostContract,
-  saveLostReportContract,
+  createLostReportContract,
   createSitRequestContract,
   submitSitOfferContract,
   saveListingContract,

@@ -1,3 +1,4 @@
+import { applyChanges } from '@crosspaws/domain/core/changes';
 import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
 import type { OutboxState } from './outbox-storage';
 import type { Change } from './write';
@@ -28,7 +29,12 @@ export function applyPendingChanges<T extends StoredDocument>(
     // After a failed update or deletion, the server's version is the true one.
     if (!current || writeStatus === 'failed') return;
     if (change.type === 'delete') documentsById.delete(change.id);
-    else documentsById.set(change.id, { ...current, ...change.fields, writeStatus });
+    else
+      documentsById.set(change.id, {
+        ...current,
+        ...applyChanges<object>(current, change.fields),
+        writeStatus,
+      });
   }
 
   for (const { write } of sentEntries) {

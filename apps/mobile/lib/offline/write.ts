@@ -1,3 +1,4 @@
+import type { FieldUpdates } from '@crosspaws/domain/core/changes';
 import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
 import type { Contract } from '@crosspaws/domain/core/contract';
 import { contentTypeSchema, mediaKindSchema } from '@crosspaws/domain/media/media';
@@ -60,7 +61,7 @@ export function describeCreation<T extends StoredDocument>(
 export function describeUpdate<T extends StoredDocument>(
   { path }: Collection<T>,
   id: string,
-  fields: Partial<NoInfer<T>>,
+  fields: FieldUpdates<NoInfer<T>>,
 ): Change {
   return { type: 'update', path, id, fields };
 }

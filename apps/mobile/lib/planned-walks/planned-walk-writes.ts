@@ -1,13 +1,21 @@
+import { buildItemChange, getChanges, type Changes } from '@crosspaws/domain/core/changes';
 import {
   cancelPlannedWalkContract,
+  createPlannedWalkContract,
+  declineWalkInvitationContract,
   plannedWalkCollection,
-  savePlannedWalkContract,
   setWalkInvitationContract,
   setWalkParticipationContract,
+  updatePlannedWalkContract,
   type PlannedWalk,
 } from '@crosspaws/domain/planned-walks/planned-walk';
-import { union, without } from 'es-toolkit/array';
-import { predictDerivedFields, toPlaceInput } from '../gatherings/gathering-form';
+import { omit } from 'es-toolkit/object';
+import { getServerNow } from '../clock/server-clock';
+import {
+  getDerivedChanges,
+  predictDerivedFields,
+  toPlaceInput,
+} from '../gatherings/gathering-form';
 import { formatPlaceName } from '../gatherings/gathering-place';
 import { i18n } from '../i18n/i18n';
 import { buildCallWrite, describeCreation, describeUpdate, type Write } from '../offline/write';
@@ -16,7 +24,7 @@ import type { WalkFormValues } from './planned-walk-form';
 function describeChange(
   walk: PlannedWalk,
   action: 'cancel' | 'join' | 'leave' | 'invitation',
-  fields: Partial<PlannedWalk>,
+  fields: Changes<PlannedWalk>,
 ) {
   return {
     title: i18n.t(`writes.${action}`, { ns: 'planned-walks', place: formatPlaceName(walk) }),
@@ -24,33 +32,42 @@ function describeChange(
   };
 }
 
-export function buildWalkSave(
+function getSaveOptions({ place, note }: WalkFormValues) {
+  return { title: i18n.t('writes.save', { ns: 'planned-walks', place: place.name }), text: note };
+}
+
+export function buildWalkCreation(
   { id, hostId }: Pick<PlannedWalk, 'id' | 'hostId'>,
   values: WalkFormValues,
-  savedWalk: PlannedWalk | null,
 ): Write {
   const { place, ...details } = values;
-  const fields = { ...details, ...predictDerivedFields(values, savedWalk) };
-  const optimisticUpdate = savedWalk
-    ? describeUpdate(plannedWalkCollection, id, fields)
-    : describeCreation(plannedWalkCollection, {
-        ...fields,
-        id,
-        hostId,
-        createdAt: Date.now(),
-        status: 'planned',
-        participantIds: [hostId],
-        inviteeIds: [],
-        viewerIds: [hostId],
-      });
+  const creation = describeCreation(plannedWalkCollection, {
+    ...details,
+    ...predictDerivedFields(values),
+    id,
+    hostId,
+    createdAt: getServerNow(),
+    status: 'planned',
+    participantIds: [hostId],
+    inviteeIds: [],
+    viewerIds: [hostId],
+  });
   return buildCallWrite(
-    savePlannedWalkContract,
+    createPlannedWalkContract,
     { ...details, id, place: toPlaceInput(place) },
-    {
-      title: i18n.t('writes.save', { ns: 'planned-walks', place: place.name }),
-      text: details.note,
-      optimisticUpdates: [optimisticUpdate],
-    },
+    { ...getSaveOptions(values), optimisticUpdates: [creation] },
+  );
+}
+
+export function buildWalkUpdate(initialWalk: PlannedWalk, values: WalkFormValues): Write {
+  const { id } = initialWalk;
+  const changes = getChanges(initialWalk, omit(values, ['place']));
+  const { placeChange, derivedChanges } = getDerivedChanges(initialWalk, values);
+  const update = describeUpdate(plannedWalkCollection, id, { ...changes, ...derivedChanges });
+  return buildCallWrite(
+    updatePlannedWalkContract,
+    { id, changes: { ...changes, ...placeChange } },
+    { ...getSaveOptions(values), optimisticUpdates: [update] },
   );
 }
 
@@ -61,10 +78,15 @@ export function buildWalkCancellation(walk: PlannedWalk): Write {
 
 export function buildParticipationChange(walk: PlannedWalk, uid: string, isGoing: boolean): Write {
   const options = describeChange(walk, isGoing ? 'join' : 'leave', {
-    participantIds: isGoing ? union(walk.participantIds, [uid]) : without(walk.participantIds, uid),
-    inviteeIds: without(walk.inviteeIds, uid),
+    participantIds: buildItemChange(uid, isGoing),
+    inviteeIds: buildItemChange(uid, false),
   });
   return buildCallWrite(setWalkParticipationContract, { walkId: walk.id, isGoing }, options);
+}
+
+export function buildInvitationDecline(walk: PlannedWalk, uid: string): Write {
+  const options = describeChange(walk, 'leave', { inviteeIds: buildItemChange(uid, false) });
+  return buildCallWrite(declineWalkInvitationContract, { walkId: walk.id }, options);
 }
 
 export function buildInvitationChange(
@@ -73,7 +95,7 @@ export function buildInvitationChange(
   isInvited: boolean,
 ): Write {
   const options = describeChange(walk, 'invitation', {
-    inviteeIds: isInvited ? union(walk.inviteeIds, [friendId]) : without(walk.inviteeIds, friendId),
+    inviteeIds: buildItemChange(friendId, isInvited),
   });
   return buildCallWrite(
     setWalkInvitationContract,

@@ -1,8 +1,14 @@
 import { z } from 'zod';
+import { createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import { createRequiredTextSchema, idSchema } from '../core/fields';
-import { gatheringInputSchema, gatheringSchema, hasEnded } from '../gatherings/gathering';
+import {
+  editableGatheringShape,
+  gatheringInputSchema,
+  gatheringSchema,
+  hasEnded,
+} from '../gatherings/gathering';
 
 /** Also limits an event with no capacity, which bounds the size of its document. */
 const MAX_EVENT_CAPACITY = 500;
@@ -55,9 +61,16 @@ export function buildAttendance(
   };
 }
 
-export const saveEventContract = {
-  name: 'saveEvent',
+export const createEventContract = {
+  name: 'createEvent',
   input: gatheringInputSchema.extend(eventDetailsSchema.shape),
+  output: z.void(),
+  rateLimit: BROADCAST_RATE_LIMIT,
+} satisfies Contract;
+
+export const updateEventContract = {
+  name: 'updateEvent',
+  input: createUpdateSchema({ ...editableGatheringShape, ...eventDetailsSchema.shape }),
   output: z.void(),
   rateLimit: BROADCAST_RATE_LIMIT,
 } satisfies Contract;

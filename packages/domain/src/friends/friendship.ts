@@ -51,14 +51,14 @@ export function buildFriendRequest(
 }
 
 /**
- * `accept` and `decline` apply only to an incoming request, so a late retry neither creates a
- * request nor ends a friendship. `remove` ends a friendship or cancels a request.
+ * Each action names the state that it expects, so a late one cannot undo a newer state: `accept`
+ * and `decline` an incoming request, `cancel` a sent one, and `remove` a friendship.
  */
 export const setFriendshipContract = {
   name: 'setFriendship',
   input: z.strictObject({
     ownerId: idSchema,
-    action: z.enum(['request', 'accept', 'decline', 'remove']),
+    action: z.enum(['request', 'accept', 'decline', 'cancel', 'remove']),
   }),
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,

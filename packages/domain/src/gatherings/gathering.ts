@@ -19,11 +19,9 @@ export const gatheringDetailsSchema = z.object({
   note: createOptionalTextSchema(500),
 });
 
-export const gatheringInputSchema = z.strictObject({
-  ...gatheringDetailsSchema.shape,
-  id: idSchema,
-  place: placeInputSchema,
-});
+export const editableGatheringShape = { ...gatheringDetailsSchema.shape, place: placeInputSchema };
+
+export const gatheringInputSchema = z.strictObject({ ...editableGatheringShape, id: idSchema });
 
 /** The fields that planned walks and events share: a host, a public place and a time. */
 export const gatheringSchema = gatheringDetailsSchema.extend({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import { createOptionalTextSchema, idSchema, timestampSchema } from '../core/fields';
@@ -52,10 +53,16 @@ export function isReportListed(
   return resolvedAt === null || now - resolvedAt < REUNITED_LISTING_DURATION_MS;
 }
 
-/** Creates or edits a report. An edit cannot change `dogId`. */
-export const saveLostReportContract = {
-  name: 'saveLostReport',
+export const createLostReportContract = {
+  name: 'createLostReport',
   input: z.strictObject({ id: idSchema, dogId: idSchema, ...lostReportDetailsSchema.shape }),
+  output: z.void(),
+  rateLimit: BROADCAST_RATE_LIMIT,
+} satisfies Contract;
+
+export const updateLostReportContract = {
+  name: 'updateLostReport',
+  input: createUpdateSchema(lostReportDetailsSchema.shape),
   output: z.void(),
   rateLimit: BROADCAST_RATE_LIMIT,
 } satisfies Contract;

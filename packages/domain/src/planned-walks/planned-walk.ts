@@ -1,9 +1,15 @@
 import { z } from 'zod';
+import { createListChangeSchema, createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import { idSchema } from '../core/fields';
 import { MAX_DOGS_PER_OWNER } from '../dogs/dog';
-import { gatheringInputSchema, gatheringSchema, hasEnded } from '../gatherings/gathering';
+import {
+  editableGatheringShape,
+  gatheringInputSchema,
+  gatheringSchema,
+  hasEnded,
+} from '../gatherings/gathering';
 
 export const MAX_WALK_PARTICIPANT_COUNT = 30;
 
@@ -38,9 +44,20 @@ export function getWalkStatus(
   return walk.status === 'planned' && hasEnded(walk, now) ? 'done' : walk.status;
 }
 
-export const savePlannedWalkContract = {
-  name: 'savePlannedWalk',
+export const createPlannedWalkContract = {
+  name: 'createPlannedWalk',
   input: gatheringInputSchema.extend(walkDetailsSchema.shape),
+  output: z.void(),
+  rateLimit: BROADCAST_RATE_LIMIT,
+} satisfies Contract;
+
+export const updatePlannedWalkContract = {
+  name: 'updatePlannedWalk',
+  input: createUpdateSchema({
+    ...editableGatheringShape,
+    visibility: walkVisibilitySchema,
+    dogIds: createListChangeSchema(idSchema, MAX_DOGS_PER_OWNER),
+  }),
   output: z.void(),
   rateLimit: BROADCAST_RATE_LIMIT,
 } satisfies Contract;
@@ -52,10 +69,17 @@ export const cancelPlannedWalkContract = {
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;
 
-/** `isGoing: false` leaves the walk or declines its invitation. */
 export const setWalkParticipationContract = {
   name: 'setWalkParticipation',
   input: z.strictObject({ walkId: idSchema, isGoing: z.boolean() }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+/** Refused once the caller has joined. */
+export const declineWalkInvitationContract = {
+  name: 'declineWalkInvitation',
+  input: z.strictObject({ walkId: idSchema }),
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;
