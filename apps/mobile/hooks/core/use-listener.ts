@@ -1,7 +1,7 @@
 import type { StoredDocument } from '@crosspaws/domain/core/collection';
 import type { ErrorCode } from '@crosspaws/domain/core/errors';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import type { LiveQuery } from '../../lib/firebase/live-query';
 import { applyPendingChanges } from '../../lib/offline/pending-changes';
@@ -32,30 +32,34 @@ export function useListener<T extends StoredDocument>(query: LiveQuery<T> | null
 
   const queryKey = getQueryKey(query);
   const queryHash = queryKey.join();
-  const [subscription, setSubscription] = useState({ queryHash, query });
-  if (subscription.queryHash !== queryHash) setSubscription({ queryHash, query });
+  const [listKey] = queryKey;
+  const [retryCount, setRetryCount] = useState(0);
+  const [lastResult, setLastResult] = useState<{ listKey: string; state: QueryState<T> }>();
 
+  const queryRef = useRef(query);
   useEffect(() => {
-    return subscription.query ? startQueryFeed(session, subscription.query) : undefined;
-  }, [session, subscription]);
+    queryRef.current = query;
+  });
+  useEffect(() => {
+    if (!queryRef.current) return undefined;
+    return startQueryFeed<T>(session, queryRef.current, (state) =>
+      setLastResult({ listKey, state }),
+    );
+  }, [session, listKey, queryHash, retryCount]);
 
   const { data: state } = useQuery<QueryState<T>>({ queryKey, queryFn: skipToken });
 
   // The previous result of the same list stays visible while its area or limit changes.
-  const [listKey] = queryKey;
-  const [lastResult, setLastResult] = useState({ listKey, state });
-  if (state?.documents && state !== lastResult.state) setLastResult({ listKey, state });
   const ownStatus = getStatus(state, isOnline);
   const isWaiting = ownStatus === 'loading' || ownStatus === 'offline';
-  const isPreviousResult =
-    isWaiting && lastResult.listKey === listKey && !!lastResult.state?.documents;
+  const isPreviousResult = isWaiting && lastResult?.listKey === listKey;
   const storedDocuments = (isPreviousResult ? lastResult.state : state)?.documents ?? [];
 
   const loadState: LoadState = {
     status: isPreviousResult ? 'ready' : ownStatus,
     errorCode: state?.errorCode ?? null,
     isStale: !isOnline || (state?.isStale ?? true),
-    retryLoad: () => setSubscription({ queryHash, query }),
+    retryLoad: () => setRetryCount((count) => count + 1),
   };
   return {
     loadState,

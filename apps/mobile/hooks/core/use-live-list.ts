@@ -4,6 +4,7 @@ import { useState } from 'react';
 import type { ListQuery } from '../../lib/firebase/live-query';
 import { evaluateQuery } from '../../lib/offline/evaluate-query';
 import type { Synced } from '../../lib/offline/pending-changes';
+import { getQueryKey } from '../../lib/offline/query-feed';
 import { useListener, type LoadState } from './use-listener';
 
 export interface LiveList<Item> extends LoadState {
@@ -16,11 +17,19 @@ export interface LiveList<Item> extends LoadState {
   loadMore: () => void;
 }
 
+/** Omits centres and range bounds, which follow the user's position and the clock mid-scroll. */
+function getPagingKey<T extends StoredDocument>(query: ListQuery<T> | null): string {
+  const [listKey] = getQueryKey(query);
+  return JSON.stringify([listKey, query?.limit, query?.areas?.map(({ radiusM }) => radiusM)]);
+}
+
 /** A live query with the user's unsent writes applied. A null `query` listens to nothing. */
 export function useLiveList<T extends StoredDocument>(
   query: ListQuery<T> | null,
 ): LiveList<Synced<T>> {
-  const [limitFactor, setLimitFactor] = useState(1);
+  const pagingKey = getPagingKey(query);
+  const [paging, setPaging] = useState({ pagingKey, limitFactor: 1 });
+  const limitFactor = paging.pagingKey === pagingKey ? paging.limitFactor : 1;
   const maxLimit = query?.maxLimit ?? MAX_LIST_LIMIT;
   const pagedQuery = query && { ...query, limit: Math.min(query.limit * limitFactor, maxLimit) };
   const { loadState, documents, storedCount, isReloading } = useListener(pagedQuery);
@@ -33,7 +42,7 @@ export function useLiveList<T extends StoredDocument>(
   // A larger limit reads the earlier pages again. Doubling keeps the total under twice the list's
   // length, and every loaded row stays live in one listener.
   function loadMore() {
-    if (hasMore && !isAtMaxLimit) setLimitFactor(limitFactor * 2);
+    if (hasMore && !isAtMaxLimit) setPaging({ pagingKey, limitFactor: limitFactor * 2 });
   }
 
   const status = hasOnlyUnsentItems ? 'ready' : loadState.status;

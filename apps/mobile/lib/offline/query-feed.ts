@@ -35,10 +35,14 @@ export function getQueryKey<T extends StoredDocument>(
   ];
 }
 
-/** Feeds the query cache from disk and then from a listener. Returns the stop function. */
+/**
+ * Feeds the query cache from disk and then from a listener, and passes each state that has
+ * documents to `onResult`. Returns the stop function.
+ */
 export function startQueryFeed<T extends StoredDocument>(
   { services, queryCache, persistedCache }: Session,
   query: LiveQuery<T>,
+  onResult: (state: QueryState<T>) => void,
 ): () => void {
   const queryKey = getQueryKey(query);
   let isStopped = false;
@@ -50,6 +54,7 @@ export function startQueryFeed<T extends StoredDocument>(
 
   function setState(state: QueryState<T>): void {
     queryCache.setQueryData(queryKey, state);
+    if (state.documents) onResult(state);
   }
 
   function handleSnapshot(documents: T[], isFromCache: boolean, invalidCount?: number): void {
@@ -94,7 +99,9 @@ export function startQueryFeed<T extends StoredDocument>(
     });
   }
 
-  if (!getKnownDocuments()) setState({ documents: undefined, isStale: true, errorCode: null });
+  const knownState = queryCache.getQueryData<QueryState<T>>(queryKey);
+  if (knownState?.documents) onResult(knownState);
+  else setState({ documents: undefined, isStale: true, errorCode: null });
   startListener().catch(handleError);
   return () => {
     isStopped = true;
