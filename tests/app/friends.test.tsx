@@ -127,6 +127,17 @@ describe('safety', () => {
     expect(await screen.findByRole('heading', { name: 'You blocked Bruno' })).toBeOnTheScreen();
   });
 
+  test('shows an unsent block as pending', async () => {
+    const app = await openOtherProfile();
+    await pressButton('More options');
+    await app.setOnline(false);
+
+    await pressButton('Block Bruno');
+    await app.dialogs.confirm();
+
+    expect(await screen.findByRole('heading', { name: 'Blocking Bruno…' })).toBeOnTheScreen();
+  });
+
   test('remembers the friends-only audience after a block', async () => {
     await blockFromProfile();
 

@@ -2,7 +2,7 @@ import { profileCollection } from '@crosspaws/domain/account/profile';
 import { useAccount } from '../account/use-account';
 import { useProfile } from '../account/use-profile';
 import { useBlockedUids } from '../moderation/use-blocked-uids';
-import { useHasBlocked } from '../moderation/use-own-blocks';
+import { useOwnBlock } from '../moderation/use-own-blocks';
 import { useSafetyMenuItems } from '../moderation/use-safety-menu-items';
 
 export function useOwnerProfileViewModel(ownerId: string) {
@@ -10,8 +10,8 @@ export function useOwnerProfileViewModel(ownerId: string) {
   const liveProfile = useProfile(ownerId);
   const isOwnProfile = ownerId === account.profile.id;
   const profile = isOwnProfile ? account.profile : liveProfile.document;
-  const hasBlocked = useHasBlocked(ownerId);
-  const isBlockedByOwner = useBlockedUids().has(ownerId) && !hasBlocked;
+  const ownBlock = useOwnBlock(ownerId);
+  const isBlockedByOwner = useBlockedUids().has(ownerId) && !ownBlock;
   // The menu outlives the profile's visibility, so that blocking someone cannot prevent their report.
   const menuItems = useSafetyMenuItems(
     profile && { ownerId, collectionPath: profileCollection.path, documentId: ownerId },
@@ -21,7 +21,7 @@ export function useOwnerProfileViewModel(ownerId: string) {
     profile: isBlockedByOwner ? null : profile,
     loadState: liveProfile,
     isOwnProfile,
-    hasBlocked,
+    ownBlock,
     menuItems,
   };
 }

@@ -7,5 +7,8 @@ import { useSession } from '../core/use-session';
 export function useBlockedUids(): Set<string> {
   const { uid } = useSession();
   const blocks = useLiveList(getBlocksQuery(uid));
-  return getBlockedUids(blocks.items, uid);
+  return getBlockedUids(
+    blocks.items.filter(({ writeStatus }) => writeStatus !== 'failed'),
+    uid,
+  );
 }

@@ -12,6 +12,7 @@ export function useOwnBlocks() {
   return { ...blocks, items };
 }
 
-export function useHasBlocked(ownerId: string | null): boolean {
-  return useOwnBlocks().items.some((block) => block.blockedId === ownerId);
+/** Holds only once the server has it, which an absent `writeStatus` shows. */
+export function useOwnBlock(ownerId: string | null) {
+  return useOwnBlocks().items.find((block) => block.blockedId === ownerId);
 }

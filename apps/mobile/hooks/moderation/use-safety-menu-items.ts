@@ -4,7 +4,7 @@ import { useProfile } from '../account/use-profile';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useBlockActions } from './use-block-actions';
-import { useHasBlocked } from './use-own-blocks';
+import { useOwnBlock } from './use-own-blocks';
 
 /** Report and Block (or Unblock) for another owner's content; no items for the user's own. */
 export function useSafetyMenuItems(target: ReportTarget | null) {
@@ -14,7 +14,7 @@ export function useSafetyMenuItems(target: ReportTarget | null) {
   const { confirmBlock, confirmUnblock } = useBlockActions();
   const ownerId = target && target.ownerId !== uid ? target.ownerId : null;
   const name = useProfile(ownerId).document?.displayName ?? t('unnamedOwner');
-  const hasBlocked = useHasBlocked(ownerId);
+  const block = useOwnBlock(ownerId);
   if (!target || !ownerId) return [];
 
   const reportItem = {
@@ -33,5 +33,5 @@ export function useSafetyMenuItems(target: ReportTarget | null) {
     icon: 'account-check-outline',
     onPress: () => confirmUnblock(ownerId, name),
   } as const;
-  return [reportItem, hasBlocked ? unblockItem : blockItem];
+  return [reportItem, block && block.writeStatus !== 'failed' ? unblockItem : blockItem];
 }

@@ -1,4 +1,5 @@
 import type { Profile } from '@crosspaws/domain/account/profile';
+import type { Block } from '@crosspaws/domain/moderation/block';
 import { useTranslation } from 'react-i18next';
 import { FriendshipControls } from '../../components/friends/FriendshipControls';
 import { OwnerDogs } from '../../components/friends/OwnerDogs';
@@ -12,18 +13,19 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { useOwnerProfileViewModel } from '../../hooks/friends/use-owner-profile-view-model';
 import { useShareOwnProfile } from '../../hooks/friends/use-share-own-profile';
+import type { Synced } from '../../lib/offline/pending-changes';
 import type { ScreenProps } from '../../navigation/route-params';
 
 interface OwnerDetailsProps {
   profile: Profile;
   isOwnProfile: boolean;
-  hasBlocked: boolean;
+  ownBlock: Synced<Block> | undefined;
 }
 
-function OwnerDetails({ profile, isOwnProfile, hasBlocked }: OwnerDetailsProps) {
+function OwnerDetails({ profile, isOwnProfile, ownBlock }: OwnerDetailsProps) {
   const { t } = useTranslation('friends');
   const shareOwnProfile = useShareOwnProfile();
-  if (hasBlocked) return <BlockedOwnerMessage profile={profile} />;
+  if (ownBlock) return <BlockedOwnerMessage profile={profile} writeStatus={ownBlock.writeStatus} />;
 
   return (
     <>
@@ -41,7 +43,7 @@ function OwnerDetails({ profile, isOwnProfile, hasBlocked }: OwnerDetailsProps) 
 
 export function OwnerProfileScreen({ route }: ScreenProps<'OwnerProfile'>) {
   const { t } = useTranslation('friends');
-  const { profile, loadState, isOwnProfile, hasBlocked, menuItems } = useOwnerProfileViewModel(
+  const { profile, loadState, isOwnProfile, ownBlock, menuItems } = useOwnerProfileViewModel(
     route.params.ownerId,
   );
 
@@ -49,7 +51,7 @@ export function OwnerProfileScreen({ route }: ScreenProps<'OwnerProfile'>) {
     <Screen title={t('profile.title')} headerAction={<OverflowMenu items={menuItems} />}>
       <ScrollContent>
         {profile ? (
-          <OwnerDetails profile={profile} isOwnProfile={isOwnProfile} hasBlocked={hasBlocked} />
+          <OwnerDetails profile={profile} isOwnProfile={isOwnProfile} ownBlock={ownBlock} />
         ) : (
           <LoadStateView state={loadState} />
         )}
