@@ -1,7 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import { useState, type Ref } from 'react';
-import { HealthPrefetcher } from '../components/health/HealthPrefetcher';
+import { OfflinePrefetcher } from '../components/offline/OfflinePrefetcher';
 import { AccountContext, useAccountLoader } from '../hooks/account/use-account';
 import { AccountLoadScreen } from '../screens/account/AccountLoadScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
@@ -35,7 +35,7 @@ export function SignedInNavigator({ navigationRef }: SignedInNavigatorProps) {
   if (!account) return <AccountLoadScreen state={loadState} />;
   return (
     <AccountContext value={account}>
-      <HealthPrefetcher />
+      <OfflinePrefetcher />
       <NavigationContainer
         {...containerProps}
         ref={navigationRef}

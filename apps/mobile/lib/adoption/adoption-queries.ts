@@ -58,6 +58,7 @@ export function getListingApplicationsQuery(
     ],
     orderBy: ['createdAt', 'desc'],
     limit: PAGE_SIZE,
+    cacheKey: `applications/listing/${listingId}`,
   };
 }
 

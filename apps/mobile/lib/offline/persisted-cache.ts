@@ -46,11 +46,13 @@ export function createPersistedCache(uid: string, errorReporter: ErrorReporter) 
     return !key.startsWith(getStorageKey(ACCOUNT_CACHE_PREFIX));
   }
 
+  async function readIndex() {
+    return indexSchema.parse(JSON.parse((await AsyncStorage.getItem(indexKey)) ?? '[]'));
+  }
+
   async function storeValue(key: string, value: string): Promise<void> {
     if (!isEvictable(key)) return AsyncStorage.setItem(key, value);
-    const storedIndex = indexSchema.parse(
-      JSON.parse((await AsyncStorage.getItem(indexKey)) ?? '[]'),
-    );
+    const storedIndex = await readIndex();
     const index = [
       { key, length: value.length },
       ...storedIndex.filter((item) => item.key !== key),
@@ -104,6 +106,21 @@ export function createPersistedCache(uid: string, errorReporter: ErrorReporter) 
     for (const writer of throttledWriters.values()) writer.flush();
   }
 
+  function removeDocuments(isObsolete: (cacheKey: string) => boolean): Promise<void> {
+    for (const [cacheKey, writer] of throttledWriters) {
+      if (isObsolete(cacheKey)) writer.cancel();
+    }
+    const queryPrefix = getStorageKey('');
+    return runSerially(async () => {
+      const keys = await listStorageKeys(queryPrefix);
+      const obsoleteKeys = keys.filter((key) => isObsolete(key.slice(queryPrefix.length)));
+      if (obsoleteKeys.length === 0) return;
+      const index = (await readIndex()).filter(({ key }) => !obsoleteKeys.includes(key));
+      await AsyncStorage.multiRemove(obsoleteKeys);
+      await AsyncStorage.setItem(indexKey, JSON.stringify(index));
+    });
+  }
+
   function evictAll(): Promise<void> {
     for (const writer of throttledWriters.values()) writer.cancel();
     return runSerially(async () => {
@@ -118,7 +135,7 @@ export function createPersistedCache(uid: string, errorReporter: ErrorReporter) 
     return evictAll();
   }
 
-  return { readDocuments, writeDocuments, flushWrites, evictAll, closeCache };
+  return { readDocuments, writeDocuments, removeDocuments, flushWrites, evictAll, closeCache };
 }
 
 export type PersistedCache = ReturnType<typeof createPersistedCache>;

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { ConversationRow } from '../../components/chat/ConversationRow';
-import { ThreadPrefetcher } from '../../components/chat/ThreadPrefetcher';
 import { InboxButton } from '../../components/notifications/InboxButton';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { ListGroupItem } from '../../components/ui/ListGroupItem';
@@ -8,8 +7,6 @@ import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useConversations } from '../../hooks/chat/use-conversations';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
-
-const PREFETCHED_THREAD_COUNT = 5;
 
 export function ChatsScreen() {
   const { t } = useTranslation('chat');
@@ -38,9 +35,6 @@ export function ChatsScreen() {
           />
         }
       />
-      {conversations.items.slice(0, PREFETCHED_THREAD_COUNT).map(({ id }) => (
-        <ThreadPrefetcher key={id} conversationId={id} />
-      ))}
     </Screen>
   );
 }
