@@ -4,7 +4,7 @@ import {
   answerApplication,
   setListingStatus,
 } from '@crosspaws/functions/adoption/answer-application';
-import { saveListing } from '@crosspaws/functions/adoption/save-listing';
+import { createListing } from '@crosspaws/functions/adoption/save-listing';
 import { submitApplication } from '@crosspaws/functions/adoption/submit-application';
 import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { getBreedAppearance } from '../../portraits/breeds';
@@ -42,7 +42,7 @@ async function seedListing(seed: SeedContext, listing: SeedListing, index: numbe
   }
 
   const photoUrls = await uploadPhotos(seed, listing, index);
-  await saveListing(getNextContext(listerId), {
+  await createListing(getNextContext(listerId), {
     id: listingId,
     name,
     size,

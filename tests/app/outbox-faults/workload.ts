@@ -64,7 +64,7 @@ export function createWorkload({
     const place = state.places.pop();
     if (!place) return createPlace(name);
     state.places.push({ ...place, name });
-    return buildPlaceUpdate(place.id, { name, point: POINT });
+    return buildPlaceUpdate(place, { name, point: POINT });
   }
 
   function deletePlace(label: string): Write {

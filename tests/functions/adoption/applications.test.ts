@@ -163,6 +163,19 @@ describe('answerApplication', () => {
     expect(await readStatuses()).toMatchObject({ listing: 'available' });
   });
 
+  test('rejects a decline that was confirmed before the acceptance', async () => {
+    await answerFirstApplication(lister, 'accepted');
+
+    const decline = lister.call(answerApplicationContract, {
+      listingId,
+      applicantId: firstApplicant.uid,
+      status: 'declined',
+      expectedStatus: 'submitted',
+    });
+
+    await expect(decline).rejects.toMatchObject({ code: 'changed-meanwhile' });
+  });
+
   test('rejects an applicant who accepts their own application', async () => {
     await expect(answerFirstApplication(firstApplicant, 'accepted')).rejects.toMatchObject({
       code: 'forbidden',
@@ -204,6 +217,16 @@ describe('setListingStatus', () => {
       first: 'declined',
       second: 'submitted',
     });
+  });
+
+  test('rejects a reopening that was meant for another applicant', async () => {
+    const reopening = lister.call(setListingStatusContract, {
+      listingId,
+      status: 'available',
+      expectedApplicantId: secondApplicant.uid,
+    });
+
+    await expect(reopening).rejects.toMatchObject({ code: 'changed-meanwhile' });
   });
 
   test('rejects an adoption without an accepted application', async () => {

@@ -1,11 +1,12 @@
 import {
+  createListingContract,
   deleteListingContract,
   listingCollection,
-  saveListingContract,
+  updateListingContract,
 } from '@crosspaws/domain/adoption/listing';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { requireHome } from '@crosspaws/functions/account/account-queries';
-import { saveListing } from '@crosspaws/functions/adoption/save-listing';
+import { updateListing } from '@crosspaws/functions/adoption/save-listing';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { dumpCollections } from '../../support/collection-dump';
 import { uploadTestPhoto } from '../../support/dev-server';
@@ -29,7 +30,14 @@ beforeEach(async () => {
   listing = await createListing(lister);
 });
 
-describe('saveListing', () => {
+function changePhotos(added: string[], removed: string[]) {
+  return lister.call(updateListingContract, {
+    id: listing.id,
+    changes: { photoUrls: { added, removed } },
+  });
+}
+
+describe('saving a listing', () => {
   test("locates a listing at the centre of the lister's district", async () => {
     const { district } = await requireHome(getAdminDb(), lister.uid);
 
@@ -42,7 +50,7 @@ describe('saveListing', () => {
     await createApplication(visitor, listing.id);
     await acceptApplication(lister, listing.id, visitor);
 
-    await lister.call(saveListingContract, { ...listing, name: 'Sol' });
+    await lister.call(updateListingContract, { id: listing.id, changes: { name: 'Sol' } });
 
     expect(await readDocument(listingCollection, listing.id)).toMatchObject({
       name: 'Sol',
@@ -53,23 +61,50 @@ describe('saveListing', () => {
   test('removes only the file of the photo that an edit dropped', async () => {
     const [droppedUrl] = listing.photoUrls;
     const keptUrl = await uploadTestPhoto(lister);
-    await lister.call(saveListingContract, { ...listing, photoUrls: [droppedUrl, keptUrl] });
+    await changePhotos([keptUrl], []);
 
-    await lister.call(saveListingContract, { ...listing, photoUrls: [keptUrl] });
+    await changePhotos([], [droppedUrl]);
 
     await waitUntil(async () => expect((await fetch(droppedUrl)).status).toBe(404));
     expect((await fetch(keptUrl)).status).toBe(200);
   });
 
   test('removes the file of a photo that was replaced during a storage outage', async () => {
-    const photoUrls = [await uploadTestPhoto(lister)];
+    const photoUrls = { added: [await uploadTestPhoto(lister)], removed: listing.photoUrls };
 
-    await saveListing(createStorageOutageContext(lister.uid), { ...listing, photoUrls });
+    await updateListing(createStorageOutageContext(lister.uid), {
+      id: listing.id,
+      changes: { photoUrls },
+    });
 
     await waitUntil(async () => expect((await fetch(listing.photoUrls[0])).status).toBe(404));
   });
 
-  test('rejects an edit by another user', async () => {
+  test('keeps both photos that two phones put in place of the same one', async () => {
+    const photoUrls = [await uploadTestPhoto(lister), await uploadTestPhoto(lister)];
+
+    for (const url of photoUrls) await changePhotos([url], listing.photoUrls);
+
+    expect(await readDocument(listingCollection, listing.id)).toMatchObject({ photoUrls });
+  });
+
+  test('rejects an edit that would leave no photo', async () => {
+    await expect(changePhotos([], listing.photoUrls)).rejects.toMatchObject({ code: 'last-photo' });
+  });
+
+  test('rejects an edit that would make seven photos', async () => {
+    const photoUrls = await Promise.all(Array.from({ length: 6 }, () => uploadTestPhoto(lister)));
+
+    await expect(changePhotos(photoUrls, [])).rejects.toMatchObject({ code: 'too-many-photos' });
+  });
+
+  test("rejects an edit that adds another user's photo", async () => {
+    await expect(changePhotos([await uploadTestPhoto(visitor)], [])).rejects.toMatchObject({
+      code: 'forbidden',
+    });
+  });
+
+  test("rejects the id of another user's listing", async () => {
     await expect(createListing(visitor, { id: listing.id })).rejects.toMatchObject({
       code: 'forbidden',
     });
@@ -85,7 +120,7 @@ describe('saveListing', () => {
     'rejects the field %o',
     async (field) => {
       await expect(
-        lister.call(saveListingContract, { ...listing, ...field }),
+        lister.call(createListingContract, { ...listing, ...field }),
       ).rejects.toMatchObject({ code: 'invalid-input' });
     },
   );

@@ -9,7 +9,11 @@ import * as listing from '@crosspaws/domain/adoption/listing';
 import * as signInCode from '@crosspaws/domain/auth/sign-in-code';
 import { markConversationReadContract } from '@crosspaws/domain/chat/conversation';
 import { sendMessageContract } from '@crosspaws/domain/chat/message';
-import { saveCircleContract, transferCircleContract } from '@crosspaws/domain/circles/circle';
+import {
+  createCircleContract,
+  transferCircleContract,
+  updateCircleContract,
+} from '@crosspaws/domain/circles/circle';
 import { setCircleMembershipContract } from '@crosspaws/domain/circles/membership';
 import type { Contract } from '@crosspaws/domain/core/contract';
 import { getPairId } from '@crosspaws/domain/core/fields';
@@ -26,8 +30,16 @@ import { setBlockContract } from '@crosspaws/domain/moderation/block';
 import { markNotificationsReadContract } from '@crosspaws/domain/notifications/notification';
 import * as pushToken from '@crosspaws/domain/notifications/push-token';
 import * as plannedWalk from '@crosspaws/domain/planned-walks/planned-walk';
-import { deleteCommentContract, saveCommentContract } from '@crosspaws/domain/posts/comment';
-import { deletePostContract, savePostContract } from '@crosspaws/domain/posts/post';
+import {
+  createCommentContract,
+  deleteCommentContract,
+  updateCommentContract,
+} from '@crosspaws/domain/posts/comment';
+import {
+  createPostContract,
+  deletePostContract,
+  updatePostContract,
+} from '@crosspaws/domain/posts/post';
 import { setPresenceContract } from '@crosspaws/domain/presence/sharing';
 import * as sitOffer from '@crosspaws/domain/sit-requests/sit-offer';
 import * as sitRequest from '@crosspaws/domain/sit-requests/sit-request';
@@ -193,7 +205,11 @@ export const SIGNED_IN_CALLS = [
     sightingId: unrelatedOwner.sightingId,
   })),
 
-  defineCall(saveCircleContract, () => ({ id: NEW_ID, name: 'Beagles', description: 'Sundays' })),
+  defineCall(createCircleContract, () => ({ id: NEW_ID, name: 'Beagles', description: 'Sundays' })),
+  defineCall(updateCircleContract, ({ circles }) => ({
+    id: circles.sharedCircleId,
+    changes: { name: 'Beagles' },
+  })),
   defineCall(transferCircleContract, ({ circles, otherOwner }) => ({
     circleId: circles.sharedCircleId,
     adminId: otherOwner.uid,
@@ -204,9 +220,17 @@ export const SIGNED_IN_CALLS = [
     status: 'none',
   })),
 
-  defineCall(savePostContract, ({ posts }) => ({ ...posts.ownPost, id: NEW_ID })),
+  defineCall(createPostContract, ({ posts }) => ({ ...posts.ownPost, id: NEW_ID })),
+  defineCall(updatePostContract, ({ posts, unusedPhotoUrl }) => ({
+    id: posts.ownPost.id,
+    changes: { text: 'Open again', photoUrl: unusedPhotoUrl },
+  })),
   defineCall(deletePostContract, ({ posts }) => ({ postId: posts.ownPost.id })),
-  defineCall(saveCommentContract, ({ posts }) => ({ ...posts.ownComment, id: NEW_ID })),
+  defineCall(createCommentContract, ({ posts }) => ({ ...posts.ownComment, id: NEW_ID })),
+  defineCall(updateCommentContract, ({ posts }) => ({
+    id: posts.ownComment.id,
+    changes: { text: 'Noted' },
+  })),
   defineCall(deleteCommentContract, ({ posts }) => ({ commentId: posts.ownComment.id })),
 
   defineCall(sitRequest.createSitRequestContract, ({ dog }) => buildSitRequestInput(dog.id)),
@@ -225,9 +249,16 @@ export const SIGNED_IN_CALLS = [
     helperId: otherOwner.uid,
   })),
 
-  defineCall(listing.saveListingContract, ({ adoption }) => ({
+  defineCall(listing.createListingContract, ({ adoption }) => ({
     ...adoption.ownListing,
     id: NEW_ID,
+  })),
+  defineCall(listing.updateListingContract, ({ adoption, unusedPhotoUrl }) => ({
+    id: adoption.ownListing.id,
+    changes: {
+      name: 'Sol',
+      photoUrls: { added: [unusedPhotoUrl], removed: adoption.ownListing.photoUrls },
+    },
   })),
   defineCall(listing.setListingStatusContract, ({ adoption }) => ({
     listingId: adoption.ownListing.id,

@@ -1,7 +1,7 @@
 import {
   circleCollection,
   MAX_CIRCLE_MEMBER_COUNT,
-  saveCircleContract,
+  updateCircleContract,
   transferCircleContract,
 } from '@crosspaws/domain/circles/circle';
 import {
@@ -80,6 +80,22 @@ describe('joining', () => {
 
     expect(await listNotifiedUids(circleId, 'circle-declined')).toEqual([outsider.uid]);
   });
+
+  test.each(['admin', 'requester'])(
+    'keeps an approved member when the %s ends the request',
+    async (role) => {
+      const input = {
+        circleId,
+        userId: member.uid,
+        status: 'none',
+        expectedStatus: 'pending',
+      } as const;
+
+      const result = (role === 'admin' ? admin : member).call(setCircleMembershipContract, input);
+
+      await expect(result).rejects.toMatchObject({ code: 'changed-meanwhile' });
+    },
+  );
 
   test('rejects a self-approval', async () => {
     await changeMembership(outsider, circleId, outsider, 'pending');
@@ -213,7 +229,7 @@ describe('the admin role', () => {
 
   test('cannot be claimed by saving a circle with the same id', async () => {
     await expect(
-      member.call(saveCircleContract, { id: circleId, name: 'Mine', description: '' }),
+      member.call(updateCircleContract, { id: circleId, changes: { name: 'Mine' } }),
     ).rejects.toMatchObject({ code: 'forbidden' });
   });
 

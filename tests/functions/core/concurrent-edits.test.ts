@@ -1,12 +1,19 @@
+import * as listing from '@crosspaws/domain/adoption/listing';
+import * as circle from '@crosspaws/domain/circles/circle';
 import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
 import type { Contract } from '@crosspaws/domain/core/contract';
 import * as event from '@crosspaws/domain/events/event';
 import * as lostReport from '@crosspaws/domain/lost-dogs/lost-report';
 import * as plannedWalk from '@crosspaws/domain/planned-walks/planned-walk';
+import * as comment from '@crosspaws/domain/posts/comment';
+import * as post from '@crosspaws/domain/posts/post';
 import { getAdminDb, readDocument } from '../../support/admin';
+import { createListing } from '../../support/fixtures/adoption';
 import { createEvent } from '../../support/fixtures/events';
 import { createLostReport } from '../../support/fixtures/lost-dogs';
 import { createPlannedWalk } from '../../support/fixtures/planned-walks';
+import { createComment, createPost } from '../../support/fixtures/posts';
+import { createId } from '../../support/ids';
 import { createOwner, type TestOwner } from '../../support/owners';
 
 interface EditableRecord {
@@ -40,6 +47,38 @@ const RECORDS: EditableRecord[] = [
     updateContract: lostReport.updateLostReportContract,
     createRecord: createLostReport,
     edits: [{ isChatEnabled: false }, { description: 'No collar' }],
+  },
+  {
+    collection: post.postCollection,
+    createContract: post.createPostContract,
+    updateContract: post.updatePostContract,
+    createRecord: createPost,
+    edits: [{ kind: 'meetup' }, { text: 'Open again' }],
+  },
+  {
+    collection: comment.commentCollection,
+    createContract: comment.createCommentContract,
+    updateContract: comment.updateCommentContract,
+    createRecord: async (author) => createComment(author, (await createPost(author)).id),
+    edits: [{ text: 'Noted' }],
+  },
+  {
+    collection: listing.listingCollection,
+    createContract: listing.createListingContract,
+    updateContract: listing.updateListingContract,
+    createRecord: createListing,
+    edits: [{ name: 'Sol' }, { description: 'Loves cats' }],
+  },
+  {
+    collection: circle.circleCollection,
+    createContract: circle.createCircleContract,
+    updateContract: circle.updateCircleContract,
+    async createRecord(admin) {
+      const input = { id: createId(), name: 'Beagles', description: '' };
+      await admin.call(circle.createCircleContract, input);
+      return input;
+    },
+    edits: [{ name: 'Hounds' }, { description: 'Sundays' }],
   },
 ];
 

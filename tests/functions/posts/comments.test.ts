@@ -1,7 +1,8 @@
 import {
   commentCollection,
+  createCommentContract,
   deleteCommentContract,
-  saveCommentContract,
+  updateCommentContract,
 } from '@crosspaws/domain/posts/comment';
 import { postCollection } from '@crosspaws/domain/posts/post';
 import { readDocument } from '../../support/admin';
@@ -31,13 +32,13 @@ describe('a comment', () => {
   });
 
   test('is counted once when retried', async () => {
-    await reader.call(saveCommentContract, comment);
+    await reader.call(createCommentContract, comment);
 
     expect(await readDocument(postCollection, postId)).toMatchObject({ commentCount: 1 });
   });
 
   test('can be edited by its author', async () => {
-    await reader.call(saveCommentContract, { ...comment, text: 'Noted.' });
+    await reader.call(updateCommentContract, { id: comment.id, changes: { text: 'Noted.' } });
 
     expect(await readDocument(commentCollection, comment.id)).toMatchObject({
       text: 'Noted.',
@@ -45,8 +46,8 @@ describe('a comment', () => {
     });
   });
 
-  test('cannot be edited by another user', async () => {
-    await expect(author.call(saveCommentContract, comment)).rejects.toMatchObject({
+  test('cannot be replaced by another user', async () => {
+    await expect(author.call(createCommentContract, comment)).rejects.toMatchObject({
       code: 'forbidden',
     });
   });

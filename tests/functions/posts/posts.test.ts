@@ -1,6 +1,11 @@
-import { deletePostContract, postCollection, savePostContract } from '@crosspaws/domain/posts/post';
+import {
+  createPostContract,
+  deletePostContract,
+  postCollection,
+  updatePostContract,
+} from '@crosspaws/domain/posts/post';
 import { requireHome } from '@crosspaws/functions/account/account-queries';
-import { savePost } from '@crosspaws/functions/posts/save-post';
+import { updatePost } from '@crosspaws/functions/posts/save-post';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { dumpCollections } from '../../support/collection-dump';
 import { uploadTestPhoto } from '../../support/dev-server';
@@ -28,7 +33,7 @@ describe('a post', () => {
 
   test('is rejected with 1001 characters', async () => {
     await expect(
-      author.call(savePostContract, buildPostInput({ text: 'a'.repeat(1001) })),
+      author.call(createPostContract, buildPostInput({ text: 'a'.repeat(1001) })),
     ).rejects.toMatchObject({ code: 'invalid-input' });
   });
 
@@ -47,7 +52,7 @@ describe('a post', () => {
   test('is not marked as edited by a retry', async () => {
     const post = await createPost(author);
 
-    await author.call(savePostContract, post);
+    await author.call(createPostContract, post);
 
     expect(await readDocument(postCollection, post.id)).toMatchObject({ isEdited: false });
   });
@@ -56,7 +61,7 @@ describe('a post', () => {
     const post = await createPost(author);
     await createComment(reader, post.id);
 
-    await author.call(savePostContract, { ...post, text: 'Open again.' });
+    await author.call(updatePostContract, { id: post.id, changes: { text: 'Open again.' } });
 
     expect(await readDocument(postCollection, post.id)).toMatchObject({
       text: 'Open again.',
@@ -68,7 +73,9 @@ describe('a post', () => {
   test('cannot change its audience', async () => {
     const post = await createPost(author, { circleId: await createCircle(author) });
 
-    await expect(author.call(savePostContract, { ...post, circleId: null })).rejects.toMatchObject({
+    const changes = { text: 'For everyone', circleId: null };
+
+    await expect(author.call(updatePostContract, { id: post.id, changes })).rejects.toMatchObject({
       code: 'invalid-input',
     });
   });
@@ -77,15 +84,20 @@ describe('a post', () => {
     const photoUrl = await uploadTestPhoto(author);
     const post = await createPost(author, { photoUrl });
 
-    await savePost(createStorageOutageContext(author.uid), { ...post, photoUrl: null });
+    await updatePost(createStorageOutageContext(author.uid), {
+      id: post.id,
+      changes: { photoUrl: null },
+    });
 
     await waitUntil(async () => expect((await fetch(photoUrl)).status).toBe(404));
   });
 
-  test('cannot be edited by another user', async () => {
+  test('cannot be replaced by another user', async () => {
     const post = await createPost(author);
 
-    await expect(reader.call(savePostContract, post)).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(reader.call(createPostContract, post)).rejects.toMatchObject({
+      code: 'forbidden',
+    });
   });
 
   test('cannot be deleted by another user', async () => {

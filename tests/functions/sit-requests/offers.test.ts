@@ -127,6 +127,21 @@ describe('a matched request', () => {
     expect(await listAcceptedHelperIds()).toEqual([helper.uid]);
   });
 
+  test('rejects a withdrawal that was confirmed before the acceptance', async () => {
+    const withdrawal = helper.call(withdrawSitOfferContract, {
+      requestId,
+      expectedStatus: 'offered',
+    });
+
+    await expect(withdrawal).rejects.toMatchObject({ code: 'changed-meanwhile' });
+  });
+
+  test('rejects a closure that was confirmed while it was open', async () => {
+    const closure = owner.call(closeSitRequestContract, { requestId, expectedStatus: 'open' });
+
+    await expect(closure).rejects.toMatchObject({ code: 'changed-meanwhile' });
+  });
+
   test('rejects a new offer', async () => {
     await expect(offerSitting(await createOwner(), requestId)).rejects.toMatchObject({
       code: 'request-closed',

@@ -14,6 +14,7 @@ import { joinIds } from '@crosspaws/domain/core/fields';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeDirectConversation } from '../chat/conversation-writes';
 import type { CallerContext } from '../core/context';
+import { assertExpectedStatus } from '../core/expected-status';
 import { getDocumentRef, listData, queryByField, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
 import { requireOwnListing } from './adoption-queries';
@@ -52,7 +53,7 @@ function writeAnswer(
 /** Declining the accepted application reopens its listing. */
 export async function answerApplication(
   context: CallerContext,
-  { listingId, applicantId, status }: InputOf<typeof answerApplicationContract>,
+  { listingId, applicantId, status, expectedStatus }: InputOf<typeof answerApplicationContract>,
 ): Promise<void> {
   const { db, uid } = context;
   const listingRef = getDocumentRef(db, listingCollection, listingId);
@@ -62,6 +63,7 @@ export async function answerApplication(
     const listing = await requireOwnListing(context, transaction, listingId);
     const application = requireData(await transaction.get(applicationRef));
     if (application.status === status) return;
+    assertExpectedStatus(application, expectedStatus);
     if (listing.status === 'adopted') throw new CallableError('listing-closed');
 
     if (status === 'accepted') {
@@ -83,7 +85,7 @@ export async function answerApplication(
 /** `adopted` declines the unanswered applications; `available` declines the accepted one. */
 export async function setListingStatus(
   context: CallerContext,
-  { listingId, status }: InputOf<typeof setListingStatusContract>,
+  { listingId, status, expectedApplicantId }: InputOf<typeof setListingStatusContract>,
 ): Promise<void> {
   const { db } = context;
   const isAdopted = status === 'adopted';
@@ -99,6 +101,11 @@ export async function setListingStatus(
     if (listing.status === status) return;
     if (listing.status === 'adopted') throw new CallableError('listing-closed');
     if (listing.status === 'available') throw new CallableError('no-accepted-application');
+    if (expectedApplicantId) {
+      const applicationId = joinIds(listingId, expectedApplicantId);
+      const applicationRef = getDocumentRef(db, applicationCollection, applicationId);
+      assertExpectedStatus(requireData(await transaction.get(applicationRef)), 'accepted');
+    }
 
     const applications = listData(await transaction.get(declinedQuery));
     transaction.update(getDocumentRef(db, listingCollection, listingId), { status });

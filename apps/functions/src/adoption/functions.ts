@@ -3,10 +3,11 @@ import {
   submitApplicationContract,
 } from '@crosspaws/domain/adoption/application';
 import {
+  createListingContract,
   deleteListingContract,
   listingCollection,
-  saveListingContract,
   setListingStatusContract,
+  updateListingContract,
   type Listing,
 } from '@crosspaws/domain/adoption/listing';
 import { createWriteTrigger, type DocumentChange } from '../core/background';
@@ -16,7 +17,7 @@ import type { ServicesProvider } from '../core/services';
 import { removeReplacedMedia } from '../media/document-media';
 import { answerApplication, setListingStatus } from './answer-application';
 import { deleteListing } from './remove-listing';
-import { saveListing } from './save-listing';
+import { createListing, updateListing } from './save-listing';
 import { submitApplication } from './submit-application';
 
 function removeListingFiles(
@@ -31,7 +32,8 @@ function removeListingFiles(
 
 export function createAdoptionFunctions(getServices: ServicesProvider) {
   return {
-    saveListing: createCallable(getServices, saveListingContract, saveListing),
+    createListing: createCallable(getServices, createListingContract, createListing),
+    updateListing: createCallable(getServices, updateListingContract, updateListing),
     setListingStatus: createCallable(getServices, setListingStatusContract, setListingStatus),
     deleteListing: createCallable(getServices, deleteListingContract, deleteListing),
     submitApplication: createCallable(getServices, submitApplicationContract, submitApplication),

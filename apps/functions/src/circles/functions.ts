@@ -1,14 +1,19 @@
-import { saveCircleContract, transferCircleContract } from '@crosspaws/domain/circles/circle';
+import {
+  createCircleContract,
+  transferCircleContract,
+  updateCircleContract,
+} from '@crosspaws/domain/circles/circle';
 import { setCircleMembershipContract } from '@crosspaws/domain/circles/membership';
 import { createCallable } from '../core/callable';
 import type { ServicesProvider } from '../core/services';
-import { saveCircle } from './save-circle';
+import { createCircle, updateCircle } from './save-circle';
 import { setCircleMembership } from './set-membership';
 import { transferCircle } from './transfer-circle';
 
 export function createCircleFunctions(getServices: ServicesProvider) {
   return {
-    saveCircle: createCallable(getServices, saveCircleContract, saveCircle),
+    createCircle: createCallable(getServices, createCircleContract, createCircle),
+    updateCircle: createCallable(getServices, updateCircleContract, updateCircle),
     setCircleMembership: createCallable(
       getServices,
       setCircleMembershipContract,

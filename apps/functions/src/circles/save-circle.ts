@@ -1,27 +1,27 @@
-import { circleCollection, type saveCircleContract } from '@crosspaws/domain/circles/circle';
+import {
+  circleCollection,
+  type createCircleContract,
+  type updateCircleContract,
+} from '@crosspaws/domain/circles/circle';
 import { buildMembership } from '@crosspaws/domain/circles/membership';
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { fetchDistrictLocation } from '../account/account-queries';
 import type { CallerContext } from '../core/context';
-import { getDocumentRef } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
+import { createOnce } from '../core/write-receipts';
 import { getMembershipRef } from './circle-queries';
 
-export async function saveCircle(
+export async function createCircle(
   context: CallerContext,
-  input: InputOf<typeof saveCircleContract>,
+  input: InputOf<typeof createCircleContract>,
 ): Promise<void> {
   const { db, uid, now } = context;
   const location = await fetchDistrictLocation(context);
   const circleRef = getDocumentRef(db, circleCollection, input.id);
+  const target = { collection: circleCollection, id: input.id, ownerField: 'adminId' } as const;
 
-  await db.runTransaction(async (transaction) => {
-    const savedCircle = (await transaction.get(circleRef)).data();
-    if (savedCircle) {
-      if (savedCircle.adminId !== uid) throw new CallableError('forbidden');
-      transaction.update(circleRef, input);
-      return;
-    }
+  await createOnce(context, target, (transaction) => {
     transaction.create(circleRef, {
       ...input,
       ...location,
@@ -33,5 +33,18 @@ export async function saveCircle(
       getMembershipRef(db, input.id, uid),
       buildMembership(input.id, uid, 'member', now),
     );
+  });
+}
+
+export async function updateCircle(
+  { db, uid }: CallerContext,
+  { id, changes }: InputOf<typeof updateCircleContract>,
+): Promise<void> {
+  const circleRef = getDocumentRef(db, circleCollection, id);
+
+  await db.runTransaction(async (transaction) => {
+    const savedCircle = requireData(await transaction.get(circleRef));
+    if (savedCircle.adminId !== uid) throw new CallableError('forbidden');
+    transaction.set(circleRef, { ...savedCircle, ...changes });
   });
 }

@@ -10,6 +10,7 @@ import {
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { CallerContext } from '../core/context';
+import { assertExpectedStatus } from '../core/expected-status';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
 import { removeSitRecords } from '../sit-requests/remove-sit-records';
@@ -79,7 +80,7 @@ async function approveMembership(
 
 async function endMembership(
   context: CallerContext,
-  { circleId, userId }: MembershipInput,
+  { circleId, userId, expectedStatus }: MembershipInput,
 ): Promise<void> {
   const { db, uid } = context;
   const circleRef = getDocumentRef(db, circleCollection, circleId);
@@ -89,6 +90,7 @@ async function endMembership(
     if (!circle) return false;
     if (uid !== userId && uid !== circle.adminId) throw new CallableError('forbidden');
     if (userId === circle.adminId) {
+      if (expectedStatus === 'pending') throw new CallableError('changed-meanwhile');
       if (circle.memberCount > 1) throw new CallableError('admin-cannot-leave');
       transaction.update(circleRef, { memberCount: 0 });
       return true;
@@ -96,6 +98,7 @@ async function endMembership(
 
     const membership = (await transaction.get(getMembershipRef(db, circleId, userId))).data();
     if (!membership) return false;
+    assertExpectedStatus(membership, expectedStatus);
     writeMembershipDeletion(context, transaction, circle, membership);
     const type = membership.status === 'member' ? 'circle-removed' : 'circle-declined';
     queueCircleNotification(context, transaction, {

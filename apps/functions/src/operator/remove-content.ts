@@ -79,7 +79,7 @@ const REMOVER_BY_COLLECTION_PATH: Record<string, ContentRemover> = {
   [postCollection.path]: removePost,
   [commentCollection.path]: removeComment,
   [sitRequestCollection.path]: removeSitRequest,
-  [sitOfferCollection.path]: removeSitOffer,
+  [sitOfferCollection.path]: (context, offerId) => removeSitOffer(context, offerId),
   [listingCollection.path]: removeListing,
   [applicationCollection.path]: removeApplication,
 };

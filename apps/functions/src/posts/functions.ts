@@ -1,8 +1,13 @@
-import { deleteCommentContract, saveCommentContract } from '@crosspaws/domain/posts/comment';
 import {
+  createCommentContract,
+  deleteCommentContract,
+  updateCommentContract,
+} from '@crosspaws/domain/posts/comment';
+import {
+  createPostContract,
   deletePostContract,
   postCollection,
-  savePostContract,
+  updatePostContract,
   type Post,
 } from '@crosspaws/domain/posts/post';
 import { createWriteTrigger, type DocumentChange } from '../core/background';
@@ -12,8 +17,8 @@ import type { ServicesProvider } from '../core/services';
 import { removeReplacedMedia } from '../media/document-media';
 import { deleteComment } from './remove-comment';
 import { deletePost } from './remove-post';
-import { saveComment } from './save-comment';
-import { savePost } from './save-post';
+import { createComment, updateComment } from './save-comment';
+import { createPost, updatePost } from './save-post';
 
 function removePostFile(context: ServerContext, change: DocumentChange<Post>): Promise<void> {
   return removeReplacedMedia(context, postCollection, change, (post) => ({
@@ -24,9 +29,11 @@ function removePostFile(context: ServerContext, change: DocumentChange<Post>): P
 
 export function createPostFunctions(getServices: ServicesProvider) {
   return {
-    savePost: createCallable(getServices, savePostContract, savePost),
+    createPost: createCallable(getServices, createPostContract, createPost),
+    updatePost: createCallable(getServices, updatePostContract, updatePost),
     deletePost: createCallable(getServices, deletePostContract, deletePost),
-    saveComment: createCallable(getServices, saveCommentContract, saveComment),
+    createComment: createCallable(getServices, createCommentContract, createComment),
+    updateComment: createCallable(getServices, updateCommentContract, updateComment),
     deleteComment: createCallable(getServices, deleteCommentContract, deleteComment),
     removePostFile: createWriteTrigger(getServices, postCollection, removePostFile),
   };

@@ -1,35 +1,44 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { commentCollection, type saveCommentContract } from '@crosspaws/domain/posts/comment';
+import {
+  commentCollection,
+  type createCommentContract,
+  type updateCommentContract,
+} from '@crosspaws/domain/posts/comment';
 import { postCollection } from '@crosspaws/domain/posts/post';
+import { isEqual } from 'es-toolkit';
+import type { Transaction } from 'firebase-admin/firestore';
 import { assertInAudience, isInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
+import { createOnce } from '../core/write-receipts';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 
-export async function saveComment(
+async function requireCommentablePost(
   context: CallerContext,
-  { id, postId, text }: InputOf<typeof saveCommentContract>,
+  transaction: Transaction,
+  postId: string,
+) {
+  const post = requireData(
+    await transaction.get(getDocumentRef(context.db, postCollection, postId)),
+  );
+  await assertInAudience(context, transaction, post.circleId);
+  await assertCanContact(context, transaction, post.authorId);
+  return post;
+}
+
+export async function createComment(
+  context: CallerContext,
+  { id, postId, text }: InputOf<typeof createCommentContract>,
 ): Promise<void> {
   const { db, uid, now } = context;
   const commentRef = getDocumentRef(db, commentCollection, id);
   const postRef = getDocumentRef(db, postCollection, postId);
+  const target = { collection: commentCollection, id, ownerField: 'authorId' } as const;
 
-  await db.runTransaction(async (transaction) => {
-    const savedComment = (await transaction.get(commentRef)).data();
-    if (savedComment) {
-      if (savedComment.authorId !== uid) throw new CallableError('forbidden');
-      if (savedComment.postId !== postId) throw new CallableError('invalid-input');
-      if (savedComment.text === text) return;
-    }
-    const post = requireData(await transaction.get(postRef));
-    await assertInAudience(context, transaction, post.circleId);
-    await assertCanContact(context, transaction, post.authorId);
-    if (savedComment) {
-      transaction.update(commentRef, { text, isEdited: true });
-      return;
-    }
+  await createOnce(context, target, async (transaction) => {
+    const post = await requireCommentablePost(context, transaction, postId);
 
     // The notification quotes the comment, so an author who has left the circle must not get it.
     const canPostAuthorRead = await isInAudience(
@@ -55,5 +64,20 @@ export async function saveComment(
       target: { type: 'post', id: postId },
       audience: { uids: canPostAuthorRead ? [post.authorId] : [] },
     });
+  });
+}
+
+export async function updateComment(
+  context: CallerContext,
+  { id, changes }: InputOf<typeof updateCommentContract>,
+): Promise<void> {
+  const commentRef = getDocumentRef(context.db, commentCollection, id);
+
+  await context.db.runTransaction(async (transaction) => {
+    const savedComment = requireData(await transaction.get(commentRef));
+    if (savedComment.authorId !== context.uid) throw new CallableError('forbidden');
+    if (isEqual({ ...savedComment, ...changes }, savedComment)) return;
+    await requireCommentablePost(context, transaction, savedComment.postId);
+    transaction.update(commentRef, { ...changes, isEdited: true });
   });
 }

@@ -8,6 +8,7 @@ import {
 } from '@crosspaws/domain/sit-requests/sit-request';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
+import { assertExpectedStatus } from '../core/expected-status';
 import { getCollection, getDocumentRef, listData, queryByField } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
 import { queueSitNotification } from './sit-notification';
@@ -38,12 +39,14 @@ function queueClosureNotification(
 
 export async function closeSitRequest(
   context: CallerContext,
-  { requestId }: InputOf<typeof closeSitRequestContract>,
+  { requestId, expectedStatus }: InputOf<typeof closeSitRequestContract>,
 ): Promise<void> {
   const { db, uid } = context;
 
   await db.runTransaction(async (transaction) => {
     const request = await requireOwnSitRequest(context, transaction, requestId);
+    if (request.status === 'closed') return;
+    assertExpectedStatus(request, expectedStatus);
     const offers = listData(
       await transaction.get(queryByField(db, sitOfferCollection, 'requestId', requestId)),
     );

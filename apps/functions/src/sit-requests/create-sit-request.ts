@@ -12,6 +12,7 @@ import { fetchDistrictLocation } from '../account/account-queries';
 import { assertInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
+import { createOnce } from '../core/write-receipts';
 import { requireOwnDog } from '../dogs/dog-queries';
 
 /** `fromDate` is not checked: a request that was queued offline can arrive after its first day. */
@@ -30,11 +31,13 @@ export async function createSitRequest(
   const { db, uid, now } = context;
   const location = await fetchDistrictLocation(context);
   const requestRef = getDocumentRef(db, sitRequestCollection, details.id);
+  const target = {
+    collection: sitRequestCollection,
+    id: details.id,
+    ownerField: 'ownerId',
+  } as const;
 
-  await db.runTransaction(async (transaction) => {
-    const savedRequest = (await transaction.get(requestRef)).data();
-    if (savedRequest?.ownerId === uid) return;
-    if (savedRequest) throw new CallableError('forbidden');
+  await createOnce(context, target, async (transaction) => {
     await assertInAudience(context, transaction, details.circleId);
     const dog = toDogSummary(await requireOwnDog(context, transaction, dogId));
     const endAt = await requireValidEndAt(context, details.toDate);

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit/math';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/core/use-services';
+import { getServerNow } from '../../lib/clock/server-clock';
 import type { DatePickerProps } from '../../services/date-picker/date-picker-service';
 import { PickerButton } from './PickerButton';
 
@@ -31,7 +32,7 @@ export function DatePickerButton({
   const [initialValue, setInitialValue] = useState<Date | null>(null);
 
   function openPicker() {
-    const date = value ?? new Date();
+    const date = value ?? new Date(getServerNow());
     const earliestTime = minimumDate?.getTime() ?? -Infinity;
     const latestTime = maximumDate?.getTime() ?? Infinity;
     setInitialValue(new Date(clamp(date.getTime(), earliestTime, latestTime)));

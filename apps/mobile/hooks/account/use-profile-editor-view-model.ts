@@ -15,16 +15,13 @@ const profileFormSchema = z.object({
 type ProfileFormValues = z.infer<typeof profileFormSchema>;
 
 export function useProfileEditorViewModel() {
-  const { uid, outbox } = useSession();
+  const { outbox } = useSession();
   const { profile } = useAccount();
   const navigation = useAppNavigation();
-  const [initialAvatarUrl] = useState(profile.avatarUrl);
+  const [initialProfile] = useState(profile);
 
   async function saveProfile(values: ProfileFormValues) {
-    // An unchanged `avatarUrl` can be an earlier write's local file, deleted after its upload.
-    const isAvatarChanged = values.avatarUrl !== initialAvatarUrl;
-    const details = isAvatarChanged ? values : { displayName: values.displayName };
-    await outbox.submitWrite(buildProfileUpdate(uid, details));
+    await outbox.submitWrite(buildProfileUpdate(initialProfile, values));
     navigation.goBack();
   }
 

@@ -6,6 +6,7 @@ import {
 import type { Listing } from '@crosspaws/domain/adoption/listing';
 import { randomUUID } from 'expo-crypto';
 import { buildApplicationSubmission } from '../../lib/adoption/adoption-writes';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
@@ -16,7 +17,7 @@ export function useApplicationEditorViewModel(listing: Listing) {
 
   async function sendApplication(details: ApplicationDetails) {
     const submission = { ...details, listingId: listing.id, submissionId: randomUUID() };
-    const application = buildApplication(submission, listing, uid, Date.now());
+    const application = buildApplication(submission, listing, uid, getServerNow());
     await outbox.submitWrite(buildApplicationSubmission(application));
     navigation.goBack();
   }

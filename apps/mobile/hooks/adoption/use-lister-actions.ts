@@ -1,19 +1,26 @@
 import type { Listing } from '@crosspaws/domain/adoption/listing';
 import { useTranslation } from 'react-i18next';
+import { getListingApplicationsQuery } from '../../lib/adoption/adoption-queries';
 import { buildListingDeletion, buildListingStatusChange } from '../../lib/adoption/adoption-writes';
 import { useAction } from '../core/use-action';
 import { useAppNavigation } from '../core/use-app-navigation';
+import { useLiveList } from '../core/use-live-list';
 import { useSession } from '../core/use-session';
 
 export function useListerActions(listing: Listing) {
   const { t } = useTranslation(['adoption', 'common']);
-  const { outbox } = useSession();
+  const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
   const { runAction } = useAction();
   const { id: listingId, name } = listing;
+  const applications = useLiveList(
+    listing.status === 'pending' ? getListingApplicationsQuery(listingId, uid) : null,
+  );
+  const acceptedApplication = applications.items.find(({ status }) => status === 'accepted');
 
   function confirmStatusChange(status: 'available' | 'adopted') {
-    return runAction(() => outbox.submitWrite(buildListingStatusChange(listing, status)), {
+    const write = buildListingStatusChange(listing, status, acceptedApplication?.applicantId);
+    return runAction(() => outbox.submitWrite(write), {
       title: t(`listing.${status}.title`, { name }),
       message: t(`listing.${status}.message`),
       confirmLabel: t(`listing.${status}.action`),

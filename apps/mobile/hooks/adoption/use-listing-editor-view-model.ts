@@ -6,6 +6,7 @@ import {
   listingFormSchema,
   toListingFormValues,
 } from '../../lib/adoption/listing-form';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { useOptimisticLocation } from '../circles/use-community-location';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
@@ -18,13 +19,13 @@ export function useListingEditorViewModel(listing: Listing | null) {
 
   async function saveListing(details: ListingDetails) {
     const write = listing
-      ? buildListingUpdate(listing.id, details)
+      ? buildListingUpdate(listing, details)
       : buildListingCreation(details, {
           ...location,
           id: randomUUID(),
           listerId: uid,
           status: 'available',
-          createdAt: Date.now(),
+          createdAt: getServerNow(),
         });
     await outbox.submitWrite(write);
     navigation.goBack();

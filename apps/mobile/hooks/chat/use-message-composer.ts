@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { buildMessageCreation } from '../../lib/chat/chat-writes';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { useAction } from '../core/use-action';
 import { useDraft } from '../core/use-draft';
 import { useSession } from '../core/use-session';
@@ -19,7 +20,7 @@ export function useMessageComposer(conversationId: string) {
       senderId: uid,
       text,
       photoUrl,
-      sentAt: Date.now(),
+      sentAt: getServerNow(),
     };
     return runAction(() => outbox.enqueueWrite(buildMessageCreation(message)));
   }

@@ -5,6 +5,7 @@ import {
 } from '@crosspaws/domain/circles/circle';
 import { randomUUID } from 'expo-crypto';
 import { buildCircleCreation, buildCircleUpdate } from '../../lib/circles/circle-writes';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
@@ -18,14 +19,14 @@ export function useCircleEditorViewModel(circle: Circle | null) {
   async function saveCircle(details: CircleDetails) {
     const circleId = circle?.id ?? randomUUID();
     const write = circle
-      ? buildCircleUpdate(circleId, details)
+      ? buildCircleUpdate(circle, details)
       : buildCircleCreation({
           ...details,
           ...location,
           id: circleId,
           adminId: uid,
           memberCount: 1,
-          createdAt: Date.now(),
+          createdAt: getServerNow(),
         });
     await outbox.submitWrite(write);
     navigation.goBack();

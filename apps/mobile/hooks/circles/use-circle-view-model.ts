@@ -25,13 +25,9 @@ export function useCircleViewModel(circle: Circle) {
   const isAdmin = adminId === uid;
   const exitKind = isAdmin && memberCount <= 1 ? 'delete' : 'leave';
 
-  function endMembership() {
-    return outbox.submitWrite(buildMembershipDeletion(circle, uid));
-  }
-
   function leaveCircle() {
     navigation.goBack();
-    return endMembership();
+    return outbox.submitWrite(buildMembershipDeletion(circle, uid, 'member'));
   }
 
   function confirmExit() {
@@ -73,6 +69,7 @@ export function useCircleViewModel(circle: Circle) {
     isSubmitting: isRunning,
     requestMembership: () =>
       runAction(() => outbox.submitWrite(buildMembershipRequest(circle, uid))),
-    withdrawRequest: () => runAction(endMembership),
+    withdrawRequest: () =>
+      runAction(() => outbox.submitWrite(buildMembershipDeletion(circle, uid, 'pending'))),
   };
 }

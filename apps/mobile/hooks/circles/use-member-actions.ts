@@ -30,8 +30,9 @@ export function useMemberActions(circle: Circle, userId: string) {
     name,
     approveRequest: () =>
       runAction(() => outbox.submitWrite(buildMembershipApproval(circle, userId))),
-    confirmDecline: () => confirmWrite('decline', buildMembershipDeletion(circle, userId)),
-    confirmRemoval: () => confirmWrite('remove', buildMembershipDeletion(circle, userId)),
+    confirmDecline: () =>
+      confirmWrite('decline', buildMembershipDeletion(circle, userId, 'pending')),
+    confirmRemoval: () => confirmWrite('remove', buildMembershipDeletion(circle, userId, 'member')),
     confirmTransfer: () => confirmWrite('transfer', buildCircleTransfer(circle, userId)),
   };
 }

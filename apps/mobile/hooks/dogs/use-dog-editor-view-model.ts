@@ -1,6 +1,7 @@
 import { dogDetailsSchema, type Dog, type DogDetails } from '@crosspaws/domain/dogs/dog';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { buildDogCreation, buildDogDeletion, buildDogUpdate } from '../../lib/dogs/dog-writes';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useEditorDeletion } from '../core/use-editor-deletion';
@@ -26,7 +27,7 @@ export function useDogEditorViewModel(dog: Dog | null) {
   async function saveDog(details: DogDetails) {
     const write = dog
       ? buildDogUpdate(dog, details)
-      : buildDogCreation({ ...details, id: randomUUID(), ownerId: uid, createdAt: Date.now() });
+      : buildDogCreation({ ...details, id: randomUUID(), ownerId: uid, createdAt: getServerNow() });
     await outbox.submitWrite(write);
     navigation.goBack();
   }

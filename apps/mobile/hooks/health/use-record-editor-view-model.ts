@@ -33,7 +33,7 @@ export function useRecordEditorViewModel(
   };
 
   async function saveRecord(values: RecordFormOutput) {
-    await outbox.submitWrite(buildRecordSave({ id: dogId, ownerId: uid }, record?.id, values));
+    await outbox.submitWrite(buildRecordSave({ id: dogId, ownerId: uid }, record, values));
     navigation.goBack();
   }
 

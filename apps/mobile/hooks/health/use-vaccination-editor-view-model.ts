@@ -19,7 +19,7 @@ export function useVaccinationEditorViewModel(dogId: string, dose: Vaccination |
   const today = toCalendarDate(useNow());
 
   async function saveDose(details: VaccinationDetails) {
-    await outbox.submitWrite(buildVaccinationSave({ id: dogId, ownerId: uid }, dose?.id, details));
+    await outbox.submitWrite(buildVaccinationSave({ id: dogId, ownerId: uid }, dose, details));
     navigation.goBack();
   }
 

@@ -1,8 +1,8 @@
+import { buildItemChange } from '@crosspaws/domain/core/changes';
 import {
   notificationCategorySchema,
   type NotificationCategory,
 } from '@crosspaws/domain/notifications/category';
-import { union, without } from 'es-toolkit/array';
 import { buildSettingsUpdate } from '../../lib/account/account-writes';
 import { useAccount } from '../account/use-account';
 import { useAction } from '../core/use-action';
@@ -14,9 +14,7 @@ export function useCategoryPreferences() {
   const { runAction } = useAction();
 
   async function setCategoryEnabled(category: NotificationCategory, isEnabled: boolean) {
-    const mutedCategories = isEnabled
-      ? without(settings.mutedCategories, category)
-      : union(settings.mutedCategories, [category]);
+    const mutedCategories = buildItemChange(category, !isEnabled);
     await runAction(() => outbox.submitWrite(buildSettingsUpdate(uid, { mutedCategories })));
   }
 

@@ -10,6 +10,7 @@ import {
   buildProfileUpdate,
   buildSettingsCreation,
 } from '../../lib/account/account-writes';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { promptForLocationPermission } from '../../lib/location/location-permission';
 import type { Outbox } from '../../lib/offline/outbox';
 import type { OutboxEntry, OutboxState } from '../../lib/offline/outbox-storage';
@@ -51,10 +52,10 @@ export function useOnboardingViewModel() {
 
   async function saveName({ displayName }: z.infer<typeof nameFormSchema>) {
     const profileWrite = profile
-      ? buildProfileUpdate(uid, { displayName })
-      : buildProfileCreation(uid, displayName, Date.now());
+      ? buildProfileUpdate(profile, { displayName })
+      : buildProfileCreation(uid, displayName, getServerNow());
     await submitAfterRetry(outbox, profileWrite);
-    if (!settings) await outbox.submitWrite(buildSettingsCreation(uid, Date.now()));
+    if (!settings) await outbox.submitWrite(buildSettingsCreation(uid, getServerNow()));
     setStep('location');
   }
 

@@ -3,6 +3,7 @@ import type { Post } from '@crosspaws/domain/posts/post';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { buildCommentCreation, buildCommentUpdate } from '../../lib/posts/post-writes';
 import { useAction } from '../core/use-action';
 import { useDraft } from '../core/use-draft';
@@ -23,7 +24,7 @@ export function useCommentComposer({ id: postId, circleId }: Post) {
           authorId: uid,
           text,
           isEdited: false,
-          createdAt: Date.now(),
+          createdAt: getServerNow(),
         });
     Keyboard.dismiss();
     const isQueued = await runAction(() => outbox.enqueueWrite(write));

@@ -1,5 +1,6 @@
 import { postDetailsSchema, type Post, type PostDetails } from '@crosspaws/domain/posts/post';
 import { randomUUID } from 'expo-crypto';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { buildPostCreation, buildPostUpdate } from '../../lib/posts/post-writes';
 import { useOptimisticLocation } from '../circles/use-community-location';
 import { useAppNavigation } from '../core/use-app-navigation';
@@ -14,7 +15,7 @@ export function usePostEditorViewModel(post: Post | null, circleId: string | nul
 
   async function savePost(details: PostDetails) {
     const write = post
-      ? buildPostUpdate(post.id, details)
+      ? buildPostUpdate(post, details)
       : buildPostCreation({
           ...details,
           ...location,
@@ -22,7 +23,7 @@ export function usePostEditorViewModel(post: Post | null, circleId: string | nul
           authorId: uid,
           commentCount: 0,
           isEdited: false,
-          createdAt: Date.now(),
+          createdAt: getServerNow(),
         });
     await outbox.submitWrite(write);
     navigation.goBack();

@@ -6,6 +6,7 @@ import {
 } from '@crosspaws/domain/saved-places/saved-place';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
+import { getServerNow } from '../../lib/clock/server-clock';
 import {
   buildPlaceCreation,
   buildPlaceDeletion,
@@ -24,8 +25,8 @@ export function usePlaceEditorViewModel(place: SavedPlace | null, initialPoint: 
 
   async function savePlace(details: PlaceDetails) {
     const write = place
-      ? buildPlaceUpdate(place.id, details)
-      : buildPlaceCreation({ id: randomUUID(), ownerId: uid, createdAt: Date.now() }, details);
+      ? buildPlaceUpdate(place, details)
+      : buildPlaceCreation({ id: randomUUID(), ownerId: uid, createdAt: getServerNow() }, details);
     await outbox.submitWrite(write);
     navigation.goBack();
   }

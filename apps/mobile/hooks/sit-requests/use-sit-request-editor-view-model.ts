@@ -11,6 +11,7 @@ import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { buildSitRequestCreation } from '../../lib/sit-requests/sit-writes';
 import { useAccount } from '../account/use-account';
 import { useOptimisticLocation } from '../circles/use-community-location';
@@ -38,7 +39,7 @@ export function useSitRequestEditorViewModel(dogs: Dog[], circleId: string | nul
       dog: toDogSummary(dog),
       status: 'open',
       endAt: getSitEndAt(details.toDate, settings.utcOffsetMin),
-      createdAt: Date.now(),
+      createdAt: getServerNow(),
     };
     await outbox.submitWrite(buildSitRequestCreation(request));
     navigation.goBack();

@@ -1,6 +1,7 @@
 import { setHomeAreaContract } from '@crosspaws/domain/account/home-area';
 import { profileCollection, type Profile } from '@crosspaws/domain/account/profile';
 import { settingsCollection, type Settings } from '@crosspaws/domain/account/settings';
+import { getChanges, type Changes } from '@crosspaws/domain/core/changes';
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { getCurrentLanguage, i18n } from '../i18n/i18n';
 import {
@@ -28,11 +29,12 @@ export function buildProfileCreation(uid: string, displayName: string, now: numb
   });
 }
 
-export function buildProfileUpdate(uid: string, details: ProfileDetails): Write {
-  return buildDocumentWrite(describeUpdate(profileCollection, uid, details), {
+export function buildProfileUpdate(initialProfile: Profile, details: ProfileDetails): Write {
+  const changes = getChanges(initialProfile, details);
+  return buildDocumentWrite(describeUpdate(profileCollection, initialProfile.id, changes), {
     title: i18n.t('writes.profile', { ns: 'account' }),
     text: details.displayName,
-    uploads: listPhotoUploads([details.avatarUrl ?? null]),
+    uploads: listPhotoUploads([changes.avatarUrl ?? null]),
   });
 }
 
@@ -52,7 +54,7 @@ export function buildSettingsCreation(uid: string, now: number): Write {
   });
 }
 
-export function buildSettingsUpdate(uid: string, preferences: Partial<Preferences>): Write {
+export function buildSettingsUpdate(uid: string, preferences: Changes<Preferences>): Write {
   return buildDocumentWrite(describeUpdate(settingsCollection, uid, preferences), {
     title: i18n.t('writes.settings', { ns: 'account' }),
   });

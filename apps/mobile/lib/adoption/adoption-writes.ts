@@ -5,13 +5,15 @@ import {
   type Application,
 } from '@crosspaws/domain/adoption/application';
 import {
+  createListingContract,
   deleteListingContract,
   listingCollection,
-  saveListingContract,
   setListingStatusContract,
+  updateListingContract,
   type Listing,
   type ListingDetails,
 } from '@crosspaws/domain/adoption/listing';
+import { getChanges } from '@crosspaws/domain/core/changes';
 import { i18n } from '../i18n/i18n';
 import {
   buildCallWrite,
@@ -23,17 +25,17 @@ import {
   type Write,
 } from '../offline/write';
 
-function buildListingSave(id: string, details: ListingDetails, optimisticUpdate: Change): Write {
-  return buildCallWrite(
-    saveListingContract,
-    { ...details, id },
-    {
-      title: i18n.t('writes.save', { ns: 'adoption', name: details.name }),
-      text: details.description,
-      uploads: listPhotoUploads(details.photoUrls),
-      optimisticUpdates: [optimisticUpdate],
-    },
-  );
+function getSaveOptions(
+  { name, description }: ListingDetails,
+  addedPhotoUrls: string[],
+  optimisticUpdate: Change,
+) {
+  return {
+    title: i18n.t('writes.save', { ns: 'adoption', name }),
+    text: description,
+    uploads: listPhotoUploads(addedPhotoUrls),
+    optimisticUpdates: [optimisticUpdate],
+  };
 }
 
 /** `serverFields` appear only in the optimistic update; the server sets its own. */
@@ -41,25 +43,27 @@ export function buildListingCreation(
   details: ListingDetails,
   serverFields: Omit<Listing, keyof ListingDetails>,
 ): Write {
-  const optimisticUpdate = describeCreation(listingCollection, { ...details, ...serverFields });
-  return buildListingSave(serverFields.id, details, optimisticUpdate);
+  const creation = describeCreation(listingCollection, { ...details, ...serverFields });
+  const options = getSaveOptions(details, details.photoUrls, creation);
+  return buildCallWrite(createListingContract, { ...details, id: serverFields.id }, options);
 }
 
-export function buildListingUpdate(listingId: string, details: ListingDetails): Write {
-  return buildListingSave(
-    listingId,
-    details,
-    describeUpdate(listingCollection, listingId, details),
-  );
+export function buildListingUpdate(initialListing: Listing, details: ListingDetails): Write {
+  const { id } = initialListing;
+  const changes = getChanges(initialListing, details);
+  const update = describeUpdate(listingCollection, id, changes);
+  const options = getSaveOptions(details, changes.photoUrls?.added ?? [], update);
+  return buildCallWrite(updateListingContract, { id, changes }, options);
 }
 
 export function buildListingStatusChange(
   { id, name }: Listing,
   status: 'available' | 'adopted',
+  expectedApplicantId: string | undefined,
 ): Write {
   return buildCallWrite(
     setListingStatusContract,
-    { listingId: id, status },
+    { listingId: id, status, ...(expectedApplicantId && { expectedApplicantId }) },
     {
       title: i18n.t(`writes.${status}`, { ns: 'adoption', name }),
       optimisticUpdates: [describeUpdate(listingCollection, id, { status })],
@@ -92,7 +96,7 @@ export function buildApplicationSubmission(application: Application): Write {
 }
 
 export function buildApplicationAnswer(
-  { id, listingId, applicantId, dogName }: Application,
+  { id, listingId, applicantId, dogName, status: expectedStatus }: Application,
   status: 'accepted' | 'declined',
 ): Write {
   const optimisticUpdates = [describeUpdate(applicationCollection, id, { status })];
@@ -101,7 +105,7 @@ export function buildApplicationAnswer(
   }
   return buildCallWrite(
     answerApplicationContract,
-    { listingId, applicantId, status },
+    { listingId, applicantId, status, expectedStatus },
     { title: i18n.t(`writes.${status}`, { ns: 'adoption', name: dogName }), optimisticUpdates },
   );
 }

@@ -1,7 +1,8 @@
 import {
   circleCollection,
-  saveCircleContract,
+  createCircleContract,
   transferCircleContract,
+  updateCircleContract,
   type Circle,
   type CircleDetails,
 } from '@crosspaws/domain/circles/circle';
@@ -9,8 +10,11 @@ import {
   buildMembership,
   membershipCollection,
   setCircleMembershipContract,
+  type Membership,
 } from '@crosspaws/domain/circles/membership';
+import { getChanges } from '@crosspaws/domain/core/changes';
 import { joinIds } from '@crosspaws/domain/core/fields';
+import { getServerNow } from '../clock/server-clock';
 import { i18n } from '../i18n/i18n';
 import {
   buildCallWrite,
@@ -21,29 +25,29 @@ import {
   type Write,
 } from '../offline/write';
 
-function buildCircleSave(
-  id: string,
-  { name, description }: CircleDetails,
-  optimisticUpdates: Change[],
-): Write {
-  const title = i18n.t('writes.save', { ns: 'circles', name });
-  return buildCallWrite(
-    saveCircleContract,
-    { id, name, description },
-    { title, text: description, optimisticUpdates },
-  );
+function getSaveOptions({ name, description }: CircleDetails, optimisticUpdates: Change[]) {
+  return {
+    title: i18n.t('writes.save', { ns: 'circles', name }),
+    text: description,
+    optimisticUpdates,
+  };
 }
 
 export function buildCircleCreation(circle: Circle): Write {
-  const membership = buildMembership(circle.id, circle.adminId, 'member', circle.createdAt);
-  return buildCircleSave(circle.id, circle, [
+  const { id, name, description } = circle;
+  const membership = buildMembership(id, circle.adminId, 'member', circle.createdAt);
+  const options = getSaveOptions(circle, [
     describeCreation(circleCollection, circle),
     describeCreation(membershipCollection, membership),
   ]);
+  return buildCallWrite(createCircleContract, { id, name, description }, options);
 }
 
-export function buildCircleUpdate(circleId: string, details: CircleDetails): Write {
-  return buildCircleSave(circleId, details, [describeUpdate(circleCollection, circleId, details)]);
+export function buildCircleUpdate(initialCircle: Circle, details: CircleDetails): Write {
+  const { id } = initialCircle;
+  const changes = getChanges(initialCircle, details);
+  const options = getSaveOptions(details, [describeUpdate(circleCollection, id, changes)]);
+  return buildCallWrite(updateCircleContract, { id, changes }, options);
 }
 
 export function buildCircleTransfer({ id: circleId, name }: Circle, adminId: string): Write {
@@ -61,7 +65,7 @@ export function buildMembershipRequest({ id: circleId, name }: Circle, userId: s
   const optimisticUpdates = [
     describeCreation(
       membershipCollection,
-      buildMembership(circleId, userId, 'pending', Date.now()),
+      buildMembership(circleId, userId, 'pending', getServerNow()),
     ),
   ];
   return buildCallWrite(
@@ -87,13 +91,14 @@ export function buildMembershipApproval({ id: circleId, name }: Circle, userId: 
 export function buildMembershipDeletion(
   { id: circleId, name, adminId }: Circle,
   userId: string,
+  expectedStatus: Membership['status'],
 ): Write {
   const title = i18n.t('writes.membership', { ns: 'circles', name });
   const optimisticUpdates = [describeDeletion(membershipCollection, joinIds(circleId, userId))];
   if (userId === adminId) optimisticUpdates.push(describeDeletion(circleCollection, circleId));
   return buildCallWrite(
     setCircleMembershipContract,
-    { circleId, userId, status: 'none' },
+    { circleId, userId, status: 'none', expectedStatus },
     { title, optimisticUpdates },
   );
 }

@@ -2,6 +2,7 @@ import type { Collection } from '@crosspaws/domain/core/collection';
 import type { Dog } from '@crosspaws/domain/dogs/dog';
 import type { DogRecord } from '@crosspaws/domain/dogs/dog-record';
 import { randomUUID } from 'expo-crypto';
+import { getServerNow } from '../clock/server-clock';
 import type { ListQuery } from '../firebase/live-query';
 
 export type DogKey = Pick<Dog, 'id' | 'ownerId'>;
@@ -23,5 +24,5 @@ export function getDogRecordsQuery<T extends DogRecord>(
 }
 
 export function createDogRecord({ id: dogId, ownerId }: DogKey): DogRecord {
-  return { id: randomUUID(), ownerId, dogId, createdAt: Date.now() };
+  return { id: randomUUID(), ownerId, dogId, createdAt: getServerNow() };
 }

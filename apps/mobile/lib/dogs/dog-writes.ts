@@ -1,10 +1,10 @@
+import { getChanges } from '@crosspaws/domain/core/changes';
 import {
   deleteDogContract,
   dogCollection,
   type Dog,
   type DogDetails,
 } from '@crosspaws/domain/dogs/dog';
-import { omit } from 'es-toolkit/object';
 import { i18n } from '../i18n/i18n';
 import {
   buildCallWrite,
@@ -16,9 +16,7 @@ import {
   type Write,
 } from '../offline/write';
 
-type SavedFields = Pick<DogDetails, 'name' | 'bio'> & Partial<DogDetails>;
-
-function getSaveOptions({ name, bio, photoUrl = null }: SavedFields) {
+function getSaveOptions({ name, bio }: DogDetails, photoUrl: string | null) {
   return {
     title: i18n.t('writes.save', { ns: 'dogs', name }),
     text: bio,
@@ -27,13 +25,16 @@ function getSaveOptions({ name, bio, photoUrl = null }: SavedFields) {
 }
 
 export function buildDogCreation(dog: Dog): Write {
-  return buildDocumentWrite(describeCreation(dogCollection, dog), getSaveOptions(dog));
+  return buildDocumentWrite(
+    describeCreation(dogCollection, dog),
+    getSaveOptions(dog, dog.photoUrl),
+  );
 }
 
-/** Omits an unchanged `photoUrl`: it can be the local file of an earlier write, which sets the URL. */
-export function buildDogUpdate(dog: Dog, details: DogDetails): Write {
-  const fields = details.photoUrl === dog.photoUrl ? omit(details, ['photoUrl']) : details;
-  return buildDocumentWrite(describeUpdate(dogCollection, dog.id, fields), getSaveOptions(fields));
+export function buildDogUpdate(initialDog: Dog, details: DogDetails): Write {
+  const changes = getChanges(initialDog, details);
+  const options = getSaveOptions(details, changes.photoUrl ?? null);
+  return buildDocumentWrite(describeUpdate(dogCollection, initialDog.id, changes), options);
 }
 
 export function buildDogDeletion({ id, name }: Dog): Write {

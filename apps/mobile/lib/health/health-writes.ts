@@ -1,4 +1,5 @@
-import { healthRecordCollection } from '@crosspaws/domain/health/health-record';
+import { getChanges } from '@crosspaws/domain/core/changes';
+import { healthRecordCollection, type HealthRecord } from '@crosspaws/domain/health/health-record';
 import {
   vaccinationCollection,
   type Vaccination,
@@ -15,25 +16,43 @@ import {
   type Write,
 } from '../offline/write';
 import type { Attachment } from './attachment';
-import type { RecordFormOutput } from './record-form';
+import { recordFormSchema, toRecordFormValues, type RecordFormOutput } from './record-form';
 
 function listAttachmentUploads(attachment: Attachment | null): Upload[] {
   if (!attachment?.newFile) return [];
   return [{ uri: attachment.uri, contentType: attachment.newFile.contentType, kind: 'attachment' }];
 }
 
-/** Creates a record when `recordId` is undefined. */
+function getRecordChanges(initialRecord: HealthRecord, values: RecordFormOutput) {
+  const initialValues = recordFormSchema.parse(toRecordFormValues(initialRecord));
+  const { attachment, ...changes } = getChanges(initialValues, values);
+  // `weightKg` is valid only with its `kind`, so they change together.
+  const hasKindChange = 'kind' in changes || 'weightKg' in changes;
+  return {
+    ...changes,
+    ...(hasKindChange && { kind: values.kind, weightKg: values.weightKg }),
+    ...(attachment !== undefined && { attachmentUrl: attachment?.uri ?? null }),
+  };
+}
+
+/** Creates a record when `initialRecord` is null. */
 export function buildRecordSave(
   dog: DogKey,
-  recordId: string | undefined,
-  { attachment, ...details }: RecordFormOutput,
+  initialRecord: HealthRecord | null,
+  values: RecordFormOutput,
 ): Write {
-  const fields = { ...details, attachmentUrl: attachment?.uri ?? null };
-  // A kept attachment's URI can be the local file of an earlier write, which sets the URL itself.
-  const isAttachmentKept = attachment?.newFile === null;
-  const change = recordId
-    ? describeUpdate(healthRecordCollection, recordId, isAttachmentKept ? details : fields)
-    : describeCreation(healthRecordCollection, { ...createDogRecord(dog), ...fields });
+  const { attachment, ...details } = values;
+  const change = initialRecord
+    ? describeUpdate(
+        healthRecordCollection,
+        initialRecord.id,
+        getRecordChanges(initialRecord, values),
+      )
+    : describeCreation(healthRecordCollection, {
+        ...createDogRecord(dog),
+        ...details,
+        attachmentUrl: attachment?.uri ?? null,
+      });
   return buildDocumentWrite(change, {
     title: i18n.t('writes.saveRecord', { ns: 'health' }),
     text: details.note,
@@ -47,14 +66,14 @@ export function buildRecordDeletion(recordId: string): Write {
   });
 }
 
-/** Creates a vaccination when `vaccinationId` is undefined. */
+/** Creates a vaccination when `initialDose` is null. */
 export function buildVaccinationSave(
   dog: DogKey,
-  vaccinationId: string | undefined,
+  initialDose: Vaccination | null,
   details: VaccinationDetails,
 ): Write {
-  const change = vaccinationId
-    ? describeUpdate(vaccinationCollection, vaccinationId, details)
+  const change = initialDose
+    ? describeUpdate(vaccinationCollection, initialDose.id, getChanges(initialDose, details))
     : describeCreation(vaccinationCollection, { ...createDogRecord(dog), ...details });
   return buildDocumentWrite(change, {
     title: i18n.t('writes.saveVaccination', { ns: 'health', vaccine: details.vaccine }),

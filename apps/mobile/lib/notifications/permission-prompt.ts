@@ -1,7 +1,7 @@
 import { submitApplicationContract } from '@crosspaws/domain/adoption/application';
-import { saveListingContract } from '@crosspaws/domain/adoption/listing';
+import { createListingContract } from '@crosspaws/domain/adoption/listing';
 import { sendMessageContract } from '@crosspaws/domain/chat/message';
-import { saveCircleContract } from '@crosspaws/domain/circles/circle';
+import { createCircleContract } from '@crosspaws/domain/circles/circle';
 import { setCircleMembershipContract } from '@crosspaws/domain/circles/membership';
 import { createEventContract, setEventAttendanceContract } from '@crosspaws/domain/events/event';
 import { setFriendshipContract } from '@crosspaws/domain/friends/friendship';
@@ -11,7 +11,7 @@ import {
   createPlannedWalkContract,
   setWalkParticipationContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
-import { savePostContract } from '@crosspaws/domain/posts/post';
+import { createPostContract } from '@crosspaws/domain/posts/post';
 import { submitSitOfferContract } from '@crosspaws/domain/sit-requests/sit-offer';
 import { createSitRequestContract } from '@crosspaws/domain/sit-requests/sit-request';
 import { z } from 'zod';
@@ -31,13 +31,13 @@ const CONTACT_CONTRACTS = [
   setWalkParticipationContract,
   createEventContract,
   setEventAttendanceContract,
-  saveCircleContract,
+  createCircleContract,
   setCircleMembershipContract,
-  savePostContract,
+  createPostContract,
   createLostReportContract,
   createSitRequestContract,
   submitSitOfferContract,
-  saveListingContract,
+  createListingContract,
   submitApplicationContract,
 ];
 

@@ -1,13 +1,16 @@
+import { getChanges } from '@crosspaws/domain/core/changes';
 import {
   commentCollection,
+  createCommentContract,
   deleteCommentContract,
-  saveCommentContract,
+  updateCommentContract,
   type PostComment,
 } from '@crosspaws/domain/posts/comment';
 import {
+  createPostContract,
   deletePostContract,
   postCollection,
-  savePostContract,
+  updatePostContract,
   type Post,
   type PostDetails,
 } from '@crosspaws/domain/posts/post';
@@ -22,29 +25,32 @@ import {
   type Write,
 } from '../offline/write';
 
-function buildPostSave(
-  id: string,
-  { circleId, kind, text, photoUrl }: PostDetails,
-  optimisticUpdate: Change,
-): Write {
-  return buildCallWrite(
-    savePostContract,
-    { id, circleId, kind, text, photoUrl },
-    {
-      title: i18n.t('post.title', { ns: 'posts' }),
-      text,
-      uploads: listPhotoUploads([photoUrl]),
-      optimisticUpdates: [optimisticUpdate],
-    },
-  );
+function getPostOptions(text: string, photoUrl: string | null, optimisticUpdate: Change) {
+  return {
+    title: i18n.t('post.title', { ns: 'posts' }),
+    text,
+    uploads: listPhotoUploads([photoUrl]),
+    optimisticUpdates: [optimisticUpdate],
+  };
 }
 
 export function buildPostCreation(post: Post): Write {
-  return buildPostSave(post.id, post, describeCreation(postCollection, post));
+  const { id, circleId, kind, text, photoUrl } = post;
+  return buildCallWrite(
+    createPostContract,
+    { id, circleId, kind, text, photoUrl },
+    getPostOptions(text, photoUrl, describeCreation(postCollection, post)),
+  );
 }
 
-export function buildPostUpdate(postId: string, details: PostDetails): Write {
-  return buildPostSave(postId, details, describeUpdate(postCollection, postId, details));
+export function buildPostUpdate(initialPost: Post, { kind, text, photoUrl }: PostDetails): Write {
+  const { id } = initialPost;
+  const changes = getChanges(initialPost, { kind, text, photoUrl });
+  return buildCallWrite(
+    updatePostContract,
+    { id, changes },
+    getPostOptions(text, changes.photoUrl ?? null, describeUpdate(postCollection, id, changes)),
+  );
 }
 
 export function buildPostDeletion(postId: string): Write {
@@ -53,24 +59,23 @@ export function buildPostDeletion(postId: string): Write {
   return buildCallWrite(deletePostContract, { postId }, { title, optimisticUpdates });
 }
 
-function buildCommentSave({ id, postId, text }: PostComment, optimisticUpdate: Change): Write {
-  const title = i18n.t('comment.title', { ns: 'posts' });
-  return buildCallWrite(
-    saveCommentContract,
-    { id, postId, text },
-    { title, text, optimisticUpdates: [optimisticUpdate] },
-  );
-}
-
 export function buildCommentCreation(comment: PostComment): Write {
-  return buildCommentSave(comment, describeCreation(commentCollection, comment));
+  const { id, postId, text } = comment;
+  const title = i18n.t('comment.title', { ns: 'posts' });
+  const optimisticUpdates = [describeCreation(commentCollection, comment)];
+  return buildCallWrite(
+    createCommentContract,
+    { id, postId, text },
+    { title, text, optimisticUpdates },
+  );
 }
 
-export function buildCommentUpdate(comment: PostComment, text: string): Write {
-  return buildCommentSave(
-    { ...comment, text },
-    describeUpdate(commentCollection, comment.id, { text }),
-  );
+export function buildCommentUpdate(initialComment: PostComment, text: string): Write {
+  const { id } = initialComment;
+  const changes = getChanges(initialComment, { text });
+  const title = i18n.t('comment.title', { ns: 'posts' });
+  const optimisticUpdates = [describeUpdate(commentCollection, id, changes)];
+  return buildCallWrite(updateCommentContract, { id, changes }, { title, text, optimisticUpdates });
 }
 
 export function buildCommentDeletion(commentId: string): Write {

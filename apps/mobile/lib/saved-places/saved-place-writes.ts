@@ -1,3 +1,4 @@
+import { getChanges } from '@crosspaws/domain/core/changes';
 import { toPoint } from '@crosspaws/domain/geo/point';
 import {
   savedPlaceCollection,
@@ -25,8 +26,16 @@ export function buildPlaceCreation(
   return buildDocumentWrite(change, getSaveOptions(name));
 }
 
-export function buildPlaceUpdate(placeId: string, { name, point }: PlaceDetails): Write {
-  const change = describeUpdate(savedPlaceCollection, placeId, { name, ...toPoint(point) });
+export function buildPlaceUpdate(initialPlace: SavedPlace, { name, point }: PlaceDetails): Write {
+  const initialDetails = { name: initialPlace.name, point: toPoint(initialPlace) };
+  const { point: changedPoint, ...changes } = getChanges(initialDetails, {
+    name,
+    point: toPoint(point),
+  });
+  const change = describeUpdate(savedPlaceCollection, initialPlace.id, {
+    ...changes,
+    ...changedPoint,
+  });
   return buildDocumentWrite(change, getSaveOptions(name));
 }
 

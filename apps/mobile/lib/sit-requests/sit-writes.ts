@@ -12,6 +12,7 @@ import {
   sitRequestCollection,
   type SitRequest,
 } from '@crosspaws/domain/sit-requests/sit-request';
+import { getServerNow } from '../clock/server-clock';
 import { i18n } from '../i18n/i18n';
 import {
   buildCallWrite,
@@ -48,7 +49,7 @@ export function buildSitRequestClosure(request: SitRequest): Write {
   ];
   return buildCallWrite(
     closeSitRequestContract,
-    { requestId: request.id },
+    { requestId: request.id, expectedStatus: request.status },
     { title, optimisticUpdates },
   );
 }
@@ -58,7 +59,7 @@ export function buildSitOfferSubmission(
   helperId: string,
   message: string,
 ): Write {
-  const offer = buildSitOffer(request, helperId, message, Date.now());
+  const offer = buildSitOffer(request, helperId, message, getServerNow());
   return buildCallWrite(
     submitSitOfferContract,
     { requestId: request.id, message },
@@ -75,7 +76,7 @@ export function buildSitOfferWithdrawal(request: SitRequest, offer: SitOffer): W
   const optimisticUpdates = [describeDeletion(sitOfferCollection, offer.id)];
   return buildCallWrite(
     withdrawSitOfferContract,
-    { requestId: request.id },
+    { requestId: request.id, expectedStatus: offer.status },
     { title, optimisticUpdates },
   );
 }

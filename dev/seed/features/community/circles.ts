@@ -1,6 +1,6 @@
 import { circleCollection } from '@crosspaws/domain/circles/circle';
 import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
-import { saveCircle } from '@crosspaws/functions/circles/save-circle';
+import { createCircle } from '@crosspaws/functions/circles/save-circle';
 import { setCircleMembership } from '@crosspaws/functions/circles/set-membership';
 import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import type { SeedContext } from '../../seed-context';
@@ -65,7 +65,7 @@ async function seedCircle(
   if ((await getDocumentRef(seed.db, circleCollection, circleId).get()).exists) return;
   const createdAt = seed.now - CIRCLE_AGE_MS;
 
-  await saveCircle(seed.getCallerContext(adminId, createdAt), circle);
+  await createCircle(seed.getCallerContext(adminId, createdAt), circle);
   for (const [index, userId] of memberIds.entries()) {
     const joinedAt = createdAt + (index + 1) * DAY_MS;
     await setCircleMembership(seed.getCallerContext(userId, joinedAt), {

@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
 import { postCollection, type Post } from '@crosspaws/domain/posts/post';
 import { getDocumentRef } from '@crosspaws/functions/core/firestore';
-import { saveComment } from '@crosspaws/functions/posts/save-comment';
-import { savePost } from '@crosspaws/functions/posts/save-post';
+import { createComment } from '@crosspaws/functions/posts/save-comment';
+import { createPost } from '@crosspaws/functions/posts/save-post';
 import { drawSeedDog } from '../../dog-portraits';
 import type { SeedContext } from '../../seed-context';
 
@@ -95,7 +95,7 @@ async function seedPost(
   const createdAt = seed.now - ageMs;
   const photoUrl = photo ? await seed.uploadPhoto(authorId, await drawSeedDog(...photo)) : null;
 
-  await savePost(seed.getCallerContext(authorId, createdAt), {
+  await createPost(seed.getCallerContext(authorId, createdAt), {
     ...post,
     circleId: circleId ?? null,
     photoUrl,
@@ -105,7 +105,7 @@ async function seedPost(
       commenterId,
       createdAt + (index + 1) * COMMENT_INTERVAL_MS,
     );
-    await saveComment(context, { id: `${post.id}-comment-${index}`, postId: post.id, text });
+    await createComment(context, { id: `${post.id}-comment-${index}`, postId: post.id, text });
   }
 }
 

@@ -54,6 +54,7 @@ export const answerApplicationContract = {
     listingId: idSchema,
     applicantId: idSchema,
     status: z.enum(['accepted', 'declined']),
+    expectedStatus: applicationSchema.shape.status.optional(),
   }),
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,

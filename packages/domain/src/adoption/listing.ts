@@ -1,5 +1,6 @@
 import { monthsInYear } from 'date-fns/constants';
 import { z } from 'zod';
+import { createListChangeSchema, createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import {
@@ -41,8 +42,8 @@ export type ListingDetails = z.infer<typeof listingDetailsSchema>;
 
 export const listingCollection = defineCollection('adoptionListings', listingSchema);
 
-export const saveListingContract = {
-  name: 'saveListing',
+export const createListingContract = {
+  name: 'createListing',
   input: z.strictObject({
     ...listingDetailsSchema.shape,
     id: idSchema,
@@ -52,10 +53,25 @@ export const saveListingContract = {
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;
 
+export const updateListingContract = {
+  name: 'updateListing',
+  input: createUpdateSchema({
+    ...listingDetailsSchema.shape,
+    photoUrls: createListChangeSchema(mediaUrlSchema, MAX_LISTING_PHOTO_COUNT),
+  }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
 /** Resolves a pending listing. Only accepting an application sets `pending`. */
 export const setListingStatusContract = {
   name: 'setListingStatus',
-  input: z.strictObject({ listingId: idSchema, status: z.enum(['available', 'adopted']) }),
+  input: z.strictObject({
+    listingId: idSchema,
+    status: z.enum(['available', 'adopted']),
+    /** The applicant whom the caller knows as the accepted one. */
+    expectedApplicantId: idSchema.optional(),
+  }),
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import {
@@ -30,9 +31,16 @@ export type CircleDetails = z.infer<typeof circleDetailsSchema>;
 
 export const circleCollection = defineCollection('circles', circleSchema);
 
-export const saveCircleContract = {
-  name: 'saveCircle',
+export const createCircleContract = {
+  name: 'createCircle',
   input: z.strictObject({ id: idSchema, ...circleDetailsSchema.shape }),
+  output: z.void(),
+  rateLimit: BROADCAST_RATE_LIMIT,
+} satisfies Contract;
+
+export const updateCircleContract = {
+  name: 'updateCircle',
+  input: createUpdateSchema(circleDetailsSchema.shape),
   output: z.void(),
   rateLimit: BROADCAST_RATE_LIMIT,
 } satisfies Contract;

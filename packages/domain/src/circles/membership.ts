@@ -26,6 +26,8 @@ export const setCircleMembershipContract = {
     circleId: idSchema,
     userId: idSchema,
     status: z.enum(['pending', 'member', 'none']),
+    /** With `none`, whether the caller is ending a request or a membership. */
+    expectedStatus: membershipSchema.shape.status.optional(),
   }),
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,

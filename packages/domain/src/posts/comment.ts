@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import { createRequiredTextSchema, idSchema, timestampSchema } from '../core/fields';
@@ -24,9 +25,16 @@ export type PostComment = z.infer<typeof commentSchema>;
 
 export const commentCollection = defineCollection('comments', commentSchema);
 
-export const saveCommentContract = {
-  name: 'saveComment',
+export const createCommentContract = {
+  name: 'createComment',
   input: z.strictObject(commentInputShape),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+export const updateCommentContract = {
+  name: 'updateComment',
+  input: createUpdateSchema({ text: commentInputShape.text }),
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import {
@@ -34,13 +35,20 @@ export type PostDetails = z.infer<typeof postDetailsSchema>;
 
 export const postCollection = defineCollection('posts', postSchema);
 
-export const savePostContract = {
-  name: 'savePost',
+export const createPostContract = {
+  name: 'createPost',
   input: z.strictObject({
     ...postDetailsSchema.shape,
     id: idSchema,
     photoUrl: mediaUrlSchema.nullable(),
   }),
+  output: z.void(),
+  rateLimit: BROADCAST_RATE_LIMIT,
+} satisfies Contract;
+
+export const updatePostContract = {
+  name: 'updatePost',
+  input: createUpdateSchema(createPostContract.input.omit({ id: true, circleId: true }).shape),
   output: z.void(),
   rateLimit: BROADCAST_RATE_LIMIT,
 } satisfies Contract;

@@ -36,7 +36,10 @@ export const submitSitOfferContract = {
 
 export const withdrawSitOfferContract = {
   name: 'withdrawSitOffer',
-  input: z.strictObject({ requestId: idSchema }),
+  input: z.strictObject({
+    requestId: idSchema,
+    expectedStatus: sitOfferSchema.shape.status.optional(),
+  }),
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;

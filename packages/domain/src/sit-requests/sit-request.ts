@@ -56,7 +56,10 @@ export const createSitRequestContract = {
 
 export const closeSitRequestContract = {
   name: 'closeSitRequest',
-  input: z.strictObject({ requestId: idSchema }),
+  input: z.strictObject({
+    requestId: idSchema,
+    expectedStatus: sitRequestSchema.shape.status.optional(),
+  }),
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;
