@@ -6,7 +6,7 @@ import {
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FailedWritesNotice } from '../components/offline/FailedWritesNotice';
+import { UnsentWritesNotice } from '../components/offline/UnsentWritesNotice';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { useUnreadConversationCount } from '../hooks/chat/use-conversations';
 import { useTabBarHeight } from '../hooks/core/use-tab-bar-height';
@@ -33,7 +33,7 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
 function renderTabBar(props: BottomTabBarProps) {
   return (
     <>
-      <FailedWritesNotice />
+      <UnsentWritesNotice />
       <BottomTabBar {...props} />
     </>
   );

@@ -58,7 +58,6 @@ export function createFaultyPhone(
     const storage = createOutboxStorage(uid, { files, errorReporter }, cache);
     const outbox = createOutbox({
       storage,
-      files,
       errorReporter,
       mediaStore,
       sendOperation: (operation): Promise<void> =>

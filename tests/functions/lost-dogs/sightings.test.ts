@@ -7,6 +7,7 @@ import {
   dismissSightingContract,
   reportSightingContract,
   sightingCollection,
+  sightingReporterCollection,
 } from '@crosspaws/domain/lost-dogs/sighting';
 import { readDocument } from '../../support/admin';
 import { uploadTestPhoto } from '../../support/dev-server';
@@ -68,6 +69,15 @@ describe('reportSighting', () => {
     const { id } = await createSighting(reporter, report, { seenAt: Date.now() + MINUTE_MS });
 
     expect((await readDocument(sightingCollection, id))?.seenAt).toBeLessThanOrEqual(Date.now());
+  });
+
+  test('adds a photo that follows its sighting', async () => {
+    const sighting = await createSighting(reporter, report);
+    const photoUrl = await uploadTestPhoto(reporter);
+
+    await reporter.call(reportSightingContract, { ...sighting, photoUrl });
+
+    expect(await readDocument(sightingReporterCollection, sighting.id)).toMatchObject({ photoUrl });
   });
 
   test("rejects another user's photo", async () => {

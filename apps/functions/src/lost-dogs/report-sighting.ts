@@ -23,21 +23,25 @@ export async function reportSighting(
   const seenAt = requirePastTime(input.seenAt, now);
   const placeName = regions.getPlaceName(input.point);
   const reportRef = getDocumentRef(db, lostReportCollection, input.reportId);
+  const sightingRef = getDocumentRef(db, sightingCollection, input.id);
   const reporterRef = getDocumentRef(db, sightingReporterCollection, input.id);
 
   await db.runTransaction(async (transaction) => {
     const savedReporter = (await transaction.get(reporterRef)).data();
-    if (savedReporter?.reporterId === uid) return;
+    if (savedReporter?.reporterId === uid) {
+      const isPublished = (await transaction.get(sightingRef)).exists;
+      if (isPublished && savedReporter.photoUrl === null && input.photoUrl !== null) {
+        transaction.update(reporterRef, { photoUrl: input.photoUrl });
+      }
+      return;
+    }
     if (savedReporter) throw new CallableError('forbidden');
     const report = requireData(await transaction.get(reportRef));
     if (report.status === 'reunited') throw new CallableError('already-reunited');
     await assertCanContact(context, transaction, report.ownerId);
 
     const { sighting, reporter } = buildSighting({ ...input, seenAt }, report, uid);
-    transaction.create(getDocumentRef(db, sightingCollection, input.id), {
-      ...sighting,
-      placeName,
-    });
+    transaction.create(sightingRef, { ...sighting, placeName });
     transaction.create(reporterRef, reporter);
     transaction.update(reportRef, { sightingCount: report.sightingCount + 1 });
     queueNotification(context, transaction, {

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useOutboxActions } from '../../hooks/core/use-outbox-actions';
-import { useSession } from '../../hooks/core/use-session';
+import { useFailedEntry } from '../../hooks/core/use-outbox-status';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -14,9 +13,7 @@ interface FailedMessageActionsProps {
 export function FailedMessageActions({ messageId }: FailedMessageActionsProps) {
   const { t } = useTranslation(['chat', 'errors', 'common']);
   const { retryEntry, confirmDiscard } = useOutboxActions();
-  const entry = useStore(useSession().outbox.store, ({ entries }) =>
-    entries.find(({ write }) => write.optimisticUpdates.some(({ id }) => id === messageId)),
-  );
+  const entry = useFailedEntry(messageId);
   if (!entry?.errorCode) return null;
 
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { PendingLabel } from '../ui/PendingLabel';
+import { PendingLabel } from '../offline/PendingLabel';
 import { FailedMessageActions } from './FailedMessageActions';
 import { MessageBubble } from './MessageBubble';
 

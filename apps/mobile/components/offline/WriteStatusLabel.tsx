@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { WriteStatus } from '../../lib/offline/pending-changes';
-import { PendingLabel } from '../ui/PendingLabel';
+import { PendingLabel } from './PendingLabel';
 import { Tag } from '../ui/Tag';
 import { TagRow } from '../ui/TagRow';
 

@@ -17,7 +17,7 @@ export function useSettingsSync(): void {
     const utcOffsetMin = getUtcOffsetMin(Date.now());
     if (settings.language === language && settings.utcOffsetMin === utcOffsetMin) return;
     outbox
-      .enqueueWrite(buildSettingsUpdate(uid, { language, utcOffsetMin }))
+      .enqueueWrite({ ...buildSettingsUpdate(uid, { language, utcOffsetMin }), isSilent: true })
       .catch(services.errorReporter.report);
   });
 

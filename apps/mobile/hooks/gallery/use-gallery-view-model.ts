@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPhotosQuery } from '../../lib/gallery/photo-queries';
 import { buildPhotoCreation, buildPhotoDeletion } from '../../lib/gallery/photo-writes';
-import type { OutboxEntry } from '../../lib/offline/outbox-storage';
-import type { Synced } from '../../lib/offline/pending-changes';
+import type { OutboxEntry } from '../../lib/offline/outbox-entry';
+import { findFailedEntry, type Synced } from '../../lib/offline/pending-changes';
 import { useAction } from '../core/use-action';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useLiveList } from '../core/use-live-list';
@@ -41,10 +41,7 @@ export function useGalleryViewModel(dog: Dog) {
       });
       return;
     }
-    const { entries } = outbox.store.getState();
-    const entry = entries.find(({ write }) =>
-      write.optimisticUpdates.some((change) => change.id === id),
-    );
+    const entry = findFailedEntry(outbox.store.getState(), id);
     if (entry) setOverlay({ type: 'failed-upload', entry });
   }
 

@@ -14,7 +14,9 @@ export function useOpenNotification() {
 
   return function openNotification({ id, target, isRead }: OpenedNotification): void {
     if (!isRead) {
-      outbox.enqueueWrite(buildInboxReadUpdate([id])).catch(services.errorReporter.report);
+      outbox
+        .enqueueWrite({ ...buildInboxReadUpdate([id]), isSilent: true })
+        .catch(services.errorReporter.report);
     }
     const { name, params } = getTargetRoute(target);
     // The container has no state until the first navigation.

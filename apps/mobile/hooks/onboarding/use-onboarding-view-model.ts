@@ -13,7 +13,8 @@ import {
 import { getServerNow } from '../../lib/clock/server-clock';
 import { promptForLocationPermission } from '../../lib/location/location-permission';
 import type { Outbox } from '../../lib/offline/outbox';
-import type { OutboxEntry, OutboxState } from '../../lib/offline/outbox-storage';
+import type { OutboxState } from '../../lib/offline/entry-store';
+import type { OutboxEntry } from '../../lib/offline/outbox-entry';
 import type { Write } from '../../lib/offline/write';
 import { recordFix, useSessionStore } from '../../stores/session-store';
 import { useProfile } from '../account/use-profile';

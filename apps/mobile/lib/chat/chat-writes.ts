@@ -66,6 +66,10 @@ export function buildReadStateUpdate(
   return buildCallWrite(
     markConversationReadContract,
     { conversationId: id, sequence },
-    { title: i18n.t('writes.markRead', { ns: 'chat' }), optimisticUpdates: [optimisticUpdate] },
+    {
+      title: i18n.t('writes.markRead', { ns: 'chat' }),
+      isSilent: true,
+      optimisticUpdates: [optimisticUpdate],
+    },
   );
 }

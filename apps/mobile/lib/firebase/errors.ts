@@ -23,6 +23,8 @@ const ERROR_CODE_BY_FIREBASE_CODE: Partial<Record<string, ErrorCode>> = {
   'functions/resource-exhausted': 'rate-limited',
   'functions/unauthenticated': 'unauthenticated',
   'functions/unavailable': 'unavailable',
+  // A gateway's or a captive portal's HTTP status, such as 502.
+  'functions/unknown': 'unavailable',
   aborted: 'unavailable',
   cancelled: 'unavailable',
   'deadline-exceeded': 'unavailable',

@@ -32,7 +32,7 @@ import {
 type ReportIdentity = Pick<LostReport, 'id' | 'ownerId' | 'dog' | 'createdAt'>;
 
 function getWriteTitle(
-  action: 'save' | 'reunite' | 'sighting' | 'dismiss',
+  action: 'save' | 'reunite' | 'sighting' | 'sightingPhoto' | 'dismiss',
   { dog }: ReportIdentity,
 ): string {
   return i18n.t(`writes.${action}`, { ns: 'lost-dogs', name: dog.name });
@@ -90,23 +90,31 @@ export function buildReunion(report: LostReport, now: number): Write {
   );
 }
 
+/** The owner is alerted at once, and the photo follows. */
 export function buildSightingCreation(
   details: SightingDetails & { id: string },
   report: LostReport,
   reporterId: string,
 ): Write {
   const { sighting, reporter } = buildSighting(details, report, reporterId);
+  const { id, photoUrl } = details;
+  const input = { ...details, reportId: report.id };
+  const photoWrite = buildCallWrite(reportSightingContract, input, {
+    title: getWriteTitle('sightingPhoto', report),
+    uploads: listPhotoUploads([photoUrl]),
+    optimisticUpdates: [describeUpdate(sightingReporterCollection, id, { photoUrl })],
+  });
   return buildCallWrite(
     reportSightingContract,
-    { ...details, reportId: report.id },
+    { ...input, photoUrl: null },
     {
       title: getWriteTitle('sighting', report),
       text: details.note,
-      uploads: listPhotoUploads([details.photoUrl]),
       optimisticUpdates: [
         describeCreation(sightingCollection, sighting),
         describeCreation(sightingReporterCollection, reporter),
       ],
+      followUp: photoUrl === null ? undefined : photoWrite,
     },
   );
 }

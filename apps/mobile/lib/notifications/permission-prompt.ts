@@ -16,7 +16,7 @@ import { submitSitOfferContract } from '@crosspaws/domain/sit-requests/sit-offer
 import { createSitRequestContract } from '@crosspaws/domain/sit-requests/sit-request';
 import { z } from 'zod';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
-import type { OutboxEntry } from '../offline/outbox-storage';
+import type { OutboxEntry } from '../offline/outbox-entry';
 import type { Session } from '../offline/session';
 import { defineStoredValue } from '../offline/stored-value';
 import { promptForNotifications } from './notification-permission';

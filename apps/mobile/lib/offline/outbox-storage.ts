@@ -1,76 +1,43 @@
-import { CallableError, errorCodeSchema } from '@crosspaws/domain/core/errors';
+import { CallableError } from '@crosspaws/domain/core/errors';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
-import { createStore } from 'zustand';
-import type { Services } from '../../services/services';
+import { migrateEntry, version1EntrySchema } from '../migrations/version-2/migrate-entry';
+import { createEntryStore, type EntryStore, type EntryStoreDependencies } from './entry-store';
+import { ENTRY_FORMAT_VERSION, entrySchema, type OutboxEntry } from './outbox-entry';
 import type { PersistedCache } from './persisted-cache';
-import { createSerialQueue } from './serial-queue';
 import { getUserStorageKey, listStorageKeys } from './storage-keys';
-import { replaceUri, writeSchema, type Write } from './write';
 
-const FORMAT_VERSION = 1;
-
-const entrySchema = z.object({
-  version: z.literal(FORMAT_VERSION),
-  /** The position in the queue, and the last segment of the storage key. */
-  sequence: z.number(),
-  /** Lets the server recognise a repeated attempt of `write.operation`. */
-  writeId: z.string(),
-  write: writeSchema,
-  uploadedUrls: z.array(z.string()),
-  failureCount: z.number(),
-  /** Set once the entry has moved to the failed list. */
-  errorCode: errorCodeSchema.nullable(),
-});
-
-export type OutboxEntry = z.infer<typeof entrySchema>;
-
-export interface OutboxState {
-  /** Queued and failed entries, oldest first. */
-  entries: OutboxEntry[];
-  /** Confirmed entries whose optimistic updates stay until the listeners have had time to catch up. */
-  sentEntries: OutboxEntry[];
-  /** Entries in an unknown format. They stay on disk for the version that can read them. */
-  unreadableCount: number;
-}
-
-/** The outbox's entries and files on disk. `store` changes only after the disk has. */
+/** The user's entries in AsyncStorage, one key each. */
 export function createOutboxStorage(
   uid: string,
-  { files, errorReporter }: Pick<Services, 'files' | 'errorReporter'>,
+  { files, errorReporter }: Pick<EntryStoreDependencies, 'files' | 'errorReporter'>,
   cache: Pick<PersistedCache, 'evictAll'>,
-) {
+): EntryStore {
   const prefix = getUserStorageKey(uid, 'outbox/');
-  const store = createStore<OutboxState>(() => ({
-    entries: [],
-    sentEntries: [],
-    unreadableCount: 0,
-  }));
-  const runSerially = createSerialQueue();
-  let lastSequence = 0;
-  let isLoaded = false;
 
-  function parseEntry(json: string | null): OutboxEntry[] {
+  async function readEntry(json: string | null): Promise<OutboxEntry[]> {
     try {
-      return [entrySchema.parse(JSON.parse(json ?? ''))];
+      const value: unknown = JSON.parse(json ?? '');
+      const version1Entry = version1EntrySchema.safeParse(value).data;
+      if (!version1Entry) return [entrySchema.parse(value)];
+      const entry = migrateEntry(version1Entry);
+      await saveEntry(entry).catch(errorReporter.report);
+      return [entry];
     } catch (error) {
       errorReporter.report(
-        new Error(`Outbox entry is not in format ${FORMAT_VERSION}`, { cause: error }),
+        new Error(`Outbox entry is not in format ${ENTRY_FORMAT_VERSION}`, { cause: error }),
       );
       return [];
     }
   }
 
-  async function loadEntries(): Promise<void> {
-    if (isLoaded) return;
+  async function readEntries() {
     const keys = await listStorageKeys(prefix);
     const pairs = await AsyncStorage.multiGet(keys);
-    const entries = pairs.flatMap(([, json]) => parseEntry(json));
-    entries.sort((first, second) => first.sequence - second.sequence);
-    lastSequence = Math.max(0, ...keys.map((key) => Number(key.slice(prefix.length))));
-    isLoaded = true;
-    store.setState({ entries, unreadableCount: keys.length - entries.length });
+    return {
+      entries: (await Promise.all(pairs.map(([, json]) => readEntry(json)))).flat(),
+      sequences: keys.map((key) => Number(key.slice(prefix.length))),
+    };
   }
 
   async function saveEntry(entry: OutboxEntry): Promise<void> {
@@ -87,64 +54,10 @@ export function createOutboxStorage(
     }
   }
 
-  async function appendEntry(write: Write): Promise<OutboxEntry> {
-    await loadEntries();
-    const copyUris: string[] = [];
-    try {
-      let durableWrite = write;
-      for (const { uri } of write.uploads) {
-        const copyUri = await files.copyToDocuments(uri);
-        copyUris.push(copyUri);
-        durableWrite = replaceUri(durableWrite, uri, copyUri);
-      }
-      lastSequence += 1;
-      const entry: OutboxEntry = {
-        version: FORMAT_VERSION,
-        sequence: lastSequence,
-        writeId: randomUUID(),
-        write: durableWrite,
-        uploadedUrls: [],
-        failureCount: 0,
-        errorCode: null,
-      };
-      await saveEntry(entry);
-      store.setState(({ entries }) => ({ entries: [...entries, entry] }));
-      return entry;
-    } catch (error) {
-      await Promise.all(copyUris.map((uri) => files.deleteFile(uri)));
-      throw error;
-    }
+  function removeEntry(sequence: number): Promise<void> {
+    return AsyncStorage.removeItem(`${prefix}${sequence}`);
   }
 
-  async function updateEntry(sequence: number, changes: Partial<OutboxEntry>): Promise<void> {
-    const entry = store.getState().entries.find((candidate) => candidate.sequence === sequence);
-    if (!entry) return;
-    const updatedEntry = { ...entry, ...changes };
-    await saveEntry(updatedEntry);
-    store.setState(({ entries }) => ({
-      entries: entries.map((candidate) => (candidate === entry ? updatedEntry : candidate)),
-    }));
-  }
-
-  async function removeEntry(sequence: number): Promise<OutboxEntry | undefined> {
-    const entry = store.getState().entries.find((candidate) => candidate.sequence === sequence);
-    if (!entry) return undefined;
-    await AsyncStorage.removeItem(`${prefix}${sequence}`);
-    store.setState(({ entries }) => ({
-      entries: entries.filter((candidate) => candidate !== entry),
-    }));
-    await Promise.all(entry.write.uploads.map(({ uri }) => files.deleteFile(uri)));
-    return entry;
-  }
-
-  return {
-    store,
-    loadEntries: () => runSerially(loadEntries),
-    appendEntry: (write: Write) => runSerially(() => appendEntry(write)),
-    updateEntry: (sequence: number, changes: Partial<OutboxEntry>) =>
-      runSerially(() => updateEntry(sequence, changes)),
-    removeEntry: (sequence: number) => runSerially(() => removeEntry(sequence)),
-  };
+  const disk = { readEntries, saveEntry, removeEntry };
+  return createEntryStore(uid, { disk, files, errorReporter, createId: randomUUID });
 }
-
-export type OutboxStorage = ReturnType<typeof createOutboxStorage>;

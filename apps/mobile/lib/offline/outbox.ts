@@ -1,162 +1,136 @@
 import type { CallableError, ErrorCode } from '@crosspaws/domain/core/errors';
 import { SECOND_MS } from '@crosspaws/domain/core/time';
-import type { Services } from '../../services/services';
-import { toCallableError } from '../firebase/errors';
-import type { OutboxEntry, OutboxStorage } from './outbox-storage';
-import { replaceUri, type Write } from './write';
+import { differenceBy } from 'es-toolkit/array';
+import { addEntry, listDependents } from './entry-replacement';
+import { isFailed, isRejection, type OutboxEntry } from './outbox-entry';
+import { createOutboxSender, type SenderDependencies } from './outbox-sender';
+import type { Write } from './write';
+import { hasSameSubject } from './write-scope';
 
-const MAX_FAILURE_COUNT = 5;
-/** Delays of 1, 4, 16 and 64 s, which outlast a one-minute rate limit. */
-const BACKOFF_FACTOR = 4;
-const SENT_ENTRY_RETENTION_MS = 2 * SECOND_MS;
-const RETRIED_ERROR_CODES: ErrorCode[] = [
-  'unavailable',
-  'unauthenticated',
-  'rate-limited',
-  'storage-full',
-];
+const SUBMIT_TIMEOUT_MS = 8 * SECOND_MS;
 
 export type WriteOutcome = 'sent' | 'queued';
 
+/** A form that waits for the server's answer. */
 interface Waiter {
   resolve: (outcome: WriteOutcome) => void;
   reject: (error: CallableError) => void;
+  timer: ReturnType<typeof setTimeout>;
+  /** The rejected creation that the form corrects. Another rejection restores it. */
+  correctedEntry: OutboxEntry | undefined;
 }
 
-interface OutboxDependencies extends Pick<Services, 'mediaStore' | 'files' | 'errorReporter'> {
-  storage: OutboxStorage;
-  sendOperation: (operation: Write['operation'], writeId: string) => Promise<void>;
-}
-
-/** Sends writes one at a time, oldest first. It starts offline; `setOnline(true)` starts sending. */
-export function createOutbox(dependencies: OutboxDependencies) {
-  const { storage, sendOperation, mediaStore, files, errorReporter } = dependencies;
+/** Stores writes and sends them. It starts offline; `setOnline(true)` starts sending. */
+export function createOutbox(dependencies: SenderDependencies) {
+  const { storage, mediaStore, errorReporter } = dependencies;
   const { store } = storage;
   const waiters = new Map<number, Waiter>();
-  let isOnline = false;
-  let isSending = false;
-  let backoffTimer: ReturnType<typeof setTimeout> | undefined;
+  const timedOutSequences = new Set<number>();
+  const sender = createOutboxSender(dependencies, {
+    onSent: ({ sequence }) => takeWaiter(sequence)?.resolve('sent'),
+    onFailure: handleFailure,
+    onAttemptEnd: releaseDelayedWaiters,
+  });
 
-  function canSend(): boolean {
-    return isOnline && backoffTimer === undefined;
+  function takeWaiter(sequence: number): Waiter | undefined {
+    const waiter = waiters.get(sequence);
+    clearTimeout(waiter?.timer);
+    waiters.delete(sequence);
+    return waiter;
   }
 
-  function releaseWaiters(): void {
-    for (const waiter of waiters.values()) waiter.resolve('queued');
-    waiters.clear();
+  /** A form waits only while an answer can come soon. */
+  function releaseDelayedWaiters(): void {
+    const { entries, blockers } = store.getState();
+    for (const sequence of waiters.keys()) {
+      const head = blockers.get(sequence) ?? entries.find((entry) => entry.sequence === sequence);
+      const isDelayed =
+        !head || isFailed(head) || sender.isPaused(head) || timedOutSequences.has(head.sequence);
+      if (isDelayed) takeWaiter(sequence)?.resolve('queued');
+    }
   }
 
-  function startBackoff(failureCount: number): void {
-    releaseWaiters();
-    if (!isOnline) return;
-    backoffTimer = setTimeout(resumeSending, SECOND_MS * BACKOFF_FACTOR ** (failureCount - 1));
+  function removeUploadedFiles(files: OutboxEntry['uploadedFiles']): void {
+    for (const { url } of files) mediaStore.remove(url).catch(errorReporter.report);
   }
 
-  function resumeSending(): void {
-    clearTimeout(backoffTimer);
-    backoffTimer = undefined;
-    void sendQueuedEntries();
-  }
-
-  /** Saves each URL before the next step, so that a retry does not upload the file again. */
-  async function uploadNextFile({ sequence, write, uploadedUrls }: OutboxEntry): Promise<void> {
-    const [upload, ...remainingUploads] = write.uploads;
-    const url = await mediaStore.put(upload, upload.kind);
-    await storage.updateEntry(sequence, {
-      write: replaceUri({ ...write, uploads: remainingUploads }, upload.uri, url),
-      uploadedUrls: [...uploadedUrls, url],
-    });
-    await files.deleteFile(upload.uri).catch(errorReporter.report);
-  }
-
-  async function commitEntry(entry: OutboxEntry): Promise<void> {
-    await sendOperation(entry.write.operation, entry.writeId);
-    store.setState(({ sentEntries }) => ({ sentEntries: [...sentEntries, entry] }));
-    setTimeout(() => {
-      store.setState(({ sentEntries }) => ({ sentEntries: sentEntries.slice(1) }));
-    }, SENT_ENTRY_RETENTION_MS);
-    await storage.removeEntry(entry.sequence);
-    waiters.get(entry.sequence)?.resolve('sent');
-    waiters.delete(entry.sequence);
-  }
-
-  async function removeRejectedEntry(sequence: number): Promise<void> {
-    const entry = await storage.removeEntry(sequence);
-    for (const url of entry?.uploadedUrls ?? []) mediaStore.remove(url).catch(errorReporter.report);
+  /** Adds the entries again, because a later write can replace an entry that has now failed. */
+  function setErrorCode(sequence: number, errorCode: ErrorCode | null): Promise<void> {
+    return storage.changeEntries((entries) =>
+      entries
+        .map((entry) => (entry.sequence === sequence ? { ...entry, errorCode } : entry))
+        .reduce(addEntry, []),
+    );
   }
 
   async function handleFailure(entry: OutboxEntry, error: CallableError): Promise<void> {
-    if (error.code === 'unexpected') errorReporter.report(error);
-    const isRetried = RETRIED_ERROR_CODES.includes(error.code);
-    if (isRetried && !isOnline) return;
+    const { sequence, write, uploadedFiles } = entry;
+    const isRateLimitedForm = error.code === 'rate-limited' && waiters.has(sequence);
+    if (!isRejection(error.code) && !isRateLimitedForm) throw error;
 
-    const waiter = waiters.get(entry.sequence);
-    if (waiter && (!isRetried || error.code === 'rate-limited')) {
-      // The waiting form still holds the input and shows the message itself.
-      waiters.delete(entry.sequence);
-      await removeRejectedEntry(entry.sequence).finally(() => waiter.reject(error));
-      return;
-    }
+    const waiter = takeWaiter(sequence);
+    if (!waiter && !write.isSilent) return setErrorCode(sequence, error.code);
 
-    const failureCount = entry.failureCount + 1;
-    const hasFailed = !isRetried || failureCount >= MAX_FAILURE_COUNT;
-    await storage.updateEntry(entry.sequence, {
-      failureCount,
-      errorCode: hasFailed ? error.code : null,
-    });
-    if (!hasFailed) startBackoff(failureCount);
-  }
-
-  async function sendQueuedEntries(): Promise<void> {
-    if (isSending) return;
-    isSending = true;
-    try {
-      await storage.loadEntries();
-      while (canSend()) {
-        const entry = store.getState().entries.find(({ errorCode }) => errorCode === null);
-        if (!entry) break;
-        const step = entry.write.uploads.length > 0 ? uploadNextFile(entry) : commitEntry(entry);
-        await step.catch((error: unknown) => handleFailure(entry, toCallableError(error)));
-      }
-    } catch (storageError) {
-      errorReporter.report(storageError);
-      startBackoff(MAX_FAILURE_COUNT - 1);
-    } finally {
-      isSending = false;
-    }
+    // A waiting form still holds the input and shows the message itself.
+    const restoredEntry = waiter?.correctedEntry;
+    await storage
+      .changeEntries((entries) =>
+        entries.flatMap((other) => (other.sequence === sequence ? (restoredEntry ?? []) : other)),
+      )
+      .finally(() => waiter?.reject(error));
+    const keptFiles = restoredEntry?.uploadedFiles ?? [];
+    removeUploadedFiles(differenceBy(uploadedFiles, keptFiles, ({ url }) => url));
   }
 
   /** Resolves once the write is on disk. A rejection moves it to the failed list. */
   async function enqueueWrite(write: Write): Promise<void> {
-    await storage.appendEntry(write);
-    void sendQueuedEntries();
+    await storage.addWrite(write);
+    sender.sendReadyEntries();
   }
 
-  /** Like `enqueueWrite`, but while online it waits for the result and throws a rejection. */
+  /** Like `enqueueWrite`, but waits up to `SUBMIT_TIMEOUT_MS` for the result and throws a rejection. */
   async function submitWrite(write: Write): Promise<WriteOutcome> {
-    const { sequence } = await storage.appendEntry(write);
-    if (!canSend()) return 'queued';
+    const failedEntry = store
+      .getState()
+      .entries.find((entry) => isFailed(entry) && hasSameSubject(entry.write, write));
+    const newSequence = await storage.addWrite(write);
+    const isAppended = store.getState().entries.some((entry) => entry.sequence === newSequence);
+    const correctedEntry = isAppended ? undefined : failedEntry;
+    const sequence = correctedEntry?.sequence ?? newSequence;
+
     return new Promise((resolve, reject) => {
-      waiters.set(sequence, { resolve, reject });
-      void sendQueuedEntries();
+      const timer = setTimeout(() => {
+        timedOutSequences.add(store.getState().blockers.get(sequence)?.sequence ?? sequence);
+        releaseDelayedWaiters();
+      }, SUBMIT_TIMEOUT_MS);
+      waiters.set(sequence, { resolve, reject, timer, correctedEntry });
+      sender.sendReadyEntries();
+      releaseDelayedWaiters();
     });
   }
 
   async function retryEntry({ sequence }: OutboxEntry): Promise<void> {
-    await storage.updateEntry(sequence, { failureCount: 0, errorCode: null });
-    resumeSending();
+    await setErrorCode(sequence, null);
+    sender.sendReadyEntries();
   }
 
-  async function discardEntry({ sequence, errorCode }: OutboxEntry): Promise<void> {
+  /** Removes an entry with its dependents, and aborts their uploads. False if it was sent. */
+  async function discardEntry({ sequence, writeId }: OutboxEntry): Promise<boolean> {
+    const entry = store.getState().entries.find((other) => other.writeId === writeId);
+    if (!entry) return false;
+    await storage.changeEntries((entries) => {
+      const dependents = listDependents(entries, entry);
+      return entries.filter((other) => other.sequence !== sequence && !dependents.includes(other));
+    });
     // Without a rejection the write may have committed, and its document would need the uploads.
-    const isRejected = errorCode !== null && !RETRIED_ERROR_CODES.includes(errorCode);
-    await (isRejected ? removeRejectedEntry(sequence) : storage.removeEntry(sequence));
+    if (isFailed(entry)) removeUploadedFiles(entry.uploadedFiles);
+    sender.sendReadyEntries();
+    return true;
   }
 
-  function setOnline(value: boolean): void {
-    isOnline = value;
-    if (!isOnline) releaseWaiters();
-    resumeSending();
+  function setOnline(isOnline: boolean): void {
+    sender.setOnline(isOnline);
+    releaseDelayedWaiters();
   }
 
   return { store, enqueueWrite, submitWrite, retryEntry, discardEntry, setOnline };

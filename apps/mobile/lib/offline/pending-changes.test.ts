@@ -1,39 +1,32 @@
 import { defineCollection } from '@crosspaws/domain/core/collection';
-import type { ErrorCode } from '@crosspaws/domain/core/errors';
 import { z } from 'zod';
+import { findBlockers } from './entry-order';
 import { applyPendingChanges } from './pending-changes';
+import { buildCreation, buildEntries, markFailed } from './test-writes';
 import {
   buildDocumentWrite,
   describeCreation,
   describeDeletion,
   describeUpdate,
   type Change,
+  type Write,
 } from './write';
 
 const collection = defineCollection('dogs', z.object({ id: z.string(), name: z.string() }));
 const biscuit = { id: 'biscuit', name: 'Biscuit' };
 
-function applyChange(
-  documents: (typeof biscuit)[],
-  change: Change,
-  errorCode: ErrorCode | null = null,
-) {
-  const write = buildDocumentWrite(change, { title: 'Save' });
-  return applyPendingChanges(collection, documents, {
-    entries: [
-      {
-        version: 1,
-        sequence: 1,
-        writeId: 'a',
-        write,
-        uploadedUrls: [],
-        failureCount: 0,
-        errorCode,
-      },
-    ],
-    sentEntries: [],
-    unreadableCount: 0,
-  });
+function buildWrite(change: Change): Write {
+  return buildDocumentWrite(change, { title: 'Save' });
+}
+
+function applyWrites(documents: (typeof biscuit)[], ...writes: Write[]) {
+  const entries = buildEntries(writes);
+  const blockers = findBlockers(entries, 'ana', 0);
+  return applyPendingChanges(collection, documents, { entries, blockers, sentEntries: [] });
+}
+
+function applyChange(documents: (typeof biscuit)[], change: Change) {
+  return applyWrites(documents, buildWrite(change));
 }
 
 test('an unsent creation appears as pending', () => {
@@ -57,7 +50,21 @@ test('an unsent deletion hides the document', () => {
 });
 
 test('a failed deletion leaves the document visible', () => {
-  expect(applyChange([biscuit], describeDeletion(collection, biscuit.id), 'forbidden')).toEqual([
-    biscuit,
-  ]);
+  const deletion = markFailed(buildWrite(describeDeletion(collection, biscuit.id)));
+
+  expect(applyWrites([biscuit], deletion)).toEqual([biscuit]);
+});
+
+test('a creation that waits for a failed one appears as failed', () => {
+  const failedProfile = markFailed(buildCreation('profiles', 'ana'));
+
+  expect(applyWrites([], failedProfile, buildWrite(describeCreation(collection, biscuit)))).toEqual(
+    [{ ...biscuit, writeStatus: 'failed' }],
+  );
+});
+
+test('a silent update sets no writeStatus', () => {
+  const write = { ...buildWrite(describeUpdate(collection, biscuit.id, {})), isSilent: true };
+
+  expect(applyWrites([biscuit], write)).toEqual([biscuit]);
 });

@@ -1,6 +1,7 @@
 import { applyChanges } from '@crosspaws/domain/core/changes';
 import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
-import type { OutboxState } from './outbox-storage';
+import type { OutboxState } from './entry-store';
+import { isFailed, type OutboxEntry } from './outbox-entry';
 import type { Change } from './write';
 
 export type WriteStatus = 'pending' | 'failed';
@@ -8,11 +9,29 @@ export type WriteStatus = 'pending' | 'failed';
 /** A document as the user should see it. `writeStatus` is absent once the server has it. */
 export type Synced<T> = T & { writeStatus?: WriteStatus };
 
+/** `entry` itself if it has failed, or else the failed entry that it waits for. */
+function getFailure(
+  entry: OutboxEntry,
+  blockers: OutboxState['blockers'],
+): OutboxEntry | undefined {
+  const head = blockers.get(entry.sequence) ?? entry;
+  return isFailed(head) ? head : undefined;
+}
+
+/** The entry to retry or discard for a document whose `writeStatus` is `failed`. */
+export function findFailedEntry(
+  { entries, blockers }: OutboxState,
+  documentId: string,
+): OutboxEntry | undefined {
+  const entry = entries.find(({ write }) => write.optimisticUpdates.at(0)?.id === documentId);
+  return entry && getFailure(entry, blockers);
+}
+
 /** Applies the optimistic updates of the outbox's entries for `collection` to `documents`. */
 export function applyPendingChanges<T extends StoredDocument>(
   collection: Collection<T>,
   documents: T[],
-  { sentEntries, entries }: OutboxState,
+  { sentEntries, entries, blockers }: Pick<OutboxState, 'sentEntries' | 'entries' | 'blockers'>,
 ): Synced<T>[] {
   const documentsById = new Map<string, Synced<T>>(
     documents.map((document) => [document.id, document]),
@@ -40,9 +59,12 @@ export function applyPendingChanges<T extends StoredDocument>(
   for (const { write } of sentEntries) {
     for (const change of write.optimisticUpdates) applyChange(change, undefined);
   }
-  for (const { write, errorCode } of entries) {
-    for (const change of write.optimisticUpdates)
-      applyChange(change, errorCode ? 'failed' : 'pending');
+  for (const entry of entries) {
+    const { optimisticUpdates, isSilent } = entry.write;
+    const writeStatus = getFailure(entry, blockers) ? 'failed' : 'pending';
+    for (const change of optimisticUpdates) {
+      applyChange(change, isSilent ? documentsById.get(change.id)?.writeStatus : writeStatus);
+    }
   }
   return [...documentsById.values()];
 }

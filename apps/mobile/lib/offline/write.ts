@@ -97,9 +97,3 @@ export function listPhotoUploads(urls: (string | null)[]): Upload[] {
   const localUris = urls.filter((url) => url !== null).filter(isLocalUri);
   return localUris.map((uri) => ({ uri, contentType: 'image/jpeg', kind: 'photo' }));
 }
-
-/** A copy of `write` in which every string equal to `oldUri` is `newUri`. */
-export function replaceUri(write: Write, oldUri: string, newUri: string): Write {
-  const json = JSON.stringify(write, (_key, value: unknown) => (value === oldUri ? newUri : value));
-  return writeSchema.parse(JSON.parse(json));
-}

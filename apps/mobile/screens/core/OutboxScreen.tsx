@@ -8,23 +8,25 @@ import { StateMessage } from '../../components/ui/StateMessage';
 import { useContentStyle } from '../../components/ui/use-content-style';
 import { useOutboxActions } from '../../hooks/core/use-outbox-actions';
 import { useSession } from '../../hooks/core/use-session';
+import { listUserEntries } from '../../lib/offline/outbox-entry';
 
 export function OutboxScreen() {
   const { t } = useTranslation('offline');
   const { outbox } = useSession();
-  const { entries, unreadableCount } = useStore(outbox.store);
+  const { entries, blockers, unreadableCount } = useStore(outbox.store);
   const { retryEntry, confirmDiscard } = useOutboxActions();
   const contentStyle = useContentStyle();
 
   return (
     <Screen title={t('outbox.title')}>
       <FlatList
-        data={entries}
+        data={listUserEntries(entries)}
         keyExtractor={(entry) => String(entry.sequence)}
         contentContainerStyle={contentStyle}
         renderItem={({ item }) => (
           <OutboxEntryCard
             entry={item}
+            blocker={blockers.get(item.sequence)}
             onRetry={() => retryEntry(item)}
             onDiscard={() => confirmDiscard(item)}
           />

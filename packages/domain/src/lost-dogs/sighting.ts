@@ -62,6 +62,7 @@ export function buildSighting(
   };
 }
 
+/** A repeated call changes nothing, except that it adds a `photoUrl` that the first one lacked. */
 export const reportSightingContract = {
   name: 'reportSighting',
   input: z.strictObject({

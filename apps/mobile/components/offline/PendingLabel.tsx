@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsWaitingForConnection } from '../../hooks/core/use-outbox-status';
 import { useTheme } from '../../hooks/core/use-theme';
-import { useSessionStore } from '../../stores/session-store';
 import { spacing, typography } from '../../theme/tokens';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 
 interface PendingLabelProps {
   allowFontScaling?: boolean;
@@ -13,13 +13,13 @@ interface PendingLabelProps {
 export function PendingLabel({ allowFontScaling }: PendingLabelProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isOnline = useSessionStore((state) => state.isOnline);
+  const isWaiting = useIsWaitingForConnection();
 
   return (
     <View style={styles.row}>
       <Icon name="clock-outline" size={typography.caption.fontSize} color={colors.secondaryText} />
       <AppText variant="caption" allowFontScaling={allowFontScaling} style={styles.label}>
-        {isOnline ? t('status.sending') : t('status.waitingForConnection')}
+        {isWaiting ? t('status.waitingForConnection') : t('status.sending')}
       </AppText>
     </View>
   );
