@@ -5,6 +5,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DoubleTapOverlay } from './components/ui/DoubleTapOverlay';
 import { ServicesContext } from './hooks/core/use-services';
 import { useTheme } from './hooks/core/use-theme';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -33,6 +34,7 @@ export function App({ services, navigationRef }: AppProps) {
             >
               <RootNavigator navigationRef={navigationRef} />
             </ErrorBoundary>
+            <DoubleTapOverlay />
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

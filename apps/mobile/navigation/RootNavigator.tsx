@@ -4,6 +4,7 @@ import { useDeviceState } from '../hooks/core/use-device-state';
 import { useServices } from '../hooks/core/use-services';
 import { SessionContext } from '../hooks/core/use-session';
 import { useTokenInvalidation } from '../hooks/notifications/use-token-invalidation';
+import { startClockSync } from '../lib/clock/clock-sync';
 import { createSession, startSession } from '../lib/offline/session';
 import { connectWalkSession } from '../lib/walking/walk-session';
 import { LaunchScreen } from '../screens/core/LaunchScreen';
@@ -21,6 +22,7 @@ function SessionProvider({ uid, children }: SessionProviderProps) {
   const [session] = useState(() => createSession(services, uid));
 
   useEffect(() => startSession(session), [session]);
+  useEffect(() => startClockSync(session), [session]);
   useEffect(() => connectWalkSession(session), [session]);
 
   return (

@@ -116,12 +116,9 @@ describe.each(VALID_CALLS)('$contract.name', (call) => {
   });
 
   test('sends its refusal to the client as a CallableError', async () => {
-    const result = callFunctionByName(
-      scenario.owner.firebase,
-      call.contract.name,
-      ['malformed'],
-      call.contract.group,
-    );
+    const result = callFunctionByName(scenario.owner.firebase, call.contract.name, ['malformed'], {
+      group: call.contract.group,
+    });
 
     await expect(result).rejects.toMatchObject({ name: 'CallableError', code: 'invalid-input' });
   });

@@ -77,12 +77,9 @@ describe('getRoute', () => {
   ])('rejects %s', async (_description, overrides, code) => {
     const input = { ...SHORT_WALK, ...overrides };
 
-    const result = callFunctionByName(
-      owner.firebase,
-      getRouteContract.name,
-      input,
-      getRouteContract.group,
-    );
+    const result = callFunctionByName(owner.firebase, getRouteContract.name, input, {
+      group: getRouteContract.group,
+    });
 
     await expect(result).rejects.toMatchObject({ code });
   });

@@ -33,6 +33,7 @@ export function DurationField<TValues extends FieldValues, TOutput>({
         </View>
         <IconButton
           icon="minus"
+          isRepeatable
           variant="plain"
           label={t('schedule.shorter')}
           isDisabled={shorterMin === undefined}
@@ -40,6 +41,7 @@ export function DurationField<TValues extends FieldValues, TOutput>({
         />
         <IconButton
           icon="plus"
+          isRepeatable
           variant="plain"
           label={t('schedule.longer')}
           isDisabled={longerMin === undefined}

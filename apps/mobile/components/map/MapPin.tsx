@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/core/use-services';
 import type { Placement } from '../../lib/map/marker-layout';
 import { opacities } from '../../theme/tokens';
+import { guardDoubleTap } from '../ui/double-tap-guard';
 import { MarkerCaption } from './MarkerCaption';
 import { MarkerCaptions } from './MarkerCaptions';
 import { PinBadge, type PinBadgeProps } from './PinBadge';
@@ -34,7 +35,7 @@ export function MapPin({
       <Pressable
         role={onPress ? 'button' : 'img'}
         aria-label={label}
-        onPress={onPress}
+        onPress={onPress && guardDoubleTap(onPress)}
         style={({ pressed }) => [styles.pin, pressed && onPress && styles.pressed]}
       >
         <PinBadge symbol={symbol} color={color} />

@@ -9,6 +9,7 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+import { guardDoubleTap } from './double-tap-guard';
 import type { LabeledAction } from './types';
 
 export interface MenuItem extends LabeledAction {
@@ -62,7 +63,7 @@ export function ActionSheet({ title, items, onClose }: ActionSheetProps) {
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={() => dismissSheet()}
+          onPress={(event) => guardDoubleTap(dismissSheet)(event)}
           style={StyleSheet.absoluteFill}
         />
         <ScrollView

@@ -11,6 +11,7 @@ interface IconButtonProps {
   variant?: 'floating' | 'filled' | 'plain';
   color?: ColorName;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -20,6 +21,7 @@ export function IconButton({
   variant = 'floating',
   color = 'accent',
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps) {
   const { colors } = useTheme();
 
@@ -27,6 +29,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

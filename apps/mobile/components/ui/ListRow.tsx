@@ -4,6 +4,7 @@ import { useTheme } from '../../hooks/core/use-theme';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { guardDoubleTap } from './double-tap-guard';
 import { useIsTextLarge } from './use-is-text-large';
 
 interface ListRowProps {
@@ -79,7 +80,7 @@ export function ListRow({
 
   const hasChevron = !trailing && !isDestructive;
   const pressHandlers = {
-    onPress: () => onPress(),
+    onPress: guardDoubleTap(onPress),
     onPressIn: () => setIsPressed(true),
     onPressOut: () => setIsPressed(false),
   };

@@ -4,24 +4,33 @@ import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { httpsCallable } from 'firebase/functions';
 import type { z } from 'zod';
 import { useUpgradeStore } from '../../stores/upgrade-store';
+import { recordServerTime } from '../clock/server-clock';
 import type { FirebaseClient } from './client';
 import { toCallableError } from './errors';
 
 const CALL_TIMEOUT_MS = 20 * SECOND_MS;
+
+type CallOptions = Pick<Contract, 'group'> & Pick<CallRequest, 'writeId'>;
 
 /** Calls a function with no contract at hand, as the outbox does. Throws only `CallableError`. */
 export async function callFunctionByName(
   { functions }: FirebaseClient,
   name: string,
   input: unknown,
-  group = DEFAULT_CALLABLE_GROUP,
+  { group = DEFAULT_CALLABLE_GROUP, writeId }: CallOptions = {},
 ): Promise<unknown> {
   const sendRequest = httpsCallable<CallRequest>(functions, `${group}/${name}`, {
     timeout: CALL_TIMEOUT_MS,
   });
   try {
-    const { data } = await sendRequest({ apiVersion: API_VERSION, input });
+    const requestedAt = Date.now();
+    const { data } = await sendRequest({
+      apiVersion: API_VERSION,
+      input,
+      ...(writeId && { writeId }),
+    });
     const reply = callReplySchema.parse(data);
+    recordServerTime(reply.serverTime, requestedAt, Date.now());
     // The callable protocol encodes an absent output as null.
     return reply.output ?? undefined;
   } catch (cause) {
@@ -38,6 +47,6 @@ export async function callFunction<Input extends z.ZodType, Output extends z.Zod
   input: z.input<Input>,
 ): Promise<z.output<Output>> {
   return contract.output.parse(
-    await callFunctionByName(firebase, contract.name, input, contract.group),
+    await callFunctionByName(firebase, contract.name, input, { group: contract.group }),
   );
 }

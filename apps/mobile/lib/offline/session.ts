@@ -23,7 +23,7 @@ export function createSession(services: Services, uid: string): Session {
   const outbox = createOutbox({
     ...services,
     storage: createOutboxStorage(uid, services, persistedCache),
-    sendOperation: (operation) => sendOperation(services.firebase, operation),
+    sendOperation: (operation, writeId) => sendOperation(services.firebase, operation, writeId),
   });
   return { uid, services, queryCache: new QueryClient(), persistedCache, outbox };
 }

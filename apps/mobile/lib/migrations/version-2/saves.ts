@@ -1,0 +1,35 @@
+import { omit } from 'es-toolkit/object';
+import { z } from 'zod';
+import type { Write } from '../../offline/write';
+
+const SAVE_NAME_PATTERN = /^save(PlannedWalk|Event|LostReport|Post|Comment|Circle|Listing)$/;
+const IMMUTABLE_FIELDS = ['id', 'dogId', 'circleId', 'postId'];
+
+const inputSchema = z.record(z.string(), z.unknown());
+
+/**
+ * Version 1 did not record what an edit changed. Every field therefore counts as changed, and a
+ * list only gains items, which deletes no file.
+ */
+function toChanges(input: Record<string, unknown>) {
+  const entries = Object.entries(omit(input, IMMUTABLE_FIELDS)).map(([field, value]) => [
+    field,
+    Array.isArray(value) ? { added: value, removed: [] } : value,
+  ]);
+  return Object.fromEntries(entries);
+}
+
+/** Converts a `save…` call to the creation or the edit that its optimistic update describes. */
+export function splitSave(write: Write): Write {
+  const { operation, optimisticUpdates } = write;
+  if (operation.type !== 'call') return write;
+  const recordName = SAVE_NAME_PATTERN.exec(operation.name)?.[1];
+  if (!recordName) return write;
+  if (optimisticUpdates.at(0)?.type === 'create') {
+    return { ...write, operation: { ...operation, name: `create${recordName}` } };
+  }
+
+  const version1Input = inputSchema.parse(operation.input);
+  const input = { id: version1Input.id, changes: toChanges(version1Input) };
+  return { ...write, operation: { ...operation, name: `update${recordName}`, input } };
+}
