@@ -12,7 +12,7 @@ const ESM_ONLY_PACKAGES = [
   'flatqueue',
   'get-port',
   'kdbush',
-  'osm-pbf-parser-node',
+  'pbf',
   'pbf',
   'supercluster',
 ];

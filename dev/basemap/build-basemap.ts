@@ -6,8 +6,9 @@ import { getPolygonAreaM2 } from '@crosspaws/routing/geometry/polygon';
 import { createProjection, unprojectPosition } from '@crosspaws/routing/geometry/projection';
 import { listFeatures, type MapFeature } from '@crosspaws/routing/importer/features';
 import { listAreas } from '@crosspaws/routing/osm/areas';
+import { findPoint } from '@crosspaws/routing/osm/point-table';
 import { readExtract, type OsmExtract } from '@crosspaws/routing/osm/read-extract';
-import { getAreaKind, getLabelKind, getLineKind } from './classify-tags';
+import { getAreaKind, getLabelKind, getLineKind, isBasemapElement } from './classify-tags';
 
 /** About a metre. */
 const COORDINATE_STEP_DEG = 0.00001;
@@ -32,10 +33,10 @@ function createAreaFeatures(extract: OsmExtract): GeoJSON.Feature[] {
   }));
 }
 
-function createLineFeatures({ nodes, ways }: OsmExtract): GeoJSON.Feature[] {
+function createLineFeatures({ points, ways }: OsmExtract): GeoJSON.Feature[] {
   return [...ways.values()].flatMap(({ tags, nodeIds }) => {
     const kind = getLineKind(tags);
-    const coordinates = nodeIds.flatMap((id) => nodes.get(id) ?? []).map(toRoundedPosition);
+    const coordinates = nodeIds.flatMap((id) => findPoint(points, id) ?? []).map(toRoundedPosition);
     if (kind === null || coordinates.length < 2) return [];
     return {
       type: 'Feature',
@@ -53,7 +54,8 @@ function isProminent({ tags, polygon }: MapFeature): boolean {
 }
 
 function createLabelFeatures(extract: OsmExtract): GeoJSON.Feature[] {
-  const projection = createProjection([...extract.nodes.values()]);
+  const { points } = extract;
+  const projection = createProjection([...points.ids].flatMap((id) => findPoint(points, id) ?? []));
   const places = listFeatures(extract, projection, (tags) => getLabelKind(tags) !== null);
   return places.filter(isProminent).map(({ tags, center }) => ({
     type: 'Feature',
@@ -69,7 +71,7 @@ function createLabelFeatures(extract: OsmExtract): GeoJSON.Feature[] {
 export async function buildBasemap(regionsDirectory: string, outputPath: string): Promise<void> {
   const fileNames = (await readdir(regionsDirectory)).filter((name) => name.endsWith('.osm.pbf'));
   const extracts = await Promise.all(
-    fileNames.map((name) => readExtract(join(regionsDirectory, name))),
+    fileNames.map((name) => readExtract(join(regionsDirectory, name), isBasemapElement)),
   );
   const features = extracts.flatMap((extract) => [
     ...createAreaFeatures(extract),

@@ -1,6 +1,5 @@
 import { isPark } from '@crosspaws/routing/osm/park-tags';
-import type { OsmTags } from '@crosspaws/routing/osm/read-extract';
-import { isOneOf } from '@crosspaws/routing/osm/tags';
+import { isOneOf, type OsmTags } from '@crosspaws/routing/osm/tags';
 import type { BasemapKind } from './basemap-kind';
 
 const AVENUE_HIGHWAYS = ['motorway', 'trunk', 'primary', 'secondary'];
@@ -30,4 +29,8 @@ export function getLabelKind(tags: OsmTags): BasemapKind | null {
   if (!tags.name) return null;
   if (isOneOf(tags.place, ['suburb', 'neighbourhood'])) return 'district-label';
   return isPark(tags) ? 'park-label' : null;
+}
+
+export function isBasemapElement(tags: OsmTags): boolean {
+  return (getAreaKind(tags) ?? getLineKind(tags) ?? getLabelKind(tags)) !== null;
 }

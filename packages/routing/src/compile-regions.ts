@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { buildRegion } from './importer/build-region';
+import { buildRegion, isRegionElement } from './importer/build-region';
 import { readExtract } from './osm/read-extract';
 import type { Region } from './region/region';
 import { writeManifest, writeRegion, type RegionSummary } from './region/region-files';
@@ -8,7 +8,8 @@ import { writeManifest, writeRegion, type RegionSummary } from './region/region-
 const EXTRACT_SUFFIX = '.osm.pbf';
 
 export async function importRegion(extractPath: string): Promise<Region> {
-  const region = buildRegion(basename(extractPath, EXTRACT_SUFFIX), await readExtract(extractPath));
+  const extract = await readExtract(extractPath, isRegionElement);
+  const region = buildRegion(basename(extractPath, EXTRACT_SUFFIX), extract);
   if (!region) throw new Error(`${extractPath} is truncated or contains no walkable way`);
   return region;
 }

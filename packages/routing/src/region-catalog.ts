@@ -4,22 +4,25 @@ import { MAX_ROUTE_DISTANCE_M, type Park, type Route } from '@crosspaws/domain/w
 import { memoize, sortBy, sumBy } from 'es-toolkit';
 import { getBoxDistanceM } from './geometry/box';
 import { projectPoint } from './geometry/projection';
-import { findNearestDistrict, findPlaceName, listNearestParks, toPark } from './region/places';
+import { findDistrict } from './region/districts';
+import { findPlaceName, listNearestParks, toPark } from './region/places';
 import type { Region } from './region/region';
 import { readManifest, readRegion, type RegionSummary } from './region/region-files';
 import { snapToGraph } from './region/snap';
 import { planRoute, type RouteRequest } from './router/plan-route';
 
-const UNNAMED_DISTRICT_STEP_DEG = 0.05;
+const DISTRICT_GRID_STEP_DEG = 0.05;
+/** Posts are located at their district's centre, which must lie well inside a 5 km list. */
+const MAX_DISTRICT_CENTER_DISTANCE_M = 3000;
 
 export interface RegionCatalog {
   /** Throws a `CallableError`: `outside-regions`, `no-nearby-street`, `no-route` or `route-too-long`. */
   findRoute(request: RouteRequest): Route;
   isInRegion(point: Point): boolean;
-  /** The nearest parks of the region around `center` whose names match, nearest first. */
+  /** The parks around `center` that match `searchText`, ranked by size and distance. */
   listNearbyParks(center: Point, searchText: string): Park[];
   findPark(parkId: string): Park | null;
-  /** The nearest district or, when none is near, an unnamed one on a 0.05° grid. */
+  /** The district of `point`. When it has none, or a distant centre, `center` is on a 0.05° grid. */
   getDistrict(point: Point): { name: string | null; center: Point };
   /** The name of the park that contains `point`, or else of the nearest named street. */
   getPlaceName(point: Point): string | null;
@@ -86,9 +89,11 @@ export function createRegionCatalog(directory: string): RegionCatalog {
 
     getDistrict(point) {
       const region = findRegion(point);
-      const district = region && findNearestDistrict(region, point);
-      if (!district) return { name: null, center: roundPoint(point, UNNAMED_DISTRICT_STEP_DEG) };
-      return { name: district.name, center: district.center };
+      const district = region && findDistrict(region, point);
+      if (district && getDistanceM(point, district.center) <= MAX_DISTRICT_CENTER_DISTANCE_M) {
+        return { name: district.name, center: district.center };
+      }
+      return { name: district?.name ?? null, center: roundPoint(point, DISTRICT_GRID_STEP_DEG) };
     },
 
     getPlaceName(point) {

@@ -92,10 +92,14 @@ describe('getRoute', () => {
 });
 
 describe('getNearbyParks', () => {
-  test('lists the nearest park first', async () => {
-    const [nearestPark] = await searchParks('');
+  test('lists a large park before the small squares that are nearer', async () => {
+    const [firstPark] = await searchParks('');
 
-    expect(nearestPark.name).toBe('Plazuela Salvador Allende');
+    expect(firstPark.name).toBe('Parque José Enrique Rodo');
+  });
+
+  test('finds a park by its other name', async () => {
+    expect(await searchParks('Plaza Matriz')).toMatchObject([{ otherNames: ['Plaza Matriz'] }]);
   });
 
   test('finds a park by a name typed without accents', async () => {

@@ -1,5 +1,6 @@
 import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
 import type { Destination } from '@crosspaws/domain/walking/destination';
+import { minBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { useNearbyParks } from '../../hooks/walking/use-nearby-parks';
 import { formatLength } from '../../lib/i18n/format';
@@ -13,7 +14,8 @@ interface NearestParkOfferProps {
 
 export function NearestParkOffer({ point, onAccept }: NearestParkOfferProps) {
   const { t } = useTranslation('events');
-  const park = useNearbyParks(point).parks.at(0);
+  const { parks } = useNearbyParks(point);
+  const park = minBy(parks, (candidate) => getDistanceM(point, candidate));
   if (!park) return null;
 
   const place = toParkDestination(park);

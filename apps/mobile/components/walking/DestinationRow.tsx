@@ -20,13 +20,16 @@ interface DestinationRowProps {
 
 export function DestinationRow({ option, onPress }: DestinationRowProps) {
   const { t } = useTranslation('walking');
-  const { kind, destination, distanceM, dogCount } = option;
-  const distance = formatLength(distanceM);
+  const { kind, destination, distanceM, dogCount, parkTags } = option;
+  const details = [
+    distanceM === 0 ? t('picker.inside') : formatLength(distanceM),
+    ...parkTags.map((tag) => t(`picker.parkTags.${tag}`)),
+  ];
 
   return (
     <ListRow
       title={destination.name}
-      subtitle={kind === 'dog-park' ? `${distance} · ${t('picker.dogPark')}` : distance}
+      subtitle={details.join(' · ')}
       leading={<IconTile {...TILES[kind]} />}
       trailing={
         dogCount > 0 && <Tag tone="green" label={t('picker.dogsThere', { count: dogCount })} />

@@ -1,7 +1,12 @@
 import { uniqBy } from 'es-toolkit/array';
 import { useEffect, useState } from 'react';
 import { getParkPresenceQuery } from '../../lib/presence/presence-queries';
-import { createParkOption, createPlaceOption, searchOptions } from '../../lib/walking/destinations';
+import {
+  createParkOption,
+  createPlaceOption,
+  searchOptions,
+  searchParks,
+} from '../../lib/walking/destinations';
 import { useNearbyCenter } from '../map/use-nearby-center';
 import { useUserPosition } from '../map/use-user-position';
 import { useActiveDogs } from '../presence/use-active-dogs';
@@ -31,10 +36,12 @@ export function useDestinationOptions(searchText: string) {
   const dogs = useActiveDogs(getParkPresenceQuery(parks));
 
   const placeOptions = savedPlaces.items.map((place) => createPlaceOption(place, position));
-  const parkOptions = parks.map((park) => createParkOption(park, position, dogs.items));
+  const parkOptions = searchParks(parks, position, searchText).map((park) =>
+    createParkOption(park, position, dogs.items),
+  );
   return {
     placeOptions: searchOptions(placeOptions, searchText),
-    parkOptions: searchOptions(parkOptions, searchText),
+    parkOptions,
     parksState: { ...search, status: requestedText === searchText ? search.status : 'loading' },
   };
 }

@@ -4,7 +4,7 @@ import { fetchNearbyParks } from '../../lib/walking/park-requests';
 import { useServices } from '../core/use-services';
 import { useRequest } from './use-request';
 
-/** The parks whose name matches `searchText`, nearest to `center` first. */
+/** The parks that match `searchText`, ranked by size and distance from `center`. */
 export function useNearbyParks(center: Point, searchText = '') {
   const services = useServices();
   const { result, loadState } = useRequest({

@@ -3,9 +3,16 @@ import { getDistanceM, toPoint, type Point } from '@crosspaws/domain/geo/point';
 import type { SavedPlace } from '@crosspaws/domain/saved-places/saved-place';
 import type { Destination } from '@crosspaws/domain/walking/destination';
 import { countDogsInPark } from '@crosspaws/domain/walking/park-dogs';
+import {
+  createParkMatcher,
+  getParkDistanceM,
+  rankParks,
+} from '@crosspaws/domain/walking/park-list';
 import type { Park } from '@crosspaws/domain/walking/route';
-import { sortBy } from 'es-toolkit/array';
+import { compact, sortBy } from 'es-toolkit/array';
 import { i18n } from '../i18n/i18n';
+
+type ParkTag = 'dog-park' | 'fenced' | NonNullable<Park['leadRule']>;
 
 export interface DestinationOption {
   id: string;
@@ -14,6 +21,7 @@ export interface DestinationOption {
   /** In a straight line. */
   distanceM: number;
   dogCount: number;
+  parkTags: ParkTag[];
 }
 
 export function toPlaceDestination(place: SavedPlace): Destination {
@@ -32,19 +40,29 @@ export function createPlaceOption(place: SavedPlace, origin: Point): Destination
     destination: toPlaceDestination(place),
     distanceM: getDistanceM(origin, place),
     dogCount: 0,
+    parkTags: [],
   };
 }
 
+function listParkTags({ name, isDogPark, isFenced, leadRule }: Park): ParkTag[] {
+  // An unnamed dog park already has "Dog park" as its title.
+  return compact([isDogPark && name !== null && 'dog-park', isFenced && 'fenced', leadRule]);
+}
+
 export function createParkOption(park: Park, origin: Point, dogs: Point[]): DestinationOption {
-  // A route ends at the park's edge, which can be far from the centre of a large park.
-  const distancesM = [park, ...park.outline.flat()].map((point) => getDistanceM(origin, point));
   return {
     id: park.id,
     kind: park.isDogPark ? 'dog-park' : 'park',
     destination: toParkDestination(park),
-    distanceM: Math.min(...distancesM),
+    distanceM: getParkDistanceM(park, origin),
     dogCount: countDogsInPark(park, dogs),
+    parkTags: listParkTags(park),
   };
+}
+
+/** The parks that match `searchText`, by the same rules and in the same order as on the server. */
+export function searchParks(parks: Park[], origin: Point, searchText: string): Park[] {
+  return rankParks(parks.filter(createParkMatcher(searchText)), origin);
 }
 
 /** The options whose name matches `searchText`, nearest first. */

@@ -6,7 +6,11 @@ const PARK: Park = {
   ...ORIGIN,
   id: 'way-1',
   name: 'Western Park',
+  otherNames: [],
   isDogPark: false,
+  isFenced: false,
+  leadRule: null,
+  areaM2: 0,
   outline: [
     [buildPoint(-500, -200), buildPoint(500, -200), buildPoint(500, 200), buildPoint(-500, 200)],
   ],

@@ -11,7 +11,7 @@ export function getParkArea(park: Park): Area {
   return { center: park, radiusM: Math.max(0, ...vertexDistancesM) + MAX_OFFSET_M };
 }
 
-function isInsideRing(point: Point, ring: Point[]): boolean {
+export function isInsideRing(point: Point, ring: Point[]): boolean {
   const vertices = ring.map(({ lng, lat }): [number, number] => [lng, lat]);
   return polygonContains(vertices, [point.lng, point.lat]);
 }

@@ -30,7 +30,14 @@ const routeSchema = z.object({
 const parkSchema = pointSchema.extend({
   id: z.string(),
   name: z.string().nullable(),
+  /** Alternative, former and translated names, for search. */
+  otherNames: z.array(z.string()).default([]),
   isDogPark: z.boolean(),
+  isFenced: z.boolean().default(false),
+  /** Null where the map does not say. */
+  leadRule: z.enum(['on-lead', 'off-lead']).nullable().default(null),
+  /** Zero for a park that is mapped as a node. */
+  areaM2: z.number().default(0),
   /** Simplified outer rings; empty for a park that is mapped as a node. */
   outline: z.array(z.array(pointSchema)),
 });
@@ -69,7 +76,7 @@ export const getNearbyParksContract = {
   group: 'routing',
   input: z.strictObject({
     center: coordinatesSchema,
-    /** Matches park names, ignoring case and accents. */
+    /** Matches a park's names and what it is, such as "dog park" or "fenced". */
     searchText: z.string().max(100).default(''),
   }),
   output: z.object({ isInRegion: z.boolean(), parks: z.array(parkSchema) }),

@@ -1,4 +1,5 @@
 import type { Position } from './projection';
+import type { Segment } from './segment';
 
 export interface Box {
   minX: number;
@@ -16,6 +17,10 @@ export function getBoundingBox(positions: Position[], paddingM = 0): Box {
     box.maxY = Math.max(box.maxY, y + paddingM);
   }
   return box;
+}
+
+export function getSegmentBox({ start, end }: Segment, paddingM = 0): Box {
+  return getBoundingBox([start, end], paddingM);
 }
 
 /** Zero inside the box. */

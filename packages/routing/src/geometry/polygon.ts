@@ -1,13 +1,19 @@
 import { polygonArea, polygonCentroid, polygonContains } from 'd3-polygon';
-import { isNotNil, sumBy } from 'es-toolkit';
+import { isNotNil, sumBy, windowed } from 'es-toolkit';
 import { getBoundingBox } from './box';
 import type { Position } from './projection';
 import {
   findIntersectionFraction,
   interpolateSegment,
+  isNearSegments,
   listLineSegments,
   type Segment,
 } from './segment';
+
+/** A line this near to a ring runs along it, as a path that shares its nodes does. */
+const BORDER_WIDTH_M = 0.5;
+
+const sidesByPolygon = new WeakMap<Polygon, Segment[]>();
 
 /** A multipolygon. Each ring repeats its first position at its end. */
 export interface Polygon {
@@ -31,8 +37,12 @@ export function isInPolygon({ outerRings, innerRings }: Polygon, position: Posit
   return countContainingRings(outerRings, position) > countContainingRings(innerRings, position);
 }
 
-export function listPolygonSides({ outerRings, innerRings }: Polygon): Segment[] {
-  return [...outerRings, ...innerRings].flatMap(listLineSegments);
+export function listPolygonSides(polygon: Polygon): Segment[] {
+  const sides =
+    sidesByPolygon.get(polygon) ??
+    [...polygon.outerRings, ...polygon.innerRings].flatMap(listLineSegments);
+  sidesByPolygon.set(polygon, sides);
+  return sides;
 }
 
 /** The ascending fractions of `segment` at which it intersects one of `sides`. */
@@ -41,6 +51,18 @@ function listIntersectionFractions(segment: Segment, sides: Segment[]): number[]
     .map((side) => findIntersectionFraction(segment, side))
     .filter(isNotNil)
     .sort((first, second) => first - second);
+}
+
+/** The share of `segment` that is inside `polygon`, not counting what runs along its border. */
+export function getInteriorShare(polygon: Polygon, segment: Segment): number {
+  const sides = listPolygonSides(polygon);
+  const fractions = [0, ...listIntersectionFractions(segment, sides), 1];
+  return sumBy(windowed(fractions, 2), ([fromFraction, toFraction]) => {
+    const midpoint = interpolateSegment(segment, (fromFraction + toFraction) / 2);
+    const isInterior =
+      isInPolygon(polygon, midpoint) && !isNearSegments(sides, midpoint, BORDER_WIDTH_M);
+    return isInterior ? toFraction - fromFraction : 0;
+  });
 }
 
 /** The largest ring's centroid or, when that is outside the polygon, a position level with it. */

@@ -22,10 +22,15 @@ export interface Projection {
  * Takes its scale from the latitude nearest a pole, so that a planar distance between `points`
  * never exceeds the true one. That keeps the A* heuristic admissible.
  */
-export function createProjection(points: Point[]): Projection {
-  const maxLatitude = points.reduce((max, { lat }) => Math.max(max, Math.abs(lat)), 0);
+export function createProjection(points: Iterable<Point>): Projection {
+  let origin: Point | undefined;
+  let maxLatitude = 0;
+  for (const point of points) {
+    origin ??= point;
+    maxLatitude = Math.max(maxLatitude, Math.abs(point.lat));
+  }
   return {
-    origin: roundPoint(points[0], COORDINATE_STEP_DEG),
+    origin: roundPoint(origin ?? { lat: 0, lng: 0 }, COORDINATE_STEP_DEG),
     metresPerLngDegree: METRES_PER_DEGREE * Math.cos(toRadians(maxLatitude)),
   };
 }

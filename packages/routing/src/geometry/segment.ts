@@ -1,3 +1,5 @@
+import { wrapDegrees } from '@crosspaws/domain/geo/point';
+import { range } from 'es-toolkit';
 import type { Position } from './projection';
 
 export interface Segment {
@@ -13,6 +15,11 @@ export function getPlanarDistanceM([fromX, fromY]: Position, [toX, toY]: Positio
 export function getPlanarBearingDeg({ start, end }: Segment): number {
   const [east, north] = getVector(start, end);
   return (Math.atan2(east, north) * 180) / Math.PI;
+}
+
+/** Positive to the right. */
+export function getTurnAngleDeg(incoming: Segment, outgoing: Segment): number {
+  return wrapDegrees(getPlanarBearingDeg(outgoing) - getPlanarBearingDeg(incoming));
 }
 
 function getVector([fromX, fromY]: Position, [toX, toY]: Position): Position {
@@ -58,4 +65,16 @@ export function findIntersectionFraction(segment: Segment, other: Segment): numb
 
 export function listLineSegments(line: Position[]): Segment[] {
   return line.slice(1).map((end, index) => ({ start: line[index], end }));
+}
+
+export function isNearSegments(segments: Segment[], position: Position, radiusM: number): boolean {
+  return segments.some((segment) => locateOnSegment(segment, position).distanceM <= radiusM);
+}
+
+/** Equal pieces of at most `maxLengthM`. */
+export function splitSegment(segment: Segment, maxLengthM: number): Segment[] {
+  const pieceCount = Math.ceil(getPlanarDistanceM(segment.start, segment.end) / maxLengthM);
+  return listLineSegments(
+    range(pieceCount + 1).map((index) => interpolateSegment(segment, index / pieceCount)),
+  );
 }

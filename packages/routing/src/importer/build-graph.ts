@@ -1,72 +1,92 @@
 import Flatbush from 'flatbush';
 import { getBoundingBox } from '../geometry/box';
-import { projectPoint, type Projection } from '../geometry/projection';
-import { getFeatureName, isTagSet } from '../osm/tags';
+import { getHighway, isMajorRoad } from '../osm/road-tags';
+import { isTagSet } from '../osm/tags';
+import { isPath } from '../osm/walking-access';
 import { getCostFactor } from '../osm/way-cost';
-import { EDGE_LEVELS, type WalkingGraph } from '../region/graph';
-import { groupLinksByNode } from './components';
-import type { Link } from './links';
+import { EDGE_CLASSES, EDGE_LEVELS, type WalkingGraph } from '../region/graph';
+import { listRoutableComponents } from './components';
+import type { Link, Network } from './links';
+import { buildNameTable, nameSidewalks } from './street-names';
 
 function getEdgeLevel({ tags }: Link): number {
-  const isIndoor = isTagSet(tags.indoor) || tags.highway === 'corridor';
-  if (isTagSet(tags.tunnel) || isIndoor) return EDGE_LEVELS.tunnel;
+  if (isTagSet(tags.tunnel)) return EDGE_LEVELS.tunnel;
   return isTagSet(tags.bridge) ? EDGE_LEVELS.bridge : EDGE_LEVELS.ground;
 }
 
-function buildTopology(links: Link[], projection: Projection) {
-  const edgesByOsmNode = groupLinksByNode(links);
-  const nodeXs = new Float64Array(edgesByOsmNode.size);
-  const nodeYs = new Float64Array(edgesByOsmNode.size);
-  const adjacencyOffsets = new Uint32Array(edgesByOsmNode.size + 1);
-  const adjacentEdges = new Uint32Array(links.length * 2);
-  const edgeStarts = new Uint32Array(links.length);
-  const edgeEnds = new Uint32Array(links.length);
-
-  [...edgesByOsmNode].forEach(([osmNode, edges], node) => {
-    [nodeXs[node], nodeYs[node]] = projectPoint(projection, osmNode);
-    adjacentEdges.set(edges, adjacencyOffsets[node]);
-    adjacencyOffsets[node + 1] = adjacencyOffsets[node] + edges.length;
-    for (const edge of edges) {
-      const edgeNodes = links[edge].start === osmNode ? edgeStarts : edgeEnds;
-      edgeNodes[edge] = node;
-    }
-  });
-  return { nodeXs, nodeYs, adjacencyOffsets, adjacentEdges, edgeStarts, edgeEnds };
+function getEdgeClass({ tags, isParkPath }: Link): number {
+  if (isPath(tags)) return isParkPath ? EDGE_CLASSES.parkPath : EDGE_CLASSES.path;
+  if (isMajorRoad(tags)) return EDGE_CLASSES.majorRoad;
+  const isResidential = ['residential', 'living_street'].includes(getHighway(tags));
+  return isResidential ? EDGE_CLASSES.residentialStreet : EDGE_CLASSES.minorRoad;
 }
 
-function buildNameTable(links: Link[]) {
-  const indexByName = new Map<string | null, number>();
-  const edgeNameIndexes = Uint32Array.from(links, ({ tags }) => {
-    const name = getFeatureName(tags);
-    const nameIndex = indexByName.get(name) ?? indexByName.size;
-    indexByName.set(name, nameIndex);
-    return nameIndex;
-  });
-  return { edgeNameIndexes, streetNames: [...indexByName.keys()] };
-}
-
-function buildSpatialIndex(links: Link[], projection: Projection): Flatbush {
-  // Whole metres, rounded outwards, halve the size of the index.
-  const spatialIndex = new Flatbush(links.length, undefined, Int32Array);
+/** Numbers the nodes of `links` from 0, which drops those of the components that are too short. */
+function buildNodes(network: Network, links: Link[]) {
+  const networkNodes: number[] = [];
+  const graphNodes = new Int32Array(network.nodeXs.length).fill(-1);
   for (const { start, end } of links) {
-    const positions = [projectPoint(projection, start), projectPoint(projection, end)];
-    const { minX, minY, maxX, maxY } = getBoundingBox(positions);
-    spatialIndex.add(Math.floor(minX), Math.floor(minY), Math.ceil(maxX), Math.ceil(maxY));
+    for (const node of [start, end]) {
+      if (graphNodes[node] === -1) graphNodes[node] = networkNodes.push(node) - 1;
+    }
   }
+  return {
+    nodeXs: new Float64Array(networkNodes.map((node) => network.nodeXs[node])),
+    nodeYs: new Float64Array(networkNodes.map((node) => network.nodeYs[node])),
+    edgeStarts: Uint32Array.from(links, ({ start }) => graphNodes[start]),
+    edgeEnds: Uint32Array.from(links, ({ end }) => graphNodes[end]),
+  };
+}
+
+type GraphNodes = ReturnType<typeof buildNodes>;
+
+function buildAdjacency({ nodeXs, edgeStarts, edgeEnds }: GraphNodes) {
+  const adjacencyOffsets = new Uint32Array(nodeXs.length + 1);
+  for (const edgeNodes of [edgeStarts, edgeEnds]) {
+    for (const node of edgeNodes) adjacencyOffsets[node + 1] += 1;
+  }
+  nodeXs.forEach((_x, node) => (adjacencyOffsets[node + 1] += adjacencyOffsets[node]));
+
+  const adjacentEdges = new Uint32Array(edgeStarts.length * 2);
+  const nextOffsets = adjacencyOffsets.slice();
+  for (const edgeNodes of [edgeStarts, edgeEnds]) {
+    edgeNodes.forEach((node, edge) => (adjacentEdges[nextOffsets[node]++] = edge));
+  }
+  return { adjacencyOffsets, adjacentEdges };
+}
+
+function buildSpatialIndex({ nodeXs, nodeYs, edgeStarts, edgeEnds }: GraphNodes): Flatbush {
+  // Whole metres, rounded outwards, halve the size of the index.
+  const spatialIndex = new Flatbush(edgeStarts.length, undefined, Int32Array);
+  edgeStarts.forEach((start, edge) => {
+    const { minX, minY, maxX, maxY } = getBoundingBox(
+      [start, edgeEnds[edge]].map((node) => [nodeXs[node], nodeYs[node]]),
+    );
+    spatialIndex.add(Math.floor(minX), Math.floor(minY), Math.ceil(maxX), Math.ceil(maxY));
+  });
   spatialIndex.finish();
   return spatialIndex;
 }
 
-export function buildGraph(components: Link[][], projection: Projection): WalkingGraph {
+/** `network` has at least one link. */
+export function buildGraph(network: Network): WalkingGraph {
+  const components = listRoutableComponents(network);
   const links = components.flat();
   const componentIndexes = components.flatMap((component, index) => component.map(() => index));
-  return {
-    ...buildTopology(links, projection),
+  const nodes = buildNodes(network, links);
+  const graph = {
+    ...nodes,
+    ...buildAdjacency(nodes),
     ...buildNameTable(links),
     edgeLengthsM: Float32Array.from(links, ({ lengthM }) => lengthM),
-    edgeCostsM: Float32Array.from(links, ({ lengthM, tags }) => lengthM * getCostFactor(tags)),
+    edgeCostsM: Float32Array.from(
+      links,
+      ({ lengthM, tags, isParkPath }) => lengthM * getCostFactor(tags, isParkPath),
+    ),
+    edgeClasses: Uint8Array.from(links, getEdgeClass),
     edgeLevels: Uint8Array.from(links, getEdgeLevel),
-    edgeComponents: Uint32Array.from(componentIndexes),
-    spatialIndex: buildSpatialIndex(links, projection),
+    edgeComponents: new Uint32Array(componentIndexes),
+    spatialIndex: buildSpatialIndex(nodes),
   };
+  return { ...graph, edgeNameIndexes: nameSidewalks(graph, links) };
 }

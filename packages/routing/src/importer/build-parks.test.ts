@@ -71,3 +71,14 @@ test('the centre of a U-shaped park lies inside it', () => {
 
   expect(isInPolygon(polygon, center)).toBe(true);
 });
+
+test.each([
+  [{ dog: 'leashed' }, 'on-lead'],
+  [{ dog: 'unleashed' }, 'off-lead'],
+  [{ dog: 'yes' }, null],
+])('a park tagged %j has the lead rule %s', (tags, leadRule) => {
+  const map = createStreetMap(STREET);
+  map.addPark(SMALL_SQUARE, tags);
+
+  expect(map.buildRegion().parks).toMatchObject([{ leadRule }]);
+});

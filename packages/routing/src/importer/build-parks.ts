@@ -1,13 +1,15 @@
 import { normalizeSearchText } from '@crosspaws/domain/core/text-search';
-import { groupBy, orderBy, partition } from 'es-toolkit';
+import { groupBy, orderBy, partition, sumBy, uniq } from 'es-toolkit';
 import { areBoxesOverlapping, getBoundingBox, type Box } from '../geometry/box';
-import { getPolygonAreaM2 } from '../geometry/polygon';
+import { getPolygonAreaM2, listPolygonSides } from '../geometry/polygon';
 import type { Projection } from '../geometry/projection';
-import { isPark } from '../osm/park-tags';
+import { getLeadRule, isOpenPark } from '../osm/park-tags';
 import type { OsmExtract } from '../osm/read-extract';
-import { getFeatureName, isAccessDenied } from '../osm/tags';
-import type { RegionPark } from '../region/region';
+import { listFeatureNames } from '../osm/tags';
+import type { WalkingGraph } from '../region/graph';
+import type { ParkAccess, RegionPark } from '../region/region';
 import { listFeatures, type MapFeature } from './features';
+import { findParkAccess, indexBarriers, isParkFenced } from './park-fences';
 
 /** A smaller unnamed green is a verge or a flower bed, not a destination. */
 const MIN_UNNAMED_PARK_AREA_M2 = 10_000;
@@ -15,15 +17,20 @@ const MIN_UNNAMED_PARK_AREA_M2 = 10_000;
 const MAX_PART_GAP_M = 100;
 
 interface ParkPart extends RegionPark {
-  areaM2: number;
   paddedBox: Box;
 }
 
-function toParkPart({ id, tags, center, polygon }: MapFeature): ParkPart {
+function toParkPart(feature: MapFeature, access: ParkAccess | null): ParkPart {
+  const { id, tags, center, polygon } = feature;
+  const [name = null, ...otherNames] = listFeatureNames(tags);
   return {
     id,
-    name: getFeatureName(tags),
+    name,
+    otherNames,
     isDogPark: tags.leisure === 'dog_park',
+    isFenced: isParkFenced(feature, access),
+    leadRule: getLeadRule(tags),
+    access,
     center,
     polygon,
     areaM2: getPolygonAreaM2(polygon),
@@ -51,19 +58,45 @@ function clusterAdjacentParts(parts: ParkPart[]): ParkPart[][] {
   return clusters;
 }
 
-function mergeParts(parts: ParkPart[]): RegionPark {
-  const [{ id, name, isDogPark, center }] = orderBy(parts, ['areaM2'], ['desc']);
-  const polygon = {
-    outerRings: parts.flatMap((part) => part.polygon.outerRings),
-    innerRings: parts.flatMap((part) => part.polygon.innerRings),
+function mergeAccess(parts: ParkPart[]): ParkAccess | null {
+  if (parts.every(({ access }) => access === null)) return null;
+  return {
+    openSides: parts.flatMap(
+      ({ access, polygon }) => access?.openSides ?? listPolygonSides(polygon),
+    ),
+    gates: parts.flatMap(({ access }) => access?.gates ?? []),
   };
-  return { id, name, isDogPark, center, polygon };
+}
+
+function mergeParts(parts: ParkPart[]): RegionPark {
+  const [{ id, name, isDogPark, leadRule, center }] = orderBy(parts, ['areaM2'], ['desc']);
+  const areaParts = parts.filter(({ areaM2 }) => areaM2 > 0);
+  return {
+    id,
+    name,
+    otherNames: uniq(parts.flatMap((part) => part.otherNames)),
+    isDogPark,
+    isFenced: (areaParts.length > 0 ? areaParts : parts).every((part) => part.isFenced),
+    leadRule,
+    areaM2: Math.round(sumBy(parts, (part) => part.areaM2)),
+    center,
+    polygon: {
+      outerRings: parts.flatMap((part) => part.polygon.outerRings),
+      innerRings: parts.flatMap((part) => part.polygon.innerRings),
+    },
+    access: mergeAccess(parts),
+  };
 }
 
 /** The parks that are open to dogs. Adjacent features of the same name become one park. */
-export function buildParks(extract: OsmExtract, projection: Projection): RegionPark[] {
-  const parts = listFeatures(extract, projection, (tags) => isPark(tags) && !isAccessDenied(tags))
-    .map(toParkPart)
+export function buildParks(
+  extract: OsmExtract,
+  projection: Projection,
+  graph: WalkingGraph,
+): RegionPark[] {
+  const barriers = indexBarriers(extract, projection);
+  const parts = listFeatures(extract, projection, isOpenPark)
+    .map((feature) => toParkPart(feature, findParkAccess(graph, barriers, feature)))
     .filter(isDestination);
   return Object.values(groupBy(parts, getMergeKey)).flatMap(clusterAdjacentParts).map(mergeParts);
 }

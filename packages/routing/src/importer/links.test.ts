@@ -1,3 +1,4 @@
+import type { OsmTags } from '../osm/tags';
 import { createStreetMap, formatPolyline } from '../test-support/test-map';
 
 const DIRECT_STREET = '0,0 100,0 200,0';
@@ -60,4 +61,48 @@ test('a multipolygon plaza connects the streets that meet it', () => {
   );
 
   expect(map.planRoute('0,0', '200,0').distanceM).toBeCloseTo(200, 0);
+});
+
+describe('a way across closed grounds', () => {
+  const GROUNDS = '20,-50 60,-50 60,50 20,50';
+
+  function planAcross(groundsTags: OsmTags, wayTags: OsmTags = {}, corners = GROUNDS): string {
+    const map = createStreetMap(BYPASS);
+    map.addWay('0,0 200,0', { highway: 'path', ...wayTags });
+    map.addPark(corners, groundsTags);
+    return formatPolyline(map.planRoute('0,0', '200,0'));
+  }
+
+  test.each([
+    { dog: 'no' },
+    { access: 'private' },
+    { fee: 'yes' },
+    { leisure: undefined, landuse: 'cemetery', dog: 'no' },
+    { leisure: undefined, natural: 'beach', dog: 'no' },
+    { leisure: undefined, landuse: 'military' },
+    { leisure: undefined, tourism: 'zoo' },
+  ])('is bypassed when they are tagged %j', (tags) => {
+    expect(planAcross(tags)).toBe(BYPASS);
+  });
+
+  test('is bypassed when it admits pedestrians where dogs are banned', () => {
+    expect(planAcross({ dog: 'no' }, { foot: 'designated' })).toBe(BYPASS);
+  });
+
+  test.each([
+    { dog: 'leashed' },
+    { highway: 'residential' },
+    { highway: 'footway', footway: 'sidewalk' },
+    { bridge: 'yes' },
+  ])('stays open when it is tagged %j', (tags) => {
+    expect(planAcross({ dog: 'no' }, tags)).toBe('0,0 200,0');
+  });
+
+  test('stays open as a right of way over private land', () => {
+    expect(planAcross({ access: 'private' }, { foot: 'designated' })).toBe('0,0 200,0');
+  });
+
+  test('stays open when it only runs along their border', () => {
+    expect(planAcross({ dog: 'no' }, {}, '0,0 200,0 100,50')).toBe('0,0 200,0');
+  });
 });

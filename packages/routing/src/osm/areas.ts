@@ -1,6 +1,8 @@
 import { isNotNil, partition } from 'es-toolkit';
-import type { OsmExtract, OsmNode, OsmRelation, OsmTags, OsmWay } from './read-extract';
-import type { TagFilter } from './tags';
+import type { OsmRelation, OsmWay } from './elements';
+import { findPoint, type TablePoint } from './point-table';
+import type { OsmExtract } from './read-extract';
+import { isOneOf, type OsmTags, type TagFilter } from './tags';
 
 const MIN_RING_NODE_COUNT = 3;
 
@@ -8,8 +10,10 @@ const MIN_RING_NODE_COUNT = 3;
 export interface OsmArea {
   id: string;
   tags: OsmTags;
-  outerRings: OsmNode[][];
-  innerRings: OsmNode[][];
+  outerRings: TablePoint[][];
+  innerRings: TablePoint[][];
+  /** The extract omits a part of the outline. */
+  isClipped: boolean;
 }
 
 function isClosed(nodeIds: number[]): boolean {
@@ -30,22 +34,32 @@ function extendChain(chain: number[], unusedWays: Set<OsmWay>): number[] {
 }
 
 /** Joins ways of any order and direction. A ring that the extract clips is closed by a straight side. */
-function assembleRings({ nodes, ways }: OsmExtract, wayIds: number[]): OsmNode[][] {
+function assembleRings({ points, ways }: OsmExtract, wayIds: number[]): TablePoint[][] {
   const unusedWays = new Set(wayIds.map((id) => ways.get(id)).filter(isNotNil));
-  const rings: OsmNode[][] = [];
+  const rings: TablePoint[][] = [];
   for (const way of unusedWays) {
     unusedWays.delete(way);
     const backwardChain = extendChain([...way.nodeIds].reverse(), unusedWays);
     const chain = extendChain(backwardChain.reverse(), unusedWays);
     const distinctIds = isClosed(chain) ? chain.slice(0, -1) : chain;
-    const ring = distinctIds.map((id) => nodes.get(id)).filter(isNotNil);
+    const ring = distinctIds.map((id) => findPoint(points, id)).filter(isNotNil);
     if (ring.length >= MIN_RING_NODE_COUNT) rings.push([...ring, ring[0]]);
   }
   return rings;
 }
 
+function assembleOutline(extract: OsmExtract, outerWayIds: number[], innerWayIds: number[]) {
+  const isWhole = (wayId: number) =>
+    extract.ways.get(wayId)?.nodeIds.every((id) => findPoint(extract.points, id));
+  return {
+    outerRings: assembleRings(extract, outerWayIds),
+    innerRings: assembleRings(extract, innerWayIds),
+    isClipped: !outerWayIds.every(isWhole),
+  };
+}
+
 function createWayArea(extract: OsmExtract, { id, tags }: OsmWay): OsmArea {
-  return { id: `way-${id}`, tags, outerRings: assembleRings(extract, [id]), innerRings: [] };
+  return { id: `way-${id}`, tags, ...assembleOutline(extract, [id], []) };
 }
 
 function createRelationArea(extract: OsmExtract, { id, tags, members }: OsmRelation): OsmArea {
@@ -53,12 +67,7 @@ function createRelationArea(extract: OsmExtract, { id, tags, members }: OsmRelat
   const [innerMembers, outerMembers] = partition(wayMembers, ({ role }) => role === 'inner');
   const outerWayIds = outerMembers.map(({ ref }) => ref);
   const innerWayIds = innerMembers.map(({ ref }) => ref);
-  return {
-    id: `relation-${id}`,
-    tags,
-    outerRings: assembleRings(extract, outerWayIds),
-    innerRings: assembleRings(extract, innerWayIds),
-  };
+  return { id: `relation-${id}`, tags, ...assembleOutline(extract, outerWayIds, innerWayIds) };
 }
 
 function hasOuterRing({ outerRings }: OsmArea): boolean {
@@ -66,8 +75,8 @@ function hasOuterRing({ outerRings }: OsmArea): boolean {
 }
 
 export function listMultipolygons(extract: OsmExtract, isMatch: TagFilter): OsmArea[] {
-  return [...extract.relations.values()]
-    .filter(({ tags }) => tags.type === 'multipolygon' && isMatch(tags))
+  return extract.relations
+    .filter(({ tags }) => isOneOf(tags.type, ['multipolygon', 'boundary']) && isMatch(tags))
     .map((relation) => createRelationArea(extract, relation))
     .filter(hasOuterRing);
 }

@@ -1,5 +1,5 @@
-import type { OsmTags } from './read-extract';
-import { isOneOf } from './tags';
+import type { Park } from '@crosspaws/domain/walking/route';
+import { hasEntryFee, isAccessDenied, isOneOf, type OsmTags } from './tags';
 
 const PARK_LEISURE_VALUES = [
   'common',
@@ -16,4 +16,17 @@ const SPORT_LEISURE_VALUES = ['golf_course', 'pitch', 'sports_centre', 'stadium'
 export function isPark({ leisure, landuse }: OsmTags): boolean {
   if (isOneOf(leisure, SPORT_LEISURE_VALUES)) return false;
   return isOneOf(leisure, PARK_LEISURE_VALUES) || isOneOf(landuse, PARK_LANDUSE_VALUES);
+}
+
+export function isOpenPark(tags: OsmTags): boolean {
+  // An owner may well pay for a dog park, so it stays a destination.
+  const isFree = !hasEntryFee(tags) || tags.leisure === 'dog_park';
+  return isPark(tags) && !isAccessDenied(tags) && isFree;
+}
+
+/** Null unless it is mapped: the rule for an untagged park differs from town to town. */
+export function getLeadRule({ dog, leash }: OsmTags): Park['leadRule'] {
+  if (isOneOf(dog, ['leashed', 'on_leash']) || isOneOf(leash, ['yes', 'required']))
+    return 'on-lead';
+  return isOneOf(dog, ['unleashed', 'off_leash']) || leash === 'no' ? 'off-lead' : null;
 }

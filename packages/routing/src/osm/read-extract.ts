@@ -1,64 +1,46 @@
-import type { Point } from '@crosspaws/domain/geo/point';
-import { readFile } from 'node:fs/promises';
-import { OSMTransform } from 'osm-pbf-parser-node';
+import type { OsmNode, OsmRelation, OsmWay } from './elements';
+import { scanPbfFile } from './pbf-file';
+import { createPointTable, setPoint, type PointTable } from './point-table';
+import type { TagFilter } from './tags';
 
-export type OsmTags = Partial<Record<string, string>>;
-
-export interface OsmNode extends Point {
-  id: number;
-  tags: OsmTags;
-}
-
-export interface OsmWay {
-  id: number;
-  /** May refer to nodes that the extract omits. */
-  nodeIds: number[];
-  tags: OsmTags;
-}
-
-export interface OsmRelation {
-  id: number;
-  members: { type: 'node' | 'way' | 'relation'; ref: number; role: string }[];
-  tags: OsmTags;
-}
-
+/** The elements that a filter matched, with the member ways of its relations. */
 export interface OsmExtract {
-  nodes: Map<number, OsmNode>;
+  nodes: OsmNode[];
   ways: Map<number, OsmWay>;
-  relations: Map<number, OsmRelation>;
+  relations: OsmRelation[];
+  /** The coordinates of the nodes of `ways`. */
+  points: PointTable;
 }
 
-/** What the parser emits, which its own declarations omit. The file header has no `type`. */
-type ParsedElement = { id: number; tags?: OsmTags } & (
-  | { type: 'node'; lat: number; lon: number }
-  | { type: 'way'; refs: number[] }
-  | { type: 'relation'; members: OsmRelation['members'] }
-  | { type?: undefined }
-);
+/**
+ * Keeps only what `isMatch` accepts, which omits most of a city. Takes three passes: relations say
+ * which ways are needed and ways which nodes, but a file lists them in the opposite order.
+ */
+export async function readExtract(path: string, isMatch: TagFilter): Promise<OsmExtract> {
+  const relations: OsmRelation[] = [];
+  await scanPbfFile(path, {
+    visitRelation(relation) {
+      if (isMatch(relation.tags)) relations.push(relation);
+    },
+  });
 
-function addElement({ nodes, ways, relations }: OsmExtract, element: ParsedElement): void {
-  const { id, tags = {} } = element;
-  if (element.type === 'node') nodes.set(id, { id, tags, lat: element.lat, lng: element.lon });
-  if (element.type === 'way') ways.set(id, { id, tags, nodeIds: element.refs });
-  if (element.type === 'relation') relations.set(id, { id, tags, members: element.members });
-}
+  const members = relations.flatMap((relation) => relation.members);
+  const memberWayIds = new Set(members.filter(({ type }) => type === 'way').map(({ ref }) => ref));
+  const ways = new Map<number, OsmWay>();
+  await scanPbfFile(path, {
+    visitWay(way) {
+      if (memberWayIds.has(way.id) || isMatch(way.tags)) ways.set(way.id, way);
+    },
+  });
 
-async function parseExtract(contents: Buffer): Promise<OsmExtract> {
-  // The parser throws synchronously on malformed input. Behind a pipe, nothing could catch that.
-  const batches: AsyncIterable<ParsedElement[]> = new OSMTransform().end(contents);
-  const extract: OsmExtract = { nodes: new Map(), ways: new Map(), relations: new Map() };
-  for await (const batch of batches) {
-    for (const element of batch) addElement(extract, element);
-  }
-  return extract;
-}
+  const points = createPointTable([...ways.values()].map(({ nodeIds }) => nodeIds));
+  const nodes: OsmNode[] = [];
+  await scanPbfFile(path, {
+    visitNode(node) {
+      setPoint(points, node.id, node);
+      if (isMatch(node.tags)) nodes.push(node);
+    },
+  });
 
-/** Reads a whole `.osm.pbf` file into memory. */
-export async function readExtract(path: string): Promise<OsmExtract> {
-  const contents = await readFile(path);
-  try {
-    return await parseExtract(contents);
-  } catch (cause) {
-    throw new Error(`${path} is truncated or is not an OpenStreetMap PBF file`, { cause });
-  }
+  return { nodes, ways, relations, points };
 }

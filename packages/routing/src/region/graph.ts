@@ -4,6 +4,13 @@ import type { Position } from '../geometry/projection';
 import { interpolateSegment, type Segment } from '../geometry/segment';
 
 export const EDGE_LEVELS = { tunnel: 0, ground: 1, bridge: 2 };
+export const EDGE_CLASSES = {
+  parkPath: 0,
+  path: 1,
+  residentialStreet: 2,
+  minorRoad: 3,
+  majorRoad: 4,
+};
 
 /** An undirected graph whose edges are straight. Nodes and edges are indexes into these arrays. */
 export interface GraphArrays {
@@ -17,6 +24,8 @@ export interface GraphArrays {
   edgeLengthsM: Float32Array;
   /** What a path search minimises: at least the length, and more on a way that suits a dog less. */
   edgeCostsM: Float32Array;
+  /** Values of `EDGE_CLASSES`. */
+  edgeClasses: Uint8Array;
   /** Values of `EDGE_LEVELS`. */
   edgeLevels: Uint8Array;
   /** Connected components, numbered from the longest to the shortest. */
@@ -47,6 +56,11 @@ export function getEdgeNode(graph: WalkingGraph, edge: number, fraction: number)
 
 export function getOppositeNode(graph: WalkingGraph, edge: number, node: number): number {
   return graph.edgeStarts[edge] === node ? graph.edgeEnds[edge] : graph.edgeStarts[edge];
+}
+
+export function listNodeEdges(graph: WalkingGraph, node: number): number[] {
+  const { adjacentEdges, adjacencyOffsets } = graph;
+  return [...adjacentEdges.subarray(adjacencyOffsets[node], adjacencyOffsets[node + 1])];
 }
 
 export function getEdgeSegment(graph: WalkingGraph, edge: number): Segment {

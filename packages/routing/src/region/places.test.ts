@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { createStreetMap, parsePoint, TestMap } from '../test-support/test-map';
-import { findNearestDistrict, findPlaceName, listNearestParks } from './places';
+import { findPlaceName, listNearestParks } from './places';
 
 const ORIGIN = parsePoint('0,0');
 
@@ -39,6 +39,32 @@ describe('listNearestParks', () => {
     expect(listParkNames(map, ' RODO ')).toEqual(['Parque Rodó']);
   });
 
+  test.each([
+    { alt_name: 'Plaza Mayor;Plaza Matriz' },
+    { old_name: 'Plaza Matriz' },
+    { loc_name: 'Plaza Matriz' },
+    { 'name:pt-BR': 'Plaza Matriz' },
+  ])('finds a park by its tag %j', (tags) => {
+    const map = createMapWithPlazas(3);
+    map.addNode('900,50', { leisure: 'park', name: 'Plaza de la Constitución', ...tags });
+
+    expect(listParkNames(map, 'plaza matriz')).toEqual(['Plaza de la Constitución']);
+  });
+
+  test('finds a distant dog park by its kind', () => {
+    const map = createMapWithPlazas(40);
+    map.addNode('9000,50', { leisure: 'dog_park', name: 'Meola Reef' });
+
+    expect(listParkNames(map, 'dog park')).toEqual(['Meola Reef']);
+  });
+
+  test('lists a large park before nearer small squares', () => {
+    const map = createMapWithPlazas(40);
+    map.addPark('700,10 1200,10 1200,500 700,500', { name: 'Parque Rodó' });
+
+    expect(listParkNames(map)[0]).toBe('Parque Rodó');
+  });
+
   test('bounds the size of an outline', () => {
     const map = createMapWithPlazas(0);
     const jaggedSide = range(1000).map((index) => `${index * 5},${500 + (index % 2) * 10}`);
@@ -47,26 +73,6 @@ describe('listNearestParks', () => {
     const [{ outline }] = listNearestParks(map.buildRegion(), ORIGIN, '');
 
     expect(outline[0].length).toBeLessThanOrEqual(120);
-  });
-});
-
-describe('findNearestDistrict', () => {
-  test.each([
-    ['the nearest district', '500,0', 'neighbourhood', 'Other'],
-    ['a district rather than a nearer town', '500,0', 'town', 'Pocitos'],
-  ])('finds %s', (_description, position, place, expectedName) => {
-    const map = createStreetMap('0,0 1000,0');
-    map.addNode('900,0', { place: 'suburb', name: 'Pocitos' });
-    map.addNode(position, { place, name: 'Other' });
-
-    expect(findNearestDistrict(map.buildRegion(), ORIGIN)?.name).toBe(expectedName);
-  });
-
-  test('ignores a district more than 3 km away', () => {
-    const map = createStreetMap('0,0 1000,0');
-    map.addNode('3100,0', { place: 'suburb', name: 'Pocitos' });
-
-    expect(findNearestDistrict(map.buildRegion(), ORIGIN)).toBeUndefined();
   });
 });
 

@@ -65,6 +65,7 @@ export function readRegion(directory: string, id: string): Region {
     edgeEnds: createView(Uint32Array, readBytes('edgeEnds')),
     edgeLengthsM: createView(Float32Array, readBytes('edgeLengthsM')),
     edgeCostsM: createView(Float32Array, readBytes('edgeCostsM')),
+    edgeClasses: createView(Uint8Array, readBytes('edgeClasses')),
     edgeLevels: createView(Uint8Array, readBytes('edgeLevels')),
     edgeComponents: createView(Uint32Array, readBytes('edgeComponents')),
     edgeNameIndexes: createView(Uint32Array, readBytes('edgeNameIndexes')),

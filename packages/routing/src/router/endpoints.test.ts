@@ -27,9 +27,9 @@ test.each([
   expect(formatPolyline(map.planRoute('100,0', '500,50'))).toBe('100,0 500,0');
 });
 
-test('a route passes through a tunnel', () => {
+test('a route passes through a pedestrian tunnel', () => {
   const map = createStreetMap('0,0 100,0', '900,0 1000,0');
-  map.addStreet('100,0 900,0', { tunnel: 'yes' });
+  map.addStreet('100,0 900,0', { highway: 'footway', tunnel: 'yes' });
 
   expect(map.planRoute('0,0', '1000,0').distanceM).toBeCloseTo(1000, 0);
 });

@@ -1,7 +1,13 @@
 import { isNotNil, minBy, uniqBy } from 'es-toolkit';
-import { getBoundingBox } from '../geometry/box';
+import { getSegmentBox } from '../geometry/box';
 import { isInPolygon, listPolygonSides } from '../geometry/polygon';
-import { findIntersectionFraction, locateOnSegment, type Segment } from '../geometry/segment';
+import type { Position } from '../geometry/projection';
+import {
+  findIntersectionFraction,
+  isNearSegments,
+  locateOnSegment,
+  type Segment,
+} from '../geometry/segment';
 import {
   EDGE_LEVELS,
   getEdgePosition,
@@ -15,6 +21,8 @@ import { snapToGraph, type Snap } from '../region/snap';
 
 /** A street's centre line lies this near to a park that the street borders. */
 const MAX_BORDER_DISTANCE_M = 20;
+/** The way from a street to a gate is often unmapped. */
+const MAX_GATE_DISTANCE_M = 50;
 
 /** Finding a large park's entrances takes ten times as long as the search for a path to them. */
 const entrancesByPark = new WeakMap<RegionPark, EdgeLocation[]>();
@@ -35,7 +43,7 @@ function listContactFractions(edge: Segment, side: Segment): number[] {
 }
 
 function listSideContacts(graph: WalkingGraph, side: Segment): EdgeLocation[] {
-  return listEdgesInBox(graph, getBoundingBox([side.start, side.end], MAX_BORDER_DISTANCE_M))
+  return listEdgesInBox(graph, getSegmentBox(side, MAX_BORDER_DISTANCE_M))
     .filter((edge) => graph.edgeLevels[edge] === EDGE_LEVELS.ground)
     .flatMap((edge) => {
       const fractions = listContactFractions(getEdgeSegment(graph, edge), side);
@@ -43,33 +51,49 @@ function listSideContacts(graph: WalkingGraph, side: Segment): EdgeLocation[] {
     });
 }
 
+function listOpenSides({ access, polygon }: RegionPark): Segment[] {
+  // The gates of a park that is fenced all around may be unmapped, and then could be on any side.
+  const hasKnownEntry = access && access.openSides.length + access.gates.length > 0;
+  return hasKnownEntry ? access.openSides : listPolygonSides(polygon);
+}
+
+function snapPositions(graph: WalkingGraph, positions: Position[]): Snap[] {
+  const isOnGround = (edge: number) => graph.edgeLevels[edge] === EDGE_LEVELS.ground;
+  return positions.map((position) => snapToGraph(graph, position, isOnGround)).filter(isNotNil);
+}
+
 function findClosestApproach(graph: WalkingGraph, park: RegionPark): Snap | undefined {
-  const positions = [park.center, ...park.polygon.outerRings.flat()];
-  const snaps = positions.map((position) => snapToGraph(graph, position)).filter(isNotNil);
+  const positions = [
+    ...(park.access?.gates ?? []),
+    ...listOpenSides(park).map(({ start }) => start),
+  ];
+  const snaps = snapPositions(graph, positions.length > 0 ? positions : [park.center]);
   return minBy(snaps, ({ distanceM }) => distanceM);
 }
 
 function findEntrances(graph: WalkingGraph, park: RegionPark): EdgeLocation[] {
-  const contacts = listPolygonSides(park.polygon).flatMap((side) => listSideContacts(graph, side));
+  const gateSnaps = snapPositions(graph, park.access?.gates ?? []);
+  const contacts = [
+    ...listOpenSides(park).flatMap((side) => listSideContacts(graph, side)),
+    ...gateSnaps.filter(({ distanceM }) => distanceM <= MAX_GATE_DISTANCE_M),
+  ];
   // An edge's end touches every short side of a curved outline that is near it.
   if (contacts.length > 0) return uniqBy(contacts, ({ edge, fraction }) => `${edge}/${fraction}`);
   const approach = findClosestApproach(graph, park);
   return approach ? [approach] : [];
 }
 
-/** Where its region's `graph` enters or borders the park or, failing that, comes closest to it. */
+/** Where `graph` meets a gate or an open side of the park or, failing that, comes closest to one. */
 export function listParkEntrances(graph: WalkingGraph, park: RegionPark): EdgeLocation[] {
   const entrances = entrancesByPark.get(park) ?? findEntrances(graph, park);
   entrancesByPark.set(park, entrances);
   return entrances;
 }
 
-/** Whether `location` is inside the park or on a street that borders it. */
+/** Whether `location` is inside the park or on a street along an open side of it. */
 export function isAtPark(graph: WalkingGraph, location: EdgeLocation, park: RegionPark): boolean {
   if (graph.edgeLevels[location.edge] !== EDGE_LEVELS.ground) return false;
   const position = getEdgePosition(graph, location);
-  const isOnBorder = listPolygonSides(park.polygon).some(
-    (side) => locateOnSegment(side, position).distanceM <= MAX_BORDER_DISTANCE_M,
-  );
+  const isOnBorder = isNearSegments(listOpenSides(park), position, MAX_BORDER_DISTANCE_M);
   return isOnBorder || isInPolygon(park.polygon, position);
 }

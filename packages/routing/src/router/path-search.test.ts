@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { getEdgePosition, type EdgeLocation, type WalkingGraph } from '../region/graph';
 import { createStreetMap } from '../test-support/test-map';
 import type { Endpoints } from './endpoints';
-import { getStepLengthM, getStepSegment, type Step } from './path';
+import { getStepCostM, getStepSegment, type Step } from './path';
 import { findPath, type StepPenalty } from './path-search';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
@@ -66,7 +66,7 @@ test.each([
   ['with a one-way penalty', getForwardPenalty],
 ])('A* costs the same as Dijkstra %s', (_description, getPenalty) => {
   const property = fc.property(problemArbitrary, ({ graph, endpoints }) => {
-    const getCost = (step: Step) => getStepLengthM(graph, step) + (getPenalty?.(step) ?? 0);
+    const getCost = (step: Step) => getStepCostM(graph, step) + (getPenalty?.(step) ?? 0);
 
     const path = findPath(graph, endpoints, getPenalty);
 

@@ -1,11 +1,14 @@
-import { wrapDegrees } from '@crosspaws/domain/geo/point';
 import type { Turn } from '@crosspaws/domain/walking/route';
-import { getPlanarBearingDeg, type Segment } from '../geometry/segment';
+import { maxBy, minBy, sortBy } from 'es-toolkit';
+import simplify from 'simplify-js';
+import type { Position } from '../geometry/projection';
+import { getTurnAngleDeg, type Segment } from '../geometry/segment';
 import {
   getEdgeNode,
   getNodePosition,
   getOppositeNode,
   getStreetName,
+  listNodeEdges,
   type WalkingGraph,
 } from '../region/graph';
 import { getPositionAtOffset, type Leg } from './legs';
@@ -15,23 +18,38 @@ const MIN_FULL_TURN_DEG = 55;
 const MIN_U_TURN_DEG = 160;
 /** A branch that bends at most this much more than the route could be mistaken for it. */
 const BRANCH_TOLERANCE_DEG = 30;
+/** A sidestep of this width, as to a crossing that is set back, is not a change of direction. */
+const MAX_JOG_WIDTH_M = 10;
 /** A walker takes a staggered junction or a dual carriageway of this width as one manoeuvre. */
 const MAX_MANOEUVRE_LENGTH_M = 25;
+/** A corner this near to a junction is a turn at that junction. */
+const MAX_JUNCTION_DISTANCE_M = 15;
 /** Bearings span this distance, so that a kink at a kerb does not decide the direction. */
-const BEARING_SPAN_M = 15;
+const BEARING_SPAN_M = 30;
+/** A turn is named after the street that the route mostly follows over this distance. */
+const NAME_SPAN_M = 60;
+/** Going straight onto a shorter street needs no instruction. */
+const MIN_STREET_LENGTH_M = 40;
 /** A turn this near to either end of the route is within GPS error of it. */
 const END_MARGIN_M = 10;
 
-/** The legs that begin at the first and the last decision point of one junction. */
-interface Manoeuvre {
-  firstLeg: Leg;
-  lastLeg: Leg;
+/** A part of the route, between two distances from its start. */
+interface Span {
+  fromM: number;
+  toM: number;
 }
 
-/** Positive to the right. */
-function getTurnAngleDeg(incoming: Segment, outgoing: Segment): number {
-  return wrapDegrees(getPlanarBearingDeg(outgoing) - getPlanarBearingDeg(incoming));
+interface Street extends Span {
+  name: string;
 }
+
+interface Corner {
+  position: Position;
+  offsetM: number;
+}
+
+/** The first and the last corner at one junction, with the corners before and after them. */
+type Manoeuvre = Record<'previous' | 'first' | 'last' | 'next', Corner> & { offsetM: number };
 
 function classifyTurn(angleDeg: number): Turn['direction'] {
   const magnitudeDeg = Math.abs(angleDeg);
@@ -43,9 +61,8 @@ function classifyTurn(angleDeg: number): Turn['direction'] {
 
 /** The other edges that leave the node between `incoming` and `outgoing`. */
 function listBranches(graph: WalkingGraph, incoming: Leg, outgoing: Leg): Segment[] {
-  const { adjacentEdges, adjacencyOffsets } = graph;
   const node = getEdgeNode(graph, incoming.step.edge, incoming.step.toFraction);
-  return [...adjacentEdges.subarray(adjacencyOffsets[node], adjacencyOffsets[node + 1])]
+  return listNodeEdges(graph, node)
     .filter((edge) => edge !== incoming.step.edge && edge !== outgoing.step.edge)
     .map((edge) => ({
       start: incoming.end,
@@ -53,9 +70,10 @@ function listBranches(graph: WalkingGraph, incoming: Leg, outgoing: Leg): Segmen
     }));
 }
 
-/** True where the street's name changes, or where the route bends and a branch is as plausible. */
+/** True where the route turns back, changes its street, or bends while a branch is as plausible. */
 function isDecisionPoint(graph: WalkingGraph, incoming: Leg, outgoing: Leg): boolean {
   const { edgeNameIndexes } = graph;
+  if (incoming.step.edge === outgoing.step.edge) return true;
   if (edgeNameIndexes[incoming.step.edge] !== edgeNameIndexes[outgoing.step.edge]) return true;
   const bendDeg = Math.abs(getTurnAngleDeg(incoming, outgoing));
   if (bendDeg < MIN_SLIGHT_TURN_DEG) return false;
@@ -64,47 +82,105 @@ function isDecisionPoint(graph: WalkingGraph, incoming: Leg, outgoing: Leg): boo
   );
 }
 
-function listManoeuvres(graph: WalkingGraph, legs: Leg[]): Manoeuvre[] {
-  const maxOffsetM = legs[legs.length - 1].endOffsetM - END_MARGIN_M;
+/** The two ends of the route, and the vertices that remain when its jogs are straightened. */
+function listCorners(legs: Leg[]): Corner[] {
+  const vertices = [{ end: legs[0].start, endOffsetM: 0 }, ...legs].map(({ end, endOffsetM }) => ({
+    x: end[0],
+    y: end[1],
+    position: end,
+    offsetM: endOffsetM,
+  }));
+  const cornerVertices = new Set(simplify(vertices, MAX_JOG_WIDTH_M, true));
+  return vertices.filter((vertex) => cornerVertices.has(vertex));
+}
+
+function findJunctionOffsetM(graph: WalkingGraph, legs: Leg[], corner: Corner): number | undefined {
+  const getGapM = ({ startOffsetM }: Leg) => Math.abs(startOffsetM - corner.offsetM);
   const decisionLegs = legs.filter(
     (leg, index) =>
+      getGapM(leg) <= MAX_JUNCTION_DISTANCE_M &&
       leg.startOffsetM >= END_MARGIN_M &&
-      leg.startOffsetM <= maxOffsetM &&
+      leg.startOffsetM <= legs[legs.length - 1].endOffsetM - END_MARGIN_M &&
       isDecisionPoint(graph, legs[index - 1], leg),
   );
+  return minBy(decisionLegs, getGapM)?.startOffsetM;
+}
+
+function listManoeuvres(graph: WalkingGraph, legs: Leg[]): Manoeuvre[] {
+  const corners = listCorners(legs);
   const manoeuvres: Manoeuvre[] = [];
-  for (const leg of decisionLegs) {
-    const previous = manoeuvres.at(-1);
-    if (previous && leg.startOffsetM - previous.firstLeg.startOffsetM <= MAX_MANOEUVRE_LENGTH_M) {
-      previous.lastLeg = leg;
-    } else {
-      manoeuvres.push({ firstLeg: leg, lastLeg: leg });
+  for (let index = 1; index < corners.length - 1; index++) {
+    const [previous, corner, next] = corners.slice(index - 1, index + 2);
+    const manoeuvre = manoeuvres.at(-1);
+    if (manoeuvre && corner.offsetM - manoeuvre.first.offsetM <= MAX_MANOEUVRE_LENGTH_M) {
+      manoeuvre.last = corner;
+      manoeuvre.next = next;
+      continue;
+    }
+    const offsetM = findJunctionOffsetM(graph, legs, corner);
+    if (offsetM !== undefined) {
+      manoeuvres.push({ previous, first: corner, last: corner, next, offsetM });
     }
   }
   return manoeuvres;
 }
 
-function getManoeuvreAngleDeg(legs: Leg[], { firstLeg, lastLeg }: Manoeuvre): number {
-  const approachStart = getPositionAtOffset(legs, firstLeg.startOffsetM - BEARING_SPAN_M);
-  const exitEnd = getPositionAtOffset(legs, lastLeg.startOffsetM + BEARING_SPAN_M);
-  return getTurnAngleDeg(
-    { start: approachStart, end: firstLeg.start },
-    { start: lastLeg.start, end: exitEnd },
+/** The direction at the junction, provided that the straightened route turns there too. */
+function getDirection(legs: Leg[], { previous, first, last, next }: Manoeuvre): Turn['direction'] {
+  const classifyBetween = (start: Position, end: Position) =>
+    classifyTurn(getTurnAngleDeg({ start, end: first.position }, { start: last.position, end }));
+  if (classifyBetween(previous.position, next.position) === 'straight') return 'straight';
+  return classifyBetween(
+    getPositionAtOffset(legs, Math.max(previous.offsetM, first.offsetM - BEARING_SPAN_M)),
+    getPositionAtOffset(legs, Math.min(next.offsetM, last.offsetM + BEARING_SPAN_M)),
   );
+}
+
+/** The named streets in walking order. A street continues across a short unnamed way. */
+function listStreets(graph: WalkingGraph, legs: Leg[]): Street[] {
+  const streets: Street[] = [];
+  for (const { step, startOffsetM, endOffsetM } of legs) {
+    const name = getStreetName(graph, step.edge);
+    const street = streets.at(-1);
+    if (street?.name === name && startOffsetM - street.toM <= MAX_MANOEUVRE_LENGTH_M) {
+      street.toM = endOffsetM;
+    } else if (name !== null) {
+      streets.push({ name, fromM: startOffsetM, toM: endOffsetM });
+    }
+  }
+  return streets;
+}
+
+/** The street that covers most of `span`, if one covers a third of it. */
+function findMainStreet(streets: Street[], span: Span): Street | undefined {
+  const getOverlapM = ({ fromM, toM }: Street) =>
+    Math.min(toM, span.toM) - Math.max(fromM, span.fromM);
+  const street = maxBy(streets, getOverlapM);
+  return street && getOverlapM(street) >= (span.toM - span.fromM) / 3 ? street : undefined;
 }
 
 /** The instructions that a walker needs. Going straight counts only onto a newly named street. */
 export function listTurns(graph: WalkingGraph, legs: Leg[]): Turn[] {
-  const turns: Turn[] = [];
-  const startLeg = legs.find(({ endOffsetM }) => endOffsetM >= END_MARGIN_M) ?? legs[0];
-  let currentStreetName = getStreetName(graph, startLeg.step.edge);
-  for (const manoeuvre of listManoeuvres(graph, legs)) {
-    const direction = classifyTurn(getManoeuvreAngleDeg(legs, manoeuvre));
-    const streetName = getStreetName(graph, manoeuvre.lastLeg.step.edge);
-    const isNewStreet = streetName !== null && streetName !== currentStreetName;
-    if (direction === 'straight' && !isNewStreet) continue;
-    turns.push({ direction, streetName, offsetM: manoeuvre.firstLeg.startOffsetM });
-    currentStreetName = streetName;
-  }
-  return turns;
+  const lengthM = legs[legs.length - 1].endOffsetM;
+  const streets = listStreets(graph, legs);
+  const turns = listManoeuvres(graph, legs)
+    .map((manoeuvre) => ({ manoeuvre, direction: getDirection(legs, manoeuvre) }))
+    .filter(({ direction }) => direction !== 'straight')
+    .map(({ manoeuvre: { offsetM, last }, direction }, index, all): Turn => {
+      const nextOffsetM = all.at(index + 1)?.manoeuvre.first.offsetM ?? lengthM;
+      const span = { fromM: last.offsetM, toM: Math.min(nextOffsetM, last.offsetM + NAME_SPAN_M) };
+      return { direction, streetName: findMainStreet(streets, span)?.name ?? null, offsetM };
+    });
+  const continuations = streets
+    .filter(({ fromM, toM }) => toM - fromM >= MIN_STREET_LENGTH_M)
+    .filter(({ fromM }) =>
+      turns.every(({ offsetM }) => Math.abs(offsetM - fromM) > MAX_MANOEUVRE_LENGTH_M),
+    )
+    .map(({ name, fromM }): Turn => ({ direction: 'straight', streetName: name, offsetM: fromM }));
+
+  return sortBy([...turns, ...continuations], ['offsetM']).filter(
+    ({ direction, streetName, offsetM }, index, all) =>
+      direction !== 'straight' ||
+      (offsetM >= END_MARGIN_M && streetName !== all[index - 1]?.streetName),
+  );
 }

@@ -3,7 +3,9 @@ import type { Route } from '@crosspaws/domain/walking/route';
 import { range } from 'es-toolkit';
 import type { Position } from '../geometry/projection';
 import { buildRegion } from '../importer/build-region';
-import type { OsmExtract, OsmNode, OsmTags } from '../osm/read-extract';
+import { createPointTable, setPoint } from '../osm/point-table';
+import type { OsmNode, OsmRelation, OsmWay } from '../osm/elements';
+import type { OsmTags } from '../osm/tags';
 import type { Region } from '../region/region';
 import { planRoute } from '../router/plan-route';
 
@@ -29,11 +31,9 @@ export function formatPolyline({ polyline }: Route): string {
 
 /** Builds a synthetic extract. Ways share a node wherever they list the same position. */
 export class TestMap {
-  private readonly extract: OsmExtract = {
-    nodes: new Map(),
-    ways: new Map(),
-    relations: new Map(),
-  };
+  private readonly ways = new Map<number, OsmWay>();
+  private readonly relations: OsmRelation[] = [];
+  private readonly removedNodeIds = new Set<number>();
   private readonly nodesByPosition = new Map<string, OsmNode>();
 
   addNode(position: string, tags: OsmTags = {}): number {
@@ -41,19 +41,18 @@ export class TestMap {
     const node = this.nodesByPosition.get(position) ?? newNode;
     Object.assign(node.tags, tags);
     this.nodesByPosition.set(position, node);
-    this.extract.nodes.set(node.id, node);
     return node.id;
   }
 
   /** The ways that list `position` keep their references to it. */
   removeNode(position: string): void {
-    this.extract.nodes.delete(this.addNode(position));
+    this.removedNodeIds.add(this.addNode(position));
   }
 
   addWay(line: string, tags: OsmTags = {}): number {
-    const id = this.extract.ways.size + 1;
+    const id = this.ways.size + 1;
     const nodeIds = line.split(' ').map((position) => this.addNode(position));
-    this.extract.ways.set(id, { id, nodeIds, tags });
+    this.ways.set(id, { id, nodeIds, tags });
     return id;
   }
 
@@ -77,16 +76,21 @@ export class TestMap {
   }
 
   addMultipolygon(linesByRole: Record<string, string[]>, tags: OsmTags): string {
-    const id = this.extract.relations.size + 1;
+    const id = this.relations.length + 1;
     const members = Object.entries(linesByRole).flatMap(([role, lines]) =>
       lines.map((line) => ({ type: 'way' as const, ref: this.addWay(line), role })),
     );
-    this.extract.relations.set(id, { id, members, tags: { type: 'multipolygon', ...tags } });
+    this.relations.push({ id, members, tags: { type: 'multipolygon', ...tags } });
     return `relation-${id}`;
   }
 
   buildRegion(id = 'test'): Region {
-    const region = buildRegion(id, this.extract);
+    const nodes = [...this.nodesByPosition.values()].filter(
+      (node) => !this.removedNodeIds.has(node.id),
+    );
+    const points = createPointTable([...this.ways.values()].map(({ nodeIds }) => nodeIds));
+    for (const node of nodes) setPoint(points, node.id, node);
+    const region = buildRegion(id, { nodes, ways: this.ways, relations: this.relations, points });
     if (!region) throw new Error('the test map has no walkable way');
     return region;
   }
