@@ -22,12 +22,13 @@ function getBackendAddresses(): BackendAddresses {
 }
 
 function registerPreview(): void {
-  const services = createBrowserServices(getBackendAddresses());
+  const addresses = getBackendAddresses();
+  const services = createBrowserServices(addresses);
 
   registerWalkTask(services);
   exposePreviewControls(services);
   registerRootComponent(() => (
-    <DemoShell services={services} locationControls={<SimulatorControls />}>
+    <DemoShell services={services} addresses={addresses} locationControls={<SimulatorControls />}>
       <App services={services} navigationRef={navigationRef} />
     </DemoShell>
   ));

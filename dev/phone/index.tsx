@@ -17,6 +17,8 @@ import { getMediaBaseUrl, parseBackendAddresses } from '../backend/addresses';
 import { isRealGpsSelected } from './location-source';
 import { LocationControls } from './LocationControls';
 
+const addresses = parseBackendAddresses(process.env.EXPO_PUBLIC_DEV_BACKEND);
+
 function addSimulatedPushes(notifications: NotificationService): NotificationService {
   return {
     ...notifications,
@@ -33,7 +35,6 @@ function addSimulatedPushes(notifications: NotificationService): NotificationSer
 }
 
 function createDevPhoneServices(): Services {
-  const addresses = parseBackendAddresses(process.env.EXPO_PUBLIC_DEV_BACKEND);
   const phoneServices = createPhoneServices({
     firebase: connectEmulators(addresses, createFirebaseClient),
     mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '',
@@ -50,7 +51,7 @@ function createDevPhoneServices(): Services {
 
 function DevApp({ services }: { services: Services }) {
   return (
-    <DemoShell services={services} locationControls={<LocationControls />}>
+    <DemoShell services={services} addresses={addresses} locationControls={<LocationControls />}>
       <App services={services} />
     </DemoShell>
   );

@@ -1,25 +1,23 @@
 import { screen } from '@testing-library/react-native';
-import { z } from 'zod';
+import { signInWithPassword } from '../../apps/mobile/lib/auth/password-auth';
+import { getAdminAuth } from '../support/admin';
+import { enterMailedCode } from '../support/app/auth-actions';
 import { renderApp } from '../support/app/render-app';
-import { enterText, pressButton } from '../support/app/user-actions';
-import { backendAddresses } from '../support/backend-addresses';
+import { enterText, pressButton, pressTab } from '../support/app/user-actions';
 import { createId } from '../support/ids';
-import { createOwner } from '../support/owners';
+import { createDog, createOwner } from '../support/owners';
 import { getWrongCode, readSignInCode } from '../support/sign-in-code';
-import { waitUntil } from '../support/wait-until';
 
-const sentLinksSchema = z.object({
-  oobCodes: z.array(z.object({ email: z.string(), requestType: z.string() })),
-});
+const NEW_PASSWORD = 'correct horse battery';
 
-/** The kinds of email that Firebase Authentication itself sent to `email`. */
-async function listSentLinkTypes(email: string): Promise<string[]> {
-  const { host, ports, projectId } = backendAddresses;
-  const response = await fetch(
-    `http://${host}:${ports.auth}/emulator/v1/projects/${projectId}/oobCodes`,
-  );
-  const { oobCodes } = sentLinksSchema.parse(await response.json());
-  return oobCodes.filter((link) => link.email === email).map((link) => link.requestType);
+function findTabs() {
+  return screen.findByRole('button', { name: 'Community' });
+}
+
+async function createOwnerWithoutProof() {
+  const owner = await createOwner();
+  await getAdminAuth().setCustomUserClaims(owner.uid, null);
+  return owner;
 }
 
 async function requestCode(email: string): Promise<string> {
@@ -35,7 +33,7 @@ test('signs in as soon as a whole code is pasted', async () => {
 
   await enterText('6-digit code', `Your Crosspaws code is ${code}.`);
 
-  expect(await screen.findByRole('button', { name: 'Community' })).toBeOnTheScreen();
+  expect(await findTabs()).toBeOnTheScreen();
 });
 
 test('says that a code is wrong', async () => {
@@ -46,27 +44,60 @@ test('says that a code is wrong', async () => {
   expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
 });
 
-test('sends a verification email at password sign-up', async () => {
-  const email = `${createId()}@example.com`;
-  await renderApp();
-  await pressButton('Create an account');
+test('asks a stored session without a mailbox proof for a code', async () => {
+  const { email, password } = await createOwnerWithoutProof();
+  const app = await renderApp();
   await enterText('Email', email);
-  await enterText('Password', 'correct horse battery');
+  await enterText('Password', password);
+  await pressButton('Sign in');
+  await screen.findByLabelText('6-digit code');
+  await app.restartApp();
 
-  await pressButton('Sign up');
+  await enterMailedCode(email);
 
-  await screen.findByLabelText('Display name');
-  await waitUntil(async () => expect(await listSentLinkTypes(email)).toEqual(['VERIFY_EMAIL']));
+  expect(await findTabs()).toBeOnTheScreen();
 });
 
-test('sends a password reset email', async () => {
-  const { email } = await createOwner();
+test('keeps the password that is entered at a first code sign-in', async () => {
+  const owner = await createOwnerWithoutProof();
+  await enterText('6-digit code', await requestCode(owner.email));
+  await screen.findByText('This account has a password');
+  await enterText('Password', owner.password);
+
+  await pressButton('Continue');
+
+  await findTabs();
+  await expect(signInWithPassword(owner.firebase, owner)).resolves.toBeUndefined();
+});
+
+test('resets a password by code', async () => {
+  const { email, firebase } = await createOwner();
   await renderApp();
   await enterText('Email', email);
   await pressButton('Forgot your password?');
+  await pressButton('Email me a code');
+  await enterMailedCode(email);
+  await enterText('New password', NEW_PASSWORD);
 
-  await pressButton('Send reset link');
+  await pressButton('Save password');
 
-  await screen.findByText('Check your email');
-  expect(await listSentLinkTypes(email)).toEqual(['PASSWORD_RESET']);
+  await findTabs();
+  const signIn = signInWithPassword(firebase, { email, password: NEW_PASSWORD });
+  await expect(signIn).resolves.toBeUndefined();
+});
+
+test('keeps its listeners after it changes the password', async () => {
+  const owner = await createOwner();
+  await renderApp({ owner });
+  await pressTab('Profile');
+  await pressButton('Change password');
+  await pressButton('Email me a code');
+  await enterMailedCode(owner.email);
+  await enterText('New password', NEW_PASSWORD);
+  await pressButton('Save password');
+  await findTabs();
+
+  await createDog(owner, { name: 'Canela' });
+
+  expect(await screen.findByText('Canela')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { signOutOfDevice } from '../../apps/mobile/lib/account/sign-out';
 import * as sessionModule from '../../apps/mobile/lib/offline/session';
 import { getAdminDb } from '../support/admin';
+import { enterMailedCode } from '../support/app/auth-actions';
 import { renderApp } from '../support/app/render-app';
 import { runInAct } from '../support/app/run-in-act';
 import { enterText, pressButton } from '../support/app/user-actions';
@@ -78,10 +79,32 @@ describe('the device token', () => {
 
     await signOut();
 
-    expect(await listPushTokens(getAdminDb(), [ana.uid])).toEqual([]);
+    await waitForTokenCount(0);
   });
 
-  test('is invalidated at the first connection after an offline sign-out', async () => {
+  test('is registered again after a password change', async () => {
+    const { app } = await renderRegisteredApp();
+    await app.openScreen('ChangePassword');
+    await pressButton('Email me a code');
+    await enterMailedCode(ana.email);
+    await enterText('New password', 'correct horse battery');
+
+    await pressButton('Save password');
+
+    await screen.findByRole('button', { name: 'Community' });
+    await waitForTokenCount(1);
+  });
+
+  test('is unregistered with the platform during an offline sign-out', async () => {
+    const { app, signOut } = await renderRegisteredApp();
+    await app.setOnline(false);
+
+    await signOut();
+
+    await waitFor(() => expect(app.services.pushSender.unregisterDevice).toHaveBeenCalled());
+  });
+
+  test('is removed from the server at the first connection after an offline sign-out', async () => {
     const { app, signOut } = await renderRegisteredApp();
     await app.setOnline(false);
     await signOut();
@@ -89,6 +112,6 @@ describe('the device token', () => {
 
     await app.setOnline(true);
 
-    await waitFor(() => expect(app.services.pushSender.unregisterDevice).toHaveBeenCalledTimes(1));
+    await waitForTokenCount(0);
   });
 });

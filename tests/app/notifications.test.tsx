@@ -1,6 +1,5 @@
 import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { getPairId } from '@crosspaws/domain/core/fields';
-import { DAY_MS } from '@crosspaws/domain/core/time';
 import { notificationCollection } from '@crosspaws/domain/notifications/notification';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { readDocument, writeDocument } from '../support/admin';
@@ -26,7 +25,6 @@ async function createNotification() {
     isInInbox: true,
     isRead: false,
     createdAt: Date.now(),
-    expiresAt: Date.now() + DAY_MS,
   });
   return { notificationId: id, targetType: 'owner', targetId: bruno.uid };
 }

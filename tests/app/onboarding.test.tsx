@@ -4,6 +4,7 @@ import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { roundPoint } from '@crosspaws/domain/geo/point';
 import { screen } from '@testing-library/react-native';
 import { getAdminAuth, getAdminDb, readDocument, writeDocument } from '../support/admin';
+import { enterMailedCode } from '../support/app/auth-actions';
 import { renderApp } from '../support/app/render-app';
 import { enterText, pressButton } from '../support/app/user-actions';
 import { buildProfile } from '../support/documents';
@@ -18,6 +19,7 @@ async function signUp(displayName = 'Ana'): Promise<string> {
   await enterText('Email', email);
   await enterText('Password', 'correct horse battery');
   await pressButton('Sign up');
+  await enterMailedCode(email);
   await enterText('Display name', displayName);
   await pressButton('Continue');
   const { uid } = await getAdminAuth().getUserByEmail(email);

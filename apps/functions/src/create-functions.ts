@@ -4,6 +4,7 @@ import type { HttpsFunction } from 'firebase-functions/https';
 import { createAccountFunctions } from './account/functions';
 import { createAdoptionFunctions } from './adoption/functions';
 import { createAuthFunctions } from './auth/functions';
+import { createUserDeletionTrigger } from './auth/user-deletion-trigger';
 import { createChatFunctions } from './chat/functions';
 import { createCircleFunctions } from './circles/functions';
 import { createDiagnosticFunctions } from './diagnostics/functions';
@@ -72,10 +73,11 @@ export function createHandlers(getServices: ServicesProvider) {
  * Every Cloud Function, by deployed name. Each is one Cloud Run service, of which a new project
  * may have few, so callables and jobs share theirs. The entry point calls `initializeApp` first.
  */
-export function createFunctions(getServices: ServicesProvider) {
+export function createFunctions(getServices: ServicesProvider, secretNames: string[] = []) {
   const { callables, jobs, triggers } = createHandlers(getServices);
   return {
     ...triggers,
+    queueAccountDeletion: createUserDeletionTrigger(getServices, secretNames),
     api: serveCallableGroup('api', callables),
     presence: serveCallableGroup('presence', callables),
     routing: serveCallableGroup('routing', callables),

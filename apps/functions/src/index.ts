@@ -24,4 +24,4 @@ setGlobalOptions({
 onInit(getServices);
 initializeApp();
 
-module.exports = createFunctions(getServices);
+module.exports = createFunctions(getServices, [...SECRET_NAMES]);

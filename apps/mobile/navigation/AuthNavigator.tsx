@@ -5,6 +5,8 @@ import { PasswordResetScreen } from '../screens/auth/PasswordResetScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { TermsScreen } from '../screens/auth/TermsScreen';
+import { VerifyEmailScreen } from '../screens/auth/VerifyEmailScreen';
+import { useAuthStore } from '../stores/auth-store';
 import type { AuthParams } from './auth-params';
 import { STACK_OPTIONS } from './stack';
 import { useContainerProps } from './use-container-props';
@@ -13,15 +15,26 @@ const AuthStack = createNativeStackNavigator<AuthParams>();
 
 export function AuthNavigator() {
   const containerProps = useContainerProps();
+  const unverifiedEmail = useAuthStore((state) => state.unverifiedEmail);
 
   return (
     <NavigationContainer {...containerProps}>
       <AuthStack.Navigator screenOptions={STACK_OPTIONS}>
-        <AuthStack.Screen name="SignIn" component={SignInScreen} />
-        <AuthStack.Screen name="CreateAccount" component={CreateAccountScreen} />
-        <AuthStack.Screen name="SignInCode" component={SignInCodeScreen} />
-        <AuthStack.Screen name="PasswordReset" component={PasswordResetScreen} />
-        <AuthStack.Screen name="Terms" component={TermsScreen} />
+        {unverifiedEmail ? (
+          <AuthStack.Screen
+            name="VerifyEmail"
+            component={VerifyEmailScreen}
+            initialParams={{ email: unverifiedEmail }}
+          />
+        ) : (
+          <>
+            <AuthStack.Screen name="SignIn" component={SignInScreen} />
+            <AuthStack.Screen name="CreateAccount" component={CreateAccountScreen} />
+            <AuthStack.Screen name="SignInCode" component={SignInCodeScreen} />
+            <AuthStack.Screen name="PasswordReset" component={PasswordResetScreen} />
+            <AuthStack.Screen name="Terms" component={TermsScreen} />
+          </>
+        )}
       </AuthStack.Navigator>
     </NavigationContainer>
   );

@@ -79,6 +79,7 @@ export type RouteParams = {
   Privacy: undefined;
   Terms: undefined;
   Credits: undefined;
+  ChangePassword: undefined;
   DeleteAccount: undefined;
 };
 

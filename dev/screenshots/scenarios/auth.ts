@@ -4,13 +4,30 @@ import { openScreen } from '../../../tests/support/browser/preview-page';
 import { TEST_PASSWORD } from '../../seed/logins';
 import type { Scenario, ScenarioContext } from '../scenario';
 
-async function captureSignUp({ page, t, captureScreen }: ScenarioContext): Promise<void> {
+function createEmail(): string {
+  return `sofia-${randomUUID().slice(0, 4)}@example.com`;
+}
+
+/** Reads the code from the dev entry's chip, and dismisses the chip. */
+async function takeMailedCode({ page }: ScenarioContext): Promise<string> {
+  const chip = page.getByText('Demo mail:');
+  const text = await chip.innerText();
+  await chip.click();
+  return text;
+}
+
+async function captureSignUp(context: ScenarioContext): Promise<void> {
+  const { page, t, captureScreen } = context;
   await getButton(page, t('auth:createAccount')).click();
   await getButton(page, t('auth:signUp')).waitFor();
-  await getField(page, t('auth:email')).fill(`sofia-${randomUUID().slice(0, 8)}@example.com`);
+  await getField(page, t('auth:email')).fill(createEmail());
   await getField(page, t('auth:password')).fill(TEST_PASSWORD);
   await captureScreen('sign-up');
   await getButton(page, t('auth:signUp')).click();
+
+  const code = await takeMailedCode(context);
+  await captureScreen('verify-email');
+  await getField(page, t('auth:code.label')).fill(code);
 }
 
 async function captureOnboarding({ page, t, captureScreen }: ScenarioContext): Promise<void> {
@@ -52,15 +69,10 @@ export const scenarios: Scenario[] = [
   {
     name: 'code',
     async run({ page, t, captureScreen }) {
-      await getField(page, t('auth:email')).fill(`sofia-${randomUUID().slice(0, 4)}@example.com`);
-      await getButton(page, t('auth:reset.open')).click();
-      await getButton(page, t('auth:reset.submit')).click();
-      await page.getByText(t('auth:reset.sentTitle')).waitFor();
-      await captureScreen('password-reset');
-
-      await getButton(page, t('common:actions.back')).click();
+      await getField(page, t('auth:email')).fill(createEmail());
       await getButton(page, t('auth:code.request')).click();
       await getField(page, t('auth:code.label')).fill('481');
+      await page.getByText('Demo mail:').waitFor();
       await captureScreen('code');
       await getButton(page, t('auth:code.submit')).click();
       await page.getByText(t('errors:incomplete-code')).waitFor();
@@ -69,6 +81,40 @@ export const scenarios: Scenario[] = [
       await getButton(page, t('auth:terms.open')).click();
       await page.getByText(t('auth:terms.conduct.title')).waitFor();
       await captureScreen('terms');
+    },
+  },
+  {
+    name: 'password-reset',
+    async run(context) {
+      const { page, t, captureScreen } = context;
+      await getField(page, t('auth:email')).fill(createEmail());
+      await getButton(page, t('auth:reset.open')).click();
+      await page.getByText(t('auth:reset.message')).waitFor();
+      await captureScreen('password-reset');
+
+      await getButton(page, t('auth:code.request')).click();
+      await getField(page, t('auth:code.label')).fill(await takeMailedCode(context));
+      await captureScreen('password-reset-code');
+    },
+  },
+  {
+    name: 'password-required',
+    async run(context) {
+      const { page, t, captureScreen } = context;
+      const email = createEmail();
+      await getField(page, t('auth:email')).fill(email);
+      await getButton(page, t('auth:createAccount')).click();
+      await getButton(page, t('auth:signUp')).waitFor();
+      await getField(page, t('auth:password')).fill(TEST_PASSWORD);
+      await getButton(page, t('auth:signUp')).click();
+      await takeMailedCode(context);
+      await getButton(page, t('auth:verify.useOtherEmail')).click();
+
+      await getField(page, t('auth:email')).fill(email);
+      await getButton(page, t('auth:code.request')).click();
+      await getField(page, t('auth:code.label')).fill(await takeMailedCode(context));
+      await page.getByText(t('auth:newPassword.requiredTitle')).waitFor();
+      await captureScreen('password-required');
     },
   },
   {
@@ -88,17 +134,24 @@ export const scenarios: Scenario[] = [
       await page.getByText(t('dogs:myDogs.emptyHint')).waitFor();
       await captureScreen('empty-profile');
 
+      await openScreen(page, 'ChangePassword');
+      await getButton(page, t('auth:code.request')).waitFor();
+      await captureScreen('change-password');
+      await getButton(page, t('auth:code.request')).click();
+      await getField(page, t('auth:code.label')).fill(await takeMailedCode(context));
+      await getField(page, t('auth:newPassword.label')).fill(randomUUID());
+      await captureScreen('change-password-code');
+      await getButton(page, t('auth:newPassword.submit')).click();
+      await getButton(page, t('common:actions.ok')).click();
+
       await openScreen(page, 'DeleteAccount');
       await getButton(page, t('auth:code.requestInstead')).click();
-      await getField(page, t('auth:code.label')).waitFor();
+      await takeMailedCode(context);
       await captureScreen('deletion-code');
 
       await page.evaluate(() => previewControls.deleteAccountOnServer());
-      await page.getByText(t('account:sessionEnded.title')).waitFor();
+      await page.getByText(t('auth:sessionEnded.title')).waitFor();
       await captureScreen('session-ended');
-
-      await getButton(page, t('account:sessionEnded.action')).click();
-      await getButton(page, t('auth:signIn')).waitFor();
     },
   },
 ];

@@ -85,7 +85,7 @@ describe.each(VALID_CALLS)('$contract.name', (call) => {
 
     expect(errorCode).toBeNull();
     // At least the rate limit's counter, which shows that writes are detected.
-    expect(writtenPaths).not.toEqual([]);
+    if (!call.contract.rateLimit.isPerInstance) expect(writtenPaths).not.toEqual([]);
   });
 
   async function assertRefused(input: unknown): Promise<void> {

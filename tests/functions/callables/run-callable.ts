@@ -1,7 +1,7 @@
 import { CallableError, type ErrorCode } from '@crosspaws/domain/core/errors';
-import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { createHandlers } from '@crosspaws/functions/create-functions';
 import { keyBy, uniq } from 'es-toolkit';
+import { buildVerifiedToken } from '../../../dev/seed/verified-user';
 import { getAdminDb } from '../../support/admin';
 import { recordOperations } from '../../support/firestore-operations';
 import type { DumpedDocument } from '../../support/isolated-database';
@@ -30,7 +30,7 @@ export const DEPLOYED_CALLABLES: Record<string, Callable> = keyBy(
 
 /** Rethrows an error that would reach the client as `internal`. */
 export async function runCallable({ name, input, uid }: Call): Promise<CallResult> {
-  const auth = uid && { uid, token: { auth_time: Date.now() / SECOND_MS } };
+  const auth = uid && { uid, token: buildVerifiedToken() };
   try {
     const output = await DEPLOYED_CALLABLES[name].handleRequest({
       data: input,

@@ -75,6 +75,7 @@ const PUBLIC_CALLS = [
     language: 'es',
   })),
   defineCall(signInCode.verifySignInCodeContract, ({ signIn }) => signIn),
+  defineCall(pushToken.removePushTokenContract, () => ({ value: 'token' })),
   defineCall(reportErrorContract, () => ({
     name: 'TypeError',
     message: 'Failed',
@@ -99,7 +100,6 @@ export const SIGNED_IN_CALLS = [
   defineCall(removeMediaContract, ({ unusedPhotoUrl }) => ({ url: unusedPhotoUrl })),
 
   defineCall(pushToken.registerPushTokenContract, () => ({ value: 'token', platform: 'ios' })),
-  defineCall(pushToken.removePushTokenContract, () => ({ value: 'token' })),
   defineCall(markNotificationsReadContract, () => ({ notificationIds: [NEW_ID] })),
 
   defineCall(getRouteContract, () => ({

@@ -2,8 +2,10 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
 import { movePoint } from '@crosspaws/domain/geo/point';
 import type { PushSender } from '@crosspaws/functions/core/services';
 import { fanOutNotification } from '@crosspaws/functions/notifications/fan-out';
+import { PermanentPushError } from '@crosspaws/functions/notifications/permanent-push-error';
 import { pushDeliveryCollection } from '@crosspaws/functions/notifications/push-delivery';
 import { listPushTokens, registerPushToken } from '@crosspaws/functions/notifications/push-tokens';
+import { range } from 'es-toolkit';
 import { createCallerContext } from '../../support/server-context';
 import { waitUntil } from '../../support/wait-until';
 import { CENTER, createTestPipeline, LOST_DOG_REQUEST } from './test-pipeline';
@@ -107,6 +109,55 @@ describe('push', () => {
     await pipeline.sendNotification(LOST_DOG_REQUEST);
 
     expect(await listPushTokens(pipeline.db, ['bruno'])).toEqual([]);
+  });
+});
+
+test('a permanent error leaves no delivery to retry', async () => {
+  const pipeline = await createTestPipeline();
+  jest.spyOn(pipeline.gateway, 'send').mockRejectedValue(new PermanentPushError('PayloadTooLarge'));
+
+  await pipeline.sendNotification(LOST_DOG_REQUEST);
+
+  expect(await pipeline.listDocuments(pushDeliveryCollection)).toEqual([]);
+});
+
+describe('an audience of two pages', () => {
+  const PAGE_SIZE = 300;
+  const FIRST_PAGE_DEVICE_COUNT = 25;
+  const uids = range(PAGE_SIZE + 1).map((index) => `owner-${index}`);
+  const request = { ...LOST_DOG_REQUEST, audience: { uids } };
+  const seeds = uids.map((uid, index) => ({
+    uid,
+    home: CENTER,
+    hasDevice: index < FIRST_PAGE_DEVICE_COUNT || index === PAGE_SIZE,
+  }));
+
+  test('gets its first push before the second page is stored', async () => {
+    const pipeline = await createTestPipeline(seeds);
+    let storedCount = 0;
+    jest.spyOn(pipeline.gateway, 'send').mockImplementationOnce(async () => {
+      storedCount = (await pipeline.listRecipientIds()).length;
+      return 'sent';
+    });
+
+    await pipeline.sendNotification(request);
+
+    expect(storedCount).toBe(PAGE_SIZE);
+  });
+
+  test('has its second page postponed after every push of the first failed', async () => {
+    const pipeline = await createTestPipeline(seeds);
+    const send = jest.spyOn(pipeline.gateway, 'send').mockRejectedValue(new Error('Timeout'));
+
+    await pipeline.sendNotification(request);
+
+    expect(send).toHaveBeenCalledTimes(FIRST_PAGE_DEVICE_COUNT);
+    expect(await pipeline.listDocuments(pushDeliveryCollection)).toContainEqual(
+      expect.objectContaining({
+        recipientId: uids[PAGE_SIZE],
+        nextAttemptAt: pipeline.context.now + MINUTE_MS,
+      }),
+    );
   });
 });
 

@@ -37,16 +37,17 @@ export async function requestSignInCode(
   }
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  await recordRef.set({
-    id: recordRef.id,
-    codeHash: hashCode(context, email, code),
-    attemptCount: 0,
-    deleteAt: Timestamp.fromMillis(context.now + CODE_LIFETIME_MS),
-  });
   try {
     await context.mailSender.send({ to: email, ...formatCodeMail(language, code) });
   } catch (error) {
     logger.error('Sending a sign-in code failed', mailErrorSchema.safeParse(error).data);
     throw new CallableError('mail-unavailable');
   }
+  // Stored last, so that a failed resend leaves the delivered code valid.
+  await recordRef.set({
+    id: recordRef.id,
+    codeHash: hashCode(context, email, code),
+    attemptCount: 0,
+    deleteAt: Timestamp.fromMillis(context.now + CODE_LIFETIME_MS),
+  });
 }

@@ -2,9 +2,10 @@ import { timingSafeEqual } from 'node:crypto';
 import type { verifySignInCodeContract } from '@crosspaws/domain/auth/sign-in-code';
 import type { InputOf, OutputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
+import type { DecodedIdToken } from 'firebase-admin/auth';
 import type { ServerContext } from '../core/context';
-import { claimAccount } from './claim-account';
 import { getCodeRecordRef, hashCode } from './code-record';
+import { planSignIn } from './plan-sign-in';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -33,14 +34,19 @@ function consumeCode(context: ServerContext, email: string, codeHash: string): P
 
 export async function verifySignInCode(
   context: ServerContext,
-  { email, code }: InputOf<typeof verifySignInCodeContract>,
+  { email, code, newPassword }: InputOf<typeof verifySignInCodeContract>,
+  idToken?: DecodedIdToken,
 ): Promise<OutputOf<typeof verifySignInCodeContract>> {
   const expectedHash = await reserveAttempt(context, email);
   const actualHash = hashCode(context, email, code);
   if (!timingSafeEqual(Buffer.from(actualHash), Buffer.from(expectedHash))) {
     throw new CallableError('wrong-code');
   }
+  const request = { email, newPassword: newPassword ?? undefined, idToken };
+  const { uid, changeAccount } = await planSignIn(context, request);
+  // Signing calls the IAM API. If that fails, the code and the account must be unchanged.
+  const customToken = await context.auth.createCustomToken(uid);
   await consumeCode(context, email, expectedHash);
-  const uid = await claimAccount(context, email);
-  return { customToken: await context.auth.createCustomToken(uid) };
+  await changeAccount?.();
+  return { customToken };
 }

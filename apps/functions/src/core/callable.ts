@@ -1,9 +1,12 @@
+import { hasMailboxProof } from '@crosspaws/domain/auth/mailbox-proof';
 import type { Contract } from '@crosspaws/domain/core/contract';
 import { CallableError, getIssueErrorCode } from '@crosspaws/domain/core/errors';
 import { SECOND_MS } from '@crosspaws/domain/core/time';
+import type { DecodedIdToken } from 'firebase-admin/auth';
 import type { CallableRequest } from 'firebase-functions/https';
 import type { z } from 'zod';
 import { createServerContext, type CallerContext, type ServerContext } from './context';
+import { getNetworkKey } from './network-key';
 import { enforceRateLimit } from './rate-limit';
 import type { ServicesProvider } from './services';
 import { isSessionRevoked } from './session-revocation';
@@ -25,7 +28,7 @@ function getCallerAddress({ rawRequest }: CallableRequest<unknown>): string | un
   return rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? rawRequest.ip;
 }
 
-/** A callable for signed-in users, with validation, a rate limit per uid and error mapping. */
+/** A callable for verified sessions, with validation, a rate limit per uid and error mapping. */
 export function createCallable<Input extends z.ZodType, Output extends z.ZodType>(
   getServices: ServicesProvider,
   contract: Contract<Input, Output>,
@@ -35,7 +38,7 @@ export function createCallable<Input extends z.ZodType, Output extends z.ZodType
   ) => z.output<Output> | Promise<z.output<Output>>,
 ): Callable {
   async function handleRequest({ auth, data }: CallableRequest<unknown>) {
-    if (!auth) throw new CallableError('unauthenticated');
+    if (!auth || !hasMailboxProof(auth.token)) throw new CallableError('unauthenticated');
     const input = parseInput(contract.input, data);
     const context = {
       ...createServerContext(getServices()),
@@ -52,21 +55,23 @@ export function createCallable<Input extends z.ZodType, Output extends z.ZodType
   return { contract, handleRequest };
 }
 
-/** Like `createCallable`, but usable signed out; the rate limit is per IP address. */
+/** Like `createCallable`, but usable signed out; the rate limit is per IPv4 address or IPv6 /64. */
 export function createPublicCallable<Input extends z.ZodType, Output extends z.ZodType>(
   getServices: ServicesProvider,
   contract: Contract<Input, Output>,
   handler: (
     context: ServerContext,
     input: z.output<Input>,
+    /** The caller's session, if any. It can be unverified or revoked. */
+    idToken?: DecodedIdToken,
   ) => z.output<Output> | Promise<z.output<Output>>,
 ): Callable {
   async function handleRequest(request: CallableRequest<unknown>) {
     const input = parseInput(contract.input, request.data);
     const context = createServerContext(getServices());
-    const rateLimitKey = `${contract.name}/${getCallerAddress(request)}`;
+    const rateLimitKey = `${contract.name}/${getNetworkKey(getCallerAddress(request))}`;
     await enforceRateLimit(context, rateLimitKey, contract.rateLimit);
-    return handler(context, input);
+    return handler(context, input, request.auth?.token);
   }
   return { contract, handleRequest };
 }

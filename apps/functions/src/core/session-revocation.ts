@@ -8,15 +8,14 @@ function getRevocationRef(db: Firestore, uid: string) {
 }
 
 /**
- * Ends every session of `uid` that began before the current second. An ID token outlives its
- * refresh token by up to an hour, so callables and rules also check the record written here.
+ * Refuses the ID tokens of every session of `uid` that began before the current second. An ID token
+ * outlives its refresh token by up to an hour, so callables and rules check the record written here.
  */
-export async function revokeSessions({ db, auth, now }: ServerContext, uid: string): Promise<void> {
+export async function revokeIdTokens({ db, now }: ServerContext, uid: string): Promise<void> {
   await getRevocationRef(db, uid).set({
     validFrom: Math.floor(now / SECOND_MS) * SECOND_MS,
     deleteAt: Timestamp.fromMillis(now + DAY_MS),
   });
-  await auth.revokeRefreshTokens(uid);
 }
 
 export async function isSessionRevoked({ db, uid, signedInAt }: CallerContext): Promise<boolean> {

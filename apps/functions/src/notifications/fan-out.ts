@@ -7,12 +7,14 @@ import {
   type NotificationRecord,
 } from '@crosspaws/domain/notifications/notification';
 import { flatMapAsync } from 'es-toolkit';
-import { GrpcStatus } from 'firebase-admin/firestore';
+import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { getDocumentRef, hasGrpcStatus } from '../core/firestore';
+import { admitJob } from './broadcast-quota';
 import { getRecordId, notificationJobCollection, type NotificationJob } from './notification-job';
 import {
   createDeliveryClaim,
+  postponeDeliveries,
   pushDeliveryCollection,
   sendDeliveries,
   type DeliveryClaim,
@@ -30,7 +32,10 @@ interface ResolvedJob extends NotificationJob {
   actorName: string | null;
 }
 
-function createRecord(job: ResolvedJob, recipientId: string): NotificationRecord {
+/** `deleteAt` is the field of the collection's TTL policy, which needs no index. */
+type StoredRecord = NotificationRecord & { deleteAt: Timestamp };
+
+function createRecord(job: ResolvedJob, recipientId: string): StoredRecord {
   const { causeHash, actorId, actorName, content, target, createdAt } = job;
   const isInInbox = CATEGORY_BY_TYPE[content.type] !== 'chat';
   return {
@@ -43,7 +48,9 @@ function createRecord(job: ResolvedJob, recipientId: string): NotificationRecord
     isInInbox,
     isRead: false,
     createdAt,
-    expiresAt: createdAt + (isInInbox ? INBOX_RETENTION_MS : CHAT_RETENTION_MS),
+    deleteAt: Timestamp.fromMillis(
+      createdAt + (isInInbox ? INBOX_RETENTION_MS : CHAT_RETENTION_MS),
+    ),
   };
 }
 
@@ -77,19 +84,21 @@ async function storeRecord(
   }
 }
 
-async function storeAllRecords(context: ServerContext, job: ResolvedJob): Promise<DeliveryClaim[]> {
-  const claims: DeliveryClaim[] = [];
+/** Sends each page before it reads the next, so memory and the first push's delay are bounded. */
+async function notifyRecipients(context: ServerContext, job: ResolvedJob): Promise<void> {
+  let isOutage = false;
   for await (const recipients of iterateRecipientPages(context, job)) {
     const recipientIds = recipients.map((recipient) => recipient.id);
     const tokens = await listActivePushTokens(context, recipientIds);
-    const pageClaims = await flatMapAsync(
+    const claims = await flatMapAsync(
       recipients,
       (recipient) => storeRecord(context, job, recipient, tokens),
       { concurrency: WRITE_CONCURRENCY },
     );
-    claims.push(...pageClaims);
+    // Waiting for the timeout of every push would delay the inboxes of the later pages.
+    if (isOutage) await postponeDeliveries(context, claims);
+    else ({ isOutage } = await sendDeliveries(context, claims));
   }
-  return claims;
 }
 
 /** Null when the actor has deleted their account since the job was queued. */
@@ -102,14 +111,12 @@ async function resolveJob(
   return actor ? { ...job, actorName: actor.displayName } : null;
 }
 
-/** Stores every record before the first push, so that a slow gateway never delays an inbox. */
 export async function fanOutNotification(context: ServerContext, jobId: string): Promise<void> {
   const jobRef = getDocumentRef(context.db, notificationJobCollection, jobId);
   const job = (await jobRef.get()).data();
   if (!job) return;
 
   const resolvedJob = await resolveJob(context, job);
-  const claims = resolvedJob ? await storeAllRecords(context, resolvedJob) : [];
+  if (resolvedJob && (await admitJob(context, job))) await notifyRecipients(context, resolvedJob);
   await jobRef.delete();
-  await sendDeliveries(context, claims);
 }

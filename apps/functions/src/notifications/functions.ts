@@ -4,10 +4,10 @@ import {
   removePushTokenContract,
 } from '@crosspaws/domain/notifications/push-token';
 import { createScheduledJob, createWriteTrigger } from '../core/background';
-import { createCallable } from '../core/callable';
+import { createCallable, createPublicCallable } from '../core/callable';
 import type { ServicesProvider } from '../core/services';
 import { fanOutNotification } from './fan-out';
-import { markNotificationsRead, pruneNotifications } from './inbox';
+import { markNotificationsRead } from './inbox';
 import { notificationJobCollection } from './notification-job';
 import { retryPushDeliveries } from './push-delivery';
 import { registerPushToken, removePushToken } from './push-tokens';
@@ -15,7 +15,7 @@ import { registerPushToken, removePushToken } from './push-tokens';
 export function createNotificationFunctions(getServices: ServicesProvider) {
   return {
     registerPushToken: createCallable(getServices, registerPushTokenContract, registerPushToken),
-    removePushToken: createCallable(getServices, removePushTokenContract, removePushToken),
+    removePushToken: createPublicCallable(getServices, removePushTokenContract, removePushToken),
     markNotificationsRead: createCallable(
       getServices,
       markNotificationsReadContract,
@@ -24,11 +24,10 @@ export function createNotificationFunctions(getServices: ServicesProvider) {
     fanOutNotification: createWriteTrigger(
       getServices,
       notificationJobCollection,
-      async (context, { id, after }) => {
-        if (after) await fanOutNotification(context, id);
+      async (context, { id, before, after }) => {
+        if (after && !before) await fanOutNotification(context, id);
       },
     ),
     retryPushDeliveries: createScheduledJob(getServices, 'every 1 minutes', retryPushDeliveries),
-    pruneNotifications: createScheduledJob(getServices, 'every 60 minutes', pruneNotifications),
   };
 }

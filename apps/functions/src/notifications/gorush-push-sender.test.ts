@@ -127,6 +127,21 @@ describe('reply', () => {
   });
 });
 
+test.each<[Reply, string]>([
+  [createFailureReply('PayloadTooLarge'), 'PermanentPushError'],
+  [createFailureReply('DeviceTokenNotForTopic'), 'PermanentPushError'],
+  [createFailureReply('SenderId mismatch'), 'PermanentPushError'],
+  [{ status: 200, body: { counts: 0, logs: [] } }, 'PermanentPushError'],
+  [{ status: 400, body: {} }, 'PermanentPushError'],
+  [createFailureReply('ExpiredProviderToken'), 'Error'],
+  [createFailureReply('max capacity reached'), 'Error'],
+  [{ status: 429, body: {} }, 'Error'],
+])('the reply %j is thrown as %s', async (reply, name) => {
+  const { sendPush } = await startGateway([reply, reply, reply]);
+
+  await expect(sendPush()).rejects.toMatchObject({ name });
+});
+
 describe('transport failure', () => {
   test.each<Reply>([BAD_GATEWAY, 'disconnect'])('%j is retried unchanged', async (reply) => {
     const { requests, sendPush } = await startGateway([reply, SUCCESS]);

@@ -3,6 +3,7 @@ import { retry } from 'es-toolkit';
 import { z } from 'zod';
 import { hashText } from '../core/hash';
 import type { PushSender, PushToken } from '../core/services';
+import { PermanentPushError } from './permanent-push-error';
 
 const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
 const RETRY_COUNT = 2;
@@ -17,6 +18,15 @@ const REJECTED_TOKEN_PATTERNS = [
   /Requested entity was not found/,
   /not a valid FCM registration token/,
 ];
+
+/** The message, the app's identity or the gateway's credentials are wrong. */
+const PERMANENT_ERROR_PATTERNS = [
+  /Bad(Certificate|CollapseId|ExpirationDate|MessageId|Priority|Topic)/,
+  /DeviceTokenNotForTopic|MissingTopic|TopicDisallowed|InvalidProviderToken|InvalidPushType/,
+  /Payload(Empty|TooLarge)|MessageTooBig|message is too big/i,
+  /MismatchSenderId|SenderId mismatch|invalid.argument/i,
+];
+const TRANSIENT_CLIENT_ERROR_STATUSES = [408, 429];
 
 export interface GorushConfig {
   /** The push endpoint, such as `https://push.example.com/api/push`. */
@@ -33,27 +43,22 @@ const replySchema = z.object({
   logs: z.array(z.object({ error: z.string() })),
 });
 
-class GorushStatusError extends Error {
-  readonly status: number;
-
-  constructor(status: number) {
-    super(`Gorush request failed with status ${status}`);
-    this.status = status;
-  }
-}
-
-function isTransientError(error: unknown): boolean {
-  return !(error instanceof GorushStatusError) || error.status >= 500;
+function createStatusError(status: number): Error {
+  const message = `Gorush request failed with status ${status}`;
+  const isTransient = status >= 500 || TRANSIENT_CLIENT_ERROR_STATUSES.includes(status);
+  return isTransient ? new Error(message) : new PermanentPushError(message);
 }
 
 function getSendResult(replyText: string, { platform }: PushToken) {
   const { counts, logs } = replySchema.parse(JSON.parse(replyText));
-  if (counts === 0) throw new Error(`Gorush has platform ${platform} disabled`);
+  if (counts === 0) throw new PermanentPushError(`Gorush has platform ${platform} disabled`);
 
   const error = logs.at(-1)?.error;
   if (error === undefined) return 'sent';
   if (REJECTED_TOKEN_PATTERNS.some((pattern) => pattern.test(error))) return 'token-rejected';
-  throw new Error(`Gorush could not send to platform ${platform}: ${error}`);
+  const message = `Gorush could not send to platform ${platform}: ${error}`;
+  const isPermanent = PERMANENT_ERROR_PATTERNS.some((pattern) => pattern.test(error));
+  throw isPermanent ? new PermanentPushError(message) : new Error(message);
 }
 
 export function createGorushPushSender(config: GorushConfig): PushSender {
@@ -73,7 +78,7 @@ export function createGorushPushSender(config: GorushConfig): PushSender {
     const headers = { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json' };
     const response = await fetch(url, { method: 'POST', headers, body, signal });
     const replyText = await response.text();
-    if (!response.ok) throw new GorushStatusError(response.status);
+    if (!response.ok) throw createStatusError(response.status);
     return replyText;
   }
 
@@ -94,7 +99,7 @@ export function createGorushPushSender(config: GorushConfig): PushSender {
       const replyText = await retry(() => postRequest(requestBody, signal), {
         retries: RETRY_COUNT,
         delay: RETRY_DELAY_MS,
-        shouldRetry: isTransientError,
+        shouldRetry: (error) => !(error instanceof PermanentPushError),
         signal,
       });
       return getSendResult(replyText, token);

@@ -6,7 +6,7 @@ import {
 } from '@crosspaws/domain/notifications/notification';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
-import { deleteMatches, getCollection, getDocumentRef } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 import { getRecordId, hashCause } from './notification-job';
 
 interface RecordKey {
@@ -39,8 +39,4 @@ export function withdrawNotification(
 ): void {
   const recordId = getRecordId(hashCause(type, causeId), recipientId);
   transaction.delete(getDocumentRef(db, notificationCollection, recordId));
-}
-
-export function pruneNotifications({ db, now }: ServerContext): Promise<void> {
-  return deleteMatches(getCollection(db, notificationCollection).where('expiresAt', '<=', now));
 }

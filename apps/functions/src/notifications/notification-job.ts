@@ -32,6 +32,8 @@ const notificationJobSchema = z.object({
   content: notificationContentSchema,
   target: notificationTargetSchema,
   audience: audienceSchema,
+  /** True once a broadcast has been counted, so that a retry is not counted again. */
+  isAdmitted: z.boolean().default(false),
   createdAt: timestampSchema,
 });
 

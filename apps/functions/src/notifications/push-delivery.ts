@@ -3,13 +3,14 @@ import { idSchema, timestampSchema } from '@crosspaws/domain/core/fields';
 import { DAY_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
 import { redactPersonalData } from '@crosspaws/domain/diagnostics/redact-personal-data';
 import type { NotificationRecord } from '@crosspaws/domain/notifications/notification';
-import { forEachAsync, mapAsync } from 'es-toolkit';
-import { warn } from 'firebase-functions/logger';
+import { forEachAsync, mapAsync, range } from 'es-toolkit';
+import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import type { ServerContext } from '../core/context';
 import { getCollection, getDocumentRef, iteratePages } from '../core/firestore';
 import { hashText } from '../core/hash';
 import type { PushToken } from '../core/services';
+import { PermanentPushError } from './permanent-push-error';
 import { pushMessageSchema } from './push-message';
 import { pushTokenCollection, type StoredPushToken } from './push-tokens';
 
@@ -19,6 +20,8 @@ const FIRST_RETRY_DELAY_MS = MINUTE_MS;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 const DELIVERY_LIFETIME_MS = DAY_MS;
 const SEND_CONCURRENCY = 25;
+/** An index that starts with a timestamp accepts about 500 writes a second; each shard adds that. */
+const SHARD_COUNT = 20;
 
 /** A push that one device has not received yet. Server-only. */
 const pushDeliverySchema = z.object({
@@ -28,6 +31,7 @@ const pushDeliverySchema = z.object({
   tokenId: idSchema,
   message: pushMessageSchema,
   failureCount: z.number().int(),
+  shard: z.number().int().default(0),
   /** No invocation may claim the delivery before this time. */
   nextAttemptAt: timestampSchema,
   expiresAt: timestampSchema,
@@ -50,8 +54,10 @@ export function createDeliveryClaim(
   token: StoredPushToken,
   now: number,
 ): DeliveryClaim {
+  const deliveryId = hashText(`${id}/${token.id}`);
   const delivery = {
-    id: hashText(`${id}/${token.id}`),
+    id: deliveryId,
+    shard: parseInt(deliveryId.slice(0, 4), 16) % SHARD_COUNT,
     recipientId,
     actorId,
     tokenId: token.id,
@@ -110,16 +116,25 @@ async function sendPush({ pushSender }: ServerContext, { delivery, token }: Deli
     );
   } catch (error) {
     // APNs' network errors quote the request URL, which contains the token.
-    warn('Push send failed and will be retried', { reason: redactPersonalData(String(error)) });
+    const reason = redactPersonalData(String(error));
+    if (error instanceof PermanentPushError) {
+      logger.error('Push was refused and will not be retried', { reason });
+      return 'refused';
+    }
+    logger.warn('Push send failed and will be retried', { reason });
     return 'failed';
   }
 }
 
-async function sendDelivery(context: ServerContext, claim: DeliveryClaim): Promise<void> {
+/** Resolves to false when the delivery was postponed. */
+async function sendDelivery(context: ServerContext, claim: DeliveryClaim): Promise<boolean> {
   const { db } = context;
   const { delivery } = claim;
   const result = await sendPush(context, claim);
-  if (result === 'failed') return postponeDelivery(context, delivery);
+  if (result === 'failed') {
+    await postponeDelivery(context, delivery);
+    return false;
+  }
 
   const batch = db.batch();
   batch.delete(getDocumentRef(db, pushDeliveryCollection, delivery.id));
@@ -127,18 +142,32 @@ async function sendDelivery(context: ServerContext, claim: DeliveryClaim): Promi
     batch.delete(getDocumentRef(db, pushTokenCollection, delivery.tokenId));
   }
   await batch.commit();
+  return true;
 }
 
-export function sendDeliveries(context: ServerContext, claims: DeliveryClaim[]): Promise<void> {
-  return forEachAsync(claims, (claim) => sendDelivery(context, claim), {
+/** An outage is a failure of every one of at least `SEND_CONCURRENCY` pushes. */
+export async function sendDeliveries(
+  context: ServerContext,
+  claims: DeliveryClaim[],
+): Promise<{ isOutage: boolean }> {
+  const results = await mapAsync(claims, (claim) => sendDelivery(context, claim), {
+    concurrency: SEND_CONCURRENCY,
+  });
+  return { isOutage: results.length >= SEND_CONCURRENCY && !results.includes(true) };
+}
+
+export function postponeDeliveries(context: ServerContext, claims: DeliveryClaim[]): Promise<void> {
+  return forEachAsync(claims, ({ delivery }) => postponeDelivery(context, delivery), {
     concurrency: SEND_CONCURRENCY,
   });
 }
 
 /** Sends the deliveries that failed earlier, and those whose invocation ended before sending. */
 export async function retryPushDeliveries(context: ServerContext): Promise<void> {
-  const deliveries = getCollection(context.db, pushDeliveryCollection);
-  for await (const page of iteratePages(deliveries.where('nextAttemptAt', '<=', context.now))) {
+  const dueDeliveries = getCollection(context.db, pushDeliveryCollection)
+    .where('shard', 'in', range(SHARD_COUNT))
+    .where('nextAttemptAt', '<=', context.now);
+  for await (const page of iteratePages(dueDeliveries)) {
     const results = await mapAsync(page, ({ id }) => claimDelivery(context, id), {
       concurrency: SEND_CONCURRENCY,
     });

@@ -14,7 +14,6 @@ function buildRecord(content: NotificationContent): NotificationRecord {
     isInInbox: true,
     isRead: false,
     createdAt: 0,
-    expiresAt: 1,
     ...content,
   };
 }

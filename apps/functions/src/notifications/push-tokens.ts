@@ -63,17 +63,11 @@ export async function registerPushToken(
   });
 }
 
-/** Keeps the token when the device has since moved to another account. */
 export async function removePushToken(
-  { db, uid }: CallerContext,
+  { db }: ServerContext,
   { value }: InputOf<typeof removePushTokenContract>,
 ): Promise<void> {
-  const tokenRef = getDocumentRef(db, pushTokenCollection, hashText(value));
-
-  await db.runTransaction(async (transaction) => {
-    const token = await transaction.get(tokenRef);
-    if (token.data()?.ownerId === uid) transaction.delete(tokenRef);
-  });
+  await getDocumentRef(db, pushTokenCollection, hashText(value)).delete();
 }
 
 export function removeAllPushTokens(db: Firestore, ownerId: string): Promise<void> {
@@ -88,8 +82,8 @@ export function listPushTokens(db: Firestore, ownerIds: string[]): Promise<Store
 }
 
 /**
- * Leaves out the devices of revoked sessions. A password reset revokes them without running any of
- * our code, so only Firebase Authentication knows.
+ * Leaves out the devices of revoked sessions. A password change through the Auth API revokes them
+ * without running any of our code, so only Firebase Authentication knows.
  */
 export async function listActivePushTokens(
   { db, auth }: ServerContext,

@@ -24,7 +24,7 @@ export function AuthPage({ title, message, isFirstPage = false, children }: Auth
       >
         <View style={[styles.header, isFirstPage && styles.centeredHeader]}>
           {isFirstPage ? <BrandMark size={sizes.avatarHuge} /> : <GoBackButton />}
-          <AppText variant="largeTitle" role="heading">
+          <AppText variant="largeTitle" role="heading" isCentered={isFirstPage}>
             {title}
           </AppText>
           <AppText variant="body" color="secondaryText" isCentered={isFirstPage}>

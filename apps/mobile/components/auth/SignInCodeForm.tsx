@@ -1,19 +1,16 @@
+import { MIN_PASSWORD_LENGTH } from '@crosspaws/domain/auth/credentials';
 import { useTranslation } from 'react-i18next';
-import { useCodeForm } from '../../hooks/auth/use-code-form';
+import { useCodeForm, type CodeFormOptions } from '../../hooks/auth/use-code-form';
 import { FieldFrame } from '../form/FieldFrame';
 import { FormError } from '../form/FormError';
+import { TextField } from '../form/TextField';
 import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 import { CodeInput } from './CodeInput';
 
-interface SignInCodeFormProps {
-  /** The address to which a code has been sent. */
-  email: string;
-  onSignedIn?: () => Promise<void>;
-}
-
-export function SignInCodeForm({ email, onSignedIn }: SignInCodeFormProps) {
+export function SignInCodeForm(props: CodeFormOptions) {
   const { t } = useTranslation('auth');
-  const codeForm = useCodeForm(email, onSignedIn);
+  const codeForm = useCodeForm(props);
 
   return (
     <>
@@ -28,9 +25,28 @@ export function SignInCodeForm({ email, onSignedIn }: SignInCodeFormProps) {
           onChangeDigits={codeForm.changeDigits}
         />
       </FieldFrame>
+      {codeForm.isPasswordRequired && (
+        <Notice
+          tone="blue"
+          icon="lock-outline"
+          title={t('newPassword.requiredTitle')}
+          message={t('newPassword.requiredMessage')}
+        />
+      )}
+      {codeForm.hasPasswordField && (
+        <TextField
+          control={codeForm.control}
+          name="password"
+          label={props.setsPassword ? t('newPassword.label') : t('password')}
+          hint={t('newPassword.hint', { count: MIN_PASSWORD_LENGTH })}
+          autoComplete="new-password"
+          secureTextEntry
+          onSubmitEditing={codeForm.submitForm}
+        />
+      )}
       <FormError control={codeForm.control} />
       <Button
-        label={t('code.submit')}
+        label={props.setsPassword ? t('newPassword.submit') : t('code.submit')}
         isLoading={codeForm.isSubmitting}
         onPress={codeForm.submitForm}
       />

@@ -22,10 +22,5 @@ export function useSignOut() {
     });
   }
 
-  /** Asks first only when signing out would discard unsent writes. */
-  function returnToSignIn() {
-    return countUnsentWrites() > 0 ? confirmSignOut() : runAction(() => signOutOfDevice(session));
-  }
-
-  return { confirmSignOut, returnToSignIn, isSigningOut: isRunning };
+  return { confirmSignOut, isSigningOut: isRunning };
 }

@@ -1,27 +1,46 @@
+import { newPasswordSchema } from '@crosspaws/domain/auth/credentials';
 import { CODE_LENGTH, codeSchema } from '@crosspaws/domain/auth/sign-in-code';
 import { useState } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { z } from 'zod';
-import { sendSignInCode, signInWithCode } from '../../lib/auth/code-auth';
-import { useAction } from '../core/use-action';
+import { setPasswordWithCode, signInWithCode } from '../../lib/auth/code-auth';
+import { toCallableError } from '../../lib/firebase/errors';
 import { useServices } from '../core/use-services';
 import { useZodForm } from '../core/use-zod-form';
+import { useCodeRequest } from './use-code-request';
 
-const codeFormSchema = z.object({ code: codeSchema });
+const codeFormSchema = z.object({ code: codeSchema, password: z.string() });
+const passwordFormSchema = codeFormSchema.extend({ password: newPasswordSchema });
 
-export function useCodeForm(email: string, onSignedIn?: () => Promise<void>) {
+export interface CodeFormOptions {
+  /** The address to which a code has been sent. */
+  email: string;
+  /** Asks for a new password together with the code. */
+  setsPassword?: boolean;
+  onSignedIn?: () => unknown;
+}
+
+export function useCodeForm({ email, setsPassword = false, onSignedIn }: CodeFormOptions) {
   const { firebase } = useServices();
-  const { runAction, isRunning } = useAction();
-  const [isResent, setIsResent] = useState(false);
+  const { requestCode, isRequesting, isCodeSent } = useCodeRequest(email);
+  const [isPasswordRequired, setIsPasswordRequired] = useState(false);
+  const hasPasswordField = setsPassword || isPasswordRequired;
 
-  async function submitCode({ code }: z.infer<typeof codeFormSchema>) {
-    await signInWithCode(firebase, email, code);
+  async function submitCode({ code, password }: z.infer<typeof codeFormSchema>) {
+    try {
+      if (hasPasswordField) await setPasswordWithCode(firebase, { email, password }, code);
+      else await signInWithCode(firebase, { email, code });
+    } catch (error) {
+      if (toCallableError(error).code !== 'password-required') throw error;
+      setIsPasswordRequired(true);
+      return;
+    }
     await onSignedIn?.();
   }
 
   const { form, control, submitForm } = useZodForm({
-    schema: codeFormSchema,
-    defaultValues: { code: '' },
+    schema: hasPasswordField ? passwordFormSchema : codeFormSchema,
+    defaultValues: { code: '', password: '' },
     onSubmit: submitCode,
   });
   const { field, fieldState } = useController({ control, name: 'code' });
@@ -31,24 +50,26 @@ export function useCodeForm(email: string, onSignedIn?: () => Promise<void>) {
     // A seventh key press leaves the code unchanged and must not use up an attempt.
     if (digits === field.value) return;
     field.onChange(digits);
-    if (digits.length === CODE_LENGTH) await submitForm();
+    if (digits.length < CODE_LENGTH) return;
+    if (hasPasswordField) form.setFocus('password');
+    else await submitForm();
   }
 
   async function resendCode() {
-    const isSent = await runAction(() => sendSignInCode(firebase, email));
-    setIsResent(isSent);
-    if (isSent) form.reset();
+    if (await requestCode()) form.reset({ code: '', password: form.getValues('password') });
   }
 
   return {
     control,
     digits: field.value,
     errorMessage: fieldState.error?.message,
+    hasPasswordField,
+    isPasswordRequired,
     changeDigits,
     submitForm,
     isSubmitting,
     resendCode,
-    isResending: isRunning,
-    isResent,
+    isResending: isRequesting,
+    isResent: isCodeSent,
   };
 }

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState, Linking } from 'react-native';
-import { subscribeToUid } from '../../lib/auth/auth-state';
+import { watchAuthState } from '../../lib/auth/auth-state';
 import { refreshLocationPermission } from '../../lib/location/location-permission';
 import { useSessionStore } from '../../stores/session-store';
 import { useServices } from './use-services';
@@ -10,9 +10,7 @@ import { useServices } from './use-services';
 export function useDeviceState(): void {
   const services = useServices();
 
-  useEffect(() => {
-    return subscribeToUid(services.firebase, (uid) => useSessionStore.setState({ uid }));
-  }, [services]);
+  useEffect(() => watchAuthState(services), [services]);
 
   useEffect(() => {
     return NetInfo.addEventListener(({ isConnected }) => {

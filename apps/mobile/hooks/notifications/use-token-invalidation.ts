@@ -1,15 +1,26 @@
 import { useEffect } from 'react';
-import { invalidateDeviceToken } from '../../lib/notifications/device-token';
+import { AppState } from 'react-native';
+import { removeDeviceToken } from '../../lib/notifications/device-token';
 import { useSessionStore } from '../../stores/session-store';
 import { useServices } from '../core/use-services';
 
-/** Stops pushes to a signed-out phone, also after an offline sign-out or a revoked session. */
+/** Stops pushes to a signed-out phone. Each change of connectivity or app state retries a failure. */
 export function useTokenInvalidation(): void {
   const services = useServices();
-  // Android needs the network to delete a token.
-  const isDue = useSessionStore((state) => state.uid === null && state.isOnline);
+  const isSignedOut = useSessionStore((state) => state.uid === null);
+  const isOnline = useSessionStore((state) => state.isOnline);
 
   useEffect(() => {
-    if (isDue) invalidateDeviceToken(services).catch(services.errorReporter.report);
-  }, [services, isDue]);
+    if (!isSignedOut) return;
+    void removeDeviceToken(services);
+    const subscription = AppState.addEventListener(
+      'change',
+      () => void removeDeviceToken(services),
+    );
+    const stopSuppressing = services.notifications.suppressPushes(() => true);
+    return () => {
+      subscription.remove();
+      stopSuppressing();
+    };
+  }, [services, isSignedOut, isOnline]);
 }

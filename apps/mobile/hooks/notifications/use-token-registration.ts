@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { registerDeviceToken } from '../../lib/notifications/device-token';
 import { reportIfUnexpected } from '../../lib/offline/user-context';
+import { useAuthStore } from '../../stores/auth-store';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import { useSessionStore } from '../../stores/session-store';
 import { useSession } from '../core/use-session';
@@ -12,6 +13,12 @@ export function useTokenRegistration(): void {
   const isOnline = useSessionStore((state) => state.isOnline);
   const isGranted = useNotificationPermissionStore((state) => state.permission === 'granted');
   const registeredValueRef = useRef<string | null>(null);
+  const authTime = useAuthStore((state) => state.authTime);
+
+  // A password change removes every device, and then signs this one in again.
+  useEffect(() => {
+    registeredValueRef.current = null;
+  }, [authTime]);
 
   useEffect(() => {
     if (!isGranted || !isOnline) return;
@@ -29,5 +36,5 @@ export function useTokenRegistration(): void {
       if (appState === 'active') void syncToken();
     });
     return () => subscription.remove();
-  }, [session, isGranted, isOnline]);
+  }, [session, isGranted, isOnline, authTime]);
 }

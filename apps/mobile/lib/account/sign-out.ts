@@ -1,6 +1,5 @@
-import { signOut } from 'firebase/auth';
 import { useSessionStore } from '../../stores/session-store';
-import { removeDeviceToken } from '../notifications/device-token';
+import { signOutOfFirebase } from '../auth/auth-state';
 import { clearSessionData, type Session } from '../offline/session';
 import { closeWalkSession } from '../walking/walk-session';
 
@@ -8,10 +7,10 @@ export async function discardLocalSession(session: Session): Promise<void> {
   await clearSessionData(session);
   session.services.shareSheet.deleteSharedFiles();
   useSessionStore.setState({ linkUrl: null });
-  await signOut(session.services.firebase.auth);
+  await signOutOfFirebase(session.services.firebase);
 }
 
 export async function signOutOfDevice(session: Session): Promise<void> {
-  await Promise.all([closeWalkSession(session), removeDeviceToken(session)]);
+  await closeWalkSession(session);
   await discardLocalSession(session);
 }

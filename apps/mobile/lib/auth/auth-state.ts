@@ -1,11 +1,45 @@
-import { onAuthStateChanged } from 'firebase/auth';
+import { hasMailboxProof } from '@crosspaws/domain/auth/mailbox-proof';
+import { onIdTokenChanged, signOut, type User } from 'firebase/auth';
+import type { Services } from '../../services/services';
+import { useAuthStore } from '../../stores/auth-store';
+import { useSessionStore } from '../../stores/session-store';
 import type { FirebaseClient } from '../firebase/client';
+import { reportIfUnexpected } from '../offline/user-context';
 
-export function subscribeToUid(
-  { auth }: FirebaseClient,
-  onChange: (uid: string | null) => void,
-): () => void {
-  return onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null));
+export async function applyIdToken({ auth }: FirebaseClient, user: User): Promise<void> {
+  const { claims, authTime } = await user.getIdTokenResult();
+  if (auth.currentUser !== user) return;
+  const isVerified = hasMailboxProof(claims);
+  useAuthStore.setState({
+    unverifiedEmail: isVerified ? null : user.email,
+    authTime,
+    hasSessionEnded: false,
+  });
+  useSessionStore.setState({ uid: isVerified ? user.uid : null });
+}
+
+/** Keeps the stores in step with Firebase Authentication. Returns the unsubscribe function. */
+export function watchAuthState(services: Services): () => void {
+  return onIdTokenChanged(services.firebase.auth, (user) => {
+    if (!user) {
+      // The SDK also signs out by itself, when a revoked session refreshes its token.
+      const hasSessionEnded = typeof useSessionStore.getState().uid === 'string';
+      useAuthStore.setState({ unverifiedEmail: null, authTime: null, hasSessionEnded });
+      useSessionStore.setState({ uid: null });
+      return;
+    }
+    // An expired token's claims need the network, for which a launch must not wait.
+    if (useSessionStore.getState().uid === undefined) useSessionStore.setState({ uid: user.uid });
+    applyIdToken(services.firebase, user).catch((error: unknown) =>
+      reportIfUnexpected({ services }, error),
+    );
+  });
+}
+
+/** A sign-out that the user asked for, which the sign-in screen need not explain. */
+export async function signOutOfFirebase({ auth }: FirebaseClient): Promise<void> {
+  await signOut(auth);
+  useAuthStore.setState({ hasSessionEnded: false });
 }
 
 /** Empty only in the moment between a sign-out and the next render. */

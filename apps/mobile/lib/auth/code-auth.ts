@@ -1,8 +1,11 @@
+import type { Credentials } from '@crosspaws/domain/auth/credentials';
 import {
   requestSignInCodeContract,
   verifySignInCodeContract,
 } from '@crosspaws/domain/auth/sign-in-code';
+import type { InputOf } from '@crosspaws/domain/core/contract';
 import { signInWithCustomToken } from 'firebase/auth';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { callFunction } from '../firebase/call-function';
 import type { FirebaseClient } from '../firebase/client';
 import { getCurrentLanguage } from '../i18n/i18n';
@@ -16,9 +19,23 @@ export function sendSignInCode(firebase: FirebaseClient, email: string): Promise
 
 export async function signInWithCode(
   firebase: FirebaseClient,
-  email: string,
+  input: InputOf<typeof verifySignInCodeContract>,
+): Promise<void> {
+  const { customToken } = await callFunction(firebase, verifySignInCodeContract, input);
+  await signInWithCustomToken(firebase.auth, customToken);
+}
+
+/** Ends every session, this phone's included, and starts a new one. */
+export async function setPasswordWithCode(
+  firebase: FirebaseClient,
+  { email, password }: Credentials,
   code: string,
 ): Promise<void> {
-  const { customToken } = await callFunction(firebase, verifySignInCodeContract, { email, code });
-  await signInWithCustomToken(firebase.auth, customToken);
+  // Between the two sessions, the rules would end every listener.
+  await disableNetwork(firebase.db);
+  try {
+    await signInWithCode(firebase, { email, code, newPassword: password });
+  } finally {
+    await enableNetwork(firebase.db);
+  }
 }

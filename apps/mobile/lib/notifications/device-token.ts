@@ -14,6 +14,9 @@ import { reportIfUnexpected, type UserContext } from '../offline/user-context';
  */
 const TOKEN_STORAGE_KEY = 'device/push-token';
 
+/** One user's removal must not reach the server after the next user's registration. */
+let lastRemoval = Promise.resolve();
+
 /**
  * Sends the device's current token to the server, unless it equals `registeredValue`. Resolves to
  * the token that the server now has, or to null when the user signed out in the meantime.
@@ -22,6 +25,7 @@ export async function registerDeviceToken(
   { uid, services }: UserContext,
   registeredValue: string | null,
 ): Promise<string | null> {
+  await lastRemoval;
   const token = await services.pushSender.register();
   if (useSessionStore.getState().uid !== uid) return null;
   if (token.value === registeredValue) return registeredValue;
@@ -30,23 +34,28 @@ export async function registerDeviceToken(
   return token.value;
 }
 
-/**
- * Await it before signing out, because the call needs the user's ID token. It never rejects:
- * offline or after a failure, `invalidateDeviceToken` stops the pushes instead.
- */
-export async function removeDeviceToken(context: UserContext): Promise<void> {
-  if (!useSessionStore.getState().isOnline) return;
-  try {
-    const value = await AsyncStorage.getItem(TOKEN_STORAGE_KEY);
-    if (value) await callFunction(context.services.firebase, removePushTokenContract, { value });
-  } catch (error) {
-    reportIfUnexpected(context, error);
-  }
+async function removeStoredToken({ firebase, pushSender }: Services): Promise<void> {
+  const value = await AsyncStorage.getItem(TOKEN_STORAGE_KEY);
+  if (value === null) return;
+  const { isOnline } = useSessionStore.getState();
+  const results = await Promise.allSettled([
+    pushSender.unregisterDevice(),
+    isOnline && callFunction(firebase, removePushTokenContract, { value }),
+  ]);
+  // Offline, iOS unregisters locally and Android fails. The next connection repeats both steps.
+  if (!isOnline) return;
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
+  await AsyncStorage.removeItem(TOKEN_STORAGE_KEY);
 }
 
-/** Needs no account. The server deletes its copy when the platform rejects the next push. */
-export async function invalidateDeviceToken({ pushSender }: Services): Promise<void> {
-  if ((await AsyncStorage.getItem(TOKEN_STORAGE_KEY)) === null) return;
-  await pushSender.unregisterDevice();
-  await AsyncStorage.removeItem(TOKEN_STORAGE_KEY);
+/**
+ * Removes the token from the platform and from the server, either of which stops pushes. It needs no
+ * session and never rejects: after a failure, the token stays stored for the next call.
+ */
+export function removeDeviceToken(services: Services): Promise<void> {
+  lastRemoval = lastRemoval
+    .then(() => removeStoredToken(services))
+    .catch((error: unknown) => void reportIfUnexpected({ services }, error));
+  return lastRemoval;
 }

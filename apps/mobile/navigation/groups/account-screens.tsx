@@ -4,6 +4,7 @@ import { HomeAreaScreen } from '../../screens/account/HomeAreaScreen';
 import { PreferencesScreen } from '../../screens/account/PreferencesScreen';
 import { PrivacyScreen } from '../../screens/account/PrivacyScreen';
 import { ProfileEditorScreen } from '../../screens/account/ProfileEditorScreen';
+import { ChangePasswordScreen } from '../../screens/auth/ChangePasswordScreen';
 import { TermsScreen } from '../../screens/auth/TermsScreen';
 import { FORM_OPTIONS, Stack } from '../stack';
 
@@ -15,6 +16,7 @@ export const accountScreens = (
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="Terms" component={TermsScreen} />
     <Stack.Screen name="Credits" component={CreditsScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </>
 );

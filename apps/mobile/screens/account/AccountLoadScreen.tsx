@@ -1,10 +1,12 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadStateView } from '../../components/offline/LoadStateView';
 import { Button } from '../../components/ui/Button';
 import { CenteredPage } from '../../components/ui/CenteredPage';
-import { StateMessage } from '../../components/ui/StateMessage';
 import { useSignOut } from '../../hooks/account/use-sign-out';
 import type { LoadState } from '../../hooks/core/use-listener';
+import { useSession } from '../../hooks/core/use-session';
+import { leaveEndedSession } from '../../lib/auth/ended-session';
 import { useSessionStore } from '../../stores/session-store';
 import { LaunchScreen } from '../core/LaunchScreen';
 
@@ -15,26 +17,18 @@ interface AccountLoadScreenProps {
 /** Shown while signed in without an account: it is loading, unreachable, revoked or deleted. */
 export function AccountLoadScreen({ state }: AccountLoadScreenProps) {
   const { t } = useTranslation('account');
-  const { confirmSignOut, returnToSignIn, isSigningOut } = useSignOut();
-  const isOnline = useSessionStore((session) => session.isOnline);
+  const session = useSession();
+  const { confirmSignOut, isSigningOut } = useSignOut();
+  const isOnline = useSessionStore((store) => store.isOnline);
   const hasSessionEnded = state.errorCode === 'forbidden' || !state.isStale;
   const status = isOnline ? state.status : 'offline';
   const hasFailed = status === 'offline' || status === 'error';
 
-  if (isSigningOut) return <LaunchScreen />;
-  if (hasSessionEnded) {
-    return (
-      <CenteredPage>
-        <StateMessage
-          icon="account-lock"
-          title={t('sessionEnded.title')}
-          message={t('sessionEnded.message')}
-          action={{ label: t('sessionEnded.action'), onPress: returnToSignIn }}
-        />
-      </CenteredPage>
-    );
-  }
-  if (!hasFailed) return <LaunchScreen />;
+  useEffect(() => {
+    if (hasSessionEnded) leaveEndedSession(session).catch(session.services.errorReporter.report);
+  }, [session, hasSessionEnded]);
+
+  if (isSigningOut || hasSessionEnded || !hasFailed) return <LaunchScreen />;
   return (
     <CenteredPage>
       <LoadStateView state={{ ...state, status }} errorTitle={t('loadErrorTitle')} />

@@ -13,11 +13,11 @@ import type { AuthScreenProps } from '../../navigation/auth-params';
 
 export function CreateAccountScreen({ navigation, route }: AuthScreenProps<'CreateAccount'>) {
   const { t } = useTranslation('auth');
-  const services = useServices();
+  const { firebase } = useServices();
   const form = useCredentialsForm({
     schema: signUpSchema,
     initialEmail: route.params.email,
-    onSubmit: (credentials) => signUpWithPassword(services, credentials),
+    onSubmit: (credentials) => signUpWithPassword(firebase, credentials),
   });
 
   return (

@@ -6,11 +6,14 @@ import type { AuthScreenProps } from '../../navigation/auth-params';
 
 export function SignInCodeScreen({ navigation, route }: AuthScreenProps<'SignInCode'>) {
   const { t } = useTranslation('auth');
-  const { email } = route.params;
+  const { email, setsPassword } = route.params;
 
   return (
-    <AuthPage title={t('code.title')} message={t('code.message', { email })}>
-      <SignInCodeForm email={email} />
+    <AuthPage
+      title={setsPassword ? t('reset.title') : t('code.title')}
+      message={t('code.message', { email })}
+    >
+      <SignInCodeForm email={email} setsPassword={setsPassword} />
       <TermsNotice onOpenTerms={() => navigation.navigate('Terms')} />
     </AuthPage>
   );

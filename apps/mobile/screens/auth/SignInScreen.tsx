@@ -6,14 +6,17 @@ import { EmailField } from '../../components/auth/EmailField';
 import { FormError } from '../../components/form/FormError';
 import { TextField } from '../../components/form/TextField';
 import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
 import { useCredentialsForm } from '../../hooks/auth/use-credentials-form';
 import { useServices } from '../../hooks/core/use-services';
 import { signInWithPassword } from '../../lib/auth/password-auth';
 import type { AuthScreenProps } from '../../navigation/auth-params';
+import { useAuthStore } from '../../stores/auth-store';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth');
   const { firebase } = useServices();
+  const hasSessionEnded = useAuthStore((state) => state.hasSessionEnded);
   const form = useCredentialsForm({
     schema: signInSchema,
     initialEmail: '',
@@ -22,6 +25,14 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
 
   return (
     <AuthPage title={t('appName')} message={t('tagline')} isFirstPage>
+      {hasSessionEnded && (
+        <Notice
+          tone="amber"
+          icon="account-lock"
+          title={t('sessionEnded.title')}
+          message={t('sessionEnded.message')}
+        />
+      )}
       <EmailField control={form.control} name="email" />
       <TextField
         control={form.control}

@@ -12,9 +12,8 @@ export const emailSchema = z
 
 export const signInSchema = z.object({ email: emailSchema, password: z.string().min(1).max(128) });
 
-export const signUpSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(MIN_PASSWORD_LENGTH).max(128),
-});
+export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(128);
+
+export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 
 export type Credentials = z.infer<typeof signInSchema>;

@@ -3,7 +3,7 @@ import { LANGUAGES } from '../account/settings';
 import type { Contract } from '../core/contract';
 import { withErrorCode } from '../core/fields';
 import { HOUR_MS, MINUTE_MS } from '../core/time';
-import { emailSchema } from './credentials';
+import { emailSchema, newPasswordSchema } from './credentials';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
@@ -26,9 +26,17 @@ export const requestSignInCodeContract = {
   rateLimit: { maxCount: 30, windowMs: HOUR_MS },
 } satisfies Contract;
 
+/**
+ * Proves the mailbox and starts a session. `newPassword` also sets the password and ends every other
+ * session. The error `password-required` leaves the code valid and asks for `newPassword`.
+ */
 export const verifySignInCodeContract = {
   name: 'verifySignInCode',
-  input: z.strictObject({ email: emailSchema, code: codeSchema }),
+  input: z.strictObject({
+    email: emailSchema,
+    code: codeSchema,
+    newPassword: newPasswordSchema.nullish(),
+  }),
   output: z.object({ customToken: z.string() }),
   rateLimit: { maxCount: 150, windowMs: HOUR_MS },
 } satisfies Contract;

@@ -16,6 +16,7 @@ export const ERROR_MESSAGES = {
   'email-in-use': 'That email already has an account. Sign in instead.',
   'wrong-credentials': "That email and password don't match.",
   'weak-password': 'Choose a longer password.',
+  'password-required': 'Enter your password, or choose a new one.',
   'account-disabled': 'This account has been disabled.',
   'incomplete-code': 'Enter all six digits.',
   'wrong-code': "That code isn't right. Check the email and try again.",

@@ -38,7 +38,6 @@ const notificationSchema = z
     isInInbox: z.boolean(),
     isRead: z.boolean(),
     createdAt: timestampSchema,
-    expiresAt: timestampSchema,
   })
   .and(notificationContentSchema);
 

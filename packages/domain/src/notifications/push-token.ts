@@ -18,6 +18,7 @@ export const registerPushTokenContract = {
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;
 
+/** Needs no session: only the device knows its token, and it may have signed out offline. */
 export const removePushTokenContract = {
   name: 'removePushToken',
   input: pushTokenSchema.pick({ value: true }),

@@ -1,0 +1,57 @@
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { DAY_MS } from '@crosspaws/domain/core/time';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import type { ServerContext } from '../core/context';
+import { getDocumentRef, hasGrpcStatus } from '../core/firestore';
+import { enforceRateLimit } from '../core/rate-limit';
+import { notificationJobCollection, type NotificationJob } from './notification-job';
+
+export const DAILY_BROADCAST_COUNT = 10;
+/** A repeat has a cause that was broadcast before, such as a lost report that moved. */
+export const DAILY_REPEAT_COUNT = 5;
+
+async function consumeDailyQuota(
+  context: ServerContext,
+  key: string,
+  maxCount: number,
+): Promise<boolean> {
+  try {
+    await enforceRateLimit(context, key, { maxCount, windowMs: DAY_MS });
+    return true;
+  } catch (error) {
+    if (error instanceof CallableError) return false;
+    throw error;
+  }
+}
+
+/** Each type and its repeats have separate quotas, so nothing else exhausts a lost-dog alert's. */
+async function consumeBroadcastQuota(
+  context: ServerContext,
+  { actorId, causeHash, content }: NotificationJob,
+): Promise<boolean> {
+  const isFirst = await consumeDailyQuota(context, `broadcastCauses/${causeHash}`, 1);
+  const key = `${content.type}/${actorId}`;
+  return isFirst
+    ? consumeDailyQuota(context, `broadcasts/${key}`, DAILY_BROADCAST_COUNT)
+    : consumeDailyQuota(context, `broadcastRepeats/${key}`, DAILY_REPEAT_COUNT);
+}
+
+/** A job whose audience is an area is a broadcast, and counts once against its actor's quota. */
+export async function admitJob(context: ServerContext, job: NotificationJob): Promise<boolean> {
+  if (job.isAdmitted || job.actorId === null || !('center' in job.audience)) return true;
+  if (!(await consumeBroadcastQuota(context, job))) {
+    logger.warn('Daily broadcast quota exceeded', { actorId: job.actorId, type: job.content.type });
+    return false;
+  }
+  try {
+    await getDocumentRef(context.db, notificationJobCollection, job.id).update({
+      isAdmitted: true,
+    });
+    return true;
+  } catch (error) {
+    // A duplicate invocation has completed the job.
+    if (hasGrpcStatus(error, GrpcStatus.NOT_FOUND)) return false;
+    throw error;
+  }
+}
