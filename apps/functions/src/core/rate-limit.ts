@@ -1,18 +1,24 @@
 import type { RateLimit } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
+import { memoize } from 'es-toolkit';
+import {
+  FieldValue,
+  Timestamp,
+  type DocumentReference,
+  type Firestore,
+} from 'firebase-admin/firestore';
 import { lru } from 'tiny-lru';
 import type { ServerContext } from './context';
 import { hashText } from './hash';
 
 const MAX_KNOWN_COUNTERS = 50_000;
 
-/** By counter id. A count only grows, so this is a lower bound of a counter stored in Firestore. */
-const knownCounts = lru<number>(MAX_KNOWN_COUNTERS);
+/** By counter id. A count only grows, so each is a lower bound of the counter in that database. */
+const getKnownCounts = memoize((_db: Firestore) => lru<number>(MAX_KNOWN_COUNTERS));
 
 async function fetchCount(counterRef: DocumentReference): Promise<number> {
   const count = Number((await counterRef.get()).get('count') ?? 0);
-  knownCounts.set(counterRef.id, count);
+  getKnownCounts(counterRef.firestore).set(counterRef.id, count);
   return count;
 }
 
@@ -32,6 +38,7 @@ export async function enforceRateLimit(
 ): Promise<void> {
   const windowIndex = Math.floor(now / windowMs);
   const counterId = hashText(`${key}/${windowMs}/${windowIndex}`);
+  const knownCounts = getKnownCounts(db);
   const knownCount = knownCounts.get(counterId) ?? 0;
   assertWithinLimit(knownCount + weight, maxCount);
   if (isPerInstance) {
