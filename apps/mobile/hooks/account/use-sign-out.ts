@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { signOutOfDevice } from '../../lib/account/sign-out';
+import { listUserEntries } from '../../lib/offline/outbox-entry';
 import { useAction } from '../core/use-action';
 import { useSession } from '../core/use-session';
 
@@ -10,7 +11,7 @@ export function useSignOut() {
 
   function countUnsentWrites(): number {
     const { entries, unreadableCount } = session.outbox.store.getState();
-    return entries.length + unreadableCount;
+    return listUserEntries(entries).length + unreadableCount;
   }
 
   function confirmSignOut() {

@@ -1,5 +1,6 @@
 import { applyChanges } from '@crosspaws/domain/core/changes';
 import { CallableError } from '@crosspaws/domain/core/errors';
+import { checkSessionContract } from '@crosspaws/domain/core/protocol';
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import {
   buildWriteReceipt,
@@ -10,6 +11,7 @@ import { pick } from 'es-toolkit/object';
 import { doc, runTransaction, type Firestore, type Transaction } from 'firebase/firestore';
 import { getServerNow } from '../clock/server-clock';
 import type { Change } from '../offline/write';
+import { callFunction } from './call-function';
 import type { FirebaseClient } from './client';
 import { toCallableError } from './errors';
 
@@ -47,10 +49,11 @@ async function applyChange(db: Firestore, transaction: Transaction, change: Chan
  * after the user discarded the write.
  */
 export async function writeDocument(
-  { db, auth }: FirebaseClient,
+  firebase: FirebaseClient,
   change: Change,
   writeId?: string,
 ): Promise<void> {
+  const { db, auth } = firebase;
   const user = auth.currentUser;
   if (!user) throw new CallableError('unauthenticated');
   const { uid } = user;
@@ -70,8 +73,10 @@ export async function writeDocument(
     await rejectAfterTimeout(runTransaction(db, applyChangeOnce, { maxAttempts: 1 }));
   } catch (error) {
     if (isConflict(error)) throw new CallableError('unavailable', { cause: error });
-    // The rules deny an ended session too. Its token refresh throws, which keeps the write queued.
-    if (toCallableError(error).code === 'forbidden') await user.getIdToken(true);
+    if (toCallableError(error).code === 'forbidden') {
+      // For an ended or unverified session this throws `unauthenticated`, so the write stays queued.
+      await callFunction(firebase, checkSessionContract, {});
+    }
     throw error;
   }
 }
