@@ -20,7 +20,14 @@ function buildCrowdPresence(dog: Dog, index: number): Presence {
   const id = `crowd-${index}`;
   const distanceM = CROWD_RADIUS_M * Math.sqrt((index + 1) / OWNER_COUNT);
   const point = movePoint(CROWD_CENTER, distanceM, index * BEARING_STEP_DEG);
-  return buildPresence({ ...toDogSummary(dog), ...point, id, ownerId: id, updatedAt: Date.now() });
+  return buildPresence({
+    ...toDogSummary(dog),
+    ...point,
+    id,
+    ownerId: id,
+    isFriend: false,
+    updatedAt: Date.now(),
+  });
 }
 
 /** The crowd exists only while `action` runs, because it slows every listener of the emulator. */

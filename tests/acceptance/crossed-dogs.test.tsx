@@ -1,8 +1,13 @@
 import { getPolylineLengthM } from '@crosspaws/domain/walking/polyline';
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { renderApp } from '../support/app/render-app';
 import { getLinePoints, previewParkRoute, startFirstWalk } from '../support/app/walk-actions';
-import { createParkWalker, writeDogPresenceBesideRoute } from '../support/walking/park-walker';
+import { writeDogPresence } from '../support/presence';
+import { createParkWalker, getPointBesideRoute } from '../support/walking/park-walker';
+
+/** Keeps the public dog off the streets that concurrent tests walk. */
+const DISTANT_ORIGIN = { lat: -34.872, lng: -56.166 };
 
 test('draws the route to the park', async () => {
   const walker = await createParkWalker();
@@ -16,17 +21,18 @@ test('draws the route to the park', async () => {
   expect(getPolylineLengthM(points)).toBeCloseTo(walker.route.distanceM, -1);
 });
 
-test('lists a dog 50 m off the route with its minutes to reach', async () => {
-  const walker = await createParkWalker();
-  await writeDogPresenceBesideRoute(
-    walker,
-    { offsetM: 420, distanceM: 50 },
-    { name: 'Miso', temperament: ['friendly'] },
-  );
+test('lists a public dog 50 m off the route with its minutes to reach', async () => {
+  const walker = await createParkWalker(DISTANT_ORIGIN);
+  // Too far from the walker for any search but the one along the route.
+  const point = getPointBesideRoute(walker.route, { offsetM: 1670, distanceM: 50 });
+  const name = `Miso ${Platform.OS}`;
+  await writeDogPresence(point, { name, temperament: ['friendly'] });
   await renderApp(walker);
   await previewParkRoute();
 
   await startFirstWalk();
 
-  expect(await screen.findByRole('button', { name: /^Miso, Friendly, 5 min/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: new RegExp(`^${name}, Friendly, 20 min`) }),
+  ).toBeOnTheScreen();
 });

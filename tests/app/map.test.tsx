@@ -1,22 +1,22 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { movePoint } from '@crosspaws/domain/geo/point';
-import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import { savedPlaceCollection } from '@crosspaws/domain/saved-places/saved-place';
 import { screen, userEvent } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
 import { readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
+import { getSharingToggle, openSharingSheet } from '../support/app/sharing-actions';
 import { enterText, pressButton } from '../support/app/user-actions';
 import { createSavedPlace } from '../support/fixtures/saved-places';
-import { createId } from '../support/ids';
 import { createDog, createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
-import { writeDogPresence, placeManyDogs, startSharing } from '../support/presence';
-
-async function openSharingSheet() {
-  await userEvent.press(
-    await screen.findByRole('switch', { name: 'Share my location', disabled: false }),
-  );
-}
+import {
+  buildDogPresence,
+  readPresence,
+  startSharing,
+  writeDogPresence,
+  writePresences,
+} from '../support/presence';
 
 describe('browsing', () => {
   test('finds a dog 2 km away after widening an empty search', async () => {
@@ -49,7 +49,11 @@ describe('browsing', () => {
   test("opens a chat with a dog's owner from its card", async () => {
     const sharer = await createOwner();
     const position = getIsolatedPoint();
-    await writeDogPresence(position, { name: 'Miso', temperament: ['shy'] }, { id: sharer.uid });
+    await writeDogPresence(
+      position,
+      { name: 'Miso', temperament: ['shy'] },
+      { ownerId: sharer.uid },
+    );
     await renderApp({ owner: await createOwner(), position });
 
     await pressButton('Miso, Shy');
@@ -60,13 +64,26 @@ describe('browsing', () => {
 
   test('shows the closest dog although 200 others fill the query', async () => {
     const position = getIsolatedPoint();
-    await placeManyDogs(movePoint(position, 950, 0), 200);
-    const lastId = `zzz-${createId()}`;
-    await writeDogPresence(position, { name: 'Miso', temperament: ['shy'] }, { id: lastId });
+    await writePresences(range(200).map(() => buildDogPresence(movePoint(position, 950, 0))));
+    await writeDogPresence(position, { name: 'Miso', temperament: ['shy'] });
 
     await renderApp({ owner: await createOwner(), position });
 
     await screen.findByText('Too many dogs to show them all');
+    expect(await screen.findByRole('button', { name: 'Miso, Shy' })).toBeOnTheScreen();
+  });
+
+  test('shows the last dogs after an offline restart', async () => {
+    const position = getIsolatedPoint();
+    await writeDogPresence(position, { name: 'Miso', temperament: ['shy'] });
+    const app = await renderApp({ owner: await createOwner(), position });
+    await screen.findByRole('button', { name: 'Miso, Shy' });
+    await app.setAppState('background');
+    await app.setOnline(false);
+    await app.setAppState('active');
+
+    await app.restartApp();
+
     expect(await screen.findByRole('button', { name: 'Miso, Shy' })).toBeOnTheScreen();
   });
 
@@ -101,10 +118,22 @@ describe('sharing', () => {
     await pressButton('Start sharing');
 
     await screen.findByText('Biscuit is out');
-    expect(await readDocument(presenceCollection, owner.uid)).toMatchObject({
-      visibility: 'friends',
+    expect(await readPresence(owner)).toMatchObject({
+      isPublic: false,
       dogs: [{ name: 'Biscuit' }],
     });
+  });
+
+  test('stops the sharing that another phone started', async () => {
+    const owner = await createOwner();
+    await startSharing(owner, [await createDog(owner)], getIsolatedPoint());
+    await renderApp({ owner });
+    await screen.findByText('Sharing from another phone');
+
+    await userEvent.press(getSharingToggle());
+
+    await screen.findByText('Nobody can see where you are');
+    expect(await readPresence(owner)).toBeUndefined();
   });
 
   test('says "Hidden near home" at home', async () => {

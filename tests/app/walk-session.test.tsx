@@ -1,15 +1,14 @@
 import { movePoint } from '@crosspaws/domain/geo/point';
-import { presenceCollection } from '@crosspaws/domain/presence/presence';
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { shareLocation } from '../../apps/mobile/lib/presence/sharing';
 import { stopSharing } from '../../apps/mobile/lib/presence/stop-sharing';
 import { startWalk } from '../../apps/mobile/lib/walking/start-walk';
-import { readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { runInAct } from '../support/app/run-in-act';
+import { slideToEndWalk } from '../support/app/walk-actions';
 import { createDog, createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
-import { writeDogPresence } from '../support/presence';
+import { readPresence, writeDogPresence } from '../support/presence';
 import { waitUntil } from '../support/wait-until';
 
 async function renderWalkingApp() {
@@ -31,14 +30,10 @@ async function renderWalkingApp() {
   return { app, session, dog, position, waitWithFixes };
 }
 
-test('vibrates when a friends-only dog comes out close by', async () => {
-  const { app, session, position, waitWithFixes } = await renderWalkingApp();
+test('vibrates when a dog comes out close by', async () => {
+  const { app, position, waitWithFixes } = await renderWalkingApp();
 
-  await writeDogPresence(
-    movePoint(position, 100, 0),
-    {},
-    { visibility: 'friends', viewerIds: [session.uid] },
-  );
+  await writeDogPresence(movePoint(position, 100, 0));
 
   await waitWithFixes(() =>
     expect(app.services.system.playWarningVibration).toHaveBeenCalledTimes(1),
@@ -62,11 +57,21 @@ test('deletes Presence after a restart for a stop made offline', async () => {
   await app.setOnline(false);
   await runInAct(() => stopSharing(session));
   await app.restartApp();
-  expect(await readDocument(presenceCollection, session.uid)).toBeDefined();
+  expect(await readPresence(session)).toBeDefined();
 
   await app.setOnline(true);
 
-  await waitFor(async () =>
-    expect(await readDocument(presenceCollection, session.uid)).toBeUndefined(),
-  );
+  await waitFor(async () => expect(await readPresence(session)).toBeUndefined());
+});
+
+test('says in the summary that a stop has not reached the server', async () => {
+  const { app, session, dog } = await renderWalkingApp();
+  await runInAct(() => shareLocation(session, { dogIds: [dog.id], visibility: 'public' }));
+  await app.setOnline(false);
+
+  await slideToEndWalk();
+
+  expect(
+    await screen.findByText(/^Alerts are off\. .*others may see your last position/),
+  ).toBeOnTheScreen();
 });

@@ -1,101 +1,89 @@
+import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
   deleteDoc,
   doc,
   getDoc,
-  getDocs,
   query,
   setDoc,
   updateDoc,
   where,
-  type QueryConstraint,
 } from 'firebase/firestore/lite';
-import { setUpRulesEnvironment } from '../support/rules';
+import { fetchPage, setUpRulesEnvironment, UNTRUSTED_ACCOUNT_KINDS } from '../support/rules';
 import { buildActiveDog, buildPresence, ORIGIN } from '../support/walking/builders';
 
-const PUBLIC_PRESENCE = buildPresence(buildActiveDog('Rex', ORIGIN), { id: 'public-owner' });
-const FRIENDS_PRESENCE = {
-  ...PUBLIC_PRESENCE,
-  id: 'owner',
-  visibility: 'friends',
-  viewerIds: ['owner', 'friend'],
-};
-const AREA_FILTER = where('tileIds', 'array-contains-any', PUBLIC_PRESENCE.tileIds);
+const OWNER_ID = 'owner';
+const PRESENCE = buildPresence(buildActiveDog('Rex', ORIGIN), { ownerId: OWNER_ID });
+const PRESENCE_PATH = `presence/${PRESENCE.id}`;
 
 const rules = setUpRulesEnvironment();
 
-function getPresenceRef(uid: string, ownerId: string) {
-  return doc(rules.getDb(uid), 'presence', ownerId);
-}
-
-function listPresence(uid: string, ...constraints: QueryConstraint[]) {
-  return getDocs(query(collection(rules.getDb(uid), 'presence'), ...constraints));
-}
-
 beforeAll(async () => {
-  await rules.seedDocument('presence/public-owner', PUBLIC_PRESENCE);
-  await rules.seedDocument('presence/owner', FRIENDS_PRESENCE);
+  await rules.seedDocument(PRESENCE_PATH, PRESENCE);
+  await rules.seedDocument(`sharingPeriods/${OWNER_ID}`, { period: { presenceId: PRESENCE.id } });
 });
 
-describe('public Presence', () => {
-  test('allows an area query by any signed-in user', async () => {
-    const snapshot = await listPresence(
-      'unrelatedOwner',
-      AREA_FILTER,
-      where('visibility', '==', 'public'),
-    );
+test('allows a read by the id that the server handed out', async () => {
+  await assertSucceeds(getDoc(doc(rules.getDb('viewer'), PRESENCE_PATH)));
+});
 
-    expect(snapshot.docs.map(({ id }) => id)).toEqual(['public-owner']);
+test('lets a listener see that a Presence was deleted', async () => {
+  const snapshot = await getDoc(doc(rules.getDb('viewer'), 'presence/deleted'));
+
+  expect(snapshot.exists()).toBe(false);
+});
+
+test('denies a read after the expiry', async () => {
+  await rules.seedDocument('presence/expired', { ...PRESENCE, expiresAt: Date.now() - 1 });
+
+  await assertFails(getDoc(doc(rules.getDb('viewer'), 'presence/expired')));
+});
+
+test('denies a read when signed out', async () => {
+  await assertFails(getDoc(doc(rules.getSignedOutDb(), PRESENCE_PATH)));
+});
+
+test.each(['unverified', 'revoked', 'blocked'] as const)(
+  'denies the %s account a read by id',
+  async (kind) => {
+    await assertFails(getDoc(doc(await rules.getUntrustedDb(kind, OWNER_ID), PRESENCE_PATH)));
+  },
+);
+
+describe.each(UNTRUSTED_ACCOUNT_KINDS)('the %s account', (kind) => {
+  test.each([
+    ["everyone's Presence", []],
+    ["a chosen owner's Presence", [where('ownerId', '==', OWNER_ID)]],
+    [
+      'the public Presence of an area',
+      [where('tileIds', 'array-contains-any', PRESENCE.tileIds), where('isPublic', '==', true)],
+    ],
+  ])('cannot list %s', async (_description, constraints) => {
+    const db = await rules.getUntrustedDb(kind, OWNER_ID);
+
+    await assertFails(fetchPage(query(collection(db, presenceCollection.path), ...constraints)));
   });
 
-  test('denies a read when signed out', async () => {
-    await assertFails(getDoc(doc(rules.getSignedOutDb(), 'presence/public-owner')));
+  test("cannot read the record that holds a chosen owner's Presence id", async () => {
+    const db = await rules.getUntrustedDb(kind, OWNER_ID);
+
+    await assertFails(getDoc(doc(db, 'sharingPeriods', OWNER_ID)));
   });
 });
 
-describe('friends-only Presence', () => {
-  test('allows a friend to query it', async () => {
-    const snapshot = await listPresence('friend', where('viewerIds', 'array-contains', 'friend'));
+describe.each([OWNER_ID, 'viewer'])('the %s', (uid) => {
+  test('cannot create Presence', async () => {
+    const presence = { ...PRESENCE, id: 'new', ownerId: uid };
 
-    expect(snapshot.docs.map(({ id }) => id)).toEqual(['owner']);
+    await assertFails(setDoc(doc(rules.getDb(uid), 'presence/new'), presence));
   });
 
-  test('allows its owner to read it', async () => {
-    await assertSucceeds(getDoc(getPresenceRef('owner', 'owner')));
-  });
-
-  test('denies a read by an unrelated owner', async () => {
-    await assertFails(getDoc(getPresenceRef('unrelatedOwner', 'owner')));
-  });
-
-  test('cannot be told from absent Presence by an unrelated owner', async () => {
-    await assertFails(getDoc(getPresenceRef('unrelatedOwner', 'absent-owner')));
-  });
-
-  test('denies an area query that could include it', async () => {
-    await assertFails(listPresence('unrelatedOwner', AREA_FILTER));
-  });
-
-  test("denies a query for another viewer's results", async () => {
-    await assertFails(
-      listPresence('unrelatedOwner', where('viewerIds', 'array-contains', 'friend')),
-    );
-  });
-});
-
-test('denies a user the creation of their own Presence', async () => {
-  await assertFails(
-    setDoc(getPresenceRef('friend', 'friend'), { ...PUBLIC_PRESENCE, id: 'friend' }),
-  );
-});
-
-describe.each(['owner', 'friend', 'unrelatedOwner'])('a write by the %s', (uid) => {
-  test('cannot change the audience', async () => {
-    await assertFails(updateDoc(getPresenceRef(uid, 'owner'), { visibility: 'public' }));
+  test('cannot change Presence', async () => {
+    await assertFails(updateDoc(doc(rules.getDb(uid), PRESENCE_PATH), { isPublic: false }));
   });
 
   test('cannot delete Presence', async () => {
-    await assertFails(deleteDoc(getPresenceRef(uid, 'owner')));
+    await assertFails(deleteDoc(doc(rules.getDb(uid), PRESENCE_PATH)));
   });
 });

@@ -1,13 +1,21 @@
 import type { Dog } from '@crosspaws/domain/dogs/dog';
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
-import { presenceCollection, type Presence } from '@crosspaws/domain/presence/presence';
+import {
+  presenceCollection,
+  type Presence,
+  type Visibility,
+} from '@crosspaws/domain/presence/presence';
+import { buildScope, type PresenceScope } from '@crosspaws/domain/presence/scope';
 import { setPresenceContract, type ReportedFix } from '@crosspaws/domain/presence/sharing';
 import { JUMP_CONFIRMATION_COUNT } from '@crosspaws/domain/walking/fix-filter';
-import { getAdminDb, writeDocument } from './admin';
+import { queryByField } from '@crosspaws/functions/core/firestore';
+import { findPresence } from '@crosspaws/functions/presence/find-presence';
+import { getAdminDb } from './admin';
 import type { TestApp } from './app/render-app';
 import { buildDog } from './documents';
 import { createId } from './ids';
 import type { TestOwner } from './owners';
+import { createCallerContext } from './server-context';
 import { buildPresence } from './walking/builders';
 import { addTeardown } from './teardown';
 
@@ -20,7 +28,7 @@ export async function startSharing(
   owner: TestOwner,
   dogs: Pick<Dog, 'id'>[],
   truePoint: Point,
-  visibility: Presence['visibility'] = 'public',
+  visibility: Visibility = 'public',
 ) {
   const sharingId = createId();
   const status = await owner.call(setPresenceContract, {
@@ -43,33 +51,25 @@ export async function startSharing(
   };
 }
 
-/** Writes Presence at exactly `sharedPoint`. Its owner has no account unless `overrides.id` names one. */
-export async function writeDogPresence(
+/** Its owner has no account unless `overrides.ownerId` names one. */
+export function buildDogPresence(
   sharedPoint: Point,
   dog?: Partial<Dog>,
   overrides?: Partial<Presence>,
-): Promise<Presence> {
-  const activeDog = {
-    ...buildDog(createId(), dog),
-    ...toPoint(sharedPoint),
-    updatedAt: Date.now(),
-  };
-  const presence = buildPresence(activeDog, overrides);
-  await writeDocument(presenceCollection, presence);
-  return presence;
+): Presence {
+  const position = { ...toPoint(sharedPoint), updatedAt: Date.now() };
+  return buildPresence({ ...buildDog(createId(), dog), ...position, isFriend: false }, overrides);
 }
 
 /**
- * Writes in one commit and deletes after the test: after each commit the emulator scans every
- * Presence for every listener, which would stall the other test files.
+ * Writes in one commit and deletes after the test: the emulator scans every Presence for each
+ * search, which would slow the other test files.
  */
-export async function placeManyDogs(sharedPoint: Point, dogCount: number): Promise<void> {
+export async function writePresences(presences: Presence[]): Promise<void> {
   const db = getAdminDb();
   const creations = db.batch();
   const deletions = db.batch();
-  for (let index = 0; index < dogCount; index += 1) {
-    const dog = { ...buildDog(createId()), ...toPoint(sharedPoint), updatedAt: Date.now() };
-    const presence = buildPresence(dog);
+  for (const presence of presences) {
     const presenceRef = db.collection(presenceCollection.path).doc(presence.id);
     creations.set(presenceRef, presence);
     deletions.delete(presenceRef);
@@ -78,6 +78,34 @@ export async function placeManyDogs(sharedPoint: Point, dogCount: number): Promi
   addTeardown(async () => {
     await deletions.commit();
   });
+}
+
+/** Writes Presence at exactly `sharedPoint`. */
+export async function writeDogPresence(
+  sharedPoint: Point,
+  dog?: Partial<Dog>,
+  overrides?: Partial<Presence>,
+): Promise<Presence> {
+  const presence = buildDogPresence(sharedPoint, dog, overrides);
+  await writePresences([presence]);
+  return presence;
+}
+
+export async function readPresence({ uid }: Pick<TestOwner, 'uid'>): Promise<Presence | undefined> {
+  const { docs } = await queryByField(getAdminDb(), presenceCollection, 'ownerId', uid).get();
+  if (docs.length > 1) throw new Error(`uid ${uid} has ${docs.length} Presence documents`);
+  return docs.at(0)?.data();
+}
+
+/** What the server shows `viewer` within 1 km of `center`, unless `options` change the scope. */
+export async function findNearbyPresence(
+  viewer: Pick<TestOwner, 'uid'>,
+  center: Point,
+  options?: Partial<PresenceScope>,
+) {
+  const scope = buildScope(center, { radiusM: 1000, ...options });
+  const { nearby } = await findPresence(createCallerContext(viewer.uid), { scope, parkIds: [] });
+  return nearby.presences;
 }
 
 /** Repeats the fix, because a walk rejects one distant fix as a GPS spike. */

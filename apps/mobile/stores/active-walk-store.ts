@@ -1,26 +1,13 @@
-import type { ActiveDog, Presence } from '@crosspaws/domain/presence/presence';
+import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import type { ListedDog } from '@crosspaws/domain/walking/crossed-dogs';
 import { EMPTY_FIX_FILTER, type FixFilter } from '@crosspaws/domain/walking/fix-filter';
 import type { ProximityAlert } from '@crosspaws/domain/walking/proximity';
 import type { Route } from '@crosspaws/domain/walking/route';
 import type { Walk, WalkSummary } from '@crosspaws/domain/walking/walk';
 import { create } from 'zustand';
+import type { DogsStatus } from './presence-store';
 
 export type LocationStatus = 'ok' | 'lost' | 'approximate' | 'denied';
-export type DogsStatus = 'loading' | 'current' | 'stale';
-
-/** The latest results of a walk's queries. */
-export interface DogFeed {
-  close: Presence[];
-  distant: Presence[];
-  friends: Presence[];
-  /** Null until loaded; no dog is shown before then. */
-  blockedUids: Set<string> | null;
-  /** True while every listener is connected to the server. */
-  isLive: boolean;
-  requestedAt: number;
-  status: DogsStatus;
-}
 
 interface ActiveWalkState {
   /** Non-null while walking. */
@@ -43,7 +30,6 @@ interface ActiveWalkState {
   /** When tracking started or a fix was last accepted. */
   signalAt: number;
   savedAt: number;
-  feed: DogFeed;
 }
 
 /** Written only by `lib/walking`. */
@@ -61,15 +47,6 @@ export const useActiveWalkStore = create<ActiveWalkState>()(() => ({
   fixFilter: EMPTY_FIX_FILTER,
   signalAt: 0,
   savedAt: 0,
-  feed: {
-    close: [],
-    distant: [],
-    friends: [],
-    blockedUids: null,
-    isLive: false,
-    requestedAt: 0,
-    status: 'loading',
-  },
 }));
 
 /** Replaces the whole state with the initial one plus `values`. */

@@ -2,7 +2,7 @@ import { getDistanceM, toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { create } from 'zustand';
 import type { LocationFix, LocationPermission } from '../services/location/location-service';
 
-export const QUERY_CENTER_STEP_M = 250;
+const QUERY_CENTER_STEP_M = 250;
 
 interface SessionState {
   /** Undefined until the stored session has been restored; null when signed out. */

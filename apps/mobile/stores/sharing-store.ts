@@ -1,4 +1,9 @@
-import type { ReportedFix, SharingChoice, SharingStatus } from '@crosspaws/domain/presence/sharing';
+import type {
+  AccountSharing,
+  ReportedFix,
+  SharingChoice,
+  SharingStatus,
+} from '@crosspaws/domain/presence/sharing';
 import { create } from 'zustand';
 
 interface SharingPeriod extends SharingStatus {
@@ -7,13 +12,17 @@ interface SharingPeriod extends SharingStatus {
   updatedAt: number;
 }
 
-interface SharingState {
+export interface SharingState {
   /** The user whose stored state has been restored. */
   uid: string | null;
-  /** The user's latest choice, to prefill the next. `dogIds` is empty until they first share. */
+  /** Prefills the next choice: this phone's latest dogs, and the audience kept with the account. */
   choice: SharingChoice;
-  /** Non-null while sharing, as the server last reported it. */
+  /** Non-null while this phone shares, as the server last reported it. */
   period: SharingPeriod | null;
+  /** The period that another of the account's phones is publishing. */
+  remotePeriod: AccountSharing['period'];
+  /** When the server last reported the account's sharing. */
+  confirmedAt: number;
   /** The `sharingId` of a start that awaits its reply. */
   startingId: string | null;
   /** Periods that ended on this phone, whose stop the server has not yet confirmed. */
@@ -27,6 +36,8 @@ export const useSharingStore = create<SharingState>()(() => ({
   uid: null,
   choice: { dogIds: [], visibility: 'public' },
   period: null,
+  remotePeriod: null,
+  confirmedAt: 0,
   startingId: null,
   pendingStopIds: [],
   stopsSentAt: 0,

@@ -1,6 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import { setPresence } from '@crosspaws/functions/presence/set-presence';
 import type { Locator, Page } from 'playwright-core';
 import { getButton } from '../../../tests/support/browser/locators';
 import { configureSimulator, setOnline } from '../../../tests/support/browser/preview-page';
+import type { BackendAddresses } from '../../backend/addresses';
+import { DEMO_POSITION } from '../../seed/logins';
+import { SEED_OWNERS } from '../../seed/owners';
+import { createSeedContext } from '../../seed/seed-context';
 import { CROWD_CENTER, runWithCrowd } from '../crowd';
 import type { Scenario } from '../scenario';
 
@@ -11,6 +17,17 @@ const HOME_POSITION = { lat: -34.9055, lng: -56.1505 };
 
 function getDogMarker(page: Page): Locator {
   return page.locator('.map [aria-selected]').first();
+}
+
+async function shareFromAnotherPhone(addresses: BackendAddresses): Promise<void> {
+  const dogs = SEED_OWNERS.filter(({ uid }) => uid === 'ana').flatMap((owner) => owner.dogs);
+  await setPresence(createSeedContext(addresses).getCallerContext('ana'), {
+    action: 'start',
+    sharingId: randomUUID(),
+    dogIds: dogs.map(({ id }) => id),
+    visibility: 'public',
+    fix: { ...DEMO_POSITION, headingDeg: null, timestamp: Date.now() },
+  });
 }
 
 export const scenarios: Scenario[] = [
@@ -50,6 +67,23 @@ export const scenarios: Scenario[] = [
       await startButton.waitFor({ state: 'detached' });
       await captureScreen('sharing');
       await toggle.click();
+    },
+  },
+  {
+    name: 'second-phone',
+    email: 'ana@example.com',
+    async run({ page, t, addresses, captureScreen }) {
+      await shareFromAnotherPhone(addresses);
+      await page.getByText(t('presence:sharing.title.remote')).waitFor();
+      await captureScreen('sharing-from-another-phone');
+
+      await page.route('**/setPresence', (route) => route.abort());
+      await page.getByRole('switch', { name: t('presence:sharing.toggle') }).click();
+      await page.getByText(t('presence:sharing.title.stopping')).waitFor();
+      await captureScreen('stopping');
+
+      await page.unroute('**/setPresence');
+      await page.getByText(t('presence:sharing.message.off')).waitFor();
     },
   },
   {

@@ -4,7 +4,6 @@ import {
 } from '@crosspaws/domain/account/account-data';
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
-import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import {
   accountDeletionCollection,
   deleteAccount,
@@ -13,7 +12,7 @@ import { signInWithEmailAndPassword } from 'firebase/auth';
 import { readDocument } from '../../support/admin';
 import { createDog, createOwner, type TestOwner } from '../../support/owners';
 import { getIsolatedPoint } from '../../support/points';
-import { startSharing } from '../../support/presence';
+import { readPresence, startSharing } from '../../support/presence';
 import { createCallerContext } from '../../support/server-context';
 
 test("exportAccountData returns the caller's records", async () => {
@@ -48,7 +47,7 @@ describe('as soon as deleteAccount returns', () => {
   });
 
   test('the user has no Presence', async () => {
-    expect(await readDocument(presenceCollection, owner.uid)).toBeUndefined();
+    expect(await readPresence(owner)).toBeUndefined();
   });
 
   test('the unexpired ID token is refused', async () => {

@@ -38,7 +38,7 @@ const EXPORTED_COLLECTIONS = [
   { path: 'photos', ownerField: 'ownerId' },
   { path: 'plannedWalks', ownerField: 'hostId', omittedFields: ['viewerIds'] },
   { path: 'posts', ownerField: 'authorId' },
-  { path: 'presence', ownerField: 'id' },
+  { path: 'presence', ownerField: 'ownerId' },
   { path: 'profiles', ownerField: 'id' },
   { path: 'pushTokens', ownerField: 'ownerId', omittedFields: ['ownerId', 'value'] },
   { path: 'savedPlaces', ownerField: 'ownerId' },

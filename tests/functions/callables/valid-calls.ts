@@ -40,6 +40,8 @@ import {
   deletePostContract,
   updatePostContract,
 } from '@crosspaws/domain/posts/post';
+import { findPresenceContract } from '@crosspaws/domain/presence/find-presence';
+import { buildScope } from '@crosspaws/domain/presence/scope';
 import { setPresenceContract } from '@crosspaws/domain/presence/sharing';
 import * as sitOffer from '@crosspaws/domain/sit-requests/sit-offer';
 import * as sitRequest from '@crosspaws/domain/sit-requests/sit-request';
@@ -50,6 +52,7 @@ import { buildReportInput } from '../../support/fixtures/moderation';
 import { buildWalkInput } from '../../support/fixtures/planned-walks';
 import { buildSitRequestInput } from '../../support/fixtures/sit-requests';
 import { buildReportedFix } from '../../support/presence';
+import { ORIGIN, STRAIGHT_ROUTE } from '../../support/walking/builders';
 import type { Scenario } from './scenario';
 
 const POCITOS = { lat: -34.9075, lng: -56.159 };
@@ -109,6 +112,14 @@ export const SIGNED_IN_CALLS = [
     avoidedPoints: [movePoint(POCITOS, 400, 0)],
   })),
   defineCall(getNearbyParksContract, () => ({ center: POCITOS, searchText: 'Rodó' })),
+  defineCall(findPresenceContract, () => ({
+    scope: buildScope(ORIGIN, {
+      radiusM: 1000,
+      routes: [STRAIGHT_ROUTE.polyline],
+      includesFriends: true,
+    }),
+    parkIds: ['way-1'],
+  })),
   defineCall(setPresenceContract, ({ dog }) => ({
     action: 'start',
     sharingId: NEW_ID,

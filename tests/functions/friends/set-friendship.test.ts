@@ -177,16 +177,17 @@ describe('friends-only Presence', () => {
 
     await changeFriendship(bruno, 'request', ana);
 
-    expect((await ana.requirePresence()).viewerIds).not.toContain(bruno.uid);
+    expect(await ana.isVisibleTo(bruno)).toBe(false);
   });
 
   test('includes the new friend when the accept returns', async () => {
     await ana.startSharing('friends');
     await changeFriendship(ana, 'request', bruno);
+    expect(await ana.isVisibleTo(bruno)).toBe(false);
 
     await changeFriendship(bruno, 'accept', ana);
 
-    expect((await ana.requirePresence()).viewerIds).toContain(bruno.uid);
+    expect(await ana.isVisibleTo(bruno)).toBe(true);
   });
 
   test('excludes the former friend when the removal returns', async () => {
@@ -195,7 +196,7 @@ describe('friends-only Presence', () => {
 
     await changeFriendship(ana, 'remove', bruno);
 
-    expect((await ana.requirePresence()).viewerIds).not.toContain(bruno.uid);
+    expect(await ana.isVisibleTo(bruno)).toBe(false);
   });
 
   test('is repaired by the retry of a removal that stopped after its commit', async () => {
@@ -205,6 +206,6 @@ describe('friends-only Presence', () => {
 
     await changeFriendship(bruno, 'remove', ana);
 
-    expect((await ana.requirePresence()).viewerIds).not.toContain(bruno.uid);
+    expect(await ana.isVisibleTo(bruno)).toBe(false);
   });
 });

@@ -2,7 +2,6 @@ import { getPairId, joinIds } from '@crosspaws/domain/core/fields';
 import { friendshipCollection } from '@crosspaws/domain/friends/friendship';
 import { blockCollection, setBlockContract } from '@crosspaws/domain/moderation/block';
 import { readDocument } from '../../support/admin';
-import { fetchDocumentAs } from '../../support/client-reads';
 import { changeFriendship } from '../../support/fixtures/friends';
 import { blockOwner } from '../../support/fixtures/moderation';
 import { createBlock, createFriendship, createOwner, type TestOwner } from '../../support/owners';
@@ -38,9 +37,7 @@ describe('a block', () => {
 
     await blockOwner(ana, bruno);
 
-    await expect(fetchDocumentAs(bruno, 'presence', ana.uid)).rejects.toMatchObject({
-      code: 'permission-denied',
-    });
+    expect(await ana.isVisibleTo(bruno)).toBe(false);
   });
 
   test("removes the blocker from the blocked owner's friends-only Presence", async () => {
@@ -49,7 +46,7 @@ describe('a block', () => {
 
     await blockOwner(bruno, ana);
 
-    expect((await ana.requirePresence()).viewerIds).not.toContain(bruno.uid);
+    expect(await ana.isVisibleTo(bruno)).toBe(false);
   });
 
   test('restricts sharing on the retry of a call that stopped after its commit', async () => {
@@ -58,7 +55,7 @@ describe('a block', () => {
 
     await blockOwner(ana, bruno);
 
-    expect(await ana.requirePresence()).toMatchObject({ visibility: 'friends' });
+    expect(await ana.requirePresence()).toMatchObject({ isPublic: false });
   });
 
   test('rejects a friend request from the blocked owner', async () => {

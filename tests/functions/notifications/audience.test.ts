@@ -20,15 +20,16 @@ function createRing(distanceM: number) {
 }
 
 function writeCentralPresence({ db, now }: ServerContext, uid: string, lifetimeMs: number) {
-  const presenceRef = getDocumentRef(db, presenceCollection, uid);
+  const presenceRef = getDocumentRef(db, presenceCollection, `${uid}-presence`);
   return presenceRef.set({
-    id: uid,
+    id: presenceRef.id,
+    ownerId: uid,
     ...toLocated(CENTER),
     dogs: [],
     heading: null,
     trail: [],
-    visibility: 'public',
-    viewerIds: [],
+    isPublic: true,
+    fixAt: now,
     updatedAt: now,
     expiresAt: now + lifetimeMs,
   });
@@ -62,6 +63,16 @@ describe('nearby owners', () => {
     await pipeline.sendNotification(LOST_DOG_REQUEST);
 
     expect(pipeline.gateway.listTokens()).toEqual(['bruno-phone']);
+  });
+
+  test('a listed owner who is walking in range is notified', async () => {
+    const pipeline = await createTestPipeline([{ uid: 'bruno', home: DISTANT_POINT }]);
+    await writeCentralPresence(pipeline.context, 'bruno', MINUTE_MS);
+    const audience = { center: CENTER, radiusKm: 5, uids: ['bruno'] };
+
+    await pipeline.sendNotification({ ...LOST_DOG_REQUEST, audience });
+
+    expect(await pipeline.listRecipientIds()).toEqual(['bruno']);
   });
 
   test('an expired Presence does not count', async () => {

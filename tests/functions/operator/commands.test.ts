@@ -2,7 +2,6 @@ import { exportAccountDataContract } from '@crosspaws/domain/account/account-dat
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import { registerPushTokenContract } from '@crosspaws/domain/notifications/push-token';
 import { postCollection } from '@crosspaws/domain/posts/post';
-import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import { readEvidence } from '@crosspaws/functions/moderation/read-evidence';
 import { listPushTokens } from '@crosspaws/functions/notifications/push-tokens';
 import { parseCommand } from '@crosspaws/functions/operator/parse-command';
@@ -16,7 +15,7 @@ import { createPlannedWalk } from '../../support/fixtures/planned-walks';
 import { createId } from '../../support/ids';
 import { createDog, createOwner, type TestOwner } from '../../support/owners';
 import { getIsolatedPoint } from '../../support/points';
-import { startSharing } from '../../support/presence';
+import { readPresence, startSharing } from '../../support/presence';
 import { createCallerContext, createTestContext } from '../../support/server-context';
 import { createStorageOutageContext } from '../../support/storage-outage';
 import { waitUntil } from '../../support/wait-until';
@@ -218,7 +217,7 @@ describe('disable', () => {
   });
 
   test('deletes the Presence', async () => {
-    expect(await readDocument(presenceCollection, owner.uid)).toBeUndefined();
+    expect(await readPresence(owner)).toBeUndefined();
   });
 });
 
@@ -234,7 +233,7 @@ test('enable lets a disabled user work again', async () => {
     await signIn(owner);
     await startSharing(owner, [dog], getIsolatedPoint());
   });
-  expect(await readDocument(presenceCollection, owner.uid)).toBeDefined();
+  expect(await readPresence(owner)).toBeDefined();
 });
 
 test.each([

@@ -1,4 +1,6 @@
+import { PRIVACY_ZONE_RADIUS_M, setHomeAreaContract } from '@crosspaws/domain/account/home-area';
 import {
+  getBearingDeg,
   getDistanceM,
   movePoint,
   roundPoint,
@@ -7,11 +9,12 @@ import {
 } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { setPresenceContract } from '@crosspaws/domain/presence/sharing';
+import { requireHome } from '@crosspaws/functions/account/account-queries';
 import { setPresence } from '@crosspaws/functions/presence/set-presence';
 import { sharingPeriodCollection } from '@crosspaws/functions/presence/sharing-record';
 import { meanBy, range } from 'es-toolkit';
 import { createSeededRandom } from '../../../benchmarks/support/random';
-import { readDocument } from '../../support/admin';
+import { getAdminDb, readDocument } from '../../support/admin';
 import { fetchDocumentAs } from '../../support/client-reads';
 import { createOwner } from '../../support/owners';
 import { getIsolatedPoint } from '../../support/points';
@@ -78,6 +81,39 @@ describe('near home', () => {
     await updatePosition(movePoint(roundPoint(sharer.home, 0.01), 199, 225));
 
     expect(await sharer.readPresence()).toBeUndefined();
+  });
+
+  test('hides an owner outside the zone whose shared point is inside it', async () => {
+    const sharer = await createSharer();
+    const { updatePosition } = await sharer.startSharing();
+    const { privacyZoneCenter } = await requireHome(getAdminDb(), sharer.uid);
+    const oppositeBearingDeg = getBearingDeg(await sharer.requirePresence(), sharer.position);
+
+    await updatePosition(
+      movePoint(privacyZoneCenter, PRIVACY_ZONE_RADIUS_M + 10, oppositeBearingDeg),
+    );
+
+    expect(await sharer.readPresence()).toBeUndefined();
+  });
+
+  test('hides an owner at a home that they chose during the period', async () => {
+    const sharer = await createSharer();
+    const { updatePosition } = await sharer.startSharing();
+
+    await sharer.call(setHomeAreaContract, { selectedPoint: sharer.position });
+
+    expect(await sharer.readPresence()).toBeUndefined();
+    expect(await updatePosition(sharer.position)).toMatchObject({ isHiddenNearHome: true });
+  });
+
+  test('clears the trail', async () => {
+    const sharer = await createSharer();
+    const { updatePosition } = await sharer.startSharing();
+    await updatePosition(sharer.home);
+
+    await updatePosition(sharer.position);
+
+    expect((await sharer.requirePresence()).trail).toHaveLength(1);
   });
 
   test('publishes again in the same period after the owner leaves', async () => {

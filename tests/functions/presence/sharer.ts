@@ -1,27 +1,32 @@
 import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { movePoint, type Point } from '@crosspaws/domain/geo/point';
-import { presenceCollection, type Presence } from '@crosspaws/domain/presence/presence';
+import { presenceCollection, type Visibility } from '@crosspaws/domain/presence/presence';
 import { readDocument } from '../../support/admin';
 import { createId } from '../../support/ids';
 import { createDog, createOwner } from '../../support/owners';
-import { buildReportedFix, startSharing } from '../../support/presence';
+import {
+  buildReportedFix,
+  findNearbyPresence,
+  readPresence,
+  startSharing,
+} from '../../support/presence';
 
 /** An owner with one dog, standing at `position`, 2 km from home. */
 export async function createSharer(home?: Point) {
   const owner = await createOwner({ home });
   const dog = await createDog(owner);
   const position = movePoint(owner.home, 2000, 45);
-  const readPresence = () => readDocument(presenceCollection, owner.uid);
   return {
     ...owner,
     dog,
     position,
-    readPresence,
-    requirePresence: async () => presenceCollection.schema.parse(await readPresence()),
+    readPresence: () => readPresence(owner),
+    isVisibleTo: async (viewer: { uid: string }) =>
+      (await findNearbyPresence(viewer, position)).some(({ ownerId }) => ownerId === owner.uid),
+    requirePresence: async () => presenceCollection.schema.parse(await readPresence(owner)),
     readShareLocation: async () =>
       (await readDocument(settingsCollection, owner.uid))?.shareLocation,
-    startSharing: (visibility?: Presence['visibility']) =>
-      startSharing(owner, [dog], position, visibility),
+    startSharing: (visibility?: Visibility) => startSharing(owner, [dog], position, visibility),
     buildStartRequest: (point = position) => ({
       action: 'start' as const,
       sharingId: createId(),
@@ -31,3 +36,5 @@ export async function createSharer(home?: Point) {
     }),
   };
 }
+
+export type Sharer = Awaited<ReturnType<typeof createSharer>>;

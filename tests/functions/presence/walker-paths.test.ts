@@ -2,6 +2,7 @@ import { HOME_AREA_STEP_DEG } from '@crosspaws/domain/account/home-area';
 import { DAY_MS } from '@crosspaws/domain/core/time';
 import { getDistanceM, movePoint, roundPoint } from '@crosspaws/domain/geo/point';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
+import { MAX_OFFSET_M } from '@crosspaws/domain/presence/sharing';
 import { getAvoidance } from '@crosspaws/domain/walking/avoidance';
 import { listCrossedDogs, listDogsByDistance } from '@crosspaws/domain/walking/crossed-dogs';
 import { createDetour, selectDogsToAvoid } from '@crosspaws/domain/walking/detour';
@@ -48,9 +49,9 @@ const route = findParkRoute();
 
 test('keeps every walker out of their privacy zone', () => {
   const hiddenPaths = paths.filter(({ owner: { home }, polyline }) => {
-    const zoneMatches = listPolylineMatches(polyline, home, { radiusM: 400 });
+    const zoneMatches = listPolylineMatches(polyline, home, { radiusM: 400 + MAX_OFFSET_M });
     const homeAreaMatches = listPolylineMatches(polyline, roundPoint(home, HOME_AREA_STEP_DEG), {
-      radiusM: 200,
+      radiusM: 200 + MAX_OFFSET_M,
     });
     return zoneMatches.length + homeAreaMatches.length > 0;
   });

@@ -16,6 +16,8 @@ type Credentials = Pick<TestOwner, 'email' | 'password'>;
 interface RenderAppOptions extends DeviceOptions {
   /** Starts the app signed in as this user. */
   owner?: Credentials;
+  /** Gives the app its own stores, so that it runs beside one that is already rendered. */
+  isSecondPhone?: boolean;
 }
 
 async function startProcess(
@@ -44,9 +46,13 @@ async function startProcess(
 }
 
 /** Renders the real `App` against the emulators. With `owner`, it resolves once the tabs mount. */
-export async function renderApp({ owner, ...deviceOptions }: RenderAppOptions = {}) {
+export async function renderApp({ owner, isSecondPhone, ...deviceOptions }: RenderAppOptions = {}) {
   const device = await startTestDevice(deviceOptions);
-  let appProcess = await startProcess(device, appModules, owner);
+  let appProcess = await startProcess(
+    device,
+    isSecondPhone ? reloadAppModules() : appModules,
+    owner,
+  );
 
   function waitForNavigation(): Promise<void> {
     return waitFor(() => {

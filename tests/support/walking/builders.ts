@@ -2,7 +2,11 @@ import type { Temperament } from '@crosspaws/domain/dogs/temperament';
 import { movePoint, toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { toDogSummary } from '@crosspaws/domain/dogs/dog';
-import type { ActiveDog, Presence } from '@crosspaws/domain/presence/presence';
+import {
+  FINEST_PRESENCE_ZOOM,
+  type ActiveDog,
+  type Presence,
+} from '@crosspaws/domain/presence/presence';
 import { PRESENCE_LIFETIME_MS } from '@crosspaws/domain/presence/sharing';
 import type { Destination } from '@crosspaws/domain/walking/destination';
 import type { Fix } from '@crosspaws/domain/walking/fix-filter';
@@ -46,6 +50,7 @@ export function buildActiveDog(
     ...toPoint(point),
     id: name,
     ownerId: `owner-${name}`,
+    isFriend: false,
     name,
     photoUrl: null,
     temperament,
@@ -55,13 +60,14 @@ export function buildActiveDog(
 
 export function buildPresence(dog: ActiveDog, overrides?: Partial<Presence>): Presence {
   return {
-    id: dog.ownerId,
-    ...toLocated(dog),
+    id: `presence-${dog.id}`,
+    ownerId: dog.ownerId,
+    ...toLocated(dog, FINEST_PRESENCE_ZOOM),
     dogs: [toDogSummary(dog)],
     heading: null,
     trail: [{ ...toPoint(dog), recordedAt: dog.updatedAt }],
-    visibility: 'public',
-    viewerIds: [],
+    isPublic: true,
+    fixAt: dog.updatedAt,
     updatedAt: dog.updatedAt,
     expiresAt: dog.updatedAt + PRESENCE_LIFETIME_MS,
     ...overrides,

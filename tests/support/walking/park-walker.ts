@@ -6,17 +6,18 @@ import {
   getRouteContract,
   type Route,
 } from '@crosspaws/domain/walking/route';
+import { syncPresenceRelation } from '@crosspaws/functions/presence/relations';
 import { DEMO_POSITION } from '../../../dev/seed/logins';
-import { createOwner, type TestOwner } from '../owners';
+import { createFriendship, createOwner, type TestOwner } from '../owners';
 import { writeDogPresence } from '../presence';
+import { createTestContext } from '../server-context';
 
 export const PARK_NAME = 'Parque José Enrique Rodo';
 export const MID_ROUTE = { offsetM: 400, distanceM: 10 };
 
 /** A new owner in Montevideo, with the route that the app will get to `PARK_NAME`. */
-export async function createParkWalker() {
+export async function createParkWalker(position = DEMO_POSITION) {
   const owner = await createOwner();
-  const position = DEMO_POSITION;
   const { parks } = await owner.call(getNearbyParksContract, {
     center: position,
     searchText: PARK_NAME,
@@ -30,13 +31,20 @@ export async function createParkWalker() {
   return { owner, position, route };
 }
 
+export function getPointBesideRoute({ polyline }: Route, { offsetM, distanceM }: typeof MID_ROUTE) {
+  const bearingDeg = getBearingAtOffset(polyline, offsetM) + 90;
+  return movePoint(getPointAtOffset(polyline, offsetM), distanceM, bearingDeg);
+}
+
 /** The dog is visible only to `owner`, because concurrent tests walk the same streets. */
-export function writeDogPresenceBesideRoute(
+export async function writeDogPresenceBesideRoute(
   { owner, route }: { owner: TestOwner; route: Route },
-  { offsetM, distanceM }: { offsetM: number; distanceM: number },
+  routePosition: typeof MID_ROUTE,
   dog: Partial<Dog>,
 ) {
-  const bearingDeg = getBearingAtOffset(route.polyline, offsetM) + 90;
-  const point = movePoint(getPointAtOffset(route.polyline, offsetM), distanceM, bearingDeg);
-  return writeDogPresence(point, dog, { visibility: 'friends', viewerIds: [owner.uid] });
+  const point = getPointBesideRoute(route, routePosition);
+  const presence = await writeDogPresence(point, dog, { isPublic: false });
+  await createFriendship(owner, { uid: presence.ownerId });
+  await syncPresenceRelation(createTestContext(), owner.uid, presence.ownerId);
+  return presence;
 }

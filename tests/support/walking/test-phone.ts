@@ -2,6 +2,8 @@ import { SECOND_MS } from '@crosspaws/domain/core/time';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import type { SharingChoice } from '@crosspaws/domain/presence/sharing';
 import type { Route } from '@crosspaws/domain/walking/route';
+import { AppState } from 'react-native';
+import { refreshPresence } from '../../../apps/mobile/lib/presence/presence-feed';
 import { shareLocation } from '../../../apps/mobile/lib/presence/sharing';
 import { startWalk } from '../../../apps/mobile/lib/walking/start-walk';
 import { connectWalkSession } from '../../../apps/mobile/lib/walking/walk-session';
@@ -83,7 +85,15 @@ export async function startTestPhone() {
       useSessionStore.setState({ isOnline });
       await listenersNotified;
     },
-    setDogs: (...dogs: ActiveDog[]) => backend.setPresences(dogs.map((dog) => buildPresence(dog))),
+    /** On screen, it also sends the request that would find a new dog within 10 s. */
+    async setDogs(...dogs: ActiveDog[]) {
+      await backend.setPresences(
+        dogs.map((dog) => ({ ...buildPresence(dog), isFriend: dog.isFriend })),
+      );
+      if (AppState.currentState === 'background') return;
+      await refreshPresence(session);
+      await jest.advanceTimersByTimeAsync(0);
+    },
     async startRoute(route: Route) {
       await startWalk(session, { destination: buildDestination(route), route });
       await jest.advanceTimersByTimeAsync(0);

@@ -5,9 +5,10 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { roundPoint } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
-import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
+import { applyHomeChange } from '../presence/refresh-presence';
+import { readSharing } from '../presence/sharing-record';
 import { choosePrivacyZoneCenter, homeCollection } from './privacy-zone';
 
 /** `selectedPoint` is the user's address: it must never be stored or logged. */
@@ -21,10 +22,11 @@ export async function setHomeArea(
   const homeArea = roundPoint(selectedPoint, HOME_AREA_STEP_DEG);
 
   await db.runTransaction(async (transaction) => {
-    const [home, profile, settings] = await Promise.all([
+    const [home, profile, settings, sharing] = await Promise.all([
       transaction.get(homeRef),
       transaction.get(profileRef),
       transaction.get(settingsRef),
+      readSharing(db, transaction, uid),
     ]);
     if (!profile.exists || !settings.exists) throw new CallableError('onboarding-required');
 
@@ -41,7 +43,6 @@ export async function setHomeArea(
     });
     transaction.update(settingsRef, { homeArea });
     transaction.update(profileRef, { districtName: district.name });
-    // The published point may lie inside the new zone; the next update restores it if not.
-    transaction.delete(getDocumentRef(db, presenceCollection, uid));
+    applyHomeChange(sharing, { privacyZoneCenter, homeArea });
   });
 }

@@ -20,10 +20,10 @@ import { accountUserData } from './user-data';
 /**
  * In deletion order. Friendships precede walks, whose viewers they decide; walks precede their
  * chats; records that embed a dog precede it, so that its trigger finds nothing to close;
+ * Presence follows the friendships and blocks that it copies;
  * notifications come last, because the other steps can queue some.
  */
 export const USER_DATA_HANDLERS: UserDataHandler[] = [
-  presenceUserData,
   accountUserData,
   friendsUserData,
   plannedWalksUserData,
@@ -39,5 +39,6 @@ export const USER_DATA_HANDLERS: UserDataHandler[] = [
   savedPlacesUserData,
   chatUserData,
   moderationUserData,
+  presenceUserData,
   notificationsUserData,
 ];

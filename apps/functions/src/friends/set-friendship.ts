@@ -12,6 +12,7 @@ import { requireProfile } from '../account/account-queries';
 import type { CallerContext } from '../core/context';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
+import { syncPresenceRelation } from '../presence/relations';
 import { countFriends, getFriendshipRef } from './friend-queries';
 import { refreshViewers } from './refresh-viewers';
 
@@ -110,5 +111,6 @@ export async function setFriendship(
 ): Promise<void> {
   if (change.ownerId === context.uid) throw new CallableError('invalid-input');
   await context.db.runTransaction((transaction) => applyChange(context, transaction, change));
+  await syncPresenceRelation(context, context.uid, change.ownerId);
   await refreshViewers(context, [context.uid, change.ownerId]);
 }

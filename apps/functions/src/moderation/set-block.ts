@@ -7,6 +7,7 @@ import { removeAttendee } from '../events/event-attendance';
 import { getFriendshipRef } from '../friends/friend-queries';
 import { refreshViewers } from '../friends/refresh-viewers';
 import { restrictSharingToFriends } from '../presence/refresh-presence';
+import { syncPresenceRelation } from '../presence/relations';
 import { removeHelperOffers } from '../sit-requests/remove-sit-records';
 import { getBlockRef } from './block-queries';
 
@@ -20,6 +21,7 @@ async function blockOwner(context: CallerContext, ownerId: string): Promise<void
     if (!exists) transaction.create(blockRef, buildBlock(uid, ownerId, now));
     transaction.delete(getFriendshipRef(db, uid, ownerId));
   });
+  await syncPresenceRelation(context, uid, ownerId);
   await restrictSharingToFriends(context, uid);
   await refreshViewers(context, [uid, ownerId]);
   await removeAttendee(context, uid, ownerId);
@@ -34,6 +36,7 @@ export async function setBlock(
   { ownerId, isBlocked }: InputOf<typeof setBlockContract>,
 ): Promise<void> {
   if (ownerId === context.uid) throw new CallableError('invalid-input');
-  if (isBlocked) await blockOwner(context, ownerId);
-  else await getBlockRef(context.db, context.uid, ownerId).delete();
+  if (isBlocked) return blockOwner(context, ownerId);
+  await getBlockRef(context.db, context.uid, ownerId).delete();
+  await syncPresenceRelation(context, context.uid, ownerId);
 }

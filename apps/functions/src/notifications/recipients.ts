@@ -16,6 +16,7 @@ import { homeCollection } from '../account/privacy-zone';
 import type { ServerContext } from '../core/context';
 import { fetchByIds, getCollection, iteratePages } from '../core/firestore';
 import { fetchBlockedUids } from '../moderation/block-queries';
+import { fetchOwnersPresence } from '../presence/presence-queries';
 import type { Audience, NearbyAudience, NotificationJob } from './notification-job';
 
 const PAGE_SIZE = 300;
@@ -49,14 +50,15 @@ function isInRange(
   return distanceM <= getRadiusM(audience, recipientRadiusKm) + position.errorM;
 }
 
-/** Yields a superset of the documents of `collection`, keyed by uid, that are in range. */
+/** Yields a superset of the documents of `collection` that are in range. */
 async function* iterateAreaPages<T extends StoredDocument>(
   db: Firestore,
   collection: Collection<T>,
   audience: NearbyAudience,
+  fetchByUids: (uids: string[]) => Promise<T[]> = (uids) => fetchByIds(db, collection, uids),
 ): AsyncGenerator<T[]> {
   if (audience.uids) {
-    for (const uids of chunk(audience.uids, PAGE_SIZE)) yield fetchByIds(db, collection, uids);
+    for (const uids of chunk(audience.uids, PAGE_SIZE)) yield fetchByUids(uids);
     return;
   }
   const radiusM = getRadiusM(audience, MAX_RADIUS_KM) + HOME_AREA_ERROR_M;
@@ -76,10 +78,16 @@ async function* iterateCandidatePages(
     for (const uids of chunk(audience.uids, PAGE_SIZE)) yield uids.map((uid) => ({ uid }));
     return;
   }
-  for await (const presences of iterateAreaPages(db, presenceCollection, audience)) {
+  const fetchPresences = (uids: string[]) => fetchOwnersPresence(db, uids);
+  for await (const presences of iterateAreaPages(
+    db,
+    presenceCollection,
+    audience,
+    fetchPresences,
+  )) {
     yield presences
       .filter((presence) => presence.expiresAt > now)
-      .map((presence) => ({ uid: presence.id, position: { point: presence, errorM: 0 } }));
+      .map((presence) => ({ uid: presence.ownerId, position: { point: presence, errorM: 0 } }));
   }
   for await (const homes of iterateAreaPages(db, homeCollection, audience)) {
     yield homes.map(({ id, homeArea }) => ({

@@ -1,30 +1,29 @@
 import { settingsCollection } from '@crosspaws/domain/account/settings';
-import type { InputOf } from '@crosspaws/domain/core/contract';
+import type { InputOf, OutputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { movePoint } from '@crosspaws/domain/geo/point';
-import { toLocated } from '@crosspaws/domain/geo/tiles';
-import { presenceCollection } from '@crosspaws/domain/presence/presence';
-import {
-  PRESENCE_LIFETIME_MS,
-  type ReportedFix,
-  type setPresenceContract,
-  type SharingChoice,
-  type SharingStatus,
-} from '@crosspaws/domain/presence/sharing';
-import { appendTrailPoint } from '@crosspaws/domain/presence/trail';
-import { roundBearingDeg } from '@crosspaws/domain/walking/compass';
-import { homeCollection, isNearHome, type Home } from '../account/privacy-zone';
+import type { NearbyPresence } from '@crosspaws/domain/presence/presence';
+import type { PresenceScope } from '@crosspaws/domain/presence/scope';
+import type { setPresenceContract, SharingChoice } from '@crosspaws/domain/presence/sharing';
+import { homeCollection } from '../account/privacy-zone';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
+import { findPresence } from './find-presence';
 import { sampleOffset } from './offset';
+import { publishFix } from './publish-fix';
+import { readRelations } from './relations';
 import {
   amendPeriod,
   appendEndedId,
   endPeriod,
-  readAudience,
+  getSweepSlot,
   readOwnDogs,
+  revokePresenceId,
+  toSharingStatus,
+} from './sharing-period';
+import {
   runSharingTransaction,
   writeRecord,
+  type RecordSnapshot,
   type SharingPeriod,
   type SharingTransaction,
 } from './sharing-record';
@@ -32,11 +31,6 @@ import {
 type PresenceRequest = InputOf<typeof setPresenceContract>;
 type RequestFor<Action> = Extract<PresenceRequest, { action: Action }>;
 type RequestContext = SharingTransaction & Pick<CallerContext, 'now' | 'random'>;
-type PeriodSettings = Omit<SharingPeriod, 'lastFixAt' | 'expiresAt'>;
-
-function toStatus({ dogs, visibility }: PeriodSettings, isHiddenNearHome: boolean): SharingStatus {
-  return { dogIds: dogs.map(({ id }) => id), visibility, isHiddenNearHome };
-}
 
 function requirePeriod(
   { record: { period }, now }: RequestContext,
@@ -48,108 +42,116 @@ function requirePeriod(
   return period;
 }
 
-async function readHome({ db, transaction, record }: RequestContext): Promise<Home> {
+async function readHome({ db, transaction, record }: RequestContext) {
   const snapshot = await transaction.get(getDocumentRef(db, homeCollection, record.id));
   const home = snapshot.data();
   if (!home) throw new CallableError('onboarding-required');
   return home;
 }
 
-async function resolveChoice(context: RequestContext, choice: SharingChoice) {
-  const dogIds = [...new Set(choice.dogIds)];
-  const [dogs, audience] = await Promise.all([
-    readOwnDogs(context, dogIds),
-    readAudience(context, choice.visibility),
-  ]);
-  if (dogs.length < dogIds.length) throw new CallableError('dog-not-found');
-  return { dogs, ...audience };
+async function resolveChoice(context: RequestContext, { dogIds, visibility }: SharingChoice) {
+  const uniqueDogIds = [...new Set(dogIds)];
+  const dogs = await readOwnDogs(context, uniqueDogIds);
+  if (dogs.length < uniqueDogIds.length) throw new CallableError('dog-not-found');
+  return { dogs, visibility };
 }
 
-async function publishFix(
-  context: RequestContext,
-  settings: PeriodSettings,
-  home: Home,
-  fix: ReportedFix,
-): Promise<SharingStatus> {
-  const { db, transaction, record, now } = context;
-  const presenceRef = getDocumentRef(db, presenceCollection, record.id);
-  const isNewPeriod = record.period?.sharingId !== settings.sharingId;
-  const previous = isNewPeriod ? undefined : (await transaction.get(presenceRef)).data();
-  const { dogs, visibility, viewerIds, offset } = settings;
-  const expiresAt = now + PRESENCE_LIFETIME_MS;
-  writeRecord(context, { period: { ...settings, lastFixAt: fix.timestamp, expiresAt } });
-
-  const sharedPoint = movePoint(fix, offset.distanceM, offset.bearingDeg);
-  if (isNearHome(fix, home) || isNearHome(sharedPoint, home)) {
-    transaction.delete(presenceRef);
-    return toStatus(settings, true);
-  }
-  transaction.set(presenceRef, {
-    id: record.id,
-    ...toLocated(sharedPoint),
-    trail: appendTrailPoint(previous?.trail ?? [], { ...sharedPoint, recordedAt: now }),
-    // An exact course would identify the street, and with it the offset.
-    heading: fix.headingDeg === null ? null : roundBearingDeg(fix.headingDeg),
-    dogs,
-    visibility,
-    viewerIds,
-    updatedAt: now,
-    expiresAt,
-  });
-  return toStatus(settings, false);
+function handleUpdate(context: RequestContext, { sharingId, fix }: RequestFor<'start' | 'update'>) {
+  const previousPeriod = requirePeriod(context, sharingId);
+  if (fix.timestamp < previousPeriod.fixAt) throw new CallableError('stale-fix');
+  const period = publishFix(context, previousPeriod, fix, context.now);
+  const hasSamePresence = period.presenceId && period.presenceId === previousPeriod.presenceId;
+  if (!hasSamePresence) writeRecord(context, { period });
 }
 
-async function handleUpdate(context: RequestContext, sharingId: string, fix: ReportedFix) {
-  const period = requirePeriod(context, sharingId);
-  if (fix.timestamp < period.lastFixAt) throw new CallableError('stale-fix');
-  return publishFix(context, period, await readHome(context), fix);
-}
-
-async function handleStart(context: RequestContext, request: RequestFor<'start'>) {
-  const { db, transaction, record, random } = context;
-  const { sharingId, fix } = request;
+async function handleStart(context: RequestContext, request: RequestFor<'start'>): Promise<void> {
+  const { db, transaction, record, random, now } = context;
+  const { sharingId, fix, visibility } = request;
   if (record.endedSharingIds.includes(sharingId)) throw new CallableError('sharing-ended');
-  // A repeated start must neither draw a second offset nor undo a later change of audience.
-  if (record.period?.sharingId === sharingId) return handleUpdate(context, sharingId, fix);
+  // A repeated start must neither sample a second offset nor undo a later change of audience.
+  if (record.period?.sharingId === sharingId) return handleUpdate(context, request);
 
-  const [home, choice] = await Promise.all([readHome(context), resolveChoice(context, request)]);
-  const settings = { sharingId, ...choice, offset: sampleOffset(home.offsetBearingDeg, random) };
-  const endedSharingIds = record.period
-    ? appendEndedId(record, record.period.sharingId)
-    : record.endedSharingIds;
+  const [{ privacyZoneCenter, homeArea, offsetBearingDeg }, choice, relations] = await Promise.all([
+    readHome(context),
+    resolveChoice(context, request),
+    readRelations(db, transaction, record.id),
+  ]);
+  const newPeriod = {
+    sharingId,
+    presenceId: null,
+    ...choice,
+    offset: sampleOffset(offsetBearingDeg, random),
+    home: { privacyZoneCenter, homeArea },
+    sweepSlot: getSweepSlot(now),
+  };
   transaction.update(getDocumentRef(db, settingsCollection, record.id), { shareLocation: true });
-  return publishFix({ ...context, record: { ...record, endedSharingIds } }, settings, home, fix);
+  writeRecord(context, {
+    period: publishFix(context, newPeriod, fix, now),
+    endedSharingIds: record.period
+      ? appendEndedId(record, record.period.sharingId)
+      : record.endedSharingIds,
+    defaultVisibility: visibility,
+    relations,
+  });
 }
 
-async function handleChange(context: RequestContext, request: RequestFor<'change'>) {
+async function handleChange(context: RequestContext, request: RequestFor<'change'>): Promise<void> {
   const period = requirePeriod(context, request.sharingId);
   const choice = await resolveChoice(context, request);
-  const { isPublished } = await amendPeriod(context, period, choice);
-  return toStatus({ ...period, ...choice }, !isPublished);
+  writeRecord(context, { defaultVisibility: choice.visibility });
+  const isNarrowed = period.visibility === 'public' && choice.visibility === 'friends';
+  if (isNarrowed) revokePresenceId(context, choice);
+  else amendPeriod(context, choice);
 }
 
 /** A stop for another period leaves the current one running, and makes its own late start fail. */
-async function handleStop(context: RequestContext, sharingId: string): Promise<undefined> {
+async function handleStop(context: RequestContext, sharingId: string): Promise<void> {
   if (context.record.period?.sharingId === sharingId) await endPeriod(context);
   else writeRecord(context, { endedSharingIds: appendEndedId(context.record, sharingId) });
 }
 
+async function handleRequest(context: RequestContext, request: PresenceRequest): Promise<void> {
+  switch (request.action) {
+    case 'start':
+      return handleStart(context, request);
+    case 'update':
+      return handleUpdate(context, request);
+    case 'change':
+      return handleChange(context, request);
+    case 'stop':
+      return handleStop(context, request.sharingId);
+  }
+}
+
+/** Undefined past the daily area limit: the update has committed, so its reply must not fail. */
+async function findNearbyPresence(
+  context: CallerContext,
+  scope: PresenceScope,
+  snapshot: RecordSnapshot,
+): Promise<NearbyPresence | undefined> {
+  try {
+    return (await findPresence(context, { scope, parkIds: [] }, snapshot)).nearby;
+  } catch (error) {
+    if (error instanceof CallableError && error.code === 'area-limit') return undefined;
+    throw error;
+  }
+}
+
 /** The fix in `request` is the user's true position: it must never be stored or logged. */
-export function setPresence(
-  { db, uid, now, random }: CallerContext,
+export async function setPresence(
+  context: CallerContext,
   request: PresenceRequest,
-): Promise<SharingStatus | undefined> {
-  return runSharingTransaction<SharingStatus | undefined>(db, uid, (sharing) => {
-    const context = { ...sharing, now, random };
-    switch (request.action) {
-      case 'start':
-        return handleStart(context, request);
-      case 'update':
-        return handleUpdate(context, request.sharingId, request.fix);
-      case 'change':
-        return handleChange(context, request);
-      case 'stop':
-        return handleStop(context, request.sharingId);
-    }
+): Promise<OutputOf<typeof setPresenceContract>> {
+  const { db, uid, now, random } = context;
+  const snapshot = await runSharingTransaction<RecordSnapshot>(db, uid, async (sharing) => {
+    const requestContext = { ...sharing, now, random };
+    await handleRequest(requestContext, request);
+    return requestContext;
   });
+  const { period } = snapshot.record;
+  if (request.action === 'stop' || !period) return undefined;
+
+  const scope = request.action === 'update' ? request.scope : undefined;
+  const nearby = scope && (await findNearbyPresence(context, scope, snapshot));
+  return { ...toSharingStatus(period), ...(nearby && { nearby }) };
 }

@@ -1,127 +1,111 @@
-import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { defineCollection } from '@crosspaws/domain/core/collection';
 import { idSchema, timestampSchema } from '@crosspaws/domain/core/fields';
+import { dogSummarySchema } from '@crosspaws/domain/dogs/dog';
+import { pointSchema } from '@crosspaws/domain/geo/point';
 import {
-  dogCollection,
-  dogSummarySchema,
-  toDogSummary,
-  type DogSummary,
-} from '@crosspaws/domain/dogs/dog';
-import { presenceCollection } from '@crosspaws/domain/presence/presence';
-import { sharingChoiceSchema } from '@crosspaws/domain/presence/sharing';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+  presenceCollection,
+  visibilitySchema,
+  type Presence,
+} from '@crosspaws/domain/presence/presence';
+import type { Firestore, Timestamp, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { getDocumentRef } from '../core/firestore';
-import { listFriendIds } from '../friends/friend-queries';
-
-const MAX_ENDED_ID_COUNT = 20;
 
 /** Holds the dogs and the audience too, because Presence is absent while the owner is near home. */
 const periodSchema = z.object({
   sharingId: idSchema,
+  /** Null while the owner is hidden. */
+  presenceId: idSchema.nullable(),
   dogs: z.array(dogSummarySchema),
-  visibility: sharingChoiceSchema.shape.visibility,
-  viewerIds: z.array(idSchema),
+  visibility: visibilitySchema,
   offset: z.object({ distanceM: z.number(), bearingDeg: z.number() }),
-  /** On the phone's clock. */
-  lastFixAt: timestampSchema,
+  /** Copied from `homes`, which saves a read per update. */
+  home: z.object({ privacyZoneCenter: pointSchema, homeArea: pointSchema }),
+  /** While Presence exists it holds the current two times, so that an update is one write. */
+  fixAt: timestampSchema,
   expiresAt: timestampSchema,
+  sweepSlot: z.number(),
 });
 
-/** Server-only. `id` is the uid. */
+const relationsSchema = z.object({ friendIds: z.array(idSchema), blockedUids: z.array(idSchema) });
+
+/** Server-only: all that an update or a search needs to know about its caller. `id` is the uid. */
 const sharingRecordSchema = z.object({
   id: idSchema,
   period: periodSchema.nullable(),
   /** Oldest first. A start that arrives after its own stop finds its id here. */
   endedSharingIds: z.array(idSchema),
+  /** The audience to offer next: the latest choice, or friends after a block. */
+  defaultVisibility: visibilitySchema.nullable().default(null),
+  /** Copied from `friendships` and `blocks` by each start and each day's first search. */
+  relations: relationsSchema.default({ friendIds: [], blockedUids: [] }),
+  areaUsage: z
+    .object({ dayIndex: z.number(), areaHashes: z.array(z.string()) })
+    .default({ dayIndex: 0, areaHashes: [] }),
 });
 
 export type SharingPeriod = z.infer<typeof periodSchema>;
-type SharingRecord = z.infer<typeof sharingRecordSchema>;
-type Audience = Pick<SharingPeriod, 'visibility' | 'viewerIds'>;
+export type Relations = z.infer<typeof relationsSchema>;
+export type SharingRecord = z.infer<typeof sharingRecordSchema>;
 
 export const sharingPeriodCollection = defineCollection('sharingPeriods', sharingRecordSchema);
 
-export interface SharingTransaction {
+export interface RecordSnapshot {
+  record: SharingRecord;
+  isStored: boolean;
+  readTime: Timestamp;
+}
+
+export interface SharingTransaction extends RecordSnapshot {
   db: Firestore;
   transaction: Transaction;
-  record: SharingRecord;
+  presence: Presence | undefined;
 }
 
-/** Reading the user's record first serialises every change to their sharing. */
-export function runSharingTransaction<T>(
+export async function readRecord(
   db: Firestore,
   uid: string,
-  update: (sharing: SharingTransaction) => Promise<T>,
-): Promise<T> {
-  return db.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(getDocumentRef(db, sharingPeriodCollection, uid));
-    const record = snapshot.data() ?? { id: uid, period: null, endedSharingIds: [] };
-    return update({ db, transaction, record });
-  });
-}
-
-export function writeRecord(
-  { db, transaction, record }: SharingTransaction,
-  changes: Partial<SharingRecord>,
-): void {
-  transaction.set(getDocumentRef(db, sharingPeriodCollection, record.id), {
-    ...record,
-    ...changes,
-  });
-}
-
-export function appendEndedId({ endedSharingIds }: SharingRecord, sharingId: string): string[] {
-  return [...new Set([...endedSharingIds, sharingId])].slice(-MAX_ENDED_ID_COUNT);
-}
-
-export async function readAudience(
-  { db, transaction, record }: SharingTransaction,
-  visibility: Audience['visibility'],
-): Promise<Audience> {
-  if (visibility === 'public') return { visibility, viewerIds: [] };
+  transaction?: Transaction,
+): Promise<RecordSnapshot> {
+  const recordRef = getDocumentRef(db, sharingPeriodCollection, uid);
+  const snapshot = await (transaction ? transaction.get(recordRef) : recordRef.get());
   return {
-    visibility,
-    viewerIds: [record.id, ...(await listFriendIds(db, transaction, record.id))],
+    record:
+      snapshot.data() ?? sharingRecordSchema.parse({ id: uid, period: null, endedSharingIds: [] }),
+    isStored: snapshot.exists,
+    readTime: snapshot.readTime,
   };
 }
 
-/** Those of `dogIds`, which must not be empty, that exist and belong to the user. */
-export async function readOwnDogs(
-  { db, transaction, record }: SharingTransaction,
-  dogIds: string[],
-): Promise<DogSummary[]> {
-  const snapshots = await transaction.getAll(
-    ...dogIds.map((id) => getDocumentRef(db, dogCollection, id)),
-  );
-  return snapshots
-    .flatMap((snapshot) => snapshot.data() ?? [])
-    .filter(({ ownerId }) => ownerId === record.id)
-    .map(toDogSummary);
+/** Locking the user's record first serialises every change to their sharing. */
+export async function readSharing(
+  db: Firestore,
+  transaction: Transaction,
+  uid: string,
+): Promise<SharingTransaction> {
+  const snapshot = await readRecord(db, uid, transaction);
+  const sharing = { ...snapshot, db, transaction, presence: undefined };
+  const { period } = snapshot.record;
+  if (!period?.presenceId) return sharing;
+
+  const presenceRef = getDocumentRef(db, presenceCollection, period.presenceId);
+  const presence = (await transaction.get(presenceRef)).data();
+  const { fixAt, expiresAt } = presence ?? period;
+  const record = { ...snapshot.record, period: { ...period, fixAt, expiresAt } };
+  return { ...sharing, record, presence };
 }
 
-/** Changes the period and its Presence without moving it or extending its lifetime. */
-export async function amendPeriod(
-  sharing: SharingTransaction,
-  period: SharingPeriod,
-  changes: Partial<Audience & Pick<SharingPeriod, 'dogs'>>,
-): Promise<{ isPublished: boolean }> {
-  const { db, transaction, record } = sharing;
-  const presence = await transaction.get(getDocumentRef(db, presenceCollection, record.id));
-  writeRecord(sharing, { period: { ...period, ...changes } });
-  if (presence.exists) transaction.update(presence.ref, changes);
-  return { isPublished: presence.exists };
+export function runSharingTransaction<T>(
+  db: Firestore,
+  uid: string,
+  update: (sharing: SharingTransaction) => T | Promise<T>,
+): Promise<T> {
+  return db.runTransaction(async (transaction) => update(await readSharing(db, transaction, uid)));
 }
 
-export async function endPeriod(sharing: SharingTransaction): Promise<void> {
+/** Also updates `sharing.record`, so that several steps of one transaction can each write. */
+export function writeRecord(sharing: SharingTransaction, changes: Partial<SharingRecord>): void {
   const { db, transaction, record } = sharing;
-  // Account deletion may already have removed the settings.
-  const settings = await transaction.get(getDocumentRef(db, settingsCollection, record.id));
-  if (settings.exists) transaction.update(settings.ref, { shareLocation: false });
-  transaction.delete(getDocumentRef(db, presenceCollection, record.id));
-  if (!record.period) return;
-  writeRecord(sharing, {
-    period: null,
-    endedSharingIds: appendEndedId(record, record.period.sharingId),
-  });
+  sharing.record = { ...record, ...changes };
+  transaction.set(getDocumentRef(db, sharingPeriodCollection, record.id), sharing.record);
 }

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import type { LiveList } from '../../hooks/core/use-live-list';
-import { useSessionStore } from '../../stores/session-store';
+import type { ActiveDogList } from '../../hooks/presence/use-active-dogs';
 import { Notice } from '../ui/Notice';
 
 interface NearbyDogsNoticeProps {
-  list: LiveList<unknown>;
+  list: ActiveDogList;
 }
 
 /** Says why the markers may not be all the dogs that are out. */
 export function NearbyDogsNotice({ list }: NearbyDogsNoticeProps) {
-  const { t } = useTranslation(['presence', 'common']);
-  const isOnline = useSessionStore((state) => state.isOnline);
+  const { t } = useTranslation(['presence', 'common', 'errors']);
+  const isRejected = list.errorCode !== null && list.errorCode !== 'unavailable';
 
-  if (!isOnline || list.status === 'offline') {
+  if (list.status === 'stale' && !isRejected) {
     return (
       <Notice
         isFloating
@@ -23,7 +22,7 @@ export function NearbyDogsNotice({ list }: NearbyDogsNoticeProps) {
       />
     );
   }
-  if (list.status === 'error') {
+  if (list.errorCode) {
     const action = { label: t('common:actions.retry'), onPress: list.retryLoad };
     return (
       <Notice
@@ -31,11 +30,12 @@ export function NearbyDogsNotice({ list }: NearbyDogsNoticeProps) {
         tone="amber"
         icon="alert-circle"
         title={t('notices.errorTitle')}
+        message={t(`errors:${list.errorCode}`)}
         action={action}
       />
     );
   }
-  if (!list.hasMore) return null;
+  if (!list.isTruncated) return null;
   return (
     <Notice
       isFloating

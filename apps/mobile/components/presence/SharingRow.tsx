@@ -34,7 +34,7 @@ export function SharingRow() {
         label={t('sharing.change', { title, message })}
         leading={<PortraitStack dogs={isSharing ? sharedDogs : myDogs.items} />}
         trailing={<Toggle {...toggleProps} />}
-        onPress={isSharing ? openSheet : undefined}
+        onPress={isSharing && status !== 'remote' ? openSheet : undefined}
       />
       {isSheetOpen && <SharingSheet onClose={closeSheet} />}
     </>

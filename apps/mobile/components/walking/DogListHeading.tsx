@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { DogsStatus } from '../../stores/active-walk-store';
+import type { DogsStatus } from '../../stores/presence-store';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 

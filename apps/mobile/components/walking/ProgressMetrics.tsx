@@ -4,6 +4,7 @@ import type { Route } from '@crosspaws/domain/walking/route';
 import type { Walk } from '@crosspaws/domain/walking/walk';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/core/use-now';
+import { toServerTime } from '../../lib/clock/server-clock';
 import { getLengthParts } from '../../lib/i18n/format';
 import { formatArrivalTime, toWalkingMinutes } from '../../lib/walking/guidance-text';
 import { MetricValue } from '../ui/MetricValue';
@@ -25,7 +26,7 @@ export function ProgressMetrics({ walk, route }: ProgressMetricsProps) {
   if (!route) {
     return (
       <TotalMetrics
-        durationMs={now - walk.startedAt}
+        durationMs={now - toServerTime(walk.startedAt)}
         distanceM={walk.walkedM}
         dogCount={walk.encounters.length}
       />

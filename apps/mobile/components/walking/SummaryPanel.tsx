@@ -2,7 +2,7 @@ import type { WalkSummary } from '@crosspaws/domain/walking/walk';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
-import { useSharingStore } from '../../stores/sharing-store';
+import { useSharingStatus } from '../../hooks/presence/use-sharing-status';
 import { sizes, spacing } from '../../theme/tokens';
 import { DogPortrait } from '../dogs/DogPortrait';
 import { SharingToggle } from '../presence/SharingToggle';
@@ -20,19 +20,26 @@ interface SummaryPanelProps {
 }
 
 export function SummaryPanel({ summary, onDismiss }: SummaryPanelProps) {
-  const { t } = useTranslation(['walking', 'proximity', 'common']);
+  const { t } = useTranslation(['walking', 'proximity', 'presence', 'common']);
   const navigation = useAppNavigation();
   const { durationMs, distanceM, crossedDogs, endReason } = summary;
   const wasIdle = endReason === 'idle';
-  const isSharing = useSharingStore((state) => state.period !== null);
-  const endMessage = t(wasIdle ? 'proximity:idle.body' : 'summary.sharingOff');
+  const sharingStatus = useSharingStatus();
+
+  function getSubtitle(): string {
+    if (sharingStatus === 'off' && !wasIdle) return t('summary.sharingOff');
+    return t('summary.status', {
+      alerts: t(wasIdle ? 'proximity:idle.body' : 'summary.alertsOff'),
+      sharing: t(`presence:sharing.message.${sharingStatus}`),
+    });
+  }
 
   return (
     <FloatingPanel>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <PanelHeading
           title={t(wasIdle ? 'proximity:idle.title' : 'summary.title')}
-          subtitle={isSharing ? t('summary.alertsOff') : endMessage}
+          subtitle={getSubtitle()}
           trailing={<SharingToggle />}
         />
         <TotalMetrics durationMs={durationMs} distanceM={distanceM} dogCount={crossedDogs.length} />

@@ -35,7 +35,7 @@ export function useMapViewModel() {
   const { radiusM } = useSearchRadius();
   const area = { center, radiusM };
   const isBrowsing = isVisible && !progress.walk && !preview.route;
-  const nearbyDogs = useNearbyDogs(isBrowsing ? area : null);
+  const nearbyDogs = useNearbyDogs(isBrowsing ? radiusM : null);
   const dogs = uniqBy(
     [...progress.activeDogs, ...preview.activeDogs, ...nearbyDogs.items],
     ({ id }) => id,

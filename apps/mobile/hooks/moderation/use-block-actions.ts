@@ -2,7 +2,6 @@ import { buildBlock } from '@crosspaws/domain/moderation/block';
 import { useTranslation } from 'react-i18next';
 import { getServerNow } from '../../lib/clock/server-clock';
 import { buildBlockCreation, buildBlockDeletion } from '../../lib/moderation/moderation-writes';
-import { restrictRememberedAudience } from '../../lib/presence/sharing';
 import { useAction } from '../core/use-action';
 import { useSession } from '../core/use-session';
 
@@ -15,7 +14,6 @@ export function useBlockActions() {
   async function confirmBlock(ownerId: string, name: string) {
     async function blockOwner() {
       await outbox.submitWrite(buildBlockCreation(buildBlock(uid, ownerId, getServerNow()), name));
-      await restrictRememberedAudience(session);
     }
 
     await runAction(blockOwner, {

@@ -1,28 +1,45 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
-import { isInArea } from '@crosspaws/domain/geo/tiles';
-import type { Presence } from '@crosspaws/domain/presence/presence';
+import { isInScope, type PresenceScope } from '@crosspaws/domain/presence/scope';
 import { listVisibleDogs } from '@crosspaws/domain/presence/visible-dogs';
-import type { ListQuery } from '../../lib/firebase/live-query';
-import { getFriendPresenceQuery } from '../../lib/presence/presence-queries';
-import { useLiveList, mergeLiveLists } from '../core/use-live-list';
+import { useEffect, useId } from 'react';
+import { refreshPresence, setPresenceScope } from '../../lib/presence/presence-feed';
+import { getDogsStatus } from '../../lib/presence/presence-reader';
+import { usePresenceStore, type DogsStatus } from '../../stores/presence-store';
+import { useSessionStore } from '../../stores/session-store';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useBlockedUids } from '../moderation/use-blocked-uids';
 
 const EXPIRY_CHECK_INTERVAL_MS = 10 * SECOND_MS;
 
-/** The dogs that are out in the areas of `publicQuery`, including those shared with friends only. */
-export function useActiveDogs(publicQuery: ListQuery<Presence> | null) {
-  const { uid } = useSession();
+/** The dogs that are out in `scope`, which is compared by value; none when it is null. */
+export function useActiveDogs(scope: PresenceScope | null) {
+  const session = useSession();
+  const scopeKey = useId();
+  const state = usePresenceStore();
+  const isOnline = useSessionStore((sessionState) => sessionState.isOnline);
+  // The server applies blocks too, but not one that is still in the outbox.
   const blockedUids = useBlockedUids();
   const now = useNow(EXPIRY_CHECK_INTERVAL_MS);
-  const publicList = useLiveList(publicQuery);
-  const friendList = useLiveList(publicQuery && getFriendPresenceQuery(uid));
 
-  const list = mergeLiveLists([publicList, friendList]);
-  const areas = publicQuery?.areas ?? [];
-  const presences = list.items.filter((presence) => areas.some((area) => isInArea(presence, area)));
-  // A distant friend's Presence must not make the area look loaded and empty.
-  const status = list.status === 'ready' ? publicList.status : list.status;
-  return { ...list, status, items: listVisibleDogs(presences, { uid, blockedUids }, now) };
+  useEffect(() => setPresenceScope(scopeKey, scope), [scopeKey, scope]);
+  useEffect(() => () => setPresenceScope(scopeKey, null), [scopeKey]);
+
+  function getStatus(): DogsStatus {
+    if (!isOnline) return 'stale';
+    return scope ? getDogsStatus(state, scope, now) : 'loading';
+  }
+
+  const presences = state.presences.filter(
+    (presence) => scope && isInScope(presence, scope) && !blockedUids.has(presence.ownerId),
+  );
+  return {
+    items: listVisibleDogs(presences, now),
+    status: getStatus(),
+    errorCode: state.errorCode,
+    isTruncated: state.isTruncated,
+    retryLoad: () => void refreshPresence(session),
+  };
 }
+
+export type ActiveDogList = ReturnType<typeof useActiveDogs>;

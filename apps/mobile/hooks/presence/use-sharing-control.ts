@@ -1,36 +1,30 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { stopSharing } from '../../lib/presence/stop-sharing';
-import { useSessionStore } from '../../stores/session-store';
+import { stopAccountSharing } from '../../lib/presence/stop-sharing';
 import { useSharingStore } from '../../stores/sharing-store';
 import { useSession } from '../core/use-session';
 import { useHasPreciseLocation } from '../map/use-has-precise-location';
 import { useKeyedState } from '../map/use-keyed-state';
+import { useSharingStatus } from './use-sharing-status';
 
 /** Switching on opens the sheet that asks for dogs and audience; switching off stops at once. */
 export function useSharingControl() {
   const { t } = useTranslation('presence');
   const session = useSession();
-  const { period, startingId, pendingStopIds } = useSharingStore();
-  const isOnline = useSessionStore((state) => state.isOnline);
+  const { period, remotePeriod, startingId } = useSharingStore();
+  const status = useSharingStatus();
   const hasPreciseLocation = useHasPreciseLocation();
   const [isSheetOpen, setIsSheetOpen] = useKeyedState<boolean>(useIsFocused());
-  const isOn = period !== null || startingId !== null;
-
-  function getStatus() {
-    if (period) return period.isHiddenNearHome ? 'hidden' : period.visibility;
-    if (startingId) return 'starting';
-    return pendingStopIds.length > 0 && !isOnline ? 'stopping' : 'off';
-  }
+  const isOn = period !== null || remotePeriod !== null || startingId !== null;
 
   function setIsOn(shouldShare: boolean) {
     if (shouldShare) setIsSheetOpen(true);
-    else void stopSharing(session);
+    else void stopAccountSharing(session);
   }
 
   return {
-    status: getStatus(),
-    sharedDogIds: period?.dogIds ?? [],
+    status,
+    sharedDogIds: (period ?? remotePeriod)?.dogIds ?? [],
     toggleProps: {
       label: t('sharing.toggle'),
       value: isOn,

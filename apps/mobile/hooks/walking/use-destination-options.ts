@@ -1,6 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
 import { useEffect, useState } from 'react';
-import { getParkPresenceQuery } from '../../lib/presence/presence-queries';
 import {
   createParkOption,
   createPlaceOption,
@@ -9,7 +8,7 @@ import {
 } from '../../lib/walking/destinations';
 import { useNearbyCenter } from '../map/use-nearby-center';
 import { useUserPosition } from '../map/use-user-position';
-import { useActiveDogs } from '../presence/use-active-dogs';
+import { useParkDogCounts } from '../presence/use-park-dog-counts';
 import { useSavedPlaces } from '../saved-places/use-saved-places';
 import { useNearbyParks } from './use-nearby-parks';
 
@@ -33,11 +32,12 @@ export function useDestinationOptions(searchText: string) {
   const requestedText = useDebouncedText(searchText);
   const search = useNearbyParks(center, requestedText.trim());
   const parks = uniqBy([...nearest.parks, ...search.parks], ({ id }) => id);
-  const dogs = useActiveDogs(getParkPresenceQuery(parks));
+  const parkIds = parks.map(({ id }) => id);
+  const dogCounts = useParkDogCounts(center, parkIds);
 
   const placeOptions = savedPlaces.items.map((place) => createPlaceOption(place, position));
   const parkOptions = searchParks(parks, position, searchText).map((park) =>
-    createParkOption(park, position, dogs.items),
+    createParkOption(park, position, dogCounts[park.id]),
   );
   return {
     placeOptions: searchOptions(placeOptions, searchText),

@@ -1,9 +1,10 @@
+import { buildScope } from '@crosspaws/domain/presence/scope';
 import type { Destination } from '@crosspaws/domain/walking/destination';
 import { listCrossedDogs } from '@crosspaws/domain/walking/crossed-dogs';
 import type { Detour } from '@crosspaws/domain/walking/detour';
-import { getRoutePresenceQuery } from '../../lib/presence/presence-queries';
+import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
+import { compact } from 'es-toolkit/array';
 import { fetchRoute } from '../../lib/walking/route-requests';
-import type { DogsStatus } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { useSession } from '../core/use-session';
 import { useKeyedState } from '../map/use-keyed-state';
@@ -15,7 +16,6 @@ export function useRoutePreview(destination: Destination | null, isVisible: bool
   const session = useSession();
   const fix = useSessionStore((state) => state.fix);
   const queryCenter = useSessionStore((state) => state.queryCenter);
-  const isOnline = useSessionStore((state) => state.isOnline);
   const key = ['route', queryCenter, destination];
   const { result: shortestRoute, loadState } = useRequest({
     key,
@@ -25,28 +25,22 @@ export function useRoutePreview(destination: Destination | null, isVisible: bool
   const [detour, setDetour] = useKeyedState<Detour>(key);
 
   // The shortest route's dogs stay on the map during a detour, to show what it avoids.
-  const shortestRouteDogs = useActiveDogs(
-    isVisible && shortestRoute ? getRoutePresenceQuery(shortestRoute) : null,
-  );
-  const detourDogs = useActiveDogs(
-    isVisible && detour ? getRoutePresenceQuery(detour.route) : null,
+  const routes = compact([shortestRoute, detour?.route]).map(({ polyline }) => polyline);
+  const dogs = useActiveDogs(
+    isVisible && fix && shortestRoute
+      ? buildScope(fix, { radiusM: PROXIMITY_RADIUS_M, routes })
+      : null,
   );
   const route = detour?.route ?? shortestRoute;
-  const routeDogs = detour ? detourDogs : shortestRouteDogs;
-
-  function getDogsStatus(): DogsStatus {
-    if (!isOnline || routeDogs.errorCode) return 'stale';
-    return routeDogs.isStale ? 'loading' : 'current';
-  }
 
   return {
     route,
     loadState,
     detour,
     setDetour,
-    activeDogs: [...shortestRouteDogs.items, ...detourDogs.items],
-    listedDogs: route ? listCrossedDogs(route, routeDogs.items) : [],
-    dogsStatus: getDogsStatus(),
+    activeDogs: dogs.items,
+    listedDogs: route ? listCrossedDogs(route, dogs.items) : [],
+    dogsStatus: dogs.status,
   };
 }
 

@@ -11,7 +11,7 @@ import {
 import { createStandingTrace } from '../../../../tests/support/walking/traces';
 import { useSessionStore } from '../../stores/session-store';
 import { useSharingStore } from '../../stores/sharing-store';
-import { publishCurrentPosition, restrictRememberedAudience, shareLocation } from './sharing';
+import { publishCurrentPosition, shareLocation } from './sharing';
 import { stopSharing } from './stop-sharing';
 
 jest.mock('../firebase/call-function');
@@ -138,13 +138,13 @@ describe('while sharing', () => {
     });
   });
 
-  test('remembers a restricted audience after a restart', async () => {
+  test('remembers the choice after a restart', async () => {
     const phone = await startSharingPhone();
-    await restrictRememberedAudience(phone.session);
+    await shareLocation(phone.session, FRIENDS_CHOICE);
 
     await phone.killProcess();
     await phone.openApp();
 
-    expect(getState().choice).toEqual({ ...PUBLIC_CHOICE, visibility: 'friends' });
+    expect(getState().choice).toEqual(FRIENDS_CHOICE);
   });
 });

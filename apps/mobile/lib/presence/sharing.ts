@@ -1,8 +1,11 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { SECOND_MS } from '@crosspaws/domain/core/time';
+import type { NearbyPresence } from '@crosspaws/domain/presence/presence';
+import type { PresenceScope } from '@crosspaws/domain/presence/scope';
 import {
   isPresenceUpdateDue,
   setPresenceContract,
+  type ReportedFix,
   type SharingChoice,
 } from '@crosspaws/domain/presence/sharing';
 import { MAX_FIX_AGE_MS } from '@crosspaws/domain/walking/fix-filter';
@@ -11,7 +14,9 @@ import type { z } from 'zod';
 import type { LocationFix } from '../../services/location/location-service';
 import { useSessionStore } from '../../stores/session-store';
 import { useSharingStore } from '../../stores/sharing-store';
+import { toServerTime } from '../clock/server-clock';
 import { callFunction } from '../firebase/call-function';
+import { refreshPresence } from './presence-feed';
 import { saveSharing } from './sharing-storage';
 import { isSharingExpired, stopSharing } from './stop-sharing';
 import { reportIfUnexpected, type UserContext } from '../offline/user-context';
@@ -28,6 +33,10 @@ async function requestShareableFix({ services }: UserContext): Promise<LocationF
   const fix = await services.location.getCurrentFix();
   if (!isShareable(fix, MAX_FIX_AGE_MS)) throw new CallableError('location-unavailable');
   return fix;
+}
+
+function toReportedFix({ lat, lng, headingDeg, timestamp }: LocationFix): ReportedFix {
+  return { lat, lng, headingDeg, timestamp: toServerTime(timestamp) };
 }
 
 async function requestStatus(
@@ -54,10 +63,17 @@ async function sendStart(
   if (!isStarting(sharingId)) return;
 
   const updatedAt = Date.now();
-  const status = await requestStatus(context, { action: 'start', sharingId, fix, ...choice });
+  const status = await requestStatus(context, {
+    action: 'start',
+    sharingId,
+    fix: toReportedFix(fix),
+    ...choice,
+  });
   if (!isStarting(sharingId)) return;
   useSharingStore.setState({
     period: { ...status, sharingId, updatedAt },
+    remotePeriod: null,
+    confirmedAt: Date.now(),
     startingId: null,
     lastSentFix: fix,
   });
@@ -114,34 +130,39 @@ export async function shareLocation(
   return startPeriod(context, { dogIds, visibility });
 }
 
-/** Makes "Friends only" the remembered audience. The server restricts a running period itself. */
-export async function restrictRememberedAudience(context: UserContext): Promise<void> {
-  useSharingStore.setState(({ choice }) => ({ choice: { ...choice, visibility: 'friends' } }));
-  await saveSharing(context);
-}
-
-async function sendUpdate(context: UserContext, fix: LocationFix): Promise<void> {
-  if (isSharingExpired()) return stopSharing(context);
+/** Returns the Presence in `scope` when the reply carries it. Never rejects. */
+async function sendUpdate(
+  context: UserContext,
+  fix: LocationFix,
+  scope?: PresenceScope,
+): Promise<NearbyPresence | undefined> {
+  if (isSharingExpired()) await stopSharing(context);
   const { period } = useSharingStore.getState();
-  if (!period) return;
+  if (!period) return undefined;
   const isCurrent = () => useSharingStore.getState().period === period;
 
   const updatedAt = Date.now();
   useSharingStore.setState({ lastSentFix: fix });
   try {
-    const status = await requestStatus(context, {
+    const { nearby, ...status } = await requestStatus(context, {
       action: 'update',
       sharingId: period.sharingId,
-      fix,
+      fix: toReportedFix(fix),
+      // The callable protocol would encode an undefined value as null.
+      ...(scope && { scope }),
     });
-    if (!isCurrent()) return;
-    useSharingStore.setState({ period: { ...period, ...status, updatedAt } });
-    await (status.visibility === 'friends'
-      ? restrictRememberedAudience(context)
-      : saveSharing(context));
+    if (!isCurrent()) return nearby;
+    useSharingStore.setState(({ choice }) => ({
+      period: { ...period, ...status, updatedAt },
+      choice: { ...choice, visibility: status.visibility },
+      confirmedAt: Date.now(),
+    }));
+    await saveSharing(context);
+    return nearby;
   } catch (error) {
     const code = reportIfUnexpected(context, error);
     if (code === 'sharing-ended' && isCurrent()) await stopSharing(context);
+    return undefined;
   }
 }
 
@@ -157,6 +178,7 @@ export async function publishCurrentPosition(context: UserContext): Promise<void
 
 /** Publishes a walk's filtered fix every 20 s or 25 m. Does nothing unless sharing. */
 export async function publishWalkFix(context: UserContext, fix: LocationFix): Promise<void> {
-  const { lastSentFix } = useSharingStore.getState();
-  if (isPresenceUpdateDue(lastSentFix, fix)) await sendUpdate(context, fix);
+  const { period, lastSentFix } = useSharingStore.getState();
+  if (!period || !isPresenceUpdateDue(lastSentFix, fix)) return;
+  await refreshPresence(context, (scope) => sendUpdate(context, fix, scope));
 }

@@ -30,7 +30,7 @@ export async function sendPendingStops(context: UserContext): Promise<void> {
   await Promise.all(pendingStopIds.map((sharingId) => sendStop(context, sharingId)));
 }
 
-/** Halts updates synchronously. Never rejects: a stop that fails stays in `pendingStopIds`. */
+/** Halts this phone's updates at once. Never rejects: a stop that fails stays in `pendingStopIds`. */
 export async function stopSharing(context: UserContext): Promise<void> {
   const { period, startingId, pendingStopIds } = useSharingStore.getState();
   const sharingId = period?.sharingId ?? startingId;
@@ -41,6 +41,15 @@ export async function stopSharing(context: UserContext): Promise<void> {
     pendingStopIds: sharingId ? [...pendingStopIds, sharingId] : pendingStopIds,
   });
   await Promise.all([saveSharing(context), sendPendingStops(context)]);
+}
+
+/** Like `stopSharing`, but also ends a period that another of the account's phones publishes. */
+export function stopAccountSharing(context: UserContext): Promise<void> {
+  useSharingStore.setState(({ remotePeriod, pendingStopIds }) => ({
+    remotePeriod: null,
+    pendingStopIds: remotePeriod ? [...pendingStopIds, remotePeriod.sharingId] : pendingStopIds,
+  }));
+  return stopSharing(context);
 }
 
 export function isSharingExpired(): boolean {

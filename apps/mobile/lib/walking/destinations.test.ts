@@ -19,7 +19,7 @@ function buildPark(northM: number, overrides: Partial<Park>): Park {
 
 function buildOption(northM: number, overrides: Partial<Park>) {
   const park = buildPark(northM, overrides);
-  return createParkOption(park, ORIGIN, []);
+  return createParkOption(park, ORIGIN);
 }
 
 function buildOutline(southM: number) {

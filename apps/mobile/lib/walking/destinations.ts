@@ -2,7 +2,6 @@ import { matchesSearchText } from '@crosspaws/domain/core/text-search';
 import { getDistanceM, toPoint, type Point } from '@crosspaws/domain/geo/point';
 import type { SavedPlace } from '@crosspaws/domain/saved-places/saved-place';
 import type { Destination } from '@crosspaws/domain/walking/destination';
-import { countDogsInPark } from '@crosspaws/domain/walking/park-dogs';
 import {
   createParkMatcher,
   getParkDistanceM,
@@ -49,13 +48,13 @@ function listParkTags({ name, isDogPark, isFenced, leadRule }: Park): ParkTag[] 
   return compact([isDogPark && name !== null && 'dog-park', isFenced && 'fenced', leadRule]);
 }
 
-export function createParkOption(park: Park, origin: Point, dogs: Point[]): DestinationOption {
+export function createParkOption(park: Park, origin: Point, dogCount = 0): DestinationOption {
   return {
     id: park.id,
     kind: park.isDogPark ? 'dog-park' : 'park',
     destination: toParkDestination(park),
     distanceM: getParkDistanceM(park, origin),
-    dogCount: countDogsInPark(park, dogs),
+    dogCount,
     parkTags: listParkTags(park),
   };
 }

@@ -11,10 +11,13 @@ import { getPointAtOffset } from '@crosspaws/domain/walking/polyline';
 import type { Walk } from '@crosspaws/domain/walking/walk';
 import { isEqual } from 'es-toolkit/predicate';
 import { useActiveWalkStore, type LocationStatus } from '../../stores/active-walk-store';
+import { usePresenceStore } from '../../stores/presence-store';
 import { useSessionStore } from '../../stores/session-store';
+import { toServerTime } from '../clock/server-clock';
 import { isPermissionMissing } from '../location/location-permission';
 import type { UserContext } from '../offline/user-context';
 import { raiseAlert } from './alerts';
+import { getWalkDogsStatus } from './dog-feed';
 
 const BANNER_DURATION_MS = 30 * SECOND_MS;
 
@@ -29,12 +32,10 @@ function getLocationStatus(now: number): LocationStatus {
   return now - useActiveWalkStore.getState().signalAt > MAX_FIX_AGE_MS ? 'lost' : 'ok';
 }
 
-function getActiveDogs(uid: string, now: number): ActiveDog[] {
-  const { feed, activeDogs } = useActiveWalkStore.getState();
-  const { close, distant, friends, blockedUids } = feed;
-  if (!blockedUids) return activeDogs;
+function getActiveDogs(now: number): ActiveDog[] {
+  const { activeDogs } = useActiveWalkStore.getState();
   const previousDogs = new Map(activeDogs.map((dog) => [dog.id, dog]));
-  const dogs = listVisibleDogs([...close, ...distant, ...friends], { uid, blockedUids }, now);
+  const dogs = listVisibleDogs(usePresenceStore.getState().presences, now);
   const stableDogs = dogs.map((dog) => reuseIfEqual(previousDogs.get(dog.id), dog));
   return reuseIfEqual(activeDogs, stableDogs);
 }
@@ -49,14 +50,14 @@ function getListedDogs({ progressM, hasArrived }: Walk, dogs: ActiveDog[]): List
 
 /** Derives what the screen shows from the latest fix, Presence and time, then alerts if needed. */
 export async function evaluateWalk(context: UserContext): Promise<void> {
-  const { walk, alert, listedDogs, feed } = useActiveWalkStore.getState();
+  const { walk, alert, listedDogs } = useActiveWalkStore.getState();
   if (!walk) return;
   const now = Date.now();
-  const activeDogs = getActiveDogs(context.uid, now);
+  const activeDogs = getActiveDogs(toServerTime(now));
   useActiveWalkStore.setState({
     activeDogs,
     listedDogs: reuseIfEqual(listedDogs, getListedDogs(walk, activeDogs)),
-    dogsStatus: useSessionStore.getState().isOnline ? feed.status : 'stale',
+    dogsStatus: getWalkDogsStatus(),
     locationStatus: getLocationStatus(now),
     alert: alert && now - alert.raisedAt < BANNER_DURATION_MS ? alert : null,
   });

@@ -9,7 +9,7 @@ import {
   OUT_AND_BACK_ROUTE,
   STRAIGHT_ROUTE,
 } from '../../../../tests/support/walking/builders';
-import { startSharedWalk } from '../../../../tests/support/walking/test-phone';
+import { startSharingPhone, startSharedWalk } from '../../../../tests/support/walking/test-phone';
 import {
   addNoise,
   createSignalGap,
@@ -259,9 +259,10 @@ describe.each(SEEDS)('15 minutes standing still, seed %i', (seed) => {
   });
 
   test('repeats an alert only when the 15 minutes have passed', async () => {
-    const phone = await startSharedWalk();
+    const phone = await startSharingPhone();
     const dog = buildActiveDog('Rex', buildPoint(50, 50));
     await phone.backend.setPresences([buildPresence(dog, { expiresAt: Date.now() + HOUR_MS })]);
+    await phone.startRoute(STRAIGHT_ROUTE);
 
     await phone.replayTrace(trace.slice(0, -1));
     expect(phone.playWarningVibration).toHaveBeenCalledTimes(1);

@@ -1,4 +1,5 @@
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
+import { buildScope, MAX_ROUTE_MARGIN_M } from '@crosspaws/domain/presence/scope';
 import { listVisibleDogs } from '@crosspaws/domain/presence/visible-dogs';
 import type { Destination } from '@crosspaws/domain/walking/destination';
 import {
@@ -7,16 +8,12 @@ import {
   type Detour,
   type DetourRequest,
 } from '@crosspaws/domain/walking/detour';
-import { getCorridorAreas, splitPolyline } from '@crosspaws/domain/walking/polyline';
+import { splitPolyline } from '@crosspaws/domain/walking/polyline';
 import { getRouteContract, type Route } from '@crosspaws/domain/walking/route';
+import { getServerNow } from '../clock/server-clock';
 import { callFunction } from '../firebase/call-function';
-import { fetchDocuments } from '../firebase/read-documents';
-import { getPublicPresenceQuery } from '../presence/presence-queries';
 import type { UserContext } from '../offline/user-context';
-import { fetchViewerFeed } from './dog-feed';
-
-/** How far from the current route a dog can be and still affect a detour. */
-const DETOUR_MARGIN_M = 600;
+import { fetchPresence } from '../presence/fetch-presence';
 
 /** Throws `CallableError`. */
 export function fetchRoute(
@@ -37,16 +34,13 @@ export function fetchRoute(
 export async function fetchDetour(context: UserContext, request: DetourRequest): Promise<Detour> {
   const { origin, destination, route, progressM } = request;
   const { remaining } = splitPolyline(route.polyline, progressM);
-  const areas = getCorridorAreas([origin, ...remaining], DETOUR_MARGIN_M);
-  const [presences, { friends, blockedUids }] = await Promise.all([
-    fetchDocuments(context.services, getPublicPresenceQuery(areas)),
-    fetchViewerFeed(context),
-  ]);
-  const dogs = listVisibleDogs(
-    [...presences, ...friends],
-    { uid: context.uid, blockedUids },
-    Date.now(),
-  );
+  const scope = buildScope(origin, {
+    radiusM: MAX_ROUTE_MARGIN_M,
+    routes: [remaining],
+    routeMarginM: MAX_ROUTE_MARGIN_M,
+  });
+  const { nearby } = await fetchPresence(context, { scope });
+  const dogs = listVisibleDogs(nearby.presences, getServerNow());
   const selectedDogs = selectDogsToAvoid(request, dogs);
   return createDetour(
     request,

@@ -4,11 +4,13 @@ import { isRouteRequestDue } from '@crosspaws/domain/walking/reroute';
 import { advanceWalk, isWalkIdle, type Walk } from '@crosspaws/domain/walking/walk';
 import type { LocationFix } from '../../services/location/location-service';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
+import { usePresenceStore } from '../../stores/presence-store';
 import { recordFix } from '../../stores/session-store';
+import { pollPresence } from '../presence/presence-feed';
 import { publishWalkFix } from '../presence/sharing';
 import type { UserContext } from '../offline/user-context';
 import { announceArrival, announceIdleEnd } from './announcements';
-import { pollDogFeed } from './dog-feed';
+import { syncWalkScope } from './dog-feed';
 import { endWalk } from './end-walk';
 import { evaluateWalk } from './evaluate-walk';
 import { reloadRoute } from './walk-route';
@@ -34,6 +36,14 @@ function applyFixes(initialWalk: Walk, fixes: LocationFix[], now: number) {
   return { walk, acceptedFix };
 }
 
+/** The update goes first, because its reply carries the dogs and makes the poll unnecessary. */
+async function exchangePresence(context: UserContext, fix: LocationFix | null): Promise<void> {
+  const previousState = usePresenceStore.getState();
+  syncWalkScope();
+  await Promise.all([fix && publishWalkFix(context, fix), pollPresence(context)]);
+  if (usePresenceStore.getState() !== previousState) await evaluateWalk(context);
+}
+
 /**
  * One step of the walk, run for each location callback and, with no `fixes`, by a timer. It
  * resolves when all its work has, since Android suspends a background app after that. Calls may
@@ -50,8 +60,7 @@ export async function updateWalk(context: UserContext, fixes: LocationFix[] = []
 
   const { walk, acceptedFix } = applyFixes(previousWalk, fixes, now);
   const reachedDestination = walk.hasArrived && !previousWalk.hasArrived ? walk.destination : null;
-  const tasks = [pollDogFeed(context).then(() => evaluateWalk(context))];
-  if (acceptedFix) tasks.push(publishWalkFix(context, acceptedFix));
+  const tasks = [exchangePresence(context, acceptedFix), evaluateWalk(context)];
   if (acceptedFix && isRouteRequestDue(walk, route, now)) tasks.push(reloadRoute(context));
   if (reachedDestination) tasks.push(announceArrival(context, reachedDestination.name));
   if (reachedDestination || now - savedAt >= SAVE_INTERVAL_MS) tasks.push(saveWalk(context));

@@ -1,14 +1,15 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { AppState } from 'react-native';
 import { resetActiveWalk, useActiveWalkStore } from '../../stores/active-walk-store';
+import { usePresenceStore } from '../../stores/presence-store';
 import { useSessionStore } from '../../stores/session-store';
 import { useSharingStore } from '../../stores/sharing-store';
 import { isPermissionMissing } from '../location/location-permission';
+import { connectPresenceFeed } from '../presence/presence-feed';
 import { resetSharing, restoreSharing } from '../presence/sharing-storage';
 import { maintainSharing, sendPendingStops, stopSharing } from '../presence/stop-sharing';
 import type { UserContext } from '../offline/user-context';
-import { getFeedScope, updateFeed } from './dog-feed';
-import { createDogListeners } from './dog-listeners';
+import { syncWalkScope } from './dog-feed';
 import { endWalk } from './end-walk';
 import { evaluateWalk } from './evaluate-walk';
 import { startLocationTask } from './start-walk';
@@ -45,30 +46,27 @@ async function retryRequests(context: UserContext): Promise<void> {
 /** Returns the disconnect function. */
 function connectToDevice(context: UserContext): () => void {
   const { report } = context.services.errorReporter;
-  const dogListeners = createDogListeners(context, {
-    updateFeed,
-    onLiveSnapshot: () => evaluateWalk(context).catch(report),
-  });
-
-  function syncListeners(): void {
-    dogListeners.setScope(AppState.currentState === 'background' ? null : getFeedScope());
-  }
 
   function handleDeviceChange(): void {
     runTick(context).catch(report);
     resumeLocationTask(context).catch(report);
-    syncListeners();
   }
 
   const timer = setInterval(() => runTick(context).catch(report), TICK_INTERVAL_MS);
   const appStateSubscription = AppState.addEventListener('change', handleDeviceChange);
-  const unsubscribeFromWalk = useActiveWalkStore.subscribe(syncListeners);
+  const unsubscribeFromWalk = useActiveWalkStore.subscribe(syncWalkScope);
+  const unsubscribeFromPresence = usePresenceStore.subscribe((state, previousState) => {
+    const isRequestStart = state.request !== previousState.request;
+    if (!isRequestStart) evaluateWalk(context).catch(report);
+  });
   const unsubscribeFromSession = useSessionStore.subscribe((state, previousState) => {
-    if (state.queryCenter !== previousState.queryCenter) syncListeners();
+    if (state.fix !== previousState.fix) syncWalkScope();
     if (state.locationPermission !== previousState.locationPermission) handleDeviceChange();
     if (state.isOnline && !previousState.isOnline) retryRequests(context).catch(report);
     if (state.isOnline !== previousState.isOnline) runTick(context).catch(report);
   });
+  syncWalkScope();
+  const disconnectFeed = connectPresenceFeed(context);
   handleDeviceChange();
 
   return () => {
@@ -76,7 +74,8 @@ function connectToDevice(context: UserContext): () => void {
     appStateSubscription.remove();
     unsubscribeFromWalk();
     unsubscribeFromSession();
-    dogListeners.setScope(null);
+    unsubscribeFromPresence();
+    disconnectFeed();
   };
 }
 

@@ -12,7 +12,6 @@ import { startSharedWalk, startTestPhone } from '../../../../tests/support/walki
 import { createStandingTrace, createWalkingTrace } from '../../../../tests/support/walking/traces';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
-import { fetchDocuments } from '../firebase/read-documents';
 import { getUserStorageKey } from '../offline/storage-keys';
 import { endWalk } from './end-walk';
 
@@ -61,13 +60,33 @@ describe('on a locked phone', () => {
     expect(phone.backend.listPresenceRequests('update')).toHaveLength(3);
   });
 
-  test('replaces the listeners with three queries every 15 s', async () => {
-    const phone = await startLockedWalk();
+  test('holds no listener', async () => {
+    const phone = await startSharedWalk();
+    await phone.setDogs(buildActiveDog('Rex', buildPoint(20, 300)));
 
-    await phone.replayTrace(createStandingTrace(ORIGIN, 59));
+    await phone.setAppState('background');
 
     expect(phone.backend.getListenerCount()).toBe(0);
-    expect(fetchDocuments).toHaveBeenCalledTimes(4 * 3);
+  });
+
+  test('makes no request but its updates', async () => {
+    const phone = await startLockedWalk();
+    phone.backend.findPresence.mockClear();
+
+    await phone.replayTrace([...createStandingTrace(ORIGIN, 60), ...FIRST_200_M]);
+
+    expect(phone.backend.findPresence).not.toHaveBeenCalled();
+  });
+
+  test('makes one request per interval when not sharing', async () => {
+    const phone = await startTestPhone();
+    await phone.startRoute(STRAIGHT_ROUTE);
+    await phone.setAppState('background');
+    phone.backend.findPresence.mockClear();
+
+    await phone.replayTrace(createStandingTrace(ORIGIN, 65));
+
+    expect(phone.backend.findPresence).toHaveBeenCalledTimes(3);
   });
 
   test('announces arrival once', async () => {

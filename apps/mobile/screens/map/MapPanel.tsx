@@ -16,9 +16,7 @@ export function MapPanel({ viewModel }: MapPanelProps) {
     case 'browse':
       return (
         <BrowsePanel
-          isEmpty={
-            nearbyDogs.status === 'ready' && !nearbyDogs.isStale && nearbyDogs.items.length === 0
-          }
+          isEmpty={nearbyDogs.status === 'current' && nearbyDogs.items.length === 0}
           onStartWalk={viewModel.openPicker}
         />
       );

@@ -39,6 +39,7 @@ export const ERROR_MESSAGES = {
   'dog-not-found': 'One of those dogs is no longer in your profile.',
   'sharing-ended': 'Sharing has ended. Switch it on to share again.',
   'stale-fix': 'That position is out of date.',
+  'area-limit': "You've looked at too many different areas today. New ones open again tomorrow.",
   'location-unavailable': "We can't find your position right now.",
   'inside-privacy-zone': "That's too close to your home. Choose a park or somewhere further away.",
 

@@ -1,8 +1,10 @@
 import { pointToTile, tileToBBOX, tileToQuadkey, type Tile } from '@mapbox/tilebelt';
+import { rangeRight } from 'es-toolkit/math';
 import { z } from 'zod';
 import { getDistanceM, pointSchema, wrapDegrees, type Point } from './point';
 
-const ZOOMS_FINEST_FIRST = [16, 15, 14, 13, 12, 11, 10, 9];
+const DEFAULT_FINEST_ZOOM = 16;
+const COARSEST_ZOOM = 9;
 /** Firestore's limit on the values of one `array-contains-any` filter. */
 const MAX_QUERY_TILE_COUNT = 30;
 const MAX_MERCATOR_LATITUDE = 85.05;
@@ -25,8 +27,13 @@ function getTile({ lat, lng }: Point, zoom: number): Tile {
   return pointToTile(lng, clampNumber(lat, -MAX_MERCATOR_LATITUDE, MAX_MERCATOR_LATITUDE), zoom);
 }
 
-export function toLocated({ lat, lng }: Point): Located {
-  const tileIds = ZOOMS_FINEST_FIRST.map((zoom) => tileToQuadkey(getTile({ lat, lng }, zoom)));
+/** Finest first. */
+function listZooms(finestZoom: number): number[] {
+  return rangeRight(COARSEST_ZOOM, finestZoom + 1);
+}
+
+export function toLocated({ lat, lng }: Point, finestZoom = DEFAULT_FINEST_ZOOM): Located {
+  const tileIds = listZooms(finestZoom).map((zoom) => tileToQuadkey(getTile({ lat, lng }, zoom)));
   return { lat, lng, tileIds };
 }
 
@@ -67,8 +74,8 @@ function listAreaTileIds(area: Area, zoom: number): string[] {
 }
 
 /** The sorted ids of the tiles that touch `areas`, at the finest zoom that fits one query. */
-export function getCoveringTileIds(areas: Area[]): string[] {
-  for (const zoom of ZOOMS_FINEST_FIRST) {
+export function getCoveringTileIds(areas: Area[], finestZoom = DEFAULT_FINEST_ZOOM): string[] {
+  for (const zoom of listZooms(finestZoom)) {
     const tileIds = new Set(areas.flatMap((area) => listAreaTileIds(area, zoom)));
     if (tileIds.size <= MAX_QUERY_TILE_COUNT) return [...tileIds].sort();
   }

@@ -1,21 +1,11 @@
-import { orderBy, uniqBy } from 'es-toolkit/array';
-import type { ActiveDog, Presence } from './presence';
+import { sortBy } from 'es-toolkit/array';
+import type { ActiveDog, VisiblePresence } from './presence';
 
-interface Viewer {
-  uid: string;
-  blockedUids: ReadonlySet<string>;
-}
-
-/**
- * The dogs that `viewer` sees in the results of several overlapping queries: each owner's latest
- * Presence, ordered by owner id, without own, expired or blocked ones.
- */
-export function listVisibleDogs(presences: Presence[], viewer: Viewer, now: number): ActiveDog[] {
-  const sortedPresences = orderBy(presences, ['id', 'updatedAt'], ['asc', 'desc']);
-  return uniqBy(sortedPresences, ({ id }) => id)
-    .filter(({ id }) => id !== viewer.uid && !viewer.blockedUids.has(id))
+/** The dogs of the unexpired `presences`, ordered by owner id. `now` is on the server's clock. */
+export function listVisibleDogs(presences: VisiblePresence[], now: number): ActiveDog[] {
+  return sortBy(presences, ['ownerId'])
     .filter(({ expiresAt }) => expiresAt > now)
-    .flatMap(({ id, dogs, lat, lng, updatedAt }) =>
-      dogs.map((dog) => ({ ...dog, ownerId: id, lat, lng, updatedAt })),
+    .flatMap(({ ownerId, isFriend, dogs, lat, lng, updatedAt }) =>
+      dogs.map((dog) => ({ ...dog, ownerId, isFriend, lat, lng, updatedAt })),
     );
 }

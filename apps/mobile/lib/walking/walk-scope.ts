@@ -1,0 +1,29 @@
+import type { Point } from '@crosspaws/domain/geo/point';
+import {
+  buildScope,
+  MAX_CENTER_DRIFT_M,
+  type PresenceScope,
+} from '@crosspaws/domain/presence/scope';
+import { NEARBY_RADIUS_M } from '@crosspaws/domain/walking/crossed-dogs';
+
+/** Holds every dog that can reach the user within about three minutes. */
+const SURROUNDINGS_RADIUS_M = 500;
+
+interface WalkSituation {
+  position: Point;
+  /** Null when there is no route left to follow. */
+  remainingRoute: Point[] | null;
+  isLocked: boolean;
+}
+
+/** Where a walk looks for dogs. Its area decides most of a walk's billed reads. */
+export function buildWalkScope({
+  position,
+  remainingRoute,
+  isLocked,
+}: WalkSituation): PresenceScope {
+  if (isLocked) return buildScope(position, { radiusM: SURROUNDINGS_RADIUS_M });
+  if (!remainingRoute)
+    return buildScope(position, { radiusM: NEARBY_RADIUS_M + MAX_CENTER_DRIFT_M });
+  return buildScope(position, { radiusM: SURROUNDINGS_RADIUS_M, routes: [remainingRoute] });
+}
