@@ -100,6 +100,15 @@ describe('an edit', () => {
     );
   });
 
+  test('replaces a failed upload by its follow-up', () => {
+    const [failedEdit, followUp] = ['first', 'second'].map((name) =>
+      buildEdit('dogs', 'rex', { photoUrl: `file:///${name}.jpg` }),
+    );
+    const edit = { ...buildEdit('dogs', 'rex', { bio: 'Shy' }), followUp };
+
+    expect(listRemainingWrites(markFailed(failedEdit), edit)).toEqual([edit]);
+  });
+
   test('replaces the waiting upload of the same field', () => {
     const edits = ['first', 'second'].map((name) =>
       buildEdit('dogs', 'rex', { photoUrl: `file:///${name}.jpg` }),

@@ -55,15 +55,23 @@ function subtractChange(change: unknown, laterChange: unknown): unknown {
 
 /** The part of `edit` that `laterEdit` of the same record does not override, or null for none. */
 export function subtractEdit(edit: Write, laterEdit: Write): Write | null {
-  const laterFields = getScope(laterEdit).editedFields ?? {};
+  const laterFields = {
+    ...getScope(laterEdit).editedFields,
+    ...(laterEdit.followUp && getScope(laterEdit.followUp).editedFields),
+  };
+  const followUp = (edit.followUp && subtractEdit(edit.followUp, laterEdit)) ?? undefined;
   const remainingFields = Object.entries(getScope(edit).editedFields ?? {})
     .map(([name, change]) => [name, subtractChange(change, laterFields[name])] as const)
     .filter(([, change]) => change !== undefined);
-  if (remainingFields.length === 0) return edit.followUp ?? null;
+  if (remainingFields.length === 0) return followUp ?? null;
 
   const { operation } = edit;
   const changes = Object.fromEntries(remainingFields);
   const fields =
     operation.type === 'call' ? { ...getOperationFields(operation), changes } : changes;
-  return removeUnusedUploads({ ...edit, operation: replaceOperationFields(operation, fields) });
+  return removeUnusedUploads({
+    ...edit,
+    followUp,
+    operation: replaceOperationFields(operation, fields),
+  });
 }
