@@ -51,7 +51,7 @@ export function HelperRequestPage({ request }: HelperRequestPageProps) {
       footer={offerButton || activeOfferButtons}
     >
       <ScrollContent>
-        {state && state !== 'open' && (
+        {state && state !== 'open' && offer?.writeStatus !== 'pending' && (
           <Notice
             {...APPEARANCE_BY_SIT_STATE[state]}
             title={t(`state.${state}`)}

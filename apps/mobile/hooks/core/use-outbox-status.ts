@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import type { OutboxEntry } from '../../lib/offline/outbox-entry';
 import { findFailedEntry } from '../../lib/offline/pending-changes';
+import { getEntityId } from '../../lib/offline/write-scope';
 import { useSessionStore } from '../../stores/session-store';
 import { useSession } from './use-session';
 
@@ -14,4 +15,11 @@ export function useIsWaitingForConnection(): boolean {
 
 export function useFailedEntry(documentId: string): OutboxEntry | undefined {
   return useStore(useSession().outbox.store, (state) => findFailedEntry(state, documentId));
+}
+
+/** True while the document exists only on this phone. */
+export function useIsCreationUnsent(documentId: string): boolean {
+  return useStore(useSession().outbox.store, ({ entries }) =>
+    entries.some(({ write }) => getEntityId(write, 'create') === documentId),
+  );
 }

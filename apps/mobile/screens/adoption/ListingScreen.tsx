@@ -73,7 +73,9 @@ function VisitorView({ listing }: ListingViewProps) {
 
   const summary = (
     <>
-      {noticeKind && <ListingNotice kind={noticeKind} name={listing.name} />}
+      {noticeKind && application?.writeStatus !== 'pending' && (
+        <ListingNotice kind={noticeKind} name={listing.name} />
+      )}
       <WriteStatusLabel status={application?.writeStatus} />
     </>
   );

@@ -5,6 +5,7 @@ import { LoadMoreButton } from '../../components/offline/LoadMoreButton';
 import { MemberRow } from '../../components/circles/MemberRow';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
+import { UnsentWritesNotice } from '../../components/offline/UnsentWritesNotice';
 import { ListGroupItem } from '../../components/ui/ListGroupItem';
 import { ListHeader } from '../../components/ui/ListHeader';
 import { Screen } from '../../components/ui/Screen';
@@ -68,6 +69,7 @@ export function CircleMembersScreen({ route }: ScreenProps<'CircleMembers'>) {
   }
   return (
     <Screen title={t('members.title')}>
+      <UnsentWritesNotice />
       <MemberList circle={liveCircle.document} />
     </Screen>
   );

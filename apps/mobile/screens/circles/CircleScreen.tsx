@@ -19,6 +19,7 @@ import type { ScreenProps } from '../../navigation/route-params';
 
 /** The status `member` gives no access while the circle's creation is unsent. */
 const NOTICE_BY_STATUS = {
+  unsentRequest: { textKey: 'unsentRequest', icon: 'clock-outline' },
   none: { textKey: 'locked', icon: 'lock-outline' },
   pending: { textKey: 'pending', icon: 'clock-outline' },
   member: { textKey: 'unsent', icon: 'cloud-upload-outline' },
@@ -61,7 +62,8 @@ function CircleView({ circle }: CircleViewProps) {
   }
 
   const status = membership?.status ?? 'none';
-  const { textKey, icon } = NOTICE_BY_STATUS[status];
+  const isUnsentRequest = status === 'pending' && membership?.writeStatus !== undefined;
+  const { textKey, icon } = NOTICE_BY_STATUS[isUnsentRequest ? 'unsentRequest' : status];
   const joinButton = status === 'none' && (
     <Button label={t('locked.action')} isLoading={isSubmitting} onPress={requestMembership} />
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FriendshipRow } from '../../components/friends/FriendshipRow';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
+import { UnsentWritesNotice } from '../../components/offline/UnsentWritesNotice';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
@@ -27,6 +28,7 @@ export function FriendsScreen() {
 
   return (
     <Screen title={t('title')}>
+      <UnsentWritesNotice />
       <LiveFlatList
         isGrouped
         list={rows}

@@ -15,6 +15,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { Notice } from '../../components/ui/Notice';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
+import { useIsCreationUnsent } from '../../hooks/core/use-outbox-status';
 import { useLostReport } from '../../hooks/lost-dogs/use-lost-report';
 import { useLostReportViewModel } from '../../hooks/lost-dogs/use-lost-report-view-model';
 import type { Synced } from '../../lib/offline/pending-changes';
@@ -28,6 +29,7 @@ function ReportDetail({ report }: ReportDetailProps) {
   const { t } = useTranslation(['lost-dogs', 'common']);
   const viewModel = useLostReportViewModel(report);
   const { isOwner, isMissing, selectedSighting } = viewModel;
+  const isUnsent = useIsCreationUnsent(report.id);
 
   const headerAction = (
     <>
@@ -79,7 +81,15 @@ function ReportDetail({ report }: ReportDetailProps) {
       footer={footer}
     >
       <ReportOverview report={report} />
-      {!isMissing && (
+      {isUnsent && (
+        <Notice
+          tone="red"
+          icon="bell-off"
+          title={t('report.unsentTitle')}
+          message={t('report.unsentMessage')}
+        />
+      )}
+      {!isMissing && !report.writeStatus && (
         <Notice
           tone="green"
           icon="home-heart"

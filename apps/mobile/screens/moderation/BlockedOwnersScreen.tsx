@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { BlockedOwnerRow } from '../../components/moderation/BlockedOwnerRow';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
+import { UnsentWritesNotice } from '../../components/offline/UnsentWritesNotice';
 import { AppText } from '../../components/ui/AppText';
 import { ListGroupItem } from '../../components/ui/ListGroupItem';
 import { ListHeader } from '../../components/ui/ListHeader';
@@ -21,6 +22,7 @@ export function BlockedOwnersScreen() {
 
   return (
     <Screen title={t('blocked.title')}>
+      <UnsentWritesNotice />
       <LiveFlatList
         isGrouped
         list={blocks}

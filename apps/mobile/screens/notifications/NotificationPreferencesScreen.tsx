@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { CategoryTile } from '../../components/notifications/CategoryTile';
 import { NotificationPermissionNotice } from '../../components/notifications/NotificationPermissionNotice';
+import { UnsentWritesNotice } from '../../components/offline/UnsentWritesNotice';
 import { AppText } from '../../components/ui/AppText';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { Notice } from '../../components/ui/Notice';
@@ -18,6 +19,7 @@ export function NotificationPreferencesScreen() {
 
   return (
     <Screen title={t('preferences.title')}>
+      <UnsentWritesNotice />
       <ScrollContent>
         <NotificationPermissionNotice />
         {permission === 'granted' && (
