@@ -7,8 +7,9 @@ const FAULT_PROBABILITY = 0.02;
 const CRASHES = ['crash-before', 'crash-after'] as const;
 const REQUEST_FAULTS = ['disconnection', 'lost-reply', ...CRASHES] as const;
 const SAVE_FAULTS = ['storage-full', ...CRASHES] as const;
+const HANGING_UPLOAD_PROBABILITY = 0.2;
 
-export type Fault = (typeof REQUEST_FAULTS | typeof SAVE_FAULTS)[number];
+type Fault = (typeof REQUEST_FAULTS | typeof SAVE_FAULTS)[number] | 'outage' | 'hanging-upload';
 
 /** The code that awaits a step of a crashed process never continues. */
 function suspendForever(): Promise<never> {
@@ -20,6 +21,7 @@ export function createFaultInjector(random: () => number, onDisconnection: () =>
   const injectedFaults: Fault[] = [];
   const activeFaults = new Set<Fault>();
   const runningSteps = new Set<Promise<unknown>>();
+  const uploadTimeouts: (() => void)[] = [];
 
   function hasCrashed(): boolean {
     return CRASHES.some((fault) => activeFaults.has(fault));
@@ -33,6 +35,7 @@ export function createFaultInjector(random: () => number, onDisconnection: () =>
 
   async function runStep<T>(faults: readonly Fault[], step: () => Promise<T>): Promise<T> {
     if (hasCrashed()) return suspendForever();
+    if (activeFaults.has('outage')) return step();
     const fault = faults.at(Math.floor(random() / FAULT_PROBABILITY));
     const isAfterStep = fault === 'crash-after' || fault === 'lost-reply';
     if (fault && !isAfterStep) injectFault(fault);
@@ -51,9 +54,30 @@ export function createFaultInjector(random: () => number, onDisconnection: () =>
 
   function runRequest<T>(sendRequest: () => Promise<T>): Promise<T> {
     return runStep(REQUEST_FAULTS, async () => {
-      if (activeFaults.has('disconnection')) throw new CallableError('unavailable');
+      if (activeFaults.has('disconnection') || activeFaults.has('outage')) {
+        throw new CallableError('unavailable');
+      }
+      // The retry that ends an outage starts under fake timers, which would stall the Firebase SDK.
+      await setImmediate();
       return sendRequest();
     });
+  }
+
+  /** A hanging upload ends when `signal` aborts or at `timeOutUploads`. */
+  function runUpload(uploadFile: () => Promise<string>, signal?: AbortSignal): Promise<string> {
+    if (activeFaults.size > 0 || random() >= HANGING_UPLOAD_PROBABILITY)
+      return runRequest(uploadFile);
+    injectedFaults.push('hanging-upload');
+    return new Promise((_resolve, reject) => {
+      const failUpload = () => reject(new CallableError('unavailable'));
+      signal?.addEventListener('abort', failUpload);
+      uploadTimeouts.push(failUpload);
+    });
+  }
+
+  function timeOutUploads(): void {
+    const callbacks = uploadTimeouts.splice(0);
+    if (!hasCrashed()) for (const failUpload of callbacks) failUpload();
   }
 
   function runSave(saveValue: () => Promise<void>): Promise<void> {
@@ -75,6 +99,9 @@ export function createFaultInjector(random: () => number, onDisconnection: () =>
     injectedFaults,
     hasCrashed,
     runRequest,
+    runUpload,
+    timeOutUploads,
+    startOutage: () => injectFault('outage'),
     runSave,
     runRemoval: (removeValue: () => Promise<void>) => runStep(CRASHES, removeValue),
     waitUntilIdle,
