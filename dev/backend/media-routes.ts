@@ -7,6 +7,12 @@ interface StoredFile {
   content: ArrayBuffer;
 }
 
+const OBJECT_ROUTE = '/:ownerId/:fileName';
+
+function getKey({ ownerId, fileName }: { ownerId: string; fileName: string }): string {
+  return `${ownerId}/${fileName}`;
+}
+
 const requireSignature = createMiddleware(async (context, next) => {
   const { req } = context;
   const expiresAt = Number(req.query('expiresAt'));
@@ -22,35 +28,40 @@ const requireSignature = createMiddleware(async (context, next) => {
   return next();
 });
 
-/** An in-memory object store: anyone reads, and a write needs a presigned URL. */
-export function createMediaRoutes(): Hono {
-  const filesByPath = new Map<string, StoredFile>();
+function createBucketRoutes({ isPublic }: { isPublic: boolean }): Hono {
+  const filesByKey = new Map<string, StoredFile>();
   const routes = new Hono();
 
-  routes.get('/:ownerId/:fileName', (context) => {
-    const file = filesByPath.get(context.req.path);
+  routes.get('/', requireSignature, (context) => {
+    const prefix = context.req.query('prefix') ?? '';
+    return context.json([...filesByKey.keys()].filter((key) => key.startsWith(prefix)));
+  });
+
+  if (!isPublic) routes.get(OBJECT_ROUTE, requireSignature);
+  routes.get(OBJECT_ROUTE, (context) => {
+    const file = filesByKey.get(getKey(context.req.param()));
     if (!file) return context.notFound();
     return context.body(file.content, 200, { 'content-type': file.contentType });
   });
 
-  routes.put('/:ownerId/:fileName', requireSignature, async (context) => {
+  routes.put(OBJECT_ROUTE, requireSignature, async (context) => {
     const { req } = context;
     const contentType = req.header('content-type') ?? '';
-    filesByPath.set(req.path, { contentType, content: await req.arrayBuffer() });
+    filesByKey.set(getKey(req.param()), { contentType, content: await req.arrayBuffer() });
     return context.body(null);
   });
 
-  routes.delete('/:ownerId/:fileName', requireSignature, (context) => {
-    filesByPath.delete(context.req.path);
-    return context.body(null, 204);
-  });
-
-  routes.delete('/:ownerId', requireSignature, (context) => {
-    for (const path of filesByPath.keys()) {
-      if (path.startsWith(`${context.req.path}/`)) filesByPath.delete(path);
-    }
+  routes.delete(OBJECT_ROUTE, requireSignature, (context) => {
+    filesByKey.delete(getKey(context.req.param()));
     return context.body(null, 204);
   });
 
   return routes;
+}
+
+/** Two in-memory buckets. Every request needs a presigned URL, except reading a public file. */
+export function createMediaRoutes(): Hono {
+  return new Hono()
+    .route('/private', createBucketRoutes({ isPublic: false }))
+    .route('/', createBucketRoutes({ isPublic: true }));
 }

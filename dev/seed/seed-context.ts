@@ -1,8 +1,9 @@
+import type { MediaKind } from '@crosspaws/domain/media/media';
 import { createServerContext, type CallerContext } from '@crosspaws/functions/core/context';
+import { encodeThumbnails, writeStoredFile } from '@crosspaws/functions/media/stored-files';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { BackendAddresses } from '../backend/addresses';
 import { connectAdmin } from '../backend/admin';
-import { fetchOrThrow } from '../backend/dev-server-client';
 import { createDevServices } from '../backend/dev-services';
 import { SEED_OWNERS } from './owners';
 import type { SeedOwner } from './seed-owner';
@@ -15,7 +16,7 @@ export interface SeedContext {
   /** The context for calling a real handler as `uid`, at a past time when `now` is given. */
   getCallerContext(uid: string, now?: number): CallerContext;
   /** Resolves to the URL of the photo, which `uid` owns. */
-  uploadPhoto(uid: string, jpeg: Uint8Array): Promise<string>;
+  uploadPhoto(uid: string, jpeg: Uint8Array, kind?: MediaKind): Promise<string>;
 }
 
 function getOwner(uid: string): SeedOwner {
@@ -34,13 +35,13 @@ export function createSeedContext(addresses: BackendAddresses): SeedContext {
     owners: SEED_OWNERS,
     getOwner,
     getCallerContext: (uid, now = Date.now()) => ({ ...serverContext, uid, now, signedInAt: now }),
-    async uploadPhoto(uid, jpeg) {
-      const { uploadUrl, headers, url } = await serverContext.mediaStorage.createUpload(uid, {
-        kind: 'photo',
-        contentType: 'image/jpeg',
-        sizeBytes: jpeg.byteLength,
-      });
-      await fetchOrThrow(uploadUrl, { method: 'PUT', headers, body: new Uint8Array(jpeg) });
+    async uploadPhoto(uid, jpeg, kind = 'photo') {
+      const { mediaStorage } = serverContext;
+      const url = mediaStorage.createUrl(uid, kind, 'image/jpeg');
+      await writeStoredFile(mediaStorage, url, jpeg);
+      for (const { size, content } of await encodeThumbnails(jpeg)) {
+        await writeStoredFile(mediaStorage, url, content, size);
+      }
       return url;
     },
   };

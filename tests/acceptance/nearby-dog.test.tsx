@@ -1,4 +1,5 @@
 import { getDistanceM, movePoint } from '@crosspaws/domain/geo/point';
+import { getSizedPath } from '@crosspaws/domain/media/media-url';
 import { screen, within } from '@testing-library/react-native';
 import { renderApp } from '../support/app/render-app';
 import { uploadTestPhoto } from '../support/dev-server';
@@ -23,7 +24,9 @@ async function openMapNearSharedDog() {
 test('identifies a dog that is out 500 m away', async () => {
   const { marker, photoUrl } = await openMapNearSharedDog();
 
-  expect(within(marker).getByLabelText('Rex')).toHaveProp('source', [{ uri: photoUrl }]);
+  expect(within(marker).getByLabelText('Rex')).toHaveProp('source', [
+    { uri: getSizedPath(photoUrl, 'small') },
+  ]);
   expect(screen.getByText('Rex Playful', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 

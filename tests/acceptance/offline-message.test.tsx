@@ -5,6 +5,7 @@ import { range } from 'es-toolkit';
 import { composePhoto, composeText, openDirectThread } from '../support/app/chat-actions';
 import type { TestApp } from '../support/app/render-app';
 import { listMessages } from '../support/fixtures/chat';
+import { isFileStored } from '../support/media';
 import { createOwner } from '../support/owners';
 
 let app: TestApp;
@@ -60,8 +61,8 @@ describe('a chat message in airplane mode', () => {
     await screen.findByText('Sent');
     const messages = await listMessages(conversationId);
     const photoUrls = new Set(messages.flatMap(({ photoUrl }) => photoUrl ?? []));
-    const responses = await Promise.all([...photoUrls].map((url) => fetch(url)));
+    const arePhotosStored = await Promise.all([...photoUrls].map((url) => isFileStored(url)));
     expect(messages.map(({ text }) => text)).toEqual(texts);
-    expect(responses.map(({ status }) => status)).toEqual([200, 200, 200, 200, 200]);
+    expect(arePhotosStored).toEqual([true, true, true, true, true]);
   });
 });

@@ -1,10 +1,13 @@
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { strFromU8, unzipSync } from 'fflate';
 import { readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { enterText, pressButton, pressTab } from '../support/app/user-actions';
+import { uploadTestPhoto } from '../support/dev-server';
 import { createDog, createOwner } from '../support/owners';
+import { readTestPhoto } from '../support/test-photo';
 import { readSignInCode } from '../support/sign-in-code';
 import { waitUntil } from '../support/wait-until';
 
@@ -52,20 +55,19 @@ test('keeps a photo whose upload completes while the name is being edited', asyn
   });
 });
 
-test('shares the data download as one JSON file', async () => {
+test('shares the data download as one ZIP that holds the files', async () => {
   const owner = await createOwner();
-  await createDog(owner, { name: 'Biscuit' });
+  await createDog(owner, { photoUrl: await uploadTestPhoto(owner) });
   const app = await renderApp({ owner });
+  const { sharedZips } = app.services.shareSheet;
   await pressTab('Profile');
 
   await pressButton('Download my data');
 
-  await waitFor(() => {
-    expect(app.services.shareSheet.shareJson).toHaveBeenCalledWith(
-      expect.stringMatching(/^crosspaws-.*\.json$/),
-      expect.stringContaining('"name": "Biscuit"'),
-    );
-  });
+  await waitFor(() => expect(sharedZips.size).toBe(1));
+  const files = unzipSync([...sharedZips.values()][0]);
+  const [dog] = JSON.parse(strFromU8(files['data.json'])).records.dogs;
+  expect(Buffer.from(files[dog.photoUrl]).equals(readTestPhoto())).toBe(true);
 });
 
 test('deletes the shared files at sign-out', async () => {

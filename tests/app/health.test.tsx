@@ -1,17 +1,19 @@
-import type { Dog } from '@crosspaws/domain/dogs/dog';
+import { deleteDogContract, type Dog } from '@crosspaws/domain/dogs/dog';
 import { healthRecordCollection } from '@crosspaws/domain/health/health-record';
 import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { getAdminDb } from '../support/admin';
 import { renderApp, type TestApp } from '../support/app/render-app';
-import { enterText, pressButton } from '../support/app/user-actions';
+import { enterText, pressButton, pressTab } from '../support/app/user-actions';
+import { uploadTestPhoto } from '../support/dev-server';
 import { createHealthRecord, createVaccination } from '../support/fixtures/health';
-import { createDog, createOwner } from '../support/owners';
+import { createDog, createOwner, type TestOwner } from '../support/owners';
 
 const NOTE_LABEL = 'Note (optional)';
 
 let app: TestApp;
+let owner: TestOwner;
 let dog: Dog;
 
 async function listStoredRecords() {
@@ -35,8 +37,16 @@ async function saveVisitWithPdf(sizeBytes: number): Promise<void> {
   await pressButton('Save');
 }
 
+/** Resolves to the content of the file that the system's viewer received. */
+async function openAttachment(): Promise<Uint8Array> {
+  const { files, system } = app.services;
+  await pressButton('Open attachment');
+  await waitFor(() => expect(system.openPdf).toHaveBeenCalled());
+  return files.readBytes(system.openPdf.mock.calls[0][0]);
+}
+
 beforeEach(async () => {
-  const owner = await createOwner();
+  owner = await createOwner();
   dog = await createDog(owner);
   app = await renderApp({ owner });
 });
@@ -63,12 +73,78 @@ test("rejects an 11 MB attachment without losing the form's text", async () => {
 test('opens a saved 10 MB attachment', async () => {
   await saveVisitWithPdf(10_000_000);
 
-  await pressButton('Open attachment');
+  expect(await openAttachment()).toHaveLength(10_000_000);
+});
 
-  const [[url]] = jest.mocked(app.services.system.openUrl).mock.calls;
-  const response = await fetch(url);
-  expect(response.headers.get('content-type')).toBe('application/pdf');
-  expect((await response.arrayBuffer()).byteLength).toBe(10_000_000);
+test('opens an attachment that waits for its upload', async () => {
+  await app.openScreen('DogProfile', { dogId: dog.id });
+  await screen.findByRole('heading', { name: dog.name });
+  await app.setOnline(false);
+
+  await saveVisitWithPdf(2000);
+
+  expect(await openAttachment()).toHaveLength(2000);
+});
+
+describe("an attachment from the owner's other phone", () => {
+  function waitForOfflineFileCount(expectedCount: number) {
+    const { persistentCache } = app.services.files;
+    return waitFor(async () =>
+      expect(await persistentCache.listNames()).toHaveLength(expectedCount),
+    );
+  }
+
+  beforeEach(async () => {
+    await createHealthRecord(dog, { attachmentUrl: await uploadTestPhoto(owner, 'attachment') });
+    await waitForOfflineFileCount(1);
+  });
+
+  test('opens offline without having been opened before', async () => {
+    await app.setOnline(false);
+    await app.openScreen('HealthRecords', { dogId: dog.id });
+
+    await pressButton('Open attachment');
+
+    expect(await screen.findByLabelText('Photo 1 of 1')).toHaveProp('source', [
+      { uri: expect.stringContaining('file:///documents/') },
+    ]);
+  });
+
+  test('leaves the phone with its dog', async () => {
+    await owner.call(deleteDogContract, { dogId: dog.id });
+
+    await waitForOfflineFileCount(0);
+
+    expect(await app.services.files.temporaryCache.listNames()).toEqual([]);
+  });
+
+  test('leaves the phone at sign-out', async () => {
+    await pressTab('Profile');
+    await pressButton('Sign out');
+    await app.dialogs.confirm();
+
+    await screen.findByRole('button', { name: 'Sign in' });
+
+    expect(await app.services.files.persistentCache.listNames()).toEqual([]);
+  });
+});
+
+test('saves an attachment that is still being prepared', async () => {
+  const finishPreparation = jest.fn<void, [sizeBytes: number]>();
+  jest
+    .spyOn(app.services.files, 'getSizeBytes')
+    .mockReturnValueOnce(new Promise((resolve) => finishPreparation.mockImplementation(resolve)));
+  await composeVisitWithPdf(2000);
+  await screen.findByText('Preparing…');
+
+  await pressButton('Save');
+  finishPreparation(2000);
+
+  await waitFor(async () =>
+    expect(await listStoredRecords()).toMatchObject([
+      { attachmentUrl: expect.stringMatching(/\/private\/.+\.pdf$/) },
+    ]),
+  );
 });
 
 test('keeps the attachment of a record that is edited before it is sent', async () => {

@@ -1,11 +1,17 @@
 import { dogCollection } from '@crosspaws/domain/dogs/dog';
+import { healthRecordCollection } from '@crosspaws/domain/health/health-record';
+import type { MediaSize } from '@crosspaws/domain/media/media';
+import { readStoredFile } from '@crosspaws/functions/media/stored-files';
+import type { Page } from 'playwright-core';
 import sharp, { type Metadata } from 'sharp';
 import { z } from 'zod';
 import { readDocument } from '../support/admin';
 import { launchBrowser } from '../support/browser/launch-browser';
 import { getButton } from '../support/browser/locators';
 import { closePreview, openPreview, openScreen } from '../support/browser/preview-page';
+import { createHealthRecord } from '../support/fixtures/health';
 import { createDog, createOwner } from '../support/owners';
+import { createTestContext } from '../support/server-context';
 import { addTeardown } from '../support/teardown';
 import { waitUntil } from '../support/wait-until';
 import '../support/jest/retry-listener-tests';
@@ -28,21 +34,34 @@ function createCameraPhoto(): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Saves `buffer` as a dog's photo in the editor, and returns its stored URL. */
-async function uploadDogPhoto(buffer: Buffer): Promise<string> {
+function createTransparentPng(width: number, height: number): Promise<Buffer> {
+  return sharp({ create: { width, height, channels: 4, background: '#00000000' } })
+    .png()
+    .toBuffer();
+}
+
+async function openDogOwnerPreview() {
   const owner = await createOwner();
   const dog = await createDog(owner, { photoUrl: null });
   const browser = await launchBrowser();
   addTeardown(() => browser.close());
   const url = z.url().parse(process.env.PREVIEW_URL);
   const page = await openPreview(browser, { url, email: owner.email, password: owner.password });
+  return { dog, page };
+}
 
-  await openScreen(page, 'DogEditor', { dogId: dog.id });
-  await getButton(page, 'Photo, Add photo').click();
+async function chooseFromLibrary(page: Page, mimeType: string, buffer: Buffer): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose from library').click();
-  await (await fileChooser).setFiles({ name: 'portrait.jpg', mimeType: 'image/jpeg', buffer });
-  await getButton(page, 'Photo, Change photo').waitFor();
+  await (await fileChooser).setFiles({ name: 'image', mimeType, buffer });
+}
+
+/** Presses Save without waiting for the photo to be prepared. Resolves to its stored URL. */
+async function uploadDogPhoto(mimeType: string, buffer: Buffer): Promise<string> {
+  const { dog, page } = await openDogOwnerPreview();
+  await openScreen(page, 'DogEditor', { dogId: dog.id });
+  await getButton(page, 'Photo, Add photo').click();
+  await chooseFromLibrary(page, mimeType, buffer);
   await getButton(page, 'Save').click();
 
   const photoUrl = await waitUntil(async () => {
@@ -53,12 +72,54 @@ async function uploadDogPhoto(buffer: Buffer): Promise<string> {
   return photoUrl;
 }
 
+/** Resolves to the attachment's stored URL. */
+async function uploadPngAttachment(buffer: Buffer): Promise<string> {
+  const { dog, page } = await openDogOwnerPreview();
+  const record = await createHealthRecord(dog);
+  await openScreen(page, 'HealthRecordEditor', { dogId: dog.id, recordId: record.id });
+  await page.getByText('Add a file or photo').click();
+  await chooseFromLibrary(page, 'image/png', buffer);
+  await getButton(page, 'Save').click();
+
+  const attachmentUrl = await waitUntil(async () => {
+    const savedRecord = await readDocument(healthRecordCollection, record.id);
+    return z.url().parse(savedRecord?.attachmentUrl);
+  });
+  await closePreview(page);
+  return attachmentUrl;
+}
+
+async function readMetadata(url: string, size?: MediaSize): Promise<Metadata> {
+  const content = await readStoredFile(createTestContext().mediaStorage, url, size);
+  return sharp(z.instanceof(Uint8Array).parse(content)).metadata();
+}
+
+test('a transparent PNG keeps its transparency in its thumbnail', async () => {
+  const url = await uploadDogPhoto('image/png', await createTransparentPng(800, 600));
+
+  expect(await readMetadata(url, 'small')).toMatchObject({ format: 'webp', hasAlpha: true });
+});
+
+test('a tall screenshot is attached at its full size', async () => {
+  const url = await uploadPngAttachment(await createTransparentPng(1080, 9000));
+
+  expect(await readMetadata(url)).toMatchObject({ width: 1080, height: 9000, hasAlpha: true });
+});
+
 describe('a 12-megapixel portrait photo with GPS tags', () => {
+  let url: string;
   let storedPhoto: Metadata;
 
   beforeAll(async () => {
-    const response = await fetch(await uploadDogPhoto(await createCameraPhoto()));
-    storedPhoto = await sharp(Buffer.from(await response.arrayBuffer())).metadata();
+    url = await uploadDogPhoto('image/jpeg', await createCameraPhoto());
+    storedPhoto = await readMetadata(url);
+  });
+
+  test.each([
+    ['small', 160],
+    ['medium', 450],
+  ] as const)('gets a %s thumbnail that is %d px wide', async (size, width) => {
+    expect(await readMetadata(url, size)).toMatchObject({ format: 'jpeg', width });
   });
 
   test('is stored upright at 1600 px', () => {

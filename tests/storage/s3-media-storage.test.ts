@@ -12,6 +12,7 @@ function requireVariable(name: string): string {
 const bucketUrl = trimEnd(requireVariable('S3_BUCKET_URL'), '/');
 const config = {
   bucketUrl,
+  privateBucketUrl: trimEnd(requireVariable('S3_PRIVATE_BUCKET_URL'), '/'),
   mediaBaseUrl: trimEnd(process.env.MEDIA_BASE_URL ?? bucketUrl, '/'),
   region: requireVariable('S3_REGION'),
   accessKeyId: requireVariable('S3_ACCESS_KEY_ID'),
@@ -20,11 +21,14 @@ const config = {
 
 describeMediaStorage(createS3MediaStorage(config));
 
-test('the bucket cannot be listed without credentials', async () => {
-  const response = await fetch(`${bucketUrl}?list-type=2`);
+test.each([bucketUrl, config.privateBucketUrl])(
+  '%s cannot be listed without credentials',
+  async (url) => {
+    const response = await fetch(`${url}?list-type=2`);
 
-  expect(await response.text()).not.toContain('ListBucketResult');
-});
+    expect(await response.text()).not.toContain('ListBucketResult');
+  },
+);
 
 test('a wrong secret key is an error, not an empty listing', async () => {
   const storage = createS3MediaStorage({ ...config, secretAccessKey: 'wrong-key' });

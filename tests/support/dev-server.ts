@@ -1,18 +1,27 @@
-import { createUploadContract } from '@crosspaws/domain/media/media';
+import { listMediaSizes, type MediaKind } from '@crosspaws/domain/media/media';
+import { createUpload } from '@crosspaws/functions/media/create-upload';
 import * as devServerClient from '../../dev/backend/dev-server-client';
 import { backendAddresses } from './backend-addresses';
 import type { TestOwner } from './owners';
+import { createCallerContext } from './server-context';
 import { readTestPhoto } from './test-photo';
 
-/** Uploads a small JPEG as `owner` and returns its URL. */
-export async function uploadTestPhoto(owner: TestOwner): Promise<string> {
+/** Uploads a small JPEG as `owner`, in every size of `kind`, and returns its URL. */
+export async function uploadTestPhoto(
+  owner: TestOwner,
+  kind: MediaKind = 'photo',
+): Promise<string> {
   const body = readTestPhoto();
-  const { uploadUrl, headers, url } = await owner.call(createUploadContract, {
-    kind: 'photo',
+  const { url, uploadUrls } = await createUpload(createCallerContext(owner.uid), {
+    kind,
     contentType: 'image/jpeg',
-    sizeBytes: body.length,
+    byteCounts: listMediaSizes(kind).map(() => body.length),
+    retriedUrl: null,
   });
-  await devServerClient.fetchOrThrow(uploadUrl, { method: 'PUT', headers, body });
+  const request = { method: 'PUT', headers: { 'Content-Type': 'image/jpeg' }, body };
+  await Promise.all(
+    uploadUrls.map((uploadUrl) => devServerClient.fetchOrThrow(uploadUrl, request)),
+  );
   return url;
 }
 

@@ -34,7 +34,8 @@ export function findMentions(documents: DumpedDocument[], text: string): DumpedD
   return documents.filter((document) => JSON.stringify(document).includes(text));
 }
 
-/** The URLs in `documents` of the files that `uid` uploaded. */
+/** The URLs in `documents` of the files that `uid` uploaded and a record holds. */
 export function findFileUrls(documents: DumpedDocument[], uid: string): string[] {
-  return JSON.stringify(documents).match(new RegExp(`http[^"]+/${uid}/[^"]+`, 'g')) ?? [];
+  const records = documents.filter(({ collectionPath }) => collectionPath !== 'uploads');
+  return JSON.stringify(records).match(new RegExp(`http[^"]+/${uid}/[^"]+`, 'g')) ?? [];
 }

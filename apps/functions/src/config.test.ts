@@ -28,6 +28,14 @@ test('a URL without TLS is rejected', () => {
   );
 });
 
+test('the public bucket is rejected as the private bucket', () => {
+  const url = 'https://s3.example.com/media';
+
+  expect(() =>
+    parseConfig({ ...environment, S3_BUCKET_URL: url, S3_PRIVATE_BUCKET_URL: `${url}/` }),
+  ).toThrow('S3_PRIVATE_BUCKET_URL is invalid');
+});
+
 test('a short key is rejected without being quoted', () => {
   const parseShortKey = () => parseConfig({ ...environment, SIGN_IN_CODE_KEY: 'hunter2' });
 

@@ -14,6 +14,7 @@ const httpsUrlSchema = z
 const requiredSettingsSchema = z.object({
   MEDIA_BASE_URL: httpsUrlSchema,
   S3_BUCKET_URL: httpsUrlSchema,
+  S3_PRIVATE_BUCKET_URL: httpsUrlSchema,
   S3_REGION: textSchema,
   PUSH_GATEWAY_URL: httpsUrlSchema,
   IOS_BUNDLE_ID: textSchema,
@@ -30,12 +31,17 @@ const secretsSchema = z.object({
   SIGN_IN_CODE_KEY: textSchema.min(MIN_KEY_LENGTH),
 });
 
-const configSchema = z.object({
-  ...requiredSettingsSchema.shape,
-  ...secretsSchema.shape,
-  SMTP_PORT: z.coerce.number().int().min(1).max(MAX_PORT).default(SMTP_SUBMISSION_PORT),
-  SMTP_SECURITY: textSchema.toLowerCase().pipe(z.enum(SMTP_SECURITY_MODES)).optional(),
-});
+const configSchema = z
+  .object({
+    ...requiredSettingsSchema.shape,
+    ...secretsSchema.shape,
+    SMTP_PORT: z.coerce.number().int().min(1).max(MAX_PORT).default(SMTP_SUBMISSION_PORT),
+    SMTP_SECURITY: textSchema.toLowerCase().pipe(z.enum(SMTP_SECURITY_MODES)).optional(),
+  })
+  .refine((config) => config.S3_PRIVATE_BUCKET_URL !== config.S3_BUCKET_URL, {
+    path: ['S3_PRIVATE_BUCKET_URL'],
+    error: 'expected a bucket other than S3_BUCKET_URL',
+  });
 
 export type Config = z.infer<typeof configSchema>;
 

@@ -10,6 +10,7 @@ export function createProductionServices(config: Config, regionsDirectory: strin
     regions: createRegionCatalog(regionsDirectory),
     mediaStorage: createS3MediaStorage({
       bucketUrl: config.S3_BUCKET_URL,
+      privateBucketUrl: config.S3_PRIVATE_BUCKET_URL,
       mediaBaseUrl: config.MEDIA_BASE_URL,
       region: config.S3_REGION,
       accessKeyId: config.S3_ACCESS_KEY_ID,

@@ -17,10 +17,12 @@ export const browserShareSheet: ShareSheetService = {
     });
     document.body.append(frame);
   },
-  async shareJson(fileName, json) {
+  async shareZip(fileName, writeContent) {
+    const chunks: Blob[] = [];
+    await writeContent((bytes) => chunks.push(new Blob([new Uint8Array(bytes)])));
     const link = document.createElement('a');
     link.download = fileName;
-    link.href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+    link.href = URL.createObjectURL(new Blob(chunks, { type: 'application/zip' }));
     link.click();
     URL.revokeObjectURL(link.href);
   },

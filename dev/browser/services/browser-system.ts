@@ -11,6 +11,9 @@ export const browserSystem: SystemService = {
   async openUrl(url) {
     window.open(url, '_blank', 'noopener');
   },
+  async openPdf(uri) {
+    window.open(uri, '_blank');
+  },
   async playWarningVibration() {
     // Safari and Firefox have no Vibration API.
     navigator.vibrate?.(VIBRATION_DURATION_MS);

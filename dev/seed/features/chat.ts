@@ -8,7 +8,7 @@ import { SEED_THREADS, type SeedContent, type SeedThread } from './chat/threads'
 async function prepareContent(seed: SeedContext, senderId: string, content: SeedContent) {
   if (typeof content === 'string') return { text: content, photoUrl: null };
   const jpeg = await drawSeedDog(content.dogId, content.variant);
-  return { text: '', photoUrl: await seed.uploadPhoto(senderId, jpeg) };
+  return { text: '', photoUrl: await seed.uploadPhoto(senderId, jpeg, 'private-photo') };
 }
 
 async function seedThread(

@@ -55,7 +55,7 @@ async function seedRecords({ db, now, uploadPhoto }: SeedContext): Promise<void>
   for (const [index, { daysAgo, hasPhoto, ...details }] of RECORDS.entries()) {
     const id = `health-record-${index}`;
     const attachmentUrl = hasPhoto
-      ? await uploadPhoto(OWNER_ID, await drawSeedDog(details.dogId))
+      ? await uploadPhoto(OWNER_ID, await drawSeedDog(details.dogId), 'attachment')
       : null;
     const date = toCalendarDate(addDays(now, -daysAgo));
     await getCollection(db, healthRecordCollection)

@@ -147,7 +147,7 @@ async function seedReport(seed: SeedContext, report: SeedReport): Promise<void> 
   ] of report.sightings.entries()) {
     const context = getPastContext(reporterId, ageMin);
     const photoUrl = photoVariant
-      ? await seed.uploadPhoto(reporterId, await drawSeedDog(dogId, photoVariant))
+      ? await seed.uploadPhoto(reporterId, await drawSeedDog(dogId, photoVariant), 'private-photo')
       : null;
     await reportSighting(context, {
       id: `${reportId}-${index}`,

@@ -66,6 +66,7 @@ const SERVER_ONLY_PATHS = [
   'pushDeliveries',
   'sharingPeriods',
   'sightingReporters',
+  'uploads',
   'vaccinationReminders',
   'writeReceipts',
 ];

@@ -24,7 +24,11 @@ import { setFriendshipContract } from '@crosspaws/domain/friends/friendship';
 import { movePoint } from '@crosspaws/domain/geo/point';
 import * as lostReport from '@crosspaws/domain/lost-dogs/lost-report';
 import * as sighting from '@crosspaws/domain/lost-dogs/sighting';
-import { createUploadContract, removeMediaContract } from '@crosspaws/domain/media/media';
+import {
+  createUploadContract,
+  removeMediaContract,
+  signMediaReadsContract,
+} from '@crosspaws/domain/media/media';
 import { reportAbuseContract } from '@crosspaws/domain/moderation/abuse-report';
 import { setBlockContract } from '@crosspaws/domain/moderation/block';
 import { markNotificationsReadContract } from '@crosspaws/domain/notifications/notification';
@@ -98,7 +102,11 @@ export const SIGNED_IN_CALLS = [
   defineCall(createUploadContract, () => ({
     kind: 'photo',
     contentType: 'image/jpeg',
-    sizeBytes: 1000,
+    byteCounts: [1000, 100, 200],
+    retriedUrl: null,
+  })),
+  defineCall(signMediaReadsContract, ({ unusedPhotoUrl }) => ({
+    files: [{ url: unusedPhotoUrl, size: 'small' }],
   })),
   defineCall(removeMediaContract, ({ unusedPhotoUrl }) => ({ url: unusedPhotoUrl })),
 

@@ -1,15 +1,22 @@
 import {
   createUploadContract,
+  listMediaSizes,
   MAX_MEDIA_SIZE_BYTES,
   removeMediaContract,
   type MediaKind,
 } from '@crosspaws/domain/media/media';
+import type { z } from 'zod';
 import { callFunction } from '../../../apps/mobile/lib/firebase/call-function';
 import { uploadTestPhoto } from '../../support/dev-server';
 import { createSignedOutClient } from '../../support/firebase-client';
 import { createOwner, type TestOwner } from '../../support/owners';
 
-const PHOTO_REQUEST = { kind: 'photo', contentType: 'image/jpeg', sizeBytes: 100 } as const;
+const PHOTO_REQUEST = {
+  kind: 'photo',
+  contentType: 'image/jpeg',
+  byteCounts: [100, 10, 20],
+  retriedUrl: null,
+} satisfies z.input<typeof createUploadContract.input>;
 
 let owner: TestOwner;
 
@@ -25,11 +32,18 @@ describe('createUpload', () => {
   });
 
   test.each<MediaKind>(['photo', 'attachment'])('an oversized %s is refused', async (kind) => {
-    const request = { ...PHOTO_REQUEST, kind, sizeBytes: MAX_MEDIA_SIZE_BYTES[kind] + 1 };
+    const byteCounts = listMediaSizes(kind).map(() => MAX_MEDIA_SIZE_BYTES[kind] + 1);
+    const request = { ...PHOTO_REQUEST, kind, byteCounts };
 
     const result = owner.call(createUploadContract, request);
 
     await expect(result).rejects.toMatchObject({ code: 'file-too-large' });
+  });
+
+  test('a photo without thumbnails is refused', async () => {
+    const result = owner.call(createUploadContract, { ...PHOTO_REQUEST, byteCounts: [100] });
+
+    await expect(result).rejects.toMatchObject({ code: 'invalid-input' });
   });
 
   test('a PDF is refused as a photo', async () => {

@@ -30,17 +30,25 @@ function createAsyncMock<Parameters extends unknown[]>() {
 }
 
 function createRecordingServices() {
+  const sharedZips = new Map<string, Uint8Array>();
   return {
     errorReporter: { report: jest.fn<void, [error: unknown]>() },
     shareSheet: {
       shareText: createAsyncMock<[text: string]>(),
       sharePdf: createAsyncMock<[fileName: string, html: string]>(),
-      shareJson: createAsyncMock<[fileName: string, json: string]>(),
+      /** The content of each file that `shareZip` has written, by name. */
+      sharedZips,
+      async shareZip(...[fileName, writeContent]: Parameters<Services['shareSheet']['shareZip']>) {
+        const chunks: Uint8Array[] = [];
+        await writeContent((bytes) => chunks.push(bytes));
+        sharedZips.set(fileName, Buffer.concat(chunks));
+      },
       deleteSharedFiles: jest.fn(),
     },
     system: {
       openSettings: createAsyncMock<[]>(),
       openUrl: createAsyncMock<[url: string]>(),
+      openPdf: createAsyncMock<[uri: string, title: string]>(),
       playWarningVibration: createAsyncMock<[]>(),
     },
   };

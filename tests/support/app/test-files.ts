@@ -1,15 +1,16 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
-import type { FileService } from '../../../apps/mobile/services/files/file-service';
+import type { FileCache, FileService } from '../../../apps/mobile/services/files/file-service';
 import { createId } from '../ids';
+import { readTestPhoto } from '../test-photo';
 
 type FileContent = Uint8Array<ArrayBuffer>;
 
-/** Files live in memory; uploads are real requests to the dev server. */
+/** Files live in memory; uploads and downloads are real requests to the dev server. */
 export function createTestFiles(isOnline: () => boolean) {
   const contentByUri = new Map<string, FileContent>();
 
-  function addFile(content: FileContent, directory = 'cache'): string {
-    const uri = `file:///${directory}/${createId()}`;
+  function addFile(content: FileContent, directory = 'cache', name: string = createId()): string {
+    const uri = `file:///${directory}/${name}`;
     contentByUri.set(uri, content);
     return uri;
   }
@@ -19,23 +20,49 @@ export function createTestFiles(isOnline: () => boolean) {
     return content ? Promise.resolve(content) : Promise.reject(new Error(`No file at ${uri}`));
   }
 
+  async function deleteFile(uri: string): Promise<void> {
+    contentByUri.delete(uri);
+  }
+
+  async function sendRequest(url: string, request: RequestInit): Promise<Response> {
+    if (!isOnline()) throw new CallableError('unavailable');
+    const response = await fetch(url, request).catch((cause: unknown) => {
+      throw new CallableError('unavailable', { cause });
+    });
+    if (response.status === 404) throw new CallableError('not-found');
+    if (!response.ok) throw new Error(`The transfer failed with status ${response.status}`);
+    return response;
+  }
+
+  function createFileCache(directory: string): FileCache {
+    const prefix = `file:///${directory}/`;
+    return {
+      findFile: async (name) => (contentByUri.has(prefix + name) ? prefix + name : null),
+      addFile: async (name, sourceUri) => addFile(await readFile(sourceUri), directory, name),
+      listNames: async () =>
+        [...contentByUri.keys()]
+          .filter((uri) => uri.startsWith(prefix))
+          .map((uri) => uri.slice(prefix.length)),
+      removeFile: (name) => deleteFile(prefix + name),
+    };
+  }
+
   const service: FileService = {
     getSizeBytes: async (uri) => (await readFile(uri)).length,
+    readBytes: async (uri, maxLength) => (await readFile(uri)).slice(0, maxLength),
     copyToDocuments: async (uri) => addFile(await readFile(uri), 'documents'),
-    deleteFile(uri) {
-      contentByUri.delete(uri);
-      return Promise.resolve();
-    },
+    resolveUri: async (uri) => uri,
+    deleteFile,
+    createThumbnail: async () => addFile(readTestPhoto()),
     async uploadFile(uri, uploadUrl, headers, { signal }) {
-      if (!isOnline()) throw new CallableError('unavailable');
-      const body = await readFile(uri);
-      const response = await fetch(uploadUrl, { method: 'PUT', headers, body, signal }).catch(
-        (cause: unknown) => {
-          throw new CallableError('unavailable', { cause });
-        },
-      );
-      if (!response.ok) throw new Error(`The upload failed with status ${response.status}`);
+      await sendRequest(uploadUrl, { method: 'PUT', headers, body: await readFile(uri), signal });
     },
+    async downloadFile(url, { signal }) {
+      const response = await sendRequest(url, { signal });
+      return addFile(new Uint8Array(await response.arrayBuffer()));
+    },
+    temporaryCache: createFileCache('cache/media'),
+    persistentCache: createFileCache('documents/media'),
   };
 
   return { service, addFile };

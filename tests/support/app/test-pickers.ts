@@ -66,7 +66,7 @@ export function createTestPickers(addFile: AddFile) {
       photoResults.push({ canceled: false, assets });
     },
     supplyDocument({ name, mimeType, sizeBytes }: TestDocument) {
-      const uri = addFile(new Uint8Array(sizeBytes));
+      const uri = addFile(new Uint8Array(Buffer.alloc(sizeBytes, '%PDF-')));
       const asset = { uri, name, mimeType, size: sizeBytes, lastModified: Date.now() };
       documentResults.push({ canceled: false, assets: [asset] });
     },

@@ -63,7 +63,6 @@ async function runDeletionPass(
 
   await deleteAuthUser(context, uid);
   for (const handler of USER_DATA_HANDLERS) await handler.deleteData(context, uid);
-  await context.mediaStorage.removeOwnerFiles(uid);
 
   const finalPassAt = requestedAt + FINAL_PASS_DELAY_MS;
   if (context.now >= finalPassAt) await deletionRef.delete();

@@ -8,6 +8,7 @@ import { friendsUserData } from '../friends/user-data';
 import { galleryUserData } from '../gallery/user-data';
 import { healthUserData } from '../health/user-data';
 import { lostDogsUserData } from '../lost-dogs/user-data';
+import { mediaUserData } from '../media/user-data';
 import { moderationUserData } from '../moderation/user-data';
 import { notificationsUserData } from '../notifications/user-data';
 import { plannedWalksUserData } from '../planned-walks/user-data';
@@ -20,8 +21,8 @@ import { accountUserData } from './user-data';
 /**
  * In deletion order. Friendships precede walks, whose viewers they decide; walks precede their
  * chats; records that embed a dog precede it, so that its trigger finds nothing to close;
- * Presence follows the friendships and blocks that it copies;
- * notifications come last, because the other steps can queue some.
+ * Presence follows the friendships and blocks that it copies; notifications follow the steps that
+ * can queue some.
  */
 export const USER_DATA_HANDLERS: UserDataHandler[] = [
   accountUserData,
@@ -41,4 +42,5 @@ export const USER_DATA_HANDLERS: UserDataHandler[] = [
   moderationUserData,
   presenceUserData,
   notificationsUserData,
+  mediaUserData,
 ];

@@ -1,6 +1,6 @@
 import { conversationCollection, parseConversationId } from '@crosspaws/domain/chat/conversation';
 import { messageCollection } from '@crosspaws/domain/chat/message';
-import { omit, pick, without } from 'es-toolkit';
+import { omit, without } from 'es-toolkit';
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
 import {
   forEachMatch,
@@ -11,6 +11,7 @@ import {
 } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
 import type { UserDataHandler } from '../core/user-data';
+import { exportConversations } from './export-conversations';
 import { removeConversation } from './remove-conversation';
 import { removeMessage } from './remove-message';
 
@@ -27,9 +28,7 @@ export const chatUserData: UserDataHandler = {
       queryByField(db, messageCollection, 'senderId', uid).get(),
     ]);
     return {
-      conversations: listData(conversations).map((conversation) =>
-        pick(conversation, ['id', 'title', 'memberIds']),
-      ),
+      conversations: await exportConversations(db, listData(conversations)),
       messages: listData(messages),
     };
   },

@@ -1,19 +1,5 @@
-import type { InputOf, OutputOf } from '@crosspaws/domain/core/contract';
-import type { createUploadContract } from '@crosspaws/domain/media/media';
 import type { RegionCatalog } from '@crosspaws/routing/region-catalog';
-
-export type UploadRequest = InputOf<typeof createUploadContract>;
-export type SignedUpload = OutputOf<typeof createUploadContract>;
-
-/** The server half of the app's `MediaStore`. Every file lies under its owner's prefix. */
-export interface MediaStorage {
-  createUpload(ownerId: string, request: UploadRequest): Promise<SignedUpload>;
-  /** The uid that owns the file at `url`, or null when `url` is not a file of this store. */
-  getOwnerId(url: string): string | null;
-  /** Succeeds when the file is already absent. */
-  remove(url: string): Promise<void>;
-  removeOwnerFiles(ownerId: string): Promise<void>;
-}
+import type { MediaStorage } from '../media/media-storage';
 
 export interface PushToken {
   value: string;

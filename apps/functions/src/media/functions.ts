@@ -1,16 +1,24 @@
-import { createUploadContract, removeMediaContract } from '@crosspaws/domain/media/media';
+import {
+  createUploadContract,
+  removeMediaContract,
+  signMediaReadsContract,
+} from '@crosspaws/domain/media/media';
+import { createScheduledJob } from '../core/background';
 import { createCallable } from '../core/callable';
 import type { ServicesProvider } from '../core/services';
+import { createUpload } from './create-upload';
 import { assertOwnMedia } from './media-ownership';
+import { signMediaReads } from './sign-media-reads';
+import { sweepUploads } from './sweep-uploads';
 
 export function createMediaFunctions(getServices: ServicesProvider) {
   return {
-    createUpload: createCallable(getServices, createUploadContract, (context, request) =>
-      context.mediaStorage.createUpload(context.uid, request),
-    ),
+    createUpload: createCallable(getServices, createUploadContract, createUpload),
+    signMediaReads: createCallable(getServices, signMediaReadsContract, signMediaReads),
     removeMedia: createCallable(getServices, removeMediaContract, (context, { url }) => {
       assertOwnMedia(context, [url]);
       return context.mediaStorage.remove(url);
     }),
+    sweepUploads: createScheduledJob(getServices, 'every 60 minutes', sweepUploads),
   };
 }

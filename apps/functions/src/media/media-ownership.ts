@@ -6,7 +6,9 @@ export function assertOwnMedia(
   { mediaStorage, uid }: CallerContext,
   urls: (string | null)[],
 ): void {
-  const hasForeignUrl = urls.some((url) => url !== null && mediaStorage.getOwnerId(url) !== uid);
+  const hasForeignUrl = urls.some(
+    (url) => url !== null && mediaStorage.parseUrl(url)?.ownerId !== uid,
+  );
   if (hasForeignUrl) throw new CallableError('forbidden');
 }
 
@@ -17,6 +19,6 @@ export async function removeOwnedMedia(
   urls: (string | null)[],
 ): Promise<void> {
   const presentUrls = urls.filter((url) => url !== null);
-  const ownedUrls = presentUrls.filter((url) => mediaStorage.getOwnerId(url) === ownerId);
+  const ownedUrls = presentUrls.filter((url) => mediaStorage.parseUrl(url)?.ownerId === ownerId);
   await Promise.all(ownedUrls.map((url) => mediaStorage.remove(url)));
 }

@@ -5,6 +5,7 @@ const FILE_URL = `${BUCKET_URL}/ana/photo.jpg`;
 
 const storage = createS3MediaStorage({
   bucketUrl: BUCKET_URL,
+  privateBucketUrl: `${BUCKET_URL}-private`,
   mediaBaseUrl: BUCKET_URL,
   region: 'us-east-1',
   accessKeyId: 'test-access-key',
@@ -12,7 +13,9 @@ const storage = createS3MediaStorage({
 });
 
 function mockNotFoundResponse(body: string): void {
-  jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(body, { status: 404 }));
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(async () => new Response(body, { status: 404 }));
 }
 
 afterEach(() => {

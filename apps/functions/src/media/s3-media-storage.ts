@@ -1,22 +1,20 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { AwsClient } from 'aws4fetch';
-import { forEachAsync } from 'es-toolkit';
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
-import type { MediaStorage } from '../core/services';
-import { createMediaKey, parseMediaUrl } from './media-key';
+import { createMediaStorage, type Bucket, type MediaStorage } from './media-storage';
 
-const UPLOAD_URL_LIFETIME_S = 600;
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 const RETRY_COUNT = 3;
 const LIST_PAGE_SIZE = 200;
-const DELETE_CONCURRENCY = 10;
 const ERROR_CODE_PATTERN = /<Code>(\w+)<\/Code>/;
 
 export interface S3Config {
-  /** The bucket's API address, path-style or virtual-hosted, with no trailing slash. */
+  /** The public bucket's API address, path-style or virtual-hosted, with no trailing slash. */
   bucketUrl: string;
-  /** Where the app reads the bucket's files, with no trailing slash. */
+  /** Like `bucketUrl`, for the bucket that allows no anonymous access. */
+  privateBucketUrl: string;
+  /** Where the app reads the public bucket's files, with no trailing slash. */
   mediaBaseUrl: string;
   region: string;
   accessKeyId: string;
@@ -26,7 +24,6 @@ export interface S3Config {
 const listingSchema = z.object({
   ListBucketResult: z.object({
     Contents: z.array(z.object({ Key: z.string() })).default([]),
-    NextContinuationToken: z.string().optional(),
   }),
 });
 
@@ -46,10 +43,7 @@ class S3Error extends Error {
   }
 }
 
-export function createS3MediaStorage(config: S3Config): MediaStorage {
-  const { bucketUrl, mediaBaseUrl, ...signingOptions } = config;
-  const client = new AwsClient({ ...signingOptions, service: 's3', retries: RETRY_COUNT });
-
+function createS3Bucket(client: AwsClient, bucketUrl: string): Bucket {
   async function sendRequest(method: 'GET' | 'DELETE', url: string): Promise<string> {
     const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
     const response = await client.fetch(url, { method, signal });
@@ -68,50 +62,47 @@ export function createS3MediaStorage(config: S3Config): MediaStorage {
     }
   }
 
-  async function* iterateKeyPages(prefix: string): AsyncGenerator<string[]> {
+  async function listKeys(prefix: string, afterKey?: string): Promise<string[]> {
     const query = new URLSearchParams({
       'list-type': '2',
       'max-keys': `${LIST_PAGE_SIZE}`,
       prefix,
     });
-    while (true) {
-      const xml = await sendRequest('GET', `${bucketUrl}?${query}`);
-      const page = listingSchema.parse(listingParser.parse(xml)).ListBucketResult;
-      yield page.Contents.map((object) => object.Key);
-      if (!page.NextContinuationToken) return;
-      query.set('continuation-token', page.NextContinuationToken);
-    }
+    if (afterKey !== undefined) query.set('start-after', afterKey);
+    const xml = await sendRequest('GET', `${bucketUrl}?${query}`);
+    const page = listingSchema.parse(listingParser.parse(xml)).ListBucketResult;
+    return page.Contents.map((object) => object.Key);
   }
 
   return {
-    async createUpload(ownerId, { contentType, sizeBytes }) {
-      const key = createMediaKey(ownerId, contentType);
-      const headers = { 'Content-Type': contentType };
-      const unsignedUrl = `${bucketUrl}/${key}?X-Amz-Expires=${UPLOAD_URL_LIFETIME_S}`;
-      const request = await client.sign(unsignedUrl, {
+    deleteObject,
+    listKeys,
+
+    async signUpload(key, { contentType, sizeBytes }, lifetimeS) {
+      const request = await client.sign(`${bucketUrl}/${key}?X-Amz-Expires=${lifetimeS}`, {
         method: 'PUT',
         // The phone's HTTP client sets Content-Length from the body that it really sends.
-        headers: { ...headers, 'Content-Length': `${sizeBytes}` },
+        headers: { 'Content-Type': contentType, 'Content-Length': `${sizeBytes}` },
         // Without `allHeaders`, aws4fetch leaves both headers out of the signature.
         aws: { signQuery: true, allHeaders: true },
       });
-      return { uploadUrl: request.url, headers, url: `${mediaBaseUrl}/${key}` };
+      return request.url;
     },
 
-    getOwnerId(url) {
-      return parseMediaUrl(mediaBaseUrl, url)?.ownerId ?? null;
-    },
-
-    async remove(url) {
-      const file = parseMediaUrl(mediaBaseUrl, url);
-      if (!file) throw new Error(`url is not a file under mediaBaseUrl ${mediaBaseUrl}`);
-      await deleteObject(file.key);
-    },
-
-    async removeOwnerFiles(ownerId) {
-      for await (const keys of iterateKeyPages(`${ownerId}/`)) {
-        await forEachAsync(keys, deleteObject, { concurrency: DELETE_CONCURRENCY });
-      }
+    async signRead(key, lifetimeS) {
+      const unsignedUrl = `${bucketUrl}/${key}?X-Amz-Expires=${lifetimeS}`;
+      const request = await client.sign(unsignedUrl, { aws: { signQuery: true } });
+      return request.url;
     },
   };
+}
+
+export function createS3MediaStorage(config: S3Config): MediaStorage {
+  const { bucketUrl, privateBucketUrl, mediaBaseUrl, ...signingOptions } = config;
+  const client = new AwsClient({ ...signingOptions, service: 's3', retries: RETRY_COUNT });
+  return createMediaStorage(
+    mediaBaseUrl,
+    createS3Bucket(client, bucketUrl),
+    createS3Bucket(client, privateBucketUrl),
+  );
 }

@@ -12,3 +12,9 @@ export interface Migration {
    */
   migrateDocument(context: ServerContext, snapshot: QueryDocumentSnapshot): Promise<void>;
 }
+
+/** One change to every file of the public bucket, also to those that no document names. */
+export interface FileMigration extends Pick<Migration, 'id'> {
+  /** Must be idempotent, like `migrateDocument`. */
+  migrateFile(context: ServerContext, url: string): Promise<void>;
+}

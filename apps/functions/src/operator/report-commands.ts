@@ -1,5 +1,6 @@
 import type { ServerContext } from '../core/context';
 import { fetchByIds, getCollection, getDocumentRef, listData } from '../core/firestore';
+import { signEvidencePhotos } from '../media/evidence-photos';
 import { abuseReportCollection, type AbuseReport } from '../moderation/abuse-report';
 import { formatReport } from './format-report';
 import { OperatorError } from './operator-error';
@@ -15,18 +16,11 @@ async function requireReport({ db }: ServerContext, reportId: string): Promise<A
   return report;
 }
 
-/** A client-written document can hold any URL, and the operator opens the ones that are listed. */
-function omitForeignPhotos({ mediaStorage }: ServerContext, report: AbuseReport): AbuseReport {
-  if (!report.evidence) return report;
-  const photoUrls = report.evidence.photoUrls.filter(
-    (url) => mediaStorage.getOwnerId(url) !== null,
-  );
-  return { ...report, evidence: { ...report.evidence, photoUrls } };
-}
-
 export async function listOpenReports(context: ServerContext): Promise<string> {
   const reports = listData(await queryOpenReports(context).orderBy('createdAt').get());
-  const sections = reports.map((report) => formatReport(omitForeignPhotos(context, report)));
+  const sections = await Promise.all(
+    reports.map(async (report) => formatReport(await signEvidencePhotos(context, report))),
+  );
   return [...sections, `Open reports: ${reports.length}`].join('\n\n');
 }
 

@@ -24,7 +24,7 @@ export function ListingCard({ listing, origin, onPress }: ListingCardProps) {
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <StoredImage url={listing.photoUrls[0]} style={styles.photo} />
+      <StoredImage url={listing.photoUrls[0]} size="medium" style={styles.photo} />
       <View style={styles.text}>
         <AppText variant="headline">{listing.name}</AppText>
         <AppText variant="caption" color="text">

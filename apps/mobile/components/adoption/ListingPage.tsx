@@ -39,7 +39,7 @@ export function ListingPage({ listing, menuItems, summary, footer, children }: L
       onPress={() => setViewedIndex(0)}
       style={styles.fill}
     >
-      <StoredImage url={photoUrls[0]} style={styles.fill} />
+      <StoredImage url={photoUrls[0]} size="full" style={styles.fill} />
     </Touchable>
   );
 

@@ -21,7 +21,7 @@ export function ListingPhotos({ listing: { name, photoUrls }, onSelect }: Listin
           aria-label={t('listing.photo', { name, position: index + 1, total: photoUrls.length })}
           onPress={() => onSelect(index)}
         >
-          <StoredImage url={url} style={styles.thumbnail} />
+          <StoredImage url={url} size="small" style={styles.thumbnail} />
         </Touchable>
       ))}
     </View>

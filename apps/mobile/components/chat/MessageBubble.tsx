@@ -36,7 +36,7 @@ export function MessageBubble({
           onPress={onOpenPhoto}
           onLongPress={onOpenMenu}
         >
-          <StoredImage url={photoUrl} style={styles.photo} />
+          <StoredImage url={photoUrl} size="medium" style={styles.photo} />
         </Touchable>
       )}
       {text !== '' && isOwn && (

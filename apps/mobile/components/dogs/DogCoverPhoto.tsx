@@ -18,6 +18,7 @@ export function DogCoverPhoto({ dog }: DogCoverPhotoProps) {
   return (
     <StoredImage
       url={dog.photoUrl}
+      size="full"
       label={t('profile.photo', { name: dog.name })}
       style={styles.photo}
       fallback={

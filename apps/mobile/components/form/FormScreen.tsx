@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { getPreparationStore } from '../../hooks/core/form-preparations';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -35,9 +37,11 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
   const contentStyle = useFormContentStyle();
   const isTextLarge = useIsTextLarge();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  const { preparations, isSubmitWaiting } = useStore(getPreparationStore(control));
+  const hasEdits = isDirty || preparations.length > 0;
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
 
-  useDiscardPrompt(isDirty && !isSubmitting && !isSubmitSuccessful);
+  useDiscardPrompt(hasEdits && !isSubmitting && !isSubmitSuccessful);
   // Only the mounted form can show a rejection, and only it holds the rejected input.
   useDismissalLock(isSubmitting);
 
@@ -54,7 +58,7 @@ export function FormScreen<TValues extends FieldValues, TOutput>({
     <Button
       label={submitLabel ?? t('actions.save')}
       size="small"
-      isLoading={isSubmitting}
+      isLoading={isSubmitting || isSubmitWaiting}
       onPress={onSubmit}
     />
   );

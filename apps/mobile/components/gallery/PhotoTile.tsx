@@ -31,7 +31,7 @@ export function PhotoTile({ photo, index, onOpen }: PhotoTileProps) {
 
   return (
     <Touchable aria-label={label} onPress={() => onOpen(photo)} style={styles.tile}>
-      <StoredImage url={url} style={styles.image} />
+      <StoredImage url={url} size="medium" style={styles.image} />
       <View style={[styles.status, pendingStyle]}>
         <WriteStatusLabel status={writeStatus} allowFontScaling={false} />
       </View>

@@ -1,44 +1,45 @@
-import { CallableError } from '@crosspaws/domain/core/errors';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/core/use-action';
 import { useServices } from '../../hooks/core/use-services';
 import { isLocalUri } from '../../lib/media/local-uri';
+import { detectContentType } from '../../services/files/content-type';
+import { sizes } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 
 interface AttachmentButtonProps {
   url: string;
-  onOpenImage: (url: string) => void;
+  onOpenImage: (uri: string) => void;
 }
 
-/** Opens a PDF in the system's viewer, and passes an image to `onOpenImage`. */
+/** Opens the phone's copy: a PDF in the system's viewer, and an image through `onOpenImage`. */
 export function AttachmentButton({ url, onOpenImage }: AttachmentButtonProps) {
-  const { t } = useTranslation(['health', 'common']);
-  const { dialogs, mediaStore, system } = useServices();
-  const { runAction } = useAction();
+  const { t } = useTranslation('health');
+  const { files, mediaStore, system } = useServices();
+  const { runAction, isRunning } = useAction();
 
-  async function openPdf() {
-    if (isLocalUri(url)) {
-      dialogs.showMessage({
-        title: t('attachment.notUploaded'),
-        dismissLabel: t('common:actions.ok'),
-      });
-      return;
-    }
-    if (!mediaStore.isStoredUrl(url)) throw new CallableError('not-found');
-    await system.openUrl(url);
+  async function openAttachment() {
+    const uri = isLocalUri(url)
+      ? await files.resolveUri(url)
+      : await mediaStore.fetchLocalCopy(url, 'full');
+    const isPdf = (await detectContentType(files, uri)) === 'application/pdf';
+    if (isPdf) await system.openPdf(uri, t('attachment.title'));
+    else onOpenImage(uri);
   }
 
-  function openAttachment() {
-    if (url.endsWith('.jpg')) onOpenImage(url);
-    else void runAction(openPdf);
+  if (isRunning) {
+    return <ActivityIndicator aria-label={t('attachment.opening')} style={styles.indicator} />;
   }
-
   return (
     <IconButton
       icon="paperclip"
       variant="filled"
       label={t('attachment.open')}
-      onPress={openAttachment}
+      onPress={() => runAction(openAttachment)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { width: sizes.touchTarget, height: sizes.touchTarget },
+});

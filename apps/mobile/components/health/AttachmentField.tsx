@@ -2,6 +2,7 @@ import { MAX_MEDIA_SIZE_BYTES } from '@crosspaws/domain/media/media';
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { trackPreparation } from '../../hooks/core/form-preparations';
 import { useAttachmentPicker } from '../../hooks/health/use-attachment-picker';
 import type { RecordFormOutput, RecordFormValues } from '../../lib/health/record-form';
 import { formatFileSize } from '../../lib/i18n/format';
@@ -20,12 +21,20 @@ export function AttachmentField({ control }: AttachmentFieldProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const fileName = attachment && (attachment.newFile?.name ?? t('attachment.saved'));
   const sources: MenuItem[] = [
-    { label: t('attachment.chooseFile'), icon: 'file-document', onPress: pickFile },
-    { label: t('media:takePhoto'), icon: 'camera', onPress: () => pickPhoto('camera') },
+    {
+      label: t('attachment.chooseFile'),
+      icon: 'file-document',
+      onPress: () => trackPreparation(control, pickFile()),
+    },
+    {
+      label: t('media:takePhoto'),
+      icon: 'camera',
+      onPress: () => trackPreparation(control, pickPhoto('camera')),
+    },
     {
       label: t('media:chooseFromLibrary'),
       icon: 'image-multiple',
-      onPress: () => pickPhoto('library'),
+      onPress: () => trackPreparation(control, pickPhoto('library')),
     },
   ];
 

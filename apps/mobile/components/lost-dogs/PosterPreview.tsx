@@ -25,7 +25,12 @@ export function PosterPreview({ content }: PosterPreviewProps) {
           </AppText>
         </View>
         {content.photoUrl !== '' && (
-          <StoredImage url={content.photoUrl} contentFit="contain" style={styles.photo} />
+          <StoredImage
+            url={content.photoUrl}
+            size="full"
+            contentFit="contain"
+            style={styles.photo}
+          />
         )}
         <View>
           <AppText variant="title" isCentered>

@@ -54,7 +54,7 @@ export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
       {note !== '' && <AppText selectable>{note}</AppText>}
       {photoUrl && (
         <PhotoButton url={photoUrl} label={t('sightings.photo')}>
-          <StoredImage url={photoUrl} style={styles.photo} />
+          <StoredImage url={photoUrl} size="full" style={styles.photo} />
         </PhotoButton>
       )}
       {helperId && (

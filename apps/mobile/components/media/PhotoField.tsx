@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { trackPreparation } from '../../hooks/core/form-preparations';
 import { usePhotoPicker, type PhotoSource } from '../../hooks/media/use-photo-picker';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import type { FieldProps } from '../form/field-props';
@@ -32,16 +33,16 @@ export function PhotoField<TValues extends FieldValues, TOutput>({
 }: PhotoFieldProps<TValues, TOutput>) {
   const { t } = useTranslation('media');
   const { field, fieldState } = useController({ control, name });
-  const { pickPhotos, isProcessing } = usePhotoPicker();
+  const { preparePhotos, isProcessing } = usePhotoPicker();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const photoUrl: string | null = field.value;
   const actionLabel = photoUrl ? t('changePhoto') : t('addPhoto');
   const errorMessage = fieldState.error?.message;
   const isCircle = shape === 'circle';
 
-  async function replacePhoto(source: PhotoSource) {
-    const [photoUri] = await pickPhotos(source, 1);
-    if (photoUri) field.onChange(photoUri);
+  function replacePhoto(source: PhotoSource) {
+    const preparation = preparePhotos(source, 1, ([uri]) => field.onChange(uri));
+    return trackPreparation(control, preparation);
   }
 
   const input = (
@@ -54,7 +55,11 @@ export function PhotoField<TValues extends FieldValues, TOutput>({
         style={styles.column}
       >
         {photoUrl && !isProcessing ? (
-          <StoredImage url={photoUrl} style={isCircle ? styles.circle : styles.widePhoto} />
+          <StoredImage
+            url={photoUrl}
+            size={isCircle ? 'medium' : 'full'}
+            style={isCircle ? styles.circle : styles.widePhoto}
+          />
         ) : (
           <PhotoPlaceholder
             icon={placeholderIcon}

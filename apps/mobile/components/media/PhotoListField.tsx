@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { trackPreparation } from '../../hooks/core/form-preparations';
 import { usePhotoPicker, type PhotoSource } from '../../hooks/media/use-photo-picker';
 import { radii, spacing } from '../../theme/tokens';
 import type { FieldProps } from '../form/field-props';
@@ -33,14 +34,14 @@ export function PhotoListField<TValues extends FieldValues, TOutput>({
 }: PhotoListFieldProps<TValues, TOutput>) {
   const { t } = useTranslation('media');
   const { field, fieldState } = useController({ control, name });
-  const { pickPhotos, isProcessing } = usePhotoPicker();
+  const { preparePhotos, isProcessing } = usePhotoPicker();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const photoUrls: string[] = field.value;
   const remainingCount = maxCount - photoUrls.length;
 
-  async function addPhotos(source: PhotoSource) {
-    const addedUris = await pickPhotos(source, remainingCount);
-    if (addedUris.length > 0) field.onChange([...photoUrls, ...addedUris]);
+  function addPhotos(source: PhotoSource) {
+    const appendPhotos = (uris: string[]) => field.onChange([...photoUrls, ...uris]);
+    return trackPreparation(control, preparePhotos(source, remainingCount, appendPhotos));
   }
 
   return (
@@ -56,6 +57,7 @@ export function PhotoListField<TValues extends FieldValues, TOutput>({
           <View key={url} style={styles.cell}>
             <StoredImage
               url={url}
+              size="medium"
               label={t('photoNumber', { number: index + 1 })}
               style={styles.tile}
             />

@@ -5,11 +5,11 @@ import '../../lib/i18n/i18n';
 import { PhotoField } from './PhotoField';
 import { PhotoListField } from './PhotoListField';
 
-const mockPickPhotos = jest.fn();
+const mockPreparePhotos = jest.fn();
 
 jest.mock('../../hooks/core/use-services', () => ({ useServices: () => ({}) }));
 jest.mock('../../hooks/media/use-photo-picker', () => ({
-  usePhotoPicker: () => ({ pickPhotos: mockPickPhotos, isProcessing: false }),
+  usePhotoPicker: () => ({ preparePhotos: mockPreparePhotos, isProcessing: false }),
 }));
 jest.mock('../ui/Icon', () => ({ Icon: () => null }));
 
@@ -20,7 +20,9 @@ async function pressButtons(...names: string[]) {
 beforeEach(() => {
   // On iOS the sheet waits for a native dismissal event.
   jest.replaceProperty(Platform, 'OS', 'android');
-  mockPickPhotos.mockReset().mockResolvedValue(['file:///new.jpg']);
+  mockPreparePhotos
+    .mockReset()
+    .mockImplementation(async (_source, _maxCount, onPrepared) => onPrepared(['file:///new.jpg']));
 });
 
 describe('PhotoField', () => {
@@ -38,7 +40,7 @@ describe('PhotoField', () => {
   });
 
   test('keeps its photo when the picker is cancelled', async () => {
-    mockPickPhotos.mockResolvedValue([]);
+    mockPreparePhotos.mockResolvedValue(true);
     render(<Form photoUrl="file:///old.jpg" />);
 
     await pressButtons('Photo, Change photo', 'Choose from library');
@@ -66,7 +68,7 @@ describe('PhotoListField', () => {
 
     await pressButtons('Add photo', 'Choose from library');
 
-    expect(mockPickPhotos).toHaveBeenCalledWith('library', 3);
+    expect(mockPreparePhotos).toHaveBeenCalledWith('library', 3, expect.any(Function));
   });
 
   test('hides the add button at maxCount', async () => {

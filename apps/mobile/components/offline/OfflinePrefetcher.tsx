@@ -9,6 +9,7 @@ import { useSession } from '../../hooks/core/use-session';
 import { useDeletedDogCleanup } from '../../hooks/dogs/use-deleted-dog-cleanup';
 import { useMyDogs } from '../../hooks/dogs/use-dogs';
 import { useHealthRecords, useVaccinations } from '../../hooks/health/use-health-data';
+import { useOfflineAttachments } from '../../hooks/health/use-offline-attachments';
 import { getListingApplicationsQuery } from '../../lib/adoption/adoption-queries';
 
 const MAX_THREAD_COUNT = 5;
@@ -68,6 +69,7 @@ function DogHealthListener({ id }: IdProps) {
 function DogListeners() {
   const dogs = useMyDogs();
   useDeletedDogCleanup(dogs);
+  useOfflineAttachments();
   return dogs.items.map(({ id }) => <DogHealthListener key={id} id={id} />);
 }
 

@@ -32,7 +32,9 @@ export function PostCard({ post }: PostCardProps) {
         style={styles.content}
       >
         <AppText numberOfLines={MAX_LINE_COUNT}>{post.text}</AppText>
-        {post.photoUrl ? <StoredImage url={post.photoUrl} style={styles.photo} /> : null}
+        {post.photoUrl ? (
+          <StoredImage url={post.photoUrl} size="medium" style={styles.photo} />
+        ) : null}
         <View style={styles.footer}>
           <Icon name="comment-outline" size={sizes.iconSmall} color={colors.secondaryText} />
           <AppText variant="secondary" style={styles.commentCount}>

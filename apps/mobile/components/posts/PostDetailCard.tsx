@@ -26,7 +26,7 @@ export function PostDetailCard({ post }: PostDetailCardProps) {
       <AppText selectable>{text}</AppText>
       {photoUrl !== null && (
         <PhotoButton url={photoUrl} label={t('post.openPhoto')}>
-          <StoredImage url={photoUrl} style={styles.photo} />
+          <StoredImage url={photoUrl} size="full" style={styles.photo} />
         </PhotoButton>
       )}
       {(circleId !== null || writeStatus) && (

@@ -57,7 +57,13 @@ export function Avatar({
 
   return (
     <View style={[{ width: size, height: size }, ringColor !== undefined && ringStyle]}>
-      <StoredImage url={url} label={label} fallback={placeholder} style={styles.photo} />
+      <StoredImage
+        url={url}
+        size={size > sizes.avatarLarge ? 'medium' : 'small'}
+        label={label}
+        fallback={placeholder}
+        style={styles.photo}
+      />
     </View>
   );
 }

@@ -1,20 +1,27 @@
+import type { MediaSize } from '@crosspaws/domain/media/media';
+import type { Dimensions } from '@crosspaws/domain/media/thumbnail';
 import { Image, type ImageContentFit } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
-import { isLocalUri } from '../../lib/media/local-uri';
-import { useSessionStore } from '../../stores/session-store';
 import { sizes } from '../../theme/tokens';
 import { Icon } from './Icon';
+import { useImageSource } from './use-image-source';
 
 interface StoredImageProps {
   url: string | null | undefined;
+  /** `small` up to 64 points, `medium` in grids and lists, `full` across a detail screen. */
+  size: MediaSize;
   /** Without a label the image is decorative. */
   label?: string;
   style: StyleProp<ViewStyle>;
   contentFit?: ImageContentFit;
+  /** Decodes every pixel, instead of only as many as the frame shows. */
+  isZoomable?: boolean;
   fallback?: ReactNode;
+  onLoad?: (dimensions: Dimensions) => void;
+  /** Lies under the image, so it shows while the image loads. */
+  children?: ReactNode;
 }
 
 /**
@@ -23,24 +30,21 @@ interface StoredImageProps {
  */
 export function StoredImage({
   url,
+  size,
   label,
   style,
   contentFit = 'cover',
+  isZoomable = false,
   fallback,
+  onLoad,
+  children,
 }: StoredImageProps) {
-  const { mediaStore } = useServices();
   const { colors } = useTheme();
-  const isOnline = useSessionStore((state) => state.isOnline);
-  const [failure, setFailure] = useState<{ url: string; wasOnline: boolean } | null>(null);
-  const fillStyle = { backgroundColor: colors.fill };
-  // A load that failed offline is retried on reconnection.
-  if (failure && !failure.wasOnline && isOnline) setFailure(null);
-  const isLoadable =
-    url && url !== failure?.url && (isLocalUri(url) || mediaStore.isStoredUrl(url));
+  const { uri, markFailed } = useImageSource(url ?? '', size);
 
-  if (!isLoadable) {
+  if (uri === null) {
     return (
-      <View style={[styles.frame, fillStyle, style]}>
+      <View style={[styles.frame, { backgroundColor: colors.fill }, style]}>
         {fallback ?? (
           <View style={styles.placeholder}>
             <Icon name="image-outline" size={sizes.iconLarge} color={colors.secondaryText} />
@@ -50,17 +54,24 @@ export function StoredImage({
     );
   }
 
+  const canBeTransparent = uri !== undefined && !url?.endsWith('.jpg');
+  const backgroundColor = canBeTransparent ? colors.imageBackdrop : colors.fill;
+
   return (
-    <View style={[styles.frame, contentFit === 'cover' && fillStyle, style]}>
+    <View style={[styles.frame, contentFit === 'cover' && { backgroundColor }, style]}>
+      {children}
       <Image
         accessible={label !== undefined}
         role={label ? 'img' : undefined}
         accessibilityLabel={label}
-        source={{ uri: url }}
+        source={uri}
         recyclingKey={url}
-        cachePolicy="memory-disk"
+        // A private file stays out of the library's disk cache, which outlives a sign-out.
+        cachePolicy={uri?.startsWith('http') ? 'memory-disk' : 'memory'}
         contentFit={contentFit}
-        onError={() => setFailure({ url, wasOnline: isOnline })}
+        allowDownscaling={!isZoomable}
+        onLoad={({ source }) => onLoad?.(source)}
+        onError={markFailed}
         style={StyleSheet.absoluteFill}
       />
     </View>

@@ -1,11 +1,12 @@
 import type { ErrorCode } from '@crosspaws/domain/core/errors';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { toCallableError } from '../../lib/firebase/errors';
 import { getErrorMessage } from '../../lib/i18n/error-message';
 import { getValidationMessage } from '../../lib/i18n/validation-message';
+import { waitForPreparations } from './form-preparations';
 import { useServices } from './use-services';
 
 interface ZodFormOptions<TInput extends FieldValues, TOutput> {
@@ -26,10 +27,18 @@ export function useZodForm<TInput extends FieldValues, TOutput>({
   const { errorReporter } = useServices();
   // A second press can arrive before the form's `isSubmitting` state has rendered.
   const isSubmittingRef = useRef(false);
+  const isMountedRef = useRef(false);
   const form = useForm<TInput, unknown, TOutput>({
     defaultValues,
     resolver: zodResolver(schema, { error: getValidationMessage }),
   });
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function showError(error: unknown) {
     const { code } = toCallableError(error);
@@ -46,10 +55,15 @@ export function useZodForm<TInput extends FieldValues, TOutput>({
     }
   }
 
+  /** The user can leave the form while it waits, which cancels the submission. */
+  async function validateAndSubmit(): Promise<void> {
+    const isPrepared = await waitForPreparations(form.control);
+    if (isPrepared && isMountedRef.current) await form.handleSubmit(submitValues)();
+  }
+
   async function submitForm(): Promise<void> {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
-    const validateAndSubmit = form.handleSubmit(submitValues);
     await validateAndSubmit().finally(() => {
       isSubmittingRef.current = false;
     });

@@ -5,7 +5,7 @@ import {
   type ImagePickerAsset,
 } from 'expo-image-picker';
 import { useTranslation } from 'react-i18next';
-import { compressPhoto } from '../../lib/media/compress-photo';
+import { compressPhoto, type ImagePurpose } from '../../lib/media/compress-photo';
 import { useAction } from '../core/use-action';
 import { useServices } from '../core/use-services';
 
@@ -23,7 +23,7 @@ async function chooseFromLibrary(maxCount: number): Promise<ImagePickerAsset[]> 
   return assets?.slice(0, maxCount) ?? [];
 }
 
-export function usePhotoPicker() {
+export function usePhotoPicker(purpose: ImagePurpose = 'photo') {
   const { t } = useTranslation(['media', 'common']);
   const { dialogs, files, system } = useServices();
   const { runAction, isRunning } = useAction();
@@ -48,23 +48,37 @@ export function usePhotoPicker() {
     return assets ?? [];
   }
 
-  /** Resolves to compressed local JPEGs. Never rejects: a failure is shown in a dialog. */
-  async function pickPhotos(source: PhotoSource, maxCount: number): Promise<string[]> {
-    const photoUris: string[] = [];
-    await runAction(async () => {
+  /**
+   * Passes the compressed local images, if there are any, to `onPrepared`. Never rejects: a failure
+   * is shown in a dialog and resolves to false.
+   */
+  function preparePhotos(
+    source: PhotoSource,
+    maxCount: number,
+    onPrepared: (uris: string[]) => void,
+  ): Promise<boolean> {
+    return runAction(async () => {
       const assets = source === 'camera' ? await takePhoto() : await chooseFromLibrary(maxCount);
+      const photoUris: string[] = [];
       const errors: unknown[] = [];
       // Sequential, to hold one decoded image in memory. A failure does not discard the others.
       for (const asset of assets) {
-        await compressPhoto(files, asset.uri).then(
+        await compressPhoto(files, asset.uri, purpose).then(
           (uri) => photoUris.push(uri),
           (error: unknown) => errors.push(error),
         );
       }
+      if (photoUris.length > 0) onPrepared(photoUris);
       if (errors.length > 0) throw errors[0];
     });
+  }
+
+  /** Like `preparePhotos`, but resolves to the images. */
+  async function pickPhotos(source: PhotoSource, maxCount: number): Promise<string[]> {
+    const photoUris: string[] = [];
+    await preparePhotos(source, maxCount, (uris) => photoUris.push(...uris));
     return photoUris;
   }
 
-  return { pickPhotos, isProcessing: isRunning };
+  return { preparePhotos, pickPhotos, isProcessing: isRunning };
 }

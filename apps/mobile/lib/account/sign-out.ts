@@ -6,6 +6,7 @@ import { closeWalkSession } from '../walking/walk-session';
 export async function discardLocalSession(session: Session): Promise<void> {
   await clearSessionData(session);
   session.services.shareSheet.deleteSharedFiles();
+  await session.services.mediaStore.deleteLocalCopies();
   useSessionStore.setState({ linkUrl: null });
   await signOutOfFirebase(session.services.firebase);
 }

@@ -44,7 +44,7 @@ export function buildMessageCreation(fields: Omit<Message, 'sequence' | 'readBy'
     {
       title: i18n.t(photoUrl ? 'writes.photo' : 'writes.message', { ns: 'chat' }),
       text,
-      uploads: listPhotoUploads([photoUrl]),
+      uploads: listPhotoUploads([photoUrl], 'private-photo'),
       optimisticUpdates: [
         describeCreation(messageCollection, message),
         ...listConversationUpdates(message),

@@ -1,7 +1,8 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { contentTypeSchema, MAX_MEDIA_SIZE_BYTES } from '@crosspaws/domain/media/media';
+import { MAX_MEDIA_SIZE_BYTES } from '@crosspaws/domain/media/media';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { z } from 'zod';
+import { detectContentType } from '../../services/files/content-type';
 import type { FileService } from '../../services/files/file-service';
 import { formatFileSize } from '../i18n/format';
 import { i18n } from '../i18n/i18n';
@@ -13,13 +14,13 @@ const SIZE_STEP_BYTES = 100_000;
 export const attachmentSchema = z.object({
   uri: z.string(),
   /** Null for the attachment that the record already has, which needs no upload. */
-  newFile: z.object({ name: z.string(), contentType: contentTypeSchema }).nullable(),
+  newFile: z.object({ name: z.string() }).nullable(),
 });
 
 export type Attachment = z.infer<typeof attachmentSchema>;
 
-export function toImageAttachment(jpegUri: string, name: string): Attachment {
-  return { uri: jpegUri, newFile: { name, contentType: 'image/jpeg' } };
+export function toNewAttachment(uri: string, name: string): Attachment {
+  return { uri, newFile: { name } };
 }
 
 /** Undefined when `sizeBytes` is within the limit. */
@@ -32,17 +33,17 @@ export function getSizeErrorMessage(sizeBytes: number): string | undefined {
   });
 }
 
-/** Re-encodes an image, which removes its GPS tags. Any other file must be a non-empty PDF. */
+/** Re-encodes an image, which removes its GPS tags. Any other file must be a PDF. */
 export async function prepareAttachment(
-  files: Pick<FileService, 'getSizeBytes' | 'deleteFile'>,
+  files: Pick<FileService, 'getSizeBytes' | 'readBytes' | 'deleteFile'>,
   { uri, name, mimeType }: DocumentPickerAsset,
 ): Promise<Attachment> {
   if (mimeType?.startsWith('image/')) {
-    return toImageAttachment(await compressPhoto(files, uri), name);
+    return toNewAttachment(await compressPhoto(files, uri, 'attachment'), name);
   }
 
   // Some document providers report no MIME type, or a generic one.
-  const isPdf = mimeType === 'application/pdf' || name.toLowerCase().endsWith('.pdf');
-  if (!isPdf || (await files.getSizeBytes(uri)) === 0) throw new CallableError('unsupported-file');
-  return { uri, newFile: { name, contentType: 'application/pdf' } };
+  const isPdf = (await detectContentType(files, uri)) === 'application/pdf';
+  if (!isPdf) throw new CallableError('unsupported-file');
+  return toNewAttachment(uri, name);
 }

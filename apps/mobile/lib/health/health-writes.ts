@@ -20,7 +20,7 @@ import { recordFormSchema, toRecordFormValues, type RecordFormOutput } from './r
 
 function listAttachmentUploads(attachment: Attachment | null): Upload[] {
   if (!attachment?.newFile) return [];
-  return [{ uri: attachment.uri, contentType: attachment.newFile.contentType, kind: 'attachment' }];
+  return [{ uri: attachment.uri, kind: 'attachment' }];
 }
 
 function getRecordChanges(initialRecord: HealthRecord, values: RecordFormOutput) {

@@ -101,7 +101,7 @@ export function buildSightingCreation(
   const input = { ...details, reportId: report.id };
   const photoWrite = buildCallWrite(reportSightingContract, input, {
     title: getWriteTitle('sightingPhoto', report),
-    uploads: listPhotoUploads([photoUrl]),
+    uploads: listPhotoUploads([photoUrl], 'private-photo'),
     optimisticUpdates: [describeUpdate(sightingReporterCollection, id, { photoUrl })],
   });
   return buildCallWrite(

@@ -27,7 +27,10 @@ function renderPoster(overrides: Partial<LostReport> = {}): string {
     ...overrides,
   };
   return buildPosterHtml(
-    getPosterContent(report, '', { isStoredUrl: (url) => url === STORED_URL }),
+    getPosterContent(report, '', {
+      parseUrl: (url) =>
+        url === STORED_URL ? { ownerId: 'ana', fileName: 'photo.jpg', isPrivate: false } : null,
+    }),
   );
 }
 

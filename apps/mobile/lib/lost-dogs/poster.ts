@@ -55,7 +55,7 @@ export function isPhoneNumber(text: string): boolean {
 export function getPosterContent(
   report: LostReport,
   phoneNumber: string,
-  mediaStore: Pick<MediaStore, 'isStoredUrl'>,
+  mediaStore: Pick<MediaStore, 'parseUrl'>,
 ): PosterContent {
   const t = i18n.getFixedT(null, 'lost-dogs');
   const { name, breed, photoUrl } = report.dog;
@@ -65,7 +65,7 @@ export function getPosterContent(
 
   return {
     heading: t('poster.heading'),
-    photoUrl: photoUrl && mediaStore.isStoredUrl(photoUrl) ? photoUrl : '',
+    photoUrl: photoUrl && mediaStore.parseUrl(photoUrl) ? photoUrl : '',
     name,
     breed,
     lastSeen: area

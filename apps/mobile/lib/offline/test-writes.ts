@@ -6,7 +6,7 @@ import type { Fields } from './write-scope';
 /** Uploads every `file:` URI in `change`. */
 function buildWrite(change: Change): Write {
   const uris = JSON.stringify(change).match(/file:[^"]+/g) ?? [];
-  const uploads = uris.map((uri): Upload => ({ uri, contentType: 'image/jpeg', kind: 'photo' }));
+  const uploads = uris.map((uri): Upload => ({ uri, kind: 'photo' }));
   return buildDocumentWrite(change, { title: `${change.type} ${change.id}`, uploads });
 }
 

@@ -1,7 +1,7 @@
 import type { FieldUpdates } from '@crosspaws/domain/core/changes';
 import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
 import type { Contract } from '@crosspaws/domain/core/contract';
-import { contentTypeSchema, mediaKindSchema } from '@crosspaws/domain/media/media';
+import { mediaKindSchema } from '@crosspaws/domain/media/media';
 import { z } from 'zod';
 import { isLocalUri } from '../media/local-uri';
 
@@ -18,7 +18,6 @@ const callSchema = z.object({ type: z.literal('call'), name: z.string(), input: 
 
 const uploadSchema = z.object({
   uri: z.string(),
-  contentType: contentTypeSchema,
   kind: mediaKindSchema,
 });
 
@@ -92,8 +91,11 @@ export function buildCallWrite<Input extends z.ZodType>(
   };
 }
 
-/** The uploads for those of `urls` that are still local files. */
-export function listPhotoUploads(urls: (string | null)[]): Upload[] {
+/** The uploads for those of `urls` that are still local files. Anyone can read a `photo`. */
+export function listPhotoUploads(
+  urls: (string | null)[],
+  kind: 'photo' | 'private-photo' = 'photo',
+): Upload[] {
   const localUris = urls.filter((url) => url !== null).filter(isLocalUri);
-  return localUris.map((uri) => ({ uri, contentType: 'image/jpeg', kind: 'photo' }));
+  return localUris.map((uri) => ({ uri, kind }));
 }

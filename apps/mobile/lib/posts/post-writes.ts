@@ -25,11 +25,15 @@ import {
   type Write,
 } from '../offline/write';
 
-function getPostOptions(text: string, photoUrl: string | null, optimisticUpdate: Change) {
+function getPostOptions(
+  { text, circleId }: Pick<Post, 'text' | 'circleId'>,
+  photoUrl: string | null,
+  optimisticUpdate: Change,
+) {
   return {
     title: i18n.t('post.title', { ns: 'posts' }),
     text,
-    uploads: listPhotoUploads([photoUrl]),
+    uploads: listPhotoUploads([photoUrl], circleId === null ? 'photo' : 'private-photo'),
     optimisticUpdates: [optimisticUpdate],
   };
 }
@@ -39,17 +43,21 @@ export function buildPostCreation(post: Post): Write {
   return buildCallWrite(
     createPostContract,
     { id, circleId, kind, text, photoUrl },
-    getPostOptions(text, photoUrl, describeCreation(postCollection, post)),
+    getPostOptions(post, photoUrl, describeCreation(postCollection, post)),
   );
 }
 
 export function buildPostUpdate(initialPost: Post, { kind, text, photoUrl }: PostDetails): Write {
-  const { id } = initialPost;
+  const { id, circleId } = initialPost;
   const changes = getChanges(initialPost, { kind, text, photoUrl });
   return buildCallWrite(
     updatePostContract,
     { id, changes },
-    getPostOptions(text, changes.photoUrl ?? null, describeUpdate(postCollection, id, changes)),
+    getPostOptions(
+      { text, circleId },
+      changes.photoUrl ?? null,
+      describeUpdate(postCollection, id, changes),
+    ),
   );
 }
 

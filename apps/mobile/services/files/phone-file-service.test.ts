@@ -94,3 +94,22 @@ test('uploading an absent file throws not-found', async () => {
     code: 'not-found',
   });
 });
+
+test.each([
+  [3, '123'],
+  [1024, '12345'],
+  [undefined, '12345'],
+])('readBytes with maxLength %s reads %s', async (maxLength, expectedText) => {
+  expect(Buffer.from(await files.readBytes(photo.uri, maxLength)).toString()).toBe(expectedText);
+});
+
+test.each([
+  ['Unable to download a file: response has status 404', 'not-found'],
+  ['Unable to download a file: response has status: 404', 'not-found'],
+  ['Unable to download a file: response has status 503', 'unavailable'],
+  ['The operation was aborted.', 'unavailable'],
+])('a download that fails with "%s" throws %s', async (message, code) => {
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error(message));
+
+  await expect(files.downloadFile(UPLOAD_URL, TRANSFER_OPTIONS)).rejects.toMatchObject({ code });
+});

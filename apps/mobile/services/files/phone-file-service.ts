@@ -1,9 +1,15 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileService } from './file-service';
+import { encodeThumbnail } from './image-encoder';
+import { createPhoneFileCache } from './phone-file-cache';
 
 const UPLOAD_DIRECTORY_NAME = 'pending-uploads';
+const MEDIA_DIRECTORY_NAME = 'media';
+
+/** expo-file-system reports the status of a failed download only in its error message. */
+const NOT_FOUND_PATTERN = /response has status:? 404/;
 
 /** iOS can move the documents directory in an app update, so a stored copy is resolved by name. */
 function resolveFile(uri: string): File {
@@ -26,6 +32,17 @@ export const phoneFileService: FileService = {
     return resolveExistingFile(uri).size;
   },
 
+  async readBytes(uri, maxLength) {
+    const file = resolveExistingFile(uri);
+    if (maxLength === undefined) return file.bytes();
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(Math.min(maxLength, file.size));
+    } finally {
+      handle.close();
+    }
+  },
+
   async copyToDocuments(uri) {
     const source = resolveExistingFile(uri);
     if (Paths.availableDiskSpace < source.size) throw new CallableError('storage-full');
@@ -36,9 +53,17 @@ export const phoneFileService: FileService = {
     return copy.uri;
   },
 
+  async resolveUri(uri) {
+    return resolveExistingFile(uri).uri;
+  },
+
   async deleteFile(uri) {
     const file = resolveFile(uri);
     if (file.exists) file.delete();
+  },
+
+  createThumbnail(uri, size) {
+    return encodeThumbnail(phoneFileService, uri, size);
   },
 
   async uploadFile(uri, uploadUrl, headers, options) {
@@ -51,4 +76,20 @@ export const phoneFileService: FileService = {
     if (isRetryableStatus(status)) throw new CallableError('unavailable');
     if (status >= 300) throw new Error(`PUT to uploadUrl failed with status ${status}`);
   },
+
+  async downloadFile(url, options) {
+    const file = new File(Paths.cache, randomUUID());
+    try {
+      await File.downloadFileAsync(url, file, options);
+      return file.uri;
+    } catch (cause) {
+      // Android leaves a partial file.
+      if (file.exists) file.delete();
+      const isAbsent = NOT_FOUND_PATTERN.test(String(cause));
+      throw new CallableError(isAbsent ? 'not-found' : 'unavailable', { cause });
+    }
+  },
+
+  temporaryCache: createPhoneFileCache(new Directory(Paths.cache, MEDIA_DIRECTORY_NAME)),
+  persistentCache: createPhoneFileCache(new Directory(Paths.document, MEDIA_DIRECTORY_NAME)),
 };

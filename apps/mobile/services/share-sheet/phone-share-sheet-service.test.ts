@@ -10,6 +10,12 @@ function getSharedFile(): File {
   return new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '');
 }
 
+function shareZip(fileName: string, ...chunks: string[]): Promise<void> {
+  return shareSheet.shareZip(fileName, async (writeChunk) => {
+    for (const chunk of chunks) writeChunk(new TextEncoder().encode(chunk));
+  });
+}
+
 function mockPrintedPdf(): void {
   const printedPdf = new File(Paths.cache, 'printed.pdf');
   printedPdf.create();
@@ -32,18 +38,31 @@ test("a PDF's textZoom overrides the system font scale", async () => {
   expect(printToFileAsync).toHaveBeenLastCalledWith({ html: '<p>Rabies</p>', textZoom: 100 });
 });
 
-test('sharing the same fileName again replaces the content', async () => {
-  await shareSheet.shareJson('data.json', '[1, 2]');
+test('a ZIP holds its chunks in order', async () => {
+  await shareZip('data.zip', 'first ', 'second');
 
-  await shareSheet.shareJson('data.json', '[3]');
+  expect(await getSharedFile().text()).toBe('first second');
+});
+
+test('a ZIP that fails to be written is deleted', async () => {
+  const result = shareSheet.shareZip('partial.zip', () => Promise.reject(new Error('offline')));
+
+  await expect(result).rejects.toThrow('offline');
+  expect(new File(Paths.cache, 'shared', 'partial.zip').exists).toBe(false);
+});
+
+test('sharing the same fileName again replaces the content', async () => {
+  await shareZip('data.zip', '[1, 2]');
+
+  await shareZip('data.zip', '[3]');
 
   expect(await getSharedFile().text()).toBe('[3]');
 });
 
 test('a slash in fileName is not a directory separator', async () => {
-  await shareSheet.shareJson('AC/DC.json', '{}');
+  await shareZip('AC/DC.zip', '{}');
 
-  expect(getSharedFile().name).toBe('AC-DC.json');
+  expect(getSharedFile().name).toBe('AC-DC.zip');
 });
 
 test('square brackets in fileName are replaced', async () => {
@@ -55,7 +74,7 @@ test('square brackets in fileName are replaced', async () => {
 });
 
 test('deleteSharedFiles deletes a shared file', async () => {
-  await shareSheet.shareJson('data.json', '{}');
+  await shareZip('data.zip', '{}');
 
   shareSheet.deleteSharedFiles();
 

@@ -1,4 +1,5 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -34,11 +35,20 @@ export const phoneShareSheetService: ShareSheetService = {
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
-  async shareJson(fileName, json) {
+  async shareZip(fileName, writeContent) {
     const file = prepareSharedFile(fileName);
     file.create({ overwrite: true });
-    file.write(json);
-    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    const handle = file.open(FileMode.WriteOnly);
+    try {
+      await writeContent((bytes) => {
+        if (Paths.availableDiskSpace < bytes.length) throw new CallableError('storage-full');
+        handle.writeBytes(bytes);
+      }).finally(() => handle.close());
+    } catch (error) {
+      if (file.exists) file.delete();
+      throw error;
+    }
+    await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
   },
 
   deleteSharedFiles() {

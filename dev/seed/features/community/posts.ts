@@ -93,7 +93,13 @@ async function seedPost(
 ): Promise<void> {
   if ((await getDocumentRef(seed.db, postCollection, post.id).get()).exists) return;
   const createdAt = seed.now - ageMs;
-  const photoUrl = photo ? await seed.uploadPhoto(authorId, await drawSeedDog(...photo)) : null;
+  const photoUrl = photo
+    ? await seed.uploadPhoto(
+        authorId,
+        await drawSeedDog(...photo),
+        circleId ? 'private-photo' : 'photo',
+      )
+    : null;
 
   await createPost(seed.getCallerContext(authorId, createdAt), {
     ...post,

@@ -7,10 +7,11 @@ export const exportAccountDataContract = {
   name: 'exportAccountData',
   input: z.strictObject({}),
   output: z.object({
-    formatVersion: z.literal(1),
+    formatVersion: z.literal(2),
     exportedAt: timestampSchema,
     email: z.string().nullable(),
     records: z.record(z.string(), z.array(z.unknown())),
+    fileUrls: z.array(z.string()),
   }),
   rateLimit: { maxCount: 5, windowMs: HOUR_MS },
 } satisfies Contract;

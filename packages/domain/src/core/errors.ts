@@ -35,6 +35,8 @@ export const ERROR_MESSAGES = {
   'file-too-large': 'That file is too large.',
   'unsupported-file': 'Choose a photo or a PDF.',
   'unreadable-image': "We couldn't read that photo. Try another one.",
+  'upload-quota': "You've reached today's limit for photos and files. Try again tomorrow.",
+  'no-pdf-viewer': 'Install an app that opens PDFs to see this file.',
 
   'dog-not-found': 'One of those dogs is no longer in your profile.',
   'sharing-ended': 'Sharing has ended. Switch it on to share again.',
