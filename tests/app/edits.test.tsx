@@ -128,13 +128,16 @@ test('keeps a friendship that was accepted while "Cancel request" awaited confir
 test('posts a lost dog from a phone whose clock is 20 minutes fast', async () => {
   await createDog(owner);
   const getTrueNow = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getTrueNow() + 20 * MINUTE_MS);
+  const fastClock = jest.spyOn(Date, 'now').mockImplementation(() => getTrueNow() + 20 * MINUTE_MS);
   const app = await renderApp({ owner });
   await app.openScreen('LostReportEditor', {});
   await waitFor(() => expect(getServerNow()).toBeLessThan(getTrueNow() + MINUTE_MS));
 
   await pressButton('Post');
 
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Post' })).toBeNull());
+  // The Admin SDK shares this process, and its requests stall with a wrong `Date.now`.
+  fastClock.mockRestore();
   const reports = queryByField(getAdminDb(), lostReportCollection, 'ownerId', owner.uid);
   await waitFor(async () => expect((await reports.get()).size).toBe(1));
 });

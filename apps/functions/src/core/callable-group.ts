@@ -44,7 +44,7 @@ async function dispatchCall(
   // The app can be newer than this deployment, so it must retry.
   if (!callable) throw new CallableError('unavailable');
 
-  const output = await callable.handleRequest({ ...request, data: call.input });
+  const output = await callable.handleRequest({ ...request, data: call.input }, call.writeId);
   return { output, serverTime: Date.now() };
 }
 

@@ -10,11 +10,12 @@ import { getNetworkKey } from './network-key';
 import { enforceRateLimit } from './rate-limit';
 import type { ServicesProvider } from './services';
 import { isSessionRevoked } from './session-revocation';
+import { runOnce } from './write-receipts';
 
 /** One operation of a callable group. `request.data` is the contract's input, not yet validated. */
 export interface Callable {
   contract: Contract;
-  handleRequest(request: CallableRequest<unknown>): Promise<unknown>;
+  handleRequest(request: CallableRequest<unknown>, writeId?: string): Promise<unknown>;
 }
 
 function parseInput<Input extends z.ZodType>(schema: Input, data: unknown): z.output<Input> {
@@ -37,7 +38,7 @@ export function createCallable<Input extends z.ZodType, Output extends z.ZodType
     input: z.output<Input>,
   ) => z.output<Output> | Promise<z.output<Output>>,
 ): Callable {
-  async function handleRequest({ auth, data }: CallableRequest<unknown>) {
+  async function handleRequest({ auth, data }: CallableRequest<unknown>, writeId?: string) {
     if (!auth || !hasMailboxProof(auth.token)) throw new CallableError('unauthenticated');
     const input = parseInput(contract.input, data);
     const context = {
@@ -50,6 +51,7 @@ export function createCallable<Input extends z.ZodType, Output extends z.ZodType
       enforceRateLimit(context, `${contract.name}/${auth.uid}`, contract.rateLimit),
     ]);
     if (isRevoked) throw new CallableError('unauthenticated');
+    if (writeId) return runOnce(context, writeId, () => handler(context, input));
     return handler(context, input);
   }
   return { contract, handleRequest };

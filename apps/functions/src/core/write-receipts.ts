@@ -35,3 +35,19 @@ export async function createOnce<T extends StoredDocument>(
     transaction.set(receiptRef, receipt);
   });
 }
+
+/**
+ * Skips the retry of a write whose reply was lost, which could undo what has happened since. The
+ * receipt is written last, so that a retry completes a write that stopped between its steps.
+ */
+export async function runOnce(
+  { db, uid, now }: CallerContext,
+  writeId: string,
+  runWrite: () => unknown,
+): Promise<void> {
+  const receipt = buildWriteReceipt(uid, writeId, now);
+  const receiptRef = getDocumentRef(db, writeReceiptCollection, receipt.id);
+  if ((await receiptRef.get()).exists) return;
+  await runWrite();
+  await receiptRef.set(receipt);
+}

@@ -7,12 +7,12 @@ const onPress = jest.fn();
 
 function tapButton(name: string, timeStamp: number, pageY = 200) {
   const event = { timeStamp, nativeEvent: { pageX: 300, pageY } };
-  return fireEvent.press(screen.getByRole('button', { name }), event);
+  fireEvent.press(screen.getByRole('button', { name }), event);
 }
 
 beforeEach(async () => {
   onPress.mockClear();
-  await render(
+  render(
     <>
       <Button label="Approve Ana" onPress={onPress} />
       <Button label="Approve Bruno" onPress={onPress} />
@@ -20,39 +20,41 @@ beforeEach(async () => {
       <IconButton icon="plus" label="Longer" isRepeatable onPress={onPress} />
     </>,
   );
+  // Icons load their font asynchronously.
+  await screen.findByRole('button', { name: 'Longer' });
 });
 
 test.each(['Approve Ana', 'Approve Bruno', 'Carla'])(
   'ignores a second tap that reaches "%s" at the same position',
-  async (name) => {
-    await tapButton('Approve Ana', 1000);
+  (name) => {
+    tapButton('Approve Ana', 1000);
 
-    await tapButton(name, 1200, 205);
+    tapButton(name, 1200, 205);
 
     expect(onPress).toHaveBeenCalledTimes(1);
   },
 );
 
-test('accepts a later tap at the same position', async () => {
-  await tapButton('Approve Ana', 1000);
+test('accepts a later tap at the same position', () => {
+  tapButton('Approve Ana', 1000);
 
-  await tapButton('Approve Bruno', 1700);
-
-  expect(onPress).toHaveBeenCalledTimes(2);
-});
-
-test('accepts a quick tap on the next row', async () => {
-  await tapButton('Approve Ana', 1000);
-
-  await tapButton('Approve Bruno', 1200, 244);
+  tapButton('Approve Bruno', 1700);
 
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 
-test('accepts every tap on a repeatable control', async () => {
-  await tapButton('Longer', 1000);
+test('accepts a quick tap on the next row', () => {
+  tapButton('Approve Ana', 1000);
 
-  await tapButton('Longer', 1100);
+  tapButton('Approve Bruno', 1200, 244);
+
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('accepts every tap on a repeatable control', () => {
+  tapButton('Longer', 1000);
+
+  tapButton('Longer', 1100);
 
   expect(onPress).toHaveBeenCalledTimes(2);
 });
