@@ -5,16 +5,18 @@ import { reportUncaughtErrors } from './services/error-reporter/uncaught-errors'
 import { createPhoneServices } from './services/phone-services';
 
 // Expo inlines a variable only where it is written out as `process.env.EXPO_PUBLIC_NAME`.
-const { firebaseOptions, mapboxToken, mediaBaseUrl } = parseConfiguration({
+const { firebaseOptions, ...serviceOptions } = parseConfiguration({
   EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
   EXPO_PUBLIC_MAPBOX_TOKEN: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
   EXPO_PUBLIC_MEDIA_BASE_URL: process.env.EXPO_PUBLIC_MEDIA_BASE_URL,
+  EXPO_PUBLIC_APP_STORE_URL: process.env.EXPO_PUBLIC_APP_STORE_URL,
+  EXPO_PUBLIC_PLAY_STORE_URL: process.env.EXPO_PUBLIC_PLAY_STORE_URL,
 });
 
 const firebase = createFirebaseClient(firebaseOptions);
-const services = createPhoneServices({ firebase, mapboxToken, mediaBaseUrl });
+const services = createPhoneServices({ firebase, ...serviceOptions });
 
 reportUncaughtErrors(services.errorReporter);
 registerApp(services);

@@ -6,6 +6,7 @@ import { createPhoneServices } from '@crosspaws/mobile/services/phone-services';
 import type { Services } from '@crosspaws/mobile/services/services';
 import { connectEmulators } from '../app/connect-emulators';
 import { DemoShell } from '../app/DemoShell';
+import { EXAMPLE_LINKS } from '../app/example-links';
 import { createLocationSimulator } from '../app/location/location-simulator';
 import { noOpErrorReporter } from '../app/no-op-error-reporter';
 import {
@@ -39,6 +40,7 @@ function createDevPhoneServices(): Services {
     firebase: connectEmulators(addresses, createFirebaseClient),
     mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '',
     mediaBaseUrl: getMediaBaseUrl(addresses),
+    links: EXAMPLE_LINKS,
   });
   return {
     ...phoneServices,

@@ -8,7 +8,9 @@ import { startClockSync } from '../lib/clock/clock-sync';
 import { createSession, startSession } from '../lib/offline/session';
 import { connectWalkSession } from '../lib/walking/walk-session';
 import { LaunchScreen } from '../screens/core/LaunchScreen';
+import { UpdateScreen } from '../screens/core/UpdateScreen';
 import { useSessionStore } from '../stores/session-store';
+import { useUpgradeStore } from '../stores/upgrade-store';
 import { AuthNavigator } from './AuthNavigator';
 import { SignedInNavigator, type SignedInNavigatorProps } from './SignedInNavigator';
 
@@ -36,7 +38,9 @@ export function RootNavigator({ navigationRef }: SignedInNavigatorProps) {
   useDeviceState();
   useTokenInvalidation();
   const uid = useSessionStore((state) => state.uid);
+  const isUpdateRequired = useUpgradeStore((state) => state.isUpdateRequired);
 
+  if (isUpdateRequired) return <UpdateScreen />;
   if (uid === undefined) return <LaunchScreen />;
   if (uid === null) return <AuthNavigator />;
   return (

@@ -6,6 +6,8 @@ const ENVIRONMENT = {
   EXPO_PUBLIC_FIREBASE_APP_ID: 'app-id',
   EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.token',
   EXPO_PUBLIC_MEDIA_BASE_URL: 'https://media.example.com',
+  EXPO_PUBLIC_APP_STORE_URL: 'https://apps.example.com/crosspaws',
+  EXPO_PUBLIC_PLAY_STORE_URL: 'https://play.example.com/crosspaws',
 };
 
 test('maps the variables to service options', () => {
@@ -13,6 +15,7 @@ test('maps the variables to service options', () => {
     firebaseOptions: { apiKey: 'api-key', projectId: 'project-id', appId: 'app-id' },
     mapboxToken: 'pk.token',
     mediaBaseUrl: 'https://media.example.com',
+    links: { storeUrl: 'https://apps.example.com/crosspaws' },
   });
 });
 

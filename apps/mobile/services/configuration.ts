@@ -1,6 +1,10 @@
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
 const requiredTextSchema = z.string('is missing').trim().min(1, 'is missing');
+const httpsUrlSchema = requiredTextSchema.pipe(
+  z.url({ protocol: /^https$/, error: 'must be an https URL' }),
+);
 
 const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: requiredTextSchema,
@@ -9,9 +13,9 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_MAPBOX_TOKEN: requiredTextSchema.pipe(
     z.string().startsWith('pk.', 'must be a public token, which starts with "pk."'),
   ),
-  EXPO_PUBLIC_MEDIA_BASE_URL: requiredTextSchema.pipe(
-    z.url({ protocol: /^https$/, error: 'must be an https URL' }),
-  ),
+  EXPO_PUBLIC_MEDIA_BASE_URL: httpsUrlSchema,
+  EXPO_PUBLIC_APP_STORE_URL: httpsUrlSchema,
+  EXPO_PUBLIC_PLAY_STORE_URL: httpsUrlSchema,
 });
 
 type Environment = Record<keyof z.input<typeof environmentSchema>, string | undefined>;
@@ -31,5 +35,9 @@ export function parseConfiguration(environment: Environment) {
     },
     mapboxToken: data.EXPO_PUBLIC_MAPBOX_TOKEN,
     mediaBaseUrl: data.EXPO_PUBLIC_MEDIA_BASE_URL,
+    links: {
+      storeUrl:
+        Platform.OS === 'ios' ? data.EXPO_PUBLIC_APP_STORE_URL : data.EXPO_PUBLIC_PLAY_STORE_URL,
+    },
   };
 }

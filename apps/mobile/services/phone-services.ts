@@ -11,7 +11,7 @@ import { createMapboxMapService } from './map/mapbox-map-service';
 import { createMediaStore } from './media-store/presigned-media-store';
 import { createPhoneNotificationService } from './notifications/phone-notification-service';
 import { phonePushSender } from './notifications/phone-push-sender';
-import type { Services } from './services';
+import type { Links, Services } from './services';
 import { phoneShareSheetService } from './share-sheet/phone-share-sheet-service';
 import { phoneSystemService } from './system/phone-system-service';
 
@@ -19,12 +19,14 @@ interface PhoneServicesOptions {
   firebase: FirebaseClient;
   mapboxToken: string;
   mediaBaseUrl: string;
+  links: Links;
 }
 
 export function createPhoneServices({
   firebase,
   mapboxToken,
   mediaBaseUrl,
+  links,
 }: PhoneServicesOptions): Services {
   const errorReporter = createErrorReporter(firebase, {
     platform: Platform.OS,
@@ -43,5 +45,6 @@ export function createPhoneServices({
     files: phoneFileService,
     shareSheet: phoneShareSheetService,
     system: phoneSystemService,
+    links,
   };
 }

@@ -10,6 +10,12 @@ import type { NotificationService, PushSender } from './notifications/notificati
 import type { ShareSheetService } from './share-sheet/share-sheet-service';
 import type { SystemService } from './system/system-service';
 
+/** Addresses outside the app. */
+export interface Links {
+  /** This app's page in the platform's store. */
+  storeUrl: string;
+}
+
 /** Everything that an entry point chooses. */
 export interface Services {
   firebase: FirebaseClient;
@@ -24,4 +30,5 @@ export interface Services {
   files: FileService;
   shareSheet: ShareSheetService;
   system: SystemService;
+  links: Links;
 }

@@ -6,6 +6,7 @@ import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { connectEmulators } from '../../app/connect-emulators';
+import { EXAMPLE_LINKS } from '../../app/example-links';
 import { createLocationSimulator } from '../../app/location/location-simulator';
 import { noOpErrorReporter } from '../../app/no-op-error-reporter';
 import { createFakePushSender } from '../../app/notifications/fake-push-sender';
@@ -40,5 +41,6 @@ export function createBrowserServices(addresses: BackendAddresses): Services {
     files: browserFiles,
     shareSheet: browserShareSheet,
     system: browserSystem,
+    links: EXAMPLE_LINKS,
   };
 }

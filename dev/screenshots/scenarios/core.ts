@@ -1,3 +1,4 @@
+import { checkSessionContract, MIN_API_VERSION } from '@crosspaws/domain/core/protocol';
 import { getButton, getField } from '../../../tests/support/browser/locators';
 import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
 import { TEST_PASSWORD } from '../../seed/logins';
@@ -32,6 +33,17 @@ export const scenarios: Scenario[] = [
 
       await getButton(page, t('navigation:crash.restart')).click();
       await page.getByRole('tab', { name: t('navigation:tabs.Profile') }).waitFor();
+    },
+  },
+  {
+    name: 'update',
+    email: 'bruno@example.com',
+    async run(context) {
+      const { page, t } = context;
+      const postData = { data: { apiVersion: MIN_API_VERSION - 1, input: {} } };
+      await page.route(`**/${checkSessionContract.name}`, (route) => route.continue({ postData }));
+      await page.reload();
+      await captureWithText(context, t('navigation:update.title'), 'update');
     },
   },
   {

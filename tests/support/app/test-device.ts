@@ -5,6 +5,7 @@ import { createMediaStore } from '../../../apps/mobile/services/media-store/pres
 import type { NotificationPermission } from '../../../apps/mobile/services/notifications/notification-service';
 import type { Services } from '../../../apps/mobile/services/services';
 import { connectEmulators } from '../../../dev/app/connect-emulators';
+import { EXAMPLE_LINKS } from '../../../dev/app/example-links';
 import { getMediaBaseUrl } from '../../../dev/backend/addresses';
 import { backendAddresses } from '../backend-addresses';
 import { createId } from '../ids';
@@ -23,6 +24,8 @@ export interface DeviceOptions {
   position?: Point;
   locationPermission?: LocationPermission;
   notificationPermission?: NotificationPermission;
+  /** The files that are already on the phone, by URI. */
+  files?: Record<string, Uint8Array<ArrayBuffer>>;
 }
 
 function createAsyncMock<Parameters extends unknown[]>() {
@@ -59,13 +62,14 @@ export async function startTestDevice({
   position = getIsolatedPoint(),
   locationPermission = 'granted',
   notificationPermission = 'granted',
+  files: initialFiles,
 }: DeviceOptions) {
   const network = await startTestNetwork();
   const appState = createTestAppState();
   const location = createTestLocation(position, locationPermission);
   const notifications = createTestNotifications(notificationPermission);
   const dialogs = createTestDialogs();
-  const files = createTestFiles(network.isOnline);
+  const files = createTestFiles(network.isOnline, initialFiles);
   // Auth stores the session under the app's name.
   const firebaseAppName = createId();
 
@@ -85,6 +89,7 @@ export async function startTestDevice({
       dialogs: dialogs.service,
       datePicker: testDatePickerService,
       files: files.service,
+      links: EXAMPLE_LINKS,
     } satisfies Services;
   }
 

@@ -6,8 +6,11 @@ import { readTestPhoto } from '../test-photo';
 type FileContent = Uint8Array<ArrayBuffer>;
 
 /** Files live in memory; uploads and downloads are real requests to the dev server. */
-export function createTestFiles(isOnline: () => boolean) {
-  const contentByUri = new Map<string, FileContent>();
+export function createTestFiles(
+  isOnline: () => boolean,
+  initialFiles: Record<string, FileContent> = {},
+) {
+  const contentByUri = new Map(Object.entries(initialFiles));
 
   function addFile(content: FileContent, directory = 'cache', name: string = createId()): string {
     const uri = `file:///${directory}/${name}`;

@@ -1,0 +1,3 @@
+import type { Links } from '@crosspaws/mobile/services/services';
+
+export const EXAMPLE_LINKS: Links = { storeUrl: 'https://example.com/store' };
