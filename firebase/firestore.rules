@@ -256,10 +256,9 @@ service cloud.firestore {
 
     // Written only by the server.
 
-    match /presence/{uid} {
-      allow read: if isSignedIn() && resource.data.visibility == 'public';
-      allow read: if isListed(resource.data.viewerIds);
-      allow get: if isUser(uid);
+    match /presence/{id} {
+      allow get: if isAbsent();
+      allow get: if isReachedThroughOwner() && resource.data.expiresAt > request.time.toMillis();
     }
 
     match /friendships/{id} {
@@ -271,15 +270,64 @@ service cloud.firestore {
       allow read: if isBounded() && isListed(resource.data.memberIds);
     }
 
+    // A walk or an event names its guests, so only its members read it. Others read its summary
+    // by id: a list rule could not forbid a filter on `hostId`.
+
+    function isUnfinished() {
+      return isSignedIn() && resource.data.endAt > request.time.toMillis();
+    }
+
+    function hasBlockWithHost() {
+      return hasBlocked(resource.data.hostId, request.auth.uid)
+        || hasBlocked(request.auth.uid, resource.data.hostId);
+    }
+
     match /plannedWalks/{id} {
-      allow read: if isBounded() && isSignedIn() && resource.data.visibility == 'public';
-      allow read: if isBounded() && isListed(resource.data.viewerIds);
       allow read: if isBounded() && isListed(resource.data.participantIds);
       allow get: if isAbsent();
     }
 
+    match /walkSummaries/{id} {
+      // A block ends the friendship in the same commit.
+      function isFriendOf(hostId) {
+        let uid = request.auth.uid;
+        let pairId = uid < hostId ? uid + '_' + hostId : hostId + '_' + uid;
+        return get(/databases/$(database)/documents/friendships/$(pairId)).data.status == 'accepted';
+      }
+
+      function isInvited() {
+        return exists(/databases/$(database)/documents/walkInvitations/$(id + '_' + request.auth.uid));
+      }
+
+      function isInWalkAudience(walk) {
+        return walk.visibility == 'public'
+          ? !hasBlockWithHost()
+          : isFriendOf(walk.hostId) && (walk.visibility == 'friends' || isInvited());
+      }
+
+      allow get: if isAbsent();
+      allow get: if isUnfinished() && (isUser(resource.data.hostId) || isInWalkAudience(resource.data));
+    }
+
+    match /walkInvitations/{id} {
+      allow read: if isBounded() && (isUser(resource.data.hostId) || isUser(resource.data.inviteeId));
+    }
+
     match /events/{id} {
-      allow read: if isBounded() && isSignedIn();
+      allow read: if isBounded() && isListed(resource.data.memberIds);
+    }
+
+    match /eventSummaries/{id} {
+      allow get: if isAbsent() || (isUnfinished() && (isUser(resource.data.hostId) || !hasBlockWithHost()));
+    }
+
+    match /agendaRevisions/{id} {
+      function isOwnOrArea(revisionId) {
+        return isUser(revisionId) || (isSignedIn() && revisionId.matches('(walk|event)_[0-3]+'));
+      }
+
+      allow get: if isOwnOrArea(id);
+      allow list: if isBounded() && isOwnOrArea(resource.data.id);
     }
 
     match /conversations/{id} {

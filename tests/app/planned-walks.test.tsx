@@ -1,9 +1,11 @@
+import { joinIds } from '@crosspaws/domain/core/fields';
 import { DAY_MS } from '@crosspaws/domain/core/time';
 import { movePoint } from '@crosspaws/domain/geo/point';
+import { invitationCollection } from '@crosspaws/domain/planned-walks/invitation';
 import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
 import { listData, queryByField } from '@crosspaws/functions/core/firestore';
-import { screen, waitFor } from '@testing-library/react-native';
-import { getAdminDb } from '../support/admin';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { getAdminDb, readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { pressButton, pressTab } from '../support/app/user-actions';
 import {
@@ -12,7 +14,13 @@ import {
   joinPlannedWalk,
 } from '../support/fixtures/planned-walks';
 import { createSavedPlace } from '../support/fixtures/saved-places';
-import { createFriendship, createOwner, type TestOwner } from '../support/owners';
+import {
+  createBlock,
+  createDog,
+  createFriendship,
+  createOwner,
+  type TestOwner,
+} from '../support/owners';
 
 const PRADO = { lat: -34.8655, lng: -56.1985 };
 
@@ -95,7 +103,7 @@ test('invites a friend to a private walk', async () => {
   await pressButton('Invite Bruno');
 
   await waitFor(async () =>
-    expect(await listHostedWalks(host)).toMatchObject([{ inviteeIds: [friend.uid] }]),
+    expect(await readDocument(invitationCollection, joinIds(walk.id, friend.uid))).toBeDefined(),
   );
 });
 
@@ -133,4 +141,120 @@ test("offers the earliest of the user's walks as a destination", async () => {
   await pressButton('Start a walk');
 
   expect(await screen.findByRole('button', { name: /2 going/ })).toBeOnTheScreen();
+});
+
+test('plans a past walk again at its place', async () => {
+  const host = await createOwner();
+  const pastWalk = await createPlannedWalk(host, { startAt: Date.now() - 1.5 * DAY_MS });
+  const app = await renderApp({ owner: host, position: host.home });
+  await app.openScreen('PlannedWalk', { walkId: pastWalk.id });
+
+  await pressButton('Plan again');
+  await pressButton('Save');
+
+  const expectedWalk = { lat: pastWalk.place.lat, visibility: 'public' };
+  await waitFor(async () =>
+    expect(await listHostedWalks(host)).toMatchObject([expectedWalk, expectedWalk]),
+  );
+});
+
+describe("a neighbour's public walk", () => {
+  let host: TestOwner;
+  let guest: TestOwner;
+  let viewer: TestOwner;
+
+  async function openWalkWithGuest() {
+    const { id: walkId } = await createPlannedWalk(host);
+    await joinPlannedWalk(guest, walkId);
+    const app = await renderApp({ owner: viewer, position: host.home });
+    await app.openScreen('PlannedWalk', { walkId });
+    return { app, walkId };
+  }
+
+  beforeEach(async () => {
+    [host, guest, viewer] = await Promise.all([
+      createOwner({ displayName: 'Ana' }),
+      createOwner(),
+      createOwner(),
+    ]);
+  });
+
+  test('appears in an open list', async () => {
+    await renderApp({ owner: viewer, position: host.home });
+    await pressTab('Events');
+    await screen.findByText('Nothing planned nearby');
+
+    await createPlannedWalk(host);
+
+    expect(await screen.findByRole('button', { name: /Walk with Ana/ })).toBeOnTheScreen();
+  });
+
+  test('counts a new guest in an open list', async () => {
+    const walk = await createPlannedWalk(host);
+    await renderApp({ owner: viewer, position: host.home });
+    await pressTab('Events');
+    await screen.findByText('1 going');
+
+    await joinPlannedWalk(guest, walk.id);
+
+    expect(await screen.findByText('2 going')).toBeOnTheScreen();
+  });
+
+  test('opens from its list after a restart offline', async () => {
+    await createPlannedWalk(host);
+    const app = await renderApp({ owner: viewer, position: host.home });
+    await pressTab('Events');
+    await screen.findByRole('button', { name: /Walk with Ana/ });
+    await app.setOnline(false);
+    await app.restartApp();
+
+    await pressTab('Events');
+    await pressButton(/Walk with Ana/);
+
+    expect(await screen.findByRole('button', { name: 'Join' })).toBeOnTheScreen();
+  });
+
+  test("shows the temperament of a guest's dog", async () => {
+    await createDog(guest, { temperament: ['reactive'] });
+
+    await openWalkWithGuest();
+
+    expect(await screen.findByText('Reactive')).toBeOnTheScreen();
+  });
+
+  test('lets a guest leave a dog at home', async () => {
+    await createDog(viewer, { name: 'Luna' });
+    const { walkId } = await openWalkWithGuest();
+    await pressButton('Join');
+
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Luna', checked: true }));
+
+    await waitFor(async () => {
+      const walk = await readDocument(plannedWalkCollection, walkId);
+      expect(walk?.dogIdsByGuestId[viewer.uid]).toEqual([]);
+    });
+  });
+
+  test('is joined only after confirmation when a blocked owner is going', async () => {
+    await createBlock(viewer, guest);
+    const { app } = await openWalkWithGuest();
+    await screen.findByText('Someone you blocked is going');
+
+    await pressButton('Join');
+    await app.dialogs.confirm();
+
+    expect(await screen.findByRole('button', { name: 'Leave walk' })).toBeOnTheScreen();
+  });
+
+  test('warns a participant when a blocked owner joins', async () => {
+    const blockedOwner = await createOwner();
+    await createBlock(viewer, blockedOwner);
+    const { walkId } = await openWalkWithGuest();
+    await joinPlannedWalk(viewer, walkId);
+    await screen.findByRole('button', { name: 'Leave walk' });
+
+    await joinPlannedWalk(blockedOwner, walkId);
+
+    expect(await screen.findByText('Someone you blocked is going')).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,3 @@
-import { buildBlock } from '@crosspaws/domain/moderation/block';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
@@ -10,13 +9,11 @@ import {
   type Firestore,
   type QueryConstraint,
 } from 'firebase/firestore/lite';
-import { fetchPage, setUpRulesEnvironment } from '../support/rules';
+import { fetchPage, REFUSED_ACCOUNT_KINDS, setUpRulesEnvironment } from '../support/rules';
 
 const OWNER_FILTER = where('ownerId', '==', 'ana');
 
 const rules = setUpRulesEnvironment();
-
-beforeAll(() => rules.seedDocument('blocks/ana_blocked', buildBlock('ana', 'blocked', 0)));
 
 describe.each(['dogs', 'photos'])('%s', (path) => {
   function listDocuments(db: Firestore, ...constraints: QueryConstraint[]) {
@@ -43,11 +40,17 @@ describe.each(['dogs', 'photos'])('%s', (path) => {
     await assertFails(listDocuments(rules.getDb('unrelated'), ...constraints));
   });
 
-  test('denies a blocked owner a read by id', async () => {
-    await assertFails(getDoc(doc(rules.getDb('blocked'), path, 'luna')));
-  });
+  describe.each([...REFUSED_ACCOUNT_KINDS, 'blocked'] as const)('for the %s account', (kind) => {
+    test('denies a read by id', async () => {
+      await assertFails(getDoc(doc(await rules.getUntrustedDb(kind, 'ana'), path, 'luna')));
+    });
 
-  test('denies a blocked owner a list by owner', async () => {
-    await assertFails(listDocuments(rules.getDb('blocked'), OWNER_FILTER));
+    test('denies a list by owner', async () => {
+      await assertFails(listDocuments(await rules.getUntrustedDb(kind, 'ana'), OWNER_FILTER));
+    });
+
+    test('denies the whole list', async () => {
+      await assertFails(listDocuments(await rules.getUntrustedDb(kind, 'ana')));
+    });
   });
 });

@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { MAX_LIST_LIMIT } from '@crosspaws/domain/core/collection';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, getDocs, limit, query, where } from 'firebase/firestore/lite';
+import { RULES_PATH } from '../../scripts/paths';
 import { setUpRulesEnvironment } from '../support/rules';
 
 const UID = 'ana';
@@ -8,6 +10,12 @@ const OWNER_FILTER = where('ownerId', '==', UID);
 const MEMBER_FILTER = where('memberIds', 'array-contains', UID);
 
 const rules = setUpRulesEnvironment();
+
+test('every rule that allows a list requires a limit', () => {
+  const listRules = readFileSync(RULES_PATH, 'utf8').match(/allow [a-z, ]*(read|list)[^;]*/g);
+
+  expect(listRules?.filter((rule) => !rule.includes(': if isBounded'))).toEqual([]);
+});
 
 describe.each([
   ['dogs', OWNER_FILTER],

@@ -12,6 +12,7 @@ import { createDogFunctions } from './dogs/functions';
 import { createEventFunctions } from './events/functions';
 import { createFriendFunctions } from './friends/functions';
 import { createGalleryFunctions } from './gallery/functions';
+import { createGatheringFunctions } from './gatherings/functions';
 import { createHealthFunctions } from './health/functions';
 import { createLostDogFunctions } from './lost-dogs/functions';
 import { createMediaFunctions } from './media/functions';
@@ -43,6 +44,7 @@ function createFeatureHandlers(getServices: ServicesProvider): Record<string, Ha
     ...createEventFunctions(getServices),
     ...createFriendFunctions(getServices),
     ...createGalleryFunctions(getServices),
+    ...createGatheringFunctions(getServices),
     ...createHealthFunctions(getServices),
     ...createLostDogFunctions(getServices),
     ...createMediaFunctions(getServices),

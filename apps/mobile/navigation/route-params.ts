@@ -42,7 +42,7 @@ export type RouteParams = {
   Conversation: { conversationId: string };
 
   PlannedWalk: { walkId: string };
-  PlannedWalkEditor: { walkId?: string };
+  PlannedWalkEditor: { walkId?: string; templateWalkId?: string };
   InviteFriends: { walkId: string };
   Event: { eventId: string };
   EventEditor: { eventId?: string };

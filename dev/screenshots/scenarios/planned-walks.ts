@@ -40,6 +40,24 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'guests',
+    email: 'ana@example.com',
+    async run(context) {
+      const { page, t, captureScreen } = context;
+      await openScreen(page, 'PlannedWalk', { walkId: 'varela-coffee' });
+      await captureWithText(context, t('events:guestWarning.blockedTitle'), 'blocked-guest');
+
+      await openScreen(page, 'PlannedWalk', { walkId: 'biarritz-evening' });
+      await captureWithText(context, t('planned-walks:detail.planAgain'), 'past');
+
+      await openScreen(page, 'PlannedWalk', { walkId: 'rodo-sunset' });
+      await page.getByRole('checkbox').first().scrollIntoViewIfNeeded();
+      await captureScreen('dog-choice');
+      await getButton(page, t('planned-walks:detail.leave')).scrollIntoViewIfNeeded();
+      await captureScreen('dogs');
+    },
+  },
+  {
     name: 'editor',
     email: 'ana@example.com',
     position: ana.home,

@@ -63,7 +63,7 @@ const WALKS: SeedWalk[] = [
     hour: 8,
     durationMin: 30,
     visibility: 'public',
-    guestIds: ['julieta'],
+    guestIds: ['julieta', 'pablo'],
     note: 'A short loop before work, with a coffee stop on the way back.',
   },
   {

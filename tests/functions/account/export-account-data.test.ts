@@ -29,14 +29,19 @@ const EXPORTED_COLLECTIONS = [
     omittedFields: ['lastMessage', 'lastSequence', 'readStates', 'updatedAt'],
   },
   { path: 'dogs', ownerField: 'ownerId' },
-  { path: 'events', ownerField: 'hostId', omittedFields: ['memberIds'] },
+  { path: 'events', ownerField: 'hostId', omittedFields: ['memberIds', 'unnamedGuestCount'] },
   { path: 'friendships', ownerField: 'memberIds' },
   { path: 'healthRecords', ownerField: 'ownerId' },
   { path: 'lostReports', ownerField: 'ownerId' },
   { path: 'messages', ownerField: 'senderId' },
   { path: 'notifications', ownerField: 'recipientId' },
   { path: 'photos', ownerField: 'ownerId' },
-  { path: 'plannedWalks', ownerField: 'hostId', omittedFields: ['viewerIds'] },
+  {
+    path: 'plannedWalks',
+    ownerField: 'hostId',
+    omittedFields: ['dogIdsByGuestId', 'remindAt', 'unnamedGuestCount'],
+  },
+  { path: 'walkInvitations', ownerField: 'inviteeId' },
   { path: 'posts', ownerField: 'authorId' },
   { path: 'presence', ownerField: 'ownerId' },
   { path: 'profiles', ownerField: 'id' },
@@ -61,6 +66,8 @@ const ANONYMOUS_PATHS = [
 
 /** Location secrets and the server's own bookkeeping. */
 const SERVER_ONLY_PATHS = [
+  'agendaRevisions',
+  'eventSummaries',
   'homes',
   'notificationJobs',
   'pushDeliveries',
@@ -68,6 +75,7 @@ const SERVER_ONLY_PATHS = [
   'sightingReporters',
   'uploads',
   'vaccinationReminders',
+  'walkSummaries',
   'writeReceipts',
 ];
 

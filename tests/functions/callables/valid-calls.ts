@@ -22,6 +22,7 @@ import { deleteDogContract } from '@crosspaws/domain/dogs/dog';
 import * as event from '@crosspaws/domain/events/event';
 import { setFriendshipContract } from '@crosspaws/domain/friends/friendship';
 import { movePoint } from '@crosspaws/domain/geo/point';
+import * as agenda from '@crosspaws/domain/gatherings/agenda';
 import * as lostReport from '@crosspaws/domain/lost-dogs/lost-report';
 import * as sighting from '@crosspaws/domain/lost-dogs/sighting';
 import {
@@ -191,6 +192,18 @@ export const SIGNED_IN_CALLS = [
     walkId: walks.hostedWalk.id,
     friendId: otherOwner.uid,
     isInvited: true,
+  })),
+
+  defineCall(agenda.listNearbyGatheringsContract, ({ owner }) => ({
+    kind: 'walk' as const,
+    center: owner.home,
+    radiusM: 1000,
+    limit: 50,
+  })),
+  defineCall(agenda.listFriendWalksContract, () => ({ limit: 50 })),
+  defineCall(agenda.listGuestsContract, ({ walks }) => ({
+    kind: 'walk' as const,
+    id: walks.privateWalk.id,
   })),
 
   defineCall(event.createEventContract, ({ owner }) => buildEventInput(owner, { capacity: 10 })),

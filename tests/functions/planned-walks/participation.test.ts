@@ -7,6 +7,7 @@ import {
   setWalkParticipationContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { getDocumentRef } from '@crosspaws/functions/core/firestore';
+import { MAX_DAILY_REPEAT_COUNT } from '@crosspaws/functions/notifications/repeatable-notification';
 import { getAdminDb } from '../../support/admin';
 import { listNotifiedUids } from '../../support/fixtures/notifications';
 import {
@@ -119,6 +120,18 @@ describe('an invitation to a private walk', () => {
 
   test('notifies the friend', async () => {
     expect(await listNotifiedUids(walkId, 'walk-invited')).toEqual([friend.uid]);
+  });
+
+  test.each([
+    [1, 2],
+    [5, MAX_DAILY_REPEAT_COUNT],
+  ])('renewed %i times, notifies %i times', async (renewalCount, expectedCount) => {
+    for (let index = 0; index < renewalCount; index += 1) {
+      await friend.call(declineWalkInvitationContract, { walkId });
+      await inviteFriend(host, friend, walkId);
+    }
+
+    expect(await listNotifiedUids(walkId, 'walk-invited')).toHaveLength(expectedCount);
   });
 
   test('lets the friend join', async () => {

@@ -7,8 +7,14 @@ import {
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { closeEndedWalks } from '@crosspaws/functions/planned-walks/close-walk';
 import { readDocument } from '../../support/admin';
+import { dumpCollections } from '../../support/collection-dump';
 import { listNotifiedUids } from '../../support/fixtures/notifications';
-import { createPlannedWalk, joinPlannedWalk } from '../../support/fixtures/planned-walks';
+import {
+  buildWalkInput,
+  createPlannedWalk,
+  inviteFriend,
+  joinPlannedWalk,
+} from '../../support/fixtures/planned-walks';
 import { createDog, createFriendship, createOwner, type TestOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
 
@@ -72,6 +78,18 @@ describe('an edit', () => {
     expect(await listNotifiedUids(walk.id, 'walk-edited')).toEqual([nearbyFriend.uid]);
   });
 
+  test('notifies an owner once, however often the walk moves into their area', async () => {
+    const [traveller, resident] = await Promise.all([createOwner(), createOwner()]);
+    const walk = await createPlannedWalk(traveller);
+    const residentPlace = buildWalkInput(resident).place;
+
+    for (const place of [residentPlace, walk.place, residentPlace]) {
+      await traveller.call(updatePlannedWalkContract, { id: walk.id, changes: { place } });
+    }
+
+    expect(await listNotifiedUids(walk.id, 'walk-nearby')).toEqual([resident.uid]);
+  });
+
   test('extends a walk in progress', async () => {
     const walk = await createPlannedWalk(host, { startAt: Date.now() - MINUTE_MS });
 
@@ -110,8 +128,12 @@ describe('an edit from public to friends-only', () => {
     });
   });
 
-  test('notifies the removed participant of a cancellation', async () => {
-    expect(await listNotifiedUids(walkId, 'walk-cancelled')).toEqual([nearbyNonFriend.uid]);
+  test('tells the removed participant so', async () => {
+    expect(await listNotifiedUids(host.uid, 'walk-removed')).toEqual([nearbyNonFriend.uid]);
+  });
+
+  test('announces no cancellation', async () => {
+    expect(await listNotifiedUids(walkId, 'walk-cancelled')).toEqual([]);
   });
 });
 
@@ -146,6 +168,16 @@ describe('cancelPlannedWalk', () => {
 });
 
 describe('closeEndedWalks', () => {
+  test('deletes the summary of an ended walk with its invitations', async () => {
+    const walk = await createPlannedWalk(host, { startAt: Date.now() - 30 * MINUTE_MS });
+    await inviteFriend(host, nearbyFriend, walk.id);
+    await host.call(updatePlannedWalkContract, { id: walk.id, changes: { durationMin: 10 } });
+
+    await closeEndedWalks(createTestContext());
+
+    expect(await dumpCollections(['walkSummaries', 'walkInvitations'])).not.toContain(walk.id);
+  });
+
   test.each([
     [61, 'done'],
     [30, 'planned'],

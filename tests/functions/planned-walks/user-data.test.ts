@@ -34,7 +34,9 @@ describe('deleteData', () => {
   });
 
   test('leaves the uid in no walk', async () => {
-    expect(await dumpCollections(['plannedWalks'])).not.toContain(owner.uid);
+    expect(
+      await dumpCollections(['plannedWalks', 'walkSummaries', 'walkInvitations']),
+    ).not.toContain(owner.uid);
   });
 
   test('deletes the chat of a hosted walk', async () => {

@@ -1,21 +1,33 @@
 import { conversationCollection, getWalkConversationId } from '@crosspaws/domain/chat/conversation';
-import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
-import { readDocument } from '../../support/admin';
+import { joinIds } from '@crosspaws/domain/core/fields';
+import { invitationCollection } from '@crosspaws/domain/planned-walks/invitation';
+import {
+  plannedWalkCollection,
+  walkSummaryCollection,
+} from '@crosspaws/domain/planned-walks/planned-walk';
+import { FirebaseError } from 'firebase/app';
+import { fetchDocumentAs } from '../../support/client-reads';
 import type { TestOwner } from '../../support/owners';
 
-/** The names of the lists, in the walk and in its chat, that contain the uid of `owner`. */
-export async function listWalkRoles(owner: TestOwner, walkId: string): Promise<string[]> {
-  const walk = await readDocument(plannedWalkCollection, walkId);
-  const conversation = await readDocument(conversationCollection, getWalkConversationId(walkId));
-  if (!walk || !conversation) throw new Error(`walkId "${walkId}" has no walk or no conversation`);
+async function canRead(owner: TestOwner, { path }: { path: string }, id: string): Promise<boolean> {
+  try {
+    return (await fetchDocumentAs(owner, path, id)).exists();
+  } catch (error) {
+    if (error instanceof FirebaseError && error.code === 'permission-denied') return false;
+    throw error;
+  }
+}
 
-  const uidsByRole = {
-    viewer: walk.viewerIds,
-    invitee: walk.inviteeIds,
-    participant: walk.participantIds,
-    chatMember: conversation.memberIds,
+/** The roles of `owner`, judged by what the security rules let them read. */
+export async function listWalkRoles(owner: TestOwner, walkId: string): Promise<string[]> {
+  const isParticipant = await canRead(owner, plannedWalkCollection, walkId);
+  const hasRoleByName = {
+    viewer: isParticipant || (await canRead(owner, walkSummaryCollection, walkId)),
+    invitee: await canRead(owner, invitationCollection, joinIds(walkId, owner.uid)),
+    participant: isParticipant,
+    chatMember: await canRead(owner, conversationCollection, getWalkConversationId(walkId)),
   };
-  return Object.entries(uidsByRole)
-    .filter(([, uids]) => uids.includes(owner.uid))
+  return Object.entries(hasRoleByName)
+    .filter(([, hasRole]) => hasRole)
     .map(([role]) => role);
 }

@@ -1,6 +1,7 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import {
   eventCollection,
+  eventSummaryCollection,
   getEventStatus,
   isEventClosed,
   type cancelEventContract,
@@ -8,10 +9,10 @@ import {
 } from '@crosspaws/domain/events/event';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
-import { getCollection, getDocumentRef, requireData } from '../core/firestore';
+import { deleteMatches, getCollection, getDocumentRef, requireData } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
 import { assertHost } from '../gatherings/gathering-rules';
-import { assertEventNotClosed } from './event-documents';
+import { assertEventNotClosed, writeEvent } from './event-documents';
 import { queueEventNotification } from './event-notification';
 
 /** The notification has no actor, so that it is delivered even if the host deletes their account. */
@@ -39,7 +40,7 @@ export async function cancelEvent(
     assertHost(context, event);
     if (event.status === 'cancelled') return;
     assertEventNotClosed(event, context.now);
-    transaction.update(eventRef, { status: 'cancelled' });
+    writeEvent(context, transaction, { ...event, status: 'cancelled' });
     notifyOfCancellation(context, transaction, event);
   });
 }
@@ -50,11 +51,14 @@ export async function removeEvent(context: ServerContext, eventId: string): Prom
     const event = (await transaction.get(eventRef)).data();
     if (!event) return;
     transaction.delete(eventRef);
+    transaction.delete(getDocumentRef(context.db, eventSummaryCollection, eventId));
     if (!isEventClosed(event, context.now)) notifyOfCancellation(context, transaction, event);
   });
 }
 
 export async function closeEndedEvents({ db, now }: ServerContext): Promise<void> {
+  await deleteMatches(getCollection(db, eventSummaryCollection).where('endAt', '<=', now));
+
   const endedEvents = getCollection(db, eventCollection)
     .where('status', 'in', ['open', 'full'])
     .where('endAt', '<=', now);

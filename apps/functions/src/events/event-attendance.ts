@@ -10,9 +10,10 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
+import { fetchBlockerIds } from '../gatherings/blocked-guests';
 import { assertCanContact } from '../moderation/contact-rules';
 import { assertEventNotClosed, queryMemberEvents, writeAttendees } from './event-documents';
-import { queueEventNotification } from './event-notification';
+import { queueEventNotification, warnOfBlockedAttendee } from './event-notification';
 
 async function joinEvent(
   context: CallerContext,
@@ -26,8 +27,10 @@ async function joinEvent(
   assertEventNotClosed(event, now);
   if (getEventStatus(event, now) === 'full') throw new CallableError('event-full');
   await assertCanContact(context, transaction, event.hostId);
+  const blockerIds = await fetchBlockerIds(context, [...event.memberIds, uid]);
 
   writeAttendees(context, transaction, event, [...event.attendeeIds, uid]);
+  warnOfBlockedAttendee(context, transaction, event, { guestId: uid, blockerIds });
   queueEventNotification(context, transaction, {
     type: 'event-joined',
     event,

@@ -1,10 +1,11 @@
 import type { EventRecord } from '@crosspaws/domain/events/event';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
+import type { BlockedGuestWarning } from '../gatherings/blocked-guests';
 import { queueNotification, type NotificationRequest } from '../notifications/queue-notification';
 
 interface EventNotification extends Pick<NotificationRequest, 'causeId' | 'actorId' | 'audience'> {
-  type: 'event-joined' | 'event-edited' | 'event-cancelled';
+  type: 'event-joined' | 'event-edited' | 'event-cancelled' | 'event-blocked-guest';
   event: EventRecord;
 }
 
@@ -17,5 +18,21 @@ export function queueEventNotification(
     ...request,
     params: { title: event.title, startAt: event.startAt },
     target: { type: 'event', id: event.id },
+  });
+}
+
+/** Has no actor, because a notification is never delivered across a block. */
+export function warnOfBlockedAttendee(
+  context: ServerContext,
+  transaction: Transaction,
+  event: EventRecord,
+  { guestId, blockerIds }: BlockedGuestWarning,
+): void {
+  queueEventNotification(context, transaction, {
+    type: 'event-blocked-guest',
+    event,
+    causeId: `${event.id}/${guestId}`,
+    actorId: null,
+    audience: { uids: blockerIds },
   });
 }

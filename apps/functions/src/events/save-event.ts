@@ -11,13 +11,14 @@ import { isEqual } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { createOnce } from '../core/write-receipts';
+import { invalidateArea } from '../gatherings/agenda-revisions';
 import {
   assertHost,
   assertPublishable,
   buildGathering,
   updateDerivedFields,
 } from '../gatherings/gathering-rules';
-import { assertEventNotClosed } from './event-documents';
+import { assertEventNotClosed, writeEvent } from './event-documents';
 import { queueEventNotification } from './event-notification';
 
 export async function createEvent(
@@ -36,7 +37,8 @@ export async function createEvent(
       capacity: input.capacity,
     };
     await assertPublishable(context, event);
-    transaction.create(getDocumentRef(context.db, eventCollection, event.id), event);
+    writeEvent(context, transaction, event);
+    invalidateArea(context.db, transaction, 'event', event);
   });
 }
 
@@ -59,7 +61,8 @@ export async function updateEvent(
       throw new CallableError('capacity-below-attendance');
     }
 
-    transaction.set(eventRef, { ...event, status: getEventStatus(event, now) });
+    writeEvent(context, transaction, { ...event, status: getEventStatus(event, now) });
+    if (place || event.endAt !== savedEvent.endAt) invalidateArea(db, transaction, 'event', event);
     queueEventNotification(context, transaction, {
       type: 'event-edited',
       event,

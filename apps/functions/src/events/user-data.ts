@@ -11,7 +11,9 @@ export const eventsUserData: UserDataHandler = {
     const events = listData(await queryMemberEvents(db, uid).get());
     const [hostedEvents, joinedEvents] = partition(events, (event) => event.hostId === uid);
     return {
-      events: hostedEvents.map((event) => omit(event, ['tileIds', 'memberIds'])),
+      events: hostedEvents.map((event) =>
+        omit(event, ['tileIds', 'memberIds', 'unnamedGuestCount']),
+      ),
       joinedEvents: joinedEvents.map((event) => ({ ...toGuestRecord(event), title: event.title })),
     };
   },

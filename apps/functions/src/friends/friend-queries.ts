@@ -20,13 +20,18 @@ function queryAcceptedFriendships(db: Firestore, uid: string) {
   return queryFriendships(db, uid).where('status', '==', 'accepted').limit(MAX_FRIEND_COUNT);
 }
 
-/** Reads in `transaction`, so that `viewerIds` built from the result cannot race a removal. */
+/** Reads in `transaction`, so that an audience built from the result cannot race a change. */
 export async function listFriendIds(
   db: Firestore,
   transaction: Transaction,
   uid: string,
 ): Promise<string[]> {
   const friendships = listData(await transaction.get(queryAcceptedFriendships(db, uid)));
+  return friendships.map((friendship) => getOtherMemberId(friendship, uid));
+}
+
+export async function fetchFriendIds(db: Firestore, uid: string): Promise<string[]> {
+  const friendships = listData(await queryAcceptedFriendships(db, uid).get());
   return friendships.map((friendship) => getOtherMemberId(friendship, uid));
 }
 

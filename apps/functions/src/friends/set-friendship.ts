@@ -10,15 +10,16 @@ import {
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { requireProfile } from '../account/account-queries';
 import type { CallerContext } from '../core/context';
+import { invalidateAgendas } from '../gatherings/agenda-revisions';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
+import { removeFormerFriend } from '../planned-walks/remove-guest';
 import { syncPresenceRelation } from '../presence/relations';
 import { countFriends, getFriendshipRef } from './friend-queries';
-import { refreshViewers } from './refresh-viewers';
 
 type FriendshipChange = InputOf<typeof setFriendshipContract>;
 
-const EXPECTED_STATE_BY_ACTION = { decline: 'incoming', cancel: 'sent', remove: 'accepted' };
+const EXPECTED_STATE_BY_ACTION = { decline: 'incoming', cancel: 'sent' };
 
 async function assertBelowFriendLimit(
   db: Firestore,
@@ -69,6 +70,7 @@ async function acceptRequest(
   await assertBelowFriendLimit(db, transaction, requesterId);
 
   transaction.update(getFriendshipRef(db, uid, requesterId), { status: 'accepted' });
+  invalidateAgendas(db, transaction, [uid, requesterId]);
   queueNotification(context, transaction, {
     type: 'friend-accepted',
     params: {},
@@ -99,9 +101,13 @@ async function applyChange(
       return acceptRequest(context, transaction, ownerId);
     case 'decline':
     case 'cancel':
-    case 'remove':
       if (state === EXPECTED_STATE_BY_ACTION[action]) transaction.delete(friendshipRef);
       else if (state === 'accepted') throw new CallableError('already-accepted');
+      return;
+    case 'remove':
+      if (state !== 'accepted') return;
+      transaction.delete(friendshipRef);
+      invalidateAgendas(context.db, transaction, [context.uid, ownerId]);
   }
 }
 
@@ -109,8 +115,14 @@ export async function setFriendship(
   context: CallerContext,
   change: FriendshipChange,
 ): Promise<void> {
-  if (change.ownerId === context.uid) throw new CallableError('invalid-input');
-  await context.db.runTransaction((transaction) => applyChange(context, transaction, change));
-  await syncPresenceRelation(context, context.uid, change.ownerId);
-  await refreshViewers(context, [context.uid, change.ownerId]);
+  const { db, uid } = context;
+  const { ownerId, action } = change;
+  if (ownerId === uid) throw new CallableError('invalid-input');
+  await db.runTransaction((transaction) => applyChange(context, transaction, change));
+
+  // These run even when nothing changed, so that a retry completes an interrupted call.
+  await syncPresenceRelation(context, uid, ownerId);
+  if (action !== 'remove') return;
+  await removeFormerFriend(context, uid, ownerId);
+  await removeFormerFriend(context, ownerId, uid);
 }

@@ -39,6 +39,7 @@ export function buildGathering(
     durationMin,
     endAt: getEndAt({ startAt, durationMin }),
     note,
+    unnamedGuestCount: 0,
   };
 }
 

@@ -1,10 +1,13 @@
 import type { FileMigration, Migration } from './migration';
+import { eventSummaryMigration, walkAudienceMigration } from './version-2/gatherings';
 import { notificationTtlMigration, pushDeliveryShardMigration } from './version-2/notifications';
 import { PRESENCE_MIGRATIONS } from './version-2/presence';
 import { evidencePhotoMigration, mediaFileMigration } from './version-2/media';
 
 /** In the order in which they run. */
 export const MIGRATIONS: (Migration | FileMigration)[] = [
+  walkAudienceMigration,
+  eventSummaryMigration,
   ...PRESENCE_MIGRATIONS,
   notificationTtlMigration,
   pushDeliveryShardMigration,

@@ -22,6 +22,8 @@ import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request
 import { isInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
 import { fetchByIds } from '../core/firestore';
+import { canViewEvent } from '../events/event-documents';
+import { canViewWalk } from '../planned-walks/walk-audience';
 import type { Evidence } from './abuse-report';
 import { readConversationEvidence, readMessageEvidence } from './chat-evidence';
 import { buildEvidence, defineEvidenceReader } from './evidence-reader';
@@ -35,11 +37,11 @@ const EVIDENCE_READERS = [
     buildEvidence(ownerId, [name, breed, bio], [photoUrl]),
   ),
   defineEvidenceReader(photoCollection, ({ ownerId, url }) => buildEvidence(ownerId, [], [url])),
-  defineEvidenceReader(plannedWalkCollection, ({ hostId, note, visibility, viewerIds }, { uid }) =>
-    visibility === 'public' || viewerIds.includes(uid) ? buildEvidence(hostId, [note]) : null,
+  defineEvidenceReader(plannedWalkCollection, async (walk, context) =>
+    (await canViewWalk(context, walk)) ? buildEvidence(walk.hostId, [walk.note]) : null,
   ),
-  defineEvidenceReader(eventCollection, ({ hostId, title, note }) =>
-    buildEvidence(hostId, [title, note]),
+  defineEvidenceReader(eventCollection, (event, context) =>
+    canViewEvent(context, event) ? buildEvidence(event.hostId, [event.title, event.note]) : null,
   ),
   defineEvidenceReader(conversationCollection, readConversationEvidence),
   defineEvidenceReader(messageCollection, readMessageEvidence),

@@ -3,9 +3,8 @@ import { CallableError } from '@crosspaws/domain/core/errors';
 import { buildBlock, type setBlockContract } from '@crosspaws/domain/moderation/block';
 import { requireProfile } from '../account/account-queries';
 import type { CallerContext } from '../core/context';
-import { removeAttendee } from '../events/event-attendance';
 import { getFriendshipRef } from '../friends/friend-queries';
-import { refreshViewers } from '../friends/refresh-viewers';
+import { applyBlockToGatherings } from '../gatherings/apply-block';
 import { restrictSharingToFriends } from '../presence/refresh-presence';
 import { syncPresenceRelation } from '../presence/relations';
 import { removeHelperOffers } from '../sit-requests/remove-sit-records';
@@ -23,9 +22,6 @@ async function blockOwner(context: CallerContext, ownerId: string): Promise<void
   });
   await syncPresenceRelation(context, uid, ownerId);
   await restrictSharingToFriends(context, uid);
-  await refreshViewers(context, [uid, ownerId]);
-  await removeAttendee(context, uid, ownerId);
-  await removeAttendee(context, ownerId, uid);
   await removeHelperOffers(context, uid, ownerId);
   await removeHelperOffers(context, ownerId, uid);
 }
@@ -36,7 +32,11 @@ export async function setBlock(
   { ownerId, isBlocked }: InputOf<typeof setBlockContract>,
 ): Promise<void> {
   if (ownerId === context.uid) throw new CallableError('invalid-input');
-  if (isBlocked) return blockOwner(context, ownerId);
-  await getBlockRef(context.db, context.uid, ownerId).delete();
-  await syncPresenceRelation(context, context.uid, ownerId);
+  if (isBlocked) {
+    await blockOwner(context, ownerId);
+  } else {
+    await getBlockRef(context.db, context.uid, ownerId).delete();
+    await syncPresenceRelation(context, context.uid, ownerId);
+  }
+  await applyBlockToGatherings(context, ownerId, isBlocked);
 }

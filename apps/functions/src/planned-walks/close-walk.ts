@@ -3,30 +3,39 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import {
   getWalkStatus,
   plannedWalkCollection,
+  walkSummaryCollection,
   type cancelPlannedWalkContract,
   type PlannedWalk,
 } from '@crosspaws/domain/planned-walks/planned-walk';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { removeConversation } from '../chat/remove-conversation';
 import type { CallerContext, ServerContext } from '../core/context';
-import { getCollection, getDocumentRef, requireData } from '../core/firestore';
+import {
+  deleteMatches,
+  forEachMatch,
+  getCollection,
+  getDocumentRef,
+  requireData,
+} from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
 import { assertHost } from '../gatherings/gathering-rules';
-import { assertWalkPlanned } from './walk-documents';
+import {
+  assertWalkPlanned,
+  listInviteeIds,
+  queryInvitations,
+  writeWalkAndSummary,
+} from './walk-documents';
 import { queueWalkNotification } from './walk-notification';
 
 /** The notification has no actor, so that it is delivered even if the host deletes their account. */
-function writeCancellation(
+async function writeCancellation(
   context: ServerContext,
   transaction: Transaction,
   walk: PlannedWalk,
-): void {
-  transaction.update(getDocumentRef(context.db, plannedWalkCollection, walk.id), {
-    status: 'cancelled',
-  });
-  const guestIds = [...walk.participantIds, ...walk.inviteeIds].filter(
-    (uid) => uid !== walk.hostId,
-  );
+): Promise<void> {
+  const inviteeIds = await listInviteeIds(context.db, transaction, walk.id);
+  writeWalkAndSummary(context, transaction, { ...walk, status: 'cancelled' });
+  const guestIds = [...walk.participantIds, ...inviteeIds].filter((uid) => uid !== walk.hostId);
   queueWalkNotification(context, transaction, {
     type: 'walk-cancelled',
     walk,
@@ -46,8 +55,14 @@ export async function cancelPlannedWalk(
     assertHost(context, walk);
     if (walk.status === 'cancelled') return;
     assertWalkPlanned(walk, context.now);
-    writeCancellation(context, transaction, walk);
+    await writeCancellation(context, transaction, walk);
   });
+}
+
+/** Deletes the summary last, because the sweep finds the walk by it. */
+async function unpublishWalk(db: Firestore, walkId: string): Promise<void> {
+  await deleteMatches(queryInvitations(db, walkId));
+  await getDocumentRef(db, walkSummaryCollection, walkId).delete();
 }
 
 /** Deletes the walk last, so that running this again completes an interrupted removal. */
@@ -56,14 +71,18 @@ export async function removePlannedWalk(context: ServerContext, walkId: string):
   await context.db.runTransaction(async (transaction) => {
     const walk = (await transaction.get(walkRef)).data();
     if (walk && getWalkStatus(walk, context.now) === 'planned') {
-      writeCancellation(context, transaction, walk);
+      await writeCancellation(context, transaction, walk);
     }
   });
   await removeConversation(context, getWalkConversationId(walkId));
+  await unpublishWalk(context.db, walkId);
   await walkRef.delete();
 }
 
 export async function closeEndedWalks({ db, now }: ServerContext): Promise<void> {
+  const endedSummaries = getCollection(db, walkSummaryCollection).where('endAt', '<=', now);
+  await forEachMatch(endedSummaries, ({ id }) => unpublishWalk(db, id));
+
   const endedWalks = getCollection(db, plannedWalkCollection)
     .where('status', '==', 'planned')
     .where('endAt', '<=', now);

@@ -1,26 +1,26 @@
-import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
 import { without } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
-import { getDocumentRef, queryByField } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
 import { readDog } from '../dogs/dog-queries';
+import { queryJoinedWalks, writeWalkAndSummary } from './walk-documents';
 
 /** Walks hold only dog ids, so only a deletion affects them. The walk itself still takes place. */
 export async function syncPlannedWalksDog(
-  { db }: ServerContext,
+  context: ServerContext,
   ownerId: string,
   dogId: string,
 ): Promise<void> {
-  if (await readDog(db, { ownerId, dogId })) return;
+  if (await readDog(context.db, { ownerId, dogId })) return;
 
-  const walksWithDog = queryByField(db, plannedWalkCollection, 'hostId', ownerId).where(
-    'dogIds',
-    'array-contains',
-    dogId,
-  );
-  await updateMatches(walksWithDog, (transaction, walk) => {
-    transaction.update(getDocumentRef(db, plannedWalkCollection, walk.id), {
-      dogIds: without(walk.dogIds, dogId),
-    });
+  await updateMatches(queryJoinedWalks(context.db, ownerId), (transaction, walk) => {
+    const isHost = walk.hostId === ownerId;
+    const savedDogIds = isHost ? walk.dogIds : walk.dogIdsByGuestId[ownerId];
+    if (!savedDogIds?.includes(dogId)) return;
+
+    const dogIds = without(savedDogIds, dogId);
+    const changes = isHost
+      ? { dogIds }
+      : { dogIdsByGuestId: { ...walk.dogIdsByGuestId, [ownerId]: dogIds } };
+    writeWalkAndSummary(context, transaction, { ...walk, ...changes });
   });
 }

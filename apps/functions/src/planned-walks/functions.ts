@@ -16,6 +16,7 @@ import {
   setWalkInvitation,
   setWalkParticipation,
 } from './walk-participation';
+import { sendWalkReminders } from './walk-reminders';
 
 export function createPlannedWalkFunctions(getServices: ServicesProvider) {
   return {
@@ -33,6 +34,7 @@ export function createPlannedWalkFunctions(getServices: ServicesProvider) {
       declineWalkInvitation,
     ),
     setWalkInvitation: createCallable(getServices, setWalkInvitationContract, setWalkInvitation),
+    sendWalkReminders: createScheduledJob(getServices, 'every 1 minutes', sendWalkReminders),
     closeEndedWalks: createScheduledJob(getServices, 'every 1 minutes', closeEndedWalks),
   };
 }

@@ -15,52 +15,39 @@ import { getDocumentRef, requireData } from '../core/firestore';
 import { createOnce } from '../core/write-receipts';
 import { requireOwnDog } from '../dogs/dog-queries';
 import { listFriendIds } from '../friends/friend-queries';
+import { invalidateAgendas, invalidateArea } from '../gatherings/agenda-revisions';
 import {
   assertHost,
   assertPublishable,
   buildGathering,
   updateDerivedFields,
 } from '../gatherings/gathering-rules';
-import { assertWalkPlanned, writeWalk } from './walk-documents';
-import { queueWalkNotification } from './walk-notification';
-import { applyVisibility } from './walk-viewers';
+import { omitGuests } from './remove-guest';
+import { assertWalkPlanned, listInviteeIds, writeWalk } from './walk-documents';
+import { notifyRemovedGuests, queueWalkNotification } from './walk-notification';
+import { getRemindAt } from './walk-reminders';
 
-function notifyNearbyOwners(
+/**
+ * Puts the walk in the lists of its audience. The cause is the walk itself, so a move or a wider
+ * visibility notifies only the nearby owners who have not heard of it.
+ */
+function announceWalk(
   context: CallerContext,
   transaction: Transaction,
   walk: PlannedWalk,
+  friendIds: string[],
 ): void {
   if (walk.visibility === 'private') return;
+  invalidateAgendas(context.db, transaction, friendIds);
+  if (walk.visibility === 'public') invalidateArea(context.db, transaction, 'walk', walk);
+
   const nearbyOwners = { center: walk, radiusKm: 'recipient' } as const;
   queueWalkNotification(context, transaction, {
     type: 'walk-nearby',
     walk,
     causeId: walk.id,
     actorId: context.uid,
-    audience:
-      walk.visibility === 'public' ? nearbyOwners : { ...nearbyOwners, uids: walk.viewerIds },
-  });
-}
-
-function notifyOfEdit(
-  context: CallerContext,
-  transaction: Transaction,
-  savedWalk: PlannedWalk,
-  walk: PlannedWalk,
-): void {
-  const cause = { causeId: `${walk.id}/${context.now}`, actorId: context.uid };
-  queueWalkNotification(context, transaction, {
-    ...cause,
-    type: 'walk-edited',
-    walk,
-    audience: { uids: [...walk.participantIds, ...walk.inviteeIds] },
-  });
-  // Participants whom a narrower visibility removes must not learn the new place or time.
-  queueWalkNotification(context, transaction, {
-    ...cause,
-    type: 'walk-cancelled',
-    walk: savedWalk,
-    audience: { uids: difference(savedWalk.participantIds, walk.participantIds) },
+    audience: walk.visibility === 'public' ? nearbyOwners : { ...nearbyOwners, uids: friendIds },
   });
 }
 
@@ -71,22 +58,21 @@ export async function createPlannedWalk(
   const { db, uid } = context;
   const target = { collection: plannedWalkCollection, id: input.id, ownerField: 'hostId' } as const;
   await createOnce(context, target, async (transaction) => {
-    const walk = applyVisibility(
-      {
-        ...buildGathering(context, input),
-        status: 'planned',
-        participantIds: [uid],
-        inviteeIds: [],
-        dogIds: uniq(input.dogIds),
-        visibility: input.visibility,
-      },
-      await listFriendIds(db, transaction, uid),
-    );
+    const friendIds = await listFriendIds(db, transaction, uid);
+    const walk: PlannedWalk = {
+      ...buildGathering(context, input),
+      status: 'planned',
+      participantIds: [uid],
+      dogIds: uniq(input.dogIds),
+      dogIdsByGuestId: {},
+      visibility: input.visibility,
+      remindAt: getRemindAt(input.startAt, context.now),
+    };
     await assertPublishable(context, walk);
     await Promise.all(walk.dogIds.map((dogId) => requireOwnDog(context, transaction, dogId)));
 
     writeWalk(context, transaction, walk);
-    notifyNearbyOwners(context, transaction, walk);
+    announceWalk(context, transaction, walk, friendIds);
   });
 }
 
@@ -100,20 +86,34 @@ export async function updatePlannedWalk(
     const walkRef = getDocumentRef(db, plannedWalkCollection, id);
     const savedWalk = requireData(await transaction.get(walkRef));
     assertHost(context, savedWalk);
-    const walk = applyVisibility(
-      updateDerivedFields(context, applyChanges(savedWalk, details), place),
-      await listFriendIds(db, transaction, uid),
-    );
-    if (isEqual(walk, savedWalk)) return;
+    const editedWalk = updateDerivedFields(context, applyChanges(savedWalk, details), place);
+    if (isEqual(editedWalk, savedWalk)) return;
 
     assertWalkPlanned(savedWalk, now);
-    await assertPublishable(context, walk, savedWalk);
-    if (walk.dogIds.length > MAX_DOGS_PER_OWNER) throw new CallableError('invalid-input');
-    const addedDogIds = difference(walk.dogIds, savedWalk.dogIds);
+    await assertPublishable(context, editedWalk, savedWalk);
+    if (editedWalk.dogIds.length > MAX_DOGS_PER_OWNER) throw new CallableError('invalid-input');
+    const addedDogIds = difference(editedWalk.dogIds, savedWalk.dogIds);
     await Promise.all(addedDogIds.map((dogId) => requireOwnDog(context, transaction, dogId)));
 
+    const friendIds = await listFriendIds(db, transaction, uid);
+    const inviteeIds = await listInviteeIds(db, transaction, id);
+    const nonFriendIds = difference(savedWalk.participantIds, [uid, ...friendIds]);
+    const removedIds = editedWalk.visibility === 'public' ? [] : nonFriendIds;
+    const walk = omitGuests(editedWalk, removedIds);
+    if (walk.startAt !== savedWalk.startAt) walk.remindAt = getRemindAt(walk.startAt, now);
+
     writeWalk(context, transaction, walk);
-    notifyOfEdit(context, transaction, savedWalk, walk);
-    if (walk.visibility !== savedWalk.visibility) notifyNearbyOwners(context, transaction, walk);
+    queueWalkNotification(context, transaction, {
+      type: 'walk-edited',
+      walk,
+      causeId: `${id}/${now}`,
+      actorId: uid,
+      audience: { uids: [...walk.participantIds, ...inviteeIds] },
+    });
+    // Guests whom a narrower visibility removes must not learn the new place or time.
+    notifyRemovedGuests(context, transaction, savedWalk, removedIds);
+    if (place || walk.visibility !== savedWalk.visibility) {
+      announceWalk(context, transaction, walk, friendIds);
+    }
   });
 }

@@ -1,38 +1,51 @@
+import { agendaRevisionCollection } from '@crosspaws/domain/gatherings/agenda';
+import { invitationCollection } from '@crosspaws/domain/planned-walks/invitation';
 import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
-import { omit, partition, without } from 'es-toolkit';
-import { forEachMatch, getCollection, listData } from '../core/firestore';
+import { omit, partition } from 'es-toolkit';
+import {
+  deleteMatches,
+  forEachMatch,
+  getDocumentRef,
+  listData,
+  queryByField,
+} from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
-import type { UserDataHandler } from '../core/user-data';
+import { exportMatches, type UserDataHandler } from '../core/user-data';
 import { toGuestRecord } from '../gatherings/gathering-export';
 import { removePlannedWalk } from './close-walk';
-import { writeWalk } from './walk-documents';
+import { omitGuests } from './remove-guest';
+import { queryJoinedWalks, writeWalk } from './walk-documents';
 
 export const plannedWalksUserData: UserDataHandler = {
   async exportData({ db }, uid) {
-    const walks = getCollection(db, plannedWalkCollection);
-    const query = walks.where('participantIds', 'array-contains', uid);
     const [hostedWalks, joinedWalks] = partition(
-      listData(await query.get()),
+      listData(await queryJoinedWalks(db, uid).get()),
       (walk) => walk.hostId === uid,
     );
     return {
-      plannedWalks: hostedWalks.map((walk) => omit(walk, ['tileIds', 'viewerIds'])),
-      joinedWalks: joinedWalks.map(toGuestRecord),
+      plannedWalks: hostedWalks.map((walk) =>
+        omit(walk, ['tileIds', 'dogIdsByGuestId', 'remindAt', 'unnamedGuestCount']),
+      ),
+      joinedWalks: joinedWalks.map((walk) => ({
+        ...toGuestRecord(walk),
+        dogIds: walk.dogIdsByGuestId[uid] ?? null,
+      })),
+      walkInvitations: [
+        ...(await exportMatches(queryByField(db, invitationCollection, 'hostId', uid))),
+        ...(await exportMatches(queryByField(db, invitationCollection, 'inviteeId', uid))),
+      ],
     };
   },
 
   async deleteData(context, uid) {
-    const walks = getCollection(context.db, plannedWalkCollection);
-    await forEachMatch(walks.where('hostId', '==', uid), ({ id }) =>
+    const { db } = context;
+    await forEachMatch(queryByField(db, plannedWalkCollection, 'hostId', uid), ({ id }) =>
       removePlannedWalk(context, id),
     );
-    await updateMatches(walks.where('viewerIds', 'array-contains', uid), (transaction, walk) => {
-      writeWalk(context, transaction, {
-        ...walk,
-        participantIds: without(walk.participantIds, uid),
-        inviteeIds: without(walk.inviteeIds, uid),
-        viewerIds: without(walk.viewerIds, uid),
-      });
+    await updateMatches(queryJoinedWalks(db, uid), (transaction, walk) => {
+      writeWalk(context, transaction, omitGuests(walk, [uid]));
     });
+    await deleteMatches(queryByField(db, invitationCollection, 'inviteeId', uid));
+    await getDocumentRef(db, agendaRevisionCollection, uid).delete();
   },
 };

@@ -1,36 +1,57 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
+import { buildInvitation } from '@crosspaws/domain/planned-walks/invitation';
 import {
   MAX_WALK_PARTICIPANT_COUNT,
   plannedWalkCollection,
   type declineWalkInvitationContract,
+  type PlannedWalk,
   type setWalkInvitationContract,
   type setWalkParticipationContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
-import { without } from 'es-toolkit';
+import { compact, isEqual, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
-import { listFriendIds } from '../friends/friend-queries';
+import { readDog } from '../dogs/dog-queries';
+import { getFriendshipRef } from '../friends/friend-queries';
+import { invalidateAgendas } from '../gatherings/agenda-revisions';
+import { fetchBlockerIds } from '../gatherings/blocked-guests';
 import { assertHost } from '../gatherings/gathering-rules';
 import { assertCanContact } from '../moderation/contact-rules';
-import { assertWalkPlanned, writeWalk } from './walk-documents';
-import { queueWalkNotification } from './walk-notification';
-import { applyVisibility } from './walk-viewers';
+import { queueRepeatableNotification } from '../notifications/repeatable-notification';
+import { omitGuests } from './remove-guest';
+import { isInWalkAudience } from './walk-audience';
+import { assertWalkPlanned, getInvitationRef, writeWalk } from './walk-documents';
+import {
+  buildWalkNotification,
+  queueWalkNotification,
+  warnOfBlockedGuest,
+} from './walk-notification';
 
-async function joinWalk(
+type ParticipationChange = InputOf<typeof setWalkParticipationContract>;
+
+/** Drops the ids of dogs that are not the caller's, so that a deleted dog cannot fail a join. */
+async function applyGuestDogs(
+  { db, uid }: CallerContext,
+  transaction: Transaction,
+  walk: PlannedWalk,
+  dogIds: string[],
+): Promise<PlannedWalk> {
+  const dogs = await Promise.all(
+    uniq(dogIds).map((dogId) => readDog(db, { ownerId: uid, dogId }, transaction)),
+  );
+  const ownDogIds = compact(dogs).map(({ id }) => id);
+  return { ...walk, dogIdsByGuestId: { ...walk.dogIdsByGuestId, [uid]: ownDogIds } };
+}
+
+async function admitGuest(
   context: CallerContext,
   transaction: Transaction,
-  walkId: string,
+  walk: PlannedWalk,
 ): Promise<void> {
   const { db, uid, now } = context;
-  const walkRef = getDocumentRef(db, plannedWalkCollection, walkId);
-  const walk = requireData(await transaction.get(walkRef));
-  if (walk.participantIds.includes(uid)) return;
-
-  const friendIds = await listFriendIds(db, transaction, walk.hostId);
-  const isViewer = applyVisibility(walk, friendIds).viewerIds.includes(uid);
-  if (walk.visibility !== 'public' && !isViewer) throw new CallableError('not-found');
+  if (!(await isInWalkAudience(context, walk, transaction))) throw new CallableError('not-found');
   await assertCanContact(context, transaction, walk.hostId);
   assertWalkPlanned(walk, now);
   if (walk.participantIds.length >= MAX_WALK_PARTICIPANT_COUNT) {
@@ -38,63 +59,66 @@ async function joinWalk(
   }
 
   const participantIds = [...walk.participantIds, uid];
-  const inviteeIds = without(walk.inviteeIds, uid);
-  writeWalk(
-    context,
-    transaction,
-    applyVisibility({ ...walk, participantIds, inviteeIds }, friendIds),
-  );
+  const blockerIds = await fetchBlockerIds(context, participantIds);
+  writeWalk(context, transaction, { ...walk, participantIds });
+  transaction.delete(getInvitationRef(db, walk.id, uid));
+  warnOfBlockedGuest(context, transaction, walk, { guestId: uid, blockerIds });
   queueWalkNotification(context, transaction, {
     type: 'walk-joined',
     walk,
-    causeId: `${walkId}/${uid}`,
+    causeId: `${walk.id}/${uid}`,
     actorId: uid,
     audience: { uids: [walk.hostId] },
   });
 }
 
+async function joinWalk(
+  context: CallerContext,
+  transaction: Transaction,
+  { walkId, dogIds }: ParticipationChange,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const walkRef = getDocumentRef(db, plannedWalkCollection, walkId);
+  const savedWalk = requireData(await transaction.get(walkRef));
+  if (savedWalk.hostId === uid) return;
+
+  const walk = dogIds ? await applyGuestDogs(context, transaction, savedWalk, dogIds) : savedWalk;
+  if (!walk.participantIds.includes(uid)) return admitGuest(context, transaction, walk);
+  if (isEqual(walk, savedWalk)) return;
+  assertWalkPlanned(walk, now);
+  transaction.set(walkRef, walk);
+}
+
 async function leaveWalk(
   context: CallerContext,
   transaction: Transaction,
-  walkId: string,
-  expectedRole: 'participant' | 'invitee',
+  { walkId }: ParticipationChange,
 ): Promise<void> {
   const { db, uid } = context;
   const walk = (await transaction.get(getDocumentRef(db, plannedWalkCollection, walkId))).data();
-  if (!walk || ![...walk.participantIds, ...walk.inviteeIds].includes(uid)) return;
-  if (walk.hostId === uid) throw new CallableError('host-cannot-leave');
-  if (expectedRole === 'invitee' && walk.participantIds.includes(uid)) {
-    throw new CallableError('already-accepted');
-  }
+  if (walk?.hostId === uid) throw new CallableError('host-cannot-leave');
 
-  const friendIds = await listFriendIds(db, transaction, walk.hostId);
-  const participantIds = without(walk.participantIds, uid);
-  const inviteeIds = without(walk.inviteeIds, uid);
-  writeWalk(
-    context,
-    transaction,
-    applyVisibility({ ...walk, participantIds, inviteeIds }, friendIds),
-  );
+  transaction.delete(getInvitationRef(db, walkId, uid));
+  if (walk?.participantIds.includes(uid)) writeWalk(context, transaction, omitGuests(walk, [uid]));
 }
 
 export async function setWalkParticipation(
   context: CallerContext,
-  { walkId, isGoing }: InputOf<typeof setWalkParticipationContract>,
+  change: ParticipationChange,
 ): Promise<void> {
-  await context.db.runTransaction((transaction) =>
-    isGoing
-      ? joinWalk(context, transaction, walkId)
-      : leaveWalk(context, transaction, walkId, 'participant'),
-  );
+  const applyChange = change.isGoing ? joinWalk : leaveWalk;
+  await context.db.runTransaction((transaction) => applyChange(context, transaction, change));
 }
 
 export async function declineWalkInvitation(
-  context: CallerContext,
+  { db, uid }: CallerContext,
   { walkId }: InputOf<typeof declineWalkInvitationContract>,
 ): Promise<void> {
-  await context.db.runTransaction((transaction) =>
-    leaveWalk(context, transaction, walkId, 'invitee'),
-  );
+  await db.runTransaction(async (transaction) => {
+    const walk = (await transaction.get(getDocumentRef(db, plannedWalkCollection, walkId))).data();
+    if (walk?.participantIds.includes(uid)) throw new CallableError('already-accepted');
+    transaction.delete(getInvitationRef(db, walkId, uid));
+  });
 }
 
 /** A friend who has joined stays: withdrawing their invitation throws `already-accepted`. */
@@ -103,31 +127,35 @@ export async function setWalkInvitation(
   { walkId, friendId, isInvited }: InputOf<typeof setWalkInvitationContract>,
 ): Promise<void> {
   const { db, uid, now } = context;
+  const invitationRef = getInvitationRef(db, walkId, friendId);
   await db.runTransaction(async (transaction) => {
-    const walkRef = getDocumentRef(db, plannedWalkCollection, walkId);
-    const walk = requireData(await transaction.get(walkRef));
+    const walk = requireData(
+      await transaction.get(getDocumentRef(db, plannedWalkCollection, walkId)),
+    );
     assertHost(context, walk);
     if (walk.participantIds.includes(friendId)) {
       if (isInvited) return;
       throw new CallableError('already-accepted');
     }
-    if (walk.inviteeIds.includes(friendId) === isInvited) return;
+    if ((await transaction.get(invitationRef)).exists === isInvited) return;
 
     assertWalkPlanned(walk, now);
-    const friendIds = await listFriendIds(db, transaction, uid);
-    if (isInvited && !friendIds.includes(friendId)) throw new CallableError('not-friends');
+    const friendship = (await transaction.get(getFriendshipRef(db, uid, friendId))).data();
+    if (isInvited && friendship?.status !== 'accepted') throw new CallableError('not-friends');
 
-    const inviteeIds = isInvited
-      ? [...walk.inviteeIds, friendId]
-      : without(walk.inviteeIds, friendId);
-    transaction.set(walkRef, applyVisibility({ ...walk, inviteeIds }, friendIds));
-    if (!isInvited) return;
-    queueWalkNotification(context, transaction, {
+    invalidateAgendas(db, transaction, [friendId]);
+    if (!isInvited) {
+      transaction.delete(invitationRef);
+      return;
+    }
+    transaction.create(invitationRef, buildInvitation(walk, friendId));
+    const notification = buildWalkNotification({
       type: 'walk-invited',
       walk,
-      causeId: walkId,
+      causeId: invitationRef.id,
       actorId: uid,
       audience: { uids: [friendId] },
     });
+    await queueRepeatableNotification(context, transaction, notification);
   });
 }

@@ -1,4 +1,4 @@
-import { isEventClosed, type EventRecord } from '@crosspaws/domain/events/event';
+import { countAttendees, isEventClosed, type EventRecord } from '@crosspaws/domain/events/event';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useNow } from '../../hooks/core/use-now';
 import { formatAttendance } from '../../lib/gatherings/attendance-text';
@@ -15,14 +15,14 @@ interface EventCardProps {
 export function EventCard({ event }: EventCardProps) {
   const navigation = useAppNavigation();
   const isClosed = isEventClosed(event, useNow());
-  const { attendeeIds, capacity } = event;
+  const { capacity } = event;
 
   return (
     <GatheringCard
       gathering={event}
       title={event.title}
       picture={<GatheringIcon {...APPEARANCE_BY_EVENT_TYPE[event.type]} />}
-      attendanceText={formatAttendance({ count: attendeeIds.length, capacity, isClosed })}
+      attendanceText={formatAttendance({ count: countAttendees(event), capacity, isClosed })}
       tags={<EventTags event={event} />}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
     />

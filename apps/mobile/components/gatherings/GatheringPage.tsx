@@ -8,6 +8,7 @@ import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { HeroScreen } from '../ui/HeroScreen';
 import type { IconName } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
 import { OverflowMenu } from '../ui/OverflowMenu';
 import { TagRow } from '../ui/TagRow';
 import { GatheringFacts } from './GatheringFacts';
@@ -20,6 +21,7 @@ interface GatheringPageProps {
   icon: IconName;
   tags: ReactNode;
   notice: ReactNode;
+  hasBlockedGuest: boolean;
   footer: ReactNode;
   /** Absent when the user cannot edit the gathering. */
   onEdit?: () => void;
@@ -34,11 +36,12 @@ export function GatheringPage({
   icon,
   tags,
   notice,
+  hasBlockedGuest,
   footer,
   onEdit,
   children,
 }: GatheringPageProps) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'events']);
   const safetyItems = useSafetyMenuItems({
     ownerId: gathering.hostId,
     collectionPath,
@@ -63,7 +66,10 @@ export function GatheringPage({
         {tags}
         <WriteStatusLabel status={gathering.writeStatus} />
       </TagRow>
-      {notice}
+      {hasBlockedGuest && (
+        <Notice tone="amber" icon="account-alert" title={t('events:guestWarning.blockedTitle')} />
+      )}
+      {!gathering.writeStatus && notice}
       {gathering.note ? <AppText selectable>{gathering.note}</AppText> : null}
       <GatheringFacts gathering={gathering} />
       {children}

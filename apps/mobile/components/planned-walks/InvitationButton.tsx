@@ -10,29 +10,30 @@ import { Tag } from '../ui/Tag';
 interface InvitationButtonProps {
   walk: PlannedWalk;
   friendId: string;
+  isInvited: boolean;
 }
 
-export function InvitationButton({ walk, friendId }: InvitationButtonProps) {
+export function InvitationButton({ walk, friendId, isInvited }: InvitationButtonProps) {
   const { t } = useTranslation('planned-walks');
   const { outbox } = useSession();
   const { runAction } = useAction();
   const { name } = useOwnerIdentity(friendId);
 
-  function setInvited(isInvited: boolean) {
-    return runAction(() => outbox.submitWrite(buildInvitationChange(walk, friendId, isInvited)));
+  function toggleInvitation() {
+    return runAction(() => outbox.submitWrite(buildInvitationChange(walk, friendId, !isInvited)));
   }
 
   if (walk.participantIds.includes(friendId)) {
     return <Tag tone="green" icon="check" label={t('invitations.going')} />;
   }
-  if (walk.inviteeIds.includes(friendId)) {
+  if (isInvited) {
     return (
       <Button
         size="small"
         variant="secondary"
         label={t('invitations.invited')}
         accessibleLabel={t('invitations.withdrawLabel', { name })}
-        onPress={() => setInvited(false)}
+        onPress={toggleInvitation}
       />
     );
   }
@@ -41,7 +42,7 @@ export function InvitationButton({ walk, friendId }: InvitationButtonProps) {
       size="small"
       label={t('invitations.invite')}
       accessibleLabel={t('invitations.inviteLabel', { name })}
-      onPress={() => setInvited(true)}
+      onPress={toggleInvitation}
     />
   );
 }

@@ -25,7 +25,15 @@ export function PlannedWalkButtons({ walk, viewModel }: PlannedWalkButtonsProps)
           isLoading={isRunning}
           onPress={viewModel.openChat}
         />
-        {isClosed ? null : <WalkThereButton gathering={walk} variant="success" />}
+        {isClosed ? (
+          <Button
+            icon="calendar-refresh"
+            label={t('detail.planAgain')}
+            onPress={viewModel.planAgain}
+          />
+        ) : (
+          <WalkThereButton gathering={walk} variant="success" />
+        )}
       </ButtonRow>
     );
   }

@@ -1,4 +1,8 @@
-import { getWalkStatus, type PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
+import {
+  countParticipants,
+  getWalkStatus,
+  type PlannedWalk,
+} from '@crosspaws/domain/planned-walks/planned-walk';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useNow } from '../../hooks/core/use-now';
 import { useDogById } from '../../hooks/dogs/use-dogs';
@@ -31,7 +35,7 @@ export function PlannedWalkCard({ walk }: PlannedWalkCardProps) {
       gathering={walk}
       title={title}
       picture={picture}
-      attendanceText={formatAttendance({ count: walk.participantIds.length, isClosed })}
+      attendanceText={formatAttendance({ count: countParticipants(walk), isClosed })}
       tags={<PlannedWalkTags walk={walk} />}
       onPress={() => navigation.navigate('PlannedWalk', { walkId: walk.id })}
     />

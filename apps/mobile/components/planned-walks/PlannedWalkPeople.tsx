@@ -1,9 +1,10 @@
-import type { PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
+import { countParticipants, type PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
 import { useTranslation } from 'react-i18next';
 import type { PlannedWalkViewModel } from '../../hooks/planned-walks/use-planned-walk-view-model';
 import { formatAttendance } from '../../lib/gatherings/attendance-text';
 import { PeopleSection } from '../gatherings/PeopleSection';
 import { Button } from '../ui/Button';
+import { ParticipantDogs } from './PlannedWalkDogs';
 
 interface PlannedWalkPeopleProps {
   walk: PlannedWalk;
@@ -12,14 +13,21 @@ interface PlannedWalkPeopleProps {
 
 export function PlannedWalkPeople({ walk, viewModel }: PlannedWalkPeopleProps) {
   const { t } = useTranslation('planned-walks');
-  const { isHost, isClosed, openInvitations } = viewModel;
+  const { participants, guestList, inviteeIds, isHost, isClosed, openInvitations } = viewModel;
   const canInvite = isHost && !isClosed;
+
+  function renderDogs(ownerId: string) {
+    const participant = participants.find((candidate) => candidate.ownerId === ownerId);
+    return participant && <ParticipantDogs {...participant} />;
+  }
 
   return (
     <>
       <PeopleSection
-        title={formatAttendance({ count: walk.participantIds.length, isClosed })}
-        ownerIds={walk.participantIds}
+        title={formatAttendance({ count: countParticipants(walk), isClosed })}
+        ownerIds={participants.map(({ ownerId }) => ownerId)}
+        guestList={guestList}
+        renderDetails={renderDogs}
         hostId={walk.hostId}
         lastRow={
           canInvite && (
@@ -32,8 +40,8 @@ export function PlannedWalkPeople({ walk, viewModel }: PlannedWalkPeopleProps) {
           )
         }
       />
-      {canInvite && walk.inviteeIds.length > 0 && (
-        <PeopleSection title={t('detail.invitees')} ownerIds={walk.inviteeIds} />
+      {canInvite && inviteeIds.length > 0 && (
+        <PeopleSection title={t('detail.invitees')} ownerIds={inviteeIds} />
       )}
     </>
   );

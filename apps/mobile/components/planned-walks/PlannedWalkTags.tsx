@@ -1,4 +1,5 @@
 import {
+  countParticipants,
   getWalkStatus,
   MAX_WALK_PARTICIPANT_COUNT,
   type PlannedWalk,
@@ -6,6 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/core/use-now';
 import { useSession } from '../../hooks/core/use-session';
+import { useIsInvited } from '../../hooks/planned-walks/use-invitations';
 import { GatheringTag } from '../gatherings/GatheringTag';
 import { Tag } from '../ui/Tag';
 import { TagRow } from '../ui/TagRow';
@@ -17,8 +19,7 @@ function getTagKind(walk: PlannedWalk, uid: string, now: number) {
   if (status !== 'planned') return status;
   if (walk.hostId === uid) return 'hosting';
   if (walk.participantIds.includes(uid)) return 'going';
-  if (walk.participantIds.length >= MAX_WALK_PARTICIPANT_COUNT) return 'full';
-  return walk.inviteeIds.includes(uid) ? 'invited' : null;
+  return countParticipants(walk) >= MAX_WALK_PARTICIPANT_COUNT ? 'full' : null;
 }
 
 interface PlannedWalkTagsProps {
@@ -27,7 +28,8 @@ interface PlannedWalkTagsProps {
 
 export function PlannedWalkTags({ walk }: PlannedWalkTagsProps) {
   const { t } = useTranslation('planned-walks');
-  const tagKind = getTagKind(walk, useSession().uid, useNow());
+  const isInvited = useIsInvited(walk);
+  const tagKind = getTagKind(walk, useSession().uid, useNow()) ?? (isInvited ? 'invited' : null);
 
   return (
     <TagRow>

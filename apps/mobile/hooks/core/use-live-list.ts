@@ -57,7 +57,7 @@ export function useLiveList<T extends StoredDocument>(
   };
 }
 
-/** One unsorted list from several queries, such as the public and the `viewerIds` documents. */
+/** One unsorted list from several queries, such as the user's own walks and the nearby ones. */
 export function mergeLiveLists<Item extends StoredDocument>(
   lists: LiveList<Item>[],
 ): LiveList<Item> {

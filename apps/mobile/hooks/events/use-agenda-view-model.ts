@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { buildAgendaRows, type AgendaFilter, type AgendaItem } from '../../lib/events/agenda';
 import { getMemberEventsQuery } from '../../lib/events/event-queries';
 import { getJoinedWalksQuery } from '../../lib/planned-walks/planned-walk-queries';
-import { mergeLiveLists, useLiveList } from '../core/use-live-list';
+import { mergeLiveLists } from '../core/use-live-list';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
+import { useMemberList } from '../gatherings/use-member-list';
 import { useUnblockedList } from '../moderation/use-unblocked-list';
 import { useAgendaWalks } from '../planned-walks/use-planned-walk';
 import { useAgendaEvents } from './use-events';
@@ -15,13 +16,12 @@ export function useAgendaViewModel() {
   const [filter, setFilter] = useState<AgendaFilter>({ scope: 'nearby', type: 'all' });
   const period = filter.scope === 'past' ? 'past' : 'upcoming';
 
-  const ownWalks = useLiveList(getJoinedWalksQuery(uid, period, now));
-  const ownEvents = useLiveList(getMemberEventsQuery(uid, period, now));
+  const ownWalks = useMemberList(getJoinedWalksQuery(uid, period, now));
+  const ownEvents = useMemberList(getMemberEventsQuery(uid, period, now));
   const ownList = mergeLiveLists<AgendaItem>([ownWalks, ownEvents]);
   const nearbyList = mergeLiveLists<AgendaItem>([useAgendaWalks(), useAgendaEvents()]);
   const pagedList = filter.scope === 'nearby' ? nearbyList : ownList;
-  // Every scope filters both lists, because an unsent join changes only the copy in `nearbyList`.
-  const { items } = useUnblockedList(mergeLiveLists([ownList, nearbyList]), 'hostId');
+  const { items } = useUnblockedList(pagedList, 'hostId');
 
   return {
     filter,

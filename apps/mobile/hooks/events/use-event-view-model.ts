@@ -1,10 +1,16 @@
-import { getEventStatus, isEventClosed, type EventRecord } from '@crosspaws/domain/events/event';
+import {
+  getEventStatus,
+  isEventClosed,
+  listEventGuests,
+  type EventRecord,
+} from '@crosspaws/domain/events/event';
 import { useTranslation } from 'react-i18next';
 import { buildAttendanceChange, buildEventCancellation } from '../../lib/events/event-writes';
 import { useAction } from '../core/use-action';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
+import { useGuests } from '../gatherings/use-guests';
 
 export function useEventViewModel(event: EventRecord) {
   const { t } = useTranslation('events');
@@ -12,15 +18,21 @@ export function useEventViewModel(event: EventRecord) {
   const navigation = useAppNavigation();
   const now = useNow();
   const { runAction, isRunning } = useAction();
+  const guestList = useGuests('event', event, listEventGuests(event));
 
   return {
+    guestList,
     status: getEventStatus(event, now),
     isClosed: isEventClosed(event, now),
     isHost: event.hostId === uid,
     isAttendee: event.attendeeIds.includes(uid),
     isRunning,
     openEditor: () => navigation.navigate('EventEditor', { eventId: event.id }),
-    joinEvent: () => runAction(() => outbox.submitWrite(buildAttendanceChange(event, uid, true))),
+    joinEvent: () =>
+      runAction(
+        () => outbox.submitWrite(buildAttendanceChange(event, uid, true)),
+        guestList.joinConfirmation,
+      ),
     confirmLeave: () =>
       runAction(() => outbox.submitWrite(buildAttendanceChange(event, uid, false)), {
         title: t('detail.leaveTitle'),

@@ -1,5 +1,6 @@
 import {
-  getEventQuery,
+  getEventSummaryQuery,
+  getMemberEventQuery,
   getMemberEventsQuery,
   getNearbyEventsQuery,
 } from '../../lib/events/event-queries';
@@ -8,16 +9,24 @@ import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useAgendaArea } from '../gatherings/use-agenda-area';
 import { useGathering } from '../gatherings/use-gathering';
+import { useMemberList } from '../gatherings/use-member-list';
 
 /** Nearby events, and the user's own at any distance. */
 export function useAgendaEvents() {
   const { uid } = useSession();
   const now = useNow();
-  const memberEvents = useLiveList(getMemberEventsQuery(uid, 'upcoming', now));
-  const nearbyEvents = useLiveList(getNearbyEventsQuery(useAgendaArea(), now));
+  const memberEvents = useMemberList(getMemberEventsQuery(uid, 'upcoming', now));
+  const nearbyEvents = useLiveList(getNearbyEventsQuery(useAgendaArea()));
   return mergeLiveLists([memberEvents, nearbyEvents]);
 }
 
 export function useEventById(eventId: string | undefined) {
-  return useGathering(eventId ? getEventQuery(eventId) : null, useAgendaEvents().items);
+  const { uid } = useSession();
+  const queries = eventId
+    ? {
+        memberQuery: getMemberEventQuery(eventId, uid),
+        summaryQuery: getEventSummaryQuery(eventId),
+      }
+    : null;
+  return useGathering(queries, useAgendaEvents().items);
 }

@@ -14,7 +14,7 @@ export function useMapMarkers(viewModel: MapViewModel, viewportSize: Size) {
   const { fontScale } = useWindowDimensions();
   const position = useUserPosition();
   const lostDogPins = useLostDogPins();
-  const allWalkPins = usePlannedWalkPins(viewModel.area);
+  const allWalkPins = usePlannedWalkPins(viewModel.area, viewport.center);
   const allPlacePins = useSavedPlacePins(viewport.center);
   const walkPins = hasTabBar ? allWalkPins : [];
   const placePins = hasTabBar ? allPlacePins : [];

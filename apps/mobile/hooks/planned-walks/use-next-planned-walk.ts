@@ -1,4 +1,4 @@
-import { getWalkStatus } from '@crosspaws/domain/planned-walks/planned-walk';
+import { countParticipants, getWalkStatus } from '@crosspaws/domain/planned-walks/planned-walk';
 import { minBy } from 'es-toolkit/array';
 import { toGatheringDestination } from '../../lib/gatherings/gathering-place';
 import { getJoinedWalksQuery } from '../../lib/planned-walks/planned-walk-queries';
@@ -21,6 +21,6 @@ export function useNextPlannedWalk() {
     walkId: nextWalk.id,
     destination: toGatheringDestination(nextWalk),
     startAt: nextWalk.startAt,
-    participantCount: nextWalk.participantIds.length,
+    participantCount: countParticipants(nextWalk),
   };
 }

@@ -1,28 +1,30 @@
-import { toPoint } from '@crosspaws/domain/geo/point';
+import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { isInArea, type Area } from '@crosspaws/domain/geo/tiles';
-import { groupBy, sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
-import { formatPlaceName, getPlaceKey } from '../../lib/gatherings/gathering-place';
+import { formatPlaceName } from '../../lib/gatherings/gathering-place';
 import { formatDayAndTime } from '../../lib/i18n/format';
+import { selectWalkPlaces } from '../../lib/planned-walks/walk-places';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useNow } from '../core/use-now';
+import { useSession } from '../core/use-session';
 import { useUpcomingWalks } from './use-upcoming-walks';
 
-/** Leaves most of the map's budget of about 100 markers to dogs. */
-const MAX_PIN_COUNT = 20;
-
-/** One pin per place. It opens the earliest walk there, whose screen lists the others. */
-export function usePlannedWalkPins(area: Area) {
+/**
+ * One pin per place around `viewportCenter`. It opens the earliest walk there, whose screen lists
+ * the others. One more pin stands for the walks that have none, and opens their list.
+ */
+export function usePlannedWalkPins(area: Area, viewportCenter: Point) {
   const { t } = useTranslation('planned-walks');
+  const { uid } = useSession();
   const navigation = useAppNavigation();
   const now = useNow();
-  const { items } = useUpcomingWalks(area, 'map');
+  const { items, hasMore } = useUpcomingWalks(area, 'map');
 
   const walks = items.filter((walk) => walk.status === 'planned' && isInArea(walk, area));
-  const walksByPlace = groupBy(sortBy(walks, ['startAt']), getPlaceKey);
-  const pinGroups = Object.values(walksByPlace).slice(0, MAX_PIN_COUNT);
-
-  return pinGroups.map(([walk, ...laterWalks]) => {
+  const { places, remainingWalks } = selectWalkPlaces(walks, viewportCenter, uid);
+  // The native map removes and re-adds a child whose index changes.
+  const pins = sortBy(places, [([walk]) => walk.startAt]).map(([walk, ...laterWalks]) => {
     const time = formatDayAndTime(walk.startAt, now);
     return {
       id: walk.id,
@@ -32,4 +34,18 @@ export function usePlannedWalkPins(area: Area) {
       onPress: () => navigation.navigate('PlannedWalk', { walkId: walk.id }),
     };
   });
+  if (remainingWalks.length === 0 && !hasMore) return pins;
+
+  const label = hasMore
+    ? t('uncountedWalks')
+    : t('remainingWalks', { count: remainingWalks.length });
+  const remainderPin = {
+    id: 'remaining-walks',
+    point: toPoint(remainingWalks.at(0) ?? area.center),
+    label,
+    caption: label,
+    onPress: () => navigation.navigate('Tabs', { screen: 'Events' }),
+  };
+  // Captions are placed in this order, and this pin means nothing without its own.
+  return [remainderPin, ...pins];
 }

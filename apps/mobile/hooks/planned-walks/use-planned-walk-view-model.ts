@@ -1,11 +1,15 @@
 import { getWalkConversationId } from '@crosspaws/domain/chat/conversation';
-import { getWalkStatus, type PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
-import { getOwnerDogsQuery } from '../../lib/dogs/dog-queries';
+import {
+  getWalkStatus,
+  listWalkGuests,
+  type PlannedWalk,
+} from '@crosspaws/domain/planned-walks/planned-walk';
 import { useAppNavigation } from '../core/use-app-navigation';
-import { useLiveList } from '../core/use-live-list';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useOwnerIdentity } from '../friends/use-owner-identity';
+import { useGuests } from '../gatherings/use-guests';
+import { useInviteeIds, useIsInvited } from './use-invitations';
 import { useOtherWalksAtPlace, usePlannedWalkTitle } from './use-planned-walk';
 import { usePlannedWalkActions } from './use-planned-walk-actions';
 
@@ -15,22 +19,27 @@ export function usePlannedWalkViewModel(walk: PlannedWalk) {
   const now = useNow();
   const title = usePlannedWalkTitle(walk);
   const host = useOwnerIdentity(walk.hostId);
-  const hostDogs = useLiveList(getOwnerDogsQuery(walk.hostId));
+  const guestList = useGuests('walk', walk, listWalkGuests(walk));
+  const inviteeIds = useInviteeIds(walk);
+  const isInvited = useIsInvited(walk);
   const otherWalks = useOtherWalksAtPlace(walk);
-  const actions = usePlannedWalkActions(walk);
+  const actions = usePlannedWalkActions(walk, guestList);
   const walkId = walk.id;
 
   return {
     ...actions,
     title,
     hostName: host.name,
-    dogs: hostDogs.items.filter((dog) => walk.dogIds.includes(dog.id)),
+    guestList,
+    participants: [{ ownerId: walk.hostId, dogIds: walk.dogIds }, ...guestList.guests],
+    inviteeIds,
     otherWalks,
     isClosed: getWalkStatus(walk, now) !== 'planned',
     isHost: walk.hostId === uid,
     isParticipant: walk.participantIds.includes(uid),
-    isInvited: walk.inviteeIds.includes(uid),
+    isInvited,
     openEditor: () => navigation.navigate('PlannedWalkEditor', { walkId }),
+    planAgain: () => navigation.navigate('PlannedWalkEditor', { templateWalkId: walkId }),
     openInvitations: () => navigation.navigate('InviteFriends', { walkId }),
     openChat: () =>
       navigation.navigate('Conversation', { conversationId: getWalkConversationId(walkId) }),

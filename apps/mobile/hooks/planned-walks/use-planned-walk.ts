@@ -2,7 +2,10 @@ import type { PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
 import { sortBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { getPlaceKey } from '../../lib/gatherings/gathering-place';
-import { getPlannedWalkQuery } from '../../lib/planned-walks/planned-walk-queries';
+import {
+  getJoinedWalkQuery,
+  getWalkSummaryQuery,
+} from '../../lib/planned-walks/planned-walk-queries';
 import { useProfile } from '../account/use-profile';
 import { useSession } from '../core/use-session';
 import { useAgendaArea } from '../gatherings/use-agenda-area';
@@ -14,7 +17,11 @@ export function useAgendaWalks() {
 }
 
 export function usePlannedWalk(walkId: string | undefined) {
-  return useGathering(walkId ? getPlannedWalkQuery(walkId) : null, useAgendaWalks().items);
+  const { uid } = useSession();
+  const queries = walkId
+    ? { memberQuery: getJoinedWalkQuery(walkId, uid), summaryQuery: getWalkSummaryQuery(walkId) }
+    : null;
+  return useGathering(queries, useAgendaWalks().items);
 }
 
 export function useOtherWalksAtPlace(walk: PlannedWalk) {

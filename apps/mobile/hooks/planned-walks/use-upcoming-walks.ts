@@ -1,24 +1,28 @@
 import { hasEnded } from '@crosspaws/domain/gatherings/gathering';
 import type { Area } from '@crosspaws/domain/geo/tiles';
 import {
+  getFriendWalksQuery,
+  getJoinedWalksQuery,
   getPublicWalksQuery,
-  getViewerWalksQuery,
   type WalkSurface,
 } from '../../lib/planned-walks/planned-walk-queries';
 import { mergeLiveLists, useLiveList } from '../core/use-live-list';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
+import { useMemberList } from '../gatherings/use-member-list';
 import { useBlockedUids } from '../moderation/use-blocked-uids';
 
-/** The public walks in `area`, and the walks at any distance that list the user as a viewer. */
+/** The public walks in `area`, and the user's own and their friends' at any distance. */
 export function useUpcomingWalks(area: Area, surface: WalkSurface) {
   const { uid } = useSession();
   const now = useNow();
   const blockedUids = useBlockedUids();
-  const viewerWalks = useLiveList(getViewerWalksQuery(uid, now));
-  const publicWalks = useLiveList(getPublicWalksQuery(area, surface, now));
+  const joinedWalks = useMemberList(getJoinedWalksQuery(uid, 'upcoming', now));
+  const friendWalks = useLiveList(getFriendWalksQuery());
+  const publicWalks = useLiveList(getPublicWalksQuery(area, surface));
 
-  const walks = mergeLiveLists([viewerWalks, publicWalks]);
+  // The first copy of a walk wins, and only a joined one names its participants.
+  const walks = mergeLiveLists([joinedWalks, friendWalks, publicWalks]);
   const items = walks.items.filter((walk) => !hasEnded(walk, now) && !blockedUids.has(walk.hostId));
   return { ...walks, items };
 }

@@ -7,6 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { GATHERING_FIELD_BY_ERROR_CODE } from '../../lib/gatherings/gathering-form';
 import {
   createWalkFormSchema,
+  getRepeatedWalkDefaults,
   getWalkDefaults,
   type WalkFormValues,
 } from '../../lib/planned-walks/planned-walk-form';
@@ -17,12 +18,20 @@ import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
 import { useFriendIds } from '../friends/use-friend-ids';
 
-export function useWalkEditorViewModel(savedWalk: PlannedWalk | null, ownDogs: Dog[]) {
+export function useWalkEditorViewModel(
+  savedWalk: PlannedWalk | null,
+  ownDogs: Dog[],
+  template: PlannedWalk | null,
+) {
   const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
   const now = useNow();
   const friendIds = useFriendIds();
-  const [defaultValues] = useState(() => getWalkDefaults(savedWalk, ownDogs, now));
+  const [defaultValues] = useState(() =>
+    template
+      ? getRepeatedWalkDefaults(template, { uid, ownDogs, now })
+      : getWalkDefaults(savedWalk, ownDogs, now),
+  );
 
   async function saveWalk(values: WalkFormValues) {
     const walkId = savedWalk?.id ?? randomUUID();

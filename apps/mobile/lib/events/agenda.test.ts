@@ -22,6 +22,7 @@ function buildEvent(
     startAt,
     durationMin: 60,
     endAt: startAt + HOUR_MS,
+    unnamedGuestCount: 0,
     note: '',
     type: 'meetup',
     title: id,

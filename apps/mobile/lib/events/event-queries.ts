@@ -1,16 +1,26 @@
-import { eventCollection, type EventRecord } from '@crosspaws/domain/events/event';
+import {
+  eventCollection,
+  eventSummaryCollection,
+  type EventRecord,
+} from '@crosspaws/domain/events/event';
 import type { Area } from '@crosspaws/domain/geo/tiles';
-import type { DocumentQuery, ListQuery } from '../firebase/live-query';
-import { restrictToPeriod, type Period } from '../gatherings/gathering-queries';
+import type { DocumentQuery, Filter, ListQuery } from '../firebase/live-query';
+import {
+  getMemberQuery,
+  getNearbySummariesQuery,
+  restrictToPeriod,
+  type Period,
+} from '../gatherings/gathering-queries';
 
-const collection = eventCollection;
+export function getNearbyEventsQuery(area: Area): ListQuery<EventRecord> {
+  return {
+    ...getNearbySummariesQuery(eventSummaryCollection, 'event', area),
+    cacheKey: 'events/nearby',
+  };
+}
 
-export function getNearbyEventsQuery(area: Area, now: number): ListQuery<EventRecord> {
-  return restrictToPeriod(
-    { collection, filters: [], areas: [area], cacheKey: 'events/nearby' },
-    'upcoming',
-    now,
-  );
+function getMemberFilter(uid: string): Filter<EventRecord> {
+  return ['memberIds', 'array-contains', uid];
 }
 
 export function getMemberEventsQuery(
@@ -19,12 +29,16 @@ export function getMemberEventsQuery(
   now: number,
 ): ListQuery<EventRecord> {
   return restrictToPeriod(
-    { collection, filters: [['memberIds', 'array-contains', uid]], cacheKey: `events/${period}` },
+    { collection: eventCollection, filters: [getMemberFilter(uid)], cacheKey: `events/${period}` },
     period,
     now,
   );
 }
 
-export function getEventQuery(eventId: string): DocumentQuery<EventRecord> {
-  return { collection, id: eventId };
+export function getMemberEventQuery(eventId: string, uid: string): ListQuery<EventRecord> {
+  return getMemberQuery(eventCollection, getMemberFilter(uid), eventId);
+}
+
+export function getEventSummaryQuery(eventId: string): DocumentQuery<EventRecord> {
+  return { collection: eventSummaryCollection, id: eventId };
 }

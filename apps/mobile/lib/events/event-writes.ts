@@ -37,6 +37,7 @@ export function buildEventCreation(
     createdAt: getServerNow(),
     status: 'open',
     attendeeIds: [],
+    unnamedGuestCount: 0,
     memberIds: [hostId],
   });
   return buildCallWrite(
@@ -76,12 +77,15 @@ export function buildAttendanceChange(event: EventRecord, uid: string, isGoing: 
   // A join of a full event is sent in case an attendee left, but it must not appear as accepted.
   const isRejectionExpected = isGoing && event.status === 'full';
   const fields = isRejectionExpected ? {} : buildAttendance(event, attendeeIds, getServerNow());
+  const update = describeUpdate(eventCollection, event.id, fields);
+  // The members' document is unreadable until the join commits, so the summary stands in for it.
+  const creation = describeCreation(eventCollection, { ...event, ...fields });
   return buildCallWrite(
     setEventAttendanceContract,
     { eventId: event.id, isGoing },
     {
       title: getWriteTitle(isGoing ? 'join' : 'leave', event.title),
-      optimisticUpdates: [describeUpdate(eventCollection, event.id, fields)],
+      optimisticUpdates: isGoing && !isRejectionExpected ? [update, creation] : [update],
     },
   );
 }

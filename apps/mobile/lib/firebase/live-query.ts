@@ -1,11 +1,24 @@
 import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
 import type { Area } from '@crosspaws/domain/geo/tiles';
+import type { QueryClient } from '@tanstack/react-query';
+import type { Services } from '../../services/services';
 
 type Scalar = string | number | boolean | null;
 
 export type Filter<T> =
   | [field: keyof T & string, operator: '==' | 'array-contains', value: Scalar]
   | [field: keyof T & string, operator: '>=' | '<=', value: string | number];
+
+export interface QueryObserver<T> {
+  onSnapshot: (documents: T[], isFromCache: boolean, invalidCount?: number) => void;
+  onError: (error: unknown) => void;
+}
+
+export interface ListenerContext {
+  uid: string;
+  services: Services;
+  queryCache: QueryClient;
+}
 
 interface BaseQuery<T extends StoredDocument> {
   collection: Collection<T>;
@@ -29,6 +42,8 @@ export interface ListQuery<T extends StoredDocument> extends BaseQuery<T> {
   limit: number;
   /** The largest limit that the collection's rule accepts. Defaults to `MAX_LIST_LIMIT`. */
   maxLimit?: number;
+  /** Replaces the Firestore query where the rules allow no list. Returns the unsubscribe function. */
+  startListener?(context: ListenerContext, limit: number, observer: QueryObserver<T>): () => void;
 }
 
 export type LiveQuery<T extends StoredDocument> = DocumentQuery<T> | ListQuery<T>;

@@ -2,15 +2,9 @@ import type { StoredDocument } from '@crosspaws/domain/core/collection';
 import { getCoveringTileIds } from '@crosspaws/domain/geo/tiles';
 import * as firestore from 'firebase/firestore';
 import type { Services } from '../../services/services';
-import { toCallableError } from './errors';
-import type { ListQuery, LiveQuery } from './live-query';
+import type { ListQuery, LiveQuery, QueryObserver } from './live-query';
 
 export type ReadServices = Pick<Services, 'firebase' | 'errorReporter'>;
-
-interface QueryObserver<T> {
-  onSnapshot: (documents: T[], isFromCache: boolean, invalidCount?: number) => void;
-  onError: (error: unknown) => void;
-}
 
 // Without metadata changes, a listener never reports that it lost or regained the server.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
@@ -82,21 +76,6 @@ export function listenToQuery<T extends StoredDocument>(
     },
     observer.onError,
   );
-}
-
-/** One read from the server, for code that runs where listeners do not. Throws `CallableError`. */
-export async function fetchDocuments<T extends StoredDocument>(
-  services: ReadServices,
-  query: ListQuery<T>,
-): Promise<T[]> {
-  try {
-    const snapshot = await firestore.getDocsFromServer(
-      toFirestoreQuery(services.firebase.db, query),
-    );
-    return parseDocuments(services, query, snapshot.docs);
-  } catch (error) {
-    throw toCallableError(error);
-  }
 }
 
 /** iOS can leave Firestore's stream dead, with no error, after the app was in the background. */

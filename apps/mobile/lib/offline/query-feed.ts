@@ -40,7 +40,7 @@ export function getQueryKey<T extends StoredDocument>(
  * documents to `onResult`. Returns the stop function.
  */
 export function startQueryFeed<T extends StoredDocument>(
-  { services, queryCache, persistedCache }: Session,
+  { uid, services, queryCache, persistedCache }: Session,
   query: LiveQuery<T>,
   onResult: (state: QueryState<T>) => void,
 ): () => void {
@@ -93,10 +93,11 @@ export function startQueryFeed<T extends StoredDocument>(
   async function startListener(): Promise<void> {
     await restoreDocuments().catch(services.errorReporter.report);
     if (isStopped) return;
-    unsubscribe = listenToQuery(services, query, {
-      onSnapshot: handleSnapshot,
-      onError: handleError,
-    });
+    const observer = { onSnapshot: handleSnapshot, onError: handleError };
+    unsubscribe =
+      'limit' in query && query.startListener
+        ? query.startListener({ uid, services, queryCache }, query.limit, observer)
+        : listenToQuery(services, query, observer);
   }
 
   const knownState = queryCache.getQueryData<QueryState<T>>(queryKey);

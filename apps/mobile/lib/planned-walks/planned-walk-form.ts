@@ -1,5 +1,7 @@
 import { MAX_DOGS_PER_OWNER, type Dog } from '@crosspaws/domain/dogs/dog';
 import { walkDetailsSchema, type PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
+import { addDays } from 'date-fns/addDays';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { intersection } from 'es-toolkit/array';
 import type { z } from 'zod';
 import { createGatheringFormSchema, getGatheringDefaults } from '../gatherings/gathering-form';
@@ -24,4 +26,19 @@ export function getWalkDefaults(
       : ownDogIds.slice(0, MAX_DOGS_PER_OWNER),
     visibility: savedWalk?.visibility ?? 'friends',
   };
+}
+
+/**
+ * A new walk at the place of `template`, the next time that its time of day comes. A guest takes
+ * none of the host's own choices: the note, the dogs and the visibility.
+ */
+export function getRepeatedWalkDefaults(
+  template: PlannedWalk,
+  { uid, ownDogs, now }: { uid: string; ownDogs: Dog[]; now: number },
+): z.input<WalkFormSchema> {
+  const { place, durationMin } = getGatheringDefaults(template, now);
+  const nearestStart = addDays(template.startAt, differenceInDays(now, template.startAt));
+  const startAt = addDays(nearestStart, nearestStart.getTime() > now ? 0 : 1).getTime();
+  const ownChoices = getWalkDefaults(template.hostId === uid ? template : null, ownDogs, now);
+  return { ...ownChoices, place, startAt, durationMin };
 }

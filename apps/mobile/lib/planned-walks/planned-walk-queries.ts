@@ -1,43 +1,58 @@
+import { MAX_FRIEND_COUNT } from '@crosspaws/domain/friends/friendship';
+import { listFriendWalksContract, MAX_AGENDA_LIMIT } from '@crosspaws/domain/gatherings/agenda';
 import type { Area } from '@crosspaws/domain/geo/tiles';
+import { invitationCollection, type Invitation } from '@crosspaws/domain/planned-walks/invitation';
 import {
   plannedWalkCollection,
+  walkSummaryCollection,
   type PlannedWalk,
 } from '@crosspaws/domain/planned-walks/planned-walk';
-import type { DocumentQuery, ListQuery } from '../firebase/live-query';
-import { restrictToPeriod, type Period } from '../gatherings/gathering-queries';
-
-const collection = plannedWalkCollection;
+import { callFunction } from '../firebase/call-function';
+import type { DocumentQuery, Filter, ListQuery } from '../firebase/live-query';
+import {
+  GATHERING_PAGE_SIZE,
+  getMemberQuery,
+  getNearbySummariesQuery,
+  restrictToPeriod,
+  type Period,
+} from '../gatherings/gathering-queries';
+import { listenToSummaries } from '../gatherings/summary-listener';
 
 /** The map and the Events tab use different radii, so each persists its own result. */
 export type WalkSurface = 'map' | 'agenda';
 
-export function getPublicWalksQuery(
-  area: Area,
-  surface: WalkSurface,
-  now: number,
-): ListQuery<PlannedWalk> {
-  return restrictToPeriod(
-    {
-      collection,
-      filters: [['visibility', '==', 'public']],
-      areas: [area],
-      cacheKey: `planned-walks/${surface}`,
-    },
-    'upcoming',
-    now,
-  );
+/** The map has no way to page. */
+const MAP_WALK_LIMIT = 100;
+
+export function getPublicWalksQuery(area: Area, surface: WalkSurface): ListQuery<PlannedWalk> {
+  return {
+    ...getNearbySummariesQuery(walkSummaryCollection, 'walk', area),
+    filters: [['visibility', '==', 'public']],
+    limit: surface === 'map' ? MAP_WALK_LIMIT : GATHERING_PAGE_SIZE,
+    cacheKey: `planned-walks/${surface}`,
+  };
 }
 
-export function getViewerWalksQuery(uid: string, now: number): ListQuery<PlannedWalk> {
-  return restrictToPeriod(
-    {
-      collection,
-      filters: [['viewerIds', 'array-contains', uid]],
-      cacheKey: 'planned-walks/viewer',
+export function getFriendWalksQuery(): ListQuery<PlannedWalk> {
+  return {
+    collection: walkSummaryCollection,
+    filters: [],
+    limit: GATHERING_PAGE_SIZE,
+    maxLimit: MAX_AGENDA_LIMIT,
+    cacheKey: 'planned-walks/viewer',
+    startListener(context, limit, observer) {
+      const request = {
+        key: ['friends', limit],
+        revisionIds: [context.uid],
+        fetchIds: () => callFunction(context.services.firebase, listFriendWalksContract, { limit }),
+      };
+      return listenToSummaries(context, walkSummaryCollection, request, observer);
     },
-    'upcoming',
-    now,
-  );
+  };
+}
+
+function getParticipantFilter(uid: string): Filter<PlannedWalk> {
+  return ['participantIds', 'array-contains', uid];
 }
 
 export function getJoinedWalksQuery(
@@ -47,8 +62,8 @@ export function getJoinedWalksQuery(
 ): ListQuery<PlannedWalk> {
   return restrictToPeriod(
     {
-      collection,
-      filters: [['participantIds', 'array-contains', uid]],
+      collection: plannedWalkCollection,
+      filters: [getParticipantFilter(uid)],
       cacheKey: `planned-walks/${period}`,
     },
     period,
@@ -56,6 +71,36 @@ export function getJoinedWalksQuery(
   );
 }
 
+export function getJoinedWalkQuery(walkId: string, uid: string): ListQuery<PlannedWalk> {
+  return getMemberQuery(plannedWalkCollection, getParticipantFilter(uid), walkId);
+}
+
+/** The rules deny it to anyone but a participant. */
 export function getPlannedWalkQuery(walkId: string): DocumentQuery<PlannedWalk> {
-  return { collection, id: walkId };
+  return { collection: plannedWalkCollection, id: walkId };
+}
+
+export function getWalkSummaryQuery(walkId: string): DocumentQuery<PlannedWalk> {
+  return { collection: walkSummaryCollection, id: walkId };
+}
+
+export function getReceivedInvitationsQuery(uid: string): ListQuery<Invitation> {
+  return {
+    collection: invitationCollection,
+    filters: [['inviteeId', '==', uid]],
+    limit: MAX_AGENDA_LIMIT,
+    cacheKey: 'walk-invitations/received',
+  };
+}
+
+export function getSentInvitationsQuery({ id, hostId }: PlannedWalk): ListQuery<Invitation> {
+  return {
+    collection: invitationCollection,
+    filters: [
+      ['hostId', '==', hostId],
+      ['walkId', '==', id],
+    ],
+    limit: MAX_FRIEND_COUNT,
+    cacheKey: `walk-invitations/${id}`,
+  };
 }

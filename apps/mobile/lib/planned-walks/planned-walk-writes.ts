@@ -1,4 +1,5 @@
-import { buildItemChange, getChanges, type Changes } from '@crosspaws/domain/core/changes';
+import { applyChanges, buildItemChange, getChanges } from '@crosspaws/domain/core/changes';
+import { buildInvitation, invitationCollection } from '@crosspaws/domain/planned-walks/invitation';
 import {
   cancelPlannedWalkContract,
   createPlannedWalkContract,
@@ -7,6 +8,7 @@ import {
   setWalkInvitationContract,
   setWalkParticipationContract,
   updatePlannedWalkContract,
+  walkSummaryCollection,
   type PlannedWalk,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { omit } from 'es-toolkit/object';
@@ -18,17 +20,24 @@ import {
 } from '../gatherings/gathering-form';
 import { formatPlaceName } from '../gatherings/gathering-place';
 import { i18n } from '../i18n/i18n';
-import { buildCallWrite, describeCreation, describeUpdate, type Write } from '../offline/write';
+import {
+  buildCallWrite,
+  describeCreation,
+  describeDeletion,
+  describeUpdate,
+  type Change,
+  type Write,
+} from '../offline/write';
 import type { WalkFormValues } from './planned-walk-form';
 
 function describeChange(
   walk: PlannedWalk,
   action: 'cancel' | 'join' | 'leave' | 'invitation',
-  fields: Changes<PlannedWalk>,
+  optimisticUpdates: Change[],
 ) {
   return {
     title: i18n.t(`writes.${action}`, { ns: 'planned-walks', place: formatPlaceName(walk) }),
-    optimisticUpdates: [describeUpdate(plannedWalkCollection, walk.id, fields)],
+    optimisticUpdates,
   };
 }
 
@@ -49,8 +58,9 @@ export function buildWalkCreation(
     createdAt: getServerNow(),
     status: 'planned',
     participantIds: [hostId],
-    inviteeIds: [],
-    viewerIds: [hostId],
+    unnamedGuestCount: 0,
+    dogIdsByGuestId: {},
+    remindAt: null,
   });
   return buildCallWrite(
     createPlannedWalkContract,
@@ -72,20 +82,43 @@ export function buildWalkUpdate(initialWalk: PlannedWalk, values: WalkFormValues
 }
 
 export function buildWalkCancellation(walk: PlannedWalk): Write {
-  const options = describeChange(walk, 'cancel', { status: 'cancelled' });
+  const options = describeChange(walk, 'cancel', [
+    describeUpdate(plannedWalkCollection, walk.id, { status: 'cancelled' }),
+  ]);
   return buildCallWrite(cancelPlannedWalkContract, { walkId: walk.id }, options);
 }
 
-export function buildParticipationChange(walk: PlannedWalk, uid: string, isGoing: boolean): Write {
-  const options = describeChange(walk, isGoing ? 'join' : 'leave', {
-    participantIds: buildItemChange(uid, isGoing),
-    inviteeIds: buildItemChange(uid, false),
-  });
-  return buildCallWrite(setWalkParticipationContract, { walkId: walk.id, isGoing }, options);
+/** Joins the walk with `dogIds`, or changes the dogs of a guest who has joined. */
+export function buildWalkJoin(walk: PlannedWalk, uid: string, dogIds: string[]): Write {
+  const changes = {
+    participantIds: buildItemChange(uid, true),
+    dogIdsByGuestId: { ...walk.dogIdsByGuestId, [uid]: dogIds },
+  };
+  const options = describeChange(walk, 'join', [
+    describeUpdate(plannedWalkCollection, walk.id, changes),
+    // The participants' document is unreadable until the join commits, so the summary stands in.
+    describeCreation(plannedWalkCollection, applyChanges(walk, changes)),
+    describeDeletion(invitationCollection, buildInvitation(walk, uid).id),
+  ]);
+  return buildCallWrite(
+    setWalkParticipationContract,
+    { walkId: walk.id, isGoing: true, dogIds },
+    options,
+  );
+}
+
+export function buildWalkDeparture(walk: PlannedWalk, uid: string): Write {
+  const options = describeChange(walk, 'leave', [
+    describeUpdate(plannedWalkCollection, walk.id, { participantIds: buildItemChange(uid, false) }),
+  ]);
+  return buildCallWrite(setWalkParticipationContract, { walkId: walk.id, isGoing: false }, options);
 }
 
 export function buildInvitationDecline(walk: PlannedWalk, uid: string): Write {
-  const options = describeChange(walk, 'leave', { inviteeIds: buildItemChange(uid, false) });
+  const deletions = [describeDeletion(invitationCollection, buildInvitation(walk, uid).id)];
+  if (walk.visibility === 'private')
+    deletions.push(describeDeletion(walkSummaryCollection, walk.id));
+  const options = describeChange(walk, 'leave', deletions);
   return buildCallWrite(declineWalkInvitationContract, { walkId: walk.id }, options);
 }
 
@@ -94,12 +127,13 @@ export function buildInvitationChange(
   friendId: string,
   isInvited: boolean,
 ): Write {
-  const options = describeChange(walk, 'invitation', {
-    inviteeIds: buildItemChange(friendId, isInvited),
-  });
+  const invitation = buildInvitation(walk, friendId);
+  const change = isInvited
+    ? describeCreation(invitationCollection, invitation)
+    : describeDeletion(invitationCollection, invitation.id);
   return buildCallWrite(
     setWalkInvitationContract,
     { walkId: walk.id, friendId, isInvited },
-    options,
+    describeChange(walk, 'invitation', [change]),
   );
 }

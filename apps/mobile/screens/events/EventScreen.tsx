@@ -1,4 +1,4 @@
-import { eventCollection, type EventRecord } from '@crosspaws/domain/events/event';
+import { countAttendees, eventCollection, type EventRecord } from '@crosspaws/domain/events/event';
 import { useTranslation } from 'react-i18next';
 import { APPEARANCE_BY_EVENT_TYPE } from '../../components/events/event-appearance';
 import { EventButtons } from '../../components/events/EventButtons';
@@ -21,8 +21,8 @@ interface EventPageProps {
 function EventPage({ event }: EventPageProps) {
   const { t } = useTranslation(['events', 'errors']);
   const viewModel = useEventViewModel(event);
-  const { status, isClosed, isHost, isAttendee } = viewModel;
-  const { attendeeIds, capacity } = event;
+  const { guestList, status, isClosed, isHost, isAttendee } = viewModel;
+  const { capacity } = event;
   const canEdit = isHost && !isClosed;
 
   function renderNotice() {
@@ -48,13 +48,15 @@ function EventPage({ event }: EventPageProps) {
       icon={APPEARANCE_BY_EVENT_TYPE[event.type].icon}
       tags={<EventTags event={event} />}
       notice={renderNotice()}
+      hasBlockedGuest={guestList.hasBlockedGuest && !isClosed}
       footer={isClosed ? null : <EventButtons event={event} viewModel={viewModel} />}
       onEdit={canEdit ? viewModel.openEditor : undefined}
     >
       <PeopleSection title={t('people.host')} ownerIds={[event.hostId]} />
       <PeopleSection
-        title={formatAttendance({ count: attendeeIds.length, capacity, isClosed })}
-        ownerIds={attendeeIds}
+        title={formatAttendance({ count: countAttendees(event), capacity, isClosed })}
+        ownerIds={guestList.guests.map(({ ownerId }) => ownerId)}
+        guestList={guestList}
       />
       {canEdit && (
         <DestructiveRow

@@ -21,14 +21,17 @@ import type { ScreenProps } from '../../navigation/route-params';
 interface PlannedWalkEditorProps {
   title: string;
   walk: PlannedWalk | null;
+  /** The walk that a new one repeats. */
+  template: PlannedWalk | null;
   dogs: Dog[];
 }
 
-function PlannedWalkEditor({ title, walk, dogs }: PlannedWalkEditorProps) {
+function PlannedWalkEditor({ title, walk, template, dogs }: PlannedWalkEditorProps) {
   const { t } = useTranslation('planned-walks');
   const { control, submitForm, visibility, removedParticipantCount } = useWalkEditorViewModel(
     walk,
     dogs,
+    template,
   );
   const visibilityOptions = walkVisibilitySchema.options.map((value) => ({
     value,
@@ -71,19 +74,27 @@ function PlannedWalkEditor({ title, walk, dogs }: PlannedWalkEditorProps) {
 
 export function PlannedWalkEditorScreen({ route }: ScreenProps<'PlannedWalkEditor'>) {
   const { t } = useTranslation('planned-walks');
-  const { walkId } = route.params;
-  const liveWalk = usePlannedWalk(walkId);
+  const { walkId, templateWalkId } = route.params;
+  const sourceId = walkId ?? templateWalkId;
+  const liveWalk = usePlannedWalk(sourceId);
   const myDogs = useMyDogs();
   const title = walkId ? t('editor.editTitle') : t('editor.newTitle');
 
-  const isWalkMissing = walkId !== undefined && liveWalk.document === null;
+  const isWalkMissing = sourceId !== undefined && liveWalk.document === null;
   const isLoaded = !isWalkMissing && myDogs.status === 'ready';
   const document = isLoaded ? { walk: liveWalk.document, dogs: myDogs.items } : null;
   const loadState = isWalkMissing ? liveWalk : myDogs;
 
   return (
     <EditorLoader title={title} source={{ ...loadState, document }}>
-      {({ walk, dogs }) => <PlannedWalkEditor title={title} walk={walk} dogs={dogs} />}
+      {({ walk, dogs }) => (
+        <PlannedWalkEditor
+          title={title}
+          walk={walkId ? walk : null}
+          template={walkId ? null : walk}
+          dogs={dogs}
+        />
+      )}
     </EditorLoader>
   );
 }

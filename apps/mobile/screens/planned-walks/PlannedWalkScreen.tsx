@@ -3,10 +3,10 @@ import {
   type PlannedWalk,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { useTranslation } from 'react-i18next';
-import { DogRow } from '../../components/dogs/DogRow';
 import { GatheringPage } from '../../components/gatherings/GatheringPage';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
 import { PlannedWalkButtons } from '../../components/planned-walks/PlannedWalkButtons';
+import { GuestDogChoice } from '../../components/planned-walks/PlannedWalkDogs';
 import { PlannedWalkPeople } from '../../components/planned-walks/PlannedWalkPeople';
 import { PlannedWalkRow } from '../../components/planned-walks/PlannedWalkRow';
 import { PlannedWalkTags } from '../../components/planned-walks/PlannedWalkTags';
@@ -26,7 +26,7 @@ interface PlannedWalkPageProps {
 function PlannedWalkPage({ walk }: PlannedWalkPageProps) {
   const { t } = useTranslation('planned-walks');
   const viewModel = usePlannedWalkViewModel(walk);
-  const { hostName, dogs, otherWalks, isClosed, isHost, isParticipant, isInvited } = viewModel;
+  const { hostName, guestList, otherWalks, isClosed, isHost, isParticipant, isInvited } = viewModel;
   const canEdit = isHost && !isClosed;
   const hasButtons = isParticipant || !isClosed;
 
@@ -46,18 +46,12 @@ function PlannedWalkPage({ walk }: PlannedWalkPageProps) {
       icon="walk"
       tags={<PlannedWalkTags walk={walk} />}
       notice={renderNotice()}
+      hasBlockedGuest={guestList.hasBlockedGuest && !isClosed}
       footer={hasButtons && <PlannedWalkButtons walk={walk} viewModel={viewModel} />}
       onEdit={canEdit ? viewModel.openEditor : undefined}
     >
+      {isParticipant && !isHost && !isClosed && <GuestDogChoice viewModel={viewModel} />}
       <PlannedWalkPeople walk={walk} viewModel={viewModel} />
-      {dogs.length > 0 && (
-        <SectionLabel title={isHost ? t('detail.ownDogs') : t('detail.dogs', { name: hostName })} />
-      )}
-      <ListGroup>
-        {dogs.map((dog) => (
-          <DogRow key={dog.id} dog={dog} />
-        ))}
-      </ListGroup>
       {otherWalks.length > 0 && <SectionLabel title={t('detail.otherWalks')} />}
       <ListGroup>
         {otherWalks.map((otherWalk) => (

@@ -3,6 +3,7 @@ import { createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import { createRequiredTextSchema, idSchema } from '../core/fields';
+import type { Guest } from '../gatherings/agenda';
 import {
   editableGatheringShape,
   gatheringInputSchema,
@@ -33,15 +34,40 @@ const eventSchema = gatheringSchema.extend({
 export type EventRecord = z.infer<typeof eventSchema>;
 export type EventType = EventRecord['type'];
 
+/** Read only by members. */
 export const eventCollection = defineCollection('events', eventSchema);
 
-type EventState = Pick<EventRecord, 'status' | 'endAt' | 'attendeeIds' | 'capacity'>;
+/** The copies that other owners read, by id and until the event ends. */
+export const eventSummaryCollection = defineCollection('eventSummaries', eventSchema);
+
+/** Names the host and nobody else. */
+export function toEventSummary(event: EventRecord): EventRecord {
+  return {
+    ...event,
+    attendeeIds: [],
+    memberIds: [event.hostId],
+    unnamedGuestCount: event.attendeeIds.length,
+  };
+}
+
+export function listEventGuests({ attendeeIds }: EventRecord): Guest[] {
+  return attendeeIds.map((ownerId) => ({ ownerId, dogIds: [] }));
+}
+
+type EventState = Pick<
+  EventRecord,
+  'status' | 'endAt' | 'attendeeIds' | 'unnamedGuestCount' | 'capacity'
+>;
+
+export function countAttendees({ attendeeIds, unnamedGuestCount }: EventState): number {
+  return attendeeIds.length + unnamedGuestCount;
+}
 
 /** The stored status becomes `past` only at the next sweep, so readers derive it from `now`. */
 export function getEventStatus(event: EventState, now: number): EventRecord['status'] {
   if (event.status === 'cancelled') return 'cancelled';
   if (hasEnded(event, now)) return 'past';
-  return event.attendeeIds.length >= (event.capacity ?? MAX_EVENT_CAPACITY) ? 'full' : 'open';
+  return countAttendees(event) >= (event.capacity ?? MAX_EVENT_CAPACITY) ? 'full' : 'open';
 }
 
 export function isEventClosed(event: EventState, now: number): boolean {

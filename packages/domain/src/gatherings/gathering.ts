@@ -33,6 +33,8 @@ export const gatheringSchema = gatheringDetailsSchema.extend({
   /** The park or the nearest street; null where the map data names neither. */
   placeName: z.string().nullable(),
   endAt: timestampSchema,
+  /** The guests that a summary omits. Zero in the document that members read. */
+  unnamedGuestCount: z.number().int().default(0),
 });
 
 export type GatheringInput = z.infer<typeof gatheringInputSchema>;

@@ -41,7 +41,27 @@ export const englishTemplates: NotificationTemplates = {
     title: 'Walk cancelled',
     body: describeWalk(walk, context),
   }),
+  'walk-reminder': (walk, context) => ({
+    title: 'Your walk starts soon',
+    body: describeWalk(walk, context),
+  }),
+  'walk-removed': (walk, context) => ({
+    title: `You're no longer on the walk with ${context.actorName}`,
+    body: describeWalk(walk, context),
+  }),
+  'walk-guest-removed': (walk, context) => ({
+    title: `${context.actorName} is no longer on your walk`,
+    body: describeWalk(walk, context),
+  }),
+  'walk-blocked-guest': (walk, context) => ({
+    title: 'Someone you blocked is on a walk you joined',
+    body: describeWalk(walk, context),
+  }),
 
+  'event-blocked-guest': (event, context) => ({
+    title: 'Someone you blocked is going to an event you joined',
+    body: describeEvent(event, context),
+  }),
   'event-joined': (event, context) => ({
     title: `${context.actorName} is going to your event`,
     body: describeEvent(event, context),

@@ -41,7 +41,27 @@ export const spanishTemplates: NotificationTemplates = {
     title: 'Paseo cancelado',
     body: describeWalk(walk, context),
   }),
+  'walk-reminder': (walk, context) => ({
+    title: 'Tu paseo empieza pronto',
+    body: describeWalk(walk, context),
+  }),
+  'walk-removed': (walk, context) => ({
+    title: `Ya no estás en el paseo con ${context.actorName}`,
+    body: describeWalk(walk, context),
+  }),
+  'walk-guest-removed': (walk, context) => ({
+    title: `${context.actorName} ya no está en tu paseo`,
+    body: describeWalk(walk, context),
+  }),
+  'walk-blocked-guest': (walk, context) => ({
+    title: 'Alguien a quien bloqueaste va a un paseo al que te uniste',
+    body: describeWalk(walk, context),
+  }),
 
+  'event-blocked-guest': (event, context) => ({
+    title: 'Alguien a quien bloqueaste va a un evento al que te uniste',
+    body: describeEvent(event, context),
+  }),
   'event-joined': (event, context) => ({
     title: `${context.actorName} irá a tu evento`,
     body: describeEvent(event, context),
