@@ -55,12 +55,12 @@ async function restoreVersion1(includesKey: (key: string) => boolean) {
     await app.restartApp();
     await enterMailedCode(email);
   }
-  return { app, uid: fixture.ownerId, openUpdatedApp };
+  return { app, uid: fixture.ownerId, idSuffix: fixture.idSuffix, openUpdatedApp };
 }
 
 describe('after an update from version 1', () => {
   test('delivers every unsent write that the server had not refused', async () => {
-    const { uid, openUpdatedApp } = await restoreVersion1(isOutboxKey);
+    const { uid, idSuffix, openUpdatedApp } = await restoreVersion1(isOutboxKey);
     const texts = (await readOutboxEntries(uid)).map(({ write }) => write.text);
 
     await openUpdatedApp();
@@ -75,7 +75,7 @@ describe('after an update from version 1', () => {
     expect(await readOutboxEntries(uid)).toEqual([
       { errorCode: 'not-found', write: { text: REFUSED_TEXT } },
     ]);
-    const documents = findMentions(await dumpDatabase(), uid);
+    const documents = findMentions(await dumpDatabase(), idSuffix);
     expect(texts.filter((text) => findMentions(documents, text).length === 0)).toEqual([
       REFUSED_TEXT,
     ]);
@@ -106,7 +106,7 @@ test('keeps its unsent writes while the server requires an update', async () => 
   const app = await renderApp({ owner });
   await app.setOnline(false);
   await app.openScreen('ProfileEditor');
-  await enterText('Your name', 'Ana María');
+  await enterText('Display name', 'Ana María');
   await pressButton('Save');
   await waitFor(async () => expect(await readOutboxEntries(owner.uid)).toHaveLength(1));
 

@@ -41,10 +41,10 @@ const fixtureSchema = z.object({
   phoneFiles: base64ByNameSchema,
 });
 
-export type Version1Fixture = z.infer<typeof fixtureSchema>;
+type Version1Fixture = z.infer<typeof fixtureSchema>;
 
-/** The fixture as if it had been captured now, with ids that no other copy has. */
-export function readVersion1Fixture(): Version1Fixture {
+/** The fixture as if it had been captured now. Its ids end with a new `idSuffix`. */
+export function readVersion1Fixture() {
   const json = readFileSync(join(__dirname, 'version-1.json'), 'utf8');
   const { capturedAt, mediaBaseUrl } = fixtureSchema.parse(JSON.parse(json));
   const ageMs = Date.now() - capturedAt;
@@ -58,7 +58,7 @@ export function readVersion1Fixture(): Version1Fixture {
     .replace(DATE_PATTERN, (date) =>
       new Date(Date.parse(date) + wholeDaysMs).toISOString().slice(0, date.length),
     );
-  return fixtureSchema.parse(JSON.parse(currentJson));
+  return { ...fixtureSchema.parse(JSON.parse(currentJson)), idSuffix };
 }
 
 export function getVersion1Credentials({ users }: Version1Fixture, uid: string) {
