@@ -26,6 +26,7 @@ function buildCrowdPresence(dog: Dog, index: number): Presence {
     id,
     ownerId: id,
     isFriend: false,
+    motion: null,
     updatedAt: Date.now(),
   });
 }

@@ -1,5 +1,5 @@
 import { getPolylineLengthM, listPolylineMatches } from '@crosspaws/domain/walking/polyline';
-import { AVOIDANCE_RADIUS_M } from '@crosspaws/domain/walking/route';
+import { CROSSING_RADIUS_M } from '@crosspaws/domain/walking/crossed-dogs';
 import { screen } from '@testing-library/react-native';
 import { useHardwareBack } from '../../apps/mobile/hooks/core/use-hardware-back';
 import { renderApp } from '../support/app/render-app';
@@ -75,7 +75,7 @@ test('walks the accepted detour around a reactive dog', async () => {
 
   const points = getLinePoints(app, 'route-remaining');
   expect(getPolylineLengthM(points)).toBeGreaterThan(walker.route.distanceM);
-  expect(listPolylineMatches(points, rex, { radiusM: AVOIDANCE_RADIUS_M - 1 })).toEqual([]);
+  expect(listPolylineMatches(points, rex, { radiusM: CROSSING_RADIUS_M })).toEqual([]);
 });
 
 test('names a dog that no detour avoids', async () => {

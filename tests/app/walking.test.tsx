@@ -5,7 +5,7 @@ import {
   getPolylineLengthM,
   listPolylineMatches,
 } from '@crosspaws/domain/walking/polyline';
-import { AVOIDANCE_RADIUS_M } from '@crosspaws/domain/walking/route';
+import { CROSSING_RADIUS_M } from '@crosspaws/domain/walking/crossed-dogs';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/app/render-app';
 import { pressButton } from '../support/app/user-actions';
@@ -41,7 +41,7 @@ test('detours around a dog that the user marks', async () => {
 
   const points = getLinePoints(app, 'route-remaining');
   expect(getPolylineLengthM(points)).toBeGreaterThan(walker.route.distanceM);
-  expect(listPolylineMatches(points, miso, { radiusM: AVOIDANCE_RADIUS_M - 1 })).toEqual([]);
+  expect(listPolylineMatches(points, miso, { radiusM: CROSSING_RADIUS_M })).toEqual([]);
 });
 
 test('draws the walked part as its own line', async () => {

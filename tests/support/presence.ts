@@ -58,7 +58,10 @@ export function buildDogPresence(
   overrides?: Partial<Presence>,
 ): Presence {
   const position = { ...toPoint(sharedPoint), updatedAt: Date.now() };
-  return buildPresence({ ...buildDog(createId(), dog), ...position, isFriend: false }, overrides);
+  return buildPresence(
+    { ...buildDog(createId(), dog), ...position, isFriend: false, motion: null },
+    overrides,
+  );
 }
 
 /**

@@ -57,7 +57,7 @@ import { buildReportInput } from '../../support/fixtures/moderation';
 import { buildWalkInput } from '../../support/fixtures/planned-walks';
 import { buildSitRequestInput } from '../../support/fixtures/sit-requests';
 import { buildReportedFix } from '../../support/presence';
-import { ORIGIN, STRAIGHT_ROUTE } from '../../support/walking/builders';
+import { buildAvoidedPoint, ORIGIN, STRAIGHT_ROUTE } from '../../support/walking/builders';
 import type { Scenario } from './scenario';
 
 const POCITOS = { lat: -34.9075, lng: -56.159 };
@@ -118,7 +118,7 @@ export const SIGNED_IN_CALLS = [
     origin: POCITOS,
     destination: movePoint(POCITOS, 800, 0),
     parkId: null,
-    avoidedPoints: [movePoint(POCITOS, 400, 0)],
+    avoidedPoints: [buildAvoidedPoint(movePoint(POCITOS, 400, 0))],
   })),
   defineCall(getNearbyParksContract, () => ({ center: POCITOS, searchText: 'Rodó' })),
   defineCall(findPresenceContract, () => ({

@@ -9,9 +9,15 @@ import {
 } from '@crosspaws/domain/presence/presence';
 import { PRESENCE_LIFETIME_MS } from '@crosspaws/domain/presence/sharing';
 import type { Destination } from '@crosspaws/domain/walking/destination';
+import type { DetourRequest } from '@crosspaws/domain/walking/detour';
 import type { Fix } from '@crosspaws/domain/walking/fix-filter';
+import { STATIONARY } from '@crosspaws/domain/walking/motion';
 import { getPolylineLengthM } from '@crosspaws/domain/walking/polyline';
-import { WALKING_SPEED_M_PER_S, type Route } from '@crosspaws/domain/walking/route';
+import {
+  WALKING_SPEED_M_PER_S,
+  type AvoidedPoint,
+  type Route,
+} from '@crosspaws/domain/walking/route';
 
 export const ORIGIN: Point = { lat: -34.9, lng: -56.16 };
 
@@ -23,7 +29,7 @@ export function buildPoint(eastM: number, northM: number): Point {
 export function buildRoute(polyline: Point[], overrides?: Partial<Route>): Route {
   const distanceM = getPolylineLengthM(polyline);
   const durationS = distanceM / WALKING_SPEED_M_PER_S;
-  return { polyline, distanceM, durationS, turns: [], unavoidedIndexes: [], ...overrides };
+  return { polyline, distanceM, durationS, turns: [], ...overrides };
 }
 
 /** 1 km north from `ORIGIN`. */
@@ -34,6 +40,23 @@ export const OUT_AND_BACK_ROUTE = buildRoute([ORIGIN, buildPoint(0, 400), ORIGIN
 
 export function buildDestination({ polyline }: Route): Destination {
   return { ...polyline[polyline.length - 1], name: 'Western Park', parkId: null };
+}
+
+/** A user at the start of `route`, whose own dog has no warning. */
+export function buildDetourRequest(
+  route: Route,
+  overrides?: Partial<DetourRequest>,
+): DetourRequest {
+  return {
+    route,
+    position: route.polyline[0],
+    progressM: 0,
+    paceMPerS: 1.2,
+    now: Date.now(),
+    avoidance: { isAvoidingAllDogs: false, markedDogIds: [] },
+    changeTimes: [],
+    ...overrides,
+  };
 }
 
 export function buildFix(point: Point, overrides?: Partial<Fix>): Fix {
@@ -51,11 +74,29 @@ export function buildActiveDog(
     id: name,
     ownerId: `owner-${name}`,
     isFriend: false,
+    motion: null,
     name,
     photoUrl: null,
     temperament,
     updatedAt: Date.now(),
   };
+}
+
+/** A copy of `dog` that walks along `courseDeg`. */
+export function buildMovingDog(dog: ActiveDog, courseDeg: number): ActiveDog {
+  return { ...dog, motion: { courseDeg, speedMPerS: 1.05 } };
+}
+
+export function buildAvoidedPoint(point: Point, overrides?: Partial<AvoidedPoint>): AvoidedPoint {
+  return { ...STATIONARY, point, hasWarning: true, ...overrides };
+}
+
+/** The shared points from which the dog's motion would be estimated. */
+function buildTrail({ motion, updatedAt, ...dog }: ActiveDog): Presence['trail'] {
+  const currentPoint = { ...toPoint(dog), recordedAt: updatedAt };
+  if (!motion) return [currentPoint];
+  const startPoint = movePoint(dog, -60 * motion.speedMPerS, motion.courseDeg);
+  return [{ ...startPoint, recordedAt: updatedAt - 60_000 }, currentPoint];
 }
 
 export function buildPresence(dog: ActiveDog, overrides?: Partial<Presence>): Presence {
@@ -65,7 +106,7 @@ export function buildPresence(dog: ActiveDog, overrides?: Partial<Presence>): Pr
     ...toLocated(dog, FINEST_PRESENCE_ZOOM),
     dogs: [toDogSummary(dog)],
     heading: null,
-    trail: [{ ...toPoint(dog), recordedAt: dog.updatedAt }],
+    trail: buildTrail(dog),
     isPublic: true,
     fixAt: dog.updatedAt,
     updatedAt: dog.updatedAt,

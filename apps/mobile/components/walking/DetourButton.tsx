@@ -1,4 +1,4 @@
-import type { Detour } from '@crosspaws/domain/walking/detour';
+import type { Detour } from '../../lib/walking/route-requests';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMinutes } from '../../lib/i18n/format';

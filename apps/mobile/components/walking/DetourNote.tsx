@@ -1,5 +1,5 @@
 import type { DogSummary } from '@crosspaws/domain/dogs/dog';
-import type { Detour } from '@crosspaws/domain/walking/detour';
+import type { Detour } from '../../lib/walking/route-requests';
 import { unionBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import type { DetourOffer } from '../../hooks/walking/use-detour-offer';

@@ -1,5 +1,5 @@
 import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
-import type { Detour } from '@crosspaws/domain/walking/detour';
+import type { Detour } from '../../lib/walking/route-requests';
 import type { Walk } from '@crosspaws/domain/walking/walk';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,8 +1,7 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { shouldAvoidDog } from '@crosspaws/domain/walking/avoidance';
 import type { ListedDog } from '@crosspaws/domain/walking/crossed-dogs';
-import type { DetourRequest } from '@crosspaws/domain/walking/detour';
-import { fetchDetour } from '../../lib/walking/route-requests';
+import { fetchDetour, type DetourRequest } from '../../lib/walking/route-requests';
 import { useSessionStore } from '../../stores/session-store';
 import { useSession } from '../core/use-session';
 import { useIsScreenVisible } from '../core/use-is-screen-visible';

@@ -1,10 +1,9 @@
 import { buildScope } from '@crosspaws/domain/presence/scope';
 import type { Destination } from '@crosspaws/domain/walking/destination';
 import { listCrossedDogs } from '@crosspaws/domain/walking/crossed-dogs';
-import type { Detour } from '@crosspaws/domain/walking/detour';
 import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
 import { compact } from 'es-toolkit/array';
-import { fetchRoute } from '../../lib/walking/route-requests';
+import { fetchRoute, type Detour } from '../../lib/walking/route-requests';
 import { useSessionStore } from '../../stores/session-store';
 import { useSession } from '../core/use-session';
 import { useKeyedState } from '../map/use-keyed-state';

@@ -2,6 +2,7 @@ import { CallableError } from '@crosspaws/domain/core/errors';
 import { getAvoidance } from '@crosspaws/domain/walking/avoidance';
 import {
   buildActiveDog,
+  buildAvoidedPoint,
   buildDestination,
   buildPoint,
   buildRoute,
@@ -156,8 +157,8 @@ describe('a detour', () => {
     await fetchDetour(phone.session, request);
 
     expect(phone.backend.getRoute.mock.lastCall?.[0].avoidedPoints).toEqual([
-      buildPoint(0, 500),
-      buildPoint(400, 500),
+      buildAvoidedPoint(buildPoint(0, 500)),
+      buildAvoidedPoint(buildPoint(400, 500)),
     ]);
   });
 
@@ -170,7 +171,9 @@ describe('a detour', () => {
 
     await phone.replayTrace(WRONG_TURN);
 
-    expect(phone.backend.getRoute.mock.lastCall?.[0].avoidedPoints).toEqual([buildPoint(0, 600)]);
+    expect(phone.backend.getRoute.mock.lastCall?.[0].avoidedPoints).toEqual([
+      buildAvoidedPoint(buildPoint(0, 600)),
+    ]);
   });
 });
 

@@ -1,6 +1,5 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { Destination } from '@crosspaws/domain/walking/destination';
-import type { Detour } from '@crosspaws/domain/walking/detour';
 import { recordRouteRequest, resetProgress } from '@crosspaws/domain/walking/reroute';
 import type { Route } from '@crosspaws/domain/walking/route';
 import type { Walk } from '@crosspaws/domain/walking/walk';
@@ -8,7 +7,7 @@ import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { reportIfUnexpected, type UserContext } from '../offline/user-context';
 import { evaluateWalk } from './evaluate-walk';
-import { fetchDetour, fetchRoute } from './route-requests';
+import { fetchDetour, fetchRoute, type Detour } from './route-requests';
 import type { WalkPlan } from './start-walk';
 import { saveWalk } from './walk-storage';
 

@@ -4,6 +4,7 @@ import { idSchema, timestampSchema } from '../core/fields';
 import { dogSummarySchema, type DogSummary } from '../dogs/dog';
 import type { Point } from '../geo/point';
 import { locatedSchema } from '../geo/tiles';
+import type { Motion } from '../walking/motion';
 import { trailPointSchema } from './trail';
 
 /** Finer than the tiles of other documents, because a walk repeats a small query every few seconds. */
@@ -48,5 +49,7 @@ export interface ActiveDog extends DogSummary, Point {
   ownerId: string;
   /** Whether the dog's owner is the viewer's friend. */
   isFriend: boolean;
+  /** Null while unknown. */
+  motion: Motion | null;
   updatedAt: number;
 }

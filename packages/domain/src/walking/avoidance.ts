@@ -18,10 +18,10 @@ export function getAvoidance(ownDogs: DogSummary[], markedDogIds: string[]): Avo
   return { isAvoidingAllDogs: ownDogs.some(hasWarningTemperament), markedDogIds };
 }
 
+export function isWarningDog(dog: DogSummary, { markedDogIds }: Avoidance): boolean {
+  return hasWarningTemperament(dog) || markedDogIds.includes(dog.id);
+}
+
 export function shouldAvoidDog(dog: DogSummary, avoidance: Avoidance): boolean {
-  return (
-    avoidance.isAvoidingAllDogs ||
-    hasWarningTemperament(dog) ||
-    avoidance.markedDogIds.includes(dog.id)
-  );
+  return avoidance.isAvoidingAllDogs || isWarningDog(dog, avoidance);
 }

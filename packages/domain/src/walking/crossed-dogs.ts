@@ -30,8 +30,14 @@ function compareListedDogs(first: ListedDog, second: ListedDog): number {
   return Number(first.isPassed) - Number(second.isPassed) || first.distanceM - second.distanceM;
 }
 
-/** Of equally near matches, the earliest. */
-function findNearestMatch(matches: PolylineMatch[]): PolylineMatch | undefined {
+/** The match nearest to `point` from `fromM` on. Of equally near matches, the earliest. */
+export function findRouteMatch(
+  polyline: Point[],
+  point: Point,
+  radiusM: number,
+  fromM: number,
+): PolylineMatch | undefined {
+  const matches = listPolylineMatches(polyline, point, { radiusM, fromM });
   const minDistanceM = Math.min(...matches.map(({ distanceM }) => distanceM));
   return matches.find(({ distanceM }) => distanceM <= minDistanceM + TIE_TOLERANCE_M);
 }
@@ -42,7 +48,7 @@ function locateDog(
   { position, progressM }: WalkerProgress,
 ): ListedDog | null {
   const radiusM = CROSSING_RADIUS_M;
-  const match = findNearestMatch(listPolylineMatches(polyline, dog, { radiusM, fromM: progressM }));
+  const match = findRouteMatch(polyline, dog, radiusM, progressM);
   const isAhead = match && (match.offsetM > progressM || progressM === 0);
   if (isAhead) return createListedDog(dog, match.offsetM - progressM);
 

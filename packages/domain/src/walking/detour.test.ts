@@ -1,70 +1,137 @@
+import { range } from 'es-toolkit/math';
 import {
   buildActiveDog,
-  buildDestination,
+  buildAvoidedPoint,
+  buildDetourRequest,
+  buildMovingDog,
   buildPoint,
+  buildRoute,
   ORIGIN,
   STRAIGHT_ROUTE,
 } from '../../../../tests/support/walking/builders';
-import { getAvoidance } from './avoidance';
-import { createDetour, selectDogsToAvoid, type DetourRequest } from './detour';
+import { HOUR_MS } from '../core/time';
+import { toPoint } from '../geo/point';
+import { getAvoidance, type Avoidance } from './avoidance';
+import {
+  evaluateDetour,
+  isDetourWorthRequesting,
+  listAvoidedPoints,
+  listUnavoidedDogs,
+} from './detour';
 
 const REACTIVE_DOG = buildActiveDog('Rex', buildPoint(0, 300), ['reactive']);
 const FRIENDLY_DOG = buildActiveDog('Miso', buildPoint(0, 500));
 const SOLITARY_DOG = buildActiveDog('Zeus', buildPoint(0, 700), ['not-with-dogs']);
 const DOGS = [REACTIVE_DOG, FRIENDLY_DOG, SOLITARY_DOG];
+const REQUEST = buildDetourRequest(STRAIGHT_ROUTE);
+/** Parallel to `STRAIGHT_ROUTE`, 200 m east. */
+const SIDE_ROUTE = buildRoute([
+  ORIGIN,
+  buildPoint(200, 0),
+  buildPoint(200, 1000),
+  buildPoint(0, 1000),
+]);
 
-const REQUEST: DetourRequest = {
-  origin: ORIGIN,
-  destination: buildDestination(STRAIGHT_ROUTE),
-  route: STRAIGHT_ROUTE,
-  progressM: 0,
-  avoidance: getAvoidance([FRIENDLY_DOG], []),
-};
+function listPoints(avoidance: Avoidance) {
+  return listAvoidedPoints({ ...REQUEST, avoidance }, DOGS).map(({ point }) => point);
+}
 
-test('avoids the dogs with a warning temperament', () => {
-  expect(selectDogsToAvoid(REQUEST, DOGS)).toEqual([REACTIVE_DOG, SOLITARY_DOG]);
-});
-
-test('avoids a marked dog too', () => {
-  expect(
-    selectDogsToAvoid({ ...REQUEST, avoidance: getAvoidance([], [FRIENDLY_DOG.id]) }, DOGS),
-  ).toEqual(DOGS);
-});
-
-test.each([REACTIVE_DOG, SOLITARY_DOG])(
-  "avoids every dog when the user's dog is $temperament",
-  (ownDog) => {
-    expect(selectDogsToAvoid({ ...REQUEST, avoidance: getAvoidance([ownDog], []) }, DOGS)).toEqual(
-      DOGS,
+describe('the avoided points', () => {
+  test('are the dogs with a warning temperament', () => {
+    expect(listPoints(getAvoidance([FRIENDLY_DOG], []))).toEqual(
+      [REACTIVE_DOG, SOLITARY_DOG].map(toPoint),
     );
-  },
-);
+  });
 
-test('keeps the dogs on the route when more than 200 qualify', () => {
-  const offRouteDogs = Array.from({ length: 250 }, (_, index) =>
-    buildActiveDog(`Dog-${index}`, buildPoint(300, 0), ['reactive']),
+  test('include a marked dog', () => {
+    expect(listPoints(getAvoidance([], [FRIENDLY_DOG.id]))).toEqual(DOGS.map(toPoint));
+  });
+
+  test.each([REACTIVE_DOG, SOLITARY_DOG])(
+    "are all dogs when the user's is $temperament",
+    (ownDog) => {
+      expect(listPoints(getAvoidance([ownDog], []))).toEqual(DOGS.map(toPoint));
+    },
   );
 
-  const selectedDogs = selectDogsToAvoid(REQUEST, [...offRouteDogs, SOLITARY_DOG]);
+  test('keep the dogs on the route when more than 200 qualify', () => {
+    const offRouteDogs = range(250).map((index) =>
+      buildActiveDog(`Dog-${index}`, buildPoint(300, 0), ['reactive']),
+    );
 
-  expect(selectedDogs).toHaveLength(200);
-  expect(selectedDogs).toContain(SOLITARY_DOG);
+    const points = listAvoidedPoints(REQUEST, [...offRouteDogs, SOLITARY_DOG]);
+
+    expect(points).toHaveLength(200);
+    expect(points).toContainEqual(buildAvoidedPoint(toPoint(SOLITARY_DOG)));
+  });
 });
 
-test('counts the cost against the remaining route', () => {
-  const detour = createDetour({ ...REQUEST, progressM: 500 }, [], {
-    ...STRAIGHT_ROUTE,
-    durationS: 480,
-  });
-
-  expect(detour.extraDurationS).toBeCloseTo(120);
+test.each([
+  ['stands on the route', REACTIVE_DOG, true],
+  ['will have left the route', buildMovingDog(SOLITARY_DOG, 90), false],
+  [
+    'is heading for the route',
+    buildMovingDog({ ...REACTIVE_DOG, ...buildPoint(130, 150) }, 270),
+    true,
+  ],
+  ['is friendly', FRIENDLY_DOG, false],
+])('whether to request a detour for a dog that %s', (_description, dog, isExpected) => {
+  expect(isDetourWorthRequesting(REQUEST, [dog])).toBe(isExpected);
 });
 
-test('names the dogs that the router could not avoid', () => {
-  const detour = createDetour(REQUEST, [REACTIVE_DOG, SOLITARY_DOG], {
-    ...STRAIGHT_ROUTE,
-    unavoidedIndexes: [1],
+test('a detour names the dogs that it avoids', () => {
+  expect(evaluateDetour(REQUEST, DOGS, SIDE_ROUTE)?.avoidedDogs).toEqual([
+    REACTIVE_DOG,
+    SOLITARY_DOG,
+  ]);
+});
+
+test.each([60, 100, 149])('a detour that starts %d m from a dog still avoids it', (distanceM) => {
+  const dog = { ...REACTIVE_DOG, ...buildPoint(0, distanceM) };
+
+  expect(evaluateDetour(REQUEST, [dog], SIDE_ROUTE)?.avoidedDogs).toEqual([dog]);
+});
+
+test('the extra time is counted against the remaining route', () => {
+  const route = buildRoute([buildPoint(0, -500), ...STRAIGHT_ROUTE.polyline]);
+
+  const detour = evaluateDetour({ ...REQUEST, route, progressM: 500 }, DOGS, SIDE_ROUTE);
+
+  expect(detour?.extraDurationS).toBeCloseTo(288, 0);
+});
+
+test('a longer route that passes another dog instead is no detour', () => {
+  const otherDog = buildActiveDog('Thor', buildPoint(200, 200), ['reactive']);
+
+  expect(evaluateDetour(REQUEST, [REACTIVE_DOG, otherDog], SIDE_ROUTE)).toBeNull();
+});
+
+test('a small gain does not pay for a long detour', () => {
+  expect(
+    evaluateDetour(REQUEST, [{ ...REACTIVE_DOG, ...buildPoint(-140, 300) }], SIDE_ROUTE),
+  ).toBeNull();
+});
+
+describe('after many route changes', () => {
+  const dogs = [{ ...REACTIVE_DOG, ...buildPoint(-90, 300) }];
+
+  test('a moderate gain is refused', () => {
+    const changeTimes = Array(8).fill(REQUEST.now);
+
+    expect(evaluateDetour({ ...REQUEST, changeTimes }, dogs, SIDE_ROUTE)).toBeNull();
   });
 
-  expect(detour).toMatchObject({ avoidedDogs: [REACTIVE_DOG], unavoidedDogs: [SOLITARY_DOG] });
+  test('the same gain is accepted an hour later', () => {
+    const changeTimes = Array(8).fill(REQUEST.now - HOUR_MS);
+
+    expect(evaluateDetour({ ...REQUEST, changeTimes }, dogs, SIDE_ROUTE)).not.toBeNull();
+  });
+});
+
+test('only a dog that the route passes closely is unavoided', () => {
+  const distantDog = { ...SOLITARY_DOG, ...buildPoint(170, 0) };
+
+  expect(listUnavoidedDogs(REQUEST, [REACTIVE_DOG, FRIENDLY_DOG, distantDog])).toEqual([
+    REACTIVE_DOG,
+  ]);
 });

@@ -1,66 +1,135 @@
+import { sortBy, windowed } from 'es-toolkit/array';
+import { MINUTE_MS, SECOND_MS } from '../core/time';
 import { getDistanceM, type Point } from '../geo/point';
 import type { ActiveDog } from '../presence/presence';
-import { shouldAvoidDog, type Avoidance } from './avoidance';
+import { isWarningDog, shouldAvoidDog, type Avoidance } from './avoidance';
 import { listCrossedDogs } from './crossed-dogs';
-import type { Destination } from './destination';
+import type { RouteSituation } from './dog-forecast';
+import { createExposureField, getExposureCostM } from './exposure';
+import { toMovingPoint } from './motion';
+import { getDisplacement, splitPolyline } from './polyline';
 import { getRouteGuidance } from './progress';
-import { MAX_AVOIDED_POINT_COUNT, type Route } from './route';
+import { MAX_AVOIDED_POINT_COUNT, type AvoidedPoint, type Route } from './route';
 
-export interface DetourRequest {
-  origin: Point;
-  destination: Destination;
-  /** The route that the detour would replace. */
-  route: Route;
-  /** 0 before the walk starts. */
-  progressM: number;
+/** The user and the dogs each move about 25 m in this time, and each dog shares a new point. */
+export const DETOUR_CHECK_INTERVAL_MS = 20 * SECOND_MS;
+
+// Exposures and gains are in metres of walking. One certain close pass is worth about 700.
+const MIN_GAIN_M = 40;
+const MIN_GAIN_SHARE = 0.05;
+/** Multiplied by the square of the number of recent changes, so that the route cannot oscillate. */
+const GAIN_PER_CHANGE_M = 8;
+const RECENT_CHANGE_WINDOW_MS = 20 * MINUTE_MS;
+/** A dog that causes less exposure is not named as the reason for a detour. */
+const MIN_NAMED_EXPOSURE_M = 40;
+const LIKELY_PASS_EXPOSURE_M = 300;
+
+export interface DetourRequest extends RouteSituation {
   avoidance: Avoidance;
+  /** When detours replaced the route of this walk, on the same clock as `now`. */
+  changeTimes: number[];
 }
 
 export interface Detour {
   route: Route;
-  avoidance: Avoidance;
   extraDurationS: number;
-  /** Dogs on the replaced route that the detour keeps clear of. Empty when it gains nothing. */
+  /** The dogs whose exposure the detour at least halves, by the size of that reduction. */
   avoidedDogs: ActiveDog[];
-  /** Dogs to avoid that the detour still passes within `AVOIDANCE_RADIUS_M`. */
-  unavoidedDogs: ActiveDog[];
-}
-
-function listDogsAhead(
-  { origin, route, progressM }: DetourRequest,
-  dogs: ActiveDog[],
-): ActiveDog[] {
-  return listCrossedDogs(route, dogs, { position: origin, progressM })
-    .filter(({ isPassed }) => !isPassed)
-    .map(({ dog }) => dog);
 }
 
 /**
- * The dogs to send to the router. Dogs off the route count too, or the detour could lead to them.
- * When there are too many, those on the route take precedence, then the nearest.
+ * Dogs off the route count too, or a detour could lead to them. When there are too many, those on
+ * the route take precedence, then the nearest.
  */
-export function selectDogsToAvoid(request: DetourRequest, dogs: ActiveDog[]): ActiveDog[] {
-  const { origin, avoidance } = request;
-  const candidates = dogs
-    .filter((dog) => shouldAvoidDog(dog, avoidance))
-    .sort((first, second) => getDistanceM(origin, first) - getDistanceM(origin, second));
-  const orderedDogs = new Set([...listDogsAhead(request, candidates), ...candidates]);
-  return [...orderedDogs].slice(0, MAX_AVOIDED_POINT_COUNT);
+function selectDogsToAvoid(request: DetourRequest, dogs: ActiveDog[]): ActiveDog[] {
+  const { route, position, avoidance } = request;
+  const candidates = sortBy(
+    dogs.filter((dog) => shouldAvoidDog(dog, avoidance)),
+    [(dog) => getDistanceM(position, dog)],
+  );
+  if (candidates.length <= MAX_AVOIDED_POINT_COUNT) return candidates;
+  const crossedDogs = listCrossedDogs(route, candidates, request).map(({ dog }) => dog);
+  return [...new Set([...crossedDogs, ...candidates])].slice(0, MAX_AVOIDED_POINT_COUNT);
 }
 
-/** `route` is the router's reply for the points of `selectedDogs`, in that order. */
-export function createDetour(
+/** The `avoidedPoints` of `getRoute`. */
+export function listAvoidedPoints(request: DetourRequest, dogs: ActiveDog[]): AvoidedPoint[] {
+  return selectDogsToAvoid(request, dogs).map((dog) => ({
+    ...toMovingPoint(dog, request.now),
+    hasWarning: isWarningDog(dog, request.avoidance),
+  }));
+}
+
+/** The exposure along `polyline` to those of `dogs` that are to be avoided. */
+function getExposureM(request: DetourRequest, polyline: Point[], dogs: ActiveDog[]): number {
+  const { route, position, paceMPerS } = request;
+  function projectPoint(point: Point): [number, number] {
+    const { x, y } = getDisplacement(position, point);
+    return [x, y];
+  }
+  const avoidedPoints = listAvoidedPoints(request, dogs);
+  if (avoidedPoints.length === 0) return 0;
+  const routeEnd = route.polyline[route.polyline.length - 1];
+  const field = createExposureField({ avoidedPoints, paceMPerS, routeEnd }, projectPoint);
+
+  let offsetM = 0;
+  let exposureM = 0;
+  for (const [start, end] of windowed(polyline.map(projectPoint), 2)) {
+    exposureM += getExposureCostM(field, start, end, offsetM);
+    offsetM += Math.hypot(end[0] - start[0], end[1] - start[1]);
+  }
+  return exposureM;
+}
+
+function getRemainingPolyline({ route, progressM }: DetourRequest): Point[] {
+  return splitPolyline(route.polyline, progressM).remaining;
+}
+
+function getRequiredGainM({ changeTimes, now }: DetourRequest, exposureM: number): number {
+  const changeCount = changeTimes.filter((time) => now - time < RECENT_CHANGE_WINDOW_MS).length;
+  return MIN_GAIN_M + MIN_GAIN_SHARE * exposureM + GAIN_PER_CHANGE_M * changeCount ** 2;
+}
+
+/** False when the remaining route is so clear that no detour could be a clear gain. */
+export function isDetourWorthRequesting(request: DetourRequest, dogs: ActiveDog[]): boolean {
+  const exposureM = getExposureM(request, getRemainingPolyline(request), dogs);
+  return exposureM > getRequiredGainM(request, exposureM);
+}
+
+function listAvoidedDogs(request: DetourRequest, dogs: ActiveDog[], route: Route): ActiveDog[] {
+  const remainingPolyline = getRemainingPolyline(request);
+  const reductions = dogs.flatMap((dog) => {
+    const exposureM = getExposureM(request, remainingPolyline, [dog]);
+    if (exposureM < MIN_NAMED_EXPOSURE_M) return [];
+    const reductionM = exposureM - getExposureM(request, route.polyline, [dog]);
+    return reductionM >= exposureM / 2 ? { dog, reductionM } : [];
+  });
+  return sortBy(reductions, [({ reductionM }) => -reductionM]).map(({ dog }) => dog);
+}
+
+/**
+ * Compares `route`, the router's reply for `listAvoidedPoints`, with the remaining route. Null
+ * unless the exposure that it removes clearly outweighs the length that it adds.
+ */
+export function evaluateDetour(
   request: DetourRequest,
-  selectedDogs: ActiveDog[],
+  dogs: ActiveDog[],
   route: Route,
-): Detour {
-  const unavoidedDogs = route.unavoidedIndexes.map((index) => selectedDogs[index]);
-  const { remainingS } = getRouteGuidance(request.route, request.progressM);
+): Detour | null {
+  const { remainingM, remainingS } = getRouteGuidance(request.route, request.progressM);
+  const exposureM = getExposureM(request, getRemainingPolyline(request), dogs);
+  const reductionM = exposureM - getExposureM(request, route.polyline, dogs);
+  const gainM = reductionM - (route.distanceM - remainingM);
+  if (reductionM <= 0 || gainM < getRequiredGainM(request, exposureM)) return null;
   return {
     route,
-    avoidance: request.avoidance,
     extraDurationS: Math.max(0, route.durationS - remainingS),
-    avoidedDogs: listDogsAhead(request, selectedDogs).filter((dog) => !unavoidedDogs.includes(dog)),
-    unavoidedDogs,
+    avoidedDogs: listAvoidedDogs(request, dogs, route),
   };
+}
+
+/** Those of `dogs` that are to be avoided and that the remaining route is likely to pass closely. */
+export function listUnavoidedDogs(request: DetourRequest, dogs: ActiveDog[]): ActiveDog[] {
+  const polyline = getRemainingPolyline(request);
+  return dogs.filter((dog) => getExposureM(request, polyline, [dog]) >= LIKELY_PASS_EXPOSURE_M);
 }

@@ -94,7 +94,7 @@ export function splitPolyline(polyline: Point[], offsetM: number) {
 }
 
 /** Metres east and north of `origin`, on a plane that is accurate near it. */
-function getDisplacement(origin: Point, point: Point) {
+export function getDisplacement(origin: Point, point: Point) {
   const lngScale = Math.cos(toRadians(origin.lat));
   return {
     x: wrapDegrees(point.lng - origin.lng) * lngScale * METRES_PER_DEGREE,

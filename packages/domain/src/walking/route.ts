@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+import { FREQUENT_RATE_LIMIT, type Contract } from '../core/contract';
 import { withErrorCode } from '../core/fields';
 import { pointSchema, type Point } from '../geo/point';
+import { motionSchema } from './motion';
+import { MAX_PACE_M_PER_S, MIN_PACE_M_PER_S } from './pace';
 
 export const WALKING_SPEED_M_PER_S = 5000 / 3600;
 export const MAX_ROUTE_DISTANCE_M = 25_000;
 export const MAX_AVOIDED_POINT_COUNT = 200;
-/** The 100 m crossing corridor plus the largest Presence offset. */
-export const AVOIDANCE_RADIUS_M = 180;
 
 const turnSchema = z.object({
   direction: z.enum(['straight', 'slight-left', 'left', 'slight-right', 'right', 'u-turn']),
@@ -23,8 +23,6 @@ const routeSchema = z.object({
   distanceM: z.number(),
   durationS: z.number(),
   turns: z.array(turnSchema),
-  /** Indexes of the `avoidedPoints` that the route still passes within `AVOIDANCE_RADIUS_M`. */
-  unavoidedIndexes: z.array(z.number()),
 });
 
 const parkSchema = pointSchema.extend({
@@ -51,6 +49,15 @@ const coordinatesSchema = z.custom<Point>(
   withErrorCode('invalid-coordinates'),
 );
 
+/** A dog's estimated point at the time of the request, and its motion from there. */
+const avoidedPointSchema = motionSchema.extend({
+  point: coordinatesSchema,
+  /** Such a dog is avoided near the destination too. */
+  hasWarning: z.boolean(),
+});
+
+export type AvoidedPoint = z.infer<typeof avoidedPointSchema>;
+
 export const getRouteContract = {
   name: 'getRoute',
   group: 'routing',
@@ -60,15 +67,17 @@ export const getRouteContract = {
     /** When set, the route ends where the network first meets this park. */
     parkId: z.string().max(100).nullable().default(null),
     avoidedPoints: z
-      .array(coordinatesSchema)
+      .array(avoidedPointSchema)
       .refine(
         (points) => points.length <= MAX_AVOIDED_POINT_COUNT,
         withErrorCode('too-many-avoided-points'),
       )
       .default([]),
+    /** The user's speed, which decides where `avoidedPoints` are when the user gets there. */
+    paceMPerS: z.number().min(MIN_PACE_M_PER_S).max(MAX_PACE_M_PER_S).optional(),
   }),
   output: routeSchema,
-  rateLimit: STANDARD_RATE_LIMIT,
+  rateLimit: FREQUENT_RATE_LIMIT,
 } satisfies Contract;
 
 export const getNearbyParksContract = {
@@ -80,5 +89,5 @@ export const getNearbyParksContract = {
     searchText: z.string().max(100).default(''),
   }),
   output: z.object({ isInRegion: z.boolean(), parks: z.array(parkSchema) }),
-  rateLimit: STANDARD_RATE_LIMIT,
+  rateLimit: FREQUENT_RATE_LIMIT,
 } satisfies Contract;

@@ -1,75 +1,50 @@
-import { AVOIDANCE_RADIUS_M, MAX_ROUTE_DISTANCE_M } from '@crosspaws/domain/walking/route';
-import { sumBy } from 'es-toolkit';
-import { getBoundingBox } from '../geometry/box';
-import type { Position } from '../geometry/projection';
-import { getPlanarDistanceM, locateOnSegment, type Segment } from '../geometry/segment';
-import { listEdgesInBox, type WalkingGraph } from '../region/graph';
+import {
+  createExposureField,
+  getExposureCostM,
+  type ExposureOptions,
+} from '@crosspaws/domain/walking/exposure';
+import { MAX_ROUTE_DISTANCE_M } from '@crosspaws/domain/walking/route';
+import { projectPoint } from '../geometry/projection';
+import type { WalkingGraph } from '../region/graph';
+import type { Region } from '../region/region';
 import type { Endpoints } from './endpoints';
 import { getPathLengthM, getStepSegment, type Path } from './path';
 import { findPath, type StepPenalty } from './path-search';
 
-/** A detour may add the length of the shortest path, or this much when that is less. */
-const MIN_DETOUR_BUDGET_M = 1500;
-/** Each attempt values one avoided point at this share of the budget. */
-const PENALTY_BUDGET_SHARES = [1, 1 / 2, 1 / 4, 1 / 8, 1 / 16];
-/** A path that must enter a point's radius, or starts inside it, still pays for going closer. */
-const INNER_RADII_M = [140, 100, 60, 30];
-const MAX_INNER_PENALTY_M = 300;
+/** A detour may add the length of the direct path, or this much when that is less. */
+const MIN_DETOUR_BUDGET_M = 800;
+/** Each attempt multiplies the penalty by one of these. */
+const PENALTY_SCALES = [1, 1 / 3, 1 / 9];
 
-function groupPositionsByEdge(graph: WalkingGraph, positions: Position[]): Map<number, Position[]> {
-  const positionsByEdge = new Map<number, Position[]>();
-  for (const position of positions) {
-    for (const edge of listEdgesInBox(graph, getBoundingBox([position], AVOIDANCE_RADIUS_M))) {
-      const edgePositions = positionsByEdge.get(edge) ?? [];
-      edgePositions.push(position);
-      positionsByEdge.set(edge, edgePositions);
-    }
-  }
-  return positionsByEdge;
-}
-
-/** Charges for each circle around `center` that `segment` enters. Leaving a circle is free. */
-function getEntryPenaltyM(segment: Segment, center: Position, outerPenaltyM: number): number {
-  const startDistanceM = getPlanarDistanceM(segment.start, center);
-  const minDistanceM = locateOnSegment(segment, center).distanceM;
-  const innerPenaltyM = Math.min(MAX_INNER_PENALTY_M, outerPenaltyM / INNER_RADII_M.length);
-  const isEntered = (radiusM: number) => minDistanceM < radiusM && radiusM <= startDistanceM;
-  const innerEntryCount = INNER_RADII_M.filter(isEntered).length;
-  return (isEntered(AVOIDANCE_RADIUS_M) ? outerPenaltyM : 0) + innerEntryCount * innerPenaltyM;
-}
-
-function createPenalty(
-  graph: WalkingGraph,
-  positionsByEdge: Map<number, Position[]>,
-  outerPenaltyM: number,
+/** Charges a step for the dogs that will be near it when it is walked. */
+export function createDogPenalty(
+  { graph, projection }: Region,
+  options: ExposureOptions,
 ): StepPenalty {
-  return (step) => {
-    const positions = positionsByEdge.get(step.edge);
-    if (!positions) return 0;
-    const segment = getStepSegment(graph, step);
-    return sumBy(positions, (position) => getEntryPenaltyM(segment, position, outerPenaltyM));
+  const field = createExposureField(options, (point) => projectPoint(projection, point));
+  return (step, offsetM) => {
+    const { start, end } = getStepSegment(graph, step);
+    return getExposureCostM(field, start, end, offsetM);
   };
 }
 
 /**
- * A path that keeps `AVOIDANCE_RADIUS_M` from `avoidedPositions` where the budget allows. Lowers
- * the penalty until the path fits the budget, and returns `shortestPath` when none does.
+ * The cheapest path under `getPenalty`. Lowers the penalty until the path fits the length budget,
+ * and returns `directPath` when none does.
  */
 export function findDetour(
   graph: WalkingGraph,
   endpoints: Endpoints,
-  shortestPath: Path,
-  avoidedPositions: Position[],
+  directPath: Path,
+  getPenalty: StepPenalty,
 ): Path {
-  if (avoidedPositions.length === 0) return shortestPath;
-  const shortestLengthM = getPathLengthM(graph, shortestPath);
-  const budgetM = Math.max(MIN_DETOUR_BUDGET_M, shortestLengthM);
-  const maxLengthM = Math.min(MAX_ROUTE_DISTANCE_M, shortestLengthM + budgetM);
-  const positionsByEdge = groupPositionsByEdge(graph, avoidedPositions);
+  const directLengthM = getPathLengthM(graph, directPath);
+  const budgetM = Math.max(MIN_DETOUR_BUDGET_M, directLengthM);
+  const maxLengthM = Math.min(MAX_ROUTE_DISTANCE_M, directLengthM + budgetM);
 
-  for (const share of PENALTY_BUDGET_SHARES) {
-    const path = findPath(graph, endpoints, createPenalty(graph, positionsByEdge, budgetM * share));
+  for (const scale of PENALTY_SCALES) {
+    const path = findPath(graph, endpoints, (step, offsetM) => scale * getPenalty(step, offsetM));
     if (getPathLengthM(graph, path) <= maxLengthM) return path;
   }
-  return shortestPath;
+  return directPath;
 }

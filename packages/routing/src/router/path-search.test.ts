@@ -66,7 +66,7 @@ test.each([
   ['with a one-way penalty', getForwardPenalty],
 ])('A* costs the same as Dijkstra %s', (_description, getPenalty) => {
   const property = fc.property(problemArbitrary, ({ graph, endpoints }) => {
-    const getCost = (step: Step) => getStepCostM(graph, step) + (getPenalty?.(step) ?? 0);
+    const getCost = (step: Step) => getStepCostM(graph, step) + (getPenalty?.(step, 0) ?? 0);
 
     const path = findPath(graph, endpoints, getPenalty);
 

@@ -2,20 +2,25 @@ import FlatQueue from 'flatqueue';
 import { getBoundingBox, getBoxDistanceM, type Box } from '../geometry/box';
 import { getEdgeNode, getEdgePosition, type WalkingGraph } from '../region/graph';
 import type { Endpoints } from './endpoints';
-import { getStepCostM, type Path, type Step } from './path';
+import { getStepCostM, getStepLengthM, type Path, type Step } from './path';
 
 const END_FRACTIONS = [0, 1];
 /** The parent edge of a node that is reached directly from the source. */
 const NO_EDGE = -1;
 
-/** A non-negative cost, in metres, that a step has on top of its share of `edgeCostsM`. */
-export type StepPenalty = (step: Step) => number;
+/**
+ * A non-negative cost, in metres, that a step has on top of its share of `edgeCostsM`. `offsetM` is
+ * the length of the path before the step. A node keeps only its cheapest arrival, so with a penalty
+ * that depends on `offsetM` the result is not guaranteed to be optimal.
+ */
+export type StepPenalty = (step: Step, offsetM: number) => number;
 
 /** Per-node state. An entry is valid only while its `searchIds` entry is the current search's. */
 interface Labels {
   searchId: number;
   searchIds: Uint32Array;
   costs: Float64Array;
+  offsetsM: Float32Array;
   parentEdges: Int32Array;
 }
 
@@ -36,6 +41,7 @@ function acquireLabels(graph: WalkingGraph): Labels {
     searchId: 0,
     searchIds: new Uint32Array(nodeCount),
     costs: new Float64Array(nodeCount),
+    offsetsM: new Float32Array(nodeCount),
     parentEdges: new Int32Array(nodeCount),
   };
   labelsByGraph.set(graph, labels);
@@ -43,8 +49,8 @@ function acquireLabels(graph: WalkingGraph): Labels {
   return labels;
 }
 
-function getStepCost({ graph, getPenalty }: Search, step: Step): number {
-  return getStepCostM(graph, step) + (getPenalty?.(step) ?? 0);
+function getStepCost({ graph, getPenalty }: Search, step: Step, offsetM: number): number {
+  return getStepCostM(graph, step) + (getPenalty?.(step, offsetM) ?? 0);
 }
 
 /** A lower bound of the cost of a path through `node`. */
@@ -52,24 +58,39 @@ function estimateTotalCost({ graph, labels, targetBox }: Search, node: number): 
   return labels.costs[node] + getBoxDistanceM(targetBox, graph.nodeXs[node], graph.nodeYs[node]);
 }
 
-function relaxNode(search: Search, node: number, cost: number, parentEdge: number): void {
+function isImprovement({ labels }: Search, node: number, cost: number): boolean {
+  return labels.searchIds[node] !== labels.searchId || cost < labels.costs[node];
+}
+
+function relaxNode(
+  search: Search,
+  node: number,
+  cost: number,
+  offsetM: number,
+  parentEdge: number,
+): void {
+  if (!isImprovement(search, node, cost)) return;
   const { labels } = search;
-  if (labels.searchIds[node] === labels.searchId && labels.costs[node] <= cost) return;
   labels.searchIds[node] = labels.searchId;
   labels.costs[node] = cost;
+  labels.offsetsM[node] = offsetM;
   labels.parentEdges[node] = parentEdge;
   search.queue.push(node, estimateTotalCost(search, node));
 }
 
 function expandNode(search: Search, node: number): void {
   const { graph, labels, getPenalty } = search;
-  const endOffset = graph.adjacencyOffsets[node + 1];
-  for (let offset = graph.adjacencyOffsets[node]; offset < endOffset; offset++) {
-    const edge = graph.adjacentEdges[offset];
+  const offsetM = labels.offsetsM[node];
+  const endIndex = graph.adjacencyOffsets[node + 1];
+  for (let index = graph.adjacencyOffsets[node]; index < endIndex; index++) {
+    const edge = graph.adjacentEdges[index];
     const isForward = graph.edgeStarts[edge] === node;
     const neighbor = isForward ? graph.edgeEnds[edge] : graph.edgeStarts[edge];
-    const penalty = getPenalty?.(createFullStep(edge, isForward)) ?? 0;
-    relaxNode(search, neighbor, labels.costs[node] + graph.edgeCostsM[edge] + penalty, edge);
+    const cost = labels.costs[node] + graph.edgeCostsM[edge];
+    // A penalty is expensive to compute and can only raise the cost.
+    if (!isImprovement(search, neighbor, cost)) continue;
+    const penalty = getPenalty?.(createFullStep(edge, isForward), offsetM) ?? 0;
+    relaxNode(search, neighbor, cost + penalty, offsetM + graph.edgeLengthsM[edge], edge);
   }
 }
 
@@ -85,15 +106,14 @@ function createFirstStep({ source }: Search, toFraction: number): Step {
 interface Arrival {
   node: number | null;
   step: Step;
-  cost: number;
 }
 
-/** The cheapest arrival from each node that is adjacent to a target. */
-function groupArrivalsByNode(search: Search): Map<number | null, Arrival> {
-  const arrivals = new Map<number | null, Arrival>();
+function groupArrivalsByNode(search: Search): Map<number | null, Arrival[]> {
+  const arrivalsByNode = new Map<number | null, Arrival[]>();
   const addArrival = (node: number | null, step: Step) => {
-    const cost = getStepCost(search, step);
-    if (cost < (arrivals.get(node)?.cost ?? Infinity)) arrivals.set(node, { node, step, cost });
+    const arrivals = arrivalsByNode.get(node) ?? [];
+    arrivals.push({ node, step });
+    arrivalsByNode.set(node, arrivals);
   };
   for (const { edge, fraction: toFraction } of search.targets) {
     if (edge === search.source.edge) addArrival(null, createFirstStep(search, toFraction));
@@ -101,25 +121,30 @@ function groupArrivalsByNode(search: Search): Map<number | null, Arrival> {
       addArrival(getEdgeNode(search.graph, edge, fromFraction), { edge, fromFraction, toFraction });
     }
   }
-  return arrivals;
+  return arrivalsByNode;
 }
 
 function findBestArrival(search: Search): Arrival {
   const { queue, labels } = search;
-  const arrivals = groupArrivalsByNode(search);
-  let bestArrival = arrivals.get(null);
-  let bestCost = bestArrival?.cost ?? Infinity;
-  for (let node = queue.pop(); node !== undefined; node = queue.pop()) {
-    if (estimateTotalCost(search, node) >= bestCost) break;
-    const arrival = arrivals.get(node);
-    if (arrival && labels.costs[node] + arrival.cost < bestCost) {
-      bestArrival = arrival;
-      bestCost = labels.costs[node] + arrival.cost;
+  const arrivalsByNode = groupArrivalsByNode(search);
+  const best: { arrival?: Arrival; cost: number } = { cost: Infinity };
+
+  function compareArrivals(arrivals: Arrival[], startCost: number, offsetM: number): void {
+    for (const arrival of arrivals) {
+      const cost = startCost + getStepCost(search, arrival.step, offsetM);
+      if (cost < best.cost) Object.assign(best, { arrival, cost });
     }
+  }
+
+  compareArrivals(arrivalsByNode.get(null) ?? [], 0, 0);
+  for (let node = queue.pop(); node !== undefined; node = queue.pop()) {
+    if (estimateTotalCost(search, node) >= best.cost) break;
+    const arrivals = arrivalsByNode.get(node);
+    if (arrivals) compareArrivals(arrivals, labels.costs[node], labels.offsetsM[node]);
     expandNode(search, node);
   }
-  if (!bestArrival) throw new Error('source and targets are in different connected components');
-  return bestArrival;
+  if (!best.arrival) throw new Error('source and targets are in different connected components');
+  return best.arrival;
 }
 
 function tracePath(search: Search, arrival: Arrival): Path {
@@ -156,8 +181,9 @@ export function findPath(
     targetBox: getBoundingBox(targets.map((target) => getEdgePosition(graph, target))),
   };
   for (const fraction of END_FRACTIONS) {
-    const cost = getStepCost(search, createFirstStep(search, fraction));
-    relaxNode(search, getEdgeNode(graph, source.edge, fraction), cost, NO_EDGE);
+    const step = createFirstStep(search, fraction);
+    const node = getEdgeNode(graph, source.edge, fraction);
+    relaxNode(search, node, getStepCost(search, step, 0), getStepLengthM(graph, step), NO_EDGE);
   }
   return tracePath(search, findBestArrival(search));
 }

@@ -1,18 +1,17 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { Point } from '@crosspaws/domain/geo/point';
 import {
-  AVOIDANCE_RADIUS_M,
   MAX_ROUTE_DISTANCE_M,
   WALKING_SPEED_M_PER_S,
+  type AvoidedPoint,
   type Route,
 } from '@crosspaws/domain/walking/route';
-import { projectPoint, unprojectPosition, type Position } from '../geometry/projection';
-import { locateOnSegment } from '../geometry/segment';
+import { projectPoint, unprojectPosition } from '../geometry/projection';
 import type { Region } from '../region/region';
-import { findDetour } from './detour';
-import { snapEndpoints } from './endpoints';
-import { listLegs, type Leg } from './legs';
-import { getPathLengthM } from './path';
+import { createDogPenalty, findDetour } from './detour';
+import { snapEndpoints, type Endpoints } from './endpoints';
+import { listLegs } from './legs';
+import { getPathLengthM, getStepSegment, type Path } from './path';
 import { findPath } from './path-search';
 import { listTurns } from './turns';
 
@@ -21,32 +20,39 @@ export interface RouteRequest {
   destination: Point;
   /** An id that the region lacks is ignored: a newer extract may have dropped a stored park. */
   parkId: string | null;
-  avoidedPoints: Point[];
+  avoidedPoints: AvoidedPoint[];
+  paceMPerS?: number;
 }
 
-function listUnavoidedIndexes(legs: Leg[], avoidedPositions: Position[]): number[] {
-  return avoidedPositions.flatMap((position, index) => {
-    const isPassed = legs.some(
-      (leg) => locateOnSegment(leg, position).distanceM < AVOIDANCE_RADIUS_M,
-    );
-    return isPassed ? [index] : [];
-  });
+function avoidDogs(
+  region: Region,
+  request: RouteRequest,
+  endpoints: Endpoints,
+  directPath: Path,
+): Path {
+  const { projection, graph } = region;
+  const { avoidedPoints, paceMPerS = WALKING_SPEED_M_PER_S } = request;
+  if (avoidedPoints.length === 0) return directPath;
+  const { end } = getStepSegment(graph, directPath[directPath.length - 1]);
+  const routeEnd = unprojectPosition(projection, end);
+  const getPenalty = createDogPenalty(region, { avoidedPoints, paceMPerS, routeEnd });
+  return findDetour(graph, endpoints, directPath, getPenalty);
 }
 
 /** Throws `no-nearby-street`, `no-route` or `route-too-long`. */
-export function planRoute({ projection, graph, parks }: Region, request: RouteRequest): Route {
+export function planRoute(region: Region, request: RouteRequest): Route {
+  const { projection, graph, parks } = region;
   const origin = projectPoint(projection, request.origin);
   const destination = projectPoint(projection, request.destination);
-  const avoidedPositions = request.avoidedPoints.map((point) => projectPoint(projection, point));
   const park = request.parkId === null ? undefined : parks.find(({ id }) => id === request.parkId);
 
   const endpoints = snapEndpoints(graph, origin, destination, park);
-  const shortestPath = findPath(graph, endpoints);
-  if (getPathLengthM(graph, shortestPath) > MAX_ROUTE_DISTANCE_M) {
+  const directPath = findPath(graph, endpoints);
+  if (getPathLengthM(graph, directPath) > MAX_ROUTE_DISTANCE_M) {
     throw new CallableError('route-too-long');
   }
 
-  const legs = listLegs(graph, findDetour(graph, endpoints, shortestPath, avoidedPositions));
+  const legs = listLegs(graph, avoidDogs(region, request, endpoints, directPath));
   const positions = [legs[0].start, ...legs.map(({ end }) => end)];
   const distanceM = legs[legs.length - 1].endOffsetM;
   return {
@@ -54,6 +60,5 @@ export function planRoute({ projection, graph, parks }: Region, request: RouteRe
     distanceM,
     durationS: distanceM / WALKING_SPEED_M_PER_S,
     turns: listTurns(graph, legs),
-    unavoidedIndexes: listUnavoidedIndexes(legs, avoidedPositions),
   };
 }

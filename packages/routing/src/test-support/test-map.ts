@@ -1,5 +1,5 @@
 import { METRES_PER_DEGREE, type Point } from '@crosspaws/domain/geo/point';
-import type { Route } from '@crosspaws/domain/walking/route';
+import type { AvoidedPoint, Route } from '@crosspaws/domain/walking/route';
 import { range } from 'es-toolkit';
 import type { Position } from '../geometry/projection';
 import { buildRegion } from '../importer/build-region';
@@ -98,13 +98,13 @@ export class TestMap {
   planRoute(
     origin: string,
     destination: string,
-    { parkId, avoided = [] }: { parkId?: string; avoided?: string[] } = {},
+    { parkId, avoidedPoints = [] }: { parkId?: string; avoidedPoints?: AvoidedPoint[] } = {},
   ): Route {
     return planRoute(this.buildRegion(), {
       origin: parsePoint(origin),
       destination: parsePoint(destination),
       parkId: parkId ?? null,
-      avoidedPoints: avoided.map(parsePoint),
+      avoidedPoints,
     });
   }
 }
