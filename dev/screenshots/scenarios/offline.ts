@@ -12,7 +12,7 @@ export const scenarios: Scenario[] = [
       await setOnline(page, false);
       await getButton(page, t('common:actions.more')).click();
       await page
-        .getByRole('button', { name: t('moderation:block.action', { name: 'Santiago' }) })
+        .getByRole('button', { name: t('moderation:block.action', { name: 'Santiago Morales' }) })
         .click();
       await getButton(page, t('moderation:block.confirm')).click();
       await page.getByText(t('moderation:blocked.pendingMessage')).waitFor();
