@@ -86,7 +86,7 @@ export const scenarios: Scenario[] = [
       await page.getByText('bruno@example.com').waitFor();
       await captureScreen('failed-upload-notice');
 
-      await getButton(page, t('offline:outbox.review')).click();
+      await getButton(page, t('offline:outbox.failedCount', { count: 1 })).click();
       await getButton(page, t('actions.discard')).waitFor();
       await captureScreen('failed-upload-outbox');
     },

@@ -24,10 +24,10 @@ export const scenarios: Scenario[] = [
       await captureScreen('lost-report');
 
       await openScreen(page, 'Tabs', { screen: 'Map' });
-      await getButton(page, t('offline:outbox.review')).waitFor();
+      await getButton(page, t('offline:outbox.waitingCount', { count: 2 })).waitFor();
       await captureScreen('notice');
 
-      await getButton(page, t('offline:outbox.review')).click();
+      await getButton(page, t('offline:outbox.waitingCount', { count: 2 })).click();
       await getButton(page, t('common:actions.discard')).first().waitFor();
       await captureScreen('outbox');
 

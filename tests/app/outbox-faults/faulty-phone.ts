@@ -40,8 +40,12 @@ export function createFaultyPhone(
     ...reliableFiles,
     deleteFile: (uri) => injector.runRemoval(() => reliableFiles.deleteFile(uri)),
   };
-  const reliableMediaStore = createMediaStore(firebase, files, getMediaBaseUrl(backendAddresses));
-  // `put` makes two requests. One that the injector did not track would outlive a crash.
+  const reliableMediaStore = createMediaStore(
+    firebase,
+    reliableFiles,
+    getMediaBaseUrl(backendAddresses),
+  );
+  // `put` makes several requests. One that the injector did not track would outlive a crash.
   const mediaStore: MediaStore = {
     ...reliableMediaStore,
     put: (file, kind, signal) =>

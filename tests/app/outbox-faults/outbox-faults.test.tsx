@@ -3,6 +3,7 @@ import { commentCollection } from '@crosspaws/domain/posts/comment';
 import { postCollection } from '@crosspaws/domain/posts/post';
 import { savedPlaceCollection } from '@crosspaws/domain/saved-places/saved-place';
 import { getCollection, listData, queryByField } from '@crosspaws/functions/core/firestore';
+import { readStoredFile } from '@crosspaws/functions/media/stored-files';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { chunk, groupBy, sortBy, uniq } from 'es-toolkit/array';
 import { createSeededRandom } from '../../../benchmarks/support/random';
@@ -11,6 +12,7 @@ import { createTestFiles } from '../../support/app/test-files';
 import { listMessages } from '../../support/fixtures/chat';
 import { createPost } from '../../support/fixtures/posts';
 import { createDog, createOwner } from '../../support/owners';
+import { createTestContext } from '../../support/server-context';
 import { createFaultyPhone } from './faulty-phone';
 import { createSecondPhone } from './second-phone';
 import { createWorkload } from './workload';
@@ -47,8 +49,10 @@ async function runWorkload() {
   return { ...workload, phone, secondPhone, storageKeys, uid: owner.uid, postId: post.id };
 }
 
-function downloadTexts(urls: string[]): Promise<string[]> {
-  return Promise.all(urls.map(async (url) => (await fetch(url)).text()));
+async function downloadTexts(urls: string[]): Promise<string[]> {
+  const { mediaStorage } = createTestContext();
+  const contents = await Promise.all(urls.map((url) => readStoredFile(mediaStorage, url)));
+  return contents.map((content) => Buffer.from(content ?? []).toString());
 }
 
 describe(`${WRITE_COUNT} writes through an outbox with faults (seed ${SEED})`, () => {

@@ -13,6 +13,7 @@ export function BlockedOwnersScreen() {
   const { t } = useTranslation('moderation');
   const blocks = useOwnBlocks();
   const blockCount = blocks.items.length;
+  const isConfirmed = blockCount > 0 && blocks.items.every(({ writeStatus }) => !writeStatus);
 
   const explanation = (
     <ListHeader isGrouped>
@@ -31,7 +32,7 @@ export function BlockedOwnersScreen() {
             <BlockedOwnerRow block={item} />
           </ListGroupItem>
         )}
-        ListHeaderComponent={blockCount > 0 ? explanation : null}
+        ListHeaderComponent={isConfirmed ? explanation : null}
         emptyState={
           <StateMessage
             icon="shield-check"
