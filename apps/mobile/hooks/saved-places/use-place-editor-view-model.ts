@@ -12,16 +12,15 @@ import {
   buildPlaceDeletion,
   buildPlaceUpdate,
 } from '../../lib/saved-places/saved-place-writes';
-import { useAction } from '../core/use-action';
 import { useAppNavigation } from '../core/use-app-navigation';
+import { useEditorDeletion } from '../core/use-editor-deletion';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
 
 export function usePlaceEditorViewModel(place: SavedPlace | null, initialPoint: Point) {
-  const { t } = useTranslation(['saved-places', 'common']);
+  const { t } = useTranslation('saved-places');
   const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
-  const { runAction, isRunning } = useAction();
 
   async function savePlace(details: PlaceDetails) {
     const write = place
@@ -36,21 +35,16 @@ export function usePlaceEditorViewModel(place: SavedPlace | null, initialPoint: 
     defaultValues: { name: place?.name ?? '', point: toPoint(initialPoint) },
     onSubmit: savePlace,
   });
-
-  async function deletePlace(deletedPlace: SavedPlace) {
-    // Without edits, leaving the form does not ask to discard them.
-    form.reset();
-    await outbox.submitWrite(buildPlaceDeletion(deletedPlace));
-    navigation.goBack();
-  }
+  const deletion = useEditorDeletion(form.reset, navigation.goBack);
 
   function confirmDeletion(deletedPlace: SavedPlace) {
-    return runAction(() => deletePlace(deletedPlace), {
-      title: t('editor.deleteTitle', { name: deletedPlace.name }),
-      message: t('editor.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-    });
+    const title = t('editor.deleteTitle', { name: deletedPlace.name });
+    return deletion.confirmDeletion(
+      buildPlaceDeletion(deletedPlace),
+      title,
+      t('editor.deleteMessage'),
+    );
   }
 
-  return { control, submitForm, confirmDeletion, isDeleting: isRunning };
+  return { control, submitForm, confirmDeletion, isDeleting: deletion.isDeleting };
 }
