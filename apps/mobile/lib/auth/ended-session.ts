@@ -5,6 +5,12 @@ import { reportIfUnexpected } from '../offline/user-context';
 import { closeWalkSession } from '../walking/walk-session';
 import { applyIdToken } from './auth-state';
 
+async function deleteServerCopies({ services, persistedCache }: Session): Promise<void> {
+  await persistedCache.closeCache();
+  await services.mediaStore.deleteLocalCopies();
+  services.shareSheet.deleteSharedFiles();
+}
+
 /** Leads to sign-in after the server has refused the session. Its unsent writes stay on the phone. */
 export async function leaveEndedSession(session: Session): Promise<void> {
   const { firebase, errorReporter } = session.services;
@@ -15,6 +21,6 @@ export async function leaveEndedSession(session: Session): Promise<void> {
   if (useAuthStore.getState().unverifiedEmail !== null) return;
 
   await closeWalkSession(session).catch(errorReporter.report);
-  await session.persistedCache.closeCache().catch(errorReporter.report);
+  await deleteServerCopies(session).catch(errorReporter.report);
   if (firebase.auth.currentUser === user) await signOut(firebase.auth);
 }
