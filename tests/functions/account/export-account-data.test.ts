@@ -34,7 +34,7 @@ const EXPORTED_COLLECTIONS = [
   { path: 'healthRecords', ownerField: 'ownerId' },
   { path: 'lostReports', ownerField: 'ownerId' },
   { path: 'messages', ownerField: 'senderId' },
-  { path: 'notifications', ownerField: 'recipientId' },
+  { path: 'notifications', ownerField: 'recipientId', omittedFields: ['deleteAt'] },
   { path: 'photos', ownerField: 'ownerId' },
   {
     path: 'plannedWalks',
