@@ -85,3 +85,11 @@ test('fetches a private photo again on reconnection', async () => {
   await act(async () => useSessionStore.setState({ isOnline: true }));
   expect(screen.getByLabelText('Rex')).toHaveProp('source', [{ uri: 'file:///cache/rex.jpg' }]);
 });
+
+test('loads a thumbnail when the full size fails', () => {
+  render(<StoredImage url="https://media.test/ana/rex.jpg" size="full" label="Rex" style={null} />);
+  failImageLoad();
+  expect(screen.getByLabelText('Rex')).toHaveProp('source', [
+    { uri: 'https://media.test/ana/rex.medium.jpg' },
+  ]);
+});

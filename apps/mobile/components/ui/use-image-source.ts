@@ -6,48 +6,56 @@ import { toCallableError } from '../../lib/firebase/errors';
 import { isLocalUri } from '../../lib/media/local-uri';
 import { useSessionStore } from '../../stores/session-store';
 
+/** Offline, a list may have cached a photo's thumbnail but not its larger sizes. */
+const FALLBACK_SIZES: Record<MediaSize, MediaSize[]> = {
+  full: ['medium', 'small'],
+  medium: ['small'],
+  small: [],
+};
+
 /**
  * `uri` is null when the image cannot be shown, and undefined while a private one is fetched. A
  * failure lasts until `url` changes or the connection returns.
  */
-export function useImageSource(url: string, size: MediaSize) {
+export function useImageSource(url: string, preferredSize: MediaSize) {
   const { mediaStore, errorReporter } = useServices();
   const [localCopy, setLocalCopy] = useState<{ url: string; uri: string }>();
-  const [failedUrl, setFailedUrl] = useState<string>();
+  const [failure, setFailure] = useState<{ url: string; count: number }>();
   const isLocal = isLocalUri(url);
   const storedFile = isLocal || url === '' ? null : mediaStore.parseUrl(url);
-  const hasFailed = url === failedUrl;
-  const needsLocalCopy = storedFile?.isPrivate === true && !hasFailed;
+  const isPrivate = storedFile?.isPrivate === true;
+  const failureCount = failure?.url === url ? failure.count : 0;
+  const size = [preferredSize, ...(isLocal ? [] : FALLBACK_SIZES[preferredSize])].at(failureCount);
 
   useEffect(() => {
-    if (!needsLocalCopy) return;
+    if (!isPrivate || !size) return;
     let isCurrent = true;
     mediaStore.fetchLocalCopy(url, size).then(
       (uri) => isCurrent && setLocalCopy({ url, uri }),
       (error: unknown) => {
         if (toCallableError(error).code === 'unexpected') errorReporter.report(error);
-        if (isCurrent) setFailedUrl(url);
+        if (isCurrent) setFailure({ url, count: failureCount + 1 });
       },
     );
     return () => {
       isCurrent = false;
     };
-  }, [needsLocalCopy, url, size, mediaStore, errorReporter]);
+  }, [isPrivate, url, size, failureCount, mediaStore, errorReporter]);
 
   useEffect(() => {
-    if (!hasFailed) return;
+    if (failureCount === 0) return;
     return useSessionStore.subscribe(({ isOnline }, previousState) => {
-      if (isOnline && !previousState.isOnline) setFailedUrl(undefined);
+      if (isOnline && !previousState.isOnline) setFailure(undefined);
     });
-  }, [hasFailed]);
+  }, [failureCount]);
 
   function getUri(): string | null | undefined {
-    if (hasFailed) return null;
+    if (!size) return null;
     if (isLocal) return url;
     if (!storedFile) return null;
     if (!storedFile.isPrivate) return getSizedPath(url, size);
     return localCopy?.url === url ? localCopy.uri : undefined;
   }
 
-  return { uri: getUri(), markFailed: () => setFailedUrl(url) };
+  return { uri: getUri(), markFailed: () => setFailure({ url, count: failureCount + 1 }) };
 }
