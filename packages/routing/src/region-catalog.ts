@@ -65,7 +65,8 @@ export function createRegionCatalog(directory: string): RegionCatalog {
     isInRegion,
 
     findRoute(request) {
-      const { origin, destination } = request;
+      const { origin } = request;
+      const destination = request.destination ?? origin;
       if (!isInRegion(origin)) throw new CallableError('outside-regions');
       if (getDistanceM(origin, destination) > MAX_ROUTE_DISTANCE_M) {
         throw new CallableError('route-too-long');

@@ -5,6 +5,7 @@ import {
   MAX_AVOIDED_POINT_COUNT,
   type Park,
 } from '@crosspaws/domain/walking/route';
+import { listViaPoints } from '@crosspaws/domain/walking/via-points';
 import { callFunction, callFunctionByName } from '../../../apps/mobile/lib/firebase/call-function';
 import { createSignedOutClient } from '../../support/firebase-client';
 import { createOwner, type TestOwner } from '../../support/owners';
@@ -14,6 +15,7 @@ const POCITOS = { lat: -34.9075, lng: -56.159 };
 const RIO_DE_LA_PLATA = { lat: -34.925, lng: -56.13 };
 const MADRID = { lat: 40.4168, lng: -3.7038 };
 const SHORT_WALK = { origin: POCITOS, destination: movePoint(POCITOS, 1200, 0) };
+const LOOP = { origin: POCITOS, loop: { lengthM: 2500 } };
 
 let owner: TestOwner;
 
@@ -100,6 +102,55 @@ describe('getRoute', () => {
     const result = callFunction(createSignedOutClient(), getRouteContract, SHORT_WALK);
 
     await expect(result).rejects.toMatchObject({ code: 'unauthenticated' });
+  });
+});
+
+describe('getRoute for a loop', () => {
+  test('returns one of the requested length', async () => {
+    const { distanceM } = await owner.call(getRouteContract, LOOP);
+
+    expect(Math.abs(distanceM - 2500)).toBeLessThanOrEqual(250);
+  });
+
+  test('returns another for the next variant', async () => {
+    const firstLoop = await owner.call(getRouteContract, LOOP);
+
+    const nextLoop = await owner.call(getRouteContract, {
+      ...LOOP,
+      loop: { ...LOOP.loop, variant: 1 },
+    });
+
+    expect(nextLoop.polyline).not.toEqual(firstLoop.polyline);
+  });
+
+  test('follows its via points', async () => {
+    const loop = await owner.call(getRouteContract, LOOP);
+    const viaPoints = listViaPoints(loop, 0, POCITOS);
+
+    const route = await owner.call(getRouteContract, {
+      origin: POCITOS,
+      destination: POCITOS,
+      viaPoints,
+    });
+
+    expect(route.distanceM / loop.distanceM).toBeCloseTo(1, 1);
+  });
+
+  test.each([
+    ['no length', { loop: { lengthM: 0 } }],
+    ['a length of 50 km', { loop: { lengthM: 50_000 } }],
+    ['a negative variant', { loop: { lengthM: 2500, variant: -1 } }],
+    ['a destination too', { ...LOOP, destination: POCITOS }],
+    ['neither a loop nor a destination', {}],
+    ['151 via points', { ...SHORT_WALK, viaPoints: Array(151).fill(POCITOS) }],
+  ])('rejects a request with %s', async (_description, overrides) => {
+    const input = { origin: POCITOS, ...overrides };
+
+    const result = callFunctionByName(owner.firebase, getRouteContract.name, input, {
+      group: getRouteContract.group,
+    });
+
+    await expect(result).rejects.toMatchObject({ code: 'invalid-input' });
   });
 });
 

@@ -52,7 +52,7 @@ function createCallableMocks(state: ServerState) {
       sharing: state.sharing,
     })),
     getRoute: jest.fn(async ({ origin, destination }: InputOf<typeof getRouteContract>) =>
-      buildRoute([origin, destination]),
+      buildRoute([origin, destination ?? origin]),
     ),
   };
 }

@@ -8,6 +8,9 @@ import { MAX_PACE_M_PER_S, MIN_PACE_M_PER_S } from './pace';
 export const WALKING_SPEED_M_PER_S = 5000 / 3600;
 export const MAX_ROUTE_DISTANCE_M = 25_000;
 export const MAX_AVOIDED_POINT_COUNT = 200;
+export const MAX_VIA_POINT_COUNT = 150;
+const MIN_LOOP_LENGTH_M = 300;
+const MAX_LOOP_LENGTH_M = 10_000;
 
 const turnSchema = z.object({
   direction: z.enum(['straight', 'slight-left', 'left', 'slight-right', 'right', 'u-turn']),
@@ -23,6 +26,8 @@ const routeSchema = z.object({
   distanceM: z.number(),
   durationS: z.number(),
   turns: z.array(turnSchema),
+  /** Set for a requested `loop`: true when the streets allow none, so the route turns back. */
+  isOutAndBack: z.boolean().optional(),
 });
 
 const parkSchema = pointSchema.extend({
@@ -58,24 +63,40 @@ const avoidedPointSchema = motionSchema.extend({
 
 export type AvoidedPoint = z.infer<typeof avoidedPointSchema>;
 
+const loopSchema = z.strictObject({
+  lengthM: z.number().min(MIN_LOOP_LENGTH_M).max(MAX_LOOP_LENGTH_M),
+  /** 0 is the best loop. Each next value gives another, until they start over. */
+  variant: z.int().min(0).default(0),
+});
+
+export type LoopRequest = z.infer<typeof loopSchema>;
+
 export const getRouteContract = {
   name: 'getRoute',
   group: 'routing',
-  input: z.strictObject({
-    origin: coordinatesSchema,
-    destination: coordinatesSchema,
-    /** When set, the route ends where the network first meets this park. */
-    parkId: z.string().max(100).nullable().default(null),
-    avoidedPoints: z
-      .array(avoidedPointSchema)
-      .refine(
-        (points) => points.length <= MAX_AVOIDED_POINT_COUNT,
-        withErrorCode('too-many-avoided-points'),
-      )
-      .default([]),
-    /** The user's speed, which decides where `avoidedPoints` are when the user gets there. */
-    paceMPerS: z.number().min(MIN_PACE_M_PER_S).max(MAX_PACE_M_PER_S).optional(),
-  }),
+  input: z
+    .strictObject({
+      origin: coordinatesSchema,
+      destination: coordinatesSchema.nullish(),
+      /** In place of `destination`: a route that returns to `origin`. */
+      loop: loopSchema.nullish(),
+      /** The rest of a loop, from `listViaPoints`, which the route rejoins on its way. */
+      viaPoints: z.array(coordinatesSchema).max(MAX_VIA_POINT_COUNT).nullish(),
+      /** When set, the route ends where the network first meets this park. */
+      parkId: z.string().max(100).nullable().default(null),
+      avoidedPoints: z
+        .array(avoidedPointSchema)
+        .refine(
+          (points) => points.length <= MAX_AVOIDED_POINT_COUNT,
+          withErrorCode('too-many-avoided-points'),
+        )
+        .default([]),
+      /** The user's speed, which decides where `avoidedPoints` are when the user gets there. */
+      paceMPerS: z.number().min(MIN_PACE_M_PER_S).max(MAX_PACE_M_PER_S).optional(),
+    })
+    .refine(({ destination, loop, viaPoints, parkId }) =>
+      loop ? !destination && !viaPoints && parkId === null : destination !== undefined,
+    ),
   output: routeSchema,
   rateLimit: FREQUENT_RATE_LIMIT,
 } satisfies Contract;

@@ -18,6 +18,9 @@ test.each([
   { name: undefined },
   { dog: 'no' },
   { access: 'private' },
+  { fee: 'yes' },
+  { opening_hours: 'closed' },
+  { tourism: 'zoo' },
   { leisure: 'golf_course', landuse: 'recreation_ground' },
 ])('a small area tagged %p is omitted', (tags) => {
   const map = createStreetMap(STREET);

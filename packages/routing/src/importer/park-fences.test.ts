@@ -75,6 +75,14 @@ test.each([{ locked: 'yes' }, { dog: 'no' }])('a route passes a gate tagged %j',
   expect(findRouteEnd(map)).toBe('800,0');
 });
 
+test('a route to a point inside a fenced park ends at its gate', () => {
+  const map = createMap();
+  map.addPark(PARK_CORNERS, FENCE);
+  map.addNode('800,0', GATE);
+
+  expect(map.planRoute('0,0', '420,0').polyline.map(formatPoint).at(-1)).toBe('810,0');
+});
+
 test('a gap in a fence is an entrance', () => {
   const map = createMap();
   map.addPark(PARK_CORNERS);

@@ -1,5 +1,6 @@
 import type { Park } from '@crosspaws/domain/walking/route';
-import { hasEntryFee, isAccessDenied, isOneOf, type OsmTags } from './tags';
+import { isAccessDenied, isOneOf, type OsmTags } from './tags';
+import { isClosedArea } from './walking-access';
 
 const PARK_LEISURE_VALUES = [
   'common',
@@ -20,8 +21,8 @@ export function isPark({ leisure, landuse }: OsmTags): boolean {
 
 export function isOpenPark(tags: OsmTags): boolean {
   // An owner may well pay for a dog park, so it stays a destination.
-  const isFree = !hasEntryFee(tags) || tags.leisure === 'dog_park';
-  return isPark(tags) && !isAccessDenied(tags) && isFree;
+  if (tags.leisure === 'dog_park') return !isAccessDenied(tags);
+  return isPark(tags) && !isClosedArea(tags);
 }
 
 /** Null unless it is mapped: the rule for an untagged park differs from town to town. */

@@ -57,8 +57,8 @@ export function hasDogPermission({ dog }: OsmTags): boolean {
 }
 
 /** Whether the access tags exclude a pedestrian with a dog. `foot` overrides `access`. */
-export function isAccessDenied({ dog, foot, access }: OsmTags): boolean {
-  if (isOneOf(dog, DENIED_ACCESS_VALUES)) return true;
+export function isAccessDenied({ dog, foot, access, opening_hours: hours }: OsmTags): boolean {
+  if (isOneOf(dog, DENIED_ACCESS_VALUES) || isOneOf(hours, ['closed', 'off'])) return true;
   const values = (foot ?? access)?.split(';');
   return values?.every((value) => DENIED_ACCESS_VALUES.includes(value.trim())) ?? false;
 }

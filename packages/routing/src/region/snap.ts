@@ -20,14 +20,12 @@ function snapToEdge(graph: WalkingGraph, position: Position, edge: number): Snap
   return { edge, fraction, distanceM };
 }
 
-/** The nearest location within `MAX_SNAP_DISTANCE_M` on a surface edge that `isAccepted`. */
-export function snapToGraph(
+/** The nearest location within `MAX_SNAP_DISTANCE_M` on an edge that `isCandidate`. */
+export function findNearestLocation(
   graph: WalkingGraph,
   position: Position,
-  isAccepted: (edge: number) => boolean = () => true,
+  isCandidate: (edge: number) => boolean,
 ): Snap | null {
-  const isCandidate = (edge: number) =>
-    graph.edgeLevels[edge] !== EDGE_LEVELS.tunnel && isAccepted(edge);
   const edges = graph.spatialIndex.neighbors(...position, 1, MAX_SNAP_DISTANCE_M, isCandidate);
   if (edges.length === 0) return null;
 
@@ -39,4 +37,17 @@ export function snapToGraph(
     if (snap.distanceM < nearest.distanceM) nearest = snap;
   }
   return nearest.distanceM <= MAX_SNAP_DISTANCE_M ? nearest : null;
+}
+
+/** Like `findNearestLocation`, for someone who stands at `position` and so is not in a tunnel. */
+export function snapToGraph(
+  graph: WalkingGraph,
+  position: Position,
+  isAccepted: (edge: number) => boolean = () => true,
+): Snap | null {
+  return findNearestLocation(
+    graph,
+    position,
+    (edge) => graph.edgeLevels[edge] !== EDGE_LEVELS.tunnel && isAccepted(edge),
+  );
 }

@@ -8,7 +8,7 @@ import {
   formatPolyline,
   parsePoint,
   parsePosition,
-  TestMap,
+  createGridMap,
 } from '../test-support/test-map';
 
 function buildDog(position: string, overrides?: Partial<AvoidedPoint>): AvoidedPoint {
@@ -16,8 +16,7 @@ function buildDog(position: string, overrides?: Partial<AvoidedPoint>): AvoidedP
 }
 
 function planGridRoute(dog: AvoidedPoint): Route {
-  const map = new TestMap();
-  map.addGrid(1400);
+  const map = createGridMap(1400);
   return map.planRoute('200,700', '1200,700', { avoidedPoints: [dog] });
 }
 

@@ -1,8 +1,8 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { isInPolygon } from '../geometry/polygon';
 import type { Position } from '../geometry/projection';
-import type { EdgeLocation, WalkingGraph } from '../region/graph';
-import type { RegionPark } from '../region/region';
+import { getEdgePosition, type EdgeLocation, type WalkingGraph } from '../region/graph';
+import type { Region, RegionPark } from '../region/region';
 import { snapToGraph } from '../region/snap';
 import { isAtPark, listParkEntrances } from './park-entrances';
 
@@ -26,6 +26,18 @@ function listTargets(
   if (acceptedEntrances.length > 0) return acceptedEntrances;
   const snap = snapToGraph(graph, destination, isAccepted);
   return snap ? [snap] : [];
+}
+
+/** The fenced park around `destination`, when the nearest way is on the other side of its fence. */
+export function findEnclosingPark(
+  { graph, parks }: Region,
+  destination: Position,
+): RegionPark | undefined {
+  return parks.find(({ isFenced, polygon }) => {
+    if (!isFenced || !isInPolygon(polygon, destination)) return false;
+    const snap = snapToGraph(graph, destination);
+    return snap !== null && !isInPolygon(polygon, getEdgePosition(graph, snap));
+  });
 }
 
 /** Snaps both ends to one connected component. Throws `no-nearby-street` or `no-route`. */

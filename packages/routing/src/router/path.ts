@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { interpolateSegment, type Segment } from '../geometry/segment';
-import { getEdgeSegment, type WalkingGraph } from '../region/graph';
+import { getEdgeSegment, type EdgeLocation, type WalkingGraph } from '../region/graph';
 
 /** The walked part of one edge. Only a path's first and last steps can be partial. */
 export interface Step {
@@ -30,4 +30,9 @@ export function getStepSegment(graph: WalkingGraph, step: Step): Segment {
 
 export function getPathLengthM(graph: WalkingGraph, path: Path): number {
   return sumBy(path, (step) => getStepLengthM(graph, step));
+}
+
+export function getPathEnd(path: Path): EdgeLocation {
+  const { edge, toFraction } = path[path.length - 1];
+  return { edge, fraction: toFraction };
 }

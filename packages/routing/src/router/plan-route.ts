@@ -4,12 +4,17 @@ import {
   MAX_ROUTE_DISTANCE_M,
   WALKING_SPEED_M_PER_S,
   type AvoidedPoint,
+  type LoopRequest,
   type Route,
 } from '@crosspaws/domain/walking/route';
 import { projectPoint, unprojectPosition } from '../geometry/projection';
+import { findLoop } from '../loops/find-loop';
+import { addLocalDetours } from '../loops/local-detours';
+import { getLoopGraph } from '../loops/loop-graph';
+import { findViaPath } from '../loops/via-path';
 import type { Region } from '../region/region';
 import { createDogPenalty, findDetour } from './detour';
-import { snapEndpoints, type Endpoints } from './endpoints';
+import { findEnclosingPark, snapEndpoints, type Endpoints } from './endpoints';
 import { listLegs } from './legs';
 import { getPathLengthM, getStepSegment, type Path } from './path';
 import { findPath } from './path-search';
@@ -17,7 +22,10 @@ import { listTurns } from './turns';
 
 export interface RouteRequest {
   origin: Point;
-  destination: Point;
+  /** Defaults to `origin`, where a loop ends. */
+  destination?: Point | null;
+  loop?: LoopRequest | null;
+  viaPoints?: Point[] | null;
   /** An id that the region lacks is ignored: a newer extract may have dropped a stored park. */
   parkId: string | null;
   avoidedPoints: AvoidedPoint[];
@@ -39,20 +47,26 @@ function avoidDogs(
   return findDetour(graph, endpoints, directPath, getPenalty);
 }
 
-/** Throws `no-nearby-street`, `no-route` or `route-too-long`. */
-export function planRoute(region: Region, request: RouteRequest): Route {
+function avoidDogsOnLoop(region: Region, request: RouteRequest, path: Path): Path {
+  const { avoidedPoints, paceMPerS = WALKING_SPEED_M_PER_S } = request;
+  if (avoidedPoints.length === 0) return path;
+  const getPenalty = createDogPenalty(region, { avoidedPoints, paceMPerS, routeEnd: null });
+  return addLocalDetours(getLoopGraph(region.graph), path, getPenalty);
+}
+
+function snapRequest(region: Region, request: RouteRequest): Endpoints {
   const { projection, graph, parks } = region;
   const origin = projectPoint(projection, request.origin);
-  const destination = projectPoint(projection, request.destination);
-  const park = request.parkId === null ? undefined : parks.find(({ id }) => id === request.parkId);
+  const destination = projectPoint(projection, request.destination ?? request.origin);
+  const park =
+    request.parkId === null
+      ? findEnclosingPark(region, destination)
+      : parks.find(({ id }) => id === request.parkId);
+  return snapEndpoints(graph, origin, destination, park);
+}
 
-  const endpoints = snapEndpoints(graph, origin, destination, park);
-  const directPath = findPath(graph, endpoints);
-  if (getPathLengthM(graph, directPath) > MAX_ROUTE_DISTANCE_M) {
-    throw new CallableError('route-too-long');
-  }
-
-  const legs = listLegs(graph, avoidDogs(region, request, endpoints, directPath));
+function toRoute({ projection, graph }: Region, path: Path): Route {
+  const legs = listLegs(graph, path);
   const positions = [legs[0].start, ...legs.map(({ end }) => end)];
   const distanceM = legs[legs.length - 1].endOffsetM;
   return {
@@ -61,4 +75,29 @@ export function planRoute(region: Region, request: RouteRequest): Route {
     durationS: distanceM / WALKING_SPEED_M_PER_S,
     turns: listTurns(graph, legs),
   };
+}
+
+/** Throws `no-nearby-street`, `no-route` or `route-too-long`. */
+export function planRoute(region: Region, request: RouteRequest): Route {
+  const { projection, graph } = region;
+  const { loop, viaPoints } = request;
+  const endpoints = snapRequest(region, request);
+
+  if (loop) {
+    const problem = { graph: getLoopGraph(graph), source: endpoints.source, lengthM: loop.lengthM };
+    const { path, isOutAndBack } = findLoop(problem, loop.variant);
+    return { ...toRoute(region, avoidDogsOnLoop(region, request, path)), isOutAndBack };
+  }
+
+  if (viaPoints) {
+    const viaPositions = viaPoints.map((point) => projectPoint(projection, point));
+    const path = findViaPath(getLoopGraph(graph), endpoints, viaPositions);
+    return toRoute(region, avoidDogsOnLoop(region, request, path));
+  }
+
+  const directPath = findPath(graph, endpoints);
+  if (getPathLengthM(graph, directPath) > MAX_ROUTE_DISTANCE_M) {
+    throw new CallableError('route-too-long');
+  }
+  return toRoute(region, avoidDogs(region, request, endpoints, directPath));
 }

@@ -7,7 +7,7 @@ import { createPointTable, setPoint } from '../osm/point-table';
 import type { OsmNode, OsmRelation, OsmWay } from '../osm/elements';
 import type { OsmTags } from '../osm/tags';
 import type { Region } from '../region/region';
-import { planRoute } from '../router/plan-route';
+import { planRoute, type RouteRequest } from '../router/plan-route';
 
 // Tests write a position as "x,y" in metres from 0° N 0° E, and a line as "x,y x,y …".
 
@@ -60,15 +60,6 @@ export class TestMap {
     this.addWay(line, { highway: 'residential', ...tags });
   }
 
-  /** Streets every 100 m, from 0 to `sizeM` on both axes. */
-  addGrid(sizeM: number): void {
-    const coordinates = range(0, sizeM + 1, 100);
-    for (const fixed of coordinates) {
-      this.addStreet(coordinates.map((x) => `${x},${fixed}`).join(' '));
-      this.addStreet(coordinates.map((y) => `${fixed},${y}`).join(' '));
-    }
-  }
-
   /** Closes `corners` into a ring and returns the park's id. */
   addPark(corners: string, tags: OsmTags = {}): string {
     const ring = `${corners} ${corners.split(' ')[0]}`;
@@ -95,18 +86,34 @@ export class TestMap {
     return region;
   }
 
-  planRoute(
-    origin: string,
-    destination: string,
-    { parkId, avoidedPoints = [] }: { parkId?: string; avoidedPoints?: AvoidedPoint[] } = {},
-  ): Route {
+  planRoute(origin: string, destination: string, options: Partial<RouteRequest> = {}): Route {
     return planRoute(this.buildRegion(), {
       origin: parsePoint(origin),
       destination: parsePoint(destination),
-      parkId: parkId ?? null,
-      avoidedPoints,
+      parkId: null,
+      avoidedPoints: [],
+      ...options,
     });
   }
+
+  planLoop(
+    origin: string,
+    lengthM: number,
+    { variant = 0, avoidedPoints = [] }: { variant?: number; avoidedPoints?: AvoidedPoint[] } = {},
+  ): Route {
+    return this.planRoute(origin, origin, { loop: { lengthM, variant }, avoidedPoints });
+  }
+}
+
+/** Streets every 100 m, from 0 to `sizeM` on both axes. */
+export function createGridMap(sizeM: number): TestMap {
+  const map = new TestMap();
+  const coordinates = range(0, sizeM + 1, 100);
+  for (const fixed of coordinates) {
+    map.addStreet(coordinates.map((x) => `${x},${fixed}`).join(' '));
+    map.addStreet(coordinates.map((y) => `${fixed},${y}`).join(' '));
+  }
+  return map;
 }
 
 export function createStreetMap(...lines: string[]): TestMap {
