@@ -270,6 +270,10 @@ service cloud.firestore {
       allow read: if isBounded() && isListed(resource.data.memberIds);
     }
 
+    match /reportReceipts/{id} {
+      allow read: if isBounded() && isUser(resource.data.reporterId);
+    }
+
     // A walk or an event names its guests, so only its members read it. Others read its summary
     // by id: a list rule could not forbid a filter on `hostId`.
 
@@ -388,12 +392,12 @@ service cloud.firestore {
     }
 
     match /posts/{id} {
-      allow read: if isBounded() && isInAudience(resource.data.circleId);
+      allow read: if isBounded() && (isUser(resource.data.authorId) || isInAudience(resource.data.circleId));
       allow get: if isAbsent();
     }
 
     match /comments/{id} {
-      allow read: if isBounded() && isInAudience(resource.data.circleId);
+      allow read: if isBounded() && (isUser(resource.data.authorId) || isInAudience(resource.data.circleId));
     }
 
     match /sitRequests/{id} {

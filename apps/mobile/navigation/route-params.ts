@@ -36,7 +36,7 @@ export type RouteParams = {
   Friends: undefined;
   OwnerProfile: { ownerId: string };
   BlockedOwners: undefined;
-  AbuseReport: { ownerId: string; collectionPath: string; documentId: string };
+  AbuseReport: { ownerId: string | null; collectionPath: string; documentId: string };
   Inbox: undefined;
   NotificationPreferences: undefined;
   Conversation: { conversationId: string };

@@ -71,6 +71,7 @@ const SERVER_ONLY_PATHS = [
   'homes',
   'notificationJobs',
   'pushDeliveries',
+  'reportReceipts',
   'sharingPeriods',
   'sightingReporters',
   'uploads',

@@ -29,7 +29,7 @@ import { readConversationEvidence, readMessageEvidence } from './chat-evidence';
 import { buildEvidence, defineEvidenceReader } from './evidence-reader';
 
 /** One reader per reportable collection. Each access check mirrors that collection's read rule. */
-const EVIDENCE_READERS = [
+export const EVIDENCE_READERS = [
   defineEvidenceReader(profileCollection, ({ id, displayName, avatarUrl }) =>
     buildEvidence(id, [displayName], [avatarUrl]),
   ),

@@ -1,6 +1,9 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import type { reportAbuseContract } from '@crosspaws/domain/moderation/abuse-report';
+import {
+  reportReceiptCollection,
+  type reportAbuseContract,
+} from '@crosspaws/domain/moderation/abuse-report';
 import { compact, uniq } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
@@ -12,7 +15,7 @@ export async function reportAbuse(
   input: InputOf<typeof reportAbuseContract>,
 ): Promise<void> {
   const { db, uid, now } = context;
-  const { id, ownerId, documentId } = input;
+  const { id, ownerId, collectionPath, documentId } = input;
   if (ownerId === uid) throw new CallableError('invalid-input');
   const evidence = await readEvidence(context, input);
   const referencedIds = uniq(compact([uid, ownerId, evidence?.authorId, ...documentId.split('_')]));
@@ -28,6 +31,14 @@ export async function reportAbuse(
       evidence,
       referencedIds,
       status: 'open',
+      createdAt: now,
+    });
+    transaction.set(getDocumentRef(db, reportReceiptCollection, id), {
+      id,
+      reporterId: uid,
+      ownerId,
+      collectionPath,
+      documentId,
       createdAt: now,
     });
   });

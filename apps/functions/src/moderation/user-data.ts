@@ -1,6 +1,14 @@
+import { reportReceiptCollection } from '@crosspaws/domain/moderation/abuse-report';
 import { blockCollection } from '@crosspaws/domain/moderation/block';
 import { omit } from 'es-toolkit';
-import { deleteMatches, getCollection, listData, queryByField } from '../core/firestore';
+import {
+  deleteMatches,
+  forEachMatch,
+  getCollection,
+  getDocumentRef,
+  listData,
+  queryByField,
+} from '../core/firestore';
 import type { UserDataHandler } from '../core/user-data';
 import { abuseReportCollection } from './abuse-report';
 import { queryBlocks } from './block-queries';
@@ -20,7 +28,10 @@ export const moderationUserData: UserDataHandler = {
 
   async deleteData({ db }, uid) {
     const reports = getCollection(db, abuseReportCollection);
-    await deleteMatches(reports.where('referencedIds', 'array-contains', uid));
+    await forEachMatch(reports.where('referencedIds', 'array-contains', uid), async ({ id }) => {
+      await getDocumentRef(db, reportReceiptCollection, id).delete();
+      await reports.doc(id).delete();
+    });
     await deleteMatches(queryBlocks(db, uid));
   },
 };

@@ -65,7 +65,7 @@ async function removeSentMessages(
   await forEachMatch(sentMessages, ({ id }) => removeMessage(context, id));
 }
 
-const REMOVER_BY_COLLECTION_PATH: Record<string, ContentRemover> = {
+export const REMOVER_BY_COLLECTION_PATH: Record<string, ContentRemover> = {
   [profileCollection.path]: resetProfile,
   [dogCollection.path]: removeDog,
   [photoCollection.path]: removePhoto,
@@ -86,7 +86,7 @@ const REMOVER_BY_COLLECTION_PATH: Record<string, ContentRemover> = {
 
 export function removeContent(
   context: ServerContext,
-  { collectionPath, documentId, ownerId }: ReportTarget,
+  { collectionPath, documentId, ownerId }: ReportTarget & { ownerId: string },
 ): Promise<void> {
   return REMOVER_BY_COLLECTION_PATH[collectionPath](context, documentId, ownerId);
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useThread } from '../../hooks/chat/use-thread';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
-import { useBlockedUids } from '../../hooks/moderation/use-blocked-uids';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { StateMessage } from '../ui/StateMessage';
@@ -17,10 +16,8 @@ export function WalkThread({ conversationId, walkId }: WalkThreadProps) {
   const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
   const thread = useThread(conversationId);
-  const blockedUids = useBlockedUids();
   const { conversation, loadState } = thread;
   const title = conversation?.title ?? t('unnamedWalkTitle');
-  const messages = thread.messages.filter(({ senderId }) => !blockedUids.has(senderId));
   // A cached absence proves nothing: the user's join may still be in the outbox.
   const isNonMember = !conversation && loadState.status === 'ready' && !loadState.isStale;
 
@@ -48,11 +45,7 @@ export function WalkThread({ conversationId, walkId }: WalkThreadProps) {
       headerAction={<IconButton icon="walk" label={t('thread.viewWalk')} onPress={openWalk} />}
       footer={<MessageComposer conversationId={conversationId} />}
     >
-      <ThreadContent
-        thread={{ ...thread, messages }}
-        isGroupChat
-        emptyMessage={t('thread.walkEmptyMessage')}
-      />
+      <ThreadContent thread={thread} isGroupChat emptyMessage={t('thread.walkEmptyMessage')} />
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import type { Dog } from '@crosspaws/domain/dogs/dog';
 import type { ReactNode } from 'react';
 import { useSession } from '../../hooks/core/use-session';
 import { useDogById } from '../../hooks/dogs/use-dogs';
-import { useBlockedUids } from '../../hooks/moderation/use-blocked-uids';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { LoadStateScreen } from '../offline/LoadStateScreen';
 
@@ -16,10 +15,8 @@ interface DogLoaderProps {
 /** Renders a screen about a dog, or its load state while the dog is unavailable to the user. */
 export function DogLoader({ dogId, title, isOwnerOnly, children }: DogLoaderProps) {
   const { uid } = useSession();
-  const blockedUids = useBlockedUids();
   const { document: dog, ...loadState } = useDogById(dogId);
-  const isVisible =
-    dog !== null && (isOwnerOnly ? dog.ownerId === uid : !blockedUids.has(dog.ownerId));
+  const isVisible = dog !== null && (!isOwnerOnly || dog.ownerId === uid);
 
   return isVisible ? children(dog) : <LoadStateScreen title={title} state={loadState} />;
 }

@@ -10,6 +10,7 @@ import { useDeletedDogCleanup } from '../../hooks/dogs/use-deleted-dog-cleanup';
 import { useMyDogs } from '../../hooks/dogs/use-dogs';
 import { useHealthRecords, useVaccinations } from '../../hooks/health/use-health-data';
 import { useOfflineAttachments } from '../../hooks/health/use-offline-attachments';
+import { useHiddenContentFeed } from '../../hooks/moderation/use-hidden-content-feed';
 import { getListingApplicationsQuery } from '../../lib/adoption/adoption-queries';
 
 const MAX_THREAD_COUNT = 5;
@@ -73,10 +74,16 @@ function DogListeners() {
   return dogs.items.map(({ id }) => <DogHealthListener key={id} id={id} />);
 }
 
+function HiddenContentListener() {
+  useHiddenContentFeed();
+  return null;
+}
+
 /** Keeps what the user needs offline in the persisted cache, also while no screen shows it. */
 export function OfflinePrefetcher() {
   return (
     <>
+      <HiddenContentListener />
       <DogListeners />
       <ChatListeners />
       <AdoptionListeners />

@@ -7,7 +7,6 @@ import { useOpenDirectChat } from '../chat/use-open-direct-chat';
 import { useAction } from '../core/use-action';
 import { useLiveList } from '../core/use-live-list';
 import { useSession } from '../core/use-session';
-import { useUnblockedList } from '../moderation/use-unblocked-list';
 
 const STATUS_ORDER: Application['status'][] = ['accepted', 'submitted', 'declined'];
 
@@ -17,9 +16,8 @@ export function useApplicationsViewModel(listing: Listing) {
   const openDirectChat = useOpenDirectChat();
   const { runAction } = useAction();
   const list = useLiveList(getListingApplicationsQuery(listing.id, uid));
-  const applications = useUnblockedList(list, 'applicantId').items;
   const items = STATUS_ORDER.flatMap((status) =>
-    applications.filter((application) => application.status === status),
+    list.items.filter((application) => application.status === status),
   );
 
   function openChat({ applicantId }: Application) {

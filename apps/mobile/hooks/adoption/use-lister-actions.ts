@@ -14,7 +14,9 @@ export function useListerActions(listing: Listing) {
   const { runAction } = useAction();
   const { id: listingId, name } = listing;
   const applications = useLiveList(
-    listing.status === 'pending' ? getListingApplicationsQuery(listingId, uid) : null,
+    listing.status === 'pending'
+      ? { ...getListingApplicationsQuery(listingId, uid), includesHidden: true }
+      : null,
   );
   const acceptedApplication = applications.items.find(({ status }) => status === 'accepted');
 

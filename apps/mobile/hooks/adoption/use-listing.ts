@@ -3,7 +3,6 @@ import { getListingQuery, getOwnListingsQuery } from '../../lib/adoption/adoptio
 import { useLiveDocument, type LiveDocument } from '../core/use-live-document';
 import { useLiveList } from '../core/use-live-list';
 import { useSession } from '../core/use-session';
-import { useBlockedUids } from '../moderation/use-blocked-uids';
 
 export function useOwnListings() {
   return useLiveList(getOwnListingsQuery(useSession().uid));
@@ -11,14 +10,11 @@ export function useOwnListings() {
 
 /** Own listings come from their persisted list, so that they open offline too. */
 export function useListing(listingId: string | undefined): LiveDocument<Listing> {
-  const blockedUids = useBlockedUids();
   const ownListings = useOwnListings();
   const ownListing = ownListings.items.find(({ id }) => id === listingId);
   const otherListing = useLiveDocument(
     listingId && !ownListing ? getListingQuery(listingId) : null,
   );
 
-  if (ownListing) return { ...ownListings, document: ownListing };
-  const isBlocked = otherListing.document && blockedUids.has(otherListing.document.listerId);
-  return isBlocked ? { ...otherListing, document: null } : otherListing;
+  return ownListing ? { ...ownListings, document: ownListing } : otherListing;
 }

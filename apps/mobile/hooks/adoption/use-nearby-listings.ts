@@ -2,10 +2,8 @@ import type { Listing } from '@crosspaws/domain/adoption/listing';
 import { getNearbyListingsQuery } from '../../lib/adoption/adoption-queries';
 import { useLiveList } from '../core/use-live-list';
 import { useNearbyCenter } from '../map/use-nearby-center';
-import { useUnblockedList } from '../moderation/use-unblocked-list';
 
 export function useNearbyListings(radiusM: number, status: Listing['status']) {
   const center = useNearbyCenter();
-  const listings = useLiveList(getNearbyListingsQuery({ center, radiusM }, status));
-  return useUnblockedList(listings, 'listerId');
+  return useLiveList(getNearbyListingsQuery({ center, radiusM }, status));
 }

@@ -2,11 +2,9 @@ import { countBy } from 'es-toolkit/array';
 import { getUnansweredApplicationsQuery } from '../../lib/adoption/adoption-queries';
 import { useLiveList } from '../core/use-live-list';
 import { useSession } from '../core/use-session';
-import { useUnblockedList } from '../moderation/use-unblocked-list';
 
 /** How many applications await the user's answer, by listing id. */
 export function useUnansweredCounts(): Partial<Record<string, number>> {
   const list = useLiveList(getUnansweredApplicationsQuery(useSession().uid));
-  const applications = useUnblockedList(list, 'applicantId').items;
-  return countBy(applications, ({ listingId }) => listingId);
+  return countBy(list.items, ({ listingId }) => listingId);
 }

@@ -1,19 +1,17 @@
-import { parseConversationId, type Conversation } from '@crosspaws/domain/chat/conversation';
+import type { Conversation } from '@crosspaws/domain/chat/conversation';
 import { getConversationsQuery } from '../../lib/chat/chat-queries';
+import { isConversationHidden } from '../../lib/chat/hidden-messages';
 import type { Synced } from '../../lib/offline/pending-changes';
+import { useHiddenContentStore } from '../../stores/hidden-content-store';
 import { useLiveList, type LiveList } from '../core/use-live-list';
 import { useSession } from '../core/use-session';
-import { useBlockedUids } from '../moderation/use-blocked-uids';
 
-/** Most recent first, without the direct conversations of blocked pairs. */
+/** Most recent first, without the reported conversations. */
 export function useConversations(): LiveList<Synced<Conversation>> {
   const { uid } = useSession();
-  const blockedUids = useBlockedUids();
+  const hiddenContent = useHiddenContentStore();
   const list = useLiveList(getConversationsQuery(uid));
-  const items = list.items.filter(({ id }) => {
-    const subject = parseConversationId(id, uid);
-    return subject?.type !== 'direct' || !blockedUids.has(subject.otherUid);
-  });
+  const items = list.items.filter((item) => !isConversationHidden(hiddenContent, item));
   return { ...list, items };
 }
 

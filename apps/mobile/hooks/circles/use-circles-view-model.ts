@@ -1,7 +1,6 @@
 import { getNearbyCirclesQuery } from '../../lib/circles/circle-queries';
 import { useSessionStore } from '../../stores/session-store';
 import { useLiveList } from '../core/use-live-list';
-import { useUnblockedList } from '../moderation/use-unblocked-list';
 import { useOwnMemberships } from './use-circles';
 import { useCommunityAreas } from './use-community-location';
 
@@ -11,10 +10,9 @@ export function useCirclesViewModel() {
   const circles = useLiveList(getNearbyCirclesQuery(useCommunityAreas()));
   const ownCircleIds = new Set(memberships.map(({ circleId }) => circleId));
   const items = circles.items.filter(({ id }) => !ownCircleIds.has(id));
-  const nearbyCircles = useUnblockedList({ ...circles, items }, 'adminId');
   // The first snapshot comes from the SDK's memory, which may hold only the user's own circles.
   const hasOnlyOwnCircles = circles.items.length > 0 && items.length === 0;
   const status = hasOnlyOwnCircles && circles.isStale && isOnline ? 'loading' : circles.status;
 
-  return { memberships, nearbyCircles: { ...nearbyCircles, status } };
+  return { memberships, nearbyCircles: { ...circles, items, status } };
 }

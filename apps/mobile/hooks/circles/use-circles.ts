@@ -7,15 +7,15 @@ import {
 import { useLiveDocument } from '../core/use-live-document';
 import { useLiveList } from '../core/use-live-list';
 import { useSession } from '../core/use-session';
-import { useBlockedUids } from '../moderation/use-blocked-uids';
-import { useUnblockedList } from '../moderation/use-unblocked-list';
-
-export function useCircle(circleId: string | null | undefined) {
-  return useLiveDocument(circleId ? getCircleQuery(circleId) : null);
-}
 
 export function useOwnMemberships() {
   return useLiveList(getOwnMembershipsQuery(useSession().uid));
+}
+
+/** A member still sees a circle that they reported or whose admin is blocked, in order to leave it. */
+export function useCircle(circleId: string | null | undefined) {
+  const includesHidden = useOwnMemberships().items.some((item) => item.circleId === circleId);
+  return useLiveDocument(circleId ? { ...getCircleQuery(circleId), includesHidden } : null);
 }
 
 /** Excludes a circle whose creation is unsent, because the rules would deny its listeners. */
@@ -26,28 +26,23 @@ export function useJoinedCircleIds(): string[] {
     .map(({ circleId }) => circleId);
 }
 
-/** Hides content that is already loaded as soon as its author is blocked or its circle is left. */
-export function useIsContentVisible(
-  authorId: string | undefined,
-  circleId: string | null | undefined,
-): boolean {
-  const blockedUids = useBlockedUids();
+/** Hides content that is already loaded as soon as its circle is left. */
+export function useIsInAudience(circleId: string | null | undefined): boolean {
   const joinedCircleIds = useJoinedCircleIds();
-  if (authorId === undefined || blockedUids.has(authorId)) return false;
   return !circleId || joinedCircleIds.includes(circleId);
 }
 
 /** Empty unless the user is the circle's admin. */
 export function useJoinRequests({ id, adminId }: Circle) {
   const { uid } = useSession();
-  const requests = useLiveList(adminId === uid ? getCircleMembershipsQuery(id, 'pending') : null);
-  return useUnblockedList(requests, 'userId');
+  return useLiveList(adminId === uid ? getCircleMembershipsQuery(id, 'pending') : null);
 }
 
 /** The admin also sees blocked members, in order to remove them. */
 export function useCircleMembers({ id, adminId }: Circle) {
   const { uid } = useSession();
-  const members = useLiveList(getCircleMembershipsQuery(id, 'member'));
-  const unblockedMembers = useUnblockedList(members, 'userId');
-  return adminId === uid ? members : unblockedMembers;
+  return useLiveList({
+    ...getCircleMembershipsQuery(id, 'member'),
+    includesHidden: adminId === uid,
+  });
 }

@@ -4,8 +4,10 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import type { LiveQuery } from '../../lib/firebase/live-query';
+import { isHidden } from '../../lib/moderation/hidden-content';
 import { applyPendingChanges } from '../../lib/offline/pending-changes';
 import { getQueryKey, startQueryFeed, type QueryState } from '../../lib/offline/query-feed';
+import { useHiddenContentStore } from '../../stores/hidden-content-store';
 import { useSessionStore } from '../../stores/session-store';
 import { useSession } from './use-session';
 
@@ -29,6 +31,7 @@ export function useListener<T extends StoredDocument>(query: LiveQuery<T> | null
   const session = useSession();
   const isOnline = useSessionStore((state) => state.isOnline);
   const outboxState = useStore(session.outbox.store);
+  const hiddenContent = useHiddenContentStore();
 
   const queryKey = getQueryKey(query);
   const queryHash = queryKey.join();
@@ -61,9 +64,15 @@ export function useListener<T extends StoredDocument>(query: LiveQuery<T> | null
     isStale: !isOnline || (state?.isStale ?? true),
     retryLoad: () => setRetryCount((count) => count + 1),
   };
+  const documents = query
+    ? applyPendingChanges(query.collection, storedDocuments, outboxState).filter(
+        (document) =>
+          query.includesHidden || !isHidden(hiddenContent, query.collection.path, document),
+      )
+    : [];
   return {
     loadState,
-    documents: query ? applyPendingChanges(query.collection, storedDocuments, outboxState) : [],
+    documents,
     storedCount: storedDocuments.length + (state?.invalidCount ?? 0),
     isReloading: isPreviousResult && ownStatus === 'loading',
   };

@@ -6,7 +6,6 @@ import { mergeLiveLists } from '../core/use-live-list';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useMemberList } from '../gatherings/use-member-list';
-import { useUnblockedList } from '../moderation/use-unblocked-list';
 import { useAgendaWalks } from '../planned-walks/use-planned-walk';
 import { useAgendaEvents } from './use-events';
 
@@ -21,7 +20,7 @@ export function useAgendaViewModel() {
   const ownList = mergeLiveLists<AgendaItem>([ownWalks, ownEvents]);
   const nearbyList = mergeLiveLists<AgendaItem>([useAgendaWalks(), useAgendaEvents()]);
   const pagedList = filter.scope === 'nearby' ? nearbyList : ownList;
-  const { items } = useUnblockedList(pagedList, 'hostId');
+  const { items } = pagedList;
 
   return {
     filter,

@@ -12,10 +12,12 @@ export function useOwnerProfileViewModel(ownerId: string) {
   const profile = isOwnProfile ? account.profile : liveProfile.document;
   const ownBlock = useOwnBlock(ownerId);
   const isBlockedByOwner = useBlockedUids().has(ownerId) && !ownBlock;
-  // The menu outlives the profile's visibility, so that blocking someone cannot prevent their report.
-  const menuItems = useSafetyMenuItems(
-    profile && { ownerId, collectionPath: profileCollection.path, documentId: ownerId },
-  );
+  // The menu needs no profile, so that neither a block nor an invalid profile prevents a report.
+  const menuItems = useSafetyMenuItems({
+    ownerId,
+    collectionPath: profileCollection.path,
+    documentId: ownerId,
+  });
 
   return {
     profile: isBlockedByOwner ? null : profile,

@@ -2,7 +2,6 @@ import type { Gathering } from '@crosspaws/domain/gatherings/gathering';
 import type { DocumentQuery, ListQuery } from '../../lib/firebase/live-query';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { useLiveDocument, type LiveDocument } from '../core/use-live-document';
-import { useBlockedUids } from '../moderation/use-blocked-uids';
 import { useMemberList } from './use-member-list';
 
 interface GatheringQueries<T extends Gathering> {
@@ -19,7 +18,6 @@ export function useGathering<T extends Gathering>(
   queries: GatheringQueries<T> | null,
   listedGatherings: Synced<T>[],
 ): LiveDocument<T> {
-  const blockedUids = useBlockedUids();
   const membership = useMemberList(queries?.memberQuery ?? null);
   const summary = useLiveDocument(queries?.summaryQuery ?? null);
 
@@ -31,9 +29,5 @@ export function useGathering<T extends Gathering>(
     : listedGatherings.find(({ id }) => id === queries?.summaryQuery.id);
 
   if (!gathering) return { ...loadState, document: null };
-  return {
-    ...loadState,
-    status: 'ready',
-    document: blockedUids.has(gathering.hostId) ? null : gathering,
-  };
+  return { ...loadState, status: 'ready', document: gathering };
 }

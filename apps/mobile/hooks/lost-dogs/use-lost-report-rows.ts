@@ -4,7 +4,6 @@ import { mergeLiveLists, useLiveList } from '../core/use-live-list';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useNearbyCenter } from '../map/use-nearby-center';
-import { useUnblockedList } from '../moderation/use-unblocked-list';
 import { useOwnLostReports } from './use-lost-report';
 import { useNearbyLostReports } from './use-nearby-lost-reports';
 
@@ -22,8 +21,7 @@ export function useLostReportRows() {
   const missingReports = useNearbyLostReports();
   const reunitedReports = useLiveList(getReunitedReportsQuery(useNearbyCenter(), now));
 
-  const allReports = mergeLiveLists([missingReports, reunitedReports, ownReports]);
-  const list = useUnblockedList(allReports, 'ownerId');
+  const list = mergeLiveLists([missingReports, reunitedReports, ownReports]);
   const reports = list.items.filter((report) => isReportListed(report, now));
   const items = SECTIONS.flatMap((section) =>
     reports

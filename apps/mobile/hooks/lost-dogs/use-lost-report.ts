@@ -3,7 +3,6 @@ import { getLostReportQuery, getOwnReportsQuery } from '../../lib/lost-dogs/lost
 import { useLiveDocument, type LiveDocument } from '../core/use-live-document';
 import { useLiveList } from '../core/use-live-list';
 import { useSession } from '../core/use-session';
-import { useBlockedUids } from '../moderation/use-blocked-uids';
 import { useNearbyLostReports } from './use-nearby-lost-reports';
 
 export function useOwnLostReports() {
@@ -12,7 +11,6 @@ export function useOwnLostReports() {
 
 /** Until the report loads, it comes from the persisted lists, so that it opens offline too. */
 export function useLostReport(reportId: string | undefined): LiveDocument<LostReport> {
-  const blockedUids = useBlockedUids();
   const ownReports = useOwnLostReports();
   const nearbyReports = useNearbyLostReports();
   const liveReport = useLiveDocument(reportId ? getLostReportQuery(reportId) : null);
@@ -23,6 +21,5 @@ export function useLostReport(reportId: string | undefined): LiveDocument<LostRe
   if (liveReport.status !== 'ready' && listedReport) {
     return { ...liveReport, status: 'ready', document: listedReport };
   }
-  const isBlocked = liveReport.document && blockedUids.has(liveReport.document.ownerId);
-  return isBlocked ? { ...liveReport, document: null } : liveReport;
+  return liveReport;
 }

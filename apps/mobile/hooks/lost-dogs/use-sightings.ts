@@ -18,7 +18,10 @@ export function useSightings(report: LostReport): LiveList<NumberedSighting> {
   const { uid } = useSession();
   const blockedUids = useBlockedUids();
   const sightings = useLiveList(getSightingsQuery(report, uid));
-  const reporters = useLiveList(getSightingReportersQuery(report, uid));
+  const reporters = useLiveList({
+    ...getSightingReportersQuery(report, uid),
+    includesHidden: true,
+  });
   const reportersById = new Map(reporters.items.map((reporter) => [reporter.id, reporter]));
   const totalCount = Math.max(sightings.items.length, sightings.hasMore ? report.sightingCount : 0);
 

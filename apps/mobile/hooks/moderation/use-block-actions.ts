@@ -2,6 +2,7 @@ import { buildBlock } from '@crosspaws/domain/moderation/block';
 import { useTranslation } from 'react-i18next';
 import { getServerNow } from '../../lib/clock/server-clock';
 import { buildBlockCreation, buildBlockDeletion } from '../../lib/moderation/moderation-writes';
+import type { ConfirmOptions } from '../../services/dialogs/dialog-service';
 import { useAction } from '../core/use-action';
 import { useSession } from '../core/use-session';
 
@@ -11,7 +12,7 @@ export function useBlockActions() {
   const { uid, outbox } = session;
   const { runAction } = useAction();
 
-  async function confirmBlock(ownerId: string, name: string) {
+  async function confirmBlock(ownerId: string, name: string, wording?: Partial<ConfirmOptions>) {
     async function blockOwner() {
       await outbox.submitWrite(buildBlockCreation(buildBlock(uid, ownerId, getServerNow()), name));
     }
@@ -20,6 +21,7 @@ export function useBlockActions() {
       title: t('block.title', { name }),
       message: t('block.message'),
       confirmLabel: t('block.confirm'),
+      ...wording,
     });
   }
 

@@ -15,13 +15,15 @@ export function useSafetyMenuItems(target: ReportTarget | null) {
   const ownerId = target && target.ownerId !== uid ? target.ownerId : null;
   const name = useProfile(ownerId).document?.displayName ?? t('unnamedOwner');
   const block = useOwnBlock(ownerId);
-  if (!target || !ownerId) return [];
+  if (!target || target.ownerId === uid) return [];
 
   const reportItem = {
     label: t('report.action'),
     icon: 'flag-outline',
     onPress: () => navigation.navigate('AbuseReport', target),
   } as const;
+  if (!ownerId) return [reportItem];
+
   const blockItem = {
     label: t('block.action', { name }),
     icon: 'account-cancel-outline',

@@ -10,13 +10,12 @@ import {
   getReceivedSitOffersQuery,
   getSitRequestQuery,
 } from '../../lib/sit-requests/sit-queries';
-import { useIsContentVisible } from '../circles/use-circles';
+import { useIsInAudience } from '../circles/use-circles';
 import { useCommunityAreas } from '../circles/use-community-location';
 import { useLiveDocument, type LiveDocument } from '../core/use-live-document';
 import { useLiveList } from '../core/use-live-list';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
-import { useUnblockedList } from '../moderation/use-unblocked-list';
 
 function applyCurrentStatus(request: Synced<SitRequest>, now: number): Synced<SitRequest> {
   return { ...request, status: getSitStatus(request, now) };
@@ -30,7 +29,7 @@ function useAnswerableRequests(query: ListQuery<SitRequest>) {
   const items = requests.items.filter(
     (request) => request.ownerId !== uid && getSitStatus(request, now) === 'open',
   );
-  return useUnblockedList({ ...requests, items }, 'ownerId');
+  return { ...requests, items };
 }
 
 export function useNearbySitRequests() {
@@ -55,7 +54,7 @@ export function useSitRequest(requestId: string): LiveDocument<SitRequest> {
   const { document: otherRequest, ...loadState } = useLiveDocument(
     ownRequest ? null : getSitRequestQuery(requestId),
   );
-  const isVisible = useIsContentVisible(otherRequest?.ownerId, otherRequest?.circleId);
+  const isVisible = useIsInAudience(otherRequest?.circleId);
 
   if (ownRequest) return { ...ownRequests, document: ownRequest };
   return {
@@ -67,11 +66,9 @@ export function useSitRequest(requestId: string): LiveDocument<SitRequest> {
 /** The offers on the user's own request, with the accepted one first. */
 export function useReceivedSitOffers(request: SitRequest) {
   const offers = useLiveList(getReceivedSitOffersQuery(request));
-  const visibleOffers = useUnblockedList(offers, 'helperId').items;
-  return { ...offers, items: sortBy(visibleOffers, [({ status }) => status !== 'accepted']) };
+  return { ...offers, items: sortBy(offers.items, [({ status }) => status !== 'accepted']) };
 }
 
 export function useOwnSitOffers() {
-  const offers = useLiveList(getOwnSitOffersQuery(useSession().uid));
-  return useUnblockedList(offers, 'ownerId');
+  return useLiveList(getOwnSitOffersQuery(useSession().uid));
 }

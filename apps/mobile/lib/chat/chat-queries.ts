@@ -2,6 +2,8 @@ import { conversationCollection, type Conversation } from '@crosspaws/domain/cha
 import { messageCollection, type Message } from '@crosspaws/domain/chat/message';
 import type { ListQuery } from '../firebase/live-query';
 
+// These queries set `includesHidden`, because `hidden-messages.ts` decides what a chat hides.
+
 const PAGE_SIZE = 30;
 const MAX_MESSAGE_LIMIT = 50_000;
 
@@ -15,6 +17,7 @@ export function getConversationsQuery(uid: string): ListQuery<Conversation> {
     orderBy: ['updatedAt', 'desc'],
     limit: PAGE_SIZE,
     cacheKey: 'conversations',
+    includesHidden: true,
   };
 }
 
@@ -31,6 +34,7 @@ export function getConversationQuery(conversationId: string, uid: string): ListQ
     ],
     limit: 1,
     cacheKey: `conversations/${conversationId}`,
+    includesHidden: true,
   };
 }
 
@@ -43,5 +47,6 @@ export function getMessagesQuery(conversationId: string): ListQuery<Message> {
     limit: PAGE_SIZE,
     maxLimit: MAX_MESSAGE_LIMIT,
     cacheKey: `messages/${conversationId}`,
+    includesHidden: true,
   };
 }

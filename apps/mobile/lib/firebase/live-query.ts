@@ -24,6 +24,8 @@ interface BaseQuery<T extends StoredDocument> {
   collection: Collection<T>;
   /** When set, the latest server result persists under this key for offline starts. */
   cacheKey?: string;
+  /** Keeps blocked owners' documents and reported ones, which a result omits by default. */
+  includesHidden?: boolean;
 }
 
 export interface DocumentQuery<T extends StoredDocument> extends BaseQuery<T> {

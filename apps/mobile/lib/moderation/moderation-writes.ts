@@ -1,7 +1,11 @@
-import type { InputOf } from '@crosspaws/domain/core/contract';
 import { getPairId, joinIds } from '@crosspaws/domain/core/fields';
 import { friendshipCollection } from '@crosspaws/domain/friends/friendship';
-import { reportAbuseContract } from '@crosspaws/domain/moderation/abuse-report';
+import {
+  reportAbuseContract,
+  reportReceiptCollection,
+  type AbuseReportDetails,
+  type ReportReceipt,
+} from '@crosspaws/domain/moderation/abuse-report';
 import { blockCollection, setBlockContract, type Block } from '@crosspaws/domain/moderation/block';
 import { i18n } from '../i18n/i18n';
 import { buildCallWrite, describeCreation, describeDeletion, type Write } from '../offline/write';
@@ -31,9 +35,20 @@ export function buildBlockDeletion(uid: string, ownerId: string, name: string): 
   );
 }
 
-export function buildAbuseReportCreation(input: InputOf<typeof reportAbuseContract>): Write {
-  return buildCallWrite(reportAbuseContract, input, {
-    title: i18n.t('report.write', { ns: 'moderation' }),
-    text: input.note,
-  });
+export function buildAbuseReportCreation(
+  receipt: ReportReceipt,
+  details: AbuseReportDetails,
+  seenText: string,
+): Write {
+  const { id, ownerId, collectionPath, documentId } = receipt;
+  return buildCallWrite(
+    reportAbuseContract,
+    { id, ownerId, collectionPath, documentId, ...details, seenText },
+    {
+      title: i18n.t('report.write', { ns: 'moderation' }),
+      text: details.note,
+      optimisticUpdates: [describeCreation(reportReceiptCollection, receipt)],
+      isKeptOnDeletion: true,
+    },
+  );
 }

@@ -1,19 +1,8 @@
-import { submitApplicationContract } from '@crosspaws/domain/adoption/application';
-import { createListingContract } from '@crosspaws/domain/adoption/listing';
-import { sendMessageContract } from '@crosspaws/domain/chat/message';
-import { createCircleContract } from '@crosspaws/domain/circles/circle';
-import { setCircleMembershipContract } from '@crosspaws/domain/circles/membership';
-import { createEventContract, setEventAttendanceContract } from '@crosspaws/domain/events/event';
-import { setFriendshipContract } from '@crosspaws/domain/friends/friendship';
+import { setHomeAreaContract } from '@crosspaws/domain/account/home-area';
 import { vaccinationCollection } from '@crosspaws/domain/health/vaccination';
-import { createLostReportContract } from '@crosspaws/domain/lost-dogs/lost-report';
-import {
-  createPlannedWalkContract,
-  setWalkParticipationContract,
-} from '@crosspaws/domain/planned-walks/planned-walk';
-import { createPostContract } from '@crosspaws/domain/posts/post';
-import { submitSitOfferContract } from '@crosspaws/domain/sit-requests/sit-offer';
-import { createSitRequestContract } from '@crosspaws/domain/sit-requests/sit-request';
+import { reportAbuseContract } from '@crosspaws/domain/moderation/abuse-report';
+import { setBlockContract } from '@crosspaws/domain/moderation/block';
+import { markNotificationsReadContract } from '@crosspaws/domain/notifications/notification';
 import { z } from 'zod';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import type { OutboxEntry } from '../offline/outbox-entry';
@@ -23,32 +12,24 @@ import { promptForNotifications } from './notification-permission';
 
 const FORMAT_VERSION = 1;
 
-/** The calls after which the user waits to hear from another owner. */
-const CONTACT_CONTRACTS = [
-  setFriendshipContract,
-  sendMessageContract,
-  createPlannedWalkContract,
-  setWalkParticipationContract,
-  createEventContract,
-  setEventAttendanceContract,
-  createCircleContract,
-  setCircleMembershipContract,
-  createPostContract,
-  createLostReportContract,
-  createSitRequestContract,
-  submitSitOfferContract,
-  createListingContract,
-  submitApplicationContract,
+/** Every other queued call involves another owner, whose answer arrives as a push. */
+const UNANSWERED_CONTRACTS = [
+  setHomeAreaContract,
+  setBlockContract,
+  reportAbuseContract,
+  markNotificationsReadContract,
 ];
 
 /** Android reports `undetermined` again after one refusal, so the app remembers that it asked. */
 const storedHasPrompted = defineStoredValue('notification-prompt', FORMAT_VERSION, z.boolean());
 
 /** True when a reply or a vaccination reminder follows the write as a push. */
-function expectsPush({ write: { operation } }: OutboxEntry): boolean {
-  if (operation.type === 'delete') return false;
+function expectsPush({ write }: OutboxEntry): boolean {
+  const { operation, optimisticUpdates, isSilent } = write;
+  if (isSilent || operation.type === 'delete') return false;
   if (operation.type === 'call') {
-    return CONTACT_CONTRACTS.some(({ name }) => name === operation.name);
+    const isDeletion = optimisticUpdates.at(0)?.type === 'delete';
+    return !isDeletion && !UNANSWERED_CONTRACTS.some(({ name }) => name === operation.name);
   }
   return operation.path === vaccinationCollection.path && operation.fields.dueAt !== null;
 }

@@ -78,6 +78,6 @@ export function addEntry(entries: OutboxEntry[], newEntry: OutboxEntry): OutboxE
   const obsoleteEntries =
     deletedId === null
       ? entries.filter((entry) => isFailed(entry) && setsSameState(write, entry.write))
-      : listEntityEntries(entries, deletedId);
+      : listEntityEntries(entries, deletedId).filter((entry) => !entry.write.isKeptOnDeletion);
   return [...difference(entries, obsoleteEntries), newEntry];
 }

@@ -36,6 +36,8 @@ const singleWriteSchema = z.object({
   optimisticUpdates: z.array(changeSchema),
   /** Made by the app, not the user: it is never listed, and a rejection removes it. */
   isSilent: z.boolean().optional(),
+  /** Still sent after the user deletes a record that it refers to. */
+  isKeptOnDeletion: z.boolean().optional(),
 });
 
 export const writeSchema = singleWriteSchema.extend({
@@ -48,7 +50,7 @@ export type Upload = z.infer<typeof uploadSchema>;
 export type Write = z.infer<typeof writeSchema>;
 
 type WriteOptions = Pick<Write, 'title'> &
-  Partial<Pick<Write, 'text' | 'uploads' | 'isSilent' | 'followUp'>>;
+  Partial<Pick<Write, 'text' | 'uploads' | 'isSilent' | 'isKeptOnDeletion' | 'followUp'>>;
 
 export function describeCreation<T extends StoredDocument>(
   { path }: Collection<T>,

@@ -9,6 +9,8 @@ const WALK_ID_PREFIX = 'walk';
 export const sequenceSchema = z.number().int().min(0);
 
 const messageSummarySchema = z.object({
+  /** Null in a conversation that was cached in format version 1. */
+  id: idSchema.nullable().default(null),
   senderId: idSchema,
   text: z.string(),
   sentAt: timestampSchema,

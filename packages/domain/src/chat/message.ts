@@ -30,8 +30,8 @@ export type Message = z.infer<typeof messageSchema>;
 
 export const messageCollection = defineCollection('messages', messageSchema);
 
-export function summarizeMessage({ senderId, text, sentAt }: Message): MessageSummary {
-  return { senderId, text: [...text].slice(0, MAX_SUMMARY_CODE_POINT_COUNT).join(''), sentAt };
+export function summarizeMessage({ id, senderId, text, sentAt }: Message): MessageSummary {
+  return { id, senderId, text: [...text].slice(0, MAX_SUMMARY_CODE_POINT_COUNT).join(''), sentAt };
 }
 
 /** The first message between two owners creates their conversation. */
