@@ -3,7 +3,7 @@ export function PhoneFrame() {
   return (
     <main className="phone-frame">
       <iframe title="Crosspaws" src={window.location.href} />
-      <span>The handle on the right edge opens the test logins and the demo controls.</span>
+      <span>Demo controls holds the test logins and the walk simulator.</span>
     </main>
   );
 }

@@ -4,6 +4,8 @@ import { registerRootComponent } from 'expo';
 import { SimulatorControls } from '../app/controls/SimulatorControls';
 import { DemoShell } from '../app/DemoShell';
 import { parseBackendAddresses, type BackendAddresses } from '../backend/addresses';
+import { appendDemoBar } from './demo-bar';
+import { registerPreviewFonts } from './fonts';
 import { PhoneFrame } from './PhoneFrame';
 import { exposePreviewControls, navigationRef } from './preview-controls';
 import './preview.css';
@@ -27,6 +29,7 @@ function registerPreview(): void {
 
   registerWalkTask(services);
   exposePreviewControls(services);
+  appendDemoBar();
   registerRootComponent(() => (
     <DemoShell services={services} addresses={addresses} locationControls={<SimulatorControls />}>
       <App services={services} navigationRef={navigationRef} />
@@ -34,6 +37,7 @@ function registerPreview(): void {
   ));
 }
 
+registerPreviewFonts();
 if (window.innerWidth > MAX_PHONE_WIDTH_PX) {
   registerRootComponent(PhoneFrame);
 } else {

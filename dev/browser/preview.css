@@ -45,3 +45,22 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+body {
+  display: flex;
+  flex-direction: column;
+}
+
+#root {
+  min-height: 0;
+}
+
+.demo-bar {
+  flex: 0 0 28px;
+  border: 0;
+  background: #0b0b0c;
+  color: #ffffff;
+  font-size: 12px;
+  font-weight: 600;
+  cursor: pointer;
+}

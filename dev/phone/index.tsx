@@ -4,7 +4,9 @@ import { registerApp } from '@crosspaws/mobile/register-app';
 import type { NotificationService } from '@crosspaws/mobile/services/notifications/notification-service';
 import { createPhoneServices } from '@crosspaws/mobile/services/phone-services';
 import type { Services } from '@crosspaws/mobile/services/services';
+import { registerDevMenuItems } from 'expo-dev-client';
 import { connectEmulators } from '../app/connect-emulators';
+import { setDemoPanelOpen } from '../app/controls/demo-panel-store';
 import { DemoShell } from '../app/DemoShell';
 import { EXAMPLE_LINKS } from '../app/example-links';
 import { createLocationSimulator } from '../app/location/location-simulator';
@@ -59,4 +61,7 @@ function DevApp({ services }: { services: Services }) {
   );
 }
 
+registerDevMenuItems([
+  { name: 'Demo controls', callback: () => setDemoPanelOpen(true), shouldCollapse: true },
+]).catch(console.error);
 registerApp(createDevPhoneServices(), DevApp);

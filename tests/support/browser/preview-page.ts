@@ -26,6 +26,13 @@ export interface PreviewOptions {
   simulator?: Partial<SimulatorSettings>;
 }
 
+/** Runs in the page. The app then has the whole viewport, as on a phone. */
+function hideDemoBar(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.insertRule('.demo-bar { display: none; }');
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 async function createPhonePage(browser: Browser, options: PreviewOptions): Promise<Page> {
   const { colorScheme = 'light', locale = 'en-US', width = PHONE_VIEWPORT.width } = options;
   const context = await browser.newContext({
@@ -43,6 +50,7 @@ async function createPhonePage(browser: Browser, options: PreviewOptions): Promi
   const page = await context.newPage();
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+  await page.addInitScript(hideDemoBar);
   return page;
 }
 

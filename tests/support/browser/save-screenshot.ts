@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 /** Hides the demo overlays, and marks the safe areas with a clock and a home indicator. */
 const SCREENSHOT_STYLE = `
-  [aria-label='Demo controls'], [aria-label^='Notification: '] { display: none; }
+  [aria-label^='Notification: '] { display: none; }
   body::before {
     content: '9:41'; position: fixed; z-index: 10000; top: 16px; left: 36px;
     font: 600 16px Inter, system-ui, sans-serif;
