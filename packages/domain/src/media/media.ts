@@ -20,7 +20,7 @@ export const MEDIA_SIZES = ['full', ...THUMBNAIL_SIZES] as const;
 
 /** Only a `photo` is public. An `attachment` has no thumbnails. */
 export const mediaKindSchema = z.enum(['photo', 'private-photo', 'attachment']);
-export const contentTypeSchema = z.enum(['image/jpeg', 'image/webp', 'application/pdf']);
+const contentTypeSchema = z.enum(['image/jpeg', 'image/webp', 'application/pdf']);
 
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 export type ContentType = z.infer<typeof contentTypeSchema>;
