@@ -49,7 +49,7 @@ export type RouteParams = {
 
   LostDogs: undefined;
   LostReport: { reportId: string };
-  LostReportEditor: { reportId?: string; dogId?: string };
+  LostReportEditor: { reportId?: string; dogId?: string; lastSeenPoint?: Point };
   SightingEditor: { reportId: string };
   Poster: { reportId: string };
 

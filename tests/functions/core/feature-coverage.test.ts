@@ -48,8 +48,6 @@ const BLOCK_EXEMPTIONS = {
   photos: 'Names one owner.',
   posts: 'Names one owner.',
   profiles: 'Names one owner.',
-  sightingReporters: 'Kept for a report.',
-  sightings: "The dog's owner dismisses it.",
   walkSummaries: 'Written with its walk.',
 };
 

@@ -46,6 +46,7 @@ describe('reportSighting', () => {
       reportId: report.id,
       ...point,
       placeName: null,
+      isArea: false,
       seenAt,
       note,
     });

@@ -9,13 +9,14 @@ import {
 } from '@crosspaws/domain/lost-dogs/sighting';
 import type { Query } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
-import { forEachMatch, getDocumentRef } from '../core/firestore';
+import { forEachMatch, getDocumentRef, queryByField } from '../core/firestore';
 import { removeOwnedMedia } from '../media/media-ownership';
+import { withdrawNotification } from '../notifications/inbox';
 
 /** Keeps the reporter's record, so that a late retry of `reportSighting` cannot restore the pin. */
 async function unpublishSighting(
   context: ServerContext,
-  { id, reportId, reporterId, photoUrl }: SightingReporter,
+  { id, reportId, ownerId, reporterId, photoUrl }: SightingReporter,
 ): Promise<void> {
   const { db } = context;
   const reportRef = getDocumentRef(db, lostReportCollection, reportId);
@@ -28,6 +29,11 @@ async function unpublishSighting(
     transaction.delete(sighting.ref);
     transaction.update(getDocumentRef(db, sightingReporterCollection, id), { photoUrl: null });
     if (report) transaction.update(reportRef, { sightingCount: report.sightingCount - 1 });
+    withdrawNotification(context, transaction, {
+      type: 'lost-dog-sighting',
+      causeId: id,
+      recipientId: ownerId,
+    });
   });
 }
 
@@ -46,6 +52,23 @@ export async function removeSighting(context: ServerContext, sightingId: string)
   const reporterRef = getDocumentRef(context.db, sightingReporterCollection, sightingId);
   const reporter = (await reporterRef.get()).data();
   if (reporter) await unpublishSighting(context, reporter);
+}
+
+/** Dismisses what each of the two owners has reported about the other's dogs. */
+export async function dismissSightingsBetween(
+  context: ServerContext,
+  firstUid: string,
+  secondUid: string,
+): Promise<void> {
+  function dismissSightings(ownerId: string, reporterId: string) {
+    const reporters = queryByField(context.db, sightingReporterCollection, 'ownerId', ownerId);
+    return forEachMatch(reporters.where('reporterId', '==', reporterId), (reporter) =>
+      unpublishSighting(context, reporter),
+    );
+  }
+
+  await dismissSightings(firstUid, secondUid);
+  await dismissSightings(secondUid, firstUid);
 }
 
 /** Deletes both documents and the photo of each sighting that `reporters` matches. */

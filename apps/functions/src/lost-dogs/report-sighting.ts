@@ -13,15 +13,16 @@ import { assertOwnMedia } from '../media/media-ownership';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 import { requirePastTime } from './past-time';
+import { fetchSightingLocation } from './sighting-location';
 
 export async function reportSighting(
   context: CallerContext,
   input: InputOf<typeof reportSightingContract>,
 ): Promise<void> {
-  const { db, uid, now, regions } = context;
+  const { db, uid, now } = context;
   assertOwnMedia(context, [input.photoUrl]);
   const seenAt = requirePastTime(input.seenAt, now);
-  const placeName = regions.getPlaceName(input.point);
+  const location = await fetchSightingLocation(context, uid, input.point);
   const reportRef = getDocumentRef(db, lostReportCollection, input.reportId);
   const sightingRef = getDocumentRef(db, sightingCollection, input.id);
   const reporterRef = getDocumentRef(db, sightingReporterCollection, input.id);
@@ -41,7 +42,7 @@ export async function reportSighting(
     await assertCanContact(context, transaction, report.ownerId);
 
     const { sighting, reporter } = buildSighting({ ...input, seenAt }, report, uid);
-    transaction.create(sightingRef, { ...sighting, placeName });
+    transaction.create(sightingRef, { ...sighting, ...location });
     transaction.create(reporterRef, reporter);
     transaction.update(reportRef, { sightingCount: report.sightingCount + 1 });
     queueNotification(context, transaction, {

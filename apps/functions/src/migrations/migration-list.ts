@@ -1,5 +1,6 @@
 import type { FileMigration, Migration } from './migration';
 import { eventSummaryMigration, walkAudienceMigration } from './version-2/gatherings';
+import { LOST_DOG_MIGRATIONS } from './version-2/lost-dogs';
 import { notificationTtlMigration, pushDeliveryShardMigration } from './version-2/notifications';
 import { PRESENCE_MIGRATIONS } from './version-2/presence';
 import { evidencePhotoMigration, mediaFileMigration } from './version-2/media';
@@ -13,4 +14,5 @@ export const MIGRATIONS: (Migration | FileMigration)[] = [
   pushDeliveryShardMigration,
   mediaFileMigration,
   evidencePhotoMigration,
+  ...LOST_DOG_MIGRATIONS,
 ];

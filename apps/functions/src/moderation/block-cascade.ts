@@ -1,4 +1,8 @@
 import { eventCollection } from '@crosspaws/domain/events/event';
+import {
+  sightingCollection,
+  sightingReporterCollection,
+} from '@crosspaws/domain/lost-dogs/sighting';
 import { invitationCollection } from '@crosspaws/domain/planned-walks/invitation';
 import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
 import { presenceCollection } from '@crosspaws/domain/presence/presence';
@@ -6,6 +10,7 @@ import { sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
 import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import type { CallerContext } from '../core/context';
 import { applyBlockToGatherings } from '../gatherings/apply-block';
+import { dismissSightingsBetween } from '../lost-dogs/remove-sighting';
 import { restrictSharingToFriends } from '../presence/refresh-presence';
 import { syncPresenceRelation } from '../presence/relations';
 import { removeHelperOffers } from '../sit-requests/remove-sit-records';
@@ -24,6 +29,10 @@ export const BLOCK_CASCADE: BlockCascadeStep[] = [
       await syncPresenceRelation(context, context.uid, blockedId);
       await restrictSharingToFriends(context, context.uid);
     },
+  },
+  {
+    collections: [sightingCollection, sightingReporterCollection],
+    applyBlock: (context, blockedId) => dismissSightingsBetween(context, context.uid, blockedId),
   },
   {
     collections: [sitOfferCollection, sitRequestCollection],

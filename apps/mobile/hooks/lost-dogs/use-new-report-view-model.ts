@@ -1,6 +1,6 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { Dog } from '@crosspaws/domain/dogs/dog';
-import { toPoint } from '@crosspaws/domain/geo/point';
+import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { toLostDog } from '@crosspaws/domain/lost-dogs/lost-report';
 import { randomUUID } from 'expo-crypto';
 import { useWatch } from 'react-hook-form';
@@ -16,7 +16,11 @@ import { useUserPosition } from '../map/use-user-position';
 import { useInitialPosition } from '../map/use-initial-position';
 
 /** Without a `defaultDogId`, the form starts with the fields of a new dog. */
-export function useNewReportViewModel(dogs: Dog[], defaultDogId: string | undefined) {
+export function useNewReportViewModel(
+  dogs: Dog[],
+  defaultDogId: string | undefined,
+  defaultPoint: Point | undefined,
+) {
   const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
   const position = useUserPosition();
@@ -28,7 +32,7 @@ export function useNewReportViewModel(dogs: Dog[], defaultDogId: string | undefi
       isNewDog: !defaultDogId,
       dogId: defaultDogId ?? '',
       newDog: { name: '', photoUrl: null, size: 'medium', sex: 'f' },
-      lastSeenPoint: toPoint(position),
+      lastSeenPoint: toPoint(defaultPoint ?? position),
       lastSeenAt: defaultTime,
       description: '',
       isChatEnabled: true,
@@ -39,7 +43,7 @@ export function useNewReportViewModel(dogs: Dog[], defaultDogId: string | undefi
   const isNewDog = useWatch({ control, name: 'isNewDog' });
 
   useInitialPosition((point) => {
-    if (!form.getFieldState('lastSeenPoint').isDirty) {
+    if (!defaultPoint && !form.getFieldState('lastSeenPoint').isDirty) {
       form.resetField('lastSeenPoint', { defaultValue: point });
     }
   });

@@ -1,4 +1,5 @@
 import type { Dog } from '@crosspaws/domain/dogs/dog';
+import type { Point } from '@crosspaws/domain/geo/point';
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,13 +22,15 @@ import { spacing } from '../../theme/tokens';
 interface NewReportFormProps {
   dogs: Dog[];
   defaultDogId: string | undefined;
+  defaultPoint: Point | undefined;
 }
 
-function NewReportForm({ dogs, defaultDogId }: NewReportFormProps) {
+function NewReportForm({ dogs, defaultDogId, defaultPoint }: NewReportFormProps) {
   const { t } = useTranslation('lost-dogs');
   const { form, control, submitForm, isNewDog, setIsNewDog } = useNewReportViewModel(
     dogs,
     defaultDogId,
+    defaultPoint,
   );
 
   return (
@@ -88,7 +91,7 @@ function ReportEditor({ report }: ReportEditorProps) {
 
 export function LostReportEditorScreen({ route }: ScreenProps<'LostReportEditor'>) {
   const { t } = useTranslation('lost-dogs');
-  const { reportId, dogId } = route.params;
+  const { reportId, dogId, lastSeenPoint } = route.params;
   const liveReport = useLostReport(reportId);
   const myDogs = useMyDogs();
   const ownReports = useOwnLostReports();
@@ -105,7 +108,13 @@ export function LostReportEditorScreen({ route }: ScreenProps<'LostReportEditor'
     );
   }
   if (loadingList) return <LoadStateScreen title={t('editor.newTitle')} state={loadingList} />;
-  return <NewReportForm dogs={myDogs.items} defaultDogId={dogId ?? firstUnreportedDog?.id} />;
+  return (
+    <NewReportForm
+      dogs={myDogs.items}
+      defaultDogId={dogId ?? firstUnreportedDog?.id}
+      defaultPoint={lastSeenPoint}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

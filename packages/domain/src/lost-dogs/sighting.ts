@@ -25,6 +25,8 @@ const sightingSchema = z.object({
   id: idSchema,
   reportId: idSchema,
   placeName: z.string().nullable(),
+  /** True when the point is the centre of a 200 m area, and `placeName` is its district. */
+  isArea: z.boolean().default(false),
 });
 
 /**
@@ -57,7 +59,7 @@ export function buildSighting(
   reporterId: string,
 ): { sighting: Sighting; reporter: SightingReporter } {
   return {
-    sighting: { id, reportId, ...toPoint(point), placeName: null, seenAt, note },
+    sighting: { id, reportId, ...toPoint(point), placeName: null, isArea: false, seenAt, note },
     reporter: { id, reportId, ownerId, reporterId, seenAt, photoUrl },
   };
 }
