@@ -4,6 +4,7 @@ import { movePoint } from '@crosspaws/domain/geo/point';
 import { invitationCollection } from '@crosspaws/domain/planned-walks/invitation';
 import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
 import { listData, queryByField } from '@crosspaws/functions/core/firestore';
+import { MAX_PLACE_COUNT } from '@crosspaws/mobile/lib/planned-walks/walk-places';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getAdminDb, readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
@@ -141,6 +142,18 @@ test("offers the earliest of the user's walks as a destination", async () => {
   await pressButton('Start a walk');
 
   expect(await screen.findByRole('button', { name: /2 going/ })).toBeOnTheScreen();
+});
+
+test('counts on the map the walks that get no pin', async () => {
+  const host = await createOwner();
+  for (let index = 0; index < MAX_PLACE_COUNT + 2; index += 1) {
+    const place = { ...movePoint(host.home, 600 + index * 10, 0), parkId: null };
+    await createPlannedWalk(host, { place, visibility: 'private' });
+  }
+
+  await renderApp({ owner: host, position: host.home });
+
+  expect(await screen.findByRole('button', { name: '2 more walks' })).toBeOnTheScreen();
 });
 
 test('plans a past walk again at its place', async () => {

@@ -6,9 +6,9 @@ import {
   updatePlannedWalkContract,
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { closeEndedWalks } from '@crosspaws/functions/planned-walks/close-walk';
-import { readDocument } from '../../support/admin';
+import { getAdminDb, readDocument } from '../../support/admin';
 import { dumpCollections } from '../../support/collection-dump';
-import { listNotifiedUids } from '../../support/fixtures/notifications';
+import { listNotifications, listNotifiedUids } from '../../support/fixtures/notifications';
 import {
   buildWalkInput,
   createPlannedWalk,
@@ -43,6 +43,15 @@ describe('a new walk', () => {
     const walk = await createPlannedWalk(host, { visibility: 'friends' });
 
     expect(await listNotifiedUids(walk.id, 'walk-nearby')).toEqual([nearbyFriend.uid]);
+  });
+
+  test('leaves the inboxes of nearby owners at its start', async () => {
+    const walk = await createPlannedWalk(host);
+    const [{ id }] = await listNotifications(walk.id);
+
+    const record = await getAdminDb().doc(`notifications/${id}`).get();
+
+    expect(record.get('deleteAt').toMillis()).toBe(walk.startAt);
   });
 
   test('notifies nobody when private', async () => {

@@ -35,6 +35,13 @@ interface ResolvedJob extends NotificationJob {
 /** `deleteAt` is the field of the collection's TTL policy, which needs no index. */
 type StoredRecord = NotificationRecord & { deleteAt: Timestamp };
 
+/** An announcement expires at its walk's start, so that no inbox records where a host has been. */
+function getInboxDeleteAt({ content, createdAt }: NotificationJob): number {
+  const retainedUntil = createdAt + INBOX_RETENTION_MS;
+  const isAnnouncement = content.type === 'walk-nearby' || content.type === 'walk-invited';
+  return isAnnouncement ? Math.min(content.params.startAt, retainedUntil) : retainedUntil;
+}
+
 function createRecord(job: ResolvedJob, recipientId: string): StoredRecord {
   const { causeHash, actorId, actorName, content, target, createdAt } = job;
   const isInInbox = CATEGORY_BY_TYPE[content.type] !== 'chat';
@@ -49,7 +56,7 @@ function createRecord(job: ResolvedJob, recipientId: string): StoredRecord {
     isRead: false,
     createdAt,
     deleteAt: Timestamp.fromMillis(
-      createdAt + (isInInbox ? INBOX_RETENTION_MS : CHAT_RETENTION_MS),
+      isInInbox ? getInboxDeleteAt(job) : createdAt + CHAT_RETENTION_MS,
     ),
   };
 }
