@@ -1,5 +1,6 @@
 import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { omit } from 'es-toolkit';
 import {
   collection,
   deleteDoc,
@@ -10,7 +11,12 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore/lite';
-import { fetchPage, setUpRulesEnvironment, UNTRUSTED_ACCOUNT_KINDS } from '../support/rules';
+import {
+  fetchPage,
+  REFUSED_ACCOUNT_KINDS,
+  setUpRulesEnvironment,
+  UNTRUSTED_ACCOUNT_KINDS,
+} from '../support/rules';
 import { buildActiveDog, buildPresence, ORIGIN } from '../support/walking/builders';
 
 const OWNER_ID = 'owner';
@@ -44,12 +50,26 @@ test('denies a read when signed out', async () => {
   await assertFails(getDoc(doc(rules.getSignedOutDb(), PRESENCE_PATH)));
 });
 
-test.each(['unverified', 'revoked', 'blocked'] as const)(
-  'denies the %s account a read by id',
+test.each(REFUSED_ACCOUNT_KINDS)('denies the %s account a read by id', async (kind) => {
+  await assertFails(getDoc(doc(await rules.getUntrustedDb(kind, OWNER_ID), PRESENCE_PATH)));
+});
+
+test.each(['unrelated', 'blocked'] as const)(
+  "gives the %s account nothing under a chosen owner's uid",
   async (kind) => {
-    await assertFails(getDoc(doc(await rules.getUntrustedDb(kind, OWNER_ID), PRESENCE_PATH)));
+    const snapshot = await getDoc(
+      doc(await rules.getUntrustedDb(kind, OWNER_ID), 'presence', OWNER_ID),
+    );
+
+    expect(snapshot.exists()).toBe(false);
   },
 );
+
+test('denies a read of version 1 Presence, whose id is a uid', async () => {
+  await rules.seedDocument('presence/unmigrated-owner', omit(PRESENCE, ['ownerId']));
+
+  await assertFails(getDoc(doc(rules.getDb('viewer'), 'presence/unmigrated-owner')));
+});
 
 describe.each(UNTRUSTED_ACCOUNT_KINDS)('the %s account', (kind) => {
   test.each([

@@ -2,7 +2,7 @@ import { isPlainObject } from 'es-toolkit';
 import fc from 'fast-check';
 
 const OVERSIZED_TEXT = 'x'.repeat(100_000);
-const OVERSIZED_ARRAY_LENGTH = 1000;
+const OVERSIZED_ARRAY_LENGTH = 6000;
 
 /** Lone surrogates, NUL, line breaks, invisible and combining characters, and syntax of paths, patterns and addresses. */
 const ODD_FRAGMENTS = [

@@ -8,6 +8,7 @@ import {
   type Point,
 } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
+import { FINEST_PRESENCE_ZOOM } from '@crosspaws/domain/presence/presence';
 import { setPresenceContract } from '@crosspaws/domain/presence/sharing';
 import { requireHome } from '@crosspaws/functions/account/account-queries';
 import { setPresence } from '@crosspaws/functions/presence/set-presence';
@@ -35,7 +36,7 @@ describe('the true position', () => {
     expect(storedJson).toContain(String(presence.lat));
     expect(storedJson).not.toContain(String(sharer.position.lat));
     expect(storedJson).not.toContain(String(sharer.position.lng));
-    expect(presence.tileIds).toEqual(toLocated(presence).tileIds);
+    expect(presence.tileIds).toEqual(toLocated(presence, FINEST_PRESENCE_ZOOM).tileIds);
   });
 
   test.each(['sharingPeriods', 'homes', 'settings'])(

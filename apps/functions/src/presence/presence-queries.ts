@@ -1,4 +1,4 @@
-import { getCoveringTileIds, type Area } from '@crosspaws/domain/geo/tiles';
+import { getMixedZoomTileIds, type Area } from '@crosspaws/domain/geo/tiles';
 import { FINEST_PRESENCE_ZOOM, presenceCollection } from '@crosspaws/domain/presence/presence';
 import { chunk } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -10,7 +10,7 @@ const MAX_QUERY_OWNER_COUNT = 30;
 /** A superset of the Presence in `areas`. The viewer's own would add a billed read to each search. */
 export function queryOthersPresence(db: Firestore, viewerId: string, areas: Area[]) {
   return getCollection(db, presenceCollection)
-    .where('tileIds', 'array-contains-any', getCoveringTileIds(areas, FINEST_PRESENCE_ZOOM))
+    .where('tileIds', 'array-contains-any', getMixedZoomTileIds(areas, FINEST_PRESENCE_ZOOM))
     .where('ownerId', '!=', viewerId);
 }
 

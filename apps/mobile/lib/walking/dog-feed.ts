@@ -17,7 +17,12 @@ function getWalkScope(): PresenceScope | null {
   const remainingRoute =
     route && !walk.hasArrived ? splitPolyline(route.polyline, walk.progressM).remaining : null;
   const isLocked = AppState.currentState === 'background';
-  return buildWalkScope({ position, remainingRoute, isLocked });
+  return buildWalkScope({
+    position,
+    remainingRoute,
+    isLocked,
+    isAvoiding: walk.avoidance !== null,
+  });
 }
 
 /** Tells the Presence reader where the walk needs dogs now. */

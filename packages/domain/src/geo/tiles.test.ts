@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { movePoint } from './point';
-import { getCoveringTileIds, toLocated } from './tiles';
+import { getCoveringTileIds, getMixedZoomTileIds, toLocated, type Area } from './tiles';
 
 const areaArbitrary = fc.record({
   center: fc.record({
@@ -10,22 +10,27 @@ const areaArbitrary = fc.record({
   radiusM: fc.integer({ min: 100, max: 25_000 }),
 });
 
-test('the cover of an area matches every point just inside its edge', () => {
-  const property = fc.property(areaArbitrary, fc.nat(359), (area, bearingDeg) => {
-    const { tileIds } = toLocated(movePoint(area.center, area.radiusM * 0.999, bearingDeg));
+describe.each([
+  ['one zoom', getCoveringTileIds],
+  ['mixed zooms', (areas: Area[]) => getMixedZoomTileIds(areas, 19)],
+])('a cover of %s', (_kind, getTileIds) => {
+  test("matches every point just inside the area's edge", () => {
+    const property = fc.property(areaArbitrary, fc.nat(359), (area, bearingDeg) => {
+      const { tileIds } = toLocated(movePoint(area.center, area.radiusM * 0.999, bearingDeg), 19);
 
-    const matches = getCoveringTileIds([area]).filter((tileId) => tileIds.includes(tileId));
+      const matches = getTileIds([area]).filter((tileId) => tileIds.includes(tileId));
 
-    expect(matches).toHaveLength(1);
+      expect(matches).toHaveLength(1);
+    });
+    fc.assert(property, { seed: 1, numRuns: 500 });
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
-});
 
-test('a cover fits the 30 values of one Firestore filter', () => {
-  const property = fc.property(areaArbitrary, (area) => {
-    expect(getCoveringTileIds([area]).length).toBeLessThanOrEqual(30);
+  test('fits the 30 values of one Firestore filter', () => {
+    const property = fc.property(areaArbitrary, (area) => {
+      expect(getTileIds([area]).length).toBeLessThanOrEqual(30);
+    });
+    fc.assert(property, { seed: 2 });
   });
-  fc.assert(property, { seed: 2 });
 });
 
 test('an area too large for one query is rejected', () => {

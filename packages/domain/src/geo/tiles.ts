@@ -1,4 +1,12 @@
-import { pointToTile, tileToBBOX, tileToQuadkey, type Tile } from '@mapbox/tilebelt';
+import {
+  getChildren,
+  pointToTile,
+  quadkeyToTile,
+  tileToBBOX,
+  tileToQuadkey,
+  type Tile,
+} from '@mapbox/tilebelt';
+import { maxBy } from 'es-toolkit/array';
 import { rangeRight } from 'es-toolkit/math';
 import { z } from 'zod';
 import { getDistanceM, pointSchema, wrapDegrees, type Point } from './point';
@@ -74,12 +82,42 @@ function listAreaTileIds(area: Area, zoom: number): string[] {
 }
 
 /** The sorted ids of the tiles that touch `areas`, at the finest zoom that fits one query. */
-export function getCoveringTileIds(areas: Area[], finestZoom = DEFAULT_FINEST_ZOOM): string[] {
-  for (const zoom of listZooms(finestZoom)) {
+export function getCoveringTileIds(areas: Area[]): string[] {
+  for (const zoom of listZooms(DEFAULT_FINEST_ZOOM)) {
     const tileIds = new Set(areas.flatMap((area) => listAreaTileIds(area, zoom)));
     if (tileIds.size <= MAX_QUERY_TILE_COUNT) return [...tileIds].sort();
   }
   throw new RangeError(`areas touch more than ${MAX_QUERY_TILE_COUNT} tiles at every zoom`);
+}
+
+/**
+ * Like `getCoveringTileIds`, but mixes zooms to match fewer documents: it keeps replacing a large
+ * tile with those of its children that touch `areas`, for as long as one query can hold them.
+ */
+export function getMixedZoomTileIds(areas: Area[], finestZoom: number): string[] {
+  function createCell(tile: Tile) {
+    const children = getChildren(tile).filter((child) =>
+      areas.some((area) => isTileInArea(child, area)),
+    );
+    return { tile, zoom: tile[2], children };
+  }
+
+  const coarseTileIds = new Set(areas.flatMap((area) => listAreaTileIds(area, COARSEST_ZOOM)));
+  const cells = [...coarseTileIds].map((tileId) => createCell(quadkeyToTile(tileId)));
+
+  function findCellToSplit() {
+    const maxChildCount = MAX_QUERY_TILE_COUNT - cells.length + 1;
+    const candidates = cells.filter(
+      ({ zoom, children }) =>
+        zoom < finestZoom && children.length > 0 && children.length <= maxChildCount,
+    );
+    return maxBy(candidates, ({ zoom, children }) => 4 ** -zoom / children.length);
+  }
+
+  for (let cell = findCellToSplit(); cell; cell = findCellToSplit()) {
+    cells.splice(cells.indexOf(cell), 1, ...cell.children.map(createCell));
+  }
+  return cells.map(({ tile }) => tileToQuadkey(tile));
 }
 
 export function isInArea(point: Point, { center, radiusM }: Area): boolean {

@@ -8,7 +8,7 @@ import type { Motion } from '../walking/motion';
 import { trailPointSchema } from './trail';
 
 /** Finer than the tiles of other documents, because a walk repeats a small query every few seconds. */
-export const FINEST_PRESENCE_ZOOM = 18;
+export const FINEST_PRESENCE_ZOOM = 19;
 
 export const visibilitySchema = z.enum(['public', 'friends']);
 

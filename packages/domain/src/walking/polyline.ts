@@ -141,10 +141,11 @@ export function listPolylineMatches(
 
 /** Circles that together contain every point within `marginM` of `polyline`. */
 export function getCorridorAreas(polyline: Point[], marginM: number): Area[] {
-  const stepCount = Math.ceil(getPolylineLengthM(polyline) / marginM);
+  const stepM = marginM / 2;
+  const stepCount = Math.ceil(getPolylineLengthM(polyline) / stepM);
   return Array.from({ length: stepCount + 1 }, (_, index) => ({
-    center: getPointAtOffset(polyline, index * marginM),
+    center: getPointAtOffset(polyline, index * stepM),
     // Every point of the polyline is at most half a step from a centre.
-    radiusM: marginM + marginM / 2,
+    radiusM: marginM + stepM / 2,
   }));
 }
