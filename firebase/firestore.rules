@@ -84,11 +84,36 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
-    // The pattern counts code points, as the app's schemas do; `size()` counts an emoji twice.
+    // Leaves one code point of each emoji, as `isWithinLength` in the domain package does.
+    function reduceEmoji(text) {
+      return text.replace('[\\x{1F1E6}-\\x{1F1FF}]{2}', 'F').replace(
+        '[\\x{FE0F}\\x{20E3}\\x{1F3FB}-\\x{1F3FF}\\x{E0020}-\\x{E007F}]|\\x{200D}[\\x{2190}-\\x{2BFF}\\x{1F000}-\\x{1FAFF}]',
+        ''
+      );
+    }
+
+    // The pattern counts code points; `size()` counts UTF-16 code units.
     function isText(value, minLength, maxLength) {
       return value is string
         && value.trim().size() >= minLength
-        && (value.size() <= maxLength || value.matches('(?s).{0,' + string(maxLength) + '}'));
+        && (value.size() <= maxLength || (
+          value.size() <= 8 * maxLength
+            && reduceEmoji(value).matches('(?s).{0,' + string(maxLength) + '}')
+        ));
+    }
+
+    // A name of only invisible characters is refused, unless the document already has it.
+    function isName(field, maxLength) {
+      let name = request.resource.data[field];
+      return isText(name, 1, maxLength) && (
+        !name.matches('[\\p{Z}\\p{Cc}\\p{Cf}\\p{M}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FFA0}]*')
+          || (resource != null && resource.data[field] == name)
+      );
+    }
+
+    // The bounds of `timestampSchema`.
+    function isTimestamp(value) {
+      return value is int && value >= 0 && value <= 9999999999999;
     }
 
     function isCalendarDate(value) {
@@ -110,7 +135,7 @@ service cloud.firestore {
         && (resource == null || resource.data.ownerId == data.ownerId)
         && data.id == id
         && id.matches('[A-Za-z0-9-]{1,64}')
-        && data.createdAt is int;
+        && isTimestamp(data.createdAt);
     }
 
     function isOwnerOrAbsent() {
@@ -123,9 +148,9 @@ service cloud.firestore {
       function isValid(data) {
         return hasExactFields(data, ['id', 'displayName', 'avatarUrl', 'districtName', 'createdAt'])
           && data.id == uid
-          && isText(data.displayName, 1, 40)
+          && isName('displayName', 40)
           && (data.avatarUrl == null || isUrl(data.avatarUrl))
-          && data.createdAt is int;
+          && isTimestamp(data.createdAt);
       }
 
       allow get: if isSignedIn();
@@ -150,7 +175,7 @@ service cloud.firestore {
           ])
           && data.language in ['en', 'es']
           && data.utcOffsetMin is int && isNumberBetween(data.utcOffsetMin, -720, 840)
-          && data.termsAcceptedAt is int;
+          && isTimestamp(data.termsAcceptedAt);
       }
 
       allow get: if isUser(uid);
@@ -167,7 +192,7 @@ service cloud.firestore {
             'id', 'ownerId', 'createdAt', 'name', 'photoUrl', 'breed', 'birthDate', 'size', 'sex',
             'temperament', 'bio'
           ])
-          && isText(data.name, 1, 30)
+          && isName('name', 30)
           && (data.photoUrl == null || isUrl(data.photoUrl))
           && isText(data.breed, 0, 60)
           && (data.birthDate == null || isCalendarDate(data.birthDate))
@@ -186,7 +211,7 @@ service cloud.firestore {
     match /savedPlaces/{id} {
       function isValid(data) {
         return hasExactFields(data, ['id', 'ownerId', 'createdAt', 'name', 'lat', 'lng'])
-          && isText(data.name, 1, 60)
+          && isName('name', 60)
           && isNumberBetween(data.lat, -90, 90)
           && isNumberBetween(data.lng, -180, 180);
       }
@@ -231,7 +256,7 @@ service cloud.firestore {
       function isValid(data) {
         return hasExactFields(data, ['id', 'ownerId', 'createdAt', 'dogId', 'vaccine', 'givenAt', 'dueAt'])
           && isOwnDog(data.dogId)
-          && isText(data.vaccine, 1, 60)
+          && isName('vaccine', 60)
           && isCalendarDate(data.givenAt)
           && (data.dueAt == null || (isCalendarDate(data.dueAt) && data.dueAt >= data.givenAt));
       }

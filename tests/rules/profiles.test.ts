@@ -24,6 +24,12 @@ describe('creating a profile', () => {
     await assertSucceeds(setDoc(doc(rules.getDb(uid), path), profile));
   });
 
+  test.each(['❤️', '👍🏽', '🇺🇾', '🐕‍🦺'])('accepts a name of 40 %s', async (emoji) => {
+    const profile = buildProfile(uid, { displayName: emoji.repeat(40) });
+
+    await assertSucceeds(setDoc(doc(rules.getDb(uid), path), profile));
+  });
+
   test('is denied to another user', async () => {
     await assertFails(setDoc(doc(rules.getDb(createId()), path), buildProfile(uid)));
   });
@@ -39,6 +45,9 @@ describe('creating a profile', () => {
     ['another id', { id: 'another-uid' }],
     ['a blank displayName', { displayName: '  ' }],
     ['a displayName over 40 characters', { displayName: 'a'.repeat(41) }],
+    ['an invisible displayName', { displayName: '\u200B\u3164\u00A0' }],
+    ['a displayName of 41 emoji', { displayName: '👍🏽'.repeat(41) }],
+    ['a negative createdAt', { createdAt: -1 }],
     ['a local avatarUrl', { avatarUrl: 'file:///avatar.jpg' }],
     ['a createdAt that is not an integer', { createdAt: 'today' }],
   ])('is denied with %s', async (_description, fields) => {
@@ -82,4 +91,12 @@ describe('an existing profile', () => {
   test('cannot be deleted by its owner', async () => {
     await assertFails(deleteDoc(doc(rules.getDb(uid), path)));
   });
+});
+
+test('a stored invisible name does not prevent an edit of another field', async () => {
+  await rules.seedDocument(path, buildProfile(uid, { displayName: '\u200B' }));
+
+  await assertSucceeds(
+    updateDoc(doc(rules.getDb(uid), path), { avatarUrl: 'https://example.com/a.jpg' }),
+  );
 });

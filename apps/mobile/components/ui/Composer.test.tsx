@@ -27,3 +27,8 @@ test('names the limit when the text is too long', async () => {
   renderComposer('Hello!');
   expect(await screen.findByRole('alert')).toHaveTextContent('Use 5 characters or fewer.');
 });
+
+test('counts an emoji as one character', async () => {
+  renderComposer('🐕'.repeat(5));
+  expect(await screen.findByRole('button', { name: 'Send' })).toBeEnabled();
+});

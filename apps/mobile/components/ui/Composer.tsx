@@ -1,3 +1,4 @@
+import { isWithinLength } from '@crosspaws/domain/core/fields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,8 +29,8 @@ export function Composer({
 }: ComposerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const textLength = value.trim().length;
-  const isTooLong = textLength > maxLength;
+  const text = value.trim();
+  const isTooLong = !isWithinLength(text, maxLength);
 
   return (
     <View style={styles.composer}>
@@ -50,7 +51,7 @@ export function Composer({
           icon="arrow-up"
           label={t('actions.send')}
           variant="filled"
-          isDisabled={textLength === 0 || isTooLong}
+          isDisabled={text === '' || isTooLong}
           onPress={onSend}
         />
       </View>

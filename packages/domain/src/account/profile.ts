@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { defineCollection } from '../core/collection';
-import { createRequiredTextSchema, idSchema, timestampSchema } from '../core/fields';
+import { createNameSchema, idSchema, timestampSchema } from '../core/fields';
 
-export const displayNameSchema = createRequiredTextSchema(40);
+export const displayNameSchema = createNameSchema(40);
 
 /** The public part of a user. `id` is the uid; only the server writes `districtName`. */
 const profileSchema = z.object({

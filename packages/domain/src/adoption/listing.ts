@@ -9,7 +9,7 @@ import {
   mediaUrlSchema,
   timestampSchema,
 } from '../core/fields';
-import { dogDetailsSchema } from '../dogs/dog';
+import { dogDetailsSchema, dogSummarySchema } from '../dogs/dog';
 import { districtLocationSchema } from '../geo/district-location';
 
 export const MAX_LISTING_PHOTO_COUNT = 6;
@@ -32,6 +32,7 @@ export const listingDetailsSchema = dogDetailsSchema
 const listingSchema = listingDetailsSchema.extend({
   ...districtLocationSchema.shape,
   id: idSchema,
+  name: dogSummarySchema.shape.name,
   listerId: idSchema,
   status: z.enum(['available', 'pending', 'adopted']),
   createdAt: timestampSchema,

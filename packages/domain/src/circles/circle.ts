@@ -3,6 +3,7 @@ import { createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import {
+  createNameSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
   idSchema,
@@ -12,14 +13,17 @@ import { districtLocationSchema } from '../geo/district-location';
 
 export const MAX_CIRCLE_MEMBER_COUNT = 200;
 
+const MAX_NAME_LENGTH = 60;
+
 export const circleDetailsSchema = z.object({
-  name: createRequiredTextSchema(60),
+  name: createNameSchema(MAX_NAME_LENGTH),
   description: createOptionalTextSchema(300),
 });
 
 const circleSchema = circleDetailsSchema.extend({
   ...districtLocationSchema.shape,
   id: idSchema,
+  name: createRequiredTextSchema(MAX_NAME_LENGTH),
   adminId: idSchema,
   /** Includes the admin. 0 marks a circle whose removal has started. */
   memberCount: z.number().int(),

@@ -3,6 +3,7 @@ import { defineCollection } from '../core/collection';
 import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import {
   calendarDateSchema,
+  createNameSchema,
   createOptionalTextSchema,
   createRequiredTextSchema,
   idSchema,
@@ -16,9 +17,11 @@ export const MAX_DOGS_PER_OWNER = 20;
 export const dogSizeSchema = z.enum(['small', 'medium', 'large']);
 export const dogSexSchema = z.enum(['m', 'f']);
 
+const MAX_NAME_LENGTH = 30;
+
 /** The fields that the owner edits. `photoUrl` is a local file URI until its upload completes. */
 export const dogDetailsSchema = z.object({
-  name: createRequiredTextSchema(30),
+  name: createNameSchema(MAX_NAME_LENGTH),
   photoUrl: z.string().nullable(),
   breed: createOptionalTextSchema(60),
   birthDate: calendarDateSchema.nullable(),
@@ -29,6 +32,7 @@ export const dogDetailsSchema = z.object({
 });
 
 const dogSchema = dogDetailsSchema.extend({
+  name: createRequiredTextSchema(MAX_NAME_LENGTH),
   id: idSchema,
   ownerId: idSchema,
   createdAt: timestampSchema,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
-import { createRequiredTextSchema, idSchema } from '../core/fields';
+import { createNameSchema, createRequiredTextSchema, idSchema } from '../core/fields';
 import type { Guest } from '../gatherings/agenda';
 import {
   editableGatheringShape,
@@ -14,16 +14,19 @@ import {
 /** Also limits an event with no capacity, which bounds the size of its document. */
 const MAX_EVENT_CAPACITY = 500;
 
+const MAX_TITLE_LENGTH = 80;
+
 export const eventTypeSchema = z.enum(['walk', 'training', 'meetup']);
 
 export const eventDetailsSchema = z.object({
   type: eventTypeSchema,
-  title: createRequiredTextSchema(80),
+  title: createNameSchema(MAX_TITLE_LENGTH),
   capacity: z.number().int().min(1).max(MAX_EVENT_CAPACITY).nullable(),
 });
 
 const eventSchema = gatheringSchema.extend({
   ...eventDetailsSchema.shape,
+  title: createRequiredTextSchema(MAX_TITLE_LENGTH),
   status: z.enum(['open', 'full', 'cancelled', 'past']),
   /** Excludes the host, who does not count towards `capacity`. */
   attendeeIds: z.array(idSchema),

@@ -1,10 +1,17 @@
 import { z } from 'zod';
 import { defineCollection } from '../core/collection';
-import { calendarDateSchema, createRequiredTextSchema, withErrorCode } from '../core/fields';
+import {
+  calendarDateSchema,
+  createNameSchema,
+  createRequiredTextSchema,
+  withErrorCode,
+} from '../core/fields';
 import { dogRecordSchema } from '../dogs/dog-record';
 
+const MAX_VACCINE_LENGTH = 60;
+
 const detailsShape = {
-  vaccine: createRequiredTextSchema(60),
+  vaccine: createNameSchema(MAX_VACCINE_LENGTH),
   givenAt: calendarDateSchema,
   dueAt: calendarDateSchema.nullable(),
 };
@@ -17,7 +24,10 @@ export const vaccinationDetailsSchema = z
   );
 
 /** One dose of a vaccine. */
-const vaccinationSchema = dogRecordSchema.extend(detailsShape);
+const vaccinationSchema = dogRecordSchema.extend({
+  ...detailsShape,
+  vaccine: createRequiredTextSchema(MAX_VACCINE_LENGTH),
+});
 
 export type Vaccination = z.infer<typeof vaccinationSchema>;
 export type VaccinationDetails = z.infer<typeof vaccinationDetailsSchema>;

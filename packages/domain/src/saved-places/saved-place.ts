@@ -1,17 +1,24 @@
 import { z } from 'zod';
 import { defineCollection } from '../core/collection';
-import { createRequiredTextSchema, idSchema, timestampSchema } from '../core/fields';
+import {
+  createNameSchema,
+  createRequiredTextSchema,
+  idSchema,
+  timestampSchema,
+} from '../core/fields';
 import { pointSchema } from '../geo/point';
 
+const MAX_NAME_LENGTH = 60;
+
 export const placeDetailsSchema = z.object({
-  name: createRequiredTextSchema(60),
+  name: createNameSchema(MAX_NAME_LENGTH),
   point: pointSchema,
 });
 
 const savedPlaceSchema = pointSchema.extend({
   id: idSchema,
   ownerId: idSchema,
-  name: placeDetailsSchema.shape.name,
+  name: createRequiredTextSchema(MAX_NAME_LENGTH),
   createdAt: timestampSchema,
 });
 
