@@ -26,6 +26,7 @@ export function createDevServices(
       security: 'none',
       from: 'Crosspaws <hello@example.com>',
     }),
+    operatorEmail: 'operator@example.com',
     signInCodeKey: 'dev-sign-in-code-key',
   };
 }

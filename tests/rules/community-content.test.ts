@@ -92,3 +92,21 @@ test.each(['private_bruno', 'private_absent'])(
     await assertFails(getDoc(doc(rules.getDb('member'), 'sitOffers', id)));
   },
 );
+
+describe.each(['posts', 'comments'])("a former member's %s", (path) => {
+  function listByAuthor(uid: string) {
+    return fetchPage(query(collection(rules.getDb(uid), path), where('authorId', '==', 'former')));
+  }
+
+  beforeAll(() =>
+    rules.seedDocument(`${path}/former`, { authorId: 'former', circleId: 'walkers' }),
+  );
+
+  test('are listed for their author', async () => {
+    expect((await listByAuthor('former')).size).toBe(1);
+  });
+
+  test('are not listed by author for anyone else', async () => {
+    await assertFails(listByAuthor('nonMember'));
+  });
+});

@@ -21,6 +21,7 @@ const requiredSettingsSchema = z.object({
   SMTP_HOST: textSchema,
   SMTP_USER: textSchema,
   MAIL_FROM: textSchema.includes('@', { error: 'expected an email address' }),
+  OPERATOR_EMAIL: textSchema.includes('@', { error: 'expected an email address' }),
 });
 
 const secretsSchema = z.object({

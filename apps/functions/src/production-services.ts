@@ -28,6 +28,7 @@ export function createProductionServices(config: Config, regionsDirectory: strin
       security: config.SMTP_SECURITY,
       credentials: { user: config.SMTP_USER, password: config.SMTP_PASSWORD },
     }),
+    operatorEmail: config.OPERATOR_EMAIL,
     signInCodeKey: config.SIGN_IN_CODE_KEY,
   };
 }

@@ -1,5 +1,5 @@
 import { circleCollection } from '@crosspaws/domain/circles/circle';
-import { HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
 import { eventCollection } from '@crosspaws/domain/events/event';
 import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
 import { postCollection } from '@crosspaws/domain/posts/post';
@@ -84,6 +84,8 @@ describe.each([
     documentsBefore = await dumpDatabase();
     await deleteAccount(createCallerContext(account.owner.uid));
     await runDeletion();
+    // Ends the retention of the account's open abuse reports.
+    await runJobAfter(30 * DAY_MS);
     await fanOutQueuedNotifications();
     documentsAfter = await dumpDatabase();
   });

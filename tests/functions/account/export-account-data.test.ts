@@ -16,7 +16,11 @@ import { createCallerContext } from '../../support/server-context';
 
 /** `ownerField` equals or lists the uid. Omitted fields are derived, secret or about other users. */
 const EXPORTED_COLLECTIONS = [
-  { path: 'abuseReports', ownerField: 'reporterId', omittedFields: ['evidence', 'referencedIds'] },
+  {
+    path: 'abuseReports',
+    ownerField: 'reporterId',
+    omittedFields: ['evidence', 'referencedIds', 'isMailPending'],
+  },
   { path: 'adoptionListings', ownerField: 'listerId' },
   { path: 'applications', ownerField: 'applicantId' },
   { path: 'blocks', ownerField: 'blockerId' },

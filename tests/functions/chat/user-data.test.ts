@@ -1,3 +1,4 @@
+import { getPairId } from '@crosspaws/domain/core/fields';
 import { chatUserData } from '@crosspaws/functions/chat/user-data';
 import { dumpCollections } from '../../support/collection-dump';
 import { createChatData, listMessages, sendText, writeWalkChat } from '../../support/fixtures/chat';
@@ -51,4 +52,24 @@ test("keeps the other members' messages in a walk's chat", async () => {
   await chatUserData.deleteData(createTestContext(), ana.uid);
 
   expect(await listMessages(chatId)).toMatchObject([{ text: 'Kept' }]);
+});
+
+describe("the other member's direct messages", () => {
+  beforeEach(async () => {
+    await sendText(bruno, getPairId(ana.uid, bruno.uid), 'Kept');
+    await sendText(ana, getPairId(ana.uid, bruno.uid), 'Removed');
+    await chatUserData.deleteData(createTestContext(), ana.uid);
+  });
+
+  test('stay in a conversation of their own', async () => {
+    const { conversations } = await chatUserData.exportData(createTestContext(), bruno.uid);
+
+    expect(conversations).toMatchObject([{ memberIds: [bruno.uid], messages: [{ text: 'Kept' }] }]);
+  });
+
+  test("are deleted with that member's account", async () => {
+    await chatUserData.deleteData(createTestContext(), bruno.uid);
+
+    expect(await dumpCollections(['conversations', 'messages'])).not.toContain(bruno.uid);
+  });
 });

@@ -3,6 +3,7 @@ import { getPairId, joinIds } from '@crosspaws/domain/core/fields';
 import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import { reportAbuseContract } from '@crosspaws/domain/moderation/abuse-report';
 import { abuseReportCollection } from '@crosspaws/functions/moderation/abuse-report';
+import { formatReport } from '@crosspaws/functions/operator/format-report';
 import { getAdminDb, readDocument, writeDocument } from '../../support/admin';
 import { fetchDocumentAs } from '../../support/client-reads';
 import { createApplication, createListing } from '../../support/fixtures/adoption';
@@ -53,6 +54,27 @@ test('records the true author when the reporter names another owner', async () =
   });
 
   expect(await readEvidence(reportId)).toMatchObject({ authorId: author.uid });
+});
+
+test('copies a document that its author made invalid', async () => {
+  const dog = await createDog(author, { bio: ABUSIVE_TEXT });
+  await getAdminDb().doc(`dogs/${dog.id}`).update({ birthDate: '2020-02-31' });
+
+  const reportId = await fileReport(reporter, author, {
+    collectionPath: 'dogs',
+    documentId: dog.id,
+  });
+
+  expect((await readEvidence(reportId))?.texts).toContain(ABUSIVE_TEXT);
+});
+
+test("keeps the reporter's copy of content that its author deleted", async () => {
+  const input = buildReportInput(author, { collectionPath: 'posts', documentId: createId() });
+
+  await reporter.call(reportAbuseContract, { ...input, seenText: ABUSIVE_TEXT });
+
+  const report = await readDocument(abuseReportCollection, input.id);
+  expect(report && formatReport(report)).toContain(ABUSIVE_TEXT);
 });
 
 test('accepts a report of absent content', async () => {

@@ -1,7 +1,7 @@
 import { getPairId, joinIds } from '@crosspaws/domain/core/fields';
 import { friendshipCollection } from '@crosspaws/domain/friends/friendship';
 import { blockCollection, setBlockContract } from '@crosspaws/domain/moderation/block';
-import { readDocument } from '../../support/admin';
+import { getAdminDb, readDocument } from '../../support/admin';
 import { changeFriendship } from '../../support/fixtures/friends';
 import { blockOwner } from '../../support/fixtures/moderation';
 import { createBlock, createFriendship, createOwner, type TestOwner } from '../../support/owners';
@@ -23,6 +23,14 @@ beforeEach(async () => {
 });
 
 describe('a block', () => {
+  test('succeeds against an owner whose profile is invalid', async () => {
+    await getAdminDb().doc(`profiles/${bruno.uid}`).update({ createdAt: -1 });
+
+    await blockOwner(ana, bruno);
+
+    expect(await readBlock()).toMatchObject({ blockedId: bruno.uid });
+  });
+
   test('ends the friendship', async () => {
     await createFriendship(ana, bruno);
 

@@ -32,7 +32,7 @@ test('exports only what the user entered in their own reports', async () => {
   ]);
 });
 
-test.each(['blocks', 'abuseReports'])('leaves the uid nowhere in %s', async (path) => {
+test.each(['blocks', 'reportReceipts'])('leaves the uid nowhere in %s', async (path) => {
   await moderationUserData.deleteData(createTestContext(), owner.uid);
 
   expect(await dumpCollections([path])).not.toContain(owner.uid);

@@ -2,19 +2,23 @@ import { profileCollection } from '@crosspaws/domain/account/profile';
 import { defineCollection } from '@crosspaws/domain/core/collection';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { idSchema, timestampSchema } from '@crosspaws/domain/core/fields';
-import { HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
 import { z } from 'zod';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getCollection, getDocumentRef, listData } from '../core/firestore';
+import { queryUserReports } from '../moderation/report-queries';
+import { deleteUserReports } from '../moderation/user-data';
 import { hasAuthUser } from './account-queries';
 import { disableAccount } from './disable-account';
 import { USER_DATA_HANDLERS } from './user-data-handlers';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 /** Longer than any request, trigger or signed upload that began before the deletion can last. */
-const FINAL_PASS_DELAY_MS = HOUR_MS;
+const SECOND_PASS_DELAY_MS = HOUR_MS;
 /** Longer than a function can run, so that no two work on the same deletion at once. */
 const LEASE_DURATION_MS = 10 * MINUTE_MS;
+/** One day less than the 30 that users are promised, which leaves time to retry a failed pass. */
+const REPORT_RETENTION_MS = 29 * DAY_MS;
 const MAX_DELETIONS_PER_RUN = 20;
 
 /** `id` is the uid. The record exists until the last pass has succeeded. */
@@ -53,7 +57,10 @@ async function deleteAuthUser(context: ServerContext, uid: string): Promise<void
   await context.auth.deleteUser(uid);
 }
 
-/** The first pass removes everything; a second one removes what was still in flight. */
+/**
+ * The first pass removes everything except open abuse reports, and the second what was still in
+ * flight. While a report remains, a pass runs daily until `REPORT_RETENTION_MS` has passed.
+ */
 async function runDeletionPass(
   context: ServerContext,
   { id: uid, requestedAt }: AccountDeletion,
@@ -62,11 +69,15 @@ async function runDeletionPass(
   await deletionRef.update({ nextPassAt: context.now + LEASE_DURATION_MS });
 
   await deleteAuthUser(context, uid);
+  const retentionEndAt = requestedAt + REPORT_RETENTION_MS;
+  if (context.now >= retentionEndAt) await deleteUserReports(context.db, uid, { keepsOpen: false });
   for (const handler of USER_DATA_HANDLERS) await handler.deleteData(context, uid);
 
-  const finalPassAt = requestedAt + FINAL_PASS_DELAY_MS;
-  if (context.now >= finalPassAt) await deletionRef.delete();
-  else await deletionRef.update({ nextPassAt: finalPassAt });
+  const secondPassAt = requestedAt + SECOND_PASS_DELAY_MS;
+  const keptReports = await queryUserReports(context.db, uid).limit(1).get();
+  if (context.now < secondPassAt) await deletionRef.update({ nextPassAt: secondPassAt });
+  else if (keptReports.empty) await deletionRef.delete();
+  else await deletionRef.update({ nextPassAt: Math.min(context.now + DAY_MS, retentionEndAt) });
 }
 
 /** A failed or interrupted pass is repeated when its lease expires. */

@@ -12,6 +12,7 @@ import {
 import { updateMatches } from '../core/update-matches';
 import type { UserDataHandler } from '../core/user-data';
 import { exportConversations } from './export-conversations';
+import { keepOtherMessages } from './keep-other-messages';
 import { removeConversation } from './remove-conversation';
 import { removeMessage } from './remove-message';
 
@@ -37,9 +38,11 @@ export const chatUserData: UserDataHandler = {
     const { db } = context;
     const messages = getCollection(db, messageCollection);
 
-    // A direct conversation's id contains `uid`, so both members' messages are deleted with it.
     await forEachMatch(queryConversations(db, uid), async ({ id }) => {
-      if (parseConversationId(id, uid)?.type === 'direct') await removeConversation(context, id);
+      const subject = parseConversationId(id, uid);
+      if (subject?.type !== 'direct') return;
+      await keepOtherMessages(db, id, subject.otherUid);
+      await removeConversation(context, id);
     });
     await updateMatches(queryConversations(db, uid), (transaction, conversation) => {
       transaction.set(getDocumentRef(db, conversationCollection, conversation.id), {

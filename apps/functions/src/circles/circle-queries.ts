@@ -1,3 +1,4 @@
+import { circleCollection } from '@crosspaws/domain/circles/circle';
 import { membershipCollection } from '@crosspaws/domain/circles/membership';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { joinIds } from '@crosspaws/domain/core/fields';
@@ -32,4 +33,12 @@ export async function assertInAudience(
   if (!(await isInAudience(context, circleId, transaction))) {
     throw new CallableError('not-a-member');
   }
+}
+
+export async function isCircleAdmin(
+  { db, uid }: UserContext,
+  circleId: string | null,
+): Promise<boolean> {
+  if (circleId === null) return false;
+  return (await getDocumentRef(db, circleCollection, circleId).get()).data()?.adminId === uid;
 }

@@ -25,6 +25,8 @@ export interface ServerServices {
   mediaStorage: MediaStorage;
   pushSender: PushSender;
   mailSender: MailSender;
+  /** The address that is told of new abuse reports. */
+  operatorEmail: string;
   /** The HMAC key of one-time sign-in codes. */
   signInCodeKey: string;
 }

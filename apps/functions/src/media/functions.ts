@@ -7,7 +7,7 @@ import { createScheduledJob } from '../core/background';
 import { createCallable } from '../core/callable';
 import type { ServicesProvider } from '../core/services';
 import { createUpload } from './create-upload';
-import { assertOwnMedia } from './media-ownership';
+import { assertOwnMedia, removeUnreferencedMedia } from './media-ownership';
 import { signMediaReads } from './sign-media-reads';
 import { sweepUploads } from './sweep-uploads';
 
@@ -17,7 +17,7 @@ export function createMediaFunctions(getServices: ServicesProvider) {
     signMediaReads: createCallable(getServices, signMediaReadsContract, signMediaReads),
     removeMedia: createCallable(getServices, removeMediaContract, (context, { url }) => {
       assertOwnMedia(context, [url]);
-      return context.mediaStorage.remove(url);
+      return removeUnreferencedMedia(context, context.uid, [url]);
     }),
     sweepUploads: createScheduledJob(getServices, 'every 60 minutes', sweepUploads),
   };

@@ -1,5 +1,9 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
+import { filterAsync } from 'es-toolkit';
 import type { CallerContext, ServerContext } from '../core/context';
+import { isOpenReportEvidence } from '../moderation/report-queries';
+import { isMediaReferenced } from './media-references';
+import { scheduleSweep } from './upload-record';
 
 /** Throws `forbidden` unless every URL that is present is one of the caller's uploads. */
 export function assertOwnMedia(
@@ -12,13 +16,33 @@ export function assertOwnMedia(
   if (hasForeignUrl) throw new CallableError('forbidden');
 }
 
-/** Skips URLs that `ownerId` does not own, because a client-written document can hold any URL. */
+/**
+ * Skips URLs that `ownerId` does not own, because a client-written document can hold any URL. The
+ * evidence of an open abuse report is left to the sweep.
+ */
 export async function removeOwnedMedia(
-  { mediaStorage }: ServerContext,
+  context: ServerContext,
   ownerId: string,
   urls: (string | null)[],
 ): Promise<void> {
+  const { db, mediaStorage } = context;
   const presentUrls = urls.filter((url) => url !== null);
   const ownedUrls = presentUrls.filter((url) => mediaStorage.parseUrl(url)?.ownerId === ownerId);
-  await Promise.all(ownedUrls.map((url) => mediaStorage.remove(url)));
+  await Promise.all(
+    ownedUrls.map(async (url) =>
+      (await isOpenReportEvidence(db, url))
+        ? scheduleSweep(context, { ownerId, url, byteCounts: [], alternateUrl: null })
+        : mediaStorage.remove(url),
+    ),
+  );
+}
+
+/** Like `removeOwnedMedia`, but keeps each file that a document holds. */
+export async function removeUnreferencedMedia(
+  context: ServerContext,
+  ownerId: string,
+  urls: string[],
+): Promise<void> {
+  const isUnreferenced = async (url: string) => !(await isMediaReferenced(context.db, url));
+  await removeOwnedMedia(context, ownerId, await filterAsync(urls, isUnreferenced));
 }

@@ -6,7 +6,7 @@ import {
   type MediaSize,
 } from '@crosspaws/domain/media/media';
 import { getSizedPath, parseMediaUrl, toPrivateUrl } from '@crosspaws/domain/media/media-url';
-import { forEachAsync } from 'es-toolkit';
+import { difference, forEachAsync } from 'es-toolkit';
 
 const EXTENSIONS: Record<ContentType, string> = {
   'image/jpeg': 'jpg',
@@ -32,10 +32,10 @@ export interface Bucket {
   listKeys(prefix: string, afterKey?: string): Promise<string[]>;
 }
 
-async function deletePrefix(bucket: Bucket, prefix: string): Promise<void> {
+async function deletePrefix(bucket: Bucket, prefix: string, keptKeys: string[]): Promise<void> {
   let keys = await bucket.listKeys(prefix);
   while (keys.length > 0) {
-    await forEachAsync(keys, (key) => bucket.deleteObject(key), {
+    await forEachAsync(difference(keys, keptKeys), (key) => bucket.deleteObject(key), {
       concurrency: DELETE_CONCURRENCY,
     });
     keys = await bucket.listKeys(prefix, keys.at(-1));
@@ -79,9 +79,12 @@ export function createMediaStorage(baseUrl: string, publicBucket: Bucket, privat
       await Promise.all(objects.map(({ bucket, key }) => bucket.deleteObject(key)));
     },
 
-    async removeOwnerFiles(ownerId: string): Promise<void> {
-      await deletePrefix(publicBucket, `${ownerId}/`);
-      await deletePrefix(privateBucket, `${ownerId}/`);
+    async removeOwnerFiles(ownerId: string, keptUrls: string[] = []): Promise<void> {
+      const keptKeys = keptUrls
+        .filter((url) => parseMediaUrl(baseUrl, url))
+        .flatMap((url) => MEDIA_SIZES.map((size) => locateObject(url, size).key));
+      await deletePrefix(publicBucket, `${ownerId}/`, keptKeys);
+      await deletePrefix(privateBucket, `${ownerId}/`, keptKeys);
     },
 
     /** One page, without thumbnails. `nextCursor` is null after the last file. */

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../core/context';
 import { getCollection, iteratePages } from '../core/firestore';
+import { isOpenReportEvidence } from '../moderation/report-queries';
 import { isMediaReferenced } from './media-references';
 import { getUploadRef, scheduleSweep, uploadCollection, type UploadRecord } from './upload-record';
 
@@ -13,6 +14,7 @@ async function sweepUpload(context: ServerContext, upload: UploadRecord): Promis
     if (alternateUrl !== null && !(await isMediaReferenced(db, alternateUrl))) {
       return scheduleSweep(context, upload);
     }
+    if (await isOpenReportEvidence(db, url)) return scheduleSweep(context, upload);
     await mediaStorage.remove(url);
   }
   await getUploadRef(db, url).delete();

@@ -1,4 +1,5 @@
 import type { FileMigration, Migration } from './migration';
+import { lastMessageIdMigration } from './version-2/chat';
 import { eventSummaryMigration, walkAudienceMigration } from './version-2/gatherings';
 import { LOST_DOG_MIGRATIONS } from './version-2/lost-dogs';
 import { notificationTtlMigration, pushDeliveryShardMigration } from './version-2/notifications';
@@ -15,4 +16,5 @@ export const MIGRATIONS: (Migration | FileMigration)[] = [
   mediaFileMigration,
   evidencePhotoMigration,
   ...LOST_DOG_MIGRATIONS,
+  lastMessageIdMigration,
 ];

@@ -22,6 +22,10 @@ const abuseReportSchema = z.object({
   ...abuseReportDetailsSchema.shape,
   /** Null when the content was absent or not readable by the reporter. */
   evidence: evidenceSchema.nullable(),
+  /** Supplied by the reporter's app, so it proves nothing. */
+  seenText: z.string().optional(),
+  /** True until a mail has told the operator of the report. */
+  isMailPending: z.boolean().default(false),
   /** Every id that the report names, so that one query finds it when an account is deleted. */
   referencedIds: z.array(idSchema),
   status: z.enum(['open', 'resolved']),

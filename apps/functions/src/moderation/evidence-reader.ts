@@ -1,5 +1,5 @@
 import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
-import { compact } from 'es-toolkit';
+import { compact, isString } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
 import type { Evidence } from './abuse-report';
@@ -16,6 +16,26 @@ export function defineEvidenceReader<T extends StoredDocument>(
     async readEvidence(context: CallerContext, documentId: string): Promise<Evidence | null> {
       const document = (await getDocumentRef(context.db, collection, documentId).get()).data();
       return document ? toEvidence(document, context) : null;
+    },
+  };
+}
+
+/** For a public collection that clients write: an author can make a document fail its schema. */
+export function defineUnparsedEvidenceReader<T extends StoredDocument>(
+  { path }: Collection<T>,
+  authorField: keyof T & string,
+  textFields: (keyof T & string)[],
+  photoField: keyof T & string,
+) {
+  return {
+    path,
+    async readEvidence({ db }: CallerContext, documentId: string): Promise<Evidence | null> {
+      const snapshot = await db.collection(path).doc(documentId).get();
+      if (!snapshot.exists) return null;
+      const getStrings = (fields: string[]) =>
+        fields.map((field): unknown => snapshot.get(field)).filter(isString);
+      const [authorId] = getStrings([authorField]);
+      return buildEvidence(authorId, getStrings(textFields), getStrings([photoField]));
     },
   };
 }

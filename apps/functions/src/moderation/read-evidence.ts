@@ -26,17 +26,17 @@ import { canViewEvent } from '../events/event-documents';
 import { canViewWalk } from '../planned-walks/walk-audience';
 import type { Evidence } from './abuse-report';
 import { readConversationEvidence, readMessageEvidence } from './chat-evidence';
-import { buildEvidence, defineEvidenceReader } from './evidence-reader';
+import {
+  buildEvidence,
+  defineEvidenceReader,
+  defineUnparsedEvidenceReader,
+} from './evidence-reader';
 
 /** One reader per reportable collection. Each access check mirrors that collection's read rule. */
 export const EVIDENCE_READERS = [
-  defineEvidenceReader(profileCollection, ({ id, displayName, avatarUrl }) =>
-    buildEvidence(id, [displayName], [avatarUrl]),
-  ),
-  defineEvidenceReader(dogCollection, ({ ownerId, name, breed, bio, photoUrl }) =>
-    buildEvidence(ownerId, [name, breed, bio], [photoUrl]),
-  ),
-  defineEvidenceReader(photoCollection, ({ ownerId, url }) => buildEvidence(ownerId, [], [url])),
+  defineUnparsedEvidenceReader(profileCollection, 'id', ['displayName'], 'avatarUrl'),
+  defineUnparsedEvidenceReader(dogCollection, 'ownerId', ['name', 'breed', 'bio'], 'photoUrl'),
+  defineUnparsedEvidenceReader(photoCollection, 'ownerId', [], 'url'),
   defineEvidenceReader(plannedWalkCollection, async (walk, context) =>
     (await canViewWalk(context, walk)) ? buildEvidence(walk.hostId, [walk.note]) : null,
   ),

@@ -30,6 +30,7 @@ export async function reportAbuse(
       reporterId: uid,
       evidence,
       referencedIds,
+      isMailPending: true,
       status: 'open',
       createdAt: now,
     });

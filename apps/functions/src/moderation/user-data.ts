@@ -1,10 +1,10 @@
 import { reportReceiptCollection } from '@crosspaws/domain/moderation/abuse-report';
 import { blockCollection } from '@crosspaws/domain/moderation/block';
 import { omit } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
 import {
   deleteMatches,
   forEachMatch,
-  getCollection,
   getDocumentRef,
   listData,
   queryByField,
@@ -12,6 +12,20 @@ import {
 import type { UserDataHandler } from '../core/user-data';
 import { abuseReportCollection } from './abuse-report';
 import { queryBlocks } from './block-queries';
+import { queryUserReports } from './report-queries';
+
+/** Deletes the reports by and about `uid`. A kept report still loses its receipt. */
+export function deleteUserReports(
+  db: Firestore,
+  uid: string,
+  { keepsOpen }: { keepsOpen: boolean },
+): Promise<void> {
+  return forEachMatch(queryUserReports(db, uid), async ({ id, status }) => {
+    await getDocumentRef(db, reportReceiptCollection, id).delete();
+    if (keepsOpen && status === 'open') return;
+    await getDocumentRef(db, abuseReportCollection, id).delete();
+  });
+}
 
 export const moderationUserData: UserDataHandler = {
   async exportData({ db }, uid) {
@@ -21,17 +35,15 @@ export const moderationUserData: UserDataHandler = {
     ]);
     return {
       blocks: listData(blocks),
-      // These fields would tell the reporter whether a document exists and who made a sighting.
-      abuseReports: listData(reports).map((report) => omit(report, ['evidence', 'referencedIds'])),
+      // The first two would tell the reporter whether a document exists and who made a sighting.
+      abuseReports: listData(reports).map((report) =>
+        omit(report, ['evidence', 'referencedIds', 'isMailPending']),
+      ),
     };
   },
 
   async deleteData({ db }, uid) {
-    const reports = getCollection(db, abuseReportCollection);
-    await forEachMatch(reports.where('referencedIds', 'array-contains', uid), async ({ id }) => {
-      await getDocumentRef(db, reportReceiptCollection, id).delete();
-      await reports.doc(id).delete();
-    });
+    await deleteUserReports(db, uid, { keepsOpen: true });
     await deleteMatches(queryBlocks(db, uid));
   },
 };

@@ -12,6 +12,7 @@ function buildReport(userText: string): AbuseReport {
     note: userText,
     evidence: { authorId: 'bruno', texts: [userText], photoUrls: [userText] },
     referencedIds: [],
+    isMailPending: false,
     status: 'open',
     createdAt: 0,
   };

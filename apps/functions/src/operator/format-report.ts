@@ -20,6 +20,13 @@ function formatEvidence(evidence: Evidence | null): string[] {
   ];
 }
 
+/** The reporter's copy, where the author changed or deleted the content before the report. */
+function formatSeenText({ seenText, evidence }: AbuseReport): string[] {
+  const evidenceText = evidence?.texts.join('\n') ?? '';
+  if (!seenText || seenText.split('\n').every((line) => evidenceText.includes(line))) return [];
+  return [`Seen:     ${quoteText(seenText)} (unverified, from the reporter's phone)`];
+}
+
 export function formatReport(report: AbuseReport): string {
   return [
     `Report ${report.id}`,
@@ -28,5 +35,6 @@ export function formatReport(report: AbuseReport): string {
     `Note:     ${quoteText(report.note)}`,
     `Content:  ${report.collectionPath}/${report.documentId}`,
     ...formatEvidence(report.evidence),
+    ...formatSeenText(report),
   ].join('\n  ');
 }

@@ -15,12 +15,13 @@ import { commentCollection } from '@crosspaws/domain/posts/comment';
 import { postCollection } from '@crosspaws/domain/posts/post';
 import { sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
 import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
+import { isString } from 'es-toolkit';
 import { removeApplication } from '../adoption/remove-application';
 import { removeListing } from '../adoption/remove-listing';
 import { removeMessage } from '../chat/remove-message';
 import { removeCircle } from '../circles/remove-circle';
 import type { ServerContext } from '../core/context';
-import { forEachMatch, getDocumentRef, queryByField } from '../core/firestore';
+import { forEachMatch, queryByField } from '../core/firestore';
 import { removeDog } from '../dogs/delete-dog';
 import { removeEvent } from '../events/close-event';
 import { removePhoto } from '../gallery/remove-photo';
@@ -44,10 +45,11 @@ type ContentRemover = (
 
 /** An account cannot work without its profile, so only the name and the avatar are removed. */
 async function resetProfile(context: ServerContext, uid: string): Promise<void> {
-  const profileRef = getDocumentRef(context.db, profileCollection, uid);
-  const profile = (await profileRef.get()).data();
-  if (!profile) return;
-  await removeOwnedMedia(context, uid, [profile.avatarUrl]);
+  // Unparsed, because its owner could make it invalid.
+  const profileRef = context.db.collection(profileCollection.path).doc(uid);
+  const profile = await profileRef.get();
+  if (!profile.exists) return;
+  await removeOwnedMedia(context, uid, [profile.get('avatarUrl')].filter(isString));
   await profileRef.update({ displayName: REPLACEMENT_DISPLAY_NAME, avatarUrl: null });
 }
 

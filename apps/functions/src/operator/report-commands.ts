@@ -1,6 +1,7 @@
 import type { ServerContext } from '../core/context';
 import { fetchByIds, getCollection, getDocumentRef, listData } from '../core/firestore';
 import { signEvidencePhotos } from '../media/evidence-photos';
+import { removeUnreferencedMedia } from '../media/media-ownership';
 import { abuseReportCollection, type AbuseReport } from '../moderation/abuse-report';
 import { formatReport } from './format-report';
 import { OperatorError } from './operator-error';
@@ -16,6 +17,12 @@ async function requireReport({ db }: ServerContext, reportId: string): Promise<A
   return report;
 }
 
+/** Also removes the photos that only this report kept in storage. */
+async function resolveReport(context: ServerContext, { id, evidence }: AbuseReport): Promise<void> {
+  await getDocumentRef(context.db, abuseReportCollection, id).update({ status: 'resolved' });
+  if (evidence) await removeUnreferencedMedia(context, evidence.authorId, evidence.photoUrls);
+}
+
 export async function listOpenReports(context: ServerContext): Promise<string> {
   const reports = listData(await queryOpenReports(context).orderBy('createdAt').get());
   const sections = await Promise.all(
@@ -25,8 +32,7 @@ export async function listOpenReports(context: ServerContext): Promise<string> {
 }
 
 export async function dismissReport(context: ServerContext, reportId: string): Promise<string> {
-  await requireReport(context, reportId);
-  await getDocumentRef(context.db, abuseReportCollection, reportId).update({ status: 'resolved' });
+  await resolveReport(context, await requireReport(context, reportId));
   return `Dismissed report ${reportId}`;
 }
 
@@ -47,6 +53,6 @@ export async function removeReportedContent(
       report.collectionPath === collectionPath && report.evidence?.authorId === evidence.authorId
     );
   });
-  await Promise.all(contentReports.map(({ ref }) => ref.update({ status: 'resolved' })));
+  for (const snapshot of contentReports) await resolveReport(context, snapshot.data());
   return `Removed the reported content of ${collectionPath}/${documentId}. Resolved reports: ${contentReports.length}`;
 }

@@ -2,6 +2,7 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { commentCollection, type deleteCommentContract } from '@crosspaws/domain/posts/comment';
 import { postCollection } from '@crosspaws/domain/posts/post';
+import { isCircleAdmin } from '../circles/circle-queries';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
 import { withdrawNotification } from '../notifications/inbox';
@@ -32,6 +33,10 @@ export async function deleteComment(
 ): Promise<void> {
   const comment = (await getDocumentRef(context.db, commentCollection, commentId).get()).data();
   if (!comment) return;
-  if (comment.authorId !== context.uid) throw new CallableError('forbidden');
+  const post = (await getDocumentRef(context.db, postCollection, comment.postId).get()).data();
+  const canDelete =
+    [comment.authorId, post?.authorId].includes(context.uid) ||
+    (await isCircleAdmin(context, comment.circleId));
+  if (!canDelete) throw new CallableError('forbidden');
   await removeComment(context, commentId);
 }

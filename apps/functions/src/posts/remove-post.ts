@@ -2,6 +2,7 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { commentCollection } from '@crosspaws/domain/posts/comment';
 import { postCollection, type deletePostContract } from '@crosspaws/domain/posts/post';
+import { isCircleAdmin } from '../circles/circle-queries';
 import type { CallerContext, ServerContext } from '../core/context';
 import { deleteMatches, getDocumentRef, queryByField } from '../core/firestore';
 
@@ -27,6 +28,7 @@ export async function deletePost(
 ): Promise<void> {
   const post = (await getDocumentRef(context.db, postCollection, postId).get()).data();
   if (!post) return;
-  if (post.authorId !== context.uid) throw new CallableError('forbidden');
+  const canDelete = post.authorId === context.uid || (await isCircleAdmin(context, post.circleId));
+  if (!canDelete) throw new CallableError('forbidden');
   await removePost(context, postId);
 }
