@@ -35,6 +35,16 @@ async function composeRejectedMessage() {
   return app;
 }
 
+async function scrollThread(offset: number) {
+  fireEvent.scroll(await screen.findByLabelText('Chat history'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: offset },
+      contentSize: { width: 390, height: 2000 },
+      layoutMeasurement: { width: 390, height: 600 },
+    },
+  });
+}
+
 beforeEach(async () => {
   [ana, bruno] = await Promise.all([createOwner(), createOwner({ displayName: 'Bruno' })]);
   conversationId = getPairId(ana.uid, bruno.uid);
@@ -163,6 +173,50 @@ describe('a direct thread', () => {
     await app.openScreen('Conversation', { conversationId });
 
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
+  });
+
+  test('keeps the draft after a restart', async () => {
+    const app = await openDirectThread(ana, bruno);
+    await enterText('Message', 'Half a thought');
+
+    await app.restartApp();
+    await app.openScreen('Conversation', { conversationId });
+
+    expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+  });
+
+  test('dials a phone number in a message', async () => {
+    await sendText(bruno, conversationId, 'Call 099 123 456');
+    const app = await openDirectThread(ana, bruno);
+
+    fireEvent.press(await screen.findByRole('link', { name: '099 123 456' }));
+
+    await waitFor(() => expect(app.services.system.openUrl).toHaveBeenCalledWith('tel:099123456'));
+  });
+
+  test('copies a message', async () => {
+    await sendText(ana, conversationId, 'Park?');
+    const app = await openDirectThread(ana, bruno);
+
+    await pressButton('You: Park?');
+    await pressButton('Copy text');
+
+    await waitFor(() => expect(app.services.system.copyText).toHaveBeenCalledWith('Park?'));
+  });
+
+  test('leaves a new message unread until the user scrolls down to it', async () => {
+    await sendText(ana, conversationId, 'Park?');
+    await openDirectThread(ana, bruno);
+    await scrollThread(500);
+
+    await sendText(bruno, conversationId, 'Yes');
+    await screen.findByRole('button', { name: '1 new message' });
+    expect((await listMessages(conversationId))[1].readBy).toEqual([]);
+
+    await scrollThread(0);
+    await waitFor(async () =>
+      expect((await listMessages(conversationId))[1].readBy).toEqual([ana.uid]),
+    );
   });
 
   test('keeps the draft when storage is full', async () => {

@@ -57,6 +57,7 @@ export type RouteParams = {
   Circle: { circleId: string };
   CircleMembers: { circleId: string };
   CircleEditor: { circleId?: string };
+  OwnPosts: undefined;
   Post: { postId: string };
   PostEditor: { postId?: string; circleId?: string };
 

@@ -11,6 +11,7 @@ export const browserSystem: SystemService = {
   async openUrl(url) {
     window.open(url, '_blank', 'noopener');
   },
+  copyText: (text) => navigator.clipboard.writeText(text),
   async openPdf(uri) {
     window.open(uri, '_blank');
   },

@@ -48,6 +48,9 @@ export const scenarios: Scenario[] = [
       await openThread(context, 'ana_deleted', t('chat:thread.deletedMessage'));
       await captureScreen('deleted-account');
 
+      await openThread(context, 'ana_gabriela', 'example.com/ellauri');
+      await captureScreen('links');
+
       await openThread(context, 'ana_elena', 'Someone is already waiting');
       await captureScreen('direct');
 

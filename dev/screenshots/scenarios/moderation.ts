@@ -29,6 +29,23 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'own-posts',
+    email: 'ana@example.com',
+    async run({ page, t, captureScreen }) {
+      await openScreen(page, 'OwnPosts');
+      await page.getByRole('radio', { name: t('posts:own.comment.label') }).click();
+      await page.getByText('6:30 at the usual bench').waitFor();
+      await captureScreen('own-comments');
+
+      await openScreen(page, 'Post', { postId: 'post-found-lead' });
+      await page
+        .getByRole('button', { name: new RegExp(t('posts:comment.menu', { name: 'Mateo.*' })) })
+        .click();
+      await getButton(page, t('posts:comment.delete')).waitFor();
+      await captureScreen('comment-menu');
+    },
+  },
+  {
     name: 'empty',
     email: 'carla@example.com',
     async run({ page, t, captureScreen }) {

@@ -50,6 +50,7 @@ function createRecordingServices() {
     },
     system: {
       openSettings: createAsyncMock<[]>(),
+      copyText: createAsyncMock<[text: string]>(),
       openUrl: createAsyncMock<[url: string]>(),
       openPdf: createAsyncMock<[uri: string, title: string]>(),
       playWarningVibration: createAsyncMock<[]>(),

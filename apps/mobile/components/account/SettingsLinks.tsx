@@ -8,6 +8,7 @@ const LINKS = [
   { routeName: 'NotificationPreferences', icon: 'bell', tone: 'amber' },
   { routeName: 'Preferences', icon: 'theme-light-dark', tone: 'purple' },
   { routeName: 'Privacy', icon: 'shield-home', tone: 'teal' },
+  { routeName: 'OwnPosts', icon: 'comment-text', tone: 'green' },
   { routeName: 'ChangePassword', icon: 'lock', tone: 'blue' },
   { routeName: 'BlockedOwners', icon: 'account-cancel', tone: 'neutral' },
   { routeName: 'Outbox', icon: 'cloud-upload', tone: 'neutral' },

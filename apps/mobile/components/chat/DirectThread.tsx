@@ -22,7 +22,12 @@ export function DirectThread({ conversationId, otherUid }: DirectThreadProps) {
   const { t } = useTranslation('chat');
   const thread = useThread(conversationId);
   const { profile, name, openProfile } = useOwnerIdentity(otherUid);
-  const isDeleted = useProfile(otherUid).status === 'ready' && profile === null;
+  const hasNoProfile = useProfile(otherUid).status === 'ready' && profile === null;
+  const { conversation } = thread;
+  const isStoredMember =
+    conversation?.memberIds.includes(otherUid) && conversation.lastSequence > 0;
+  // The app skips an invalid profile too, whose owner must remain available to report and block.
+  const isDeleted = hasNoProfile && !isStoredMember;
   const isBlocked = useBlockedUids().has(otherUid);
   const canSend = !isDeleted && !isBlocked;
   const safetyItems = useSafetyMenuItems({
@@ -43,7 +48,7 @@ export function DirectThread({ conversationId, otherUid }: DirectThreadProps) {
     return <Notice tone="neutral" icon="account-off-outline" title={title} />;
   }
 
-  // Unsent messages keep the thread on screen, so that the user can copy or discard them.
+  // The user's own messages, sent or not, keep the thread on screen.
   if (isDeleted && thread.messages.length === 0) {
     return (
       <Screen title={name}>

@@ -1,9 +1,9 @@
 import type { Message } from '@crosspaws/domain/chat/message';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/core/use-theme';
 import { radii, spacing } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
+import { LinkedText } from '../ui/LinkedText';
 import { StoredImage } from '../ui/StoredImage';
 import { Touchable } from '../ui/Touchable';
 
@@ -15,7 +15,7 @@ interface MessageBubbleProps {
   /** Absent for the user's own message. */
   senderName?: string;
   onOpenPhoto: () => void;
-  onOpenMenu?: () => void;
+  onOpenMenu: () => void;
 }
 
 export function MessageBubble({
@@ -39,20 +39,18 @@ export function MessageBubble({
           <StoredImage url={photoUrl} size="medium" style={styles.photo} />
         </Touchable>
       )}
-      {text !== '' && isOwn && (
-        <View style={[styles.bubble, { backgroundColor: colors.ownBubble }]}>
-          <AppText color="onOwnBubble" selectable aria-label={t('list.ownPreview', { text })}>
-            {text}
-          </AppText>
-        </View>
-      )}
-      {text !== '' && !isOwn && (
+      {text !== '' && (
         <Touchable
-          aria-label={t('list.groupPreview', { name: senderName, text })}
+          aria-label={
+            isOwn
+              ? t('list.ownPreview', { text })
+              : t('list.groupPreview', { name: senderName, text })
+          }
           onPress={onOpenMenu}
-          style={[styles.bubble, { backgroundColor: colors.card }]}
+          onLongPress={onOpenMenu}
+          style={[styles.bubble, { backgroundColor: isOwn ? colors.ownBubble : colors.card }]}
         >
-          <AppText selectable>{text}</AppText>
+          <LinkedText text={text} color={isOwn ? 'onOwnBubble' : undefined} />
         </Touchable>
       )}
     </>

@@ -1,5 +1,8 @@
 import type { Message } from '@crosspaws/domain/chat/message';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/core/use-action';
 import { useNow } from '../../hooks/core/use-now';
+import { useServices } from '../../hooks/core/use-services';
 import { useSafetyMenuItems } from '../../hooks/moderation/use-safety-menu-items';
 import { getMessageReportTarget } from '../../lib/chat/message-report';
 import { formatDayAndTime } from '../../lib/i18n/format';
@@ -11,13 +14,21 @@ interface MessageMenuProps {
 }
 
 export function MessageMenu({ message, onClose }: MessageMenuProps) {
+  const { t } = useTranslation('chat');
+  const { system } = useServices();
+  const { runAction } = useAction();
   const now = useNow();
   const safetyItems = useSafetyMenuItems(getMessageReportTarget(message));
+  const copyItem = {
+    label: t('message.copy'),
+    icon: 'content-copy',
+    onPress: () => runAction(() => system.copyText(message.text)),
+  } as const;
 
   return (
     <ActionSheet
       title={formatDayAndTime(message.sentAt, now)}
-      items={safetyItems}
+      items={message.text === '' ? safetyItems : [copyItem, ...safetyItems]}
       onClose={onClose}
     />
   );

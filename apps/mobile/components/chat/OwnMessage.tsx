@@ -14,9 +14,10 @@ interface OwnMessageProps {
   /** Only the thread's last message shows its read state. */
   isLast: boolean;
   onOpenPhoto: () => void;
+  onOpenMenu: () => void;
 }
 
-export function OwnMessage({ message, isGroupChat, isLast, onOpenPhoto }: OwnMessageProps) {
+export function OwnMessage({ message, isGroupChat, isLast, ...bubbleProps }: OwnMessageProps) {
   const { t } = useTranslation('chat');
 
   function formatReadState(): string {
@@ -27,7 +28,7 @@ export function OwnMessage({ message, isGroupChat, isLast, onOpenPhoto }: OwnMes
 
   return (
     <View style={styles.message}>
-      <MessageBubble message={message} onOpenPhoto={onOpenPhoto} />
+      <MessageBubble {...bubbleProps} message={message} />
       {message.writeStatus === 'pending' && <PendingLabel />}
       {message.writeStatus === 'failed' && <FailedMessageActions messageId={message.id} />}
       {!message.writeStatus && isLast && <AppText variant="caption">{formatReadState()}</AppText>}

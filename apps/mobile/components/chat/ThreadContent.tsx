@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReadReceipt } from '../../hooks/chat/use-read-receipt';
 import type { Thread } from '../../hooks/chat/use-thread';
@@ -14,10 +15,18 @@ interface ThreadContentProps {
 
 export function ThreadContent({ thread, isGroupChat, emptyMessage }: ThreadContentProps) {
   const { t } = useTranslation('chat');
-  useReadReceipt(thread);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  useReadReceipt(thread, isScrolledUp);
 
   if (thread.messages.length > 0 || thread.hasEarlier || thread.isLoadingEarlier) {
-    return <MessageList thread={thread} isGroupChat={isGroupChat} />;
+    return (
+      <MessageList
+        thread={thread}
+        isGroupChat={isGroupChat}
+        isScrolledUp={isScrolledUp}
+        onScrolledUpChange={setIsScrolledUp}
+      />
+    );
   }
   return (
     <ScrollContent>

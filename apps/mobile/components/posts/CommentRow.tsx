@@ -11,18 +11,20 @@ import { sizes, spacing } from '../../theme/tokens';
 import { OwnerAvatar } from '../friends/OwnerAvatar';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
+import { LinkedText } from '../ui/LinkedText';
 import { OverflowMenu } from '../ui/OverflowMenu';
 
 interface CommentRowProps {
   comment: Synced<PostComment>;
+  canModerate: boolean;
   onEdit: () => void;
 }
 
-export function CommentRow({ comment, onEdit }: CommentRowProps) {
+export function CommentRow({ comment, canModerate, onEdit }: CommentRowProps) {
   const { t } = useTranslation('posts');
   const now = useNow();
   const { name } = useOwnerIdentity(comment.authorId);
-  const menuItems = useCommentMenuItems(comment, onEdit);
+  const menuItems = useCommentMenuItems(comment, canModerate, onEdit);
   const facts = compact([formatTimeAgo(comment.createdAt, now), comment.isEdited && t('edited')]);
 
   return (
@@ -37,7 +39,7 @@ export function CommentRow({ comment, onEdit }: CommentRowProps) {
             <AppText variant="caption">{facts.join(' · ')}</AppText>
             <WriteStatusLabel status={comment.writeStatus} />
           </View>
-          <AppText selectable>{comment.text}</AppText>
+          <LinkedText text={comment.text} selectable />
         </View>
       </View>
       <OverflowMenu variant="plain" label={t('comment.menu', { name })} items={menuItems} />

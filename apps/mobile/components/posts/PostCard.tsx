@@ -9,6 +9,7 @@ import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { LinkedText } from '../ui/LinkedText';
 import { StoredImage } from '../ui/StoredImage';
 import { Touchable } from '../ui/Touchable';
 import { PostByline } from './PostByline';
@@ -31,7 +32,7 @@ export function PostCard({ post }: PostCardProps) {
         onPress={() => navigation.navigate('Post', { postId: post.id })}
         style={styles.content}
       >
-        <AppText numberOfLines={MAX_LINE_COUNT}>{post.text}</AppText>
+        <LinkedText text={post.text} numberOfLines={MAX_LINE_COUNT} />
         {post.photoUrl ? (
           <StoredImage url={post.photoUrl} size="medium" style={styles.photo} />
         ) : null}

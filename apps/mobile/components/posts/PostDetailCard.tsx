@@ -5,8 +5,8 @@ import type { Synced } from '../../lib/offline/pending-changes';
 import { radii, spacing } from '../../theme/tokens';
 import { CircleTag } from '../circles/CircleTag';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { LinkedText } from '../ui/LinkedText';
 import { PhotoButton } from '../ui/PhotoButton';
 import { StoredImage } from '../ui/StoredImage';
 import { TagRow } from '../ui/TagRow';
@@ -23,7 +23,7 @@ export function PostDetailCard({ post }: PostDetailCardProps) {
   return (
     <Card style={styles.card}>
       <PostByline post={post} />
-      <AppText selectable>{text}</AppText>
+      <LinkedText text={text} selectable />
       {photoUrl !== null && (
         <PhotoButton url={photoUrl} label={t('post.openPhoto')}>
           <StoredImage url={photoUrl} size="full" style={styles.photo} />

@@ -13,7 +13,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.7,
 };
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** Takes precedence over `color`. */

@@ -5,12 +5,15 @@ import { useIsScreenVisible } from '../core/use-is-screen-visible';
 import type { Thread } from './use-thread';
 
 /**
- * Marks the loaded messages as read while the thread is on screen. The write's optimistic update clears the
+ * Marks the loaded messages as read while the newest is on screen. The optimistic update clears the
  * unread count until the server has confirmed it, so a burst of messages queues one write at a time.
  */
-export function useReadReceipt({ conversation, lastLoadedSequence }: Thread): void {
+export function useReadReceipt(
+  { conversation, lastLoadedSequence }: Thread,
+  isScrolledUp: boolean,
+): void {
   const { uid, outbox, services } = useSession();
-  const isVisible = useIsScreenVisible();
+  const isVisible = useIsScreenVisible() && !isScrolledUp;
   // A failed write loses its optimistic update, and would otherwise be queued again without end.
   const requestedSequenceRef = useRef(0);
 

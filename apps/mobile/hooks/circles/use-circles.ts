@@ -46,3 +46,8 @@ export function useCircleMembers({ id, adminId }: Circle) {
     includesHidden: adminId === uid,
   });
 }
+
+export function useIsCircleAdmin(circleId: string | null | undefined): boolean {
+  const { uid } = useSession();
+  return useCircle(circleId).document?.adminId === uid;
+}

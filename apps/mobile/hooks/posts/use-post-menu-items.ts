@@ -2,69 +2,79 @@ import { commentCollection, type PostComment } from '@crosspaws/domain/posts/com
 import { postCollection, type Post } from '@crosspaws/domain/posts/post';
 import { useTranslation } from 'react-i18next';
 import { buildCommentDeletion, buildPostDeletion } from '../../lib/posts/post-writes';
+import { useIsCircleAdmin } from '../circles/use-circles';
 import { useAction } from '../core/use-action';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useSafetyMenuItems } from '../moderation/use-safety-menu-items';
 
-const PATH_BY_KIND = { post: postCollection.path, comment: commentCollection.path };
+const CONTENT_KINDS = {
+  post: { path: postCollection.path, buildDeletion: buildPostDeletion },
+  comment: { path: commentCollection.path, buildDeletion: buildCommentDeletion },
+};
 
-interface AuthorActions {
+export type ContentKind = keyof typeof CONTENT_KINDS;
+
+interface MenuOptions {
+  canModerate: boolean;
   onEdit: () => void;
-  onDelete: () => Promise<unknown>;
+  onDelete?: () => void;
 }
 
-/** Edit and Delete for the author; Report and Block for everyone else. */
-function useContentMenuItems(
-  kind: keyof typeof PATH_BY_KIND,
-  { id, authorId }: Post | PostComment,
-  { onEdit, onDelete }: AuthorActions,
-) {
+export function useDeleteMenuItem(kind: ContentKind, id: string, onDelete?: () => void) {
   const { t } = useTranslation(['posts', 'common']);
-  const { uid } = useSession();
+  const { outbox } = useSession();
   const { runAction } = useAction();
-  const safetyItems = useSafetyMenuItems({
-    ownerId: authorId,
-    collectionPath: PATH_BY_KIND[kind],
-    documentId: id,
-  });
-  if (authorId !== uid) return safetyItems;
+
+  function deleteContent() {
+    onDelete?.();
+    return outbox.submitWrite(CONTENT_KINDS[kind].buildDeletion(id));
+  }
 
   const confirmation = {
     title: t(`${kind}.deleteTitle`),
     message: t(`${kind}.deleteMessage`),
     confirmLabel: t('common:actions.delete'),
   };
-  return [
-    { label: t(`${kind}.edit`), icon: 'pencil', onPress: onEdit },
-    {
-      label: t(`${kind}.delete`),
-      icon: 'trash-can-outline',
-      isDestructive: true,
-      onPress: () => runAction(onDelete, confirmation),
-    },
-  ] as const;
+  return {
+    label: t(`${kind}.delete`),
+    icon: 'trash-can-outline',
+    isDestructive: true,
+    onPress: () => runAction(deleteContent, confirmation),
+  } as const;
+}
+
+/** Edit and Delete for the author. Report and Block for others, with Delete for a moderator. */
+function useContentMenuItems(
+  kind: ContentKind,
+  { id, authorId }: Post | PostComment,
+  { canModerate, onEdit, onDelete }: MenuOptions,
+) {
+  const { t } = useTranslation('posts');
+  const { uid } = useSession();
+  const deleteItem = useDeleteMenuItem(kind, id, onDelete);
+  const safetyItems = useSafetyMenuItems({
+    ownerId: authorId,
+    collectionPath: CONTENT_KINDS[kind].path,
+    documentId: id,
+  });
+  if (authorId !== uid) return canModerate ? [...safetyItems, deleteItem] : safetyItems;
+  return [{ label: t(`${kind}.edit`), icon: 'pencil', onPress: onEdit }, deleteItem] as const;
 }
 
 export function usePostMenuItems(post: Post) {
-  const { outbox } = useSession();
   const navigation = useAppNavigation();
-
-  function deletePost() {
-    navigation.goBack();
-    return outbox.submitWrite(buildPostDeletion(post.id));
-  }
-
   return useContentMenuItems('post', post, {
+    canModerate: useIsCircleAdmin(post.circleId),
     onEdit: () => navigation.navigate('PostEditor', { postId: post.id }),
-    onDelete: deletePost,
+    onDelete: () => navigation.goBack(),
   });
 }
 
-export function useCommentMenuItems(comment: PostComment, onEdit: () => void) {
-  const { outbox } = useSession();
-  return useContentMenuItems('comment', comment, {
-    onEdit,
-    onDelete: () => outbox.submitWrite(buildCommentDeletion(comment.id)),
-  });
+export function useCommentMenuItems(
+  comment: PostComment,
+  canModerate: boolean,
+  onEdit: () => void,
+) {
+  return useContentMenuItems('comment', comment, { canModerate, onEdit });
 }

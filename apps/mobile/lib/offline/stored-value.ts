@@ -49,5 +49,11 @@ export function defineStoredValue<T>(
     );
   }
 
-  return { readValue, writeValue };
+  async function removeValue({ uid, services }: StorageContext): Promise<void> {
+    await AsyncStorage.removeItem(getUserStorageKey(uid, name)).catch(
+      services.errorReporter.report,
+    );
+  }
+
+  return { readValue, writeValue, removeValue };
 }

@@ -35,3 +35,16 @@ export function getCommentsQuery({ id, circleId }: Post): ListQuery<PostComment>
     limit: PAGE_SIZE,
   };
 }
+
+/** Includes what `uid` wrote in circles that they have left. */
+export function getOwnContentQuery(
+  kind: 'post' | 'comment',
+  uid: string,
+): ListQuery<Post | PostComment> {
+  return {
+    collection: kind === 'post' ? postCollection : commentCollection,
+    filters: [['authorId', '==', uid]],
+    orderBy: ['createdAt', 'desc'],
+    limit: PAGE_SIZE,
+  };
+}

@@ -11,6 +11,7 @@ const TOPICS = [
   { name: 'community', icon: 'account-group', tone: 'purple' },
   { name: 'lostDogs', icon: 'map-marker-alert', tone: 'red' },
   { name: 'private', icon: 'lock', tone: 'neutral' },
+  { name: 'safety', icon: 'flag', tone: 'amber' },
 ] as const;
 
 export function PrivacyScreen() {

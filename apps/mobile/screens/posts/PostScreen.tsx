@@ -57,7 +57,11 @@ function PostView({ post }: PostViewProps) {
         list={comments}
         renderItem={({ item, index }) => (
           <ListGroupItem index={index} count={comments.items.length}>
-            <CommentRow comment={item} onEdit={() => composer.startEditing(item)} />
+            <CommentRow
+              comment={item}
+              canModerate={comments.canModerate}
+              onEdit={() => composer.startEditing(item)}
+            />
           </ListGroupItem>
         )}
         ListHeaderComponent={

@@ -1,5 +1,6 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer';
+import { setStringAsync } from 'expo-clipboard';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
 import type { SystemService } from './system-service';
@@ -9,6 +10,10 @@ export const phoneSystemService: SystemService = {
 
   async openUrl(url) {
     await openURL(url);
+  },
+
+  async copyText(text) {
+    await setStringAsync(text);
   },
 
   async openPdf(uri, headerTitle) {

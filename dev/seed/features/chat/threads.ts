@@ -42,6 +42,7 @@ export const SEED_THREADS: SeedThread[] = [
     messages: [
       ['ana', DAY_MIN + 40, 'Which vet do you take Pipa and Otto to?'],
       ['gabriela', DAY_MIN + 22, 'The clinic on Ellauri. Go early, it fills up after ten.'],
+      ['gabriela', DAY_MIN + 21, 'Book at example.com/ellauri or call 2700 0000.'],
       ['ana', DAY_MIN + 20, 'Perfect, thank you!'],
     ],
   },
