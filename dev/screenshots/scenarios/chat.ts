@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import { sendMessage } from '@crosspaws/functions/chat/send-message';
 import { getButton, getField } from '../../../tests/support/browser/locators';
 import { openScreen, setOnline } from '../../../tests/support/browser/preview-page';
+import { createSeedContext } from '../../seed/seed-context';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 function waitForText({ page }: ScenarioContext, text: string): Promise<void> {
@@ -61,6 +64,28 @@ export const scenarios: Scenario[] = [
 
       await composeOffline(context, 'See you at the north gate');
       await captureScreen('offline');
+    },
+  },
+  {
+    name: 'scrolled-up',
+    email: 'bruno@example.com',
+    async run(context) {
+      const { page, t, addresses, captureScreen } = context;
+      const conversationId = 'bruno_diego';
+      const sender = createSeedContext(addresses).getCallerContext('diego');
+      const sendText = (text: string) =>
+        sendMessage(sender, { id: randomUUID(), conversationId, text, photoUrl: null });
+      for (let day = 1; day <= 20; day += 1) {
+        await sendText(`Day ${day}: Mochi stayed calm ${30 - day} m from another dog.`);
+      }
+      await openThread(context, conversationId, 'Day 20');
+      await page.getByLabel(t('chat:thread.history')).evaluate((list) => {
+        list.scrollTop = 200;
+      });
+
+      await sendText('Shall we try with Thor?');
+      await getButton(page, t('chat:thread.newMessages', { count: 1 })).waitFor();
+      await captureScreen('new-message');
     },
   },
   {
