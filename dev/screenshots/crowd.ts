@@ -31,9 +31,13 @@ function buildCrowdPresence(dog: Dog, index: number): Presence {
   });
 }
 
-/** The crowd exists only while `action` runs, because it slows every listener of the emulator. */
-export async function runWithCrowd(
+/**
+ * Publishes what `buildPresences` makes of the seeded dogs, only while `action` runs: every Presence
+ * slows the emulator's listeners.
+ */
+export async function runWithPresences(
   addresses: BackendAddresses,
+  buildPresences: (dogs: Dog[]) => Presence[],
   action: () => Promise<void>,
 ): Promise<void> {
   connectAdmin(addresses);
@@ -41,8 +45,7 @@ export async function runWithCrowd(
   const { docs: dogSnapshots } = await getCollection(db, dogCollection).get();
   const creations = db.batch();
   const deletions = db.batch();
-  for (const index of range(OWNER_COUNT)) {
-    const presence = buildCrowdPresence(dogSnapshots[index % dogSnapshots.length].data(), index);
+  for (const presence of buildPresences(dogSnapshots.map((snapshot) => snapshot.data()))) {
     const presenceRef = getCollection(db, presenceCollection).doc(presence.id);
     creations.set(presenceRef, presence);
     deletions.delete(presenceRef);
@@ -54,4 +57,13 @@ export async function runWithCrowd(
   } finally {
     await deletions.commit();
   }
+}
+
+export function runWithCrowd(
+  addresses: BackendAddresses,
+  action: () => Promise<void>,
+): Promise<void> {
+  const buildCrowd = (dogs: Dog[]) =>
+    range(OWNER_COUNT).map((index) => buildCrowdPresence(dogs[index % dogs.length], index));
+  return runWithPresences(addresses, buildCrowd, action);
 }

@@ -1,6 +1,8 @@
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
-import type { ListedDog } from '@crosspaws/domain/walking/crossed-dogs';
+import type { Detour } from '@crosspaws/domain/walking/detour';
+import type { ForecastDog, MayCrossDog } from '@crosspaws/domain/walking/dog-forecast';
 import { EMPTY_FIX_FILTER, type FixFilter } from '@crosspaws/domain/walking/fix-filter';
+import { INITIAL_PACE, type Pace } from '@crosspaws/domain/walking/pace';
 import type { ProximityAlert } from '@crosspaws/domain/walking/proximity';
 import type { Route } from '@crosspaws/domain/walking/route';
 import type { Walk, WalkSummary } from '@crosspaws/domain/walking/walk';
@@ -9,7 +11,17 @@ import type { DogsStatus } from './presence-store';
 
 export type LocationStatus = 'ok' | 'lost' | 'approximate' | 'denied';
 
-interface ActiveWalkState {
+export interface DetourOffer {
+  /** Null unless it is a clear gain. */
+  detour: Detour | null;
+  /** Dogs that even the router's best route passes closely. */
+  unavoidedDogs: ActiveDog[];
+  hasFailed: boolean;
+}
+
+export const NO_DETOUR_OFFER: DetourOffer = { detour: null, unavoidedDogs: [], hasFailed: false };
+
+export interface ActiveWalkState {
   /** Non-null while walking. */
   walk: Walk | null;
   route: Route | null;
@@ -18,15 +30,22 @@ interface ActiveWalkState {
   /** Every dog to draw. An unchanged dog keeps its identity. */
   activeDogs: ActiveDog[];
   /** By time to reach along the route; by distance without a route and after arrival. */
-  listedDogs: ListedDog[];
+  listedDogs: ForecastDog[];
+  mayCrossDogs: MayCrossDog[];
   dogsStatus: DogsStatus;
   alert: ProximityAlert | null;
+  detourOffer: DetourOffer;
+  /** A detour that the walk has just taken by itself. */
+  routeChange: { detour: Detour; raisedAt: number } | null;
   /** Of the walk that just ended, until it is dismissed. */
   summary: WalkSummary | null;
 
   /** The user whose stored walk has been restored. */
   uid: string | null;
   fixFilter: FixFilter;
+  pace: Pace;
+  /** The latest search for a detour, with the dogs that were in the way. */
+  detourCheck: { startedAt: number; dogIds: string[] } | null;
   /** When tracking started or a fix was last accepted. */
   signalAt: number;
   savedAt: number;
@@ -40,11 +59,16 @@ export const useActiveWalkStore = create<ActiveWalkState>()(() => ({
   locationStatus: 'ok',
   activeDogs: [],
   listedDogs: [],
+  mayCrossDogs: [],
   dogsStatus: 'loading',
   alert: null,
+  detourOffer: NO_DETOUR_OFFER,
+  routeChange: null,
   summary: null,
   uid: null,
   fixFilter: EMPTY_FIX_FILTER,
+  pace: INITIAL_PACE,
+  detourCheck: null,
   signalAt: 0,
   savedAt: 0,
 }));

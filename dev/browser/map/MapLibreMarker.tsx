@@ -1,4 +1,5 @@
 import type { MapMarkerProps } from '@crosspaws/mobile/services/map/map-service';
+import { useAnimatedPoint } from '@crosspaws/mobile/services/map/use-animated-point';
 import { Marker } from 'maplibre-gl';
 import { useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
@@ -12,14 +13,15 @@ function createMarker(): Marker {
   return new Marker({ element });
 }
 
-export function MapLibreMarker({ point, isOnTop = false, children }: MapMarkerProps) {
+export function MapLibreMarker({ point, isOnTop = false, isAnimated, children }: MapMarkerProps) {
+  const { lat, lng } = useAnimatedPoint(point, isAnimated);
   const map = useMap();
   const [marker] = useState(createMarker);
 
   useLayoutEffect(() => {
-    marker.setLngLat([point.lng, point.lat]);
+    marker.setLngLat([lng, lat]);
     marker.getElement().style.setProperty('z-index', isOnTop ? '1' : '0');
-  }, [marker, point.lat, point.lng, isOnTop]);
+  }, [marker, lat, lng, isOnTop]);
 
   useLayoutEffect(() => {
     marker.addTo(map);

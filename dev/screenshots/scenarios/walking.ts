@@ -13,8 +13,6 @@ const PLACE_NAME = 'The swimming spot';
 const FAST_SPEED_FACTOR = 25;
 /** Covers a simulated walk to the park on a slow machine. */
 const TEXT_TIMEOUT_MS = 2 * MINUTE_MS;
-/** The detour's cost, which reads the same in both languages. */
-const DETOUR_BUTTON_NAME = /\+\d+\smin$/;
 /** In Punta del Este, which no bundled region covers. */
 const UNMAPPED_POSITION = { lat: -34.9626, lng: -54.9451 };
 const UNMAPPED_DESTINATION = { lat: -34.9688, lng: -54.9516, name: 'Lighthouse', parkId: null };
@@ -37,14 +35,8 @@ async function capturePlanning({ page, t, captureScreen }: ScenarioContext): Pro
 
   await page.getByRole('searchbox').fill('rodo');
   await page.getByRole('button', { name: PARK_NAME }).first().click();
-  const detourButton = page.getByRole('button', { name: DETOUR_BUTTON_NAME });
-  await detourButton.waitFor();
+  await page.getByRole('button', { name: /^Rocco, .*\smin/ }).waitFor();
   await captureScreen('preview');
-
-  await detourButton.click();
-  await page.getByText(t('walking:dogs.loading')).waitFor({ state: 'detached' });
-  await captureScreen('preview-detour');
-  await getButton(page, t('walking:detour.direct')).click();
 
   await getButton(page, t('walking:preview.start')).click();
   const continueButton = getButton(page, t('common:actions.continue'));
@@ -55,13 +47,11 @@ async function capturePlanning({ page, t, captureScreen }: ScenarioContext): Pro
 
 async function captureDogs({ page, t, captureScreen }: ScenarioContext): Promise<void> {
   const dismissButton = getButton(page, t('common:actions.dismiss'));
-  const detourButton = page.getByRole('button', { name: DETOUR_BUTTON_NAME });
   await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
   await dismissButton.waitFor();
   // The camera points along the route only after the first turn.
   await page.getByText(t('walking:turn.right'), { exact: true }).waitFor({ state: 'detached' });
   await configureSimulator(page, { speedFactor: 0 });
-  await detourButton.waitFor();
   await captureScreen('alert');
 
   await page.getByRole('button', { name: /^Rocco, .*\smin/ }).click();
@@ -72,9 +62,6 @@ async function captureDogs({ page, t, captureScreen }: ScenarioContext): Promise
   await page.getByText(t('chat:thread.emptyTitle')).waitFor();
   await captureScreen('message');
   await openScreen(page, 'Tabs', { screen: 'Map' });
-
-  await detourButton.click();
-  await captureScreen('detour');
 
   await getButton(page, t('common:panel.minimize')).click();
   await captureScreen('minimized');

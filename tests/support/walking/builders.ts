@@ -13,6 +13,7 @@ import type { DetourRequest } from '@crosspaws/domain/walking/detour';
 import type { Fix } from '@crosspaws/domain/walking/fix-filter';
 import { STATIONARY } from '@crosspaws/domain/walking/motion';
 import { getPolylineLengthM } from '@crosspaws/domain/walking/polyline';
+import type { CloseDog } from '@crosspaws/domain/walking/proximity';
 import {
   WALKING_SPEED_M_PER_S,
   type AvoidedPoint,
@@ -85,6 +86,10 @@ export function buildActiveDog(
 /** A copy of `dog` that walks along `courseDeg`. */
 export function buildMovingDog(dog: ActiveDog, courseDeg: number): ActiveDog {
   return { ...dog, motion: { courseDeg, speedMPerS: 1.05 } };
+}
+
+export function buildCloseDog(name: string, overrides?: Partial<CloseDog>): CloseDog {
+  return { ...buildActiveDog(name, ORIGIN), direction: 'ahead', isWarning: false, ...overrides };
 }
 
 export function buildAvoidedPoint(point: Point, overrides?: Partial<AvoidedPoint>): AvoidedPoint {

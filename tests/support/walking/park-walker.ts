@@ -11,6 +11,7 @@ import { DEMO_POSITION } from '../../../dev/seed/logins';
 import { createFriendship, createOwner, type TestOwner } from '../owners';
 import { writeDogPresence } from '../presence';
 import { createTestContext } from '../server-context';
+import { buildActiveDog, buildMovingDog, buildPresence } from './builders';
 
 export const PARK_NAME = 'Parque José Enrique Rodo';
 export const MID_ROUTE = { offsetM: 400, distanceM: 10 };
@@ -36,14 +37,24 @@ export function getPointBesideRoute({ polyline }: Route, { offsetM, distanceM }:
   return movePoint(getPointAtOffset(polyline, offsetM), distanceM, bearingDeg);
 }
 
-/** The dog is visible only to `owner`, because concurrent tests walk the same streets. */
+/**
+ * The dog is visible only to `owner`, because concurrent tests walk the same streets. With
+ * `turnDeg`, it moves at that angle to the route.
+ */
 export async function writeDogPresenceBesideRoute(
   { owner, route }: { owner: TestOwner; route: Route },
-  routePosition: typeof MID_ROUTE,
+  routePosition: typeof MID_ROUTE & { turnDeg?: number },
   dog: Partial<Dog>,
 ) {
   const point = getPointBesideRoute(route, routePosition);
-  const presence = await writeDogPresence(point, dog, { isPublic: false });
+  const { offsetM, turnDeg } = routePosition;
+  const standingDog = buildActiveDog('Dog', point);
+  const { trail } = buildPresence(
+    turnDeg === undefined
+      ? standingDog
+      : buildMovingDog(standingDog, getBearingAtOffset(route.polyline, offsetM) + turnDeg),
+  );
+  const presence = await writeDogPresence(point, dog, { isPublic: false, trail });
   await createFriendship(owner, { uid: presence.ownerId });
   await syncPresenceRelation(createTestContext(), owner.uid, presence.ownerId);
   return presence;

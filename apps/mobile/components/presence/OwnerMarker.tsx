@@ -18,6 +18,7 @@ import { MarkerCaption } from '../map/MarkerCaption';
 import { MarkerCaptions } from '../map/MarkerCaptions';
 import { Avatar } from '../ui/Avatar';
 import { Touchable } from '../ui/Touchable';
+import { CourseArrow } from './CourseArrow';
 import { MarkerBadge } from './MarkerBadge';
 
 interface OwnerMarkerProps {
@@ -43,7 +44,7 @@ export const OwnerMarker = memo(function OwnerMarker({
     return { ...dog, color: foreground, tag: temperament && t(`temperament.${temperament}`) };
   }
 
-  const { point, portraitSize, captionSide } = marker;
+  const { point, portraitSize, captionSide, course } = marker;
   const dogs = marker.dogs.map(describeDog);
   const hasWarning = dogs.some(hasWarningTemperament);
   // A small portrait keeps a full touch target, except towards its neighbours.
@@ -52,7 +53,7 @@ export const OwnerMarker = memo(function OwnerMarker({
   const maxWidth = portraitSize * MAX_PORTRAITS_PER_ROW + 2 * padding;
 
   return (
-    <map.Marker point={point} isOnTop={selectedDogId !== null || hasWarning}>
+    <map.Marker isAnimated point={point} isOnTop={selectedDogId !== null || hasWarning}>
       <View style={[styles.portraits, { padding, maxWidth }]}>
         {dogs.map(({ id, name, photoUrl, color, tag }) => (
           <Touchable
@@ -74,6 +75,12 @@ export const OwnerMarker = memo(function OwnerMarker({
           </Touchable>
         ))}
         <View style={[StyleSheet.absoluteFill, styles.annotations, { margin: padding }]}>
+          {course && (
+            <CourseArrow
+              placement={course}
+              color={(dogs.find(hasWarningTemperament) ?? dogs[0]).color}
+            />
+          )}
           {hasWarning && !captionSide && <MarkerBadge hasWarning />}
           {captionSide && (
             <MarkerCaptions side={captionSide}>

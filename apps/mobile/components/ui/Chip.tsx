@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/core/use-theme';
-import { radii, shadows, sizes, spacing, type ColorName } from '../../theme/tokens';
+import { radii, shadows, sizes, spacing, type ColorName, type Tone } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -10,10 +10,13 @@ interface ChipProps {
   icon?: IconName;
   onPress: () => void;
   color?: ColorName;
+  /** Replaces `color`. */
+  tone?: Tone;
 }
 
-export function Chip({ label, icon, onPress, color = 'accent' }: ChipProps) {
-  const { colors } = useTheme();
+export function Chip({ label, icon, onPress, color = 'accent', tone }: ChipProps) {
+  const { colors, tones } = useTheme();
+  const foreground = tone ? tones[tone].foreground : colors[color];
 
   return (
     <Touchable
@@ -21,8 +24,8 @@ export function Chip({ label, icon, onPress, color = 'accent' }: ChipProps) {
       onPress={onPress}
       style={[styles.chip, { backgroundColor: colors.card }]}
     >
-      {icon && <Icon name={icon} size={sizes.iconSmall} color={colors[color]} />}
-      <AppText variant="secondary" color={color} isStrong style={styles.label}>
+      {icon && <Icon name={icon} size={sizes.iconSmall} color={foreground} />}
+      <AppText variant="secondary" isStrong style={[styles.label, { color: foreground }]}>
         {label}
       </AppText>
     </Touchable>

@@ -1,42 +1,22 @@
 import type { DogSummary } from '@crosspaws/domain/dogs/dog';
-import type { Detour } from '../../lib/walking/route-requests';
-import { unionBy } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
-import type { DetourOffer } from '../../hooks/walking/use-detour-offer';
-import { formatNameList } from '../../lib/i18n/format';
+import { formatDogNames } from '../../lib/walking/detour-text';
 import { AppText } from '../ui/AppText';
 
-function formatDogNames(dogs: DogSummary[]): string {
-  return formatNameList(dogs.map(({ name }) => name));
-}
-
 interface DetourNoteProps {
-  offer: DetourOffer;
-  acceptedDetour?: Detour | null;
+  unavoidedDogs: DogSummary[];
+  hasFailed: boolean;
 }
 
-/** Names the dogs that a detour avoids, and those that it cannot. */
-export function DetourNote({ offer, acceptedDetour }: DetourNoteProps) {
+/** Says why a dog in the way has no detour. */
+export function DetourNote({ unavoidedDogs, hasFailed }: DetourNoteProps) {
   const { t } = useTranslation('walking');
-  const unavoidedDogs = unionBy(
-    offer.unavoidedDogs,
-    acceptedDetour?.unavoidedDogs ?? [],
-    ({ id }) => id,
-  );
+  if (hasFailed) return <AppText variant="caption">{t('detour.error')}</AppText>;
+  if (unavoidedDogs.length === 0) return null;
 
   return (
-    <>
-      {acceptedDetour && (
-        <AppText variant="caption" tone="green" isStrong>
-          {t('detour.avoiding', { names: formatDogNames(acceptedDetour.avoidedDogs) })}
-        </AppText>
-      )}
-      {unavoidedDogs.length > 0 && (
-        <AppText variant="caption" tone="amber" isStrong>
-          {t('detour.unavoided', { names: formatDogNames(unavoidedDogs) })}
-        </AppText>
-      )}
-      {offer.hasFailed && <AppText variant="caption">{t('detour.error')}</AppText>}
-    </>
+    <AppText variant="caption" tone="amber" isStrong>
+      {t('detour.unavoided', { names: formatDogNames(unavoidedDogs) })}
+    </AppText>
   );
 }

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DogsStatus } from '../../stores/presence-store';
@@ -10,10 +9,16 @@ interface DogListHeadingProps {
   /** Null when the list has dogs. Shown only once the server has confirmed that it has none. */
   emptyMessage: string | null;
   status: DogsStatus;
-  action?: ReactNode;
+  /** Of the second section, when it may be below the visible rows. */
+  mayCrossCount: number;
 }
 
-export function DogListHeading({ title, emptyMessage, status, action }: DogListHeadingProps) {
+export function DogListHeading({
+  title,
+  emptyMessage,
+  status,
+  mayCrossCount,
+}: DogListHeadingProps) {
   const { t } = useTranslation('walking');
 
   return (
@@ -22,7 +27,11 @@ export function DogListHeading({ title, emptyMessage, status, action }: DogListH
         <AppText role="heading" variant="label" style={styles.title}>
           {title}
         </AppText>
-        {action}
+        {mayCrossCount > 0 && (
+          <AppText variant="label" style={styles.title}>
+            {t('mayCross.count', { count: mayCrossCount })}
+          </AppText>
+        )}
       </View>
       {status === 'stale' && (
         <AppText role="alert" variant="caption" tone="amber" isStrong>

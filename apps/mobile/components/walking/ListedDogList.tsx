@@ -1,8 +1,10 @@
 import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
-import type { ListedDog } from '@crosspaws/domain/walking/crossed-dogs';
+import type { DogForecast } from '@crosspaws/domain/walking/dog-forecast';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
 import { Separator } from '../ui/Separator';
 import { useIsTextLarge } from '../ui/use-is-text-large';
 import { ListedDogRow } from './ListedDogRow';
@@ -13,9 +15,11 @@ const LARGE_TEXT_MAX_HEIGHT_RATIO = 0.42;
 const MIN_TALL_WINDOW_HEIGHT = 760;
 /** The fade replaces the panel's gap under the list. */
 const FADE_HEIGHT = spacing.md;
+/** Of a row with a subtitle. */
+const ROW_HEIGHT = 62;
+const SECTION_LABEL_HEIGHT = 24;
 
-interface ListedDogListProps {
-  listedDogs: ListedDog[];
+interface ListedDogListProps extends DogForecast {
   avoidance: Avoidance;
   /** The rows that show without scrolling. */
   visibleRowCount: number;
@@ -26,36 +30,46 @@ interface ListedDogListProps {
 
 export function ListedDogList({
   listedDogs,
+  mayCrossDogs,
   avoidance,
   visibleRowCount,
   onSelectDog,
   children,
 }: ListedDogListProps) {
+  const { t } = useTranslation('walking');
   const { height } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
   const rowCount = height < MIN_TALL_WINDOW_HEIGHT ? visibleRowCount - 1 : visibleRowCount;
+  const labelHeight = mayCrossDogs.length > 0 ? SECTION_LABEL_HEIGHT : 0;
   const maxHeight = isTextLarge
     ? height * LARGE_TEXT_MAX_HEIGHT_RATIO
-    : rowCount * sizes.row + FADE_HEIGHT;
+    : rowCount * ROW_HEIGHT + labelHeight + FADE_HEIGHT;
   const header = <View style={styles.header}>{children}</View>;
 
   return (
     <View style={styles.container}>
       {!isTextLarge && header}
       <FlatList
-        data={listedDogs}
+        data={[...listedDogs, ...mayCrossDogs]}
         keyExtractor={({ dog }) => dog.id}
         alwaysBounceVertical={false}
         style={{ maxHeight }}
         contentContainerStyle={styles.rows}
         ListHeaderComponent={isTextLarge ? header : null}
         ItemSeparatorComponent={Separator}
-        renderItem={({ item }) => (
-          <ListedDogRow
-            listedDog={item}
-            isMarked={avoidance.markedDogIds.includes(item.dog.id)}
-            onSelect={onSelectDog}
-          />
+        renderItem={({ item, index }) => (
+          <>
+            {index === listedDogs.length && (
+              <AppText role="heading" variant="label" style={styles.sectionLabel}>
+                {t('mayCross.title')}
+              </AppText>
+            )}
+            <ListedDogRow
+              listedDog={item}
+              isMarked={avoidance.markedDogIds.includes(item.dog.id)}
+              onSelect={onSelectDog}
+            />
+          </>
         )}
       />
       <ListEdgeFade surface="card" height={FADE_HEIGHT} />
@@ -66,5 +80,6 @@ export function ListedDogList({
 const styles = StyleSheet.create({
   container: { flexShrink: 1, overflow: 'hidden', marginBottom: -FADE_HEIGHT },
   header: { gap: spacing.xs },
+  sectionLabel: { paddingTop: spacing.sm },
   rows: { paddingBottom: FADE_HEIGHT },
 });

@@ -1,35 +1,46 @@
 import { getPrimaryTemperament } from '@crosspaws/domain/dogs/temperament';
 import { MIN_OFFSET_M } from '@crosspaws/domain/presence/sharing';
-import type { ListedDog } from '@crosspaws/domain/walking/crossed-dogs';
+import type { ForecastDog, MayCrossDog } from '@crosspaws/domain/walking/dog-forecast';
 import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatLength, formatMinutes } from '../../lib/i18n/format';
-import { toWalkingMinutes } from '../../lib/walking/guidance-text';
+import { formatLength } from '../../lib/i18n/format';
+import { formatCrossing, formatRelation } from '../../lib/walking/forecast-text';
+import { formatWalkingTime } from '../../lib/walking/guidance-text';
 import { DogPortrait } from '../dogs/DogPortrait';
 import { TemperamentTag } from '../dogs/TemperamentTag';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
 
 interface ListedDogRowProps {
-  listedDog: ListedDog;
+  listedDog: ForecastDog | MayCrossDog;
   isMarked: boolean;
   onSelect: (dogId: string) => void;
 }
 
 export function ListedDogRow({ listedDog, isMarked, onSelect }: ListedDogRowProps) {
   const { t } = useTranslation(['walking', 'dogs']);
-  const { dog, distanceM, timeToReachS, isPassed } = listedDog;
+  const { dog } = listedDog;
   const temperament = getPrimaryTemperament(dog.temperament);
-  const time = isPassed ? t('dogs.passed') : formatMinutes(toWalkingMinutes(timeToReachS));
-  const distance = distanceM < MIN_OFFSET_M ? t('dogs.close') : formatLength(distanceM);
-  const mark = isMarked ? t('detour.marked') : null;
+
+  function describeReach({ distanceM, timeToReachS, isPassed }: ForecastDog) {
+    if (isPassed) return { time: t('dogs.passed'), distance: null };
+    const distance = distanceM < MIN_OFFSET_M ? t('dogs.close') : formatLength(distanceM);
+    return { time: formatWalkingTime(timeToReachS), distance };
+  }
+
+  const isOnRoute = 'timeToReachS' in listedDog;
+  const reach = isOnRoute ? describeReach(listedDog) : null;
+  const details = compact([
+    isOnRoute ? formatRelation(listedDog) : formatCrossing(listedDog),
+    isMarked && t('detour.marked'),
+  ]);
   const labelParts = [
     dog.name,
     temperament && t(`dogs:temperament.${temperament}`),
-    time,
-    !isPassed && distance,
-    mark,
+    reach?.time,
+    reach?.distance,
+    ...details,
   ];
 
   return (
@@ -37,14 +48,16 @@ export function ListedDogRow({ listedDog, isMarked, onSelect }: ListedDogRowProp
       isFlush
       title={dog.name}
       titleAccessory={temperament && <TemperamentTag temperament={temperament} />}
-      subtitle={mark}
+      subtitle={details.join(' · ')}
       label={compact(labelParts).join(', ')}
       leading={<DogPortrait dog={dog} />}
       trailing={
-        <View aria-hidden style={styles.reach}>
-          <AppText variant={isPassed ? 'secondary' : 'headline'}>{time}</AppText>
-          {!isPassed && <AppText variant="caption">{distance}</AppText>}
-        </View>
+        reach && (
+          <View aria-hidden style={styles.reach}>
+            <AppText variant={reach.distance ? 'headline' : 'secondary'}>{reach.time}</AppText>
+            {reach.distance && <AppText variant="caption">{reach.distance}</AppText>}
+          </View>
+        )
       }
       onPress={() => onSelect(dog.id)}
     />

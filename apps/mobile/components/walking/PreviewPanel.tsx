@@ -1,36 +1,105 @@
+import type { DogSummary } from '@crosspaws/domain/dogs/dog';
 import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
 import type { Destination } from '@crosspaws/domain/walking/destination';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/core/use-now';
 import { useHasPreciseLocation } from '../../hooks/map/use-has-precise-location';
-import { useDetourOffer } from '../../hooks/walking/use-detour-offer';
-import type { RoutePreview } from '../../hooks/walking/use-route-preview';
-import { formatLength, formatMinutes } from '../../lib/i18n/format';
+import type { RouteChoice, RoutePreview } from '../../hooks/walking/use-route-preview';
+import { formatLength } from '../../lib/i18n/format';
+import { formatDogNames } from '../../lib/walking/detour-text';
 import {
   formatArrivalTime,
   formatStraightLine,
-  toWalkingMinutes,
+  formatWalkingTime,
 } from '../../lib/walking/guidance-text';
 import type { WalkPlan } from '../../lib/walking/start-walk';
 import { useSessionStore } from '../../stores/session-store';
 import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FloatingPanel } from '../ui/FloatingPanel';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { SegmentedPicker } from '../ui/SegmentedPicker';
+import { Separator } from '../ui/Separator';
 import { SkeletonList } from '../ui/SkeletonList';
-import { DetourButton } from './DetourButton';
 import { DetourNote } from './DetourNote';
 import { DogListHeading } from './DogListHeading';
 import { ListedDogList } from './ListedDogList';
 import { PanelHeading } from './PanelHeading';
+import { WalkDogsRow } from './WalkDogsRow';
 
-const VISIBLE_ROW_COUNT = 3;
-/** In a narrower window, a detour's label fits beside Start only without Start's icon. */
-const MIN_ICON_WINDOW_WIDTH = 380;
+const VISIBLE_ROW_COUNT = 2;
+const ROUTE_CHOICES: RouteChoice[] = ['fewer-dogs', 'direct'];
+
+function RouteChoicePicker({ preview }: { preview: RoutePreview }) {
+  const { t } = useTranslation('walking');
+  const { routesByChoice, choice, setChoice } = preview;
+  if (!routesByChoice) return null;
+
+  const options = ROUTE_CHOICES.map((value) => ({
+    value,
+    label: t(`detour.choice.${value}`, {
+      duration: formatWalkingTime(routesByChoice[value].durationS),
+    }),
+  }));
+  return (
+    <View style={styles.picker}>
+      <SegmentedPicker
+        label={t('detour.choice.label')}
+        options={options}
+        value={choice}
+        onChange={setChoice}
+      />
+    </View>
+  );
+}
+
+/** What the chosen route meets and avoids, above its rows. */
+function RouteDogsSummary({ preview }: { preview: RoutePreview }) {
+  const { t } = useTranslation('walking');
+  const { forecast, dogsStatus, avoidedDogs, routesByChoice, otherRoute } = preview;
+  const count = forecast.listedDogs.length;
+
+  function getGainText() {
+    if (dogsStatus !== 'current') return null;
+    if (avoidedDogs.length > 0) return t('detour.avoiding', { names: formatDogNames(avoidedDogs) });
+    return routesByChoice && !otherRoute ? t('detour.sameAsDirect') : null;
+  }
+
+  const gainText = getGainText();
+  if (count === 0 && dogsStatus === 'current') {
+    return (
+      <ListRow
+        isFlush
+        title={t('preview.noDogs')}
+        subtitle={gainText}
+        leading={<IconTile icon="shield-check" tone="green" />}
+      />
+    );
+  }
+  return (
+    <>
+      {gainText && (
+        <AppText variant="caption" tone="green" isStrong>
+          {gainText}
+        </AppText>
+      )}
+      <DogListHeading
+        title={count > 0 ? t('preview.dogs', { count }) : t('preview.onYourWay')}
+        emptyMessage={count > 0 ? null : t('preview.noDogs')}
+        status={dogsStatus}
+        mayCrossCount={count > 0 ? forecast.mayCrossDogs.length : 0}
+      />
+    </>
+  );
+}
 
 interface PreviewPanelProps {
   destination: Destination;
   preview: RoutePreview;
+  walkDogs: DogSummary[];
   avoidance: Avoidance;
   /** True when the route would replace that of a running walk. */
   isWalking: boolean;
@@ -42,6 +111,7 @@ interface PreviewPanelProps {
 export function PreviewPanel({
   destination,
   preview,
+  walkDogs,
   avoidance,
   isWalking,
   isStarting,
@@ -49,29 +119,23 @@ export function PreviewPanel({
   onStart,
 }: PreviewPanelProps) {
   const { t } = useTranslation('walking');
-  const { route, loadState, detour, setDetour, listedDogs, dogsStatus } = preview;
+  const { route, loadState } = preview;
   const fix = useSessionStore((state) => state.fix);
   const hasPreciseLocation = useHasPreciseLocation();
   const now = useNow();
-  const isNarrow = useWindowDimensions().width < MIN_ICON_WINDOW_WIDTH;
-  const offer = useDetourOffer(
-    route && { destination, route, progressM: 0, avoidance },
-    listedDogs,
-  );
   const isLoading = loadState.status === 'loading' && hasPreciseLocation;
-  const count = listedDogs.length;
   const plan = {
     destination,
     route,
     routeErrorCode: loadState.errorCode,
-    avoidance: detour?.avoidance,
+    isAvoidingDogs: preview.choice === 'fewer-dogs',
   };
 
   function getSubtitle() {
     if (isLoading) return t('preview.loading');
     if (!route) return fix && formatStraightLine(fix, destination);
     return t('preview.details', {
-      duration: formatMinutes(toWalkingMinutes(route.durationS)),
+      duration: formatWalkingTime(route.durationS),
       distance: formatLength(route.distanceM),
       time: formatArrivalTime(route.durationS, now),
     });
@@ -82,53 +146,38 @@ export function PreviewPanel({
     return t(loadState.errorCode ? 'preview.startWithoutRoute' : 'preview.start');
   }
 
-  function renderRouteButton() {
-    if (offer.detour) return <DetourButton detour={offer.detour} onAccept={setDetour} />;
-    if (!detour) return null;
-    return (
-      <Button variant="secondary" label={t('detour.direct')} onPress={() => setDetour(null)} />
-    );
-  }
-
-  const routeButton = renderRouteButton();
   return (
     <FloatingPanel>
       <ListedDogList
+        {...preview.forecast}
         visibleRowCount={VISIBLE_ROW_COUNT}
-        listedDogs={listedDogs}
         avoidance={avoidance}
         onSelectDog={onSelectDog}
       >
         <PanelHeading title={destination.name} subtitle={getSubtitle()} />
-        <DetourNote offer={offer} acceptedDetour={detour} />
+        <RouteChoicePicker preview={preview} />
+        <DetourNote unavoidedDogs={preview.unavoidedDogs} hasFailed={preview.hasDetourFailed} />
         {isLoading && <SkeletonList rowCount={2} />}
-        {route && (
-          <DogListHeading
-            title={count > 0 ? t('preview.dogs', { count }) : t('preview.onYourWay')}
-            emptyMessage={count > 0 ? null : t('preview.noDogs')}
-            status={dogsStatus}
-          />
-        )}
+        {route && <RouteDogsSummary preview={preview} />}
       </ListedDogList>
-      <View style={styles.actions}>
-        <View style={styles.action}>
-          <Button
-            variant="success"
-            icon={offer.detour && isNarrow ? undefined : 'play'}
-            label={getStartLabel()}
-            isDisabled={!hasPreciseLocation}
-            isLoading={isStarting}
-            onPress={() => onStart(plan)}
-          />
-        </View>
-        {routeButton && <View style={styles.action}>{routeButton}</View>}
+      <View>
+        {walkDogs.length > 0 && (
+          <>
+            <Separator />
+            <WalkDogsRow dogs={walkDogs} />
+          </>
+        )}
+        <Button
+          variant="success"
+          icon="play"
+          label={getStartLabel()}
+          isDisabled={!hasPreciseLocation}
+          isLoading={isStarting}
+          onPress={() => onStart(plan)}
+        />
       </View>
     </FloatingPanel>
   );
 }
 
-// Unlike in a ButtonRow, the detour's long label may take more than half of the width.
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-  action: { flexGrow: 1, maxWidth: '100%' },
-});
+const styles = StyleSheet.create({ picker: { paddingTop: spacing.xs } });

@@ -8,10 +8,12 @@ const CASING_WIDTH = 10;
 
 interface RouteLineProps {
   route: Route;
+  /** The preview's option that is not chosen. */
+  otherRoute: Route | null;
   progressM: number;
 }
 
-export function RouteLine({ route: { polyline }, progressM }: RouteLineProps) {
+export function RouteLine({ route: { polyline }, otherRoute, progressM }: RouteLineProps) {
   const { map } = useServices();
   const { colors } = useTheme();
   const { walked, remaining } = splitPolyline(polyline, progressM);
@@ -19,6 +21,13 @@ export function RouteLine({ route: { polyline }, progressM }: RouteLineProps) {
 
   return (
     <>
+      {/* Always mounted, so that its layer stays under the route's. */}
+      <map.Line
+        id="route-other"
+        points={otherRoute?.polyline ?? []}
+        color={dimmedColor}
+        width={LINE_WIDTH}
+      />
       <map.Line id="route-casing" points={polyline} color={colors.card} width={CASING_WIDTH} />
       <map.Line id="route-walked" points={walked} color={dimmedColor} width={LINE_WIDTH} />
       <map.Line id="route-remaining" points={remaining} color={colors.accent} width={LINE_WIDTH} />

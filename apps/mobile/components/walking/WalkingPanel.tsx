@@ -1,22 +1,22 @@
 import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
-import type { Detour } from '../../lib/walking/route-requests';
 import type { Walk } from '@crosspaws/domain/walking/walk';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/core/use-action';
 import { useSession } from '../../hooks/core/use-session';
 import { useDetourOffer } from '../../hooks/walking/use-detour-offer';
+import { formatDetourOffer } from '../../lib/walking/detour-text';
 import { endWalk } from '../../lib/walking/end-walk';
-import { getInstruction } from '../../lib/walking/guidance-text';
-import { applyDetour } from '../../lib/walking/walk-route';
+import { applyDetour } from '../../lib/walking/walk-detours';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
-import { useSessionStore } from '../../stores/session-store';
+import { spacing } from '../../theme/tokens';
+import { SharingToggle } from '../presence/SharingToggle';
+import { Chip } from '../ui/Chip';
 import { FloatingPanel } from '../ui/FloatingPanel';
 import { SlideToConfirm } from '../ui/SlideToConfirm';
-import { DetourButton } from './DetourButton';
 import { DetourNote } from './DetourNote';
 import { DogListHeading } from './DogListHeading';
-import { InstructionRow } from './InstructionRow';
 import { ListedDogList } from './ListedDogList';
 import { ProgressMetrics } from './ProgressMetrics';
 
@@ -32,52 +32,63 @@ export function WalkingPanel({ walk, avoidance, onSelectDog }: WalkingPanelProps
   const { t } = useTranslation('walking');
   const session = useSession();
   const { runAction } = useAction();
-  const { route, isLoadingRoute, listedDogs, dogsStatus } = useActiveWalkStore();
-  const position = useSessionStore((state) => state.fix);
+  const { route, listedDogs, mayCrossDogs, dogsStatus } = useActiveWalkStore();
+  const { detour, unavoidedDogs, hasFailed } = useDetourOffer();
   const [isMinimized, setIsMinimized] = useState(false);
 
-  const { destination, progressM, hasArrived } = walk;
-  const routeAhead = hasArrived ? null : route;
-  const offer = useDetourOffer(
-    routeAhead && destination && { destination, route: routeAhead, progressM, avoidance },
-    listedDogs,
-  );
+  const routeAhead = walk.hasArrived ? null : route;
   const count = listedDogs.filter(({ isPassed }) => !isPassed).length;
   const hasOnlyPassedDogs = count === 0 && listedDogs.length > 0;
   const listName = routeAhead && !hasOnlyPassedDogs ? 'ahead' : 'nearby';
   const emptyMessage = t(routeAhead ? 'dogs.noneAhead' : 'dogs.noneNearby');
 
-  function acceptDetour(detour: Detour) {
-    return runAction(() => applyDetour(session, detour));
-  }
-
   return (
-    <FloatingPanel isMinimized={isMinimized} onMinimizedChange={setIsMinimized}>
-      <ListedDogList
-        visibleRowCount={VISIBLE_ROW_COUNT}
-        listedDogs={isMinimized ? [] : listedDogs}
-        avoidance={avoidance}
-        onSelectDog={onSelectDog}
-      >
-        <InstructionRow instruction={getInstruction({ walk, route, isLoadingRoute, position })} />
-        <ProgressMetrics walk={walk} route={routeAhead} />
-        {!isMinimized && (
-          <>
-            <DogListHeading
-              title={count > 0 ? t(`dogs.${listName}Count`, { count }) : t(`dogs.${listName}`)}
-              emptyMessage={listedDogs.length > 0 ? null : emptyMessage}
-              status={dogsStatus}
-              action={
-                offer.detour && (
-                  <DetourButton size="small" detour={offer.detour} onAccept={acceptDetour} />
-                )
-              }
-            />
-            <DetourNote offer={offer} />
-          </>
+    <>
+      <View style={styles.chips}>
+        <SharingToggle isFloating />
+        {detour && (
+          <Chip
+            tone="amber"
+            label={formatDetourOffer(detour)}
+            onPress={() => runAction(() => applyDetour(session, detour))}
+          />
         )}
-      </ListedDogList>
-      {!isMinimized && <SlideToConfirm label={t('endWalk')} onConfirm={() => endWalk(session)} />}
-    </FloatingPanel>
+      </View>
+      <FloatingPanel isMinimized={isMinimized} onMinimizedChange={setIsMinimized}>
+        <ListedDogList
+          visibleRowCount={VISIBLE_ROW_COUNT}
+          listedDogs={isMinimized ? [] : listedDogs}
+          mayCrossDogs={isMinimized ? [] : mayCrossDogs}
+          avoidance={avoidance}
+          onSelectDog={onSelectDog}
+        >
+          <ProgressMetrics walk={walk} route={routeAhead} />
+          {!isMinimized && (
+            <>
+              <DogListHeading
+                title={count > 0 ? t(`dogs.${listName}Count`, { count }) : t(`dogs.${listName}`)}
+                emptyMessage={listedDogs.length > 0 ? null : emptyMessage}
+                status={dogsStatus}
+                mayCrossCount={listedDogs.length > 0 ? mayCrossDogs.length : 0}
+              />
+              <DetourNote unavoidedDogs={unavoidedDogs} hasFailed={hasFailed} />
+            </>
+          )}
+        </ListedDogList>
+        {!isMinimized && <SlideToConfirm label={t('endWalk')} onConfirm={() => endWalk(session)} />}
+      </FloatingPanel>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+});

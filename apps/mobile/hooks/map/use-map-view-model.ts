@@ -1,3 +1,4 @@
+import { listForecastDogs } from '@crosspaws/domain/walking/dog-forecast';
 import { uniqBy } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { useShallow } from 'zustand/react/shallow';
@@ -19,17 +20,20 @@ export function useMapViewModel() {
   const { isSignalLost } = usePositionUpdates(isVisible);
   const modeControls = useMapMode();
   const { mode, setDestination } = modeControls;
-  const launcher = useWalkLauncher(() => setDestination(undefined));
-  const { avoidance, setDogMarked } = useAvoidance();
+  const { walkDogs, avoidance, setDogMarked } = useAvoidance();
+  const launcher = useWalkLauncher({ dogs: walkDogs, avoidance }, () => setDestination(undefined));
 
   const progress = useActiveWalkStore(
-    useShallow((state) => pick(state, ['walk', 'route', 'activeDogs', 'listedDogs'])),
+    useShallow((state) =>
+      pick(state, ['walk', 'route', 'activeDogs', 'listedDogs', 'mayCrossDogs']),
+    ),
   );
   const previewedDestination = mode.name === 'preview' ? mode.destination : null;
-  const preview = useRoutePreview(previewedDestination, isVisible);
-  const { route, listedDogs } = previewedDestination ? preview : progress;
+  const preview = useRoutePreview(previewedDestination, avoidance, isVisible);
+  const { route } = previewedDestination ? preview : progress;
+  const forecast = previewedDestination ? preview.forecast : progress;
   const routeAhead = mode.name === 'walking' && mode.walk.hasArrived ? null : route;
-  const crossedDogs = routeAhead ? listedDogs.map(({ dog }) => dog) : [];
+  const crossedDogs = routeAhead ? listForecastDogs(forecast) : [];
 
   const center = useNearbyCenter();
   const { radiusM } = useSearchRadius();
@@ -52,6 +56,7 @@ export function useMapViewModel() {
     isSignalLost,
     cameraControls,
     launcher,
+    walkDogs,
     avoidance,
     setDogMarked,
     isWalking: progress.walk !== null,
@@ -59,7 +64,7 @@ export function useMapViewModel() {
     preview,
     route,
     routeAhead,
-    routeDogs: [...crossedDogs, ...(preview.detour?.avoidedDogs ?? [])],
+    routeDogs: [...crossedDogs, ...preview.avoidedDogs],
     area,
     nearbyDogs,
     dogs,

@@ -1,24 +1,46 @@
+import { toDogSummary } from '@crosspaws/domain/dogs/dog';
 import { getAvoidance } from '@crosspaws/domain/walking/avoidance';
 import { union, without } from 'es-toolkit/array';
+import { useEffect } from 'react';
+import { setWalkDogs } from '../../lib/walking/walk-detours';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSharingStore } from '../../stores/sharing-store';
+import { useSession } from '../core/use-session';
 import { useMyDogs } from '../dogs/use-dogs';
 import { useKeyedState } from '../map/use-keyed-state';
 
-/** Which dogs a detour should avoid. The user's marks last until the walk ends. */
-export function useAvoidance() {
+/** The dogs being shared, or else the last ones chosen, or else all of the user's. */
+function useWalkDogs() {
   const myDogs = useMyDogs();
-  const sharedDogIds = useSharingStore((state) => state.period?.dogIds);
-  const storedDogIds = useActiveWalkStore((state) => state.walk?.avoidance?.markedDogIds);
+  const chosenIds = useSharingStore(({ period, choice }) => (period ?? choice).dogIds);
+  const storedDogs = useActiveWalkStore((state) => state.walk?.dogs);
+  if (myDogs.status !== 'ready') return storedDogs ?? [];
+  const chosenDogs = myDogs.items.filter(({ id }) => chosenIds.includes(id));
+  return (chosenDogs.length > 0 ? chosenDogs : myDogs.items).map(toDogSummary);
+}
+
+/**
+ * The user's dogs on this walk and the dogs to avoid, which it also applies to a running walk. The
+ * user's marks last until the walk ends.
+ */
+export function useAvoidance() {
+  const session = useSession();
+  const walkDogs = useWalkDogs();
+  const storedDogIds = useActiveWalkStore((state) => state.walk?.avoidance.markedDogIds);
   const hasEnded = useActiveWalkStore((state) => state.summary !== null);
   const [editedDogIds, setEditedDogIds] = useKeyedState<string[]>(hasEnded);
   const markedDogIds = editedDogIds ?? storedDogIds ?? [];
-  // With sharing off, any of the user's dogs may be on the walk.
-  const ownDogs = myDogs.items.filter(({ id }) => sharedDogIds?.includes(id) ?? true);
+  const avoidance = getAvoidance(walkDogs, markedDogIds);
+
+  useEffect(() => {
+    setWalkDogs(session, { dogs: walkDogs, avoidance }).catch(
+      session.services.errorReporter.report,
+    );
+  }, [session, walkDogs, avoidance]);
 
   function setDogMarked(dogId: string, isMarked: boolean) {
     setEditedDogIds(isMarked ? union(markedDogIds, [dogId]) : without(markedDogIds, dogId));
   }
 
-  return { avoidance: getAvoidance(ownDogs, markedDogIds), setDogMarked };
+  return { walkDogs, avoidance, setDogMarked };
 }

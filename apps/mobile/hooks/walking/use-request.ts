@@ -1,4 +1,5 @@
 import { useQuery, skipToken } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate';
 import { toCallableError } from '../../lib/firebase/errors';
 import { reportIfUnexpected } from '../../lib/offline/user-context';
 import { useSessionStore } from '../../stores/session-store';
@@ -8,6 +9,8 @@ import { useSession } from '../core/use-session';
 interface RequestOptions<T> {
   /** Compared by value. A change sends the request again. */
   key: unknown[];
+  /** A change also sends the request again, but the previous result stays until the reply. */
+  revision?: unknown;
   /** Null sends nothing. */
   fetchResult: (() => Promise<T>) | null;
   /** How long a result is reused for the same key. */
@@ -24,6 +27,7 @@ function getStatus(hasResult: boolean, errorCode: LoadState['errorCode']): LoadS
 /** A cached read from a callable. It fails at once offline, and repeats on reconnection. */
 export function useRequest<T>({
   key,
+  revision = null,
   fetchResult,
   maxAgeMs,
   refreshIntervalMs,
@@ -36,8 +40,10 @@ export function useRequest<T>({
     throw error;
   }
 
-  const { data, error, refetch } = useQuery({
-    queryKey: key,
+  const { data, error, refetch } = useQuery<T>({
+    queryKey: [...key, revision],
+    placeholderData: (previousResult, previousQuery) =>
+      isEqual(previousQuery?.queryKey.slice(0, -1), key) ? previousResult : undefined,
     queryFn: fetchResult ? () => fetchResult().catch(reportFailure) : skipToken,
     enabled: isOnline,
     networkMode: 'always',

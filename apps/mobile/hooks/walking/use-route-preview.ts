@@ -1,45 +1,145 @@
 import { buildScope } from '@crosspaws/domain/presence/scope';
+import type { ActiveDog } from '@crosspaws/domain/presence/presence';
+import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
 import type { Destination } from '@crosspaws/domain/walking/destination';
-import { listCrossedDogs } from '@crosspaws/domain/walking/crossed-dogs';
-import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
-import { compact } from 'es-toolkit/array';
-import { fetchRoute, type Detour } from '../../lib/walking/route-requests';
+import {
+  DETOUR_CHECK_INTERVAL_MS,
+  evaluateDetour,
+  listDogsInTheWay,
+  listUnavoidedDogs,
+  type DetourRequest,
+} from '@crosspaws/domain/walking/detour';
+import {
+  forecastRouteDogs,
+  listForecastDogs,
+  type DogForecast,
+} from '@crosspaws/domain/walking/dog-forecast';
+import { INITIAL_PACE } from '@crosspaws/domain/walking/pace';
+import type { Route } from '@crosspaws/domain/walking/route';
+import { differenceBy, intersectionBy, unionBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
+import { getServerNow } from '../../lib/clock/server-clock';
+import { fetchAvoidingRoute, fetchRoute } from '../../lib/walking/route-requests';
 import { useSessionStore } from '../../stores/session-store';
+import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useKeyedState } from '../map/use-keyed-state';
 import { useActiveDogs } from '../presence/use-active-dogs';
 import { useRequest } from './use-request';
 
-/** The route to `destination`, or the detour that the user accepted, with the dogs along it. */
-export function useRoutePreview(destination: Destination | null, isVisible: boolean) {
+/** Covers the parallel streets that a detour may take, and the dogs that may cross from them. */
+const DETOUR_MARGIN_M = 350;
+const EMPTY_FORECAST: DogForecast = { listedDogs: [], mayCrossDogs: [] };
+
+export type RouteChoice = 'fewer-dogs' | 'direct';
+
+function getDogId({ id }: ActiveDog): string {
+  return id;
+}
+
+function buildRequest(route: Route, avoidance: Avoidance, now: number): DetourRequest {
+  const paceMPerS = INITIAL_PACE.speedMPerS;
+  return {
+    route,
+    position: route.polyline[0],
+    progressM: 0,
+    paceMPerS,
+    now,
+    avoidance,
+    changeTimes: [],
+  };
+}
+
+function useDogsAlong(route: Route | null, options?: { routeMarginM: number }) {
+  const fix = useSessionStore((state) => state.fix);
+  return useActiveDogs(fix && route && buildScope(fix, { routes: [route.polyline], ...options }));
+}
+
+function useDirectRoute(destination: Destination | null) {
   const session = useSession();
   const fix = useSessionStore((state) => state.fix);
-  const queryCenter = useSessionStore((state) => state.queryCenter);
-  const key = ['route', queryCenter, destination];
-  const { result: shortestRoute, loadState } = useRequest({
-    key,
+  return useRequest({
+    key: ['route', destination],
+    revision: useSessionStore((state) => state.queryCenter),
     fetchResult: fix && destination ? () => fetchRoute(session, fix, destination) : null,
     maxAgeMs: 0,
   });
-  const [detour, setDetour] = useKeyedState<Detour>(key);
+}
 
-  // The shortest route's dogs stay on the map during a detour, to show what it avoids.
-  const routes = compact([shortestRoute, detour?.route]).map(({ polyline }) => polyline);
-  const dogs = useActiveDogs(
-    isVisible && fix && shortestRoute
-      ? buildScope(fix, { radiusM: PROXIMITY_RADIUS_M, routes })
-      : null,
-  );
-  const route = detour?.route ?? shortestRoute;
+/** The direct route to `destination` and the one with fewer dogs, with the dogs along the chosen one. */
+export function useRoutePreview(
+  destination: Destination | null,
+  avoidance: Avoidance,
+  isVisible: boolean,
+) {
+  const session = useSession();
+  const now = useNow(DETOUR_CHECK_INTERVAL_MS);
+  const [userChoice, setChoice] = useKeyedState<RouteChoice>(destination);
+  const choice = userChoice ?? (avoidance.isAvoidingAllDogs ? 'fewer-dogs' : 'direct');
+
+  function forecastDogs(route: Route | null, dogs: ActiveDog[]): DogForecast {
+    return route ? forecastRouteDogs(buildRequest(route, avoidance, now), dogs) : EMPTY_FORECAST;
+  }
+
+  const { result: directRoute, loadState } = useDirectRoute(destination);
+  const areaDogs = useDogsAlong(isVisible ? directRoute : null, { routeMarginM: DETOUR_MARGIN_M });
+  const dogsInTheWay = listDogsInTheWay(forecastDogs(directRoute, areaDogs.items), avoidance);
+
+  async function fetchAlternative(baseRoute: Route, target: Destination) {
+    const request = buildRequest(baseRoute, avoidance, getServerNow());
+    const route = await fetchAvoidingRoute(session, request, target, areaDogs.items);
+    return {
+      route,
+      isClearGain: evaluateDetour(request, areaDogs.items, route) !== null,
+      unavoidedDogs: listUnavoidedDogs(request, areaDogs.items, route),
+    };
+  }
+
+  // A route that the user chose stays an option, however small its gain becomes.
+  const isChosen = userChoice === 'fewer-dogs';
+  const isNeeded = isChosen || dogsInTheWay.length > 0;
+  const { result: alternative, loadState: alternativeState } = useRequest({
+    key: ['detour', destination, isNeeded],
+    revision: [directRoute?.polyline[0], dogsInTheWay.map(getDogId).sort()],
+    fetchResult:
+      isVisible && isNeeded && directRoute && destination
+        ? () => fetchAlternative(directRoute, destination)
+        : null,
+    maxAgeMs: 0,
+    refreshIntervalMs: DETOUR_CHECK_INTERVAL_MS,
+  });
+  const fewerDogsRoute =
+    alternative && (alternative.isClearGain || isChosen) ? alternative.route : null;
+  const detourRoute = isEqual(fewerDogsRoute?.polyline, directRoute?.polyline)
+    ? null
+    : fewerDogsRoute;
+  const isDetour = choice === 'fewer-dogs' && detourRoute !== null;
+  const route = isDetour ? detourRoute : directRoute;
+
+  const detourDogs = useDogsAlong(isVisible ? detourRoute : null);
+  const activeDogs = unionBy(areaDogs.items, detourDogs.items, getDogId);
+  const forecast = forecastDogs(route, activeDogs);
 
   return {
     route,
+    /** The option that is not chosen. */
+    otherRoute: isDetour ? directRoute : detourRoute,
+    /** Null while there is nothing to choose. */
+    routesByChoice: directRoute &&
+      fewerDogsRoute && { 'fewer-dogs': fewerDogsRoute, direct: directRoute },
+    choice,
+    setChoice,
     loadState,
-    detour,
-    setDetour,
-    activeDogs: dogs.items,
-    listedDogs: route ? listCrossedDogs(route, dogs.items) : [],
-    dogsStatus: dogs.status,
+    activeDogs,
+    forecast,
+    dogsStatus: isDetour ? detourDogs.status : areaDogs.status,
+    avoidedDogs: differenceBy(dogsInTheWay, listForecastDogs(forecast), getDogId),
+    unavoidedDogs: intersectionBy(
+      listDogsInTheWay(forecast, avoidance),
+      alternative?.unavoidedDogs ?? [],
+      getDogId,
+    ),
+    hasDetourFailed: isNeeded && alternativeState.errorCode !== null,
   };
 }
 

@@ -8,14 +8,19 @@ import { useAction } from '../core/use-action';
 import { useSession } from '../core/use-session';
 
 /** Starts a walk, after the explanation if it is the user's first, or redirects the running one. */
-export function useWalkLauncher(onLaunched: () => void) {
+export function useWalkLauncher(
+  defaults: Pick<WalkPlan, 'dogs' | 'avoidance'>,
+  onLaunched: () => void,
+) {
   const session = useSession();
   const { runAction, isRunning } = useAction();
   const isWalking = useActiveWalkStore((state) => state.walk !== null);
   const [firstPlan, setFirstPlan] = useState<WalkPlan | null>(null);
 
   async function applyPlan(plan: WalkPlan) {
-    await (isWalking ? changeDestination(session, plan) : startWalk(session, plan));
+    await (isWalking
+      ? changeDestination(session, plan)
+      : startWalk(session, { ...defaults, ...plan }));
     onLaunched();
   }
 

@@ -3,6 +3,7 @@ import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import { range } from 'es-toolkit/math';
 import {
   buildActiveDog,
+  buildMovingDog,
   buildPoint,
   ORIGIN,
   STRAIGHT_ROUTE,
@@ -177,5 +178,22 @@ describe('with a route', () => {
     ['within the alert radius', { position: buildPoint(100, 300) }],
   ])('keeps the caption of a dog that is off it but %s', (_description, options) => {
     expect(layOutDogs([LUNA], { route, ...options })).toMatchObject([{ captionSide: 'bottom' }]);
+  });
+});
+
+describe('a course arrow', () => {
+  test('turns with the map', () => {
+    const viewport = { ...LAYOUT_OPTIONS.viewport, headingDeg: 90 };
+
+    const { dogMarkers } = layOutMarkers([buildMovingDog(LUNA, 10)], {
+      ...LAYOUT_OPTIONS,
+      viewport,
+    });
+
+    expect(dogMarkers[0].course?.rotationDeg).toBe(270);
+  });
+
+  test('is absent while the motion is unknown', () => {
+    expect(layOutMarkers([LUNA], LAYOUT_OPTIONS).dogMarkers[0].course).toBeNull();
   });
 });

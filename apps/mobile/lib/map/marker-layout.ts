@@ -1,19 +1,23 @@
-import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
+import { getDistanceM, toRadians, type Point } from '@crosspaws/domain/geo/point';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
+import { roundBearingDeg } from '@crosspaws/domain/walking/compass';
 import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
 import { compact, partition, sortBy } from 'es-toolkit/array';
 import { sizes, spacing } from '../../theme/tokens';
 import { formatPrimaryTemperament } from '../presence/temperament-text';
 import { groupDogs, type DogGroup, type GroupingOptions } from './dog-groups';
 import { createMarkerSpace, type MarkerSpace, type MarkerSpaceOptions } from './marker-space';
-import type { Box, Side, Size } from './screen-boxes';
+import { translatePoint, type Box, type Offset, type Side, type Size } from './screen-boxes';
 
 export const PORTRAIT_SIZES = { regular: sizes.touchTarget, compact: 32, small: 24 };
 export const MAX_PORTRAITS_PER_ROW = 4;
 /** A dog walker's further dogs show as portraits only. */
 export const MAX_CAPTION_COUNT = 3;
+export const COURSE_ARROW_SIZE = sizes.icon;
 
+/** The part of the arrow's icon that is drawn. */
+const COURSE_ARROW_BOX = { width: sizes.iconSmall, height: sizes.iconSmall };
 const PORTRAIT_GAP = spacing.xs;
 const PIN_SIZE = { width: sizes.touchTarget, height: sizes.touchTarget };
 const USER_DOT_SIZE = { width: sizes.icon, height: sizes.icon };
@@ -25,8 +29,16 @@ export interface Placement {
   captionSide: Side | null;
 }
 
+/** A course arrow, relative to the centre of its marker and to the top of the screen. */
+export interface CoursePlacement {
+  offset: Offset;
+  rotationDeg: number;
+}
+
 export interface DogMarker extends DogGroup, Placement {
   portraitSize: number;
+  /** Null unless the marker is of one moving owner. */
+  course: CoursePlacement | null;
 }
 
 interface Pin {
@@ -70,18 +82,43 @@ function getGroupSize({ dogs, isCluster }: DogGroup, portraitSize: number): Size
   };
 }
 
-function placeProminentGroup(space: MarkerSpace, group: DogGroup) {
+/** Shows one of eight directions, which is as much as a few shared points can tell. */
+function placeCourse(
+  group: DogGroup,
+  portraitSize: number,
+  { viewport }: LayoutOptions,
+): CoursePlacement | null {
+  const [{ motion }] = group.dogs;
+  if (group.isCluster || !motion?.speedMPerS) return null;
+  const rotationDeg = roundBearingDeg(motion.courseDeg - (viewport.headingDeg ?? 0) + 360);
+  const { width, height } = getGroupSize(group, portraitSize);
+  const radius = (height + COURSE_ARROW_BOX.height) / 2;
+  const sine = Math.sin(toRadians(rotationDeg));
+  const x = radius * sine + (Math.round(sine) * (width - height)) / 2;
+  return { rotationDeg, offset: { x, y: -radius * Math.cos(toRadians(rotationDeg)) } };
+}
+
+function placeProminentGroup(space: MarkerSpace, group: DogGroup, options: LayoutOptions) {
   const fullSize = space.placeClearMarker(group.point, getGroupSize(group, PORTRAIT_SIZES.regular));
   const portraitSize = fullSize ? PORTRAIT_SIZES.regular : PORTRAIT_SIZES.compact;
   const { point, box } =
     fullSize ?? space.placeMarker(group.point, getGroupSize(group, portraitSize));
-  return { marker: { ...group, point, portraitSize }, box };
+  const course = placeCourse(group, portraitSize, options);
+  if (course)
+    space.reserveBox(translatePoint(options.viewport, point, course.offset), COURSE_ARROW_BOX);
+  return { marker: { ...group, point, portraitSize, course }, box };
 }
 
-function placeSmallGroup(space: MarkerSpace, group: DogGroup): DogMarker {
+function placeSmallGroup(space: MarkerSpace, group: DogGroup, options: LayoutOptions): DogMarker {
   const portraitSize = PORTRAIT_SIZES.small;
   const { point } = space.placeMarker(group.point, getGroupSize(group, portraitSize));
-  return { ...group, point, portraitSize, captionSide: null };
+  return {
+    ...group,
+    point,
+    portraitSize,
+    captionSide: null,
+    course: placeCourse(group, portraitSize, options),
+  };
 }
 
 function placeDogCaptions(space: MarkerSpace, { dogs, isCluster }: DogGroup, box: Box) {
@@ -105,7 +142,7 @@ export function layOutMarkers(dogs: ActiveDog[], layoutOptions: LayoutOptions): 
     ...pin,
     ...space.placeMarker(pin.point, PIN_SIZE),
   }));
-  const placedGroups = prominentGroups.map((group) => placeProminentGroup(space, group));
+  const placedGroups = prominentGroups.map((group) => placeProminentGroup(space, group, options));
 
   // Captions come second, so that none displaces a pin or a prominent dog.
   const pinPlacements: MarkerLayout['pinPlacements'] = {};
@@ -117,6 +154,6 @@ export function layOutMarkers(dogs: ActiveDog[], layoutOptions: LayoutOptions): 
     ...marker,
     captionSide: placeDogCaptions(space, marker, box),
   }));
-  const smallMarkers = smallGroups.map((group) => placeSmallGroup(space, group));
+  const smallMarkers = smallGroups.map((group) => placeSmallGroup(space, group, options));
   return { dogMarkers: sortBy([...prominentMarkers, ...smallMarkers], ['id']), pinPlacements };
 }

@@ -24,6 +24,12 @@ export async function saveSharing(context: UserContext): Promise<void> {
   await storedSharing.writeValue(context, { choice, period, pendingStopIds: stopIds });
 }
 
+/** Remembers which dogs are out, for the next walk and the next sharing period. */
+export function chooseDogs(context: UserContext, dogIds: string[]): Promise<void> {
+  useSharingStore.setState(({ choice }) => ({ choice: { ...choice, dogIds } }));
+  return saveSharing(context);
+}
+
 export function resetSharing(): void {
   useSharingStore.setState(useSharingStore.getInitialState());
 }

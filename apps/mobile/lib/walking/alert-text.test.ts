@@ -1,31 +1,19 @@
-import type { Temperament } from '@crosspaws/domain/dogs/temperament';
-import type { ProximityAlert } from '@crosspaws/domain/walking/proximity';
-import { buildActiveDog, ORIGIN } from '../../../../tests/support/walking/builders';
+import { buildCloseDog } from '../../../../tests/support/walking/builders';
 import { formatProximityAlert } from './alert-text';
 
-type AlertDog = ProximityAlert['dogs'][number];
-
-function buildAlertDog(
-  name: string,
-  direction: AlertDog['direction'],
-  temperament: Temperament[],
-): AlertDog {
-  return { ...buildActiveDog(name, ORIGIN, temperament), direction };
-}
-
 test('names the warning temperament of a dog that has several', () => {
-  const dogs = [buildAlertDog('Rex', 'behind', ['playful', 'reactive'])];
+  const dog = buildCloseDog('Rex', { direction: 'behind', temperament: ['playful', 'reactive'] });
 
-  expect(formatProximityAlert({ dogs, raisedAt: 0 })).toEqual({
+  expect(formatProximityAlert([dog], 'behind')).toEqual({
     title: 'Rex is close, behind you',
-    body: 'Reactive. Give them some space.',
+    body: 'Reactive. Keep walking to stay clear.',
   });
 });
 
 test('claims nothing that is unknown', () => {
-  const dogs = [buildAlertDog('Rex', 'unknown', [])];
+  const dog = buildCloseDog('Rex', { direction: 'unknown', temperament: [] });
 
-  expect(formatProximityAlert({ dogs, raisedAt: 0 })).toEqual({
+  expect(formatProximityAlert([dog], null)).toEqual({
     title: 'Rex is close',
     body: 'Temperament not given.',
   });
@@ -33,10 +21,10 @@ test('claims nothing that is unknown', () => {
 
 test('names the first three dogs of a group', () => {
   const dogs = ['Rex', 'Luna', 'Miso', 'Toby'].map((name) =>
-    buildAlertDog(name, 'ahead', ['calm']),
+    buildCloseDog(name, { temperament: ['calm'] }),
   );
 
-  expect(formatProximityAlert({ dogs, raisedAt: 0 })).toEqual({
+  expect(formatProximityAlert(dogs, null)).toEqual({
     title: '4 dogs are close',
     body: 'Rex (Calm) is ahead. Luna (Calm) is ahead. Miso (Calm) is ahead. And 1 more.',
   });

@@ -1,22 +1,22 @@
-import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
-import type { ProximityAlert } from '@crosspaws/domain/walking/proximity';
+import type { CloseDog, Direction } from '@crosspaws/domain/walking/proximity';
 import { i18n } from '../i18n/i18n';
 import { formatPrimaryTemperament } from '../presence/temperament-text';
 
 const MAX_NAMED_DOG_COUNT = 3;
 
-type AlertDog = ProximityAlert['dogs'][number];
+/** An offered detour, the route itself, or else advice for a dog in that direction. */
+export type WayOut = 'detour' | 'route' | Direction;
 
 export interface AlertText {
   title: string;
   body: string;
 }
 
-function formatTemperament(dog: AlertDog): string {
+function formatTemperament(dog: CloseDog): string {
   return formatPrimaryTemperament(dog) ?? i18n.t('alert.noTemperament', { ns: 'proximity' });
 }
 
-function formatDogs(dogs: AlertDog[]): AlertText {
+function formatDogs(dogs: CloseDog[]): AlertText {
   const t = i18n.getFixedT(null, 'proximity');
   if (dogs.length === 1) {
     const [dog] = dogs;
@@ -37,8 +37,8 @@ function formatDogs(dogs: AlertDog[]): AlertText {
 }
 
 /** Gives no distance: a shared point is 30–80 m from its dog. */
-export function formatProximityAlert({ dogs }: ProximityAlert): AlertText {
+export function formatProximityAlert(dogs: CloseDog[], wayOut: WayOut | null): AlertText {
   const { title, body } = formatDogs(dogs);
-  if (!dogs.some(hasWarningTemperament)) return { title, body };
-  return { title, body: `${body} ${i18n.t('alert.warning', { ns: 'proximity' })}` };
+  if (!wayOut) return { title, body };
+  return { title, body: `${body} ${i18n.t(`alert.wayOut.${wayOut}`, { ns: 'proximity' })}` };
 }

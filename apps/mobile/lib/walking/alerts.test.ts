@@ -12,6 +12,8 @@ import { createStandingTrace, createWalkingTrace } from '../../../../tests/suppo
 import { useMapVisibilityStore } from '../../stores/map-visibility-store';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
+import { setAlertLevel } from './alerts';
+import { endWalk } from './end-walk';
 
 jest.mock('../firebase/call-function');
 jest.mock('../firebase/read-documents');
@@ -117,4 +119,51 @@ test('vibrates under another screen when notifications are denied', async () => 
   await phone.setDogs(buildActiveDog('Rex', CLOSE_POINT));
 
   expect(phone.playWarningVibration).toHaveBeenCalledTimes(1);
+});
+
+test("keeps a dog's cooldown for the next walk, across a restart", async () => {
+  const phone = await startWalkingPhone();
+  await phone.setDogs(buildActiveDog('Rex', CLOSE_POINT, ['reactive']));
+  await endWalk(phone.session);
+  await phone.killProcess();
+  await phone.openApp();
+
+  await phone.startRoute(STRAIGHT_ROUTE);
+  await phone.replayTrace(createStandingTrace(ORIGIN, 20));
+
+  expect(getState().listedDogs).toHaveLength(1);
+  expect(phone.playWarningVibration).toHaveBeenCalledTimes(1);
+});
+
+test('adds a second dog to the banner without a second vibration', async () => {
+  const phone = await startWalkingPhone();
+  const luna = buildActiveDog('Luna', CLOSE_POINT);
+  await phone.setDogs(luna);
+
+  await phone.setDogs(luna, buildActiveDog('Miso', CLOSE_POINT));
+
+  expect(getState().alert?.dogs).toHaveLength(2);
+  expect(phone.playWarningVibration).toHaveBeenCalledTimes(1);
+});
+
+test('applies the alert level after a headless launch', async () => {
+  const phone = await startWalkingPhone();
+  await setAlertLevel(phone.session, 'warnings');
+  await phone.killProcess();
+
+  await phone.setDogs(buildActiveDog('Miso', CLOSE_POINT));
+  await phone.replayTrace(createStandingTrace(ORIGIN, 20));
+
+  expect(getState().alert?.dogs).toHaveLength(1);
+  expect(phone.showProximityAlert).not.toHaveBeenCalled();
+});
+
+test('a warning says what to do', async () => {
+  const phone = await startWalkingPhone();
+
+  await phone.setDogs(buildActiveDog('Rex', CLOSE_POINT, ['reactive']));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Rex is close, ahead of you. Reactive. Turn back or take a side street.',
+  );
 });

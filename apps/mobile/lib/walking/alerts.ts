@@ -1,9 +1,17 @@
 import { MIN_OFFSET_M } from '@crosspaws/domain/presence/sharing';
-import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
-import { findProximityAlert, recordEncounters } from '@crosspaws/domain/walking/proximity';
+import { decideAlert, type AlertLevel } from '@crosspaws/domain/walking/alert-policy';
+import { listDogsInTheWay } from '@crosspaws/domain/walking/detour';
+import {
+  listCloseDogs,
+  recordEncounters,
+  type CloseDog,
+} from '@crosspaws/domain/walking/proximity';
 import { getTravelHeadingDeg, type Walk } from '@crosspaws/domain/walking/walk';
-import { useActiveWalkStore } from '../../stores/active-walk-store';
+import { intersectionBy } from 'es-toolkit/array';
+import { useActiveWalkStore, type ActiveWalkState } from '../../stores/active-walk-store';
+import { useAlertStore } from '../../stores/alert-store';
 import type { UserContext } from '../offline/user-context';
+import { formatProximityAlert, type WayOut } from './alert-text';
 import { announceAlert } from './announcements';
 import { saveWalk } from './walk-storage';
 
@@ -15,33 +23,58 @@ function listUpcomingDogIds({ deviation, hasArrived }: Walk): string[] {
     .map(({ dog }) => dog.id);
 }
 
-function isWarningOnBanner(dogId: string): boolean {
-  const bannerDogs = useActiveWalkStore.getState().alert?.dogs ?? [];
-  return bannerDogs.some((dog) => dog.id === dogId && hasWarningTemperament(dog));
+function isRouteClear(state: ActiveWalkState, dogs: CloseDog[]): boolean {
+  const { walk, route } = state;
+  if (!walk?.isAvoidingDogs || walk.hasArrived || walk.deviation || !route) return false;
+  return intersectionBy(dogs, listDogsInTheWay(state, walk.avoidance), ({ id }) => id).length === 0;
 }
 
-/** Alerts for the close dogs that are not in their cooldown, if there are any. */
+/** What the user can do about the warnings among `dogs`. Null when there is none. */
+export function findWayOut(state: ActiveWalkState, dogs: CloseDog[]): WayOut | null {
+  const warningDogs = dogs.filter(({ isWarning }) => isWarning);
+  if (warningDogs.length === 0) return null;
+  const avoidedDogs = state.detourOffer.detour?.avoidedDogs ?? [];
+  if (intersectionBy(warningDogs, avoidedDogs, ({ id }) => id).length > 0) return 'detour';
+  if (isRouteClear(state, warningDogs)) return 'route';
+  const [{ direction }] = warningDogs;
+  return warningDogs.every((dog) => dog.direction === direction) ? direction : 'unknown';
+}
+
+/** Adds the close dogs that are not in their cooldown to the banner, and vibrates if that is due. */
 export async function raiseAlert(context: UserContext, now: number): Promise<void> {
-  const { walk, route, fixFilter, activeDogs, locationStatus } = useActiveWalkStore.getState();
-  const { fix } = fixFilter;
-  if (!walk || !fix || locationStatus !== 'ok') return;
-  const walker = {
+  const state = useActiveWalkStore.getState();
+  const { walk, route, activeDogs, alert } = state;
+  const { fix } = state.fixFilter;
+  if (!walk || !fix || state.locationStatus !== 'ok') return;
+  const closeDogs = listCloseDogs(activeDogs, {
     ...fix,
     headingDeg: getTravelHeadingDeg(walk, route, fix),
     upcomingDogIds: listUpcomingDogIds(walk),
-  };
-  const alert = findProximityAlert(activeDogs, walker, walk.encounters, now);
-  if (!alert) return;
-
-  // A friendly dog must not replace the warning about a reactive one that is still close.
-  const bannerCooldowns = walk.encounters.filter(({ dog }) => !isWarningOnBanner(dog.id));
-  useActiveWalkStore.setState({
-    walk: { ...walk, encounters: recordEncounters(walk.encounters, alert) },
-    alert: findProximityAlert(activeDogs, walker, bannerCooldowns, now),
+    avoidance: walk.avoidance,
   });
-  await Promise.all([saveWalk(context), announceAlert(context, alert)]);
+  const decision = decideAlert(closeDogs, { ...useAlertStore.getState(), ...walk.avoidance }, now);
+  if (!decision) return;
+
+  const { newDogs, shouldVibrate, history } = decision;
+  const bannerDogs = intersectionBy(
+    closeDogs,
+    [...(alert?.dogs ?? []), ...newDogs],
+    ({ id }) => id,
+  );
+  useAlertStore.setState({ history });
+  useActiveWalkStore.setState({
+    walk: { ...walk, encounters: recordEncounters(walk.encounters, newDogs, now) },
+    alert: { dogs: bannerDogs, raisedAt: now },
+  });
+  const text = formatProximityAlert(newDogs, findWayOut(state, newDogs));
+  await Promise.all([saveWalk(context), shouldVibrate && announceAlert(context, text)]);
 }
 
 export function dismissAlert(): void {
   useActiveWalkStore.setState({ alert: null });
+}
+
+export function setAlertLevel(context: UserContext, level: AlertLevel): Promise<void> {
+  useAlertStore.setState({ level });
+  return saveWalk(context);
 }

@@ -1,10 +1,9 @@
-import type { ProximityAlert } from '@crosspaws/domain/walking/proximity';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { useMapVisibilityStore } from '../../stores/map-visibility-store';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import { i18n } from '../i18n/i18n';
 import type { UserContext } from '../offline/user-context';
-import { formatProximityAlert, type AlertText } from './alert-text';
+import type { AlertText } from './alert-text';
 
 const t = i18n.getFixedT(null, 'proximity');
 
@@ -21,13 +20,13 @@ async function announceText({ services }: UserContext, text: AlertText): Promise
   await services.notifications.showProximityAlert(text).catch(services.errorReporter.report);
 }
 
-export async function announceAlert(context: UserContext, alert: ProximityAlert): Promise<void> {
+export async function announceAlert(context: UserContext, text: AlertText): Promise<void> {
   const { system, errorReporter } = context.services;
   // A local notification vibrates by itself.
   if (isMapOnScreen() || useNotificationPermissionStore.getState().permission === 'denied') {
     await system.playWarningVibration().catch(errorReporter.report);
   }
-  await announceText(context, formatProximityAlert(alert));
+  await announceText(context, text);
 }
 
 export function announceArrival(context: UserContext, name: string): Promise<void> {

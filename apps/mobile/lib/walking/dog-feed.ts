@@ -21,7 +21,7 @@ function getWalkScope(): PresenceScope | null {
     position,
     remainingRoute,
     isLocked,
-    isAvoiding: walk.avoidance !== null,
+    isAvoiding: walk.isAvoidingDogs,
   });
 }
 

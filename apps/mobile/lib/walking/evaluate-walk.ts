@@ -2,10 +2,10 @@ import { SECOND_MS } from '@crosspaws/domain/core/time';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import { listVisibleDogs } from '@crosspaws/domain/presence/visible-dogs';
 import {
-  listCrossedDogs,
-  listDogsByDistance,
-  type ListedDog,
-} from '@crosspaws/domain/walking/crossed-dogs';
+  forecastNearbyDogs,
+  forecastRouteDogs,
+  type DogForecast,
+} from '@crosspaws/domain/walking/dog-forecast';
 import { MAX_FIX_AGE_MS } from '@crosspaws/domain/walking/fix-filter';
 import { getPointAtOffset } from '@crosspaws/domain/walking/polyline';
 import type { Walk } from '@crosspaws/domain/walking/walk';
@@ -17,6 +17,7 @@ import { toServerTime } from '../clock/server-clock';
 import { isPermissionMissing } from '../location/location-permission';
 import type { UserContext } from '../offline/user-context';
 import { raiseAlert } from './alerts';
+import { getDetourRequest } from './detour-request';
 import { getWalkDogsStatus } from './dog-feed';
 
 const BANNER_DURATION_MS = 30 * SECOND_MS;
@@ -40,26 +41,37 @@ function getActiveDogs(now: number): ActiveDog[] {
   return reuseIfEqual(activeDogs, stableDogs);
 }
 
-function getListedDogs({ progressM, hasArrived }: Walk, dogs: ActiveDog[]): ListedDog[] {
-  const { route, fixFilter } = useActiveWalkStore.getState();
+function forecastDogs(walk: Walk, dogs: ActiveDog[], now: number): DogForecast {
+  const { route, fixFilter, pace } = useActiveWalkStore.getState();
   const fix = fixFilter.fix ?? useSessionStore.getState().fix;
-  if (!route || hasArrived) return fix ? listDogsByDistance(fix, dogs) : [];
-  const position = fix ?? getPointAtOffset(route.polyline, progressM);
-  return listCrossedDogs(route, dogs, { position, progressM });
+  if (route && !walk.hasArrived) {
+    const position = fix ?? getPointAtOffset(route.polyline, walk.progressM);
+    return forecastRouteDogs(getDetourRequest(walk, route, position), dogs);
+  }
+  if (!fix) return { listedDogs: [], mayCrossDogs: [] };
+  const walker = { position: fix, headingDeg: fix.headingDeg, paceMPerS: pace.speedMPerS, now };
+  return forecastNearbyDogs(walker, dogs);
+}
+
+function keepIfRecent<T extends { raisedAt: number }>(banner: T | null, now: number): T | null {
+  return banner && now - banner.raisedAt < BANNER_DURATION_MS ? banner : null;
 }
 
 /** Derives what the screen shows from the latest fix, Presence and time, then alerts if needed. */
 export async function evaluateWalk(context: UserContext): Promise<void> {
-  const { walk, alert, listedDogs } = useActiveWalkStore.getState();
+  const { walk, alert, routeChange, listedDogs, mayCrossDogs } = useActiveWalkStore.getState();
   if (!walk) return;
   const now = Date.now();
   const activeDogs = getActiveDogs(toServerTime(now));
+  const forecast = forecastDogs(walk, activeDogs, toServerTime(now));
   useActiveWalkStore.setState({
     activeDogs,
-    listedDogs: reuseIfEqual(listedDogs, getListedDogs(walk, activeDogs)),
+    listedDogs: reuseIfEqual(listedDogs, forecast.listedDogs),
+    mayCrossDogs: reuseIfEqual(mayCrossDogs, forecast.mayCrossDogs),
     dogsStatus: getWalkDogsStatus(),
     locationStatus: getLocationStatus(now),
-    alert: alert && now - alert.raisedAt < BANNER_DURATION_MS ? alert : null,
+    alert: keepIfRecent(alert, now),
+    routeChange: keepIfRecent(routeChange, now),
   });
   await raiseAlert(context, now);
 }

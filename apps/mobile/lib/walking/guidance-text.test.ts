@@ -6,10 +6,7 @@ import {
 } from '../../../../tests/support/walking/builders';
 import { getInstruction, toWalkingMinutes } from './guidance-text';
 
-const WALK = createWalk(
-  { destination: buildDestination(STRAIGHT_ROUTE), avoidance: null, routeErrorCode: null },
-  0,
-);
+const WALK = createWalk({ destination: buildDestination(STRAIGHT_ROUTE), routeErrorCode: null }, 0);
 const TURNS = [
   { direction: 'left', streetName: 'Hepburn Street', offsetM: 400 },
   { direction: 'right', streetName: null, offsetM: 600 },

@@ -6,7 +6,7 @@ import { isOffRoute } from '@crosspaws/domain/walking/reroute';
 import type { Route, Turn } from '@crosspaws/domain/walking/route';
 import type { Walk } from '@crosspaws/domain/walking/walk';
 import { secondsInMinute } from 'date-fns/constants';
-import { formatLength, formatTimeOfDay } from '../i18n/format';
+import { formatLength, formatMinutes, formatTimeOfDay } from '../i18n/format';
 import { i18n } from '../i18n/i18n';
 
 const IMMINENT_TURN_M = 10;
@@ -31,6 +31,10 @@ interface WalkState {
 /** Never 0, which would read as "already there". */
 export function toWalkingMinutes(durationS: number): number {
   return Math.max(1, Math.round(durationS / secondsInMinute));
+}
+
+export function formatWalkingTime(durationS: number): string {
+  return formatMinutes(toWalkingMinutes(durationS));
 }
 
 export function formatArrivalTime(remainingS: number, now: number): string {

@@ -1,8 +1,7 @@
 import { CallableError, type ErrorCode } from '@crosspaws/domain/core/errors';
-import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
 import type { Destination } from '@crosspaws/domain/walking/destination';
 import type { Route } from '@crosspaws/domain/walking/route';
-import { createWalk } from '@crosspaws/domain/walking/walk';
+import { createWalk, type Walk } from '@crosspaws/domain/walking/walk';
 import { resetActiveWalk } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { i18n } from '../i18n/i18n';
@@ -10,14 +9,12 @@ import type { UserContext } from '../offline/user-context';
 import { updateWalk } from './update-walk';
 import { saveWalk } from './walk-storage';
 
-export interface WalkPlan {
+export interface WalkPlan extends Partial<Pick<Walk, 'dogs' | 'avoidance' | 'isAvoidingDogs'>> {
   /** Null for "Just walk". */
   destination: Destination | null;
   /** Without a route or a `routeErrorCode`, the walk requests its route itself. */
   route?: Route | null;
   routeErrorCode?: ErrorCode | null;
-  /** Set when `route` is a detour. */
-  avoidance?: Avoidance | null;
 }
 
 export function startLocationTask({ services }: UserContext): Promise<void> {
@@ -31,12 +28,12 @@ export function startLocationTask({ services }: UserContext): Promise<void> {
 /** Leaves sharing as it is. Throws `location-unavailable` when tracking cannot start. */
 export async function startWalk(
   context: UserContext,
-  { destination, route = null, routeErrorCode = null, avoidance = null }: WalkPlan,
+  { route = null, routeErrorCode = null, ...plan }: WalkPlan,
 ): Promise<void> {
   const { uid, services } = context;
   const now = Date.now();
   // The walk comes first, because the location task stops itself when it finds none.
-  const walk = createWalk({ destination, avoidance, routeErrorCode }, now);
+  const walk = createWalk({ ...plan, routeErrorCode }, now);
   resetActiveWalk({ uid, walk, route, signalAt: now });
   try {
     await startLocationTask(context);

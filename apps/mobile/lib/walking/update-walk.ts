@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { filterFix } from '@crosspaws/domain/walking/fix-filter';
+import { trackPace } from '@crosspaws/domain/walking/pace';
 import { isRouteRequestDue } from '@crosspaws/domain/walking/reroute';
 import { advanceWalk, isWalkIdle, type Walk } from '@crosspaws/domain/walking/walk';
 import type { LocationFix } from '../../services/location/location-service';
@@ -13,6 +14,7 @@ import { announceArrival, announceIdleEnd } from './announcements';
 import { syncWalkScope } from './dog-feed';
 import { endWalk } from './end-walk';
 import { evaluateWalk } from './evaluate-walk';
+import { reviewDetour } from './walk-detours';
 import { reloadRoute } from './walk-route';
 import { saveWalk } from './walk-storage';
 
@@ -20,7 +22,7 @@ const SAVE_INTERVAL_MS = 15 * SECOND_MS;
 
 /** `acceptedFix` is the latest of `fixes` that passed the filter. */
 function applyFixes(initialWalk: Walk, fixes: LocationFix[], now: number) {
-  const { route, fixFilter: initialFilter } = useActiveWalkStore.getState();
+  const { route, pace, fixFilter: initialFilter } = useActiveWalkStore.getState();
   let fixFilter = initialFilter;
   let walk = initialWalk;
   let acceptedFix: LocationFix | null = null;
@@ -31,7 +33,11 @@ function applyFixes(initialWalk: Walk, fixes: LocationFix[], now: number) {
     acceptedFix = fixFilter.fix;
     walk = advanceWalk(walk, route, acceptedFix, previousFix);
   }
-  useActiveWalkStore.setState(acceptedFix ? { fixFilter, walk, signalAt: now } : { fixFilter });
+  useActiveWalkStore.setState(
+    acceptedFix
+      ? { fixFilter, walk, pace: trackPace(pace, acceptedFix), signalAt: now }
+      : { fixFilter },
+  );
   if (acceptedFix) recordFix(acceptedFix);
   return { walk, acceptedFix };
 }
@@ -42,6 +48,7 @@ async function exchangePresence(context: UserContext, fix: LocationFix | null): 
   syncWalkScope();
   await Promise.all([fix && publishWalkFix(context, fix), pollPresence(context)]);
   if (usePresenceStore.getState() !== previousState) await evaluateWalk(context);
+  await reviewDetour(context);
 }
 
 /**

@@ -3,16 +3,26 @@ import type { Destination } from '@crosspaws/domain/walking/destination';
 import { recordRouteRequest, resetProgress } from '@crosspaws/domain/walking/reroute';
 import type { Route } from '@crosspaws/domain/walking/route';
 import type { Walk } from '@crosspaws/domain/walking/walk';
-import { useActiveWalkStore } from '../../stores/active-walk-store';
+import { NO_DETOUR_OFFER, useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { reportIfUnexpected, type UserContext } from '../offline/user-context';
+import { getDetourRequest } from './detour-request';
 import { evaluateWalk } from './evaluate-walk';
-import { fetchDetour, fetchRoute, type Detour } from './route-requests';
+import { fetchAvoidingRoute, fetchRoute } from './route-requests';
 import type { WalkPlan } from './start-walk';
 import { saveWalk } from './walk-storage';
 
-async function replaceRoute(context: UserContext, walk: Walk, route: Route | null): Promise<void> {
-  useActiveWalkStore.setState({ walk: resetProgress(walk), route, isLoadingRoute: false });
+export async function replaceRoute(
+  context: UserContext,
+  walk: Walk,
+  route: Route | null,
+): Promise<void> {
+  useActiveWalkStore.setState({
+    walk: resetProgress(walk),
+    route,
+    isLoadingRoute: false,
+    detourOffer: NO_DETOUR_OFFER,
+  });
   await Promise.all([saveWalk(context), evaluateWalk(context)]);
 }
 
@@ -21,13 +31,16 @@ async function fetchNextRoute(
   walk: Walk,
   destination: Destination,
 ): Promise<Route> {
-  const { route } = useActiveWalkStore.getState();
+  const { route, activeDogs } = useActiveWalkStore.getState();
   const origin = useSessionStore.getState().fix;
   if (!origin) throw new CallableError('location-unavailable');
-  const { avoidance, progressM } = walk;
-  if (!route || !avoidance) return fetchRoute(context, origin, destination);
-  const detour = await fetchDetour(context, { origin, destination, route, progressM, avoidance });
-  return detour.route;
+  if (!route || !walk.isAvoidingDogs) return fetchRoute(context, origin, destination);
+  return fetchAvoidingRoute(
+    context,
+    getDetourRequest(walk, route, origin),
+    destination,
+    activeDogs,
+  );
 }
 
 /**
@@ -67,25 +80,22 @@ export async function reloadRoute(context: UserContext): Promise<void> {
   }
 }
 
-/** Switches the running walk to `detour`, whose avoidance then applies to every reroute. */
-export async function applyDetour(
-  context: UserContext,
-  { route, avoidance }: Detour,
-): Promise<void> {
-  const { walk } = useActiveWalkStore.getState();
-  if (walk && !walk.hasArrived) await replaceRoute(context, { ...walk, avoidance }, route);
-}
-
 /**
  * Redirects the running walk, which keeps its totals and its alert cooldowns. Without a `route`,
  * the next update requests one.
  */
 export async function changeDestination(
   context: UserContext,
-  { destination, route = null, avoidance = null }: WalkPlan,
+  { destination, route = null, isAvoidingDogs = false }: WalkPlan,
 ): Promise<void> {
   const { walk } = useActiveWalkStore.getState();
   if (!walk) return;
-  const nextWalk = { ...walk, destination, avoidance, hasArrived: false, routeRequestedAt: null };
+  const nextWalk = {
+    ...walk,
+    destination,
+    isAvoidingDogs,
+    hasArrived: false,
+    routeRequestedAt: null,
+  };
   await replaceRoute(context, nextWalk, route);
 }

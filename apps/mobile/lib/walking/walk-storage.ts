@@ -1,23 +1,31 @@
+import { alertLevelSchema, alertRecordSchema } from '@crosspaws/domain/walking/alert-policy';
 import { getRouteContract } from '@crosspaws/domain/walking/route';
 import { walkSchema } from '@crosspaws/domain/walking/walk';
 import { z } from 'zod';
 import { resetActiveWalk, useActiveWalkStore } from '../../stores/active-walk-store';
+import { useAlertStore } from '../../stores/alert-store';
+import { migrateStoredWalk } from '../migrations/version-2/stored-walk';
 import { defineStoredValue } from '../offline/stored-value';
 import type { UserContext } from '../offline/user-context';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const storedWalk = defineStoredValue(
   'walk',
   FORMAT_VERSION,
-  z.object({ walk: walkSchema.nullable(), route: getRouteContract.output.nullable() }),
+  z.object({
+    walk: walkSchema.nullable(),
+    route: getRouteContract.output.nullable(),
+    alerts: z.object({ level: alertLevelSchema, history: z.array(alertRecordSchema) }),
+  }),
+  { 1: migrateStoredWalk },
 );
 
 export async function saveWalk(context: UserContext): Promise<void> {
   const { uid, walk, route } = useActiveWalkStore.getState();
   if (uid !== context.uid) return;
   useActiveWalkStore.setState({ savedAt: Date.now() });
-  await storedWalk.writeValue(context, { walk, route });
+  await storedWalk.writeValue(context, { walk, route, alerts: useAlertStore.getState() });
 }
 
 /** Loads the user's stored walk, unless this process already has. */
@@ -26,5 +34,8 @@ export async function restoreWalk(context: UserContext): Promise<void> {
   if (isRestored()) return;
   resetActiveWalk();
   const storedState = await storedWalk.readValue(context);
-  if (!isRestored()) resetActiveWalk({ ...storedState, uid: context.uid, signalAt: Date.now() });
+  if (isRestored()) return;
+  const { walk = null, route = null, alerts = useAlertStore.getInitialState() } = storedState ?? {};
+  useAlertStore.setState(alerts);
+  resetActiveWalk({ walk, route, uid: context.uid, signalAt: Date.now() });
 }

@@ -35,7 +35,7 @@ describe('on a locked phone', () => {
     await phone.replayTrace(FIRST_200_M);
 
     expect(phone.showProximityAlert.mock.calls).toEqual([
-      [{ title: 'Rex is close, ahead of you', body: 'Reactive. Give them some space.' }],
+      [{ title: 'Rex is close, ahead of you', body: 'Reactive. Turn back or take a side street.' }],
     ]);
     expect(phone.playWarningVibration).not.toHaveBeenCalled();
   });

@@ -6,7 +6,9 @@ import { NearbyDogsNotice } from '../../components/presence/NearbyDogsNotice';
 import { RadiusPicker } from '../../components/presence/RadiusPicker';
 import { SharingToggle } from '../../components/presence/SharingToggle';
 import { IconButton } from '../../components/ui/IconButton';
+import { InstructionCard } from '../../components/walking/InstructionCard';
 import { ProximityBanner } from '../../components/walking/ProximityBanner';
+import { RouteChangeNotice } from '../../components/walking/RouteChangeNotice';
 import { RouteErrorNotice } from '../../components/walking/RouteErrorNotice';
 import { WalkStatusNotice } from '../../components/walking/WalkStatusNotice';
 import type { MapViewModel } from '../../hooks/map/use-map-view-model';
@@ -24,7 +26,9 @@ export function MapHeader({ viewModel }: MapHeaderProps) {
 
   return (
     <View style={styles.header}>
+      {mode.name === 'walking' && <InstructionCard walk={mode.walk} />}
       <ProximityBanner />
+      <RouteChangeNotice />
       {hasTabBar && (
         <View style={styles.chips}>
           <RadiusPicker />

@@ -62,7 +62,13 @@ export function MapLayers({ viewModel, viewportSize }: MapLayersProps) {
           color={colors.accent}
         />
       ))}
-      {route && <RouteLine route={route} progressM={walk?.progressM ?? 0} />}
+      {route && (
+        <RouteLine
+          route={route}
+          otherRoute={viewModel.preview.otherRoute}
+          progressM={walk?.progressM ?? 0}
+        />
+      )}
       {destination && endPoint && (
         <MapPin
           point={endPoint}

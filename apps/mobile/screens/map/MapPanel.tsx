@@ -32,6 +32,7 @@ export function MapPanel({ viewModel }: MapPanelProps) {
         <PreviewPanel
           destination={mode.destination}
           preview={viewModel.preview}
+          walkDogs={viewModel.walkDogs}
           avoidance={avoidance}
           isWalking={viewModel.isWalking}
           isStarting={launcher.isLaunching}

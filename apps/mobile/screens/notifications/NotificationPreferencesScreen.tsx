@@ -9,6 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { SwitchRow } from '../../components/ui/SwitchRow';
+import { AlertLevelSetting } from '../../components/walking/AlertLevelSetting';
 import { useCategoryPreferences } from '../../hooks/notifications/use-category-preferences';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 
@@ -25,6 +26,7 @@ export function NotificationPreferencesScreen() {
         {permission === 'granted' && (
           <Notice tone="green" icon="bell-check" title={t('permission.grantedTitle')} />
         )}
+        <AlertLevelSetting />
         <SectionLabel title={t('preferences.section')} />
         <ListGroup>
           {preferences.map(({ category, isEnabled }) => (

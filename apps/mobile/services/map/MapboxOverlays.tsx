@@ -1,17 +1,19 @@
 import { FillLayer, LineLayer, MarkerView, ShapeSource } from '@rnmapbox/maps';
 import { createCirclePolygon, createLineString, toPosition } from './map-geometry';
 import type { MapCircleProps, MapLineProps, MapMarkerProps } from './map-service';
+import { useAnimatedPoint } from './use-animated-point';
 
 const EMPTY_SHAPE: GeoJSON.FeatureCollection = { type: 'FeatureCollection', features: [] };
 
 /** Dash and gap lengths are in line widths. */
 const DASHED_LINE_STYLE = { lineDasharray: [1, 2] };
 
-export function MapboxMarker({ point, isOnTop, children }: MapMarkerProps) {
+export function MapboxMarker({ point, isOnTop, isAnimated, children }: MapMarkerProps) {
+  const shownPoint = useAnimatedPoint(point, isAnimated);
   // Both overlap flags default to false, which hides the dogs closest to each other or to the user.
   return (
     <MarkerView
-      coordinate={toPosition(point)}
+      coordinate={toPosition(shownPoint)}
       isSelected={isOnTop}
       allowOverlap
       allowOverlapWithPuck

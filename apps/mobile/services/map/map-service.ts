@@ -40,6 +40,8 @@ export interface MapMarkerProps {
   point: Point;
   /** Draws this marker above the others. */
   isOnTop?: boolean;
+  /** Moves smoothly when `point` changes. */
+  isAnimated?: boolean;
   children: ReactElement;
 }
 

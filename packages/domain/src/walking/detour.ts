@@ -2,12 +2,13 @@ import { sortBy, windowed } from 'es-toolkit/array';
 import { MINUTE_MS, SECOND_MS } from '../core/time';
 import { getDistanceM, type Point } from '../geo/point';
 import type { ActiveDog } from '../presence/presence';
+import { MIN_OFFSET_M } from '../presence/sharing';
 import { isWarningDog, shouldAvoidDog, type Avoidance } from './avoidance';
 import { listCrossedDogs } from './crossed-dogs';
-import type { RouteSituation } from './dog-forecast';
+import { forecastRouteDogs, type DogForecast, type RouteSituation } from './dog-forecast';
 import { createExposureField, getExposureCostM } from './exposure';
 import { toMovingPoint } from './motion';
-import { getDisplacement, splitPolyline } from './polyline';
+import { getDisplacement, getPointAtOffset, listPolylineMatches, splitPolyline } from './polyline';
 import { getRouteGuidance } from './progress';
 import { MAX_AVOIDED_POINT_COUNT, type AvoidedPoint, type Route } from './route';
 
@@ -20,6 +21,11 @@ const MIN_GAIN_SHARE = 0.05;
 /** Multiplied by the square of the number of recent changes, so that the route cannot oscillate. */
 const GAIN_PER_CHANGE_M = 8;
 const RECENT_CHANGE_WINDOW_MS = 20 * MINUTE_MS;
+/** The dog that caused a detour often turns off, which makes a shorter route clear again. */
+const REVIEW_WINDOW_MS = 3 * MINUTE_MS;
+/** What the user walks until the next check, plus time to read the announcement. */
+const MAX_FORK_DISTANCE_M = 50;
+const SAME_STREET_RADIUS_M = 8;
 /** A dog that causes less exposure is not named as the reason for a detour. */
 const MIN_NAMED_EXPOSURE_M = 40;
 const LIKELY_PASS_EXPOSURE_M = 300;
@@ -90,10 +96,11 @@ function getRequiredGainM({ changeTimes, now }: DetourRequest, exposureM: number
   return MIN_GAIN_M + MIN_GAIN_SHARE * exposureM + GAIN_PER_CHANGE_M * changeCount ** 2;
 }
 
-/** False when the remaining route is so clear that no detour could be a clear gain. */
+/** False when the remaining route is so clear that no other could be a clear gain. */
 export function isDetourWorthRequesting(request: DetourRequest, dogs: ActiveDog[]): boolean {
   const exposureM = getExposureM(request, getRemainingPolyline(request), dogs);
-  return exposureM > getRequiredGainM(request, exposureM);
+  const hasJustChanged = request.changeTimes.some((time) => request.now - time < REVIEW_WINDOW_MS);
+  return hasJustChanged || exposureM > getRequiredGainM(request, exposureM);
 }
 
 function listAvoidedDogs(request: DetourRequest, dogs: ActiveDog[], route: Route): ActiveDog[] {
@@ -120,7 +127,7 @@ export function evaluateDetour(
   const exposureM = getExposureM(request, getRemainingPolyline(request), dogs);
   const reductionM = exposureM - getExposureM(request, route.polyline, dogs);
   const gainM = reductionM - (route.distanceM - remainingM);
-  if (reductionM <= 0 || gainM < getRequiredGainM(request, exposureM)) return null;
+  if (gainM < getRequiredGainM(request, exposureM)) return null;
   return {
     route,
     extraDurationS: Math.max(0, route.durationS - remainingS),
@@ -128,8 +135,46 @@ export function evaluateDetour(
   };
 }
 
-/** Those of `dogs` that are to be avoided and that the remaining route is likely to pass closely. */
-export function listUnavoidedDogs(request: DetourRequest, dogs: ActiveDog[]): ActiveDog[] {
-  const polyline = getRemainingPolyline(request);
-  return dogs.filter((dog) => getExposureM(request, polyline, [dog]) >= LIKELY_PASS_EXPOSURE_M);
+/**
+ * Whether `detour` leaves the remaining route within the next steps. Until then both routes are the
+ * same, so a change that the user did not ask for waits for newer points, and is often not needed.
+ */
+export function isForkImminent({ route, progressM }: DetourRequest, detour: Detour): boolean {
+  const point = getPointAtOffset(detour.route.polyline, MAX_FORK_DISTANCE_M);
+  const limits = {
+    radiusM: SAME_STREET_RADIUS_M,
+    fromM: progressM,
+    toM: progressM + 2 * MAX_FORK_DISTANCE_M,
+  };
+  return listPolylineMatches(route.polyline, point, limits).length === 0;
+}
+
+/** The dogs to avoid that the user is still going to reach, or that are coming. */
+export function listDogsInTheWay(
+  { listedDogs, mayCrossDogs }: DogForecast,
+  avoidance: Avoidance,
+): ActiveDog[] {
+  const upcomingDogs = listedDogs.filter(({ relation, isPassed, distanceM }) => {
+    if (relation === 'approaching') return true;
+    return relation !== 'leaving' && !isPassed && distanceM >= MIN_OFFSET_M;
+  });
+  return [...upcomingDogs, ...mayCrossDogs]
+    .map(({ dog }) => dog)
+    .filter((dog) => shouldAvoidDog(dog, avoidance));
+}
+
+/**
+ * The dogs in the way that are likely to be passed closely: on `nextRoute` if given, or else on the
+ * remaining route. A dog that is only near the start of a route does not count.
+ */
+export function listUnavoidedDogs(
+  request: DetourRequest,
+  dogs: ActiveDog[],
+  nextRoute?: Route,
+): ActiveDog[] {
+  const situation = nextRoute ? { ...request, route: nextRoute, progressM: 0 } : request;
+  const polyline = getRemainingPolyline(situation);
+  return listDogsInTheWay(forecastRouteDogs(situation, dogs), request.avoidance).filter(
+    (dog) => getExposureM(situation, polyline, [dog]) >= LIKELY_PASS_EXPOSURE_M,
+  );
 }

@@ -159,3 +159,7 @@ export function forecastNearbyDogs(
   );
   return { listedDogs, mayCrossDogs: [] };
 }
+
+export function listForecastDogs({ listedDogs, mayCrossDogs }: DogForecast): ActiveDog[] {
+  return [...listedDogs, ...mayCrossDogs].map(({ dog }) => dog);
+}

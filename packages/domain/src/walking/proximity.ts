@@ -1,23 +1,29 @@
-import { partition } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
 import { z } from 'zod';
-import { MINUTE_MS } from '../core/time';
-import { dogSummarySchema, toDogSummary } from '../dogs/dog';
-import { getBearingDeg, getDistanceM, toRadians, type Point } from '../geo/point';
+import { dogSummarySchema, toDogSummary, type DogSummary } from '../dogs/dog';
+import { getBearingDeg, getDistanceM, toRadians, wrapDegrees, type Point } from '../geo/point';
 import type { ActiveDog } from '../presence/presence';
-import { MIN_OFFSET_M } from '../presence/sharing';
-import { hasWarningTemperament } from './avoidance';
+import { MAX_OFFSET_M, MIN_OFFSET_M } from '../presence/sharing';
+import { isWarningDog, type Avoidance } from './avoidance';
 
 export const PROXIMITY_RADIUS_M = 150;
-const ALERT_COOLDOWN_MS = 15 * MINUTE_MS;
+const MAX_RECEDING_ANGLE_DEG = 60;
 
 /** A dog that came close during a walk, with the time of its latest alert. */
 export const encounterSchema = z.object({ dog: dogSummarySchema, alertedAt: z.number() });
 
 type Encounter = z.infer<typeof encounterSchema>;
 
+export type Direction = 'ahead' | 'behind' | 'unknown';
+
+export interface CloseDog extends ActiveDog {
+  direction: Direction;
+  isWarning: boolean;
+}
+
 export interface ProximityAlert {
-  /** Never empty. Dogs with a warning temperament come first, then the nearest. */
-  dogs: (ActiveDog & { direction: 'ahead' | 'behind' | 'unknown' })[];
+  /** Never empty. */
+  dogs: CloseDog[];
   raisedAt: number;
 }
 
@@ -25,10 +31,11 @@ interface Walker extends Point {
   headingDeg: number | null;
   /** The dogs along the remaining route, which are ahead even around a corner. */
   upcomingDogIds: string[];
+  avoidance: Avoidance;
 }
 
 /** Unknown where the offset of a shared point could reverse the answer. */
-function getDirection(walker: Walker, dog: ActiveDog) {
+function getDirection(walker: Walker, dog: ActiveDog): Direction {
   const distanceM = getDistanceM(walker, dog);
   if (distanceM < MIN_OFFSET_M) return 'unknown';
   if (walker.upcomingDogIds.includes(dog.id)) return 'ahead';
@@ -39,33 +46,42 @@ function getDirection(walker: Walker, dog: ActiveDog) {
   return forwardM > 0 ? 'ahead' : 'behind';
 }
 
-/** One alert for all the close dogs that are not in their cooldown; null when there is none. */
-export function findProximityAlert(
-  dogs: ActiveDog[],
-  walker: Walker,
-  encounters: Encounter[],
-  now: number,
-): ProximityAlert | null {
-  const recentEncounters = encounters.filter(
-    ({ alertedAt }) => now - alertedAt < ALERT_COOLDOWN_MS,
-  );
-  const recentDogIds = new Set(recentEncounters.map(({ dog }) => dog.id));
-  const closeDogs = dogs
-    .filter((dog) => !recentDogIds.has(dog.id) && getDistanceM(walker, dog) <= PROXIMITY_RADIUS_M)
-    .sort((first, second) => getDistanceM(walker, first) - getDistanceM(walker, second));
-  if (closeDogs.length === 0) return null;
-
-  const orderedDogs = partition(closeDogs, hasWarningTemperament).flat();
-  return {
-    dogs: orderedDogs.map((dog) => ({ ...dog, direction: getDirection(walker, dog) })),
-    raisedAt: now,
-  };
+/** True only when the distance is known to grow. */
+function isReceding(walker: Walker, dog: ActiveDog, direction: Direction): boolean {
+  if (!dog.motion || getDistanceM(walker, dog) < MAX_OFFSET_M) return false;
+  if (dog.motion.speedMPerS === 0) return direction === 'behind';
+  const angleDeg = wrapDegrees(dog.motion.courseDeg - getBearingDeg(walker, dog));
+  return Math.abs(angleDeg) < MAX_RECEDING_ANGLE_DEG;
 }
 
-export function recordEncounters(encounters: Encounter[], alert: ProximityAlert): Encounter[] {
-  const alertedDogIds = new Set(alert.dogs.map(({ id }) => id));
+function describeCloseDog(walker: Walker, dog: ActiveDog): CloseDog {
+  const { avoidance } = walker;
+  const direction = getDirection(walker, dog);
+  const isWarning =
+    isWarningDog(dog, avoidance) ||
+    (avoidance.isAvoidingAllDogs && !isReceding(walker, dog, direction));
+  return { ...dog, direction, isWarning };
+}
+
+/** The dogs within 150 m: warnings first, then the nearest. */
+export function listCloseDogs(dogs: ActiveDog[], walker: Walker): CloseDog[] {
+  const closeDogs = dogs
+    .filter((dog) => getDistanceM(walker, dog) <= PROXIMITY_RADIUS_M)
+    .map((dog) => describeCloseDog(walker, dog));
+  return sortBy(closeDogs, [
+    ({ isWarning }) => Number(!isWarning),
+    (dog) => getDistanceM(walker, dog),
+  ]);
+}
+
+export function recordEncounters(
+  encounters: Encounter[],
+  dogs: DogSummary[],
+  now: number,
+): Encounter[] {
+  const alertedDogIds = new Set(dogs.map(({ id }) => id));
   return [
     ...encounters.filter(({ dog }) => !alertedDogIds.has(dog.id)),
-    ...alert.dogs.map((dog) => ({ dog: toDogSummary(dog), alertedAt: alert.raisedAt })),
+    ...dogs.map((dog) => ({ dog: toDogSummary(dog), alertedAt: now })),
   ];
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { errorCodeSchema } from '../core/errors';
 import { HOUR_MS, SECOND_MS } from '../core/time';
-import type { DogSummary } from '../dogs/dog';
+import { dogSummarySchema, type DogSummary } from '../dogs/dog';
 import { getBearingDeg, getDistanceM, pointSchema, toPoint, type Point } from '../geo/point';
-import { avoidanceSchema } from './avoidance';
+import { avoidanceSchema, getAvoidance } from './avoidance';
 import { destinationSchema } from './destination';
 import type { Fix } from './fix-filter';
 import { getPointAtOffset, getPolylineLengthM } from './polyline';
@@ -30,8 +30,13 @@ export const walkSchema = z.object({
   startedAt: z.number(),
   /** Null for "Just walk". */
   destination: destinationSchema.nullable(),
-  /** Set once the user accepts a detour; every later reroute applies it. */
-  avoidance: avoidanceSchema.nullable(),
+  /** The user's own dogs on this walk. */
+  dogs: z.array(dogSummarySchema),
+  avoidance: avoidanceSchema,
+  /** Set by "Fewer dogs" or an accepted detour. The route then changes without asking. */
+  isAvoidingDogs: z.boolean(),
+  /** When detours replaced the route, on the server's clock. */
+  routeChangeTimes: z.array(z.number()),
   progressM: z.number(),
   deviation: deviationSchema.nullable(),
   routeRequestedAt: z.number().nullable(),
@@ -57,11 +62,21 @@ export interface WalkSummary {
 }
 
 export function createWalk(
-  plan: Pick<Walk, 'destination' | 'avoidance' | 'routeErrorCode'>,
+  plan: Pick<Walk, 'destination' | 'routeErrorCode'> &
+    Partial<Pick<Walk, 'dogs' | 'avoidance' | 'isAvoidingDogs'>>,
   now: number,
 ): Walk {
+  const {
+    dogs = [],
+    avoidance = getAvoidance(dogs, []),
+    isAvoidingDogs = avoidance.isAvoidingAllDogs,
+  } = plan;
   return {
     ...plan,
+    dogs,
+    avoidance,
+    isAvoidingDogs,
+    routeChangeTimes: [],
     startedAt: now,
     progressM: 0,
     deviation: null,

@@ -1,0 +1,21 @@
+import { formatRouteChange } from '../../lib/walking/detour-text';
+import { dismissRouteChange } from '../../lib/walking/walk-detours';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
+import { Notice } from '../ui/Notice';
+
+export function RouteChangeNotice() {
+  const routeChange = useActiveWalkStore((state) => state.routeChange);
+  if (!routeChange) return null;
+
+  const { title, body } = formatRouteChange(routeChange.detour);
+  return (
+    <Notice
+      isFloating
+      tone="green"
+      icon="directions-fork"
+      title={title}
+      message={body}
+      onDismiss={dismissRouteChange}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import type { Point } from '@crosspaws/domain/geo/point';
+import type { DetourRequest } from '@crosspaws/domain/walking/detour';
+import type { Route } from '@crosspaws/domain/walking/route';
+import type { Walk } from '@crosspaws/domain/walking/walk';
+import { useActiveWalkStore } from '../../stores/active-walk-store';
+import { getServerNow } from '../clock/server-clock';
+
+/** The running walk, as the forecast and the detour rules take it. */
+export function getDetourRequest(walk: Walk, route: Route, position: Point): DetourRequest {
+  return {
+    route,
+    position,
+    progressM: walk.progressM,
+    paceMPerS: useActiveWalkStore.getState().pace.speedMPerS,
+    now: getServerNow(),
+    avoidance: walk.avoidance,
+    changeTimes: walk.routeChangeTimes,
+  };
+}
