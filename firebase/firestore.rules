@@ -405,6 +405,15 @@ service cloud.firestore {
       allow get: if isAbsent();
     }
 
+    // Like a report, a post says where its finder was. Once closed, others cannot list it.
+    match /foundDogs/{id} {
+      allow read: if isBounded() && isUser(resource.data.finderId);
+      allow read: if isBounded() && isSignedIn() && resource.data.status == 'open';
+      allow get: if isSignedIn()
+        && resource.data.resolvedAt > (request.time - duration.value(7, 'd')).toMillis();
+      allow get: if isAbsent();
+    }
+
     match /circles/{id} {
       allow read: if isBounded() && isSignedIn();
     }

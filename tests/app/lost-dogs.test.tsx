@@ -1,12 +1,15 @@
 import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
 import { movePoint } from '@crosspaws/domain/geo/point';
+import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
 import { sightingCollection } from '@crosspaws/domain/lost-dogs/sighting';
 import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import { markReunited } from '@crosspaws/functions/lost-dogs/mark-reunited';
-import { screen, waitFor } from '@testing-library/react-native';
-import { getAdminDb } from '../support/admin';
+import { abuseReportCollection } from '@crosspaws/functions/moderation/abuse-report';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
+import { getAdminDb, readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { enterText, pressButton } from '../support/app/user-actions';
 import { uploadTestPhoto } from '../support/dev-server';
@@ -37,6 +40,15 @@ async function createReunitedReport(name: string, ageDays: number) {
   await markReunited(context, { reportId: report.id });
 }
 
+/** The sheet's menu follows the screen's own. */
+async function chooseSightingAction(name: string) {
+  await pressButton('Sighting 1');
+  await screen.findByRole('heading', { name: 'Sighting 1' });
+  const [sheetMenu] = screen.getAllByRole('button', { name: 'More options' }).slice(-1);
+  await userEvent.press(sheetMenu);
+  await pressButton(name);
+}
+
 beforeEach(async () => {
   [ana, bruno] = await Promise.all([createOwner(), createOwner({ displayName: 'Bruno' })]);
 });
@@ -57,9 +69,99 @@ test('posts a dog that has no profile', async () => {
   await app.openScreen('LostReportEditor', {});
 
   await enterText('Name', 'Sombra');
+  await userEvent.press(screen.getByText('Small'));
+  await userEvent.press(screen.getByText('Male'));
   await pressButton('Post');
 
-  await waitForStoredReport({ dog: { name: 'Sombra' } });
+  await waitForStoredReport({ dog: { name: 'Sombra', size: 'small', sex: 'm' } });
+});
+
+test('posts the last-seen point of the route params', async () => {
+  const { id: dogId } = await createDog(ana);
+  const lastSeenPoint = movePoint(ana.home, 900, 0);
+  const app = await renderApp({ owner: ana, position: ana.home });
+  await app.openScreen('LostReportEditor', { dogId, lastSeenPoint });
+
+  await pressButton('Post');
+
+  await waitForStoredReport(snapLastSeenPoint(lastSeenPoint));
+});
+
+test('asks for the last-seen point when the position is unknown', async () => {
+  await createDog(ana);
+  const app = await renderApp({ owner: ana, locationPermission: 'denied' });
+  await app.openScreen('LostReportEditor', {});
+
+  await pressButton('Post');
+
+  expect(await screen.findByText('This is required.')).toBeOnTheScreen();
+});
+
+test('tells the owner that an alert was withheld', async () => {
+  const report = await createLostReport(ana);
+  await openReport(ana, report);
+  await screen.findByText(/were alerted/);
+
+  await getAdminDb().doc(`lostReports/${report.id}`).update({ alertStatus: 'withheld' });
+
+  expect(await screen.findByText(/daily limit for alerts/)).toBeOnTheScreen();
+});
+
+test('deletes a report', async () => {
+  const report = await createLostReport(ana);
+  const app = await openReport(ana, report);
+
+  await pressButton('More options');
+  await pressButton('Delete report');
+  await app.dialogs.confirm();
+
+  await waitFor(async () => {
+    expect(await readDocument(lostReportCollection, report.id)).toBeUndefined();
+  });
+});
+
+test('lets a reporter edit their sighting', async () => {
+  const report = await createLostReport(ana);
+  const { id } = await createSighting(bruno, report);
+  await openReport(bruno, report);
+  await screen.findByText(/^You ·/);
+
+  await chooseSightingAction('Edit sighting');
+  await enterText('Note (optional)', 'By the lake');
+  await pressButton('Save');
+
+  await waitFor(async () => {
+    expect(await readDocument(sightingCollection, id)).toMatchObject({ note: 'By the lake' });
+  });
+});
+
+test('lets a reporter withdraw their sighting', async () => {
+  const report = await createLostReport(ana);
+  await createSighting(bruno, report);
+  const app = await openReport(bruno, report);
+  await screen.findByText(/^You ·/);
+
+  await chooseSightingAction('Withdraw sighting');
+  await app.dialogs.confirm();
+
+  await waitForStoredReport({ sightingCount: 0 });
+});
+
+test('lets an unrelated owner report a sighting as abuse', async () => {
+  const report = await createLostReport(ana);
+  const { id } = await createSighting(bruno, report);
+  await openReport(await createOwner(), report);
+
+  await chooseSightingAction('Report');
+  await userEvent.press(await screen.findByText(/^Spam/));
+  await pressButton('Send');
+
+  await waitFor(async () => {
+    const abuseReports = queryByField(getAdminDb(), abuseReportCollection, 'documentId', id);
+    expect(listData(await abuseReports.get())).toMatchObject([
+      { evidence: { authorId: bruno.uid } },
+    ]);
+  });
 });
 
 test('edits a report', async () => {
@@ -81,7 +183,7 @@ test('offers no Message when contact by chat is off', async () => {
 });
 
 test('numbers sightings by seenAt rather than by arrival', async () => {
-  const report = await createLostReport(ana);
+  const report = await createLostReport(ana, { lastSeenAt: Date.now() - 2 * HOUR_MS });
   await createSighting(bruno, report, { note: 'Later' });
   await createSighting(bruno, report, { note: 'Earlier', seenAt: Date.now() - HOUR_MS });
 
@@ -173,6 +275,47 @@ test('removes the map pin when the owner marks the dog reunited', async () => {
   await waitForStoredReport({ status: 'reunited' });
 
   expect(screen.queryByText('Lost: Pepper', { includeHiddenElements: true })).not.toBeOnTheScreen();
+});
+
+test('lists a dog near the home area from 9 km away', async () => {
+  await createLostReport(ana, { lastSeenPoint: bruno.home });
+  const position = movePoint(bruno.home, 9000, 0);
+  const app = await renderApp({ owner: bruno, position });
+  await app.location.emitFix(position);
+
+  await app.openScreen('LostDogs');
+
+  expect(await screen.findByText('Missing near your home')).toBeOnTheScreen();
+});
+
+test('keeps the closest of 66 reports on the map when it is the oldest', async () => {
+  const { id } = await createLostReport(ana, { lastSeenPoint: movePoint(bruno.home, 300, 0) });
+  const closestReport = await readDocument(lostReportCollection, id);
+  const batch = getAdminDb().batch();
+  for (const index of range(65)) {
+    const reportRef = getAdminDb().collection(lostReportCollection.path).doc();
+    batch.create(reportRef, {
+      ...closestReport,
+      ...toLocated(movePoint(bruno.home, 3000, 5 * index)),
+      id: reportRef.id,
+      dog: { ...closestReport?.dog, id: reportRef.id, name: 'Distant' },
+      createdAt: Date.now(),
+    });
+  }
+  await batch.commit();
+
+  await renderApp({ owner: bruno, position: bruno.home });
+
+  expect(await screen.findByText('66 lost nearby')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Lost: Pepper')).toBeOnTheScreen();
+});
+
+test("shows the owner's missing dog on a distant Map tab", async () => {
+  await createLostReport(ana, { lastSeenPoint: movePoint(ana.home, 20_000, 0) });
+
+  await renderApp({ owner: ana, position: ana.home });
+
+  expect(await screen.findByText('Pepper is missing')).toBeOnTheScreen();
 });
 
 test('lists a reunited dog for 7 days', async () => {

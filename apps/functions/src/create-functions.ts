@@ -10,6 +10,7 @@ import { createCircleFunctions } from './circles/functions';
 import { createDiagnosticFunctions } from './diagnostics/functions';
 import { createDogFunctions } from './dogs/functions';
 import { createEventFunctions } from './events/functions';
+import { createFoundDogFunctions } from './found-dogs/functions';
 import { createFriendFunctions } from './friends/functions';
 import { createGalleryFunctions } from './gallery/functions';
 import { createGatheringFunctions } from './gatherings/functions';
@@ -42,6 +43,7 @@ function createFeatureHandlers(getServices: ServicesProvider): Record<string, Ha
     ...createDiagnosticFunctions(getServices),
     ...createDogFunctions(getServices),
     ...createEventFunctions(getServices),
+    ...createFoundDogFunctions(getServices),
     ...createFriendFunctions(getServices),
     ...createGalleryFunctions(getServices),
     ...createGatheringFunctions(getServices),

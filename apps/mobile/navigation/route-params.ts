@@ -50,8 +50,11 @@ export type RouteParams = {
   LostDogs: undefined;
   LostReport: { reportId: string };
   LostReportEditor: { reportId?: string; dogId?: string; lastSeenPoint?: Point };
-  SightingEditor: { reportId: string };
+  SightingEditor: { reportId: string; sightingId?: string };
   Poster: { reportId: string };
+  MissingDogPicker: undefined;
+  FoundDog: { foundDogId: string };
+  FoundDogEditor: { foundDogId?: string };
 
   Circles: undefined;
   Circle: { circleId: string };

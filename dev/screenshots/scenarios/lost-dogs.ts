@@ -17,7 +17,7 @@ export const scenarios: Scenario[] = [
       }
 
       await openScreen(page, 'LostDogs');
-      await page.getByText(t('lost-dogs:list.sections.reunited')).waitFor();
+      await page.getByText(t('lost-dogs:list.sections.own')).waitFor();
       await captureScreen('list');
 
       await captureReport('lost-pimienta', 'Sniffing around the bakery', 'visitor');
@@ -31,9 +31,20 @@ export const scenarios: Scenario[] = [
       await captureReport('lost-milo', 'Waiting outside', 'reunited');
       await captureReport('lost-luna', 'Valentina Rossi', 'owner');
 
+      await page.getByRole('button', { name: 'By the playground' }).scrollIntoViewIfNeeded();
+      await captureScreen('sightings-map');
       await page.getByRole('button', { name: 'By the playground' }).click();
       await getButton(page, t('lost-dogs:sightings.dismiss')).waitFor();
       await captureScreen('sighting');
+    },
+  },
+  {
+    name: 'first-hour',
+    email: getSeedEmail('santiago'),
+    async run({ page, t, captureScreen }) {
+      await openScreen(page, 'LostReport', { reportId: 'lost-chicho' });
+      await page.getByText(t('found-dogs:nearReport', { name: 'Chicho' })).waitFor();
+      await captureScreen('first-hour');
     },
   },
   {

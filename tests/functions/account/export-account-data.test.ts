@@ -34,6 +34,7 @@ const EXPORTED_COLLECTIONS = [
   },
   { path: 'dogs', ownerField: 'ownerId' },
   { path: 'events', ownerField: 'hostId', omittedFields: ['memberIds', 'unnamedGuestCount'] },
+  { path: 'foundDogs', ownerField: 'finderId' },
   { path: 'friendships', ownerField: 'memberIds' },
   { path: 'healthRecords', ownerField: 'ownerId' },
   { path: 'lostReports', ownerField: 'ownerId' },

@@ -22,6 +22,7 @@ import { deleteDogContract } from '@crosspaws/domain/dogs/dog';
 import * as event from '@crosspaws/domain/events/event';
 import { setFriendshipContract } from '@crosspaws/domain/friends/friendship';
 import { movePoint } from '@crosspaws/domain/geo/point';
+import * as found from '@crosspaws/domain/found-dogs/found-dog';
 import * as agenda from '@crosspaws/domain/gatherings/agenda';
 import * as lostReport from '@crosspaws/domain/lost-dogs/lost-report';
 import * as sighting from '@crosspaws/domain/lost-dogs/sighting';
@@ -229,13 +230,31 @@ export const SIGNED_IN_CALLS = [
   defineCall(lostReport.markReunitedContract, ({ lostDogs }) => ({
     reportId: lostDogs.ownReport.id,
   })),
+  defineCall(lostReport.retryLostAlertContract, ({ lostDogs }) => ({
+    reportId: lostDogs.ownReport.id,
+  })),
+  defineCall(lostReport.deleteLostReportContract, ({ lostDogs }) => ({
+    reportId: lostDogs.ownReport.id,
+  })),
   defineCall(sighting.reportSightingContract, ({ lostDogs }) => ({
     ...lostDogs.ownSighting,
     id: NEW_ID,
   })),
+  defineCall(sighting.updateSightingContract, ({ lostDogs }) => ({
+    id: lostDogs.ownSighting.id,
+    changes: { note: 'By the lake', point: POCITOS },
+  })),
   defineCall(sighting.dismissSightingContract, ({ unrelatedOwner }) => ({
     sightingId: unrelatedOwner.sightingId,
   })),
+
+  defineCall(found.createFoundDogContract, ({ foundDog }) => ({ ...foundDog, id: NEW_ID })),
+  defineCall(found.updateFoundDogContract, ({ foundDog }) => ({
+    id: foundDog.id,
+    changes: { description: 'Blue collar', point: POCITOS },
+  })),
+  defineCall(found.closeFoundDogContract, ({ foundDog }) => ({ foundDogId: foundDog.id })),
+  defineCall(found.deleteFoundDogContract, ({ foundDog }) => ({ foundDogId: foundDog.id })),
 
   defineCall(createCircleContract, () => ({ id: NEW_ID, name: 'Beagles', description: 'Sundays' })),
   defineCall(updateCircleContract, ({ circles }) => ({

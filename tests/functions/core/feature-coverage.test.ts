@@ -41,6 +41,7 @@ const BLOCK_EXEMPTIONS = {
   conversations: 'Kept for a report.',
   dogs: 'Names one owner.',
   eventSummaries: 'Written with its event.',
+  foundDogs: 'Names one owner.',
   friendships: "Deleted in the block's transaction.",
   lostReports: 'Names one owner.',
   messages: 'Kept for a report.',

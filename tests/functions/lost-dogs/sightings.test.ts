@@ -113,10 +113,13 @@ describe('reportSighting', () => {
 });
 
 describe('dismissSighting', () => {
-  test("rejects a caller who is not the dog's owner", async () => {
+  test('rejects an unrelated caller', async () => {
     const { id: sightingId } = await createSighting(reporter, report);
+    const unrelatedOwner = await createOwner();
 
-    await expect(reporter.call(dismissSightingContract, { sightingId })).rejects.toMatchObject({
+    await expect(
+      unrelatedOwner.call(dismissSightingContract, { sightingId }),
+    ).rejects.toMatchObject({
       code: 'forbidden',
     });
   });

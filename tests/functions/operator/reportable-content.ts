@@ -7,6 +7,7 @@ import { createApplication, createListing } from '../../support/fixtures/adoptio
 import { listMessages, sendPhoto } from '../../support/fixtures/chat';
 import { createCircle } from '../../support/fixtures/circles';
 import { createEvent } from '../../support/fixtures/events';
+import { createFoundDog } from '../../support/fixtures/found-dogs';
 import { createGalleryData } from '../../support/fixtures/gallery';
 import { createLostReport, createSighting } from '../../support/fixtures/lost-dogs';
 import { createPlannedWalk } from '../../support/fixtures/planned-walks';
@@ -43,6 +44,7 @@ export const CONTENT_FACTORY_BY_PATH: Record<string, ContentFactory> = {
   },
   dogs: async (author) => createDog(author, { photoUrl: await uploadTestPhoto(author) }),
   events: (author) => createEvent(author),
+  foundDogs: async (author) => createFoundDog(author, { photoUrl: await uploadTestPhoto(author) }),
   lostReports: (author) => createLostReport(author),
   async messages(author, reporter) {
     const conversationId = getPairId(author.uid, reporter.uid);

@@ -4,6 +4,7 @@ import { circlesUserData } from '../circles/user-data';
 import type { UserDataHandler } from '../core/user-data';
 import { dogsUserData } from '../dogs/user-data';
 import { eventsUserData } from '../events/user-data';
+import { foundDogsUserData } from '../found-dogs/user-data';
 import { friendsUserData } from '../friends/user-data';
 import { galleryUserData } from '../gallery/user-data';
 import { healthUserData } from '../health/user-data';
@@ -30,6 +31,7 @@ export const USER_DATA_HANDLERS: UserDataHandler[] = [
   plannedWalksUserData,
   eventsUserData,
   lostDogsUserData,
+  foundDogsUserData,
   adoptionUserData,
   sitRequestsUserData,
   postsUserData,

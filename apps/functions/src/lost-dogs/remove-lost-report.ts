@@ -1,7 +1,13 @@
-import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import {
+  lostReportCollection,
+  type deleteLostReportContract,
+} from '@crosspaws/domain/lost-dogs/lost-report';
 import { sightingReporterCollection } from '@crosspaws/domain/lost-dogs/sighting';
-import type { ServerContext } from '../core/context';
+import type { CallerContext, ServerContext } from '../core/context';
 import { getDocumentRef, queryByField } from '../core/firestore';
+import { withdrawTargetNotifications } from '../notifications/withdraw-notifications';
 import { getOpenReportLockRef } from './open-report-lock';
 import { deleteSightings } from './remove-sighting';
 
@@ -19,4 +25,14 @@ export async function removeLostReport(context: ServerContext, reportId: string)
   });
   // A sighting can arrive until the report's deletion commits.
   await deleteSightings(context, reporters);
+  await withdrawTargetNotifications(context, { type: 'lost-report', id: reportId });
+}
+
+export async function deleteLostReport(
+  context: CallerContext,
+  { reportId }: InputOf<typeof deleteLostReportContract>,
+): Promise<void> {
+  const report = (await getDocumentRef(context.db, lostReportCollection, reportId).get()).data();
+  if (report && report.ownerId !== context.uid) throw new CallableError('forbidden');
+  await removeLostReport(context, reportId);
 }

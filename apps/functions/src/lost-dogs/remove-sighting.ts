@@ -12,6 +12,7 @@ import type { CallerContext, ServerContext } from '../core/context';
 import { forEachMatch, getDocumentRef, queryByField } from '../core/firestore';
 import { removeOwnedMedia } from '../media/media-ownership';
 import { withdrawNotification } from '../notifications/inbox';
+import { cancelQueuedNotification } from '../notifications/withdraw-notifications';
 
 /** Keeps the reporter's record, so that a late retry of `reportSighting` cannot restore the pin. */
 async function unpublishSighting(
@@ -21,6 +22,7 @@ async function unpublishSighting(
   const { db } = context;
   const reportRef = getDocumentRef(db, lostReportCollection, reportId);
   await removeOwnedMedia(context, reporterId, [photoUrl]);
+  await cancelQueuedNotification(context, 'lost-dog-sighting', id);
 
   await db.runTransaction(async (transaction) => {
     const sighting = await transaction.get(getDocumentRef(db, sightingCollection, id));
@@ -44,7 +46,8 @@ export async function dismissSighting(
   const reporterRef = getDocumentRef(context.db, sightingReporterCollection, sightingId);
   const reporter = (await reporterRef.get()).data();
   if (!reporter) return;
-  if (reporter.ownerId !== context.uid) throw new CallableError('forbidden');
+  const isAllowed = reporter.ownerId === context.uid || reporter.reporterId === context.uid;
+  if (!isAllowed) throw new CallableError('forbidden');
   await unpublishSighting(context, reporter);
 }
 

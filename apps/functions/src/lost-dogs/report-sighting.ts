@@ -2,6 +2,7 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
 import {
+  assertSeenAfterLoss,
   buildSighting,
   sightingCollection,
   sightingReporterCollection,
@@ -39,6 +40,7 @@ export async function reportSighting(
     if (savedReporter) throw new CallableError('forbidden');
     const report = requireData(await transaction.get(reportRef));
     if (report.status === 'reunited') throw new CallableError('already-reunited');
+    assertSeenAfterLoss(seenAt, report);
     await assertCanContact(context, transaction, report.ownerId);
 
     const { sighting, reporter } = buildSighting({ ...input, seenAt }, report, uid);

@@ -1,15 +1,15 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { toPoint, type Point } from '@crosspaws/domain/geo/point';
-import { toLocated } from '@crosspaws/domain/geo/tiles';
-import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
+import { toPoint } from '@crosspaws/domain/geo/point';
 import {
+  getLostAt,
   LOST_DOG_RADIUS_KM,
   lostReportCollection,
   NEW_REPORT_STATE,
   toLostDog,
   type createLostReportContract,
   type LostReport,
+  type retryLostAlertContract,
   type updateLostReportContract,
 } from '@crosspaws/domain/lost-dogs/lost-report';
 import { isEqual } from 'es-toolkit';
@@ -22,12 +22,7 @@ import { assertHasProfile } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 import { getOpenReportLockRef } from './open-report-lock';
 import { requirePastTime } from './past-time';
-
-/** The only reader of the exact `lastSeenPoint`: everything else derives from the snapped one. */
-function getPublishedLocation({ regions }: CallerContext, lastSeenPoint: Point) {
-  const point = snapLastSeenPoint(lastSeenPoint);
-  return { ...toLocated(point), districtName: regions.getDistrict(point).name };
-}
+import { getPublishedArea } from './published-area';
 
 /** `causeId` is the report's id, so a second call reaches only owners who were not yet notified. */
 function queueNearbyNotification(
@@ -60,7 +55,7 @@ export async function createLostReport(
     const report: LostReport = {
       ...NEW_REPORT_STATE,
       ...details,
-      ...getPublishedLocation(context, lastSeenPoint),
+      ...getPublishedArea(context, lastSeenPoint),
       lastSeenAt: requirePastTime(details.lastSeenAt, now),
       id,
       ownerId: uid,
@@ -86,14 +81,35 @@ export async function updateLostReport(
     const report = {
       ...savedReport,
       ...details,
-      ...(lastSeenPoint && getPublishedLocation(context, lastSeenPoint)),
+      ...(lastSeenPoint && getPublishedArea(context, lastSeenPoint)),
       ...(lastSeenAt !== undefined && { lastSeenAt: requirePastTime(lastSeenAt, now) }),
     };
     if (isEqual(report, savedReport)) return;
     if (savedReport.status === 'reunited') throw new CallableError('already-reunited');
-    transaction.set(reportRef, report);
 
-    const hasMoved = !isEqual(toPoint(report), toPoint(savedReport));
-    if (hasMoved) queueNearbyNotification(context, transaction, report);
+    if (isEqual(toPoint(report), toPoint(savedReport))) {
+      transaction.set(reportRef, report);
+      return;
+    }
+    transaction.set(reportRef, {
+      ...report,
+      alertStatus: 'sending',
+      lostAt: getLostAt(savedReport),
+    });
+    queueNearbyNotification(context, transaction, report);
+  });
+}
+
+export async function retryLostAlert(
+  context: CallerContext,
+  { reportId }: InputOf<typeof retryLostAlertContract>,
+): Promise<void> {
+  const reportRef = getDocumentRef(context.db, lostReportCollection, reportId);
+  await context.db.runTransaction(async (transaction) => {
+    const report = requireData(await transaction.get(reportRef));
+    if (report.ownerId !== context.uid) throw new CallableError('forbidden');
+    if (report.status === 'reunited' || report.alertStatus !== 'withheld') return;
+    transaction.update(reportRef, { alertStatus: 'sending' });
+    queueNearbyNotification(context, transaction, report);
   });
 }

@@ -3,6 +3,7 @@ import { listingCollection } from '@crosspaws/domain/adoption/listing';
 import { messageCollection } from '@crosspaws/domain/chat/message';
 import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
 import { dogCollection } from '@crosspaws/domain/dogs/dog';
+import { foundDogCollection } from '@crosspaws/domain/found-dogs/found-dog';
 import { photoCollection } from '@crosspaws/domain/gallery/photo';
 import { healthRecordCollection } from '@crosspaws/domain/health/health-record';
 import { sightingReporterCollection } from '@crosspaws/domain/lost-dogs/sighting';
@@ -29,6 +30,7 @@ export const MEDIA_FIELDS = [
   defineMediaField(profileCollection, 'avatarUrl'),
   defineMediaField(healthRecordCollection, 'attachmentUrl'),
   defineMediaField(listingCollection, 'photoUrls', 'array-contains'),
+  defineMediaField(foundDogCollection, 'photoUrl'),
   defineMediaField(sightingReporterCollection, 'photoUrl'),
 ];
 

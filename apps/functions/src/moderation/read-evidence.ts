@@ -7,6 +7,7 @@ import { circleCollection } from '@crosspaws/domain/circles/circle';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import { eventCollection } from '@crosspaws/domain/events/event';
+import { foundDogCollection } from '@crosspaws/domain/found-dogs/found-dog';
 import { photoCollection } from '@crosspaws/domain/gallery/photo';
 import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
 import {
@@ -53,6 +54,9 @@ export const EVIDENCE_READERS = [
     if (!privatePart) return null;
     return buildEvidence(privatePart.reporterId, [note], [privatePart.photoUrl]);
   }),
+  defineEvidenceReader(foundDogCollection, ({ finderId, description, photoUrl }) =>
+    buildEvidence(finderId, [description], [photoUrl]),
+  ),
   defineEvidenceReader(circleCollection, ({ adminId, name, description }) =>
     buildEvidence(adminId, [name, description]),
   ),

@@ -10,6 +10,7 @@ import { flatMapAsync } from 'es-toolkit';
 import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { getDocumentRef, hasGrpcStatus } from '../core/firestore';
+import { recordAlertStatus } from '../lost-dogs/alert-status';
 import { admitJob } from './broadcast-quota';
 import { getRecordId, notificationJobCollection, type NotificationJob } from './notification-job';
 import {
@@ -124,6 +125,8 @@ export async function fanOutNotification(context: ServerContext, jobId: string):
   if (!job) return;
 
   const resolvedJob = await resolveJob(context, job);
-  if (resolvedJob && (await admitJob(context, job))) await notifyRecipients(context, resolvedJob);
+  const isAdmitted = resolvedJob !== null && (await admitJob(context, job));
+  if (isAdmitted) await notifyRecipients(context, resolvedJob);
+  await recordAlertStatus(context, job, isAdmitted ? 'sent' : 'withheld');
   await jobRef.delete();
 }

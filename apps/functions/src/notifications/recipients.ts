@@ -1,4 +1,4 @@
-import { HOME_AREA_STEP_DEG } from '@crosspaws/domain/account/home-area';
+import { HOME_AREA_ERROR_M } from '@crosspaws/domain/account/home-area';
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import {
   RADIUS_OPTIONS_KM,
@@ -23,12 +23,6 @@ const PAGE_SIZE = 300;
 const AREA_QUERY_LIMIT = 6 * PAGE_SIZE;
 const METRES_PER_KM = 1000;
 const MAX_RADIUS_KM = Math.max(...RADIUS_OPTIONS_KM);
-
-/** The farthest that a home can be from its rounded `homeArea`: 786 m, at the equator. */
-const HOME_AREA_ERROR_M = getDistanceM(
-  { lat: 0, lng: 0 },
-  { lat: HOME_AREA_STEP_DEG / 2, lng: HOME_AREA_STEP_DEG / 2 },
-);
 
 interface Candidate {
   uid: string;

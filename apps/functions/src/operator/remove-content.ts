@@ -6,6 +6,7 @@ import { messageCollection } from '@crosspaws/domain/chat/message';
 import { circleCollection } from '@crosspaws/domain/circles/circle';
 import { dogCollection } from '@crosspaws/domain/dogs/dog';
 import { eventCollection } from '@crosspaws/domain/events/event';
+import { foundDogCollection } from '@crosspaws/domain/found-dogs/found-dog';
 import { photoCollection } from '@crosspaws/domain/gallery/photo';
 import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
 import { sightingCollection } from '@crosspaws/domain/lost-dogs/sighting';
@@ -24,6 +25,7 @@ import type { ServerContext } from '../core/context';
 import { forEachMatch, queryByField } from '../core/firestore';
 import { removeDog } from '../dogs/delete-dog';
 import { removeEvent } from '../events/close-event';
+import { removeFoundDog } from '../found-dogs/close-found-dog';
 import { removePhoto } from '../gallery/remove-photo';
 import { removeLostReport } from '../lost-dogs/remove-lost-report';
 import { removeSighting } from '../lost-dogs/remove-sighting';
@@ -77,6 +79,7 @@ export const REMOVER_BY_COLLECTION_PATH: Record<string, ContentRemover> = {
   [messageCollection.path]: removeMessage,
   [lostReportCollection.path]: removeLostReport,
   [sightingCollection.path]: removeSighting,
+  [foundDogCollection.path]: removeFoundDog,
   [circleCollection.path]: removeCircle,
   [postCollection.path]: removePost,
   [commentCollection.path]: removeComment,

@@ -8,7 +8,7 @@ import { getPlaceholderTone } from '../ui/placeholder-tone';
 import { StoredImage } from '../ui/StoredImage';
 
 interface DogCoverPhotoProps {
-  dog: DogSummary;
+  dog: Pick<DogSummary, 'name' | 'photoUrl'>;
 }
 
 export function DogCoverPhoto({ dog }: DogCoverPhotoProps) {

@@ -1,11 +1,8 @@
-import { LAST_SEEN_RADIUS_M } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
-import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
 import type { Placement } from '../../lib/map/marker-layout';
 import { MapPin } from '../map/MapPin';
-
-const AREA_OPACITY = 0.16;
+import { PublishedArea } from './PublishedArea';
 
 interface LastSeenAreaProps {
   report: LostReport;
@@ -15,24 +12,18 @@ interface LastSeenAreaProps {
 }
 
 export function LastSeenArea({ report, caption, placement, onPress }: LastSeenAreaProps) {
-  const { map } = useServices();
   const { colors } = useTheme();
   const isMissing = report.status === 'missing';
   const color = isMissing ? colors.danger : colors.secondaryText;
 
   return (
     <>
-      <map.Circle
-        id={`last-seen-${report.id}`}
-        center={report}
-        radiusM={LAST_SEEN_RADIUS_M}
-        color={color}
-        opacity={AREA_OPACITY}
-      />
+      <PublishedArea center={report} color={color} />
       <MapPin
         isOnTop
         point={report}
         symbol={isMissing ? 'alert' : 'paw'}
+        photoUrl={report.dog.photoUrl}
         color={color}
         label={caption}
         caption={caption}

@@ -1,13 +1,17 @@
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { compact } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/core/use-now';
 import { formatLength } from '../../lib/i18n/format';
+import { formatReportSummary } from '../../lib/lost-dogs/report-text';
 import type { Synced } from '../../lib/offline/pending-changes';
-import { sizes } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { DogPortrait } from '../dogs/DogPortrait';
+import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { ReportHeading } from './ReportHeading';
+import { StatusTitle } from './StatusTitle';
 
 interface LostReportCardProps {
   report: Synced<LostReport>;
@@ -17,6 +21,7 @@ interface LostReportCardProps {
 
 export function LostReportCard({ report, distanceM, onPress }: LostReportCardProps) {
   const { t } = useTranslation('lost-dogs');
+  const now = useNow();
   const isMissing = report.status === 'missing';
   const details = compact([
     t('list.distance', { distance: formatLength(distanceM) }),
@@ -25,12 +30,15 @@ export function LostReportCard({ report, distanceM, onPress }: LostReportCardPro
 
   return (
     <Card onPress={onPress}>
-      <ReportHeading
-        report={report}
-        portrait={<DogPortrait dog={report.dog} size={sizes.avatarLarge} />}
-      >
-        {isMissing && <AppText variant="caption">{details.join(' · ')}</AppText>}
-      </ReportHeading>
+      <View style={styles.heading}>
+        <DogPortrait dog={report.dog} size={sizes.avatarHuge} />
+        <View style={styles.text}>
+          <StatusTitle title={report.dog.name} status={report.status} />
+          <AppText variant="caption">{formatReportSummary(report, now)}</AppText>
+          {isMissing && <AppText variant="caption">{details.join(' · ')}</AppText>}
+          <WriteStatusLabel status={report.writeStatus} />
+        </View>
+      </View>
       {isMissing && report.description !== '' && (
         <AppText variant="secondary" color="text" numberOfLines={2}>
           {report.description}
@@ -39,3 +47,8 @@ export function LostReportCard({ report, distanceM, onPress }: LostReportCardPro
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, alignItems: 'flex-start' },
+});

@@ -36,9 +36,9 @@ export function PosterPreview({ content }: PosterPreviewProps) {
           <AppText variant="title" isCentered>
             {content.name}
           </AppText>
-          {content.breed !== '' && (
+          {content.traits !== '' && (
             <AppText variant="caption" isCentered>
-              {content.breed}
+              {content.traits}
             </AppText>
           )}
         </View>

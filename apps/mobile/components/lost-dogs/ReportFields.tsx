@@ -1,7 +1,9 @@
+import { AREA_SIDE_M } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import type { LostReportDetails } from '@crosspaws/domain/lost-dogs/lost-report';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/core/use-now';
+import { formatLength } from '../../lib/i18n/format';
 import { DateTimeField } from '../form/DateTimeField';
 import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
@@ -19,7 +21,7 @@ export function ReportFields() {
         control={control}
         name="lastSeenPoint"
         label={t('editor.lastSeenPoint')}
-        hint={t('editor.lastSeenPointHint')}
+        hint={t('editor.lastSeenPointHint', { distance: formatLength(AREA_SIDE_M) })}
       />
       <DateTimeField
         control={control}

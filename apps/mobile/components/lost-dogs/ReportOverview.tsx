@@ -1,36 +1,31 @@
-import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { isWarningTemperament } from '@crosspaws/domain/dogs/temperament';
-import { useTranslation } from 'react-i18next';
+import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
+import { View } from 'react-native';
+import { useNow } from '../../hooks/core/use-now';
+import { formatLostDogTraits, formatReportSummary } from '../../lib/lost-dogs/report-text';
 import type { Synced } from '../../lib/offline/pending-changes';
-import { sizes } from '../../theme/tokens';
-import { DogPortrait } from '../dogs/DogPortrait';
 import { TemperamentTags } from '../dogs/TemperamentTags';
+import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
-import { PhotoButton } from '../ui/PhotoButton';
-import { ReportHeading } from './ReportHeading';
+import { StatusTitle } from './StatusTitle';
 
 interface ReportOverviewProps {
   report: Synced<LostReport>;
 }
 
 export function ReportOverview({ report }: ReportOverviewProps) {
-  const { t } = useTranslation('lost-dogs');
-  const { dog, description } = report;
-  const warnings = dog.temperament.filter(isWarningTemperament);
-  const portrait = <DogPortrait dog={dog} size={sizes.avatarLarge} />;
-  const photoButton = dog.photoUrl !== null && (
-    <PhotoButton url={dog.photoUrl} label={t('report.viewPhoto', { name: dog.name })}>
-      {portrait}
-    </PhotoButton>
-  );
+  const now = useNow();
+  const { dog } = report;
 
   return (
     <>
-      <ReportHeading report={report} portrait={photoButton || portrait}>
-        {dog.breed !== '' && <AppText variant="caption">{dog.breed}</AppText>}
-      </ReportHeading>
-      <TemperamentTags temperaments={warnings} />
-      {description !== '' && <AppText selectable>{description}</AppText>}
+      <View>
+        <StatusTitle isHeading title={dog.name} status={report.status} />
+        <AppText variant="secondary">{formatReportSummary(report, now)}</AppText>
+        <AppText variant="secondary">{formatLostDogTraits(dog)}</AppText>
+        <WriteStatusLabel status={report.writeStatus} />
+      </View>
+      <TemperamentTags temperaments={dog.temperament.filter(isWarningTemperament)} />
     </>
   );
 }

@@ -18,16 +18,17 @@ interface SightingListProps {
 export function SightingList({ report, viewModel }: SightingListProps) {
   const { t } = useTranslation('lost-dogs');
   const now = useNow();
-  const { sightings, isOwner, isMissing, openRoute, selectSighting } = viewModel;
+  const { sightings, isOwner, isMissing, openLatestRoute, selectSighting } = viewModel;
   const latestSighting = sightings.items.at(0);
   const count = sightings.hasMore ? report.sightingCount : sightings.items.length;
   const routeAction = {
     label: t('sightings.walkThere'),
-    onPress: () => openRoute(latestSighting ?? report),
+    onPress: openLatestRoute,
   };
 
   if (sightings.status !== 'ready') return <LoadStateView state={sightings} />;
-  if (!latestSighting && !isMissing) return null;
+  // The owner's alert status and search steps cover the empty state.
+  if (!latestSighting && (isOwner || !isMissing)) return null;
   return (
     <>
       <SectionLabel
@@ -47,11 +48,7 @@ export function SightingList({ report, viewModel }: SightingListProps) {
         ) : (
           <ListRow
             title={t('sightings.emptyTitle')}
-            subtitle={
-              isOwner
-                ? t('sightings.emptyOwnerMessage')
-                : t('sightings.emptyMessage', { name: report.dog.name })
-            }
+            subtitle={t('sightings.emptyMessage', { name: report.dog.name })}
             leading={<IconTile icon="binoculars" tone="amber" />}
           />
         )}

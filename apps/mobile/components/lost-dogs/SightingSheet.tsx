@@ -27,16 +27,31 @@ export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
   const { t } = useTranslation(['lost-dogs', 'common']);
   const { uid } = useSession();
   const now = useNow();
-  const { isOwner, isMissing, selectSighting, confirmDismissal, openChat, openRoute } = viewModel;
-  const { id, number, placeName, seenAt, note, reporter } = sighting;
+  const { isOwner, isMissing, selectSighting, confirmSightingRemoval, openChat, openRoute } =
+    viewModel;
+  const { id, number, placeName, seenAt, note, isArea, reporter } = sighting;
   const photoUrl = reporter?.photoUrl;
+  const isOwnSighting = reporter?.reporterId === uid;
   // Only the dog's owner can read a reporter other than themselves.
-  const helperId = reporter?.reporterId === uid ? undefined : reporter?.reporterId;
-  const safetyItems = useSafetyMenuItems(
-    helperId
-      ? { ownerId: helperId, collectionPath: sightingCollection.path, documentId: id }
-      : null,
-  );
+  const helperId = isOwnSighting ? undefined : reporter?.reporterId;
+  const safetyItems = useSafetyMenuItems({
+    ownerId: reporter?.reporterId ?? null,
+    collectionPath: sightingCollection.path,
+    documentId: id,
+  });
+  const ownItems = [
+    {
+      label: t('sightings.edit'),
+      icon: 'pencil-outline',
+      onPress: () => viewModel.openSightingEditor(id),
+    },
+    {
+      label: t('sightings.withdraw'),
+      icon: 'trash-can-outline',
+      isDestructive: true,
+      onPress: () => confirmSightingRemoval(id, 'withdraw'),
+    },
+  ] as const;
 
   return (
     <ModalSheet onClose={() => selectSighting(null)}>
@@ -46,10 +61,14 @@ export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
             {t('sightings.numbered', { number })}
           </AppText>
           <AppText variant="secondary">
-            {compact([formatDayAndTime(seenAt, now), placeName]).join(' · ')}
+            {compact([
+              formatDayAndTime(seenAt, now),
+              placeName,
+              isArea && t('sightings.approximate'),
+            ]).join(' · ')}
           </AppText>
         </View>
-        <OverflowMenu variant="plain" items={safetyItems} />
+        <OverflowMenu variant="plain" items={isOwnSighting ? ownItems : safetyItems} />
       </View>
       {note !== '' && <AppText selectable>{note}</AppText>}
       {photoUrl && (
@@ -74,11 +93,11 @@ export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
       )}
       {isMissing && (
         <ButtonRow>
-          {isOwner && (
+          {isOwner && !isOwnSighting && (
             <Button
               variant="secondary"
               label={t('sightings.dismiss')}
-              onPress={() => confirmDismissal(id)}
+              onPress={() => confirmSightingRemoval(id, 'dismiss')}
             />
           )}
           <Button

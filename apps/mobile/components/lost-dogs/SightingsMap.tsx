@@ -1,18 +1,21 @@
 import { getDistanceM, movePoint, toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { LAST_SEEN_RADIUS_M } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNow } from '../../hooks/core/use-now';
 import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
 import type { NumberedSighting } from '../../hooks/lost-dogs/use-sightings';
 import { formatTimeAgo } from '../../lib/i18n/format';
-import { NO_PADDING } from '../../services/map/map-geometry';
-import { sizes } from '../../theme/tokens';
+import { listTrailPoints, placeTrailPins } from '../../lib/lost-dogs/search-trail';
+import type { MapViewport } from '../../services/map/map-service';
+import { radii } from '../../theme/tokens';
 import { MapPin } from '../map/MapPin';
-import { ThemedMap } from '../map/ThemedMap';
+import { STREET_ZOOM, ThemedMap } from '../map/ThemedMap';
 import { LastSeenArea } from './LastSeenArea';
+import { PublishedArea } from './PublishedArea';
 
 const TRAIL_WIDTH = 3;
 /** The camera's margin, as a fraction of the trail's extent. */
@@ -40,36 +43,63 @@ export function SightingsMap({ report, sightings, onSelect }: SightingsMapProps)
   const { t } = useTranslation('lost-dogs');
   const { map } = useServices();
   const { colors, tones } = useTheme();
-  const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const now = useNow();
-  const earliestFirst = [...sightings].reverse();
-  const trail = [report, ...earliestFirst].map(toPoint);
+  const [viewport, setViewport] = useState<MapViewport>({
+    center: toPoint(report),
+    zoom: STREET_ZOOM,
+  });
+  const trail = listTrailPoints(report, sightings);
+  const pins = sightings.map((sighting, index) => ({
+    sighting,
+    point: toPoint(sighting),
+    caption: index === 0 ? formatTimeAgo(sighting.seenAt, now) : undefined,
+  }));
+  const lastSeenPin = { point: toPoint(report), caption: t('map.lastSeen') };
+  const placements = placeTrailPins(lastSeenPin, pins, { viewport, fontScale });
 
   return (
-    <ThemedMap
-      accessibilityLabel={t('map.label', { name: report.dog.name })}
-      camera={{ type: 'fit', points: getFramePoints(trail) }}
-      padding={{ ...NO_PADDING, top: insets.top + sizes.touchTarget }}
-    >
-      <map.Line
-        id="sighting-trail"
-        points={sightings.length > 0 ? trail : []}
-        color={report.status === 'missing' ? colors.danger : colors.secondaryText}
-        width={TRAIL_WIDTH}
-        isDashed
-      />
-      <LastSeenArea report={report} caption={t('map.lastSeen')} />
-      {earliestFirst.map((sighting) => (
-        <MapPin
-          key={sighting.id}
-          point={sighting}
-          symbol={sighting.number}
-          color={tones.amber.foreground}
-          label={t('sightings.numbered', { number: sighting.number })}
-          caption={sighting === sightings[0] ? formatTimeAgo(sighting.seenAt, now) : undefined}
-          onPress={() => onSelect(sighting.id)}
+    <View style={styles.frame}>
+      <ThemedMap
+        accessibilityLabel={t('map.label', { name: report.dog.name })}
+        camera={{ type: 'fit', points: getFramePoints(trail) }}
+        onViewportChange={setViewport}
+      >
+        <map.Line
+          id="sighting-trail"
+          points={sightings.length > 0 ? trail : []}
+          color={report.status === 'missing' ? colors.danger : colors.secondaryText}
+          width={TRAIL_WIDTH}
+          isDashed
         />
-      ))}
-    </ThemedMap>
+        {sightings
+          .filter(({ isArea }) => isArea)
+          .map((sighting) => (
+            <PublishedArea key={sighting.id} center={sighting} color={tones.amber.foreground} />
+          ))}
+        <LastSeenArea
+          report={report}
+          caption={lastSeenPin.caption}
+          placement={placements.lastSeen}
+        />
+        {pins
+          .map(({ sighting, ...pin }, index) => (
+            <MapPin
+              key={sighting.id}
+              {...pin}
+              placement={placements.sightings[index]}
+              symbol={sighting.number}
+              color={tones.amber.foreground}
+              label={t('sightings.numbered', { number: sighting.number })}
+              onPress={() => onSelect(sighting.id)}
+            />
+          ))
+          .reverse()}
+      </ThemedMap>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { aspectRatio: 3 / 2, borderRadius: radii.card, overflow: 'hidden' },
+});

@@ -22,6 +22,7 @@ export function MapPin({
   point,
   symbol,
   color,
+  photoUrl,
   label,
   caption,
   placement = { point, captionSide: 'bottom' },
@@ -38,7 +39,7 @@ export function MapPin({
         onPress={onPress && guardDoubleTap(onPress)}
         style={({ pressed }) => [styles.pin, pressed && onPress && styles.pressed]}
       >
-        <PinBadge symbol={symbol} color={color} />
+        <PinBadge symbol={symbol} color={color} photoUrl={photoUrl} />
         {caption && placement.captionSide ? (
           <MarkerCaptions side={placement.captionSide}>
             <MarkerCaption>{caption}</MarkerCaption>

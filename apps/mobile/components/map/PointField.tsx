@@ -1,4 +1,4 @@
-import type { Point } from '@crosspaws/domain/geo/point';
+import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { useState } from 'react';
 import {
   useController,
@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/core/use-theme';
+import { useUserPosition } from '../../hooks/map/use-user-position';
 import { radii, spacing } from '../../theme/tokens';
 import { FieldFrame } from '../form/FieldFrame';
 import { Chip } from '../ui/Chip';
@@ -33,7 +34,10 @@ export function PointField<Values extends FieldValues, Output>({
   const { colors } = useTheme();
   const { field, fieldState } = useController({ control, name });
   const [isPicking, setIsPicking] = useState(false);
-  const point: Point = field.value;
+  // Undefined until a position is known: a pin never defaults to the private home area.
+  const point: Point | undefined = field.value;
+  const position = useUserPosition();
+  const center = point ?? toPoint(position);
 
   function selectPoint(selectedPoint: Point) {
     field.onChange(selectedPoint);
@@ -45,15 +49,17 @@ export function PointField<Values extends FieldValues, Output>({
       <View style={styles.preview}>
         <ThemedMap
           accessibilityLabel={label}
-          camera={{ type: 'center', center: point, zoom: STREET_ZOOM }}
+          camera={{ type: 'center', center, zoom: STREET_ZOOM }}
           isInteractive={false}
         >
-          <MapPin point={point} symbol="map-marker" color={colors.accent} label={label} />
+          {point && (
+            <MapPin point={point} symbol="map-marker" color={colors.accent} label={label} />
+          )}
         </ThemedMap>
         <View style={styles.action}>
           <Chip
             icon="cursor-move"
-            label={t('pointPicker.move')}
+            label={t(point ? 'pointPicker.move' : 'pointPicker.place')}
             onPress={() => setIsPicking(true)}
           />
         </View>
@@ -61,7 +67,7 @@ export function PointField<Values extends FieldValues, Output>({
       {isPicking && (
         <PointPickerModal
           title={label}
-          initialPoint={point}
+          initialPoint={center}
           onConfirm={selectPoint}
           onCancel={() => setIsPicking(false)}
         />

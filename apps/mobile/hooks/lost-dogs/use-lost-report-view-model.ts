@@ -4,7 +4,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getServerNow } from '../../lib/clock/server-clock';
-import { buildReunion, buildSightingDismissal } from '../../lib/lost-dogs/lost-dog-writes';
+import {
+  buildReportDeletion,
+  buildReunion,
+  buildSightingDismissal,
+} from '../../lib/lost-dogs/lost-dog-writes';
+import { listTrailPoints } from '../../lib/lost-dogs/search-trail';
 import { useOpenDirectChat } from '../chat/use-open-direct-chat';
 import { useAction } from '../core/use-action';
 import { useAppNavigation } from '../core/use-app-navigation';
@@ -15,13 +20,13 @@ import { useSightings } from './use-sightings';
 export type LostReportViewModel = ReturnType<typeof useLostReportViewModel>;
 
 export function useLostReportViewModel(report: LostReport) {
-  const { t } = useTranslation('lost-dogs');
+  const { t } = useTranslation(['lost-dogs', 'common']);
   const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
   const openChat = useOpenDirectChat();
   const isFocused = useIsFocused();
   const reunion = useAction();
-  const dismissal = useAction();
+  const removal = useAction();
   const sightings = useSightings(report);
   const [selectedSightingId, selectSighting] = useState<string | null>(null);
   const { id: reportId, ownerId } = report;
@@ -41,15 +46,28 @@ export function useLostReportViewModel(report: LostReport) {
     });
   }
 
-  function confirmDismissal(sightingId: string) {
-    return dismissal.runAction(
-      () => outbox.submitWrite(buildSightingDismissal(report, sightingId)),
+  async function confirmDeletion() {
+    const isDeleted = await removal.runAction(
+      () => outbox.submitWrite(buildReportDeletion(report)),
       {
-        title: t('sightings.dismissTitle'),
-        message: t('sightings.dismissMessage'),
-        confirmLabel: t('sightings.dismissConfirm'),
+        title: t('report.deleteTitle', { name }),
+        message: t('report.deleteMessage'),
+        confirmLabel: t('common:actions.delete'),
       },
     );
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
+  }
+
+  function confirmSightingRemoval(sightingId: string, action: 'dismiss' | 'withdraw') {
+    return removal.runAction(() => outbox.submitWrite(buildSightingDismissal(report, sightingId)), {
+      title: t(`sightings.${action}Title`),
+      message: t('sightings.dismissMessage'),
+      confirmLabel: t(`sightings.${action}Confirm`),
+    });
+  }
+
+  function openSightingEditor(sightingId?: string) {
+    navigation.navigate('SightingEditor', { reportId, sightingId });
   }
 
   function openRoute(point: Point) {
@@ -61,10 +79,25 @@ export function useLostReportViewModel(report: LostReport) {
     navigation.popTo('Tabs', { screen: 'Map', params: { destination } });
   }
 
+  const isOwner = ownerId === uid;
+  const isMissing = report.status === 'missing';
+  const sightingItem = {
+    label: t('sightings.report'),
+    icon: 'binoculars',
+    onPress: () => openSightingEditor(),
+  } as const;
+  const deletionItem = {
+    label: t('report.delete'),
+    icon: 'trash-can-outline',
+    isDestructive: true,
+    onPress: confirmDeletion,
+  } as const;
+  const ownerItems = isMissing ? [sightingItem, deletionItem] : [deletionItem];
+
   return {
-    isOwner: ownerId === uid,
-    isMissing: report.status === 'missing',
-    safetyItems,
+    isOwner,
+    isMissing,
+    menuItems: isOwner ? ownerItems : safetyItems,
     sightings,
     // The sheet is drawn above the navigator, so it would cover a screen that it opens.
     selectedSighting: isFocused
@@ -73,11 +106,12 @@ export function useLostReportViewModel(report: LostReport) {
     selectSighting,
     confirmReunion,
     isReuniting: reunion.isRunning,
-    confirmDismissal,
+    confirmSightingRemoval,
     openRoute,
+    openLatestRoute: () => openRoute(listTrailPoints(report, sightings.items).at(-1) ?? report),
     openChat,
     openEditor: () => navigation.navigate('LostReportEditor', { reportId }),
     openPoster: () => navigation.navigate('Poster', { reportId }),
-    openSightingEditor: () => navigation.navigate('SightingEditor', { reportId }),
+    openSightingEditor,
   };
 }

@@ -9,6 +9,10 @@ export function useOwnLostReports() {
   return useLiveList(getOwnReportsQuery(useSession().uid));
 }
 
+export function useOwnOpenReports() {
+  return useOwnLostReports().items.filter(({ status }) => status === 'missing');
+}
+
 /** Until the report loads, it comes from the persisted lists, so that it opens offline too. */
 export function useLostReport(reportId: string | undefined): LiveDocument<LostReport> {
   const ownReports = useOwnLostReports();

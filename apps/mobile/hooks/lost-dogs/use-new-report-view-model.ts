@@ -1,18 +1,22 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { Dog } from '@crosspaws/domain/dogs/dog';
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
-import { toLostDog } from '@crosspaws/domain/lost-dogs/lost-report';
+import { lostReportDetailsSchema, toLostDog } from '@crosspaws/domain/lost-dogs/lost-report';
 import { randomUUID } from 'expo-crypto';
 import { useWatch } from 'react-hook-form';
 import { getServerNow } from '../../lib/clock/server-clock';
 import { buildDogCreation } from '../../lib/dogs/dog-writes';
 import { buildReportCreation } from '../../lib/lost-dogs/lost-dog-writes';
-import { reportFormSchema, type ReportFormValues } from '../../lib/lost-dogs/report-form';
+import {
+  reportFormSchema,
+  type NewDogDetails,
+  type ReportFormValues,
+} from '../../lib/lost-dogs/report-form';
+import { useSessionStore } from '../../stores/session-store';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useDefaultTime } from '../core/use-default-time';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
-import { useUserPosition } from '../map/use-user-position';
 import { useInitialPosition } from '../map/use-initial-position';
 
 /** Without a `defaultDogId`, the form starts with the fields of a new dog. */
@@ -23,7 +27,8 @@ export function useNewReportViewModel(
 ) {
   const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
-  const position = useUserPosition();
+  const fix = useSessionStore((state) => state.fix);
+  const initialPoint = defaultPoint ?? fix;
   const { defaultTime, resolveTime } = useDefaultTime();
 
   const { form, control, submitForm } = useZodForm({
@@ -31,8 +36,8 @@ export function useNewReportViewModel(
     defaultValues: {
       isNewDog: !defaultDogId,
       dogId: defaultDogId ?? '',
-      newDog: { name: '', photoUrl: null, size: 'medium', sex: 'f' },
-      lastSeenPoint: toPoint(defaultPoint ?? position),
+      newDog: { name: '', photoUrl: null },
+      lastSeenPoint: initialPoint ? toPoint(initialPoint) : undefined,
       lastSeenAt: defaultTime,
       description: '',
       isChatEnabled: true,
@@ -54,7 +59,7 @@ export function useNewReportViewModel(
   }
 
   /** Selects the saved dog, so that posting again after a rejected report adds no second one. */
-  async function saveNewDog(details: ReportFormValues['newDog']): Promise<Dog> {
+  async function saveNewDog(details: NewDogDetails): Promise<Dog> {
     const dog = {
       ...details,
       id: randomUUID(),
@@ -71,13 +76,11 @@ export function useNewReportViewModel(
     return dog;
   }
 
-  async function postReport({
-    isNewDog: needsDog,
-    dogId,
-    newDog,
-    ...details
-  }: ReportFormValues): Promise<void> {
-    const dog = needsDog ? await saveNewDog(newDog) : dogs.find(({ id }) => id === dogId);
+  async function postReport(values: ReportFormValues): Promise<void> {
+    const details = lostReportDetailsSchema.parse(values);
+    const dog = values.isNewDog
+      ? await saveNewDog(values.newDog)
+      : dogs.find(({ id }) => id === values.dogId);
     if (!dog) throw new CallableError('dog-not-found');
     const report = {
       id: randomUUID(),

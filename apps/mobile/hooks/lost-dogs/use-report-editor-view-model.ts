@@ -4,6 +4,10 @@ import {
   type LostReport,
   type LostReportDetails,
 } from '@crosspaws/domain/lost-dogs/lost-report';
+import { isEqual } from 'es-toolkit/predicate';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { getServerNow } from '../../lib/clock/server-clock';
 import { buildReportUpdate } from '../../lib/lost-dogs/lost-dog-writes';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
@@ -18,10 +22,20 @@ export function useReportEditorViewModel(report: LostReport) {
     navigation.goBack();
   }
 
-  return useZodForm({
+  const { form, control, submitForm } = useZodForm({
     schema: lostReportDetailsSchema,
     defaultValues: { ...report, lastSeenPoint: toPoint(report) },
     fieldByErrorCode: { 'date-in-future': 'lastSeenAt' },
     onSubmit: saveReport,
   });
+
+  // A new point with the old time would rank before the sightings that it supersedes.
+  const hasMoved = !isEqual(useWatch({ control, name: 'lastSeenPoint' }), toPoint(report));
+  useEffect(() => {
+    if (hasMoved && form.getValues('lastSeenAt') === report.lastSeenAt) {
+      form.setValue('lastSeenAt', getServerNow());
+    }
+  }, [hasMoved, form, report.lastSeenAt]);
+
+  return { form, control, submitForm };
 }

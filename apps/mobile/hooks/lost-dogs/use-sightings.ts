@@ -1,5 +1,6 @@
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import type { Sighting, SightingReporter } from '@crosspaws/domain/lost-dogs/sighting';
+import { useEffect } from 'react';
 import { getSightingReportersQuery, getSightingsQuery } from '../../lib/lost-dogs/lost-dog-queries';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { useLiveList, type LiveList } from '../core/use-live-list';
@@ -33,10 +34,11 @@ export function useSightings(report: LostReport): LiveList<NumberedSighting> {
     }))
     .filter(({ reporter }) => !reporter || !blockedUids.has(reporter.reporterId));
 
-  function loadMore() {
-    sightings.loadMore();
-    reporters.loadMore();
-  }
+  // Dismissed sightings keep their reporter's record, and can fill its first page.
+  const needsMoreReporters = reporters.hasMore && items.some(({ reporter }) => !reporter);
+  useEffect(() => {
+    if (needsMoreReporters) reporters.loadMore();
+  }, [needsMoreReporters, reporters]);
 
-  return { ...sightings, items, loadMore };
+  return { ...sightings, items };
 }

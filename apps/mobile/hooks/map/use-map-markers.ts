@@ -13,7 +13,7 @@ export function useMapMarkers(viewModel: MapViewModel, viewportSize: Size) {
   const { viewport } = viewModel.cameraControls;
   const { fontScale } = useWindowDimensions();
   const position = useUserPosition();
-  const lostDogPins = useLostDogPins();
+  const lostDogPins = useLostDogPins(viewport.center);
   const allWalkPins = usePlannedWalkPins(viewModel.area, viewport.center);
   const allPlacePins = useSavedPlacePins(viewport.center);
   const walkPins = hasTabBar ? allWalkPins : [];

@@ -7,6 +7,7 @@ import circles from './locales/en/circles.json';
 import common from './locales/en/common.json';
 import dogs from './locales/en/dogs.json';
 import events from './locales/en/events.json';
+import foundDogs from './locales/en/found-dogs.json';
 import friends from './locales/en/friends.json';
 import gallery from './locales/en/gallery.json';
 import health from './locales/en/health.json';
@@ -34,6 +35,7 @@ export const englishResources = {
   common,
   dogs,
   events,
+  'found-dogs': foundDogs,
   friends,
   gallery,
   health,

@@ -8,6 +8,7 @@ import common from './locales/es/common.json';
 import dogs from './locales/es/dogs.json';
 import errors from './locales/es/errors.json';
 import events from './locales/es/events.json';
+import foundDogs from './locales/es/found-dogs.json';
 import friends from './locales/es/friends.json';
 import gallery from './locales/es/gallery.json';
 import health from './locales/es/health.json';
@@ -36,6 +37,7 @@ export const spanishResources: typeof englishResources = {
   dogs,
   errors,
   events,
+  'found-dogs': foundDogs,
   friends,
   gallery,
   health,

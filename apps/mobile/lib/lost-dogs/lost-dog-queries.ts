@@ -1,7 +1,9 @@
+import { HOME_AREA_ERROR_M } from '@crosspaws/domain/account/home-area';
 import { HOUR_MS } from '@crosspaws/domain/core/time';
 import type { Point } from '@crosspaws/domain/geo/point';
+import type { Area } from '@crosspaws/domain/geo/tiles';
 import {
-  LOST_DOG_RADIUS_KM,
+  LOST_DOG_RADIUS_M,
   REUNITED_LISTING_DURATION_MS,
   lostReportCollection,
   type LostReport,
@@ -14,28 +16,37 @@ import {
 } from '@crosspaws/domain/lost-dogs/sighting';
 import type { DocumentQuery, ListQuery } from '../firebase/live-query';
 
-const RADIUS_M = LOST_DOG_RADIUS_KM * 1000;
 const REPORT_PAGE_SIZE = 50;
 const SIGHTING_PAGE_SIZE = 50;
+/** Open reports are counted and pinned, so they are not paged. The limit applies to whole tiles. */
+const MAX_OPEN_REPORT_COUNT = 500;
 
-export function getMissingReportsQuery(center: Point): ListQuery<LostReport> {
+/** Every point from which an alert reaches the user. */
+export function getAlertAreas(position: Point, homeArea: Point): Area[] {
+  return [
+    { center: position, radiusM: LOST_DOG_RADIUS_M },
+    { center: homeArea, radiusM: LOST_DOG_RADIUS_M + HOME_AREA_ERROR_M },
+  ];
+}
+
+export function getMissingReportsQuery(areas: Area[]): ListQuery<LostReport> {
   return {
     collection: lostReportCollection,
     filters: [['status', '==', 'missing']],
-    areas: [{ center, radiusM: RADIUS_M }],
+    areas,
     orderBy: ['createdAt', 'desc'],
-    limit: REPORT_PAGE_SIZE,
+    limit: MAX_OPEN_REPORT_COUNT,
     cacheKey: 'lost-reports/missing',
   };
 }
 
 /** The bound is rounded down to the hour; readers apply the exact one with `isReportListed`. */
-export function getReunitedReportsQuery(center: Point, now: number): ListQuery<LostReport> {
+export function getReunitedReportsQuery(areas: Area[], now: number): ListQuery<LostReport> {
   const hourStart = now - (now % HOUR_MS);
   return {
     collection: lostReportCollection,
     filters: [['resolvedAt', '>=', hourStart - REUNITED_LISTING_DURATION_MS]],
-    areas: [{ center, radiusM: RADIUS_M }],
+    areas,
     orderBy: ['resolvedAt', 'desc'],
     limit: REPORT_PAGE_SIZE,
     cacheKey: 'lost-reports/reunited',

@@ -4,9 +4,11 @@ import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import {
   createLostReportContract,
+  deleteLostReportContract,
   lostReportCollection,
   markReunitedContract,
   NEW_REPORT_STATE,
+  retryLostAlertContract,
   updateLostReportContract,
   type LostReport,
   type LostReportDetails,
@@ -17,6 +19,7 @@ import {
   reportSightingContract,
   sightingCollection,
   sightingReporterCollection,
+  updateSightingContract,
   type SightingDetails,
 } from '@crosspaws/domain/lost-dogs/sighting';
 import { i18n } from '../i18n/i18n';
@@ -32,7 +35,7 @@ import {
 type ReportIdentity = Pick<LostReport, 'id' | 'ownerId' | 'dog' | 'createdAt'>;
 
 function getWriteTitle(
-  action: 'save' | 'reunite' | 'sighting' | 'sightingPhoto' | 'dismiss',
+  action: 'save' | 'reunite' | 'sighting' | 'sightingPhoto' | 'dismiss' | 'delete' | 'alert',
   { dog }: ReportIdentity,
 ): string {
   return i18n.t(`writes.${action}`, { ns: 'lost-dogs', name: dog.name });
@@ -64,7 +67,10 @@ export function buildReportUpdate(initialReport: LostReport, details: LostReport
   const { lastSeenPoint, ...fields } = changes;
   const update = describeUpdate(lostReportCollection, id, {
     ...fields,
-    ...(lastSeenPoint && toLocated(snapLastSeenPoint(lastSeenPoint))),
+    ...(lastSeenPoint && {
+      ...toLocated(snapLastSeenPoint(lastSeenPoint)),
+      alertStatus: 'sending',
+    }),
   });
   return buildCallWrite(
     updateLostReportContract,
@@ -86,6 +92,30 @@ export function buildReunion(report: LostReport, now: number): Write {
       optimisticUpdates: [
         describeUpdate(lostReportCollection, report.id, { status: 'reunited', resolvedAt: now }),
       ],
+    },
+  );
+}
+
+export function buildAlertRetry(report: LostReport): Write {
+  return buildCallWrite(
+    retryLostAlertContract,
+    { reportId: report.id },
+    {
+      title: getWriteTitle('alert', report),
+      optimisticUpdates: [
+        describeUpdate(lostReportCollection, report.id, { alertStatus: 'sending' }),
+      ],
+    },
+  );
+}
+
+export function buildReportDeletion(report: LostReport): Write {
+  return buildCallWrite(
+    deleteLostReportContract,
+    { reportId: report.id },
+    {
+      title: getWriteTitle('delete', report),
+      optimisticUpdates: [describeDeletion(lostReportCollection, report.id)],
     },
   );
 }
@@ -115,6 +145,30 @@ export function buildSightingCreation(
         describeCreation(sightingReporterCollection, reporter),
       ],
       followUp: photoUrl === null ? undefined : photoWrite,
+    },
+  );
+}
+
+export function buildSightingUpdate(
+  report: LostReport,
+  id: string,
+  changes: Partial<SightingDetails>,
+): Write {
+  const { point, photoUrl, ...fields } = changes;
+  return buildCallWrite(
+    updateSightingContract,
+    { id, changes },
+    {
+      title: getWriteTitle('sighting', report),
+      text: changes.note ?? '',
+      uploads: listPhotoUploads([photoUrl ?? null], 'private-photo'),
+      optimisticUpdates: [
+        describeUpdate(sightingCollection, id, {
+          ...fields,
+          ...(point && { ...toPoint(point), placeName: null }),
+        }),
+        describeUpdate(sightingReporterCollection, id, photoUrl === undefined ? {} : { photoUrl }),
+      ],
     },
   );
 }

@@ -4,10 +4,12 @@ import { buildPosterHtml, getPosterContent, isPhoneNumber, normalizePhoneNumber 
 
 const STORED_URL = 'https://media.example/ana/pepper.jpg';
 const MARKUP = '<script>alert("x")</script>';
-const DOG = {
+const DOG: LostReport['dog'] = {
   id: 'pepper',
   name: 'Pepper',
   breed: 'Beagle',
+  size: 'small',
+  sex: 'f',
   photoUrl: STORED_URL,
   temperament: [],
 };
@@ -59,6 +61,17 @@ test.each(['https://other.example/pepper.jpg', 'file:///pepper.jpg', null])(
 
 test('prints an absolute last-seen date', () => {
   expect(renderPoster()).toContain('Last seen in Pocitos\n3 May 2026, 7:15');
+});
+
+test("prints the dog's traits", () => {
+  expect(renderPoster()).toContain('Beagle · Small · Female');
+});
+
+test("keeps the description's line breaks", () => {
+  const html = renderPoster({ description: 'Red collar\nDo not chase' });
+
+  expect(html).toContain('>Red collar\nDo not chase</p>');
+  expect(html).toContain('p, strong { white-space: pre-line; }');
 });
 
 test('asks for no call without a phone number', () => {

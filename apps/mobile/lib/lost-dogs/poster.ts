@@ -6,6 +6,7 @@ import type { MediaStore } from '../../services/media-store/media-store';
 import { palettes } from '../../theme/tokens';
 import { formatCalendarDate, formatTimeOfDay } from '../i18n/format';
 import { getCurrentLanguage, i18n } from '../i18n/i18n';
+import { formatLostDogTraits } from './report-text';
 
 const PHONE_NUMBER_PATTERN = /^\+?(?:[\s().\p{Pd}/]*\p{Nd}){3,17}$/u;
 
@@ -20,7 +21,8 @@ const POSTER_STYLE = `
   section { display: grid; gap: 8px; align-content: center; font-size: 20px; }
   h1 + section { flex: 1; gap: 16px; font-size: 22px; }
   h2 { font-size: 2.6em; line-height: 1.1; }
-  strong { font-size: 1.25em; white-space: pre-line; }
+  p, strong { white-space: pre-line; }
+  strong { font-size: 1.25em; }
   footer { padding-top: 12px; border-top: 4px solid ${palettes.light.colors.danger}; font-size: 20px; }
   address { color: ${palettes.light.colors.danger}; font-size: 56px; font-style: normal; font-weight: bold; }
 `;
@@ -30,7 +32,7 @@ export type PosterContent = Record<
   | 'heading'
   | 'photoUrl'
   | 'name'
-  | 'breed'
+  | 'traits'
   | 'lastSeen'
   | 'description'
   | 'callPrompt'
@@ -58,7 +60,7 @@ export function getPosterContent(
   mediaStore: Pick<MediaStore, 'parseUrl'>,
 ): PosterContent {
   const t = i18n.getFixedT(null, 'lost-dogs');
-  const { name, breed, photoUrl } = report.dog;
+  const { name, photoUrl } = report.dog;
   const area = report.districtName;
   const date = formatCalendarDate(toCalendarDate(report.lastSeenAt));
   const time = formatTimeOfDay(report.lastSeenAt);
@@ -67,7 +69,7 @@ export function getPosterContent(
     heading: t('poster.heading'),
     photoUrl: photoUrl && mediaStore.parseUrl(photoUrl) ? photoUrl : '',
     name,
-    breed,
+    traits: formatLostDogTraits(report.dog),
     lastSeen: area
       ? t('poster.lastSeenInArea', { area, date, time })
       : t('poster.lastSeen', { date, time }),
@@ -94,7 +96,7 @@ export function buildPosterHtml(content: PosterContent): string {
       <h1>${html.heading}</h1>
       ${photo}
       <section>
-        <hgroup><h2 dir="auto">${html.name}</h2><p dir="auto">${html.breed}</p></hgroup>
+        <hgroup><h2 dir="auto">${html.name}</h2><p dir="auto">${html.traits}</p></hgroup>
         <strong>${html.lastSeen}</strong>
         <p dir="auto">${html.description}</p>
       </section>

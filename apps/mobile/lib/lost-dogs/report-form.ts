@@ -9,7 +9,7 @@ export const reportFormSchema = z.discriminatedUnion('isNewDog', [
   lostReportDetailsSchema.extend({
     isNewDog: z.literal(false),
     dogId: z.string().min(1),
-    newDog: newDogSchema.extend({ name: z.string() }),
+    newDog: newDogSchema.partial({ size: true, sex: true }).extend({ name: z.string() }),
   }),
   lostReportDetailsSchema.extend({
     isNewDog: z.literal(true),
@@ -18,4 +18,5 @@ export const reportFormSchema = z.discriminatedUnion('isNewDog', [
   }),
 ]);
 
+export type NewDogDetails = z.infer<typeof newDogSchema>;
 export type ReportFormValues = z.infer<typeof reportFormSchema>;

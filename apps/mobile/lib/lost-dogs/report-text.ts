@@ -16,3 +16,14 @@ function formatReportTime({ lastSeenAt, resolvedAt }: LostReport, now: number): 
 export function formatReportSummary(report: LostReport, now: number): string {
   return upperFirst(compact([report.districtName, formatReportTime(report, now)]).join(' · '));
 }
+
+/** For example "Beagle · Small · Female". */
+export function formatLostDogTraits({ breed, size, sex }: LostReport['dog']): string {
+  const t = i18n.getFixedT(null, 'dogs');
+  return compact([breed, size && t(`size.${size}`), sex && t(`sex.${sex}`)]).join(' · ');
+}
+
+export function formatSightingCount(count: number): string {
+  const t = i18n.getFixedT(null, 'lost-dogs');
+  return count === 0 ? t('sightings.emptyTitle') : t('sightings.count', { count });
+}

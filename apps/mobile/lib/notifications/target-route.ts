@@ -17,6 +17,8 @@ export function getTargetRoute({ type, id }: NotificationTarget): RoutesByName[k
       return { name: 'Event', params: { eventId: id } };
     case 'lost-report':
       return { name: 'LostReport', params: { reportId: id } };
+    case 'found-dog':
+      return { name: 'FoundDog', params: { foundDogId: id } };
     case 'circle':
       return { name: 'Circle', params: { circleId: id } };
     case 'post':

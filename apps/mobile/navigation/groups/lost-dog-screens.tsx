@@ -1,3 +1,6 @@
+import { FoundDogEditorScreen } from '../../screens/found-dogs/FoundDogEditorScreen';
+import { FoundDogScreen } from '../../screens/found-dogs/FoundDogScreen';
+import { MissingDogPickerScreen } from '../../screens/found-dogs/MissingDogPickerScreen';
 import { LostDogsScreen } from '../../screens/lost-dogs/LostDogsScreen';
 import { LostReportEditorScreen } from '../../screens/lost-dogs/LostReportEditorScreen';
 import { LostReportScreen } from '../../screens/lost-dogs/LostReportScreen';
@@ -16,5 +19,8 @@ export const lostDogScreens = (
     />
     <Stack.Screen name="SightingEditor" component={SightingEditorScreen} options={FORM_OPTIONS} />
     <Stack.Screen name="Poster" component={PosterScreen} options={FORM_OPTIONS} />
+    <Stack.Screen name="MissingDogPicker" component={MissingDogPickerScreen} />
+    <Stack.Screen name="FoundDog" component={FoundDogScreen} />
+    <Stack.Screen name="FoundDogEditor" component={FoundDogEditorScreen} options={FORM_OPTIONS} />
   </>
 );

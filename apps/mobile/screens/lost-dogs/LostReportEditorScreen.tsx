@@ -1,6 +1,6 @@
 import type { Dog } from '@crosspaws/domain/dogs/dog';
 import type { Point } from '@crosspaws/domain/geo/point';
-import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
+import { LOST_DOG_RADIUS_M, type LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +16,7 @@ import { useMyDogs } from '../../hooks/dogs/use-dogs';
 import { useLostReport, useOwnLostReports } from '../../hooks/lost-dogs/use-lost-report';
 import { useNewReportViewModel } from '../../hooks/lost-dogs/use-new-report-view-model';
 import { useReportEditorViewModel } from '../../hooks/lost-dogs/use-report-editor-view-model';
+import { formatLength } from '../../lib/i18n/format';
 import type { ScreenProps } from '../../navigation/route-params';
 import { spacing } from '../../theme/tokens';
 
@@ -40,7 +41,11 @@ function NewReportForm({ dogs, defaultDogId, defaultPoint }: NewReportFormProps)
       control={control}
       onSubmit={submitForm}
     >
-      <Notice tone="blue" icon="bullhorn" title={t('editor.intro')} />
+      <Notice
+        tone="blue"
+        icon="bullhorn"
+        title={t('editor.intro', { distance: formatLength(LOST_DOG_RADIUS_M) })}
+      />
       {isNewDog && dogs.length > 0 && (
         <Button
           variant="plain"

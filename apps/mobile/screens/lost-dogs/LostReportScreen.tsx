@@ -1,7 +1,12 @@
+import { HOUR_MS } from '@crosspaws/domain/core/time';
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { useTranslation } from 'react-i18next';
+import { NearbyFinds } from '../../components/found-dogs/NearbyFinds';
 import { OwnerRow } from '../../components/friends/OwnerRow';
+import { AlertStatus } from '../../components/lost-dogs/AlertStatus';
+import { PhotoHero } from '../../components/lost-dogs/PhotoHero';
 import { ReportOverview } from '../../components/lost-dogs/ReportOverview';
+import { SearchSteps } from '../../components/lost-dogs/SearchSteps';
 import { SightingList } from '../../components/lost-dogs/SightingList';
 import { SightingSheet } from '../../components/lost-dogs/SightingSheet';
 import { SightingsMap } from '../../components/lost-dogs/SightingsMap';
@@ -12,10 +17,11 @@ import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Chip } from '../../components/ui/Chip';
 import { HeroScreen } from '../../components/ui/HeroScreen';
 import { IconButton } from '../../components/ui/IconButton';
+import { LinkedText } from '../../components/ui/LinkedText';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { Notice } from '../../components/ui/Notice';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
-import { useIsCreationUnsent } from '../../hooks/core/use-outbox-status';
+import { useNow } from '../../hooks/core/use-now';
 import { useLostReport } from '../../hooks/lost-dogs/use-lost-report';
 import { useLostReportViewModel } from '../../hooks/lost-dogs/use-lost-report-view-model';
 import type { Synced } from '../../lib/offline/pending-changes';
@@ -28,36 +34,37 @@ interface ReportDetailProps {
 function ReportDetail({ report }: ReportDetailProps) {
   const { t } = useTranslation(['lost-dogs', 'common']);
   const viewModel = useLostReportViewModel(report);
-  const { isOwner, isMissing, selectedSighting } = viewModel;
-  const isUnsent = useIsCreationUnsent(report.id);
+  const { isOwner, isMissing, sightings, selectedSighting, selectSighting } = viewModel;
+  const isSearching = isOwner && isMissing;
+  const isFirstHour = useNow() - report.createdAt < HOUR_MS;
+  const latestSighting = sightings.items.at(0);
 
   const headerAction = (
     <>
-      {isMissing && (
+      {isMissing && !isOwner && (
         <Chip icon="export-variant" label={t('poster.share')} onPress={viewModel.openPoster} />
       )}
-      {isMissing && isOwner && (
+      {isSearching && (
         <IconButton icon="pencil" label={t('report.edit')} onPress={viewModel.openEditor} />
       )}
-      <OverflowMenu items={viewModel.safetyItems} />
+      <OverflowMenu items={viewModel.menuItems} />
     </>
   );
-  const footer = isMissing && (
+  const footer = isOwner ? (
     <ButtonRow>
+      <Button icon="export-variant" label={t('poster.share')} onPress={viewModel.openPoster} />
       <Button
-        variant={isOwner ? 'secondary' : 'primary'}
-        label={t('sightings.report')}
-        onPress={viewModel.openSightingEditor}
+        variant="secondary"
+        label={t('report.markReunited')}
+        isLoading={viewModel.isReuniting}
+        onPress={viewModel.confirmReunion}
       />
-      {isOwner && (
-        <Button
-          variant="success"
-          label={t('report.markReunited')}
-          isLoading={viewModel.isReuniting}
-          onPress={viewModel.confirmReunion}
-        />
-      )}
     </ButtonRow>
+  ) : (
+    <Button label={t('sightings.report')} onPress={() => viewModel.openSightingEditor()} />
+  );
+  const searchSteps = isSearching && (
+    <SearchSteps dog={report.dog} isFirstHour={isFirstHour} onSearch={viewModel.openLatestRoute} />
   );
   const messageButton = report.isChatEnabled && (
     <Button
@@ -70,25 +77,12 @@ function ReportDetail({ report }: ReportDetailProps) {
 
   return (
     <HeroScreen
-      hero={
-        <SightingsMap
-          report={report}
-          sightings={viewModel.sightings.items}
-          onSelect={viewModel.selectSighting}
-        />
-      }
+      isHeroFaded
+      hero={<PhotoHero dog={report.dog} label={t('report.viewPhoto', { name: report.dog.name })} />}
       headerAction={headerAction}
-      footer={footer}
+      footer={isMissing && footer}
     >
       <ReportOverview report={report} />
-      {isUnsent && (
-        <Notice
-          tone="red"
-          icon="bell-off"
-          title={t('report.unsentTitle')}
-          message={t('report.unsentMessage')}
-        />
-      )}
       {!isMissing && !report.writeStatus && (
         <Notice
           tone="green"
@@ -97,12 +91,19 @@ function ReportDetail({ report }: ReportDetailProps) {
           message={t('report.reunitedMessage')}
         />
       )}
-      {isMissing && isOwner && (
+      {isSearching && (
         <>
+          <AlertStatus
+            report={report}
+            onPress={latestSighting && (() => selectSighting(latestSighting.id))}
+          />
           <NotificationPermissionNotice />
-          <Notice tone="amber" icon="shield-alert" title={t('report.scamWarning')} />
+          <NearbyFinds report={report} />
         </>
       )}
+      {isFirstHour && searchSteps}
+      {report.description !== '' && <LinkedText text={report.description} />}
+      <SightingsMap report={report} sightings={sightings.items} onSelect={selectSighting} />
       {!isOwner && (
         <ListGroup>
           <OwnerRow
@@ -113,6 +114,8 @@ function ReportDetail({ report }: ReportDetailProps) {
         </ListGroup>
       )}
       <SightingList report={report} viewModel={viewModel} />
+      {!isFirstHour && searchSteps}
+      {isSearching && <Notice tone="amber" icon="shield-alert" title={t('report.scamWarning')} />}
       {selectedSighting && <SightingSheet sighting={selectedSighting} viewModel={viewModel} />}
     </HeroScreen>
   );

@@ -66,6 +66,7 @@ export const ERROR_MESSAGES = {
 
   'already-reported-lost': 'This dog already has an open report.',
   'already-reunited': 'This dog is already back home.',
+  'seen-before-loss': "That's before the dog went missing.",
   'not-a-member': 'Only members of this circle can do that.',
   'circle-full': 'This circle is full.',
   'admin-cannot-leave': 'Make another member the admin before you leave.',

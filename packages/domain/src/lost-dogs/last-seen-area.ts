@@ -1,7 +1,7 @@
 import { METRES_PER_DEGREE, toRadians, wrapDegrees, type Point } from '../geo/point';
 
-const CELL_SIDE_M = 200;
-const ROW_COUNT = Math.round((180 * METRES_PER_DEGREE) / CELL_SIDE_M);
+export const AREA_SIDE_M = 200;
+const ROW_COUNT = Math.round((180 * METRES_PER_DEGREE) / AREA_SIDE_M);
 
 /** A circle of this radius around a snapped point contains its whole grid cell. */
 export const LAST_SEEN_RADIUS_M = 150;

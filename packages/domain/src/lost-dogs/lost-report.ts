@@ -3,15 +3,20 @@ import { createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import { createOptionalTextSchema, idSchema, timestampSchema } from '../core/fields';
-import { DAY_MS } from '../core/time';
+import { DAY_MS, MINUTE_MS } from '../core/time';
 import { dogDetailsSchema, dogSummarySchema, toDogSummary } from '../dogs/dog';
 import { pointSchema } from '../geo/point';
 import { locatedSchema } from '../geo/tiles';
 
 export const LOST_DOG_RADIUS_KM = 5;
+export const LOST_DOG_RADIUS_M = LOST_DOG_RADIUS_KM * 1000;
 export const REUNITED_LISTING_DURATION_MS = 7 * DAY_MS;
 
-const lostDogSchema = dogSummarySchema.extend({ breed: dogDetailsSchema.shape.breed });
+const lostDogSchema = dogSummarySchema.extend({
+  breed: dogDetailsSchema.shape.breed,
+  size: dogDetailsSchema.shape.size.nullable().default(null),
+  sex: dogDetailsSchema.shape.sex.nullable().default(null),
+});
 
 export const lostReportDetailsSchema = z.object({
   lastSeenPoint: pointSchema,
@@ -29,6 +34,10 @@ const lostReportSchema = z.object({
   dog: lostDogSchema,
   districtName: z.string().nullable(),
   status: z.enum(['missing', 'reunited']),
+  /** Of the alert to the owners around the current point. The daily broadcast quota withholds one. */
+  alertStatus: z.enum(['sending', 'sent', 'withheld']).default('sent'),
+  /** The time of the loss, once `lastSeenAt` refers to a later point. Read it with `getLostAt`. */
+  lostAt: timestampSchema.nullable().default(null),
   sightingCount: z.number().int().min(0),
   createdAt: timestampSchema,
   resolvedAt: timestampSchema.nullable(),
@@ -40,10 +49,22 @@ export type LostReportDetails = z.infer<typeof lostReportDetailsSchema>;
 
 export const lostReportCollection = defineCollection('lostReports', lostReportSchema);
 
-export const NEW_REPORT_STATE = { status: 'missing', sightingCount: 0, resolvedAt: null } as const;
+export const NEW_REPORT_STATE = {
+  status: 'missing',
+  alertStatus: 'sending',
+  lostAt: null,
+  sightingCount: 0,
+  resolvedAt: null,
+} as const;
 
 export function toLostDog(dog: LostDog): LostDog {
-  return { ...toDogSummary(dog), breed: dog.breed };
+  return { ...toDogSummary(dog), breed: dog.breed, size: dog.size, sex: dog.sex };
+}
+
+/** Rounded down to the minute, which is the precision of a picked time. */
+export function getLostAt({ lostAt, lastSeenAt, createdAt }: LostReport): number {
+  const earliestAt = Math.min(lostAt ?? Infinity, lastSeenAt, createdAt);
+  return earliestAt - (earliestAt % MINUTE_MS);
 }
 
 export function isReportListed(
@@ -69,6 +90,21 @@ export const updateLostReportContract = {
 
 export const markReunitedContract = {
   name: 'markReunited',
+  input: z.strictObject({ reportId: idSchema }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+/** Changes nothing unless the report's `alertStatus` is `withheld`. */
+export const retryLostAlertContract = {
+  name: 'retryLostAlert',
+  input: z.strictObject({ reportId: idSchema }),
+  output: z.void(),
+  rateLimit: BROADCAST_RATE_LIMIT,
+} satisfies Contract;
+
+export const deleteLostReportContract = {
+  name: 'deleteLostReport',
   input: z.strictObject({ reportId: idSchema }),
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
+import { CallableError } from '../core/errors';
 import {
   createOptionalTextSchema,
   idSchema,
@@ -8,7 +10,7 @@ import {
   timestampSchema,
 } from '../core/fields';
 import { pointSchema, toPoint } from '../geo/point';
-import type { LostReport } from './lost-report';
+import { getLostAt, type LostReport } from './lost-report';
 
 /** `photoUrl` is a local file URI until its upload completes. */
 export const sightingDetailsSchema = z.object({
@@ -52,6 +54,10 @@ export const sightingReporterCollection = defineCollection(
   sightingReporterSchema,
 );
 
+export function assertSeenAfterLoss(seenAt: number, report: LostReport): void {
+  if (seenAt < getLostAt(report)) throw new CallableError('seen-before-loss');
+}
+
 /** Splits what the reporter entered into its public and its private document. */
 export function buildSighting(
   { id, point, seenAt, note, photoUrl }: SightingDetails & { id: string },
@@ -77,6 +83,17 @@ export const reportSightingContract = {
   rateLimit: BROADCAST_RATE_LIMIT,
 } satisfies Contract;
 
+export const updateSightingContract = {
+  name: 'updateSighting',
+  input: createUpdateSchema({
+    ...sightingDetailsSchema.shape,
+    photoUrl: mediaUrlSchema.nullable(),
+  }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+/** For the dog's owner, and for a reporter who withdraws their own sighting. */
 export const dismissSightingContract = {
   name: 'dismissSighting',
   input: z.strictObject({ sightingId: idSchema }),

@@ -8,6 +8,7 @@ import { membershipCollection } from '../circles/membership';
 import type { Collection, StoredDocument } from '../core/collection';
 import { dogCollection } from '../dogs/dog';
 import { eventCollection, eventSummaryCollection } from '../events/event';
+import { foundDogCollection } from '../found-dogs/found-dog';
 import { photoCollection } from '../gallery/photo';
 import { lostReportCollection } from '../lost-dogs/lost-report';
 import { sightingCollection } from '../lost-dogs/sighting';
@@ -48,6 +49,7 @@ export const USER_CONTENT = [
   defineUserContent(dogCollection, ['ownerId']),
   defineUserContent(eventCollection, ['hostId'], { memberField: 'memberIds' }),
   defineUserContent(eventSummaryCollection, ['hostId'], { reportPath: eventCollection.path }),
+  defineUserContent(foundDogCollection, ['finderId']),
   defineUserContent(invitationCollection, ['hostId', 'inviteeId'], { reportPath: null }),
   defineUserContent(listingCollection, ['listerId']),
   defineUserContent(lostReportCollection, ['ownerId']),

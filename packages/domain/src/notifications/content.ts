@@ -5,7 +5,7 @@ import type { NotificationCategory } from './category';
 /** What a notification says, independent of language. Types with the same params share an entry. */
 export const notificationContentSchema = z.discriminatedUnion('type', [
   z.object({
-    type: z.enum(['friend-request', 'friend-accepted', 'direct-photo']),
+    type: z.enum(['friend-request', 'friend-accepted', 'direct-photo', 'found-dog-nearby']),
     params: z.object({}),
   }),
   z.object({
@@ -103,6 +103,7 @@ export const CATEGORY_BY_TYPE: Record<NotificationType, NotificationCategory> = 
   'lost-dog-nearby': 'lost-dogs',
   'lost-dog-sighting': 'lost-dogs',
   'lost-dog-reunited': 'lost-dogs',
+  'found-dog-nearby': 'lost-dogs',
   'circle-request': 'circles',
   'circle-approved': 'circles',
   'circle-declined': 'circles',

@@ -83,6 +83,10 @@ export const englishTemplates: NotificationTemplates = {
     title: `New sighting of ${dogName}`,
     body: `${actorName} marked the spot on the map.`,
   }),
+  'found-dog-nearby': (_params, { actorName }) => ({
+    title: 'A dog was found near your search',
+    body: `${actorName} posted it. Take a look: is it yours?`,
+  }),
   'lost-dog-reunited': ({ dogName }) => ({
     title: `${dogName} is back home`,
     body: 'Thank you for helping with the search.',

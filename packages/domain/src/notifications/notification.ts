@@ -13,6 +13,7 @@ const targetTypeSchema = z.enum([
   'planned-walk',
   'event',
   'lost-report',
+  'found-dog',
   'circle',
   'post',
   'sit-request',

@@ -83,6 +83,10 @@ export const spanishTemplates: NotificationTemplates = {
     title: `Alguien vio a ${dogName}`,
     body: `${actorName} marcó el lugar en el mapa.`,
   }),
+  'found-dog-nearby': (_params, { actorName }) => ({
+    title: 'Encontraron un perro cerca de tu búsqueda',
+    body: `${actorName} lo publicó. Mira si es el tuyo.`,
+  }),
   'lost-dog-reunited': ({ dogName }) => ({
     title: `${dogName} ya está en casa`,
     body: 'Gracias por ayudar en la búsqueda.',

@@ -1,9 +1,11 @@
+import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
 import {
   sightingCollection,
   sightingReporterCollection,
 } from '@crosspaws/domain/lost-dogs/sighting';
 import { blockCollection } from '@crosspaws/domain/moderation/block';
 import { fetchByIds } from '../../core/firestore';
+import { syncLostDogsDog } from '../../lost-dogs/dog-references';
 import { dismissSightingsBetween } from '../../lost-dogs/remove-sighting';
 import { fetchSightingLocation } from '../../lost-dogs/sighting-location';
 import type { Migration } from '../migration';
@@ -32,4 +34,18 @@ const blockedSightingMigration: Migration = {
   },
 };
 
-export const LOST_DOG_MIGRATIONS = [sightingAreaMigration, blockedSightingMigration];
+/** Version 1 copied neither the dog's size nor its sex into a report. */
+const reportDogMigration: Migration = {
+  id: 'version-2-report-dogs',
+  collectionPath: lostReportCollection.path,
+  migrateDocument(context, snapshot) {
+    const { ownerId, dog } = lostReportCollection.schema.parse(snapshot.data());
+    return syncLostDogsDog(context, ownerId, dog.id);
+  },
+};
+
+export const LOST_DOG_MIGRATIONS = [
+  reportDogMigration,
+  sightingAreaMigration,
+  blockedSightingMigration,
+];

@@ -1,0 +1,105 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import {
+  foundDogCollection,
+  NEW_FOUND_DOG_STATE,
+  type createFoundDogContract,
+  type updateFoundDogContract,
+} from '@crosspaws/domain/found-dogs/found-dog';
+import type { Point } from '@crosspaws/domain/geo/point';
+import { getCoveringTileIds, isInArea } from '@crosspaws/domain/geo/tiles';
+import { LOST_DOG_RADIUS_M, lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
+import { isEqual, uniq } from 'es-toolkit';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { CallerContext } from '../core/context';
+import { getDocumentRef, listData, queryByField, requireData } from '../core/firestore';
+import { createOnce } from '../core/write-receipts';
+import { requirePastTime } from '../lost-dogs/past-time';
+import { getPublishedArea } from '../lost-dogs/published-area';
+import { assertOwnMedia, removeOwnedMedia } from '../media/media-ownership';
+import { assertHasProfile } from '../moderation/contact-rules';
+import { queueNotification } from '../notifications/queue-notification';
+
+/** The owners of the open reports within `LOST_DOG_RADIUS_M` of `center`. */
+async function fetchSearchingUids(db: Firestore, center: Point): Promise<string[]> {
+  const area = { center, radiusM: LOST_DOG_RADIUS_M };
+  const snapshot = await queryByField(db, lostReportCollection, 'status', 'missing')
+    .where('tileIds', 'array-contains-any', getCoveringTileIds([area]))
+    .orderBy('createdAt', 'desc')
+    .get();
+  const reports = listData(snapshot).filter((report) => isInArea(report, area));
+  return uniq(reports.map(({ ownerId }) => ownerId));
+}
+
+/** `causeId` is the post's id, so a second call reaches only owners who were not yet notified. */
+function queueFoundNotification(
+  context: CallerContext,
+  transaction: Transaction,
+  foundDogId: string,
+  uids: string[],
+): void {
+  queueNotification(context, transaction, {
+    type: 'found-dog-nearby',
+    params: {},
+    causeId: foundDogId,
+    actorId: context.uid,
+    target: { type: 'found-dog', id: foundDogId },
+    audience: { uids },
+  });
+}
+
+export async function createFoundDog(
+  context: CallerContext,
+  { id, point, ...details }: InputOf<typeof createFoundDogContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+  assertOwnMedia(context, [details.photoUrl]);
+  const area = getPublishedArea(context, point);
+  const searchingUids = await fetchSearchingUids(db, area);
+  const target = { collection: foundDogCollection, id, ownerField: 'finderId' } as const;
+
+  await createOnce(context, target, async (transaction) => {
+    await assertHasProfile(context, transaction);
+    transaction.create(getDocumentRef(db, foundDogCollection, id), {
+      ...NEW_FOUND_DOG_STATE,
+      ...details,
+      ...area,
+      foundAt: requirePastTime(details.foundAt, now),
+      id,
+      finderId: uid,
+      createdAt: now,
+    });
+    queueFoundNotification(context, transaction, id, searchingUids);
+  });
+}
+
+export async function updateFoundDog(
+  context: CallerContext,
+  { id, changes }: InputOf<typeof updateFoundDogContract>,
+): Promise<void> {
+  const { db, uid, now } = context;
+  const { point, foundAt, ...details } = changes;
+  assertOwnMedia(context, [details.photoUrl ?? null]);
+  const area = point && getPublishedArea(context, point);
+  const searchingUids = area ? await fetchSearchingUids(db, area) : [];
+  const foundDogRef = getDocumentRef(db, foundDogCollection, id);
+
+  await db.runTransaction(async (transaction) => {
+    const savedDog = requireData(await transaction.get(foundDogRef));
+    if (savedDog.finderId !== uid) throw new CallableError('forbidden');
+    const foundDog = {
+      ...savedDog,
+      ...details,
+      ...area,
+      ...(foundAt !== undefined && { foundAt: requirePastTime(foundAt, now) }),
+    };
+    if (isEqual(foundDog, savedDog)) return;
+    if (savedDog.status === 'returned') throw new CallableError('already-reunited');
+    // Before the commit, because a retry after it would no longer know the replaced URL.
+    if (foundDog.photoUrl !== savedDog.photoUrl) {
+      await removeOwnedMedia(context, uid, [savedDog.photoUrl]);
+    }
+    transaction.set(foundDogRef, foundDog);
+    queueFoundNotification(context, transaction, id, searchingUids);
+  });
+}

@@ -1,0 +1,49 @@
+import { toPoint } from '@crosspaws/domain/geo/point';
+import { LOST_DOG_RADIUS_M, type LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLiveList } from '../../hooks/core/use-live-list';
+import { useNow } from '../../hooks/core/use-now';
+import { getFoundDogsQuery } from '../../lib/found-dogs/found-dog-queries';
+import { LoadMoreButton } from '../offline/LoadMoreButton';
+import { LoadStateRow } from '../offline/LoadStateRow';
+import { ListGroup } from '../ui/ListGroup';
+import { SectionLabel } from '../ui/SectionLabel';
+import { FoundDogRow } from './FoundDogRow';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+interface NearbyFindsProps {
+  report: LostReport;
+}
+
+/** The dogs found around a report's last-seen point, also before the report was posted. */
+export function NearbyFinds({ report }: NearbyFindsProps) {
+  const { t } = useTranslation(['found-dogs', 'common']);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const query = getFoundDogsQuery(
+    [{ center: toPoint(report), radiusM: LOST_DOG_RADIUS_M }],
+    useNow(),
+  );
+  const finds = useLiveList({ ...query, cacheKey: `found-dogs/reports/${report.id}` });
+  const isCollapsed = !isExpanded && finds.items.length > COLLAPSED_ROW_COUNT;
+  const visibleFinds = isCollapsed ? finds.items.slice(0, COLLAPSED_ROW_COUNT) : finds.items;
+  const expandAction = { label: t('common:actions.seeAll'), onPress: () => setIsExpanded(true) };
+
+  if (finds.items.length === 0 && !finds.hasMore && finds.status !== 'error') return null;
+  return (
+    <>
+      <SectionLabel
+        title={t('nearReport', { name: report.dog.name })}
+        action={isCollapsed ? expandAction : undefined}
+      />
+      <ListGroup>
+        {finds.status === 'error' && <LoadStateRow status="error" />}
+        {visibleFinds.map((foundDog) => (
+          <FoundDogRow key={foundDog.id} foundDog={foundDog} origin={report} />
+        ))}
+      </ListGroup>
+      {!isCollapsed && <LoadMoreButton list={finds} />}
+    </>
+  );
+}
