@@ -12,7 +12,7 @@ export function getPlanarDistanceM([fromX, fromY]: Position, [toX, toY]: Positio
 }
 
 /** Clockwise from north, in [-180, 180]. */
-export function getPlanarBearingDeg({ start, end }: Segment): number {
+function getPlanarBearingDeg({ start, end }: Segment): number {
   const [east, north] = getVector(start, end);
   return (Math.atan2(east, north) * 180) / Math.PI;
 }

@@ -6,7 +6,7 @@ import { isPath } from '../osm/walking-access';
 import { EDGE_LEVELS, getEdgeSegment, listEdgesInBox, type WalkingGraph } from '../region/graph';
 import type { Link } from './links';
 
-/** From a street's centre line to a path beside it. A tagged sidewalk may lie beyond a wide verge. */
+/** From a street's centre line to a path beside it. A sidewalk or cycle track may lie beyond a verge. */
 const MAX_STREET_DISTANCES_M = { path: 25, sidewalk: 40 };
 const MAX_PARALLEL_ANGLE_DEG = 30;
 
@@ -31,8 +31,9 @@ function isNamedStreet({ tags }: Link): boolean {
 
 /** The nearest edge of a named street that runs beside `edge`. */
 function findParallelStreet(graph: WalkingGraph, links: Link[], edge: number): number | undefined {
-  const { footway, is_sidepath: sidepath } = links[edge].tags;
-  const isSidewalk = isOneOf(footway, ['sidewalk', 'crossing']) || sidepath === 'yes';
+  const { highway, footway, is_sidepath: sidepath } = links[edge].tags;
+  const isSidewalk =
+    isOneOf(footway, ['sidewalk', 'crossing']) || sidepath === 'yes' || highway === 'cycleway';
   const maxDistanceM = MAX_STREET_DISTANCES_M[isSidewalk ? 'sidewalk' : 'path'];
   const segment = getEdgeSegment(graph, edge);
   const midpoint = interpolateSegment(segment, 0.5);

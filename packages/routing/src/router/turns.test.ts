@@ -67,6 +67,15 @@ test('an unnamed stretch of a straight street is not a turn', () => {
   expect(map.planRoute('0,0', '300,0').turns).toEqual([]);
 });
 
+test('a turn onto a short unnamed link names the street that it leads to', () => {
+  const map = createNamedMap({ Rivera: '0,0 100,0 200,0', Libertad: '100,70 100,300' });
+  map.addWay('100,0 100,70', { highway: 'footway' });
+
+  expect(map.planRoute('0,0', '100,300').turns).toMatchObject([
+    { direction: 'left', streetName: 'Libertad' },
+  ]);
+});
+
 test('a corner a few metres from the origin is not a turn', () => {
   const map = createNamedMap({ Rivera: '0,0 100,0', Libertad: '100,0 100,100' });
 

@@ -26,8 +26,8 @@ const MAX_MANOEUVRE_LENGTH_M = 25;
 const MAX_JUNCTION_DISTANCE_M = 15;
 /** Bearings span this distance, so that a kink at a kerb does not decide the direction. */
 const BEARING_SPAN_M = 30;
-/** A turn is named after the street that the route mostly follows over this distance. */
-const NAME_SPAN_M = 60;
+/** A turn is named after the street that follows it at once, or else after a short unnamed link. */
+const NAME_SPANS_M = [60, 120];
 /** Going straight onto a shorter street needs no instruction. */
 const MIN_STREET_LENGTH_M = 40;
 /** A turn this near to either end of the route is within GPS error of it. */
@@ -151,12 +151,16 @@ function listStreets(graph: WalkingGraph, legs: Leg[]): Street[] {
   return streets;
 }
 
-/** The street that covers most of `span`, if one covers a third of it. */
+/** The street that covers most of the start of `span`, if one covers a third of that. */
 function findMainStreet(streets: Street[], span: Span): Street | undefined {
-  const getOverlapM = ({ fromM, toM }: Street) =>
-    Math.min(toM, span.toM) - Math.max(fromM, span.fromM);
-  const street = maxBy(streets, getOverlapM);
-  return street && getOverlapM(street) >= (span.toM - span.fromM) / 3 ? street : undefined;
+  for (const maxLengthM of NAME_SPANS_M) {
+    const endM = Math.min(span.toM, span.fromM + maxLengthM);
+    const getOverlapM = ({ fromM, toM }: Street) =>
+      Math.min(toM, endM) - Math.max(fromM, span.fromM);
+    const street = maxBy(streets, getOverlapM);
+    if (street && getOverlapM(street) >= (endM - span.fromM) / 3) return street;
+  }
+  return undefined;
 }
 
 /** The instructions that a walker needs. Going straight counts only onto a newly named street. */
@@ -168,7 +172,7 @@ export function listTurns(graph: WalkingGraph, legs: Leg[]): Turn[] {
     .filter(({ direction }) => direction !== 'straight')
     .map(({ manoeuvre: { offsetM, last }, direction }, index, all): Turn => {
       const nextOffsetM = all.at(index + 1)?.manoeuvre.first.offsetM ?? lengthM;
-      const span = { fromM: last.offsetM, toM: Math.min(nextOffsetM, last.offsetM + NAME_SPAN_M) };
+      const span = { fromM: last.offsetM, toM: nextOffsetM };
       return { direction, streetName: findMainStreet(streets, span)?.name ?? null, offsetM };
     });
   const continuations = streets
