@@ -283,7 +283,8 @@ service cloud.firestore {
 
     match /presence/{id} {
       allow get: if isAbsent();
-      allow get: if isReachedThroughOwner() && resource.data.expiresAt > request.time.toMillis();
+      allow get: if isSignedIn() && resource.data.ownerId is string
+        && resource.data.expiresAt > request.time.toMillis();
     }
 
     match /friendships/{id} {
