@@ -281,6 +281,8 @@ service cloud.firestore {
 
     // Written only by the server.
 
+    // A block moves the id, so no snapshot pays for a block lookup. A document without `ownerId`
+    // is from version 1, under a uid.
     match /presence/{id} {
       allow get: if isAbsent();
       allow get: if isSignedIn() && resource.data.ownerId is string
