@@ -4,9 +4,11 @@ import {
   reportReceiptCollection,
   type reportAbuseContract,
 } from '@crosspaws/domain/moderation/abuse-report';
+import { commentCollection } from '@crosspaws/domain/posts/comment';
 import { compact, uniq } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
+import { withdrawNotification } from '../notifications/inbox';
 import { abuseReportCollection } from './abuse-report';
 import { readEvidence } from './read-evidence';
 
@@ -42,5 +44,8 @@ export async function reportAbuse(
       documentId,
       createdAt: now,
     });
+    if (collectionPath === commentCollection.path) {
+      withdrawNotification(context, transaction, { type: 'comment', causeId: documentId, recipientId: uid });
+    }
   });
 }

@@ -38,6 +38,12 @@ describe('a deletion', () => {
     expect(listRemainingWrites(report, sighting, deletion)).toEqual([deletion]);
   });
 
+  test('keeps the abuse report of its record', () => {
+    const report = { ...buildCreation('reportReceipts', 'report', { documentId: 'rex' }), isKeptOnDeletion: true };
+
+    expect(listRemainingWrites(report, deletion)).toEqual([report, deletion]);
+  });
+
   test('keeps a write that only lists its record', () => {
     const walk = buildCreation('walks', 'walk', { dogIds: ['rex', 'luna'] });
 
