@@ -173,7 +173,7 @@ describe('safety', () => {
 
     await pressButton('Send');
 
-    await app.dialogs.cancel();
+    expect(await app.dialogs.cancel()).toMatchObject({ title: 'Thanks for telling us' });
     const reports = getAdminDb().collection('abuseReports').where('reporterId', '==', ana.uid);
     expect((await reports.get()).docs.map((report) => report.data())).toMatchObject([
       { documentId: bruno.uid, reason: 'scam', note: 'Asked for money' },

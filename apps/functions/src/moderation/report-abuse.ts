@@ -45,7 +45,11 @@ export async function reportAbuse(
       createdAt: now,
     });
     if (collectionPath === commentCollection.path) {
-      withdrawNotification(context, transaction, { type: 'comment', causeId: documentId, recipientId: uid });
+      withdrawNotification(context, transaction, {
+        type: 'comment',
+        causeId: documentId,
+        recipientId: uid,
+      });
     }
   });
 }

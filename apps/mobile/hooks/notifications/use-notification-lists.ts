@@ -11,10 +11,14 @@ import { useSession } from '../core/use-session';
 /** Omits the notifications that would open content that the user reported. */
 function useNotifications(query: ListQuery<NotificationRecord>) {
   const reports = useHiddenContentStore((state) => state.reports);
-  const reportedAtById = new Map([...reports.values()].map(({ documentId, createdAt }) => [documentId, createdAt]));
+  const reportedAtById = new Map(
+    [...reports.values()].map(({ documentId, createdAt }) => [documentId, createdAt]),
+  );
   const list = useLiveList(query);
   // A later one stays, such as the cancellation of a walk that the reporter has joined.
-  const items = list.items.filter(({ target, createdAt }) => createdAt >= (reportedAtById.get(target.id) ?? 0));
+  const items = list.items.filter(
+    ({ target, createdAt }) => createdAt >= (reportedAtById.get(target.id) ?? 0),
+  );
   return { ...list, items };
 }
 

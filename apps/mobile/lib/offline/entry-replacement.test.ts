@@ -39,7 +39,10 @@ describe('a deletion', () => {
   });
 
   test('keeps the abuse report of its record', () => {
-    const report = { ...buildCreation('reportReceipts', 'report', { documentId: 'rex' }), isKeptOnDeletion: true };
+    const report = {
+      ...buildCreation('reportReceipts', 'report', { documentId: 'rex' }),
+      isKeptOnDeletion: true,
+    };
 
     expect(listRemainingWrites(report, deletion)).toEqual([report, deletion]);
   });
