@@ -29,6 +29,17 @@ describe('browsing', () => {
     expect(await screen.findByRole('button', { name: 'Miso, Shy' })).toBeOnTheScreen();
   });
 
+  test('shows a dog after the user moves from 1,030 m to 800 m from it', async () => {
+    const position = getIsolatedPoint();
+    await writeDogPresence(movePoint(position, 1030, 0), { name: 'Miso', temperament: ['shy'] });
+    const app = await renderApp({ owner: await createOwner(), position });
+    await screen.findByText('No dogs out nearby right now.');
+
+    await app.location.emitFix(movePoint(position, 230, 0));
+
+    expect(await screen.findByRole('button', { name: 'Miso, Shy' })).toBeOnTheScreen();
+  });
+
   test("opens a dog's profile from its card", async () => {
     const sharer = await createOwner();
     const dog = await createDog(sharer, {
@@ -145,6 +156,22 @@ describe('sharing', () => {
     await pressButton('Start sharing');
 
     expect(await screen.findByText('Hidden near home')).toBeOnTheScreen();
+  });
+
+  test('offers an update to an owner who left home without starting a walk', async () => {
+    const owner = await createOwner();
+    await createDog(owner, { name: 'Biscuit' });
+    const app = await renderApp({ owner, position: owner.home });
+    await openSharingSheet();
+    await pressButton('Start sharing');
+    await screen.findByText('Hidden near home');
+    await app.location.emitFix(movePoint(owner.home, 800, 0));
+    await screen.findByText(/Outside a walk, your position is sent only once/);
+
+    await pressButton('Update my position');
+
+    await screen.findByText('Biscuit is out');
+    expect(await readPresence(owner)).toBeDefined();
   });
 });
 

@@ -12,6 +12,9 @@ interface SharingPeriod extends SharingStatus {
   updatedAt: number;
 }
 
+/** Why this phone stopped sharing although the user did not ask it to. */
+export type SharingEndReason = 'expired' | 'permission' | 'server' | 'start-failed';
+
 export interface SharingState {
   /** The user whose stored state has been restored. */
   uid: string | null;
@@ -29,6 +32,10 @@ export interface SharingState {
   pendingStopIds: string[];
   stopsSentAt: number;
   lastSentFix: ReportedFix | null;
+  /** The latest fix that the server accepted from this process. */
+  lastAcceptedFix: ReportedFix | null;
+  /** Set until the user dismisses it, shares again or ends the walk. */
+  endReason: SharingEndReason | null;
 }
 
 /** Written only by `lib/presence`. */
@@ -42,4 +49,6 @@ export const useSharingStore = create<SharingState>()(() => ({
   pendingStopIds: [],
   stopsSentAt: 0,
   lastSentFix: null,
+  lastAcceptedFix: null,
+  endReason: null,
 }));

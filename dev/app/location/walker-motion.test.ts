@@ -29,6 +29,12 @@ describe('advanceWalker', () => {
 });
 
 describe('getWaypoints', () => {
+  test('keeps a whole loop whose last vertex is the nearest', () => {
+    const loop = [movePoint(start, 20, 0), corner, end, start];
+
+    expect(getWaypoints(start, loop)).toEqual(loop);
+  });
+
   test('skips the vertices before the nearest one', () => {
     expect(getWaypoints(movePoint(corner, 10, 180), [start, corner, end])).toEqual([corner, end]);
   });

@@ -2,6 +2,7 @@ import { getBearingDeg, getDistanceM, movePoint, type Point } from '@crosspaws/d
 
 /** A stroll is a circle about 720 m long. */
 const STROLL_TURN_DEG_PER_M = 0.5;
+const ROUTE_START_RADIUS_M = 80;
 
 export interface Walker {
   position: Point;
@@ -10,9 +11,11 @@ export interface Walker {
   waypoints: Point[] | null;
 }
 
-/** The part of `polyline` that starts at its vertex nearest to `position`. */
+/** The part of `polyline` from its vertex nearest to `position`; all of it for a walker at its start. */
 export function getWaypoints(position: Point, polyline: Point[]): Point[] {
   const distancesM = polyline.map((vertex) => getDistanceM(position, vertex));
+  // A loop's last vertices can be nearer than its first.
+  if (distancesM[0] <= ROUTE_START_RADIUS_M) return polyline;
   return polyline.slice(distancesM.indexOf(Math.min(...distancesM)));
 }
 

@@ -95,7 +95,7 @@ export const scenarios: Scenario[] = [
       await getDogMarker(page).waitFor();
       await toggle.click();
       await getButton(page, t('presence:sheet.start')).click();
-      await page.getByText(t('presence:sharing.message.hidden')).waitFor();
+      await page.getByText(t('presence:sharing.hiddenUntilUpdate')).waitFor();
       await captureScreen('hidden-near-home');
       await toggle.click();
     },

@@ -8,7 +8,7 @@ import {
   type Presence,
 } from '@crosspaws/domain/presence/presence';
 import { PRESENCE_LIFETIME_MS } from '@crosspaws/domain/presence/sharing';
-import type { Destination } from '@crosspaws/domain/walking/destination';
+import type { Destination, LegDestination } from '@crosspaws/domain/walking/destination';
 import type { DetourRequest } from '@crosspaws/domain/walking/detour';
 import type { Fix } from '@crosspaws/domain/walking/fix-filter';
 import { STATIONARY } from '@crosspaws/domain/walking/motion';
@@ -38,6 +38,35 @@ export const STRAIGHT_ROUTE = buildRoute([ORIGIN, buildPoint(0, 400), buildPoint
 
 /** 400 m north from `ORIGIN`, then back along the same street. */
 export const OUT_AND_BACK_ROUTE = buildRoute([ORIGIN, buildPoint(0, 400), ORIGIN]);
+
+/** A square of 1.6 km: north, east, south and west. */
+export const LOOP_ROUTE = buildRoute([
+  ORIGIN,
+  buildPoint(0, 400),
+  buildPoint(400, 400),
+  buildPoint(400, 0),
+  ORIGIN,
+]);
+
+export const LOOP_DESTINATION: LegDestination = {
+  ...ORIGIN,
+  name: '20 min loop',
+  parkId: null,
+  loop: { lengthM: 1600, variant: 0 },
+};
+
+/** `STRAIGHT_ROUTE`, ending at the south side of a park that is 600 m square. */
+export const PARK_ROUTE = buildRoute(STRAIGHT_ROUTE.polyline, {
+  parkOutline: [
+    [buildPoint(-300, 1000), buildPoint(300, 1000), buildPoint(300, 1600), buildPoint(-300, 1600)],
+  ],
+});
+
+export const PARK_DESTINATION: Destination = {
+  ...buildPoint(0, 1300),
+  name: 'Western Park',
+  parkId: 'western-park',
+};
 
 export function buildDestination({ polyline }: Route): Destination {
   return { ...polyline[polyline.length - 1], name: 'Western Park', parkId: null };

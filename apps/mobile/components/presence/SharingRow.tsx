@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useMyDogs } from '../../hooks/dogs/use-dogs';
 import { useSharingControl } from '../../hooks/presence/use-sharing-control';
 import { formatNameList } from '../../lib/i18n/format';
+import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Toggle } from '../ui/Toggle';
 import { FirstDogRow } from './FirstDogRow';
@@ -11,7 +12,7 @@ import { SharingSheet } from './SharingSheet';
 export function SharingRow() {
   const { t } = useTranslation('presence');
   const myDogs = useMyDogs();
-  const { status, sharedDogIds, toggleProps, isSheetOpen, openSheet, closeSheet } =
+  const { status, message, sharedDogIds, toggleProps, updateButtonProps, ...sheet } =
     useSharingControl();
   const hasNoDogs = myDogs.status === 'ready' && myDogs.items.length === 0;
   if (hasNoDogs && !toggleProps.value) return <FirstDogRow />;
@@ -23,7 +24,6 @@ export function SharingRow() {
     status === 'public' || status === 'friends'
       ? t('sharing.dogsOut', { names, count: sharedDogs.length })
       : t(`sharing.title.${status}`);
-  const message = t(`sharing.message.${status}`);
 
   return (
     <>
@@ -34,9 +34,12 @@ export function SharingRow() {
         label={t('sharing.change', { title, message })}
         leading={<PortraitStack dogs={isSharing ? sharedDogs : myDogs.items} />}
         trailing={<Toggle {...toggleProps} />}
-        onPress={isSharing && status !== 'remote' ? openSheet : undefined}
+        onPress={isSharing && status !== 'remote' ? sheet.openSheet : undefined}
       />
-      {isSheetOpen && <SharingSheet onClose={closeSheet} />}
+      {updateButtonProps && (
+        <Button variant="secondary" size="small" icon="crosshairs-gps" {...updateButtonProps} />
+      )}
+      {sheet.isSheetOpen && <SharingSheet onClose={sheet.closeSheet} />}
     </>
   );
 }

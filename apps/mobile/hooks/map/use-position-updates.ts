@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { useEffect } from 'react';
 import { publishCurrentPosition } from '../../lib/presence/sharing';
 import { reportIfUnexpected } from '../../lib/offline/user-context';
@@ -6,6 +7,9 @@ import { recordFix, useSessionStore } from '../../stores/session-store';
 import { useSharingStore } from '../../stores/sharing-store';
 import { useSession } from '../core/use-session';
 import { useKeyedState } from './use-keyed-state';
+
+/** A watcher that finds no signal reports neither a fix nor an error. */
+const FIRST_FIX_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Follows the user while the map is visible, and publishes once each time that it opens. */
 export function usePositionUpdates(isVisible: boolean) {
@@ -34,6 +38,12 @@ export function usePositionUpdates(isVisible: boolean) {
       },
     );
   }, [session, isWatching, setIsSignalLost]);
+
+  useEffect(() => {
+    if (!isWatching || hasFix) return undefined;
+    const timer = setTimeout(() => setIsSignalLost(true), FIRST_FIX_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isWatching, hasFix, setIsSignalLost]);
 
   useEffect(() => {
     if (isActive && isSharingRestored) void publishCurrentPosition(session);

@@ -7,7 +7,7 @@ import { useSharingStore, type SharingState } from '../../stores/sharing-store';
 import { callFunction } from '../firebase/call-function';
 import type { UserContext } from '../offline/user-context';
 import { saveSharing } from './sharing-storage';
-import { stopSharing } from './stop-sharing';
+import { isSharingExpired, stopSharing } from './stop-sharing';
 
 /** False when a start, an update or a stop overlapped the request, whose reply may predate it. */
 function isReplyCurrent(previousState: SharingState): boolean {
@@ -28,7 +28,9 @@ async function applyAccountSharing(context: UserContext, sharing: AccountSharing
     remotePeriod: isKnownPeriod ? null : sharing.period,
     confirmedAt: Date.now(),
   });
-  if (period && period.sharingId !== serverId) return stopSharing(context);
+  if (period && period.sharingId !== serverId) {
+    return stopSharing(context, isSharingExpired() ? 'expired' : 'server');
+  }
 
   const storedValues = {
     period: period && { ...period, ...sharing.period },

@@ -76,13 +76,14 @@ async function sendStart(
     confirmedAt: Date.now(),
     startingId: null,
     lastSentFix: fix,
+    lastAcceptedFix: fix,
   });
   await saveSharing(context);
 }
 
 async function startPeriod(context: UserContext, choice: SharingChoice): Promise<void> {
   const sharingId = randomUUID();
-  useSharingStore.setState({ choice, startingId: sharingId });
+  useSharingStore.setState({ choice, startingId: sharingId, endReason: null });
   await saveSharing(context);
   try {
     await sendStart(context, sharingId, choice);
@@ -136,7 +137,7 @@ async function sendUpdate(
   fix: LocationFix,
   scope?: PresenceScope,
 ): Promise<NearbyPresence | undefined> {
-  if (isSharingExpired()) await stopSharing(context);
+  if (isSharingExpired()) await stopSharing(context, 'expired');
   const { period } = useSharingStore.getState();
   if (!period) return undefined;
   const isCurrent = () => useSharingStore.getState().period === period;
@@ -156,12 +157,13 @@ async function sendUpdate(
       period: { ...period, ...status, updatedAt },
       choice: { ...choice, visibility: status.visibility },
       confirmedAt: Date.now(),
+      lastAcceptedFix: fix,
     }));
     await saveSharing(context);
     return nearby;
   } catch (error) {
     const code = reportIfUnexpected(context, error);
-    if (code === 'sharing-ended' && isCurrent()) await stopSharing(context);
+    if (code === 'sharing-ended' && isCurrent()) await stopSharing(context, 'server');
     return undefined;
   }
 }
@@ -174,6 +176,14 @@ export async function publishCurrentPosition(context: UserContext): Promise<void
   } catch (error) {
     reportIfUnexpected(context, error);
   }
+}
+
+/** The update that the user asks for outside a walk. Throws `CallableError`. */
+export async function updateSharedPosition(context: UserContext): Promise<void> {
+  const { period } = useSharingStore.getState();
+  await sendUpdate(context, await requestShareableFix(context));
+  const hasFailed = period !== null && useSharingStore.getState().period === period;
+  if (hasFailed) throw new CallableError('unavailable');
 }
 
 /** Publishes a walk's filtered fix every 20 s or 25 m. Does nothing unless sharing. */

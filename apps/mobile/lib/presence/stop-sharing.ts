@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { PRESENCE_LIFETIME_MS, setPresenceContract } from '@crosspaws/domain/presence/sharing';
-import { useSharingStore } from '../../stores/sharing-store';
+import { useSharingStore, type SharingEndReason } from '../../stores/sharing-store';
 import { callFunction } from '../firebase/call-function';
 import { saveSharing } from './sharing-storage';
 import { reportIfUnexpected, type UserContext } from '../offline/user-context';
@@ -30,14 +30,22 @@ export async function sendPendingStops(context: UserContext): Promise<void> {
   await Promise.all(pendingStopIds.map((sharingId) => sendStop(context, sharingId)));
 }
 
-/** Halts this phone's updates at once. Never rejects: a stop that fails stays in `pendingStopIds`. */
-export async function stopSharing(context: UserContext): Promise<void> {
+/**
+ * Halts this phone's updates at once. `endReason` is null when the user asked for the stop. Never
+ * rejects: a stop that fails stays in `pendingStopIds`.
+ */
+export async function stopSharing(
+  context: UserContext,
+  endReason: SharingEndReason | null = null,
+): Promise<void> {
   const { period, startingId, pendingStopIds } = useSharingStore.getState();
   const sharingId = period?.sharingId ?? startingId;
   useSharingStore.setState({
     period: null,
     startingId: null,
     lastSentFix: null,
+    lastAcceptedFix: null,
+    endReason,
     pendingStopIds: sharingId ? [...pendingStopIds, sharingId] : pendingStopIds,
   });
   await Promise.all([saveSharing(context), sendPendingStops(context)]);
@@ -57,9 +65,13 @@ export function isSharingExpired(): boolean {
   return period !== null && Date.now() - period.updatedAt >= PRESENCE_LIFETIME_MS;
 }
 
+export function dismissSharingEnd(): void {
+  useSharingStore.setState({ endReason: null });
+}
+
 /** Ends an expired period and retries unconfirmed stops. Cheap enough to call with every fix. */
 export async function maintainSharing(context: UserContext): Promise<void> {
-  if (isSharingExpired()) return stopSharing(context);
+  if (isSharingExpired()) return stopSharing(context, 'expired');
   const { stopsSentAt } = useSharingStore.getState();
   if (Date.now() - stopsSentAt >= STOP_RETRY_INTERVAL_MS) await sendPendingStops(context);
 }

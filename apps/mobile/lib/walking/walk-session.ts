@@ -17,14 +17,14 @@ import { updateWalk } from './update-walk';
 import { reloadRoute } from './walk-route';
 import { restoreWalk } from './walk-storage';
 
-/** Notices what no fix announces: a lost signal, expired Presence, the end of a sharing period. */
+/** Without fixes, this timer detects signal loss and the expiry of Presence and of the sharing period. */
 const TICK_INTERVAL_MS = 5 * SECOND_MS;
 
 async function runTick(context: UserContext): Promise<void> {
   const isRevoked = isPermissionMissing(useSessionStore.getState().locationPermission);
   const mustStopSharing = isRevoked && useSharingStore.getState().period !== null;
   await Promise.all([
-    mustStopSharing ? stopSharing(context) : maintainSharing(context),
+    mustStopSharing ? stopSharing(context, 'permission') : maintainSharing(context),
     updateWalk(context),
   ]);
 }

@@ -4,6 +4,7 @@ import { LostDogsChip } from '../../components/lost-dogs/LostDogsChip';
 import { LocationNotice } from '../../components/map/LocationNotice';
 import { NearbyDogsNotice } from '../../components/presence/NearbyDogsNotice';
 import { RadiusPicker } from '../../components/presence/RadiusPicker';
+import { SharingEndedNotice } from '../../components/presence/SharingEndedNotice';
 import { SharingToggle } from '../../components/presence/SharingToggle';
 import { IconButton } from '../../components/ui/IconButton';
 import { InstructionCard } from '../../components/walking/InstructionCard';
@@ -46,6 +47,7 @@ export function MapHeader({ viewModel }: MapHeaderProps) {
       ) : (
         <LocationNotice isSignalLost={isSignalLost} />
       )}
+      <SharingEndedNotice />
       {hasTabBar && <NearbyDogsNotice list={nearbyDogs} />}
       {mode.name === 'preview' && errorCode && (
         <RouteErrorNotice errorCode={errorCode} hasRoute={false} onRetry={retryLoad} />

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pointSchema } from '../geo/point';
+import { loopSchema } from './route';
 
 export const destinationSchema = pointSchema.extend({
   name: z.string(),
@@ -7,4 +8,13 @@ export const destinationSchema = pointSchema.extend({
   parkId: z.string().nullable(),
 });
 
+/** Where one leg of a walk ends. */
+export const legDestinationSchema = destinationSchema.extend({
+  /** Set for a loop, whose point is also its start. */
+  loop: loopSchema.optional(),
+  /** Set for "Head back". */
+  isWalkStart: z.boolean().optional(),
+});
+
 export type Destination = z.infer<typeof destinationSchema>;
+export type LegDestination = z.infer<typeof legDestinationSchema>;

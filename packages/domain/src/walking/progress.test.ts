@@ -24,6 +24,10 @@ test('chooses the return leg after a gap that spans the turnaround', () => {
   expect(matchProgress(OUT_AND_BACK_ROUTE, 300, buildPoint(0, 330), 120)).toBeCloseTo(470, 1);
 });
 
+test('stays at the start of a loop after a long gap there', () => {
+  expect(matchProgress(OUT_AND_BACK_ROUTE, 0, ORIGIN, 900)).toBeCloseTo(0);
+});
+
 test('never moves backwards', () => {
   expect(matchProgress(STRAIGHT_ROUTE, 100, buildPoint(0, 85), 1)).toBe(100);
 });

@@ -8,7 +8,7 @@ import {
 } from './polyline';
 import { WALKING_SPEED_M_PER_S, type Route, type Turn } from './route';
 
-const ON_ROUTE_RADIUS_M = 40;
+export const ON_ROUTE_RADIUS_M = 40;
 const MIN_LOOKAHEAD_M = 50;
 /** The longest way along the route, per metre of straight line, that still counts as following it. */
 const MAX_CIRCUITY = 2;
@@ -34,8 +34,10 @@ export function matchProgress(
   elapsedS: number,
 ): number | null {
   const displacementM = getDistanceM(getPointAtOffset(polyline, progressM), position);
-  const lookaheadM =
-    MIN_LOOKAHEAD_M + Math.max(MAX_CIRCUITY * displacementM, MAX_WALKER_SPEED_M_PER_S * elapsedS);
+  // Otherwise a long signal gap at the start of a loop would match the loop's end.
+  const maxGapM = progressM < MIN_LOOKAHEAD_M ? getPolylineLengthM(polyline) / 2 : Infinity;
+  const gapM = Math.min(MAX_WALKER_SPEED_M_PER_S * elapsedS, maxGapM);
+  const lookaheadM = MIN_LOOKAHEAD_M + Math.max(MAX_CIRCUITY * displacementM, gapM);
   const matches = listPolylineMatches(polyline, position, {
     radiusM: ON_ROUTE_RADIUS_M,
     fromM: progressM,

@@ -28,6 +28,12 @@ const routeSchema = z.object({
   turns: z.array(turnSchema),
   /** Set for a requested `loop`: true when the streets allow none, so the route turns back. */
   isOutAndBack: z.boolean().optional(),
+  /** The outer rings of the requested park. A walker inside them has arrived. */
+  parkOutline: z.array(z.array(pointSchema)).optional(),
+  /** Set by `addLastStretch`: the length of the final segment, which follows no street. */
+  lastStretchM: z.number().optional(),
+  /** Set by `retraceTrack`: the polyline is the walker's own track, reversed. */
+  isRetrace: z.boolean().optional(),
 });
 
 const parkSchema = pointSchema.extend({
@@ -63,7 +69,7 @@ const avoidedPointSchema = motionSchema.extend({
 
 export type AvoidedPoint = z.infer<typeof avoidedPointSchema>;
 
-const loopSchema = z.strictObject({
+export const loopSchema = z.strictObject({
   lengthM: z.number().min(MIN_LOOP_LENGTH_M).max(MAX_LOOP_LENGTH_M),
   /** 0 is the best loop. Each next value gives another, until they start over. */
   variant: z.int().min(0).default(0),

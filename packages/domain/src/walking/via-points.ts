@@ -10,7 +10,7 @@ const MIN_VIA_SPACING_M = 75;
 const MAX_SKIP_RATIO = 2;
 
 /** The nearest offset a little way on. It is never past the middle of what remains. */
-function findRejoinOffsetM({ polyline }: Route, progressM: number, position: Point): number {
+export function findRejoinOffsetM({ polyline }: Route, progressM: number, position: Point): number {
   const radiusM = getDistanceM(getPointAtOffset(polyline, progressM), position);
   const remainingM = getPolylineLengthM(polyline) - progressM;
   const toM = progressM + Math.min(MAX_SKIP_RATIO * radiusM, remainingM / 2);

@@ -10,6 +10,13 @@ test('a route ends where a path enters the park', () => {
   expect(formatPolyline(map.planRoute('0,0', PARK_CENTER, { parkId }))).toBe('0,0 400,0');
 });
 
+test("a route to a park carries the park's outline", () => {
+  const map = createStreetMap('0,0 600,0');
+  const parkId = map.addPark(PARK_CORNERS);
+
+  expect(map.planRoute('0,0', PARK_CENTER, { parkId }).parkOutline).toHaveLength(1);
+});
+
 test('a route ends where a street first borders the park', () => {
   const map = createStreetMap('0,110 1200,110');
   const parkId = map.addPark(PARK_CORNERS);

@@ -12,7 +12,8 @@ import { findLoop } from '../loops/find-loop';
 import { addLocalDetours } from '../loops/local-detours';
 import { getLoopGraph } from '../loops/loop-graph';
 import { findViaPath } from '../loops/via-path';
-import type { Region } from '../region/region';
+import { toPark } from '../region/places';
+import type { Region, RegionPark } from '../region/region';
 import { createDogPenalty, findDetour } from './detour';
 import { findEnclosingPark, snapEndpoints, type Endpoints } from './endpoints';
 import { listLegs } from './legs';
@@ -54,14 +55,18 @@ function avoidDogsOnLoop(region: Region, request: RouteRequest, path: Path): Pat
   return addLocalDetours(getLoopGraph(region.graph), path, getPenalty);
 }
 
+function findRequestedPark({ parks }: Region, { parkId }: RouteRequest): RegionPark | undefined {
+  return parkId === null ? undefined : parks.find(({ id }) => id === parkId);
+}
+
 function snapRequest(region: Region, request: RouteRequest): Endpoints {
-  const { projection, graph, parks } = region;
+  const { projection, graph } = region;
   const origin = projectPoint(projection, request.origin);
   const destination = projectPoint(projection, request.destination ?? request.origin);
   const park =
     request.parkId === null
       ? findEnclosingPark(region, destination)
-      : parks.find(({ id }) => id === request.parkId);
+      : findRequestedPark(region, request);
   return snapEndpoints(graph, origin, destination, park);
 }
 
@@ -99,5 +104,7 @@ export function planRoute(region: Region, request: RouteRequest): Route {
   if (getPathLengthM(graph, directPath) > MAX_ROUTE_DISTANCE_M) {
     throw new CallableError('route-too-long');
   }
-  return toRoute(region, avoidDogs(region, request, endpoints, directPath));
+  const route = toRoute(region, avoidDogs(region, request, endpoints, directPath));
+  const park = findRequestedPark(region, request);
+  return park ? { ...route, parkOutline: toPark(region, park).outline } : route;
 }
