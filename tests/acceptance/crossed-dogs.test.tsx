@@ -2,7 +2,7 @@ import { getPolylineLengthM } from '@crosspaws/domain/walking/polyline';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { renderApp } from '../support/app/render-app';
-import { getLinePoints, previewParkRoute, startFirstWalk } from '../support/app/walk-actions';
+import { getLinePoints, previewParkRoute, startPreviewedWalk } from '../support/app/walk-actions';
 import { writeDogPresence } from '../support/presence';
 import { createParkWalker, getPointBesideRoute } from '../support/walking/park-walker';
 
@@ -14,7 +14,7 @@ test('draws the route to the park', async () => {
   const app = await renderApp(walker);
   await previewParkRoute();
 
-  await startFirstWalk();
+  await startPreviewedWalk();
 
   const points = getLinePoints(app, 'route-remaining');
   expect(points.at(-1)).toEqual(walker.route.polyline.at(-1));
@@ -30,7 +30,7 @@ test('lists a public dog 50 m off the route with its minutes to reach', async ()
   await renderApp(walker);
   await previewParkRoute();
 
-  await startFirstWalk();
+  await startPreviewedWalk();
 
   expect(
     await screen.findByRole('button', { name: new RegExp(`^${name}, Friendly, 20 min`) }),

@@ -15,7 +15,7 @@ import {
   previewParkRoute,
   renderIsolatedApp,
   slideToEndWalk,
-  startFirstWalk,
+  startPreviewedWalk,
   startWalkWithoutDestination,
 } from '../support/app/walk-actions';
 import { moveWalker, writeDogPresence } from '../support/presence';
@@ -33,7 +33,7 @@ test('detours around a dog that the user marks', async () => {
   });
   const app = await renderApp(walker);
   await previewParkRoute();
-  await startFirstWalk();
+  await startPreviewedWalk();
 
   await pressButton(/^Miso, Friendly, \d min/);
   await userEvent.press(await screen.findByRole('switch', { name: 'Avoid Miso' }));
@@ -47,7 +47,7 @@ test('draws the walked part as its own line', async () => {
   const walker = await createParkWalker();
   const app = await renderApp(walker);
   await previewParkRoute();
-  await startFirstWalk();
+  await startPreviewedWalk();
 
   for (const offsetM of [20, 40, 60, 80]) {
     await moveWalker(app, getPointAtOffset(walker.route.polyline, offsetM));
@@ -91,7 +91,7 @@ test('points to a destination outside every region', async () => {
   const { previewDestination } = await renderIsolatedApp();
   await previewDestination();
 
-  await startFirstWalk('Start without a route');
+  await startPreviewedWalk('Start without a route');
 
   expect(screen.getByText(/Routes aren't available here/)).toBeOnTheScreen();
   expect(screen.getByText('500 m east of you')).toBeOnTheScreen();
@@ -100,7 +100,7 @@ test('points to a destination outside every region', async () => {
 test('announces the arrival', async () => {
   const { app, destination, previewDestination } = await renderIsolatedApp();
   await previewDestination();
-  await startFirstWalk('Start without a route');
+  await startPreviewedWalk('Start without a route');
 
   await moveWalker(app, destination);
 
@@ -114,6 +114,17 @@ test('says offline that the dog list is out of date', async () => {
   await app.setOnline(false);
 
   expect(await screen.findByText(/This list is out of date/)).toBeOnTheScreen();
+});
+
+test('warns offline that alerts are not working', async () => {
+  const { app } = await renderIsolatedApp();
+  await startWalkWithoutDestination();
+  await screen.findByText('No dogs near you right now.');
+
+  await app.setOnline(false);
+
+  expect(await screen.findByText("Dog alerts aren't working")).toBeOnTheScreen();
+  expect(screen.queryByText('No dogs near you right now.')).toBeNull();
 });
 
 test.each([
@@ -170,7 +181,7 @@ test('ends with a summary of the dogs crossed', async () => {
 test('resumes on its route after a restart', async () => {
   const app = await renderApp(await createParkWalker());
   await previewParkRoute();
-  await startFirstWalk();
+  await startPreviewedWalk();
   const routeEnd = getLinePoints(app, 'route-remaining').at(-1);
 
   await app.restartApp();

@@ -33,7 +33,6 @@ test('a new user walks past a dog on the way to a park', async () => {
   await page.getByRole('button', { name: PARK_NAME }).first().click();
   await page.getByRole('button', { name: 'Miso, Friendly, 3 min' }).waitFor();
   await getButton(page, 'Start').click();
-  await getButton(page, 'Continue').click();
   await page.getByText('Miso is close, ahead of you', { exact: true }).waitFor();
   await slideControl(page, 'End walk');
   await page.getByRole('heading', { name: 'Nice walk!' }).waitFor();

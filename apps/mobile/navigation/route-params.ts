@@ -1,11 +1,10 @@
 import type { Point } from '@crosspaws/domain/geo/point';
-import type { Destination } from '@crosspaws/domain/walking/destination';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PreviewParams } from '../lib/walking/preview-target';
 
 export type TabParams = {
-  /** A `destination` opens its route preview. */
-  Map: { destination?: Destination } | undefined;
+  Map: PreviewParams | undefined;
   Events: undefined;
   Community: undefined;
   Chats: undefined;

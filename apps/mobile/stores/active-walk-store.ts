@@ -8,8 +8,17 @@ import type { Route } from '@crosspaws/domain/walking/route';
 import type { Walk, WalkSummary } from '@crosspaws/domain/walking/walk';
 import { create } from 'zustand';
 import type { DogsStatus } from './presence-store';
+import type { SharingEndReason } from './sharing-store';
 
 export type LocationStatus = 'ok' | 'lost' | 'approximate' | 'denied';
+
+/** A period in which alerts cannot work. */
+export interface Outage {
+  cause: 'connection' | 'location';
+  lastObservedAt: number;
+  /** Whether a local notification has reported it. */
+  isNotified: boolean;
+}
 
 export interface DetourOffer {
   /** Null unless it is a clear gain. */
@@ -46,6 +55,8 @@ export interface ActiveWalkState {
   pace: Pace;
   /** The latest search for a detour, with the dogs that were in the way. */
   detourCheck: { startedAt: number; dogIds: string[] } | null;
+  outage: Outage | null;
+  announcedSharingEnd: SharingEndReason | null;
   /** When tracking started or a fix was last accepted. */
   signalAt: number;
   savedAt: number;
@@ -69,6 +80,8 @@ export const useActiveWalkStore = create<ActiveWalkState>()(() => ({
   fixFilter: EMPTY_FIX_FILTER,
   pace: INITIAL_PACE,
   detourCheck: null,
+  outage: null,
+  announcedSharingEnd: null,
   signalAt: 0,
   savedAt: 0,
 }));

@@ -12,6 +12,8 @@ interface SharingPeriod extends SharingStatus {
   updatedAt: number;
 }
 
+export type WalkAudience = SharingChoice['visibility'] | 'nobody';
+
 /** Why this phone stopped sharing although the user did not ask it to. */
 export type SharingEndReason = 'expired' | 'permission' | 'server' | 'start-failed';
 
@@ -20,6 +22,10 @@ export interface SharingState {
   uid: string | null;
   /** Prefills the next choice: this phone's latest dogs, and the audience kept with the account. */
   choice: SharingChoice;
+  /** Who saw the previous walk at its start. Null until the first walk has asked. */
+  walkAudience: WalkAudience | null;
+  /** The dogs picked for the next walk, which may include a missing one. Cleared when it ends. */
+  pickedDogIds: string[] | null;
   /** Non-null while this phone shares, as the server last reported it. */
   period: SharingPeriod | null;
   /** The period that another of the account's phones is publishing. */
@@ -42,6 +48,8 @@ export interface SharingState {
 export const useSharingStore = create<SharingState>()(() => ({
   uid: null,
   choice: { dogIds: [], visibility: 'public' },
+  walkAudience: null,
+  pickedDogIds: null,
   period: null,
   remotePeriod: null,
   confirmedAt: 0,

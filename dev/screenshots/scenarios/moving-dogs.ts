@@ -60,7 +60,7 @@ async function openPreview({ page, t }: ScenarioContext): Promise<void> {
 
 async function startWalk({ page, t }: ScenarioContext): Promise<void> {
   await getButton(page, t('walking:preview.start')).click();
-  await getButton(page, t('common:actions.continue')).click();
+  await getButton(page, t('common:actions.dismiss')).click();
 }
 
 export const scenarios: Scenario[] = [

@@ -13,6 +13,8 @@ const PLACE_NAME = 'The swimming spot';
 const FAST_SPEED_FACTOR = 25;
 /** Covers a simulated walk to the park on a slow machine. */
 const TEXT_TIMEOUT_MS = 2 * MINUTE_MS;
+/** On Pocitos beach, off the streets. */
+const BEACH_DESTINATION = { lat: -34.9137, lng: -56.1452, name: 'The shore', parkId: null };
 /** In Punta del Este, which no bundled region covers. */
 const UNMAPPED_POSITION = { lat: -34.9626, lng: -54.9451 };
 const UNMAPPED_DESTINATION = { lat: -34.9688, lng: -54.9516, name: 'Lighthouse', parkId: null };
@@ -38,11 +40,10 @@ async function capturePlanning({ page, t, captureScreen }: ScenarioContext): Pro
   await page.getByRole('button', { name: /^Rocco, .*\smin/ }).waitFor();
   await captureScreen('preview');
 
-  await getButton(page, t('walking:preview.start')).click();
-  const continueButton = getButton(page, t('common:actions.continue'));
-  await continueButton.click({ trial: true });
+  await getButton(page, t('walking:preview.startShared')).click();
+  await page.getByText(t('presence:sharing.caption.public'), { exact: true }).waitFor();
   await captureScreen('first-walk');
-  await continueButton.click();
+  await getButton(page, t('common:actions.dismiss')).click();
 }
 
 async function captureDogs({ page, t, captureScreen }: ScenarioContext): Promise<void> {
@@ -84,8 +85,18 @@ async function captureRerouteToArrival(context: ScenarioContext): Promise<void> 
   await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
   await captureText(context, 'arrival', t('proximity:arrival.title', { name: PARK_NAME }));
 
+  await getButton(page, t('walking:legs.headBack')).click();
+  await captureText(context, 'head-back', t('walking:metrics.toGo'));
+
+  await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
+  await captureText(context, 'back-at-start', t('walking:legs.arrived'));
+
   await slideControl(page, t('walking:endWalk'));
   await captureText(context, 'summary', t('walking:summary.title'));
+
+  await getButton(page, t('common:actions.done')).click();
+  await getButton(page, t('walking:startWalk')).click();
+  await captureText(context, 'destinations-recent', t('walking:picker.recent'));
 }
 
 async function captureLocationProblems(context: ScenarioContext): Promise<void> {
@@ -112,6 +123,46 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'loop',
+    email: 'ana@example.com',
+    simulator: { speedFactor: 0 },
+    async run(context) {
+      const { page, t, captureScreen } = context;
+      await getButton(page, t('walking:startWalk')).click();
+      await getButton(page, t('walking:loop.name', { minutes: 15 })).click();
+      await page.getByText(/ km · /).waitFor();
+      await captureScreen('loop-preview');
+
+      await page.getByText(t('walking:ownDogs.change'), { exact: true }).click();
+      await page.getByRole('radio', { name: t('presence:sheet.nobody') }).click();
+      await captureScreen('walk-options');
+      await getButton(page, t('common:actions.done')).click();
+
+      await getButton(page, t('walking:preview.start')).click();
+      await getButton(page, t('common:actions.more')).click();
+      await captureText(context, 'menu', t('walking:menu.ranOff'));
+      await getButton(page, t('common:actions.cancel')).click();
+
+      await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
+      await captureText(context, 'loop-end', t('walking:legs.arrived'));
+    },
+  },
+  {
+    name: 'last-stretch',
+    email: 'ana@example.com',
+    simulator: { speedFactor: FAST_SPEED_FACTOR / 2 },
+    async run(context) {
+      const { page, t } = context;
+      await openScreen(page, 'Tabs', { screen: 'Map', params: { destination: BEACH_DESTINATION } });
+      await getButton(page, t('walking:preview.startPrivately')).click();
+      await captureText(
+        context,
+        'last-stretch',
+        t('walking:guidance.lastStretch', { name: BEACH_DESTINATION.name }),
+      );
+    },
+  },
+  {
     name: 'just-walk',
     email: 'ana@example.com',
     simulator: { speedFactor: 0 },
@@ -119,7 +170,7 @@ export const scenarios: Scenario[] = [
       const { page, t, captureScreen } = context;
       await getButton(page, t('walking:startWalk')).click();
       await page.getByRole('button', { name: t('walking:picker.justWalk') }).click();
-      await getButton(page, t('common:actions.continue')).click();
+      await getButton(page, t('walking:preview.startPrivately')).click();
       await page.getByRole('button', { name: /^Nala, .*\smin/ }).waitFor();
       await captureScreen('just-walk');
       await captureLocationProblems(context);
@@ -161,8 +212,7 @@ export const scenarios: Scenario[] = [
       await openScreen(page, 'Tabs', { screen: 'Map', params });
       await captureText(context, 'no-region-preview', t('walking:route.errorTitle'));
 
-      await getButton(page, t('walking:preview.startWithoutRoute')).click();
-      await getButton(page, t('common:actions.continue')).click();
+      await getButton(page, t('walking:preview.startPrivately')).click();
       await captureText(context, 'no-region', t('walking:dogs.noneNearby'));
     },
   },

@@ -31,16 +31,15 @@ export function findEndWalkControl() {
   return screen.findByRole('button', { name: 'End walk' });
 }
 
-/** Presses `buttonName`, then continues past the explanation of the first walk. */
-export async function startFirstWalk(buttonName: string | RegExp = 'Start'): Promise<void> {
+export async function startPreviewedWalk(buttonName: string | RegExp = 'Start'): Promise<void> {
   await pressButton(buttonName);
-  await pressButton('Continue');
   await findEndWalkControl();
 }
 
-export async function startWalkWithoutDestination(): Promise<void> {
+export async function startWalkWithoutDestination(buttonName?: string): Promise<void> {
   await pressButton('Start a walk');
-  await startFirstWalk(/Just walk/);
+  await pressButton(/Just walk/);
+  await startPreviewedWalk(buttonName);
 }
 
 export async function slideToEndWalk(): Promise<void> {

@@ -1,11 +1,11 @@
 import type { Dog } from '@crosspaws/domain/dogs/dog';
 import { sharingChoiceSchema, type SharingChoice } from '@crosspaws/domain/presence/sharing';
-import { intersection } from 'es-toolkit/array';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/core/use-session';
 import { useZodForm } from '../../hooks/core/use-zod-form';
 import { useMyDogs } from '../../hooks/dogs/use-dogs';
+import { useWalkDogs } from '../../hooks/walking/use-walk-dogs';
 import { shareLocation } from '../../lib/presence/sharing';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSharingStore } from '../../stores/sharing-store';
@@ -31,8 +31,7 @@ function SharingForm({ dogs, onClose }: SharingSheetProps & { dogs: Dog[] }) {
   const { period, choice } = useSharingStore();
   const isWalking = useActiveWalkStore((state) => state.walk !== null);
   const previousChoice = period ?? choice;
-  const ownDogIds = dogs.map(({ id }) => id);
-  const previousDogIds = intersection(ownDogIds, previousChoice.dogIds);
+  const walkDogs = useWalkDogs();
 
   async function applyChoice(nextChoice: SharingChoice) {
     await shareLocation(session, nextChoice);
@@ -42,7 +41,7 @@ function SharingForm({ dogs, onClose }: SharingSheetProps & { dogs: Dog[] }) {
   const { control, submitForm } = useZodForm({
     schema: formSchema,
     defaultValues: {
-      dogIds: previousDogIds.length > 0 ? previousDogIds : ownDogIds,
+      dogIds: walkDogs.map(({ id }) => id),
       visibility: previousChoice.visibility,
     },
     onSubmit: applyChoice,

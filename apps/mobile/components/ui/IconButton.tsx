@@ -8,7 +8,7 @@ interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  variant?: 'floating' | 'filled' | 'plain';
+  variant?: 'floating' | 'filled' | 'secondary' | 'plain';
   color?: ColorName;
   isDisabled?: boolean;
   isRepeatable?: boolean;
@@ -35,6 +35,7 @@ export function IconButton({
         styles.button,
         variant === 'floating' && [shadows.floating, { backgroundColor: colors.card }],
         variant === 'filled' && { backgroundColor: colors[color] },
+        variant === 'secondary' && { backgroundColor: colors.controlFill },
         isDisabled && styles.disabled,
       ]}
     >

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type MenuItem } from './ActionSheet';
 import { IconButton } from './IconButton';
 
+const ICON_COLORS = { floating: 'accent', secondary: 'text', plain: 'secondaryText' } as const;
+
 interface OverflowMenuProps {
   /** Defaults to "More options". */
   label?: string;
   items: readonly MenuItem[];
-  /** `floating` suits a header; `plain` suits a card or a row. */
-  variant?: 'floating' | 'plain';
+  /** `floating` suits a header, `secondary` a row of buttons, and `plain` a card or a list row. */
+  variant?: keyof typeof ICON_COLORS;
 }
 
 export function OverflowMenu({ label, items, variant = 'floating' }: OverflowMenuProps) {
@@ -22,7 +24,7 @@ export function OverflowMenu({ label, items, variant = 'floating' }: OverflowMen
         icon="dots-horizontal"
         label={label ?? t('actions.more')}
         variant={variant}
-        color={variant === 'plain' ? 'secondaryText' : 'accent'}
+        color={ICON_COLORS[variant]}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <ActionSheet items={items} onClose={() => setIsOpen(false)} />}

@@ -71,7 +71,7 @@ export function SlideToConfirm({ label, onConfirm }: SlideToConfirmProps) {
 const styles = StyleSheet.create({
   track: { padding: spacing.xs, borderRadius: radii.pill },
   rail: { minHeight: sizes.button, justifyContent: 'center' },
-  label: { paddingHorizontal: sizes.button },
+  label: { paddingLeft: sizes.button, paddingRight: spacing.sm },
   thumb: {
     position: 'absolute',
     left: 0,

@@ -1,8 +1,12 @@
 import type { Destination } from '@crosspaws/domain/walking/destination';
+import { differenceWith } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/core/use-now';
 import { useDestinationOptions } from '../../hooks/walking/use-destination-options';
+import type { DestinationOption } from '../../lib/walking/destinations';
+import { isSameDestination, type RecentDestination } from '../../lib/walking/recent-destinations';
 import { spacing } from '../../theme/tokens';
 import { ListGroupItem } from '../ui/ListGroupItem';
 import { Notice } from '../ui/Notice';
@@ -17,19 +21,29 @@ const MAX_SEARCH_LENGTH = 100;
 
 interface DestinationListProps {
   onSelect: (destination: Destination) => void;
-  /** Shown above the saved places while the search field is empty. */
+  /** Shown above the sections while the search field is empty. */
   header?: ReactElement | null;
+  recentDestinations?: RecentDestination[] | null;
 }
 
 /** Fills its parent and scrolls. Has no horizontal padding. */
-export function DestinationList({ onSelect, header }: DestinationListProps) {
+export function DestinationList({ onSelect, header, recentDestinations }: DestinationListProps) {
   const { t } = useTranslation(['walking', 'saved-places', 'errors', 'common']);
   const [searchText, setSearchText] = useState('');
-  const { placeOptions, parkOptions, parksState } = useDestinationOptions(searchText);
+  const now = useNow();
   const isSearching = searchText.trim() !== '';
+  const { recentOptions, placeOptions, parkOptions, parksState } = useDestinationOptions(
+    searchText,
+    isSearching ? [] : (recentDestinations ?? []),
+  );
+  const omitRecent = (options: DestinationOption[]) =>
+    differenceWith(options, recentOptions, (first, second) =>
+      isSameDestination(first.destination, second.destination),
+    );
   const sections = [
-    { key: 'places', title: t('saved-places:title'), data: placeOptions },
-    { key: 'parks', title: t('picker.parks'), data: parkOptions },
+    { key: 'recent', title: t('picker.recent'), data: recentOptions },
+    { key: 'places', title: t('saved-places:title'), data: omitRecent(placeOptions) },
+    { key: 'parks', title: t('picker.parks'), data: omitRecent(parkOptions) },
   ];
 
   function renderFooter() {
@@ -92,7 +106,7 @@ export function DestinationList({ onSelect, header }: DestinationListProps) {
         )}
         renderItem={({ item, index, section }) => (
           <ListGroupItem index={index} count={section.data.length}>
-            <DestinationRow option={item} onPress={() => onSelect(item.destination)} />
+            <DestinationRow option={item} now={now} onPress={() => onSelect(item.destination)} />
           </ListGroupItem>
         )}
       />

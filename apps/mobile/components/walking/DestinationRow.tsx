@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatLength } from '../../lib/i18n/format';
+import { formatDay, formatLength } from '../../lib/i18n/format';
 import type { DestinationOption } from '../../lib/walking/destinations';
 import type { Tone } from '../../theme/tokens';
 import type { IconName } from '../ui/Icon';
@@ -8,6 +8,7 @@ import { ListRow } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
 
 const TILES: Record<DestinationOption['kind'], { icon: IconName; tone: Tone }> = {
+  recent: { icon: 'history', tone: 'blue' },
   'saved-place': { icon: 'star', tone: 'amber' },
   park: { icon: 'tree', tone: 'green' },
   'dog-park': { icon: 'dog-side', tone: 'green' },
@@ -15,15 +16,17 @@ const TILES: Record<DestinationOption['kind'], { icon: IconName; tone: Tone }> =
 
 interface DestinationRowProps {
   option: DestinationOption;
+  now: number;
   onPress: () => void;
 }
 
-export function DestinationRow({ option, onPress }: DestinationRowProps) {
+export function DestinationRow({ option, now, onPress }: DestinationRowProps) {
   const { t } = useTranslation('walking');
-  const { kind, destination, distanceM, dogCount, parkTags } = option;
+  const { kind, destination, distanceM, dogCount, parkTags, usedAt } = option;
   const details = [
     distanceM === 0 ? t('picker.inside') : formatLength(distanceM),
     ...parkTags.map((tag) => t(`picker.parkTags.${tag}`)),
+    ...(usedAt ? [formatDay(usedAt, now)] : []),
   ];
 
   return (

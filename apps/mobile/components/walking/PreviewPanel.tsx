@@ -1,11 +1,13 @@
 import type { DogSummary } from '@crosspaws/domain/dogs/dog';
+import { isAlreadyAtDestination } from '@crosspaws/domain/walking/arrival';
 import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
-import type { Destination } from '@crosspaws/domain/walking/destination';
+import type { LegDestination } from '@crosspaws/domain/walking/destination';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/core/use-now';
 import { useHasPreciseLocation } from '../../hooks/map/use-has-precise-location';
 import type { RouteChoice, RoutePreview } from '../../hooks/walking/use-route-preview';
+import type { WalkLauncher } from '../../hooks/walking/use-walk-launcher';
 import { formatLength } from '../../lib/i18n/format';
 import { formatDogNames } from '../../lib/walking/detour-text';
 import {
@@ -13,22 +15,20 @@ import {
   formatStraightLine,
   formatWalkingTime,
 } from '../../lib/walking/guidance-text';
-import type { WalkPlan } from '../../lib/walking/start-walk';
+import type { PreviewTarget } from '../../lib/walking/preview-target';
 import { useSessionStore } from '../../stores/session-store';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { FloatingPanel } from '../ui/FloatingPanel';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { SegmentedPicker } from '../ui/SegmentedPicker';
-import { Separator } from '../ui/Separator';
 import { SkeletonList } from '../ui/SkeletonList';
 import { DetourNote } from './DetourNote';
 import { DogListHeading } from './DogListHeading';
 import { ListedDogList } from './ListedDogList';
 import { PanelHeading } from './PanelHeading';
-import { WalkDogsRow } from './WalkDogsRow';
+import { StartControls } from './StartControls';
 
 const VISIBLE_ROW_COUNT = 2;
 const ROUTE_CHOICES: RouteChoice[] = ['fewer-dogs', 'direct'];
@@ -96,44 +96,25 @@ function RouteDogsSummary({ preview }: { preview: RoutePreview }) {
   );
 }
 
-interface PreviewPanelProps {
-  destination: Destination;
+interface PreviewHeadingProps {
+  target: PreviewTarget;
+  /** Null for "Just walk", and for a loop until there is a fix. */
+  destination: LegDestination | null;
   preview: RoutePreview;
-  walkDogs: DogSummary[];
-  avoidance: Avoidance;
-  /** True when the route would replace that of a running walk. */
-  isWalking: boolean;
-  isStarting: boolean;
-  onSelectDog: (dogId: string) => void;
-  onStart: (plan: WalkPlan) => void;
 }
 
-export function PreviewPanel({
-  destination,
-  preview,
-  walkDogs,
-  avoidance,
-  isWalking,
-  isStarting,
-  onSelectDog,
-  onStart,
-}: PreviewPanelProps) {
+function PreviewHeading({ target, destination, preview }: PreviewHeadingProps) {
   const { t } = useTranslation('walking');
   const { route, loadState } = preview;
   const fix = useSessionStore((state) => state.fix);
-  const hasPreciseLocation = useHasPreciseLocation();
   const now = useNow();
-  const isLoading = loadState.status === 'loading' && hasPreciseLocation;
-  const plan = {
-    destination,
-    route,
-    routeErrorCode: loadState.errorCode,
-    isAvoidingDogs: preview.choice === 'fewer-dogs',
-  };
 
   function getSubtitle() {
-    if (isLoading) return t('preview.loading');
-    if (!route) return fix && formatStraightLine(fix, destination);
+    if (!fix || !destination) return t('preview.noPosition');
+    if (loadState.status === 'loading') return t('preview.loading');
+    if (isAlreadyAtDestination(destination, route, fix)) return t('picker.inside');
+    if (!route)
+      return destination.loop ? t('loop.unavailable') : formatStraightLine(fix, destination);
     return t('preview.details', {
       duration: formatWalkingTime(route.durationS),
       distance: formatLength(route.distanceM),
@@ -141,10 +122,51 @@ export function PreviewPanel({
     });
   }
 
-  function getStartLabel() {
-    if (isWalking) return t('preview.switch');
-    return t(loadState.errorCode ? 'preview.startWithoutRoute' : 'preview.start');
+  if (target.kind === 'just-walk') {
+    return <PanelHeading title={t('picker.justWalk')} subtitle={t('picker.justWalkHint')} />;
   }
+  if (target.kind === 'place') {
+    return <PanelHeading title={target.destination.name} subtitle={getSubtitle()} />;
+  }
+  return (
+    <>
+      <PanelHeading
+        title={preview.isOutAndBack ? t('loop.outAndBack') : target.name}
+        subtitle={getSubtitle()}
+      />
+      {preview.isOutAndBack && <AppText variant="caption">{t('loop.outAndBackHint')}</AppText>}
+    </>
+  );
+}
+
+interface PreviewPanelProps extends PreviewHeadingProps {
+  walkDogs: DogSummary[];
+  avoidance: Avoidance;
+  launcher: WalkLauncher;
+  onSelectDog: (dogId: string) => void;
+}
+
+export function PreviewPanel({
+  target,
+  destination,
+  preview,
+  walkDogs,
+  avoidance,
+  launcher,
+  onSelectDog,
+}: PreviewPanelProps) {
+  const { route, loadState } = preview;
+  const hasFix = useSessionStore((state) => state.fix !== null);
+  const hasPreciseLocation = useHasPreciseLocation();
+  const isLoading = hasFix && destination !== null && loadState.status === 'loading';
+  const isLoop = target.kind === 'loop';
+  const plan = {
+    // A loop whose route failed to load starts as "Just walk".
+    destination: isLoop && loadState.errorCode ? null : destination,
+    route,
+    routeErrorCode: loadState.errorCode,
+    isAvoidingDogs: preview.choice === 'fewer-dogs',
+  };
 
   return (
     <FloatingPanel>
@@ -154,28 +176,18 @@ export function PreviewPanel({
         avoidance={avoidance}
         onSelectDog={onSelectDog}
       >
-        <PanelHeading title={destination.name} subtitle={getSubtitle()} />
+        <PreviewHeading target={target} destination={destination} preview={preview} />
         <RouteChoicePicker preview={preview} />
         <DetourNote unavoidedDogs={preview.unavoidedDogs} hasFailed={preview.hasDetourFailed} />
         {isLoading && <SkeletonList rowCount={2} />}
         {route && <RouteDogsSummary preview={preview} />}
       </ListedDogList>
-      <View>
-        {walkDogs.length > 0 && (
-          <>
-            <Separator />
-            <WalkDogsRow dogs={walkDogs} />
-          </>
-        )}
-        <Button
-          variant="success"
-          icon="play"
-          label={getStartLabel()}
-          isDisabled={!hasPreciseLocation}
-          isLoading={isStarting}
-          onPress={() => onStart(plan)}
-        />
-      </View>
+      <StartControls
+        plan={plan}
+        dogs={walkDogs}
+        launcher={launcher}
+        isDisabled={!hasPreciseLocation || (isLoop && !hasFix)}
+      />
     </FloatingPanel>
   );
 }

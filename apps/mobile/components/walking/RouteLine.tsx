@@ -4,6 +4,7 @@ import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
 
 const LINE_WIDTH = 6;
+const LAST_STRETCH_WIDTH = 4;
 const CASING_WIDTH = 10;
 
 interface RouteLineProps {
@@ -13,9 +14,10 @@ interface RouteLineProps {
   progressM: number;
 }
 
-export function RouteLine({ route: { polyline }, otherRoute, progressM }: RouteLineProps) {
+export function RouteLine({ route, otherRoute, progressM }: RouteLineProps) {
   const { map } = useServices();
   const { colors } = useTheme();
+  const polyline = route.lastStretchM ? route.polyline.slice(0, -1) : route.polyline;
   const { walked, remaining } = splitPolyline(polyline, progressM);
   const dimmedColor = `${colors.secondaryText}99`;
 
@@ -31,6 +33,15 @@ export function RouteLine({ route: { polyline }, otherRoute, progressM }: RouteL
       <map.Line id="route-casing" points={polyline} color={colors.card} width={CASING_WIDTH} />
       <map.Line id="route-walked" points={walked} color={dimmedColor} width={LINE_WIDTH} />
       <map.Line id="route-remaining" points={remaining} color={colors.accent} width={LINE_WIDTH} />
+      {route.lastStretchM !== undefined && (
+        <map.Line
+          id="route-last-stretch"
+          points={route.polyline.slice(-2)}
+          color={colors.accent}
+          width={LAST_STRETCH_WIDTH}
+          isDashed
+        />
+      )}
     </>
   );
 }

@@ -3,11 +3,42 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/core/use-session';
 import { useKeyedState } from '../../hooks/map/use-keyed-state';
 import { useOpenSettingsAction } from '../../hooks/map/use-open-settings-action';
+import { useStoredValue } from '../../hooks/walking/use-stored-value';
+import { introReadFlag } from '../../lib/walking/intro-storage';
 import { reloadRoute } from '../../lib/walking/walk-route';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { Notice } from '../ui/Notice';
 import { RouteErrorNotice } from './RouteErrorNotice';
+
+/** The limits of the dog list, shown until dismissed while there is nothing more urgent. */
+function IntroNotice() {
+  const { t } = useTranslation('walking');
+  const session = useSession();
+  const isUnread = useStoredValue(introReadFlag) === null;
+  const [isDismissed, setIsDismissed] = useState(false);
+  const hasBanner = useActiveWalkStore(
+    ({ alert, routeChange, dogsStatus }) =>
+      alert !== null || routeChange !== null || dogsStatus === 'stale',
+  );
+  if (!isUnread || isDismissed || hasBanner) return null;
+
+  function dismissIntro() {
+    setIsDismissed(true);
+    void introReadFlag.writeValue(session, true);
+  }
+
+  return (
+    <Notice
+      isFloating
+      tone="blue"
+      icon="paw"
+      title={t('intro.title')}
+      message={t('intro.message')}
+      onDismiss={dismissIntro}
+    />
+  );
+}
 
 /** The most serious problem of the running walk. One at a time, so that the map stays visible. */
 export function WalkStatusNotice() {
@@ -48,7 +79,7 @@ export function WalkStatusNotice() {
       />
     );
   }
-  if (!routeErrorCode || isRouteErrorDismissed) return null;
+  if (!routeErrorCode || isRouteErrorDismissed) return <IntroNotice />;
   return (
     <RouteErrorNotice
       errorCode={routeErrorCode}

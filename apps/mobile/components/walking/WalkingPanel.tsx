@@ -1,5 +1,5 @@
 import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
-import type { Walk } from '@crosspaws/domain/walking/walk';
+import { getRouteAhead, type Walk } from '@crosspaws/domain/walking/walk';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,18 +7,17 @@ import { useAction } from '../../hooks/core/use-action';
 import { useSession } from '../../hooks/core/use-session';
 import { useDetourOffer } from '../../hooks/walking/use-detour-offer';
 import { formatDetourOffer } from '../../lib/walking/detour-text';
-import { endWalk } from '../../lib/walking/end-walk';
 import { applyDetour } from '../../lib/walking/walk-detours';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { spacing } from '../../theme/tokens';
 import { SharingToggle } from '../presence/SharingToggle';
 import { Chip } from '../ui/Chip';
 import { FloatingPanel } from '../ui/FloatingPanel';
-import { SlideToConfirm } from '../ui/SlideToConfirm';
 import { DetourNote } from './DetourNote';
 import { DogListHeading } from './DogListHeading';
 import { ListedDogList } from './ListedDogList';
 import { ProgressMetrics } from './ProgressMetrics';
+import { WalkActions } from './WalkActions';
 
 const VISIBLE_ROW_COUNT = 2;
 
@@ -26,17 +25,23 @@ interface WalkingPanelProps {
   walk: Walk;
   avoidance: Avoidance;
   onSelectDog: (dogId: string) => void;
+  onChangeDestination: () => void;
 }
 
-export function WalkingPanel({ walk, avoidance, onSelectDog }: WalkingPanelProps) {
+export function WalkingPanel({
+  walk,
+  avoidance,
+  onSelectDog,
+  onChangeDestination,
+}: WalkingPanelProps) {
   const { t } = useTranslation('walking');
   const session = useSession();
   const { runAction } = useAction();
-  const { route, listedDogs, mayCrossDogs, dogsStatus } = useActiveWalkStore();
+  const { route, listedDogs, mayCrossDogs, dogsStatus, locationStatus } = useActiveWalkStore();
   const { detour, unavoidedDogs, hasFailed } = useDetourOffer();
   const [isMinimized, setIsMinimized] = useState(false);
 
-  const routeAhead = walk.hasArrived ? null : route;
+  const routeAhead = getRouteAhead(walk, route);
   const count = listedDogs.filter(({ isPassed }) => !isPassed).length;
   const hasOnlyPassedDogs = count === 0 && listedDogs.length > 0;
   const listName = routeAhead && !hasOnlyPassedDogs ? 'ahead' : 'nearby';
@@ -67,7 +72,9 @@ export function WalkingPanel({ walk, avoidance, onSelectDog }: WalkingPanelProps
             <>
               <DogListHeading
                 title={count > 0 ? t(`dogs.${listName}Count`, { count }) : t(`dogs.${listName}`)}
-                emptyMessage={listedDogs.length > 0 ? null : emptyMessage}
+                emptyMessage={
+                  listedDogs.length === 0 && locationStatus === 'ok' ? emptyMessage : null
+                }
                 status={dogsStatus}
                 mayCrossCount={listedDogs.length > 0 ? mayCrossDogs.length : 0}
               />
@@ -75,7 +82,7 @@ export function WalkingPanel({ walk, avoidance, onSelectDog }: WalkingPanelProps
             </>
           )}
         </ListedDogList>
-        {!isMinimized && <SlideToConfirm label={t('endWalk')} onConfirm={() => endWalk(session)} />}
+        {!isMinimized && <WalkActions walk={walk} onChangeDestination={onChangeDestination} />}
       </FloatingPanel>
     </>
   );

@@ -44,13 +44,18 @@ function useHeadingDeg({ mode, route }: CameraOptions): number {
   return headingDeg;
 }
 
+function getPreviewedPoints({ mode, route }: CameraOptions): Point[] | null {
+  if (mode.name !== 'preview') return null;
+  return route?.polyline ?? (mode.target.kind === 'place' ? [mode.target.destination] : null);
+}
+
 /** The camera follows the mode until a gesture suspends it. A new mode or radius resumes it. */
 export function useMapCamera(options: CameraOptions) {
   const { mode, route, radiusM, dogs, selectedPoint } = options;
   const position = useFollowedPosition(mode);
   const headingDeg = useHeadingDeg(options);
   const { width } = useWindowDimensions();
-  const previewedPoints = mode.name === 'preview' ? (route?.polyline ?? [mode.destination]) : null;
+  const previewedPoints = getPreviewedPoints(options);
   const [override, setOverride] = useKeyedState<MapViewport | 'gesture'>([
     mode.name,
     radiusM,

@@ -17,7 +17,7 @@ export function useMapMarkers(viewModel: MapViewModel, viewportSize: Size) {
   const allWalkPins = usePlannedWalkPins(viewModel.area, viewport.center);
   const allPlacePins = useSavedPlacePins(viewport.center);
   const walkPins = hasTabBar ? allWalkPins : [];
-  const placePins = hasTabBar ? allPlacePins : [];
+  const placePins = viewModel.hasSavedPlaces ? allPlacePins : [];
   const endPoint = route?.polyline.at(-1) ?? destination;
 
   const layout = layOutMarkers(viewModel.dogs, {

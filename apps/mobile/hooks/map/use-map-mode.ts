@@ -1,9 +1,13 @@
-import { destinationSchema, type Destination } from '@crosspaws/domain/walking/destination';
 import type { Walk, WalkSummary } from '@crosspaws/domain/walking/walk';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { dismissSummary } from '../../lib/walking/end-walk';
+import {
+  parsePreviewTarget,
+  type PreviewParams,
+  type PreviewTarget,
+} from '../../lib/walking/preview-target';
 import type { TabParams } from '../../navigation/route-params';
 import { useMapVisibilityStore } from '../../stores/map-visibility-store';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
@@ -14,11 +18,18 @@ import { useKeyedState } from './use-keyed-state';
 export type MapMode =
   | { name: 'browse' }
   | { name: 'picker' }
-  | { name: 'preview'; destination: Destination }
+  | { name: 'preview'; target: PreviewTarget }
   | { name: 'walking'; walk: Walk }
   | { name: 'summary'; summary: WalkSummary };
 
-/** Decides which overlay the map shows. The previewed destination is the tab's route parameter. */
+/** `setParams` merges, so every parameter must be cleared by name. */
+const EMPTY_PARAMS: PreviewParams = {
+  destination: undefined,
+  loopMinutes: undefined,
+  isJustWalk: undefined,
+};
+
+/** Decides which overlay the map shows. The preview's target is in the tab's route parameters. */
 export function useMapMode() {
   const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Map'>>();
   const { params } = useRoute<RouteProp<TabParams, 'Map'>>();
@@ -27,25 +38,30 @@ export function useMapMode() {
   const walk = useActiveWalkStore((state) => state.walk);
   const summary = useActiveWalkStore((state) => state.summary);
   const [isPicking, setIsPicking] = useKeyedState<boolean>(walk?.startedAt);
-  // A deep link can put any string in a parameter.
-  const destination = destinationSchema.optional().safeParse(params?.destination).data;
+  const target = parsePreviewTarget(params);
 
   function getMode(): MapMode {
-    if (destination) return { name: 'preview', destination };
+    if (target) return { name: 'preview', target };
+    if (isPicking) return { name: 'picker' };
     if (walk) return { name: 'walking', walk };
     if (summary) return { name: 'summary', summary };
-    return { name: isPicking ? 'picker' : 'browse' };
+    return { name: 'browse' };
   }
 
   const mode = getMode();
   const hasTabBar = mode.name === 'browse' || mode.name === 'summary';
 
-  function setDestination(nextDestination: Destination | undefined) {
-    navigation.setParams({ destination: nextDestination });
+  function openPreview(previewParams: PreviewParams) {
+    navigation.setParams({ ...EMPTY_PARAMS, ...previewParams });
+  }
+
+  function closePlanning() {
+    setIsPicking(false);
+    navigation.setParams(EMPTY_PARAMS);
   }
 
   function goBack() {
-    if (mode.name === 'preview') setDestination(undefined);
+    if (mode.name === 'preview') navigation.setParams(EMPTY_PARAMS);
     if (mode.name === 'picker') setIsPicking(false);
     if (mode.name === 'summary') dismissSummary();
   }
@@ -62,5 +78,14 @@ export function useMapMode() {
     navigation.setOptions({ tabBarStyle: { height, display: hasTabBar ? 'flex' : 'none' } });
   }, [navigation, hasTabBar, height]);
 
-  return { mode, hasTabBar, openPicker: () => setIsPicking(true), setDestination, goBack };
+  return {
+    mode,
+    hasTabBar,
+    /** Whether the map pins saved places, and a long press adds one. */
+    hasSavedPlaces: hasTabBar || mode.name === 'picker',
+    openPicker: () => setIsPicking(true),
+    openPreview,
+    closePlanning,
+    goBack,
+  };
 }

@@ -1,10 +1,12 @@
 import { listForecastDogs } from '@crosspaws/domain/walking/dog-forecast';
+import { getRouteAhead } from '@crosspaws/domain/walking/walk';
 import { uniqBy } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { useShallow } from 'zustand/react/shallow';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useNearbyDogs } from '../presence/use-nearby-dogs';
 import { useAvoidance } from '../walking/use-avoidance';
+import { usePreviewDestination } from '../walking/use-preview-destination';
 import { useRoutePreview } from '../walking/use-route-preview';
 import { useWalkLauncher } from '../walking/use-walk-launcher';
 import { useIsScreenVisible } from '../core/use-is-screen-visible';
@@ -19,20 +21,21 @@ export function useMapViewModel() {
   const isVisible = useIsScreenVisible();
   const { isSignalLost } = usePositionUpdates(isVisible);
   const modeControls = useMapMode();
-  const { mode, setDestination } = modeControls;
+  const { mode, closePlanning } = modeControls;
   const { walkDogs, avoidance, setDogMarked } = useAvoidance();
-  const launcher = useWalkLauncher({ dogs: walkDogs, avoidance }, () => setDestination(undefined));
+  const launcher = useWalkLauncher({ dogs: walkDogs, avoidance }, closePlanning);
 
   const progress = useActiveWalkStore(
     useShallow((state) =>
       pick(state, ['walk', 'route', 'activeDogs', 'listedDogs', 'mayCrossDogs']),
     ),
   );
-  const previewedDestination = mode.name === 'preview' ? mode.destination : null;
+  const target = mode.name === 'preview' ? mode.target : null;
+  const { destination: previewedDestination, showNextLoop } = usePreviewDestination(target);
   const preview = useRoutePreview(previewedDestination, avoidance, isVisible);
-  const { route } = previewedDestination ? preview : progress;
-  const forecast = previewedDestination ? preview.forecast : progress;
-  const routeAhead = mode.name === 'walking' && mode.walk.hasArrived ? null : route;
+  const { route } = target ? preview : progress;
+  const forecast = target ? preview.forecast : progress;
+  const routeAhead = mode.name === 'walking' ? getRouteAhead(mode.walk, route) : route;
   const crossedDogs = routeAhead ? listForecastDogs(forecast) : [];
 
   const center = useNearbyCenter();
@@ -60,7 +63,8 @@ export function useMapViewModel() {
     avoidance,
     setDogMarked,
     isWalking: progress.walk !== null,
-    destination: previewedDestination ?? progress.walk?.destination ?? null,
+    destination: target ? previewedDestination : (progress.walk?.destination ?? null),
+    showNextLoop,
     preview,
     route,
     routeAhead,

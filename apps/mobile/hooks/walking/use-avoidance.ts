@@ -1,23 +1,11 @@
-import { toDogSummary } from '@crosspaws/domain/dogs/dog';
 import { getAvoidance } from '@crosspaws/domain/walking/avoidance';
 import { union, without } from 'es-toolkit/array';
 import { useEffect } from 'react';
 import { setWalkDogs } from '../../lib/walking/walk-detours';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
-import { useSharingStore } from '../../stores/sharing-store';
 import { useSession } from '../core/use-session';
-import { useMyDogs } from '../dogs/use-dogs';
 import { useKeyedState } from '../map/use-keyed-state';
-
-/** The dogs being shared, or else the last ones chosen, or else all of the user's. */
-function useWalkDogs() {
-  const myDogs = useMyDogs();
-  const chosenIds = useSharingStore(({ period, choice }) => (period ?? choice).dogIds);
-  const storedDogs = useActiveWalkStore((state) => state.walk?.dogs);
-  if (myDogs.status !== 'ready') return storedDogs ?? [];
-  const chosenDogs = myDogs.items.filter(({ id }) => chosenIds.includes(id));
-  return (chosenDogs.length > 0 ? chosenDogs : myDogs.items).map(toDogSummary);
-}
+import { useWalkDogs } from './use-walk-dogs';
 
 /**
  * The user's dogs on this walk and the dogs to avoid, which it also applies to a running walk. The

@@ -3,9 +3,11 @@ import { useEffect, useState } from 'react';
 import {
   createParkOption,
   createPlaceOption,
+  createRecentOption,
   searchOptions,
   searchParks,
 } from '../../lib/walking/destinations';
+import type { RecentDestination } from '../../lib/walking/recent-destinations';
 import { useNearbyCenter } from '../map/use-nearby-center';
 import { useUserPosition } from '../map/use-user-position';
 import { useParkDogCounts } from '../presence/use-park-dog-counts';
@@ -23,7 +25,7 @@ function useDebouncedText(text: string): string {
   return debouncedText;
 }
 
-export function useDestinationOptions(searchText: string) {
+export function useDestinationOptions(searchText: string, recentDestinations: RecentDestination[]) {
   const center = useNearbyCenter();
   const position = useUserPosition();
   const savedPlaces = useSavedPlaces();
@@ -40,6 +42,9 @@ export function useDestinationOptions(searchText: string) {
     createParkOption(park, position, dogCounts[park.id]),
   );
   return {
+    recentOptions: recentDestinations.map((recent) =>
+      createRecentOption(recent, position, [...placeOptions, ...parkOptions]),
+    ),
     placeOptions: searchOptions(placeOptions, searchText),
     parkOptions,
     parksState: { ...search, status: requestedText === searchText ? search.status : 'loading' },

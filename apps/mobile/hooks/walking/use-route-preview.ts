@@ -1,7 +1,7 @@
 import { buildScope } from '@crosspaws/domain/presence/scope';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
-import type { Destination } from '@crosspaws/domain/walking/destination';
+import type { LegDestination } from '@crosspaws/domain/walking/destination';
 import {
   DETOUR_CHECK_INTERVAL_MS,
   evaluateDetour,
@@ -55,7 +55,7 @@ function useDogsAlong(route: Route | null, options?: { routeMarginM: number }) {
   return useActiveDogs(fix && route && buildScope(fix, { routes: [route.polyline], ...options }));
 }
 
-function useDirectRoute(destination: Destination | null) {
+function useDirectRoute(destination: LegDestination | null) {
   const session = useSession();
   const fix = useSessionStore((state) => state.fix);
   return useRequest({
@@ -68,7 +68,7 @@ function useDirectRoute(destination: Destination | null) {
 
 /** The direct route to `destination` and the one with fewer dogs, with the dogs along the chosen one. */
 export function useRoutePreview(
-  destination: Destination | null,
+  destination: LegDestination | null,
   avoidance: Avoidance,
   isVisible: boolean,
 ) {
@@ -85,8 +85,9 @@ export function useRoutePreview(
   const areaDogs = useDogsAlong(isVisible ? directRoute : null, { routeMarginM: DETOUR_MARGIN_M });
   const dogsInTheWay = listDogsInTheWay(forecastDogs(directRoute, areaDogs.items), avoidance);
 
-  async function fetchAlternative(baseRoute: Route, target: Destination) {
-    const request = buildRequest(baseRoute, avoidance, getServerNow());
+  async function fetchAlternative(baseRoute: Route, target: LegDestination) {
+    const isLoop = target.loop !== undefined;
+    const request = { ...buildRequest(baseRoute, avoidance, getServerNow()), isLoop };
     const route = await fetchAvoidingRoute(session, request, target, areaDogs.items);
     return {
       route,
@@ -127,6 +128,7 @@ export function useRoutePreview(
     /** Null while there is nothing to choose. */
     routesByChoice: directRoute &&
       fewerDogsRoute && { 'fewer-dogs': fewerDogsRoute, direct: directRoute },
+    isOutAndBack: directRoute?.isOutAndBack ?? false,
     choice,
     setChoice,
     loadState,

@@ -1,13 +1,16 @@
-import { useState } from 'react';
 import { promptForNotifications } from '../../lib/notifications/notification-permission';
-import { introReadFlag } from '../../lib/walking/intro-storage';
-import { startWalk, type WalkPlan } from '../../lib/walking/start-walk';
+import { addRecentDestination } from '../../lib/walking/recent-destinations';
+import { startWalk } from '../../lib/walking/start-walk';
+import type { WalkPlan } from '../../lib/walking/walk-plan';
 import { changeDestination } from '../../lib/walking/walk-route';
+import { getDefaultAudience, shareWalk } from '../../lib/walking/walk-sharing';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
+import { useSharingStore, type WalkAudience } from '../../stores/sharing-store';
 import { useAction } from '../core/use-action';
 import { useSession } from '../core/use-session';
+import { useKeyedState } from '../map/use-keyed-state';
 
-/** Starts a walk, after the explanation if it is the user's first, or redirects the running one. */
+/** Starts a walk and its sharing, or redirects the running walk. */
 export function useWalkLauncher(
   defaults: Pick<WalkPlan, 'dogs' | 'avoidance'>,
   onLaunched: () => void,
@@ -15,39 +18,35 @@ export function useWalkLauncher(
   const session = useSession();
   const { runAction, isRunning } = useAction();
   const isWalking = useActiveWalkStore((state) => state.walk !== null);
-  const [firstPlan, setFirstPlan] = useState<WalkPlan | null>(null);
+  const isSharing = useSharingStore((state) => state.period !== null);
+  const defaultAudience = useSharingStore(getDefaultAudience);
+  const [editedAudience, setAudience] = useKeyedState<WalkAudience>([isWalking, isSharing]);
+  const audience = editedAudience ?? defaultAudience;
 
-  async function applyPlan(plan: WalkPlan) {
-    await (isWalking
-      ? changeDestination(session, plan)
-      : startWalk(session, { ...defaults, ...plan }));
-    onLaunched();
+  async function startNewWalk(plan: WalkPlan, walkAudience: WalkAudience | null) {
+    const { services } = session;
+    await promptForNotifications(services).catch(services.errorReporter.report);
+    await startWalk(session, { ...defaults, ...plan });
+    // Not awaited, so that a slow connection does not delay the walk.
+    if (walkAudience) void shareWalk(session, walkAudience);
   }
 
-  function launchWalk(plan: WalkPlan) {
+  /** `answer` replies to the first walk's question. */
+  function launchWalk(plan: WalkPlan, answer?: WalkAudience) {
     return runAction(async () => {
-      const hasReadIntro = await introReadFlag.readValue(session);
-      return hasReadIntro ? applyPlan(plan) : setFirstPlan(plan);
-    });
-  }
-
-  function launchFirstWalk(plan: WalkPlan) {
-    setFirstPlan(null);
-    return runAction(async () => {
-      const { services } = session;
-      await promptForNotifications(services).catch(services.errorReporter.report);
-      await introReadFlag.writeValue(session, true);
-      await applyPlan(plan);
+      await (isWalking ? changeDestination(session, plan) : startNewWalk(plan, answer ?? audience));
+      onLaunched();
+      await addRecentDestination(session, plan.destination);
     });
   }
 
   return {
     launchWalk,
     isLaunching: isRunning,
-    /** Non-null while the explanation is open. */
-    intro: firstPlan && {
-      onContinue: () => launchFirstWalk(firstPlan),
-      onClose: () => setFirstPlan(null),
-    },
+    /** Who will see the walk. Null when the user must be asked. */
+    audience,
+    setAudience,
   };
 }
+
+export type WalkLauncher = ReturnType<typeof useWalkLauncher>;

@@ -5,6 +5,7 @@ import type { MediaStore } from '../../services/media-store/media-store';
 import { callFunction } from '../firebase/call-function';
 import { toCallableError } from '../firebase/errors';
 import type { Session } from '../offline/session';
+import { storedRecentDestinations } from '../walking/recent-destinations';
 import {
   createJsonEntry,
   writeZipArchive,
@@ -25,9 +26,15 @@ async function listUnsentChangeEntries({ outbox }: Session): Promise<ArchiveEntr
   return changes.length > 0 ? [createJsonEntry('unsent-changes.json', changes)] : [];
 }
 
+async function listRecentDestinationEntries(session: Session): Promise<ArchiveEntry[]> {
+  const entries = await storedRecentDestinations.readValue(session);
+  return entries ? [createJsonEntry('recent-destinations.json', entries)] : [];
+}
+
 /** One function for each kind of data that is kept only on the phone. */
 const LOCAL_DATA_EXPORTERS: ((session: Session) => Promise<ArchiveEntry[]>)[] = [
   listUnsentChangeEntries,
+  listRecentDestinationEntries,
 ];
 
 function getArchivePath(url: string): string {

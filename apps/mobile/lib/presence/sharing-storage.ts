@@ -11,22 +11,32 @@ const storedSharing = defineStoredValue(
   FORMAT_VERSION,
   z.object({
     choice: sharingChoiceSchema,
+    walkAudience: z.enum(['public', 'friends', 'nobody']).nullable().default(null),
     period: sharingStatusSchema.extend({ sharingId: z.string(), updatedAt: z.number() }).nullable(),
     pendingStopIds: z.array(z.string()),
   }),
 );
 
 export async function saveSharing(context: UserContext): Promise<void> {
-  const { uid, choice, period, startingId, pendingStopIds } = useSharingStore.getState();
+  const { uid, choice, walkAudience, period, startingId, pendingStopIds } =
+    useSharingStore.getState();
   if (uid !== context.uid) return;
   // If the process ends before a start's reply, the next one stops that period.
   const stopIds = startingId ? [...pendingStopIds, startingId] : pendingStopIds;
-  await storedSharing.writeValue(context, { choice, period, pendingStopIds: stopIds });
+  await storedSharing.writeValue(context, {
+    choice,
+    walkAudience,
+    period,
+    pendingStopIds: stopIds,
+  });
 }
 
 /** Remembers which dogs are out, for the next walk and the next sharing period. */
 export function chooseDogs(context: UserContext, dogIds: string[]): Promise<void> {
-  useSharingStore.setState(({ choice }) => ({ choice: { ...choice, dogIds } }));
+  useSharingStore.setState(({ choice }) => ({
+    choice: { ...choice, dogIds },
+    pickedDogIds: dogIds,
+  }));
   return saveSharing(context);
 }
 

@@ -1,13 +1,15 @@
+import type { LegDestination } from '@crosspaws/domain/walking/destination';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { useMapVisibilityStore } from '../../stores/map-visibility-store';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import { i18n } from '../i18n/i18n';
 import type { UserContext } from '../offline/user-context';
 import type { AlertText } from './alert-text';
+import { formatArrivalTitle } from './guidance-text';
 
 const t = i18n.getFixedT(null, 'proximity');
 
-function isMapOnScreen(): boolean {
+export function isMapOnScreen(): boolean {
   return AppState.currentState === 'active' && !useMapVisibilityStore.getState().isMapCovered;
 }
 
@@ -29,8 +31,8 @@ export async function announceAlert(context: UserContext, text: AlertText): Prom
   await announceText(context, text);
 }
 
-export function announceArrival(context: UserContext, name: string): Promise<void> {
-  return announceText(context, { title: t('arrival.title', { name }), body: t('arrival.body') });
+export function announceArrival(context: UserContext, destination: LegDestination): Promise<void> {
+  return announceText(context, { title: formatArrivalTitle(destination), body: t('arrival.body') });
 }
 
 export function announceIdleEnd(context: UserContext): Promise<void> {

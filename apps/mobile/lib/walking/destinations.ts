@@ -10,17 +10,20 @@ import {
 import type { Park } from '@crosspaws/domain/walking/route';
 import { compact, sortBy } from 'es-toolkit/array';
 import { i18n } from '../i18n/i18n';
+import { isSameDestination, type RecentDestination } from './recent-destinations';
 
 type ParkTag = 'dog-park' | 'fenced' | NonNullable<Park['leadRule']>;
 
 export interface DestinationOption {
   id: string;
-  kind: 'saved-place' | 'park' | 'dog-park';
+  kind: 'recent' | 'saved-place' | 'park' | 'dog-park';
   destination: Destination;
   /** In a straight line. */
   distanceM: number;
   dogCount: number;
   parkTags: ParkTag[];
+  /** When a recent destination was last walked to. */
+  usedAt?: number;
 }
 
 export function toPlaceDestination(place: SavedPlace): Destination {
@@ -56,6 +59,24 @@ export function createParkOption(park: Park, origin: Point, dogCount = 0): Desti
     distanceM: getParkDistanceM(park, origin),
     dogCount,
     parkTags: listParkTags(park),
+  };
+}
+
+/** Takes the current name, distance and dog count from the same place in `options`, if it is there. */
+export function createRecentOption(
+  { destination, usedAt }: RecentDestination,
+  origin: Point,
+  options: DestinationOption[],
+): DestinationOption {
+  return {
+    destination,
+    distanceM: getDistanceM(origin, destination),
+    dogCount: 0,
+    ...options.find((option) => isSameDestination(option.destination, destination)),
+    id: `recent-${usedAt}`,
+    kind: 'recent',
+    parkTags: [],
+    usedAt,
   };
 }
 

@@ -15,5 +15,6 @@ export function getDetourRequest(walk: Walk, route: Route, position: Point): Det
     now: getServerNow(),
     avoidance: walk.avoidance,
     changeTimes: walk.routeChangeTimes,
+    isLoop: walk.destination?.loop !== undefined,
   };
 }

@@ -1,5 +1,6 @@
 import type { PresenceScope } from '@crosspaws/domain/presence/scope';
 import { splitPolyline } from '@crosspaws/domain/walking/polyline';
+import { getRouteAhead } from '@crosspaws/domain/walking/walk';
 import { AppState } from 'react-native';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { usePresenceStore, type DogsStatus } from '../../stores/presence-store';
@@ -14,8 +15,8 @@ function getWalkScope(): PresenceScope | null {
   const { walk, route } = useActiveWalkStore.getState();
   const position = useSessionStore.getState().fix ?? walk?.movedTo ?? route?.polyline[0];
   if (!walk || !position) return null;
-  const remainingRoute =
-    route && !walk.hasArrived ? splitPolyline(route.polyline, walk.progressM).remaining : null;
+  const routeAhead = getRouteAhead(walk, route);
+  const remainingRoute = routeAhead && splitPolyline(routeAhead.polyline, walk.progressM).remaining;
   const isLocked = AppState.currentState === 'background';
   return buildWalkScope({
     position,
@@ -25,7 +26,7 @@ function getWalkScope(): PresenceScope | null {
   });
 }
 
-/** Tells the Presence reader where the walk needs dogs now. */
+/** Registers the walk's current scope with the Presence reader. */
 export function syncWalkScope(): void {
   setPresenceScope('walk', getWalkScope());
 }

@@ -8,7 +8,7 @@ import {
 } from '@crosspaws/domain/walking/dog-forecast';
 import { MAX_FIX_AGE_MS } from '@crosspaws/domain/walking/fix-filter';
 import { getPointAtOffset } from '@crosspaws/domain/walking/polyline';
-import type { Walk } from '@crosspaws/domain/walking/walk';
+import { getRouteAhead, type Walk } from '@crosspaws/domain/walking/walk';
 import { isEqual } from 'es-toolkit/predicate';
 import { useActiveWalkStore, type LocationStatus } from '../../stores/active-walk-store';
 import { usePresenceStore } from '../../stores/presence-store';
@@ -42,9 +42,10 @@ function getActiveDogs(now: number): ActiveDog[] {
 }
 
 function forecastDogs(walk: Walk, dogs: ActiveDog[], now: number): DogForecast {
-  const { route, fixFilter, pace } = useActiveWalkStore.getState();
+  const { route: loadedRoute, fixFilter, pace } = useActiveWalkStore.getState();
+  const route = getRouteAhead(walk, loadedRoute);
   const fix = fixFilter.fix ?? useSessionStore.getState().fix;
-  if (route && !walk.hasArrived) {
+  if (route) {
     const position = fix ?? getPointAtOffset(route.polyline, walk.progressM);
     return forecastRouteDogs(getDetourRequest(walk, route, position), dogs);
   }

@@ -1,6 +1,8 @@
+import { addLastStretch } from '@crosspaws/domain/walking/arrival';
 import { createWalk } from '@crosspaws/domain/walking/walk';
 import {
   buildDestination,
+  buildPoint,
   ORIGIN,
   STRAIGHT_ROUTE,
 } from '../../../../tests/support/walking/builders';
@@ -40,17 +42,36 @@ test('moves a long street name out of the title', () => {
   });
 });
 
-test('gives no turn while a new route is loading', () => {
-  expect(getInstruction({ ...STATE, isLoadingRoute: true }).title).toBe('Finding a new route…');
-});
-
 test('points to the destination without a route', () => {
   expect(getInstruction({ ...STATE, route: null }).detail).toBe('1\u00a0km north of you');
 });
 
-test('gives no turn while off the route', () => {
-  const walk = { ...WALK, deviation: { fixCount: 5, initialDistanceM: 50, distanceM: 60 } };
-  expect(getInstruction({ ...STATE, walk }).title).toBe("You're off the route");
+test.each([
+  [false, "You're off the route"],
+  [true, 'Finding a new route…'],
+])(
+  'points back to the route after a wrong turn, with isLoadingRoute %s',
+  (isLoadingRoute, title) => {
+    const deviation = { fixCount: 5, initialDistanceM: 50, distanceM: 60 };
+    const walk = { ...WALK, progressM: 200, deviation };
+
+    expect(
+      getInstruction({ ...STATE, walk, isLoadingRoute, position: buildPoint(60, 200) }),
+    ).toMatchObject({
+      title,
+      detail: 'The route is 60\u00a0m west of you',
+    });
+  },
+);
+
+test('points to the destination from the end of the streets', () => {
+  const route = addLastStretch(STRAIGHT_ROUTE, buildPoint(110, 1000));
+  const walk = { ...WALK, progressM: 1000 };
+
+  expect(getInstruction({ ...STATE, walk, route, position: buildPoint(0, 1000) })).toMatchObject({
+    title: 'Last stretch to Western Park',
+    detail: '110\u00a0m east of you',
+  });
 });
 
 test('rounds a few seconds up to one minute', () => {

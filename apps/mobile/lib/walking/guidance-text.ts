@@ -1,9 +1,13 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
+import { matchLastStretch } from '@crosspaws/domain/walking/arrival';
 import { getCompassDirection } from '@crosspaws/domain/walking/compass';
+import { isReturnLeg, type LegDestination } from '@crosspaws/domain/walking/destination';
+import { getPointAtOffset } from '@crosspaws/domain/walking/polyline';
 import { getRouteGuidance } from '@crosspaws/domain/walking/progress';
 import { isOffRoute } from '@crosspaws/domain/walking/reroute';
 import type { Route, Turn } from '@crosspaws/domain/walking/route';
+import { findRejoinOffsetM } from '@crosspaws/domain/walking/via-points';
 import type { Walk } from '@crosspaws/domain/walking/walk';
 import { secondsInMinute } from 'date-fns/constants';
 import { formatLength, formatMinutes, formatTimeOfDay } from '../i18n/format';
@@ -41,11 +45,28 @@ export function formatArrivalTime(remainingS: number, now: number): string {
   return formatTimeOfDay(now + remainingS * SECOND_MS);
 }
 
+function getStraightLineValues(position: Point, target: Point) {
+  return {
+    distance: formatLength(getDistanceM(position, target)),
+    direction: t(`compass.${getCompassDirection(position, target)}`),
+  };
+}
+
 export function formatStraightLine(position: Point, destination: Point): string {
-  return t('route.straightLine', {
-    distance: formatLength(getDistanceM(position, destination)),
-    direction: t(`compass.${getCompassDirection(position, destination)}`),
-  });
+  return t('route.straightLine', getStraightLineValues(position, destination));
+}
+
+export function formatArrivalTitle(destination: LegDestination): string {
+  if (isReturnLeg(destination)) return t('legs.arrived');
+  return t('proximity:arrival.title', { name: destination.name });
+}
+
+function formatWayBack(route: Route, progressM: number, position: Point): string {
+  const rejoinPoint = getPointAtOffset(
+    route.polyline,
+    findRejoinOffsetM(route, progressM, position),
+  );
+  return t('route.wayBack', getStraightLineValues(position, rejoinPoint));
 }
 
 function formatDistanceAhead(distanceM: number): string {
@@ -53,10 +74,20 @@ function formatDistanceAhead(distanceM: number): string {
   return t('guidance.inDistance', { distance: formatLength(distanceM) });
 }
 
-function getRouteInstruction(route: Route, progressM: number, name: string): Instruction {
+function formatFinalStep(route: Route, destination: LegDestination): string {
+  if (route.isRetrace) return t('guidance.retrace');
+  if (isReturnLeg(destination)) return t('guidance.continueToStart');
+  return t('guidance.continueTo', { name: destination.name });
+}
+
+function getRouteInstruction(
+  route: Route,
+  progressM: number,
+  destination: LegDestination,
+): Instruction {
   const { nextTurn, remainingM } = getRouteGuidance(route, progressM);
   if (!nextTurn) {
-    const title = t('guidance.continueTo', { name });
+    const title = formatFinalStep(route, destination);
     return { kind: 'destination', title, detail: formatDistanceAhead(remainingM) };
   }
   const { direction, streetName: street, distanceM } = nextTurn;
@@ -78,13 +109,28 @@ export function getInstruction({ walk, route, isLoadingRoute, position }: WalkSt
   }
   const { name } = destination;
   if (walk.hasArrived) {
-    const title = t('proximity:arrival.title', { name });
+    const title = formatArrivalTitle(destination);
     return { kind: 'destination', title, detail: t('proximity:arrival.body') };
   }
 
-  const detail = position && formatStraightLine(position, destination);
-  if (!route) return { kind: 'compass', title: name, detail };
-  if (isLoadingRoute) return { kind: 'compass', title: t('route.rerouting'), detail };
-  if (isOffRoute(walk)) return { kind: 'compass', title: t('route.offRoute'), detail };
-  return getRouteInstruction(route, walk.progressM, name);
+  if (!route) {
+    return {
+      kind: 'compass',
+      title: name,
+      detail: position && formatStraightLine(position, destination),
+    };
+  }
+  if (isOffRoute(walk)) {
+    const title = t(isLoadingRoute ? 'route.rerouting' : 'route.offRoute');
+    return {
+      kind: 'compass',
+      title,
+      detail: position && formatWayBack(route, walk.progressM, position),
+    };
+  }
+  if (position && matchLastStretch(route, walk.progressM, position) !== null) {
+    const detail = formatStraightLine(position, route.polyline[route.polyline.length - 1]);
+    return { kind: 'compass', title: t('guidance.lastStretch', { name }), detail };
+  }
+  return getRouteInstruction(route, walk.progressM, destination);
 }

@@ -1,35 +1,46 @@
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
-import type { Destination } from '@crosspaws/domain/walking/destination';
+import { addLastStretch } from '@crosspaws/domain/walking/arrival';
+import type { LegDestination } from '@crosspaws/domain/walking/destination';
 import { listAvoidedPoints, type DetourRequest } from '@crosspaws/domain/walking/detour';
 import { getRouteContract, type AvoidedPoint, type Route } from '@crosspaws/domain/walking/route';
+import { listViaPoints } from '@crosspaws/domain/walking/via-points';
 import { callFunction } from '../firebase/call-function';
 import type { UserContext } from '../offline/user-context';
 
-/** Throws `CallableError`. */
-export function fetchRoute(
+/** A route to `destination`, or a new loop from `origin`. Throws `CallableError`. */
+export async function fetchRoute(
   { services }: UserContext,
   origin: Point,
-  destination: Destination,
+  destination: LegDestination,
   options?: { avoidedPoints: AvoidedPoint[]; paceMPerS: number },
 ): Promise<Route> {
-  return callFunction(services.firebase, getRouteContract, {
+  const { loop, parkId } = destination;
+  const route = await callFunction(services.firebase, getRouteContract, {
     origin: toPoint(origin),
-    destination: toPoint(destination),
-    parkId: destination.parkId,
+    ...(loop ? { loop } : { destination: toPoint(destination), parkId }),
     ...options,
   });
+  return loop ? route : addLastStretch(route, destination);
 }
 
-/** The best route around those of `dogs` that are to be avoided. Throws `CallableError`. */
+/**
+ * A replacement for the rest of `request.route`, around those of `dogs` that are to be avoided. A
+ * loop is rejoined and completed. Throws `CallableError`.
+ */
 export function fetchAvoidingRoute(
   context: UserContext,
   request: DetourRequest,
-  destination: Destination,
+  destination: LegDestination,
   dogs: ActiveDog[],
 ): Promise<Route> {
-  return fetchRoute(context, request.position, destination, {
-    avoidedPoints: listAvoidedPoints(request, dogs),
-    paceMPerS: request.paceMPerS,
+  const { route, progressM, position, paceMPerS } = request;
+  const options = { avoidedPoints: listAvoidedPoints(request, dogs), paceMPerS };
+  if (!destination.loop) return fetchRoute(context, position, destination, options);
+  return callFunction(context.services.firebase, getRouteContract, {
+    origin: toPoint(position),
+    destination: route.polyline[route.polyline.length - 1],
+    viaPoints: listViaPoints(route, progressM, position),
+    ...options,
   });
 }

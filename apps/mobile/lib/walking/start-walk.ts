@@ -1,21 +1,14 @@
-import { CallableError, type ErrorCode } from '@crosspaws/domain/core/errors';
-import type { Destination } from '@crosspaws/domain/walking/destination';
-import type { Route } from '@crosspaws/domain/walking/route';
-import { createWalk, type Walk } from '@crosspaws/domain/walking/walk';
+import { CallableError } from '@crosspaws/domain/core/errors';
+import { toPoint } from '@crosspaws/domain/geo/point';
+import { createWalk } from '@crosspaws/domain/walking/walk';
 import { resetActiveWalk } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
 import { i18n } from '../i18n/i18n';
 import type { UserContext } from '../offline/user-context';
+import { dismissSharingEnd } from '../presence/stop-sharing';
 import { updateWalk } from './update-walk';
+import type { WalkPlan } from './walk-plan';
 import { saveWalk } from './walk-storage';
-
-export interface WalkPlan extends Partial<Pick<Walk, 'dogs' | 'avoidance' | 'isAvoidingDogs'>> {
-  /** Null for "Just walk". */
-  destination: Destination | null;
-  /** Without a route or a `routeErrorCode`, the walk requests its route itself. */
-  route?: Route | null;
-  routeErrorCode?: ErrorCode | null;
-}
 
 export function startLocationTask({ services }: UserContext): Promise<void> {
   const t = i18n.getFixedT(null, 'proximity');
@@ -32,8 +25,16 @@ export async function startWalk(
 ): Promise<void> {
   const { uid, services } = context;
   const now = Date.now();
-  // The walk comes first, because the location task stops itself when it finds none.
-  const walk = createWalk({ ...plan, routeErrorCode }, now);
+  const { fix } = useSessionStore.getState();
+  // The walk is stored before tracking starts, because the location task stops when there is none.
+  const walk = createWalk(
+    {
+      ...plan,
+      routeErrorCode: plan.destination && routeErrorCode,
+      startPoint: fix && toPoint(fix),
+    },
+    now,
+  );
   resetActiveWalk({ uid, walk, route, signalAt: now });
   try {
     await startLocationTask(context);
@@ -43,6 +44,6 @@ export async function startWalk(
   } finally {
     await saveWalk(context);
   }
-  const { fix } = useSessionStore.getState();
+  dismissSharingEnd();
   updateWalk(context, fix ? [fix] : []).catch(services.errorReporter.report);
 }

@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
+import { hasLeftDestination } from '@crosspaws/domain/walking/arrival';
 import { filterFix } from '@crosspaws/domain/walking/fix-filter';
 import { trackPace } from '@crosspaws/domain/walking/pace';
 import { isRouteRequestDue } from '@crosspaws/domain/walking/reroute';
@@ -14,8 +15,9 @@ import { announceArrival, announceIdleEnd } from './announcements';
 import { syncWalkScope } from './dog-feed';
 import { endWalk } from './end-walk';
 import { evaluateWalk } from './evaluate-walk';
+import { announceInterruptions } from './interruptions';
 import { reviewDetour } from './walk-detours';
-import { reloadRoute } from './walk-route';
+import { changeDestination, reloadRoute } from './walk-route';
 import { saveWalk } from './walk-storage';
 
 const SAVE_INTERVAL_MS = 15 * SECOND_MS;
@@ -42,7 +44,7 @@ function applyFixes(initialWalk: Walk, fixes: LocationFix[], now: number) {
   return { walk, acceptedFix };
 }
 
-/** The update goes first, because its reply carries the dogs and makes the poll unnecessary. */
+/** The update is sent first: its reply includes nearby Presence, so the poll is then not due. */
 async function exchangePresence(context: UserContext, fix: LocationFix | null): Promise<void> {
   const previousState = usePresenceStore.getState();
   syncWalkScope();
@@ -67,9 +69,19 @@ export async function updateWalk(context: UserContext, fixes: LocationFix[] = []
 
   const { walk, acceptedFix } = applyFixes(previousWalk, fixes, now);
   const reachedDestination = walk.hasArrived && !previousWalk.hasArrived ? walk.destination : null;
-  const tasks = [exchangePresence(context, acceptedFix), evaluateWalk(context)];
+  const tasks = [
+    exchangePresence(context, acceptedFix),
+    evaluateWalk(context),
+    announceInterruptions(context),
+  ];
+  const hasDeparted =
+    acceptedFix &&
+    walk.hasArrived &&
+    walk.destination &&
+    hasLeftDestination(walk.destination, route, acceptedFix);
+  if (hasDeparted) tasks.push(changeDestination(context, { destination: null }));
   if (acceptedFix && isRouteRequestDue(walk, route, now)) tasks.push(reloadRoute(context));
-  if (reachedDestination) tasks.push(announceArrival(context, reachedDestination.name));
+  if (reachedDestination) tasks.push(announceArrival(context, reachedDestination));
   if (reachedDestination || now - savedAt >= SAVE_INTERVAL_MS) tasks.push(saveWalk(context));
   await Promise.all(tasks);
 }

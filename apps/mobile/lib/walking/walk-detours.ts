@@ -8,7 +8,7 @@ import {
   type Detour,
   type DetourRequest,
 } from '@crosspaws/domain/walking/detour';
-import type { Destination } from '@crosspaws/domain/walking/destination';
+import type { LegDestination } from '@crosspaws/domain/walking/destination';
 import type { Walk } from '@crosspaws/domain/walking/walk';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
@@ -38,7 +38,7 @@ export async function applyDetour(context: UserContext, detour: Detour): Promise
 async function fetchOffer(
   context: UserContext,
   request: DetourRequest,
-  destination: Destination,
+  destination: LegDestination,
 ): Promise<DetourOffer> {
   const dogs = useActiveWalkStore.getState().activeDogs;
   try {
@@ -52,8 +52,8 @@ async function fetchOffer(
 }
 
 /**
- * Looks for a better way every 20 s, and at once for a new dog in the way. A walk that avoids dogs
- * takes it and says so; any other is offered it. Never rejects.
+ * Requests a detour every 20 s, and at once for a new dog in the way. With `isAvoidingDogs` it is
+ * applied and announced; otherwise it is stored as `detourOffer`. Never rejects.
  */
 export async function reviewDetour(context: UserContext): Promise<void> {
   const state = useActiveWalkStore.getState();

@@ -1,15 +1,16 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
-import type { Destination } from '@crosspaws/domain/walking/destination';
+import type { LegDestination } from '@crosspaws/domain/walking/destination';
 import { recordRouteRequest, resetProgress } from '@crosspaws/domain/walking/reroute';
 import type { Route } from '@crosspaws/domain/walking/route';
-import type { Walk } from '@crosspaws/domain/walking/walk';
+import { startLeg, type Walk } from '@crosspaws/domain/walking/walk';
 import { NO_DETOUR_OFFER, useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
+import { i18n } from '../i18n/i18n';
 import { reportIfUnexpected, type UserContext } from '../offline/user-context';
 import { getDetourRequest } from './detour-request';
 import { evaluateWalk } from './evaluate-walk';
 import { fetchAvoidingRoute, fetchRoute } from './route-requests';
-import type { WalkPlan } from './start-walk';
+import type { WalkPlan } from './walk-plan';
 import { saveWalk } from './walk-storage';
 
 export async function replaceRoute(
@@ -29,18 +30,14 @@ export async function replaceRoute(
 async function fetchNextRoute(
   context: UserContext,
   walk: Walk,
-  destination: Destination,
+  destination: LegDestination,
 ): Promise<Route> {
   const { route, activeDogs } = useActiveWalkStore.getState();
   const origin = useSessionStore.getState().fix;
   if (!origin) throw new CallableError('location-unavailable');
-  if (!route || !walk.isAvoidingDogs) return fetchRoute(context, origin, destination);
-  return fetchAvoidingRoute(
-    context,
-    getDetourRequest(walk, route, origin),
-    destination,
-    activeDogs,
-  );
+  if (!route) return fetchRoute(context, origin, destination);
+  const dogs = walk.isAvoidingDogs ? activeDogs : [];
+  return fetchAvoidingRoute(context, getDetourRequest(walk, route, origin), destination, dogs);
 }
 
 /**
@@ -86,16 +83,22 @@ export async function reloadRoute(context: UserContext): Promise<void> {
  */
 export async function changeDestination(
   context: UserContext,
-  { destination, route = null, isAvoidingDogs = false }: WalkPlan,
+  { destination, route = null, isAvoidingDogs }: WalkPlan,
 ): Promise<void> {
   const { walk } = useActiveWalkStore.getState();
   if (!walk) return;
   const nextWalk = {
-    ...walk,
-    destination,
-    isAvoidingDogs,
-    hasArrived: false,
-    routeRequestedAt: null,
+    ...startLeg(walk, destination),
+    isAvoidingDogs: isAvoidingDogs ?? walk.isAvoidingDogs,
   };
   await replaceRoute(context, nextWalk, route);
+}
+
+/** Redirects the running walk to its start. Never rejects. */
+export async function headBack(context: UserContext): Promise<void> {
+  const startPoint = useActiveWalkStore.getState().walk?.startPoint;
+  if (!startPoint) return;
+  const name = i18n.t('legs.start', { ns: 'walking' });
+  const destination = { ...startPoint, name, parkId: null, isWalkStart: true };
+  await Promise.all([changeDestination(context, { destination }), reloadRoute(context)]);
 }

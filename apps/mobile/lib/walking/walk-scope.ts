@@ -7,7 +7,7 @@ import {
 import { NEARBY_RADIUS_M } from '@crosspaws/domain/walking/crossed-dogs';
 import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
 
-/** Holds every dog that can reach the user within about three minutes. */
+/** Contains every dog that can reach the user within about three minutes. */
 const SURROUNDINGS_RADIUS_M = 500;
 const ALERT_RADIUS_M = PROXIMITY_RADIUS_M + MAX_CENTER_DRIFT_M;
 
@@ -20,7 +20,7 @@ interface WalkSituation {
   isAvoiding?: boolean;
 }
 
-/** Where a walk looks for dogs. Its area decides most of a walk's billed reads. */
+/** The Presence scope of a walk. Its area determines most of a walk's billed reads. */
 export function buildWalkScope({
   position,
   remainingRoute,

@@ -6,13 +6,16 @@ import { NearbyDogsNotice } from '../../components/presence/NearbyDogsNotice';
 import { RadiusPicker } from '../../components/presence/RadiusPicker';
 import { SharingEndedNotice } from '../../components/presence/SharingEndedNotice';
 import { SharingToggle } from '../../components/presence/SharingToggle';
+import { Chip } from '../../components/ui/Chip';
 import { IconButton } from '../../components/ui/IconButton';
 import { InstructionCard } from '../../components/walking/InstructionCard';
+import { OutageNotice } from '../../components/walking/OutageNotice';
 import { ProximityBanner } from '../../components/walking/ProximityBanner';
 import { RouteChangeNotice } from '../../components/walking/RouteChangeNotice';
 import { RouteErrorNotice } from '../../components/walking/RouteErrorNotice';
 import { WalkStatusNotice } from '../../components/walking/WalkStatusNotice';
 import type { MapViewModel } from '../../hooks/map/use-map-view-model';
+import { useSharingStore } from '../../stores/sharing-store';
 import { spacing } from '../../theme/tokens';
 
 interface MapHeaderProps {
@@ -21,13 +24,19 @@ interface MapHeaderProps {
 
 /** The controls and notices that float over the top of the map. */
 export function MapHeader({ viewModel }: MapHeaderProps) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'walking']);
   const { mode, hasTabBar, isSignalLost, nearbyDogs, preview, goBack } = viewModel;
   const { errorCode, retryLoad } = preview.loadState;
+  const isSharing = useSharingStore(
+    ({ period, remotePeriod }) => (period ?? remotePeriod) !== null,
+  );
+  const hasLoop =
+    mode.name === 'preview' && viewModel.destination?.loop !== undefined && !errorCode;
 
   return (
     <View style={styles.header}>
       {mode.name === 'walking' && <InstructionCard walk={mode.walk} />}
+      <OutageNotice />
       <ProximityBanner />
       <RouteChangeNotice />
       {hasTabBar && (
@@ -39,7 +48,14 @@ export function MapHeader({ viewModel }: MapHeaderProps) {
       {(mode.name === 'picker' || mode.name === 'preview') && (
         <View style={styles.chips}>
           <IconButton icon="chevron-left" label={t('actions.back')} onPress={goBack} />
-          <SharingToggle isFloating />
+          {isSharing && <SharingToggle isFloating />}
+          {hasLoop && (
+            <Chip
+              icon="autorenew"
+              label={t('walking:loop.another')}
+              onPress={viewModel.showNextLoop}
+            />
+          )}
         </View>
       )}
       {mode.name === 'walking' ? (

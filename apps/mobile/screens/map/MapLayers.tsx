@@ -50,7 +50,7 @@ export function MapLayers({ viewModel, viewportSize }: MapLayersProps) {
           key={pin.id}
           point={pinPlacements[pin.id].point}
           name={pin.destination.name}
-          onPress={() => viewModel.setDestination(pin.destination)}
+          onPress={() => viewModel.openPreview({ destination: pin.destination })}
         />
       ))}
       {walkPins.map(({ id, ...pin }) => (

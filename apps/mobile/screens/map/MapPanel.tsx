@@ -21,27 +21,28 @@ export function MapPanel({ viewModel }: MapPanelProps) {
         />
       );
     case 'picker':
-      return (
-        <DestinationPanel
-          onSelect={viewModel.setDestination}
-          onJustWalk={() => launcher.launchWalk({ destination: null })}
-        />
-      );
+      return <DestinationPanel onSelect={viewModel.openPreview} />;
     case 'preview':
       return (
         <PreviewPanel
-          destination={mode.destination}
+          target={mode.target}
+          destination={viewModel.destination}
           preview={viewModel.preview}
           walkDogs={viewModel.walkDogs}
           avoidance={avoidance}
-          isWalking={viewModel.isWalking}
-          isStarting={launcher.isLaunching}
+          launcher={launcher}
           onSelectDog={selectDog}
-          onStart={launcher.launchWalk}
         />
       );
     case 'walking':
-      return <WalkingPanel walk={mode.walk} avoidance={avoidance} onSelectDog={selectDog} />;
+      return (
+        <WalkingPanel
+          walk={mode.walk}
+          avoidance={avoidance}
+          onSelectDog={selectDog}
+          onChangeDestination={viewModel.openPicker}
+        />
+      );
     case 'summary':
       return <SummaryPanel summary={mode.summary} onDismiss={viewModel.goBack} />;
   }

@@ -8,7 +8,6 @@ import { DogsLoadingLabel } from '../../components/presence/DogsLoadingLabel';
 import { IconButton } from '../../components/ui/IconButton';
 import { StatusBarFade } from '../../components/ui/StatusBarFade';
 import { AvoidDogRow } from '../../components/walking/AvoidDogRow';
-import { FirstWalkSheet } from '../../components/walking/FirstWalkSheet';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useMapViewModel } from '../../hooks/map/use-map-view-model';
 import { spacing } from '../../theme/tokens';
@@ -29,7 +28,7 @@ export function MapScreen() {
   const [freeArea, setFreeArea] = useState({ y: 0, height });
   const [panelHeight, setPanelHeight] = useState(0);
   const viewModel = useMapViewModel();
-  const { hasTabBar, cameraControls, selectedDog, launcher } = viewModel;
+  const { hasTabBar, cameraControls, selectedDog } = viewModel;
   // The panel's own margin covers part of the safe area.
   const bottomInset = hasTabBar ? 0 : Math.max(0, insets.bottom - spacing.sm);
   const viewportHeight = Math.max(freeArea.height, MIN_CAMERA_HEIGHT);
@@ -45,7 +44,9 @@ export function MapScreen() {
           onGesture={cameraControls.suspendFollowing}
           onViewportChange={cameraControls.setRestingViewport}
           onLongPress={
-            hasTabBar ? (point) => navigation.navigate('SavedPlaceEditor', { point }) : undefined
+            viewModel.hasSavedPlaces
+              ? (point) => navigation.navigate('SavedPlaceEditor', { point })
+              : undefined
           }
         >
           <MapLayers viewModel={viewModel} viewportSize={{ width, height: viewportHeight }} />
@@ -89,7 +90,6 @@ export function MapScreen() {
           )}
         </DogCardSheet>
       )}
-      {launcher.intro && <FirstWalkSheet {...launcher.intro} />}
     </View>
   );
 }

@@ -52,12 +52,16 @@ export function addLastStretch(route: Route, destination: Point): Route {
   };
 }
 
-/** True from the end of the streets, for as long as the walker stays that near to the route's end. */
-export function isOnLastStretch(route: Route, progressM: number, position: Point): boolean {
-  if (!route.lastStretchM) return false;
-  const remainingM = getPolylineLengthM(route.polyline) - progressM;
+/**
+ * The progress of a walker who has reached the end of the streets, by their distance from the
+ * route's end, since any path may lead there. Null before that, and when they walk away.
+ */
+export function matchLastStretch(route: Route, progressM: number, position: Point): number | null {
+  if (!route.lastStretchM) return null;
+  const lengthM = getPolylineLengthM(route.polyline);
   const distanceM = getDistanceM(position, getRouteEnd(route));
-  return Math.max(remainingM, distanceM) <= route.lastStretchM + ARRIVAL_RADIUS_M;
+  if (Math.max(lengthM - progressM, distanceM) > route.lastStretchM + ARRIVAL_RADIUS_M) return null;
+  return Math.max(progressM, lengthM - distanceM);
 }
 
 export function hasReachedDestination(

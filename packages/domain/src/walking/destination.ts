@@ -18,3 +18,8 @@ export const legDestinationSchema = destinationSchema.extend({
 
 export type Destination = z.infer<typeof destinationSchema>;
 export type LegDestination = z.infer<typeof legDestinationSchema>;
+
+/** Whether the leg ends where the walker set out: a loop, or "Head back". */
+export function isReturnLeg({ loop, isWalkStart = false }: LegDestination): boolean {
+  return loop !== undefined || isWalkStart;
+}

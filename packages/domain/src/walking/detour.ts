@@ -34,6 +34,8 @@ export interface DetourRequest extends RouteSituation {
   avoidance: Avoidance;
   /** When detours replaced the route of this walk, on the same clock as `now`. */
   changeTimes: number[];
+  /** Dogs near the end of a loop count in full, unlike those at a destination. */
+  isLoop?: boolean;
 }
 
 export interface Detour {
@@ -75,7 +77,7 @@ function getExposureM(request: DetourRequest, polyline: Point[], dogs: ActiveDog
   }
   const avoidedPoints = listAvoidedPoints(request, dogs);
   if (avoidedPoints.length === 0) return 0;
-  const routeEnd = route.polyline[route.polyline.length - 1];
+  const routeEnd = request.isLoop ? null : route.polyline[route.polyline.length - 1];
   const field = createExposureField({ avoidedPoints, paceMPerS, routeEnd }, projectPoint);
 
   let offsetM = 0;

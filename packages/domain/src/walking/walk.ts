@@ -3,18 +3,19 @@ import { errorCodeSchema } from '../core/errors';
 import { HOUR_MS, SECOND_MS } from '../core/time';
 import { dogSummarySchema, type DogSummary } from '../dogs/dog';
 import { getBearingDeg, getDistanceM, pointSchema, toPoint, type Point } from '../geo/point';
+import { hasReachedDestination, matchLastStretch } from './arrival';
 import { avoidanceSchema, getAvoidance } from './avoidance';
-import { destinationSchema } from './destination';
+import { CROSSING_RADIUS_M } from './crossed-dogs';
+import { legDestinationSchema, type LegDestination } from './destination';
 import type { Fix } from './fix-filter';
 import { getPointAtOffset, getPolylineLengthM } from './polyline';
-import { matchProgress } from './progress';
+import { matchProgress, ON_ROUTE_RADIUS_M } from './progress';
 import { encounterSchema } from './proximity';
 import type { Route } from './route';
 
 const IDLE_TIMEOUT_MS = HOUR_MS;
 /** Distance is counted in steps longer than GPS noise, so that standing still adds none. */
 const MIN_MOVEMENT_M = 25;
-const ARRIVAL_RADIUS_M = 25;
 /** Long enough to ignore a street crossing, or the first steps to a corner. */
 const HEADING_LOOKAHEAD_M = 80;
 
@@ -28,8 +29,12 @@ const deviationSchema = z.object({
 /** Everything about a walk, except its route, that must survive the end of the process. */
 export const walkSchema = z.object({
   startedAt: z.number(),
-  /** Null for "Just walk". */
-  destination: destinationSchema.nullable(),
+  /** Where "Head back" leads. Null until a position is known. */
+  startPoint: pointSchema.nullable().default(null),
+  /** Of the current leg. Null for "Just walk", and once the user has left a reached destination. */
+  destination: legDestinationSchema.nullable(),
+  /** The latest destination other than the walk's start. */
+  mainDestination: legDestinationSchema.nullable().default(null),
   /** The user's own dogs on this walk. */
   dogs: z.array(dogSummarySchema),
   avoidance: avoidanceSchema,
@@ -61,9 +66,15 @@ export interface WalkSummary {
   endReason: WalkEndReason;
 }
 
+/** The last known position before a fix, and the time since then. */
+interface PreviousPosition {
+  point: Point | null;
+  elapsedS: number;
+}
+
 export function createWalk(
   plan: Pick<Walk, 'destination' | 'routeErrorCode'> &
-    Partial<Pick<Walk, 'dogs' | 'avoidance' | 'isAvoidingDogs'>>,
+    Partial<Pick<Walk, 'startPoint' | 'dogs' | 'avoidance' | 'isAvoidingDogs'>>,
   now: number,
 ): Walk {
   const {
@@ -77,6 +88,8 @@ export function createWalk(
     avoidance,
     isAvoidingDogs,
     routeChangeTimes: [],
+    startPoint: plan.startPoint ?? null,
+    mainDestination: plan.destination,
     startedAt: now,
     progressM: 0,
     deviation: null,
@@ -101,33 +114,68 @@ function trackMovement(walk: Walk, fix: Fix): Walk {
   };
 }
 
-function trackProgress(walk: Walk, route: Route, fix: Fix, elapsedS: number): Walk {
-  const progressM = matchProgress(route, walk.progressM, fix, elapsedS);
-  if (progressM !== null) return { ...walk, progressM, deviation: null, routeErrorCode: null };
-
-  const distanceM = getDistanceM(getPointAtOffset(route.polyline, walk.progressM), fix);
-  const { fixCount, initialDistanceM } = walk.deviation ?? {
-    fixCount: 0,
-    initialDistanceM: distanceM,
-  };
-  return { ...walk, deviation: { fixCount: fixCount + 1, initialDistanceM, distanceM } };
+/** The position that a walk is created with is unfiltered, so its first fix replaces it. */
+function trackStart(walk: Walk, fix: Fix): Walk {
+  return walk.movedTo && walk.startPoint ? walk : { ...walk, startPoint: toPoint(fix) };
 }
 
-function trackArrival(walk: Walk, route: Route | null, fix: Fix): Walk {
-  if (!walk.destination) return walk;
-  const routeLengthM = route ? getPolylineLengthM(route.polyline) : 0;
-  const isAtRouteEnd = route !== null && routeLengthM - walk.progressM <= ARRIVAL_RADIUS_M;
-  // A route can pass its destination, on the other side of a fence or a railway, long before it ends.
-  const isOnRoute = route !== null && walk.deviation === null;
-  const isAtDestination = !isOnRoute && getDistanceM(fix, walk.destination) <= ARRIVAL_RADIUS_M;
-  if (!isAtRouteEnd && !isAtDestination) return walk;
+function trackProgress(walk: Walk, route: Route, fix: Fix, previous: PreviousPosition): Walk {
+  const progressM =
+    matchProgress(route, walk.progressM, fix, previous.elapsedS) ??
+    matchLastStretch(route, walk.progressM, fix);
+  if (progressM !== null) return { ...walk, progressM, deviation: null, routeErrorCode: null };
+
+  const progressPoint = getPointAtOffset(route.polyline, walk.progressM);
+  const distanceM = getDistanceM(progressPoint, fix);
+  // Starting from the previous position makes movement during a signal gap count as a departure.
+  const { fixCount, initialDistanceM } = walk.deviation ?? {
+    fixCount: 0,
+    initialDistanceM: Math.max(
+      ON_ROUTE_RADIUS_M,
+      getDistanceM(progressPoint, previous.point ?? fix),
+    ),
+  };
+  const deviation = {
+    fixCount: fixCount + 1,
+    initialDistanceM: Math.min(initialDistanceM, distanceM),
+    distanceM,
+  };
+  return { ...walk, deviation };
+}
+
+function trackArrival(walk: Walk, route: Route | null, position: Point): Walk {
+  const { destination, progressM, deviation } = walk;
+  const isOnRoute = route !== null && deviation === null;
+  if (
+    !destination ||
+    !hasReachedDestination(destination, route, { position, progressM, isOnRoute })
+  ) {
+    return walk;
+  }
   return {
     ...walk,
     hasArrived: true,
-    progressM: routeLengthM,
+    progressM: route ? getPolylineLengthM(route.polyline) : 0,
     deviation: null,
     routeErrorCode: null,
   };
+}
+
+/** Redirects `walk`, which keeps its start and its totals. */
+export function startLeg(walk: Walk, destination: LegDestination | null): Walk {
+  return {
+    ...walk,
+    destination,
+    mainDestination: destination && !destination.isWalkStart ? destination : walk.mainDestination,
+    hasArrived: false,
+    routeRequestedAt: null,
+  };
+}
+
+/** Null after arrival, and while the user is too far from `route` for it to describe their way. */
+export function getRouteAhead({ hasArrived, deviation }: Walk, route: Route | null): Route | null {
+  const isFarFromRoute = deviation !== null && deviation.distanceM > CROSSING_RADIUS_M;
+  return hasArrived || isFarFromRoute ? null : route;
 }
 
 /** Applies a filtered fix. `previousFix` is null for the first one after a start or a resume. */
@@ -137,11 +185,12 @@ export function advanceWalk(
   fix: Fix,
   previousFix: Fix | null,
 ): Walk {
-  const movedWalk = trackMovement(walk, fix);
+  const movedWalk = trackMovement(trackStart(walk, fix), fix);
   if (walk.hasArrived) return movedWalk;
   const elapsedS =
     Math.max(0, fix.timestamp - (previousFix?.timestamp ?? walk.movedAt)) / SECOND_MS;
-  const matchedWalk = route ? trackProgress(movedWalk, route, fix, elapsedS) : movedWalk;
+  const point = previousFix ?? walk.movedTo ?? walk.startPoint;
+  const matchedWalk = route ? trackProgress(movedWalk, route, fix, { point, elapsedS }) : movedWalk;
   return trackArrival(matchedWalk, route, fix);
 }
 

@@ -21,6 +21,7 @@ export function migrateStoredWalk(value: unknown): unknown {
     alerts: { level: 'all', history },
     walk: walk && {
       ...walk,
+      mainDestination: walk.destination,
       dogs: [],
       avoidance: walk.avoidance ?? getAvoidance([], []),
       isAvoidingDogs: walk.avoidance !== null,
