@@ -164,7 +164,7 @@ service cloud.firestore {
       function isValid(data) {
         return hasExactFields(data, [
             'id', 'homeArea', 'shareLocation', 'radiusKm', 'mutedCategories', 'language',
-            'utcOffsetMin', 'termsAcceptedAt'
+            'timeZone', 'dateLocale', 'termsAcceptedAt'
           ])
           && data.id == uid
           && data.radiusKm in [1, 3, 5]
@@ -174,7 +174,8 @@ service cloud.firestore {
             'sit-requests', 'adoption', 'health'
           ])
           && data.language in ['en', 'es']
-          && data.utcOffsetMin is int && isNumberBetween(data.utcOffsetMin, -720, 840)
+          && data.timeZone.matches('[A-Za-z0-9_/:+-]{1,64}')
+          && (data.dateLocale == null || data.dateLocale.matches('(en-GB|en-US|es)-u-hc-h(12|23)'))
           && isTimestamp(data.termsAcceptedAt);
       }
 
@@ -183,7 +184,7 @@ service cloud.firestore {
         && request.resource.data.homeArea == null
         && request.resource.data.shareLocation == false;
       allow update: if isUser(uid) && isValid(request.resource.data)
-        && changesOnly(['radiusKm', 'mutedCategories', 'language', 'utcOffsetMin']);
+        && changesOnly(['radiusKm', 'mutedCategories', 'language', 'timeZone', 'dateLocale']);
     }
 
     match /dogs/{id} {

@@ -13,7 +13,6 @@ import { createVerifiedUser } from './verified-user';
 
 const ACCOUNT_AGE_MS = 120 * DAY_MS;
 const YEAR_MS = 365 * DAY_MS;
-const MONTEVIDEO_UTC_OFFSET_MIN = -180;
 
 async function seedAccount(seed: SeedContext, owner: SeedOwner, createdAt: number) {
   const { uid, displayName, home } = owner;
@@ -29,7 +28,8 @@ async function seedAccount(seed: SeedContext, owner: SeedOwner, createdAt: numbe
     radiusKm: 1,
     mutedCategories: [],
     language: 'en',
-    utcOffsetMin: MONTEVIDEO_UTC_OFFSET_MIN,
+    timeZone: 'America/Montevideo',
+    dateLocale: null,
     termsAcceptedAt: createdAt,
   });
   await setHomeArea(context, { selectedPoint: home });

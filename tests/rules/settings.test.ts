@@ -35,7 +35,8 @@ describe('creating settings', () => {
     { radiusKm: 50 },
     { mutedCategories: ['unknown'] },
     { language: 'fr' },
-    { utcOffsetMin: 900 },
+    { timeZone: 900 },
+    { dateLocale: 'not a locale' },
     { termsAcceptedAt: null },
   ])('is denied with %j', async (fields) => {
     const uid = createId();
@@ -69,7 +70,8 @@ describe('existing settings', () => {
   test.each([
     { radiusKm: 5 },
     { language: 'es' },
-    { utcOffsetMin: -180 },
+    { timeZone: 'America/Montevideo' },
+    { dateLocale: 'es-u-hc-h12' },
     { mutedCategories: notificationCategorySchema.options },
   ])('let their owner set %j', async (fields) => {
     await assertSucceeds(updateDoc(doc(rules.getDb(uid), path), fields));

@@ -24,7 +24,8 @@ export function buildSettings(uid: string, overrides: Partial<Settings> = {}): S
     radiusKm: 1,
     mutedCategories: [],
     language: 'en',
-    utcOffsetMin: 0,
+    timeZone: 'UTC',
+    dateLocale: 'en-GB-u-hc-h23',
     termsAcceptedAt: Date.now(),
     ...overrides,
   };

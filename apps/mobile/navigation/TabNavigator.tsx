@@ -16,6 +16,7 @@ import { ChatsScreen } from '../screens/chat/ChatsScreen';
 import { EventsScreen } from '../screens/events/EventsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { CommunityScreen } from '../screens/posts/CommunityScreen';
+import { usePreferencesStore } from '../stores/preferences-store';
 import { typography } from '../theme/tokens';
 import type { TabParams } from './route-params';
 
@@ -41,6 +42,7 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function TabNavigator() {
   const { t, i18n } = useTranslation(['navigation', 'chat']);
+  const formatKey = usePreferencesStore(({ units, dateOrder }) => `${units}/${dateOrder}`);
   const { colors } = useTheme();
   const height = useTabBarHeight();
   const unreadCount = useUnreadConversationCount();
@@ -53,8 +55,10 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
-      // Formatted dates and numbers are memoised, so a language change remounts the open tabs.
-      screenLayout={({ children }) => <Fragment key={i18n.language}>{children}</Fragment>}
+      // Formatted dates and numbers are memoised, so a change of format remounts the open tabs.
+      screenLayout={({ children }) => (
+        <Fragment key={`${i18n.language}/${formatKey}`}>{children}</Fragment>
+      )}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`tabs.${route.name}`),

@@ -1,6 +1,7 @@
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import { settingsCollection } from '@crosspaws/domain/account/settings';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
+import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
+import { fromLocalTime } from '@crosspaws/functions/core/time-zone';
 import {
   sendVaccinationReminders,
   vaccinationReminderCollection,
@@ -20,10 +21,10 @@ function toUtcDate(instant: number): string {
   return new Date(instant).toISOString().slice(0, 10);
 }
 
-async function createDueDose(utcOffsetMin = 0, dueAt = DUE_AT) {
+async function createDueDose(timeZone = 'UTC', dueAt = DUE_AT) {
   const uid = createId();
   await writeDocument(profileCollection, buildProfile(uid));
-  await writeDocument(settingsCollection, buildSettings(uid, { utcOffsetMin }));
+  await writeDocument(settingsCollection, buildSettings(uid, { timeZone }));
   const dog = await createDog({ uid });
   return {
     uid,
@@ -33,19 +34,19 @@ async function createDueDose(utcOffsetMin = 0, dueAt = DUE_AT) {
     runJob(daysBeforeDue: number, localHour: number) {
       const localTime = Date.parse(dueAt) - daysBeforeDue * DAY_MS + localHour * HOUR_MS;
       return sendVaccinationReminders(
-        createTestContext({ now: localTime - utcOffsetMin * MINUTE_MS }),
+        createTestContext({ now: fromLocalTime(localTime, timeZone) }),
       );
     },
   };
 }
 
-describe.each([-600, 780])('with utcOffsetMin %d', (utcOffsetMin) => {
+describe.each(['Pacific/Honolulu', 'Pacific/Tongatapu'])('in %s', (timeZone) => {
   test.each([
     ['at 09:00, 7 days before', 7, 9],
     ['the next day after missed runs', 6, 12],
     ['at 19:00 on the due date after missed runs', 0, 19],
   ])('reminds the owner %s', async (_description, daysBeforeDue, localHour) => {
-    const { uid, runJob, listRecipients } = await createDueDose(utcOffsetMin);
+    const { uid, runJob, listRecipients } = await createDueDose(timeZone);
 
     await runJob(daysBeforeDue, localHour);
 
@@ -58,7 +59,7 @@ describe.each([-600, 780])('with utcOffsetMin %d', (utcOffsetMin) => {
     ['from 20:00', 7, 20],
     ['after the due date', -1, 9],
   ])('sends nothing %s', async (_description, daysBeforeDue, localHour) => {
-    const { runJob, listRecipients } = await createDueDose(utcOffsetMin);
+    const { runJob, listRecipients } = await createDueDose(timeZone);
 
     await runJob(daysBeforeDue, localHour);
 
@@ -105,8 +106,8 @@ test('sends nothing for a superseded dose', async () => {
 });
 
 test("continues after another user's impossible due date", async () => {
-  await createDueDose(0, '2025-02-31');
-  const { dose, runJob } = await createDueDose(0, '2025-03-04');
+  await createDueDose('UTC', '2025-02-31');
+  const { dose, runJob } = await createDueDose('UTC', '2025-03-04');
 
   await runJob(7, 9);
 

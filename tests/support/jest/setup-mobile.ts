@@ -26,6 +26,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'UY', measurementSystem: 'metric' }],
+  getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2, timeZone: 'UTC' }],
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => mockRandomUuid() }));
 
 // Before each test, not after: by now Testing Library has unmounted every subscriber.

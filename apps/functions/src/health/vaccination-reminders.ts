@@ -1,7 +1,7 @@
 import { settingsCollection, type Settings } from '@crosspaws/domain/account/settings';
 import { defineCollection } from '@crosspaws/domain/core/collection';
 import { calendarDateSchema } from '@crosspaws/domain/core/fields';
-import { DAY_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
+import { DAY_MS } from '@crosspaws/domain/core/time';
 import { dogRecordSchema } from '@crosspaws/domain/dogs/dog-record';
 import {
   getDueStatus,
@@ -19,6 +19,7 @@ import {
   iteratePages,
   listData,
 } from '../core/firestore';
+import { toLocalTime } from '../core/time-zone';
 import { queryDogRecords, readDog } from '../dogs/dog-queries';
 import { queueNotification } from '../notifications/queue-notification';
 
@@ -47,8 +48,8 @@ function getCauseId({ id, dueAt }: Pick<Vaccination, 'id' | 'dueAt'>): string {
 }
 
 /** True on every day up to `dueAt`, so that a later run makes up for a missed one. */
-function isReminderTime(dueAt: string, { utcOffsetMin }: Settings, now: number): boolean {
-  const localTime = now + utcOffsetMin * MINUTE_MS;
+function isReminderTime(dueAt: string, { timeZone }: Settings, now: number): boolean {
+  const localTime = toLocalTime(now, timeZone);
   const localHour = new Date(localTime).getUTCHours();
   if (localHour < DAYTIME_START_HOUR || localHour >= DAYTIME_END_HOUR) return false;
   const { type, dayCount } = getDueStatus(dueAt, toUtcDate(localTime));

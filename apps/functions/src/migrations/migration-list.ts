@@ -5,9 +5,11 @@ import { LOST_DOG_MIGRATIONS } from './version-2/lost-dogs';
 import { notificationTtlMigration, pushDeliveryShardMigration } from './version-2/notifications';
 import { PRESENCE_MIGRATIONS } from './version-2/presence';
 import { evidencePhotoMigration, mediaFileMigration } from './version-2/media';
+import { timeZoneMigration } from './version-2/settings';
 
 /** In the order in which they run. */
 export const MIGRATIONS: (Migration | FileMigration)[] = [
+  timeZoneMigration,
   walkAudienceMigration,
   eventSummaryMigration,
   ...PRESENCE_MIGRATIONS,

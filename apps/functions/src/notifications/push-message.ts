@@ -1,5 +1,4 @@
-import type { Settings } from '@crosspaws/domain/account/settings';
-import { MINUTE_MS } from '@crosspaws/domain/core/time';
+import type { LocaleSettings } from '@crosspaws/domain/account/settings';
 import {
   pushDataSchema,
   type NotificationRecord,
@@ -7,6 +6,7 @@ import {
 import { formatNotification } from '@crosspaws/domain/notifications/notification-text';
 import type { DateFormatters } from '@crosspaws/domain/notifications/template';
 import { z } from 'zod';
+import { toLocalTime } from '../core/time-zone';
 
 /** Keeps a push in any script well under the 4 KB payload limit of APNs and FCM. */
 const MAX_BODY_CODE_POINT_COUNT = 240;
@@ -17,16 +17,15 @@ export const pushMessageSchema = z.object({
   data: pushDataSchema,
 });
 
-type RecipientLocale = Pick<Settings, 'language' | 'utcOffsetMin'>;
-
-function createDateFormatters({ language, utcOffsetMin }: RecipientLocale): DateFormatters {
+function createDateFormatters({ language, timeZone, dateLocale }: LocaleSettings): DateFormatters {
+  const locale = dateLocale ?? language;
   const dayOptions = { timeZone: 'UTC', weekday: 'short', day: 'numeric', month: 'short' } as const;
   const timeOptions = { ...dayOptions, hour: 'numeric', minute: '2-digit' } as const;
   return {
     formatDateTime: (instant) =>
-      new Date(instant + utcOffsetMin * MINUTE_MS).toLocaleString(language, timeOptions),
+      new Date(toLocalTime(instant, timeZone)).toLocaleString(locale, timeOptions),
     formatCalendarDate: (calendarDate) =>
-      new Date(`${calendarDate}T00:00Z`).toLocaleDateString(language, dayOptions),
+      new Date(`${calendarDate}T00:00Z`).toLocaleDateString(locale, dayOptions),
   };
 }
 
@@ -38,7 +37,7 @@ function truncateBody(body: string): string {
 
 export function createPushMessage(
   record: NotificationRecord,
-  locale: RecipientLocale,
+  locale: LocaleSettings,
 ): z.infer<typeof pushMessageSchema> {
   const { title, body } = formatNotification(record, locale.language, createDateFormatters(locale));
   return {

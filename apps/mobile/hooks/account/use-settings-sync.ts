@@ -1,25 +1,27 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildSettingsUpdate, getUtcOffsetMin } from '../../lib/account/account-writes';
-import { getCurrentLanguage } from '../../lib/i18n/i18n';
+import { buildSettingsUpdate } from '../../lib/account/account-writes';
+import { getLocaleSettings } from '../../lib/account/locale-settings';
+import { usePreferencesStore } from '../../stores/preferences-store';
 import { useSession } from '../core/use-session';
 import { useAccount } from './use-account';
 
-/** Tells the server the language and UTC offset that this user's notifications should use. */
+/** Tells the server the language, time zone and date format of this user's notifications. */
 export function useSettingsSync(): void {
   const { uid, outbox, services } = useSession();
   const { settings } = useAccount();
   const { i18n } = useTranslation();
+  const dateOrder = usePreferencesStore((state) => state.dateOrder);
 
   // Not a reaction to `settings`: two phones in different languages would overwrite each other forever.
   const syncSettings = useEffectEvent(() => {
-    const language = getCurrentLanguage();
-    const utcOffsetMin = getUtcOffsetMin(Date.now());
-    if (settings.language === language && settings.utcOffsetMin === utcOffsetMin) return;
+    const localeSettings = getLocaleSettings();
+    if (isEqual({ ...settings, ...localeSettings }, settings)) return;
     outbox
-      .enqueueWrite({ ...buildSettingsUpdate(uid, { language, utcOffsetMin }), isSilent: true })
+      .enqueueWrite({ ...buildSettingsUpdate(uid, localeSettings), isSilent: true })
       .catch(services.errorReporter.report);
   });
 
-  useEffect(() => syncSettings(), [i18n.language]);
+  useEffect(() => syncSettings(), [i18n.language, dateOrder]);
 }

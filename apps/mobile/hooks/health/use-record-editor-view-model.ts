@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { buildRecordDeletion, buildRecordSave } from '../../lib/health/health-writes';
 import {
-  recordFormSchema,
+  createRecordFormSchema,
   toRecordFormValues,
   type RecordFormOutput,
   type RecordFormValues,
@@ -38,7 +38,7 @@ export function useRecordEditorViewModel(
   }
 
   const { form, control, submitForm } = useZodForm({
-    schema: recordFormSchema,
+    schema: createRecordFormSchema(),
     defaultValues: record ? toRecordFormValues(record) : blankValues,
     onSubmit: saveRecord,
   });

@@ -1,8 +1,7 @@
-import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
+import { parseCalendarDate, toCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { toDogSummary, type Dog } from '@crosspaws/domain/dogs/dog';
 import {
-  getSitEndAt,
   sitRequestDetailsSchema,
   type SitRequest,
   type SitRequestDetails,
@@ -13,7 +12,6 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { getServerNow } from '../../lib/clock/server-clock';
 import { buildSitRequestCreation } from '../../lib/sit-requests/sit-writes';
-import { useAccount } from '../account/use-account';
 import { useOptimisticLocation } from '../circles/use-community-location';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useNow } from '../core/use-now';
@@ -22,7 +20,6 @@ import { useZodForm } from '../core/use-zod-form';
 
 export function useSitRequestEditorViewModel(dogs: Dog[], circleId: string | null) {
   const { uid, outbox } = useSession();
-  const { settings } = useAccount();
   const navigation = useAppNavigation();
   const location = useOptimisticLocation();
   const now = useNow();
@@ -38,7 +35,7 @@ export function useSitRequestEditorViewModel(dogs: Dog[], circleId: string | nul
       ownerId: uid,
       dog: toDogSummary(dog),
       status: 'open',
-      endAt: getSitEndAt(details.toDate, settings.utcOffsetMin),
+      endAt: addDays(parseCalendarDate(details.toDate), 1).getTime(),
       createdAt: getServerNow(),
     };
     await outbox.submitWrite(buildSitRequestCreation(request));

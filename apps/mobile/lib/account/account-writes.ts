@@ -1,9 +1,13 @@
 import { setHomeAreaContract } from '@crosspaws/domain/account/home-area';
 import { profileCollection, type Profile } from '@crosspaws/domain/account/profile';
-import { settingsCollection, type Settings } from '@crosspaws/domain/account/settings';
+import {
+  settingsCollection,
+  type LocaleSettings,
+  type Settings,
+} from '@crosspaws/domain/account/settings';
 import { getChanges, type Changes } from '@crosspaws/domain/core/changes';
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
-import { getCurrentLanguage, i18n } from '../i18n/i18n';
+import { i18n } from '../i18n/i18n';
 import {
   buildCallWrite,
   buildDocumentWrite,
@@ -12,14 +16,10 @@ import {
   listPhotoUploads,
   type Write,
 } from '../offline/write';
+import { getLocaleSettings } from './locale-settings';
 
 type ProfileDetails = Pick<Profile, 'displayName'> & Partial<Pick<Profile, 'avatarUrl'>>;
-type Preferences = Pick<Settings, 'radiusKm' | 'mutedCategories' | 'language' | 'utcOffsetMin'>;
-
-export function getUtcOffsetMin(now: number): number {
-  // Subtracting from zero avoids -0, which Firestore would store as a double.
-  return 0 - new Date(now).getTimezoneOffset();
-}
+type Preferences = Pick<Settings, 'radiusKm' | 'mutedCategories'> & LocaleSettings;
 
 export function buildProfileCreation(uid: string, displayName: string, now: number): Write {
   const profile = { id: uid, displayName, avatarUrl: null, districtName: null, createdAt: now };
@@ -45,8 +45,7 @@ export function buildSettingsCreation(uid: string, now: number): Write {
     shareLocation: false,
     radiusKm: 1,
     mutedCategories: [],
-    language: getCurrentLanguage(),
-    utcOffsetMin: getUtcOffsetMin(now),
+    ...getLocaleSettings(),
     termsAcceptedAt: now,
   };
   return buildDocumentWrite(describeCreation(settingsCollection, settings), {

@@ -16,7 +16,7 @@ import {
   type Write,
 } from '../offline/write';
 import type { Attachment } from './attachment';
-import { recordFormSchema, toRecordFormValues, type RecordFormOutput } from './record-form';
+import { createRecordFormSchema, toRecordFormValues, type RecordFormOutput } from './record-form';
 
 function listAttachmentUploads(attachment: Attachment | null): Upload[] {
   if (!attachment?.newFile) return [];
@@ -24,7 +24,7 @@ function listAttachmentUploads(attachment: Attachment | null): Upload[] {
 }
 
 function getRecordChanges(initialRecord: HealthRecord, values: RecordFormOutput) {
-  const initialValues = recordFormSchema.parse(toRecordFormValues(initialRecord));
+  const initialValues = createRecordFormSchema().parse(toRecordFormValues(initialRecord));
   const { attachment, ...changes } = getChanges(initialValues, values);
   // `weightKg` is valid only with its `kind`, so they change together.
   const hasKindChange = 'kind' in changes || 'weightKg' in changes;

@@ -1,18 +1,20 @@
 import { getValidationMessage } from '../i18n/validation-message';
-import { recordFormSchema } from './record-form';
+import { createRecordFormSchema } from './record-form';
 
 const VALUES = { kind: 'weight', date: '2026-01-01', note: '', attachment: null };
 
 test("ignores the weight field's text for a visit", () => {
-  expect(recordFormSchema.parse({ ...VALUES, kind: 'visit', weightKg: '12' }).weightKg).toBeNull();
+  expect(
+    createRecordFormSchema().parse({ ...VALUES, kind: 'visit', weightKg: '12' }).weightKg,
+  ).toBeNull();
 });
 
 test.each([
-  ['27 lb', /Enter a number/],
+  ['27 oz', /Enter a number/],
   ['284', /150/],
   ['0', /0\.1/],
 ])('reports the weight %j once, at its field', (weightKg, expectedMessage) => {
-  const { error } = recordFormSchema.safeParse(
+  const { error } = createRecordFormSchema().safeParse(
     { ...VALUES, weightKg },
     { error: getValidationMessage },
   );

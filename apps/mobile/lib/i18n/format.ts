@@ -8,11 +8,10 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { getCalendars } from 'expo-localization';
 import { getCurrentLanguage, i18n } from './i18n';
+import { convertLength, NO_BREAK_SPACE } from './lengths';
+import { isMonthFirst } from './region';
 
 const DATE_LOCALES = { en: enGB, es };
-export const NO_BREAK_SPACE = '\u00a0';
-const KILOMETRE_M = 1000;
-const LENGTH_STEP_M = 10;
 const KILOBYTE_BYTES = 1000;
 const MEGABYTE_BYTES = 1_000_000;
 const MAX_RELATIVE_TIME_MS = 7 * DAY_MS;
@@ -33,11 +32,8 @@ export function formatQuantity(value: string | number, unit: string): string {
   return `${value}${NO_BREAK_SPACE}${unit}`;
 }
 
-/** Rounds to 10 m: no position in the app is more precise than that. */
 export function getLengthParts(lengthM: number): { value: string; unit: string } {
-  const roundedM = Math.round(lengthM / LENGTH_STEP_M) * LENGTH_STEP_M;
-  if (roundedM < KILOMETRE_M) return { value: String(roundedM), unit: 'm' };
-  return { value: formatDecimal(lengthM / KILOMETRE_M), unit: 'km' };
+  return convertLength(lengthM, getCurrentLanguage());
 }
 
 export function formatLength(lengthM: number): string {
@@ -59,12 +55,17 @@ export function formatTimeOfDay(timestamp: number): string {
   return formatPattern(timestamp, uses24hourClock ? 'H:mm' : `h:mm${NO_BREAK_SPACE}aaa`);
 }
 
+function getDatePattern(hasYear: boolean): string {
+  if (isMonthFirst(getCurrentLanguage())) return hasYear ? 'MMM d, yyyy' : 'MMM d';
+  return hasYear ? 'd MMM yyyy' : 'd MMM';
+}
+
 export function formatDay(timestamp: number, now: number): string {
   const dayOffset = differenceInCalendarDays(timestamp, now);
   if (dayOffset === 0) return i18n.t('format.today');
   if (dayOffset === 1) return i18n.t('format.tomorrow');
   if (dayOffset === -1) return i18n.t('format.yesterday');
-  return formatPattern(timestamp, isSameYear(timestamp, now) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  return formatPattern(timestamp, `EEE ${getDatePattern(!isSameYear(timestamp, now))}`);
 }
 
 export function formatDayAndTime(timestamp: number, now: number): string {
@@ -73,7 +74,7 @@ export function formatDayAndTime(timestamp: number, now: number): string {
 
 function formatDate(instant: Date | number, now?: number): string {
   const isCurrentYear = now !== undefined && isSameYear(instant, now);
-  return formatPattern(instant, isCurrentYear ? 'd MMM' : 'd MMM yyyy');
+  return formatPattern(instant, getDatePattern(!isCurrentYear));
 }
 
 /** Formats a `YYYY-MM-DD` date. The year is omitted when it is the year of `now`. */

@@ -7,15 +7,20 @@ import { SegmentedPicker } from '../../components/ui/SegmentedPicker';
 import {
   usePreferencesStore,
   type AppearancePreference,
+  type DateOrderPreference,
   type LanguagePreference,
+  type UnitsPreference,
 } from '../../stores/preferences-store';
 
 const APPEARANCES: AppearancePreference[] = ['system', 'light', 'dark'];
 const LANGUAGE_PREFERENCES: LanguagePreference[] = ['system', 'en', 'es'];
+const UNIT_PREFERENCES: UnitsPreference[] = ['system', 'metric', 'us'];
+const DATE_ORDERS: DateOrderPreference[] = ['system', 'day-first', 'month-first'];
 
 export function PreferencesScreen() {
   const { t } = useTranslation('account');
   const { appearance, language, setAppearance, setLanguage } = usePreferencesStore();
+  const { units, dateOrder, setUnits, setDateOrder } = usePreferencesStore();
   const contentStyle = useFormContentStyle();
 
   return (
@@ -38,6 +43,22 @@ export function PreferencesScreen() {
             }))}
             value={language}
             onChange={setLanguage}
+          />
+        </FieldFrame>
+        <FieldFrame label={t('units.label')} hint={t('units.hint')}>
+          <SegmentedPicker
+            label={t('units.label')}
+            options={UNIT_PREFERENCES.map((value) => ({ value, label: t(`units.${value}`) }))}
+            value={units}
+            onChange={setUnits}
+          />
+        </FieldFrame>
+        <FieldFrame label={t('dateOrder.label')}>
+          <SegmentedPicker
+            label={t('dateOrder.label')}
+            options={DATE_ORDERS.map((value) => ({ value, label: t(`dateOrder.${value}`) }))}
+            value={dateOrder}
+            onChange={setDateOrder}
           />
         </FieldFrame>
       </ScrollContent>

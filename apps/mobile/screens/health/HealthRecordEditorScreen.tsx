@@ -13,6 +13,7 @@ import { EditorLoader } from '../../components/offline/EditorLoader';
 import { Button } from '../../components/ui/Button';
 import { useHealthRecords } from '../../hooks/health/use-health-data';
 import { useRecordEditorViewModel } from '../../hooks/health/use-record-editor-view-model';
+import { getWeightUnit } from '../../lib/i18n/region';
 import type { ScreenProps } from '../../navigation/route-params';
 
 interface RecordEditorProps {
@@ -47,7 +48,7 @@ function RecordEditor({ title, dogId, record, defaultKind }: RecordEditorProps) 
         <TextField
           control={control}
           name="weightKg"
-          label={t('recordEditor.weight')}
+          label={t('recordEditor.weight', { unit: getWeightUnit() })}
           inputMode="decimal"
         />
       )}

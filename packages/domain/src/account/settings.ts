@@ -21,11 +21,14 @@ const settingsSchema = z.object({
   mutedCategories: z.array(notificationCategorySchema),
   /** The language of this user's push notifications. */
   language: z.enum(LANGUAGES),
-  /** The phone's offset from UTC, for reminders on the user's calendar day. */
-  utcOffsetMin: z.number().int(),
+  /** The phone's IANA time zone, or a fixed offset such as `-03:00` until the phone has sent one. */
+  timeZone: z.string().default('UTC'),
+  /** The locale of the dates and times in pushes. Null means that of `language`. */
+  dateLocale: z.string().nullable().default(null),
   termsAcceptedAt: timestampSchema,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+export type LocaleSettings = Pick<Settings, 'language' | 'timeZone' | 'dateLocale'>;
 
 export const settingsCollection = defineCollection('settings', settingsSchema);

@@ -14,25 +14,30 @@ function toAsciiDigit(digit: string): string {
   return String((codePoint - firstCodePoint) % 10);
 }
 
+type UnitConversion = (value: number, unitText: string) => number;
+
 /** NaN unless `text` is one decimal number, optionally followed by a match of `unitPattern`. */
-function parseDecimal(text: string, unitPattern?: RegExp): number {
-  const decimalText = text
+function parseDecimal(text: string, unitPattern?: RegExp, convertUnit?: UnitConversion): number {
+  const normalizedText = text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .replace(/\p{Nd}/gu, toAsciiDigit)
     .replace(/\s+/g, ' ')
-    .trim()
+    .trim();
+  const unitText = unitPattern?.exec(normalizedText)?.[0];
+  const decimalText = normalizedText
     .replace(unitPattern ?? '', '')
     .replace(DECIMAL_SEPARATOR_PATTERN, '.');
-  return DECIMAL_PATTERN.test(decimalText) ? Number(decimalText) : NaN;
+  const value = DECIMAL_PATTERN.test(decimalText) ? Number(decimalText) : NaN;
+  return unitText && convertUnit ? convertUnit(value, unitText) : value;
 }
 
 /** Parses a required decimal number as the user typed it. */
-export function createDecimalTextSchema(unitPattern?: RegExp) {
+export function createDecimalTextSchema(unitPattern?: RegExp, convertUnit?: UnitConversion) {
   return z
     .string()
     .trim()
     .min(1)
-    .transform((text) => parseDecimal(text, unitPattern))
+    .transform((text) => parseDecimal(text, unitPattern, convertUnit))
     .refine(Number.isFinite, withErrorCode('invalid-number'));
 }

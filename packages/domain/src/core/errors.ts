@@ -49,7 +49,7 @@ export const ERROR_MESSAGES = {
   'outside-regions': "Routes aren't available here yet.",
   'no-nearby-street': "There's no street or path near that point.",
   'no-route': "We couldn't find a way to walk there.",
-  'route-too-long': "That's more than 25 km on foot. Choose somewhere closer.",
+  'route-too-long': "That's too far to walk. Choose somewhere closer.",
   'too-many-avoided-points': 'There are too many dogs to avoid at once.',
 
   blocked: "You can't contact this owner.",

@@ -4,7 +4,7 @@ import { isInArea, type Area } from '../geo/tiles';
 import { getCorridorAreas, getPolylineLengthM, listPolylineMatches } from '../walking/polyline';
 import { MAX_ROUTE_DISTANCE_M } from '../walking/route';
 
-const MAX_RADIUS_M = 5000;
+export const MAX_RADIUS_M = 5000;
 /** The running walk's route, and a previewed route with its detour. */
 const MAX_ROUTE_COUNT = 3;
 const MAX_ROUTE_POINT_COUNT = 5000;

@@ -8,7 +8,7 @@ import {
   timestampSchema,
   withErrorCode,
 } from '../core/fields';
-import { DAY_MS, MINUTE_MS } from '../core/time';
+import { DAY_MS } from '../core/time';
 import { dogSummarySchema } from '../dogs/dog';
 import { districtLocationSchema } from '../geo/district-location';
 
@@ -63,10 +63,6 @@ export const closeSitRequestContract = {
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;
-
-export function getSitEndAt(toDate: string, utcOffsetMin: number): number {
-  return Date.parse(toDate) + DAY_MS - utcOffsetMin * MINUTE_MS;
-}
 
 /** A past request counts as closed before the scheduled job has stored that status. */
 export function getSitStatus(

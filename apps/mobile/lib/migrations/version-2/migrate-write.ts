@@ -2,11 +2,16 @@ import { z } from 'zod';
 import { writeSchema, type Write } from '../../offline/write';
 import { migratePrivateFiles } from './media';
 import { splitSave } from './saves';
+import { migrateTimeZone } from './settings';
 
 const version1WriteSchema = z.looseObject({ previews: z.array(z.unknown()) });
 
 /** Each step converts the writes of one feature, and returns any other write unchanged. */
-const WRITE_MIGRATIONS: ((write: Write) => Write)[] = [migratePrivateFiles, splitSave];
+const WRITE_MIGRATIONS: ((write: Write) => Write)[] = [
+  migrateTimeZone,
+  migratePrivateFiles,
+  splitSave,
+];
 
 /** Converts the write of a version 1 outbox entry to the current contracts and documents. */
 export function migrateWrite(version1Write: unknown): Write {
