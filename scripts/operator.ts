@@ -30,14 +30,21 @@ function connectToProject(projectId: string) {
     throw new CommandError('Run `npm run build -- functions` first');
   }
   initializeApp({ projectId });
-  return createServerContext(createProductionServices(config, REGIONS_DIRECTORY));
+  return {
+    context: createServerContext(createProductionServices(config, REGIONS_DIRECTORY)),
+    deployment: {
+      functionsUrl: `https://us-central1-${projectId}.cloudfunctions.net`,
+      pushGatewayUrl: config.PUSH_GATEWAY_URL,
+    },
+  };
 }
 
 runCommand(async () => {
   const [projectId, ...commandArguments] = process.argv.slice(2);
   try {
     const command = parseCommand(commandArguments);
-    console.log(await command(connectToProject(projectId)));
+    const { context, deployment } = connectToProject(projectId);
+    console.log(await command(context, deployment));
   } catch (error) {
     throw error instanceof OperatorError ? new CommandError(error.message) : error;
   }

@@ -44,6 +44,6 @@ export function getMediaBaseUrl(addresses: BackendAddresses): string {
   return `${getDevServerUrl(addresses)}/media`;
 }
 
-export function getFunctionUrl({ projectId, host, ports }: BackendAddresses, name: string): string {
-  return `http://${host}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}/${name}`;
+export function getFunctionsUrl({ projectId, host, ports }: BackendAddresses): string {
+  return `http://${host}:${ports.functions}/${projectId}/${FUNCTIONS_REGION}`;
 }

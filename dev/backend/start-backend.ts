@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { noop, once } from 'es-toolkit';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY, RULES_PATH } from '../../scripts/paths';
 import { CommandError } from '../../scripts/run-command';
-import { getFunctionUrl, getListenHost, type BackendAddresses } from './addresses';
+import { getFunctionsUrl, getListenHost, type BackendAddresses } from './addresses';
 import { prepareBasemap, prepareRegions } from './build-artifacts';
 import { startDevServer } from './dev-server';
 import { fetchOrThrow } from './dev-server-client';
@@ -65,9 +65,9 @@ async function prepareFunctions(run: BackendRun): Promise<string> {
 /** The emulator reports itself ready even when the bundle throws. This also warms one worker. */
 async function assertFunctionsLoaded(addresses: BackendAddresses, logPath: string): Promise<void> {
   try {
-    await fetchOrThrow(getFunctionUrl(addresses, 'api'), {
+    await fetchOrThrow(`${getFunctionsUrl(addresses)}/api`, {
       method: 'OPTIONS',
-      headers: { origin: getFunctionUrl(addresses, 'api') },
+      headers: { origin: getFunctionsUrl(addresses) },
     });
   } catch (cause) {
     throw new CommandError(`The functions did not load. See ${logPath}`, { cause });

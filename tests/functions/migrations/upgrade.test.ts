@@ -1,5 +1,4 @@
 import { readStoredFile } from '@crosspaws/functions/media/stored-files';
-import { parseCommand } from '@crosspaws/functions/operator/parse-command';
 import { difference, isString } from 'es-toolkit';
 import {
   listDefinedCollectionPaths,
@@ -17,6 +16,7 @@ import {
   isolateDatabase,
   type DumpedDocument,
 } from '../../support/isolated-database';
+import { runOperatorCommand } from '../../support/operator';
 import { createTestContext } from '../../support/server-context';
 
 /** Their documents last minutes and hold nothing that an owner wrote. */
@@ -43,7 +43,8 @@ let documents: DumpedDocument[];
 function runMigrateCommand(): Promise<string> {
   const { mediaStorage } = createTestContext();
   const listPublicUrls = async () => ({ urls: Object.keys(fixture.mediaFiles), nextCursor: null });
-  return parseCommand(['migrate'])(
+  return runOperatorCommand(
+    ['migrate'],
     createTestContext({ mediaStorage: { ...mediaStorage, listPublicUrls } }),
   );
 }

@@ -4,7 +4,6 @@ import { registerPushTokenContract } from '@crosspaws/domain/notifications/push-
 import { postCollection } from '@crosspaws/domain/posts/post';
 import { readEvidence } from '@crosspaws/functions/moderation/read-evidence';
 import { listPushTokens } from '@crosspaws/functions/notifications/push-tokens';
-import { parseCommand } from '@crosspaws/functions/operator/parse-command';
 import { without } from 'es-toolkit';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { getAdminDb, readDocument } from '../../support/admin';
@@ -16,7 +15,8 @@ import { createId } from '../../support/ids';
 import { createDog, createOwner, type TestOwner } from '../../support/owners';
 import { getIsolatedPoint } from '../../support/points';
 import { readPresence, startSharing } from '../../support/presence';
-import { createCallerContext, createTestContext } from '../../support/server-context';
+import { runOperatorCommand } from '../../support/operator';
+import { createCallerContext } from '../../support/server-context';
 import { createStorageOutageContext } from '../../support/storage-outage';
 import { waitUntil } from '../../support/wait-until';
 import { CONTENT_FACTORY_BY_PATH } from './reportable-content';
@@ -43,7 +43,7 @@ beforeAll(async () => {
 });
 
 async function runOperator(...commandArguments: string[]): Promise<string> {
-  return parseCommand(commandArguments)(createTestContext());
+  return runOperatorCommand(commandArguments);
 }
 
 async function reportContent(collectionPath: string) {
@@ -156,7 +156,7 @@ describe('remove', () => {
     const { reportId } = await reportContent('sightings');
     const context = createStorageOutageContext(createId());
 
-    await expect(parseCommand(['remove', reportId])(context)).rejects.toThrow(
+    await expect(runOperatorCommand(['remove', reportId], context)).rejects.toThrow(
       'The storage server is unreachable',
     );
 

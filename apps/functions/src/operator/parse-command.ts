@@ -5,9 +5,11 @@ import { runMigrations } from '../migrations/run-migrations';
 import { disableUser, enableUser } from './account-commands';
 import { OperatorError } from './operator-error';
 import { dismissReport, listOpenReports, removeReportedContent } from './report-commands';
+import { verifyDeployment, type Deployment } from './verify/verify-deployment';
 
 const USAGE = `Usage: npm run operator -- <project id> <command>
 
+  verify               Check the deployed functions, the buckets, mail and the push gateway
   migrate              Convert stored data to the current format; safe to interrupt and repeat
   reports              List the open abuse reports, oldest first
   remove <report id>   Remove the reported content with its files, and resolve its reports
@@ -15,7 +17,7 @@ const USAGE = `Usage: npm run operator -- <project id> <command>
   disable <uid>        Prevent sign-in and end the account's sessions
   enable <uid>         Allow sign-in again`;
 
-const HANDLER_BY_NAME = new Map([
+const ID_HANDLER_BY_NAME = new Map([
   ['remove', removeReportedContent],
   ['dismiss', dismissReport],
   ['disable', disableUser],
@@ -23,14 +25,19 @@ const HANDLER_BY_NAME = new Map([
 ]);
 
 /** Resolves to the text to print. */
-type OperatorCommand = (context: ServerContext) => Promise<string>;
+type OperatorCommand = (context: ServerContext, deployment: Deployment) => Promise<string>;
+
+const COMMAND_BY_NAME = new Map<string, OperatorCommand>([
+  ['verify', verifyDeployment],
+  ['migrate', (context) => runMigrations(context, MIGRATIONS)],
+  ['reports', listOpenReports],
+]);
 
 export function parseCommand([name, ...ids]: string[]): OperatorCommand {
-  if (name === 'reports' && ids.length === 0) return listOpenReports;
-  if (name === 'migrate' && ids.length === 0)
-    return (context) => runMigrations(context, MIGRATIONS);
+  const command = COMMAND_BY_NAME.get(name);
+  if (command && ids.length === 0) return command;
 
-  const handler = HANDLER_BY_NAME.get(name);
+  const handler = ID_HANDLER_BY_NAME.get(name);
   if (!handler || ids.length !== 1) throw new OperatorError(USAGE);
   const [id] = ids;
   if (!idSchema.safeParse(id).success) {
