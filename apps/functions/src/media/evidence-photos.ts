@@ -1,6 +1,8 @@
 import { MEDIA_SIZES } from '@crosspaws/domain/media/media';
 import type { ServerContext } from '../core/context';
 import type { AbuseReport } from '../moderation/abuse-report';
+import { isOpenReportEvidence } from '../moderation/report-queries';
+import { isMediaReferenced } from './media-references';
 
 const LINK_LIFETIME_S = 3600;
 
@@ -18,4 +20,17 @@ export async function signEvidencePhotos(
     .filter((url) => mediaStorage.parseUrl(url) !== null)
     .flatMap((url) => MEDIA_SIZES.map((size) => mediaStorage.signRead(url, size, LINK_LIFETIME_S)));
   return { ...report, evidence: { ...report.evidence, photoUrls: await Promise.all(links) } };
+}
+
+/** Removes the photos that only this report keeps in storage. */
+export async function removeEvidencePhotos(
+  { db, mediaStorage }: ServerContext,
+  { id, evidence }: AbuseReport,
+): Promise<void> {
+  if (!evidence) return;
+  for (const url of evidence.photoUrls) {
+    if (mediaStorage.parseUrl(url)?.ownerId !== evidence.authorId) continue;
+    const isHeld = (await isMediaReferenced(db, url)) || (await isOpenReportEvidence(db, url, id));
+    if (!isHeld) await mediaStorage.remove(url);
+  }
 }

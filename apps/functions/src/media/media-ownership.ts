@@ -1,8 +1,6 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { filterAsync } from 'es-toolkit';
 import type { CallerContext, ServerContext } from '../core/context';
 import { isOpenReportEvidence } from '../moderation/report-queries';
-import { isMediaReferenced } from './media-references';
 import { scheduleSweep } from './upload-record';
 
 /** Throws `forbidden` unless every URL that is present is one of the caller's uploads. */
@@ -35,14 +33,4 @@ export async function removeOwnedMedia(
         : mediaStorage.remove(url),
     ),
   );
-}
-
-/** Like `removeOwnedMedia`, but keeps each file that a document holds. */
-export async function removeUnreferencedMedia(
-  context: ServerContext,
-  ownerId: string,
-  urls: string[],
-): Promise<void> {
-  const isUnreferenced = async (url: string) => !(await isMediaReferenced(context.db, url));
-  await removeOwnedMedia(context, ownerId, await filterAsync(urls, isUnreferenced));
 }

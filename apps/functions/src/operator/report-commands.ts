@@ -1,7 +1,6 @@
 import type { ServerContext } from '../core/context';
 import { fetchByIds, getCollection, getDocumentRef, listData } from '../core/firestore';
-import { signEvidencePhotos } from '../media/evidence-photos';
-import { removeUnreferencedMedia } from '../media/media-ownership';
+import { removeEvidencePhotos, signEvidencePhotos } from '../media/evidence-photos';
 import { abuseReportCollection, type AbuseReport } from '../moderation/abuse-report';
 import { formatReport } from './format-report';
 import { OperatorError } from './operator-error';
@@ -17,10 +16,9 @@ async function requireReport({ db }: ServerContext, reportId: string): Promise<A
   return report;
 }
 
-/** Also removes the photos that only this report kept in storage. */
-async function resolveReport(context: ServerContext, { id, evidence }: AbuseReport): Promise<void> {
-  await getDocumentRef(context.db, abuseReportCollection, id).update({ status: 'resolved' });
-  if (evidence) await removeUnreferencedMedia(context, evidence.authorId, evidence.photoUrls);
+async function resolveReport(context: ServerContext, report: AbuseReport): Promise<void> {
+  await removeEvidencePhotos(context, report);
+  await getDocumentRef(context.db, abuseReportCollection, report.id).update({ status: 'resolved' });
 }
 
 export async function listOpenReports(context: ServerContext): Promise<string> {
