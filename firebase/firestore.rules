@@ -128,6 +128,10 @@ service cloud.firestore {
       return value is number && value >= min && value <= max;
     }
 
+    function isIntegerBetween(value, min, max) {
+      return value is int && isNumberBetween(value, min, max);
+    }
+
     // The writer owns the document both before and after the write.
     function isOwnerWrite(id) {
       let data = request.resource.data;
@@ -189,10 +193,12 @@ service cloud.firestore {
 
     match /dogs/{id} {
       function isValid(data) {
+        let hasGoal = 'dailyGoalMin' in data;
         return hasExactFields(data, [
             'id', 'ownerId', 'createdAt', 'name', 'photoUrl', 'breed', 'birthDate', 'size', 'sex',
             'temperament', 'bio'
-          ])
+          ].concat(hasGoal ? ['dailyGoalMin'] : []))
+          && (!hasGoal || isIntegerBetween(data.dailyGoalMin, 5, 300))
           && isName('name', 30)
           && (data.photoUrl == null || isUrl(data.photoUrl))
           && isText(data.breed, 0, 60)
@@ -220,6 +226,38 @@ service cloud.firestore {
       allow read: if isBounded() && isOwnerOrAbsent();
       allow delete: if isOwnerOrAbsent();
       allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
+    }
+
+    // No field can hold a coordinate. A walk may arrive after one of its dogs was deleted.
+    match /walkRecords/{id} {
+      function isIdList(value, maxCount) {
+        return value is list && value.size() <= maxCount
+          && value.join(',').matches('([A-Za-z0-9-]{1,64}(,[A-Za-z0-9-]{1,64})*)?');
+      }
+
+      function isLoop(loop) {
+        return hasExactFields(loop, ['lengthM', 'variant'])
+          && loop.lengthM is number && loop.variant is int;
+      }
+
+      function isValid(data) {
+        return hasExactFields(data, [
+            'id', 'ownerId', 'createdAt', 'dogIds', 'startedAt', 'durationS', 'distanceM',
+            'paceMPerS', 'destinationName', 'loop', 'passedDogIds'
+          ])
+          && isIdList(data.dogIds, 20)
+          && isTimestamp(data.startedAt)
+          && data.durationS is int && data.durationS >= 60
+          && data.distanceM is int && data.distanceM >= 0
+          && (data.paceMPerS == null || isNumberBetween(data.paceMPerS, 0, 100))
+          && (data.destinationName == null || isText(data.destinationName, 0, 100))
+          && (data.loop == null || isLoop(data.loop))
+          && isIdList(data.passedDogIds, 200);
+      }
+
+      allow read: if isBounded() && isOwnerOrAbsent();
+      allow delete: if isOwnerOrAbsent();
+      allow create: if isOwnerWrite(id) && isValid(request.resource.data);
     }
 
     match /photos/{id} {

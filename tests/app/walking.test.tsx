@@ -166,7 +166,7 @@ test('keeps its alert cooldowns when it takes a new destination', async () => {
   expect(app.services.system.playWarningVibration).toHaveBeenCalledTimes(1);
 });
 
-test('ends with a summary of the dogs crossed', async () => {
+test('ends with a summary of the dogs passed', async () => {
   const { app, position } = await renderIsolatedApp();
   await writeDogPresence(movePoint(position, 100, 0), { name: 'Rex' });
   await startWalkWithoutDestination();
@@ -174,7 +174,7 @@ test('ends with a summary of the dogs crossed', async () => {
 
   await slideToEndWalk();
 
-  expect(await screen.findByText('Dog crossed')).toBeOnTheScreen();
+  expect(await screen.findByText('Dog passed')).toBeOnTheScreen();
   await waitFor(() => expect(app.location.isTracking()).toBe(false));
 });
 

@@ -18,6 +18,7 @@ import { plannedWalkScreens } from './groups/planned-walk-screens';
 import { postScreens } from './groups/post-screens';
 import { savedPlaceScreens } from './groups/saved-place-screens';
 import { sitRequestScreens } from './groups/sit-request-screens';
+import { walkHistoryScreens } from './groups/walk-history-screens';
 import { Stack, STACK_OPTIONS } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -54,6 +55,7 @@ export function MainStack({ opensDogEditor }: MainStackProps) {
       {postScreens}
       {savedPlaceScreens}
       {sitRequestScreens}
+      {walkHistoryScreens}
     </Stack.Navigator>
   );
 }

@@ -29,6 +29,11 @@ export type RouteParams = {
   VaccinationCard: { dogId: string };
   VaccinationEditor: { dogId: string; vaccinationId?: string };
 
+  /** Without `dogId`, all of the user's walks. */
+  WalkHistory: { dogId?: string };
+  /** `dogId` names the history that lists the walk. */
+  RecordedWalk: { recordId: string; dogId?: string };
+
   SavedPlaces: undefined;
   SavedPlaceEditor: { placeId?: string; point?: Point };
 

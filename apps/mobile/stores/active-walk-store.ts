@@ -1,11 +1,12 @@
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
+import type { WalkSummary } from '@crosspaws/domain/walk-history/walk-summary';
 import type { Detour } from '@crosspaws/domain/walking/detour';
 import type { ForecastDog, MayCrossDog } from '@crosspaws/domain/walking/dog-forecast';
 import { EMPTY_FIX_FILTER, type FixFilter } from '@crosspaws/domain/walking/fix-filter';
 import { INITIAL_PACE, type Pace } from '@crosspaws/domain/walking/pace';
 import type { ProximityAlert } from '@crosspaws/domain/walking/proximity';
 import type { Route } from '@crosspaws/domain/walking/route';
-import type { Walk, WalkSummary } from '@crosspaws/domain/walking/walk';
+import type { Walk } from '@crosspaws/domain/walking/walk';
 import { create } from 'zustand';
 import type { DogsStatus } from './presence-store';
 import type { SharingEndReason } from './sharing-store';

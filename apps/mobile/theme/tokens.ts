@@ -69,6 +69,8 @@ const lightPalette = {
     separator: '#dcdce1',
     accent: '#0066d6',
     success: '#1a7f3c',
+    /** For rings and bars, never for text. */
+    progress: '#28a84f',
     danger: '#d0261c',
     onAccent: '#ffffff',
     scrim: 'rgba(0, 0, 0, 0.4)',
@@ -101,6 +103,7 @@ const darkPalette: typeof lightPalette = {
     separator: '#3a3a3d',
     accent: '#4da3ff',
     success: '#30d158',
+    progress: '#30d158',
     danger: '#ff6961',
     onAccent: '#000000',
     scrim: 'rgba(0, 0, 0, 0.6)',

@@ -3,6 +3,7 @@ import { encodeThumbnail } from '@crosspaws/mobile/services/files/image-encoder'
 import type {
   FileCache,
   FileService,
+  TextDirectory,
   TransferOptions,
 } from '@crosspaws/mobile/services/files/file-service';
 
@@ -73,6 +74,23 @@ function createFileCache(cacheName: string): FileCache {
   };
 }
 
+function openTextDirectory(cacheName: string): TextDirectory {
+  return {
+    ...createFileCache(cacheName),
+    async readText(name) {
+      const response = await caches.match(`/${name}`, { cacheName });
+      return response ? response.text() : null;
+    },
+    async writeText(name, text) {
+      const cache = await caches.open(cacheName);
+      await cache.put(`/${name}`, new Response(text));
+    },
+    async removeDirectory() {
+      await caches.delete(cacheName);
+    },
+  };
+}
+
 export const browserFiles: FileService = {
   async getSizeBytes(uri) {
     return (await readBlob(uri)).size;
@@ -108,4 +126,5 @@ export const browserFiles: FileService = {
   },
   temporaryCache: createFileCache('temporary-media'),
   persistentCache: createFileCache('persistent-media'),
+  openTextDirectory,
 };

@@ -56,6 +56,7 @@ const EXPORTED_COLLECTIONS = [
   { path: 'sitOffers', ownerField: 'helperId' },
   { path: 'sitRequests', ownerField: 'ownerId' },
   { path: 'vaccinations', ownerField: 'ownerId' },
+  { path: 'walkRecords', ownerField: 'ownerId' },
 ];
 
 /** These hold the uid of an active account nowhere. */

@@ -21,6 +21,7 @@ const PRIVATE_PATHS = [
   'savedPlaces',
   'settings',
   'vaccinations',
+  'walkRecords',
   'writeReceipts',
 ];
 

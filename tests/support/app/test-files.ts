@@ -1,5 +1,9 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
-import type { FileCache, FileService } from '../../../apps/mobile/services/files/file-service';
+import type {
+  FileCache,
+  FileService,
+  TextDirectory,
+} from '../../../apps/mobile/services/files/file-service';
 import { createId } from '../ids';
 import { readTestPhoto } from '../test-photo';
 
@@ -50,6 +54,24 @@ export function createTestFiles(
     };
   }
 
+  function openTextDirectory(path: string): TextDirectory {
+    const directory = `documents/${path}`;
+    const cache = createFileCache(directory);
+    return {
+      ...cache,
+      async readText(name) {
+        const uri = await cache.findFile(name);
+        return uri && Buffer.from(await readFile(uri)).toString();
+      },
+      async writeText(name, text) {
+        addFile(Buffer.from(text), directory, name);
+      },
+      async removeDirectory() {
+        await Promise.all((await cache.listNames()).map(cache.removeFile));
+      },
+    };
+  }
+
   const service: FileService = {
     getSizeBytes: async (uri) => (await readFile(uri)).length,
     readBytes: async (uri, maxLength) => (await readFile(uri)).slice(0, maxLength),
@@ -66,6 +88,7 @@ export function createTestFiles(
     },
     temporaryCache: createFileCache('cache/media'),
     persistentCache: createFileCache('documents/media'),
+    openTextDirectory,
   };
 
   return { service, addFile };

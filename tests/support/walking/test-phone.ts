@@ -11,6 +11,7 @@ import { registerWalkTask } from '../../../apps/mobile/lib/walking/walk-task';
 import type { Services } from '../../../apps/mobile/services/services';
 import { recordFix, useSessionStore } from '../../../apps/mobile/stores/session-store';
 import { createTestAppState } from '../app/test-app-state';
+import { createTestFiles } from '../app/test-files';
 import { createTestLocation } from '../app/test-location';
 import { resetStores } from '../jest/zustand-mock';
 import { addTeardown } from '../teardown';
@@ -41,6 +42,7 @@ export async function startTestPhone() {
   const services = {
     firebase: { auth },
     location: location.service,
+    files: createTestFiles(() => false).service,
     errorReporter: mocks,
     system: mocks,
     notifications: mocks,

@@ -17,6 +17,7 @@ import { postsUserData } from '../posts/user-data';
 import { presenceUserData } from '../presence/user-data';
 import { savedPlacesUserData } from '../saved-places/user-data';
 import { sitRequestsUserData } from '../sit-requests/user-data';
+import { walkHistoryUserData } from '../walk-history/user-data';
 import { accountUserData } from './user-data';
 
 /**
@@ -36,6 +37,7 @@ export const USER_DATA_HANDLERS: UserDataHandler[] = [
   sitRequestsUserData,
   postsUserData,
   circlesUserData,
+  walkHistoryUserData,
   dogsUserData,
   healthUserData,
   galleryUserData,

@@ -10,6 +10,7 @@ import {
 } from '@crosspaws/domain/planned-walks/planned-walk';
 import { presenceCollection } from '@crosspaws/domain/presence/presence';
 import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
+import { walkRecordCollection } from '@crosspaws/domain/walk-history/walk-record';
 import type { ServerContext } from '../core/context';
 import { deleteMatches } from '../core/firestore';
 import { vaccinationReminderCollection } from '../health/vaccination-reminders';
@@ -19,6 +20,7 @@ import { syncPlannedWalksDog } from '../planned-walks/dog-references';
 import { refreshPresenceDogs } from '../presence/refresh-presence';
 import { sharingPeriodCollection } from '../presence/sharing-record';
 import { syncSitRequestsDog } from '../sit-requests/dog-references';
+import { removeDogFromWalkRecords } from '../walk-history/dog-references';
 import { queryDogRecords, readDog } from './dog-queries';
 
 interface DogCascadeStep {
@@ -52,6 +54,7 @@ export const DOG_CASCADE: DogCascadeStep[] = [
   { collections: [lostReportCollection], syncDog: syncLostDogsDog },
   { collections: [plannedWalkCollection, walkSummaryCollection], syncDog: syncPlannedWalksDog },
   { collections: [sitRequestCollection], syncDog: syncSitRequestsDog },
+  { collections: [walkRecordCollection], isDeletionOnly: true, syncDog: removeDogFromWalkRecords },
   createDeletionStep(vaccinationCollection),
   createDeletionStep(vaccinationReminderCollection),
   createDeletionStep(photoCollection, (photo) => photo.url),

@@ -7,7 +7,7 @@ import { ListRow } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
 
 export function NeighbourhoodLinks() {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'walk-history']);
   const navigation = useAppNavigation();
   const count = useIncomingRequestCount();
 
@@ -18,6 +18,11 @@ export function NeighbourhoodLinks() {
         title={t('links.friends')}
         titleAccessory={count > 0 && <Tag tone="blue" label={t('links.requestCount', { count })} />}
         onPress={() => navigation.navigate('Friends')}
+      />
+      <ListRow
+        leading={<IconTile icon="walk" tone="teal" />}
+        title={t('walk-history:ownTitle')}
+        onPress={() => navigation.navigate('WalkHistory', {})}
       />
       <ListRow
         leading={<IconTile icon="star" tone="amber" />}

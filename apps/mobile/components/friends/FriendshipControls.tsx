@@ -1,12 +1,9 @@
 import type { Profile } from '@crosspaws/domain/account/profile';
-import { getPairId } from '@crosspaws/domain/core/fields';
-import { getFriendshipState } from '@crosspaws/domain/friends/friendship';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenDirectChat } from '../../hooks/chat/use-open-direct-chat';
-import { useSession } from '../../hooks/core/use-session';
 import { useFriendshipActions } from '../../hooks/friends/use-friendship-actions';
-import { useFriendships } from '../../hooks/friends/use-friendships';
+import { useFriendship } from '../../hooks/friends/use-friendships';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -20,13 +17,9 @@ interface FriendshipControlsProps {
 /** Message, and the next step of the user's friendship with the owner of `profile`. */
 export function FriendshipControls({ profile }: FriendshipControlsProps) {
   const { t } = useTranslation(['friends', 'common']);
-  const { uid } = useSession();
   const openDirectChat = useOpenDirectChat();
   const actions = useFriendshipActions(profile.id, profile.displayName);
-  const friendships = useFriendships();
-  const pairId = getPairId(uid, profile.id);
-  const friendship = friendships.items.find(({ id }) => id === pairId);
-  const state = getFriendshipState(friendship, uid);
+  const { friendship, state, isLoading } = useFriendship(profile.id);
 
   return (
     <>
@@ -41,7 +34,7 @@ export function FriendshipControls({ profile }: FriendshipControlsProps) {
           <Button
             icon="account-plus"
             label={t('actions.add')}
-            isLoading={friendships.status === 'loading'}
+            isLoading={isLoading}
             onPress={actions.sendRequest}
           />
         )}

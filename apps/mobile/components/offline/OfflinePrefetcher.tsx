@@ -11,6 +11,7 @@ import { useMyDogs } from '../../hooks/dogs/use-dogs';
 import { useHealthRecords, useVaccinations } from '../../hooks/health/use-health-data';
 import { useOfflineAttachments } from '../../hooks/health/use-offline-attachments';
 import { useHiddenContentFeed } from '../../hooks/moderation/use-hidden-content-feed';
+import { useWalkHistorySync } from '../../hooks/walk-history/use-walk-history-sync';
 import { getListingApplicationsQuery } from '../../lib/adoption/adoption-queries';
 
 const MAX_THREAD_COUNT = 5;
@@ -74,6 +75,11 @@ function DogListeners() {
   return dogs.items.map(({ id }) => <DogHealthListener key={id} id={id} />);
 }
 
+function WalkHistoryListener() {
+  useWalkHistorySync();
+  return null;
+}
+
 function HiddenContentListener() {
   useHiddenContentFeed();
   return null;
@@ -85,6 +91,7 @@ export function OfflinePrefetcher() {
     <>
       <HiddenContentListener />
       <DogListeners />
+      <WalkHistoryListener />
       <ChatListeners />
       <AdoptionListeners />
     </>

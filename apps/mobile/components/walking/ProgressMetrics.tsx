@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
+import { getRecordedDistanceM } from '@crosspaws/domain/walk-history/recording';
 import { getRouteGuidance } from '@crosspaws/domain/walking/progress';
 import type { Route } from '@crosspaws/domain/walking/route';
 import type { Walk } from '@crosspaws/domain/walking/walk';
@@ -27,7 +28,7 @@ export function ProgressMetrics({ walk, route }: ProgressMetricsProps) {
     return (
       <TotalMetrics
         durationMs={now - toServerTime(walk.startedAt)}
-        distanceM={walk.walkedM}
+        distanceM={getRecordedDistanceM(walk.recording)}
         dogCount={walk.encounters.length}
       />
     );

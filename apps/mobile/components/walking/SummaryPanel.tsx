@@ -1,74 +1,105 @@
-import type { WalkSummary } from '@crosspaws/domain/walking/walk';
+import type { Dog } from '@crosspaws/domain/dogs/dog';
+import type { WalkSummary } from '@crosspaws/domain/walk-history/walk-summary';
+import { compact } from 'es-toolkit/array';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
-import { useAppNavigation } from '../../hooks/core/use-app-navigation';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useMyDogs } from '../../hooks/dogs/use-dogs';
 import { useSharingStatus } from '../../hooks/presence/use-sharing-status';
-import { sizes, spacing } from '../../theme/tokens';
-import { DogPortrait } from '../dogs/DogPortrait';
-import { SharingToggle } from '../presence/SharingToggle';
+import { useDailyProgress } from '../../hooks/walk-history/use-daily-progress';
+import { isLongEnoughToRecord } from '../../lib/walk-history/record-walk';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { FloatingPanel } from '../ui/FloatingPanel';
-import { SectionLabel } from '../ui/SectionLabel';
-import { Touchable } from '../ui/Touchable';
+import { Separator } from '../ui/Separator';
+import { AddPhotoButton } from '../walk-history/AddPhotoButton';
+import { GoalRing } from '../walk-history/GoalRing';
+import { PassedDogRow } from '../walk-history/PassedDogRow';
 import { PanelHeading } from './PanelHeading';
 import { TotalMetrics } from './TotalMetrics';
+
+/** With the buttons, the panel then covers half of the window. */
+const MAX_LIST_HEIGHT_RATIO = 0.35;
 
 interface SummaryPanelProps {
   summary: WalkSummary;
   onDismiss: () => void;
 }
 
-export function SummaryPanel({ summary, onDismiss }: SummaryPanelProps) {
-  const { t } = useTranslation(['walking', 'proximity', 'presence', 'common']);
-  const navigation = useAppNavigation();
-  const { durationMs, distanceM, crossedDogs, endReason } = summary;
-  const wasIdle = endReason === 'idle';
-  const sharingStatus = useSharingStatus();
+function ProgressHeading({ title, dog }: { title: string; dog: Dog }) {
+  const { t } = useTranslation('walk-history');
+  const { isLoaded, walkedMin, goalMin } = useDailyProgress(dog);
 
-  function getSubtitle(): string {
-    if (sharingStatus === 'off' && !wasIdle) return t('summary.sharingOff');
-    return t('summary.status', {
-      alerts: t(wasIdle ? 'proximity:idle.body' : 'summary.alertsOff'),
-      sharing: t(`presence:sharing.message.${sharingStatus}`),
-    });
-  }
+  return (
+    <View style={styles.heading}>
+      <GoalRing dog={dog} fraction={walkedMin / goalMin} />
+      <View style={styles.headingText}>
+        <PanelHeading
+          title={title}
+          subtitle={isLoaded ? t('today.progress', { walkedMin, goalMin }) : null}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function SummaryPanel({ summary, onDismiss }: SummaryPanelProps) {
+  const { t } = useTranslation(['walking', 'walk-history', 'proximity', 'presence', 'common']);
+  const { height } = useWindowDimensions();
+  const sharingStatus = useSharingStatus();
+  const [photoDog, setPhotoDog] = useState<Dog | null>(null);
+  const { dogIds, durationMs, distanceM, passedDogs, endReason } = summary;
+  const dogs = useMyDogs().items.filter(({ id }) => dogIds.includes(id));
+  const wasIdle = endReason === 'idle';
+  const title = t(wasIdle ? 'proximity:idle.title' : 'summary.title');
+  const notes = compact([
+    (wasIdle || sharingStatus !== 'off') &&
+      t('summary.status', {
+        alerts: t(wasIdle ? 'proximity:idle.body' : 'summary.alertsOff'),
+        sharing: t(`presence:sharing.message.${sharingStatus}`),
+      }),
+    !isLongEnoughToRecord(summary) && t('walk-history:summary.tooShort'),
+    photoDog && t('walk-history:summary.photoAdded', { name: photoDog.name }),
+  ]);
+
+  const header = (
+    <View style={styles.header}>
+      {dogs.length > 0 ? (
+        <ProgressHeading title={title} dog={dogs[0]} />
+      ) : (
+        <PanelHeading title={title} />
+      )}
+      {notes.length > 0 && (
+        <AppText variant="caption" aria-live="polite">
+          {notes.join(' ')}
+        </AppText>
+      )}
+      <TotalMetrics durationMs={durationMs} distanceM={distanceM} dogCount={passedDogs.length} />
+    </View>
+  );
 
   return (
     <FloatingPanel>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <PanelHeading
-          title={t(wasIdle ? 'proximity:idle.title' : 'summary.title')}
-          subtitle={getSubtitle()}
-          trailing={<SharingToggle />}
-        />
-        <TotalMetrics durationMs={durationMs} distanceM={distanceM} dogCount={crossedDogs.length} />
-        {crossedDogs.length > 0 && <SectionLabel title={t('summary.crossedDogs')} />}
-        <FlatList
-          horizontal
-          data={crossedDogs}
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.content}
-          renderItem={({ item: dog }) => (
-            <Touchable
-              aria-label={dog.name}
-              onPress={() => navigation.navigate('DogProfile', { dogId: dog.id })}
-              style={styles.dog}
-            >
-              <DogPortrait dog={dog} size={sizes.avatarLarge} />
-              <AppText variant="caption" color="text" numberOfLines={1}>
-                {dog.name}
-              </AppText>
-            </Touchable>
-          )}
-        />
-      </ScrollView>
-      <Button label={t('common:actions.done')} onPress={onDismiss} />
+      <FlatList
+        data={passedDogs}
+        alwaysBounceVertical={false}
+        style={{ maxHeight: height * MAX_LIST_HEIGHT_RATIO }}
+        ListHeaderComponent={header}
+        ItemSeparatorComponent={Separator}
+        renderItem={({ item }) => <PassedDogRow isFlush dogId={item.id} dogSummary={item} />}
+      />
+      <ButtonRow>
+        {dogs.length > 0 && <AddPhotoButton dogs={dogs} onAdded={setPhotoDog} />}
+        <Button label={t('common:actions.done')} onPress={onDismiss} />
+      </ButtonRow>
     </FloatingPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md },
-  dog: { maxWidth: sizes.avatarHuge, alignItems: 'center', gap: spacing.xs },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  headingText: { flex: 1 },
 });

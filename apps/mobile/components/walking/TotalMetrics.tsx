@@ -21,7 +21,7 @@ export function TotalMetrics({ durationMs, distanceM, dogCount }: TotalMetricsPr
         label={t('metrics.time')}
       />
       <MetricValue {...getLengthParts(distanceM)} label={t('metrics.walked')} />
-      <MetricValue value={dogCount} label={t('metrics.dogsCrossed', { count: dogCount })} />
+      <MetricValue value={dogCount} label={t('metrics.dogsPassed', { count: dogCount })} />
     </MetricGroup>
   );
 }

@@ -1,3 +1,4 @@
+import { getPairId } from '@crosspaws/domain/core/fields';
 import { getFriendshipState } from '@crosspaws/domain/friends/friendship';
 import { getFriendshipsQuery } from '../../lib/friends/friend-queries';
 import { mergeLiveLists, useLiveList } from '../core/use-live-list';
@@ -15,6 +16,18 @@ export function useAcceptedFriendships() {
 
 export function useFriendships() {
   return mergeLiveLists([useAcceptedFriendships(), usePendingFriendships()]);
+}
+
+/** The user's friendship with one owner. */
+export function useFriendship(ownerId: string) {
+  const { uid } = useSession();
+  const { items, status } = useFriendships();
+  const friendship = items.find(({ id }) => id === getPairId(uid, ownerId));
+  return {
+    friendship,
+    state: getFriendshipState(friendship, uid),
+    isLoading: status === 'loading',
+  };
 }
 
 export function useIncomingRequestCount(): number {

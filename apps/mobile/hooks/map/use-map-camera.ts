@@ -73,6 +73,9 @@ export function useMapCamera(options: CameraOptions) {
     if (previewedPoints) {
       return getOverviewCamera(route ? previewedPoints : [position, ...previewedPoints]);
     }
+    if (mode.name === 'summary' && mode.summary.track.length > 0) {
+      return getOverviewCamera(mode.summary.track.flat());
+    }
     if (mode.name !== 'browse') return getStreetCamera(position, headingDeg);
     return getAreaCamera({ center: position, radiusM }, dogs, width);
   }

@@ -1,4 +1,5 @@
-import type { Walk, WalkSummary } from '@crosspaws/domain/walking/walk';
+import type { WalkSummary } from '@crosspaws/domain/walk-history/walk-summary';
+import type { Walk } from '@crosspaws/domain/walking/walk';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
@@ -49,7 +50,7 @@ export function useMapMode() {
   }
 
   const mode = getMode();
-  const hasTabBar = mode.name === 'browse' || mode.name === 'summary';
+  const hasTabBar = mode.name === 'browse';
 
   function openPreview(previewParams: PreviewParams) {
     navigation.setParams({ ...EMPTY_PARAMS, ...previewParams });

@@ -1,6 +1,7 @@
 import { deleteAccountContract } from '@crosspaws/domain/account/account-data';
 import { callFunction } from '../firebase/call-function';
 import type { Session } from '../offline/session';
+import { deleteAllTrackFiles } from '../walk-history/track-files';
 import { closeWalkSession } from '../walking/walk-session';
 import { discardLocalSession } from './sign-out';
 
@@ -8,5 +9,6 @@ import { discardLocalSession } from './sign-out';
 export async function deleteOwnAccount(session: Session): Promise<void> {
   await closeWalkSession(session);
   await callFunction(session.services.firebase, deleteAccountContract, { isConfirmed: true });
+  await deleteAllTrackFiles(session).catch(session.services.errorReporter.report);
   await discardLocalSession(session);
 }

@@ -5,6 +5,7 @@ import type { MediaStore } from '../../services/media-store/media-store';
 import { callFunction } from '../firebase/call-function';
 import { toCallableError } from '../firebase/errors';
 import type { Session } from '../offline/session';
+import { listTrackEntries } from '../walk-history/track-files';
 import { storedRecentDestinations } from '../walking/recent-destinations';
 import {
   createJsonEntry,
@@ -34,6 +35,7 @@ async function listRecentDestinationEntries(session: Session): Promise<ArchiveEn
 /** One function for each kind of data that is kept only on the phone. */
 const LOCAL_DATA_EXPORTERS: ((session: Session) => Promise<ArchiveEntry[]>)[] = [
   listUnsentChangeEntries,
+  listTrackEntries,
   listRecentDestinationEntries,
 ];
 

@@ -1,6 +1,7 @@
 import { useSessionStore } from '../../stores/session-store';
 import { signOutOfFirebase } from '../auth/auth-state';
 import { clearSessionData, type Session } from '../offline/session';
+import { queueFinishedWalks } from '../walk-history/walk-record-writes';
 import { closeWalkSession } from '../walking/walk-session';
 
 export async function discardLocalSession(session: Session): Promise<void> {
@@ -13,5 +14,8 @@ export async function discardLocalSession(session: Session): Promise<void> {
 
 export async function signOutOfDevice(session: Session): Promise<void> {
   await closeWalkSession(session);
+  await queueFinishedWalks(session, session.outbox.submitWrite).catch(
+    session.services.errorReporter.report,
+  );
   await discardLocalSession(session);
 }

@@ -58,6 +58,12 @@ export function buildDogUpdate(initialDog: Dog, details: DogDetails): Write {
   };
 }
 
+export function buildGoalUpdate({ id, name }: Dog, dailyGoalMin: number): Write {
+  return buildDocumentWrite(describeUpdate(dogCollection, id, { dailyGoalMin }), {
+    title: i18n.t('writes.goal', { ns: 'walk-history', name }),
+  });
+}
+
 export function buildDogDeletion({ id, name }: Dog): Write {
   return buildCallWrite(
     deleteDogContract,

@@ -8,7 +8,13 @@ import {
   writeReceiptCollection,
 } from '@crosspaws/domain/core/write-receipt';
 import { pick } from 'es-toolkit/object';
-import { doc, runTransaction, type Firestore, type Transaction } from 'firebase/firestore';
+import {
+  doc,
+  getDocFromServer,
+  runTransaction,
+  type Firestore,
+  type Transaction,
+} from 'firebase/firestore';
 import { getServerNow } from '../clock/server-clock';
 import type { Change } from '../offline/write';
 import { callFunction } from './call-function';
@@ -79,4 +85,15 @@ export async function writeDocument(
     }
     throw error;
   }
+}
+
+/** Whether a creation by `writeDocument` has committed, and its document no longer exists. */
+export async function wasOwnDocumentDeleted(
+  { db }: FirebaseClient,
+  uid: string,
+  { path, id }: Pick<Change, 'path' | 'id'>,
+): Promise<boolean> {
+  const receipt = buildWriteReceipt(uid, getCreationWriteId(path, id), getServerNow());
+  const receiptSnapshot = await getDocFromServer(doc(db, writeReceiptCollection.path, receipt.id));
+  return receiptSnapshot.exists() && !(await getDocFromServer(doc(db, path, id))).exists();
 }

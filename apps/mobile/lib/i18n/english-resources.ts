@@ -24,6 +24,7 @@ import presence from './locales/en/presence.json';
 import proximity from './locales/en/proximity.json';
 import savedPlaces from './locales/en/saved-places.json';
 import sitRequests from './locales/en/sit-requests.json';
+import walkHistory from './locales/en/walk-history.json';
 import walking from './locales/en/walking.json';
 
 export const englishResources = {
@@ -52,6 +53,7 @@ export const englishResources = {
   proximity,
   'saved-places': savedPlaces,
   'sit-requests': sitRequests,
+  'walk-history': walkHistory,
   walking,
   errors: ERROR_MESSAGES,
 };

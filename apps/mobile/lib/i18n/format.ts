@@ -6,12 +6,15 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
+import { startOfWeek } from 'date-fns/startOfWeek';
 import { getCalendars } from 'expo-localization';
 import { getCurrentLanguage, i18n } from './i18n';
 import { convertLength, NO_BREAK_SPACE } from './lengths';
 import { isMonthFirst } from './region';
 
 const DATE_LOCALES = { en: enGB, es };
+const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6] as const;
+const MONDAY_INDEX = 1;
 const KILOBYTE_BYTES = 1000;
 const MEGABYTE_BYTES = 1_000_000;
 const MAX_RELATIVE_TIME_MS = 7 * DAY_MS;
@@ -66,6 +69,22 @@ export function formatDay(timestamp: number, now: number): string {
   if (dayOffset === 1) return i18n.t('format.tomorrow');
   if (dayOffset === -1) return i18n.t('format.yesterday');
   return formatPattern(timestamp, `EEE ${getDatePattern(!isSameYear(timestamp, now))}`);
+}
+
+export function formatWeekday(timestamp: number): string {
+  return formatPattern(timestamp, 'EEEE');
+}
+
+export function formatWeekdayInitial(timestamp: number): string {
+  return formatPattern(timestamp, 'EEEEE').toUpperCase();
+}
+
+/** The start of the week of `timestamp`, by the phone's first weekday. */
+export function getWeekStart(timestamp: number): number {
+  const [{ firstWeekday }] = getCalendars();
+  // expo-localization numbers the weekdays from 1, and date-fns from 0.
+  const weekStartsOn = WEEKDAY_INDEXES.find((index) => index + 1 === firstWeekday) ?? MONDAY_INDEX;
+  return startOfWeek(timestamp, { weekStartsOn }).getTime();
 }
 
 export function formatDayAndTime(timestamp: number, now: number): string {

@@ -25,6 +25,7 @@ import presence from './locales/es/presence.json';
 import proximity from './locales/es/proximity.json';
 import savedPlaces from './locales/es/saved-places.json';
 import sitRequests from './locales/es/sit-requests.json';
+import walkHistory from './locales/es/walk-history.json';
 import walking from './locales/es/walking.json';
 
 export const spanishResources: typeof englishResources = {
@@ -54,5 +55,6 @@ export const spanishResources: typeof englishResources = {
   proximity,
   'saved-places': savedPlaces,
   'sit-requests': sitRequests,
+  'walk-history': walkHistory,
   walking,
 };

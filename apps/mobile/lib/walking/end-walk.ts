@@ -1,19 +1,25 @@
-import { summarizeWalk, type WalkEndReason } from '@crosspaws/domain/walking/walk';
+import { summarizeWalk, type WalkEndReason } from '@crosspaws/domain/walk-history/walk-summary';
 import { resetActiveWalk, useActiveWalkStore } from '../../stores/active-walk-store';
+import { useSharingStore } from '../../stores/sharing-store';
 import { stopSharing } from '../presence/stop-sharing';
 import type { UserContext } from '../offline/user-context';
+import { recordWalk } from '../walk-history/record-walk';
 import { saveWalk } from './walk-storage';
 
-/** Ends the walk, its tracking and sharing. The stores change synchronously; never rejects. */
+/** Records the walk, and ends its tracking and sharing. The stores change synchronously; never rejects. */
 export async function endWalk(
   context: UserContext,
   endReason: WalkEndReason = 'user',
 ): Promise<void> {
   const { location, errorReporter } = context.services;
-  const { uid, walk, fixFilter } = useActiveWalkStore.getState();
+  const { uid, walk } = useActiveWalkStore.getState();
   if (!walk) return;
-  resetActiveWalk({ uid, summary: summarizeWalk(walk, fixFilter.fix, endReason, Date.now()) });
+  const summary = summarizeWalk(walk, endReason, Date.now());
+  // A walk restored from format version 1 names its dogs only in its sharing period.
+  if (summary.dogIds.length === 0) summary.dogIds = useSharingStore.getState().period?.dogIds ?? [];
+  resetActiveWalk({ uid, summary });
   await Promise.all([
+    recordWalk(context, walk, summary),
     stopSharing(context),
     saveWalk(context),
     location.stopTrackingTask().catch(errorReporter.report),

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@crosspaws/domain/core/time';
 import { getDistanceM } from '@crosspaws/domain/geo/point';
+import { getRecordedDistanceM } from '@crosspaws/domain/walk-history/recording';
 import { WALKING_SPEED_M_PER_S, type Route } from '@crosspaws/domain/walking/route';
 import {
   buildActiveDog,
@@ -71,7 +72,7 @@ describe.each(SEEDS)('10 m noise, seed %i', (seed) => {
 
     await phone.replayTrace(trace);
 
-    expect(getState().walk?.walkedM).toBeCloseTo(1000, -2);
+    expect(getWalkedM()).toBeCloseTo(1000, -2);
   });
 
   test('alerts once for a dog beside the route', async () => {
@@ -133,6 +134,11 @@ describe.each([
     expect(phone.playWarningVibration).not.toHaveBeenCalled();
   });
 });
+
+function getWalkedM(): number | null {
+  const { walk } = getState();
+  return walk && getRecordedDistanceM(walk.recording);
+}
 
 describe('a two-minute gap', () => {
   const fullTrace = addNoise(createWalkingTrace(STRAIGHT_ROUTE.polyline), 1);
@@ -233,7 +239,7 @@ describe.each(SEEDS)('15 minutes standing still, seed %i', (seed) => {
     await phone.replayTrace(trace);
 
     expect(getState().walk?.progressM).toBeLessThan(20);
-    expect(getState().walk?.walkedM).toBe(0);
+    expect(getWalkedM()).toBe(0);
   });
 
   test('publishes every 20 s', async () => {

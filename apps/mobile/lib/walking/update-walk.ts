@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
+import { addFix } from '@crosspaws/domain/walk-history/recording';
 import { hasLeftDestination } from '@crosspaws/domain/walking/arrival';
 import { filterFix } from '@crosspaws/domain/walking/fix-filter';
 import { trackPace } from '@crosspaws/domain/walking/pace';
@@ -26,7 +27,9 @@ const SAVE_INTERVAL_MS = 15 * SECOND_MS;
 function applyFixes(initialWalk: Walk, fixes: LocationFix[], now: number) {
   const { route, pace, fixFilter: initialFilter } = useActiveWalkStore.getState();
   let fixFilter = initialFilter;
-  let walk = initialWalk;
+  // A late batch is too stale for guidance, but was walked all the same.
+  const recording = fixes.reduce(addFix, initialWalk.recording);
+  let walk = recording === initialWalk.recording ? initialWalk : { ...initialWalk, recording };
   let acceptedFix: LocationFix | null = null;
   for (const fix of fixes) {
     const previousFix = fixFilter.fix;
@@ -38,7 +41,7 @@ function applyFixes(initialWalk: Walk, fixes: LocationFix[], now: number) {
   useActiveWalkStore.setState(
     acceptedFix
       ? { fixFilter, walk, pace: trackPace(pace, acceptedFix), signalAt: now }
-      : { fixFilter },
+      : { fixFilter, walk },
   );
   if (acceptedFix) recordFix(acceptedFix);
   return { walk, acceptedFix };

@@ -4,6 +4,7 @@ import { walkSchema } from '@crosspaws/domain/walking/walk';
 import { z } from 'zod';
 import { resetActiveWalk, useActiveWalkStore } from '../../stores/active-walk-store';
 import { useAlertStore } from '../../stores/alert-store';
+import { useWalkHistoryStore, walkHistoryStateSchema } from '../../stores/walk-history-store';
 import { migrateStoredWalk } from '../migrations/version-2/stored-walk';
 import { defineStoredValue } from '../offline/stored-value';
 import type { UserContext } from '../offline/user-context';
@@ -17,6 +18,7 @@ const storedWalk = defineStoredValue(
     walk: walkSchema.nullable(),
     route: getRouteContract.output.nullable(),
     alerts: z.object({ level: alertLevelSchema, history: z.array(alertRecordSchema) }),
+    history: walkHistoryStateSchema.optional(),
   }),
   { 1: migrateStoredWalk },
 );
@@ -25,7 +27,12 @@ export async function saveWalk(context: UserContext): Promise<void> {
   const { uid, walk, route } = useActiveWalkStore.getState();
   if (uid !== context.uid) return;
   useActiveWalkStore.setState({ savedAt: Date.now() });
-  await storedWalk.writeValue(context, { walk, route, alerts: useAlertStore.getState() });
+  await storedWalk.writeValue(context, {
+    walk,
+    route,
+    alerts: useAlertStore.getState(),
+    history: useWalkHistoryStore.getState(),
+  });
 }
 
 /** Loads the user's stored walk, unless this process already has. */
@@ -37,5 +44,6 @@ export async function restoreWalk(context: UserContext): Promise<void> {
   if (isRestored()) return;
   const { walk = null, route = null, alerts = useAlertStore.getInitialState() } = storedState ?? {};
   useAlertStore.setState(alerts);
+  useWalkHistoryStore.setState(storedState?.history ?? useWalkHistoryStore.getInitialState());
   resetActiveWalk({ walk, route, uid: context.uid, signalAt: Date.now() });
 }

@@ -15,6 +15,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
 import { SectionLabel } from '../../components/ui/SectionLabel';
+import { DailyProgressRow } from '../../components/walk-history/DailyProgressRow';
 import { useDogProfileViewModel } from '../../hooks/dogs/use-dog-profile-view-model';
 import type { Synced } from '../../lib/offline/pending-changes';
 import type { ScreenProps } from '../../navigation/route-params';
@@ -24,7 +25,7 @@ interface DogProfileProps {
 }
 
 function DogProfile({ dog }: DogProfileProps) {
-  const { t } = useTranslation(['dogs', 'common']);
+  const { t } = useTranslation(['dogs', 'walk-history', 'common']);
   const { isOwnDog, isMissing, menuItems, openEditor, openChat, openLostReport } =
     useDogProfileViewModel(dog);
 
@@ -60,6 +61,10 @@ function DogProfile({ dog }: DogProfileProps) {
           action={{ label: t('profile.viewReport'), onPress: openLostReport }}
         />
       )}
+      <SectionLabel title={t('walk-history:title')} />
+      <ListGroup>
+        <DailyProgressRow dog={dog} />
+      </ListGroup>
       <HealthSection dogId={dog.id} />
       <GallerySection dog={dog} />
       {!isMissing && (

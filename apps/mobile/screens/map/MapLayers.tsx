@@ -1,3 +1,4 @@
+import { getTrack } from '@crosspaws/domain/walk-history/recording';
 import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
 import { useTranslation } from 'react-i18next';
 import { LastSeenArea } from '../../components/lost-dogs/LastSeenArea';
@@ -5,6 +6,7 @@ import { MapPin } from '../../components/map/MapPin';
 import { UserMarker } from '../../components/map/UserMarker';
 import { DogMarkers } from '../../components/presence/DogMarkers';
 import { SavedPlacePin } from '../../components/saved-places/SavedPlacePin';
+import { TrackLine } from '../../components/walk-history/TrackLine';
 import { RouteLine } from '../../components/walking/RouteLine';
 import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
@@ -62,6 +64,8 @@ export function MapLayers({ viewModel, viewportSize }: MapLayersProps) {
           color={colors.accent}
         />
       ))}
+      {walk && <TrackLine track={getTrack(walk.recording)} isDimmed={route !== null} />}
+      {mode.name === 'summary' && <TrackLine track={mode.summary.track} />}
       {route && (
         <RouteLine
           route={route}

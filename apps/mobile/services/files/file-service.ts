@@ -17,6 +17,15 @@ export interface FileCache {
   removeFile(name: string): Promise<void>;
 }
 
+/** A directory of text files that the system never purges. */
+export interface TextDirectory extends Pick<FileCache, 'listNames' | 'removeFile'> {
+  /** Resolves to null when the file is absent. */
+  readText(name: string): Promise<string | null>;
+  /** A partly written file is never read. */
+  writeText(name: string, text: string): Promise<void>;
+  removeDirectory(): Promise<void>;
+}
+
 export interface FileService {
   getSizeBytes(uri: string): Promise<number>;
   /** Reads the whole file, or its first `maxLength` bytes. */
@@ -41,4 +50,6 @@ export interface FileService {
   /** The system may purge it when storage runs low. */
   temporaryCache: FileCache;
   persistentCache: FileCache;
+  /** `path` is relative to the app's documents. The directory is created by its first write. */
+  openTextDirectory(path: string): TextDirectory;
 }

@@ -4,6 +4,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileService } from './file-service';
 import { encodeThumbnail } from './image-encoder';
 import { createPhoneFileCache } from './phone-file-cache';
+import { openPhoneTextDirectory } from './phone-text-directory';
 
 const UPLOAD_DIRECTORY_NAME = 'pending-uploads';
 const MEDIA_DIRECTORY_NAME = 'media';
@@ -92,4 +93,5 @@ export const phoneFileService: FileService = {
 
   temporaryCache: createPhoneFileCache(new Directory(Paths.cache, MEDIA_DIRECTORY_NAME)),
   persistentCache: createPhoneFileCache(new Directory(Paths.document, MEDIA_DIRECTORY_NAME)),
+  openTextDirectory: openPhoneTextDirectory,
 };

@@ -36,6 +36,8 @@ const dogSchema = dogDetailsSchema.extend({
   id: idSchema,
   ownerId: idSchema,
   createdAt: timestampSchema,
+  /** Absent until the owner sets one. */
+  dailyGoalMin: z.int().optional(),
 });
 
 /** The part of a dog that other documents embed, so that showing it costs no further read. */

@@ -5,7 +5,7 @@ import type { ReportedFix } from '../presence/sharing';
 export const MAX_FIX_AGE_MS = 30 * SECOND_MS;
 /** A brisk jog: the fastest that a walker is assumed to move between two fixes. */
 export const MAX_WALKER_SPEED_M_PER_S = 3;
-const MAX_ACCURACY_M = 50;
+export const MAX_ACCURACY_M = 50;
 const JUMP_TOLERANCE_M = 75;
 /** Consecutive fixes that must agree before a jump counts as movement. */
 export const JUMP_CONFIRMATION_COUNT = 3;

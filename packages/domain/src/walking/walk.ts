@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { errorCodeSchema } from '../core/errors';
 import { HOUR_MS, SECOND_MS } from '../core/time';
-import { dogSummarySchema, type DogSummary } from '../dogs/dog';
+import { dogSummarySchema } from '../dogs/dog';
 import { getBearingDeg, getDistanceM, pointSchema, toPoint, type Point } from '../geo/point';
+import { EMPTY_RECORDING, recordingSchema } from '../walk-history/recording';
 import { hasReachedDestination, matchLastStretch } from './arrival';
 import { avoidanceSchema, getAvoidance } from './avoidance';
 import { CROSSING_RADIUS_M } from './crossed-dogs';
@@ -14,7 +15,7 @@ import { encounterSchema } from './proximity';
 import type { Route } from './route';
 
 const IDLE_TIMEOUT_MS = HOUR_MS;
-/** Distance is counted in steps longer than GPS noise, so that standing still adds none. */
+/** Longer than GPS noise, so that a phone that lies still becomes idle. */
 const MIN_MOVEMENT_M = 25;
 /** Long enough to ignore a street crossing, or the first steps to a corner. */
 const HEADING_LOOKAHEAD_M = 80;
@@ -48,23 +49,14 @@ export const walkSchema = z.object({
   /** Why the latest route request failed. */
   routeErrorCode: errorCodeSchema.nullable(),
   hasArrived: z.boolean(),
-  walkedM: z.number(),
-  /** The position up to which `walkedM` is counted, reached at `movedAt`. */
+  recording: recordingSchema,
+  /** Where the user last moved to, at `movedAt`. */
   movedTo: pointSchema.nullable(),
   movedAt: z.number(),
   encounters: z.array(encounterSchema),
 });
 
 export type Walk = z.infer<typeof walkSchema>;
-export type WalkEndReason = 'user' | 'idle';
-
-export interface WalkSummary {
-  durationMs: number;
-  distanceM: number;
-  /** The dogs that came within the alert radius. */
-  crossedDogs: DogSummary[];
-  endReason: WalkEndReason;
-}
 
 /** The last known position before a fix, and the time since then. */
 interface PreviousPosition {
@@ -95,7 +87,7 @@ export function createWalk(
     deviation: null,
     routeRequestedAt: plan.routeErrorCode ? now : null,
     hasArrived: false,
-    walkedM: 0,
+    recording: EMPTY_RECORDING,
     movedTo: null,
     movedAt: now,
     encounters: [],
@@ -106,12 +98,7 @@ function trackMovement(walk: Walk, fix: Fix): Walk {
   if (!walk.movedTo) return { ...walk, movedTo: toPoint(fix) };
   const distanceM = getDistanceM(walk.movedTo, fix);
   if (distanceM < Math.max(MIN_MOVEMENT_M, fix.accuracyM)) return walk;
-  return {
-    ...walk,
-    walkedM: walk.walkedM + distanceM,
-    movedTo: toPoint(fix),
-    movedAt: fix.timestamp,
-  };
+  return { ...walk, movedTo: toPoint(fix), movedAt: fix.timestamp };
 }
 
 /** The position that a walk is created with is unfiltered, so its first fix replaces it. */
@@ -206,20 +193,4 @@ export function getTravelHeadingDeg(walk: Walk, route: Route | null, fix: Fix): 
 
 export function isWalkIdle(walk: Walk, now: number): boolean {
   return now - walk.movedAt >= IDLE_TIMEOUT_MS;
-}
-
-export function summarizeWalk(
-  walk: Walk,
-  position: Point | null,
-  endReason: WalkEndReason,
-  now: number,
-): WalkSummary {
-  const endedAt = endReason === 'idle' ? walk.movedAt : now;
-  const uncountedM = walk.movedTo && position ? getDistanceM(walk.movedTo, position) : 0;
-  return {
-    durationMs: Math.max(0, endedAt - walk.startedAt),
-    distanceM: walk.walkedM + uncountedM,
-    crossedDogs: walk.encounters.map(({ dog }) => dog),
-    endReason,
-  };
 }

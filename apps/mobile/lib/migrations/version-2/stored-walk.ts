@@ -1,3 +1,4 @@
+import { EMPTY_RECORDING } from '@crosspaws/domain/walk-history/recording';
 import { avoidanceSchema, getAvoidance } from '@crosspaws/domain/walking/avoidance';
 import { encounterSchema } from '@crosspaws/domain/walking/proximity';
 import { z } from 'zod';
@@ -22,6 +23,7 @@ export function migrateStoredWalk(value: unknown): unknown {
     walk: walk && {
       ...walk,
       mainDestination: walk.destination,
+      recording: { ...EMPTY_RECORDING, untrackedM: walk.walkedM },
       dogs: [],
       avoidance: walk.avoidance ?? getAvoidance([], []),
       isAvoidingDogs: walk.avoidance !== null,

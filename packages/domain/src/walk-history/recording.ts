@@ -1,0 +1,174 @@
+import { partition } from 'es-toolkit/array';
+import { median } from 'es-toolkit/math';
+import { z } from 'zod';
+import { getDistanceM, pointSchema, toPoint, type Point } from '../geo/point';
+import { MAX_ACCURACY_M } from '../walking/fix-filter';
+import { MAX_PACE_M_PER_S } from '../walking/pace';
+import {
+  averageSamples,
+  collapseStay,
+  findCorner,
+  getElapsedS,
+  isBeyondDrift,
+  SAMPLE_INTERVAL_S,
+  sampleSchema,
+  sharpenCorner,
+  type Sample,
+} from './samples';
+import { getTrackLengthM, trackSchema, type Track } from './track';
+
+/** A run. Anything faster is a ride. */
+const MAX_SPEED_M_PER_S = 5;
+/** Beyond this time without a fix, only walking speed is assumed. */
+const MAX_UNOBSERVED_RUN_S = 20;
+/** Even a slow walker completes a step in this time. After it, the user is staying. */
+const MAX_STEP_S = 120;
+/** A shorter segment between two rides is the vehicle slowing down and stopping. */
+const MIN_TRANSFER_S = 120;
+const MIN_STAY_SAMPLE_COUNT = 6;
+const MIN_PACE_STEP_COUNT = 3;
+
+/** A step is a displacement that drift cannot explain. A segment without one is not recorded. */
+const openSegmentSchema = z.object({
+  start: sampleSchema,
+  isAfterJump: z.boolean(),
+  corners: z.array(pointSchema),
+  /** Null before the first step. */
+  lastStepEnd: sampleSchema.nullable(),
+  /** Since the last corner, without the middle of a stay. */
+  samples: z.array(sampleSchema),
+  /** Whether the latest sample was out of reach, and so is not among `samples`. */
+  hasOutlier: z.boolean(),
+});
+
+export const recordingSchema = z.object({
+  closedSegments: trackSchema,
+  openSegment: openSegmentSchema.nullable(),
+  /** Since the latest sample. */
+  fixes: z.array(sampleSchema),
+  stepSpeedsMPerS: z.array(z.number()),
+  /** Walked before the track began, with a version of the app that kept none. */
+  untrackedM: z.number(),
+});
+
+type OpenSegment = z.infer<typeof openSegmentSchema>;
+export type Recording = z.infer<typeof recordingSchema>;
+
+export const EMPTY_RECORDING: Recording = {
+  closedSegments: [],
+  openSegment: null,
+  fixes: [],
+  stepSpeedsMPerS: [],
+  untrackedM: 0,
+};
+
+function isReachable(from: Sample, to: Sample): boolean {
+  const elapsedS = getElapsedS(from, to);
+  const runS = Math.min(elapsedS, MAX_UNOBSERVED_RUN_S);
+  const reachM = runS * MAX_SPEED_M_PER_S + (elapsedS - runS) * MAX_PACE_M_PER_S;
+  // The time is negative after the clock was set back.
+  return elapsedS > 0 && getDistanceM(from, to) <= reachM + to.accuracyM;
+}
+
+function listSegments({ closedSegments, openSegment }: Recording): Track {
+  if (!openSegment?.lastStepEnd) return closedSegments;
+  const { start, corners, lastStepEnd } = openSegment;
+  const [staySamples, movingSamples] = partition(
+    openSegment.samples,
+    (sample) => getElapsedS(lastStepEnd, sample) > MAX_STEP_S,
+  );
+  const isStaying = staySamples.length >= MIN_STAY_SAMPLE_COUNT;
+  const samples = isStaying ? collapseStay(movingSamples, staySamples) : openSegment.samples;
+  const edgeStart = corners.at(-1) ?? start;
+  const end = samples[samples.length - 1];
+  const corner = findCorner(edgeStart, samples, end);
+  const lastCorners = corner ? [sharpenCorner(edgeStart, corner, end)] : [];
+  return [...closedSegments, [start, ...corners, ...lastCorners, end].map(toPoint)];
+}
+
+function startSegment(recording: Recording, start: Sample): Recording {
+  const previous = recording.openSegment;
+  const isTransfer = previous?.isAfterJump && getElapsedS(previous.start, start) < MIN_TRANSFER_S;
+  return {
+    ...recording,
+    closedSegments: isTransfer ? recording.closedSegments : listSegments(recording),
+    openSegment: {
+      start,
+      isAfterJump: previous !== null,
+      corners: [],
+      lastStepEnd: null,
+      samples: [],
+      hasOutlier: false,
+    },
+  };
+}
+
+/** A corner is final once the user has left it by more than drift. */
+function extendSegment(segment: OpenSegment, end: Sample): OpenSegment {
+  const { start, corners } = segment;
+  const stepStart = segment.lastStepEnd ?? start;
+  const samples = [...segment.samples, end].filter(
+    (sample) => Math.min(getElapsedS(stepStart, sample), getElapsedS(sample, end)) <= MAX_STEP_S,
+  );
+  const edgeStart = corners.at(-1) ?? start;
+  const corner = findCorner(edgeStart, samples, end);
+  if (!corner || !isBeyondDrift(corner, end)) return { ...segment, samples, hasOutlier: false };
+  return {
+    ...segment,
+    corners: [...corners, sharpenCorner(edgeStart, corner, end)],
+    samples: samples.slice(samples.indexOf(corner) + 1),
+    hasOutlier: false,
+  };
+}
+
+function addSample(recording: Recording, sample: Sample): Recording {
+  const segment = recording.openSegment;
+  if (!segment) return startSegment(recording, sample);
+  if (!isReachable(segment.samples.at(-1) ?? segment.start, sample)) {
+    if (segment.hasOutlier) return startSegment(recording, sample);
+    return { ...recording, openSegment: { ...segment, hasOutlier: true } };
+  }
+
+  const openSegment = extendSegment(segment, sample);
+  const stepStart = segment.lastStepEnd ?? segment.start;
+  if (!isBeyondDrift(stepStart, sample)) return { ...recording, openSegment };
+  const speedMPerS = getDistanceM(stepStart, sample) / getElapsedS(stepStart, sample);
+  return {
+    ...recording,
+    openSegment: { ...openSegment, lastStepEnd: sample },
+    stepSpeedsMPerS: [...recording.stepSpeedsMPerS, speedMPerS],
+  };
+}
+
+function flushFixes(recording: Recording): Recording {
+  if (recording.fixes.length === 0) return recording;
+  return addSample({ ...recording, fixes: [] }, averageSamples(recording.fixes));
+}
+
+/** Takes an unfiltered `fix`: smoothing would shorten every corner. */
+export function addFix(recording: Recording, fix: Sample): Recording {
+  const { lat, lng, timestamp, accuracyM } = fix;
+  if (accuracyM > MAX_ACCURACY_M) return recording;
+  const isSampleDue = Math.abs(getElapsedS(recording.fixes[0] ?? fix, fix)) >= SAMPLE_INTERVAL_S;
+  const current = isSampleDue ? flushFixes(recording) : recording;
+  return { ...current, fixes: [...current.fixes, { lat, lng, timestamp, accuracyM }] };
+}
+
+/** Empty until the first step. */
+export function getTrack(recording: Recording): Track {
+  return listSegments(flushFixes(recording));
+}
+
+/** The whole track as one line, oldest point first. Empty until the first step. */
+export function listTrackPoints(recording: Recording): Point[] {
+  return getTrack(recording).flat();
+}
+
+export function getRecordedDistanceM(recording: Recording): number {
+  return recording.untrackedM + getTrackLengthM(getTrack(recording));
+}
+
+/** The usual speed between stays. Null when the walk is too short to tell. */
+export function getRecordedPaceMPerS({ stepSpeedsMPerS }: Recording): number | null {
+  return stepSpeedsMPerS.length < MIN_PACE_STEP_COUNT ? null : median(stepSpeedsMPerS);
+}
