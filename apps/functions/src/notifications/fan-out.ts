@@ -23,6 +23,7 @@ import {
 import { createPushMessage } from './push-message';
 import { listActivePushTokens, type StoredPushToken } from './push-tokens';
 import { iterateRecipientPages } from './recipients';
+import { undoWithdrawnFanOut } from './withdraw-notifications';
 
 const INBOX_RETENTION_MS = 30 * DAY_MS;
 /** Outlasts the 24 hours for which a failed trigger is retried. */
@@ -124,9 +125,10 @@ export async function fanOutNotification(context: ServerContext, jobId: string):
   const job = (await jobRef.get()).data();
   if (!job) return;
 
-  const resolvedJob = await resolveJob(context, job);
+  const resolvedJob = job.isWithdrawn ? null : await resolveJob(context, job);
   const isAdmitted = resolvedJob !== null && (await admitJob(context, job));
   if (isAdmitted) await notifyRecipients(context, resolvedJob);
   await recordAlertStatus(context, job, isAdmitted ? 'sent' : 'withheld');
+  await undoWithdrawnFanOut(context, job);
   await jobRef.delete();
 }

@@ -34,6 +34,8 @@ const notificationJobSchema = z.object({
   audience: audienceSchema,
   /** True once a broadcast has been counted, so that a retry is not counted again. */
   isAdmitted: z.boolean().default(false),
+  /** True once the cause has been removed. The fan-out then leaves no record. */
+  isWithdrawn: z.boolean().default(false),
   createdAt: timestampSchema,
 });
 

@@ -2,7 +2,10 @@ import { defineCollection } from '@crosspaws/domain/core/collection';
 import { idSchema, timestampSchema } from '@crosspaws/domain/core/fields';
 import { DAY_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
 import { redactPersonalData } from '@crosspaws/domain/diagnostics/redact-personal-data';
-import type { NotificationRecord } from '@crosspaws/domain/notifications/notification';
+import {
+  notificationCollection,
+  type NotificationRecord,
+} from '@crosspaws/domain/notifications/notification';
 import { forEachAsync, mapAsync, range } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
@@ -69,7 +72,7 @@ export function createDeliveryClaim(
   return { delivery, token };
 }
 
-/** Deletes a delivery that has expired or whose device has left the recipient's account. */
+/** Deletes a delivery that has expired, was withdrawn, or whose device has left the account. */
 function claimDelivery({ db, now }: ServerContext, id: string): Promise<DeliveryClaim | null> {
   const deliveryRef = getDocumentRef(db, pushDeliveryCollection, id);
 
@@ -79,7 +82,13 @@ function claimDelivery({ db, now }: ServerContext, id: string): Promise<Delivery
 
     const tokenRef = getDocumentRef(db, pushTokenCollection, delivery.tokenId);
     const token = (await transaction.get(tokenRef)).data();
-    if (token?.ownerId !== delivery.recipientId || delivery.expiresAt <= now) {
+    const recordRef = getDocumentRef(
+      db,
+      notificationCollection,
+      delivery.message.data.notificationId,
+    );
+    const isWithdrawn = !(await transaction.get(recordRef)).exists;
+    if (isWithdrawn || token?.ownerId !== delivery.recipientId || delivery.expiresAt <= now) {
       transaction.delete(deliveryRef);
       return null;
     }
