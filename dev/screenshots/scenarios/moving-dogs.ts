@@ -85,7 +85,7 @@ export const scenarios: Scenario[] = [
       await page.getByRole('radiogroup').waitFor({ state: 'detached' });
       await startWalk(context);
       await runWithDogs(context, [{ ...nala, offsetM: 120, turnDeg: 180 }], async () => {
-        await page.getByText(t('walking:detour.changedFor', { names: 'Nala' })).waitFor();
+        await page.getByText(t('proximity:alert.wayOut.new-route')).waitFor();
         await captureScreen('route-change');
       });
     },
@@ -100,7 +100,7 @@ export const scenarios: Scenario[] = [
       await openPreview(context);
       await startWalk(context);
       const rocco = { name: 'Rocco', offsetM: 230, distanceM: 0, turnDeg: 180 };
-      const nala = { name: 'Nala', offsetM: 150, distanceM: 190, turnDeg: 270 };
+      const nala = { name: 'Nala', offsetM: 120, distanceM: -170, turnDeg: 90 };
       await runWithDogs(context, [rocco, nala], async () => {
         const label = t('walking:detour.avoid', { count: 1, name: 'Rocco' });
         await page.getByRole('button', { name: label }).waitFor();

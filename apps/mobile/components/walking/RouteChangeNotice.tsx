@@ -1,3 +1,4 @@
+import { findWayOut } from '../../lib/walking/alerts';
 import { formatRouteChange } from '../../lib/walking/detour-text';
 import { dismissRouteChange } from '../../lib/walking/walk-detours';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
@@ -5,7 +6,10 @@ import { Notice } from '../ui/Notice';
 
 export function RouteChangeNotice() {
   const routeChange = useActiveWalkStore((state) => state.routeChange);
-  if (!routeChange) return null;
+  const isOnBanner = useActiveWalkStore(
+    (state) => findWayOut(state, state.alert?.dogs ?? []) === 'new-route',
+  );
+  if (!routeChange || isOnBanner) return null;
 
   const { title, body } = formatRouteChange(routeChange.detour);
   return (

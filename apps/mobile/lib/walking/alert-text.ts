@@ -4,8 +4,8 @@ import { formatPrimaryTemperament } from '../presence/temperament-text';
 
 const MAX_NAMED_DOG_COUNT = 3;
 
-/** An offered detour, the route itself, or else advice for a dog in that direction. */
-export type WayOut = 'detour' | 'route' | Direction;
+/** An offered detour, one just taken, the route itself, or else advice for a dog in that direction. */
+export type WayOut = 'detour' | 'new-route' | 'route' | Direction;
 
 export interface AlertText {
   title: string;

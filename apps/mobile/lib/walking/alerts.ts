@@ -1,6 +1,6 @@
 import { MIN_OFFSET_M } from '@crosspaws/domain/presence/sharing';
 import { decideAlert, type AlertLevel } from '@crosspaws/domain/walking/alert-policy';
-import { listDogsInTheWay } from '@crosspaws/domain/walking/detour';
+import { listDogsInTheWay, type Detour } from '@crosspaws/domain/walking/detour';
 import {
   listCloseDogs,
   recordEncounters,
@@ -8,6 +8,7 @@ import {
 } from '@crosspaws/domain/walking/proximity';
 import { getTravelHeadingDeg, type Walk } from '@crosspaws/domain/walking/walk';
 import { intersectionBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 import { useActiveWalkStore, type ActiveWalkState } from '../../stores/active-walk-store';
 import { useAlertStore } from '../../stores/alert-store';
 import type { UserContext } from '../offline/user-context';
@@ -33,11 +34,21 @@ function isRouteClear(state: ActiveWalkState, dogs: CloseDog[]): boolean {
 export function findWayOut(state: ActiveWalkState, dogs: CloseDog[]): WayOut | null {
   const warningDogs = dogs.filter(({ isWarning }) => isWarning);
   if (warningDogs.length === 0) return null;
-  const avoidedDogs = state.detourOffer.detour?.avoidedDogs ?? [];
-  if (intersectionBy(warningDogs, avoidedDogs, ({ id }) => id).length > 0) return 'detour';
+  const isAvoidedBy = (detour?: Detour | null) =>
+    intersectionBy(warningDogs, detour?.avoidedDogs ?? [], ({ id }) => id).length > 0;
+  if (isAvoidedBy(state.detourOffer.detour)) return 'detour';
+  if (isAvoidedBy(state.routeChange?.detour)) return 'new-route';
   if (isRouteClear(state, warningDogs)) return 'route';
   const [{ direction }] = warningDogs;
   return warningDogs.every((dog) => dog.direction === direction) ? direction : 'unknown';
+}
+
+/** The banner's advice depends on each dog's direction, which reverses when the user turns back. */
+function refreshBanner(closeDogs: CloseDog[]): void {
+  const { alert } = useActiveWalkStore.getState();
+  if (!alert) return;
+  const dogs = alert.dogs.map((dog) => closeDogs.find(({ id }) => id === dog.id) ?? dog);
+  if (!isEqual(dogs, alert.dogs)) useActiveWalkStore.setState({ alert: { ...alert, dogs } });
 }
 
 /** Adds the close dogs that are not in their cooldown to the banner, and vibrates if that is due. */
@@ -53,7 +64,7 @@ export async function raiseAlert(context: UserContext, now: number): Promise<voi
     avoidance: walk.avoidance,
   });
   const decision = decideAlert(closeDogs, { ...useAlertStore.getState(), ...walk.avoidance }, now);
-  if (!decision) return;
+  if (!decision) return refreshBanner(closeDogs);
 
   const { newDogs, shouldVibrate, history } = decision;
   const bannerDogs = intersectionBy(

@@ -122,6 +122,16 @@ describe('while avoiding dogs', () => {
     ]);
   });
 
+  test('updates a warning when the route turns away from its dog', async () => {
+    const phone = await startPhone({ isAvoidingDogs: true, reply: buildSideRoute(-20) });
+
+    await phone.showDog(CLOSE_ROCCO);
+
+    const dogs = getState().alert?.dogs ?? [];
+    expect(dogs[0].direction).not.toBe('ahead');
+    expect(findWayOut(getState(), dogs)).toBe('new-route');
+  });
+
   test('keeps its route until the fork is near', async () => {
     const phone = await startPhone({ isAvoidingDogs: true, reply: buildSideRoute(200) });
 

@@ -37,9 +37,12 @@ export function findRouteMatch(
   radiusM: number,
   fromM: number,
 ): PolylineMatch | undefined {
-  const matches = listPolylineMatches(polyline, point, { radiusM, fromM });
-  const minDistanceM = Math.min(...matches.map(({ distanceM }) => distanceM));
-  return matches.find(({ distanceM }) => distanceM <= minDistanceM + TIE_TOLERANCE_M);
+  let nearestMatch: PolylineMatch | undefined;
+  for (const match of listPolylineMatches(polyline, point, { radiusM, fromM })) {
+    if (match.distanceM < (nearestMatch?.distanceM ?? Infinity) - TIE_TOLERANCE_M)
+      nearestMatch = match;
+  }
+  return nearestMatch;
 }
 
 function locateDog(
@@ -67,7 +70,10 @@ export function listCrossedDogs(
   dogs: ActiveDog[],
   walker: WalkerProgress = { position: polyline[0], progressM: 0 },
 ): ListedDog[] {
-  return dogs.flatMap((dog) => locateDog(polyline, dog, walker) ?? []).sort(compareListedDogs);
+  return dogs
+    .map((dog) => locateDog(polyline, dog, walker))
+    .filter((listedDog) => listedDog !== null)
+    .sort(compareListedDogs);
 }
 
 /** For a walk with no route to follow: the dogs within 1 km, nearest first. */

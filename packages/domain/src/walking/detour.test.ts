@@ -113,7 +113,7 @@ test('a small gain does not pay for a long detour', () => {
 });
 
 describe('after many route changes', () => {
-  const dogs = [{ ...REACTIVE_DOG, ...buildPoint(-90, 300) }];
+  const dogs = [{ ...REACTIVE_DOG, ...buildPoint(-55, 300) }];
 
   test('a moderate gain is refused', () => {
     const changeTimes = Array(8).fill(REQUEST.now);

@@ -16,10 +16,10 @@ import { MAX_AVOIDED_POINT_COUNT, type AvoidedPoint, type Route } from './route'
 export const DETOUR_CHECK_INTERVAL_MS = 20 * SECOND_MS;
 
 // Exposures and gains are in metres of walking. One certain close pass is worth about 700.
-const MIN_GAIN_M = 40;
+const MIN_GAIN_M = 55;
 const MIN_GAIN_SHARE = 0.05;
 /** Multiplied by the square of the number of recent changes, so that the route cannot oscillate. */
-const GAIN_PER_CHANGE_M = 8;
+const GAIN_PER_CHANGE_M = 6;
 const RECENT_CHANGE_WINDOW_MS = 20 * MINUTE_MS;
 /** The dog that caused a detour often turns off, which makes a shorter route clear again. */
 const REVIEW_WINDOW_MS = 3 * MINUTE_MS;

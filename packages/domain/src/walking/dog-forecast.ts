@@ -113,10 +113,9 @@ function forecastDog(forecaster: Forecaster, listedDog: ListedDog, offsetM: numb
     : { ...listedDog, relation: 'leaving', meetingS: null };
 }
 
-/** As the user will see it where they meet: a dog that heads left there comes from the right. */
-function getSide(forecaster: Forecaster, courseDeg: number, timeS: number): Side {
-  const offsetM = forecaster.progressM + forecaster.paceMPerS * timeS;
-  const sourceDeg = courseDeg + 180 - (getPathBearingDeg(forecaster, offsetM) ?? 0);
+/** Relative to the user's present direction, like the map: a dog heading left is from the right. */
+function getSide(forecaster: Forecaster, courseDeg: number): Side {
+  const sourceDeg = courseDeg + 180 - (getPathBearingDeg(forecaster, forecaster.progressM) ?? 0);
   return SIDES[Math.round((sourceDeg + 360) / 90) % SIDES.length];
 }
 
@@ -129,7 +128,7 @@ function findCrossing(forecaster: Forecaster, dog: ActiveDog): MayCrossDog | nul
   }
   const { likelihood, timeS } = forecaster.predictMeeting(dog);
   if (likelihood < MIN_LIKELIHOOD_FOR_LISTING || timeS < MIN_MEETING_S) return null;
-  return { dog, side: getSide(forecaster, dog.motion.courseDeg, timeS), meetingS: timeS };
+  return { dog, side: getSide(forecaster, dog.motion.courseDeg), meetingS: timeS };
 }
 
 /** Every dog within 100 m of the remaining route, by time to reach; then those that may cross it. */

@@ -5,12 +5,12 @@ import type { AvoidedPoint } from './route';
  * A dog is a Gaussian around its predicted point. `peakCost` is the cost, in metres, of walking one
  * metre at its centre. `spreadM` covers the offset of the shared point, and grows with time.
  */
-const STATIONARY_MODEL = { peakCost: 10, spreadM: 68, growthMPerS: 0.02 };
-const MOVING_MODEL = { peakCost: 8, spreadM: 52, growthMPerS: 0.38 };
+const STATIONARY_MODEL = { peakCost: 7, spreadM: 60, growthMPerS: 0.02 };
+const MOVING_MODEL = { peakCost: 10, spreadM: 50, growthMPerS: 0.3 };
 /** Pauses make a position less certain along the course than across it. */
-const ALONG_COURSE_GROWTH_M_PER_S = 0.7;
+const ALONG_COURSE_GROWTH_M_PER_S = 0.4;
 /** Halves a moving dog's cost. A later meeting can still be avoided then, from newer points. */
-const DISCOUNT_TIME_S = 170;
+const DISCOUNT_TIME_S = 200;
 /** The share of the cost that scales with relative speed: a brief head-on pass is still a pass. */
 const RELATIVE_SPEED_SHARE = 0.5;
 /** Dogs gather at destinations, and every route ends there, so only a warning counts this close. */

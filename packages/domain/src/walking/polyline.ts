@@ -15,11 +15,14 @@ interface Segment {
   end: Point;
   startM: number;
   endM: number;
+  /** Relative to the polyline's first vertex, so that none wraps. */
+  startLng: number;
+  endLng: number;
 }
 
 interface PolylineIndex {
   segments: Segment[];
-  /** In degrees, with longitudes relative to the first vertex so that none wraps. */
+  /** In degrees, with the segments' relative longitudes. */
   boxes: Flatbush;
   lengthM: number;
 }
@@ -38,20 +41,30 @@ interface MatchLimits {
   toM?: number;
 }
 
+/** About the number of segments that one query matches. */
+const INDEX_NODE_SIZE = 8;
+
 const indexCache = new WeakMap<Point[], PolylineIndex>();
 
 function createIndex(polyline: Point[]): PolylineIndex {
   const segments: Segment[] = [];
-  const boxes = new Flatbush(polyline.length - 1);
+  const boxes = new Flatbush(polyline.length - 1, INDEX_NODE_SIZE);
   let lengthM = 0;
-  for (const [index, end] of polyline.slice(1).entries()) {
-    const start = polyline[index];
+  let endLng = 0;
+  for (let index = 1; index < polyline.length; index++) {
+    const start = polyline[index - 1];
+    const end = polyline[index];
     const startM = lengthM;
+    const startLng = endLng;
     lengthM += getDistanceM(start, end);
-    segments.push({ start, end, startM, endM: lengthM });
-    const lngs = [start, end].map(({ lng }) => wrapDegrees(lng - polyline[0].lng));
-    const lats = [start.lat, end.lat];
-    boxes.add(Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats));
+    endLng = wrapDegrees(end.lng - polyline[0].lng);
+    segments.push({ start, end, startM, endM: lengthM, startLng, endLng });
+    boxes.add(
+      Math.min(startLng, endLng),
+      Math.min(start.lat, end.lat),
+      Math.max(startLng, endLng),
+      Math.max(start.lat, end.lat),
+    );
   }
   boxes.finish();
   return { segments, boxes, lengthM };
@@ -102,22 +115,29 @@ export function getDisplacement(origin: Point, point: Point) {
   };
 }
 
-function matchSegment(segment: Segment, point: Point, fromM: number, toM: number): PolylineMatch {
-  const { startM, endM } = segment;
-  const start = getDisplacement(point, segment.start);
-  if (startM === endM) return { offsetM: startM, distanceM: Math.hypot(start.x, start.y) };
+/** A point with a relative longitude, and the scale of a plane that is accurate near it. */
+interface Query extends Point {
+  metresPerLng: number;
+  metresPerLat: number;
+}
 
-  const end = getDisplacement(point, segment.end);
-  const deltaX = end.x - start.x;
-  const deltaY = end.y - start.y;
-  const nearestFraction = -(start.x * deltaX + start.y * deltaY) / (deltaX ** 2 + deltaY ** 2);
+function matchSegment(segment: Segment, query: Query, fromM: number, toM: number): PolylineMatch {
+  const { start, end, startM, endM, startLng, endLng } = segment;
+  const startX = (startLng - query.lng) * query.metresPerLng;
+  const startY = (start.lat - query.lat) * query.metresPerLat;
+  const deltaX = (endLng - startLng) * query.metresPerLng;
+  const deltaY = (end.lat - start.lat) * query.metresPerLat;
+  const squaredLength = deltaX * deltaX + deltaY * deltaY;
+  if (startM === endM || squaredLength === 0)
+    return { offsetM: startM, distanceM: Math.hypot(startX, startY) };
+
+  const nearestFraction = -(startX * deltaX + startY * deltaY) / squaredLength;
   const nearestOffsetM = startM + nearestFraction * (endM - startM);
   const offsetM = Math.min(endM, toM, Math.max(startM, fromM, nearestOffsetM));
   const fraction = (offsetM - startM) / (endM - startM);
-  return {
-    offsetM,
-    distanceM: Math.hypot(start.x + fraction * deltaX, start.y + fraction * deltaY),
-  };
+  const x = startX + fraction * deltaX;
+  const y = startY + fraction * deltaY;
+  return { offsetM, distanceM: Math.sqrt(x * x + y * y) };
 }
 
 /** One match for each segment within `radiusM` of `point`, between two offsets, in offset order. */
@@ -128,15 +148,27 @@ export function listPolylineMatches(
 ): PolylineMatch[] {
   const { segments, boxes } = getIndex(polyline);
   const lng = wrapDegrees(point.lng - polyline[0].lng);
-  const latRadius = radiusM / METRES_PER_DEGREE;
-  const lngRadius = latRadius / Math.cos(toRadians(point.lat));
-  return boxes
-    .search(lng - lngRadius, point.lat - latRadius, lng + lngRadius, point.lat + latRadius)
-    .map((index) => segments[index])
-    .filter(({ startM, endM }) => endM >= fromM && startM <= toM)
-    .map((segment) => matchSegment(segment, point, fromM, toM))
-    .filter(({ distanceM }) => distanceM <= radiusM)
-    .sort((first, second) => first.offsetM - second.offsetM);
+  const metresPerLat = METRES_PER_DEGREE;
+  const metresPerLng = metresPerLat * Math.cos(toRadians(point.lat));
+  const query = { lat: point.lat, lng, metresPerLat, metresPerLng };
+  const latRadius = radiusM / metresPerLat;
+  const lngRadius = radiusM / metresPerLng;
+  const indexes = boxes.search(
+    lng - lngRadius,
+    point.lat - latRadius,
+    lng + lngRadius,
+    point.lat + latRadius,
+  );
+
+  const matches: PolylineMatch[] = [];
+  // A typed array sorts numerically, and much faster than an array with a comparator.
+  for (const index of new Uint32Array(indexes).sort()) {
+    const segment = segments[index];
+    if (segment.endM < fromM || segment.startM > toM) continue;
+    const match = matchSegment(segment, query, fromM, toM);
+    if (match.distanceM <= radiusM) matches.push(match);
+  }
+  return matches;
 }
 
 /** Circles that together contain every point within `marginM` of `polyline`. */
