@@ -76,6 +76,13 @@ service cloud.firestore {
       return isUser(get(/databases/$(database)/documents/dogs/$(dogId)).data.ownerId);
     }
 
+    // `dogKey` is `<ownerId>_<dogId>`.
+    function canReadCare(dogKey) {
+      return isUser(dogKey.split('_')[0]) || (isSignedIn() && get(
+        /databases/$(database)/documents/careGrants/$(dogKey + '_' + request.auth.uid)
+      ).data.endAt > request.time.toMillis());
+    }
+
     function hasExactFields(data, fields) {
       return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
     }
@@ -305,6 +312,50 @@ service cloud.firestore {
       allow create, update: if isOwnerWrite(id) && isValid(request.resource.data);
     }
 
+    match /medications/{id} {
+      // Rules cannot loop, so the size of the joined text shows that each item is one time.
+      function areTimesOfDay(times) {
+        return times is list && times.size() <= 6
+          && times.join(',').size() == 6 * times.size() - 1
+          && (times.join(',') + ',').matches('(([01][0-9]|2[0-3]):[0-5][0-9],)+');
+      }
+
+      function isDaily(schedule) {
+        return schedule.type == 'daily'
+          && hasExactFields(schedule, ['type', 'times', 'startDate', 'endDate'])
+          && areTimesOfDay(schedule.times)
+          && (schedule.endDate == null
+            || (isCalendarDate(schedule.endDate) && schedule.endDate >= schedule.startDate));
+      }
+
+      function isInterval(schedule) {
+        return schedule.type in ['weeks', 'months']
+          && hasExactFields(schedule, ['type', 'intervalCount', 'time', 'startDate'])
+          && schedule.intervalCount is int && isNumberBetween(schedule.intervalCount, 1, 52)
+          && areTimesOfDay([schedule.time]);
+      }
+
+      function isValid(data) {
+        return hasExactFields(data, [
+            'id', 'ownerId', 'createdAt', 'dogId', 'name', 'dose', 'schedule', 'givenDoses'
+          ])
+          && isOwnDog(data.dogId)
+          && isName('name', 60)
+          && isText(data.dose, 0, 60)
+          && (data.schedule == null || (
+            isCalendarDate(data.schedule.startDate) && (isDaily(data.schedule) || isInterval(data.schedule))
+          ));
+      }
+
+      allow read: if isBounded() && isOwnerOrAbsent();
+      allow read: if isBounded() && canReadCare(resource.data.ownerId + '_' + resource.data.dogId);
+      allow delete: if isOwnerOrAbsent();
+      allow create: if isOwnerWrite(id) && isValid(request.resource.data)
+        && request.resource.data.givenDoses == [];
+      allow update: if isOwnerWrite(id) && isValid(request.resource.data)
+        && changesOnly(['name', 'dose', 'schedule']);
+    }
+
     match /writeReceipts/{id} {
       function isValid(data) {
         return hasExactFields(data, ['id', 'ownerId', 'deleteAt'])
@@ -476,9 +527,20 @@ service cloud.firestore {
       allow read: if isBounded() && (isUser(resource.data.authorId) || isInAudience(resource.data.circleId));
     }
 
+    match /careCards/{id} {
+      allow get: if canReadCare(id);
+    }
+
+    match /careGrants/{id} {
+      allow read: if isBounded() && (isUser(resource.data.ownerId) || isUser(resource.data.sitterId));
+    }
+
     match /sitRequests/{id} {
       allow read: if isBounded() && (isUser(resource.data.ownerId) || isInAudience(resource.data.circleId));
       allow get: if isAbsent();
+      // A sitter keeps the sitting after leaving its circle.
+      allow get: if isSignedIn()
+        && get(/databases/$(database)/documents/sitOffers/$(id + '_' + request.auth.uid)).data.status != 'offered';
     }
 
     match /sitOffers/{id} {

@@ -57,6 +57,7 @@ test('the Android manifest adds only the permissions that the app uses', () => {
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
     'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);

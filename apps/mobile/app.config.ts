@@ -42,7 +42,11 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOR,
     },
     // expo-task-manager delivers fixes through persisted jobs, which require this permission.
-    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    permissions: [
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      // Without it, Android 12 and later may delay a medication reminder.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it before Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',

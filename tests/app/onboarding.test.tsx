@@ -6,7 +6,7 @@ import { screen } from '@testing-library/react-native';
 import { getAdminAuth, getAdminDb, readDocument, writeDocument } from '../support/admin';
 import { enterMailedCode } from '../support/app/auth-actions';
 import { renderApp } from '../support/app/render-app';
-import { enterText, pressButton } from '../support/app/user-actions';
+import { chooseOption, enterText, pressButton } from '../support/app/user-actions';
 import { buildProfile } from '../support/documents';
 import { createId } from '../support/ids';
 import { getIsolatedPoint } from '../support/points';
@@ -117,6 +117,8 @@ test('saves the first dog', async () => {
 
   await pressButton('Add a dog');
   await enterText('Name', 'Luna');
+  await chooseOption('Medium');
+  await chooseOption('Female');
   await pressButton(/^Birth date/);
   await app.datePicker.pickDate(new Date(2021, 2, 14));
   await pressButton('Save');

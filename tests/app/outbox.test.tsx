@@ -9,7 +9,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import * as sendOperationModule from '../../apps/mobile/lib/offline/send-operation';
 import { getAdminDb } from '../support/admin';
 import { renderApp, type TestApp } from '../support/app/render-app';
-import { enterText, pressButton } from '../support/app/user-actions';
+import { chooseOption, enterText, pressButton } from '../support/app/user-actions';
 import { createLostReport } from '../support/fixtures/lost-dogs';
 import { createDog, createOwner, type TestOwner } from '../support/owners';
 
@@ -95,6 +95,8 @@ test('deleting a new dog whose photo was rejected leaves nothing to try again', 
   failUploads('file-too-large');
   await app.openScreen('DogEditor', {});
   await enterText('Name', 'Sombra');
+  await chooseOption('Medium');
+  await chooseOption('Female');
   await choosePhoto(/Change photo/);
   await pressButton('Save');
   await screen.findByText("1 change couldn't be sent");

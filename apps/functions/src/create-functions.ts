@@ -5,6 +5,7 @@ import { createAccountFunctions } from './account/functions';
 import { createAdoptionFunctions } from './adoption/functions';
 import { createAuthFunctions } from './auth/functions';
 import { createUserDeletionTrigger } from './auth/user-deletion-trigger';
+import { createCareFunctions } from './care/functions';
 import { createChatFunctions } from './chat/functions';
 import { createCircleFunctions } from './circles/functions';
 import { createDiagnosticFunctions } from './diagnostics/functions';
@@ -38,6 +39,7 @@ function createFeatureHandlers(getServices: ServicesProvider): Record<string, Ha
     ...createAccountFunctions(getServices),
     ...createAdoptionFunctions(getServices),
     ...createAuthFunctions(getServices),
+    ...createCareFunctions(getServices),
     ...createChatFunctions(getServices),
     ...createCircleFunctions(getServices),
     ...createDiagnosticFunctions(getServices),

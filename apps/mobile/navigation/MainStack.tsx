@@ -5,6 +5,7 @@ import { usePushNotifications } from '../hooks/notifications/use-push-notificati
 import { OutboxScreen } from '../screens/core/OutboxScreen';
 import { accountScreens } from './groups/account-screens';
 import { adoptionScreens } from './groups/adoption-screens';
+import { careScreens } from './groups/care-screens';
 import { chatScreens } from './groups/chat-screens';
 import { circleScreens } from './groups/circle-screens';
 import { dogScreens } from './groups/dog-screens';
@@ -42,6 +43,7 @@ export function MainStack({ opensDogEditor }: MainStackProps) {
       <Stack.Screen name="Outbox" component={OutboxScreen} />
       {accountScreens}
       {adoptionScreens}
+      {careScreens}
       {chatScreens}
       {circleScreens}
       {dogScreens}

@@ -19,6 +19,9 @@ export type RouteParams = {
   DogProfile: { dogId: string };
   DogEditor: { dogId?: string };
   Gallery: { dogId: string };
+  DogCare: { dogId: string };
+  MedicationEditor: { dogId: string; medicationId?: string };
+  CareCardEditor: { dogId: string };
   HealthRecords: { dogId: string };
   WeightHistory: { dogId: string };
   HealthRecordEditor: {
@@ -70,7 +73,7 @@ export type RouteParams = {
 
   SitRequests: undefined;
   SitRequest: { requestId: string };
-  SitRequestEditor: { circleId?: string };
+  SitRequestEditor: { circleId?: string; requestId?: string };
   SitOfferEditor: { requestId: string };
 
   Adoption: undefined;

@@ -1,12 +1,13 @@
 import type { DatePickerProps } from '@crosspaws/mobile/services/date-picker/date-picker-service';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { parse } from 'date-fns/parse';
 import { useState } from 'react';
 import { ModalDialog } from './ModalDialog';
 
 const INPUTS_BY_MODE = {
   date: { type: 'date', pattern: 'yyyy-MM-dd' },
   datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" },
+  time: { type: 'time', pattern: 'HH:mm' },
 };
 
 export function BrowserDatePicker({
@@ -21,7 +22,11 @@ export function BrowserDatePicker({
   const [value, setValue] = useState(format(initialValue, pattern));
 
   return (
-    <ModalDialog {...dialogProps} role="dialog" onConfirm={() => onConfirm(parseISO(value))}>
+    <ModalDialog
+      {...dialogProps}
+      role="dialog"
+      onConfirm={() => onConfirm(parse(value, pattern, initialValue))}
+    >
       <input
         required
         type={type}

@@ -7,6 +7,8 @@ import { checkSessionContract } from '@crosspaws/domain/core/protocol';
 import * as application from '@crosspaws/domain/adoption/application';
 import * as listing from '@crosspaws/domain/adoption/listing';
 import * as signInCode from '@crosspaws/domain/auth/sign-in-code';
+import { updateCareCardContract } from '@crosspaws/domain/care/care-card';
+import { deleteGivenDoseContract, markDoseGivenContract } from '@crosspaws/domain/care/medication';
 import { markConversationReadContract } from '@crosspaws/domain/chat/conversation';
 import { sendMessageContract } from '@crosspaws/domain/chat/message';
 import {
@@ -56,6 +58,7 @@ import { buildApplicationInput } from '../../support/fixtures/adoption';
 import { buildEventInput } from '../../support/fixtures/events';
 import { buildReportInput } from '../../support/fixtures/moderation';
 import { buildWalkInput } from '../../support/fixtures/planned-walks';
+import { buildDoseInput } from '../../support/fixtures/care';
 import { buildSitRequestInput } from '../../support/fixtures/sit-requests';
 import { buildReportedFix } from '../../support/presence';
 import { buildAvoidedPoint, ORIGIN, STRAIGHT_ROUTE } from '../../support/walking/builders';
@@ -284,7 +287,22 @@ export const SIGNED_IN_CALLS = [
   })),
   defineCall(deleteCommentContract, ({ posts }) => ({ commentId: posts.ownComment.id })),
 
+  defineCall(updateCareCardContract, ({ dog }) => ({ dogId: dog.id, changes: { food: 'Kibble' } })),
+  defineCall(markDoseGivenContract, ({ care }) => buildDoseInput(care.medication.id)),
+  defineCall(deleteGivenDoseContract, ({ dose }) => ({
+    id: dose.id,
+    medicationId: dose.medicationId,
+  })),
   defineCall(sitRequest.createSitRequestContract, ({ dog }) => buildSitRequestInput(dog.id)),
+  defineCall(sitRequest.updateSitRequestContract, ({ sitting }) => ({
+    id: sitting.ownRequest.id,
+    changes: { note: 'Bring a towel.' },
+  })),
+  defineCall(sitOffer.confirmSitDatesContract, ({ sitting }) => ({
+    requestId: sitting.otherRequest.id,
+    fromDate: sitting.otherRequest.fromDate,
+    toDate: sitting.otherRequest.toDate,
+  })),
   defineCall(sitRequest.closeSitRequestContract, ({ sitting }) => ({
     requestId: sitting.ownRequest.id,
   })),

@@ -36,6 +36,7 @@ const FILTER_EXEMPTIONS = {
 const BLOCK_EXEMPTIONS = {
   adoptionListings: 'Names one owner.',
   applications: 'Grants no access, and both apps hide it.',
+  careCards: 'Read through a grant, which the block ends.',
   circleMemberships: "The circle's admin decides who stays.",
   circles: 'Names one owner.',
   comments: 'Kept for a report.',
@@ -45,6 +46,7 @@ const BLOCK_EXEMPTIONS = {
   foundDogs: 'Names one owner.',
   friendships: "Deleted in the block's transaction.",
   lostReports: 'Names one owner.',
+  medications: 'Read through a grant, which the block ends.',
   messages: 'Kept for a report.',
   notifications: "Hidden by the recipient's app.",
   photos: 'Names one owner.',

@@ -67,7 +67,7 @@ describe('deleteDog', () => {
   test('removes every reference to the dog', async () => {
     const { id: dogId } = await createDog(owner);
     const report = await createLostReport(owner, { dogId });
-    const request = await requestSitter(owner, { dogId });
+    const request = await requestSitter(owner, { dogIds: [dogId] });
     const walk = await createPlannedWalk(owner, { dogIds: [dogId] });
 
     await owner.call(deleteDogContract, { dogId });

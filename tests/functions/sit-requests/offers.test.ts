@@ -46,6 +46,14 @@ describe('an open request', () => {
     expect(await listNotifiedUids(requestId, 'sit-offer')).toEqual([owner.uid, owner.uid]);
   });
 
+  test('notifies its owner of a second offer by the same helper', async () => {
+    await helper.call(withdrawSitOfferContract, { requestId });
+
+    await offerSitting(helper, requestId);
+
+    expect(await listNotifiedUids(requestId, 'sit-offer')).toHaveLength(3);
+  });
+
   test('rejects an offer by its owner', async () => {
     await expect(
       owner.call(submitSitOfferContract, { requestId, message: '' }),

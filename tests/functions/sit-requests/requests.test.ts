@@ -34,7 +34,7 @@ test("locates a request at its owner's district centre", async () => {
 test("rejects another owner's dog", async () => {
   const dog = await createDog(await createOwner());
 
-  await expect(requestSitter(owner, { dogId: dog.id })).rejects.toMatchObject({
+  await expect(requestSitter(owner, { dogIds: [dog.id] })).rejects.toMatchObject({
     code: 'dog-not-found',
   });
 });
@@ -77,19 +77,40 @@ test('closes only requests whose last day has passed', async () => {
 });
 
 test('refreshes the copy of an edited dog', async () => {
-  const { id, dogId } = await requestSitter(owner);
+  const {
+    id,
+    dogIds: [dogId],
+  } = await requestSitter(owner);
   await createDog(owner, { id: dogId, name: 'Galleta' });
 
   await syncSitRequestsDog(createTestContext(), owner.uid, dogId);
 
-  expect(await readDocument(sitRequestCollection, id)).toMatchObject({ dog: { name: 'Galleta' } });
+  expect(await readDocument(sitRequestCollection, id)).toMatchObject({
+    dogs: [{ name: 'Galleta' }],
+  });
 });
 
 test('removes the request of a deleted dog', async () => {
-  const { id, dogId } = await requestSitter(owner);
+  const {
+    id,
+    dogIds: [dogId],
+  } = await requestSitter(owner);
   await getAdminDb().doc(`dogs/${dogId}`).delete();
 
   await syncSitRequestsDog(createTestContext(), owner.uid, dogId);
 
   expect(await readDocument(sitRequestCollection, id)).toBeUndefined();
+});
+
+test('keeps a request for its other dog when one is deleted', async () => {
+  const [deletedDog, keptDog] = await Promise.all([createDog(owner), createDog(owner)]);
+  const { id } = await requestSitter(owner, { dogIds: [deletedDog.id, keptDog.id] });
+  await getAdminDb().doc(`dogs/${deletedDog.id}`).delete();
+
+  await syncSitRequestsDog(createTestContext(), owner.uid, deletedDog.id);
+
+  expect(await readDocument(sitRequestCollection, id)).toMatchObject({
+    dogIds: [keptDog.id],
+    dogs: [{ id: keptDog.id }],
+  });
 });

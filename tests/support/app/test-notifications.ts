@@ -6,6 +6,7 @@ import type {
   NotificationService,
   PushPredicate,
   PushSender,
+  Reminder,
 } from '../../../apps/mobile/services/notifications/notification-service';
 import { createId } from '../ids';
 import { runInAct } from './run-in-act';
@@ -21,6 +22,7 @@ export function createTestNotifications(initialPermission: NotificationPermissio
     platform: Platform.OS === 'android' ? 'android' : 'ios',
   };
   let permission = initialPermission;
+  let reminders: Reminder[] = [];
 
   const service: NotificationService = {
     getPermission: () => Promise.resolve(permission),
@@ -30,6 +32,10 @@ export function createTestNotifications(initialPermission: NotificationPermissio
     },
     showProximityAlert(content) {
       alerts.push(content);
+      return Promise.resolve();
+    },
+    replaceReminders(newReminders) {
+      reminders = newReminders;
       return Promise.resolve();
     },
     suppressPushes(isSuppressed) {
@@ -50,6 +56,7 @@ export function createTestNotifications(initialPermission: NotificationPermissio
   const controls = {
     alerts,
     deviceToken,
+    listReminders: () => reminders,
     isSuppressed: (data: TapData) => [...suppressions].some((isSuppressed) => isSuppressed(data)),
     async tap(data: TapData) {
       await waitFor(() => expect(tapListeners.size).toBeGreaterThan(0));

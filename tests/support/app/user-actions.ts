@@ -16,3 +16,7 @@ export async function pressTab(name: string): Promise<void> {
 export async function enterText(label: string | RegExp, text: string): Promise<void> {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
+
+export async function chooseOption(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}

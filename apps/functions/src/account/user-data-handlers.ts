@@ -1,4 +1,5 @@
 import { adoptionUserData } from '../adoption/user-data';
+import { careUserData } from '../care/user-data';
 import { chatUserData } from '../chat/user-data';
 import { circlesUserData } from '../circles/user-data';
 import type { UserDataHandler } from '../core/user-data';
@@ -39,6 +40,7 @@ export const USER_DATA_HANDLERS: UserDataHandler[] = [
   circlesUserData,
   walkHistoryUserData,
   dogsUserData,
+  careUserData,
   healthUserData,
   galleryUserData,
   savedPlacesUserData,

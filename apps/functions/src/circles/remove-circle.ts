@@ -5,7 +5,7 @@ import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request
 import type { ServerContext } from '../core/context';
 import { deleteMatches, forEachMatch, getDocumentRef, queryByField } from '../core/firestore';
 import { removePost } from '../posts/remove-post';
-import { removeSitRequest } from '../sit-requests/close-sit-request';
+import { removeCircleSitRequest } from '../sit-requests/close-sit-request';
 
 /**
  * Deletes the circle with its content. The memberships go first, so that nothing is added
@@ -23,6 +23,6 @@ export async function removeCircle(context: ServerContext, circleId: string): Pr
   const posts = queryByField(db, postCollection, 'circleId', circleId);
   const requests = queryByField(db, sitRequestCollection, 'circleId', circleId);
   await forEachMatch(posts, ({ id }) => removePost(context, id));
-  await forEachMatch(requests, ({ id }) => removeSitRequest(context, id));
+  await forEachMatch(requests, ({ id }) => removeCircleSitRequest(context, id));
   await circleRef.delete();
 }

@@ -13,7 +13,7 @@ import type { CallerContext } from '../core/context';
 import { assertExpectedStatus } from '../core/expected-status';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
-import { removeSitRecords } from '../sit-requests/remove-sit-records';
+import { removeCircleSitRecords } from '../sit-requests/remove-sit-records';
 import { queueCircleNotification } from './circle-notification';
 import { getMembershipRef } from './circle-queries';
 import { writeMembershipDeletion } from './circle-writes';
@@ -111,7 +111,7 @@ async function endMembership(
   });
 
   if (isCircleEmpty) await removeCircle(context, circleId);
-  else await removeSitRecords(context, userId, circleId);
+  else await removeCircleSitRecords(context, userId, circleId);
 }
 
 export function setCircleMembership(context: CallerContext, input: MembershipInput): Promise<void> {

@@ -1,5 +1,7 @@
-import type { Collection } from '@crosspaws/domain/core/collection';
-import type { DogRecord } from '@crosspaws/domain/dogs/dog-record';
+import { careCardCollection } from '@crosspaws/domain/care/care-card';
+import { careGrantCollection } from '@crosspaws/domain/care/care-grant';
+import { medicationCollection } from '@crosspaws/domain/care/medication';
+import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
 import { photoCollection } from '@crosspaws/domain/gallery/photo';
 import { healthRecordCollection } from '@crosspaws/domain/health/health-record';
 import { vaccinationCollection } from '@crosspaws/domain/health/vaccination';
@@ -21,7 +23,7 @@ import { refreshPresenceDogs } from '../presence/refresh-presence';
 import { sharingPeriodCollection } from '../presence/sharing-record';
 import { syncSitRequestsDog } from '../sit-requests/dog-references';
 import { removeDogFromWalkRecords } from '../walk-history/dog-references';
-import { queryDogRecords, readDog } from './dog-queries';
+import { queryDogRecords, readDog, type DogKey } from './dog-queries';
 
 interface DogCascadeStep {
   /** The collections that the step changes. A test fails for one with a dog that no step names. */
@@ -32,7 +34,7 @@ interface DogCascadeStep {
 }
 
 /** Deletes a deleted dog's records in `collection`, with the file that `getMediaUrl` names. */
-function createDeletionStep<T extends DogRecord>(
+function createDeletionStep<T extends StoredDocument & DogKey>(
   collection: Collection<T>,
   getMediaUrl?: (record: T) => string | null,
 ): DogCascadeStep {
@@ -53,8 +55,10 @@ export const DOG_CASCADE: DogCascadeStep[] = [
   { collections: [presenceCollection, sharingPeriodCollection], syncDog: refreshPresenceDogs },
   { collections: [lostReportCollection], syncDog: syncLostDogsDog },
   { collections: [plannedWalkCollection, walkSummaryCollection], syncDog: syncPlannedWalksDog },
-  { collections: [sitRequestCollection], syncDog: syncSitRequestsDog },
+  { collections: [sitRequestCollection, careGrantCollection], syncDog: syncSitRequestsDog },
   { collections: [walkRecordCollection], isDeletionOnly: true, syncDog: removeDogFromWalkRecords },
+  createDeletionStep(medicationCollection),
+  createDeletionStep(careCardCollection),
   createDeletionStep(vaccinationCollection),
   createDeletionStep(vaccinationReminderCollection),
   createDeletionStep(photoCollection, (photo) => photo.url),

@@ -1,4 +1,4 @@
-import type { Collection } from '@crosspaws/domain/core/collection';
+import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { dogCollection, type Dog } from '@crosspaws/domain/dogs/dog';
 import type { DogRecord } from '@crosspaws/domain/dogs/dog-record';
@@ -9,7 +9,7 @@ import { getDocumentRef, queryByField } from '../core/firestore';
 /** `dogId` alone is ambiguous, because another user can reuse the id of a deleted dog. */
 export type DogKey = Pick<DogRecord, 'ownerId' | 'dogId'>;
 
-export function queryDogRecords<T extends DogRecord>(
+export function queryDogRecords<T extends StoredDocument & DogKey>(
   db: Firestore,
   collection: Collection<T>,
   { ownerId, dogId }: DogKey,

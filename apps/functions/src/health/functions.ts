@@ -1,15 +1,17 @@
 import { healthRecordCollection, type HealthRecord } from '@crosspaws/domain/health/health-record';
+import { syncGivenDose } from '../care/given-doses';
 import { createScheduledJob, createWriteTrigger, type DocumentChange } from '../core/background';
 import type { ServerContext } from '../core/context';
 import type { ServicesProvider } from '../core/services';
 import { removeReplacedMedia } from '../media/document-media';
 import { sendVaccinationReminders } from './vaccination-reminders';
 
-function removeAttachmentFile(
+async function syncHealthRecord(
   context: ServerContext,
   change: DocumentChange<HealthRecord>,
 ): Promise<void> {
-  return removeReplacedMedia(context, healthRecordCollection, change, (record) => ({
+  await syncGivenDose(context, change);
+  await removeReplacedMedia(context, healthRecordCollection, change, (record) => ({
     ownerId: record.ownerId,
     urls: [record.attachmentUrl],
   }));
@@ -17,11 +19,7 @@ function removeAttachmentFile(
 
 export function createHealthFunctions(getServices: ServicesProvider) {
   return {
-    removeAttachmentFile: createWriteTrigger(
-      getServices,
-      healthRecordCollection,
-      removeAttachmentFile,
-    ),
+    syncHealthRecord: createWriteTrigger(getServices, healthRecordCollection, syncHealthRecord),
     sendVaccinationReminders: createScheduledJob(
       getServices,
       'every 60 minutes',

@@ -6,6 +6,7 @@ import { notificationTtlMigration, pushDeliveryShardMigration } from './version-
 import { PRESENCE_MIGRATIONS } from './version-2/presence';
 import { evidencePhotoMigration, mediaFileMigration } from './version-2/media';
 import { timeZoneMigration } from './version-2/settings';
+import { sitRequestDogsMigration } from './version-2/sit-requests';
 
 /** In the order in which they run. */
 export const MIGRATIONS: (Migration | FileMigration)[] = [
@@ -19,4 +20,5 @@ export const MIGRATIONS: (Migration | FileMigration)[] = [
   evidencePhotoMigration,
   ...LOST_DOG_MIGRATIONS,
   lastMessageIdMigration,
+  sitRequestDogsMigration,
 ];

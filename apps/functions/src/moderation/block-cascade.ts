@@ -1,3 +1,4 @@
+import { careGrantCollection } from '@crosspaws/domain/care/care-grant';
 import { eventCollection } from '@crosspaws/domain/events/event';
 import {
   sightingCollection,
@@ -35,7 +36,7 @@ export const BLOCK_CASCADE: BlockCascadeStep[] = [
     applyBlock: (context, blockedId) => dismissSightingsBetween(context, context.uid, blockedId),
   },
   {
-    collections: [sitOfferCollection, sitRequestCollection],
+    collections: [sitOfferCollection, sitRequestCollection, careGrantCollection],
     async applyBlock(context, blockedId) {
       await removeHelperOffers(context, context.uid, blockedId);
       await removeHelperOffers(context, blockedId, context.uid);

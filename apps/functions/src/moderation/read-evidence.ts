@@ -66,8 +66,10 @@ export const EVIDENCE_READERS = [
   defineEvidenceReader(commentCollection, async ({ authorId, circleId, text }, context) =>
     (await isInAudience(context, circleId)) ? buildEvidence(authorId, [text]) : null,
   ),
-  defineEvidenceReader(sitRequestCollection, async ({ ownerId, circleId, dog, note }, context) =>
-    (await isInAudience(context, circleId)) ? buildEvidence(ownerId, [dog.name, note]) : null,
+  defineEvidenceReader(sitRequestCollection, async ({ ownerId, circleId, dogs, note }, context) =>
+    (await isInAudience(context, circleId))
+      ? buildEvidence(ownerId, [...dogs.map(({ name }) => name), note])
+      : null,
   ),
   defineEvidenceReader(sitOfferCollection, ({ helperId, ownerId, message }, { uid }) =>
     ownerId === uid ? buildEvidence(helperId, [message]) : null,

@@ -1,17 +1,19 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import {
+  isSitterOffer,
   sitOfferCollection,
   type acceptSitOfferContract,
 } from '@crosspaws/domain/sit-requests/sit-offer';
 import { getSitStatus, sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
+import { syncCareGrants } from '../care/care-grants';
 import { writeDirectConversation } from '../chat/conversation-writes';
 import { assertInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
-import { getDocumentRef, listData, queryByField } from '../core/firestore';
+import { getDocumentRef } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueSitNotification } from './sit-notification';
-import { requireOwnSitRequest } from './sit-queries';
+import { readSitOffers, requireOwnSitRequest } from './sit-queries';
 
 /** The transaction reads and writes the request, which serialises simultaneous accepts. */
 export async function acceptSitOffer(
@@ -22,16 +24,19 @@ export async function acceptSitOffer(
 
   await db.runTransaction(async (transaction) => {
     const request = await requireOwnSitRequest(context, transaction, requestId);
-    const offers = listData(
-      await transaction.get(queryByField(db, sitOfferCollection, 'requestId', requestId)),
-    );
+    const offers = await readSitOffers(context, transaction, requestId);
     const chosenOffer = offers.find((offer) => offer.helperId === helperId);
     if (!chosenOffer) throw new CallableError('not-found');
     if (chosenOffer.status === 'accepted') return;
+    if (chosenOffer.status === 'unconfirmed') throw new CallableError('changed-meanwhile');
     if (getSitStatus(request, now) !== 'open') throw new CallableError('request-closed');
     await assertInAudience({ db, uid: helperId }, transaction, request.circleId);
     await assertCanContact(context, transaction, helperId);
 
+    await syncCareGrants(context, transaction, request, { helperId, status: 'accepted' });
+    for (const { id } of offers.filter(isSitterOffer)) {
+      transaction.update(getDocumentRef(db, sitOfferCollection, id), { status: 'offered' });
+    }
     transaction.update(getDocumentRef(db, sitRequestCollection, requestId), { status: 'matched' });
     transaction.update(getDocumentRef(db, sitOfferCollection, chosenOffer.id), {
       status: 'accepted',

@@ -1,57 +1,52 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
-import { sitOfferCollection, type SitOffer } from '@crosspaws/domain/sit-requests/sit-offer';
+import {
+  isSitterOffer,
+  sitOfferCollection,
+  type SitOffer,
+} from '@crosspaws/domain/sit-requests/sit-offer';
 import {
   getSitStatus,
   sitRequestCollection,
   type closeSitRequestContract,
   type SitRequest,
 } from '@crosspaws/domain/sit-requests/sit-request';
-import type { Transaction } from 'firebase-admin/firestore';
+import { syncCareGrants } from '../care/care-grants';
 import type { CallerContext, ServerContext } from '../core/context';
 import { assertExpectedStatus } from '../core/expected-status';
-import { getCollection, getDocumentRef, listData, queryByField } from '../core/firestore';
+import { getCollection, getDocumentRef } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
+import { withdrawTargetNotifications } from '../notifications/withdraw-notifications';
 import { queueSitNotification } from './sit-notification';
-import { requireOwnSitRequest } from './sit-queries';
+import { readSitOffers, requireOwnSitRequest } from './sit-queries';
 
-interface Closure {
-  request: SitRequest;
-  offers: SitOffer[];
-  actorId: string | null;
-}
-
-/** Notifies the helpers who still expect to sit: all while open, the accepted one once matched. */
-function queueClosureNotification(
-  context: ServerContext,
-  transaction: Transaction,
-  { request, offers, actorId }: Closure,
-): void {
-  const status = getSitStatus(request, context.now);
-  if (status === 'closed') return;
-  const activeOffers = offers.filter((offer) => status === 'open' || offer.status === 'accepted');
-  queueSitNotification(context, transaction, {
-    type: 'sit-request-closed',
-    request,
-    actorId,
-    recipientIds: activeOffers.map(({ helperId }) => helperId),
-  });
+/** The helpers who still expect to sit: all while it is open, the sitter once it is matched. */
+function listActiveHelperIds(request: SitRequest, offers: SitOffer[], now: number): string[] {
+  const status = getSitStatus(request, now);
+  if (status === 'closed') return [];
+  const activeOffers = status === 'open' ? offers : offers.filter(isSitterOffer);
+  return activeOffers.map(({ helperId }) => helperId);
 }
 
 export async function closeSitRequest(
   context: CallerContext,
   { requestId, expectedStatus }: InputOf<typeof closeSitRequestContract>,
 ): Promise<void> {
-  const { db, uid } = context;
+  const { db, uid, now } = context;
 
   await db.runTransaction(async (transaction) => {
     const request = await requireOwnSitRequest(context, transaction, requestId);
     if (request.status === 'closed') return;
     assertExpectedStatus(request, expectedStatus);
-    const offers = listData(
-      await transaction.get(queryByField(db, sitOfferCollection, 'requestId', requestId)),
-    );
+    const offers = await readSitOffers(context, transaction, requestId);
+
+    await syncCareGrants(context, transaction, request);
     transaction.update(getDocumentRef(db, sitRequestCollection, requestId), { status: 'closed' });
-    queueClosureNotification(context, transaction, { request, offers, actorId: uid });
+    queueSitNotification(context, transaction, {
+      type: 'sit-request-closed',
+      request,
+      actorId: uid,
+      recipientIds: listActiveHelperIds(request, offers, now),
+    });
   });
 }
 
@@ -59,28 +54,50 @@ export function closeEndedSitRequests({ db, now }: ServerContext): Promise<void>
   const endedRequests = getCollection(db, sitRequestCollection)
     .where('status', 'in', ['open', 'matched'])
     .where('endAt', '<=', now);
-  return updateMatches(endedRequests, (transaction, { id }) =>
-    transaction.update(getDocumentRef(db, sitRequestCollection, id), { status: 'closed' }),
-  );
+  return updateMatches(endedRequests, (transaction, { id, endAt }) => {
+    if (endAt > now) return;
+    transaction.update(getDocumentRef(db, sitRequestCollection, id), { status: 'closed' });
+  });
 }
 
-/** Deletes the request with its offers. */
-export async function removeSitRequest(context: ServerContext, requestId: string): Promise<void> {
-  const { db } = context;
+async function deleteSitRequest(
+  context: ServerContext,
+  requestId: string,
+  type: 'sit-request-closed' | 'sit-request-left-circle',
+  isKept?: (offers: SitOffer[]) => boolean,
+): Promise<void> {
+  const { db, now } = context;
   const requestRef = getDocumentRef(db, sitRequestCollection, requestId);
 
-  await db.runTransaction(async (transaction) => {
+  const isDeleted = await db.runTransaction(async (transaction) => {
     const request = (await transaction.get(requestRef)).data();
-    if (!request) return;
-    const offers = await transaction.get(
-      queryByField(db, sitOfferCollection, 'requestId', requestId),
-    );
-    for (const { ref } of offers.docs) transaction.delete(ref);
+    if (!request) return true;
+    const offers = await readSitOffers(context, transaction, requestId);
+    if (isKept?.(offers)) return false;
+
+    await syncCareGrants(context, transaction, request);
+    for (const { id } of offers) transaction.delete(getDocumentRef(db, sitOfferCollection, id));
     transaction.delete(requestRef);
-    queueClosureNotification(context, transaction, {
+    queueSitNotification(context, transaction, {
+      type,
       request,
-      offers: listData(offers),
       actorId: null,
+      recipientIds: listActiveHelperIds(request, offers, now),
+      isRequestDeleted: true,
     });
+    return true;
   });
+  if (isDeleted) await withdrawTargetNotifications(context, { type: 'sit-request', id: requestId });
+}
+
+/** Deletes the request with its offers, which also ends an agreed sitting. */
+export function removeSitRequest(context: ServerContext, requestId: string): Promise<void> {
+  return deleteSitRequest(context, requestId, 'sit-request-closed');
+}
+
+/** For a request whose owner is no longer in its circle. An agreed sitting stays. */
+export function removeCircleSitRequest(context: ServerContext, requestId: string): Promise<void> {
+  return deleteSitRequest(context, requestId, 'sit-request-left-circle', (offers) =>
+    offers.some(isSitterOffer),
+  );
 }

@@ -1,20 +1,51 @@
 import { toDogSummary } from '@crosspaws/domain/dogs/dog';
-import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
+import { isSitterOffer } from '@crosspaws/domain/sit-requests/sit-offer';
+import { getSitStatus, sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
+import { compact } from 'es-toolkit/array';
+import { syncCareGrants } from '../care/care-grants';
 import type { ServerContext } from '../core/context';
-import { refreshEmbeddedDog } from '../dogs/embedded-dog';
+import { forEachMatch, getDocumentRef, queryByField } from '../core/firestore';
+import { readDog, type DogKey } from '../dogs/dog-queries';
 import { removeSitRequest } from './close-sit-request';
+import { readSitOffers } from './sit-queries';
 
-/** Refreshes the dog's copy in its requests, or removes them when the dog was deleted. */
-export async function syncSitRequestsDog(
+async function syncRequestDog(
+  context: ServerContext,
+  requestId: string,
+  dogKey: DogKey,
+): Promise<void> {
+  const { db, now } = context;
+  const requestRef = getDocumentRef(db, sitRequestCollection, requestId);
+
+  const isOrphaned = await db.runTransaction(async (transaction) => {
+    const savedRequest = (await transaction.get(requestRef)).data();
+    if (!savedRequest) return false;
+    const dog = await readDog(db, dogKey, transaction);
+    const dogs = compact(
+      savedRequest.dogs.map((savedDog) => (savedDog.id === dogKey.dogId ? dog : savedDog)),
+    ).map(toDogSummary);
+    if (dogs.length === 0) return true;
+
+    const request = { ...savedRequest, dogs, dogIds: dogs.map(({ id }) => id) };
+    const isClosed = getSitStatus(request, now) === 'closed';
+    const offers = isClosed ? [] : await readSitOffers(context, transaction, requestId);
+    if (!isClosed || !dog) {
+      await syncCareGrants(context, transaction, request, offers.find(isSitterOffer));
+    }
+    transaction.set(requestRef, request);
+    return false;
+  });
+  if (isOrphaned) await removeSitRequest(context, requestId);
+}
+
+/** Refreshes or removes the dog's copy in its requests and grants. A request with no dog is removed. */
+export function syncSitRequestsDog(
   context: ServerContext,
   ownerId: string,
   dogId: string,
 ): Promise<void> {
-  const { orphanedIds } = await refreshEmbeddedDog(
-    context.db,
-    sitRequestCollection,
-    { ownerId, dogId },
-    toDogSummary,
+  const requests = queryByField(context.db, sitRequestCollection, 'ownerId', ownerId);
+  return forEachMatch(requests.where('dogIds', 'array-contains', dogId), ({ id }) =>
+    syncRequestDog(context, id, { ownerId, dogId }),
   );
-  for (const id of orphanedIds) await removeSitRequest(context, id);
 }

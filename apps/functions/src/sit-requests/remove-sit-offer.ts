@@ -1,17 +1,20 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { joinIds } from '@crosspaws/domain/core/fields';
 import {
+  isSitterOffer,
   sitOfferCollection,
   type SitOffer,
   type withdrawSitOfferContract,
 } from '@crosspaws/domain/sit-requests/sit-offer';
 import { getSitStatus, sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
+import { syncCareGrants } from '../care/care-grants';
+import { isInAudience } from '../circles/circle-queries';
 import type { CallerContext, ServerContext } from '../core/context';
 import { assertExpectedStatus } from '../core/expected-status';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { queueSitNotification } from './sit-notification';
 
-/** Removing the accepted offer reopens its request and notifies the owner. */
+/** Removing the sitter's offer ends their care grants, reopens the request and notifies its owner. */
 export async function removeSitOffer(
   context: ServerContext,
   offerId: string,
@@ -26,10 +29,16 @@ export async function removeSitOffer(
     assertExpectedStatus(offer, expectedStatus);
     const requestRef = getDocumentRef(db, sitRequestCollection, offer.requestId);
     const request = requireData(await transaction.get(requestRef));
+    const canReopen = await isInAudience(
+      { db, uid: request.ownerId },
+      request.circleId,
+      transaction,
+    );
+    if (isSitterOffer(offer)) await syncCareGrants(context, transaction, request);
     transaction.delete(offerRef);
-    if (offer.status !== 'accepted' || getSitStatus(request, now) !== 'matched') return;
+    if (!isSitterOffer(offer) || getSitStatus(request, now) === 'closed') return;
 
-    transaction.update(requestRef, { status: 'open' });
+    transaction.update(requestRef, { status: canReopen ? 'open' : 'closed' });
     // With no actor, it also arrives after a block or the deletion of the helper's account.
     queueSitNotification(context, transaction, {
       type: 'sit-offer-withdrawn',

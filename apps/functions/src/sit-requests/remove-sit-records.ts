@@ -1,25 +1,33 @@
-import { sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
+import { isSitterOffer, sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
 import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import type { ServerContext } from '../core/context';
-import { forEachMatch, queryByField } from '../core/firestore';
-import { removeSitRequest } from './close-sit-request';
+import { forEachMatch, getDocumentRef, queryByField } from '../core/firestore';
+import { updateMatches } from '../core/update-matches';
+import { removeCircleSitRequest, removeSitRequest } from './close-sit-request';
 import { removeSitOffer } from './remove-sit-offer';
 
-/** Removes the requests and offers of `uid`: all of them, or only those in `circleId`. */
-export async function removeSitRecords(
+export async function removeSitRecords(context: ServerContext, uid: string): Promise<void> {
+  const requests = queryByField(context.db, sitRequestCollection, 'ownerId', uid);
+  const offers = queryByField(context.db, sitOfferCollection, 'helperId', uid);
+  await forEachMatch(requests, ({ id }) => removeSitRequest(context, id));
+  await forEachMatch(offers, ({ id }) => removeSitOffer(context, id));
+}
+
+/** Removes the requests and offers of `uid` in a circle that they left, except agreed sittings. */
+export async function removeCircleSitRecords(
   context: ServerContext,
   uid: string,
-  circleId?: string,
+  circleId: string,
 ): Promise<void> {
-  let requestsQuery = queryByField(context.db, sitRequestCollection, 'ownerId', uid);
-  let offersQuery = queryByField(context.db, sitOfferCollection, 'helperId', uid);
-  if (circleId) {
-    requestsQuery = requestsQuery.where('circleId', '==', circleId);
-    offersQuery = offersQuery.where('circleId', '==', circleId);
-  }
-
-  await forEachMatch(requestsQuery, ({ id }) => removeSitRequest(context, id));
-  await forEachMatch(offersQuery, ({ id }) => removeSitOffer(context, id));
+  const requests = queryByField(context.db, sitRequestCollection, 'ownerId', uid);
+  const offers = queryByField(context.db, sitOfferCollection, 'helperId', uid);
+  await forEachMatch(requests.where('circleId', '==', circleId), ({ id }) =>
+    removeCircleSitRequest(context, id),
+  );
+  await updateMatches(offers.where('circleId', '==', circleId), (transaction, offer) => {
+    if (isSitterOffer(offer)) return;
+    transaction.delete(getDocumentRef(context.db, sitOfferCollection, offer.id));
+  });
 }
 
 /** Removes `helperId`'s offers to `ownerId`, whose requests a block hides from them. */

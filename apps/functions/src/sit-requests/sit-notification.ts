@@ -1,33 +1,48 @@
+import type { NotificationType } from '@crosspaws/domain/notifications/content';
 import type { SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
-import { queueNotification } from '../notifications/queue-notification';
+import { queueNotification, type NotificationRequest } from '../notifications/queue-notification';
+import { queueRepeatableNotification } from '../notifications/repeatable-notification';
 
 interface SitNotification {
-  type:
-    | 'sit-offer'
-    | 'sit-offer-accepted'
-    | 'sit-offer-not-chosen'
-    | 'sit-offer-withdrawn'
-    | 'sit-request-closed';
+  type: Extract<NotificationType, `sit-${string}`>;
   request: SitRequest;
   actorId: string | null;
   recipientIds: string[];
+  /** The notification then opens the list of requests. */
+  isRequestDeleted?: boolean;
 }
 
+function buildNotification(
+  { type, request, actorId, recipientIds, isRequestDeleted }: SitNotification,
+  causeId: string,
+): NotificationRequest {
+  return {
+    type,
+    params: { dogName: request.dogs.map(({ name }) => name).join(', ') },
+    causeId: `${request.id}/${causeId}`,
+    actorId,
+    target: { type: isRequestDeleted ? 'sit-requests' : 'sit-request', id: request.id },
+    audience: { uids: recipientIds },
+  };
+}
+
+/** For a change to who looks after the dogs, which must arrive however often it happens. */
 export function queueSitNotification(
   context: ServerContext,
   transaction: Transaction,
-  { type, request, actorId, recipientIds }: SitNotification,
+  notification: SitNotification,
 ): void {
-  // A helper who withdraws and offers again does not notify the owner again.
-  const version = type === 'sit-offer' ? actorId : context.now;
-  queueNotification(context, transaction, {
-    type,
-    params: { dogName: request.dog.name },
-    causeId: `${request.id}/${version}`,
-    actorId,
-    target: { type: 'sit-request', id: request.id },
-    audience: { uids: recipientIds },
-  });
+  queueNotification(context, transaction, buildNotification(notification, String(context.now)));
+}
+
+/** For what one user can repeat alone, such as an offer or an edit. Repeats are limited per actor. */
+export function queueRepeatableSitNotification(
+  context: ServerContext,
+  transaction: Transaction,
+  notification: SitNotification & { actorId: string },
+): Promise<void> {
+  const request = buildNotification(notification, notification.actorId);
+  return queueRepeatableNotification(context, transaction, request);
 }

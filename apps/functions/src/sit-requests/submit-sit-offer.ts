@@ -10,7 +10,7 @@ import { assertInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
-import { queueSitNotification } from './sit-notification';
+import { queueRepeatableSitNotification } from './sit-notification';
 
 export async function submitSitOffer(
   context: CallerContext,
@@ -25,13 +25,14 @@ export async function submitSitOffer(
     const offerRef = getDocumentRef(db, sitOfferCollection, offer.id);
     const savedOffer = (await transaction.get(offerRef)).data();
     if (savedOffer?.message === message) return;
+    if (savedOffer?.status === 'unconfirmed') throw new CallableError('changed-meanwhile');
     if (request.ownerId === uid) throw new CallableError('own-request');
     await assertInAudience(context, transaction, request.circleId);
     await assertCanContact(context, transaction, request.ownerId);
     if (getSitStatus(request, now) !== 'open') throw new CallableError('request-closed');
 
     transaction.set(offerRef, offer);
-    queueSitNotification(context, transaction, {
+    await queueRepeatableSitNotification(context, transaction, {
       type: 'sit-offer',
       request,
       actorId: uid,

@@ -3,7 +3,9 @@ import type { Membership } from '@crosspaws/domain/circles/membership';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCircle, useJoinRequests } from '../../hooks/circles/use-circles';
+import { useCircleSitRequests } from '../../hooks/sit-requests/use-sit-requests';
 import type { Synced } from '../../lib/offline/pending-changes';
+import { formatSitCount } from '../../lib/sit-requests/sit-text';
 import { spacing } from '../../theme/tokens';
 import { LoadStateRow } from '../offline/LoadStateRow';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
@@ -37,15 +39,22 @@ export function OwnCircleRow({ membership }: OwnCircleRowProps) {
   const { t } = useTranslation('circles');
   const { circleId, userId, status, writeStatus } = membership;
   const { document: circle, status: loadStatus } = useCircle(circleId);
+  const sitRequests = useCircleSitRequests(status === 'member' && !writeStatus ? circleId : null);
   if (!circle) return <LoadStateRow status={loadStatus} />;
 
   const isAdmin = circle.adminId === userId;
-  if (!isAdmin && status === 'member') return <CircleRow circle={circle} />;
+  const hasSitRequests = sitRequests.items.length > 0;
+  if (!isAdmin && status === 'member' && !hasSitRequests) return <CircleRow circle={circle} />;
 
-  const tags = isAdmin ? (
-    <AdminTags circle={circle} />
-  ) : (
-    <Tag tone="neutral" icon="clock-outline" label={t('pending.title')} />
+  const sitRequestsLabel = formatSitCount('requests', sitRequests);
+  const tags = (
+    <>
+      {isAdmin && <AdminTags circle={circle} />}
+      {status === 'pending' && (
+        <Tag tone="neutral" icon="clock-outline" label={t('pending.title')} />
+      )}
+      {hasSitRequests && <Tag tone="purple" icon="home-heart" label={sitRequestsLabel} />}
+    </>
   );
   return (
     <CircleRow circle={circle}>

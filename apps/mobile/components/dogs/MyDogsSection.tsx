@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useMyDogs } from '../../hooks/dogs/use-dogs';
-import { DueDoseTag } from '../health/DueDoseTag';
+import { DueDoseTags } from '../health/DueDoseTags';
 import { LoadStateView } from '../offline/LoadStateView';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { IconTile } from '../ui/IconTile';
@@ -22,7 +22,7 @@ export function MyDogsSection() {
       <ListGroup>
         {dogs.items.map((dog) => (
           <DogRow key={dog.id} dog={dog}>
-            <DueDoseTag dogId={dog.id} />
+            <DueDoseTags dogId={dog.id} />
             <WriteStatusLabel status={dog.writeStatus} />
           </DogRow>
         ))}

@@ -6,6 +6,12 @@ import { getServerNow } from '../../lib/clock/server-clock';
 import type { DatePickerProps } from '../../services/date-picker/date-picker-service';
 import { PickerButton } from './PickerButton';
 
+const APPEARANCE_BY_MODE = {
+  date: { icon: 'calendar-blank', placeholderKey: 'form.chooseDate' },
+  datetime: { icon: 'calendar-clock', placeholderKey: 'form.chooseDateAndTime' },
+  time: { icon: 'clock-outline', placeholderKey: 'form.addTime' },
+} as const;
+
 interface DatePickerButtonProps extends Pick<
   DatePickerProps,
   'mode' | 'minimumDate' | 'maximumDate'
@@ -47,8 +53,8 @@ export function DatePickerButton({
     <>
       <PickerButton
         {...buttonProps}
-        icon={mode === 'date' ? 'calendar-blank' : 'calendar-clock'}
-        placeholder={mode === 'date' ? t('form.chooseDate') : t('form.chooseDateAndTime')}
+        icon={APPEARANCE_BY_MODE[mode].icon}
+        placeholder={t(APPEARANCE_BY_MODE[mode].placeholderKey)}
         onPress={openPicker}
       />
       {initialValue && (

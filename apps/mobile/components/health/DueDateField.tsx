@@ -2,6 +2,7 @@ import { parseCalendarDate, toCalendarDate } from '@crosspaws/domain/core/calend
 import { REMINDER_LEAD_DAYS } from '@crosspaws/domain/health/dose-status';
 import type { VaccinationDetails } from '@crosspaws/domain/health/vaccination';
 import { addMonths } from 'date-fns/addMonths';
+import { useEffect, useRef } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,14 +17,30 @@ interface DueDateFieldProps {
   control: Control<VaccinationDetails>;
 }
 
+function getDueDate(givenAt: string, monthCount: number): string {
+  return toCalendarDate(addMonths(parseCalendarDate(givenAt), monthCount));
+}
+
 export function DueDateField({ control }: DueDateFieldProps) {
   const { t } = useTranslation('health');
   const { value, onChange } = useController({ control, name: 'dueAt' }).field;
   const givenAt = useWatch({ control, name: 'givenAt' });
   const options = COMMON_INTERVALS_MONTHS.map((monthCount) => ({
-    value: toCalendarDate(addMonths(parseCalendarDate(givenAt), monthCount)),
+    value: getDueDate(givenAt, monthCount),
     label: formatAgeMonths(monthCount),
   }));
+  const previousGivenAtRef = useRef(givenAt);
+
+  // A selected interval stays selected when `givenAt` changes.
+  useEffect(() => {
+    const previousGivenAt = previousGivenAtRef.current;
+    if (previousGivenAt === givenAt) return;
+    previousGivenAtRef.current = givenAt;
+    const selectedMonthCount = COMMON_INTERVALS_MONTHS.find(
+      (monthCount) => getDueDate(previousGivenAt, monthCount) === value,
+    );
+    if (selectedMonthCount) onChange(getDueDate(givenAt, selectedMonthCount));
+  }, [givenAt, value, onChange]);
 
   return (
     <View style={styles.field}>

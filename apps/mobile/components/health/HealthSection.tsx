@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import type { LoadState } from '../../hooks/core/use-listener';
 import { useNow } from '../../hooks/core/use-now';
-import { useHealthRecords, useNextDose } from '../../hooks/health/use-health-data';
+import { useCurrentDoses, useHealthRecords } from '../../hooks/health/use-health-data';
 import { formatWeight } from '../../lib/health/weight-text';
 import { formatCalendarDate } from '../../lib/i18n/format';
+import { NextDoseRow } from '../care/NextDoseRow';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Tag } from '../ui/Tag';
+import { DueDoseTags } from './DueDoseTags';
 import { RecordKindTile } from './RecordKindTile';
 import { WeightLine } from './WeightLine';
 
@@ -20,13 +22,40 @@ interface HealthSectionProps {
   dogId: string;
 }
 
+function VaccinationRow({ dogId }: HealthSectionProps) {
+  const { t } = useTranslation('health');
+  const navigation = useAppNavigation();
+  const { nextDose, dueDoses, status } = useCurrentDoses(dogId);
+  const rowProps = {
+    title: t('card.title'),
+    leading: <IconTile icon="needle" tone="blue" />,
+    onPress: () => navigation.navigate('VaccinationCard', { dogId }),
+  };
+
+  if (dueDoses.length > 1) {
+    return (
+      <ListRow {...rowProps}>
+        <DueDoseTags dogId={dogId} />
+      </ListRow>
+    );
+  }
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={nextDose?.vaccine ?? (status === 'ready' ? t('nothingRecorded') : null)}
+      trailing={nextDose?.badge && <Tag label={nextDose.badge.label} tone={nextDose.badge.tone} />}
+    />
+  );
+}
+
 export function HealthSection({ dogId }: HealthSectionProps) {
   const { t } = useTranslation('health');
   const navigation = useAppNavigation();
   const now = useNow();
-  const { dose, badge, status: doseStatus } = useNextDose(dogId);
   const records = useHealthRecords(dogId);
-  const weights = records.items.filter(isWeightRecord);
+  const lastVisit = useHealthRecords(dogId, 'visit').items.at(0);
+  const weightRecords = useHealthRecords(dogId, 'weight');
+  const weights = weightRecords.items.filter(isWeightRecord);
   const latestWeight = weights.at(0);
 
   function getEmptyText(status: LoadState['status']) {
@@ -34,7 +63,7 @@ export function HealthSection({ dogId }: HealthSectionProps) {
   }
 
   function getRecordsSubtitle() {
-    const record = records.items.find(({ kind }) => kind === 'visit') ?? records.items.at(0);
+    const record = lastVisit ?? records.items.at(0);
     if (!record) return getEmptyText(records.status);
     const date = formatCalendarDate(record.date, now);
     return t(record.kind === 'visit' ? 'records.lastVisit' : 'records.lastRecord', { date });
@@ -44,17 +73,12 @@ export function HealthSection({ dogId }: HealthSectionProps) {
     <>
       <SectionLabel title={t('title')} />
       <ListGroup>
-        <ListRow
-          title={t('card.title')}
-          subtitle={dose?.vaccine ?? getEmptyText(doseStatus)}
-          leading={<IconTile icon="needle" tone="blue" />}
-          trailing={badge && <Tag label={badge.label} tone={badge.tone} />}
-          onPress={() => navigation.navigate('VaccinationCard', { dogId })}
-        />
+        <NextDoseRow dogId={dogId} />
+        <VaccinationRow dogId={dogId} />
         <ListRow
           title={t('kind.weight')}
           subtitle={
-            latestWeight ? formatWeight(latestWeight.weightKg) : getEmptyText(records.status)
+            latestWeight ? formatWeight(latestWeight.weightKg) : getEmptyText(weightRecords.status)
           }
           leading={<RecordKindTile kind="weight" />}
           trailing={weights.length > 1 && <WeightLine weights={weights} frame={SPARKLINE_FRAME} />}

@@ -34,7 +34,7 @@ function RecordRow({ record, onOpenImage }: RecordRowProps) {
   function openRecord() {
     // A rejected creation has no document to edit; the outbox offers to retry or discard it.
     if (record.writeStatus === 'failed') navigation.navigate('Outbox');
-    else navigation.navigate('HealthRecordEditor', { dogId, recordId: id });
+    else navigation.navigate('HealthRecordEditor', { dogId, recordId: id, kind });
   }
 
   return (

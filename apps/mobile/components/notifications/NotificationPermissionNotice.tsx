@@ -5,8 +5,13 @@ import { promptForNotifications } from '../../lib/notifications/notification-per
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import { Notice } from '../ui/Notice';
 
+interface NotificationPermissionNoticeProps {
+  /** Says what the user misses on this screen, in place of the general message. */
+  message?: string;
+}
+
 /** The action that grants the system permission. Renders nothing once it is granted. */
-export function NotificationPermissionNotice() {
+export function NotificationPermissionNotice({ message }: NotificationPermissionNoticeProps) {
   const { t } = useTranslation(['notifications', 'common']);
   const services = useServices();
   const permission = useNotificationPermissionStore((state) => state.permission);
@@ -22,7 +27,7 @@ export function NotificationPermissionNotice() {
           tone="blue"
           icon="bell-ring"
           title={t('permission.undeterminedTitle')}
-          message={t('permission.undeterminedMessage')}
+          message={message ?? t('permission.undeterminedMessage')}
           action={{
             label: t('permission.allow'),
             onPress: () => runAction(() => promptForNotifications(services)),
@@ -35,7 +40,7 @@ export function NotificationPermissionNotice() {
           tone="amber"
           icon="bell-off"
           title={t('permission.deniedTitle')}
-          message={t('permission.deniedMessage')}
+          message={message ?? t('permission.deniedMessage')}
           action={{
             label: t('common:actions.openSettings'),
             onPress: () => runAction(() => services.system.openSettings()),

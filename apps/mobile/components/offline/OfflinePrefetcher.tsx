@@ -13,6 +13,7 @@ import { useOfflineAttachments } from '../../hooks/health/use-offline-attachment
 import { useHiddenContentFeed } from '../../hooks/moderation/use-hidden-content-feed';
 import { useWalkHistorySync } from '../../hooks/walk-history/use-walk-history-sync';
 import { getListingApplicationsQuery } from '../../lib/adoption/adoption-queries';
+import { CareListeners } from '../care/CareListeners';
 
 const MAX_THREAD_COUNT = 5;
 const MAX_LISTING_COUNT = 5;
@@ -63,7 +64,9 @@ function AdoptionListeners() {
 }
 
 function DogHealthListener({ id }: IdProps) {
-  useHealthRecords(id);
+  // Each also listens to the list of all kinds.
+  useHealthRecords(id, 'visit');
+  useHealthRecords(id, 'weight');
   useVaccinations(id);
   return null;
 }
@@ -92,6 +95,7 @@ export function OfflinePrefetcher() {
       <HiddenContentListener />
       <DogListeners />
       <WalkHistoryListener />
+      <CareListeners />
       <ChatListeners />
       <AdoptionListeners />
     </>

@@ -5,8 +5,8 @@ import { useNearbyListingCount } from '../../hooks/adoption/use-listing-count';
 import { useJoinedCircleIds } from '../../hooks/circles/use-circles';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useMissingDogCount } from '../../hooks/lost-dogs/use-nearby-lost-reports';
-import { useNearbySitRequests } from '../../hooks/sit-requests/use-sit-requests';
 import { spacing } from '../../theme/tokens';
+import { SitRequestCount } from '../sit-requests/SitRequestCount';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -16,14 +16,17 @@ interface CommunityTileProps extends ComponentProps<typeof IconTile> {
   routeName: 'LostDogs' | 'Circles' | 'SitRequests' | 'Adoption';
   /** 0 shows a description, because a list that is loading or offline also counts 0. */
   count: number;
+  /** True when `count` is a minimum. Its text then has the context `minimum`. */
+  hasMore?: boolean;
 }
 
-function CommunityTile({ routeName, count, ...iconProps }: CommunityTileProps) {
+function CommunityTile({ routeName, count, hasMore, ...iconProps }: CommunityTileProps) {
   const { t } = useTranslation('posts');
   const navigation = useAppNavigation();
   const isTextLarge = useIsTextLarge();
   const title = t(`tiles.${routeName}.title`);
-  const subtitle = t(`tiles.${routeName}.count`, { count });
+  const context = hasMore && count > 0 ? 'minimum' : undefined;
+  const subtitle = t(`tiles.${routeName}.count`, { count, context });
 
   return (
     <Card
@@ -43,7 +46,6 @@ function CommunityTile({ routeName, count, ...iconProps }: CommunityTileProps) {
 export function CommunityTiles() {
   const missingDogCount = useMissingDogCount();
   const circleCount = useJoinedCircleIds().length;
-  const requestCount = useNearbySitRequests().items.length;
   const listingCount = useNearbyListingCount();
 
   return (
@@ -55,7 +57,11 @@ export function CommunityTiles() {
         count={missingDogCount}
       />
       <CommunityTile routeName="Circles" icon="account-group" tone="blue" count={circleCount} />
-      <CommunityTile routeName="SitRequests" icon="home-heart" tone="purple" count={requestCount} />
+      <SitRequestCount>
+        {(result) => (
+          <CommunityTile routeName="SitRequests" icon="home-heart" tone="purple" {...result} />
+        )}
+      </SitRequestCount>
       <CommunityTile routeName="Adoption" icon="heart" tone="green" count={listingCount} />
     </View>
   );

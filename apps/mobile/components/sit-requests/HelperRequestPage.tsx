@@ -2,6 +2,7 @@ import type { SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
 import { useTranslation } from 'react-i18next';
 import { useHelperViewModel } from '../../hooks/sit-requests/use-helper-view-model';
 import { useSitActions } from '../../hooks/sit-requests/use-sit-actions';
+import { SitterDogsSection } from '../care/SitterDogsSection';
 import { DogRow } from '../dogs/DogRow';
 import { OwnerRow } from '../friends/OwnerRow';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
@@ -24,9 +25,9 @@ interface HelperRequestPageProps {
 
 export function HelperRequestPage({ request }: HelperRequestPageProps) {
   const { t } = useTranslation(['sit-requests', 'common']);
-  const { state, offer, dog, menuItems, openOfferEditor } = useHelperViewModel(request);
-  const { openChat, confirmWithdrawal } = useSitActions(request);
-  const isOfferActive = state === 'offered' || state === 'accepted';
+  const { state, offer, dogs, menuItems, openOfferEditor } = useHelperViewModel(request);
+  const { openChat, confirmWithdrawal, confirmDates } = useSitActions(request);
+  const isOfferActive = state === 'offered' || state === 'accepted' || state === 'unconfirmed';
 
   const offerButton = state === 'open' && (
     <Button icon="hand-heart" label={t('offer.title')} onPress={openOfferEditor} />
@@ -40,6 +41,9 @@ export function HelperRequestPage({ request }: HelperRequestPageProps) {
       />
       {state === 'accepted' && (
         <Button label={t('common:actions.message')} onPress={() => openChat(request.ownerId)} />
+      )}
+      {state === 'unconfirmed' && (
+        <Button label={t('offer.confirmDates')} onPress={() => confirmDates(offer)} />
       )}
     </ButtonRow>
   );
@@ -60,9 +64,12 @@ export function HelperRequestPage({ request }: HelperRequestPageProps) {
         )}
         <WriteStatusLabel status={offer?.writeStatus} />
         <SitDetailCard request={request} />
+        <SitterDogsSection requestId={request.id} />
         <SectionLabel title={t('request.profiles')} />
         <ListGroup>
-          {dog && <DogRow dog={dog} />}
+          {dogs.map((dog) => (
+            <DogRow key={dog.id} dog={dog} />
+          ))}
           <OwnerRow ownerId={request.ownerId} />
         </ListGroup>
         {offer?.message ? (

@@ -2,6 +2,7 @@ import type { SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
 import { useTranslation } from 'react-i18next';
 import { useOwnSitRequests, useReceivedSitOffers } from '../../hooks/sit-requests/use-sit-requests';
 import type { Synced } from '../../lib/offline/pending-changes';
+import { formatSitCount } from '../../lib/sit-requests/sit-text';
 import { LiveFlatList } from '../offline/LiveFlatList';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { StateMessage } from '../ui/StateMessage';
@@ -19,9 +20,9 @@ interface OwnRequestListProps {
 }
 
 function OfferCountTag({ request }: OfferCountTagProps) {
-  const { t } = useTranslation('sit-requests');
-  const offerCount = useReceivedSitOffers(request).items.length;
-  return offerCount > 0 && <Tag tone="amber" label={t('offers.count', { count: offerCount })} />;
+  const offers = useReceivedSitOffers(request);
+  const label = formatSitCount('offers', offers);
+  return offers.items.length > 0 && <Tag tone="amber" label={label} />;
 }
 
 export function OwnRequestList({ emptyAction }: OwnRequestListProps) {

@@ -1,10 +1,15 @@
 import type { SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
 import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useSitActions } from '../../hooks/sit-requests/use-sit-actions';
 import { useReceivedSitOffers } from '../../hooks/sit-requests/use-sit-requests';
 import type { Synced } from '../../lib/offline/pending-changes';
+import { formatSitCount } from '../../lib/sit-requests/sit-text';
+import { DogCareRow } from '../care/DogCareRow';
 import { LiveFlatList } from '../offline/LiveFlatList';
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { ListGroup } from '../ui/ListGroup';
 import { ListHeader } from '../ui/ListHeader';
 import { Screen } from '../ui/Screen';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -17,7 +22,8 @@ interface OwnerRequestPageProps {
 }
 
 export function OwnerRequestPage({ request }: OwnerRequestPageProps) {
-  const { t } = useTranslation('sit-requests');
+  const { t } = useTranslation(['sit-requests', 'common']);
+  const navigation = useAppNavigation();
   const offers = useReceivedSitOffers(request);
   const { confirmClosure } = useSitActions(request);
   const isClosed = request.status === 'closed';
@@ -25,6 +31,14 @@ export function OwnerRequestPage({ request }: OwnerRequestPageProps) {
   return (
     <Screen
       title={t('request.title')}
+      headerAction={
+        !isClosed && (
+          <Chip
+            label={t('common:actions.edit')}
+            onPress={() => navigation.navigate('SitRequestEditor', { requestId: request.id })}
+          />
+        )
+      }
       footer={
         !isClosed && (
           <Button variant="secondary" label={t('close.action')} onPress={confirmClosure} />
@@ -37,9 +51,17 @@ export function OwnerRequestPage({ request }: OwnerRequestPageProps) {
         ListHeaderComponent={
           <ListHeader>
             <SitDetailCard request={request} />
-            {offers.items.length > 0 && (
-              <SectionLabel title={t('offers.count', { count: offers.items.length })} />
+            {request.status === 'matched' && (
+              <>
+                <SectionLabel title={t('request.sharedCare')} />
+                <ListGroup>
+                  {request.dogs.map((dog) => (
+                    <DogCareRow key={dog.id} dog={dog} />
+                  ))}
+                </ListGroup>
+              </>
             )}
+            {offers.items.length > 0 && <SectionLabel title={formatSitCount('offers', offers)} />}
           </ListHeader>
         }
         emptyState={

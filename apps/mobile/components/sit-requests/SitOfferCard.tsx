@@ -47,6 +47,9 @@ export function SitOfferCard({ request, offer }: SitOfferCardProps) {
       {message ? <AppText selectable>{message}</AppText> : null}
       <TagRow>
         {isAccepted && <Tag tone="green" icon="check-circle" label={t('offers.sitter')} />}
+        {offer.status === 'unconfirmed' && (
+          <Tag tone="amber" icon="clock-outline" label={t('offers.unconfirmed')} />
+        )}
         {isFriend && <Tag tone="teal" icon="account-heart" label={t('offers.friend')} />}
         {circleIds.map((circleId) => (
           <SharedCircleTag key={circleId} circleId={circleId} helperId={helperId} />
@@ -59,7 +62,7 @@ export function SitOfferCard({ request, offer }: SitOfferCardProps) {
           label={t('common:actions.message')}
           onPress={() => openChat(helperId)}
         />
-        {request.status === 'open' && (
+        {request.status === 'open' && offer.status === 'offered' && (
           <Button
             size="small"
             variant="success"

@@ -6,11 +6,21 @@ import { refreshLocationPermission } from '../../lib/location/location-permissio
 import { useSessionStore } from '../../stores/session-store';
 import { useServices } from './use-services';
 
-/** Keeps the session store's user, connectivity, link and location permission current. */
+/**
+ * Keeps the session store's user, connectivity, link and location permission current, and removes
+ * a signed-out user's reminders.
+ */
 export function useDeviceState(): void {
   const services = useServices();
+  const isSignedOut = useSessionStore((state) => state.uid === null);
 
   useEffect(() => watchAuthState(services), [services]);
+
+  // Also covers a session that was revoked from another phone.
+  useEffect(() => {
+    if (isSignedOut)
+      services.notifications.replaceReminders([]).catch(services.errorReporter.report);
+  }, [isSignedOut, services]);
 
   useEffect(() => {
     return NetInfo.addEventListener(({ isConnected }) => {

@@ -8,13 +8,12 @@ import { useEditorDeletion } from '../core/use-editor-deletion';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
 
-const NEW_DOG_DETAILS: DogDetails = {
+/** `size` and `sex` have no default, which the owner could save without noticing. */
+const NEW_DOG_DETAILS: Omit<DogDetails, 'size' | 'sex'> = {
   name: '',
   photoUrl: null,
   breed: '',
   birthDate: null,
-  size: 'medium',
-  sex: 'f',
   temperament: [],
   bio: '',
 };

@@ -1,7 +1,9 @@
 import { pushDataSchema } from '@crosspaws/domain/notifications/notification';
 import { useEffect, useEffectEvent } from 'react';
+import { reminderDataSchema } from '../../lib/care/reminders';
 import { watchNotificationPermission } from '../../lib/notifications/notification-permission';
 import { promptWhenPushIsExpected } from '../../lib/notifications/permission-prompt';
+import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useOpenNotification } from './use-open-notification';
 import { useTokenRegistration } from './use-token-registration';
@@ -13,9 +15,12 @@ import { useTokenRegistration } from './use-token-registration';
 export function usePushNotifications(): void {
   const session = useSession();
   const { services } = session;
+  const navigation = useAppNavigation();
   const openNotification = useOpenNotification();
 
   const handleTap = useEffectEvent((tapData: unknown) => {
+    const reminderData = reminderDataSchema.safeParse(tapData).data;
+    if (reminderData) return navigation.navigate('DogCare', { dogId: reminderData.caredDogId });
     // A proximity alert has no data, and a newer server can name a target that this version lacks.
     const { success, data } = pushDataSchema.safeParse(tapData);
     if (!success) return;

@@ -1,7 +1,9 @@
 import type { SitOffer } from '@crosspaws/domain/sit-requests/sit-offer';
 import type { SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
 import { useTranslation } from 'react-i18next';
+import { formatSitDogNames } from '../../lib/sit-requests/sit-text';
 import {
+  buildSitDatesConfirmation,
   buildSitOfferAcceptance,
   buildSitOfferWithdrawal,
   buildSitRequestClosure,
@@ -15,7 +17,7 @@ export function useSitActions(request: SitRequest) {
   const { outbox } = useSession();
   const openChat = useOpenDirectChat();
   const { runAction } = useAction();
-  const dogName = request.dog.name;
+  const dogName = formatSitDogNames(request);
 
   async function confirmAcceptance(offer: SitOffer, helperName: string) {
     const isAccepted = await runAction(
@@ -38,6 +40,10 @@ export function useSitActions(request: SitRequest) {
     });
   }
 
+  function confirmDates(offer: SitOffer) {
+    return runAction(() => outbox.submitWrite(buildSitDatesConfirmation(request, offer)));
+  }
+
   function confirmClosure() {
     return runAction(() => outbox.submitWrite(buildSitRequestClosure(request)), {
       title: t('close.title'),
@@ -46,5 +52,5 @@ export function useSitActions(request: SitRequest) {
     });
   }
 
-  return { openChat, confirmAcceptance, confirmWithdrawal, confirmClosure };
+  return { openChat, confirmAcceptance, confirmWithdrawal, confirmDates, confirmClosure };
 }

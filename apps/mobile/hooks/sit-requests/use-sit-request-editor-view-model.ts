@@ -1,6 +1,5 @@
-import { parseCalendarDate, toCalendarDate } from '@crosspaws/domain/core/calendar-date';
-import { CallableError } from '@crosspaws/domain/core/errors';
-import { toDogSummary, type Dog } from '@crosspaws/domain/dogs/dog';
+import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
+import type { Dog } from '@crosspaws/domain/dogs/dog';
 import {
   sitRequestDetailsSchema,
   type SitRequest,
@@ -11,31 +10,38 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { getServerNow } from '../../lib/clock/server-clock';
-import { buildSitRequestCreation } from '../../lib/sit-requests/sit-writes';
+import {
+  buildSitRequestCreation,
+  buildSitRequestUpdate,
+  deriveSitFields,
+  getSitDetails,
+} from '../../lib/sit-requests/sit-writes';
 import { useOptimisticLocation } from '../circles/use-community-location';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
 
-export function useSitRequestEditorViewModel(dogs: Dog[], circleId: string | null) {
+/** Creates a request in `circleId` when `savedRequest` is null. */
+export function useSitRequestEditorViewModel(
+  dogs: Dog[],
+  savedRequest: SitRequest | null,
+  circleId: string | null,
+) {
   const { uid, outbox } = useSession();
   const navigation = useAppNavigation();
   const location = useOptimisticLocation();
   const now = useNow();
   const tomorrow = toCalendarDate(addDays(now, 1));
 
-  async function createRequest({ dogId, ...details }: SitRequestDetails) {
-    const dog = dogs.find(({ id }) => id === dogId);
-    if (!dog) throw new CallableError('dog-not-found');
+  async function createRequest(details: SitRequestDetails) {
     const request: SitRequest = {
       ...details,
+      ...deriveSitFields(details, dogs),
       ...location,
       id: randomUUID(),
       ownerId: uid,
-      dog: toDogSummary(dog),
       status: 'open',
-      endAt: addDays(parseCalendarDate(details.toDate), 1).getTime(),
       createdAt: getServerNow(),
     };
     await outbox.submitWrite(buildSitRequestCreation(request));
@@ -43,15 +49,25 @@ export function useSitRequestEditorViewModel(dogs: Dog[], circleId: string | nul
     navigation.navigate('SitRequest', { requestId: request.id });
   }
 
+  async function updateRequest(request: SitRequest, details: SitRequestDetails) {
+    await outbox.submitWrite(buildSitRequestUpdate(request, details, dogs));
+    navigation.goBack();
+  }
+
   const { form, control, submitForm } = useZodForm({
     schema: sitRequestDetailsSchema,
-    defaultValues: { dogId: dogs[0].id, circleId, fromDate: tomorrow, toDate: tomorrow, note: '' },
+    defaultValues: savedRequest
+      ? getSitDetails(savedRequest)
+      : { dogIds: [dogs[0].id], circleId, fromDate: tomorrow, toDate: tomorrow, note: '' },
     fieldByErrorCode: {
       'start-in-past': 'fromDate',
       'date-too-late': 'toDate',
+      'end-before-start': 'toDate',
+      'dog-not-found': 'dogIds',
       'not-a-member': 'circleId',
     },
-    onSubmit: createRequest,
+    onSubmit: (details) =>
+      savedRequest ? updateRequest(savedRequest, details) : createRequest(details),
   });
   const fromDate = useWatch({ control, name: 'fromDate' });
 

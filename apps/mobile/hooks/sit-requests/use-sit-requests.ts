@@ -1,15 +1,17 @@
+import { isSitterOffer } from '@crosspaws/domain/sit-requests/sit-offer';
 import { getSitStatus, type SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
 import { sortBy } from 'es-toolkit/array';
-import type { ListQuery } from '../../lib/firebase/live-query';
 import type { Synced } from '../../lib/offline/pending-changes';
 import {
   getNearbySitRequestsQuery,
   getOpenSitRequestsQuery,
+  getOwnSitOfferQuery,
   getOwnSitOffersQuery,
   getOwnSitRequestsQuery,
   getReceivedSitOffersQuery,
   getSitRequestQuery,
 } from '../../lib/sit-requests/sit-queries';
+import { isAnswerable } from '../../lib/sit-requests/sit-state';
 import { useIsInAudience } from '../circles/use-circles';
 import { useCommunityAreas } from '../circles/use-community-location';
 import { useLiveDocument, type LiveDocument } from '../core/use-live-document';
@@ -21,23 +23,20 @@ function applyCurrentStatus(request: Synced<SitRequest>, now: number): Synced<Si
   return { ...request, status: getSitStatus(request, now) };
 }
 
-/** Other owners' requests that the user can still answer. */
-function useAnswerableRequests(query: ListQuery<SitRequest>) {
+export function useNearbySitRequests() {
   const { uid } = useSession();
   const now = useNow();
-  const requests = useLiveList(query);
-  const items = requests.items.filter(
-    (request) => request.ownerId !== uid && getSitStatus(request, now) === 'open',
-  );
+  const requests = useLiveList(getNearbySitRequestsQuery(useCommunityAreas()));
+  const items = requests.items.filter((request) => isAnswerable(request, uid, now));
   return { ...requests, items };
 }
 
-export function useNearbySitRequests() {
-  return useAnswerableRequests(getNearbySitRequestsQuery(useCommunityAreas()));
-}
-
-export function useCircleSitRequests(circleId: string) {
-  return useAnswerableRequests(getOpenSitRequestsQuery(circleId));
+/** A circle's open requests, the user's own included. A null `circleId` lists none. */
+export function useCircleSitRequests(circleId: string | null) {
+  const now = useNow();
+  const requests = useLiveList(circleId ? getOpenSitRequestsQuery(circleId) : null);
+  const items = requests.items.filter((request) => getSitStatus(request, now) === 'open');
+  return { ...requests, items };
 }
 
 export function useOwnSitRequests() {
@@ -48,13 +47,19 @@ export function useOwnSitRequests() {
 
 /** Own requests come from their persisted list, so that they open offline too. */
 export function useSitRequest(requestId: string): LiveDocument<SitRequest> {
+  const { uid } = useSession();
   const now = useNow();
   const ownRequests = useOwnSitRequests();
   const ownRequest = ownRequests.items.find(({ id }) => id === requestId);
   const { document: otherRequest, ...loadState } = useLiveDocument(
     ownRequest ? null : getSitRequestQuery(requestId),
   );
-  const isVisible = useIsInAudience(otherRequest?.circleId);
+  const isInAudience = useIsInAudience(otherRequest?.circleId);
+  // A sitter keeps the sitting after leaving its circle.
+  const ownOffer = useLiveDocument(
+    isInAudience ? null : getOwnSitOfferQuery(requestId, uid),
+  ).document;
+  const isVisible = isInAudience || (ownOffer !== null && isSitterOffer(ownOffer));
 
   if (ownRequest) return { ...ownRequests, document: ownRequest };
   return {
@@ -66,7 +71,7 @@ export function useSitRequest(requestId: string): LiveDocument<SitRequest> {
 /** The offers on the user's own request, with the accepted one first. */
 export function useReceivedSitOffers(request: SitRequest) {
   const offers = useLiveList(getReceivedSitOffersQuery(request));
-  return { ...offers, items: sortBy(offers.items, [({ status }) => status !== 'accepted']) };
+  return { ...offers, items: sortBy(offers.items, [(offer) => !isSitterOffer(offer)]) };
 }
 
 export function useOwnSitOffers() {

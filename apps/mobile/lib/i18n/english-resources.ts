@@ -2,6 +2,7 @@ import { ERROR_MESSAGES } from '@crosspaws/domain/core/errors';
 import account from './locales/en/account.json';
 import adoption from './locales/en/adoption.json';
 import auth from './locales/en/auth.json';
+import care from './locales/en/care.json';
 import chat from './locales/en/chat.json';
 import circles from './locales/en/circles.json';
 import common from './locales/en/common.json';
@@ -31,6 +32,7 @@ export const englishResources = {
   account,
   adoption,
   auth,
+  care,
   chat,
   circles,
   common,

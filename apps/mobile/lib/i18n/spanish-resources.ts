@@ -2,6 +2,7 @@ import type { englishResources } from './english-resources';
 import account from './locales/es/account.json';
 import adoption from './locales/es/adoption.json';
 import auth from './locales/es/auth.json';
+import care from './locales/es/care.json';
 import chat from './locales/es/chat.json';
 import circles from './locales/es/circles.json';
 import common from './locales/es/common.json';
@@ -32,6 +33,7 @@ export const spanishResources: typeof englishResources = {
   account,
   adoption,
   auth,
+  care,
   chat,
   circles,
   common,

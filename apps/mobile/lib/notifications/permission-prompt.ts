@@ -1,4 +1,5 @@
 import { setHomeAreaContract } from '@crosspaws/domain/account/home-area';
+import { updateCareCardContract } from '@crosspaws/domain/care/care-card';
 import { vaccinationCollection } from '@crosspaws/domain/health/vaccination';
 import { reportAbuseContract } from '@crosspaws/domain/moderation/abuse-report';
 import { setBlockContract } from '@crosspaws/domain/moderation/block';
@@ -15,6 +16,7 @@ const FORMAT_VERSION = 1;
 /** Every other queued call involves another owner, whose answer arrives as a push. */
 const UNANSWERED_CONTRACTS = [
   setHomeAreaContract,
+  updateCareCardContract,
   setBlockContract,
   reportAbuseContract,
   markNotificationsReadContract,

@@ -25,6 +25,8 @@ export function getTargetRoute({ type, id }: NotificationTarget): RoutesByName[k
       return { name: 'Post', params: { postId: id } };
     case 'sit-request':
       return { name: 'SitRequest', params: { requestId: id } };
+    case 'sit-requests':
+      return { name: 'SitRequests', params: undefined };
     case 'listing':
       return { name: 'Listing', params: { listingId: id } };
     case 'vaccination-card':

@@ -1,14 +1,18 @@
 import type { Area } from '@crosspaws/domain/geo/tiles';
 import { sitOfferCollection, type SitOffer } from '@crosspaws/domain/sit-requests/sit-offer';
 import { sitRequestCollection, type SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
+import { migratedSitRequestSchema } from '@crosspaws/domain/sit-requests/version-1';
 import { joinIds } from '@crosspaws/domain/core/fields';
 import type { DocumentQuery, ListQuery } from '../firebase/live-query';
 
 const PAGE_SIZE = 30;
 
+/** Also parses the lists that version 1 persisted. */
+const persistedRequestCollection = { ...sitRequestCollection, schema: migratedSitRequestSchema };
+
 export function getOpenSitRequestsQuery(circleId: string | null): ListQuery<SitRequest> {
   return {
-    collection: sitRequestCollection,
+    collection: persistedRequestCollection,
     filters: [
       ['circleId', '==', circleId],
       ['status', '==', 'open'],
@@ -24,7 +28,7 @@ export function getNearbySitRequestsQuery(areas: Area[]): ListQuery<SitRequest> 
 
 export function getOwnSitRequestsQuery(uid: string): ListQuery<SitRequest> {
   return {
-    collection: sitRequestCollection,
+    collection: persistedRequestCollection,
     filters: [['ownerId', '==', uid]],
     orderBy: ['createdAt', 'desc'],
     limit: PAGE_SIZE,

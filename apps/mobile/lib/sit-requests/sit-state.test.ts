@@ -6,6 +6,7 @@ test.each([
   ['open', 'offered', 'offered'],
   ['matched', 'offered', 'notChosen'],
   ['matched', 'accepted', 'accepted'],
+  ['open', 'unconfirmed', 'unconfirmed'],
   ['closed', 'accepted', 'closed'],
 ] as const)(
   'maps request status %s with offer status %s to %s',

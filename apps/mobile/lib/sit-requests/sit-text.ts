@@ -1,11 +1,24 @@
 import { parseCalendarDate } from '@crosspaws/domain/core/calendar-date';
-import type { SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
+import type { SitDates, SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { compact, uniq } from 'es-toolkit/array';
-import { formatCalendarDate } from '../i18n/format';
+import { formatCalendarDate, formatNameList } from '../i18n/format';
 import { i18n } from '../i18n/i18n';
 
-export function formatSitDates({ fromDate, toDate }: SitRequest, now: number): string {
+export function formatSitDogNames({ dogs }: SitRequest): string {
+  return formatNameList(dogs.map(({ name }) => name));
+}
+
+/** The count of a list that its limit cut reads as a minimum. */
+export function formatSitCount(
+  noun: 'offers' | 'requests',
+  { items, hasMore }: { items: unknown[]; hasMore: boolean },
+): string {
+  const t = i18n.getFixedT(null, 'sit-requests');
+  return t(`${noun}.${hasMore ? 'minimumCount' : 'count'}`, { count: items.length });
+}
+
+export function formatSitDates({ fromDate, toDate }: SitDates, now: number): string {
   return uniq([fromDate, toDate])
     .map((date) => formatCalendarDate(date, now))
     .join(' – ');

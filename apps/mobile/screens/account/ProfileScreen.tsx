@@ -3,6 +3,7 @@ import { AccountActions } from '../../components/account/AccountActions';
 import { AccountCard } from '../../components/account/AccountCard';
 import { NeighbourhoodLinks } from '../../components/account/NeighbourhoodLinks';
 import { SettingsLinks } from '../../components/account/SettingsLinks';
+import { SitterDogsSection } from '../../components/care/SitterDogsSection';
 import { MyDogsSection } from '../../components/dogs/MyDogsSection';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
@@ -27,6 +28,7 @@ export function ProfileScreen() {
           onPress={() => navigation.navigate('ProfileEditor')}
         />
         <MyDogsSection />
+        <SitterDogsSection />
         <SectionLabel title={t('sections.neighbourhood')} />
         <NeighbourhoodLinks />
         <SectionLabel title={t('sections.settings')} />

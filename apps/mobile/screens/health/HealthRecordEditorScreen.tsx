@@ -11,7 +11,7 @@ import { TextField } from '../../components/form/TextField';
 import { AttachmentField } from '../../components/health/AttachmentField';
 import { EditorLoader } from '../../components/offline/EditorLoader';
 import { Button } from '../../components/ui/Button';
-import { useHealthRecords } from '../../hooks/health/use-health-data';
+import { useHealthRecord } from '../../hooks/health/use-health-data';
 import { useRecordEditorViewModel } from '../../hooks/health/use-record-editor-view-model';
 import { getWeightUnit } from '../../lib/i18n/region';
 import type { ScreenProps } from '../../navigation/route-params';
@@ -76,7 +76,7 @@ function RecordEditor({ title, dogId, record, defaultKind }: RecordEditorProps) 
 export function HealthRecordEditorScreen({ route }: ScreenProps<'HealthRecordEditor'>) {
   const { t } = useTranslation('health');
   const { dogId, recordId, kind } = route.params;
-  const records = useHealthRecords(dogId);
+  const liveRecord = useHealthRecord(dogId, recordId, kind);
   if (!recordId) {
     return (
       <RecordEditor
@@ -89,9 +89,8 @@ export function HealthRecordEditorScreen({ route }: ScreenProps<'HealthRecordEdi
   }
 
   const title = t('recordEditor.editTitle');
-  const document = records.items.find(({ id }) => id === recordId) ?? null;
   return (
-    <EditorLoader title={title} source={{ ...records, document }}>
+    <EditorLoader title={title} source={liveRecord}>
       {(record) => <RecordEditor title={title} dogId={dogId} record={record} />}
     </EditorLoader>
   );

@@ -23,10 +23,9 @@ interface HealthRecordsProps {
 function HealthRecords({ dog }: HealthRecordsProps) {
   const { t } = useTranslation('health');
   const navigation = useAppNavigation();
-  const records = useHealthRecords(dog.id);
   const [filter, setFilter] = useState<KindFilter>('all');
   const kind = filter === 'all' ? undefined : filter;
-  const items = records.items.filter((record) => !kind || record.kind === kind);
+  const records = useHealthRecords(dog.id, kind);
   const filterOptions: ChoiceOption<KindFilter>[] = [
     { value: 'all', label: t('records.all') },
     ...recordKindSchema.options.map((value) => ({ value, label: t(`kind.${value}`) })),
@@ -39,10 +38,10 @@ function HealthRecords({ dog }: HealthRecordsProps) {
   return (
     <Screen title={t('records.title')} headerAction={<IconButton icon="plus" {...addAction} />}>
       <RecordList
-        records={{ ...records, items }}
+        records={records}
         header={
           <HealthListHeader dog={dog}>
-            {(kind !== undefined || items.length > 0) && (
+            {(kind !== undefined || records.items.length > 0) && (
               <FilterChips
                 label={t('records.filter')}
                 options={filterOptions}

@@ -19,7 +19,7 @@ interface WeightHistoryProps {
 function WeightHistory({ dog }: WeightHistoryProps) {
   const { t } = useTranslation('health');
   const navigation = useAppNavigation();
-  const records = useHealthRecords(dog.id);
+  const records = useHealthRecords(dog.id, 'weight');
   const weights = records.items.filter(isWeightRecord);
   const addAction = {
     label: t('weight.add'),

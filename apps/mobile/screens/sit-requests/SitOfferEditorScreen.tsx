@@ -7,6 +7,7 @@ import { SitSummary } from '../../components/sit-requests/SitSummary';
 import { Card } from '../../components/ui/Card';
 import { useSitOfferEditorViewModel } from '../../hooks/sit-requests/use-sit-offer-editor-view-model';
 import { useSitRequest } from '../../hooks/sit-requests/use-sit-requests';
+import { formatSitDogNames } from '../../lib/sit-requests/sit-text';
 import type { ScreenProps } from '../../navigation/route-params';
 
 interface SitOfferEditorProps {
@@ -32,7 +33,7 @@ function SitOfferEditor({ request }: SitOfferEditorProps) {
         name="message"
         label={t('offer.message')}
         placeholder={t('offer.messagePlaceholder')}
-        hint={t('offer.messageHint', { dogName: request.dog.name })}
+        hint={t('offer.messageHint', { dogName: formatSitDogNames(request) })}
         multiline
       />
     </FormScreen>

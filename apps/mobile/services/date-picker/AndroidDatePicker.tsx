@@ -24,7 +24,10 @@ export function AndroidDatePicker({
   onConfirm,
   onCancel,
 }: DatePickerProps) {
-  const [dialog, setDialog] = useState<Dialog>({ mode: 'date', value: initialValue });
+  const [dialog, setDialog] = useState<Dialog>({
+    mode: mode === 'time' ? 'time' : 'date',
+    value: initialValue,
+  });
 
   const handleSelection = useEffectEvent((value: Date) => {
     if (mode === 'datetime' && dialog.mode === 'date') {

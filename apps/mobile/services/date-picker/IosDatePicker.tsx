@@ -39,7 +39,7 @@ export function IosDatePicker({
           </View>
           <DateTimePicker
             {...pickerProps}
-            display="inline"
+            display={pickerProps.mode === 'time' ? 'spinner' : 'inline'}
             accentColor={colors.accent}
             value={value}
             onValueChange={(_event, date) => setValue(date)}

@@ -2,7 +2,7 @@ import type { ComponentType } from 'react';
 
 export interface DatePickerProps {
   title: string;
-  mode: 'date' | 'datetime';
+  mode: 'date' | 'datetime' | 'time';
   initialValue: Date;
   minimumDate?: Date;
   maximumDate?: Date;

@@ -1,3 +1,4 @@
+import { Mutex } from 'es-toolkit/promise';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type {
@@ -6,6 +7,7 @@ import type {
   NotificationService,
   PushPredicate,
 } from './notification-service';
+import { replacePhoneReminders } from './phone-reminders';
 
 const PROXIMITY_CHANNEL_ID = 'proximity';
 /** Also the `defaultChannel` of pushes in app.config.ts. */
@@ -43,6 +45,7 @@ async function areChannelsMissing(): Promise<boolean> {
 export function createPhoneNotificationService(): NotificationService {
   const handledTapKeys = new Set<string>();
   const suppressions = new Set<PushPredicate>();
+  const reminderMutex = new Mutex();
 
   // Without a handler, a notification that arrives in the foreground is discarded.
   Notifications.setNotificationHandler({
@@ -76,6 +79,13 @@ export function createPhoneNotificationService(): NotificationService {
         content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
         trigger: { channelId: PROXIMITY_CHANNEL_ID },
       });
+    },
+
+    async replaceReminders(reminders) {
+      await reminderMutex.acquire();
+      await replacePhoneReminders(reminders, UPDATES_CHANNEL_ID).finally(() =>
+        reminderMutex.release(),
+      );
     },
 
     suppressPushes(isSuppressed) {

@@ -9,7 +9,7 @@ import type { SeedContext } from '../../seed-context';
 
 interface SeedSitRequest {
   ownerId: string;
-  dogId: string;
+  dogIds: string[];
   /** Days from today. */
   dayOffsets: [first: number, last: number];
   note: string;
@@ -21,7 +21,7 @@ interface SeedSitRequest {
 const SEED_SIT_REQUESTS: SeedSitRequest[] = [
   {
     ownerId: 'ana',
-    dogId: 'biscuit',
+    dogIds: ['biscuit'],
     dayOffsets: [9, 12],
     note: 'We’re off to a wedding in Colonia. Two walks a day, and she’ll tell you when it’s dinner time.',
     offers: [
@@ -32,7 +32,7 @@ const SEED_SIT_REQUESTS: SeedSitRequest[] = [
   },
   {
     ownerId: 'ana',
-    dogId: 'luna',
+    dogIds: ['luna'],
     dayOffsets: [-9, -7],
     circleId: 'circle-early-walkers',
     note: 'A quiet home suits her best.',
@@ -40,34 +40,42 @@ const SEED_SIT_REQUESTS: SeedSitRequest[] = [
     acceptedHelperId: 'gabriela',
   },
   {
+    ownerId: 'ana',
+    dogIds: ['biscuit', 'luna'],
+    dayOffsets: [19, 25],
+    note: 'A week at my sister’s in Salto. They share a bed and have never been apart.',
+    offers: [['elena', 'Both are welcome. I’ll take them to the rambla every morning.']],
+    acceptedHelperId: 'elena',
+  },
+  {
     ownerId: 'joaquin',
-    dogId: 'milo',
+    dogIds: ['milo'],
     dayOffsets: [3, 5],
     note: 'Easy company as long as the bin has a lid. I’ll drop him off with his food and bed.',
   },
   {
     ownerId: 'paula',
-    dogId: 'pecas',
+    dogIds: ['pecas'],
     dayOffsets: [14, 20],
     note: 'Ideal for a runner. She needs a good hour outside every morning.',
   },
   {
     ownerId: 'florencia',
-    dogId: 'lola',
+    dogIds: ['lola'],
     dayOffsets: [6, 6],
     note: 'Just for the day while the flat is painted. Short walks in the shade, please.',
     offers: [['ana', 'I’m home all day and my two are gentle with small dogs.']],
   },
   {
     ownerId: 'diego',
-    dogId: 'mochi',
+    dogIds: ['mochi'],
     dayOffsets: [16, 18],
     circleId: 'circle-shy-dogs',
     note: 'He does best with someone he has already met.',
   },
   {
     ownerId: 'gabriela',
-    dogId: 'pipa',
+    dogIds: ['pipa'],
     dayOffsets: [2, 3],
     note: 'No stairs, please: she has a delicate back. One tablet with breakfast.',
     offers: [['ana', 'We have a lift, and I owe you one.']],
@@ -75,7 +83,7 @@ const SEED_SIT_REQUESTS: SeedSitRequest[] = [
   },
   {
     ownerId: 'hernan',
-    dogId: 'kira',
+    dogIds: ['kira'],
     dayOffsets: [22, 25],
     note: 'Comes with a frisbee and no off switch.',
     offers: [
@@ -88,16 +96,16 @@ const SEED_SIT_REQUESTS: SeedSitRequest[] = [
 
 async function seedSitRequest(
   seed: SeedContext,
-  { ownerId, dogId, dayOffsets, note, circleId, offers = [], acceptedHelperId }: SeedSitRequest,
+  { ownerId, dogIds, dayOffsets, note, circleId, offers = [], acceptedHelperId }: SeedSitRequest,
 ): Promise<void> {
-  const requestId = `sit-${dogId}`;
+  const requestId = `sit-${dogIds.join('-')}`;
   if ((await getDocumentRef(seed.db, sitRequestCollection, requestId).get()).exists) return;
   const [fromDate, toDate] = dayOffsets.map((offset) => toCalendarDate(seed.now + offset * DAY_MS));
   const createdAt = seed.now + (Math.min(0, ...dayOffsets) - 1) * DAY_MS;
 
   await createSitRequest(seed.getCallerContext(ownerId, createdAt), {
     id: requestId,
-    dogId,
+    dogIds,
     circleId: circleId ?? null,
     fromDate,
     toDate,

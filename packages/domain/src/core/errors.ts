@@ -27,6 +27,7 @@ export const ERROR_MESSAGES = {
   'onboarding-required': 'Finish setting up your profile first.',
 
   'invalid-number': 'Enter a number, like 12.5.',
+  'invalid-phone': 'Enter one phone number, in digits.',
   'date-in-future': "This can't be in the future.",
   'start-in-past': 'Choose a start in the future.',
   'start-too-late': 'Choose a start within the next 60 days.',

@@ -1,6 +1,9 @@
 import { profileCollection } from '../account/profile';
 import { applicationCollection } from '../adoption/application';
 import { listingCollection } from '../adoption/listing';
+import { careCardCollection } from '../care/care-card';
+import { careGrantCollection } from '../care/care-grant';
+import { medicationCollection } from '../care/medication';
 import { conversationCollection } from '../chat/conversation';
 import { messageCollection } from '../chat/message';
 import { circleCollection } from '../circles/circle';
@@ -41,6 +44,8 @@ function defineUserContent<T extends StoredDocument>(
 /** The collections in which one owner reads another's content. A test fails for an omitted one. */
 export const USER_CONTENT = [
   defineUserContent(applicationCollection, ['applicantId', 'listerId']),
+  defineUserContent(careCardCollection, ['ownerId'], { reportPath: null }),
+  defineUserContent(careGrantCollection, ['ownerId', 'sitterId'], { reportPath: null }),
   defineUserContent(circleCollection, ['adminId']),
   defineUserContent(commentCollection, ['authorId']),
   // A blocked owner's conversation and profile stay readable, so that they can be reported.
@@ -53,6 +58,7 @@ export const USER_CONTENT = [
   defineUserContent(invitationCollection, ['hostId', 'inviteeId'], { reportPath: null }),
   defineUserContent(listingCollection, ['listerId']),
   defineUserContent(lostReportCollection, ['ownerId']),
+  defineUserContent(medicationCollection, ['ownerId'], { reportPath: null }),
   defineUserContent(membershipCollection, ['userId'], { reportPath: null }),
   defineUserContent(messageCollection, ['senderId']),
   defineUserContent(notificationCollection, ['actorId'], { reportPath: null }),

@@ -127,15 +127,35 @@ export const englishTemplates: NotificationTemplates = {
     body: `${actorName} accepted your offer. Arrange the details in your chat.`,
   }),
   'sit-offer-not-chosen': ({ dogName }) => ({
-    title: `${dogName} has a sitter`,
+    title: `Sitter found for ${dogName}`,
     body: 'Someone else is helping this time. Thank you for offering.',
   }),
   'sit-offer-withdrawn': ({ dogName }) => ({
-    title: `${dogName} needs a sitter again`,
-    body: 'Your sitter can no longer help, so your request is open again.',
+    title: `You need another sitter for ${dogName}`,
+    body: 'Your sitter can no longer help.',
+  }),
+  'sit-request': ({ dogName }, { actorName }) => ({
+    title: `Can you look after ${dogName}?`,
+    body: `${actorName} asked your circle for a sitter.`,
+  }),
+  'sit-request-edited': ({ dogName }, { actorName }) => ({
+    title: `The request for ${dogName} changed`,
+    body: `${actorName} changed its dates or dogs. Check that you can still help.`,
+  }),
+  'sit-dates-changed': ({ dogName }, { actorName }) => ({
+    title: `New dates for ${dogName}`,
+    body: `${actorName} changed the dates. Can you still help?`,
+  }),
+  'sit-dates-confirmed': ({ dogName }, { actorName }) => ({
+    title: 'New dates confirmed',
+    body: `${actorName} can still look after ${dogName}.`,
+  }),
+  'sit-request-left-circle': ({ dogName }) => ({
+    title: `The request for ${dogName} was removed`,
+    body: 'It is no longer in your circle. Thank you for offering.',
   }),
   'sit-request-closed': ({ dogName }) => ({
-    title: `${dogName} no longer needs a sitter`,
+    title: `No sitter needed for ${dogName}`,
     body: 'The request was closed. Thank you for offering.',
   }),
 

@@ -17,6 +17,7 @@ const targetTypeSchema = z.enum([
   'circle',
   'post',
   'sit-request',
+  'sit-requests',
   'listing',
   'vaccination-card',
 ]);

@@ -131,8 +131,28 @@ export const spanishTemplates: NotificationTemplates = {
     body: 'Esta vez ayudará otra persona. Gracias por ofrecerte.',
   }),
   'sit-offer-withdrawn': ({ dogName }) => ({
-    title: `${dogName} vuelve a necesitar cuidado`,
-    body: 'Quien iba a ayudarte ya no puede. Tu solicitud está abierta de nuevo.',
+    title: `Necesitas otra persona para cuidar a ${dogName}`,
+    body: 'Quien iba a ayudarte ya no puede.',
+  }),
+  'sit-request': ({ dogName }, { actorName }) => ({
+    title: `¿Puedes cuidar a ${dogName}?`,
+    body: `${actorName} pidió ayuda en tu círculo.`,
+  }),
+  'sit-request-edited': ({ dogName }, { actorName }) => ({
+    title: `Cambió la solicitud para ${dogName}`,
+    body: `${actorName} cambió las fechas o los perros. Revisa si aún puedes ayudar.`,
+  }),
+  'sit-dates-changed': ({ dogName }, { actorName }) => ({
+    title: `Nuevas fechas para cuidar a ${dogName}`,
+    body: `${actorName} cambió las fechas. ¿Aún puedes ayudar?`,
+  }),
+  'sit-dates-confirmed': ({ dogName }, { actorName }) => ({
+    title: 'Nuevas fechas confirmadas',
+    body: `${actorName} aún puede cuidar a ${dogName}.`,
+  }),
+  'sit-request-left-circle': ({ dogName }) => ({
+    title: `Se quitó la solicitud para ${dogName}`,
+    body: 'Ya no está en tu círculo. Gracias por ofrecerte.',
   }),
   'sit-request-closed': ({ dogName }) => ({
     title: `Ya no hace falta cuidar a ${dogName}`,

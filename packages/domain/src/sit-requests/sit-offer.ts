@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineCollection } from '../core/collection';
 import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import {
+  calendarDateSchema,
   compositeIdSchema,
   createOptionalTextSchema,
   idSchema,
@@ -19,7 +20,8 @@ const sitOfferSchema = sitOfferDetailsSchema.extend({
   circleId: idSchema.nullable(),
   ownerId: idSchema,
   helperId: idSchema,
-  status: z.enum(['offered', 'accepted']),
+  /** `unconfirmed` was accepted, and awaits the helper's answer to a change of dates. */
+  status: z.enum(['offered', 'accepted', 'unconfirmed']),
   createdAt: timestampSchema,
 });
 
@@ -50,6 +52,22 @@ export const acceptSitOfferContract = {
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;
+
+export const confirmSitDatesContract = {
+  name: 'confirmSitDates',
+  input: z.strictObject({
+    requestId: idSchema,
+    fromDate: calendarDateSchema,
+    toDate: calendarDateSchema,
+  }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+/** True for the one offer of a request that its owner chose. */
+export function isSitterOffer({ status }: Pick<SitOffer, 'status'>): boolean {
+  return status !== 'offered';
+}
 
 export function buildSitOffer(
   { id: requestId, circleId, ownerId }: SitRequest,

@@ -3,7 +3,7 @@ import { createSitRequestContract, getSitStatus } from './sit-request';
 
 const INPUT = {
   id: 'request',
-  dogId: 'dog',
+  dogIds: ['dog'],
   circleId: null,
   fromDate: '2027-03-10',
   toDate: '2027-03-10',

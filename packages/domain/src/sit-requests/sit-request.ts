@@ -1,4 +1,6 @@
+import { uniq } from 'es-toolkit/array';
 import { z } from 'zod';
+import { createListChangeSchema, createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';
 import { BROADCAST_RATE_LIMIT, STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import {
@@ -9,12 +11,15 @@ import {
   withErrorCode,
 } from '../core/fields';
 import { DAY_MS } from '../core/time';
-import { dogSummarySchema } from '../dogs/dog';
+import { dogSummarySchema, MAX_DOGS_PER_OWNER } from '../dogs/dog';
 import { districtLocationSchema } from '../geo/district-location';
 
 export const MAX_SIT_LEAD_TIME_MS = 366 * DAY_MS;
 
+export const sitDogIdsSchema = z.array(idSchema).overwrite(uniq).min(1).max(MAX_DOGS_PER_OWNER);
+
 const sitRequestShape = {
+  dogIds: sitDogIdsSchema,
   /** Null addresses nearby owners. */
   circleId: idSchema.nullable(),
   fromDate: calendarDateSchema,
@@ -24,7 +29,7 @@ const sitRequestShape = {
 };
 
 export const sitRequestDetailsSchema = z
-  .strictObject({ ...sitRequestShape, dogId: idSchema })
+  .strictObject(sitRequestShape)
   .refine(
     ({ fromDate, toDate }) => fromDate <= toDate,
     withErrorCode('end-before-start', 'toDate'),
@@ -35,7 +40,8 @@ const sitRequestSchema = districtLocationSchema.extend({
   ...sitRequestShape,
   id: idSchema,
   ownerId: idSchema,
-  dog: dogSummarySchema,
+  /** The dogs of `dogIds`, in that order. */
+  dogs: z.array(dogSummarySchema).min(1),
   status: z.enum(['open', 'matched', 'closed']),
   /** The end of `toDate` in the owner's time zone. */
   endAt: timestampSchema,
@@ -43,6 +49,7 @@ const sitRequestSchema = districtLocationSchema.extend({
 });
 
 export type SitRequest = z.infer<typeof sitRequestSchema>;
+export type SitDates = Pick<SitRequest, 'fromDate' | 'toDate'>;
 export type SitRequestDetails = z.infer<typeof sitRequestDetailsSchema>;
 
 export const sitRequestCollection = defineCollection('sitRequests', sitRequestSchema);
@@ -50,6 +57,18 @@ export const sitRequestCollection = defineCollection('sitRequests', sitRequestSc
 export const createSitRequestContract = {
   name: 'createSitRequest',
   input: sitRequestDetailsSchema.safeExtend({ id: idSchema }),
+  output: z.void(),
+  rateLimit: BROADCAST_RATE_LIMIT,
+} satisfies Contract;
+
+export const updateSitRequestContract = {
+  name: 'updateSitRequest',
+  input: createUpdateSchema({
+    dogIds: createListChangeSchema(idSchema, MAX_DOGS_PER_OWNER),
+    fromDate: calendarDateSchema,
+    toDate: calendarDateSchema,
+    note: sitRequestShape.note,
+  }),
   output: z.void(),
   rateLimit: BROADCAST_RATE_LIMIT,
 } satisfies Contract;
@@ -63,6 +82,10 @@ export const closeSitRequestContract = {
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;
+
+export function hasSameDates(first: SitDates, second: SitDates): boolean {
+  return first.fromDate === second.fromDate && first.toDate === second.toDate;
+}
 
 /** A past request counts as closed before the scheduled job has stored that status. */
 export function getSitStatus(

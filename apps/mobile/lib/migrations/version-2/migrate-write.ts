@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { writeSchema, type Write } from '../../offline/write';
 import { migratePrivateFiles } from './media';
 import { splitSave } from './saves';
+import { migrateSitRequestDogs } from './sit-requests';
 import { migrateTimeZone } from './settings';
 
 const version1WriteSchema = z.looseObject({ previews: z.array(z.unknown()) });
@@ -11,6 +12,7 @@ const WRITE_MIGRATIONS: ((write: Write) => Write)[] = [
   migrateTimeZone,
   migratePrivateFiles,
   splitSave,
+  migrateSitRequestDogs,
 ];
 
 /** Converts the write of a version 1 outbox entry to the current contracts and documents. */

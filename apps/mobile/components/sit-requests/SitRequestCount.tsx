@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useJoinedCircleIds } from '../../hooks/circles/use-circles';
+import { useCommunityAreas } from '../../hooks/circles/use-community-location';
+import { mergeLiveLists } from '../../hooks/core/use-live-list';
+import { useNow } from '../../hooks/core/use-now';
+import { useSession } from '../../hooks/core/use-session';
+import {
+  getNearbySitRequestsQuery,
+  getOpenSitRequestsQuery,
+} from '../../lib/sit-requests/sit-queries';
+import { isAnswerable } from '../../lib/sit-requests/sit-state';
+import { LiveLists } from '../offline/LiveLists';
+
+interface SitRequestCountProps {
+  /** With `hasMore`, `count` is a minimum. */
+  children: (result: { count: number; hasMore: boolean }) => ReactNode;
+}
+
+/** Counts the requests that the user can answer, nearby and in their circles. */
+export function SitRequestCount({ children }: SitRequestCountProps) {
+  const { uid } = useSession();
+  const now = useNow();
+  const nearbyQuery = getNearbySitRequestsQuery(useCommunityAreas());
+  const circleQueries = useJoinedCircleIds().map(getOpenSitRequestsQuery);
+
+  return (
+    <LiveLists queries={[nearbyQuery, ...circleQueries]}>
+      {(lists) => {
+        const { items, hasMore } = mergeLiveLists(lists);
+        const count = items.filter((request) => isAnswerable(request, uid, now)).length;
+        return children({ count, hasMore });
+      }}
+    </LiveLists>
+  );
+}
