@@ -117,3 +117,13 @@ describe("another owner's view of a dog", () => {
     expect(await screen.findByText("This isn't available")).toBeOnTheScreen();
   });
 });
+
+test('asks for the size and sex of a new dog', async () => {
+  app = await renderApp({ owner });
+  await app.openScreen('DogEditor', {});
+  await enterText('Name', 'Luna');
+
+  await pressButton('Save');
+
+  expect(await screen.findAllByText('Choose one.')).toHaveLength(2);
+});

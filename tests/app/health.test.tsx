@@ -1,11 +1,13 @@
+import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import { deleteDogContract, type Dog } from '@crosspaws/domain/dogs/dog';
 import { healthRecordCollection } from '@crosspaws/domain/health/health-record';
 import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 import { getAdminDb } from '../support/admin';
 import { renderApp, type TestApp } from '../support/app/render-app';
-import { enterText, pressButton, pressTab } from '../support/app/user-actions';
+import { chooseOption, enterText, pressButton, pressTab } from '../support/app/user-actions';
 import { uploadTestPhoto } from '../support/dev-server';
 import { createHealthRecord, createVaccination } from '../support/fixtures/health';
 import { createDog, createOwner, type TestOwner } from '../support/owners';
@@ -210,3 +212,24 @@ test.each([
     expect(await screen.findByText(text)).toBeOnTheScreen();
   },
 );
+
+test('moves a due date that was chosen as an interval with the date given', async () => {
+  await app.openScreen('VaccinationEditor', { dogId: dog.id });
+  await chooseOption('1 year');
+
+  await pressButton(/^Date given/);
+  await app.datePicker.pickDate(new Date(2024, 2, 1));
+
+  expect(await screen.findByRole('button', { name: /1 Mar 2025$/ })).toBeOnTheScreen();
+});
+
+test("shows a due vaccine beside an overdue one on the dog's profile", async () => {
+  const dueAt = toCalendarDate(addDays(Date.now(), 7));
+  await createVaccination(dog, { vaccine: 'Kennel cough', dueAt: '2025-03-01' });
+  await createVaccination(dog, { vaccine: 'Rabies', dueAt });
+
+  await app.openScreen('DogProfile', { dogId: dog.id });
+
+  expect(await screen.findByText('Rabies · Due in 7 days')).toBeOnTheScreen();
+  expect(screen.getByText('Kennel cough · Overdue')).toBeOnTheScreen();
+});

@@ -9,11 +9,14 @@ export const DISTANT_TIME_ZONES = [
   { timeZone: 'Pacific/Tongatapu', utcOffsetMin: 780 },
 ];
 
-/** Changes the process's time zone until the test ends. Throws unless `Date` reports the offset. */
-export function setTimeZone({ timeZone, utcOffsetMin }: (typeof DISTANT_TIME_ZONES)[number]) {
+/** Changes the process's time zone until the test ends. Throws unless `instant` has the offset. */
+export function setTimeZone(
+  { timeZone, utcOffsetMin }: (typeof DISTANT_TIME_ZONES)[number],
+  instant = Date.now(),
+) {
   setProcessTimeZone(timeZone);
   addTeardown(() => setProcessTimeZone());
-  if (new Date().getTimezoneOffset() !== -utcOffsetMin) {
+  if (new Date(instant).getTimezoneOffset() !== -utcOffsetMin) {
     throw new Error(`Date does not report utcOffsetMin ${utcOffsetMin} for timeZone ${timeZone}`);
   }
 }

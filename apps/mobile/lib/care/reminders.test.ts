@@ -2,6 +2,7 @@ import type { Medication } from '@crosspaws/domain/care/medication';
 import { getLocalInstant } from '@crosspaws/domain/care/schedule';
 import { buildGivenDose, buildMedication } from '@crosspaws/domain/care/test-medications';
 import { lightFormat } from 'date-fns/lightFormat';
+import { setTimeZone } from '../../../../tests/support/time-zone';
 import type { CaredDog } from './cared-dog';
 import { listReminders } from './reminders';
 
@@ -28,6 +29,18 @@ test('omits a dose that was marked given before its time', () => {
   const medication = buildMedication({ givenDoses: [buildGivenDose('2027-03-10', '08:00')] });
 
   expect(listPendingTimes(medication).slice(0, 2)).toEqual(['03-10 20:00', '03-11 08:00']);
+});
+
+test('keeps the time of day across a clock change', () => {
+  setTimeZone({ timeZone: 'Europe/Madrid', utcOffsetMin: 60 }, Date.parse('2027-03-27'));
+  const now = Date.parse('2027-03-27T12:00Z');
+
+  const reminders = listReminders([{ dog: OWN_DOG, medications: [buildMedication()] }], now);
+
+  expect(reminders.filter(({ fireAt }) => fireAt > now).slice(0, 2)).toMatchObject([
+    { fireAt: Date.parse('2027-03-27T20:00+01:00') },
+    { fireAt: Date.parse('2027-03-28T08:00+02:00') },
+  ]);
 });
 
 test('names the medications of one time in one reminder', () => {
