@@ -2,9 +2,15 @@ import { execFileSync } from 'node:child_process';
 import englishPermissions from './lib/i18n/locales/en/permissions.json';
 import spanishPermissions from './lib/i18n/locales/es/permissions.json';
 
+type Elements = { $: Record<string, string> }[];
+
 interface NativeConfiguration {
   ios: { infoPlist: Record<string, unknown> };
-  android: { manifest: { manifest: { 'uses-permission': { $: Record<string, string> }[] } } };
+  android: {
+    manifest: {
+      manifest: { 'uses-permission': Elements; application: { 'meta-data': Elements }[] };
+    };
+  };
 }
 
 /** Runs every config plugin, without generating the native projects. */
@@ -35,13 +41,30 @@ test.each([
   'NSLocationAlwaysUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
-  'NSMotionUsageDescription',
+  'NSLocalNetworkUsageDescription',
 ])('iOS does not declare %s', (key) => {
   expect(ios.infoPlist).not.toHaveProperty(key);
 });
 
-test('iOS can track a walk in the background', () => {
-  expect(ios.infoPlist.UIBackgroundModes).toContain('location');
+test('iOS explains the motion API that expo-location links', () => {
+  expect(ios.infoPlist).toHaveProperty('NSMotionUsageDescription');
+});
+
+test('location is the only background mode on iOS', () => {
+  expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
+});
+
+test("neither platform declares the development client's scheme", () => {
+  expect(JSON.stringify([ios.infoPlist, android.manifest])).not.toContain('exp+');
+});
+
+test("FCM's default channel is the one that an offline sign-out disables", () => {
+  const [application] = android.manifest.manifest.application;
+
+  expect(application['meta-data'].map((element) => element.$)).toContainEqual({
+    'android:name': 'com.google.firebase.messaging.default_notification_channel_id',
+    'android:value': 'signed-out',
+  });
 });
 
 test('the Android manifest adds only the permissions that the app uses', () => {

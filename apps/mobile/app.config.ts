@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { createRunOncePlugin, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 import path from 'node:path';
 import englishPermissions from './lib/i18n/locales/en/permissions.json';
 import spanishPermissions from './lib/i18n/locales/es/permissions.json';
@@ -15,7 +16,22 @@ function getAssetPath(fileName: string): string {
   return path.join(__dirname, 'assets', fileName);
 }
 
-const config: ExpoConfig = {
+/** expo-task-manager declares this mode, but a location task needs only `location`. */
+const withoutBackgroundFetch: ConfigPlugin = (config) =>
+  withInfoPlist(config, (modConfig) => {
+    const infoPlist = modConfig.modResults;
+    infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    return modConfig;
+  });
+
+/**
+ * Expo applies expo-dev-client's plugin whenever the package resolves, even from another workspace.
+ * Recording it as applied omits its `exp+` scheme and its local network permission.
+ */
+const withoutDevClient = createRunOncePlugin<void>((config) => config, 'expo-dev-client');
+
+/** What the release and the development build share. */
+export const sharedConfig: ExpoConfig = {
   name: 'Crosspaws',
   slug: 'crosspaws',
   scheme: 'crosspaws',
@@ -63,7 +79,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: englishPermissions.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never requested, but the App Store refuses a binary that links the API without it.
+        motionUsagePermission: englishPermissions.NSMotionUsageDescription,
         // Together these keep a walk running on "While using" permission.
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -83,7 +100,8 @@ const config: ExpoConfig = {
       {
         icon: getAssetPath('notification-icon.png'),
         color: BRAND_COLOR,
-        defaultChannel: 'updates',
+        // Discards pushes after an offline sign-out; see phone-push-sender.ts.
+        defaultChannel: 'signed-out',
       },
     ],
     [
@@ -100,4 +118,4 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default config;
+export default withoutDevClient(withoutBackgroundFetch({ ...sharedConfig }));

@@ -1,4 +1,4 @@
 // Expo compiles only this file; the hook lets it import another TypeScript module.
 import 'tsx/cjs';
 
-export { default } from '@crosspaws/mobile/app.config';
+export { sharedConfig as default } from '@crosspaws/mobile/app.config';

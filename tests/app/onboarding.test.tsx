@@ -1,7 +1,7 @@
 import { HOME_AREA_STEP_DEG, setHomeAreaContract } from '@crosspaws/domain/account/home-area';
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import { settingsCollection } from '@crosspaws/domain/account/settings';
-import { roundPoint } from '@crosspaws/domain/geo/point';
+import { getDistanceM, roundPoint } from '@crosspaws/domain/geo/point';
 import { screen } from '@testing-library/react-native';
 import { getAdminAuth, getAdminDb, readDocument, writeDocument } from '../support/admin';
 import { enterMailedCode } from '../support/app/auth-actions';
@@ -26,8 +26,17 @@ async function signUp(displayName = 'Ana'): Promise<string> {
   return uid;
 }
 
+function findLocationStep() {
+  return screen.findByRole('heading', { name: "See who's out nearby" });
+}
+
+async function continueToPrompt(): Promise<void> {
+  await findLocationStep();
+  await pressButton('Continue');
+}
+
 async function setHomeAtCurrentPosition(): Promise<void> {
-  await pressButton('Use my location');
+  await continueToPrompt();
   await pressButton('Set home area');
 }
 
@@ -50,8 +59,17 @@ test('stores the display name without surrounding spaces', async () => {
 
   const uid = await signUp('  María José ');
 
-  await screen.findByRole('button', { name: 'Use my location' });
+  await findLocationStep();
   expect(await readDocument(profileCollection, uid)).toMatchObject({ displayName: 'María José' });
+});
+
+test('offers only Continue before the location prompt', async () => {
+  await renderApp({ locationPermission: 'undetermined' });
+  await signUp();
+
+  await findLocationStep();
+
+  expect(screen.getByRole('button')).toHaveAccessibleName('Continue');
 });
 
 test("starts the home pin at the user's position", async () => {
@@ -59,26 +77,85 @@ test("starts the home pin at the user's position", async () => {
   const app = await renderApp({ position, locationPermission: 'undetermined' });
   await signUp();
 
-  await pressButton('Use my location');
+  await continueToPrompt();
 
   await screen.findByRole('heading', { name: 'Where is home?' });
   expect(app.map.getCircles()).toEqual([expect.objectContaining({ center: position })]);
 });
 
-test('lets a user who denies location choose the home area on the map', async () => {
+test('saves the home under the pin while the camera has not come to rest', async () => {
   const home = getIsolatedPoint();
-  const app = await renderApp({ locationPermission: 'undetermined' });
-  app.location.setPromptResult('denied');
+  const app = await renderApp();
   const uid = await signUp();
-  await pressButton('Use my location');
-  await screen.findByRole('button', { name: 'Set home area', disabled: true });
+  await continueToPrompt();
+  await screen.findByRole('heading', { name: 'Where is home?' });
 
-  await app.map.changeViewport({ center: home, zoom: 16 });
+  await app.map.startGesture();
+  await app.map.moveCamera({ center: home, zoom: 16 });
   await pressButton('Set home area');
 
   await findDogStep();
   const settings = await readDocument(settingsCollection, uid);
   expect(settings?.homeArea).toEqual(roundPoint(home, HOME_AREA_STEP_DEG));
+});
+
+describe('after a refusal of location', () => {
+  const MONTEVIDEO = { lat: -34.9, lng: -56.16 };
+
+  async function refuseLocation(position = getIsolatedPoint()) {
+    const app = await renderApp({ position, locationPermission: 'undetermined' });
+    app.location.setPromptResult('denied');
+    const uid = await signUp();
+    await continueToPrompt();
+    await screen.findByRole('button', { name: 'Set home area', disabled: true });
+    return { app, uid };
+  }
+
+  test('the map starts at the bundled city', async () => {
+    const { app } = await refuseLocation();
+
+    expect(getDistanceM(app.map.getCircles()[0].center, MONTEVIDEO)).toBeLessThan(2000);
+  });
+
+  test('the user chooses the home area on the map', async () => {
+    const home = getIsolatedPoint();
+    const { app, uid } = await refuseLocation();
+
+    await app.map.changeViewport({ center: home, zoom: 16 });
+    await pressButton('Set home area');
+
+    await findDogStep();
+    const settings = await readDocument(settingsCollection, uid);
+    expect(settings?.homeArea).toEqual(roundPoint(home, HOME_AREA_STEP_DEG));
+  });
+
+  test('Back returns to the explanation', async () => {
+    await refuseLocation();
+
+    await pressButton('Back');
+
+    expect(await findLocationStep()).toBeOnTheScreen();
+  });
+
+  test('"Use my location" moves the pin once it is allowed', async () => {
+    const position = getIsolatedPoint();
+    const { app } = await refuseLocation(position);
+    app.location.setPromptResult('granted');
+
+    await pressButton('Use my location');
+
+    await screen.findByRole('button', { name: 'Set home area', disabled: false });
+    expect(app.map.getCamera()).toMatchObject({ center: position });
+  });
+
+  test('"Use my location" offers the settings while it is denied', async () => {
+    const { app } = await refuseLocation();
+
+    await pressButton('Use my location');
+    await app.dialogs.confirm();
+
+    expect(app.services.system.openSettings).toHaveBeenCalled();
+  });
 });
 
 test('finishes when the reply to setHomeArea is lost', async () => {
@@ -95,7 +172,7 @@ test('finishes when the reply to setHomeArea is lost', async () => {
 test('finishes after a retry of a home area that failed in the outbox', async () => {
   const app = await renderApp();
   const uid = await signUp();
-  await pressButton('Use my location');
+  await continueToPrompt();
   await app.setOnline(false);
   await pressButton('Set home area');
   await findDogStep();
@@ -134,7 +211,7 @@ test('saves the first dog', async () => {
 test('keeps the display name when the app restarts during onboarding', async () => {
   const app = await renderApp();
   await signUp('Bruno');
-  await screen.findByRole('button', { name: 'Use my location' });
+  await findLocationStep();
 
   await app.restartApp();
 

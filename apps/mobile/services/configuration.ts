@@ -16,6 +16,8 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_MEDIA_BASE_URL: httpsUrlSchema,
   EXPO_PUBLIC_APP_STORE_URL: httpsUrlSchema,
   EXPO_PUBLIC_PLAY_STORE_URL: httpsUrlSchema,
+  EXPO_PUBLIC_SUPPORT_EMAIL: requiredTextSchema.pipe(z.email('must be an email address')),
+  EXPO_PUBLIC_DELETION_URL: httpsUrlSchema,
 });
 
 type Environment = Record<keyof z.input<typeof environmentSchema>, string | undefined>;
@@ -38,6 +40,8 @@ export function parseConfiguration(environment: Environment) {
     links: {
       storeUrl:
         Platform.OS === 'ios' ? data.EXPO_PUBLIC_APP_STORE_URL : data.EXPO_PUBLIC_PLAY_STORE_URL,
+      supportEmail: data.EXPO_PUBLIC_SUPPORT_EMAIL,
+      deletionUrl: data.EXPO_PUBLIC_DELETION_URL,
     },
   };
 }

@@ -14,6 +14,9 @@ import type { SystemService } from './system/system-service';
 export interface Links {
   /** This app's page in the platform's store. */
   storeUrl: string;
+  supportEmail: string;
+  /** The web page on which a user without the app requests the deletion of their account. */
+  deletionUrl: string;
 }
 
 /** Everything that an entry point chooses. */

@@ -1,5 +1,5 @@
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
-import type { MapViewProps } from '@crosspaws/mobile/services/map/map-service';
+import type { MapViewport, MapViewProps } from '@crosspaws/mobile/services/map/map-service';
 import type { MapEventType, MapMouseEvent, MapTouchEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useMap } from './map-context';
@@ -8,7 +8,7 @@ const LONG_PRESS_DELAY_MS = 500;
 
 type MapLibreEventsProps = Pick<
   MapViewProps,
-  'onPress' | 'onLongPress' | 'onGesture' | 'onViewportChange'
+  'onPress' | 'onLongPress' | 'onGesture' | 'onCameraMove' | 'onViewportChange'
 >;
 
 function useMapEvent<Type extends keyof MapEventType>(
@@ -29,6 +29,7 @@ export function MapLibreEvents({
   onPress,
   onLongPress,
   onGesture,
+  onCameraMove,
   onViewportChange,
 }: MapLibreEventsProps) {
   const map = useMap();
@@ -53,6 +54,11 @@ export function MapLibreEvents({
     longPressTimer.current = window.setTimeout(() => reportLongPress(point), LONG_PRESS_DELAY_MS);
   }
 
+  function getViewport(): MapViewport {
+    const center = toPoint(map.getCenter().wrap());
+    return { center, zoom: map.getZoom(), headingDeg: map.getBearing() };
+  }
+
   useMapEvent('mousedown', startPress);
   useMapEvent('touchstart', startPress);
   useMapEvent('mouseup', cancelLongPress);
@@ -65,10 +71,8 @@ export function MapLibreEvents({
     cancelLongPress();
     onGesture?.();
   });
-  useMapEvent('moveend', () => {
-    const center = toPoint(map.getCenter().wrap());
-    onViewportChange?.({ center, zoom: map.getZoom(), headingDeg: map.getBearing() });
-  });
+  useMapEvent('move', () => onCameraMove?.(getViewport()));
+  useMapEvent('moveend', () => onViewportChange?.(getViewport()));
 
   return null;
 }

@@ -35,10 +35,10 @@ async function captureOnboarding({ page, t, captureScreen }: ScenarioContext): P
   await captureScreen('onboarding-name');
 
   await getButton(page, t('common:actions.continue')).click();
-  await getButton(page, t('onboarding:location.allow')).waitFor();
+  await page.getByText(t('onboarding:location.title')).waitFor();
   await captureScreen('onboarding-location');
 
-  await getButton(page, t('onboarding:location.allow')).click();
+  await getButton(page, t('common:actions.continue')).click();
   await getButton(page, t('onboarding:home.save')).waitFor();
   await captureScreen('onboarding-home');
 

@@ -54,6 +54,7 @@ export const mapControls = {
   press: (point: Point) => runInAct(() => getMapProps().onPress?.(point)),
   longPress: (point: Point) => runInAct(() => getMapProps().onLongPress?.(point)),
   startGesture: () => runInAct(() => getMapProps().onGesture?.()),
+  moveCamera: (viewport: MapViewport) => runInAct(() => getMapProps().onCameraMove?.(viewport)),
   changeViewport: (viewport: MapViewport) =>
     runInAct(() => getMapProps().onViewportChange?.(viewport)),
 };

@@ -7,10 +7,10 @@ interface HomeAreaPickerProps {
   initialPoint: Point | null;
   isSaving: boolean;
   onSave: (selectedPoint: Point) => void;
-  onCancel?: () => void;
+  onBack: () => void;
 }
 
-export function HomeAreaPicker({ initialPoint, isSaving, onSave, onCancel }: HomeAreaPickerProps) {
+export function HomeAreaPicker({ initialPoint, isSaving, onSave, onBack }: HomeAreaPickerProps) {
   const { t } = useTranslation('onboarding');
 
   return (
@@ -23,7 +23,8 @@ export function HomeAreaPicker({ initialPoint, isSaving, onSave, onCancel }: Hom
       radiusM={PRIVACY_ZONE_RADIUS_M}
       isConfirming={isSaving}
       onConfirm={onSave}
-      onCancel={onCancel}
+      cancelLabel={t('home.back')}
+      onCancel={onBack}
     />
   );
 }

@@ -1,9 +1,8 @@
 import type { Point } from '@crosspaws/domain/geo/point';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/core/use-services';
 import type { Placement } from '../../lib/map/marker-layout';
-import { opacities } from '../../theme/tokens';
-import { guardDoubleTap } from '../ui/double-tap-guard';
+import { MarkerButton } from './MarkerButton';
 import { MarkerCaption } from './MarkerCaption';
 import { MarkerCaptions } from './MarkerCaptions';
 import { PinBadge, type PinBadgeProps } from './PinBadge';
@@ -33,24 +32,18 @@ export function MapPin({
 
   return (
     <map.Marker point={placement.point} isOnTop={isOnTop}>
-      <Pressable
-        role={onPress ? 'button' : 'img'}
-        aria-label={label}
-        onPress={onPress && guardDoubleTap(onPress)}
-        style={({ pressed }) => [styles.pin, pressed && onPress && styles.pressed]}
-      >
+      <MarkerButton aria-label={label} onPress={onPress} style={styles.pin}>
         <PinBadge symbol={symbol} color={color} photoUrl={photoUrl} />
         {caption && placement.captionSide ? (
           <MarkerCaptions side={placement.captionSide}>
             <MarkerCaption>{caption}</MarkerCaption>
           </MarkerCaptions>
         ) : null}
-      </Pressable>
+      </MarkerButton>
     </map.Marker>
   );
 }
 
 const styles = StyleSheet.create({
   pin: { alignItems: 'center', justifyContent: 'center' },
-  pressed: { opacity: opacities.pressed },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
+import { useLocateUser } from '../../hooks/map/use-locate-user';
 import type { MapCamera, MapViewport } from '../../services/map/map-service';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -14,7 +15,8 @@ import type { IconName } from '../ui/Icon';
 import { PinBadge } from './PinBadge';
 import { STREET_ZOOM, ThemedMap } from './ThemedMap';
 
-const WORLD_VIEWPORT: MapViewport = { center: { lat: 10, lng: -40 }, zoom: 1 };
+/** Montevideo, which `apps/functions/regions` covers. */
+const DEFAULT_CITY_VIEWPORT: MapViewport = { center: { lat: -34.895, lng: -56.165 }, zoom: 12 };
 /** Below this zoom the pin covers several blocks, so it selects no particular point. */
 const MIN_SELECTION_ZOOM = 13;
 
@@ -23,13 +25,14 @@ interface PointPickerProps {
   message: string;
   confirmLabel: string;
   icon: IconName;
-  /** Null starts from a view of the world. */
+  /** Null starts from an overview of the default city. */
   initialPoint: Point | null;
   /** Draws an area of this radius around the pin. */
   radiusM?: number;
   isConfirming?: boolean;
   onConfirm: (point: Point) => void;
-  onCancel?: () => void;
+  cancelLabel?: string;
+  onCancel: () => void;
 }
 
 /** A full-screen map that the user drags under a fixed pin. */
@@ -43,14 +46,16 @@ export function PointPicker(props: PointPickerProps) {
     radiusM,
     isConfirming,
     onConfirm,
+    cancelLabel,
     onCancel,
   } = props;
   const { t } = useTranslation('navigation');
   const { map } = useServices();
   const { colors } = useTheme();
+  const { locateUser, isLocating } = useLocateUser({ offersSettings: true });
   const initialViewport = initialPoint
     ? { center: toPoint(initialPoint), zoom: STREET_ZOOM }
-    : WORLD_VIEWPORT;
+    : DEFAULT_CITY_VIEWPORT;
   const [viewport, setViewport] = useState(initialViewport);
   const [camera, setCamera] = useState<MapCamera | null>({ type: 'center', ...initialViewport });
   const [panelHeight, setPanelHeight] = useState(0);
@@ -58,9 +63,14 @@ export function PointPicker(props: PointPickerProps) {
   const coveredHeight = panelHeight + insets.bottom;
   const canConfirm = viewport.zoom >= MIN_SELECTION_ZOOM;
 
-  function movePin(center: Point) {
-    setViewport({ center, zoom: viewport.zoom });
-    setCamera({ type: 'center', center, zoom: viewport.zoom });
+  function movePin(target: MapViewport) {
+    setViewport(target);
+    setCamera({ type: 'center', ...target });
+  }
+
+  async function movePinToUser() {
+    const fix = await locateUser();
+    if (fix) movePin({ center: toPoint(fix), zoom: STREET_ZOOM });
   }
 
   return (
@@ -72,8 +82,10 @@ export function PointPicker(props: PointPickerProps) {
           accessibilityLabel={title}
           camera={camera}
           padding={{ top: 0, right: 0, bottom: coveredHeight, left: 0 }}
-          onPress={movePin}
+          onPress={(center) => movePin({ center, zoom: viewport.zoom })}
           onGesture={() => setCamera(null)}
+          // While `camera` is set, the selected point is its target and not a frame on the way there.
+          onCameraMove={camera ? undefined : setViewport}
           onViewportChange={setViewport}
         >
           {radiusM ? (
@@ -97,10 +109,20 @@ export function PointPicker(props: PointPickerProps) {
         <AppText variant="secondary" color="secondaryText">
           {canConfirm ? message : t('pointPicker.zoomIn')}
         </AppText>
+        <Button
+          variant="plain"
+          size="small"
+          icon="crosshairs-gps"
+          label={t('pointPicker.locate')}
+          isLoading={isLocating}
+          onPress={movePinToUser}
+        />
         <ButtonRow>
-          {onCancel ? (
-            <Button variant="secondary" label={t('pointPicker.cancel')} onPress={onCancel} />
-          ) : null}
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('pointPicker.cancel')}
+            onPress={onCancel}
+          />
           <Button
             label={confirmLabel}
             isDisabled={!canConfirm}

@@ -9,7 +9,7 @@ import type { DogMarker } from '../../lib/map/marker-layout';
 import type { MapViewport } from '../../services/map/map-service';
 import { radii, shadows, sizes } from '../../theme/tokens';
 import { DogPortrait } from '../dogs/DogPortrait';
-import { Touchable } from '../ui/Touchable';
+import { MarkerButton } from '../map/MarkerButton';
 import { MarkerBadge } from './MarkerBadge';
 
 const ZOOM_STEP = 1.5;
@@ -34,7 +34,7 @@ export const ClusterMarker = memo(function ClusterMarker({
 
   return (
     <map.Marker point={point}>
-      <Touchable
+      <MarkerButton
         aria-label={t(hasWarning ? 'map.clusterWithWarning' : 'map.cluster', { dogCount })}
         onPress={() => onExpand({ center: point, zoom: zoom + ZOOM_STEP })}
         style={styles.target}
@@ -43,7 +43,7 @@ export const ClusterMarker = memo(function ClusterMarker({
           <DogPortrait dog={dogs[0]} size={portraitSize} ringColor={colors.card} />
           <MarkerBadge hasWarning={hasWarning} dogCount={dogCount} />
         </View>
-      </Touchable>
+      </MarkerButton>
     </map.Marker>
   );
 }, isEqual);

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
 import { radii, shadows, sizes, spacing } from '../../theme/tokens';
+import { MarkerButton } from '../map/MarkerButton';
 import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
 
 interface SavedPlacePinProps {
   point: Point;
@@ -21,11 +21,11 @@ export function SavedPlacePin({ point, name, onPress }: SavedPlacePinProps) {
 
   return (
     <map.Marker point={point}>
-      <Touchable aria-label={t('walkTo', { name })} onPress={onPress} style={styles.target}>
+      <MarkerButton aria-label={t('walkTo', { name })} onPress={onPress} style={styles.target}>
         <View style={[styles.badge, badgeColors]}>
           <Icon name="star" size={sizes.iconSmall} color={tones.amber.foreground} />
         </View>
-      </Touchable>
+      </MarkerButton>
     </map.Marker>
   );
 }

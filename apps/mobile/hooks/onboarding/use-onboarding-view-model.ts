@@ -11,17 +11,18 @@ import {
   buildSettingsCreation,
 } from '../../lib/account/account-writes';
 import { getServerNow } from '../../lib/clock/server-clock';
-import { promptForLocationPermission } from '../../lib/location/location-permission';
 import type { Outbox } from '../../lib/offline/outbox';
 import type { OutboxState } from '../../lib/offline/entry-store';
 import type { OutboxEntry } from '../../lib/offline/outbox-entry';
 import type { Write } from '../../lib/offline/write';
-import { recordFix, useSessionStore } from '../../stores/session-store';
+import { useSessionStore } from '../../stores/session-store';
 import { useProfile } from '../account/use-profile';
 import { useAction } from '../core/use-action';
+import { useHardwareBack } from '../core/use-hardware-back';
 import { useLiveDocument } from '../core/use-live-document';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
+import { useLocateUser } from '../map/use-locate-user';
 
 const nameFormSchema = z.object({ displayName: displayNameSchema });
 
@@ -40,8 +41,9 @@ async function submitAfterRetry(outbox: Outbox, write: Write): Promise<void> {
 }
 
 export function useOnboardingViewModel() {
-  const { uid, outbox, services } = useSession();
+  const { uid, outbox } = useSession();
   const { runAction, isRunning } = useAction();
+  const { locateUser, isLocating } = useLocateUser({ offersSettings: false });
   const { document: profile } = useProfile(uid);
   const { document: settings } = useLiveDocument(getSettingsQuery(uid));
   const fix = useSessionStore((state) => state.fix);
@@ -60,15 +62,16 @@ export function useOnboardingViewModel() {
     setStep('location');
   }
 
-  async function locateUser() {
-    await runAction(async () => {
-      const permission = await promptForLocationPermission(services);
-      if (permission === 'granted' || permission === 'approximate') {
-        recordFix(await services.location.getCurrentFix());
-      }
-    });
+  async function requestLocation() {
+    await locateUser();
     setStep('home');
   }
+
+  function leaveHomeStep() {
+    setStep('location');
+  }
+
+  useHardwareBack(leaveHomeStep, step === 'home');
 
   async function saveHome(selectedPoint: Point) {
     const isSaved = await runAction(() =>
@@ -88,8 +91,9 @@ export function useOnboardingViewModel() {
     nameForm,
     fix,
     isRunning,
-    locateUser,
-    skipLocation: () => setStep('home'),
+    isLocating,
+    requestLocation,
+    leaveHomeStep,
     saveHome,
     writeErrorCode,
     retryWrites: () => runAction(() => retryFailedWrites(outbox)),

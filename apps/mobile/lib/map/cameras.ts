@@ -9,10 +9,9 @@ import {
 } from '@crosspaws/domain/geo/point';
 import type { Area } from '@crosspaws/domain/geo/tiles';
 import { round } from 'es-toolkit/math';
+import { WORLD_WIDTH_PT } from '../../services/map/map-geometry';
 import type { MapCamera, MapViewport } from '../../services/map/map-service';
 
-/** The width of the world at zoom 0. */
-const WORLD_WIDTH_PT = 512;
 /** Shows the alert radius and the next block or two. */
 const WALKING_ZOOM = 15.4;
 const INNER_RADIUS_RATIO = 0.65;

@@ -42,7 +42,7 @@ async function removeStoredToken({ firebase, pushSender }: Services): Promise<vo
     pushSender.unregisterDevice(),
     isOnline && callFunction(firebase, removePushTokenContract, { value }),
   ]);
-  // Offline, iOS unregisters locally and Android fails. The next connection repeats both steps.
+  // Offline, the phone only stops showing pushes. The next connection repeats both steps.
   if (!isOnline) return;
   const failure = results.find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;

@@ -29,7 +29,7 @@ export function HomeAreaScreen({ navigation }: ScreenProps<'HomeArea'>) {
       initialPoint={position}
       isSaving={isRunning}
       onSave={confirmHome}
-      onCancel={() => navigation.goBack()}
+      onBack={() => navigation.goBack()}
     />
   );
 }

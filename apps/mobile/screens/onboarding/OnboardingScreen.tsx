@@ -24,8 +24,9 @@ export function OnboardingScreen({ isAccountReady, onAddDog, onSkipDog }: Onboar
     nameForm,
     fix,
     isRunning,
-    locateUser,
-    skipLocation,
+    isLocating,
+    requestLocation,
+    leaveHomeStep,
     saveHome,
     writeErrorCode,
     retryWrites,
@@ -70,12 +71,23 @@ export function OnboardingScreen({ isAccountReady, onAddDog, onSkipDog }: Onboar
           message={t('location.message')}
         >
           <PrivacyPromises />
-          <Button label={t('location.allow')} isLoading={isRunning} onPress={locateUser} />
-          <Button variant="plain" label={t('location.skip')} onPress={skipLocation} />
+          {/* App Review requires one neutral button that leads to the system prompt. */}
+          <Button
+            label={t('common:actions.continue')}
+            isLoading={isLocating}
+            onPress={requestLocation}
+          />
         </OnboardingStep>
       );
     case 'home':
-      return <HomeAreaPicker initialPoint={fix} isSaving={isRunning} onSave={saveHome} />;
+      return (
+        <HomeAreaPicker
+          initialPoint={fix}
+          isSaving={isRunning}
+          onSave={saveHome}
+          onBack={leaveHomeStep}
+        />
+      );
     case 'dog':
       return (
         <OnboardingStep

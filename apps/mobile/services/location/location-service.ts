@@ -1,6 +1,9 @@
 import type { Point } from '@crosspaws/domain/geo/point';
 
-/** `approximate` is granted without precise location. */
+/**
+ * `undetermined` means that the system will show its prompt, and `denied` that only the settings
+ * can grant it. `approximate` is granted without precise location.
+ */
 export type LocationPermission = 'undetermined' | 'denied' | 'approximate' | 'granted';
 
 export interface LocationFix extends Point {

@@ -31,7 +31,7 @@ describe('permission', () => {
     ['granted', { ios: { scope: 'whenInUse', accuracy: 'full' } }],
     ['approximate', { ios: { scope: 'whenInUse', accuracy: 'reduced' } }],
     ['approximate', { android: { accuracy: 'coarse' } }],
-    ['denied', { status: DENIED, granted: false }],
+    ['denied', { status: DENIED, granted: false, canAskAgain: false }],
     ['undetermined', { status: UNDETERMINED, granted: false }],
   ])('is %s for the foreground response %j', async (expected, response) => {
     native.requestForegroundPermissionsAsync.mockResolvedValue({
@@ -43,6 +43,17 @@ describe('permission', () => {
     });
 
     expect(await service.promptForPermission()).toBe(expected);
+  });
+
+  test("is undetermined after Android's one-time permission lapses", async () => {
+    native.getForegroundPermissionsAsync.mockResolvedValue({
+      status: DENIED,
+      granted: false,
+      canAskAgain: true,
+      expires: 'never',
+    });
+
+    expect(await service.getPermission()).toBe('undetermined');
   });
 });
 

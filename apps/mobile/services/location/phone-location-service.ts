@@ -23,8 +23,8 @@ const TRACKING_OPTIONS: Location.LocationTaskOptions = {
 };
 
 function toPermission(response: Location.LocationPermissionResponse): LocationPermission {
-  if (response.status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
-  if (!response.granted) return 'denied';
+  // Android reports the status `denied` after "Only this time" lapses, so `canAskAgain` decides.
+  if (!response.granted) return response.canAskAgain ? 'undetermined' : 'denied';
   const isApproximate =
     response.ios?.accuracy === 'reduced' || response.android?.accuracy === 'coarse';
   return isApproximate ? 'approximate' : 'granted';

@@ -1,5 +1,11 @@
 import { getDistanceM } from '@crosspaws/domain/geo/point';
-import { createCirclePolygon, createLineString, getBounds } from './map-geometry';
+import {
+  createCirclePolygon,
+  createLineString,
+  fitViewport,
+  getBounds,
+  NO_PADDING,
+} from './map-geometry';
 
 const CENTER = { lat: -34.9, lng: -56.2 };
 
@@ -36,4 +42,35 @@ test('bounds enclose every point', () => {
 
 test('the bounds of a single point have a minimum span', () => {
   expect(getBounds([{ lat: 0, lng: 0 }])).toEqual({ sw: [-0.001, -0.001], ne: [0.001, 0.001] });
+});
+
+describe('fitViewport', () => {
+  // The corners of the tile x=2, y=1 at zoom 2. A tile is 512 points wide at its own zoom.
+  const TILE_CORNERS = [
+    { lat: 0, lng: 0 },
+    { lat: 66.51326, lng: 90 },
+  ];
+  const SIZE = { width: 512, height: 512 };
+
+  test('centres on the projected middle of the points', () => {
+    const { center } = fitViewport(TILE_CORNERS, SIZE, NO_PADDING);
+
+    expect(center).toEqual({ lat: expect.closeTo(40.9799, 3), lng: 45 });
+  });
+
+  test.each([
+    [{}, 2],
+    [{ top: 56, bottom: 200 }, 1],
+    [{ left: 192, right: 192 }, 0],
+  ])('with padding %j has zoom %d', (padding, expectedZoom) => {
+    const { zoom } = fitViewport(TILE_CORNERS, SIZE, { ...NO_PADDING, ...padding });
+
+    expect(zoom).toBeCloseTo(expectedZoom);
+  });
+
+  test('has a finite zoom when the padding exceeds the map', () => {
+    const { zoom } = fitViewport(TILE_CORNERS, SIZE, { ...NO_PADDING, bottom: 600 });
+
+    expect(Number.isFinite(zoom)).toBe(true);
+  });
 });

@@ -30,7 +30,9 @@ export interface MapViewProps {
   onLongPress?: (point: Point) => void;
   /** The user started to pan, zoom or rotate. */
   onGesture?: () => void;
-  /** The camera came to rest. */
+  /** Called for every frame of a camera movement. */
+  onCameraMove?: (viewport: MapViewport) => void;
+  /** The camera came to rest, whether or not the tiles have loaded. */
   onViewportChange?: (viewport: MapViewport) => void;
   children?: ReactNode;
 }

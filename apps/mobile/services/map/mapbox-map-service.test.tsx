@@ -1,7 +1,9 @@
 import * as Mapbox from '@rnmapbox/maps';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaListener } from 'react-native-safe-area-context';
+import { fitViewport } from './map-geometry';
 import type { MapViewProps } from './map-service';
 import { createMapboxMapService } from './mapbox-map-service';
 
@@ -20,18 +22,36 @@ jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 const POINT = { lat: -34.9, lng: -56.2 };
 const POSITION = [-56.2, -34.9];
 const PADDING = { top: 60, right: 0, bottom: 300, left: 0 };
+const SIZE = { width: 390, height: 844 };
+const VIEWPORT = { center: POINT, zoom: 14, headingDeg: 90 };
 const map = createMapboxMapService('pk.token', { report: jest.fn() });
 
 function renderMap(props: Partial<MapViewProps> = {}) {
   const camera = { type: 'center', center: POINT, zoom: 16, headingDeg: 90 } as const;
   render(<map.View camera={camera} colorScheme="light" accessibilityLabel="Map" {...props} />);
+  fireEvent(screen.root, 'layout', { nativeEvent: { layout: SIZE } });
   return {
     mapView: screen.UNSAFE_getByType(Mapbox.MapView),
     cameraProps: screen.UNSAFE_getByType(Mapbox.Camera).props,
   };
 }
 
-beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
+function createMapState(isGestureActive: boolean) {
+  return { properties: { center: POSITION, zoom: 14, heading: 90 }, gestures: { isGestureActive } };
+}
+
+function tapMap(timestamp: number, fingerCount = 1) {
+  const touch = { pageX: 200, pageY: 300, timestamp };
+  const event = { nativeEvent: { ...touch, touches: Array(fingerCount).fill(touch) } };
+  fireEvent(screen.root, 'touchStart', event);
+  fireEvent(screen.root, 'touchEnd', event);
+}
+
+afterEach(() => jest.useRealTimers());
+beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+});
 
 test('sets the access token', () => {
   expect(Mapbox.setAccessToken).toHaveBeenCalledWith('pk.token');
@@ -50,7 +70,7 @@ describe('camera', () => {
     });
   });
 
-  test('fits points inside the padding', () => {
+  test('fits points by a zoom level instead of Mapbox bounds', () => {
     const points = [
       { lat: 1, lng: 2 },
       { lat: 3, lng: 4 },
@@ -58,8 +78,9 @@ describe('camera', () => {
 
     const { cameraProps } = renderMap({ camera: { type: 'fit', points }, padding: PADDING });
 
+    expect(cameraProps.bounds).toBeUndefined();
     expect(cameraProps).toMatchObject({
-      bounds: { sw: [2, 1], ne: [4, 3] },
+      zoomLevel: fitViewport(points, SIZE, PADDING).zoom,
       padding: { paddingTop: 60, paddingBottom: 300 },
     });
   });
@@ -99,8 +120,8 @@ describe('view', () => {
     const onGesture = jest.fn();
     const { mapView } = renderMap({ onGesture });
 
-    fireEvent(mapView, 'cameraChanged', { gestures: { isGestureActive: true } });
-    fireEvent(mapView, 'cameraChanged', { gestures: { isGestureActive: true } });
+    fireEvent(mapView, 'cameraChanged', createMapState(true));
+    fireEvent(mapView, 'cameraChanged', createMapState(true));
 
     expect(onGesture).toHaveBeenCalledTimes(1);
   });
@@ -109,7 +130,7 @@ describe('view', () => {
     const onGesture = jest.fn();
     const { mapView } = renderMap({ onGesture });
 
-    fireEvent(mapView, 'cameraChanged', { gestures: { isGestureActive: false } });
+    fireEvent(mapView, 'cameraChanged', createMapState(false));
 
     expect(onGesture).not.toHaveBeenCalled();
   });
@@ -118,9 +139,64 @@ describe('view', () => {
     const onViewportChange = jest.fn();
     const { mapView } = renderMap({ onViewportChange });
 
-    fireEvent(mapView, 'mapIdle', { properties: { center: POSITION, zoom: 14, heading: 90 } });
+    fireEvent(mapView, 'mapIdle', createMapState(false));
 
-    expect(onViewportChange).toHaveBeenCalledWith({ center: POINT, zoom: 14, headingDeg: 90 });
+    expect(onViewportChange).toHaveBeenCalledWith(VIEWPORT);
+  });
+
+  test('reports the viewport of a resting camera before the map becomes idle', () => {
+    jest.useFakeTimers();
+    const onViewportChange = jest.fn();
+    const { mapView } = renderMap({ onViewportChange });
+
+    fireEvent(mapView, 'cameraChanged', createMapState(true));
+    fireEvent(mapView, 'cameraChanged', createMapState(true));
+    act(() => jest.runOnlyPendingTimers());
+
+    expect(onViewportChange.mock.calls).toEqual([[VIEWPORT]]);
+  });
+
+  test('reports a frame of a camera movement at once', () => {
+    const onCameraMove = jest.fn();
+    const { mapView } = renderMap({ onCameraMove });
+
+    fireEvent(mapView, 'cameraChanged', createMapState(true));
+
+    expect(onCameraMove).toHaveBeenCalledWith(VIEWPORT);
+  });
+
+  test.each([
+    [200, 1],
+    [900, 0],
+  ])('two taps %d ms apart count as %d gestures', (intervalMs, gestureCount) => {
+    const onGesture = jest.fn();
+    renderMap({ onGesture });
+
+    tapMap(0);
+    tapMap(intervalMs);
+
+    expect(onGesture).toHaveBeenCalledTimes(gestureCount);
+  });
+
+  test('reports a two-finger tap as a gesture', () => {
+    const onGesture = jest.fn();
+    renderMap({ onGesture });
+
+    tapMap(0, 2);
+
+    expect(onGesture).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['ios', 274],
+    ['android', 308],
+  ] as const)('on %s, the attribution counts the bottom inset once', (platform, marginPt) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const { mapView } = renderMap({ padding: PADDING });
+
+    fireEvent(screen.UNSAFE_getByType(SafeAreaListener), 'change', { insets: { bottom: 34 } });
+
+    expect(mapView.props.attributionPosition.bottom).toBe(marginPt);
   });
 });
 

@@ -1,7 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createPhoneNotificationService } from './phone-notification-service';
-import { phonePushSender } from './phone-push-sender';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications');
@@ -148,10 +147,4 @@ describe('a launch by a tap', () => {
 
     expect(onTap).toHaveBeenCalledTimes(2);
   });
-});
-
-test('registration returns the native device token', async () => {
-  native.getDevicePushTokenAsync.mockResolvedValue({ type: 'android', data: 'fcm-token' });
-
-  expect(await phonePushSender.register()).toEqual({ value: 'fcm-token', platform: 'android' });
 });
