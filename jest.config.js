@@ -56,10 +56,13 @@ function createNodeProject(displayName, testPattern) {
     id: 'node',
     displayName,
     testMatch: [`<rootDir>/${testPattern}`],
-    testEnvironment: 'node',
+    testEnvironment: `${SETUP_DIRECTORY}/node-environment.js`,
     transform: { '\\.m?[jt]s$': `${SETUP_DIRECTORY}/esbuild-transformer.js` },
     transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
-    setupFilesAfterEnv: [`${SETUP_DIRECTORY}/setup-teardown.ts`],
+    setupFilesAfterEnv: [
+      `${SETUP_DIRECTORY}/setup-retry.ts`,
+      `${SETUP_DIRECTORY}/setup-teardown.ts`,
+    ],
   };
 }
 
@@ -90,6 +93,7 @@ function createMobileProject(displayName, testPattern, preset) {
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
       `${SETUP_DIRECTORY}/setup-mobile.ts`,
+      `${SETUP_DIRECTORY}/setup-retry.ts`,
       `${SETUP_DIRECTORY}/setup-teardown.ts`,
     ],
   };
@@ -114,7 +118,8 @@ module.exports = {
     createNodeProject('unit', '{packages,apps/functions,benchmarks,dev,scripts}/**/*.test.ts'),
     createMobileProject('mobile', 'apps/mobile/**/*.test.{ts,tsx}', iosPreset),
     createNodeProject('rules', 'tests/rules/**/*.test.ts'),
-    createNodeProject('functions', 'tests/functions/**/*.test.ts'),
+    createNodeProject('functions', 'tests/functions/!(callables)/**/*.test.ts'),
+    createNodeProject('properties', 'tests/functions/callables/*.test.ts'),
     createAppProject('acceptance-ios', 'tests/acceptance/*.test.tsx', iosPreset),
     createAppProject('acceptance-android', 'tests/acceptance/*.test.tsx', androidPreset),
     createAppProject('app', 'tests/app/**/*.test.tsx', iosPreset),

@@ -9,9 +9,12 @@ import { startPreview } from '../tests/support/browser/preview-server';
 import { ROOT_DIRECTORY } from './paths';
 import { runCommand } from './run-command';
 
+const SLOW_PROJECTS = ['properties', 'app', 'browser'];
+
 const PROJECTS_BY_LAYER_FLAG: Partial<Record<string, string[]>> = {
   '--layer=acceptance': ['acceptance-ios', 'acceptance-android'],
   '--layer=rules': ['rules'],
+  '--layer=slow': SLOW_PROJECTS,
   '--layer=storage': ['storage'],
 };
 
@@ -21,7 +24,8 @@ const JEST_PATH = require.resolve('jest/bin/jest');
 function getJestArguments(cliArguments: string[]): string[] {
   const projects = PROJECTS_BY_LAYER_FLAG[cliArguments[0]];
   if (projects) return [...cliArguments.slice(1), '--selectProjects', ...projects];
-  return [...cliArguments, '--ignoreProjects', 'storage'];
+  const hasPath = cliArguments.some((argument) => !argument.startsWith('-'));
+  return [...cliArguments, '--ignoreProjects', 'storage', ...(hasPath ? [] : SLOW_PROJECTS)];
 }
 
 /** Invalid arguments select nothing here; the test run then reports them. */

@@ -18,7 +18,7 @@ test("removes the marker from another owner's map within 5 s of the toggle", asy
   await viewerScreen.findByRole('button', { name: 'Rex, Calm' });
 
   await Promise.all([
-    waitFor(() => expect(viewerScreen.queryByLabelText('Rex, Calm')).toBeNull(), {
+    waitFor(() => expect(viewerScreen.queryAllByLabelText('Rex, Calm').length).toBe(0), {
       timeout: REMOVAL_DEADLINE_MS,
     }),
     userEvent.press(getSharingToggle()),

@@ -7,7 +7,6 @@ import { changeMembership, createCircle } from '../support/fixtures/circles';
 import { createOwner } from '../support/owners';
 import { addTeardown } from '../support/teardown';
 import { waitUntil } from '../support/wait-until';
-import '../support/jest/retry-listener-tests';
 
 test('approves one of two requests on a double tap', async () => {
   const [admin, ...requesters] = await Promise.all([createOwner(), createOwner(), createOwner()]);

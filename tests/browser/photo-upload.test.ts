@@ -14,7 +14,6 @@ import { createDog, createOwner } from '../support/owners';
 import { createTestContext } from '../support/server-context';
 import { addTeardown } from '../support/teardown';
 import { waitUntil } from '../support/wait-until';
-import '../support/jest/retry-listener-tests';
 
 const EXIF_ROTATE_CLOCKWISE = 6;
 const GPS_TAGS = {

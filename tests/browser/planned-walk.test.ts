@@ -7,7 +7,6 @@ import { closePreview, openPreview, openScreen } from '../support/browser/previe
 import { createSavedPlace } from '../support/fixtures/saved-places';
 import { createOwner } from '../support/owners';
 import { addTeardown } from '../support/teardown';
-import '../support/jest/retry-listener-tests';
 
 async function planPublicWalk(page: Page, placeName: string): Promise<void> {
   await openScreen(page, 'Tabs', { screen: 'Events' });

@@ -9,7 +9,6 @@ import {
   PARK_NAME,
   writeDogPresenceBesideRoute,
 } from '../support/walking/park-walker';
-import '../support/jest/retry-listener-tests';
 
 test('a new user walks past a dog on the way to a park', async () => {
   const walker = await createParkWalker();

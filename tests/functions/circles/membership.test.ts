@@ -23,7 +23,6 @@ import { createBlock, createOwner, type TestOwner } from '../../support/owners';
 import { reconnectOnCorruptStream } from '../../support/stream-recovery';
 import { addTeardown } from '../../support/teardown';
 import { waitUntil } from '../../support/wait-until';
-import '../../support/jest/retry-listener-tests';
 
 let admin: TestOwner;
 let member: TestOwner;

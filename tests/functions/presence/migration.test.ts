@@ -20,9 +20,9 @@ const uid = fixture.ownerId;
 const sharedPoint = pointSchema.parse(fixture.documents[`presence/${uid}`]);
 
 beforeAll(async () => {
-  await restoreVersion1Server(fixture);
   const block = buildBlock('blocker', 'blocked', 0);
-  await getAdminDb().doc(`blocks/${block.id}`).set(block);
+  fixture.documents[`blocks/${block.id}`] = block;
+  await restoreVersion1Server(fixture);
   await migrateVersion1Server(fixture);
 });
 

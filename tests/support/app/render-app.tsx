@@ -4,6 +4,7 @@ import { once } from 'es-toolkit/function';
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import type { RouteParams } from '../../../apps/mobile/navigation/route-params';
+import { detectMissedWrites } from '../missed-writes';
 import type { TestOwner } from '../owners';
 import { reconnectOnCorruptStream } from '../stream-recovery';
 import { addTeardown } from '../teardown';
@@ -30,6 +31,8 @@ async function startProcess(
   const disconnect = once(() => deleteApp(auth.app));
   addTeardown(disconnect);
   reconnectOnCorruptStream(services);
+  const stopDetection = detectMissedWrites(services);
+  addTeardown(stopDetection);
   if (credentials) await signInWithEmailAndPassword(auth, credentials.email, credentials.password);
 
   registerWalkTask(services);
@@ -37,6 +40,7 @@ async function startProcess(
   const view = await renderAsync(<App services={services} navigationRef={navigationRef} />);
 
   const stop = once(async () => {
+    stopDetection();
     await view.unmountAsync();
     device.removeListeners();
     await disconnect();

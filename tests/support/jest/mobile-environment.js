@@ -1,4 +1,5 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const { restrictRetries } = require('./emulator-faults');
 
 const DEFAULT_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
@@ -20,6 +21,10 @@ module.exports = class MobileEnvironment extends ReactNativeEnvironment {
       this.#timeouts.push(timeout);
       return timeout;
     };
+  }
+
+  handleTestEvent(event) {
+    return restrictRetries(event, this.global);
   }
 
   /**

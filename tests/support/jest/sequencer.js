@@ -5,6 +5,7 @@ const { sortBy } = require('es-toolkit');
 // tests therefore precede the whole-app tests, and `browser` is last, because the emulator keeps the
 // listeners of a closed page.
 const PROJECT_ORDER = [
+  'properties',
   'functions',
   'rules',
   'unit',

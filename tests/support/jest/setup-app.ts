@@ -1,7 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { setLogLevel } from 'firebase/firestore';
 import { WAIT_TIMEOUT_MS } from '../wait-until';
-import './retry-listener-tests';
 
 // `test-pickers.ts` supplies the implementations.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
