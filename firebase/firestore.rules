@@ -445,7 +445,7 @@ service cloud.firestore {
 
     match /agendaRevisions/{id} {
       function isOwnOrArea(revisionId) {
-        return isUser(revisionId) || (isSignedIn() && revisionId.matches('(walk|event)_[0-3]+'));
+        return isUser(revisionId) || (isSignedIn() && revisionId.matches('(walk|event|missing|reunited|found)_[0-3]+'));
       }
 
       allow get: if isOwnOrArea(id);
@@ -468,18 +468,18 @@ service cloud.firestore {
       allow read: if isBounded() && isUser(resource.data.recipientId);
     }
 
-    // A report says where its owner was, so it is public only while it is listed: 7 days after the
-    // reunion, and one more for the rounding of the query's bound and the phone's clock.
+    // A report says where its owner was, so others reach it only by an id from `listNearbyReports`,
+    // and only while it is listed: 7 days after the reunion, and one more for lists that stay open.
     function isReportReadable(report) {
-      return isUser(report.ownerId) || (isSignedIn() && (
+      return isUser(report.ownerId) || (isSignedIn() && !hasBlocked(report.ownerId, request.auth.uid) && (
         report.status == 'missing'
           || report.resolvedAt > (request.time - duration.value(8, 'd')).toMillis()
       ));
     }
 
     match /lostReports/{id} {
-      allow read: if isBounded() && isReportReadable(resource.data);
-      allow get: if isAbsent();
+      allow get: if isAbsent() || isReportReadable(resource.data);
+      allow list: if isBounded() && isUser(resource.data.ownerId);
     }
 
     match /sightings/{id} {
@@ -498,13 +498,15 @@ service cloud.firestore {
       allow get: if isAbsent();
     }
 
-    // Like a report, a post says where its finder was. Once closed, others cannot list it.
     match /foundDogs/{id} {
+      function isPostPublic(post) {
+        return isSignedIn() && !hasBlocked(post.finderId, request.auth.uid) && (
+          post.status == 'open' || post.resolvedAt > (request.time - duration.value(7, 'd')).toMillis()
+        );
+      }
+
       allow read: if isBounded() && isUser(resource.data.finderId);
-      allow read: if isBounded() && isSignedIn() && resource.data.status == 'open';
-      allow get: if isSignedIn()
-        && resource.data.resolvedAt > (request.time - duration.value(7, 'd')).toMillis();
-      allow get: if isAbsent();
+      allow get: if isAbsent() || isPostPublic(resource.data);
     }
 
     match /circles/{id} {

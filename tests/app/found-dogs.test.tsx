@@ -5,7 +5,7 @@ import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getAdminDb, readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
-import { pressButton } from '../support/app/user-actions';
+import { chooseOption, pressButton } from '../support/app/user-actions';
 import { createFoundDog } from '../support/fixtures/found-dogs';
 import { createLostReport } from '../support/fixtures/lost-dogs';
 import { createBlock, createDog, createOwner, type TestOwner } from '../support/owners';
@@ -40,8 +40,8 @@ test('a stray is found and returned', async () => {
   finderApp.pickers.supplyPhotos();
   await pressButton(/Add photo/);
   await pressButton('Choose from library');
-  await userEvent.press(await screen.findByText('With me'));
-  await userEvent.press(screen.getByText('Small'));
+  await chooseOption('With me');
+  await chooseOption('Small');
   await pressButton('Post');
   await waitForStoredPosts([{ photoUrl: expect.stringMatching(/^http/) }]);
 
@@ -90,7 +90,7 @@ test('a finder corrects their post', async () => {
   await openOwnPost();
 
   await pressButton('Edit post');
-  await userEvent.press(await screen.findByText('Still loose'));
+  await chooseOption('Still loose');
   await pressButton('Save');
 
   await waitForStoredPosts([{ custody: 'loose' }]);

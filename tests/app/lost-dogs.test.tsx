@@ -11,7 +11,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { getAdminDb, readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
-import { enterText, pressButton } from '../support/app/user-actions';
+import { chooseOption, enterText, pressButton } from '../support/app/user-actions';
+import { startWalkWithoutDestination } from '../support/app/walk-actions';
 import { uploadTestPhoto } from '../support/dev-server';
 import { createLostReport, createSighting, type ReportInput } from '../support/fixtures/lost-dogs';
 import { createDog, createOwner, type TestOwner } from '../support/owners';
@@ -69,8 +70,8 @@ test('posts a dog that has no profile', async () => {
   await app.openScreen('LostReportEditor', {});
 
   await enterText('Name', 'Sombra');
-  await userEvent.press(screen.getByText('Small'));
-  await userEvent.press(screen.getByText('Male'));
+  await chooseOption('Small');
+  await chooseOption('Male');
   await pressButton('Post');
 
   await waitForStoredReport({ dog: { name: 'Sombra', size: 'small', sex: 'm' } });
@@ -316,6 +317,17 @@ test("shows the owner's missing dog on a distant Map tab", async () => {
   await renderApp({ owner: ana, position: ana.home });
 
   expect(await screen.findByText('Pepper is missing')).toBeOnTheScreen();
+});
+
+test('shows a missing dog on a walk in its search area', async () => {
+  await createLostReport(ana);
+  const app = await renderApp({ owner: bruno, position: ana.home });
+  await screen.findByText('1 lost nearby');
+  await startWalkWithoutDestination();
+
+  await app.location.emitFix(ana.home);
+
+  expect(await screen.findByText('Pepper went missing near here')).toBeOnTheScreen();
 });
 
 test('lists a reunited dog for 7 days', async () => {

@@ -10,7 +10,30 @@ describeServerWrittenCollection(rules, {
   path: 'foundDogs',
   document: { id: 'found', finderId: 'ana', status: 'open' },
   forgeries: [{ status: 'returned' }, { finderId: 'carla' }],
-  listField: 'status',
+  listField: null,
+});
+
+describe('an open post', () => {
+  function listPostsAs(uid: string) {
+    const foundDogs = collection(rules.getDb(uid), 'foundDogs');
+    return fetchPage(
+      query(foundDogs, where('finderId', '==', 'ana'), where('status', '==', 'open')),
+    );
+  }
+
+  beforeAll(() => rules.seedDocument('foundDogs/open', { finderId: 'ana', status: 'open' }));
+
+  test('can be listed by its finder', async () => {
+    await assertSucceeds(listPostsAs('ana'));
+  });
+
+  test("cannot be reached by another user's query for its finder", async () => {
+    await assertFails(listPostsAs('carla'));
+  });
+
+  test('is denied to an account that its finder blocked', async () => {
+    await assertFails(getDoc(doc(await rules.getUntrustedDb('blocked', 'ana'), 'foundDogs/open')));
+  });
 });
 
 describe('a closed post', () => {
@@ -30,11 +53,5 @@ describe('a closed post', () => {
 
   test('stays readable by its finder', async () => {
     await assertSucceeds(getDoc(doc(rules.getDb('ana'), 'foundDogs/old')));
-  });
-
-  test('cannot be reached by a query for its finder', async () => {
-    const foundDogs = collection(rules.getDb('carla'), 'foundDogs');
-
-    await assertFails(fetchPage(query(foundDogs, where('finderId', '==', 'ana'))));
   });
 });

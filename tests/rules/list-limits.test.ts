@@ -23,7 +23,7 @@ describe.each([
   ['savedPlaces', OWNER_FILTER],
   ['friendships', MEMBER_FILTER],
   ['conversations', MEMBER_FILTER],
-  ['lostReports', where('status', '==', 'missing')],
+  ['lostReports', OWNER_FILTER],
   ['posts', where('circleId', '==', null)],
   ['adoptionListings', where('status', '==', 'available')],
 ])('a list of %s', (path, filter) => {

@@ -20,8 +20,8 @@ interface ServerWrittenCollection {
   forgeries: Record<string, string | number | string[]>[];
   /** The fields that name the only readers. Without them, every signed-in user reads. */
   readerFields?: string[];
-  /** The field that a list by any signed-in user must fix. */
-  listField?: string;
+  /** The field that a list by any signed-in user must fix. Null when only its author lists it. */
+  listField?: string | null;
 }
 
 /** Declares the tests of a collection that clients read but never write. */
@@ -59,9 +59,15 @@ export function describeServerWrittenCollection(
         expect((await getDoc(getDocumentRef(uid))).data()).toEqual(document);
       });
 
-      test('allows any signed-in user to list it', async () => {
-        expect((await listByField('carla', listField)).size).toBe(1);
-      });
+      if (listField === null) {
+        test.each(Object.keys(document))('denies another user a list by %s', async (field) => {
+          await assertFails(listByField('carla', field));
+        });
+      } else {
+        test('allows any signed-in user to list it', async () => {
+          expect((await listByField('carla', listField)).size).toBe(1);
+        });
+      }
     }
 
     test('denies a read when signed out', async () => {

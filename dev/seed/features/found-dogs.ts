@@ -22,7 +22,7 @@ const FOUND_DOGS: SeedFoundDog[] = [
     size: 'medium',
     point: { lat: -34.9112, lng: -56.1648 },
     description:
-      'Black and white, no collar. She followed us home from the park and has had some water.',
+      'Black and white, blue collar. Her tag is too worn to read. She followed us home from the park.',
   },
   {
     id: 'found-terrier',
@@ -32,7 +32,7 @@ const FOUND_DOGS: SeedFoundDog[] = [
     custody: 'loose',
     size: 'small',
     point: { lat: -34.9087, lng: -56.1441 },
-    description: 'White with tan patches. He has a blue collar and would not let me near.',
+    description: 'White with tan patches. He has a red bandana and would not let me near.',
   },
 ];
 

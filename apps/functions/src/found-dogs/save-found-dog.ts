@@ -7,13 +7,15 @@ import {
   type updateFoundDogContract,
 } from '@crosspaws/domain/found-dogs/found-dog';
 import type { Point } from '@crosspaws/domain/geo/point';
-import { getCoveringTileIds, isInArea } from '@crosspaws/domain/geo/tiles';
-import { LOST_DOG_RADIUS_M, lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
+import { isInArea } from '@crosspaws/domain/geo/tiles';
+import { LOST_DOG_RADIUS_M } from '@crosspaws/domain/lost-dogs/lost-report';
 import { isEqual, uniq } from 'es-toolkit';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { getDocumentRef, listData, queryByField, requireData } from '../core/firestore';
+import { getDocumentRef, requireData } from '../core/firestore';
 import { createOnce } from '../core/write-receipts';
+import { invalidateArea } from '../gatherings/agenda-revisions';
+import { fetchMissingReports } from '../lost-dogs/nearby-reports';
 import { requirePastTime } from '../lost-dogs/past-time';
 import { getPublishedArea } from '../lost-dogs/published-area';
 import { assertOwnMedia, removeOwnedMedia } from '../media/media-ownership';
@@ -21,13 +23,11 @@ import { assertHasProfile } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 
 /** The owners of the open reports within `LOST_DOG_RADIUS_M` of `center`. */
-async function fetchSearchingUids(db: Firestore, center: Point): Promise<string[]> {
+async function fetchSearchingUids(context: CallerContext, center: Point): Promise<string[]> {
   const area = { center, radiusM: LOST_DOG_RADIUS_M };
-  const snapshot = await queryByField(db, lostReportCollection, 'status', 'missing')
-    .where('tileIds', 'array-contains-any', getCoveringTileIds([area]))
-    .orderBy('createdAt', 'desc')
-    .get();
-  const reports = listData(snapshot).filter((report) => isInArea(report, area));
+  const reports = (await fetchMissingReports(context, [area])).filter((report) =>
+    isInArea(report, area),
+  );
   return uniq(reports.map(({ ownerId }) => ownerId));
 }
 
@@ -55,7 +55,7 @@ export async function createFoundDog(
   const { db, uid, now } = context;
   assertOwnMedia(context, [details.photoUrl]);
   const area = getPublishedArea(context, point);
-  const searchingUids = await fetchSearchingUids(db, area);
+  const searchingUids = await fetchSearchingUids(context, area);
   const target = { collection: foundDogCollection, id, ownerField: 'finderId' } as const;
 
   await createOnce(context, target, async (transaction) => {
@@ -69,6 +69,7 @@ export async function createFoundDog(
       finderId: uid,
       createdAt: now,
     });
+    invalidateArea(db, transaction, 'found', area);
     queueFoundNotification(context, transaction, id, searchingUids);
   });
 }
@@ -81,7 +82,7 @@ export async function updateFoundDog(
   const { point, foundAt, ...details } = changes;
   assertOwnMedia(context, [details.photoUrl ?? null]);
   const area = point && getPublishedArea(context, point);
-  const searchingUids = area ? await fetchSearchingUids(db, area) : [];
+  const searchingUids = area ? await fetchSearchingUids(context, area) : [];
   const foundDogRef = getDocumentRef(db, foundDogCollection, id);
 
   await db.runTransaction(async (transaction) => {
@@ -100,6 +101,7 @@ export async function updateFoundDog(
       await removeOwnedMedia(context, uid, [savedDog.photoUrl]);
     }
     transaction.set(foundDogRef, foundDog);
+    if (area) invalidateArea(db, transaction, 'found', area);
     queueFoundNotification(context, transaction, id, searchingUids);
   });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   agendaRevisionCollection,
   getAreaRevisionId,
-  type GatheringKind,
+  type AreaListKind,
 } from '@crosspaws/domain/gatherings/agenda';
 import type { Located } from '@crosspaws/domain/geo/tiles';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
@@ -21,7 +21,7 @@ export function invalidateAgendas(db: Firestore, transaction: Transaction, uids:
 export function invalidateArea(
   db: Firestore,
   transaction: Transaction,
-  kind: GatheringKind,
+  kind: AreaListKind,
   { tileIds: [finestTileId] }: Located,
 ): void {
   writeRevision(db, transaction, getAreaRevisionId(kind, finestTileId));

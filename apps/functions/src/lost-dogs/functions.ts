@@ -5,6 +5,7 @@ import {
   retryLostAlertContract,
   updateLostReportContract,
 } from '@crosspaws/domain/lost-dogs/lost-report';
+import { listNearbyReportsContract } from '@crosspaws/domain/lost-dogs/nearby-reports';
 import {
   dismissSightingContract,
   reportSightingContract,
@@ -13,6 +14,7 @@ import {
 import { createCallable } from '../core/callable';
 import type { ServicesProvider } from '../core/services';
 import { markReunited } from './mark-reunited';
+import { listNearbyReports } from './nearby-reports';
 import { deleteLostReport } from './remove-lost-report';
 import { dismissSighting } from './remove-sighting';
 import { reportSighting } from './report-sighting';
@@ -21,6 +23,7 @@ import { updateSighting } from './update-sighting';
 
 export function createLostDogFunctions(getServices: ServicesProvider) {
   return {
+    listNearbyReports: createCallable(getServices, listNearbyReportsContract, listNearbyReports),
     createLostReport: createCallable(getServices, createLostReportContract, createLostReport),
     updateLostReport: createCallable(getServices, updateLostReportContract, updateLostReport),
     retryLostAlert: createCallable(getServices, retryLostAlertContract, retryLostAlert),

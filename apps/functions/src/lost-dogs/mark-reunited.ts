@@ -8,6 +8,7 @@ import { sightingReporterCollection } from '@crosspaws/domain/lost-dogs/sighting
 import { uniq } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, listData, queryByField, requireData } from '../core/firestore';
+import { invalidateArea } from '../gatherings/agenda-revisions';
 import { queueNotification } from '../notifications/queue-notification';
 import { getOpenReportLockRef } from './open-report-lock';
 
@@ -29,6 +30,7 @@ export async function markReunited(
     );
     transaction.update(reportRef, { status: 'reunited', resolvedAt: now });
     transaction.delete(getOpenReportLockRef(db, report.dog.id));
+    invalidateArea(db, transaction, 'reunited', report);
     queueNotification(context, transaction, {
       type: 'lost-dog-reunited',
       params: { dogName: report.dog.name },

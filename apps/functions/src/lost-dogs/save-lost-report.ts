@@ -18,6 +18,7 @@ import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { createOnce } from '../core/write-receipts';
 import { requireOwnDog } from '../dogs/dog-queries';
+import { invalidateArea } from '../gatherings/agenda-revisions';
 import { assertHasProfile } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 import { getOpenReportLockRef } from './open-report-lock';
@@ -64,6 +65,7 @@ export async function createLostReport(
     };
     transaction.create(lock.ref, { id: dogId });
     transaction.create(getDocumentRef(db, lostReportCollection, id), report);
+    invalidateArea(db, transaction, 'missing', report);
     queueNearbyNotification(context, transaction, report);
   });
 }
@@ -96,6 +98,7 @@ export async function updateLostReport(
       alertStatus: 'sending',
       lostAt: getLostAt(savedReport),
     });
+    invalidateArea(db, transaction, 'missing', report);
     queueNearbyNotification(context, transaction, report);
   });
 }

@@ -3,7 +3,6 @@ import { LOST_DOG_RADIUS_M, type LostReport } from '@crosspaws/domain/lost-dogs/
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveList } from '../../hooks/core/use-live-list';
-import { useNow } from '../../hooks/core/use-now';
 import { getFoundDogsQuery } from '../../lib/found-dogs/found-dog-queries';
 import { LoadMoreButton } from '../offline/LoadMoreButton';
 import { LoadStateRow } from '../offline/LoadStateRow';
@@ -11,7 +10,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { SectionLabel } from '../ui/SectionLabel';
 import { FoundDogRow } from './FoundDogRow';
 
-const COLLAPSED_ROW_COUNT = 3;
+const COLLAPSED_ROW_COUNT = 2;
 
 interface NearbyFindsProps {
   report: LostReport;
@@ -21,10 +20,7 @@ interface NearbyFindsProps {
 export function NearbyFinds({ report }: NearbyFindsProps) {
   const { t } = useTranslation(['found-dogs', 'common']);
   const [isExpanded, setIsExpanded] = useState(false);
-  const query = getFoundDogsQuery(
-    [{ center: toPoint(report), radiusM: LOST_DOG_RADIUS_M }],
-    useNow(),
-  );
+  const query = getFoundDogsQuery([{ center: toPoint(report), radiusM: LOST_DOG_RADIUS_M }]);
   const finds = useLiveList({ ...query, cacheKey: `found-dogs/reports/${report.id}` });
   const isCollapsed = !isExpanded && finds.items.length > COLLAPSED_ROW_COUNT;
   const visibleFinds = isCollapsed ? finds.items.slice(0, COLLAPSED_ROW_COUNT) : finds.items;

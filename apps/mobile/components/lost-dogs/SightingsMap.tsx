@@ -11,12 +11,13 @@ import type { NumberedSighting } from '../../hooks/lost-dogs/use-sightings';
 import { formatTimeAgo } from '../../lib/i18n/format';
 import { listTrailPoints, placeTrailPins } from '../../lib/lost-dogs/search-trail';
 import type { MapViewport } from '../../services/map/map-service';
-import { radii } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { MapPin } from '../map/MapPin';
 import { STREET_ZOOM, ThemedMap } from '../map/ThemedMap';
 import { LastSeenArea } from './LastSeenArea';
 import { PublishedArea } from './PublishedArea';
 
+const ASPECT_RATIO = 3 / 2;
 const TRAIL_WIDTH = 3;
 /** The camera's margin, as a fraction of the trail's extent. */
 const MARGIN_RATIO = 0.3;
@@ -43,7 +44,7 @@ export function SightingsMap({ report, sightings, onSelect }: SightingsMapProps)
   const { t } = useTranslation('lost-dogs');
   const { map } = useServices();
   const { colors, tones } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
   const now = useNow();
   const [viewport, setViewport] = useState<MapViewport>({
     center: toPoint(report),
@@ -56,7 +57,9 @@ export function SightingsMap({ report, sightings, onSelect }: SightingsMapProps)
     caption: index === 0 ? formatTimeAgo(sighting.seenAt, now) : undefined,
   }));
   const lastSeenPin = { point: toPoint(report), caption: t('map.lastSeen') };
-  const placements = placeTrailPins(lastSeenPin, pins, { viewport, fontScale });
+  const width = windowWidth - 2 * spacing.lg;
+  const viewportSize = { width, height: width / ASPECT_RATIO };
+  const placements = placeTrailPins(lastSeenPin, pins, { viewport, viewportSize, fontScale });
 
   return (
     <View style={styles.frame}>
@@ -101,5 +104,5 @@ export function SightingsMap({ report, sightings, onSelect }: SightingsMapProps)
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 3 / 2, borderRadius: radii.card, overflow: 'hidden' },
+  frame: { aspectRatio: ASPECT_RATIO, borderRadius: radii.card, overflow: 'hidden' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNearbyListingCount } from '../../hooks/adoption/use-listing-count';
 import { useJoinedCircleIds } from '../../hooks/circles/use-circles';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
-import { useMissingDogCount } from '../../hooks/lost-dogs/use-nearby-lost-reports';
+import { useNearbyLostReports } from '../../hooks/lost-dogs/use-nearby-lost-reports';
 import { spacing } from '../../theme/tokens';
 import { SitRequestCount } from '../sit-requests/SitRequestCount';
 import { AppText } from '../ui/AppText';
@@ -44,7 +44,7 @@ function CommunityTile({ routeName, count, hasMore, ...iconProps }: CommunityTil
 }
 
 export function CommunityTiles() {
-  const missingDogCount = useMissingDogCount();
+  const lostReports = useNearbyLostReports();
   const circleCount = useJoinedCircleIds().length;
   const listingCount = useNearbyListingCount();
 
@@ -54,7 +54,8 @@ export function CommunityTiles() {
         routeName="LostDogs"
         icon="map-marker-alert"
         tone="red"
-        count={missingDogCount}
+        count={lostReports.items.length}
+        hasMore={lostReports.hasMore}
       />
       <CommunityTile routeName="Circles" icon="account-group" tone="blue" count={circleCount} />
       <SitRequestCount>

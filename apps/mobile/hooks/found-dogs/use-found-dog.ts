@@ -6,13 +6,12 @@ import {
 } from '../../lib/found-dogs/found-dog-queries';
 import { useLiveDocument, type LiveDocument } from '../core/use-live-document';
 import { mergeLiveLists, useLiveList } from '../core/use-live-list';
-import { useNow } from '../core/use-now';
 import { useSession } from '../core/use-session';
 import { useAlertAreas } from '../lost-dogs/use-nearby-lost-reports';
 
 /** The open posts around the user and their home area, and the user's own at any distance. */
 export function useFoundDogs() {
-  const nearbyQuery = getFoundDogsQuery(useAlertAreas(), useNow());
+  const nearbyQuery = getFoundDogsQuery(useAlertAreas());
   return mergeLiveLists([
     useLiveList({ ...nearbyQuery, cacheKey: 'found-dogs/nearby' }),
     useLiveList(getOwnFoundDogsQuery(useSession().uid)),

@@ -15,12 +15,12 @@ import { useNearbyCenter } from '../map/use-nearby-center';
 import { useOwnLostReports } from './use-lost-report';
 import { useAlertAreas, useNearbyLostReports } from './use-nearby-lost-reports';
 
-const SECTIONS = ['own', 'missing', 'nearHome', 'found', 'reunited'] as const;
+const SECTIONS = ['own', 'ownFound', 'missing', 'nearHome', 'found', 'reunited'] as const;
 
 type FindMeRecord = Synced<LostReport> | Synced<FoundDog>;
 
 function getSection(record: FindMeRecord, uid: string, center: Point): (typeof SECTIONS)[number] {
-  if ('finderId' in record) return record.finderId === uid ? 'own' : 'found';
+  if ('finderId' in record) return record.finderId === uid ? 'ownFound' : 'found';
   if (record.status === 'reunited') return 'reunited';
   if (record.ownerId === uid) return 'own';
   return getDistanceM(center, record) <= LOST_DOG_RADIUS_M ? 'missing' : 'nearHome';
@@ -34,7 +34,7 @@ export function useFindMeRows() {
   const areas = useAlertAreas();
   const list = mergeLiveLists<FindMeRecord>([
     useNearbyLostReports(),
-    useLiveList(getReunitedReportsQuery(areas, now)),
+    useLiveList(getReunitedReportsQuery(areas)),
     useOwnLostReports(),
     useFoundDogs(),
   ]);

@@ -1,54 +1,84 @@
-import { HOME_AREA_ERROR_M } from '@crosspaws/domain/account/home-area';
-import { HOUR_MS } from '@crosspaws/domain/core/time';
-import type { Point } from '@crosspaws/domain/geo/point';
-import type { Area } from '@crosspaws/domain/geo/tiles';
+import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
+import { getAreaRevisionId } from '@crosspaws/domain/gatherings/agenda';
+import { toPoint, type Point } from '@crosspaws/domain/geo/point';
+import { getCoveringTileIds, type Area } from '@crosspaws/domain/geo/tiles';
 import {
   LOST_DOG_RADIUS_M,
-  REUNITED_LISTING_DURATION_MS,
   lostReportCollection,
   type LostReport,
 } from '@crosspaws/domain/lost-dogs/lost-report';
+import {
+  HOME_ALERT_RADIUS_M,
+  listNearbyReportsContract,
+  MAX_REPORT_LIMIT,
+  type ReportKind,
+} from '@crosspaws/domain/lost-dogs/nearby-reports';
 import {
   sightingCollection,
   sightingReporterCollection,
   type Sighting,
   type SightingReporter,
 } from '@crosspaws/domain/lost-dogs/sighting';
+import { uniq } from 'es-toolkit/array';
+import { callFunction } from '../firebase/call-function';
 import type { DocumentQuery, ListQuery } from '../firebase/live-query';
+import { listenToSummaries } from '../gatherings/summary-listener';
 
 const REPORT_PAGE_SIZE = 50;
 const SIGHTING_PAGE_SIZE = 50;
-/** Open reports are counted and pinned, so they are not paged. The limit applies to whole tiles. */
-const MAX_OPEN_REPORT_COUNT = 500;
+/** Nearby reports are counted and pinned, and the map has no way to page. */
+const NEARBY_PAGE_SIZE = 200;
 
 /** Every point from which an alert reaches the user. */
 export function getAlertAreas(position: Point, homeArea: Point): Area[] {
   return [
-    { center: position, radiusM: LOST_DOG_RADIUS_M },
-    { center: homeArea, radiusM: LOST_DOG_RADIUS_M + HOME_AREA_ERROR_M },
+    { center: toPoint(position), radiusM: LOST_DOG_RADIUS_M },
+    { center: homeArea, radiusM: HOME_ALERT_RADIUS_M },
   ];
+}
+
+/** The rules allow no list of others' reports, so a callable supplies the ids, nearest first. */
+export function getNearbyReportsQuery<T extends StoredDocument>(
+  collection: Collection<T>,
+  kind: ReportKind,
+  areas: Area[],
+): Omit<ListQuery<T>, 'filters'> {
+  return {
+    collection,
+    areas,
+    limit: NEARBY_PAGE_SIZE,
+    maxLimit: MAX_REPORT_LIMIT,
+    startListener(context, limit, observer) {
+      const tileIds = getCoveringTileIds(areas);
+      const request = {
+        key: [kind, tileIds, limit],
+        revisionIds: [context.uid, ...uniq(tileIds.map((id) => getAreaRevisionId(kind, id)))],
+        fetchIds: () =>
+          callFunction(context.services.firebase, listNearbyReportsContract, {
+            kind,
+            areas,
+            limit,
+          }),
+      };
+      return listenToSummaries(context, collection, request, observer);
+    },
+  };
 }
 
 export function getMissingReportsQuery(areas: Area[]): ListQuery<LostReport> {
   return {
-    collection: lostReportCollection,
+    ...getNearbyReportsQuery(lostReportCollection, 'missing', areas),
     filters: [['status', '==', 'missing']],
-    areas,
     orderBy: ['createdAt', 'desc'],
-    limit: MAX_OPEN_REPORT_COUNT,
     cacheKey: 'lost-reports/missing',
   };
 }
 
-/** The bound is rounded down to the hour; readers apply the exact one with `isReportListed`. */
-export function getReunitedReportsQuery(areas: Area[], now: number): ListQuery<LostReport> {
-  const hourStart = now - (now % HOUR_MS);
+export function getReunitedReportsQuery(areas: Area[]): ListQuery<LostReport> {
   return {
-    collection: lostReportCollection,
-    filters: [['resolvedAt', '>=', hourStart - REUNITED_LISTING_DURATION_MS]],
-    areas,
+    ...getNearbyReportsQuery(lostReportCollection, 'reunited', areas),
+    filters: [['status', '==', 'reunited']],
     orderBy: ['resolvedAt', 'desc'],
-    limit: REPORT_PAGE_SIZE,
     cacheKey: 'lost-reports/reunited',
   };
 }

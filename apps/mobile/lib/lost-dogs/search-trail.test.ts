@@ -8,8 +8,11 @@ const VIEWPORT = { center: LAST_SEEN_POINT, zoom: 15 };
 
 function placeSighting(point: typeof LAST_SEEN_POINT) {
   const lastSeenPin = { point: LAST_SEEN_POINT, caption: 'Last seen' };
-  return placeTrailPins(lastSeenPin, [{ point }], { viewport: VIEWPORT, fontScale: 1 }).sightings[0]
-    .point;
+  return placeTrailPins(lastSeenPin, [{ point }], {
+    viewport: VIEWPORT,
+    viewportSize: { width: 360, height: 240 },
+    fontScale: 1,
+  }).sightings[0].point;
 }
 
 test.each([

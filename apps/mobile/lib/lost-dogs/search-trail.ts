@@ -2,13 +2,11 @@ import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import type { Sighting } from '@crosspaws/domain/lost-dogs/sighting';
 import { sortBy } from 'es-toolkit/array';
-import type { MapViewport } from '../../services/map/map-service';
 import { sizes } from '../../theme/tokens';
-import { createMarkerSpace } from '../map/marker-space';
+import { createMarkerSpace, type MarkerSpaceOptions } from '../map/marker-space';
 
 export const LOST_PIN_SIZE = { width: sizes.avatarLarge, height: sizes.avatarLarge };
 const SIGHTING_PIN_SIZE = { width: sizes.touchTarget, height: sizes.touchTarget };
-const UNBOUNDED_SIZE = { width: Infinity, height: Infinity };
 
 /** The last-seen point and the sightings, earliest first. The last is the dog's latest known point. */
 export function listTrailPoints(
@@ -23,9 +21,9 @@ export function listTrailPoints(
 export function placeTrailPins(
   lastSeenPin: { point: Point; caption: string },
   pins: { point: Point; caption?: string }[],
-  view: { viewport: MapViewport; fontScale: number },
+  view: Omit<MarkerSpaceOptions, 'route'>,
 ) {
-  const space = createMarkerSpace({ ...view, viewportSize: UNBOUNDED_SIZE, route: null });
+  const space = createMarkerSpace({ ...view, route: null });
   const { point, box } = space.placeMarker(lastSeenPin.point, LOST_PIN_SIZE);
   const markers = pins.map((pin) => ({
     ...pin,

@@ -45,6 +45,8 @@ interface Pin {
   id: string;
   point: Point;
   caption?: string;
+  /** Defaults to a touch target. */
+  size?: Size;
 }
 
 export interface LayoutOptions extends GroupingOptions, MarkerSpaceOptions {
@@ -140,7 +142,7 @@ export function layOutMarkers(dogs: ActiveDog[], layoutOptions: LayoutOptions): 
   if (options.endPoint) space.reserveBox(options.endPoint, PIN_SIZE);
   const placedPins = options.pins.map((pin) => ({
     ...pin,
-    ...space.placeMarker(pin.point, PIN_SIZE),
+    ...space.placeMarker(pin.point, pin.size ?? PIN_SIZE),
   }));
   const placedGroups = prominentGroups.map((group) => placeProminentGroup(space, group, options));
 

@@ -14,7 +14,7 @@ export function isMapOnScreen(): boolean {
 }
 
 /** Tells the screen reader while the map is on screen, and shows a local notification otherwise. */
-async function announceText({ services }: UserContext, text: AlertText): Promise<void> {
+export async function announceText({ services }: UserContext, text: AlertText): Promise<void> {
   if (isMapOnScreen()) {
     AccessibilityInfo.announceForAccessibility(`${text.title}. ${text.body}`);
     return;

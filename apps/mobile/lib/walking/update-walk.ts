@@ -9,6 +9,7 @@ import type { LocationFix } from '../../services/location/location-service';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { usePresenceStore } from '../../stores/presence-store';
 import { recordFix } from '../../stores/session-store';
+import { announceSearchAreas } from '../lost-dogs/search-areas';
 import { pollPresence } from '../presence/presence-feed';
 import { publishWalkFix } from '../presence/sharing';
 import type { UserContext } from '../offline/user-context';
@@ -83,6 +84,7 @@ export async function updateWalk(context: UserContext, fixes: LocationFix[] = []
     walk.destination &&
     hasLeftDestination(walk.destination, route, acceptedFix);
   if (hasDeparted) tasks.push(changeDestination(context, { destination: null }));
+  if (acceptedFix) tasks.push(announceSearchAreas(context, walk.startedAt, acceptedFix));
   if (acceptedFix && isRouteRequestDue(walk, route, now)) tasks.push(reloadRoute(context));
   if (reachedDestination) tasks.push(announceArrival(context, reachedDestination));
   if (reachedDestination || now - savedAt >= SAVE_INTERVAL_MS) tasks.push(saveWalk(context));

@@ -14,7 +14,6 @@ import { NotificationPermissionNotice } from '../../components/notifications/Not
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
-import { Chip } from '../../components/ui/Chip';
 import { HeroScreen } from '../../components/ui/HeroScreen';
 import { IconButton } from '../../components/ui/IconButton';
 import { LinkedText } from '../../components/ui/LinkedText';
@@ -41,9 +40,6 @@ function ReportDetail({ report }: ReportDetailProps) {
 
   const headerAction = (
     <>
-      {isMissing && !isOwner && (
-        <Chip icon="export-variant" label={t('poster.share')} onPress={viewModel.openPoster} />
-      )}
       {isSearching && (
         <IconButton icon="pencil" label={t('report.edit')} onPress={viewModel.openEditor} />
       )}
@@ -61,7 +57,10 @@ function ReportDetail({ report }: ReportDetailProps) {
       />
     </ButtonRow>
   ) : (
-    <Button label={t('sightings.report')} onPress={() => viewModel.openSightingEditor()} />
+    <ButtonRow>
+      <Button variant="secondary" label={t('poster.share')} onPress={viewModel.openPoster} />
+      <Button label={t('sightings.report')} onPress={() => viewModel.openSightingEditor()} />
+    </ButtonRow>
   );
   const searchSteps = isSearching && (
     <SearchSteps dog={report.dog} isFirstHour={isFirstHour} onSearch={viewModel.openLatestRoute} />

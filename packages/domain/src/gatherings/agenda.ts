@@ -4,6 +4,7 @@ import { STANDARD_RATE_LIMIT, type Contract } from '../core/contract';
 import { compositeIdSchema, idSchema } from '../core/fields';
 import { HOUR_MS } from '../core/time';
 import { pointSchema } from '../geo/point';
+import type { ReportKind } from '../lost-dogs/nearby-reports';
 
 export const AGENDA_RADIUS_M = 5000;
 export const MAX_AGENDA_LIMIT = 400;
@@ -14,6 +15,7 @@ const REVISION_ZOOM = 11;
 const gatheringKindSchema = z.enum(['walk', 'event']);
 
 export type GatheringKind = z.infer<typeof gatheringKindSchema>;
+export type AreaListKind = GatheringKind | ReportKind;
 
 /**
  * Changes when a list of ids may have changed, which tells the app to ask again. `id` is a uid or
@@ -24,7 +26,7 @@ export const agendaRevisionCollection = defineCollection(
   z.object({ id: compositeIdSchema, revision: z.string() }),
 );
 
-export function getAreaRevisionId(kind: GatheringKind, tileId: string): string {
+export function getAreaRevisionId(kind: AreaListKind, tileId: string): string {
   return `${kind}_${tileId.slice(0, REVISION_ZOOM)}`;
 }
 

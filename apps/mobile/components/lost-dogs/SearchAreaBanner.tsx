@@ -1,0 +1,51 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../hooks/core/use-session';
+import { useNearbyLostReports } from '../../hooks/lost-dogs/use-nearby-lost-reports';
+import { useReportNavigation } from '../../hooks/lost-dogs/use-report-navigation';
+import {
+  dismissSearchAlert,
+  formatSearchAlert,
+  setSearchAreas,
+} from '../../lib/lost-dogs/search-areas';
+import { useSearchAreaStore } from '../../stores/search-area-store';
+import { sizes } from '../../theme/tokens';
+import { DogPortrait } from '../dogs/DogPortrait';
+import { Notice } from '../ui/Notice';
+
+interface SearchAreaBannerProps {
+  walkStartedAt: number;
+}
+
+/** Feeds the running walk with the open reports, and shows those whose search area it has entered. */
+export function SearchAreaBanner({ walkStartedAt }: SearchAreaBannerProps) {
+  const { t } = useTranslation('dogs');
+  const session = useSession();
+  const openReports = useReportNavigation();
+  const { status, items } = useNearbyLostReports();
+  const state = useSearchAreaStore();
+  const { report } = session.services.errorReporter;
+
+  useEffect(() => {
+    if (status === 'ready') setSearchAreas(session, items).catch(report);
+  }, [session, status, items, report]);
+
+  const areas = state.areas.filter(
+    ({ id }) => state.enteredIds.includes(id) && !state.dismissedIds.includes(id),
+  );
+  if (state.walkStartedAt !== walkStartedAt || areas.length === 0) return null;
+
+  const { title, body } = formatSearchAlert(areas);
+  return (
+    <Notice
+      isFloating
+      tone="red"
+      icon="map-marker-alert"
+      leading={<DogPortrait dog={areas[0].dog} size={sizes.avatarLarge} />}
+      title={title}
+      message={body}
+      action={{ label: t('profile.viewReport'), onPress: () => openReports(areas) }}
+      onDismiss={() => dismissSearchAlert(session).catch(report)}
+    />
+  );
+}
