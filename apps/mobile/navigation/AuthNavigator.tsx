@@ -1,5 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { PrivacyPolicyScreen } from '../screens/account/PrivacyPolicyScreen';
+import { SupportScreen } from '../screens/account/SupportScreen';
 import { CreateAccountScreen } from '../screens/auth/CreateAccountScreen';
 import { PasswordResetScreen } from '../screens/auth/PasswordResetScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
@@ -33,6 +35,8 @@ export function AuthNavigator() {
             <AuthStack.Screen name="SignInCode" component={SignInCodeScreen} />
             <AuthStack.Screen name="PasswordReset" component={PasswordResetScreen} />
             <AuthStack.Screen name="Terms" component={TermsScreen} />
+            <AuthStack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
+            <AuthStack.Screen name="Support" component={SupportScreen} />
           </>
         )}
       </AuthStack.Navigator>

@@ -7,6 +7,8 @@ export type AuthParams = {
   VerifyEmail: { email: string };
   PasswordReset: { email: string };
   Terms: undefined;
+  PrivacyPolicy: undefined;
+  Support: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthParams> = NativeStackScreenProps<

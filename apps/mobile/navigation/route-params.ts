@@ -89,6 +89,8 @@ export type RouteParams = {
   Preferences: undefined;
   Privacy: undefined;
   Terms: undefined;
+  PrivacyPolicy: undefined;
+  Support: undefined;
   Credits: undefined;
   ChangePassword: undefined;
   DeleteAccount: undefined;

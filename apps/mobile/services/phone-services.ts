@@ -39,7 +39,7 @@ export function createPhoneServices({
     location: phoneLocationService,
     mediaStore: createMediaStore(firebase, phoneFileService, mediaBaseUrl),
     pushSender: phonePushSender,
-    notifications: createPhoneNotificationService(),
+    notifications: createPhoneNotificationService(errorReporter),
     dialogs: phoneDialogService,
     datePicker: { Picker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker },
     files: phoneFileService,

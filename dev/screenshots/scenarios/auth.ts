@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getButton, getField } from '../../../tests/support/browser/locators';
-import { openScreen } from '../../../tests/support/browser/preview-page';
+import { configureSimulator, openScreen } from '../../../tests/support/browser/preview-page';
 import { TEST_PASSWORD } from '../../seed/logins';
 import type { Scenario, ScenarioContext } from '../scenario';
 
@@ -30,7 +30,7 @@ async function captureSignUp(context: ScenarioContext): Promise<void> {
   await getField(page, t('auth:code.label')).fill(code);
 }
 
-async function captureOnboarding({ page, t, captureScreen }: ScenarioContext): Promise<void> {
+async function captureStepsBeforeHome({ page, t, captureScreen }: ScenarioContext): Promise<void> {
   await getField(page, t('onboarding:name.label')).fill('Sofía');
   await captureScreen('onboarding-name');
 
@@ -40,6 +40,11 @@ async function captureOnboarding({ page, t, captureScreen }: ScenarioContext): P
 
   await getButton(page, t('common:actions.continue')).click();
   await getButton(page, t('onboarding:home.save')).waitFor();
+}
+
+async function captureOnboarding(context: ScenarioContext): Promise<void> {
+  const { page, t, captureScreen } = context;
+  await captureStepsBeforeHome(context);
   await captureScreen('onboarding-home');
 
   await getButton(page, t('onboarding:home.save')).click();
@@ -64,6 +69,31 @@ export const scenarios: Scenario[] = [
       await getButton(page, t('auth:signIn')).click();
       await page.getByText(t('errors:wrong-credentials')).waitFor();
       await captureScreen('sign-in-error');
+    },
+  },
+  {
+    name: 'legal',
+    async run({ page, t, captureScreen }) {
+      await getButton(page, t('account:screens.Support')).click();
+      await page.getByText(t('legal:support.title')).waitFor();
+      await captureScreen('support');
+
+      await page.reload();
+      await getButton(page, t('account:screens.PrivacyPolicy')).click();
+      await page.getByText(t('legal:policy.summary.title')).waitFor();
+      await captureScreen('privacy-policy');
+      await page.getByText(t('legal:support.deletionHint')).scrollIntoViewIfNeeded();
+      await captureScreen('privacy-policy-end');
+    },
+  },
+  {
+    name: 'location-refused',
+    async run(context) {
+      const { page, captureScreen } = context;
+      await captureSignUp(context);
+      await configureSimulator(page, { permission: 'denied' });
+      await captureStepsBeforeHome(context);
+      await captureScreen('onboarding-home-refused');
     },
   },
   {

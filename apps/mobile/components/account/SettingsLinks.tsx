@@ -12,6 +12,8 @@ const LINKS = [
   { routeName: 'ChangePassword', icon: 'lock', tone: 'blue' },
   { routeName: 'BlockedOwners', icon: 'account-cancel', tone: 'neutral' },
   { routeName: 'Outbox', icon: 'cloud-upload', tone: 'neutral' },
+  { routeName: 'Support', icon: 'lifebuoy', tone: 'neutral' },
+  { routeName: 'PrivacyPolicy', icon: 'shield-check', tone: 'neutral' },
   { routeName: 'Terms', icon: 'file-document', tone: 'neutral' },
   { routeName: 'Credits', icon: 'map-legend', tone: 'neutral' },
 ] as const;

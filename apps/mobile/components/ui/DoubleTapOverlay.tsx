@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useTapStore } from '../../stores/tap-store';
 import { DOUBLE_TAP_INTERVAL_MS, DOUBLE_TAP_RADIUS } from './double-tap-guard';
 
@@ -24,7 +25,10 @@ export function DoubleTapOverlay() {
   };
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.frame]}>
-      <View collapsable={false} style={[styles.overlay, position]} />
+      {/* On Android, gestures pass through a transparent view that has no gesture of its own. */}
+      <GestureDetector gesture={Gesture.Tap()}>
+        <View collapsable={false} style={[styles.overlay, position]} />
+      </GestureDetector>
     </View>
   );
 }

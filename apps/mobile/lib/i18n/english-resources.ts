@@ -12,6 +12,7 @@ import foundDogs from './locales/en/found-dogs.json';
 import friends from './locales/en/friends.json';
 import gallery from './locales/en/gallery.json';
 import health from './locales/en/health.json';
+import legal from './locales/en/legal.json';
 import lostDogs from './locales/en/lost-dogs.json';
 import media from './locales/en/media.json';
 import moderation from './locales/en/moderation.json';
@@ -42,6 +43,7 @@ export const englishResources = {
   friends,
   gallery,
   health,
+  legal,
   'lost-dogs': lostDogs,
   media,
   moderation,

@@ -13,6 +13,7 @@ import foundDogs from './locales/es/found-dogs.json';
 import friends from './locales/es/friends.json';
 import gallery from './locales/es/gallery.json';
 import health from './locales/es/health.json';
+import legal from './locales/es/legal.json';
 import lostDogs from './locales/es/lost-dogs.json';
 import media from './locales/es/media.json';
 import moderation from './locales/es/moderation.json';
@@ -44,6 +45,7 @@ export const spanishResources: typeof englishResources = {
   friends,
   gallery,
   health,
+  legal,
   'lost-dogs': lostDogs,
   media,
   moderation,

@@ -1,6 +1,6 @@
 import { signInSchema } from '@crosspaws/domain/auth/credentials';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AuthPage } from '../../components/auth/AuthPage';
 import { EmailField } from '../../components/auth/EmailField';
 import { FormError } from '../../components/form/FormError';
@@ -14,7 +14,7 @@ import type { AuthScreenProps } from '../../navigation/auth-params';
 import { useAuthStore } from '../../stores/auth-store';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'account']);
   const { firebase } = useServices();
   const hasSessionEnded = useAuthStore((state) => state.hasSessionEnded);
   const form = useCredentialsForm({
@@ -63,7 +63,25 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
           label={t('reset.open')}
           onPress={() => navigation.navigate('PasswordReset', { email: form.getEmail() })}
         />
+        <View style={styles.legalLinks}>
+          <Button
+            variant="plain"
+            size="small"
+            label={t('account:screens.PrivacyPolicy')}
+            onPress={() => navigation.navigate('PrivacyPolicy')}
+          />
+          <Button
+            variant="plain"
+            size="small"
+            label={t('account:screens.Support')}
+            onPress={() => navigation.navigate('Support')}
+          />
+        </View>
       </View>
     </AuthPage>
   );
 }
+
+const styles = StyleSheet.create({
+  legalLinks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

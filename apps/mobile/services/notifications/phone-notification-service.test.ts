@@ -1,13 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { Platform } from 'react-native';
 import { createPhoneNotificationService } from './phone-notification-service';
+import { isTokenDeletionPending } from './phone-push-sender';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications');
+jest.mock('./phone-push-sender');
 
 const native = jest.mocked(Notifications);
 const CHANNEL_NAMES = { proximity: 'Dogs nearby', updates: 'Updates' };
 const TAP_DATA = { conversationId: 'conversation-1' };
+
+function createService() {
+  return createPhoneNotificationService({ report: jest.fn() });
+}
 
 function setPermission(granted: boolean, canAskAgain: boolean) {
   const { DENIED, GRANTED } = Notifications.PermissionStatus;
@@ -37,7 +45,8 @@ function emitResponse(identifier: string) {
 }
 
 beforeEach(() => {
-  jest.resetAllMocks();
+  jest.clearAllMocks();
+  native.getNotificationChannelAsync.mockResolvedValue(null);
   jest.replaceProperty(Platform, 'OS', 'android');
 });
 
@@ -48,7 +57,7 @@ describe('permission', () => {
   ])('is %s when it is not granted with canAskAgain %s', async (expected, canAskAgain) => {
     setPermission(false, canAskAgain);
 
-    expect(await createPhoneNotificationService().getPermission()).toBe(expected);
+    expect(await createService().getPermission()).toBe(expected);
   });
 
   test.each([
@@ -57,9 +66,8 @@ describe('permission', () => {
   ] as const)('on %s, a grant without channels is %s', async (platform, expected) => {
     jest.replaceProperty(Platform, 'OS', platform);
     setPermission(true, true);
-    native.getNotificationChannelAsync.mockResolvedValue(null);
 
-    expect(await createPhoneNotificationService().getPermission()).toBe(expected);
+    expect(await createService().getPermission()).toBe(expected);
   });
 
   test.each(Object.entries(CHANNEL_NAMES))(
@@ -67,7 +75,7 @@ describe('permission', () => {
     async (id, name) => {
       setPermission(true, true);
 
-      await createPhoneNotificationService().promptForPermission(CHANNEL_NAMES);
+      await createService().promptForPermission(CHANNEL_NAMES);
 
       expect(native.setNotificationChannelAsync).toHaveBeenCalledWith(
         id,
@@ -79,7 +87,7 @@ describe('permission', () => {
   test('the prompt follows the creation of the channels', async () => {
     setPermission(true, true);
 
-    await createPhoneNotificationService().promptForPermission(CHANNEL_NAMES);
+    await createService().promptForPermission(CHANNEL_NAMES);
 
     const lastChannelCall = Math.max(
       ...native.setNotificationChannelAsync.mock.invocationCallOrder,
@@ -91,7 +99,7 @@ describe('permission', () => {
 });
 
 test('a proximity alert sounds on its own channel', async () => {
-  await createPhoneNotificationService().showProximityAlert({ title: 'Thor', body: 'Ahead' });
+  await createService().showProximityAlert({ title: 'Thor', body: 'Ahead' });
 
   expect(native.scheduleNotificationAsync).toHaveBeenCalledWith({
     content: { title: 'Thor', body: 'Ahead', sound: true, interruptionLevel: 'timeSensitive' },
@@ -106,13 +114,20 @@ describe('a push in the foreground', () => {
   }
 
   test('is hidden while its data is suppressed', async () => {
-    createPhoneNotificationService().suppressPushes((data) => data === TAP_DATA);
+    createService().suppressPushes((data) => data === TAP_DATA);
 
     expect(await receivePush()).toMatchObject({ shouldShowBanner: false, shouldPlaySound: false });
   });
 
+  test('is hidden after an offline sign-out', async () => {
+    jest.mocked(isTokenDeletionPending).mockResolvedValueOnce(true);
+    createService();
+
+    expect(await receivePush()).toMatchObject({ shouldShowBanner: false, shouldShowList: false });
+  });
+
   test('is shown after the suppression ends', async () => {
-    const endSuppression = createPhoneNotificationService().suppressPushes(() => true);
+    const endSuppression = createService().suppressPushes(() => true);
 
     endSuppression();
 
@@ -121,29 +136,51 @@ describe('a push in the foreground', () => {
 });
 
 describe('a launch by a tap', () => {
-  const onTap = jest.fn();
+  /** A new service stands for a new process. */
+  async function launchApp() {
+    const onTap = jest.fn();
+    createService().subscribeToTaps(onTap);
+    await flushPromises();
+    return onTap;
+  }
 
-  beforeEach(() => {
-    native.getLastNotificationResponse.mockReturnValue(createResponse('launch'));
-    createPhoneNotificationService().subscribeToTaps(onTap);
+  beforeEach(() => native.getLastNotificationResponse.mockReturnValue(createResponse('launch')));
+
+  test('reports the data of the tap', async () => {
+    expect(await launchApp()).toHaveBeenCalledWith(TAP_DATA);
   });
 
-  test('reports the data of the tap', () => {
-    expect(onTap).toHaveBeenCalledWith(TAP_DATA);
-  });
+  test('clears the stored response', async () => {
+    await launchApp();
 
-  test('clears the stored response', () => {
     expect(native.clearLastNotificationResponse).toHaveBeenCalled();
   });
 
-  test('ignores the same tap when it also arrives as an event', () => {
+  test('ignores the same tap when it also arrives as an event', async () => {
+    const launch = launchApp();
+
     emitResponse('launch');
 
-    expect(onTap).toHaveBeenCalledTimes(1);
+    expect(await launch).toHaveBeenCalledTimes(1);
   });
 
-  test('still reports a later tap', () => {
+  test('ignores the same tap when Android replays it from Recents', async () => {
+    await launchApp();
+
+    expect(await launchApp()).not.toHaveBeenCalled();
+  });
+
+  test('reports the tap when storage cannot be read', async () => {
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Disk I/O error'));
+
+    expect(await launchApp()).toHaveBeenCalledTimes(1);
+  });
+
+  test('still reports a later tap', async () => {
+    const onTap = await launchApp();
+
     emitResponse('later');
+    await flushPromises();
 
     expect(onTap).toHaveBeenCalledTimes(2);
   });

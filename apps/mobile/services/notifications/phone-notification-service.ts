@@ -1,17 +1,18 @@
 import { Mutex } from 'es-toolkit/promise';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import type { ErrorReporter } from '../error-reporter/error-reporter';
 import type {
   ChannelNames,
   NotificationPermission,
   NotificationService,
   PushPredicate,
 } from './notification-service';
+import { createTapSubscriber } from './phone-notification-taps';
+import { isTokenDeletionPending, UPDATES_CHANNEL } from './phone-push-sender';
 import { replacePhoneReminders } from './phone-reminders';
 
 const PROXIMITY_CHANNEL_ID = 'proximity';
-/** Also the `defaultChannel` of pushes in app.config.ts. */
-const UPDATES_CHANNEL_ID = 'updates';
 const PROXIMITY_VIBRATION_PATTERN_MS = [0, 400, 200, 400];
 
 /** Android 13 reports the status `denied` before the first prompt, so `canAskAgain` decides. */
@@ -31,26 +32,28 @@ async function createChannels(names: ChannelNames): Promise<void> {
     enableVibrate: true,
     vibrationPattern: PROXIMITY_VIBRATION_PATTERN_MS,
   });
-  await Notifications.setNotificationChannelAsync(UPDATES_CHANNEL_ID, {
+  await Notifications.setNotificationChannelAsync(UPDATES_CHANNEL.id, {
     name: names.updates,
-    importance: Notifications.AndroidImportance.HIGH,
+    importance: UPDATES_CHANNEL.importance,
   });
 }
 
 async function areChannelsMissing(): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
-  return (await Notifications.getNotificationChannelAsync(UPDATES_CHANNEL_ID)) === null;
+  // The updates channel is also absent after an offline sign-out.
+  return (await Notifications.getNotificationChannelAsync(PROXIMITY_CHANNEL_ID)) === null;
 }
 
-export function createPhoneNotificationService(): NotificationService {
-  const handledTapKeys = new Set<string>();
+export function createPhoneNotificationService(errorReporter: ErrorReporter): NotificationService {
   const suppressions = new Set<PushPredicate>();
   const reminderMutex = new Mutex();
 
   // Without a handler, a notification that arrives in the foreground is discarded.
   Notifications.setNotificationHandler({
     async handleNotification({ request }) {
-      const isShown = ![...suppressions].some((isSuppressed) => isSuppressed(request.content.data));
+      const isSuppressed = [...suppressions].some((predicate) => predicate(request.content.data));
+      // In the foreground, expo-notifications replaces a missing channel with an enabled one.
+      const isShown = !isSuppressed && !(await isTokenDeletionPending());
       return {
         shouldShowBanner: isShown,
         shouldShowList: isShown,
@@ -83,7 +86,7 @@ export function createPhoneNotificationService(): NotificationService {
 
     async replaceReminders(reminders) {
       await reminderMutex.acquire();
-      await replacePhoneReminders(reminders, UPDATES_CHANNEL_ID).finally(() =>
+      await replacePhoneReminders(reminders, UPDATES_CHANNEL.id).finally(() =>
         reminderMutex.release(),
       );
     },
@@ -93,21 +96,6 @@ export function createPhoneNotificationService(): NotificationService {
       return () => void suppressions.delete(isSuppressed);
     },
 
-    subscribeToTaps(onTap) {
-      function handleResponse({ notification }: Notifications.NotificationResponse) {
-        Notifications.clearLastNotificationResponse();
-        // The launching tap can arrive both as the last response and as an event.
-        const tapKey = `${notification.request.identifier}/${notification.date}`;
-        if (handledTapKeys.has(tapKey)) return;
-        handledTapKeys.add(tapKey);
-        // On both platforms this is the `body` key of a push's custom data, where the server puts it.
-        onTap(notification.request.content.data ?? {});
-      }
-
-      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-      const launchResponse = Notifications.getLastNotificationResponse();
-      if (launchResponse) handleResponse(launchResponse);
-      return () => subscription.remove();
-    },
+    subscribeToTaps: createTapSubscriber(errorReporter),
   };
 }

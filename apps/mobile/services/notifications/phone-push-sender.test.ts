@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { phonePushSender } from './phone-push-sender';
+import { isTokenDeletionPending, phonePushSender } from './phone-push-sender';
 
 type ChannelInput = Notifications.NotificationChannelInput;
 
@@ -39,6 +39,12 @@ test('a failed token deletion leaves pushes only a disabled channel', async () =
   await unregisterOffline();
 
   expect([...mockChannels]).toEqual([['signed-out', { name: 'Novedades', importance: NONE }]]);
+});
+
+test('a failed token deletion stays pending', async () => {
+  await unregisterOffline();
+
+  expect(await isTokenDeletionPending()).toBe(true);
 });
 
 test.each(['unregisterDevice', 'register'] as const)(

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { PushSender } from './notification-service';
 
 /** The channel that the server names in every push. */
-const UPDATES_CHANNEL = { id: 'updates', importance: Notifications.AndroidImportance.HIGH };
+export const UPDATES_CHANNEL = { id: 'updates', importance: Notifications.AndroidImportance.HIGH };
 /** The `defaultChannel` in app.config.ts, which FCM uses when the named channel does not exist. */
 const SIGNED_OUT_CHANNEL = { id: 'signed-out', importance: Notifications.AndroidImportance.NONE };
 
@@ -19,6 +19,11 @@ async function replaceChannel(source: Channel, { id, importance }: Channel): Pro
   if (!channel) return;
   await Notifications.setNotificationChannelAsync(id, { name: channel.name, importance });
   await Notifications.deleteNotificationChannelAsync(source.id);
+}
+
+export async function isTokenDeletionPending(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  return Boolean(await Notifications.getNotificationChannelAsync(SIGNED_OUT_CHANNEL.id));
 }
 
 export const phonePushSender: PushSender = {
