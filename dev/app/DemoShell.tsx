@@ -9,6 +9,7 @@ import { PushControls } from './controls/PushControls';
 import { SignInCodeChip } from './controls/SignInCodeChip';
 import { useSimulatorStore } from './location/simulator-store';
 import { NotificationBanner } from './notifications/NotificationBanner';
+import { useSeedTracks } from './use-seed-tracks';
 
 interface DemoShellProps {
   services: Services;
@@ -20,6 +21,7 @@ interface DemoShellProps {
 /** Renders the demo controls and simulated notifications above the app. */
 export function DemoShell({ services, addresses, locationControls, children }: DemoShellProps) {
   const permission = useSimulatorStore((state) => state.permission);
+  useSeedTracks(services);
 
   // The app rereads the permission on return from the system settings, which a demo never opens.
   useEffect(() => {

@@ -7,6 +7,7 @@ import type { Services } from '@crosspaws/mobile/services/services';
 import { useSessionStore } from '@crosspaws/mobile/stores/session-store';
 import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
 import { terminate } from 'firebase/firestore';
+import { completeRoute } from '../app/location/complete-route';
 import {
   configureSimulator,
   setWalkerPosition,
@@ -28,6 +29,7 @@ export interface PreviewControls {
   configureSimulator(settings: Partial<SimulatorSettings>): void;
   setWalkerPosition(position: Point): void;
   takeWrongTurn(): void;
+  completeRoute(): void;
 }
 
 declare global {
@@ -49,5 +51,6 @@ export function exposePreviewControls({ firebase }: Services): void {
     configureSimulator,
     setWalkerPosition,
     takeWrongTurn,
+    completeRoute,
   };
 }

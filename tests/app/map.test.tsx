@@ -1,4 +1,6 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
+import { getPairId } from '@crosspaws/domain/core/fields';
+import { friendshipCollection } from '@crosspaws/domain/friends/friendship';
 import { movePoint } from '@crosspaws/domain/geo/point';
 import { savedPlaceCollection } from '@crosspaws/domain/saved-places/saved-place';
 import { screen, userEvent } from '@testing-library/react-native';
@@ -8,7 +10,7 @@ import { renderApp } from '../support/app/render-app';
 import { getSharingToggle, openSharingSheet } from '../support/app/sharing-actions';
 import { enterText, pressButton } from '../support/app/user-actions';
 import { createSavedPlace } from '../support/fixtures/saved-places';
-import { createDog, createOwner } from '../support/owners';
+import { createDog, createFriendship, createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
 import {
   buildDogPresence,
@@ -17,6 +19,7 @@ import {
   writeDogPresence,
   writePresences,
 } from '../support/presence';
+import { waitUntil } from '../support/wait-until';
 
 describe('browsing', () => {
   test('finds a dog 2 km away after widening an empty search', async () => {
@@ -24,7 +27,7 @@ describe('browsing', () => {
     await writeDogPresence(movePoint(position, 2000, 0), { name: 'Miso', temperament: ['shy'] });
     await renderApp({ owner: await createOwner(), position });
 
-    await pressButton('Look within 3 km');
+    await pressButton(/Look within 3\skm/);
 
     expect(await screen.findByRole('button', { name: 'Miso, Shy' })).toBeOnTheScreen();
   });
@@ -71,6 +74,57 @@ describe('browsing', () => {
     await pressButton('Message');
 
     expect(await screen.findByText('No messages yet')).toBeOnTheScreen();
+  });
+
+  test('lists the nearby dogs, nearest first, in the raised panel', async () => {
+    const position = getIsolatedPoint();
+    await writeDogPresence(movePoint(position, 600, 90), {
+      name: 'Rex',
+      temperament: ['reactive'],
+    });
+    await writeDogPresence(movePoint(position, 300, 0), { name: 'Miso', temperament: ['shy'] });
+    await renderApp({ owner: await createOwner(), position });
+
+    await pressButton(/2 dogs within 1\skm/);
+
+    const [firstRow, secondRow] = screen.getAllByRole('button', { name: / away/ });
+    expect(firstRow).toHaveAccessibleName(/^Miso, Shy, About 300\sm away · north/);
+    expect(secondRow).toHaveAccessibleName(/^Rex, Reactive/);
+  });
+
+  test("names a friend's dog that is out", async () => {
+    const [owner, friend] = await Promise.all([createOwner(), createOwner()]);
+    await createFriendship(owner, friend);
+    const position = getIsolatedPoint();
+    await writeDogPresence(
+      position,
+      { name: 'Miso', temperament: ['shy'] },
+      { ownerId: friend.uid },
+    );
+
+    await renderApp({ owner, position });
+
+    expect(await screen.findByText('Miso is out')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Miso, Shy, Friend' })).toBeOnTheScreen();
+  });
+
+  test("sends a friend request from a dog's card", async () => {
+    const [owner, sharer] = await Promise.all([createOwner(), createOwner()]);
+    const position = getIsolatedPoint();
+    await writeDogPresence(
+      position,
+      { name: 'Miso', temperament: ['shy'] },
+      { ownerId: sharer.uid },
+    );
+    await renderApp({ owner, position });
+    await pressButton('Miso, Shy');
+
+    await pressButton('Add friend');
+
+    await waitUntil(async () => {
+      const friendship = await readDocument(friendshipCollection, getPairId(owner.uid, sharer.uid));
+      expect(friendship).toMatchObject({ requesterId: owner.uid, status: 'pending' });
+    });
   });
 
   test('shows the closest dog although 200 others fill the query', async () => {
@@ -143,7 +197,7 @@ describe('sharing', () => {
 
     await userEvent.press(getSharingToggle());
 
-    await screen.findByText('Nobody can see where you are');
+    await screen.findByText('Not sharing');
     expect(await readPresence(owner)).toBeUndefined();
   });
 
@@ -155,7 +209,7 @@ describe('sharing', () => {
 
     await pressButton('Start sharing');
 
-    expect(await screen.findByText('Hidden near home')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Hidden near home/ })).toBeOnTheScreen();
   });
 
   test('offers an update to an owner who left home without starting a walk', async () => {
@@ -164,7 +218,7 @@ describe('sharing', () => {
     const app = await renderApp({ owner, position: owner.home });
     await openSharingSheet();
     await pressButton('Start sharing');
-    await screen.findByText('Hidden near home');
+    await screen.findAllByText('Hidden near home');
     await app.location.emitFix(movePoint(owner.home, 800, 0));
     await screen.findByText(/Outside a walk, your position is sent only once/);
 

@@ -36,6 +36,7 @@ describe('creating a dog', () => {
 
   test.each([
     ['every temperament', { temperament: temperamentSchema.options }],
+    ['a daily goal', { dailyGoalMin: 60 }],
     ['no optional details', { breed: '', birthDate: null, temperament: [], bio: '' }],
     ['the longest texts', { name: 'ñ'.repeat(30), breed: '犬'.repeat(60), bio: 'é'.repeat(300) }],
     ['the longest texts in emoji', { name: '🐕'.repeat(30), bio: '🐾\n🐾'.repeat(100) }],
@@ -61,6 +62,8 @@ describe('creating a dog', () => {
     ['a bio over 300 characters', { bio: 'a'.repeat(301) }],
     ['a local photoUrl', { photoUrl: 'file:///dog.jpg' }],
     ['a malformed birthDate', { birthDate: '2021-13-01' }],
+    ['a daily goal of 0 minutes', { dailyGoalMin: 0 }],
+    ['a daily goal that is text', { dailyGoalMin: '60' }],
     ['an unknown size', { size: 'giant' }],
     ['an unknown sex', { sex: 'x' }],
     ['an unknown temperament', { temperament: ['sleepy'] }],

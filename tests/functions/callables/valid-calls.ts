@@ -22,7 +22,10 @@ import { getPairId } from '@crosspaws/domain/core/fields';
 import { reportErrorContract } from '@crosspaws/domain/diagnostics/error-report';
 import { deleteDogContract } from '@crosspaws/domain/dogs/dog';
 import * as event from '@crosspaws/domain/events/event';
-import { setFriendshipContract } from '@crosspaws/domain/friends/friendship';
+import {
+  setFriendshipContract,
+  setFriendSubscriptionContract,
+} from '@crosspaws/domain/friends/friendship';
 import { movePoint } from '@crosspaws/domain/geo/point';
 import * as found from '@crosspaws/domain/found-dogs/found-dog';
 import * as agenda from '@crosspaws/domain/gatherings/agenda';
@@ -156,6 +159,10 @@ export const SIGNED_IN_CALLS = [
   defineCall(setFriendshipContract, ({ unrelatedOwner }) => ({
     ownerId: unrelatedOwner.uid,
     action: 'request',
+  })),
+  defineCall(setFriendSubscriptionContract, ({ otherOwner }) => ({
+    ownerId: otherOwner.uid,
+    isSubscribed: true,
   })),
   defineCall(setBlockContract, ({ otherOwner }) => ({ ownerId: otherOwner.uid, isBlocked: true })),
   defineCall(reportAbuseContract, ({ otherOwner }) => buildReportInput(otherOwner)),

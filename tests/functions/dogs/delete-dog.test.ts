@@ -16,6 +16,7 @@ import { createHealthData } from '../../support/fixtures/health';
 import { createLostReport } from '../../support/fixtures/lost-dogs';
 import { createPlannedWalk } from '../../support/fixtures/planned-walks';
 import { requestSitter } from '../../support/fixtures/sit-requests';
+import { createWalkRecord, listWalkRecords } from '../../support/fixtures/walk-history';
 import { createId } from '../../support/ids';
 import { createDog, createOwner, type TestOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
@@ -36,6 +37,17 @@ describe('deleteDog', () => {
     await sharer.call(deleteDogContract, { dogId: sharer.dog.id });
 
     expect(await sharer.readPresence()).toBeUndefined();
+  });
+
+  test("keeps a recorded walk for the owner's other dog", async () => {
+    const [dog, otherDog] = await Promise.all([createDog(owner), createDog(owner)]);
+    await createWalkRecord(owner, { dogIds: [dog.id, otherDog.id] });
+
+    await owner.call(deleteDogContract, { dogId: dog.id });
+
+    await waitUntil(async () => {
+      expect(await listWalkRecords(owner)).toMatchObject([{ dogIds: [otherDog.id] }]);
+    });
   });
 
   test('removes every photo with its file', async () => {

@@ -16,7 +16,7 @@ export function queryFriendships(db: Firestore, uid: string) {
   return getCollection(db, friendshipCollection).where('memberIds', 'array-contains', uid);
 }
 
-function queryAcceptedFriendships(db: Firestore, uid: string) {
+export function queryAcceptedFriendships(db: Firestore, uid: string) {
   return queryFriendships(db, uid).where('status', '==', 'accepted').limit(MAX_FRIEND_COUNT);
 }
 

@@ -1,6 +1,6 @@
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import type { Settings } from '@crosspaws/domain/account/settings';
-import { DAY_MS } from '@crosspaws/domain/core/time';
+import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
 import { CATEGORY_BY_TYPE } from '@crosspaws/domain/notifications/content';
 import {
   notificationCollection,
@@ -28,6 +28,8 @@ import { undoWithdrawnFanOut } from './withdraw-notifications';
 const INBOX_RETENTION_MS = 30 * DAY_MS;
 /** Outlasts the 24 hours for which a failed trigger is retried. */
 const CHAT_RETENTION_MS = 2 * DAY_MS;
+/** The inbox must not become a log of a friend's walks. */
+const OUTING_RETENTION_MS = HOUR_MS;
 const WRITE_CONCURRENCY = 50;
 
 interface ResolvedJob extends NotificationJob {
@@ -39,6 +41,7 @@ type StoredRecord = NotificationRecord & { deleteAt: Timestamp };
 
 /** An announcement expires at its walk's start, so that no inbox records where a host has been. */
 function getInboxDeleteAt({ content, createdAt }: NotificationJob): number {
+  if (content.type === 'friend-out') return createdAt + OUTING_RETENTION_MS;
   const retainedUntil = createdAt + INBOX_RETENTION_MS;
   const isAnnouncement = content.type === 'walk-nearby' || content.type === 'walk-invited';
   return isAnnouncement ? Math.min(content.params.startAt, retainedUntil) : retainedUntil;

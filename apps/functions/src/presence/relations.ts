@@ -1,9 +1,10 @@
+import { getOtherMemberId } from '@crosspaws/domain/friends/friendship';
 import { getBlockedUids } from '@crosspaws/domain/moderation/block';
 import { isEqual, union, without } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { listData } from '../core/firestore';
-import { getFriendshipRef, listFriendIds } from '../friends/friend-queries';
+import { getFriendshipRef, queryAcceptedFriendships } from '../friends/friend-queries';
 import { getBlockRef, queryBlocks } from '../moderation/block-queries';
 import { revokePresenceId } from './sharing-period';
 import {
@@ -15,6 +16,7 @@ import {
 
 interface Relation {
   isFriend: boolean;
+  subscriberIds: string[];
   isBlocked: boolean;
 }
 
@@ -23,11 +25,16 @@ export async function readRelations(
   transaction: Transaction,
   uid: string,
 ): Promise<Relations> {
-  const [friendIds, blocks] = await Promise.all([
-    listFriendIds(db, transaction, uid),
+  const [friendshipSnapshot, blocks] = await Promise.all([
+    transaction.get(queryAcceptedFriendships(db, uid)),
     transaction.get(queryBlocks(db, uid)),
   ]);
-  return { friendIds, blockedUids: [...getBlockedUids(listData(blocks), uid)] };
+  const friendships = listData(friendshipSnapshot);
+  return {
+    friendIds: friendships.map((friendship) => getOtherMemberId(friendship, uid)),
+    subscriberIds: friendships.flatMap(({ subscriberIds }) => without(subscriberIds, uid)),
+    blockedUids: [...getBlockedUids(listData(blocks), uid)],
+  };
 }
 
 async function readRelation(
@@ -40,6 +47,7 @@ async function readRelation(
   ]);
   return {
     isFriend: friendship.data()?.status === 'accepted',
+    subscriberIds: friendship.data()?.subscriberIds ?? [],
     isBlocked: blocks.some(({ exists }) => exists),
   };
 }
@@ -50,8 +58,10 @@ function setMembership(uids: string[], uid: string, isMember: boolean): string[]
 
 function writeRelation(sharing: SharingTransaction, otherUid: string, relation: Relation): void {
   const previous = sharing.record.relations;
+  const isSubscriber = relation.subscriberIds.includes(otherUid);
   const relations = {
     friendIds: setMembership(previous.friendIds, otherUid, relation.isFriend),
+    subscriberIds: setMembership(previous.subscriberIds, otherUid, isSubscriber),
     blockedUids: setMembership(previous.blockedUids, otherUid, relation.isBlocked),
   };
   if (sharing.isStored && !isEqual(relations, previous)) writeRecord(sharing, { relations });

@@ -7,6 +7,7 @@ import type { setPresenceContract, SharingChoice } from '@crosspaws/domain/prese
 import { homeCollection } from '../account/privacy-zone';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
+import { announceOuting } from './announce-outing';
 import { findPresence } from './find-presence';
 import { sampleOffset } from './offset';
 import { publishFix } from './publish-fix';
@@ -146,6 +147,7 @@ export async function setPresence(
   const snapshot = await runSharingTransaction<RecordSnapshot>(db, uid, async (sharing) => {
     const requestContext = { ...sharing, now, random };
     await handleRequest(requestContext, request);
+    if ('fix' in request) announceOuting(requestContext, now);
     return requestContext;
   });
   const { period } = snapshot.record;

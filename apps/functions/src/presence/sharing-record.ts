@@ -27,7 +27,12 @@ const periodSchema = z.object({
   sweepSlot: z.number(),
 });
 
-const relationsSchema = z.object({ friendIds: z.array(idSchema), blockedUids: z.array(idSchema) });
+const relationsSchema = z.object({
+  friendIds: z.array(idSchema),
+  /** The friends to notify when this owner is out near them. */
+  subscriberIds: z.array(idSchema).default([]),
+  blockedUids: z.array(idSchema),
+});
 
 /** Server-only: all that an update or a search needs to know about its caller. `id` is the uid. */
 const sharingRecordSchema = z.object({
@@ -38,7 +43,11 @@ const sharingRecordSchema = z.object({
   /** The audience to offer next: the latest choice, or friends after a block. */
   defaultVisibility: visibilitySchema.nullable().default(null),
   /** Copied from `friendships` and `blocks` by each start and each day's first search. */
-  relations: relationsSchema.default({ friendIds: [], blockedUids: [] }),
+  relations: relationsSchema.default({ friendIds: [], subscriberIds: [], blockedUids: [] }),
+  /** The latest periods that those subscribers were told about. */
+  announcements: z
+    .array(z.object({ sharingId: idSchema, announcedAt: timestampSchema }))
+    .default([]),
   areaUsage: z
     .object({ dayIndex: z.number(), areaHashes: z.array(z.string()) })
     .default({ dayIndex: 0, areaHashes: [] }),

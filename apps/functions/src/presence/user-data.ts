@@ -4,7 +4,7 @@ import { deleteMatches, getCollection, iteratePages, queryByField } from '../cor
 import { exportMatches, type UserDataHandler } from '../core/user-data';
 import { readRecord, sharingPeriodCollection } from './sharing-record';
 
-const RELATION_FIELDS = ['relations.friendIds', 'relations.blockedUids'];
+const RELATION_FIELDS = ['relations.friendIds', 'relations.subscriberIds', 'relations.blockedUids'];
 
 export const presenceUserData: UserDataHandler = {
   // The period stays on the server: its offset would turn the shared point into the true one.

@@ -9,6 +9,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
+import { SubscriptionRow } from './SubscriptionRow';
 
 interface FriendshipControlsProps {
   profile: Profile;
@@ -59,6 +60,9 @@ export function FriendshipControls({ profile }: FriendshipControlsProps) {
         <View style={styles.writeStatus}>
           <WriteStatusLabel status={friendship.writeStatus} />
         </View>
+      )}
+      {friendship && state === 'accepted' && (
+        <SubscriptionRow profile={profile} friendship={friendship} />
       )}
       {state === 'incoming' && (
         <Card>

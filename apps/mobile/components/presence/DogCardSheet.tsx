@@ -1,7 +1,5 @@
 import { getPairId } from '@crosspaws/domain/core/fields';
-import { getDistanceM } from '@crosspaws/domain/geo/point';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
-import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
 import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +8,13 @@ import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useNow } from '../../hooks/core/use-now';
 import { useSession } from '../../hooks/core/use-session';
 import { useDogById } from '../../hooks/dogs/use-dogs';
-import { formatLength, formatTimeAgo } from '../../lib/i18n/format';
+import { formatTimeAgo } from '../../lib/i18n/format';
+import { formatDogDistance } from '../../lib/presence/distance-text';
 import { useSessionStore } from '../../stores/session-store';
 import { sizes, spacing } from '../../theme/tokens';
 import { DogPortrait } from '../dogs/DogPortrait';
 import { TemperamentTag } from '../dogs/TemperamentTag';
+import { AddFriendButton } from '../friends/AddFriendButton';
 import { OwnerRow } from '../friends/OwnerRow';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -22,9 +22,6 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { ModalSheet } from '../ui/ModalSheet';
 import { Separator } from '../ui/Separator';
 import { TagRow } from '../ui/TagRow';
-
-/** No finer than the offset of a shared point. */
-const DISTANCE_STEP_M = 100;
 
 interface DogCardSheetProps {
   dog: ActiveDog;
@@ -41,13 +38,7 @@ export function DogCardSheet({ dog, onClose, children }: DogCardSheetProps) {
   const breed = useDogById(dog.id).document?.breed;
   const now = useNow();
 
-  function formatDistance(distanceM: number): string {
-    if (distanceM <= PROXIMITY_RADIUS_M) return t('card.close');
-    const roundedM = Math.round(distanceM / DISTANCE_STEP_M) * DISTANCE_STEP_M;
-    return t('card.away', { distance: formatLength(roundedM) });
-  }
-
-  const details = compact([breed, fix && formatDistance(getDistanceM(fix, dog))]);
+  const details = compact([breed, fix && formatDogDistance(fix, dog)]);
   return (
     <ModalSheet onClose={onClose}>
       <View style={styles.header}>
@@ -70,6 +61,7 @@ export function DogCardSheet({ dog, onClose, children }: DogCardSheetProps) {
           isFlush
           ownerId={dog.ownerId}
           subtitle={t('card.updated', { timeAgo: formatTimeAgo(dog.updatedAt, now) })}
+          trailing={<AddFriendButton ownerId={dog.ownerId} />}
         />
         {children}
       </View>

@@ -1,14 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/core/use-action';
 import { useServices } from '../../hooks/core/use-services';
 import { useSearchRadius } from '../../hooks/map/use-search-radius';
-import { spacing } from '../../theme/tokens';
-import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { Separator } from '../ui/Separator';
 
 export function EmptyMapMessage() {
   const { t } = useTranslation('presence');
@@ -16,34 +13,28 @@ export function EmptyMapMessage() {
   const { runAction } = useAction();
   const { radiusKm, options, setRadiusKm } = useSearchRadius();
   const widerOption = options.find(({ value }) => value > radiusKm);
+  const widenLabel = widerOption && t('empty.widen', { distance: widerOption.label });
 
   return (
-    <View style={styles.message}>
-      <ListRow isFlush title={t('empty.title')} leading={<IconTile icon="paw" tone="teal" />} />
-      <View style={styles.actions}>
-        <ButtonRow>
-          {widerOption && (
-            <Button
-              size="small"
-              variant="secondary"
-              label={t('empty.widen', { distance: widerOption.label })}
-              onPress={() => setRadiusKm(widerOption.value)}
-            />
-          )}
-          <Button
-            size="small"
-            variant="secondary"
-            label={t('empty.invite')}
-            onPress={() => runAction(() => shareSheet.shareText(t('empty.invitation')))}
-          />
-        </ButtonRow>
-      </View>
-      <Separator />
-    </View>
+    <ListRow
+      isFlush
+      title={t('empty.title')}
+      leading={<IconTile icon="paw" tone="teal" />}
+      trailing={
+        <IconButton
+          variant="plain"
+          icon="account-plus"
+          label={t('empty.invite')}
+          onPress={() => runAction(() => shareSheet.shareText(t('empty.invitation')))}
+        />
+      }
+      onPress={widerOption && (() => setRadiusKm(widerOption.value))}
+    >
+      {widenLabel && (
+        <AppText variant="caption" color="accent" isStrong>
+          {widenLabel}
+        </AppText>
+      )}
+    </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { marginBottom: spacing.xs },
-  actions: { marginBottom: spacing.md },
-});

@@ -1,6 +1,7 @@
 import { getPrimaryTemperament } from '@crosspaws/domain/dogs/temperament';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
+import { compact } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +13,9 @@ import {
   MAX_PORTRAITS_PER_ROW,
   type DogMarker,
 } from '../../lib/map/marker-layout';
-import { radii, shadows, sizes } from '../../theme/tokens';
+import { radii, shadows, sizes, spacing } from '../../theme/tokens';
 import { TEMPERAMENT_TONES } from '../dogs/TemperamentTag';
+import { FriendMark } from '../friends/FriendMark';
 import { MarkerCaption } from '../map/MarkerCaption';
 import { MarkerCaptions } from '../map/MarkerCaptions';
 import { Avatar } from '../ui/Avatar';
@@ -34,9 +36,9 @@ export const OwnerMarker = memo(function OwnerMarker({
   selectedDogId,
   onSelectDog,
 }: OwnerMarkerProps) {
-  const { t } = useTranslation('dogs');
+  const { t } = useTranslation(['dogs', 'friends']);
   const { map } = useServices();
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
 
   function describeDog(dog: ActiveDog) {
     const temperament = getPrimaryTemperament(dog.temperament);
@@ -47,6 +49,7 @@ export const OwnerMarker = memo(function OwnerMarker({
   const { point, portraitSize, captionSide, course } = marker;
   const dogs = marker.dogs.map(describeDog);
   const hasWarning = dogs.some(hasWarningTemperament);
+  const { isFriend } = dogs[0];
   // A small portrait keeps a full touch target, except towards its neighbours.
   const padding = (sizes.touchTarget - portraitSize) / 2;
   const hitSlop = dogs.length === 1 ? padding : { top: padding, bottom: padding };
@@ -58,7 +61,7 @@ export const OwnerMarker = memo(function OwnerMarker({
         {dogs.map(({ id, name, photoUrl, color, tag }) => (
           <Touchable
             key={id}
-            aria-label={tag ? `${name}, ${tag}` : name}
+            aria-label={compact([name, tag, isFriend && t('friends:friendMark')]).join(', ')}
             aria-selected={id === selectedDogId}
             hitSlop={hitSlop}
             onPress={() => onSelectDog(id)}
@@ -82,6 +85,11 @@ export const OwnerMarker = memo(function OwnerMarker({
             />
           )}
           {hasWarning && !captionSide && <MarkerBadge hasWarning />}
+          {isFriend && (
+            <View style={[styles.friendBadge, { backgroundColor: colors.card }]}>
+              <FriendMark />
+            </View>
+          )}
           {captionSide && (
             <MarkerCaptions side={captionSide}>
               {dogs.slice(0, MAX_CAPTION_COUNT).map(({ id, name, color, tag }) => (
@@ -105,5 +113,13 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   portrait: { ...shadows.floating, borderRadius: radii.pill },
+  friendBadge: {
+    ...shadows.floating,
+    position: 'absolute',
+    top: -spacing.sm,
+    left: -spacing.sm,
+    padding: spacing.xxs,
+    borderRadius: radii.pill,
+  },
   annotations: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

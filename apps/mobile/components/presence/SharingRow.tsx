@@ -4,18 +4,14 @@ import { useSharingControl } from '../../hooks/presence/use-sharing-control';
 import { formatNameList } from '../../lib/i18n/format';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
-import { Toggle } from '../ui/Toggle';
-import { FirstDogRow } from './FirstDogRow';
 import { PortraitStack } from './PortraitStack';
 import { SharingSheet } from './SharingSheet';
 
+/** Says who can see the user, and opens the sheet that changes it. */
 export function SharingRow() {
   const { t } = useTranslation('presence');
   const myDogs = useMyDogs();
-  const { status, message, sharedDogIds, toggleProps, updateButtonProps, ...sheet } =
-    useSharingControl();
-  const hasNoDogs = myDogs.status === 'ready' && myDogs.items.length === 0;
-  if (hasNoDogs && !toggleProps.value) return <FirstDogRow />;
+  const { status, message, sharedDogIds, updateButtonProps, ...sheet } = useSharingControl();
 
   const sharedDogs = myDogs.items.filter(({ id }) => sharedDogIds.includes(id));
   const isSharing = sharedDogs.length > 0;
@@ -33,7 +29,6 @@ export function SharingRow() {
         subtitle={message}
         label={t('sharing.change', { title, message })}
         leading={<PortraitStack dogs={isSharing ? sharedDogs : myDogs.items} />}
-        trailing={<Toggle {...toggleProps} />}
         onPress={isSharing && status !== 'remote' ? sheet.openSheet : undefined}
       />
       {updateButtonProps && (

@@ -9,6 +9,7 @@ import { formatCrossing, formatRelation } from '../../lib/walking/forecast-text'
 import { formatWalkingTime } from '../../lib/walking/guidance-text';
 import { DogPortrait } from '../dogs/DogPortrait';
 import { TemperamentTag } from '../dogs/TemperamentTag';
+import { FriendMark } from '../friends/FriendMark';
 import { AppText } from '../ui/AppText';
 import { ListRow } from '../ui/ListRow';
 
@@ -19,7 +20,7 @@ interface ListedDogRowProps {
 }
 
 export function ListedDogRow({ listedDog, isMarked, onSelect }: ListedDogRowProps) {
-  const { t } = useTranslation(['walking', 'dogs']);
+  const { t } = useTranslation(['walking', 'dogs', 'friends']);
   const { dog } = listedDog;
   const temperament = getPrimaryTemperament(dog.temperament);
 
@@ -41,13 +42,19 @@ export function ListedDogRow({ listedDog, isMarked, onSelect }: ListedDogRowProp
     reach?.time,
     reach?.distance,
     ...details,
+    dog.isFriend && t('friends:friendMark'),
   ];
 
   return (
     <ListRow
       isFlush
       title={dog.name}
-      titleAccessory={temperament && <TemperamentTag temperament={temperament} />}
+      titleAccessory={
+        <>
+          {temperament && <TemperamentTag temperament={temperament} />}
+          {dog.isFriend && <FriendMark />}
+        </>
+      }
       subtitle={details.join(' · ')}
       label={compact(labelParts).join(', ')}
       leading={<DogPortrait dog={dog} />}

@@ -50,7 +50,7 @@ export function WalkingPanel({
   return (
     <>
       <View style={styles.chips}>
-        <SharingToggle isFloating />
+        <SharingToggle />
         {detour && (
           <Chip
             tone="amber"

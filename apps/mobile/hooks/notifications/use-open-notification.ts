@@ -19,6 +19,7 @@ export function useOpenNotification() {
         .catch(services.errorReporter.report);
     }
     const { name, params } = getTargetRoute(target);
+    if (name === 'Tabs') return navigation.dispatch(StackActions.popTo(name, params));
     // The container has no state until the first navigation.
     const topRoute = navigation.getState()?.routes.at(-1);
     if (topRoute?.name === name && isEqual(topRoute.params, params)) return;

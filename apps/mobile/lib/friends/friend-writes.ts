@@ -4,6 +4,7 @@ import {
   buildFriendRequest,
   friendshipCollection,
   setFriendshipContract,
+  setFriendSubscriptionContract,
 } from '@crosspaws/domain/friends/friendship';
 import { i18n } from '../i18n/i18n';
 import {
@@ -51,5 +52,20 @@ export function buildFriendshipChange(
   return buildCallWrite(setFriendshipContract, change, {
     title: i18n.t(`writes.${change.action}`, { ns: 'friends', name }),
     optimisticUpdates: listOptimisticUpdates(uid, change, now),
+  });
+}
+
+export function buildSubscriptionChange(
+  uid: string,
+  change: InputOf<typeof setFriendSubscriptionContract>,
+  name: string,
+): Write {
+  const id = getPairId(uid, change.ownerId);
+  const subscriberIds = change.isSubscribed
+    ? { added: [uid], removed: [] }
+    : { added: [], removed: [uid] };
+  return buildCallWrite(setFriendSubscriptionContract, change, {
+    title: i18n.t('subscription.write', { ns: 'friends', name }),
+    optimisticUpdates: [describeUpdate(friendshipCollection, id, { subscriberIds })],
   });
 }

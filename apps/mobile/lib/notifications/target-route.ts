@@ -9,6 +9,8 @@ export function getTargetRoute({ type, id }: NotificationTarget): RoutesByName[k
       return { name: 'OwnerProfile', params: { ownerId: id } };
     case 'friends':
       return { name: 'Friends', params: undefined };
+    case 'map':
+      return { name: 'Tabs', params: { screen: 'Map' } };
     case 'conversation':
       return { name: 'Conversation', params: { conversationId: id } };
     case 'planned-walk':

@@ -48,7 +48,7 @@ export function MapHeader({ viewModel }: MapHeaderProps) {
       {(mode.name === 'picker' || mode.name === 'preview') && (
         <View style={styles.chips}>
           <IconButton icon="chevron-left" label={t('actions.back')} onPress={goBack} />
-          {isSharing && <SharingToggle isFloating />}
+          {isSharing && <SharingToggle />}
           {hasLoop && (
             <Chip
               icon="autorenew"

@@ -16,7 +16,8 @@ export function MapPanel({ viewModel }: MapPanelProps) {
     case 'browse':
       return (
         <BrowsePanel
-          isEmpty={nearbyDogs.status === 'current' && nearbyDogs.items.length === 0}
+          nearbyDogs={nearbyDogs}
+          onSelectDog={selectDog}
           onStartWalk={viewModel.openPicker}
         />
       );

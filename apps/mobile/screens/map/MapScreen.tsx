@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemedMap } from '../../components/map/ThemedMap';
 import { DogCardSheet } from '../../components/presence/DogCardSheet';
-import { DogsLoadingLabel } from '../../components/presence/DogsLoadingLabel';
 import { IconButton } from '../../components/ui/IconButton';
 import { StatusBarFade } from '../../components/ui/StatusBarFade';
 import { AvoidDogRow } from '../../components/walking/AvoidDogRow';
@@ -60,7 +59,6 @@ export function MapScreen() {
           onLayout={({ nativeEvent }) => setFreeArea(nativeEvent.layout)}
           style={styles.overlay}
         >
-          {hasTabBar && viewModel.nearbyDogs.status === 'loading' && <DogsLoadingLabel />}
           {!cameraControls.isFollowing && (
             <View style={styles.recenterButton}>
               <IconButton

@@ -12,6 +12,8 @@ const friendshipSchema = z.object({
   addresseeId: idSchema,
   memberIds: z.array(idSchema),
   status: z.enum(['pending', 'accepted']),
+  /** The members who are notified when the other's dog is out nearby. */
+  subscriberIds: z.array(idSchema).default([]),
   createdAt: timestampSchema,
 });
 
@@ -46,6 +48,7 @@ export function buildFriendRequest(
     addresseeId,
     memberIds: [requesterId, addresseeId],
     status: 'pending',
+    subscriberIds: [],
     createdAt: now,
   };
 }
@@ -60,6 +63,14 @@ export const setFriendshipContract = {
     ownerId: idSchema,
     action: z.enum(['request', 'accept', 'decline', 'cancel', 'remove']),
   }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
+/** Whether the caller is notified when this friend's dog is out nearby. */
+export const setFriendSubscriptionContract = {
+  name: 'setFriendSubscription',
+  input: z.strictObject({ ownerId: idSchema, isSubscribed: z.boolean() }),
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;

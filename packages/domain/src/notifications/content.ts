@@ -54,6 +54,7 @@ export const notificationContentSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.enum([
+      'friend-out',
       'lost-dog-sighting',
       'lost-dog-reunited',
       'sit-offer',
@@ -88,6 +89,7 @@ export type NotificationParams = {
 export const CATEGORY_BY_TYPE: Record<NotificationType, NotificationCategory> = {
   'friend-request': 'friends',
   'friend-accepted': 'friends',
+  'friend-out': 'friends',
   'direct-message': 'chat',
   'direct-photo': 'chat',
   'group-message': 'chat',

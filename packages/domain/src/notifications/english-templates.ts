@@ -9,6 +9,10 @@ export const englishTemplates: NotificationTemplates = {
     title: 'You have a new friend',
     body: `${actorName} accepted your request.`,
   }),
+  'friend-out': ({ dogName }, { actorName }) => ({
+    title: `${dogName} is out nearby`,
+    body: `${actorName} is on a walk near you.`,
+  }),
 
   'direct-message': ({ text }, { actorName }) => ({ title: actorName, body: text }),
   'direct-photo': (_, { actorName }) => ({ title: actorName, body: 'Sent you a photo.' }),

@@ -9,6 +9,7 @@ export const MAX_MARKED_COUNT = 100;
 const targetTypeSchema = z.enum([
   'owner',
   'friends',
+  'map',
   'conversation',
   'planned-walk',
   'event',
@@ -22,7 +23,7 @@ const targetTypeSchema = z.enum([
   'vaccination-card',
 ]);
 
-/** What a tap opens. `id` is the actor's uid for `friends` and the dog's id for `vaccination-card`. */
+/** What a tap opens. `id` is the actor's uid for `friends` and `map`, and the dog's id for `vaccination-card`. */
 export const notificationTargetSchema = z.object({ type: targetTypeSchema, id: compositeIdSchema });
 
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;

@@ -9,6 +9,10 @@ export const spanishTemplates: NotificationTemplates = {
     title: 'Tienes una nueva amistad',
     body: `${actorName} aceptó tu solicitud.`,
   }),
+  'friend-out': ({ dogName }, { actorName }) => ({
+    title: `${dogName} está de paseo`,
+    body: `${actorName} está paseando cerca de ti.`,
+  }),
 
   'direct-message': ({ text }, { actorName }) => ({ title: actorName, body: text }),
   'direct-photo': (_, { actorName }) => ({ title: actorName, body: 'Te envió una foto.' }),

@@ -25,6 +25,8 @@ const MAX_UNOBSERVED_RUN_S = 20;
 const MAX_STEP_S = 120;
 /** A shorter segment between two rides is the vehicle slowing down and stopping. */
 const MIN_TRANSFER_S = 120;
+/** A shorter segment next to a jump is the vehicle pulling away or braking. */
+const MAX_RIDE_END_M = 150;
 const MIN_STAY_SAMPLE_COUNT = 6;
 const MIN_PACE_STEP_COUNT = 3;
 
@@ -62,17 +64,21 @@ export const EMPTY_RECORDING: Recording = {
   untrackedM: 0,
 };
 
-function isReachable(from: Sample, to: Sample): boolean {
+function isReachable({ start, samples, hasOutlier }: OpenSegment, to: Sample): boolean {
+  const from = samples.at(-1) ?? start;
   const elapsedS = getElapsedS(from, to);
-  const runS = Math.min(elapsedS, MAX_UNOBSERVED_RUN_S);
+  const runS = hasOutlier ? 0 : Math.min(elapsedS, MAX_UNOBSERVED_RUN_S);
   const reachM = runS * MAX_SPEED_M_PER_S + (elapsedS - runS) * MAX_PACE_M_PER_S;
   // The time is negative after the clock was set back.
   return elapsedS > 0 && getDistanceM(from, to) <= reachM + to.accuracyM;
 }
 
-function listSegments({ closedSegments, openSegment }: Recording): Track {
+function listSegments(
+  { closedSegments, openSegment }: Recording,
+  { isBeforeJump = false } = {},
+): Track {
   if (!openSegment?.lastStepEnd) return closedSegments;
-  const { start, corners, lastStepEnd } = openSegment;
+  const { start, isAfterJump, corners, lastStepEnd } = openSegment;
   const [staySamples, movingSamples] = partition(
     openSegment.samples,
     (sample) => getElapsedS(lastStepEnd, sample) > MAX_STEP_S,
@@ -83,7 +89,9 @@ function listSegments({ closedSegments, openSegment }: Recording): Track {
   const end = samples[samples.length - 1];
   const corner = findCorner(edgeStart, samples, end);
   const lastCorners = corner ? [sharpenCorner(edgeStart, corner, end)] : [];
-  return [...closedSegments, [start, ...corners, ...lastCorners, end].map(toPoint)];
+  const segment = [start, ...corners, ...lastCorners, end].map(toPoint);
+  const isPartOfRide = (isAfterJump || isBeforeJump) && getTrackLengthM([segment]) < MAX_RIDE_END_M;
+  return isPartOfRide ? closedSegments : [...closedSegments, segment];
 }
 
 function startSegment(recording: Recording, start: Sample): Recording {
@@ -91,7 +99,9 @@ function startSegment(recording: Recording, start: Sample): Recording {
   const isTransfer = previous?.isAfterJump && getElapsedS(previous.start, start) < MIN_TRANSFER_S;
   return {
     ...recording,
-    closedSegments: isTransfer ? recording.closedSegments : listSegments(recording),
+    closedSegments: isTransfer
+      ? recording.closedSegments
+      : listSegments(recording, { isBeforeJump: true }),
     openSegment: {
       start,
       isAfterJump: previous !== null,
@@ -124,7 +134,7 @@ function extendSegment(segment: OpenSegment, end: Sample): OpenSegment {
 function addSample(recording: Recording, sample: Sample): Recording {
   const segment = recording.openSegment;
   if (!segment) return startSegment(recording, sample);
-  if (!isReachable(segment.samples.at(-1) ?? segment.start, sample)) {
+  if (!isReachable(segment, sample)) {
     if (segment.hasOutlier) return startSegment(recording, sample);
     return { ...recording, openSegment: { ...segment, hasOutlier: true } };
   }

@@ -1,4 +1,4 @@
-import { maxBy, sortBy } from 'es-toolkit/array';
+import { maxBy, minBy } from 'es-toolkit/array';
 import { clamp, meanBy, sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 import { SECOND_MS } from '../core/time';
@@ -37,9 +37,9 @@ export function isBeyondDrift(from: Sample, to: Sample): boolean {
 
 /** The mean of `samples`, which must not be empty, without those far from their medoid. */
 export function averageSamples(samples: Sample[]): Sample {
-  const [medoid] = sortBy(samples, [
-    (sample) => sumBy(samples, (other) => getDistanceM(sample, other)),
-  ]);
+  const medoid =
+    minBy(samples, (sample) => sumBy(samples, (other) => getDistanceM(sample, other))) ??
+    samples[0];
   const inliers = samples.filter((sample) => !isBeyondDrift(medoid, sample));
   return {
     lat: meanBy(inliers, ({ lat }) => lat),
