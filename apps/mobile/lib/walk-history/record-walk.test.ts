@@ -1,12 +1,19 @@
-import { HOUR_MS } from '@crosspaws/domain/core/time';
+import { HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { range } from 'es-toolkit/math';
 import {
   buildActiveDog,
   buildPoint,
   STRAIGHT_ROUTE,
 } from '../../../../tests/support/walking/builders';
-import { startWalkingPhone } from '../../../../tests/support/walking/test-phone';
+import {
+  PUBLIC_CHOICE,
+  startTestPhone,
+  startWalkingPhone,
+} from '../../../../tests/support/walking/test-phone';
 import { createWalkingTrace } from '../../../../tests/support/walking/traces';
 import { useWalkHistoryStore } from '../../stores/walk-history-store';
+import { getUserStorageKey } from '../offline/storage-keys';
 import { endWalk } from '../walking/end-walk';
 import { listTrackEntries, listTrackIds, readTrackFile } from './track-files';
 import { queueFinishedWalks } from './walk-record-writes';
@@ -70,6 +77,51 @@ test('records a killed walk up to its last movement, at the next launch', async 
 
   expect(listRecords()).toMatchObject([
     { durationS: expect.closeTo(300, -2), distanceM: expect.closeTo(400, -2) },
+  ]);
+});
+
+test('records a walk that was left running in GPS drift up to its last step', async () => {
+  const phone = await walkFor(300);
+
+  for (const index of range(14)) {
+    jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
+    await phone.location.emitFix(buildPoint(index % 2 === 0 ? 20 : -20, 410));
+  }
+
+  expect(listRecords()).toHaveLength(1);
+  expect(listRecords()[0].durationS).toBeLessThanOrEqual(300);
+});
+
+test('records a walk that format version 1 left running', async () => {
+  const phone = await startTestPhone();
+  await phone.killProcess();
+  const movedAt = Date.now() - 2 * HOUR_MS;
+  const walk = {
+    destination: null,
+    avoidance: null,
+    routeErrorCode: null,
+    startedAt: movedAt - 10 * MINUTE_MS,
+    progressM: 0,
+    deviation: null,
+    routeRequestedAt: null,
+    hasArrived: false,
+    walkedM: 800,
+    movedTo: buildPoint(0, 800),
+    movedAt,
+    encounters: [],
+  };
+  const sharing = { choice: PUBLIC_CHOICE, period: null, pendingStopIds: [] };
+  for (const [name, value] of Object.entries({ walk: { walk, route: null }, sharing })) {
+    await AsyncStorage.setItem(
+      getUserStorageKey(phone.session.uid, name),
+      JSON.stringify({ version: 1, value }),
+    );
+  }
+
+  await phone.openApp();
+
+  expect(listRecords()).toMatchObject([
+    { dogIds: PUBLIC_CHOICE.dogIds, durationS: 600, distanceM: 800 },
   ]);
 });
 

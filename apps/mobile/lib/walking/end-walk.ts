@@ -15,8 +15,9 @@ export async function endWalk(
   const { uid, walk } = useActiveWalkStore.getState();
   if (!walk) return;
   const summary = summarizeWalk(walk, endReason, Date.now());
-  // A walk restored from format version 1 names its dogs only in its sharing period.
-  if (summary.dogIds.length === 0) summary.dogIds = useSharingStore.getState().period?.dogIds ?? [];
+  // Format version 1 stored a walk's dogs only as the choice for sharing.
+  const isMigrated = walk.recording.untrackedM > 0 && walk.dogs.length === 0;
+  if (isMigrated) summary.dogIds = useSharingStore.getState().choice.dogIds;
   resetActiveWalk({ uid, summary });
   await Promise.all([
     recordWalk(context, walk, summary),

@@ -182,3 +182,8 @@ export function getRecordedDistanceM(recording: Recording): number {
 export function getRecordedPaceMPerS({ stepSpeedsMPerS }: Recording): number | null {
   return stepSpeedsMPerS.length < MIN_PACE_STEP_COUNT ? null : median(stepSpeedsMPerS);
 }
+
+/** Null before the first sample. */
+export function getLastStepAt({ openSegment }: Recording): number | null {
+  return openSegment && (openSegment.lastStepEnd ?? openSegment.start).timestamp;
+}

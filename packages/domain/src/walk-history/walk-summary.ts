@@ -1,5 +1,5 @@
 import type { DogSummary } from '../dogs/dog';
-import type { Walk } from '../walking/walk';
+import { getIdleSince, type Walk } from '../walking/walk';
 import { getRecordedDistanceM, getTrack } from './recording';
 import type { Track } from './track';
 
@@ -17,7 +17,7 @@ export interface WalkSummary {
 }
 
 export function summarizeWalk(walk: Walk, endReason: WalkEndReason, now: number): WalkSummary {
-  const endedAt = endReason === 'idle' ? walk.movedAt : now;
+  const endedAt = getIdleSince(walk, now) ?? now;
   return {
     dogIds: walk.dogs.map(({ id }) => id),
     durationMs: Math.max(0, endedAt - walk.startedAt),

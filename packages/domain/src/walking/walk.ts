@@ -3,7 +3,7 @@ import { errorCodeSchema } from '../core/errors';
 import { HOUR_MS, SECOND_MS } from '../core/time';
 import { dogSummarySchema } from '../dogs/dog';
 import { getBearingDeg, getDistanceM, pointSchema, toPoint, type Point } from '../geo/point';
-import { EMPTY_RECORDING, recordingSchema } from '../walk-history/recording';
+import { EMPTY_RECORDING, getLastStepAt, recordingSchema } from '../walk-history/recording';
 import { hasReachedDestination, matchLastStretch } from './arrival';
 import { avoidanceSchema, getAvoidance } from './avoidance';
 import { CROSSING_RADIUS_M } from './crossed-dogs';
@@ -15,6 +15,8 @@ import { encounterSchema } from './proximity';
 import type { Route } from './route';
 
 const IDLE_TIMEOUT_MS = HOUR_MS;
+/** Indoors, GPS drift alone would keep a forgotten walk from becoming idle. */
+const DRIFT_TIMEOUT_MS = 2 * HOUR_MS;
 /** Longer than GPS noise, so that a phone that lies still becomes idle. */
 const MIN_MOVEMENT_M = 25;
 /** Long enough to ignore a street crossing, or the first steps to a corner. */
@@ -191,6 +193,13 @@ export function getTravelHeadingDeg(walk: Walk, route: Route | null, fix: Fix): 
   );
 }
 
+/** When the user stopped walking. Null unless that is long enough ago to end the walk. */
+export function getIdleSince({ movedAt, recording }: Walk, now: number): number | null {
+  const steppedAt = getLastStepAt(recording) ?? movedAt;
+  if (movedAt - steppedAt >= DRIFT_TIMEOUT_MS) return steppedAt;
+  return now - movedAt >= IDLE_TIMEOUT_MS ? movedAt : null;
+}
+
 export function isWalkIdle(walk: Walk, now: number): boolean {
-  return now - walk.movedAt >= IDLE_TIMEOUT_MS;
+  return getIdleSince(walk, now) !== null;
 }
