@@ -16,6 +16,9 @@ export const scenarios: Scenario[] = [
         await captureScreen(screenName);
       }
 
+      await page.getByText(t('lost-dogs:map.ownMissing', { name: 'Luna', count: 1 })).waitFor();
+      await captureScreen('map');
+
       await openScreen(page, 'LostDogs');
       await page.getByText(t('lost-dogs:list.sections.own')).waitFor();
       await captureScreen('list');
@@ -45,6 +48,20 @@ export const scenarios: Scenario[] = [
       await openScreen(page, 'LostReport', { reportId: 'lost-chicho' });
       await page.getByText(t('found-dogs:nearReport', { name: 'Chicho' })).waitFor();
       await captureScreen('first-hour');
+    },
+  },
+  {
+    name: 'search-area',
+    email: 'ana@example.com',
+    position: { lat: -34.9038, lng: -56.1629 },
+    async run({ page, t, captureScreen }) {
+      await getButton(page, t('walking:startWalk')).click();
+      await page.getByRole('button', { name: t('walking:picker.justWalk') }).click();
+      await getButton(page, t('walking:preview.startPrivately')).click();
+      await page
+        .getByText(t('lost-dogs:searchArea.title', { name: 'Pimienta', count: 1 }))
+        .waitFor();
+      await captureScreen('search-area');
     },
   },
   {

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LostDogsChip } from '../../components/lost-dogs/LostDogsChip';
+import { OwnMissingDogsBanner } from '../../components/lost-dogs/OwnMissingDogsBanner';
+import { SearchAreaBanner } from '../../components/lost-dogs/SearchAreaBanner';
 import { LocationNotice } from '../../components/map/LocationNotice';
 import { NearbyDogsNotice } from '../../components/presence/NearbyDogsNotice';
 import { RadiusPicker } from '../../components/presence/RadiusPicker';
@@ -38,6 +40,7 @@ export function MapHeader({ viewModel }: MapHeaderProps) {
       {mode.name === 'walking' && <InstructionCard walk={mode.walk} />}
       <OutageNotice />
       <ProximityBanner />
+      {mode.name === 'walking' && <SearchAreaBanner walkStartedAt={mode.walk.startedAt} />}
       <RouteChangeNotice />
       {hasTabBar && (
         <View style={styles.chips}>
@@ -64,6 +67,7 @@ export function MapHeader({ viewModel }: MapHeaderProps) {
         <LocationNotice isSignalLost={isSignalLost} />
       )}
       <SharingEndedNotice />
+      {hasTabBar && <OwnMissingDogsBanner />}
       {hasTabBar && <NearbyDogsNotice list={nearbyDogs} />}
       {mode.name === 'preview' && errorCode && (
         <RouteErrorNotice errorCode={errorCode} hasRoute={false} onRetry={retryLoad} />
