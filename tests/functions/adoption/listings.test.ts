@@ -135,10 +135,10 @@ describe('deleteListing', () => {
     expect(await dumpCollections(['adoptionListings', 'applications'])).not.toContain(listing.id);
   });
 
-  test('answers an open application', async () => {
+  test('tells an applicant that the listing was removed', async () => {
     await lister.call(deleteListingContract, { listingId: listing.id });
 
-    expect(await listNotifiedUids(listing.id, 'application-declined')).toEqual([visitor.uid]);
+    expect(await listNotifiedUids(listing.id, 'listing-deleted')).toEqual([visitor.uid]);
   });
 
   test('rejects another user', async () => {

@@ -1,3 +1,4 @@
+import { notificationCollection } from '@crosspaws/domain/notifications/notification';
 import {
   admitJob,
   DAILY_BROADCAST_COUNT,
@@ -73,4 +74,22 @@ test('the retry of an admitted broadcast is not counted as a repeat', async () =
   await fanOutNotification(pipeline.context, job.id);
 
   expect(await pipeline.listRecipientIds()).toEqual(['bruno']);
+});
+
+test('the host of a walk past the quota is told that it was not announced', async () => {
+  const request = {
+    ...LOST_DOG_REQUEST,
+    type: 'walk-nearby',
+    params: { placeName: 'Prado', startAt: pipeline.context.now },
+    target: { type: 'planned-walk', id: 'walk-1' },
+  } satisfies NotificationRequest;
+  await exhaustBroadcasts(request);
+
+  await pipeline.sendNotification(request);
+  const [noticeJob] = await pipeline.listDocuments(notificationJobCollection);
+  await fanOutNotification(pipeline.context, noticeJob.id);
+
+  expect(await pipeline.listDocuments(notificationCollection)).toMatchObject([
+    { type: 'walk-unannounced', recipientId: 'actor' },
+  ]);
 });

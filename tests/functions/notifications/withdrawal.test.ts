@@ -1,25 +1,75 @@
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
+import { notificationCollection } from '@crosspaws/domain/notifications/notification';
+import type { ServerContext } from '@crosspaws/functions/core/context';
 import { fanOutNotification } from '@crosspaws/functions/notifications/fan-out';
+import { notificationJobCollection } from '@crosspaws/functions/notifications/notification-job';
 import {
-  cancelQueuedNotification,
-  withdrawTargetNotifications,
-} from '@crosspaws/functions/notifications/withdraw-notifications';
+  reviseNotifications,
+  withdrawNotifications,
+} from '@crosspaws/functions/notifications/sync-notifications';
 import { createTestPipeline, LOST_DOG_REQUEST } from './test-pipeline';
 
-test('a fan-out that is withdrawn while it runs deletes its records', async () => {
+const { target } = LOST_DOG_REQUEST;
+
+/** Runs `changeCause` while the job is queued, and resolves to the records of its fan-out. */
+async function listRecordsAfter(changeCause: (context: ServerContext) => Promise<void>) {
+  const pipeline = await createTestPipeline();
+  const jobId = await pipeline.queueJob(LOST_DOG_REQUEST);
+  await changeCause(pipeline.context);
+  await fanOutNotification(pipeline.context, jobId);
+  return pipeline.listDocuments(notificationCollection);
+}
+
+test('a withdrawn job notifies nobody', async () => {
+  expect(await listRecordsAfter((context) => withdrawNotifications(context, { target }))).toEqual(
+    [],
+  );
+});
+
+test('a narrowed broadcast skips those outside its new audience', async () => {
+  const filter = { target, exceptRecipientIds: ['carla'] };
+
+  expect(await listRecordsAfter((context) => withdrawNotifications(context, filter))).toEqual([]);
+});
+
+test.each([{ causeId: 'other' }, { actorId: 'carla' }, { exceptRecipientIds: ['bruno'] }])(
+  'a withdrawal for %o leaves the job running',
+  async (filter) => {
+    const records = await listRecordsAfter((context) =>
+      withdrawNotifications(context, { target, ...filter }),
+    );
+
+    expect(records).toMatchObject([{ recipientId: 'bruno' }]);
+  },
+);
+
+test('a revised job quotes the new text', async () => {
+  const records = await listRecordsAfter((context) =>
+    reviseNotifications(context, { target }, { dogName: 'Sol' }),
+  );
+
+  expect(records).toMatchObject([{ params: { dogName: 'Sol', areaName: 'Pocitos' } }]);
+});
+
+test.each([
+  [{ isWithdrawn: true }, []],
+  [{ 'audience.uids': ['carla'] }, []],
+  [{ 'content.params.dogName': 'Sol' }, [{ params: { dogName: 'Sol' } }]],
+])('a running fan-out applies the change %j to its records', async (jobUpdate, expectedRecords) => {
   const pipeline = await createTestPipeline();
   const { context } = pipeline;
+  const jobId = await pipeline.queueJob(LOST_DOG_REQUEST);
   const pushSender: typeof context.pushSender = {
     async send(...parameters) {
-      await cancelQueuedNotification(context, LOST_DOG_REQUEST.type, LOST_DOG_REQUEST.causeId);
+      await context.db.collection(notificationJobCollection.path).doc(jobId).update(jobUpdate);
       return context.pushSender.send(...parameters);
     },
   };
 
-  await fanOutNotification({ ...context, pushSender }, await pipeline.queueJob(LOST_DOG_REQUEST));
+  await fanOutNotification({ ...context, pushSender }, jobId);
 
   expect(pipeline.gateway.listTokens()).toEqual(['bruno-phone']);
-  expect(await pipeline.listRecipientIds()).toEqual([]);
+  expect(await pipeline.listDocuments(notificationCollection)).toMatchObject(expectedRecords);
 });
 
 test('the failed push of a withdrawn notification is not retried', async () => {
@@ -28,7 +78,7 @@ test('the failed push of a withdrawn notification is not retried', async () => {
   await pipeline.sendNotification(LOST_DOG_REQUEST);
   pipeline.gateway.capacity = Infinity;
 
-  await withdrawTargetNotifications(pipeline.context, LOST_DOG_REQUEST.target);
+  await withdrawNotifications(pipeline.context, { target });
   await pipeline.retryPushesAfter(MINUTE_MS);
 
   expect(pipeline.gateway.listTokens()).toEqual([]);

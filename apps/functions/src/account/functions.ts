@@ -7,17 +7,24 @@ import { profileCollection, type Profile } from '@crosspaws/domain/account/profi
 import { createScheduledJob, createUpdateTrigger, type DocumentChange } from '../core/background';
 import { createCallable } from '../core/callable';
 import type { ServerContext } from '../core/context';
+import { getDocumentRef, getValidData } from '../core/firestore';
 import type { ServicesProvider } from '../core/services';
 import { removeReplacedMedia } from '../media/document-media';
+import { reviseActorName } from '../notifications/sync-notifications';
 import { deleteAccount, runAccountDeletions } from './delete-account';
 import { exportAccountData } from './export-account-data';
 import { setHomeArea } from './set-home-area';
 
-function removeAvatarFile(context: ServerContext, change: DocumentChange<Profile>): Promise<void> {
-  return removeReplacedMedia(context, profileCollection, change, (profile) => ({
+async function syncProfile(context: ServerContext, change: DocumentChange<Profile>): Promise<void> {
+  await removeReplacedMedia(context, profileCollection, change, (profile) => ({
     ownerId: profile.id,
     urls: [profile.avatarUrl],
   }));
+  if (change.after?.displayName === change.before?.displayName) return;
+  const profile = getValidData(
+    await getDocumentRef(context.db, profileCollection, change.id).get(),
+  );
+  if (profile) await reviseActorName(context, profile.id, profile.displayName);
 }
 
 export function createAccountFunctions(getServices: ServicesProvider) {
@@ -25,7 +32,7 @@ export function createAccountFunctions(getServices: ServicesProvider) {
     setHomeArea: createCallable(getServices, setHomeAreaContract, setHomeArea),
     exportAccountData: createCallable(getServices, exportAccountDataContract, exportAccountData),
     deleteAccount: createCallable(getServices, deleteAccountContract, deleteAccount),
-    removeAvatarFile: createUpdateTrigger(getServices, profileCollection, removeAvatarFile),
+    syncProfile: createUpdateTrigger(getServices, profileCollection, syncProfile),
     runAccountDeletions: createScheduledJob(getServices, 'every 1 minutes', runAccountDeletions),
   };
 }

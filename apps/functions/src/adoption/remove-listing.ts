@@ -4,10 +4,18 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getDocumentRef, listData, queryByField } from '../core/firestore';
-import { queueListingNotification } from './listing-notification';
+import { queueNotification } from '../notifications/queue-notification';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 
-/** Deletes the listing with its applications. The `removeListingFiles` trigger removes its photos. */
-export async function removeListing(context: ServerContext, listingId: string): Promise<void> {
+/**
+ * Deletes the listing with its applications. The `removeListingFiles` trigger removes its photos.
+ * `isNameQuoted` is for the lister's own deletion, whose notice may name the dog.
+ */
+export async function removeListing(
+  context: ServerContext,
+  listingId: string,
+  { isNameQuoted = false } = {},
+): Promise<void> {
   const { db } = context;
   const listingRef = getDocumentRef(db, listingCollection, listingId);
 
@@ -22,13 +30,16 @@ export async function removeListing(context: ServerContext, listingId: string): 
     if (listing.status === 'adopted') return;
 
     const openApplications = listData(applications).filter(({ status }) => status !== 'declined');
-    queueListingNotification(context, transaction, {
-      type: 'application-declined',
-      listing,
+    queueNotification(context, transaction, {
+      type: 'listing-deleted',
+      params: { name: isNameQuoted ? listing.name : null },
+      causeId: listingId,
       actorId: null,
-      recipientIds: openApplications.map(({ applicantId }) => applicantId),
+      target: { type: 'listing-list', id: listingId },
+      audience: { uids: openApplications.map(({ applicantId }) => applicantId) },
     });
   });
+  await withdrawNotifications(context, { target: { type: 'listing', id: listingId } });
 }
 
 export async function deleteListing(
@@ -36,7 +47,6 @@ export async function deleteListing(
   { listingId }: InputOf<typeof deleteListingContract>,
 ): Promise<void> {
   const listing = (await getDocumentRef(context.db, listingCollection, listingId).get()).data();
-  if (!listing) return;
-  if (listing.listerId !== context.uid) throw new CallableError('forbidden');
-  await removeListing(context, listingId);
+  if (listing && listing.listerId !== context.uid) throw new CallableError('forbidden');
+  await removeListing(context, listingId, { isNameQuoted: true });
 }

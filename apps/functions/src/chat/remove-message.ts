@@ -4,6 +4,7 @@ import { mapValues, omit } from 'es-toolkit';
 import type { ServerContext } from '../core/context';
 import { getDocumentRef, listData } from '../core/firestore';
 import { removeOwnedMedia } from '../media/media-ownership';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 import { queryMessages } from './chat-queries';
 
 function subtractUnreadMessage({ readStates }: Conversation, message: Message) {
@@ -21,6 +22,8 @@ export async function removeMessage(context: ServerContext, messageId: string): 
   const message = (await messageRef.get()).data();
   if (!message) return;
   await removeOwnedMedia(context, message.senderId, [message.photoUrl]);
+  const target = { type: 'conversation', id: message.conversationId } as const;
+  await withdrawNotifications(context, { target, actorId: message.senderId, causeId: messageId });
 
   const conversationRef = getDocumentRef(db, conversationCollection, message.conversationId);
   await db.runTransaction(async (transaction) => {

@@ -10,6 +10,7 @@ import { fetchDistrictLocation } from '../account/account-queries';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { createOnce } from '../core/write-receipts';
+import { reviseNotifications } from '../notifications/sync-notifications';
 import { getMembershipRef } from './circle-queries';
 
 export async function createCircle(
@@ -37,9 +38,10 @@ export async function createCircle(
 }
 
 export async function updateCircle(
-  { db, uid }: CallerContext,
+  context: CallerContext,
   { id, changes }: InputOf<typeof updateCircleContract>,
 ): Promise<void> {
+  const { db, uid } = context;
   const circleRef = getDocumentRef(db, circleCollection, id);
 
   await db.runTransaction(async (transaction) => {
@@ -47,4 +49,7 @@ export async function updateCircle(
     if (savedCircle.adminId !== uid) throw new CallableError('forbidden');
     transaction.set(circleRef, { ...savedCircle, ...changes });
   });
+  if (changes.name === undefined) return;
+  const target = { type: 'circle', id } as const;
+  await reviseNotifications(context, { target }, { circleName: changes.name });
 }

@@ -14,7 +14,11 @@ import { assertExpectedStatus } from '../core/expected-status';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
 import { removeCircleSitRecords } from '../sit-requests/remove-sit-records';
-import { queueCircleNotification } from './circle-notification';
+import {
+  queueCircleNotification,
+  queueJoinRequestNotification,
+  withdrawMembershipNotifications,
+} from './circle-notification';
 import { getMembershipRef } from './circle-queries';
 import { writeMembershipDeletion } from './circle-writes';
 import { removeCircle } from './remove-circle';
@@ -42,12 +46,7 @@ async function requestMembership(
     await assertCanContact(context, transaction, circle.adminId);
 
     transaction.create(membershipRef, buildMembership(circleId, uid, 'pending', now));
-    queueCircleNotification(context, transaction, {
-      type: 'circle-request',
-      circle,
-      actorId: uid,
-      recipientId: circle.adminId,
-    });
+    await queueJoinRequestNotification(context, transaction, circle);
   });
 }
 
@@ -110,8 +109,9 @@ async function endMembership(
     return false;
   });
 
-  if (isCircleEmpty) await removeCircle(context, circleId);
-  else await removeCircleSitRecords(context, userId, circleId);
+  if (isCircleEmpty) return removeCircle(context, circleId, { isNameQuoted: true });
+  await withdrawMembershipNotifications(context, circleId, userId);
+  await removeCircleSitRecords(context, userId, circleId);
 }
 
 export function setCircleMembership(context: CallerContext, input: MembershipInput): Promise<void> {

@@ -12,16 +12,14 @@ import type { CallerContext, ServerContext } from '../core/context';
 import { deleteMatches, getCollection, getDocumentRef, requireData } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
 import { assertHost } from '../gatherings/gathering-rules';
+import { queueNotification } from '../notifications/queue-notification';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 import { assertEventNotClosed, writeEvent } from './event-documents';
-import { queueEventNotification } from './event-notification';
+import { buildEventNotification } from './event-notification';
 
 /** The notification has no actor, so that it is delivered even if the host deletes their account. */
-function notifyOfCancellation(
-  context: ServerContext,
-  transaction: Transaction,
-  event: EventRecord,
-): void {
-  queueEventNotification(context, transaction, {
+function buildCancellationNotice(event: EventRecord) {
+  return buildEventNotification({
     type: 'event-cancelled',
     event,
     causeId: event.id,
@@ -41,7 +39,7 @@ export async function cancelEvent(
     if (event.status === 'cancelled') return;
     assertEventNotClosed(event, context.now);
     writeEvent(context, transaction, { ...event, status: 'cancelled' });
-    notifyOfCancellation(context, transaction, event);
+    queueNotification(context, transaction, buildCancellationNotice(event));
   });
 }
 
@@ -52,8 +50,15 @@ export async function removeEvent(context: ServerContext, eventId: string): Prom
     if (!event) return;
     transaction.delete(eventRef);
     transaction.delete(getDocumentRef(context.db, eventSummaryCollection, eventId));
-    if (!isEventClosed(event, context.now)) notifyOfCancellation(context, transaction, event);
+    if (isEventClosed(event, context.now)) return;
+    queueNotification(context, transaction, {
+      ...buildCancellationNotice(event),
+      type: 'event-cancelled',
+      params: { title: null, startAt: event.startAt },
+      target: { type: 'event-list', id: eventId },
+    });
   });
+  await withdrawNotifications(context, { target: { type: 'event', id: eventId } });
 }
 
 export async function closeEndedEvents({ db, now }: ServerContext): Promise<void> {

@@ -12,8 +12,13 @@ import { getDocumentRef, requireData } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
 import { fetchBlockerIds } from '../gatherings/blocked-guests';
 import { assertCanContact } from '../moderation/contact-rules';
+import { queueRepeatableNotification } from '../notifications/repeatable-notification';
+import {
+  withdrawNotifications,
+  withdrawUnreadableNotifications,
+} from '../notifications/sync-notifications';
 import { assertEventNotClosed, queryMemberEvents, writeAttendees } from './event-documents';
-import { queueEventNotification, warnOfBlockedAttendee } from './event-notification';
+import { buildEventNotification, warnOfBlockedAttendee } from './event-notification';
 
 async function joinEvent(
   context: CallerContext,
@@ -31,13 +36,14 @@ async function joinEvent(
 
   writeAttendees(context, transaction, event, [...event.attendeeIds, uid]);
   warnOfBlockedAttendee(context, transaction, event, { guestId: uid, blockerIds });
-  queueEventNotification(context, transaction, {
+  const notification = buildEventNotification({
     type: 'event-joined',
     event,
     causeId: `${eventId}/${uid}`,
     actorId: uid,
     audience: { uids: [event.hostId] },
   });
+  await queueRepeatableNotification(context, transaction, notification);
 }
 
 async function leaveEvent(
@@ -58,6 +64,10 @@ export async function setEventAttendance(
 ): Promise<void> {
   const changeAttendance = isGoing ? joinEvent : leaveEvent;
   await context.db.runTransaction((transaction) => changeAttendance(context, transaction, eventId));
+  if (isGoing) return;
+  const target = { type: 'event', id: eventId } as const;
+  await withdrawNotifications(context, { target, recipientId: context.uid });
+  await withdrawNotifications(context, { target, types: ['event-joined'], actorId: context.uid });
 }
 
 /** Removes `attendeeId` from the events of `hostId`, which a block hides from them. */
@@ -69,5 +79,9 @@ export async function removeAttendee(
   const attendedEvents = queryMemberEvents(context.db, attendeeId).where('hostId', '==', hostId);
   await updateMatches(attendedEvents, (transaction, event) => {
     writeAttendees(context, transaction, event, without(event.attendeeIds, attendeeId));
+  });
+  await withdrawUnreadableNotifications(context, attendeeId, 'event', async (eventId) => {
+    const event = (await getDocumentRef(context.db, eventCollection, eventId).get()).data();
+    return event !== undefined && event.hostId !== hostId;
   });
 }

@@ -9,16 +9,23 @@ interface EventNotification extends Pick<NotificationRequest, 'causeId' | 'actor
   event: EventRecord;
 }
 
-export function queueEventNotification(
-  context: ServerContext,
-  transaction: Transaction,
-  { event, ...request }: EventNotification,
-): void {
-  queueNotification(context, transaction, {
+export function buildEventNotification({
+  event,
+  ...request
+}: EventNotification): NotificationRequest {
+  return {
     ...request,
     params: { title: event.title, startAt: event.startAt },
     target: { type: 'event', id: event.id },
-  });
+  };
+}
+
+export function queueEventNotification(
+  context: ServerContext,
+  transaction: Transaction,
+  notification: EventNotification,
+): void {
+  queueNotification(context, transaction, buildEventNotification(notification));
 }
 
 /** Has no actor, because a notification is never delivered across a block. */

@@ -7,7 +7,7 @@ import {
   type EventRecord,
   type updateEventContract,
 } from '@crosspaws/domain/events/event';
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { createOnce } from '../core/write-receipts';
@@ -18,6 +18,7 @@ import {
   buildGathering,
   updateDerivedFields,
 } from '../gatherings/gathering-rules';
+import { reviseNotifications } from '../notifications/sync-notifications';
 import { assertEventNotClosed, writeEvent } from './event-documents';
 import { queueEventNotification } from './event-notification';
 
@@ -71,4 +72,7 @@ export async function updateEvent(
       audience: { uids: event.attendeeIds },
     });
   });
+  if (!details.title && !details.startAt) return;
+  const target = { type: 'event', id } as const;
+  await reviseNotifications(context, { target }, pick(details, ['title', 'startAt']));
 }

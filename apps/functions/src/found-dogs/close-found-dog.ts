@@ -8,7 +8,7 @@ import {
 import type { CallerContext, ServerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { removeOwnedMedia } from '../media/media-ownership';
-import { withdrawTargetNotifications } from '../notifications/withdraw-notifications';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 
 export async function closeFoundDog(
   context: CallerContext,
@@ -21,7 +21,7 @@ export async function closeFoundDog(
     if (finderId !== uid) throw new CallableError('forbidden');
     if (status === 'open') transaction.update(foundDogRef, { status: 'returned', resolvedAt: now });
   });
-  await withdrawTargetNotifications(context, { type: 'found-dog', id: foundDogId });
+  await withdrawNotifications(context, { target: { type: 'found-dog', id: foundDogId } });
 }
 
 export async function removeFoundDog(context: ServerContext, foundDogId: string): Promise<void> {
@@ -31,7 +31,7 @@ export async function removeFoundDog(context: ServerContext, foundDogId: string)
     await removeOwnedMedia(context, foundDog.finderId, [foundDog.photoUrl]);
     await foundDogRef.delete();
   }
-  await withdrawTargetNotifications(context, { type: 'found-dog', id: foundDogId });
+  await withdrawNotifications(context, { target: { type: 'found-dog', id: foundDogId } });
 }
 
 export async function deleteFoundDog(

@@ -1,6 +1,5 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
-import { DAY_MS } from '@crosspaws/domain/core/time';
 import {
   buildFriendRequest,
   getFriendshipState,
@@ -12,7 +11,8 @@ import { requireProfile } from '../account/account-queries';
 import type { CallerContext } from '../core/context';
 import { invalidateAgendas } from '../gatherings/agenda-revisions';
 import { assertCanContact } from '../moderation/contact-rules';
-import { queueNotification } from '../notifications/queue-notification';
+import { queueRepeatableNotification } from '../notifications/repeatable-notification';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 import { removeFormerFriend } from '../planned-walks/remove-guest';
 import { syncPresenceRelation } from '../presence/relations';
 import { countFriends, getFriendshipRef } from './friend-queries';
@@ -30,11 +30,6 @@ async function assertBelowFriendLimit(
   if (friendCount >= MAX_FRIEND_COUNT) throw new CallableError('friend-limit');
 }
 
-/** One cause per caller and day, so that cancelling and requesting again does not notify twice. */
-function getCauseId({ uid, now }: CallerContext): string {
-  return `${uid}/${Math.floor(now / DAY_MS)}`;
-}
-
 async function createRequest(
   context: CallerContext,
   transaction: Transaction,
@@ -49,10 +44,10 @@ async function createRequest(
     getFriendshipRef(db, uid, addresseeId),
     buildFriendRequest(uid, addresseeId, now),
   );
-  queueNotification(context, transaction, {
+  await queueRepeatableNotification(context, transaction, {
     type: 'friend-request',
     params: {},
-    causeId: getCauseId(context),
+    causeId: `${uid}/${addresseeId}`,
     actorId: uid,
     target: { type: 'friends', id: uid },
     audience: { uids: [addresseeId] },
@@ -71,10 +66,10 @@ async function acceptRequest(
 
   transaction.update(getFriendshipRef(db, uid, requesterId), { status: 'accepted' });
   invalidateAgendas(db, transaction, [uid, requesterId]);
-  queueNotification(context, transaction, {
+  await queueRepeatableNotification(context, transaction, {
     type: 'friend-accepted',
     params: {},
-    causeId: getCauseId(context),
+    causeId: `${uid}/${requesterId}`,
     actorId: uid,
     target: { type: 'owner', id: uid },
     audience: { uids: [requesterId] },
@@ -111,6 +106,25 @@ async function applyChange(
   }
 }
 
+async function withdrawFriendshipNotifications(
+  context: CallerContext,
+  otherUid: string,
+): Promise<void> {
+  const { db, uid } = context;
+  if ((await getFriendshipRef(db, uid, otherUid).get()).exists) return;
+  for (const [id, recipientId] of [
+    [uid, otherUid],
+    [otherUid, uid],
+  ]) {
+    await withdrawNotifications(context, { target: { type: 'friends', id }, recipientId });
+    await withdrawNotifications(context, {
+      target: { type: 'owner', id },
+      types: ['friend-accepted'],
+      recipientId,
+    });
+  }
+}
+
 export async function setFriendship(
   context: CallerContext,
   change: FriendshipChange,
@@ -122,6 +136,7 @@ export async function setFriendship(
 
   // These run even when nothing changed, so that a retry completes an interrupted call.
   await syncPresenceRelation(context, uid, ownerId);
+  await withdrawFriendshipNotifications(context, ownerId);
   if (action !== 'remove') return;
   await removeFormerFriend(context, uid, ownerId);
   await removeFormerFriend(context, ownerId, uid);

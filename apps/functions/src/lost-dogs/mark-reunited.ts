@@ -10,6 +10,7 @@ import type { CallerContext } from '../core/context';
 import { getDocumentRef, listData, queryByField, requireData } from '../core/firestore';
 import { invalidateArea } from '../gatherings/agenda-revisions';
 import { queueNotification } from '../notifications/queue-notification';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 import { getOpenReportLockRef } from './open-report-lock';
 
 export async function markReunited(
@@ -39,5 +40,9 @@ export async function markReunited(
       target: { type: 'lost-report', id: reportId },
       audience: { uids: uniq(reporters.map(({ reporterId }) => reporterId)) },
     });
+  });
+  await withdrawNotifications(context, {
+    target: { type: 'lost-report', id: reportId },
+    types: ['lost-dog-nearby'],
   });
 }

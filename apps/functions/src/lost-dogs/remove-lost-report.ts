@@ -7,7 +7,7 @@ import {
 import { sightingReporterCollection } from '@crosspaws/domain/lost-dogs/sighting';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getDocumentRef, queryByField } from '../core/firestore';
-import { withdrawTargetNotifications } from '../notifications/withdraw-notifications';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 import { getOpenReportLockRef } from './open-report-lock';
 import { deleteSightings } from './remove-sighting';
 
@@ -25,7 +25,7 @@ export async function removeLostReport(context: ServerContext, reportId: string)
   });
   // A sighting can arrive until the report's deletion commits.
   await deleteSightings(context, reporters);
-  await withdrawTargetNotifications(context, { type: 'lost-report', id: reportId });
+  await withdrawNotifications(context, { target: { type: 'lost-report', id: reportId } });
 }
 
 export async function deleteLostReport(

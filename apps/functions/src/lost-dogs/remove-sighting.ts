@@ -11,18 +11,21 @@ import type { Query } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
 import { forEachMatch, getDocumentRef, queryByField } from '../core/firestore';
 import { removeOwnedMedia } from '../media/media-ownership';
-import { withdrawNotification } from '../notifications/inbox';
-import { cancelQueuedNotification } from '../notifications/withdraw-notifications';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 
 /** Keeps the reporter's record, so that a late retry of `reportSighting` cannot restore the pin. */
 async function unpublishSighting(
   context: ServerContext,
-  { id, reportId, ownerId, reporterId, photoUrl }: SightingReporter,
+  { id, reportId, reporterId, photoUrl }: SightingReporter,
 ): Promise<void> {
   const { db } = context;
   const reportRef = getDocumentRef(db, lostReportCollection, reportId);
   await removeOwnedMedia(context, reporterId, [photoUrl]);
-  await cancelQueuedNotification(context, 'lost-dog-sighting', id);
+  await withdrawNotifications(context, {
+    target: { type: 'lost-report', id: reportId },
+    types: ['lost-dog-sighting'],
+    causeId: id,
+  });
 
   await db.runTransaction(async (transaction) => {
     const sighting = await transaction.get(getDocumentRef(db, sightingCollection, id));
@@ -31,11 +34,6 @@ async function unpublishSighting(
     transaction.delete(sighting.ref);
     transaction.update(getDocumentRef(db, sightingReporterCollection, id), { photoUrl: null });
     if (report) transaction.update(reportRef, { sightingCount: report.sightingCount - 1 });
-    withdrawNotification(context, transaction, {
-      type: 'lost-dog-sighting',
-      causeId: id,
-      recipientId: ownerId,
-    });
   });
 }
 

@@ -8,7 +8,7 @@ import { commentCollection } from '@crosspaws/domain/posts/comment';
 import { compact, uniq } from 'es-toolkit';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
-import { withdrawNotification } from '../notifications/inbox';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 import { abuseReportCollection } from './abuse-report';
 import { readEvidence } from './read-evidence';
 
@@ -44,12 +44,11 @@ export async function reportAbuse(
       documentId,
       createdAt: now,
     });
-    if (collectionPath === commentCollection.path) {
-      withdrawNotification(context, transaction, {
-        type: 'comment',
-        causeId: documentId,
-        recipientId: uid,
-      });
-    }
   });
+
+  if (collectionPath !== commentCollection.path) return;
+  const comment = (await getDocumentRef(db, commentCollection, documentId).get()).data();
+  if (!comment) return;
+  const target = { type: 'post', id: comment.postId } as const;
+  await withdrawNotifications(context, { target, causeId: documentId, recipientId: uid });
 }

@@ -6,6 +6,7 @@ import type { ServerContext } from '../core/context';
 import { getDocumentRef, hasGrpcStatus } from '../core/firestore';
 import { enforceRateLimit } from '../core/rate-limit';
 import { notificationJobCollection, type NotificationJob } from './notification-job';
+import { queueNotification } from './queue-notification';
 
 export const DAILY_BROADCAST_COUNT = 10;
 /** A repeat has a cause that was broadcast before, such as a lost report that moved. */
@@ -37,11 +38,31 @@ async function consumeBroadcastQuota(
     : consumeDailyQuota(context, `broadcastRepeats/${key}`, DAILY_REPEAT_COUNT);
 }
 
+/** A lost report needs none, because it shows its own `alertStatus`. */
+async function notifyHostOfQuota(
+  context: ServerContext,
+  hostId: string,
+  { content, target }: NotificationJob,
+): Promise<void> {
+  if (content.type !== 'walk-nearby') return;
+  const batch = context.db.batch();
+  queueNotification(context, batch, {
+    type: 'walk-unannounced',
+    params: content.params,
+    causeId: `${target.id}/${Math.floor(context.now / DAY_MS)}`,
+    actorId: null,
+    target,
+    audience: { uids: [hostId] },
+  });
+  await batch.commit();
+}
+
 /** A job whose audience is an area is a broadcast, and counts once against its actor's quota. */
 export async function admitJob(context: ServerContext, job: NotificationJob): Promise<boolean> {
   if (job.isAdmitted || job.actorId === null || !('center' in job.audience)) return true;
   if (!(await consumeBroadcastQuota(context, job))) {
     logger.warn('Daily broadcast quota exceeded', { actorId: job.actorId, type: job.content.type });
+    await notifyHostOfQuota(context, job.actorId, job);
     return false;
   }
   try {

@@ -23,9 +23,11 @@ import {
 import { createPushMessage } from './push-message';
 import { listActivePushTokens, type StoredPushToken } from './push-tokens';
 import { iterateRecipientPages } from './recipients';
-import { undoWithdrawnFanOut } from './withdraw-notifications';
+import { reconcileFanOut } from './sync-notifications';
 
 const INBOX_RETENTION_MS = 30 * DAY_MS;
+/** Ends while the rules still let anyone read the reunited report. */
+const REUNION_RETENTION_MS = 7 * DAY_MS;
 /** Outlasts the 24 hours for which a failed trigger is retried. */
 const CHAT_RETENTION_MS = 2 * DAY_MS;
 /** The inbox must not become a log of a friend's walks. */
@@ -42,6 +44,7 @@ type StoredRecord = NotificationRecord & { deleteAt: Timestamp };
 /** An announcement expires at its walk's start, so that no inbox records where a host has been. */
 function getInboxDeleteAt({ content, createdAt }: NotificationJob): number {
   if (content.type === 'friend-out') return createdAt + OUTING_RETENTION_MS;
+  if (content.type === 'lost-dog-reunited') return createdAt + REUNION_RETENTION_MS;
   const retainedUntil = createdAt + INBOX_RETENTION_MS;
   const isAnnouncement = content.type === 'walk-nearby' || content.type === 'walk-invited';
   return isAnnouncement ? Math.min(content.params.startAt, retainedUntil) : retainedUntil;
@@ -132,6 +135,6 @@ export async function fanOutNotification(context: ServerContext, jobId: string):
   const isAdmitted = resolvedJob !== null && (await admitJob(context, job));
   if (isAdmitted) await notifyRecipients(context, resolvedJob);
   await recordAlertStatus(context, job, isAdmitted ? 'sent' : 'withheld');
-  await undoWithdrawnFanOut(context, job);
+  await reconcileFanOut(context, job);
   await jobRef.delete();
 }

@@ -109,6 +109,8 @@ export async function* iterateRecipientPages(
 ): AsyncGenerator<Settings[]> {
   const { db } = context;
   const category = CATEGORY_BY_TYPE[content.type];
+  // It corrects what the recipient believes about their own action.
+  const canBeMuted = content.type !== 'walk-unannounced';
   const blockedUids = actorId === null ? new Set() : await fetchBlockedUids(db, actorId);
 
   for await (const page of iterateCandidatePages(context, audience)) {
@@ -119,7 +121,7 @@ export async function* iterateRecipientPages(
     const settingsByUid = await fetchSettingsByUid(db, uids);
     yield candidates.flatMap((candidate) => {
       const settings = settingsByUid.get(candidate.uid);
-      if (!settings || settings.mutedCategories.includes(category)) return [];
+      if (!settings || (canBeMuted && settings.mutedCategories.includes(category))) return [];
       return isInRange(candidate, audience, settings.radiusKm) ? [settings] : [];
     });
   }

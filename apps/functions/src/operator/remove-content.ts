@@ -80,12 +80,12 @@ export const REMOVER_BY_COLLECTION_PATH: Record<string, ContentRemover> = {
   [lostReportCollection.path]: removeLostReport,
   [sightingCollection.path]: removeSighting,
   [foundDogCollection.path]: removeFoundDog,
-  [circleCollection.path]: removeCircle,
+  [circleCollection.path]: (context, circleId) => removeCircle(context, circleId),
   [postCollection.path]: removePost,
   [commentCollection.path]: removeComment,
   [sitRequestCollection.path]: removeSitRequest,
   [sitOfferCollection.path]: (context, offerId) => removeSitOffer(context, offerId),
-  [listingCollection.path]: removeListing,
+  [listingCollection.path]: (context, listingId) => removeListing(context, listingId),
   [applicationCollection.path]: removeApplication,
 };
 

@@ -7,7 +7,7 @@ import {
   type cancelPlannedWalkContract,
   type PlannedWalk,
 } from '@crosspaws/domain/planned-walks/planned-walk';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import { removeConversation } from '../chat/remove-conversation';
 import type { CallerContext, ServerContext } from '../core/context';
 import {
@@ -16,32 +16,40 @@ import {
   getCollection,
   getDocumentRef,
   requireData,
+  getValidData,
 } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
 import { assertHost } from '../gatherings/gathering-rules';
+import { queueNotification } from '../notifications/queue-notification';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 import {
   assertWalkPlanned,
   listInviteeIds,
   queryInvitations,
   writeWalkAndSummary,
 } from './walk-documents';
-import { queueWalkNotification } from './walk-notification';
+import { buildWalkNotification } from './walk-notification';
 
 /** The notification has no actor, so that it is delivered even if the host deletes their account. */
 async function writeCancellation(
   context: ServerContext,
   transaction: Transaction,
   walk: PlannedWalk,
+  targetType: 'planned-walk' | 'event-list',
 ): Promise<void> {
   const inviteeIds = await listInviteeIds(context.db, transaction, walk.id);
   writeWalkAndSummary(context, transaction, { ...walk, status: 'cancelled' });
   const guestIds = [...walk.participantIds, ...inviteeIds].filter((uid) => uid !== walk.hostId);
-  queueWalkNotification(context, transaction, {
+  const request = buildWalkNotification({
     type: 'walk-cancelled',
     walk,
     causeId: walk.id,
     actorId: null,
     audience: { uids: guestIds },
+  });
+  queueNotification(context, transaction, {
+    ...request,
+    target: { type: targetType, id: walk.id },
   });
 }
 
@@ -55,12 +63,23 @@ export async function cancelPlannedWalk(
     assertHost(context, walk);
     if (walk.status === 'cancelled') return;
     assertWalkPlanned(walk, context.now);
-    await writeCancellation(context, transaction, walk);
+    await writeCancellation(context, transaction, walk, 'planned-walk');
+  });
+  await withdrawNotifications(context, {
+    target: { type: 'planned-walk', id: walkId },
+    types: ['walk-nearby', 'walk-unannounced', 'walk-invited', 'walk-reminder'],
   });
 }
 
 /** Deletes the summary last, because the sweep finds the walk by it. */
-async function unpublishWalk(db: Firestore, walkId: string): Promise<void> {
+async function unpublishWalk(
+  context: ServerContext,
+  walkId: string,
+  readerIds: string[],
+): Promise<void> {
+  const { db } = context;
+  const target = { type: 'planned-walk', id: walkId } as const;
+  await withdrawNotifications(context, { target, exceptRecipientIds: readerIds });
   await deleteMatches(queryInvitations(db, walkId));
   await getDocumentRef(db, walkSummaryCollection, walkId).delete();
 }
@@ -71,17 +90,21 @@ export async function removePlannedWalk(context: ServerContext, walkId: string):
   await context.db.runTransaction(async (transaction) => {
     const walk = (await transaction.get(walkRef)).data();
     if (walk && getWalkStatus(walk, context.now) === 'planned') {
-      await writeCancellation(context, transaction, walk);
+      await writeCancellation(context, transaction, walk, 'event-list');
     }
   });
   await removeConversation(context, getWalkConversationId(walkId));
-  await unpublishWalk(context.db, walkId);
+  await unpublishWalk(context, walkId, []);
   await walkRef.delete();
 }
 
-export async function closeEndedWalks({ db, now }: ServerContext): Promise<void> {
+export async function closeEndedWalks(context: ServerContext): Promise<void> {
+  const { db, now } = context;
   const endedSummaries = getCollection(db, walkSummaryCollection).where('endAt', '<=', now);
-  await forEachMatch(endedSummaries, ({ id }) => unpublishWalk(db, id));
+  await forEachMatch(endedSummaries, async ({ id }) => {
+    const walk = getValidData(await getDocumentRef(db, plannedWalkCollection, id).get());
+    await unpublishWalk(context, id, walk?.participantIds ?? []);
+  });
 
   const endedWalks = getCollection(db, plannedWalkCollection)
     .where('status', '==', 'planned')

@@ -5,6 +5,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { deleteMatches, queryByField } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
+import { withdrawHostNotifications } from './sync-walk-notifications';
 import { queryJoinedWalks, writeWalk } from './walk-documents';
 import { notifyRemovedGuests, queueWalkNotification } from './walk-notification';
 
@@ -35,6 +36,7 @@ export async function removeBlockedGuest(
   await updateMatches(querySharedWalks(context.db, hostId, guestId), (transaction, walk) => {
     writeWalk(context, transaction, omitGuests(walk, [guestId]));
   });
+  await withdrawHostNotifications(context, hostId, guestId, { keepsPublicWalks: false });
 }
 
 /** Removes `guestId` from the host's walks that are not public, and notifies both of each planned one. */
@@ -58,4 +60,5 @@ export async function removeFormerFriend(
       audience: { uids: [hostId] },
     });
   });
+  await withdrawHostNotifications(context, hostId, guestId, { keepsPublicWalks: true });
 }

@@ -23,6 +23,7 @@ import {
   updateDerivedFields,
 } from '../gatherings/gathering-rules';
 import { omitGuests } from './remove-guest';
+import { syncWalkNotifications } from './sync-walk-notifications';
 import { assertWalkPlanned, listInviteeIds, writeWalk } from './walk-documents';
 import { notifyRemovedGuests, queueWalkNotification } from './walk-notification';
 import { getRemindAt } from './walk-reminders';
@@ -116,4 +117,5 @@ export async function updatePlannedWalk(
       announceWalk(context, transaction, walk, friendIds);
     }
   });
+  if (place || details.startAt || details.visibility) await syncWalkNotifications(context, id);
 }

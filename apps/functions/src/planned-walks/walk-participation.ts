@@ -21,13 +21,10 @@ import { assertHost } from '../gatherings/gathering-rules';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueRepeatableNotification } from '../notifications/repeatable-notification';
 import { omitGuests } from './remove-guest';
+import { withdrawGuestNotifications } from './sync-walk-notifications';
 import { isInWalkAudience } from './walk-audience';
 import { assertWalkPlanned, getInvitationRef, writeWalk } from './walk-documents';
-import {
-  buildWalkNotification,
-  queueWalkNotification,
-  warnOfBlockedGuest,
-} from './walk-notification';
+import { buildWalkNotification, warnOfBlockedGuest } from './walk-notification';
 
 type ParticipationChange = InputOf<typeof setWalkParticipationContract>;
 
@@ -63,13 +60,14 @@ async function admitGuest(
   writeWalk(context, transaction, { ...walk, participantIds });
   transaction.delete(getInvitationRef(db, walk.id, uid));
   warnOfBlockedGuest(context, transaction, walk, { guestId: uid, blockerIds });
-  queueWalkNotification(context, transaction, {
+  const notification = buildWalkNotification({
     type: 'walk-joined',
     walk,
     causeId: `${walk.id}/${uid}`,
     actorId: uid,
     audience: { uids: [walk.hostId] },
   });
+  await queueRepeatableNotification(context, transaction, notification);
 }
 
 async function joinWalk(
@@ -108,17 +106,20 @@ export async function setWalkParticipation(
 ): Promise<void> {
   const applyChange = change.isGoing ? joinWalk : leaveWalk;
   await context.db.runTransaction((transaction) => applyChange(context, transaction, change));
+  if (!change.isGoing) await withdrawGuestNotifications(context, change.walkId, context.uid);
 }
 
 export async function declineWalkInvitation(
-  { db, uid }: CallerContext,
+  context: CallerContext,
   { walkId }: InputOf<typeof declineWalkInvitationContract>,
 ): Promise<void> {
+  const { db, uid } = context;
   await db.runTransaction(async (transaction) => {
     const walk = (await transaction.get(getDocumentRef(db, plannedWalkCollection, walkId))).data();
     if (walk?.participantIds.includes(uid)) throw new CallableError('already-accepted');
     transaction.delete(getInvitationRef(db, walkId, uid));
   });
+  await withdrawGuestNotifications(context, walkId, uid);
 }
 
 /** A friend who has joined stays: withdrawing their invitation throws `already-accepted`. */
@@ -158,4 +159,5 @@ export async function setWalkInvitation(
     });
     await queueRepeatableNotification(context, transaction, notification);
   });
+  if (!isInvited) await withdrawGuestNotifications(context, walkId, friendId);
 }

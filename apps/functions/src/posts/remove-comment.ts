@@ -5,25 +5,23 @@ import { postCollection } from '@crosspaws/domain/posts/post';
 import { isCircleAdmin } from '../circles/circle-queries';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
-import { withdrawNotification } from '../notifications/inbox';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 
 export async function removeComment(context: ServerContext, commentId: string): Promise<void> {
   const { db } = context;
   const commentRef = getDocumentRef(db, commentCollection, commentId);
+  const comment = (await commentRef.get()).data();
+  if (!comment) return;
+  // A comment queues no further notification, so this goes first and a retry repeats it.
+  const target = { type: 'post', id: comment.postId } as const;
+  await withdrawNotifications(context, { target, actorId: comment.authorId, causeId: commentId });
 
   await db.runTransaction(async (transaction) => {
-    const comment = (await transaction.get(commentRef)).data();
-    if (!comment) return;
+    if (!(await transaction.get(commentRef)).exists) return;
     const postRef = getDocumentRef(db, postCollection, comment.postId);
     const post = (await transaction.get(postRef)).data();
     transaction.delete(commentRef);
-    if (!post) return;
-    transaction.update(postRef, { commentCount: post.commentCount - 1 });
-    withdrawNotification(context, transaction, {
-      type: 'comment',
-      causeId: commentId,
-      recipientId: post.authorId,
-    });
+    if (post) transaction.update(postRef, { commentCount: post.commentCount - 1 });
   });
 }
 

@@ -8,12 +8,14 @@ import {
 import { postCollection } from '@crosspaws/domain/posts/post';
 import { isEqual } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
-import { assertInAudience, isInAudience } from '../circles/circle-queries';
+import { assertInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { createOnce } from '../core/write-receipts';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
+import { reviseNotifications } from '../notifications/sync-notifications';
+import { buildCommentNotification } from './comment-notification';
 
 async function requireCommentablePost(
   context: CallerContext,
@@ -39,14 +41,7 @@ export async function createComment(
 
   await createOnce(context, target, async (transaction) => {
     const post = await requireCommentablePost(context, transaction, postId);
-
-    // The notification quotes the comment, so an author who has left the circle must not get it.
-    const canPostAuthorRead = await isInAudience(
-      { db, uid: post.authorId },
-      post.circleId,
-      transaction,
-    );
-    transaction.create(commentRef, {
+    const comment = {
       id,
       postId,
       text,
@@ -54,16 +49,12 @@ export async function createComment(
       authorId: uid,
       isEdited: false,
       createdAt: now,
-    });
+    };
+    const notification = await buildCommentNotification(db, transaction, post, comment);
+
+    transaction.create(commentRef, comment);
     transaction.update(postRef, { commentCount: post.commentCount + 1 });
-    queueNotification(context, transaction, {
-      type: 'comment',
-      params: { text },
-      causeId: id,
-      actorId: uid,
-      target: { type: 'post', id: postId },
-      audience: { uids: canPostAuthorRead ? [post.authorId] : [] },
-    });
+    queueNotification(context, transaction, notification);
   });
 }
 
@@ -73,11 +64,15 @@ export async function updateComment(
 ): Promise<void> {
   const commentRef = getDocumentRef(context.db, commentCollection, id);
 
-  await context.db.runTransaction(async (transaction) => {
+  const { postId, text } = await context.db.runTransaction(async (transaction) => {
     const savedComment = requireData(await transaction.get(commentRef));
     if (savedComment.authorId !== context.uid) throw new CallableError('forbidden');
-    if (isEqual({ ...savedComment, ...changes }, savedComment)) return;
+    const comment = { ...savedComment, ...changes };
+    if (isEqual(comment, savedComment)) return comment;
     await requireCommentablePost(context, transaction, savedComment.postId);
     transaction.update(commentRef, { ...changes, isEdited: true });
+    return comment;
   });
+  const target = { type: 'post', id: postId } as const;
+  await reviseNotifications(context, { target, actorId: context.uid, causeId: id }, { text });
 }

@@ -15,7 +15,7 @@ import type { CallerContext, ServerContext } from '../core/context';
 import { assertExpectedStatus } from '../core/expected-status';
 import { getCollection, getDocumentRef } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
-import { withdrawTargetNotifications } from '../notifications/withdraw-notifications';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 import { queueSitNotification } from './sit-notification';
 import { readSitOffers, requireOwnSitRequest } from './sit-queries';
 
@@ -48,6 +48,8 @@ export async function closeSitRequest(
       recipientIds: listActiveHelperIds(request, offers, now),
     });
   });
+  const target = { type: 'sit-request', id: requestId } as const;
+  await withdrawNotifications(context, { target, types: ['sit-request'] });
 }
 
 export function closeEndedSitRequests({ db, now }: ServerContext): Promise<void> {
@@ -87,7 +89,8 @@ async function deleteSitRequest(
     });
     return true;
   });
-  if (isDeleted) await withdrawTargetNotifications(context, { type: 'sit-request', id: requestId });
+  if (isDeleted)
+    await withdrawNotifications(context, { target: { type: 'sit-request', id: requestId } });
 }
 
 /** Deletes the request with its offers, which also ends an agreed sitting. */

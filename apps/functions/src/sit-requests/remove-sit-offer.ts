@@ -12,6 +12,7 @@ import { isInAudience } from '../circles/circle-queries';
 import type { CallerContext, ServerContext } from '../core/context';
 import { assertExpectedStatus } from '../core/expected-status';
 import { getDocumentRef, requireData } from '../core/firestore';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 import { queueSitNotification } from './sit-notification';
 
 /** Removing the sitter's offer ends their care grants, reopens the request and notifies its owner. */
@@ -47,6 +48,9 @@ export async function removeSitOffer(
       recipientIds: [request.ownerId],
     });
   });
+  const [requestId, helperId] = offerId.split('_');
+  const target = { type: 'sit-request', id: requestId } as const;
+  await withdrawNotifications(context, { target, types: ['sit-offer'], actorId: helperId });
 }
 
 export function withdrawSitOffer(

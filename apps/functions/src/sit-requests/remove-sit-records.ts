@@ -1,8 +1,10 @@
+import { joinIds } from '@crosspaws/domain/core/fields';
 import { isSitterOffer, sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
 import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import type { ServerContext } from '../core/context';
 import { forEachMatch, getDocumentRef, queryByField } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
+import { withdrawUnreadableNotifications } from '../notifications/sync-notifications';
 import { removeCircleSitRequest, removeSitRequest } from './close-sit-request';
 import { removeSitOffer } from './remove-sit-offer';
 
@@ -27,6 +29,14 @@ export async function removeCircleSitRecords(
   await updateMatches(offers.where('circleId', '==', circleId), (transaction, offer) => {
     if (isSitterOffer(offer)) return;
     transaction.delete(getDocumentRef(context.db, sitOfferCollection, offer.id));
+  });
+  await withdrawUnreadableNotifications(context, uid, 'sit-request', async (requestId) => {
+    const request = (
+      await getDocumentRef(context.db, sitRequestCollection, requestId).get()
+    ).data();
+    if (request && (request.circleId !== circleId || request.ownerId === uid)) return true;
+    const offerRef = getDocumentRef(context.db, sitOfferCollection, joinIds(requestId, uid));
+    return (await offerRef.get()).exists;
   });
 }
 

@@ -4,6 +4,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { ServerContext } from '../core/context';
 import { queueNotification, type NotificationRequest } from '../notifications/queue-notification';
 import { queueRepeatableNotification } from '../notifications/repeatable-notification';
+import { reviseNotifications } from '../notifications/sync-notifications';
 
 interface SitNotification {
   type: Extract<NotificationType, `sit-${string}`>;
@@ -14,16 +15,20 @@ interface SitNotification {
   isRequestDeleted?: boolean;
 }
 
+function getParams({ dogs }: SitRequest) {
+  return { dogName: dogs.map(({ name }) => name).join(', ') };
+}
+
 function buildNotification(
   { type, request, actorId, recipientIds, isRequestDeleted }: SitNotification,
   causeId: string,
 ): NotificationRequest {
   return {
     type,
-    params: { dogName: request.dogs.map(({ name }) => name).join(', ') },
+    params: getParams(request),
     causeId: `${request.id}/${causeId}`,
     actorId,
-    target: { type: isRequestDeleted ? 'sit-requests' : 'sit-request', id: request.id },
+    target: { type: isRequestDeleted ? 'sit-request-list' : 'sit-request', id: request.id },
     audience: { uids: recipientIds },
   };
 }
@@ -45,4 +50,9 @@ export function queueRepeatableSitNotification(
 ): Promise<void> {
   const request = buildNotification(notification, notification.actorId);
   return queueRepeatableNotification(context, transaction, request);
+}
+
+export function reviseSitNotifications(context: ServerContext, request: SitRequest): Promise<void> {
+  const target = { type: 'sit-request', id: request.id } as const;
+  return reviseNotifications(context, { target }, getParams(request));
 }

@@ -27,11 +27,17 @@ export function getTargetRoute({ type, id }: NotificationTarget): RoutesByName[k
       return { name: 'Post', params: { postId: id } };
     case 'sit-request':
       return { name: 'SitRequest', params: { requestId: id } };
-    case 'sit-requests':
-      return { name: 'SitRequests', params: undefined };
     case 'listing':
       return { name: 'Listing', params: { listingId: id } };
     case 'vaccination-card':
       return { name: 'VaccinationCard', params: { dogId: id } };
+    case 'event-list':
+      return { name: 'Tabs', params: { screen: 'Events' } };
+    case 'circle-list':
+      return { name: 'Circles', params: undefined };
+    case 'sit-request-list':
+      return { name: 'SitRequests', params: undefined };
+    case 'listing-list':
+      return { name: 'Adoption', params: undefined };
   }
 }

@@ -9,7 +9,7 @@ export const notificationContentSchema = z.discriminatedUnion('type', [
     params: z.object({}),
   }),
   z.object({
-    type: z.enum(['direct-message', 'comment']),
+    type: z.enum(['direct-message', 'comment', 'comment-reply']),
     params: z.object({ text: z.string() }),
   }),
   z.object({
@@ -31,12 +31,13 @@ export const notificationContentSchema = z.discriminatedUnion('type', [
       'walk-removed',
       'walk-guest-removed',
       'walk-blocked-guest',
+      'walk-unannounced',
     ]),
     params: z.object({ placeName: z.string().nullable(), startAt: timestampSchema }),
   }),
   z.object({
     type: z.enum(['event-joined', 'event-edited', 'event-cancelled', 'event-blocked-guest']),
-    params: z.object({ title: z.string(), startAt: timestampSchema }),
+    params: z.object({ title: z.string().nullable(), startAt: timestampSchema }),
   }),
   z.object({
     type: z.literal('lost-dog-nearby'),
@@ -70,9 +71,16 @@ export const notificationContentSchema = z.discriminatedUnion('type', [
       'application-received',
       'application-accepted',
       'application-declined',
+      'application-withdrawn',
+      'adoption-confirmed',
       'dog-adopted',
     ]),
     params: z.object({ dogName: z.string() }),
+  }),
+  // A removal by the operator or with an account quotes nothing, so its `name` is null.
+  z.object({
+    type: z.enum(['circle-deleted', 'listing-deleted']),
+    params: z.object({ name: z.string().nullable() }),
   }),
   z.object({
     type: z.literal('vaccination-due'),
@@ -103,6 +111,7 @@ export const CATEGORY_BY_TYPE: Record<NotificationType, NotificationCategory> = 
   'walk-removed': 'planned-walks',
   'walk-guest-removed': 'planned-walks',
   'walk-blocked-guest': 'planned-walks',
+  'walk-unannounced': 'planned-walks',
   'event-blocked-guest': 'events',
   'event-joined': 'events',
   'event-edited': 'events',
@@ -116,7 +125,9 @@ export const CATEGORY_BY_TYPE: Record<NotificationType, NotificationCategory> = 
   'circle-declined': 'circles',
   'circle-removed': 'circles',
   'circle-admin': 'circles',
+  'circle-deleted': 'circles',
   comment: 'posts',
+  'comment-reply': 'posts',
   'sit-offer': 'sit-requests',
   'sit-offer-accepted': 'sit-requests',
   'sit-offer-not-chosen': 'sit-requests',
@@ -130,6 +141,9 @@ export const CATEGORY_BY_TYPE: Record<NotificationType, NotificationCategory> = 
   'application-received': 'adoption',
   'application-accepted': 'adoption',
   'application-declined': 'adoption',
+  'application-withdrawn': 'adoption',
+  'adoption-confirmed': 'adoption',
   'dog-adopted': 'adoption',
+  'listing-deleted': 'adoption',
   'vaccination-due': 'health',
 };

@@ -61,6 +61,10 @@ export const englishTemplates: NotificationTemplates = {
     title: 'Someone you blocked is on a walk you joined',
     body: describeWalk(walk, context),
   }),
+  'walk-unannounced': (walk, context) => ({
+    title: "Nearby owners weren't notified of your walk",
+    body: `You've reached today's limit. The walk is published, and you can invite friends. ${describeWalk(walk, context)}`,
+  }),
 
   'event-blocked-guest': (event, context) => ({
     title: 'Someone you blocked is going to an event you joined',
@@ -116,7 +120,15 @@ export const englishTemplates: NotificationTemplates = {
     title: circleName,
     body: "You're now the admin of this circle.",
   }),
+  'circle-deleted': ({ name }) => ({
+    title: name ? `${name} was deleted` : 'A circle was deleted',
+    body: 'Your request or membership ended with it.',
+  }),
 
+  'comment-reply': ({ text }, { actorName }) => ({
+    title: `${actorName} replied on their post`,
+    body: text,
+  }),
   comment: ({ text }, { actorName }) => ({
     title: `${actorName} commented on your post`,
     body: text,
@@ -174,6 +186,18 @@ export const englishTemplates: NotificationTemplates = {
   'application-declined': ({ dogName }) => ({
     title: `Your application for ${dogName}`,
     body: "It wasn't accepted this time. Thank you for offering a home.",
+  }),
+  'application-withdrawn': ({ dogName }) => ({
+    title: `${dogName} is available again`,
+    body: 'The application that you accepted was withdrawn.',
+  }),
+  'adoption-confirmed': ({ dogName }, { actorName }) => ({
+    title: `Welcome home, ${dogName}`,
+    body: `${actorName} confirmed your adoption. Congratulations!`,
+  }),
+  'listing-deleted': ({ name }) => ({
+    title: `${name ?? 'A dog you applied for'} is no longer listed`,
+    body: 'The listing was removed. Thank you for offering a home.',
   }),
   'dog-adopted': ({ dogName }) => ({
     title: `${dogName} has been adopted`,

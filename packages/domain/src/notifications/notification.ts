@@ -18,12 +18,19 @@ const targetTypeSchema = z.enum([
   'circle',
   'post',
   'sit-request',
-  'sit-requests',
   'listing',
   'vaccination-card',
+  'event-list',
+  'circle-list',
+  'sit-request-list',
+  'listing-list',
 ]);
 
-/** What a tap opens. `id` is the actor's uid for `friends` and `map`, and the dog's id for `vaccination-card`. */
+/**
+ * What a tap opens. `id` is the actor's uid for `friends` and `map`, and the dog's id for
+ * `vaccination-card`.
+ * The notice of a deletion opens a `…-list`, and `id` names the deleted record.
+ */
 export const notificationTargetSchema = z.object({ type: targetTypeSchema, id: compositeIdSchema });
 
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;

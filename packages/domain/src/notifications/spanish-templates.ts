@@ -61,6 +61,10 @@ export const spanishTemplates: NotificationTemplates = {
     title: 'Alguien a quien bloqueaste va a un paseo al que te uniste',
     body: describeWalk(walk, context),
   }),
+  'walk-unannounced': (walk, context) => ({
+    title: 'No avisamos de tu paseo a tus vecinos',
+    body: `Llegaste al límite de hoy. El paseo está publicado y puedes invitar a tus amigos. ${describeWalk(walk, context)}`,
+  }),
 
   'event-blocked-guest': (event, context) => ({
     title: 'Alguien a quien bloqueaste va a un evento al que te uniste',
@@ -116,7 +120,15 @@ export const spanishTemplates: NotificationTemplates = {
     title: circleName,
     body: 'Ahora administras este círculo.',
   }),
+  'circle-deleted': ({ name }) => ({
+    title: `Se eliminó ${name ?? 'un círculo'}`,
+    body: 'Con él terminó tu solicitud o tu participación.',
+  }),
 
+  'comment-reply': ({ text }, { actorName }) => ({
+    title: `${actorName} respondió en su publicación`,
+    body: text,
+  }),
   comment: ({ text }, { actorName }) => ({
     title: `${actorName} comentó tu publicación`,
     body: text,
@@ -174,6 +186,18 @@ export const spanishTemplates: NotificationTemplates = {
   'application-declined': ({ dogName }) => ({
     title: `Tu solicitud para adoptar a ${dogName}`,
     body: 'Esta vez no fue aceptada. Gracias por ofrecer un hogar.',
+  }),
+  'application-withdrawn': ({ dogName }) => ({
+    title: `${dogName} vuelve a estar disponible`,
+    body: 'Se retiró la solicitud que habías aceptado.',
+  }),
+  'adoption-confirmed': ({ dogName }, { actorName }) => ({
+    title: `${dogName} ya es de tu familia`,
+    body: `${actorName} confirmó la adopción. ¡Felicidades!`,
+  }),
+  'listing-deleted': ({ name }) => ({
+    title: name ? `Se retiró el anuncio de ${name}` : 'Se retiró un anuncio de adopción',
+    body: 'Tu solicitud se cerró con él. Gracias por ofrecer un hogar.',
   }),
   'dog-adopted': ({ dogName }) => ({
     title: `${dogName} ya tiene familia`,

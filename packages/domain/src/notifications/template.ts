@@ -33,5 +33,5 @@ export function describeEvent(
   { title, startAt }: NotificationParams['event-joined'],
   { formatDateTime }: DateFormatters,
 ): string {
-  return `${title} · ${formatDateTime(startAt)}`;
+  return title ? `${title} · ${formatDateTime(startAt)}` : formatDateTime(startAt);
 }
