@@ -1,11 +1,17 @@
 import { listingCollection } from '@crosspaws/domain/adoption/listing';
 import { movePoint } from '@crosspaws/domain/geo/point';
-import { listData, queryByField } from '@crosspaws/functions/core/firestore';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  listData,
+  queryByField,
+  getDocumentRef,
+  requireData,
+} from '@crosspaws/functions/core/firestore';
+import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { getAdminDb } from '../support/admin';
 import { sendApplicationForm } from '../support/app/adoption-actions';
 import { renderApp } from '../support/app/render-app';
-import { enterText, pressButton } from '../support/app/user-actions';
+import { chooseOption, enterText, pressButton } from '../support/app/user-actions';
 import { acceptApplication, createApplication, createListing } from '../support/fixtures/adoption';
 import { createOwner, type TestOwner } from '../support/owners';
 
@@ -33,10 +39,70 @@ test.each(['10 km', 'Small', '1–2 years'])('filters listings by "%s"', async (
   await app.openScreen('Adoption');
   await screen.findByText('Gaucho');
 
-  await userEvent.press(screen.getByRole('radio', { name: filterName }));
+  await pressButton('Filters');
+  await chooseOption(filterName);
+  await pressButton('Show 1 dog');
 
   expect(screen.queryByText('Gaucho')).not.toBeOnTheScreen();
   expect(screen.getByText('Nube')).toBeOnTheScreen();
+});
+
+test('finds the only match of a filter among 100 newer listings', async () => {
+  const db = getAdminDb();
+  const { id: listingId } = await createListing(lister, { name: 'Gaucho', size: 'large' });
+  const listing = requireData(await getDocumentRef(db, listingCollection, listingId).get());
+  const batch = db.batch();
+  for (const index of range(100)) {
+    const id = `${listingId}-${index}`;
+    batch.create(getDocumentRef(db, listingCollection, id), {
+      ...listing,
+      id,
+      name: 'Nube',
+      size: 'small',
+      createdAt: listing.createdAt + 1,
+    });
+  }
+  await batch.commit();
+  const app = await renderApp({ owner: visitor, position: visitor.home });
+  await app.openScreen('Adoption');
+
+  await pressButton('Filters');
+  await screen.findByText('Show 40+ dogs');
+  await chooseOption('Large');
+
+  expect(await screen.findByText('Gaucho')).toBeOnTheScreen();
+});
+
+test('shows an unanswered attribute as unknown', async () => {
+  const { id: listingId } = await createListing(lister, { breed: 'Poodle', neutered: 'yes' });
+  const app = await renderApp({ owner: visitor });
+
+  await app.openScreen('Listing', { listingId });
+
+  expect(await screen.findAllByText('Unknown')).toHaveLength(3);
+});
+
+test('offers "Apply" again after a withdrawal', async () => {
+  const { id: listingId } = await createListing(lister);
+  await createApplication(visitor, listingId);
+  const app = await renderApp({ owner: visitor });
+  await app.openScreen('Listing', { listingId });
+
+  await pressButton('Withdraw application');
+  await app.dialogs.confirm();
+
+  expect(await screen.findByRole('button', { name: 'Apply' })).toBeOnTheScreen();
+});
+
+test('opens a chat with an applicant before the answer', async () => {
+  const { id: listingId } = await createListing(lister);
+  await createApplication(visitor, listingId);
+  const app = await renderApp({ owner: lister });
+  await app.openScreen('ListingApplications', { listingId });
+
+  await pressButton('Message');
+
+  expect(await screen.findByPlaceholderText('Message')).toBeOnTheScreen();
 });
 
 test('creates a listing with several photos', async () => {
@@ -49,6 +115,8 @@ test('creates a listing with several photos', async () => {
   await screen.findByRole('button', { name: 'Remove photo 2' });
   await enterText('Name', 'Sol');
   await enterText('Age', '1,5');
+  await chooseOption('Small');
+  await chooseOption('Female');
   await enterText('Their story', 'Loves the beach');
   await pressButton('Save');
 

@@ -19,7 +19,7 @@ export const scenarios: Scenario[] = [
       await page.getByRole('button', { name: 'Pepa' }).click();
       await page.getByRole('button', { name: 'Gabriela Costa' }).waitFor();
       await captureWithText(context, t('adoption:notice.accepted.title'), 'listing-accepted');
-      await page.getByText(t('adoption:applications.hasPets')).scrollIntoViewIfNeeded();
+      await getButton(page, t('adoption:withdraw.action')).scrollIntoViewIfNeeded();
       await captureScreen('own-application');
 
       await openScreen(page, 'MyListings');
@@ -41,6 +41,8 @@ export const scenarios: Scenario[] = [
       await captureScreen('application-editor');
       await openScreen(page, 'ListingEditor', { listingId: 'adopt-nube' });
       await captureWithText(context, t('adoption:editor.description'), 'listing-editor');
+      await getField(page, t('adoption:editor.description')).scrollIntoViewIfNeeded();
+      await captureScreen('listing-editor-attributes');
     },
   },
   {
@@ -50,8 +52,11 @@ export const scenarios: Scenario[] = [
       const { page, t } = context;
 
       await openScreen(page, 'Adoption');
+      await getButton(page, t('adoption:filters.title')).click();
       await page.getByRole('radio', { name: t('dogs:size.large') }).click();
+      await captureWithText(context, t('adoption:filters.clear'), 'filters');
       await page.getByRole('radio', { name: t('adoption:filters.ageGroups.puppy') }).click();
+      await getButton(page, t('adoption:filters.show', { count: 0 })).click();
       await captureWithText(context, t('adoption:filters.emptyTitle'), 'no-matches');
       await openScreen(page, 'MyApplications');
       await captureWithText(context, t('adoption:myApplications.emptyTitle'), 'no-applications');

@@ -1,4 +1,4 @@
-import { listingCollection } from '@crosspaws/domain/adoption/listing';
+import { listingCollection, UNKNOWN_ATTRIBUTES } from '@crosspaws/domain/adoption/listing';
 import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
 import {
   answerApplication,
@@ -31,7 +31,7 @@ function uploadPhotos(
 }
 
 async function seedListing(seed: SeedContext, listing: SeedListing, index: number): Promise<void> {
-  const { listerId, name, size, sex, ageMonths, description, applications = [] } = listing;
+  const { listerId, name, breed, size, sex, ageMonths, description, applications = [] } = listing;
   const listingId = `adopt-${name.toLowerCase()}`;
   if ((await getDocumentRef(seed.db, listingCollection, listingId).get()).exists) return;
 
@@ -43,8 +43,11 @@ async function seedListing(seed: SeedContext, listing: SeedListing, index: numbe
 
   const photoUrls = await uploadPhotos(seed, listing, index);
   await createListing(getNextContext(listerId), {
+    ...UNKNOWN_ATTRIBUTES,
+    ...listing.attributes,
     id: listingId,
     name,
+    breed,
     size,
     sex,
     ageMonths,

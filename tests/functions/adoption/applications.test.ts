@@ -2,6 +2,7 @@ import {
   answerApplicationContract,
   applicationCollection,
   submitApplicationContract,
+  withdrawApplicationContract,
 } from '@crosspaws/domain/adoption/application';
 import { listingCollection, setListingStatusContract } from '@crosspaws/domain/adoption/listing';
 import { conversationCollection } from '@crosspaws/domain/chat/conversation';
@@ -13,7 +14,7 @@ import {
   createApplication,
   createListing,
 } from '../../support/fixtures/adoption';
-import { listNotifiedUids } from '../../support/fixtures/notifications';
+import { listNotifications, listNotifiedUids } from '../../support/fixtures/notifications';
 import { createBlock, createOwner, type TestOwner } from '../../support/owners';
 
 let lister: TestOwner;
@@ -209,6 +210,12 @@ describe('setListingStatus', () => {
     expect(await listNotifiedUids(listingId, 'dog-adopted')).toEqual([secondApplicant.uid]);
   });
 
+  test('notifies the adopter of the confirmation', async () => {
+    await setStatus(lister, 'adopted');
+
+    expect(await listNotifiedUids(listingId, 'adoption-confirmed')).toEqual([firstApplicant.uid]);
+  });
+
   test('declines only the accepted application on reopening', async () => {
     await setStatus(lister, 'available');
 
@@ -245,5 +252,61 @@ describe('setListingStatus', () => {
 
   test('rejects a caller who is not the lister', async () => {
     await expect(setStatus(firstApplicant, 'adopted')).rejects.toMatchObject({ code: 'forbidden' });
+  });
+});
+
+describe('withdrawApplication', () => {
+  function withdrawFirstApplication(expectedStatus: 'submitted' | 'accepted') {
+    return firstApplicant.call(withdrawApplicationContract, { listingId, expectedStatus });
+  }
+
+  beforeEach(createBothApplications);
+
+  test("deletes only the caller's application", async () => {
+    await withdrawFirstApplication('submitted');
+
+    expect(await readStatuses()).toEqual({ listing: 'available', second: 'submitted' });
+  });
+
+  test("removes the application from the lister's inbox", async () => {
+    await withdrawFirstApplication('submitted');
+
+    expect(await listNotifications(listingId)).toMatchObject([{ actorId: secondApplicant.uid }]);
+  });
+
+  test('keeps a declined application', async () => {
+    await lister.call(answerApplicationContract, {
+      listingId,
+      applicantId: firstApplicant.uid,
+      status: 'declined',
+    });
+
+    await expect(withdrawFirstApplication('submitted')).rejects.toMatchObject({
+      code: 'changed-meanwhile',
+    });
+  });
+
+  describe('after an acceptance', () => {
+    beforeEach(() => acceptApplication(lister, listingId, firstApplicant));
+
+    test('reopens the listing', async () => {
+      await withdrawFirstApplication('accepted');
+
+      expect(await readStatuses()).toEqual({ listing: 'available', second: 'submitted' });
+    });
+
+    test('notifies the lister', async () => {
+      await withdrawFirstApplication('accepted');
+
+      expect(await listNotifiedUids(listingId, 'application-withdrawn')).toEqual([lister.uid]);
+    });
+
+    test('rejects the adopter', async () => {
+      await lister.call(setListingStatusContract, { listingId, status: 'adopted' });
+
+      await expect(withdrawFirstApplication('accepted')).rejects.toMatchObject({
+        code: 'listing-closed',
+      });
+    });
   });
 });

@@ -1,12 +1,20 @@
+import { setHomeAreaContract } from '@crosspaws/domain/account/home-area';
 import {
   createListingContract,
   deleteListingContract,
   listingCollection,
   updateListingContract,
+  getCurrentAgeMonths,
+  UNKNOWN_ATTRIBUTES,
 } from '@crosspaws/domain/adoption/listing';
+import { DAY_MS } from '@crosspaws/domain/core/time';
+import { movePoint } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { requireHome } from '@crosspaws/functions/account/account-queries';
 import { updateListing } from '@crosspaws/functions/adoption/save-listing';
+import { listingMigration } from '@crosspaws/functions/migrations/version-2/adoption';
+import { mapValues } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { dumpCollections } from '../../support/collection-dump';
 import { uploadTestPhoto } from '../../support/dev-server';
@@ -18,6 +26,7 @@ import {
 } from '../../support/fixtures/adoption';
 import { listNotifiedUids } from '../../support/fixtures/notifications';
 import { createOwner, type TestOwner } from '../../support/owners';
+import { createCallerContext, createTestContext } from '../../support/server-context';
 import { createStorageOutageContext } from '../../support/storage-outage';
 import { waitUntil } from '../../support/wait-until';
 
@@ -45,6 +54,30 @@ describe('saving a listing', () => {
       toLocated(district.center),
     );
   });
+
+  test("moves a listing to the lister's new district", async () => {
+    await lister.call(setHomeAreaContract, { selectedPoint: movePoint(lister.home, 17_000, 0) });
+
+    const { district } = await requireHome(getAdminDb(), lister.uid);
+    expect(await readDocument(listingCollection, listing.id)).toMatchObject(
+      toLocated(district.center),
+    );
+  });
+
+  test.each([
+    { changes: { name: 'Sol' }, expectedMonths: 36 },
+    { changes: { ageMonths: 24 }, expectedMonths: 24 },
+  ])(
+    'gives $expectedMonths months after the edit $changes a year later',
+    async ({ changes, expectedMonths }) => {
+      const now = Date.now() + 370 * DAY_MS;
+
+      await updateListing({ ...createCallerContext(lister.uid), now }, { id: listing.id, changes });
+
+      const savedListing = await readDocument(listingCollection, listing.id);
+      expect(savedListing && getCurrentAgeMonths(savedListing, now)).toBe(expectedMonths);
+    },
+  );
 
   test('keeps the status through an edit', async () => {
     await createApplication(visitor, listing.id);
@@ -145,5 +178,29 @@ describe('deleteListing', () => {
     await expect(
       visitor.call(deleteListingContract, { listingId: listing.id }),
     ).rejects.toMatchObject({ code: 'forbidden' });
+  });
+});
+
+describe('migrating a version 1 listing', () => {
+  async function migrateListing(version1Fields: object) {
+    const ref = getAdminDb().collection(listingCollection.path).doc(listing.id);
+    await ref.update(version1Fields);
+    const { docs } = await ref.parent.where('id', '==', listing.id).get();
+    await listingMigration.migrateDocument(createTestContext(), docs[0]);
+    return (await ref.get()).data();
+  }
+
+  test('makes its attributes unknown', async () => {
+    const absentFields = mapValues(UNKNOWN_ATTRIBUTES, () => FieldValue.delete());
+
+    expect(await migrateListing(absentFields)).toMatchObject(UNKNOWN_ATTRIBUTES);
+  });
+
+  test("moves it to the lister's current district", async () => {
+    const { district } = await requireHome(getAdminDb(), lister.uid);
+
+    expect(await migrateListing(toLocated({ lat: 10, lng: 10 }))).toMatchObject(
+      toLocated(district.center),
+    );
   });
 });

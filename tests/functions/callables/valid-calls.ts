@@ -346,6 +346,10 @@ export const SIGNED_IN_CALLS = [
   defineCall(application.submitApplicationContract, ({ unrelatedOwner }) =>
     buildApplicationInput(unrelatedOwner.listingId),
   ),
+  defineCall(application.withdrawApplicationContract, ({ adoption }) => ({
+    listingId: adoption.otherListing.id,
+    expectedStatus: 'accepted',
+  })),
   defineCall(application.answerApplicationContract, ({ adoption, otherOwner }) => ({
     listingId: adoption.ownListing.id,
     applicantId: otherOwner.uid,

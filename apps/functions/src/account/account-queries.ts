@@ -24,7 +24,10 @@ export async function hasAuthUser(auth: Auth, uid: string): Promise<boolean> {
   return users.length > 0;
 }
 
-export async function fetchDistrictLocation({ db, uid }: CallerContext): Promise<DistrictLocation> {
-  const { district } = await requireHome(db, uid);
+export function getDistrictLocation({ district }: Home): DistrictLocation {
   return { ...toLocated(district.center), districtName: district.name };
+}
+
+export async function fetchDistrictLocation({ db, uid }: CallerContext): Promise<DistrictLocation> {
+  return getDistrictLocation(await requireHome(db, uid));
 }

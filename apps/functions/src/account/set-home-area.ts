@@ -5,6 +5,7 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { roundPoint } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
+import { relocateListings } from '../adoption/save-listing';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
 import { applyHomeChange } from '../presence/refresh-presence';
@@ -13,9 +14,10 @@ import { choosePrivacyZoneCenter, homeCollection } from './privacy-zone';
 
 /** `selectedPoint` is the user's address: it must never be stored or logged. */
 export async function setHomeArea(
-  { db, uid, random, regions }: CallerContext,
+  context: CallerContext,
   { selectedPoint }: InputOf<typeof setHomeAreaContract>,
 ): Promise<void> {
+  const { db, uid, random, regions } = context;
   const homeRef = getDocumentRef(db, homeCollection, uid);
   const profileRef = getDocumentRef(db, profileCollection, uid);
   const settingsRef = getDocumentRef(db, settingsCollection, uid);
@@ -45,4 +47,5 @@ export async function setHomeArea(
     transaction.update(profileRef, { districtName: district.name });
     applyHomeChange(sharing, { privacyZoneCenter, homeArea });
   });
+  await relocateListings(context);
 }

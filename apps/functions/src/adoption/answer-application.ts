@@ -11,12 +11,14 @@ import {
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { joinIds } from '@crosspaws/domain/core/fields';
+import { partition } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { writeDirectConversation } from '../chat/conversation-writes';
 import type { CallerContext } from '../core/context';
 import { assertExpectedStatus } from '../core/expected-status';
 import { getDocumentRef, listData, queryByField, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 import { requireOwnListing } from './adoption-queries';
 import { queueListingNotification } from './listing-notification';
 
@@ -80,6 +82,11 @@ export async function answerApplication(
       outcome: `application-${status}`,
     });
   });
+  await withdrawNotifications(context, {
+    target: { type: 'listing', id: listingId },
+    types: [status === 'accepted' ? 'application-declined' : 'application-accepted'],
+    recipientId: applicantId,
+  });
 }
 
 /** `adopted` declines the unanswered applications; `available` declines the accepted one. */
@@ -88,13 +95,7 @@ export async function setListingStatus(
   { listingId, status, expectedApplicantId }: InputOf<typeof setListingStatusContract>,
 ): Promise<void> {
   const { db } = context;
-  const isAdopted = status === 'adopted';
-  const listingApplications = queryByField(db, applicationCollection, 'listingId', listingId);
-  const declinedQuery = listingApplications.where(
-    'status',
-    '==',
-    isAdopted ? 'submitted' : 'accepted',
-  );
+  const applications = queryByField(db, applicationCollection, 'listingId', listingId);
 
   await db.runTransaction(async (transaction) => {
     const listing = await requireOwnListing(context, transaction, listingId);
@@ -107,12 +108,34 @@ export async function setListingStatus(
       assertExpectedStatus(requireData(await transaction.get(applicationRef)), 'accepted');
     }
 
-    const applications = listData(await transaction.get(declinedQuery));
+    const openApplications = listData(
+      await transaction.get(applications.where('status', 'in', ['submitted', 'accepted'])),
+    );
+    const [accepted, unanswered] = partition(
+      openApplications,
+      (item) => item.status === 'accepted',
+    );
     transaction.update(getDocumentRef(db, listingCollection, listingId), { status });
+    if (status === 'available') {
+      writeAnswer(context, transaction, {
+        listing,
+        applications: accepted,
+        outcome: 'application-declined',
+      });
+      return;
+    }
     writeAnswer(context, transaction, {
       listing,
-      applications,
-      outcome: isAdopted ? 'dog-adopted' : 'application-declined',
+      applications: unanswered,
+      outcome: 'dog-adopted',
+    });
+    queueListingNotification(context, transaction, {
+      type: 'adoption-confirmed',
+      listing,
+      actorId: context.uid,
+      recipientIds: accepted.map(({ applicantId }) => applicantId),
     });
   });
+  const target = { type: 'listing', id: listingId } as const;
+  await withdrawNotifications(context, { target, types: ['application-accepted'] });
 }

@@ -1,6 +1,7 @@
 import {
   answerApplicationContract,
   submitApplicationContract,
+  withdrawApplicationContract,
 } from '@crosspaws/domain/adoption/application';
 import {
   createListingContract,
@@ -16,6 +17,7 @@ import type { ServerContext } from '../core/context';
 import type { ServicesProvider } from '../core/services';
 import { removeReplacedMedia } from '../media/document-media';
 import { answerApplication, setListingStatus } from './answer-application';
+import { withdrawApplication } from './remove-application';
 import { deleteListing } from './remove-listing';
 import { createListing, updateListing } from './save-listing';
 import { submitApplication } from './submit-application';
@@ -38,6 +40,11 @@ export function createAdoptionFunctions(getServices: ServicesProvider) {
     deleteListing: createCallable(getServices, deleteListingContract, deleteListing),
     submitApplication: createCallable(getServices, submitApplicationContract, submitApplication),
     answerApplication: createCallable(getServices, answerApplicationContract, answerApplication),
+    withdrawApplication: createCallable(
+      getServices,
+      withdrawApplicationContract,
+      withdrawApplication,
+    ),
     removeListingFiles: createWriteTrigger(getServices, listingCollection, removeListingFiles),
   };
 }

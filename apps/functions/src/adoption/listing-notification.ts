@@ -4,7 +4,12 @@ import type { ServerContext } from '../core/context';
 import { queueNotification } from '../notifications/queue-notification';
 
 interface ListingNotification {
-  type: 'application-received' | 'application-accepted' | 'application-declined' | 'dog-adopted';
+  type:
+    | 'application-accepted'
+    | 'application-declined'
+    | 'application-withdrawn'
+    | 'adoption-confirmed'
+    | 'dog-adopted';
   listing: Listing;
   actorId: string | null;
   recipientIds: string[];

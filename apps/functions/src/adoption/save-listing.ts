@@ -10,9 +10,11 @@ import { CallableError } from '@crosspaws/domain/core/errors';
 import { isEqual } from 'es-toolkit';
 import { fetchDistrictLocation } from '../account/account-queries';
 import type { CallerContext } from '../core/context';
-import { getDocumentRef } from '../core/firestore';
+import { getDocumentRef, queryByField } from '../core/firestore';
+import { updateMatches } from '../core/update-matches';
 import { createOnce } from '../core/write-receipts';
 import { assertOwnMedia } from '../media/media-ownership';
+import { reviseNotifications } from '../notifications/sync-notifications';
 import { requireOwnListing } from './adoption-queries';
 
 export async function createListing(
@@ -30,6 +32,7 @@ export async function createListing(
       ...location,
       listerId: uid,
       status: 'available',
+      ageEditedAt: null,
       createdAt: now,
     });
   });
@@ -45,6 +48,7 @@ export async function updateListing(
   await context.db.runTransaction(async (transaction) => {
     const savedListing = await requireOwnListing(context, transaction, id);
     const listing = applyChanges(savedListing, changes);
+    if (changes.ageMonths !== undefined) listing.ageEditedAt = context.now;
     if (isEqual(listing, savedListing)) return;
     if (listing.status === 'adopted') throw new CallableError('listing-closed');
     if (listing.photoUrls.length === 0) throw new CallableError('last-photo');
@@ -53,4 +57,16 @@ export async function updateListing(
     }
     transaction.set(getDocumentRef(context.db, listingCollection, id), listing);
   });
+  if (changes.name === undefined) return;
+  const target = { type: 'listing', id } as const;
+  await reviseNotifications(context, { target }, { dogName: changes.name });
+}
+
+/** Moves the caller's listings to their current district. */
+export async function relocateListings(context: CallerContext): Promise<void> {
+  const { db, uid } = context;
+  const location = await fetchDistrictLocation(context);
+  await updateMatches(queryByField(db, listingCollection, 'listerId', uid), (transaction, { id }) =>
+    transaction.update(getDocumentRef(db, listingCollection, id), location),
+  );
 }

@@ -9,7 +9,7 @@ import { CallableError } from '@crosspaws/domain/core/errors';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
-import { queueListingNotification } from './listing-notification';
+import { queueRepeatableNotification } from '../notifications/repeatable-notification';
 
 export async function submitApplication(
   context: CallerContext,
@@ -30,11 +30,13 @@ export async function submitApplication(
     await assertCanContact(context, transaction, listing.listerId);
 
     transaction.create(applicationRef, application);
-    queueListingNotification(context, transaction, {
+    await queueRepeatableNotification(context, transaction, {
       type: 'application-received',
-      listing,
+      params: { dogName: listing.name },
+      causeId: application.id,
       actorId: uid,
-      recipientIds: [listing.listerId],
+      target: { type: 'listing', id: listing.id },
+      audience: { uids: [listing.listerId] },
     });
   });
 }

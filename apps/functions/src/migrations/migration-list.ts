@@ -1,4 +1,5 @@
 import type { FileMigration, Migration } from './migration';
+import { listingMigration } from './version-2/adoption';
 import { lastMessageIdMigration } from './version-2/chat';
 import { eventSummaryMigration, walkAudienceMigration } from './version-2/gatherings';
 import { LOST_DOG_MIGRATIONS } from './version-2/lost-dogs';
@@ -19,6 +20,7 @@ export const MIGRATIONS: (Migration | FileMigration)[] = [
   mediaFileMigration,
   evidencePhotoMigration,
   ...LOST_DOG_MIGRATIONS,
+  listingMigration,
   lastMessageIdMigration,
   sitRequestDogsMigration,
 ];

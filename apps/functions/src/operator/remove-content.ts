@@ -86,7 +86,7 @@ export const REMOVER_BY_COLLECTION_PATH: Record<string, ContentRemover> = {
   [sitRequestCollection.path]: removeSitRequest,
   [sitOfferCollection.path]: (context, offerId) => removeSitOffer(context, offerId),
   [listingCollection.path]: (context, listingId) => removeListing(context, listingId),
-  [applicationCollection.path]: removeApplication,
+  [applicationCollection.path]: (context, id) => removeApplication(context, id),
 };
 
 export function removeContent(

@@ -11,6 +11,7 @@ import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
 import { OverflowMenu } from '../ui/OverflowMenu';
 import { ApplicationContent } from './ApplicationContent';
 import { ApplicationStatusTag } from './ApplicationStatusTag';
@@ -49,7 +50,19 @@ export function ApplicationCard({
         isFlush
         ownerId={applicantId}
         subtitle={formatTimeAgo(application.createdAt, now)}
-        trailing={<OverflowMenu variant="plain" items={menuItems} />}
+        trailing={
+          <>
+            {status === 'submitted' && (
+              <IconButton
+                icon="chat"
+                variant="secondary"
+                label={t('common:actions.message')}
+                onPress={onMessage}
+              />
+            )}
+            <OverflowMenu variant="plain" items={menuItems} />
+          </>
+        }
       />
       <ApplicationContent
         application={application}

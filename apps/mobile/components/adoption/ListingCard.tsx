@@ -2,8 +2,7 @@ import type { Listing } from '@crosspaws/domain/adoption/listing';
 import type { Point } from '@crosspaws/domain/geo/point';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatListingArea } from '../../lib/adoption/listing-text';
-import { formatAgeMonths } from '../../lib/i18n/format';
+import { formatListingAge, formatListingArea } from '../../lib/adoption/listing-text';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { radii, spacing } from '../../theme/tokens';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
@@ -20,7 +19,7 @@ interface ListingCardProps {
 
 export function ListingCard({ listing, origin, onPress }: ListingCardProps) {
   const { t } = useTranslation('dogs');
-  const traits = [formatAgeMonths(listing.ageMonths), t(`size.${listing.size}`)];
+  const traits = [formatListingAge(listing), t(`size.${listing.size}`)];
 
   return (
     <Card onPress={onPress} style={styles.card}>

@@ -8,6 +8,7 @@ const APPEARANCE_BY_KIND = {
   pending: { tone: 'amber', icon: 'clock-outline' },
   confirm: { tone: 'amber', icon: 'clock-outline' },
   adopted: { tone: 'green', icon: 'home-heart' },
+  adoptedByUser: { tone: 'green', icon: 'home-heart' },
 } as const;
 
 interface ListingNoticeProps {

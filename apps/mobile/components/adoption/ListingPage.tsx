@@ -14,6 +14,7 @@ import { OverflowMenu } from '../ui/OverflowMenu';
 import { PhotoViewer } from '../ui/PhotoViewer';
 import { StoredImage } from '../ui/StoredImage';
 import { Touchable } from '../ui/Touchable';
+import { ListingAttributes } from './ListingAttributes';
 import { ListingPhotos } from './ListingPhotos';
 import { ListingStatusTag } from './ListingStatusTag';
 
@@ -64,6 +65,7 @@ export function ListingPage({ listing, menuItems, summary, footer, children }: L
       {summary}
       <AppText selectable>{listing.description}</AppText>
       {photoUrls.length > 1 && <ListingPhotos listing={listing} onSelect={setViewedIndex} />}
+      <ListingAttributes listing={listing} />
       {children}
       {viewedIndex !== null && (
         <PhotoViewer

@@ -1,30 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useUnreadNotifications } from '../../hooks/notifications/use-notification-lists';
-import { spacing } from '../../theme/tokens';
-import { CountBadge } from '../ui/CountBadge';
-import { IconButton } from '../ui/IconButton';
+import { formatListCount } from '../../lib/i18n/list-count';
+import { BadgedIconButton } from '../ui/BadgedIconButton';
 
 export function InboxButton() {
   const { t } = useTranslation('notifications');
   const navigation = useAppNavigation();
-  const unreadCount = useUnreadNotifications().items.length;
+  const unread = useUnreadNotifications();
+  const count = unread.items.length;
 
   return (
-    <View>
-      <IconButton
-        icon="bell-outline"
-        label={unreadCount > 0 ? t('inbox.openUnread', { unreadCount }) : t('inbox.title')}
-        onPress={() => navigation.navigate('Inbox')}
-      />
-      <View aria-hidden style={styles.badge}>
-        <CountBadge count={unreadCount} />
-      </View>
-    </View>
+    <BadgedIconButton
+      icon="bell-outline"
+      label={
+        count > 0
+          ? t('inbox.openUnread', { unreadCount: formatListCount(unread) })
+          : t('inbox.title')
+      }
+      count={count}
+      onPress={() => navigation.navigate('Inbox')}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: -spacing.xs, end: -spacing.xs, pointerEvents: 'none' },
-});

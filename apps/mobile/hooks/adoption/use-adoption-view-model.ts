@@ -1,7 +1,12 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { getCurrentAgeMonths } from '@crosspaws/domain/adoption/listing';
 import { useState } from 'react';
-import { DEFAULT_LISTING_FILTERS, matchesListingFilters } from '../../lib/adoption/listing-filters';
+import {
+  DEFAULT_LISTING_FILTERS,
+  matchesListingFilters,
+  countActiveFilters,
+} from '../../lib/adoption/listing-filters';
 import { mergeLiveLists } from '../core/use-live-list';
+import { useNow } from '../core/use-now';
 import { useNearbyListings } from './use-nearby-listings';
 
 export function useAdoptionViewModel() {
@@ -9,13 +14,18 @@ export function useAdoptionViewModel() {
   const availableListings = useNearbyListings(filters.radiusM, 'available');
   const pendingListings = useNearbyListings(filters.radiusM, 'pending');
   const list = mergeLiveLists([availableListings, pendingListings]);
-  const items = list.items.filter((listing) => matchesListingFilters(listing, filters));
+  const now = useNow();
+  const items = list.items.filter((listing) =>
+    matchesListingFilters({ ...listing, ageMonths: getCurrentAgeMonths(listing, now) }, filters),
+  );
 
   return {
     listings: { ...list, items },
     filters,
     setFilters,
-    isFiltered: !isEqual(filters, DEFAULT_LISTING_FILTERS),
+    activeFilterCount: countActiveFilters(filters),
     clearFilters: () => setFilters(DEFAULT_LISTING_FILTERS),
   };
 }
+
+export type AdoptionViewModel = ReturnType<typeof useAdoptionViewModel>;

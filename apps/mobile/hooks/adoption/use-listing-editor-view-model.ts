@@ -1,5 +1,10 @@
-import type { Listing, ListingDetails } from '@crosspaws/domain/adoption/listing';
+import {
+  getCurrentAgeMonths,
+  type Listing,
+  type ListingDetails,
+} from '@crosspaws/domain/adoption/listing';
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { buildListingCreation, buildListingUpdate } from '../../lib/adoption/adoption-writes';
 import {
   NEW_LISTING_VALUES,
@@ -12,7 +17,15 @@ import { useAppNavigation } from '../core/use-app-navigation';
 import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
 
-export function useListingEditorViewModel(listing: Listing | null) {
+export function useListingEditorViewModel(savedListing: Listing | null) {
+  // The form shows today's age, which is therefore what an edit is compared with.
+  const [listing] = useState(
+    () =>
+      savedListing && {
+        ...savedListing,
+        ageMonths: getCurrentAgeMonths(savedListing, getServerNow()),
+      },
+  );
   const { uid, outbox } = useSession();
   const location = useOptimisticLocation();
   const navigation = useAppNavigation();
@@ -25,6 +38,7 @@ export function useListingEditorViewModel(listing: Listing | null) {
           id: randomUUID(),
           listerId: uid,
           status: 'available',
+          ageEditedAt: null,
           createdAt: getServerNow(),
         });
     await outbox.submitWrite(write);

@@ -2,6 +2,7 @@ import {
   answerApplicationContract,
   applicationCollection,
   submitApplicationContract,
+  withdrawApplicationContract,
   type Application,
 } from '@crosspaws/domain/adoption/application';
 import {
@@ -107,5 +108,20 @@ export function buildApplicationAnswer(
     answerApplicationContract,
     { listingId, applicantId, status, expectedStatus },
     { title: i18n.t(`writes.${status}`, { ns: 'adoption', name: dogName }), optimisticUpdates },
+  );
+}
+
+export function buildApplicationWithdrawal(
+  { id, listingId, dogName }: Application,
+  expectedStatus: 'submitted' | 'accepted',
+): Write {
+  const optimisticUpdates = [describeDeletion(applicationCollection, id)];
+  if (expectedStatus === 'accepted') {
+    optimisticUpdates.push(describeUpdate(listingCollection, listingId, { status: 'available' }));
+  }
+  return buildCallWrite(
+    withdrawApplicationContract,
+    { listingId, expectedStatus },
+    { title: i18n.t('writes.withdraw', { ns: 'adoption', name: dogName }), optimisticUpdates },
   );
 }

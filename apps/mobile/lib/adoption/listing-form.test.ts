@@ -4,6 +4,8 @@ import { NEW_LISTING_VALUES, listingFormSchema, toListingFormValues } from './li
 const VALUES = {
   ...NEW_LISTING_VALUES,
   name: 'Nube',
+  size: 'small',
+  sex: 'f',
   photoUrls: ['file:///nube.jpg'],
   description: 'Gentle',
   age: '2',

@@ -1,6 +1,7 @@
 import {
   MAX_AGE_YEARS,
   listingDetailsSchema,
+  UNKNOWN_ATTRIBUTES,
   type ListingDetails,
 } from '@crosspaws/domain/adoption/listing';
 import { createDecimalTextSchema } from '@crosspaws/domain/core/decimal-text';
@@ -35,11 +36,11 @@ export const listingFormSchema = listingDetailsSchema
 
 type ListingFormValues = z.input<typeof listingFormSchema>;
 
-export const NEW_LISTING_VALUES: ListingFormValues = {
+/** Size and sex have no default, which would be published unnoticed. */
+export const NEW_LISTING_VALUES: Omit<ListingFormValues, 'size' | 'sex'> = {
+  ...UNKNOWN_ATTRIBUTES,
   name: '',
   photoUrls: [],
-  size: 'medium',
-  sex: 'f',
   age: '',
   ageUnit: 'years',
   description: '',

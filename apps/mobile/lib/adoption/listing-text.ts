@@ -1,16 +1,23 @@
-import type { Listing } from '@crosspaws/domain/adoption/listing';
+import { getCurrentAgeMonths, type Listing } from '@crosspaws/domain/adoption/listing';
 import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
 import { compact } from 'es-toolkit/array';
+import { getServerNow } from '../clock/server-clock';
 import { formatAgeMonths, formatLength } from '../i18n/format';
 import { i18n } from '../i18n/i18n';
 
 /** A listing lies at its district's centre, so a finer distance would mislead. */
 const DISTANCE_STEP_M = 1000;
 
+export function formatListingAge(listing: Listing): string {
+  return formatAgeMonths(getCurrentAgeMonths(listing, getServerNow()));
+}
+
 /** For example "2 years · Small · Female". */
-export function formatListingTraits({ ageMonths, size, sex }: Listing): string {
+export function formatListingTraits(listing: Listing): string {
   const t = i18n.getFixedT(null, 'dogs');
-  return [formatAgeMonths(ageMonths), t(`size.${size}`), t(`sex.${sex}`)].join(' · ');
+  return [formatListingAge(listing), t(`size.${listing.size}`), t(`sex.${listing.sex}`)].join(
+    ' · ',
+  );
 }
 
 export function formatListingArea(listing: Listing, origin: Point): string {

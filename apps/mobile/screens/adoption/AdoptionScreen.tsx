@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AdoptionToolbar } from '../../components/adoption/AdoptionToolbar';
 import { ListingCard } from '../../components/adoption/ListingCard';
-import { ListingFilterBar } from '../../components/adoption/ListingFilterBar';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
-import { Button } from '../../components/ui/Button';
-import { ButtonRow } from '../../components/ui/ButtonRow';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
@@ -15,7 +13,8 @@ import type { ScreenProps } from '../../navigation/route-params';
 
 export function AdoptionScreen({ navigation }: ScreenProps<'Adoption'>) {
   const { t } = useTranslation('adoption');
-  const { listings, filters, setFilters, isFiltered, clearFilters } = useAdoptionViewModel();
+  const adoption = useAdoptionViewModel();
+  const { listings, activeFilterCount, clearFilters } = adoption;
   const origin = useNearbyCenter();
   const isGrid = !useIsTextLarge();
   const listAction = {
@@ -23,43 +22,26 @@ export function AdoptionScreen({ navigation }: ScreenProps<'Adoption'>) {
     onPress: () => navigation.navigate('ListingEditor', {}),
   };
 
-  const footer = (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        label={t('myApplications.title')}
-        onPress={() => navigation.navigate('MyApplications')}
+  const emptyState =
+    activeFilterCount > 0 ? (
+      <StateMessage
+        icon="filter-variant"
+        title={t('filters.emptyTitle')}
+        message={t('filters.emptyMessage')}
+        action={{ label: t('filters.clear'), onPress: clearFilters }}
       />
-      <Button
-        variant="secondary"
-        label={t('myListings.title')}
-        onPress={() => navigation.navigate('MyListings')}
+    ) : (
+      <StateMessage
+        icon="heart"
+        tone="green"
+        title={t('browse.emptyTitle')}
+        message={t('browse.emptyMessage')}
+        action={listAction}
       />
-    </ButtonRow>
-  );
-  const emptyState = isFiltered ? (
-    <StateMessage
-      icon="filter-variant"
-      title={t('filters.emptyTitle')}
-      message={t('filters.emptyMessage')}
-      action={{ label: t('filters.clear'), onPress: clearFilters }}
-    />
-  ) : (
-    <StateMessage
-      icon="heart"
-      tone="green"
-      title={t('browse.emptyTitle')}
-      message={t('browse.emptyMessage')}
-      action={listAction}
-    />
-  );
+    );
 
   return (
-    <Screen
-      title={t('title')}
-      headerAction={<IconButton icon="plus" {...listAction} />}
-      footer={footer}
-    >
+    <Screen title={t('title')} headerAction={<IconButton icon="plus" {...listAction} />}>
       <LiveFlatList
         // A mounted FlatList cannot change `numColumns`.
         key={String(isGrid)}
@@ -75,7 +57,7 @@ export function AdoptionScreen({ navigation }: ScreenProps<'Adoption'>) {
             />
           </View>
         )}
-        ListHeaderComponent={<ListingFilterBar filters={filters} onChange={setFilters} />}
+        ListHeaderComponent={<AdoptionToolbar adoption={adoption} />}
         emptyState={emptyState}
       />
     </Screen>

@@ -1,4 +1,9 @@
-import { MAX_LISTING_PHOTO_COUNT, type Listing } from '@crosspaws/domain/adoption/listing';
+import {
+  MAX_LISTING_PHOTO_COUNT,
+  ATTRIBUTE_FIELDS,
+  attributeValueSchema,
+  type Listing,
+} from '@crosspaws/domain/adoption/listing';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DogSexField } from '../../components/dogs/DogSexField';
@@ -25,6 +30,10 @@ function ListingEditor({ title, listing }: ListingEditorProps) {
   const unitOptions = ageUnitSchema.options.map((value) => ({
     value,
     label: t(`editor.${value}`),
+  }));
+  const attributeOptions = attributeValueSchema.options.map((value) => ({
+    value,
+    label: t(`attributeValues.${value}`),
   }));
 
   return (
@@ -57,6 +66,22 @@ function ListingEditor({ title, listing }: ListingEditorProps) {
       </View>
       <DogSizeField control={control} name="size" />
       <DogSexField control={control} name="sex" />
+      <TextField
+        control={control}
+        name="breed"
+        label={t('dogs:fields.breed')}
+        autoCapitalize="words"
+      />
+      {ATTRIBUTE_FIELDS.map((field) => (
+        <ChoiceField
+          key={field}
+          control={control}
+          name={field}
+          label={t(`attributes.${field}`)}
+          options={attributeOptions}
+          variant="segmented"
+        />
+      ))}
       <TextField
         control={control}
         name="description"

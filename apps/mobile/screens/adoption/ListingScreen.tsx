@@ -9,6 +9,7 @@ import { WriteStatusLabel } from '../../components/offline/WriteStatusLabel';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Card } from '../../components/ui/Card';
+import { DestructiveRow } from '../../components/ui/DestructiveRow';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
@@ -68,8 +69,16 @@ function ListerView({ listing }: ListingViewProps) {
 
 function VisitorView({ listing }: ListingViewProps) {
   const { t } = useTranslation(['adoption', 'common']);
-  const { application, noticeKind, canApply, menuItems, openApplicationEditor, openChat } =
-    useVisitorViewModel(listing);
+  const {
+    application,
+    noticeKind,
+    canApply,
+    canWithdraw,
+    confirmWithdrawal,
+    menuItems,
+    openApplicationEditor,
+    openChat,
+  } = useVisitorViewModel(listing);
 
   const summary = (
     <>
@@ -108,6 +117,9 @@ function VisitorView({ listing }: ListingViewProps) {
           <Card>
             <ApplicationContent application={application} />
           </Card>
+          {canWithdraw && (
+            <DestructiveRow label={t('withdraw.action')} onPress={confirmWithdrawal} />
+          )}
         </>
       )}
     </ListingPage>

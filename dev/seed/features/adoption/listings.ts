@@ -1,5 +1,5 @@
 import type { ApplicationDetails } from '@crosspaws/domain/adoption/application';
-import type { ListingDetails } from '@crosspaws/domain/adoption/listing';
+import type { ATTRIBUTE_FIELDS, ListingDetails } from '@crosspaws/domain/adoption/listing';
 import type { Breed } from '../../../portraits/breeds';
 
 interface SeedApplication extends ApplicationDetails {
@@ -7,7 +7,10 @@ interface SeedApplication extends ApplicationDetails {
   answer?: 'accepted' | 'declined';
 }
 
-export interface SeedListing extends Omit<ListingDetails, 'photoUrls'> {
+type AttributeField = (typeof ATTRIBUTE_FIELDS)[number];
+
+export interface SeedListing extends Omit<ListingDetails, 'photoUrls' | AttributeField> {
+  attributes: Partial<Pick<ListingDetails, AttributeField>>;
   listerId: string;
   breed: Breed;
   applications?: SeedApplication[];
@@ -25,6 +28,7 @@ export const SEED_LISTINGS: SeedListing[] = [
     size: 'medium',
     sex: 'm',
     ageMonths: 5,
+    attributes: { neutered: 'no', goodWithChildren: 'yes', goodWithDogs: 'yes' },
     description:
       'Found in a box by the port with his two sisters, who already have homes. Vaccinated, nearly house-trained, and asleep by nine. He should grow to about 18 kg.',
     applications: [
@@ -38,6 +42,12 @@ export const SEED_LISTINGS: SeedListing[] = [
     size: 'large',
     sex: 'f',
     ageMonths: 60,
+    attributes: {
+      neutered: 'yes',
+      goodWithChildren: 'yes',
+      goodWithCats: 'no',
+      goodWithDogs: 'yes',
+    },
     description:
       'A retired racer who needs two short walks and one long sofa. Spayed, quiet in a flat and gentle with children. No cats, please.',
   },
@@ -48,6 +58,7 @@ export const SEED_LISTINGS: SeedListing[] = [
     size: 'small',
     sex: 'm',
     ageMonths: 110,
+    attributes: { neutered: 'yes', goodWithCats: 'yes' },
     description:
       'His owner has moved into a care home. Pancho likes laps, sunny floors and the radio. Stairs are hard on his back.',
   },
@@ -58,6 +69,7 @@ export const SEED_LISTINGS: SeedListing[] = [
     size: 'small',
     sex: 'f',
     ageMonths: 26,
+    attributes: { neutered: 'yes', goodWithDogs: 'yes' },
     description:
       'I have fostered Nube since October. She arrived afraid of everything and now greets the whole street. Spayed, chipped and good with other dogs.',
     applications: [
@@ -90,6 +102,7 @@ export const SEED_LISTINGS: SeedListing[] = [
     size: 'medium',
     sex: 'm',
     ageMonths: 18,
+    attributes: { neutered: 'yes', goodWithChildren: 'yes', goodWithDogs: 'yes' },
     description:
       'Born on a sheep farm and not interested in sheep. Learns a trick in an afternoon and needs a runner or a big garden.',
   },
@@ -100,6 +113,7 @@ export const SEED_LISTINGS: SeedListing[] = [
     size: 'small',
     sex: 'f',
     ageMonths: 9,
+    attributes: { neutered: 'no', goodWithChildren: 'yes' },
     description:
       'Small, bold and funny. She has had all her vaccinations and is learning to stay home alone.',
   },
@@ -110,6 +124,7 @@ export const SEED_LISTINGS: SeedListing[] = [
     size: 'large',
     sex: 'm',
     ageMonths: 98,
+    attributes: { neutered: 'yes', goodWithDogs: 'no' },
     description:
       'Guarded a workshop that has closed. Calm, loyal and perfect on the lead. He would like to be your only dog.',
     applications: [
@@ -123,6 +138,12 @@ export const SEED_LISTINGS: SeedListing[] = [
     size: 'large',
     sex: 'f',
     ageMonths: 40,
+    attributes: {
+      neutered: 'yes',
+      goodWithChildren: 'yes',
+      goodWithCats: 'yes',
+      goodWithDogs: 'yes',
+    },
     description:
       'Left guide-dog school for being too fond of unrelated owners. Healthy, spayed and happiest in the water.',
   },
@@ -133,6 +154,7 @@ export const SEED_LISTINGS: SeedListing[] = [
     size: 'medium',
     sex: 'f',
     ageMonths: 50,
+    attributes: { neutered: 'yes', goodWithChildren: 'yes', goodWithDogs: 'yes' },
     description: 'Her family moved abroad. Sociable, greedy and used to living with other dogs.',
     applications: [
       {
@@ -149,6 +171,7 @@ export const SEED_LISTINGS: SeedListing[] = [
     size: 'small',
     sex: 'm',
     ageMonths: 14,
+    attributes: { neutered: 'yes', goodWithCats: 'yes' },
     description:
       'Turned up at the bus terminal and followed me home. Neutered, cheerful and fine with cats.',
     applications: [
@@ -168,6 +191,7 @@ export const SEED_LISTINGS: SeedListing[] = [
     size: 'medium',
     sex: 'f',
     ageMonths: 32,
+    attributes: { neutered: 'yes', goodWithChildren: 'yes' },
     description: 'My first foster dog. Gentle, tidy and fond of car rides.',
     applications: [
       {

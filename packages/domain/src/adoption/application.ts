@@ -60,6 +60,17 @@ export const answerApplicationContract = {
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;
 
+export const withdrawApplicationContract = {
+  name: 'withdrawApplication',
+  input: z.strictObject({
+    listingId: idSchema,
+    /** Excludes `declined`, whose withdrawal would let the applicant apply again. */
+    expectedStatus: z.enum(['submitted', 'accepted']),
+  }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
+
 export function buildApplication(
   submission: InputOf<typeof submitApplicationContract>,
   listing: Listing,

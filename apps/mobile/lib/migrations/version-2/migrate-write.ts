@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { writeSchema, type Write } from '../../offline/write';
+import { addListingAttributes } from './adoption';
 import { migratePrivateFiles } from './media';
 import { splitSave } from './saves';
 import { migrateSitRequestDogs } from './sit-requests';
@@ -12,6 +13,7 @@ const WRITE_MIGRATIONS: ((write: Write) => Write)[] = [
   migrateTimeZone,
   migratePrivateFiles,
   splitSave,
+  addListingAttributes,
   migrateSitRequestDogs,
 ];
 
