@@ -11,6 +11,7 @@ import { composeText, openDirectThread } from '../support/app/chat-actions';
 import { renderApp } from '../support/app/render-app';
 import { enterText, pressButton } from '../support/app/user-actions';
 import { listMessages, markRead, sendPhoto, sendText } from '../support/fixtures/chat';
+import { changeFriendship } from '../support/fixtures/friends';
 import { createBlock, createOwner, type TestOwner } from '../support/owners';
 import { createTestContext } from '../support/server-context';
 
@@ -63,6 +64,14 @@ describe('the chat list', () => {
     await pressButton('Back');
 
     expect(await screen.findByLabelText('Chats')).toBeOnTheScreen();
+  });
+
+  test('counts unread notifications in the tab badge', async () => {
+    await changeFriendship(bruno, 'request', ana);
+
+    await renderApp({ owner: ana });
+
+    expect(await screen.findByLabelText('Chats, 1 unread notification')).toBeOnTheScreen();
   });
 
   test('lists a new conversation whose first message was written offline', async () => {
@@ -192,6 +201,17 @@ describe('a direct thread', () => {
     fireEvent.press(await screen.findByRole('link', { name: '099 123 456' }));
 
     await waitFor(() => expect(app.services.system.openUrl).toHaveBeenCalledWith('tel:099123456'));
+  });
+
+  test('deletes an own message', async () => {
+    await sendText(ana, conversationId, 'Park?');
+    const app = await openDirectThread(ana, bruno);
+
+    await pressButton('You: Park?');
+    await pressButton('Delete message');
+    await app.dialogs.confirm();
+
+    await waitFor(async () => expect(await listMessages(conversationId)).toEqual([]));
   });
 
   test('copies a message', async () => {

@@ -8,9 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { UnsentWritesNotice } from '../components/offline/UnsentWritesNotice';
 import { Icon, type IconName } from '../components/ui/Icon';
-import { useUnreadConversationCount } from '../hooks/chat/use-conversations';
 import { useTabBarHeight } from '../hooks/core/use-tab-bar-height';
 import { useTheme } from '../hooks/core/use-theme';
+import { useChatsTabBadge } from '../hooks/notifications/use-chats-tab-badge';
+import { formatBadgeCount } from '../lib/i18n/list-count';
 import { ProfileScreen } from '../screens/account/ProfileScreen';
 import { ChatsScreen } from '../screens/chat/ChatsScreen';
 import { EventsScreen } from '../screens/events/EventsScreen';
@@ -41,15 +42,15 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
-  const { t, i18n } = useTranslation(['navigation', 'chat']);
+  const { t, i18n } = useTranslation('navigation');
   const formatKey = usePreferencesStore(({ units, dateOrder }) => `${units}/${dateOrder}`);
   const { colors } = useTheme();
   const height = useTabBarHeight();
-  const unreadCount = useUnreadConversationCount();
+  const badge = useChatsTabBadge();
   const unreadOptions = {
-    tabBarBadge: unreadCount,
+    tabBarBadge: formatBadgeCount(badge.count),
     tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.danger, color: colors.onAccent }],
-    tabBarAccessibilityLabel: t('chat:tabLabel', { count: unreadCount }),
+    tabBarAccessibilityLabel: badge.label,
   };
 
   return (
@@ -79,7 +80,7 @@ export function TabNavigator() {
       <Tab.Screen
         name="Chats"
         component={ChatsScreen}
-        options={unreadCount > 0 ? unreadOptions : {}}
+        options={badge.count > 0 ? unreadOptions : {}}
       />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

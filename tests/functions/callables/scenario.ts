@@ -1,5 +1,7 @@
+import { getPairId } from '@crosspaws/domain/core/fields';
 import { requestSignInCode } from '@crosspaws/functions/auth/request-sign-in-code';
 import { createListing } from '../../support/fixtures/adoption';
+import { sendText } from '../../support/fixtures/chat';
 import { createFullAccount } from '../../support/fixtures/full-account';
 import { createSighting } from '../../support/fixtures/lost-dogs';
 import { requestSitter } from '../../support/fixtures/sit-requests';
@@ -15,6 +17,7 @@ export async function createScenario() {
   await requestSignInCode(createTestContext(), { email, language: 'en' });
   return {
     ...account,
+    ownMessageId: await sendText(account.owner, getPairId(account.owner.uid, uid), 'Hello'),
     signIn: { email, code: await readSignInCode(email) },
     unrelatedOwner: {
       uid,

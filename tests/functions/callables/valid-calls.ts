@@ -10,7 +10,7 @@ import * as signInCode from '@crosspaws/domain/auth/sign-in-code';
 import { updateCareCardContract } from '@crosspaws/domain/care/care-card';
 import { deleteGivenDoseContract, markDoseGivenContract } from '@crosspaws/domain/care/medication';
 import { markConversationReadContract } from '@crosspaws/domain/chat/conversation';
-import { sendMessageContract } from '@crosspaws/domain/chat/message';
+import { deleteMessageContract, sendMessageContract } from '@crosspaws/domain/chat/message';
 import {
   createCircleContract,
   transferCircleContract,
@@ -30,6 +30,7 @@ import { movePoint } from '@crosspaws/domain/geo/point';
 import * as found from '@crosspaws/domain/found-dogs/found-dog';
 import * as agenda from '@crosspaws/domain/gatherings/agenda';
 import * as lostReport from '@crosspaws/domain/lost-dogs/lost-report';
+import { listNearbyReportsContract } from '@crosspaws/domain/lost-dogs/nearby-reports';
 import * as sighting from '@crosspaws/domain/lost-dogs/sighting';
 import {
   createUploadContract,
@@ -173,6 +174,7 @@ export const SIGNED_IN_CALLS = [
     text: 'Hello',
     photoUrl: scenario.unusedPhotoUrl,
   })),
+  defineCall(deleteMessageContract, ({ ownMessageId }) => ({ messageId: ownMessageId })),
   defineCall(markConversationReadContract, (scenario) => ({
     conversationId: getDirectConversationId(scenario),
     sequence: 2,
@@ -228,6 +230,11 @@ export const SIGNED_IN_CALLS = [
     isGoing: false,
   })),
 
+  defineCall(listNearbyReportsContract, ({ owner }) => ({
+    kind: 'missing',
+    areas: [{ center: owner.home, radiusM: 5000 }],
+    limit: 50,
+  })),
   defineCall(lostReport.createLostReportContract, ({ lostDogs, dog }) => ({
     ...lostDogs.ownReport,
     id: NEW_ID,

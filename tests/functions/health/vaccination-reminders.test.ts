@@ -1,12 +1,14 @@
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
+import { vaccinationCollection } from '@crosspaws/domain/health/vaccination';
+import { getDocumentRef } from '@crosspaws/functions/core/firestore';
 import { fromLocalTime } from '@crosspaws/functions/core/time-zone';
 import {
   sendVaccinationReminders,
   vaccinationReminderCollection,
 } from '@crosspaws/functions/health/vaccination-reminders';
-import { readDocument, writeDocument } from '../../support/admin';
+import { readDocument, writeDocument, getAdminDb } from '../../support/admin';
 import { buildProfile, buildSettings } from '../../support/documents';
 import { createVaccination } from '../../support/fixtures/health';
 import { listNotifiedUids } from '../../support/fixtures/notifications';
@@ -112,4 +114,15 @@ test("continues after another user's impossible due date", async () => {
   await runJob(7, 9);
 
   expect(await readDocument(vaccinationReminderCollection, dose.id)).toBeDefined();
+});
+
+test('withdraws the reminder of a deleted vaccination', async () => {
+  const { uid, dose, runJob, listRecipients } = await createDueDose();
+  await runJob(7, 9);
+  expect(await listRecipients()).toEqual([uid]);
+  await getDocumentRef(getAdminDb(), vaccinationCollection, dose.id).delete();
+
+  await runJob(7, 10);
+
+  expect(await listRecipients()).toEqual([]);
 });

@@ -1,7 +1,14 @@
 import { conversationCollection, type Conversation } from '@crosspaws/domain/chat/conversation';
-import { messageCollection, summarizeMessage, type Message } from '@crosspaws/domain/chat/message';
+import {
+  messageCollection,
+  summarizeMessage,
+  type deleteMessageContract,
+  type Message,
+} from '@crosspaws/domain/chat/message';
+import type { InputOf } from '@crosspaws/domain/core/contract';
+import { CallableError } from '@crosspaws/domain/core/errors';
 import { mapValues, omit } from 'es-toolkit';
-import type { ServerContext } from '../core/context';
+import type { CallerContext, ServerContext } from '../core/context';
 import { getDocumentRef, listData } from '../core/firestore';
 import { removeOwnedMedia } from '../media/media-ownership';
 import { withdrawNotifications } from '../notifications/sync-notifications';
@@ -47,4 +54,14 @@ export async function removeMessage(context: ServerContext, messageId: string): 
       readStates: subtractUnreadMessage(conversation, message),
     });
   });
+}
+
+export async function deleteMessage(
+  context: CallerContext,
+  { messageId }: InputOf<typeof deleteMessageContract>,
+): Promise<void> {
+  const message = (await getDocumentRef(context.db, messageCollection, messageId).get()).data();
+  if (!message) return;
+  if (message.senderId !== context.uid) throw new CallableError('forbidden');
+  await removeMessage(context, messageId);
 }

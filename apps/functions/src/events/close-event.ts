@@ -7,7 +7,6 @@ import {
   type cancelEventContract,
   type EventRecord,
 } from '@crosspaws/domain/events/event';
-import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from '../core/context';
 import { deleteMatches, getCollection, getDocumentRef, requireData } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';

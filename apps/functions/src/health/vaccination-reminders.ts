@@ -22,6 +22,7 @@ import {
 import { toLocalTime } from '../core/time-zone';
 import { queryDogRecords, readDog } from '../dogs/dog-queries';
 import { queueNotification } from '../notifications/queue-notification';
+import { withdrawNotifications } from '../notifications/sync-notifications';
 
 const DAYTIME_START_HOUR = 9;
 const DAYTIME_END_HOUR = 20;
@@ -95,6 +96,24 @@ function queueReminder(context: ServerContext, dose: DatedDose): Promise<void> {
   });
 }
 
+/** A vaccination has no trigger, so each run looks for those that were deleted or rescheduled. */
+async function withdrawObsoleteReminders(context: ServerContext): Promise<void> {
+  const reminders = getCollection(context.db, vaccinationReminderCollection);
+  for await (const page of iteratePages(reminders)) {
+    const doses = await fetchByIds(
+      context.db,
+      vaccinationCollection,
+      page.map(({ id }) => id),
+    );
+    const sentReminders = page.map((snapshot) => snapshot.data());
+    for (const reminder of differenceBy(sentReminders, doses, getCauseId)) {
+      const target = { type: 'vaccination-card', id: reminder.dogId } as const;
+      await withdrawNotifications(context, { target, causeId: getCauseId(reminder) });
+      await reminders.doc(reminder.id).delete();
+    }
+  }
+}
+
 export async function sendVaccinationReminders(context: ServerContext): Promise<void> {
   const { db, now } = context;
   // An owner's calendar date is at most one day from the UTC date.
@@ -114,4 +133,5 @@ export async function sendVaccinationReminders(context: ServerContext): Promise<
   await deleteMatches(
     getCollection(db, vaccinationReminderCollection).where('dueAt', '<', firstDueAt),
   );
+  await withdrawObsoleteReminders(context);
 }

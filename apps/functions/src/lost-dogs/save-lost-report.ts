@@ -21,6 +21,7 @@ import { requireOwnDog } from '../dogs/dog-queries';
 import { invalidateArea } from '../gatherings/agenda-revisions';
 import { assertHasProfile } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
+import { reviseNotifications } from '../notifications/sync-notifications';
 import { getOpenReportLockRef } from './open-report-lock';
 import { requirePastTime } from './past-time';
 import { getPublishedArea } from './published-area';
@@ -101,6 +102,12 @@ export async function updateLostReport(
     invalidateArea(db, transaction, 'missing', report);
     queueNearbyNotification(context, transaction, report);
   });
+  if (!lastSeenPoint) return;
+  await reviseNotifications(
+    context,
+    { target: { type: 'lost-report', id }, types: ['lost-dog-nearby'] },
+    { areaName: getPublishedArea(context, lastSeenPoint).districtName },
+  );
 }
 
 export async function retryLostAlert(

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
-import { useIncomingRequestCount } from '../../hooks/friends/use-friendships';
+import { useIncomingRequests } from '../../hooks/friends/use-friendships';
+import { getCountOptions } from '../../lib/i18n/list-count';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -9,14 +10,18 @@ import { Tag } from '../ui/Tag';
 export function NeighbourhoodLinks() {
   const { t } = useTranslation(['account', 'walk-history']);
   const navigation = useAppNavigation();
-  const count = useIncomingRequestCount();
+  const requests = useIncomingRequests();
 
   return (
     <ListGroup>
       <ListRow
         leading={<IconTile icon="account-heart" tone="blue" />}
         title={t('links.friends')}
-        titleAccessory={count > 0 && <Tag tone="blue" label={t('links.requestCount', { count })} />}
+        titleAccessory={
+          requests.items.length > 0 && (
+            <Tag tone="blue" label={t('links.requestCount', getCountOptions(requests))} />
+          )
+        }
         onPress={() => navigation.navigate('Friends')}
       />
       <ListRow

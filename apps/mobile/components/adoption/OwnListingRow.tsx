@@ -1,6 +1,7 @@
 import type { Listing } from '@crosspaws/domain/adoption/listing';
 import { useTranslation } from 'react-i18next';
 import { formatListingTraits } from '../../lib/adoption/listing-text';
+import { getCountOptions, type CountedList } from '../../lib/i18n/list-count';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { sizes } from '../../theme/tokens';
 import { DogPortrait } from '../dogs/DogPortrait';
@@ -11,11 +12,11 @@ import { ListingStatusTag } from './ListingStatusTag';
 
 interface OwnListingRowProps {
   listing: Synced<Listing>;
-  unansweredCount: number;
+  unanswered: CountedList;
   onPress: () => void;
 }
 
-export function OwnListingRow({ listing, unansweredCount, onPress }: OwnListingRowProps) {
+export function OwnListingRow({ listing, unanswered, onPress }: OwnListingRowProps) {
   const { t } = useTranslation('adoption');
   const { name, photoUrls, status, writeStatus } = listing;
 
@@ -27,9 +28,9 @@ export function OwnListingRow({ listing, unansweredCount, onPress }: OwnListingR
       leading={<DogPortrait dog={{ name, photoUrl: photoUrls[0] }} size={sizes.avatarLarge} />}
       onPress={onPress}
     >
-      {unansweredCount > 0 && (
+      {unanswered.items.length > 0 && (
         <AppText variant="caption" color="accent" isStrong>
-          {t('applications.unanswered', { count: unansweredCount })}
+          {t('applications.unanswered', getCountOptions(unanswered))}
         </AppText>
       )}
       <WriteStatusLabel status={writeStatus} />

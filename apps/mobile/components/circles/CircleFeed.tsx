@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useJoinRequests } from '../../hooks/circles/use-circles';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useCircleFeed } from '../../hooks/posts/use-posts';
+import { getCountOptions } from '../../lib/i18n/list-count';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { LiveFlatList } from '../offline/LiveFlatList';
 import { PostCard } from '../posts/PostCard';
@@ -26,7 +27,7 @@ export function CircleFeed({ circle }: CircleFeedProps) {
   const navigation = useAppNavigation();
   const circleId = circle.id;
   const posts = useCircleFeed(circleId);
-  const requestCount = useJoinRequests(circle).items.length;
+  const joinRequests = useJoinRequests(circle);
 
   const header = (
     <ListHeader>
@@ -35,8 +36,8 @@ export function CircleFeed({ circle }: CircleFeedProps) {
         <ListRow
           title={t('members.title')}
           titleAccessory={
-            requestCount > 0 && (
-              <Tag tone="amber" label={t('members.requestCount', { count: requestCount })} />
+            joinRequests.items.length > 0 && (
+              <Tag tone="amber" label={t('members.requestCount', getCountOptions(joinRequests))} />
             )
           }
           leading={<IconTile icon="account-group" tone="blue" />}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCircle, useJoinRequests } from '../../hooks/circles/use-circles';
 import { useCircleSitRequests } from '../../hooks/sit-requests/use-sit-requests';
+import { getCountOptions } from '../../lib/i18n/list-count';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { formatSitCount } from '../../lib/sit-requests/sit-text';
 import { spacing } from '../../theme/tokens';
@@ -23,13 +24,13 @@ interface OwnCircleRowProps {
 
 function AdminTags({ circle }: AdminTagsProps) {
   const { t } = useTranslation('circles');
-  const requestCount = useJoinRequests(circle).items.length;
+  const joinRequests = useJoinRequests(circle);
 
   return (
     <>
       <Tag tone="blue" label={t('admin')} />
-      {requestCount > 0 && (
-        <Tag tone="amber" label={t('members.requestCount', { count: requestCount })} />
+      {joinRequests.items.length > 0 && (
+        <Tag tone="amber" label={t('members.requestCount', getCountOptions(joinRequests))} />
       )}
     </>
   );

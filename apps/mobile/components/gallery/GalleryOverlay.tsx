@@ -43,6 +43,8 @@ export function GalleryOverlay({ gallery }: GalleryOverlayProps) {
     <PhotoViewer
       urls={viewablePhotos.map(({ url }) => url)}
       initialIndex={overlay.initialIndex}
+      hasMore={gallery.photos.hasMore || gallery.photos.isLoadingMore}
+      onLoadMore={gallery.photos.loadMore}
       onClose={closeOverlay}
       action={{
         icon: isOwnDog ? 'trash-can-outline' : 'flag-outline',

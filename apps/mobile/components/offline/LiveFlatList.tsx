@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
+import { useAutoPaging } from '../../hooks/core/use-auto-paging';
 import type { LiveList } from '../../hooks/core/use-live-list';
 import { useContentStyle } from '../ui/use-content-style';
 import { LoadMoreButton } from './LoadMoreButton';
@@ -32,6 +33,7 @@ export function LiveFlatList<Item extends { id: string }>({
 }: LiveFlatListProps<Item>) {
   const contentStyle = useContentStyle({ isGrouped });
   const canPage = list.hasMore || list.isLoadingMore;
+  useAutoPaging(list);
 
   function renderEmptyContent() {
     if (list.status !== 'ready') return <LoadStateView state={list} />;

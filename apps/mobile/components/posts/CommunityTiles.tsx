@@ -1,10 +1,12 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNearbyListingCount } from '../../hooks/adoption/use-listing-count';
-import { useJoinedCircleIds } from '../../hooks/circles/use-circles';
+import { useNearbyListings } from '../../hooks/adoption/use-nearby-listings';
+import { useJoinedCircleIds, useOwnMemberships } from '../../hooks/circles/use-circles';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useNearbyLostReports } from '../../hooks/lost-dogs/use-nearby-lost-reports';
+import { MAX_LISTING_RADIUS_M } from '../../lib/adoption/adoption-queries';
+import { getCountOptions, type CountedList } from '../../lib/i18n/list-count';
 import { spacing } from '../../theme/tokens';
 import { SitRequestCount } from '../sit-requests/SitRequestCount';
 import { AppText } from '../ui/AppText';
@@ -14,19 +16,16 @@ import { useIsTextLarge } from '../ui/use-is-text-large';
 
 interface CommunityTileProps extends ComponentProps<typeof IconTile> {
   routeName: 'LostDogs' | 'Circles' | 'SitRequests' | 'Adoption';
-  /** 0 shows a description, because a list that is loading or offline also counts 0. */
-  count: number;
-  /** True when `count` is a minimum. Its text then has the context `minimum`. */
-  hasMore?: boolean;
+  /** An empty list shows a description, because one that is loading or offline is empty too. */
+  list: CountedList;
 }
 
-function CommunityTile({ routeName, count, hasMore, ...iconProps }: CommunityTileProps) {
+function CommunityTile({ routeName, list, ...iconProps }: CommunityTileProps) {
   const { t } = useTranslation('posts');
   const navigation = useAppNavigation();
   const isTextLarge = useIsTextLarge();
   const title = t(`tiles.${routeName}.title`);
-  const context = hasMore && count > 0 ? 'minimum' : undefined;
-  const subtitle = t(`tiles.${routeName}.count`, { count, context });
+  const subtitle = t(`tiles.${routeName}.count`, getCountOptions(list));
 
   return (
     <Card
@@ -44,26 +43,20 @@ function CommunityTile({ routeName, count, hasMore, ...iconProps }: CommunityTil
 }
 
 export function CommunityTiles() {
-  const lostReports = useNearbyLostReports();
-  const circleCount = useJoinedCircleIds().length;
-  const listingCount = useNearbyListingCount();
+  const reports = useNearbyLostReports();
+  const circles = { items: useJoinedCircleIds(), hasMore: useOwnMemberships().hasMore };
+  const listings = useNearbyListings(MAX_LISTING_RADIUS_M, 'available');
 
   return (
     <View style={styles.grid}>
-      <CommunityTile
-        routeName="LostDogs"
-        icon="map-marker-alert"
-        tone="red"
-        count={lostReports.items.length}
-        hasMore={lostReports.hasMore}
-      />
-      <CommunityTile routeName="Circles" icon="account-group" tone="blue" count={circleCount} />
+      <CommunityTile routeName="LostDogs" icon="map-marker-alert" tone="red" list={reports} />
+      <CommunityTile routeName="Circles" icon="account-group" tone="blue" list={circles} />
       <SitRequestCount>
-        {(result) => (
-          <CommunityTile routeName="SitRequests" icon="home-heart" tone="purple" {...result} />
+        {(requests) => (
+          <CommunityTile routeName="SitRequests" icon="home-heart" tone="purple" list={requests} />
         )}
       </SitRequestCount>
-      <CommunityTile routeName="Adoption" icon="heart" tone="green" count={listingCount} />
+      <CommunityTile routeName="Adoption" icon="heart" tone="green" list={listings} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useCommunityAreas } from '../../hooks/circles/use-community-location';
 import { mergeLiveLists } from '../../hooks/core/use-live-list';
 import { useNow } from '../../hooks/core/use-now';
 import { useSession } from '../../hooks/core/use-session';
+import type { CountedList } from '../../lib/i18n/list-count';
 import {
   getNearbySitRequestsQuery,
   getOpenSitRequestsQuery,
@@ -12,8 +13,7 @@ import { isAnswerable } from '../../lib/sit-requests/sit-state';
 import { LiveLists } from '../offline/LiveLists';
 
 interface SitRequestCountProps {
-  /** With `hasMore`, `count` is a minimum. */
-  children: (result: { count: number; hasMore: boolean }) => ReactNode;
+  children: (requests: CountedList) => ReactNode;
 }
 
 /** Counts the requests that the user can answer, nearby and in their circles. */
@@ -27,8 +27,8 @@ export function SitRequestCount({ children }: SitRequestCountProps) {
     <LiveLists queries={[nearbyQuery, ...circleQueries]}>
       {(lists) => {
         const { items, hasMore } = mergeLiveLists(lists);
-        const count = items.filter((request) => isAnswerable(request, uid, now)).length;
-        return children({ count, hasMore });
+        const requests = items.filter((request) => isAnswerable(request, uid, now));
+        return children({ items: requests, hasMore });
       }}
     </LiveLists>
   );

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/core/use-theme';
+import { formatBadgeCount } from '../../lib/i18n/list-count';
 import { radii, sizes, spacing, type ColorName } from '../../theme/tokens';
 import { AppText } from './AppText';
 
-const MAX_SHOWN_COUNT = 99;
 /** A larger badge would cover the icon that it marks. */
 const MAX_FONT_SCALE = 1.3;
 
@@ -28,7 +28,7 @@ export function CountBadge({ count, label, color = 'danger' }: CountBadgeProps) 
         isStrong
         isCentered
       >
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </AppText>
     </View>
   );

@@ -6,6 +6,7 @@ import { FlatList, Modal, StyleSheet, useWindowDimensions, View } from 'react-na
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/core/use-theme';
+import { formatListCount } from '../../lib/i18n/list-count';
 import { sizes, spacing } from '../../theme/tokens';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -17,21 +18,31 @@ const RENDERED_PAGE_COUNT = 3;
 interface PhotoViewerProps {
   urls: readonly string[];
   initialIndex: number;
+  /** True when `urls` is cut. `onLoadMore` is then called near its end. */
+  hasMore?: boolean;
+  onLoadMore?: () => void;
   onClose: () => void;
   /** `onPress` receives the index of the visible photo. */
   action?: { icon: IconName; label: string; onPress: (index: number) => void };
 }
 
 /** Covers the screen for as long as it is mounted. */
-export function PhotoViewer({ urls, initialIndex, onClose, action }: PhotoViewerProps) {
+export function PhotoViewer({
+  urls,
+  initialIndex,
+  hasMore = false,
+  onLoadMore,
+  onClose,
+  action,
+}: PhotoViewerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
-  const total = urls.length;
-  const visibleIndex = clamp(pageIndex, 0, total - 1);
+  const total = formatListCount({ items: urls, hasMore });
+  const visibleIndex = clamp(pageIndex, 0, urls.length - 1);
 
   return (
     <Modal
@@ -53,6 +64,7 @@ export function PhotoViewer({ urls, initialIndex, onClose, action }: PhotoViewer
           initialScrollIndex={initialIndex}
           initialNumToRender={1}
           windowSize={RENDERED_PAGE_COUNT}
+          onEndReached={onLoadMore}
           keyExtractor={(url) => url}
           getItemLayout={(_urls, index) => ({ index, length: width, offset: width * index })}
           onScroll={({ nativeEvent }) =>
@@ -71,7 +83,7 @@ export function PhotoViewer({ urls, initialIndex, onClose, action }: PhotoViewer
         />
         <View style={[styles.toolbar, { top: insets.top }]}>
           <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
-          {total > 1 && (
+          {urls.length > 1 && (
             <Tag
               tone="neutral"
               label={t('photoViewer.position', { position: visibleIndex + 1, total })}

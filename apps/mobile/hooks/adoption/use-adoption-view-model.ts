@@ -5,6 +5,7 @@ import {
   matchesListingFilters,
   countActiveFilters,
 } from '../../lib/adoption/listing-filters';
+import { useSessionStore } from '../../stores/session-store';
 import { mergeLiveLists } from '../core/use-live-list';
 import { useNow } from '../core/use-now';
 import { useNearbyListings } from './use-nearby-listings';
@@ -18,9 +19,12 @@ export function useAdoptionViewModel() {
   const items = list.items.filter((listing) =>
     matchesListingFilters({ ...listing, ageMonths: getCurrentAgeMonths(listing, now) }, filters),
   );
+  const isOnline = useSessionStore((state) => state.isOnline);
+  // A larger page first arrives from the SDK's memory, which holds only the earlier pages.
+  const isSearching = list.items.length > 0 && items.length === 0 && list.isStale && isOnline;
 
   return {
-    listings: { ...list, items },
+    listings: { ...list, items, isLoadingMore: list.isLoadingMore || isSearching },
     filters,
     setFilters,
     activeFilterCount: countActiveFilters(filters),

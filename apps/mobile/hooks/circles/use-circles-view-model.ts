@@ -6,9 +6,9 @@ import { useCommunityAreas } from './use-community-location';
 
 export function useCirclesViewModel() {
   const isOnline = useSessionStore((state) => state.isOnline);
-  const memberships = useOwnMemberships().items;
+  const memberships = useOwnMemberships();
   const circles = useLiveList(getNearbyCirclesQuery(useCommunityAreas()));
-  const ownCircleIds = new Set(memberships.map(({ circleId }) => circleId));
+  const ownCircleIds = new Set(memberships.items.map(({ circleId }) => circleId));
   const items = circles.items.filter(({ id }) => !ownCircleIds.has(id));
   // The first snapshot comes from the SDK's memory, which may hold only the user's own circles.
   const hasOnlyOwnCircles = circles.items.length > 0 && items.length === 0;

@@ -30,8 +30,9 @@ export function useFriendship(ownerId: string) {
   };
 }
 
-export function useIncomingRequestCount(): number {
+export function useIncomingRequests() {
   const { uid } = useSession();
-  const { items } = usePendingFriendships();
-  return items.filter((friendship) => getFriendshipState(friendship, uid) === 'incoming').length;
+  const list = usePendingFriendships();
+  const items = list.items.filter((item) => getFriendshipState(item, uid) === 'incoming');
+  return { ...list, items };
 }

@@ -7,11 +7,12 @@ export function useInboxViewModel() {
   const { outbox } = useSession();
   const { runAction } = useAction();
   const notifications = useInboxNotifications();
-  const unreadIds = useUnreadNotifications().items.map(({ id }) => id);
+  const unread = useUnreadNotifications();
+  const unreadIds = unread.items.map(({ id }) => id);
 
   return {
     notifications,
-    unreadCount: unreadIds.length,
+    unread,
     markAllRead: () => runAction(() => outbox.submitWrite(buildInboxReadUpdate(unreadIds))),
   };
 }

@@ -9,6 +9,7 @@ import {
   messageCollection,
   sendMessageContract,
   summarizeMessage,
+  deleteMessageContract,
   type Message,
 } from '@crosspaws/domain/chat/message';
 import { i18n } from '../i18n/i18n';
@@ -17,6 +18,7 @@ import {
   describeCreation,
   describeUpdate,
   listPhotoUploads,
+  describeDeletion,
   type Change,
   type Write,
 } from '../offline/write';
@@ -49,6 +51,17 @@ export function buildMessageCreation(fields: Omit<Message, 'sequence' | 'readBy'
         describeCreation(messageCollection, message),
         ...listConversationUpdates(message),
       ],
+    },
+  );
+}
+
+export function buildMessageDeletion(messageId: string): Write {
+  return buildCallWrite(
+    deleteMessageContract,
+    { messageId },
+    {
+      title: i18n.t('writes.delete', { ns: 'chat' }),
+      optimisticUpdates: [describeDeletion(messageCollection, messageId)],
     },
   );
 }

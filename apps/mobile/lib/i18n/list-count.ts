@@ -1,3 +1,5 @@
+const MAX_BADGE_COUNT = 99;
+
 export interface CountedList {
   items: readonly unknown[];
   /** True when a limit cut the list, which makes its length a minimum. */
@@ -17,4 +19,8 @@ export function getCountOptions(list: CountedList) {
     count: list.hasMore && length === 1 ? 2 : length,
     replace: { count: formatListCount(list) },
   };
+}
+
+export function formatBadgeCount(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }

@@ -16,9 +16,10 @@ import { ListRow } from '../../components/ui/ListRow';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { useListerActions } from '../../hooks/adoption/use-lister-actions';
 import { useListing } from '../../hooks/adoption/use-listing';
-import { useUnansweredCounts } from '../../hooks/adoption/use-unanswered-counts';
+import { useUnansweredApplications } from '../../hooks/adoption/use-unanswered-applications';
 import { useVisitorViewModel } from '../../hooks/adoption/use-visitor-view-model';
 import { useSession } from '../../hooks/core/use-session';
+import { getCountOptions } from '../../lib/i18n/list-count';
 import type { Synced } from '../../lib/offline/pending-changes';
 import type { ScreenProps } from '../../navigation/route-params';
 
@@ -29,7 +30,8 @@ interface ListingViewProps {
 function ListerView({ listing }: ListingViewProps) {
   const { t } = useTranslation('adoption');
   const { menuItems, confirmStatusChange, openApplications } = useListerActions(listing);
-  const unansweredCount = useUnansweredCounts()[listing.id];
+  const selectUnanswered = useUnansweredApplications();
+  const unanswered = selectUnanswered(listing.id);
   const isPending = listing.status === 'pending';
 
   const summary = (
@@ -41,7 +43,9 @@ function ListerView({ listing }: ListingViewProps) {
         <ListRow
           title={t('applications.title')}
           subtitle={
-            unansweredCount ? t('applications.unanswered', { count: unansweredCount }) : null
+            unanswered.items.length > 0
+              ? t('applications.unanswered', getCountOptions(unanswered))
+              : null
           }
           leading={<IconTile icon="email-open-heart-outline" tone="green" />}
           onPress={openApplications}
@@ -118,7 +122,7 @@ function VisitorView({ listing }: ListingViewProps) {
             <ApplicationContent application={application} />
           </Card>
           {canWithdraw && (
-            <DestructiveRow label={t('withdraw.action')} onPress={confirmWithdrawal} />
+            <DestructiveRow icon="undo" label={t('withdraw.action')} onPress={confirmWithdrawal} />
           )}
         </>
       )}

@@ -6,13 +6,13 @@ import { ListGroupItem } from '../../components/ui/ListGroupItem';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useOwnListings } from '../../hooks/adoption/use-listing';
-import { useUnansweredCounts } from '../../hooks/adoption/use-unanswered-counts';
+import { useUnansweredApplications } from '../../hooks/adoption/use-unanswered-applications';
 import type { ScreenProps } from '../../navigation/route-params';
 
 export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
   const { t } = useTranslation('adoption');
   const listings = useOwnListings();
-  const unansweredCounts = useUnansweredCounts();
+  const selectUnanswered = useUnansweredApplications();
   const listAction = {
     label: t('listDog'),
     onPress: () => navigation.navigate('ListingEditor', {}),
@@ -27,7 +27,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<'MyListings'>) {
           <ListGroupItem index={index} count={listings.items.length}>
             <OwnListingRow
               listing={item}
-              unansweredCount={unansweredCounts[item.id] ?? 0}
+              unanswered={selectUnanswered(item.id)}
               onPress={() => navigation.navigate('Listing', { listingId: item.id })}
             />
           </ListGroupItem>

@@ -18,6 +18,7 @@ import {
   useJoinRequests,
   useOwnMemberships,
 } from '../../hooks/circles/use-circles';
+import { getCountOptions } from '../../lib/i18n/list-count';
 import type { ScreenProps } from '../../navigation/route-params';
 
 interface MemberListProps {
@@ -32,7 +33,7 @@ function MemberList({ circle }: MemberListProps) {
   const header = (
     <ListHeader isGrouped>
       {requests.items.length > 0 && (
-        <SectionLabel title={t('members.requestCount', { count: requests.items.length })} />
+        <SectionLabel title={t('members.requestCount', getCountOptions(requests))} />
       )}
       {requests.items.map(({ userId }) => (
         <JoinRequestCard key={userId} circle={circle} userId={userId} />

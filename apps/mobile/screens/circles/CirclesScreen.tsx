@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { CircleCard } from '../../components/circles/CircleCard';
 import { OwnCircleRow } from '../../components/circles/OwnCircleRow';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
+import { LoadMoreButton } from '../../components/offline/LoadMoreButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListHeader } from '../../components/ui/ListHeader';
@@ -21,12 +22,13 @@ export function CirclesScreen({ navigation }: ScreenProps<'Circles'>) {
 
   const header = (
     <ListHeader>
-      {memberships.length > 0 && <SectionLabel title={t('browse.own')} />}
+      {memberships.items.length > 0 && <SectionLabel title={t('browse.own')} />}
       <ListGroup>
-        {memberships.map((membership) => (
+        {memberships.items.map((membership) => (
           <OwnCircleRow key={membership.id} membership={membership} />
         ))}
       </ListGroup>
+      <LoadMoreButton list={memberships} />
       {nearbyCircles.items.length > 0 && <SectionLabel title={t('browse.nearby')} />}
     </ListHeader>
   );

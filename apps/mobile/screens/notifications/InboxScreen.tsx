@@ -10,19 +10,20 @@ import { SectionLabel } from '../../components/ui/SectionLabel';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useNow } from '../../hooks/core/use-now';
 import { useInboxViewModel } from '../../hooks/notifications/use-inbox-view-model';
+import { formatListCount } from '../../lib/i18n/list-count';
 import type { ScreenProps } from '../../navigation/route-params';
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   const { t } = useTranslation('notifications');
   const now = useNow();
-  const { notifications, unreadCount, markAllRead } = useInboxViewModel();
+  const { notifications, unread, markAllRead } = useInboxViewModel();
   const rowCount = notifications.items.length;
   const openPreferences = () => navigation.navigate('NotificationPreferences');
 
   const readStateLabel =
-    unreadCount > 0 ? (
+    unread.items.length > 0 ? (
       <SectionLabel
-        title={t('inbox.unreadCount', { unreadCount })}
+        title={t('inbox.unreadCount', { unreadCount: formatListCount(unread) })}
         action={{ label: t('inbox.markAllRead'), onPress: markAllRead }}
       />
     ) : (

@@ -48,3 +48,10 @@ export const sendMessageContract = {
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;
+
+export const deleteMessageContract = {
+  name: 'deleteMessage',
+  input: z.strictObject({ messageId: idSchema }),
+  output: z.void(),
+  rateLimit: STANDARD_RATE_LIMIT,
+} satisfies Contract;
