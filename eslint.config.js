@@ -38,6 +38,13 @@ const FIREBASE_IMPORTS = { regex: '^@?firebase', message: 'Only lib/ and apps/fu
 /** The DOM types declare these, so a missing local variable of the same name would type-check. */
 const BROWSER_GLOBALS = ['document', 'event', 'length', 'location', 'name', 'origin', 'status'];
 
+/** Node and Chromium have these, so no test would fail without them. */
+const PROPERTIES_MISSING_ON_PHONES = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'It is undefined in the app on a phone.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.cache/', '**/.expo/', '{apps,dev}/*/{ios,android}/']),
   expoConfig,
@@ -86,6 +93,11 @@ module.exports = defineConfig([
     files: ['{apps/mobile,packages}/**/*.{ts,tsx}'],
     ignores: ['apps/mobile/lib/**', ...TEST_FILES],
     rules: { 'no-restricted-imports': ['error', { patterns: [FIREBASE_IMPORTS] }] },
+  },
+  {
+    files: ['{apps/mobile,packages/domain}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_PHONES] },
   },
   {
     files: ['apps/mobile/lib/**/*.{ts,tsx}'],

@@ -29,6 +29,14 @@ function introspectConfiguration(): NativeConfiguration {
 
 const { ios, android } = introspectConfiguration();
 
+test('iOS adopts the scene life cycle', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest).toMatchObject({
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    },
+  });
+});
+
 test('iOS shows our own permission texts', () => {
   expect(ios.infoPlist).toMatchObject(englishPermissions);
 });

@@ -57,8 +57,8 @@ export const sharedConfig: ExpoConfig = {
       monochromeImage: getAssetPath('adaptive-icon.png'),
       backgroundColor: BRAND_COLOR,
     },
-    // expo-task-manager delivers fixes through persisted jobs, which require this permission.
     permissions: [
+      // expo-task-manager delivers fixes through persisted jobs, which require this permission.
       'android.permission.RECEIVE_BOOT_COMPLETED',
       // Without it, Android 12 and later may delay a medication reminder.
       'android.permission.SCHEDULE_EXACT_ALARM',
@@ -72,6 +72,8 @@ export const sharedConfig: ExpoConfig = {
   plugins: [
     '@rnmapbox/maps',
     '@react-native-community/datetimepicker',
+    // Built with Xcode 27, an app without the scene life cycle terminates at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
       'expo-location',
