@@ -16,10 +16,10 @@ import {
 import { radii, shadows, sizes, spacing } from '../../theme/tokens';
 import { TEMPERAMENT_TONES } from '../dogs/TemperamentTag';
 import { FriendMark } from '../friends/FriendMark';
+import { MarkerButton } from '../map/MarkerButton';
 import { MarkerCaption } from '../map/MarkerCaption';
 import { MarkerCaptions } from '../map/MarkerCaptions';
 import { Avatar } from '../ui/Avatar';
-import { Touchable } from '../ui/Touchable';
 import { CourseArrow } from './CourseArrow';
 import { MarkerBadge } from './MarkerBadge';
 
@@ -59,7 +59,7 @@ export const OwnerMarker = memo(function OwnerMarker({
     <map.Marker isAnimated point={point} isOnTop={selectedDogId !== null || hasWarning}>
       <View style={[styles.portraits, { padding, maxWidth }]}>
         {dogs.map(({ id, name, photoUrl, color, tag }) => (
-          <Touchable
+          <MarkerButton
             key={id}
             aria-label={compact([name, tag, isFriend && t('friends:friendMark')]).join(', ')}
             aria-selected={id === selectedDogId}
@@ -75,7 +75,7 @@ export const OwnerMarker = memo(function OwnerMarker({
               ringColor={color}
               size={id === selectedDogId ? sizes.avatarLarge : portraitSize}
             />
-          </Touchable>
+          </MarkerButton>
         ))}
         <View style={[StyleSheet.absoluteFill, styles.annotations, { margin: padding }]}>
           {course && (
