@@ -97,6 +97,9 @@ export const scenarios: Scenario[] = [
       await getButton(page, t('presence:sheet.start')).click();
       await page.getByText(t('presence:sharing.hiddenUntilUpdate')).waitFor();
       await captureScreen('hidden-near-home');
+      await page.evaluate((point) => previewControls.setWalkerPosition(point), DEMO_POSITION);
+      await getButton(page, t('presence:sharing.update')).waitFor();
+      await captureScreen('position-outdated');
       await toggle.click();
     },
   },

@@ -3,7 +3,7 @@ import { getDistanceM, toPoint, type Point } from '../geo/point';
 import type { LegDestination } from './destination';
 import { isInsideRing } from './park-dogs';
 import { getPointAtOffset, getPolylineLengthM, listPolylineMatches } from './polyline';
-import { WALKING_SPEED_M_PER_S, type Route } from './route';
+import { getRoutePaceMPerS, type Route } from './route';
 
 const ARRIVAL_RADIUS_M = 25;
 /** Far enough beyond `ARRIVAL_RADIUS_M` that GPS noise cannot undo an arrival. */
@@ -47,7 +47,7 @@ export function addLastStretch(route: Route, destination: Point): Route {
     ...route,
     polyline: [...route.polyline, end],
     distanceM: route.distanceM + lastStretchM,
-    durationS: route.durationS + lastStretchM / WALKING_SPEED_M_PER_S,
+    durationS: route.durationS + lastStretchM / getRoutePaceMPerS(route),
     lastStretchM,
   };
 }

@@ -2,7 +2,7 @@ import { getDistanceM, type Point } from '../geo/point';
 import type { ActiveDog } from '../presence/presence';
 import { listPolylineMatches, type PolylineMatch } from './polyline';
 import { PROXIMITY_RADIUS_M } from './proximity';
-import { WALKING_SPEED_M_PER_S, type Route } from './route';
+import { getRoutePaceMPerS, WALKING_SPEED_M_PER_S, type Route } from './route';
 
 export const CROSSING_RADIUS_M = 100;
 export const NEARBY_RADIUS_M = 1000;
@@ -22,8 +22,12 @@ interface WalkerProgress {
   progressM: number;
 }
 
-function createListedDog(dog: ActiveDog, distanceM: number): ListedDog {
-  return { dog, distanceM, timeToReachS: distanceM / WALKING_SPEED_M_PER_S, isPassed: false };
+function createListedDog(
+  dog: ActiveDog,
+  distanceM: number,
+  paceMPerS = WALKING_SPEED_M_PER_S,
+): ListedDog {
+  return { dog, distanceM, timeToReachS: distanceM / paceMPerS, isPassed: false };
 }
 
 function compareListedDogs(first: ListedDog, second: ListedDog): number {
@@ -46,14 +50,15 @@ export function findRouteMatch(
 }
 
 function locateDog(
-  polyline: Point[],
+  route: Route,
   dog: ActiveDog,
   { position, progressM }: WalkerProgress,
 ): ListedDog | null {
+  const { polyline } = route;
   const radiusM = CROSSING_RADIUS_M;
   const match = findRouteMatch(polyline, dog, radiusM, progressM);
   const isAhead = match && (match.offsetM > progressM || progressM === 0);
-  if (isAhead) return createListedDog(dog, match.offsetM - progressM);
+  if (isAhead) return createListedDog(dog, match.offsetM - progressM, getRoutePaceMPerS(route));
 
   const distanceM = getDistanceM(position, dog);
   if (distanceM > PROXIMITY_RADIUS_M) return null;
@@ -66,12 +71,12 @@ function locateDog(
  * passed dogs that are still close. Omit `walker` before the walk starts.
  */
 export function listCrossedDogs(
-  { polyline }: Route,
+  route: Route,
   dogs: ActiveDog[],
-  walker: WalkerProgress = { position: polyline[0], progressM: 0 },
+  walker: WalkerProgress = { position: route.polyline[0], progressM: 0 },
 ): ListedDog[] {
   return dogs
-    .map((dog) => locateDog(polyline, dog, walker))
+    .map((dog) => locateDog(route, dog, walker))
     .filter((listedDog) => listedDog !== null)
     .sort(compareListedDogs);
 }

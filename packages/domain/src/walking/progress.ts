@@ -6,7 +6,7 @@ import {
   listPolylineMatches,
   type PolylineMatch,
 } from './polyline';
-import { WALKING_SPEED_M_PER_S, type Route, type Turn } from './route';
+import { getRoutePaceMPerS, WALKING_SPEED_M_PER_S, type Route, type Turn } from './route';
 
 export const ON_ROUTE_RADIUS_M = 40;
 const MIN_LOOKAHEAD_M = 50;
@@ -57,7 +57,7 @@ export function getRouteGuidance(route: Route, progressM: number): RouteGuidance
   const turn = route.turns.find(({ offsetM }) => offsetM > progressM);
   return {
     remainingM,
-    remainingS: remainingM / WALKING_SPEED_M_PER_S,
+    remainingS: remainingM / getRoutePaceMPerS(route),
     nextTurn: turn ? { ...turn, distanceM: turn.offsetM - progressM } : null,
   };
 }

@@ -118,3 +118,8 @@ export const getNearbyParksContract = {
   output: z.object({ isInRegion: z.boolean(), parks: z.array(parkSchema) }),
   rateLimit: FREQUENT_RATE_LIMIT,
 } satisfies Contract;
+
+/** The speed that `durationS` assumes. */
+export function getRoutePaceMPerS({ distanceM, durationS }: Route): number {
+  return durationS > 0 ? distanceM / durationS : WALKING_SPEED_M_PER_S;
+}
