@@ -83,7 +83,7 @@ export const scenarios: Scenario[] = [
       await captureScreen('stopping');
 
       await page.unroute('**/setPresence');
-      await page.getByText(t('presence:sharing.message.off')).waitFor();
+      await page.getByText(t('presence:sharing.caption.off')).waitFor();
     },
   },
   {

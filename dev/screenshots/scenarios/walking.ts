@@ -14,7 +14,8 @@ const FAST_SPEED_FACTOR = 25;
 /** Covers a simulated walk to the park on a slow machine. */
 const TEXT_TIMEOUT_MS = 2 * MINUTE_MS;
 /** On Pocitos beach, off the streets. */
-const BEACH_DESTINATION = { lat: -34.9137, lng: -56.1452, name: 'The shore', parkId: null };
+const BEACH_DESTINATION = { lat: -34.9133, lng: -56.1457, name: 'The shore', parkId: null };
+const PROMENADE_POSITION = { lat: -34.9131, lng: -56.147 };
 /** In Punta del Este, which no bundled region covers. */
 const UNMAPPED_POSITION = { lat: -34.9626, lng: -54.9451 };
 const UNMAPPED_DESTINATION = { lat: -34.9688, lng: -54.9516, name: 'Lighthouse', parkId: null };
@@ -41,7 +42,8 @@ async function capturePlanning({ page, t, captureScreen }: ScenarioContext): Pro
   await captureScreen('preview');
 
   await getButton(page, t('walking:preview.startShared')).click();
-  await page.getByText(t('presence:sharing.caption.public'), { exact: true }).waitFor();
+  await page.getByText(t('walking:intro.title')).waitFor();
+  await page.getByText(t('presence:sharing.caption.starting')).waitFor({ state: 'detached' });
   await captureScreen('first-walk');
   await getButton(page, t('common:actions.dismiss')).click();
 }
@@ -130,7 +132,7 @@ export const scenarios: Scenario[] = [
       const { page, t, captureScreen } = context;
       await getButton(page, t('walking:startWalk')).click();
       await getButton(page, t('walking:loop.name', { minutes: 15 })).click();
-      await page.getByText(/ km · /).waitFor();
+      await page.getByText(/\skm · /).waitFor();
       await captureScreen('loop-preview');
 
       await page.getByText(t('walking:ownDogs.change'), { exact: true }).click();
@@ -150,7 +152,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'last-stretch',
     email: 'ana@example.com',
-    simulator: { speedFactor: FAST_SPEED_FACTOR / 2 },
+    position: PROMENADE_POSITION,
     async run(context) {
       const { page, t } = context;
       await openScreen(page, 'Tabs', { screen: 'Map', params: { destination: BEACH_DESTINATION } });

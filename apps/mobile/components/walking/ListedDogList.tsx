@@ -40,7 +40,8 @@ export function ListedDogList({
   const { height } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
   const rowCount = height < MIN_TALL_WINDOW_HEIGHT ? visibleRowCount - 1 : visibleRowCount;
-  const labelHeight = mayCrossDogs.length > 0 ? SECTION_LABEL_HEIGHT : 0;
+  const labelHeight =
+    mayCrossDogs.length > 0 && listedDogs.length < rowCount ? SECTION_LABEL_HEIGHT : 0;
   const maxHeight = isTextLarge
     ? height * LARGE_TEXT_MAX_HEIGHT_RATIO
     : rowCount * ROW_HEIGHT + labelHeight + FADE_HEIGHT;

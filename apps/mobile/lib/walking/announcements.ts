@@ -13,7 +13,7 @@ export function isMapOnScreen(): boolean {
   return AppState.currentState === 'active' && !useMapVisibilityStore.getState().isMapCovered;
 }
 
-/** Tells the screen reader while the map is on screen, and shows a local notification otherwise. */
+/** Makes a screen-reader announcement while the map is on screen, and shows a local notification otherwise. */
 export async function announceText({ services }: UserContext, text: AlertText): Promise<void> {
   if (isMapOnScreen()) {
     AccessibilityInfo.announceForAccessibility(`${text.title}. ${text.body}`);

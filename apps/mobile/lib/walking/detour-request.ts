@@ -5,7 +5,7 @@ import type { Walk } from '@crosspaws/domain/walking/walk';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { getServerNow } from '../clock/server-clock';
 
-/** The running walk, as the forecast and the detour rules take it. */
+/** The input of the forecast and detour functions for the running walk. */
 export function getDetourRequest(walk: Walk, route: Route, position: Point): DetourRequest {
   return {
     route,

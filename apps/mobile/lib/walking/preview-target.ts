@@ -3,8 +3,9 @@ import {
   type Destination,
   type LegDestination,
 } from '@crosspaws/domain/walking/destination';
-import { WALKING_SPEED_M_PER_S, type LoopRequest } from '@crosspaws/domain/walking/route';
+import type { LoopRequest } from '@crosspaws/domain/walking/route';
 import { secondsInMinute } from 'date-fns/constants';
+import { getOwnPaceMPerS } from '../../stores/walk-history-store';
 import { i18n } from '../i18n/i18n';
 
 export const LOOP_DURATIONS_MIN = [15, 30, 45, 60];
@@ -28,7 +29,7 @@ export function formatLoopName(minutes: number): string {
 }
 
 function createLoopTarget(minutes: number): PreviewTarget {
-  const lengthM = Math.round(minutes * secondsInMinute * WALKING_SPEED_M_PER_S);
+  const lengthM = Math.round(minutes * secondsInMinute * getOwnPaceMPerS());
   return { kind: 'loop', name: formatLoopName(minutes), loop: { lengthM, variant: 0 } };
 }
 

@@ -5,18 +5,29 @@ import type { LegDestination } from '@crosspaws/domain/walking/destination';
 import { listAvoidedPoints, type DetourRequest } from '@crosspaws/domain/walking/detour';
 import { getRouteContract, type AvoidedPoint, type Route } from '@crosspaws/domain/walking/route';
 import { listViaPoints } from '@crosspaws/domain/walking/via-points';
+import type { z } from 'zod';
+import { getOwnPaceMPerS } from '../../stores/walk-history-store';
 import { callFunction } from '../firebase/call-function';
 import type { UserContext } from '../offline/user-context';
 
+/** The server times a route at 5 km/h; the result is timed at the owner's pace. */
+async function requestRoute(
+  { services }: UserContext,
+  input: z.input<typeof getRouteContract.input>,
+): Promise<Route> {
+  const route = await callFunction(services.firebase, getRouteContract, input);
+  return { ...route, durationS: route.distanceM / getOwnPaceMPerS() };
+}
+
 /** A route to `destination`, or a new loop from `origin`. Throws `CallableError`. */
 export async function fetchRoute(
-  { services }: UserContext,
+  context: UserContext,
   origin: Point,
   destination: LegDestination,
   options?: { avoidedPoints: AvoidedPoint[]; paceMPerS: number },
 ): Promise<Route> {
   const { loop, parkId } = destination;
-  const route = await callFunction(services.firebase, getRouteContract, {
+  const route = await requestRoute(context, {
     origin: toPoint(origin),
     ...(loop ? { loop } : { destination: toPoint(destination), parkId }),
     ...options,
@@ -37,7 +48,7 @@ export function fetchAvoidingRoute(
   const { route, progressM, position, paceMPerS } = request;
   const options = { avoidedPoints: listAvoidedPoints(request, dogs), paceMPerS };
   if (!destination.loop) return fetchRoute(context, position, destination, options);
-  return callFunction(context.services.firebase, getRouteContract, {
+  return requestRoute(context, {
     origin: toPoint(position),
     destination: route.polyline[route.polyline.length - 1],
     viaPoints: listViaPoints(route, progressM, position),

@@ -28,7 +28,7 @@ const SAVE_INTERVAL_MS = 15 * SECOND_MS;
 function applyFixes(initialWalk: Walk, fixes: LocationFix[], now: number) {
   const { route, pace, fixFilter: initialFilter } = useActiveWalkStore.getState();
   let fixFilter = initialFilter;
-  // A late batch is too stale for guidance, but was walked all the same.
+  // The recording also takes the fixes that `filterFix` rejects as stale.
   const recording = fixes.reduce(addFix, initialWalk.recording);
   let walk = recording === initialWalk.recording ? initialWalk : { ...initialWalk, recording };
   let acceptedFix: LocationFix | null = null;

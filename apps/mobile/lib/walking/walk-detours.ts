@@ -27,7 +27,7 @@ import { fetchAvoidingRoute } from './route-requests';
 import { replaceRoute } from './walk-route';
 import { saveWalk } from './walk-storage';
 
-/** Switches the running walk to `detour`. From then on, it takes later detours by itself. */
+/** Switches the running walk to `detour`. Later detours are then applied automatically. */
 export async function applyDetour(context: UserContext, detour: Detour): Promise<void> {
   const { walk } = useActiveWalkStore.getState();
   if (!walk || walk.hasArrived) return;

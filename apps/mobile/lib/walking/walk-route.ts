@@ -1,10 +1,14 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
+import type { Point } from '@crosspaws/domain/geo/point';
+import { listTrackPoints } from '@crosspaws/domain/walk-history/recording';
 import type { LegDestination } from '@crosspaws/domain/walking/destination';
 import { recordRouteRequest, resetProgress } from '@crosspaws/domain/walking/reroute';
+import { retraceTrack } from '@crosspaws/domain/walking/retrace';
 import type { Route } from '@crosspaws/domain/walking/route';
 import { startLeg, type Walk } from '@crosspaws/domain/walking/walk';
 import { NO_DETOUR_OFFER, useActiveWalkStore } from '../../stores/active-walk-store';
 import { useSessionStore } from '../../stores/session-store';
+import { getOwnPaceMPerS } from '../../stores/walk-history-store';
 import { i18n } from '../i18n/i18n';
 import { reportIfUnexpected, type UserContext } from '../offline/user-context';
 import { getDetourRequest } from './detour-request';
@@ -27,6 +31,14 @@ export async function replaceRoute(
   await Promise.all([saveWalk(context), evaluateWalk(context)]);
 }
 
+function retraceWalk(walk: Walk, startPoint: Point): Route {
+  const position = useSessionStore.getState().fix ?? walk.movedTo ?? startPoint;
+  return retraceTrack(
+    [startPoint, ...listTrackPoints(walk.recording), position],
+    getOwnPaceMPerS(),
+  );
+}
+
 async function fetchNextRoute(
   context: UserContext,
   walk: Walk,
@@ -42,7 +54,7 @@ async function fetchNextRoute(
 
 /**
  * Requests a route from the current position. Never rejects: a failure keeps the loaded route and
- * sets the walk's `routeErrorCode`.
+ * sets the walk's `routeErrorCode`, except on a retraced track, which is retraced again.
  */
 export async function reloadRoute(context: UserContext): Promise<void> {
   const { walk, route, isLoadingRoute } = useActiveWalkStore.getState();
@@ -70,6 +82,8 @@ export async function reloadRoute(context: UserContext): Promise<void> {
     const routeErrorCode = reportIfUnexpected(context, error);
     const waitingWalk = findWaitingWalk();
     if (!waitingWalk) return;
+    if (route?.isRetrace)
+      return replaceRoute(context, waitingWalk, retraceWalk(waitingWalk, destination));
     useActiveWalkStore.setState({
       walk: { ...waitingWalk, routeErrorCode },
       isLoadingRoute: false,
@@ -94,11 +108,12 @@ export async function changeDestination(
   await replaceRoute(context, nextWalk, route);
 }
 
-/** Redirects the running walk to its start. Never rejects. */
+/** Redirects the running walk to its start, along its track until a route has loaded. Never rejects. */
 export async function headBack(context: UserContext): Promise<void> {
-  const startPoint = useActiveWalkStore.getState().walk?.startPoint;
-  if (!startPoint) return;
+  const { walk } = useActiveWalkStore.getState();
+  if (!walk?.startPoint) return;
   const name = i18n.t('legs.start', { ns: 'walking' });
-  const destination = { ...startPoint, name, parkId: null, isWalkStart: true };
-  await Promise.all([changeDestination(context, { destination }), reloadRoute(context)]);
+  const destination = { ...walk.startPoint, name, parkId: null, isWalkStart: true };
+  const route = retraceWalk(walk, walk.startPoint);
+  await Promise.all([changeDestination(context, { destination, route }), reloadRoute(context)]);
 }

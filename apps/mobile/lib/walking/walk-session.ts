@@ -39,7 +39,9 @@ async function resumeLocationTask(context: UserContext): Promise<void> {
 }
 
 async function retryRequests(context: UserContext): Promise<void> {
-  const needsRoute = useActiveWalkStore.getState().walk?.routeErrorCode === 'unavailable';
+  const { walk, route } = useActiveWalkStore.getState();
+  const needsRoute =
+    walk?.routeErrorCode === 'unavailable' || (route?.isRetrace && !walk?.hasArrived);
   await Promise.all([sendPendingStops(context), needsRoute && reloadRoute(context)]);
 }
 
