@@ -1,7 +1,10 @@
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
+import { notificationCollection } from '@crosspaws/domain/notifications/notification';
 import { runMigrations } from '@crosspaws/functions/migrations/run-migrations';
 import {
+  editedCommentMigration,
   notificationTtlMigration,
+  orphanedNotificationMigration,
   pushDeliveryShardMigration,
 } from '@crosspaws/functions/migrations/version-2/notifications';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
@@ -30,4 +33,34 @@ test('a pending version 1 push is retried', async () => {
 
   await pipeline.retryPushesAfter(MINUTE_MS);
   expect(pipeline.gateway.listTokens()).toEqual(['bruno-phone']);
+});
+
+test('a version 1 record about a deleted report is deleted', async () => {
+  const pipeline = await createTestPipeline();
+  await pipeline.sendNotification(LOST_DOG_REQUEST);
+
+  await runMigrations(pipeline.context, [orphanedNotificationMigration]);
+
+  expect(await pipeline.listRecipientIds()).toEqual([]);
+});
+
+test("a version 1 record takes its comment's edited text", async () => {
+  const pipeline = await createTestPipeline();
+  await pipeline.sendNotification({
+    type: 'comment',
+    params: { text: 'First text' },
+    causeId: 'comment-1',
+    actorId: 'actor',
+    target: { type: 'post', id: 'post-1' },
+    audience: { uids: ['bruno'] },
+  });
+  await pipeline.db
+    .doc('comments/comment-1')
+    .set({ postId: 'post-1', text: 'Sorry', isEdited: true });
+
+  await runMigrations(pipeline.context, [editedCommentMigration]);
+
+  expect(await pipeline.listDocuments(notificationCollection)).toMatchObject([
+    { params: { text: 'Sorry' } },
+  ]);
 });

@@ -3,7 +3,12 @@ import { listingMigration } from './version-2/adoption';
 import { lastMessageIdMigration } from './version-2/chat';
 import { eventSummaryMigration, walkAudienceMigration } from './version-2/gatherings';
 import { LOST_DOG_MIGRATIONS } from './version-2/lost-dogs';
-import { notificationTtlMigration, pushDeliveryShardMigration } from './version-2/notifications';
+import {
+  notificationTtlMigration,
+  pushDeliveryShardMigration,
+  editedCommentMigration,
+  orphanedNotificationMigration,
+} from './version-2/notifications';
 import { PRESENCE_MIGRATIONS } from './version-2/presence';
 import { evidencePhotoMigration, mediaFileMigration } from './version-2/media';
 import { timeZoneMigration } from './version-2/settings';
@@ -21,6 +26,8 @@ export const MIGRATIONS: (Migration | FileMigration)[] = [
   evidencePhotoMigration,
   ...LOST_DOG_MIGRATIONS,
   listingMigration,
+  orphanedNotificationMigration,
+  editedCommentMigration,
   lastMessageIdMigration,
   sitRequestDogsMigration,
 ];

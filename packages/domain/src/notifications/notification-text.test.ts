@@ -10,6 +10,7 @@ const ALL_PARAMS = {
   dogName: 'Luna',
   areaName: 'Pocitos',
   circleName: 'Rambla',
+  name: 'Nube',
   vaccine: 'DHPP',
   dueAt: '2027-03-05',
 };
