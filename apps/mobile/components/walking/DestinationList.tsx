@@ -24,10 +24,17 @@ interface DestinationListProps {
   /** Shown above the sections while the search field is empty. */
   header?: ReactElement | null;
   recentDestinations?: RecentDestination[] | null;
+  /** Shown under the recent destinations while the search field is empty. */
+  plannedSection?: ReactElement | null;
 }
 
 /** Fills its parent and scrolls. Has no horizontal padding. */
-export function DestinationList({ onSelect, header, recentDestinations }: DestinationListProps) {
+export function DestinationList({
+  onSelect,
+  header,
+  recentDestinations,
+  plannedSection = null,
+}: DestinationListProps) {
   const { t } = useTranslation(['walking', 'saved-places', 'errors', 'common']);
   const [searchText, setSearchText] = useState('');
   const now = useNow();
@@ -96,7 +103,14 @@ export function DestinationList({ onSelect, header, recentDestinations }: Destin
         stickySectionHeadersEnabled={false}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.rows}
-        ListHeaderComponent={isSearching ? null : header}
+        ListHeaderComponent={
+          isSearching ? null : (
+            <>
+              {header}
+              {recentOptions.length === 0 && plannedSection}
+            </>
+          )
+        }
         ListFooterComponent={renderFooter()}
         ListFooterComponentStyle={styles.footer}
         renderSectionHeader={({ section }) => (
@@ -104,6 +118,7 @@ export function DestinationList({ onSelect, header, recentDestinations }: Destin
             <SectionLabel title={section.title} />
           </View>
         )}
+        renderSectionFooter={({ section }) => (section.key === 'recent' ? plannedSection : null)}
         renderItem={({ item, index, section }) => (
           <ListGroupItem index={index} count={section.data.length}>
             <DestinationRow option={item} now={now} onPress={() => onSelect(item.destination)} />

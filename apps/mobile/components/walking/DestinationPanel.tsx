@@ -73,7 +73,6 @@ export function DestinationPanel({ onSelect }: DestinationPanelProps) {
           onPress={() => onSelect({ isJustWalk: true })}
         />
       </ListGroup>
-      <PlannedDestination onSelect={(destination) => onSelect({ destination })} />
     </View>
   );
 
@@ -85,6 +84,9 @@ export function DestinationPanel({ onSelect }: DestinationPanelProps) {
       <PanelHeading title={t('picker.title')} />
       <DestinationList
         header={header}
+        plannedSection={
+          <PlannedDestination onSelect={(destination) => onSelect({ destination })} />
+        }
         recentDestinations={recentDestinations}
         onSelect={(destination) => onSelect({ destination })}
       />
@@ -93,7 +95,7 @@ export function DestinationPanel({ onSelect }: DestinationPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingTop: spacing.sm },
+  header: { paddingTop: spacing.sm },
   durations: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,8 +1,10 @@
 import type { Destination } from '@crosspaws/domain/walking/destination';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/core/use-now';
 import { useNextPlannedWalk } from '../../hooks/planned-walks/use-next-planned-walk';
 import { formatDayAndTime } from '../../lib/i18n/format';
+import { spacing } from '../../theme/tokens';
 import { IconTile } from '../ui/IconTile';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -21,7 +23,7 @@ export function PlannedDestination({ onSelect }: PlannedDestinationProps) {
   const { destination, startAt, participantCount } = plannedWalk;
   const attendance = t('picker.going', { count: participantCount });
   return (
-    <>
+    <View style={styles.section}>
       <SectionLabel title={t('picker.plannedWalk')} />
       <ListGroup>
         <ListRow
@@ -31,6 +33,8 @@ export function PlannedDestination({ onSelect }: PlannedDestinationProps) {
           onPress={() => onSelect(destination)}
         />
       </ListGroup>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ section: { gap: spacing.sm, paddingTop: spacing.sm } });

@@ -31,7 +31,7 @@ export function StartControls({ plan, dogs, launcher, isDisabled }: StartControl
       <Button
         {...startProps}
         icon="play"
-        label={t('preview.switch')}
+        label={t(plan.destination ? 'preview.switch' : 'preview.dropDestination')}
         onPress={() => launchWalk(plan)}
       />
     );
