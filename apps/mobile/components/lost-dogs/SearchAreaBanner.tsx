@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/core/use-session';
+import { useTheme } from '../../hooks/core/use-theme';
 import { useNearbyLostReports } from '../../hooks/lost-dogs/use-nearby-lost-reports';
 import { useReportNavigation } from '../../hooks/lost-dogs/use-report-navigation';
 import {
@@ -11,7 +12,9 @@ import {
 import { useSearchAreaStore } from '../../stores/search-area-store';
 import { sizes } from '../../theme/tokens';
 import { DogPortrait } from '../dogs/DogPortrait';
-import { Notice } from '../ui/Notice';
+import { IconButton } from '../ui/IconButton';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 
 interface SearchAreaBannerProps {
   walkStartedAt: number;
@@ -19,7 +22,8 @@ interface SearchAreaBannerProps {
 
 /** Feeds the running walk with the open reports, and shows those whose search area it has entered. */
 export function SearchAreaBanner({ walkStartedAt }: SearchAreaBannerProps) {
-  const { t } = useTranslation('dogs');
+  const { t } = useTranslation();
+  const { colors } = useTheme();
   const session = useSession();
   const openReports = useReportNavigation();
   const { status, items } = useNearbyLostReports();
@@ -35,17 +39,26 @@ export function SearchAreaBanner({ walkStartedAt }: SearchAreaBannerProps) {
   );
   if (state.walkStartedAt !== walkStartedAt || areas.length === 0) return null;
 
-  const { title, body } = formatSearchAlert(areas);
-  return (
-    <Notice
-      isFloating
-      tone="red"
-      icon="map-marker-alert"
-      leading={<DogPortrait dog={areas[0].dog} size={sizes.avatarLarge} />}
-      title={title}
-      message={body}
-      action={{ label: t('profile.viewReport'), onPress: () => openReports(areas) }}
-      onDismiss={() => dismissSearchAlert(session).catch(report)}
+  const dismissButton = (
+    <IconButton
+      icon="close"
+      variant="plain"
+      color="secondaryText"
+      label={t('actions.dismiss')}
+      onPress={() => dismissSearchAlert(session).catch(report)}
     />
+  );
+  return (
+    <ListGroup>
+      <ListRow
+        title={formatSearchAlert(areas).title}
+        subtitle={areas.length === 1 ? areas[0].traits : null}
+        leading={
+          <DogPortrait dog={areas[0].dog} size={sizes.avatarLarge} ringColor={colors.danger} />
+        }
+        trailing={dismissButton}
+        onPress={() => openReports(areas)}
+      />
+    </ListGroup>
   );
 }

@@ -48,7 +48,7 @@ function ReportDetail({ report }: ReportDetailProps) {
   );
   const footer = isOwner ? (
     <ButtonRow>
-      <Button icon="export-variant" label={t('poster.share')} onPress={viewModel.openPoster} />
+      <Button label={t('poster.share')} onPress={viewModel.openPoster} />
       <Button
         variant="secondary"
         label={t('report.markReunited')}
