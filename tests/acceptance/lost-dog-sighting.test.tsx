@@ -27,7 +27,7 @@ async function openReport(owner: TestOwner) {
 
 beforeEach(async () => {
   ana = await createOwner();
-  bruno = await createOwner({ displayName: 'Bruno', home: movePoint(ana.home, 700, 90) });
+  bruno = await createOwner({ displayName: 'Bruno', home: movePoint(ana.home, 700, 270) });
   report = await prepareReportInput(ana);
   await ana.call(createLostReportContract, report);
 });
