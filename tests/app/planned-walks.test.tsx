@@ -1,14 +1,16 @@
+import { CallableError } from '@crosspaws/domain/core/errors';
 import { joinIds } from '@crosspaws/domain/core/fields';
 import { DAY_MS } from '@crosspaws/domain/core/time';
 import { movePoint } from '@crosspaws/domain/geo/point';
 import { invitationCollection } from '@crosspaws/domain/planned-walks/invitation';
 import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-walk';
 import { listData, queryByField } from '@crosspaws/functions/core/firestore';
+import * as sendOperationModule from '@crosspaws/mobile/lib/offline/send-operation';
 import { MAX_PLACE_COUNT } from '@crosspaws/mobile/lib/planned-walks/walk-places';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getAdminDb, readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
-import { pressButton, pressTab } from '../support/app/user-actions';
+import { chooseOption, pressButton, pressTab } from '../support/app/user-actions';
 import {
   createPlannedWalk,
   inviteFriend,
@@ -93,6 +95,30 @@ test('sends a walk that was planned offline on reconnection', async () => {
   await app.setOnline(true);
 
   await waitFor(async () => expect(await listHostedWalks(host)).toHaveLength(1));
+});
+
+test('replaces a rejected public walk by its private save', async () => {
+  const host = await createOwner();
+  const app = await openEditorAtSavedPlace(host, 800);
+  await chooseOption('Public');
+  await app.setOnline(false);
+  await pressButton('Save');
+  await screen.findAllByText('Waiting for connection');
+  const sendOperation = jest
+    .spyOn(sendOperationModule, 'sendOperation')
+    .mockRejectedValue(new CallableError('forbidden'));
+  await app.setOnline(true);
+  await screen.findAllByText('Not sent');
+  sendOperation.mockRestore();
+
+  await pressButton('Edit');
+  await chooseOption('Private');
+  await pressButton('Save');
+
+  await screen.findByRole('heading', { name: 'Your walk' });
+  expect(await listHostedWalks(host)).toMatchObject([{ visibility: 'private' }]);
+  await app.openScreen('Outbox');
+  expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
 });
 
 test('invites a friend to a private walk', async () => {

@@ -8,6 +8,7 @@ import {
   reportSightingContract,
   sightingCollection,
   sightingReporterCollection,
+  updateSightingContract,
 } from '@crosspaws/domain/lost-dogs/sighting';
 import { readDocument } from '../../support/admin';
 import { uploadTestPhoto } from '../../support/dev-server';
@@ -72,11 +73,11 @@ describe('reportSighting', () => {
     expect((await readDocument(sightingCollection, id))?.seenAt).toBeLessThanOrEqual(Date.now());
   });
 
-  test('adds a photo that follows its sighting', async () => {
+  test('accepts a photo that follows in updateSighting', async () => {
     const sighting = await createSighting(reporter, report);
     const photoUrl = await uploadTestPhoto(reporter);
 
-    await reporter.call(reportSightingContract, { ...sighting, photoUrl });
+    await reporter.call(updateSightingContract, { id: sighting.id, changes: { photoUrl } });
 
     expect(await readDocument(sightingReporterCollection, sighting.id)).toMatchObject({ photoUrl });
   });

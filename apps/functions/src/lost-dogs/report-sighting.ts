@@ -30,13 +30,7 @@ export async function reportSighting(
 
   await db.runTransaction(async (transaction) => {
     const savedReporter = (await transaction.get(reporterRef)).data();
-    if (savedReporter?.reporterId === uid) {
-      const isPublished = (await transaction.get(sightingRef)).exists;
-      if (isPublished && savedReporter.photoUrl === null && input.photoUrl !== null) {
-        transaction.update(reporterRef, { photoUrl: input.photoUrl });
-      }
-      return;
-    }
+    if (savedReporter?.reporterId === uid) return;
     if (savedReporter) throw new CallableError('forbidden');
     const report = requireData(await transaction.get(reportRef));
     if (report.status === 'reunited') throw new CallableError('already-reunited');

@@ -8,7 +8,7 @@ export interface Migration {
   collectionPath: string;
   /**
    * Receives each document unparsed. It must be idempotent and leave a document in the new format
-   * unchanged: an interrupted run repeats documents, and the new functions can already be writing.
+   * unchanged, because an interrupted run repeats documents.
    */
   migrateDocument(context: ServerContext, snapshot: QueryDocumentSnapshot): Promise<void>;
 }

@@ -128,15 +128,13 @@ export function buildSightingCreation(
 ): Write {
   const { sighting, reporter } = buildSighting(details, report, reporterId);
   const { id, photoUrl } = details;
-  const input = { ...details, reportId: report.id };
-  const photoWrite = buildCallWrite(reportSightingContract, input, {
+  const photoWrite = {
+    ...buildSightingUpdate(report, id, { photoUrl }),
     title: getWriteTitle('sightingPhoto', report),
-    uploads: listPhotoUploads([photoUrl], 'private-photo'),
-    optimisticUpdates: [describeUpdate(sightingReporterCollection, id, { photoUrl })],
-  });
+  };
   return buildCallWrite(
     reportSightingContract,
-    { ...input, photoUrl: null },
+    { ...details, reportId: report.id, photoUrl: null },
     {
       title: getWriteTitle('sighting', report),
       text: details.note,

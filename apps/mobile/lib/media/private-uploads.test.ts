@@ -2,7 +2,9 @@ import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { NEW_REPORT_STATE, type LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import type { Post } from '@crosspaws/domain/posts/post';
 import { buildMessageCreation } from '../chat/chat-writes';
-import { buildSightingCreation } from '../lost-dogs/lost-dog-writes';
+import { buildSightingCreation, buildSightingUpdate } from '../lost-dogs/lost-dog-writes';
+import { addEntry } from '../offline/entry-replacement';
+import { buildEntries, markFailed } from '../offline/test-writes';
 import { buildPostCreation, buildPostUpdate } from '../posts/post-writes';
 
 const photoUrl = 'file:///cache/photo.jpg';
@@ -53,6 +55,15 @@ test.each([
   ['an edited circle post', () => buildPostUpdate(CIRCLE_POST, { ...CIRCLE_POST, photoUrl })],
 ])('the photo of %s is private', (_description, buildWrite) => {
   expect(buildWrite()?.uploads).toEqual([{ uri: photoUrl, kind: 'private-photo' }]);
+});
+
+test('the correction of a rejected sighting keeps its photo', () => {
+  const [{ write }] = buildEntries([
+    markFailed(buildSightingCreation({ ...SIGHTING, photoUrl }, REPORT, 'ana')),
+    buildSightingUpdate(REPORT, SIGHTING.id, { seenAt: 1 }),
+  ]).reduce(addEntry, []);
+
+  expect(write.followUp?.uploads).toEqual([{ uri: photoUrl, kind: 'private-photo' }]);
 });
 
 test('the photo of a neighbourhood post is public', () => {

@@ -47,6 +47,12 @@ describe('a deletion', () => {
     expect(listRemainingWrites(report, deletion)).toEqual([report, deletion]);
   });
 
+  test("replaces its record's creation despite isKeptOnDeletion", () => {
+    const creation = { ...buildCreation('dogs', 'rex'), isKeptOnDeletion: true };
+
+    expect(listRemainingWrites(markFailed(creation), deletion)).toEqual([deletion]);
+  });
+
   test('keeps a write that only lists its record', () => {
     const walk = buildCreation('walks', 'walk', { dogIds: ['rex', 'luna'] });
 
@@ -78,6 +84,24 @@ describe('an edit', () => {
       { operation: { fields: { visibility: 'private' } } },
       privateEdit,
     ]);
+  });
+
+  test('does not amend a call that lacks the edited field', () => {
+    const dose = toCall(buildCreation('healthRecords', 'dose'), 'markDoseGiven', { id: 'dose' });
+    const edit = buildEdit('healthRecords', 'dose', { note: 'With food' });
+
+    expect(listRemainingWrites(dose, edit)).toEqual([dose, edit]);
+  });
+
+  test("that removes a photo cancels its queued creation's follow-up", () => {
+    const followUp = buildEdit('dogs', 'rex', { photoUrl: 'file:///photo.jpg' });
+
+    const [creation] = listRemainingWrites(
+      { ...buildCreation('dogs', 'rex'), followUp },
+      buildEdit('dogs', 'rex', { photoUrl: null }),
+    );
+
+    expect(creation.followUp).toBeUndefined();
   });
 
   test('replaces a failed edit of the same field', () => {

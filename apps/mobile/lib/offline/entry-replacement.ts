@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
-import { amendCreation, subtractEdit } from './merge-edits';
+import { amendCreation, canAmendCreation, subtractEdit } from './merge-edits';
 import { isFailed, type OutboxEntry } from './outbox-entry';
 import type { Write } from './write';
 import { getEntityId, getScope, hasSameSubject } from './write-scope';
@@ -41,7 +41,7 @@ function applyEdit(entry: OutboxEntry, edit: Write): OutboxEntry[] {
   if (!hasSameSubject(write, edit)) return [entry];
   // The first version is then never published. The edit is still sent, because an earlier attempt
   // may have committed.
-  if (getEntityId(write, 'create') !== null && edit.uploads.length === 0) {
+  if (canAmendCreation(write, edit) && edit.uploads.length === 0) {
     return [{ ...entry, write: amendCreation(write, edit) }];
   }
   const isReplaceable = isFailed(entry) || entry.uploadedFiles.length < write.uploads.length;
@@ -53,14 +53,11 @@ function applyEdit(entry: OutboxEntry, edit: Write): OutboxEntry[] {
 function addEdit(entries: OutboxEntry[], newEntry: OutboxEntry): OutboxEntry[] {
   const edit = newEntry.write;
   const lastEntry = entries.findLast(({ write }) => hasSameSubject(write, edit));
-  if (!lastEntry || !isFailed(lastEntry) || getEntityId(lastEntry.write, 'create') === null) {
+  if (!lastEntry || !isFailed(lastEntry) || !canAmendCreation(lastEntry.write, edit)) {
     return [...entries.flatMap((entry) => applyEdit(entry, edit)), newEntry];
   }
-  const { followUp } = lastEntry.write;
-  const write = {
-    ...amendCreation(lastEntry.write, edit),
-    followUp: edit.followUp ?? (followUp && subtractEdit(followUp, edit)) ?? undefined,
-  };
+  const creation = amendCreation(lastEntry.write, edit);
+  const write = { ...creation, followUp: edit.followUp ?? creation.followUp };
   return entries.map((entry) =>
     entry === lastEntry ? { ...entry, write, errorCode: null } : entry,
   );
@@ -78,6 +75,8 @@ export function addEntry(entries: OutboxEntry[], newEntry: OutboxEntry): OutboxE
   const obsoleteEntries =
     deletedId === null
       ? entries.filter((entry) => isFailed(entry) && setsSameState(write, entry.write))
-      : listEntityEntries(entries, deletedId).filter((entry) => !entry.write.isKeptOnDeletion);
+      : listEntityEntries(entries, deletedId).filter(
+          (entry) => !entry.write.isKeptOnDeletion || hasSameSubject(entry.write, write),
+        );
   return [...difference(entries, obsoleteEntries), newEntry];
 }

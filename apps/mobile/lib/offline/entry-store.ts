@@ -24,7 +24,7 @@ export interface OutboxState {
 
 export interface EntryStoreDependencies {
   disk: {
-    /** `sequences` includes those of unreadable entries. */
+    /** `entries` are oldest first. `sequences` includes those of unreadable entries. */
     readEntries: () => Promise<{ entries: OutboxEntry[]; sequences: number[] }>;
     saveEntry: (entry: OutboxEntry) => Promise<void>;
     removeEntry: (sequence: number) => Promise<void>;
@@ -74,7 +74,6 @@ export function createEntryStore(
   async function loadEntries(): Promise<void> {
     if (isLoaded) return;
     const { entries, sequences } = await disk.readEntries();
-    entries.sort((first, second) => first.sequence - second.sequence);
     lastSequence = Math.max(lastSequence, ...sequences);
     isLoaded = true;
     store.setState({ unreadableCount: sequences.length - entries.length });

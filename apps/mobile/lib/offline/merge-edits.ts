@@ -2,7 +2,7 @@ import { applyChanges, createListChangeSchema } from '@crosspaws/domain/core/cha
 import { difference, uniqBy } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { Change, Write } from './write';
-import { getOperationFields, getScope, type Fields } from './write-scope';
+import { getEntityId, getOperationFields, getScope, type Fields } from './write-scope';
 
 const listChangeSchema = createListChangeSchema(z.unknown(), Infinity);
 
@@ -16,12 +16,24 @@ function removeUnusedUploads(write: Write): Write {
   return { ...write, uploads: uniqBy(uploads, ({ uri }) => uri) };
 }
 
+function getRemainingFollowUp({ followUp }: Write, laterEdit: Write): Write['followUp'] {
+  return (followUp && subtractEdit(followUp, laterEdit)) ?? undefined;
+}
+
 function applyOptimisticUpdates(change: Change, edit: Write): Change {
   const update = edit.optimisticUpdates.find(
     ({ path, id }) => path === change.path && id === change.id,
   );
   if (change.type !== 'create' || update?.type !== 'update') return change;
   return { ...change, fields: applyChanges(change.fields, update.fields) };
+}
+
+/** A call refuses a field that its contract lacks, such as the note of a dose's health record. */
+export function canAmendCreation(creation: Write, edit: Write): boolean {
+  if (getEntityId(creation, 'create') === null) return false;
+  if (creation.operation.type !== 'call') return true;
+  const input = getOperationFields(creation.operation);
+  return Object.keys(getScope(edit).editedFields ?? {}).every((name) => name in input);
 }
 
 /** `creation` with the values of a later `edit` of its record. */
@@ -33,6 +45,7 @@ export function amendCreation(creation: Write, edit: Write): Write {
   return removeUnusedUploads({
     ...creation,
     text: edit.text || creation.text,
+    followUp: getRemainingFollowUp(creation, edit),
     operation: replaceOperationFields(creation.operation, fields),
     uploads: [...creation.uploads, ...edit.uploads],
     optimisticUpdates: creation.optimisticUpdates.map((change) =>
@@ -59,7 +72,7 @@ export function subtractEdit(edit: Write, laterEdit: Write): Write | null {
     ...getScope(laterEdit).editedFields,
     ...(laterEdit.followUp && getScope(laterEdit.followUp).editedFields),
   };
-  const followUp = (edit.followUp && subtractEdit(edit.followUp, laterEdit)) ?? undefined;
+  const followUp = getRemainingFollowUp(edit, laterEdit);
   const remainingFields = Object.entries(getScope(edit).editedFields ?? {})
     .map(([name, change]) => [name, subtractChange(change, laterFields[name])] as const)
     .filter(([, change]) => change !== undefined);

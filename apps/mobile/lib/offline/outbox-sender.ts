@@ -175,7 +175,7 @@ export function createOutboxSender(
       }
     }
     const isServerUnavailable = [...backoffs.values()].some(
-      ({ errorCode }) => errorCode === 'unavailable',
+      ({ errorCode }) => errorCode === 'unavailable' || errorCode === 'unexpected',
     );
     if (isServerUnavailable !== wasServerUnavailable) store.setState({ isServerUnavailable });
   }

@@ -1,5 +1,6 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { sortBy } from 'es-toolkit/array';
 import { randomUUID } from 'expo-crypto';
 import { migrateEntry, version1EntrySchema } from '../migrations/version-2/migrate-entry';
 import { createEntryStore, type EntryStore, type EntryStoreDependencies } from './entry-store';
@@ -11,16 +12,19 @@ import { getUserStorageKey, listStorageKeys } from './storage-keys';
 export function createOutboxStorage(
   uid: string,
   { files, errorReporter }: Pick<EntryStoreDependencies, 'files' | 'errorReporter'>,
-  cache: Pick<PersistedCache, 'evictAll'>,
+  cache: Pick<PersistedCache, 'evictAll' | 'readDocuments'>,
 ): EntryStore {
   const prefix = getUserStorageKey(uid, 'outbox/');
 
-  async function readEntry(json: string | null): Promise<OutboxEntry[]> {
+  async function readEntry(
+    json: string | null,
+    earlierEntries: OutboxEntry[],
+  ): Promise<OutboxEntry[]> {
     try {
       const value: unknown = JSON.parse(json ?? '');
       const version1Entry = version1EntrySchema.safeParse(value).data;
       if (!version1Entry) return [entrySchema.parse(value)];
-      const entry = migrateEntry(version1Entry);
+      const entry = await migrateEntry(version1Entry, earlierEntries, cache);
       await saveEntry(entry).catch(errorReporter.report);
       return [entry];
     } catch (error) {
@@ -34,10 +38,12 @@ export function createOutboxStorage(
   async function readEntries() {
     const keys = await listStorageKeys(prefix);
     const pairs = await AsyncStorage.multiGet(keys);
-    return {
-      entries: (await Promise.all(pairs.map(([, json]) => readEntry(json)))).flat(),
-      sequences: keys.map((key) => Number(key.slice(prefix.length))),
-    };
+    const getSequence = (key: string) => Number(key.slice(prefix.length));
+    const entries: OutboxEntry[] = [];
+    for (const [, json] of sortBy(pairs, [([key]) => getSequence(key)])) {
+      entries.push(...(await readEntry(json, entries)));
+    }
+    return { entries, sequences: keys.map(getSequence) };
   }
 
   async function saveEntry(entry: OutboxEntry): Promise<void> {

@@ -32,7 +32,7 @@ function setUpOutbox({ isOnline = true } = {}) {
       deleteFile: jest.fn().mockResolvedValue(undefined),
     },
   };
-  const cache = { evictAll: jest.fn() };
+  const cache = { evictAll: jest.fn(), readDocuments: jest.fn() };
   const outbox = createOutbox({
     ...dependencies,
     storage: createOutboxStorage('ana', dependencies, cache),
@@ -84,16 +84,19 @@ describe('an outage', () => {
     },
   );
 
-  test('sets isServerUnavailable until a retry succeeds', async () => {
-    const { outbox, enqueueWrites, failNextOperation } = setUpOutbox();
-    failNextOperation('unavailable');
+  test.each<ErrorCode>(['unavailable', 'unexpected'])(
+    'that answers %s sets isServerUnavailable until a retry succeeds',
+    async (code) => {
+      const { outbox, enqueueWrites, failNextOperation } = setUpOutbox();
+      failNextOperation(code);
 
-    await enqueueWrites(message);
-    expect(outbox.store.getState().isServerUnavailable).toBe(true);
+      await enqueueWrites(message);
+      expect(outbox.store.getState().isServerUnavailable).toBe(true);
 
-    await jest.runAllTimersAsync();
-    expect(outbox.store.getState().isServerUnavailable).toBe(false);
-  });
+      await jest.runAllTimersAsync();
+      expect(outbox.store.getState().isServerUnavailable).toBe(false);
+    },
+  );
 
   test('repeats the same writeId', async () => {
     const { enqueueWrites, failNextOperation, sendOperation } = setUpOutbox();
@@ -262,6 +265,15 @@ describe('an upload', () => {
     expect(mediaStore.put).toHaveBeenCalledTimes(expectedUploadCount);
   });
 
+  test('of a missing file moves its write to the failed list', async () => {
+    const { enqueueWrites, mediaStore, getEntries } = setUpOutbox();
+    mediaStore.put.mockRejectedValue(new CallableError('file-missing'));
+
+    await enqueueWrites(photoMessage);
+
+    expect(getEntries()).toMatchObject([{ errorCode: 'file-missing' }]);
+  });
+
   test('is aborted when its entry is discarded', async () => {
     const { outbox, enqueueWrites, mediaStore, getEntries } = setUpOutbox();
     mediaStore.put.mockReturnValue(new Promise(noop));
@@ -372,7 +384,7 @@ describe('an entry of version 1', () => {
     return context;
   }
 
-  test('that had run out of attempts is sent', async () => {
+  test('whose creation had exhausted its attempts is sent', async () => {
     const { listSentOperations } = await loadVersion1Entry('unavailable');
 
     expect(listSentOperations()).toEqual([message.operation]);

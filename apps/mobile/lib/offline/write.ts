@@ -36,12 +36,12 @@ const singleWriteSchema = z.object({
   optimisticUpdates: z.array(changeSchema),
   /** Made by the app, not the user: it is never listed, and a rejection removes it. */
   isSilent: z.boolean().optional(),
-  /** Still sent after the user deletes a record that it refers to. */
+  /** Still sent after the user deletes a record that it refers to, other than its subject. */
   isKeptOnDeletion: z.boolean().optional(),
 });
 
 export const writeSchema = singleWriteSchema.extend({
-  /** Takes this write's position once it is sent. It holds the uploads that must not delay it. */
+  /** An edit that takes this write's position once it is sent, with uploads that must not delay it. */
   followUp: singleWriteSchema.optional(),
 });
 

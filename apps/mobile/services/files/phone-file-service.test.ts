@@ -85,13 +85,13 @@ test('a rejected upload names its status', async () => {
   );
 });
 
-test('uploading an absent file throws not-found', async () => {
+test('uploading an absent file throws file-missing', async () => {
   photo.delete();
 
   await expect(
     files.uploadFile(photo.uri, UPLOAD_URL, HEADERS, TRANSFER_OPTIONS),
   ).rejects.toMatchObject({
-    code: 'not-found',
+    code: 'file-missing',
   });
 });
 

@@ -20,7 +20,7 @@ function resolveFile(uri: string): File {
 
 function resolveExistingFile(uri: string): File {
   const file = resolveFile(uri);
-  if (!file.exists) throw new CallableError('not-found');
+  if (!file.exists) throw new CallableError('file-missing');
   return file;
 }
 

@@ -33,6 +33,7 @@ export const ERROR_MESSAGES = {
   'start-too-late': 'Choose a start within the next 60 days.',
   'date-too-late': 'Choose a date within the next year.',
   'end-before-start': "This can't be before the first date.",
+  'file-missing': 'That photo or file is no longer on this phone. Add it again.',
   'file-too-large': 'That file is too large.',
   'unsupported-file': 'Choose a photo or a PDF.',
   'unreadable-image': "We couldn't read that photo. Try another one.",

@@ -70,7 +70,6 @@ export function buildSighting(
   };
 }
 
-/** A repeated call changes nothing, except that it adds a `photoUrl` that the first one lacked. */
 export const reportSightingContract = {
   name: 'reportSighting',
   input: z.strictObject({

@@ -25,7 +25,7 @@ test('converts the save of an existing record to an edit of its editable fields'
   });
 });
 
-test('removes no photo from a listing', () => {
+test('removes no photo from a listing that is not cached', () => {
   const photoUrls = ['https://media.example/a.jpg'];
 
   expect(migrateSave('saveListing', { id: 'a', photoUrls }, 'update')).toMatchObject({
