@@ -12,6 +12,7 @@ export const sizes = {
   tile: 36,
   badge: 20,
   avatar: 40,
+  avatarWithRing: 56,
   avatarLarge: 64,
   avatarHuge: 96,
   iconSmall: 16,

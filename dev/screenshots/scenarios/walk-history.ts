@@ -37,14 +37,19 @@ export const scenarios: Scenario[] = [
     },
   },
   {
-    name: 'summary',
+    name: 'empty',
     email: 'gabriela@example.com',
-    simulator: { speedFactor: 0 },
     async run({ page, t, captureScreen }) {
       await page.getByText(t('walk-history:today.noWalks')).click();
       await getButton(page, t('walk-history:empty.action')).waitFor();
       await captureScreen('empty');
-
+    },
+  },
+  {
+    name: 'summary',
+    email: 'ana@example.com',
+    simulator: { speedFactor: 0 },
+    async run({ page, t, captureScreen }) {
       await openScreen(page, 'Tabs', { screen: 'Map', params: { loopMinutes: 30 } });
       await getButton(page, t('walking:loop.another')).click({ trial: true });
       await getButton(page, t('walking:preview.startPrivately')).click();

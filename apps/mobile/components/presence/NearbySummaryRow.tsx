@@ -47,7 +47,7 @@ export function NearbySummaryRow({ dogs, isLoading, onPress }: NearbySummaryRowP
     <ListRow
       {...text}
       isFlush
-      leading={<PortraitStack dogs={hasFriends ? friendDogs : dogs} />}
+      leading={<PortraitStack isWide dogs={hasFriends ? friendDogs : dogs} />}
       onPress={onPress}
     />
   );

@@ -28,7 +28,7 @@ export function SharingRow() {
         title={title}
         subtitle={message}
         label={t('sharing.change', { title, message })}
-        leading={<PortraitStack dogs={isSharing ? sharedDogs : myDogs.items} />}
+        leading={<PortraitStack isWide dogs={isSharing ? sharedDogs : myDogs.items} />}
         onPress={isSharing && status !== 'remote' ? sheet.openSheet : undefined}
       />
       {updateButtonProps && (

@@ -2,9 +2,10 @@ import type { Dog } from '@crosspaws/domain/dogs/dog';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../hooks/core/use-theme';
+import { sizes } from '../../theme/tokens';
 import { DogPortrait } from '../dogs/DogPortrait';
 
-const RING_SIZE = 54;
+const RING_SIZE = sizes.avatarWithRing;
 const STROKE_WIDTH = 4;
 const RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;

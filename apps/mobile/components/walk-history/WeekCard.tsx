@@ -7,6 +7,7 @@ import Svg, { Line } from 'react-native-svg';
 import { useTheme } from '../../hooks/core/use-theme';
 import {
   formatMinutes,
+  formatQuantity,
   formatWeekday,
   formatWeekdayInitial,
   getLengthParts,
@@ -30,6 +31,7 @@ interface WeekCardProps {
 }
 
 function GoalLine({ goalMin, top }: { goalMin: number; top: number }) {
+  const { t } = useTranslation('walking');
   const { colors } = useTheme();
 
   return (
@@ -47,7 +49,7 @@ function GoalLine({ goalMin, top }: { goalMin: number; top: number }) {
         maxFontSizeMultiplier={1.3}
         style={[styles.goalLabel, { backgroundColor: colors.card }]}
       >
-        {formatMinutes(goalMin)}
+        {formatQuantity(goalMin, t('metrics.minutes'))}
       </AppText>
     </View>
   );

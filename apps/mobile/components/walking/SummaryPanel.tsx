@@ -9,6 +9,7 @@ import { useSharingStatus } from '../../hooks/presence/use-sharing-status';
 import { useDailyProgress } from '../../hooks/walk-history/use-daily-progress';
 import { isLongEnoughToRecord } from '../../lib/walk-history/record-walk';
 import { spacing } from '../../theme/tokens';
+import { SharingToggle } from '../presence/SharingToggle';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -76,6 +77,11 @@ export function SummaryPanel({ summary, onDismiss }: SummaryPanelProps) {
           {notes.join(' ')}
         </AppText>
       )}
+      {sharingStatus === 'remote' && (
+        <View style={styles.toggle}>
+          <SharingToggle />
+        </View>
+      )}
       <TotalMetrics durationMs={durationMs} distanceM={distanceM} dogCount={passedDogs.length} />
     </View>
   );
@@ -101,5 +107,6 @@ export function SummaryPanel({ summary, onDismiss }: SummaryPanelProps) {
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  toggle: { alignSelf: 'center' },
   headingText: { flex: 1 },
 });
