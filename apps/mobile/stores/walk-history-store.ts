@@ -18,14 +18,6 @@ export const useWalkHistoryStore = create<WalkHistoryState>()(() => ({
   ownPaceMPerS: null,
 }));
 
-function selectPaceMPerS({ ownPaceMPerS }: WalkHistoryState): number {
-  return ownPaceMPerS ?? WALKING_SPEED_M_PER_S;
-}
-
 export function getOwnPaceMPerS(): number {
-  return selectPaceMPerS(useWalkHistoryStore.getState());
-}
-
-export function useOwnPaceMPerS(): number {
-  return useWalkHistoryStore(selectPaceMPerS);
+  return useWalkHistoryStore.getState().ownPaceMPerS ?? WALKING_SPEED_M_PER_S;
 }
