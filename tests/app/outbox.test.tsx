@@ -69,6 +69,8 @@ test("a new dog's lost report is sent before its photo", async () => {
   const put = failUploads('unavailable');
   await app.openScreen('LostReportEditor', {});
   await enterText('Name', 'Sombra');
+  await chooseOption('Medium');
+  await chooseOption('Female');
   await choosePhoto(/Change photo/);
 
   await pressButton('Post');
@@ -117,6 +119,8 @@ test("an editor that opened an unsent listing saves after the listing's upload",
   await choosePhoto(/Remove photo 1/);
   await enterText('Name', 'Sol');
   await enterText('Age', '2');
+  await chooseOption('Medium');
+  await chooseOption('Female');
   await enterText('Their story', 'Loves the beach');
   await pressButton('Save');
   await pressButton(/Sol/);

@@ -123,16 +123,19 @@ describe('an invitation to a private walk', () => {
   });
 
   test.each([
-    [1, 2],
-    [5, MAX_DAILY_REPEAT_COUNT],
-  ])('renewed %i times, notifies %i times', async (renewalCount, expectedCount) => {
-    for (let index = 0; index < renewalCount; index += 1) {
-      await friend.call(declineWalkInvitationContract, { walkId });
-      await inviteFriend(host, friend, walkId);
-    }
+    [MAX_DAILY_REPEAT_COUNT - 1, 1],
+    [MAX_DAILY_REPEAT_COUNT, 0],
+  ])(
+    'renewed %i times after a decline, leaves %i notifications',
+    async (renewalCount, expectedCount) => {
+      for (let index = 0; index < renewalCount; index += 1) {
+        await friend.call(declineWalkInvitationContract, { walkId });
+        await inviteFriend(host, friend, walkId);
+      }
 
-    expect(await listNotifiedUids(walkId, 'walk-invited')).toHaveLength(expectedCount);
-  });
+      expect(await listNotifiedUids(walkId, 'walk-invited')).toHaveLength(expectedCount);
+    },
+  );
 
   test('lets the friend join', async () => {
     await joinPlannedWalk(friend, walkId);

@@ -46,12 +46,18 @@ describe('an open request', () => {
     expect(await listNotifiedUids(requestId, 'sit-offer')).toEqual([owner.uid, owner.uid]);
   });
 
+  test('drops the notification of a withdrawn offer', async () => {
+    await helper.call(withdrawSitOfferContract, { requestId });
+
+    expect(await listNotifiedUids(requestId, 'sit-offer')).toHaveLength(1);
+  });
+
   test('notifies its owner of a second offer by the same helper', async () => {
     await helper.call(withdrawSitOfferContract, { requestId });
 
     await offerSitting(helper, requestId);
 
-    expect(await listNotifiedUids(requestId, 'sit-offer')).toHaveLength(3);
+    expect(await listNotifiedUids(requestId, 'sit-offer')).toHaveLength(2);
   });
 
   test('rejects an offer by its owner', async () => {
