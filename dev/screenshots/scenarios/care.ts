@@ -8,7 +8,8 @@ export const scenarios: Scenario[] = [
     email: 'ana@example.com',
     async run({ page, t, captureScreen }) {
       await openScreen(page, 'DogProfile', { dogId: 'biscuit' });
-      await page.getByText(t('care:title'), { exact: true }).waitFor();
+      await page.getByText('Leptospirosis').waitFor();
+      await page.getByText('Ear drops').waitFor();
       await captureScreen('dog-profile');
 
       await openScreen(page, 'DogCare', { dogId: 'biscuit' });

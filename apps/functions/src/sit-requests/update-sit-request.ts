@@ -16,7 +16,11 @@ import { syncCareGrants } from '../care/care-grants';
 import { isInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
-import { queueRepeatableSitNotification, queueSitNotification } from './sit-notification';
+import {
+  queueRepeatableSitNotification,
+  queueSitNotification,
+  reviseSitNotifications,
+} from './sit-notification';
 import {
   readSitOffers,
   requireOwnDogSummaries,
@@ -53,7 +57,7 @@ export async function updateSitRequest(
 ): Promise<void> {
   const { db, uid } = context;
 
-  await db.runTransaction(async (transaction) => {
+  const editedRequest = await db.runTransaction(async (transaction) => {
     const savedRequest = await requireOwnSitRequest(context, transaction, id);
     const request = await applyEdit(context, transaction, savedRequest, changes);
     const offers = await readSitOffers(context, transaction, id);
@@ -79,7 +83,7 @@ export async function updateSitRequest(
         recipientIds: [askedOffer.helperId],
       });
     }
-    if (!hasNewDates && !hasNewDogs) return;
+    if (!hasNewDates && !hasNewDogs) return request;
     const activeOffers = status === 'open' ? offers : offers.filter(isSitterOffer);
     await queueRepeatableSitNotification(context, transaction, {
       type: 'sit-request-edited',
@@ -89,5 +93,7 @@ export async function updateSitRequest(
         .filter((offer) => offer.id !== askedOffer?.id)
         .map(({ helperId }) => helperId),
     });
+    return request;
   });
+  if (changes.dogIds) await reviseSitNotifications(context, editedRequest);
 }

@@ -65,7 +65,7 @@ function GrantCaption({ grant }: { grant: CareGrant }) {
   const { t } = useTranslation('care');
   const isSitter = useSession().uid === grant.sitterId;
   const { name } = useOwnerIdentity(isSitter ? grant.ownerId : grant.sitterId);
-  const date = formatCalendarDate(grant.sittings[0].toDate, useNow());
+  const date = formatCalendarDate(grant.sittings[0].toDate, useNow()).replaceAll(' ', '\u00a0');
 
   return (
     <AppText variant="caption">

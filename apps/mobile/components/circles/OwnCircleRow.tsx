@@ -6,7 +6,6 @@ import { useCircle, useJoinRequests } from '../../hooks/circles/use-circles';
 import { useCircleSitRequests } from '../../hooks/sit-requests/use-sit-requests';
 import { getCountOptions } from '../../lib/i18n/list-count';
 import type { Synced } from '../../lib/offline/pending-changes';
-import { formatSitCount } from '../../lib/sit-requests/sit-text';
 import { spacing } from '../../theme/tokens';
 import { LoadStateRow } from '../offline/LoadStateRow';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
@@ -37,7 +36,7 @@ function AdminTags({ circle }: AdminTagsProps) {
 }
 
 export function OwnCircleRow({ membership }: OwnCircleRowProps) {
-  const { t } = useTranslation('circles');
+  const { t } = useTranslation(['circles', 'sit-requests']);
   const { circleId, userId, status, writeStatus } = membership;
   const { document: circle, status: loadStatus } = useCircle(circleId);
   const sitRequests = useCircleSitRequests(status === 'member' && !writeStatus ? circleId : null);
@@ -47,14 +46,19 @@ export function OwnCircleRow({ membership }: OwnCircleRowProps) {
   const hasSitRequests = sitRequests.items.length > 0;
   if (!isAdmin && status === 'member' && !hasSitRequests) return <CircleRow circle={circle} />;
 
-  const sitRequestsLabel = formatSitCount('requests', sitRequests);
   const tags = (
     <>
       {isAdmin && <AdminTags circle={circle} />}
       {status === 'pending' && (
         <Tag tone="neutral" icon="clock-outline" label={t('pending.title')} />
       )}
-      {hasSitRequests && <Tag tone="purple" icon="home-heart" label={sitRequestsLabel} />}
+      {hasSitRequests && (
+        <Tag
+          tone="purple"
+          icon="home-heart"
+          label={t('sit-requests:requests.count', getCountOptions(sitRequests))}
+        />
+      )}
     </>
   );
   return (

@@ -58,13 +58,14 @@ export function HealthSection({ dogId }: HealthSectionProps) {
   const weights = weightRecords.items.filter(isWeightRecord);
   const latestWeight = weights.at(0);
 
-  function getEmptyText(status: LoadState['status']) {
-    return status === 'ready' ? t('nothingRecorded') : null;
+  // A list from a cache can be partial, so only the server can say that nothing is recorded.
+  function getEmptyText({ status, isStale }: LoadState) {
+    return status === 'ready' && !isStale ? t('nothingRecorded') : null;
   }
 
   function getRecordsSubtitle() {
     const record = lastVisit ?? records.items.at(0);
-    if (!record) return getEmptyText(records.status);
+    if (!record) return getEmptyText(records);
     const date = formatCalendarDate(record.date, now);
     return t(record.kind === 'visit' ? 'records.lastVisit' : 'records.lastRecord', { date });
   }
@@ -78,7 +79,7 @@ export function HealthSection({ dogId }: HealthSectionProps) {
         <ListRow
           title={t('kind.weight')}
           subtitle={
-            latestWeight ? formatWeight(latestWeight.weightKg) : getEmptyText(weightRecords.status)
+            latestWeight ? formatWeight(latestWeight.weightKg) : getEmptyText(weightRecords)
           }
           leading={<RecordKindTile kind="weight" />}
           trailing={weights.length > 1 && <WeightLine weights={weights} frame={SPARKLINE_FRAME} />}

@@ -2,7 +2,7 @@ import type { SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
 import { useTranslation } from 'react-i18next';
 import { useOwnSitRequests, useReceivedSitOffers } from '../../hooks/sit-requests/use-sit-requests';
 import type { Synced } from '../../lib/offline/pending-changes';
-import { formatSitCount } from '../../lib/sit-requests/sit-text';
+import { getCountOptions } from '../../lib/i18n/list-count';
 import { LiveFlatList } from '../offline/LiveFlatList';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { StateMessage } from '../ui/StateMessage';
@@ -20,8 +20,9 @@ interface OwnRequestListProps {
 }
 
 function OfferCountTag({ request }: OfferCountTagProps) {
+  const { t } = useTranslation('sit-requests');
   const offers = useReceivedSitOffers(request);
-  const label = formatSitCount('offers', offers);
+  const label = t('offers.count', getCountOptions(offers));
   return offers.items.length > 0 && <Tag tone="amber" label={label} />;
 }
 

@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useSitActions } from '../../hooks/sit-requests/use-sit-actions';
 import { useReceivedSitOffers } from '../../hooks/sit-requests/use-sit-requests';
 import type { Synced } from '../../lib/offline/pending-changes';
-import { formatSitCount } from '../../lib/sit-requests/sit-text';
+import { getCountOptions } from '../../lib/i18n/list-count';
 import { DogCareRow } from '../care/DogCareRow';
 import { LiveFlatList } from '../offline/LiveFlatList';
 import { Button } from '../ui/Button';
@@ -61,7 +61,9 @@ export function OwnerRequestPage({ request }: OwnerRequestPageProps) {
                 </ListGroup>
               </>
             )}
-            {offers.items.length > 0 && <SectionLabel title={formatSitCount('offers', offers)} />}
+            {offers.items.length > 0 && (
+              <SectionLabel title={t('offers.count', getCountOptions(offers))} />
+            )}
           </ListHeader>
         }
         emptyState={

@@ -9,15 +9,6 @@ export function formatSitDogNames({ dogs }: SitRequest): string {
   return formatNameList(dogs.map(({ name }) => name));
 }
 
-/** The count of a list that its limit cut reads as a minimum. */
-export function formatSitCount(
-  noun: 'offers' | 'requests',
-  { items, hasMore }: { items: unknown[]; hasMore: boolean },
-): string {
-  const t = i18n.getFixedT(null, 'sit-requests');
-  return t(`${noun}.${hasMore ? 'minimumCount' : 'count'}`, { count: items.length });
-}
-
 export function formatSitDates({ fromDate, toDate }: SitDates, now: number): string {
   return uniq([fromDate, toDate])
     .map((date) => formatCalendarDate(date, now))
