@@ -1,7 +1,11 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import iconFont from '@mdi/font/fonts/materialdesignicons-webfont.ttf';
 import { sizes } from '../../theme/tokens';
+import { ICON_GLYPHS } from './icon-glyphs';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+const Glyph = createIconSet(ICON_GLYPHS, 'material-community', iconFont);
+
+export type IconName = keyof typeof ICON_GLYPHS;
 
 interface IconProps {
   name: IconName;
@@ -10,5 +14,5 @@ interface IconProps {
 }
 
 export function Icon({ name, size = sizes.icon, color }: IconProps) {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />;
+  return <Glyph aria-hidden name={name} size={size} color={color} />;
 }

@@ -1,7 +1,14 @@
 import type { ErrorCode } from '@crosspaws/domain/core/errors';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { toNestErrors } from '@hookform/resolvers';
 import { useEffect, useRef } from 'react';
-import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldError,
+  type FieldPath,
+  type FieldValues,
+  type Resolver,
+} from 'react-hook-form';
 import type { z } from 'zod';
 import { toCallableError } from '../../lib/firebase/errors';
 import { getErrorMessage } from '../../lib/i18n/error-message';
@@ -18,6 +25,22 @@ interface ZodFormOptions<TInput extends FieldValues, TOutput> {
   fieldByErrorCode?: Partial<Record<ErrorCode, NoInfer<FieldPath<TInput>>>>;
 }
 
+/** Metro loads `@hookform/resolvers/zod` as CommonJS, which would bundle react-hook-form twice. */
+function createResolver<TInput extends FieldValues, TOutput>(
+  schema: z.ZodType<TOutput, TInput>,
+): Resolver<TInput, unknown, TOutput> {
+  return (values, _context, options) => {
+    const result = schema.safeParse(values, { error: getValidationMessage });
+    if (result.success) return { values: result.data, errors: {} };
+
+    const errorByPath: Record<string, FieldError> = {};
+    for (const { path, code, message } of result.error.issues) {
+      errorByPath[path.join('.')] ??= { type: code, message };
+    }
+    return { values: {}, errors: toNestErrors(errorByPath, options) };
+  };
+}
+
 export function useZodForm<TInput extends FieldValues, TOutput>({
   schema,
   defaultValues,
@@ -30,7 +53,7 @@ export function useZodForm<TInput extends FieldValues, TOutput>({
   const isMountedRef = useRef(false);
   const form = useForm<TInput, unknown, TOutput>({
     defaultValues,
-    resolver: zodResolver(schema, { error: getValidationMessage }),
+    resolver: createResolver(schema),
   });
 
   useEffect(() => {
