@@ -14,8 +14,8 @@ const FAST_SPEED_FACTOR = 25;
 /** Covers a simulated walk to the park on a slow machine. */
 const TEXT_TIMEOUT_MS = 2 * MINUTE_MS;
 /** On Pocitos beach, off the streets. */
-const BEACH_DESTINATION = { lat: -34.9133, lng: -56.1457, name: 'The shore', parkId: null };
-const PROMENADE_POSITION = { lat: -34.9131, lng: -56.147 };
+const BEACH_DESTINATION = { lat: -34.9134, lng: -56.14563, name: 'The shore', parkId: null };
+const PROMENADE_POSITION = { lat: -34.91274, lng: -56.14658 };
 /** In Punta del Este, which no bundled region covers. */
 const UNMAPPED_POSITION = { lat: -34.9626, lng: -54.9451 };
 const UNMAPPED_DESTINATION = { lat: -34.9688, lng: -54.9516, name: 'Lighthouse', parkId: null };
@@ -78,10 +78,12 @@ async function captureRerouteToArrival(context: ScenarioContext): Promise<void> 
 
   await page.evaluate(() => previewControls.takeWrongTurn());
   await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
-  await captureText(context, 'reroute-failed', t('walking:route.rerouteErrorTitle'));
+  await captureText(context, 'off-route', t('walking:route.offRoute'));
 
   await setOnline(page, true);
-  await page.getByText(t('walking:route.rerouteErrorTitle')).waitFor({ state: 'detached' });
+  await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
+  await page.getByText(t('walking:route.offRoute')).waitFor({ state: 'detached' });
+  await configureSimulator(page, { speedFactor: 0 });
   await context.captureScreen('rerouted');
 
   await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
@@ -153,6 +155,7 @@ export const scenarios: Scenario[] = [
     name: 'last-stretch',
     email: 'ana@example.com',
     position: PROMENADE_POSITION,
+    simulator: { speedFactor: 0 },
     async run(context) {
       const { page, t } = context;
       await openScreen(page, 'Tabs', { screen: 'Map', params: { destination: BEACH_DESTINATION } });

@@ -4,6 +4,7 @@ import { useSession } from '../../hooks/core/use-session';
 import { useTheme } from '../../hooks/core/use-theme';
 import { useNearbyLostReports } from '../../hooks/lost-dogs/use-nearby-lost-reports';
 import { useReportNavigation } from '../../hooks/lost-dogs/use-report-navigation';
+import { useHasUrgentBanner } from '../../hooks/walking/use-has-urgent-banner';
 import {
   dismissSearchAlert,
   formatSearchAlert,
@@ -28,6 +29,7 @@ export function SearchAreaBanner({ walkStartedAt }: SearchAreaBannerProps) {
   const openReports = useReportNavigation();
   const { status, items } = useNearbyLostReports();
   const state = useSearchAreaStore();
+  const hasUrgentBanner = useHasUrgentBanner();
   const { report } = session.services.errorReporter;
 
   useEffect(() => {
@@ -37,7 +39,7 @@ export function SearchAreaBanner({ walkStartedAt }: SearchAreaBannerProps) {
   const areas = state.areas.filter(
     ({ id }) => state.enteredIds.includes(id) && !state.dismissedIds.includes(id),
   );
-  if (state.walkStartedAt !== walkStartedAt || areas.length === 0) return null;
+  if (hasUrgentBanner || state.walkStartedAt !== walkStartedAt || areas.length === 0) return null;
 
   const dismissButton = (
     <IconButton

@@ -39,7 +39,8 @@ export function ListedDogList({
   const { t } = useTranslation('walking');
   const { height } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
-  const rowCount = height < MIN_TALL_WINDOW_HEIGHT ? visibleRowCount - 1 : visibleRowCount;
+  const rowCount =
+    height < MIN_TALL_WINDOW_HEIGHT ? Math.max(1, visibleRowCount - 1) : visibleRowCount;
   const labelHeight =
     mayCrossDogs.length > 0 && listedDogs.length < rowCount ? SECTION_LABEL_HEIGHT : 0;
   const maxHeight = isTextLarge

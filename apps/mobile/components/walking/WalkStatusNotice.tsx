@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/core/use-session';
 import { useKeyedState } from '../../hooks/map/use-keyed-state';
 import { useOpenSettingsAction } from '../../hooks/map/use-open-settings-action';
+import { useHasUrgentBanner } from '../../hooks/walking/use-has-urgent-banner';
 import { useStoredValue } from '../../hooks/walking/use-stored-value';
 import { introReadFlag } from '../../lib/walking/intro-storage';
 import { reloadRoute } from '../../lib/walking/walk-route';
@@ -17,10 +18,7 @@ function IntroNotice() {
   const session = useSession();
   const isUnread = useStoredValue(introReadFlag) === null;
   const [isDismissed, setIsDismissed] = useState(false);
-  const hasBanner = useActiveWalkStore(
-    ({ alert, routeChange, dogsStatus }) =>
-      alert !== null || routeChange !== null || dogsStatus === 'stale',
-  );
+  const hasBanner = useHasUrgentBanner();
   if (!isUnread || isDismissed || hasBanner) return null;
 
   function dismissIntro() {
@@ -48,6 +46,7 @@ export function WalkStatusNotice() {
   const locationStatus = useActiveWalkStore((state) => state.locationStatus);
   const routeErrorCode = useActiveWalkStore((state) => state.walk?.routeErrorCode);
   const hasRoute = useActiveWalkStore((state) => state.route !== null);
+  const isStale = useActiveWalkStore((state) => state.dogsStatus === 'stale');
   const areNotificationsOff = useNotificationPermissionStore(
     (state) => state.permission === 'denied',
   );
@@ -80,6 +79,8 @@ export function WalkStatusNotice() {
     );
   }
   if (!routeErrorCode || isRouteErrorDismissed) return <IntroNotice />;
+  // `OutageNotice` already reports the connection, and both notices together would cover the map.
+  if (isStale && hasRoute) return null;
   return (
     <RouteErrorNotice
       errorCode={routeErrorCode}

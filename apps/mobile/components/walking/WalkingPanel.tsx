@@ -20,6 +20,8 @@ import { ProgressMetrics } from './ProgressMetrics';
 import { WalkActions } from './WalkActions';
 
 const VISIBLE_ROW_COUNT = 2;
+/** The buttons for the next leg take the height of one row. */
+const ARRIVAL_ROW_COUNT = 1;
 
 interface WalkingPanelProps {
   walk: Walk;
@@ -61,7 +63,7 @@ export function WalkingPanel({
       </View>
       <FloatingPanel isMinimized={isMinimized} onMinimizedChange={setIsMinimized}>
         <ListedDogList
-          visibleRowCount={VISIBLE_ROW_COUNT}
+          visibleRowCount={walk.hasArrived ? ARRIVAL_ROW_COUNT : VISIBLE_ROW_COUNT}
           listedDogs={isMinimized ? [] : listedDogs}
           mayCrossDogs={isMinimized ? [] : mayCrossDogs}
           avoidance={avoidance}
