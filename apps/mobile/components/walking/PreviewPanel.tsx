@@ -31,6 +31,8 @@ import { PanelHeading } from './PanelHeading';
 import { StartControls } from './StartControls';
 
 const VISIBLE_ROW_COUNT = 2;
+/** The route choice takes the height of one row. */
+const ROW_COUNT_WITH_CHOICE = 1;
 const ROUTE_CHOICES: RouteChoice[] = ['fewer-dogs', 'direct'];
 
 function RouteChoicePicker({ preview }: { preview: RoutePreview }) {
@@ -172,7 +174,7 @@ export function PreviewPanel({
     <FloatingPanel>
       <ListedDogList
         {...preview.forecast}
-        visibleRowCount={VISIBLE_ROW_COUNT}
+        visibleRowCount={preview.routesByChoice ? ROW_COUNT_WITH_CHOICE : VISIBLE_ROW_COUNT}
         avoidance={avoidance}
         onSelectDog={onSelectDog}
       >
