@@ -19,6 +19,7 @@ const ESM_ONLY_PACKAGES = [
 const REACT_NATIVE_PACKAGE_PREFIXES = [
   '@expo',
   '@gorhom',
+  '@mdi',
   '@react-native',
   '@react-navigation',
   '@rnmapbox',
