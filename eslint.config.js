@@ -33,6 +33,13 @@ const IMPORT_ZONES = [
   },
 ];
 
+/** Imports run one way: benchmarks, tests, dev, scripts. */
+const TOOLING_IMPORT_ZONES = [
+  { target: 'tests', from: 'benchmarks' },
+  { target: 'dev', from: ['benchmarks', 'tests'] },
+  { target: 'scripts', from: ['benchmarks', 'tests', 'dev'] },
+];
+
 const FIREBASE_IMPORTS = { regex: '^@?firebase', message: 'Only lib/ and apps/functions use it.' };
 
 /** The DOM types declare these, so a missing local variable of the same name would type-check. */
@@ -87,6 +94,12 @@ module.exports = defineConfig([
         { name: '__DEV__', message: 'Pass the stand-in from an entry point in dev/.' },
         ...BROWSER_GLOBALS,
       ],
+    },
+  },
+  {
+    files: ['{dev,scripts,tests}/**/*.{ts,tsx}'],
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: TOOLING_IMPORT_ZONES }],
     },
   },
   {

@@ -3,13 +3,29 @@ module.exports = {
   // A prerequisite, not a dependency.
   ignoreBinaries: ['firebase'],
   ignoreExportsUsedInFile: { interface: true, type: true },
+  // `cycles` is off by default, and `include` replaces the default issue types.
+  include: [
+    'files',
+    'subpaths',
+    'dependencies',
+    'unlisted',
+    'binaries',
+    'unresolved',
+    'exports',
+    'types',
+    'enumMembers',
+    'namespaceMembers',
+    'duplicates',
+    'cycles',
+  ],
+  rules: { cycles: 'error' },
   workspaces: {
     '.': {
       // Files that a script loads by path.
       entry: [
         'dev/functions/index.ts',
         'dev/seed/features/*.ts',
-        'dev/screenshots/scenarios/*.ts',
+        'tests/screenshots/scenarios/*.ts',
         'benchmarks/*.bench.ts',
         '**/*.test.{ts,tsx}',
       ],
@@ -23,8 +39,6 @@ module.exports = {
       // It re-exports the app's configuration, whose plugins apps/mobile declares.
       expo: false,
       entry: ['app.config.ts'],
-      // Linked natively; no source file imports it.
-      ignoreDependencies: ['expo-dev-client'],
     },
   },
 };

@@ -6,13 +6,22 @@ import { DemoShell } from '../app/DemoShell';
 import { parseBackendAddresses, type BackendAddresses } from '../backend/addresses';
 import { appendDemoBar } from './demo-bar';
 import { registerPreviewFonts } from './fonts';
-import { PhoneFrame } from './PhoneFrame';
 import { exposePreviewControls, navigationRef } from './preview-controls';
 import './preview.css';
 import { createBrowserServices } from './services/browser-services';
 
 const MAX_PHONE_WIDTH_PX = 600;
 const BACKEND_PARAMETER = 'backend';
+
+/** Inside an iframe, the app's window dimensions and its modals are those of a phone too. */
+function PhoneFrame() {
+  return (
+    <main className="phone-frame">
+      <iframe title="Crosspaws" src={window.location.href} />
+      <span>Demo controls holds the test logins and the walk simulator.</span>
+    </main>
+  );
+}
 
 /** `?backend=<JSON>` lets one export run against any backend. */
 function getBackendAddresses(): BackendAddresses {

@@ -8,7 +8,7 @@ import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { TermsScreen } from '../screens/auth/TermsScreen';
 import { VerifyEmailScreen } from '../screens/auth/VerifyEmailScreen';
-import { useAuthStore } from '../stores/auth-store';
+import { useSignInStore } from '../stores/sign-in-store';
 import type { AuthParams } from './auth-params';
 import { STACK_OPTIONS } from './stack';
 import { useContainerProps } from './use-container-props';
@@ -17,7 +17,7 @@ const AuthStack = createNativeStackNavigator<AuthParams>();
 
 export function AuthNavigator() {
   const containerProps = useContainerProps();
-  const unverifiedEmail = useAuthStore((state) => state.unverifiedEmail);
+  const unverifiedEmail = useSignInStore((state) => state.unverifiedEmail);
 
   return (
     <NavigationContainer {...containerProps}>

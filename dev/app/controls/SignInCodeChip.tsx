@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { getSignedInEmail } from '@crosspaws/mobile/lib/auth/auth-state';
 import type { Services } from '@crosspaws/mobile/services/services';
-import { useAuthStore } from '@crosspaws/mobile/stores/auth-store';
+import { useSignInStore } from '@crosspaws/mobile/stores/sign-in-store';
 import { useSessionStore } from '@crosspaws/mobile/stores/session-store';
 import { useEffect, useState } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
@@ -48,7 +48,7 @@ export function SignInCodeChip({ services, addresses }: SignInCodeChipProps) {
 
   useEffect(() => watchMailedCodes({ services, addresses }, setCode), [services, addresses]);
   useEffect(() => {
-    return useAuthStore.subscribe((state, previousState) => {
+    return useSignInStore.subscribe((state, previousState) => {
       if (state.authTime !== previousState.authTime) setCode(null);
     });
   }, []);

@@ -6,12 +6,12 @@ import { getCollection, listData, queryByField } from '@crosspaws/functions/core
 import { readStoredFile } from '@crosspaws/functions/media/stored-files';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { chunk, groupBy, sortBy, uniq } from 'es-toolkit/array';
-import { createSeededRandom } from '../../../benchmarks/support/random';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { createTestFiles } from '../../support/app/test-files';
 import { listMessages } from '../../support/fixtures/chat';
 import { createPost } from '../../support/fixtures/posts';
 import { createDog, createOwner } from '../../support/owners';
+import { createSeededRandom } from '../../support/random';
 import { createTestContext } from '../../support/server-context';
 import { createFaultyPhone } from './faulty-phone';
 import { createSecondPhone } from './second-phone';

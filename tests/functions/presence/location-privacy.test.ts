@@ -14,11 +14,11 @@ import { requireHome } from '@crosspaws/functions/account/account-queries';
 import { setPresence } from '@crosspaws/functions/presence/set-presence';
 import { sharingPeriodCollection } from '@crosspaws/functions/presence/sharing-record';
 import { meanBy, range } from 'es-toolkit';
-import { createSeededRandom } from '../../../benchmarks/support/random';
 import { getAdminDb, readDocument } from '../../support/admin';
 import { fetchDocumentAs } from '../../support/client-reads';
 import { createOwner } from '../../support/owners';
 import { getIsolatedPoint } from '../../support/points';
+import { createSeededRandom } from '../../support/random';
 import { createCallerContext } from '../../support/server-context';
 import { createSharer } from './sharer';
 

@@ -11,9 +11,9 @@ import { PROXIMITY_RADIUS_M } from '@crosspaws/domain/walking/proximity';
 import { WALKING_SPEED_M_PER_S, type AvoidedPoint } from '@crosspaws/domain/walking/route';
 import { sampleOffset } from '@crosspaws/functions/presence/offset';
 import { range } from 'es-toolkit';
-import { createSeededRandom } from '../../../benchmarks/support/random';
 import { DEMO_POSITION } from '../../../dev/seed/logins';
 import { getWalkerFix, listWalkerPaths } from '../../../dev/walkers/walker-paths';
+import { createSeededRandom } from '../../support/random';
 import { createTestContext } from '../../support/server-context';
 import { buildActiveDog, buildDetourRequest } from '../../support/walking/builders';
 

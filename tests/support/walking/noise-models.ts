@@ -1,5 +1,5 @@
 import { movePoint, type Point } from '@crosspaws/domain/geo/point';
-import { createSeededRandom } from '../../../benchmarks/support/random';
+import { createSeededRandom } from '../random';
 import type { Trace } from './traces';
 
 export type NoiseModel = (points: Point[], seed: number) => Trace;

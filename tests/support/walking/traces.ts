@@ -2,7 +2,7 @@ import { movePoint, type Point } from '@crosspaws/domain/geo/point';
 import { getPointAtOffset, getPolylineLengthM } from '@crosspaws/domain/walking/polyline';
 import { WALKING_SPEED_M_PER_S } from '@crosspaws/domain/walking/route';
 import { range } from 'es-toolkit/math';
-import { createSeededRandom } from '../../../benchmarks/support/random';
+import { createSeededRandom } from '../random';
 
 /** One entry a second; null where the phone reports no fix. */
 export type Trace = ((Point & { accuracyM?: number }) | null)[];

@@ -4,6 +4,7 @@ import {
   conversationCollection,
   parseConversationId,
   type Conversation,
+  type ConversationSubject,
 } from '@crosspaws/domain/chat/conversation';
 import {
   messageCollection,
@@ -14,6 +15,7 @@ import {
 import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { getPairId } from '@crosspaws/domain/core/fields';
+import type { NotificationContent } from '@crosspaws/domain/notifications/content';
 import { mapValues } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
@@ -22,7 +24,20 @@ import { assertOwnMedia } from '../media/media-ownership';
 import { fetchBlockedUids } from '../moderation/block-queries';
 import { assertCanContact } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
-import { getNotificationContent } from './message-notification';
+
+/** A message with no `text` is a photo. */
+function getNotificationContent(
+  subject: ConversationSubject,
+  { title: placeName }: Conversation,
+  text: string,
+): NotificationContent {
+  if (subject.type === 'direct') {
+    if (text === '') return { type: 'direct-photo', params: {} };
+    return { type: 'direct-message', params: { text } };
+  }
+  if (text === '') return { type: 'group-photo', params: { placeName } };
+  return { type: 'group-message', params: { placeName, text } };
+}
 
 interface MessageTarget {
   conversation: Conversation;

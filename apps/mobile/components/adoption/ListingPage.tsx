@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNearbyCenter } from '../../hooks/map/use-nearby-center';
 import { formatListingArea, formatListingTraits } from '../../lib/adoption/listing-text';
 import type { Synced } from '../../lib/offline/pending-changes';
-import { spacing } from '../../theme/tokens';
+import { radii, sizes, spacing } from '../../theme/tokens';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import type { MenuItem } from '../ui/ActionSheet';
 import { AppText } from '../ui/AppText';
@@ -15,8 +15,30 @@ import { PhotoViewer } from '../ui/PhotoViewer';
 import { StoredImage } from '../ui/StoredImage';
 import { Touchable } from '../ui/Touchable';
 import { ListingAttributes } from './ListingAttributes';
-import { ListingPhotos } from './ListingPhotos';
 import { ListingStatusTag } from './ListingStatusTag';
+
+interface ListingPhotosProps {
+  listing: Listing;
+  onSelect: (index: number) => void;
+}
+
+function ListingPhotos({ listing: { name, photoUrls }, onSelect }: ListingPhotosProps) {
+  const { t } = useTranslation('adoption');
+
+  return (
+    <View style={styles.photos}>
+      {photoUrls.map((url, index) => (
+        <Touchable
+          key={url}
+          aria-label={t('listing.photo', { name, position: index + 1, total: photoUrls.length })}
+          onPress={() => onSelect(index)}
+        >
+          <StoredImage url={url} size="small" style={styles.thumbnail} />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
 
 interface ListingPageProps {
   listing: Synced<Listing>;
@@ -81,4 +103,6 @@ export function ListingPage({ listing, menuItems, summary, footer, children }: L
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  thumbnail: { width: sizes.avatarLarge, height: sizes.avatarLarge, borderRadius: radii.md },
 });

@@ -3,20 +3,64 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import type { Thread } from '../../hooks/chat/use-thread';
+import { useNow } from '../../hooks/core/use-now';
 import { useSession } from '../../hooks/core/use-session';
 import { buildThreadRows, type ThreadRow } from '../../lib/chat/thread';
+import { formatDayAndTime, formatTimeOfDay } from '../../lib/i18n/format';
 import { spacing } from '../../theme/tokens';
+import { LoadStateView } from '../offline/LoadStateView';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { EarlierMessages } from './EarlierMessages';
 import { MessageMenu } from './MessageMenu';
 import { MessagePhotoViewer } from './MessagePhotoViewer';
 import { OwnMessage } from './OwnMessage';
 import { ReceivedMessage } from './ReceivedMessage';
-import { TimeSeparator } from './TimeSeparator';
 
 /** In points. A new message scrolls into view only when the user is this close to the newest. */
 const AUTOSCROLL_THRESHOLD = 80;
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD };
+
+interface EarlierMessagesProps {
+  thread: Thread;
+}
+
+/** The state of the messages that precede the first one shown. */
+function EarlierMessages({ thread }: EarlierMessagesProps) {
+  const { t } = useTranslation('chat');
+
+  if (thread.loadState.status === 'error') return <LoadStateView state={thread.loadState} />;
+  if (thread.loadState.status === 'offline') {
+    return (
+      <AppText variant="caption" isCentered>
+        {t('thread.earlierOffline')}
+      </AppText>
+    );
+  }
+  if (!thread.hasEarlier && !thread.isLoadingEarlier) return null;
+  return (
+    <Button
+      variant="plain"
+      size="small"
+      label={t('thread.earlier')}
+      isLoading={thread.isLoadingEarlier}
+      onPress={thread.loadEarlier}
+    />
+  );
+}
+
+interface TimeSeparatorProps {
+  row: ThreadRow;
+}
+
+function TimeSeparator({ row: { separator, shownAt } }: TimeSeparatorProps) {
+  const now = useNow();
+
+  return (
+    <AppText variant="caption" isCentered style={styles.timeSeparator}>
+      {separator === 'day' ? formatDayAndTime(shownAt, now) : formatTimeOfDay(shownAt)}
+    </AppText>
+  );
+}
 
 interface MessageListProps {
   thread: Thread;
@@ -113,4 +157,5 @@ const styles = StyleSheet.create({
   },
   groupStart: { paddingTop: spacing.sm },
   groupContinuation: { paddingTop: spacing.xs },
+  timeSeparator: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

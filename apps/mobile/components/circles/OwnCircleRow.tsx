@@ -1,17 +1,42 @@
 import type { Circle } from '@crosspaws/domain/circles/circle';
 import type { Membership } from '@crosspaws/domain/circles/membership';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCircle, useJoinRequests } from '../../hooks/circles/use-circles';
+import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useCircleSitRequests } from '../../hooks/sit-requests/use-sit-requests';
+import { formatCircleFacts } from '../../lib/circles/circle-text';
 import { getCountOptions } from '../../lib/i18n/list-count';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { spacing } from '../../theme/tokens';
 import { LoadStateRow } from '../offline/LoadStateRow';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
+import { Avatar } from '../ui/Avatar';
+import { ListRow } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
 import { TagRow } from '../ui/TagRow';
-import { CircleRow } from './CircleRow';
+
+interface CircleRowProps {
+  circle: Circle;
+  /** Rendered under the district and the member count. */
+  children?: ReactNode;
+}
+
+function CircleRow({ circle, children }: CircleRowProps) {
+  const navigation = useAppNavigation();
+
+  return (
+    <ListRow
+      title={circle.name}
+      subtitle={formatCircleFacts(circle)}
+      leading={<Avatar name={circle.name} url={null} placeholderIcon="account-group" />}
+      onPress={() => navigation.navigate('Circle', { circleId: circle.id })}
+    >
+      {children}
+    </ListRow>
+  );
+}
 
 interface AdminTagsProps {
   circle: Circle;

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { noop } from 'es-toolkit/function';
+import { useEffect, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getPreparationStore } from '../../hooks/core/form-preparations';
+import { useHardwareBack } from '../../hooks/core/use-hardware-back';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -14,8 +16,15 @@ import { useIsTextLarge } from '../ui/use-is-text-large';
 import { FormError } from './FormError';
 import { FormScrollView } from './FormScrollView';
 import { useDiscardPrompt } from './use-discard-prompt';
-import { useDismissalLock } from './use-dismissal-lock';
 import { useFormContentStyle } from './use-form-content-style';
+
+/** Disables iOS's dismissal gesture and Android's back button. Navigation from code still works. */
+function useDismissalLock(isLocked: boolean): void {
+  const navigation = useNavigation();
+
+  useHardwareBack(noop, isLocked);
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isLocked }), [navigation, isLocked]);
+}
 
 interface FormScreenProps<TValues extends FieldValues, TOutput> {
   title: string;

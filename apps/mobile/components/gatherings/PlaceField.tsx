@@ -1,14 +1,44 @@
+import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
 import type { Destination } from '@crosspaws/domain/walking/destination';
+import { minBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useNearbyParks } from '../../hooks/walking/use-nearby-parks';
+import { formatLength } from '../../lib/i18n/format';
+import { toParkDestination } from '../../lib/walking/destinations';
 import { spacing } from '../../theme/tokens';
 import type { FieldProps } from '../form/field-props';
 import { FieldFrame } from '../form/FieldFrame';
 import { PickerButton } from '../form/PickerButton';
-import { NearestParkOffer } from './NearestParkOffer';
+import { Notice } from '../ui/Notice';
 import { PlacePickerModal } from './PlacePickerModal';
+
+interface NearestParkOfferProps {
+  point: Point;
+  onAccept: (place: Destination) => void;
+}
+
+function NearestParkOffer({ point, onAccept }: NearestParkOfferProps) {
+  const { t } = useTranslation('events');
+  const { parks } = useNearbyParks(point);
+  const park = minBy(parks, (candidate) => getDistanceM(point, candidate));
+  if (!park) return null;
+
+  const place = toParkDestination(park);
+  return (
+    <Notice
+      tone="green"
+      icon="tree"
+      title={t('place.nearestPark', { name: place.name })}
+      message={t('place.nearestParkDistance', {
+        distance: formatLength(getDistanceM(point, park)),
+      })}
+      action={{ label: t('place.meetAtPark'), onPress: () => onAccept(place) }}
+    />
+  );
+}
 
 /** Selects a park, a saved place or a map pin. */
 export function PlaceField<TValues extends FieldValues, TOutput>({

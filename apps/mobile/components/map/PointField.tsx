@@ -7,15 +7,41 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useTheme } from '../../hooks/core/use-theme';
 import { useUserPosition } from '../../hooks/map/use-user-position';
 import { radii, spacing } from '../../theme/tokens';
 import { FieldFrame } from '../form/FieldFrame';
 import { Chip } from '../ui/Chip';
 import { MapPin } from './MapPin';
-import { PointPickerModal } from './PointPickerModal';
+import { PointPicker } from './PointPicker';
 import { STREET_ZOOM, ThemedMap } from './ThemedMap';
+
+interface PointPickerModalProps {
+  title: string;
+  initialPoint: Point;
+  onConfirm: (point: Point) => void;
+  onCancel: () => void;
+}
+
+/** Presents a `PointPicker` over a form for as long as it is mounted. */
+function PointPickerModal(props: PointPickerModalProps) {
+  const { t } = useTranslation('navigation');
+
+  return (
+    <Modal animationType="slide" statusBarTranslucent onRequestClose={props.onCancel}>
+      <GestureHandlerRootView>
+        <PointPicker
+          {...props}
+          icon="map-marker"
+          message={t('pointPicker.message')}
+          confirmLabel={t('pointPicker.confirm')}
+        />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
 
 interface PointFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

@@ -9,8 +9,10 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useServices } from '../../hooks/core/use-services';
 import { useTheme } from '../../hooks/core/use-theme';
 import {
+  COURSE_ARROW_SIZE,
   MAX_CAPTION_COUNT,
   MAX_PORTRAITS_PER_ROW,
+  type CoursePlacement,
   type DogMarker,
 } from '../../lib/map/marker-layout';
 import { radii, shadows, sizes, spacing } from '../../theme/tokens';
@@ -20,8 +22,28 @@ import { MarkerButton } from '../map/MarkerButton';
 import { MarkerCaption } from '../map/MarkerCaption';
 import { MarkerCaptions } from '../map/MarkerCaptions';
 import { Avatar } from '../ui/Avatar';
-import { CourseArrow } from './CourseArrow';
+import { Icon } from '../ui/Icon';
 import { MarkerBadge } from './MarkerBadge';
+
+interface CourseArrowProps {
+  placement: CoursePlacement;
+  color: string;
+}
+
+/** The parent must centre its children. */
+function CourseArrow({ placement: { offset, rotationDeg }, color }: CourseArrowProps) {
+  const transform = [
+    { translateX: offset.x },
+    { translateY: offset.y },
+    { rotate: `${rotationDeg}deg` },
+  ];
+
+  return (
+    <View aria-hidden style={[styles.arrow, { transform }]}>
+      <Icon name="navigation" size={COURSE_ARROW_SIZE} color={color} />
+    </View>
+  );
+}
 
 interface OwnerMarkerProps {
   marker: DogMarker;
@@ -122,4 +144,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   annotations: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  arrow: { position: 'absolute' },
 });

@@ -3,11 +3,14 @@ import type { SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useJoinedCircleIds } from '../../hooks/circles/use-circles';
+import { useLiveList } from '../../hooks/core/use-live-list';
 import { useFriendIds } from '../../hooks/friends/use-friend-ids';
 import { useOwnerIdentity } from '../../hooks/friends/use-owner-identity';
 import { useSafetyMenuItems } from '../../hooks/moderation/use-safety-menu-items';
 import { useSitActions } from '../../hooks/sit-requests/use-sit-actions';
+import { getCircleMemberQuery } from '../../lib/circles/circle-queries';
 import { spacing } from '../../theme/tokens';
+import { CircleTag } from '../circles/CircleTag';
 import { OwnerRow } from '../friends/OwnerRow';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -16,7 +19,18 @@ import { Card } from '../ui/Card';
 import { OverflowMenu } from '../ui/OverflowMenu';
 import { Tag } from '../ui/Tag';
 import { TagRow } from '../ui/TagRow';
-import { SharedCircleTag } from './SharedCircleTag';
+
+interface SharedCircleTagProps {
+  /** One of the user's own circles. */
+  circleId: string;
+  helperId: string;
+}
+
+/** Renders nothing unless the helper is a member too. */
+function SharedCircleTag({ circleId, helperId }: SharedCircleTagProps) {
+  const isShared = useLiveList(getCircleMemberQuery(circleId, helperId)).items.length > 0;
+  return isShared && <CircleTag circleId={circleId} />;
+}
 
 interface SitOfferCardProps {
   request: SitRequest;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useNow } from '../../hooks/core/use-now';
 import { useDailyProgress } from '../../hooks/walk-history/use-daily-progress';
-import { formatLastWalk } from '../../lib/walk-history/walk-text';
+import { formatLatestWalkTime } from '../../lib/walk-history/walk-text';
 import { ListRow } from '../ui/ListRow';
 import { GoalRing } from './GoalRing';
 
@@ -22,7 +22,9 @@ export function DailyProgressRow({ dog, showsName, isFlush }: DailyProgressRowPr
   const { isLoaded, walkedMin, goalMin, lastWalk, hasNoWalks } = useDailyProgress(dog);
   const details = compact([
     showsName && isLoaded && dog.name,
-    lastWalk ? formatLastWalk(lastWalk, now) : t(hasNoWalks ? 'today.noWalks' : 'today.viewAll'),
+    lastWalk
+      ? formatLatestWalkTime(lastWalk, now)
+      : t(hasNoWalks ? 'today.noWalks' : 'today.viewAll'),
   ]);
 
   return (

@@ -3,7 +3,7 @@ import { useAccount } from '../account/use-account';
 import { useAction } from '../core/use-action';
 import { useServices } from '../core/use-services';
 
-/** Matches the `OwnerProfile` path in navigation/linking.ts. */
+/** Matches the `OwnerProfile` path in navigation/SignedInNavigator.tsx. */
 const PROFILE_LINK_PREFIX = 'crosspaws://owners/';
 
 export function useShareOwnProfile() {

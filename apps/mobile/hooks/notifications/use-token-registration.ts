@@ -2,9 +2,9 @@ import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { registerDeviceToken } from '../../lib/notifications/device-token';
 import { reportIfUnexpected } from '../../lib/offline/user-context';
-import { useAuthStore } from '../../stores/auth-store';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import { useSessionStore } from '../../stores/session-store';
+import { useSignInStore } from '../../stores/sign-in-store';
 import { useSession } from '../core/use-session';
 
 /** Each return to the foreground retries a failed registration and picks up a rotated token. */
@@ -13,7 +13,7 @@ export function useTokenRegistration(): void {
   const isOnline = useSessionStore((state) => state.isOnline);
   const isGranted = useNotificationPermissionStore((state) => state.permission === 'granted');
   const registeredValueRef = useRef<string | null>(null);
-  const authTime = useAuthStore((state) => state.authTime);
+  const authTime = useSignInStore((state) => state.authTime);
 
   // A password change removes every device, and then signs this one in again.
   useEffect(() => {

@@ -1,8 +1,8 @@
 import { hasMailboxProof } from '@crosspaws/domain/auth/mailbox-proof';
 import { onIdTokenChanged, signOut, type User } from 'firebase/auth';
 import type { Services } from '../../services/services';
-import { useAuthStore } from '../../stores/auth-store';
 import { useSessionStore } from '../../stores/session-store';
+import { useSignInStore } from '../../stores/sign-in-store';
 import type { FirebaseClient } from '../firebase/client';
 import { reportIfUnexpected } from '../offline/user-context';
 
@@ -10,7 +10,7 @@ export async function applyIdToken({ auth }: FirebaseClient, user: User): Promis
   const { claims, authTime } = await user.getIdTokenResult();
   if (auth.currentUser !== user) return;
   const isVerified = hasMailboxProof(claims);
-  useAuthStore.setState({
+  useSignInStore.setState({
     unverifiedEmail: isVerified ? null : user.email,
     authTime,
     hasSessionEnded: false,
@@ -24,7 +24,7 @@ export function watchAuthState(services: Services): () => void {
     if (!user) {
       // The SDK also signs out by itself, when a revoked session refreshes its token.
       const hasSessionEnded = typeof useSessionStore.getState().uid === 'string';
-      useAuthStore.setState({ unverifiedEmail: null, authTime: null, hasSessionEnded });
+      useSignInStore.setState({ unverifiedEmail: null, authTime: null, hasSessionEnded });
       useSessionStore.setState({ uid: null });
       return;
     }
@@ -39,7 +39,7 @@ export function watchAuthState(services: Services): () => void {
 /** A sign-out that the user asked for, which the sign-in screen need not explain. */
 export async function signOutOfFirebase({ auth }: FirebaseClient): Promise<void> {
   await signOut(auth);
-  useAuthStore.setState({ hasSessionEnded: false });
+  useSignInStore.setState({ hasSessionEnded: false });
 }
 
 /** Empty only in the moment between a sign-out and the next render. */

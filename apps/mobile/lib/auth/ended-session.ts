@@ -1,5 +1,5 @@
 import { signOut } from 'firebase/auth';
-import { useAuthStore } from '../../stores/auth-store';
+import { useSignInStore } from '../../stores/sign-in-store';
 import type { Session } from '../offline/session';
 import { reportIfUnexpected } from '../offline/user-context';
 import { closeWalkSession } from '../walking/walk-session';
@@ -18,7 +18,7 @@ export async function leaveEndedSession(session: Session): Promise<void> {
   if (user?.uid !== session.uid) return;
   // A session without a mailbox proof is refused too, but needs only its code.
   await applyIdToken(firebase, user).catch((error: unknown) => reportIfUnexpected(session, error));
-  if (useAuthStore.getState().unverifiedEmail !== null) return;
+  if (useSignInStore.getState().unverifiedEmail !== null) return;
 
   await closeWalkSession(session).catch(errorReporter.report);
   await deleteServerCopies(session).catch(errorReporter.report);

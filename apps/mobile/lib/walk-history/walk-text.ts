@@ -10,7 +10,7 @@ export function formatWalkTitle({ destinationName, loop }: WalkRecord): string {
   return destinationName ?? t(loop ? 'walk.loop' : 'walk.noDestination');
 }
 
-export function formatLastWalk({ startedAt }: WalkRecord, now: number): string {
+export function formatLatestWalkTime({ startedAt }: WalkRecord, now: number): string {
   const dayCount = differenceInCalendarDays(now, startedAt);
   if (dayCount > 1) return t('today.lastWalkEarlier', { day: formatDay(startedAt, now) });
   const time = formatTimeOfDay(startedAt);

@@ -11,12 +11,12 @@ import { useCredentialsForm } from '../../hooks/auth/use-credentials-form';
 import { useServices } from '../../hooks/core/use-services';
 import { signInWithPassword } from '../../lib/auth/password-auth';
 import type { AuthScreenProps } from '../../navigation/auth-params';
-import { useAuthStore } from '../../stores/auth-store';
+import { useSignInStore } from '../../stores/sign-in-store';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const { t } = useTranslation(['auth', 'account']);
   const { firebase } = useServices();
-  const hasSessionEnded = useAuthStore((state) => state.hasSessionEnded);
+  const hasSessionEnded = useSignInStore((state) => state.hasSessionEnded);
   const form = useCredentialsForm({
     schema: signInSchema,
     initialEmail: '',

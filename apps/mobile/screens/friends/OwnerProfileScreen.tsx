@@ -4,17 +4,47 @@ import { useTranslation } from 'react-i18next';
 import { FriendshipControls } from '../../components/friends/FriendshipControls';
 import { OwnerDogs } from '../../components/friends/OwnerDogs';
 import { OwnerHeader } from '../../components/friends/OwnerHeader';
-import { BlockedOwnerMessage } from '../../components/moderation/BlockedOwnerMessage';
 import { LoadStateView } from '../../components/offline/LoadStateView';
+import { WriteStatusLabel } from '../../components/offline/WriteStatusLabel';
 import { Button } from '../../components/ui/Button';
 import { OverflowMenu } from '../../components/ui/OverflowMenu';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SectionLabel } from '../../components/ui/SectionLabel';
+import { StateMessage } from '../../components/ui/StateMessage';
 import { useOwnerProfileViewModel } from '../../hooks/friends/use-owner-profile-view-model';
 import { useShareOwnProfile } from '../../hooks/friends/use-share-own-profile';
-import type { Synced } from '../../lib/offline/pending-changes';
+import { useBlockActions } from '../../hooks/moderation/use-block-actions';
+import type { Synced, WriteStatus } from '../../lib/offline/pending-changes';
 import type { ScreenProps } from '../../navigation/route-params';
+
+interface BlockedOwnerMessageProps {
+  profile: Profile;
+  /** Undefined once the server has confirmed the block. */
+  writeStatus: WriteStatus | undefined;
+}
+
+function BlockedOwnerMessage({ profile, writeStatus }: BlockedOwnerMessageProps) {
+  const { t } = useTranslation(['moderation', 'common']);
+  const { confirmBlock, confirmUnblock } = useBlockActions();
+  const { id, displayName: name } = profile;
+  const isFailed = writeStatus === 'failed';
+  const action = isFailed
+    ? { label: t('common:actions.retry'), onPress: () => confirmBlock(id, name) }
+    : { label: t('unblock.confirm'), onPress: () => confirmUnblock(id, name) };
+
+  return (
+    <StateMessage
+      icon={isFailed ? 'account-alert' : 'account-cancel'}
+      tone={isFailed ? 'red' : 'neutral'}
+      title={t(`blocked.${writeStatus ?? 'profile'}Title`, { name })}
+      message={t(`blocked.${writeStatus ?? 'profile'}Message`)}
+      action={action}
+    >
+      <WriteStatusLabel status={writeStatus} />
+    </StateMessage>
+  );
+}
 
 interface OwnerDetailsProps {
   profile: Profile;

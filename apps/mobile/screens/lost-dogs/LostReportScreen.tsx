@@ -1,17 +1,22 @@
 import { HOUR_MS } from '@crosspaws/domain/core/time';
+import { isWarningTemperament } from '@crosspaws/domain/dogs/temperament';
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { TemperamentTags } from '../../components/dogs/TemperamentTags';
 import { NearbyFinds } from '../../components/found-dogs/NearbyFinds';
 import { OwnerRow } from '../../components/friends/OwnerRow';
 import { AlertStatus } from '../../components/lost-dogs/AlertStatus';
 import { PhotoHero } from '../../components/lost-dogs/PhotoHero';
-import { ReportOverview } from '../../components/lost-dogs/ReportOverview';
 import { SearchSteps } from '../../components/lost-dogs/SearchSteps';
 import { SightingList } from '../../components/lost-dogs/SightingList';
 import { SightingSheet } from '../../components/lost-dogs/SightingSheet';
 import { SightingsMap } from '../../components/lost-dogs/SightingsMap';
+import { StatusTitle } from '../../components/lost-dogs/StatusTitle';
 import { NotificationPermissionNotice } from '../../components/notifications/NotificationPermissionNotice';
 import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
+import { WriteStatusLabel } from '../../components/offline/WriteStatusLabel';
+import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { HeroScreen } from '../../components/ui/HeroScreen';
@@ -23,8 +28,30 @@ import { OverflowMenu } from '../../components/ui/OverflowMenu';
 import { useNow } from '../../hooks/core/use-now';
 import { useLostReport } from '../../hooks/lost-dogs/use-lost-report';
 import { useLostReportViewModel } from '../../hooks/lost-dogs/use-lost-report-view-model';
+import { formatLostDogTraits, formatReportSummary } from '../../lib/lost-dogs/report-text';
 import type { Synced } from '../../lib/offline/pending-changes';
 import type { ScreenProps } from '../../navigation/route-params';
+
+interface ReportOverviewProps {
+  report: Synced<LostReport>;
+}
+
+function ReportOverview({ report }: ReportOverviewProps) {
+  const now = useNow();
+  const { dog } = report;
+
+  return (
+    <>
+      <View>
+        <StatusTitle isHeading title={dog.name} status={report.status} />
+        <AppText variant="secondary">{formatReportSummary(report, now)}</AppText>
+        <AppText variant="secondary">{formatLostDogTraits(dog)}</AppText>
+        <WriteStatusLabel status={report.writeStatus} />
+      </View>
+      <TemperamentTags temperaments={dog.temperament.filter(isWarningTemperament)} />
+    </>
+  );
+}
 
 interface ReportDetailProps {
   report: Synced<LostReport>;

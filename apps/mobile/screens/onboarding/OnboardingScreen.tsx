@@ -4,11 +4,37 @@ import { HomeAreaPicker } from '../../components/account/HomeAreaPicker';
 import { FormError } from '../../components/form/FormError';
 import { TextField } from '../../components/form/TextField';
 import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
-import { PrivacyPromises } from '../../components/onboarding/PrivacyPromises';
 import { Button } from '../../components/ui/Button';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { useSignOut } from '../../hooks/account/use-sign-out';
 import { useOnboardingViewModel } from '../../hooks/onboarding/use-onboarding-view-model';
+
+function PrivacyPromises() {
+  const { t } = useTranslation('onboarding');
+
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon="toggle-switch-off-outline" tone="green" />}
+        title={t('promises.offTitle')}
+        subtitle={t('promises.offMessage')}
+      />
+      <ListRow
+        leading={<IconTile icon="blur" tone="blue" />}
+        title={t('promises.offsetTitle')}
+        subtitle={t('promises.offsetMessage')}
+      />
+      <ListRow
+        leading={<IconTile icon="shield-home" tone="purple" />}
+        title={t('promises.homeTitle')}
+        subtitle={t('promises.homeMessage')}
+      />
+    </ListGroup>
+  );
+}
 
 interface OnboardingScreenProps {
   /** False until the server has stored the home area. */

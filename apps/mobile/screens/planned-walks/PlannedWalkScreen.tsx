@@ -8,16 +8,39 @@ import { LoadStateScreen } from '../../components/offline/LoadStateScreen';
 import { PlannedWalkButtons } from '../../components/planned-walks/PlannedWalkButtons';
 import { GuestDogChoice } from '../../components/planned-walks/PlannedWalkDogs';
 import { PlannedWalkPeople } from '../../components/planned-walks/PlannedWalkPeople';
-import { PlannedWalkRow } from '../../components/planned-walks/PlannedWalkRow';
 import { PlannedWalkTags } from '../../components/planned-walks/PlannedWalkTags';
 import { DestructiveRow } from '../../components/ui/DestructiveRow';
+import { IconTile } from '../../components/ui/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { SectionLabel } from '../../components/ui/SectionLabel';
-import { usePlannedWalk } from '../../hooks/planned-walks/use-planned-walk';
+import { useAppNavigation } from '../../hooks/core/use-app-navigation';
+import { useNow } from '../../hooks/core/use-now';
+import { usePlannedWalk, usePlannedWalkTitle } from '../../hooks/planned-walks/use-planned-walk';
 import { usePlannedWalkViewModel } from '../../hooks/planned-walks/use-planned-walk-view-model';
+import { formatDayAndTime } from '../../lib/i18n/format';
 import type { Synced } from '../../lib/offline/pending-changes';
 import type { ScreenProps } from '../../navigation/route-params';
+
+interface PlannedWalkRowProps {
+  walk: PlannedWalk;
+}
+
+function PlannedWalkRow({ walk }: PlannedWalkRowProps) {
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const title = usePlannedWalkTitle(walk);
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={formatDayAndTime(walk.startAt, now)}
+      leading={<IconTile icon="walk" tone="blue" />}
+      onPress={() => navigation.push('PlannedWalk', { walkId: walk.id })}
+    />
+  );
+}
 
 interface PlannedWalkPageProps {
   walk: Synced<PlannedWalk>;
