@@ -93,3 +93,23 @@ test('the host of a walk past the quota is told that it was not announced', asyn
     { type: 'walk-unannounced', recipientId: 'actor' },
   ]);
 });
+
+test('a found-dog post past its daily quota notifies nobody', async () => {
+  const request = {
+    ...MESSAGE_REQUEST,
+    type: 'found-dog-nearby',
+    params: {},
+    target: { type: 'found-dog', id: 'found-1' },
+  } satisfies NotificationRequest;
+  for (const index of range(DAILY_BROADCAST_COUNT)) {
+    await pipeline.sendNotification({
+      ...request,
+      causeId: `${index}`,
+      audience: { uids: ['absent'] },
+    });
+  }
+
+  await pipeline.sendNotification(request);
+
+  expect(await pipeline.listRecipientIds()).toEqual([]);
+});

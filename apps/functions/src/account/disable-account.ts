@@ -8,8 +8,9 @@ import { endSharing } from '../presence/end-sharing';
 export async function endSessions(context: ServerContext, uid: string): Promise<void> {
   // The extra second also ends a session that began in the current one.
   await revokeIdTokens({ ...context, now: Date.now() + SECOND_MS }, uid);
-  await removeAllPushTokens(context.db, uid);
+  // `assertPresenceSession` relies on this step.
   await endSharing(context, uid);
+  await removeAllPushTokens(context.db, uid);
 }
 
 export async function disableAccount(context: ServerContext, uid: string): Promise<void> {

@@ -9,7 +9,7 @@ import { createServerContext, type CallerContext, type ServerContext } from './c
 import { getNetworkKey } from './network-key';
 import { enforceRateLimit } from './rate-limit';
 import type { ServicesProvider } from './services';
-import { isSessionRevoked } from './session-revocation';
+import { assertSessionActive } from './session-revocation';
 import { runOnce } from './write-receipts';
 
 /** One operation of a callable group. `request.data` is the contract's input, not yet validated. */
@@ -37,6 +37,7 @@ export function createCallable<Input extends z.ZodType, Output extends z.ZodType
     context: CallerContext,
     input: z.output<Input>,
   ) => z.output<Output> | Promise<z.output<Output>>,
+  { isRevocationCheckedByHandler = false } = {},
 ): Callable {
   async function handleRequest({ auth, data }: CallableRequest<unknown>, writeId?: string) {
     if (!auth || !hasMailboxProof(auth.token)) throw new CallableError('unauthenticated');
@@ -46,11 +47,10 @@ export function createCallable<Input extends z.ZodType, Output extends z.ZodType
       uid: auth.uid,
       signedInAt: auth.token.auth_time * SECOND_MS,
     };
-    const [isRevoked] = await Promise.all([
-      isSessionRevoked(context),
+    await Promise.all([
+      isRevocationCheckedByHandler ? undefined : assertSessionActive(context),
       enforceRateLimit(context, `${contract.name}/${auth.uid}`, contract.rateLimit),
     ]);
-    if (isRevoked) throw new CallableError('unauthenticated');
     if (writeId) return runOnce(context, writeId, () => handler(context, input));
     return handler(context, input);
   }

@@ -1,5 +1,6 @@
+import { CallableError } from '@crosspaws/domain/core/errors';
 import { DAY_MS, SECOND_MS } from '@crosspaws/domain/core/time';
-import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { CallerContext, ServerContext } from './context';
 import { hashText } from './hash';
 
@@ -18,7 +19,14 @@ export async function revokeIdTokens({ db, now }: ServerContext, uid: string): P
   });
 }
 
-export async function isSessionRevoked({ db, uid, signedInAt }: CallerContext): Promise<boolean> {
-  const revocation = await getRevocationRef(db, uid).get();
-  return revocation.exists && signedInAt < revocation.get('validFrom');
+/** Throws `unauthenticated` for a revoked session. */
+export async function assertSessionActive(
+  { db, uid, signedInAt }: CallerContext,
+  transaction?: Transaction,
+): Promise<void> {
+  const revocationRef = getRevocationRef(db, uid);
+  const revocation = await (transaction ? transaction.get(revocationRef) : revocationRef.get());
+  if (revocation.exists && signedInAt < revocation.get('validFrom')) {
+    throw new CallableError('unauthenticated');
+  }
 }

@@ -57,9 +57,15 @@ async function notifyHostOfQuota(
   await batch.commit();
 }
 
-/** A job whose audience is an area is a broadcast, and counts once against its actor's quota. */
+/** A broadcast reaches owners because of where they are. `announceOuting` has its own daily limit. */
+function isBroadcast({ audience, content }: NotificationJob): boolean {
+  if (content.type === 'friend-out') return false;
+  return 'center' in audience || content.type === 'found-dog-nearby';
+}
+
+/** A broadcast counts once against its actor's quota. */
 export async function admitJob(context: ServerContext, job: NotificationJob): Promise<boolean> {
-  if (job.isAdmitted || job.actorId === null || !('center' in job.audience)) return true;
+  if (job.isAdmitted || job.actorId === null || !isBroadcast(job)) return true;
   if (!(await consumeBroadcastQuota(context, job))) {
     logger.warn('Daily broadcast quota exceeded', { actorId: job.actorId, type: job.content.type });
     await notifyHostOfQuota(context, job.actorId, job);

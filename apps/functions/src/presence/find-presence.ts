@@ -12,9 +12,10 @@ import type { Query } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
 import { getValidData } from '../core/firestore';
 import { limitPresence } from './limit-presence';
-import { listOwnerPresenceQueries, queryOthersPresence } from './presence-queries';
+import { listAreaPresenceQueries, listOwnerPresenceQueries } from './presence-queries';
+import { assertPresenceSession } from './presence-session';
 import { toSharingStatus } from './sharing-period';
-import type { RecordSnapshot, SharingRecord } from './sharing-record';
+import { readRecord, type RecordSnapshot, type SharingRecord } from './sharing-record';
 import { enforceAreaLimit } from './area-limit';
 
 /** The matches of `queries` that audiences and blocks let the viewer see. */
@@ -54,15 +55,21 @@ export async function findPresence(
   knownSnapshot?: RecordSnapshot,
 ): Promise<OutputOf<typeof findPresenceContract>> {
   const { db, uid, now, regions } = context;
+  const snapshot = knownSnapshot ?? (await readRecord(db, uid));
+  await assertPresenceSession(context, snapshot.record);
+
   const parks = parkIds
     .flatMap((parkId) => regions.findPark(parkId) ?? [])
     .filter((park) => getDistanceM(scope.center, park) <= MAX_ROUTE_DISTANCE_M);
   const areas = [...listScopeAreas(scope), ...parks.map(getParkArea)];
   const centers = areas.map(({ center }) => center);
-  const viewer = await enforceAreaLimit(context, centers, knownSnapshot);
+  const viewer = await enforceAreaLimit(context, centers, snapshot);
 
   const friendIds = scope.includesFriends ? viewer.record.relations.friendIds : [];
-  const queries = [queryOthersPresence(db, uid, areas), ...listOwnerPresenceQueries(db, friendIds)];
+  const queries = [
+    ...listAreaPresenceQueries(db, uid, areas),
+    ...listOwnerPresenceQueries(db, friendIds),
+  ];
   const presences = await fetchVisiblePresence(viewer, queries, now);
   const requestedPresences = presences.filter((presence) => isInScope(presence, scope));
   const dogs = listVisibleDogs(presences, now);

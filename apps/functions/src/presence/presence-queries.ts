@@ -1,4 +1,4 @@
-import { getMixedZoomTileIds, type Area } from '@crosspaws/domain/geo/tiles';
+import { getMixedZoomTileIds, MAX_QUERY_TILE_COUNT, type Area } from '@crosspaws/domain/geo/tiles';
 import { FINEST_PRESENCE_ZOOM, presenceCollection } from '@crosspaws/domain/presence/presence';
 import { chunk } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -8,10 +8,16 @@ import { getCollection, listData } from '../core/firestore';
 const MAX_QUERY_OWNER_COUNT = 30;
 
 /** A superset of the Presence in `areas`. The viewer's own would add a billed read to each search. */
-export function queryOthersPresence(db: Firestore, viewerId: string, areas: Area[]) {
-  return getCollection(db, presenceCollection)
-    .where('tileIds', 'array-contains-any', getMixedZoomTileIds(areas, FINEST_PRESENCE_ZOOM))
-    .where('ownerId', '!=', viewerId);
+export function listAreaPresenceQueries(db: Firestore, viewerId: string, areas: Area[]) {
+  // One query's tiles fit a circle closely, but not a route or scattered parks. Each query costs at
+  // least one read.
+  const queryCount = areas.length > 1 ? 2 : 1;
+  const tileIds = getMixedZoomTileIds(areas, FINEST_PRESENCE_ZOOM, queryCount);
+  return chunk(tileIds, MAX_QUERY_TILE_COUNT).map((ids) =>
+    getCollection(db, presenceCollection)
+      .where('tileIds', 'array-contains-any', ids)
+      .where('ownerId', '!=', viewerId),
+  );
 }
 
 export function listOwnerPresenceQueries(db: Firestore, ownerIds: string[]) {

@@ -10,6 +10,7 @@ import { getDocumentRef } from '../core/firestore';
 import { announceOuting } from './announce-outing';
 import { findPresence } from './find-presence';
 import { sampleOffset } from './offset';
+import { assertPresenceSession } from './presence-session';
 import { publishFix } from './publish-fix';
 import { readRelations } from './relations';
 import {
@@ -31,7 +32,7 @@ import {
 
 type PresenceRequest = InputOf<typeof setPresenceContract>;
 type RequestFor<Action> = Extract<PresenceRequest, { action: Action }>;
-type RequestContext = SharingTransaction & Pick<CallerContext, 'now' | 'random'>;
+type RequestContext = SharingTransaction & Pick<CallerContext, 'now' | 'random' | 'signedInAt'>;
 
 function requirePeriod(
   { record: { period }, now }: RequestContext,
@@ -66,7 +67,7 @@ function handleUpdate(context: RequestContext, { sharingId, fix }: RequestFor<'s
 }
 
 async function handleStart(context: RequestContext, request: RequestFor<'start'>): Promise<void> {
-  const { db, transaction, record, random, now } = context;
+  const { db, transaction, record, random, now, signedInAt } = context;
   const { sharingId, fix, visibility } = request;
   if (record.endedSharingIds.includes(sharingId)) throw new CallableError('sharing-ended');
   // A repeated start must neither sample a second offset nor undo a later change of audience.
@@ -79,6 +80,7 @@ async function handleStart(context: RequestContext, request: RequestFor<'start'>
   ]);
   const newPeriod = {
     sharingId,
+    signedInAt,
     presenceId: null,
     ...choice,
     offset: sampleOffset(offsetBearingDeg, random),
@@ -143,9 +145,10 @@ export async function setPresence(
   context: CallerContext,
   request: PresenceRequest,
 ): Promise<OutputOf<typeof setPresenceContract>> {
-  const { db, uid, now, random } = context;
+  const { db, uid, now, random, signedInAt } = context;
   const snapshot = await runSharingTransaction<RecordSnapshot>(db, uid, async (sharing) => {
-    const requestContext = { ...sharing, now, random };
+    await assertPresenceSession(context, sharing.record, sharing.transaction);
+    const requestContext = { ...sharing, now, random, signedInAt };
     await handleRequest(requestContext, request);
     if ('fix' in request) announceOuting(requestContext, now);
     return requestContext;

@@ -14,6 +14,8 @@ import { getDocumentRef } from '../core/firestore';
 /** Holds the dogs and the audience too, because Presence is absent while the owner is near home. */
 const periodSchema = z.object({
   sharingId: idSchema,
+  /** The sign-in time of the session that started the period. Null for a migrated period. */
+  signedInAt: timestampSchema.nullable().default(null),
   /** Null while the owner is hidden. */
   presenceId: idSchema.nullable(),
   dogs: z.array(dogSummarySchema),

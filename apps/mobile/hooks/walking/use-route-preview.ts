@@ -1,4 +1,4 @@
-import { buildScope } from '@crosspaws/domain/presence/scope';
+import { buildScope, DETOUR_MARGIN_M } from '@crosspaws/domain/presence/scope';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
 import type { LegDestination } from '@crosspaws/domain/walking/destination';
@@ -27,8 +27,6 @@ import { useKeyedState } from '../map/use-keyed-state';
 import { useActiveDogs } from '../presence/use-active-dogs';
 import { useRequest } from './use-request';
 
-/** Covers the parallel streets that a detour may take, and the dogs that may cross from them. */
-const DETOUR_MARGIN_M = 350;
 const EMPTY_FORECAST: DogForecast = { listedDogs: [], mayCrossDogs: [] };
 
 export type RouteChoice = 'fewer-dogs' | 'direct';

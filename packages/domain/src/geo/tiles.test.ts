@@ -1,3 +1,4 @@
+import { range, sumBy } from 'es-toolkit/math';
 import fc from 'fast-check';
 import { movePoint } from './point';
 import { getCoveringTileIds, getMixedZoomTileIds, toLocated, type Area } from './tiles';
@@ -37,4 +38,19 @@ test('an area too large for one query is rejected', () => {
   const continent = { center: { lat: 0, lng: 0 }, radiusM: 2_000_000 };
 
   expect(() => getCoveringTileIds([continent])).toThrow(RangeError);
+});
+
+test('a second query makes the cover of a route at least 15% smaller', () => {
+  const origin = { lat: -34.9, lng: -56.16 };
+  const areas = [
+    { center: origin, radiusM: 500 },
+    ...range(0, 1400, 65).map((offsetM) => ({
+      center: movePoint(origin, offsetM, 30),
+      radiusM: 162,
+    })),
+  ];
+  const getCoverSize = (queryCount: number) =>
+    sumBy(getMixedZoomTileIds(areas, 19, queryCount), (tileId) => 4 ** -tileId.length);
+
+  expect(getCoverSize(2) / getCoverSize(1)).toBeLessThan(0.85);
 });

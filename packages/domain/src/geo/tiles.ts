@@ -14,7 +14,7 @@ import { getDistanceM, pointSchema, wrapDegrees, type Point } from './point';
 const DEFAULT_FINEST_ZOOM = 16;
 const COARSEST_ZOOM = 9;
 /** Firestore's limit on the values of one `array-contains-any` filter. */
-const MAX_QUERY_TILE_COUNT = 30;
+export const MAX_QUERY_TILE_COUNT = 30;
 const MAX_MERCATOR_LATITUDE = 85.05;
 
 export interface Area {
@@ -92,9 +92,9 @@ export function getCoveringTileIds(areas: Area[]): string[] {
 
 /**
  * Like `getCoveringTileIds`, but mixes zooms to match fewer documents: it keeps replacing a large
- * tile with those of its children that touch `areas`, for as long as one query can hold them.
+ * tile with those of its children that touch `areas`, while `queryCount` queries can hold them.
  */
-export function getMixedZoomTileIds(areas: Area[], finestZoom: number): string[] {
+export function getMixedZoomTileIds(areas: Area[], finestZoom: number, queryCount = 1): string[] {
   function createCell(tile: Tile) {
     const children = getChildren(tile).filter((child) =>
       areas.some((area) => isTileInArea(child, area)),
@@ -106,7 +106,7 @@ export function getMixedZoomTileIds(areas: Area[], finestZoom: number): string[]
   const cells = [...coarseTileIds].map((tileId) => createCell(quadkeyToTile(tileId)));
 
   function findCellToSplit() {
-    const maxChildCount = MAX_QUERY_TILE_COUNT - cells.length + 1;
+    const maxChildCount = queryCount * MAX_QUERY_TILE_COUNT - cells.length + 1;
     const candidates = cells.filter(
       ({ zoom, children }) =>
         zoom < finestZoom && children.length > 0 && children.length <= maxChildCount,

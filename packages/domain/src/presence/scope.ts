@@ -12,6 +12,8 @@ const MAX_ROUTE_POINT_COUNT = 5000;
 const MAX_ROUTE_LENGTH_M = 1.5 * MAX_ROUTE_DISTANCE_M;
 /** The 100 m crossing corridor, plus what a dog walks between two requests. */
 export const MIN_ROUTE_MARGIN_M = 130;
+/** Covers the parallel streets that a detour may take, and the dogs that may cross from them. */
+export const DETOUR_MARGIN_M = 350;
 export const MAX_ROUTE_MARGIN_M = 600;
 /** How far the viewer can move before a result no longer describes their surroundings. */
 export const MAX_CENTER_DRIFT_M = 100;
