@@ -98,6 +98,7 @@ module.exports = defineConfig([
   },
   {
     files: ['{dev,scripts,tests}/**/*.{ts,tsx}'],
+    ignores: ['{dev,scripts}/**/*.test.ts'],
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: TOOLING_IMPORT_ZONES }],
     },

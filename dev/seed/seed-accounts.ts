@@ -28,7 +28,7 @@ async function seedAccount(seed: SeedContext, owner: SeedOwner, createdAt: numbe
     radiusKm: 1,
     mutedCategories: [],
     language: 'en',
-    timeZone: 'America/Montevideo',
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     dateLocale: null,
     termsAcceptedAt: createdAt,
   });

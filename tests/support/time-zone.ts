@@ -1,6 +1,6 @@
 import { addTeardown } from './teardown';
 
-/** Defined by `jest/mobile-environment.js`. Without `timeZone` it restores the default. */
+/** Defined by the test environments. Without `timeZone` it restores the default. */
 declare function setProcessTimeZone(timeZone?: string): void;
 
 /** Neither has daylight saving time. */

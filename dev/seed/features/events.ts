@@ -11,7 +11,7 @@ interface SeedEvent
   isCancelled?: boolean;
 }
 
-const EVENTS: SeedEvent[] = [
+export const SEED_EVENTS: SeedEvent[] = [
   {
     id: 'puppy-playtime',
     hostId: 'valentina',
@@ -111,5 +111,5 @@ async function seedEvent(seed: SeedContext, event: SeedEvent, index: number): Pr
 }
 
 export async function seedFeature(seed: SeedContext): Promise<void> {
-  for (const [index, event] of EVENTS.entries()) await seedEvent(seed, event, index);
+  for (const [index, event] of SEED_EVENTS.entries()) await seedEvent(seed, event, index);
 }

@@ -19,7 +19,7 @@ interface SeedWalk extends SeedGathering {
   isCancelled?: boolean;
 }
 
-const WALKS: SeedWalk[] = [
+export const SEED_PLANNED_WALKS: SeedWalk[] = [
   {
     id: 'rodo-sunset',
     hostId: 'elena',
@@ -121,5 +121,5 @@ async function seedWalk(seed: SeedContext, walk: SeedWalk, index: number): Promi
 }
 
 export async function seedFeature(seed: SeedContext): Promise<void> {
-  for (const [index, walk] of WALKS.entries()) await seedWalk(seed, walk, index);
+  for (const [index, walk] of SEED_PLANNED_WALKS.entries()) await seedWalk(seed, walk, index);
 }

@@ -15,6 +15,10 @@ const DAILY_GOALS_MIN = { biscuit: 60, luna: 40 };
 const PACES_M_PER_S = [1.15, 1.22, 1.1, 1.26, 1.18];
 const PASSED_OWNER_IDS = [[], ['camila'], ['gabriela', 'rafael'], ['florencia'], [], [], ['diego']];
 
+export function getStartedAt(now: number, { ageDays, startMin }: SeedWalk): number {
+  return addMinutes(startOfDay(subDays(now, ageDays)), startMin).getTime();
+}
+
 function buildRecord(seed: SeedContext, walk: SeedWalk, index: number): WalkRecord {
   const { request, destination, dogIds, stayMin } = walk.course;
   const { regions } = seed.getCallerContext(WALKER_UID);
@@ -22,10 +26,7 @@ function buildRecord(seed: SeedContext, walk: SeedWalk, index: number): WalkReco
   const distanceM = Math.round(getTrackLengthM(getCourseTrack(walk.course, route)));
   const paceMPerS = PACES_M_PER_S[index % PACES_M_PER_S.length];
   const durationS = Math.round(distanceM / paceMPerS) + stayMin * secondsInMinute;
-  const startedAt = addMinutes(
-    startOfDay(subDays(seed.now, walk.ageDays)),
-    walk.startMin,
-  ).getTime();
+  const startedAt = getStartedAt(seed.now, walk);
   const passedOwnerIds = PASSED_OWNER_IDS[index % PASSED_OWNER_IDS.length];
   return {
     id: walk.id,

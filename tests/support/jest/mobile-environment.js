@@ -1,12 +1,6 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const { restrictRetries } = require('./emulator-faults');
-
-const DEFAULT_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-/** A test's `process.env` is a copy, so assigning its `TZ` has no effect on `Date`. */
-function setProcessTimeZone(timeZone = DEFAULT_TIME_ZONE) {
-  process.env.TZ = timeZone;
-}
+const { setProcessTimeZone } = require('./process-time-zone');
 
 module.exports = class MobileEnvironment extends ReactNativeEnvironment {
   #timeouts = [];

@@ -28,7 +28,7 @@ function resolvePlace(
   return { ...toPoint(park), parkId: park.id };
 }
 
-function getStartAt(now: number, { dayOffset, hour }: SeedGathering): number {
+export function getStartAt(now: number, { dayOffset, hour }: SeedGathering): number {
   const start = new Date(now);
   start.setHours(hour, 0, 0, 0);
   const hasHourPassed = start.getTime() <= now;
