@@ -371,7 +371,7 @@ service cloud.firestore {
 
     // Written only by the server.
 
-    // A block moves the id, so no snapshot pays for a block lookup. A document without `ownerId`
+    // A block replaces the id, so no snapshot needs a block lookup. A document without `ownerId`
     // is from version 1, under a uid.
     match /presence/{id} {
       allow get: if isAbsent();

@@ -14,7 +14,7 @@ const SPEED_M_PER_S = 1;
 
 type Endpoints = [fromLat: number, fromLng: number, toLat: number, toLng: number];
 
-/** Every path stays out of its owner's privacy zone, wherever the zone's centre is drawn. */
+/** Every path stays out of its owner's privacy zone, wherever the zone's centre is sampled. */
 const ENDPOINTS_BY_UID: Partial<Record<string, Endpoints>> = {
   // On the route from DEMO_POSITION to Parque Rodó, so that no offset moves them out of its
   // corridor. The first causes an early alert; the second's dog is reactive.

@@ -1,23 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { signInWithPassword } from '../../apps/mobile/lib/auth/password-auth';
-import { getAdminAuth } from '../support/admin';
 import { enterMailedCode } from '../support/app/auth-actions';
 import { renderApp } from '../support/app/render-app';
 import { enterText, pressButton, pressTab } from '../support/app/user-actions';
 import { createId } from '../support/ids';
-import { createDog, createOwner } from '../support/owners';
+import { createDog, createOwner, createOwnerWithoutProof } from '../support/owners';
 import { getWrongCode, readSignInCode } from '../support/sign-in-code';
 
 const NEW_PASSWORD = 'correct horse battery';
 
 function findTabs() {
   return screen.findByRole('button', { name: 'Community' });
-}
-
-async function createOwnerWithoutProof() {
-  const owner = await createOwner();
-  await getAdminAuth().setCustomUserClaims(owner.uid, null);
-  return owner;
 }
 
 async function requestCode(email: string): Promise<string> {

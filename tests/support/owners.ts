@@ -11,7 +11,7 @@ import type { z } from 'zod';
 import { callFunction } from '../../apps/mobile/lib/firebase/call-function';
 import type { FirebaseClient } from '../../apps/mobile/lib/firebase/client';
 import { createVerifiedUser } from '../../dev/seed/verified-user';
-import { writeDocument } from './admin';
+import { getAdminAuth, writeDocument } from './admin';
 import { buildDog, buildProfile, buildSettings } from './documents';
 import { createSignedOutClient } from './firebase-client';
 import { createId } from './ids';
@@ -76,4 +76,11 @@ export function createFriendship(requester: OwnerIdentity, addressee: OwnerIdent
 
 export function createBlock(blocker: OwnerIdentity, blocked: OwnerIdentity) {
   return writeDocument(blockCollection, buildBlock(blocker.uid, blocked.uid, Date.now()));
+}
+
+/** Onboarded, with Firebase's `emailVerified` flag, as an account of format version 1. */
+export async function createOwnerWithoutProof(): Promise<TestOwner> {
+  const owner = await createOwner();
+  await getAdminAuth().setCustomUserClaims(owner.uid, null);
+  return owner;
 }

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { noop } from 'es-toolkit/function';
 
-/** For each fault that can strike a step. */
+/** For each fault that can be injected into a step. */
 const FAULT_PROBABILITY = 0.02;
 const CRASHES = ['crash-before', 'crash-after'] as const;
 const REQUEST_FAULTS = ['disconnection', 'lost-reply', ...CRASHES] as const;

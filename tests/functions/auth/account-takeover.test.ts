@@ -13,7 +13,7 @@ import { getAdminAuth, getAdminDb } from '../../support/admin';
 import { fetchDocumentAs } from '../../support/client-reads';
 import { createSignedOutClient } from '../../support/firebase-client';
 import { createId } from '../../support/ids';
-import { createOwner, type TestOwner } from '../../support/owners';
+import { createOwner, createOwnerWithoutProof, type TestOwner } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
 import { createEmail, proveMailbox, requestCode, verifyCode } from './code-sign-in';
 
@@ -36,13 +36,6 @@ async function signIn(email: string, password: string) {
   const firebase = createSignedOutClient();
   const { user } = await signInWithEmailAndPassword(firebase.auth, email, password);
   return { firebase, user };
-}
-
-/** Onboarded, with Firebase's `emailVerified` flag, as an account of format version 1. */
-async function createOwnerWithoutProof(): Promise<TestOwner> {
-  const owner = await createOwner();
-  await getAdminAuth().setCustomUserClaims(owner.uid, null);
-  return owner;
 }
 
 afterEach(() => jest.restoreAllMocks());

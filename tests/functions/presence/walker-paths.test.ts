@@ -31,7 +31,7 @@ function findParkRoute(avoidedPoints: AvoidedPoint[] = []) {
 }
 
 /** The dogs at a random time, each owner with a random offset. */
-function drawActiveDogs(seed: number): ActiveDog[] {
+function sampleActiveDogs(seed: number): ActiveDog[] {
   const random = createSeededRandom(seed);
   const timestamp = DAY_MS * random();
   return paths.flatMap(({ owner, polyline }) => {
@@ -43,7 +43,7 @@ function drawActiveDogs(seed: number): ActiveDog[] {
   });
 }
 
-const samples = range(200).map(drawActiveDogs);
+const samples = range(200).map(sampleActiveDogs);
 const route = findParkRoute();
 
 test('keeps every walker out of their privacy zone', () => {

@@ -15,7 +15,7 @@ import { USER_DATA_HANDLERS } from './user-data-handlers';
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 /** Longer than any request, trigger or signed upload that began before the deletion can last. */
 const SECOND_PASS_DELAY_MS = HOUR_MS;
-/** Longer than a function can run, so that no two work on the same deletion at once. */
+/** Longer than a function can run, so that two invocations never process one deletion at once. */
 const LEASE_DURATION_MS = 10 * MINUTE_MS;
 /** One day less than the 30 that users are promised, which leaves time to retry a failed pass. */
 const REPORT_RETENTION_MS = 29 * DAY_MS;

@@ -4,7 +4,7 @@ import { revokeIdTokens } from '../core/session-revocation';
 import { removeAllPushTokens } from '../notifications/push-tokens';
 import { endSharing } from '../presence/end-sharing';
 
-/** Ends every session, stops pushes and takes the user off the map. The Auth user may be absent. */
+/** Revokes every session, stops pushes and deletes Presence. The Auth user may be absent. */
 export async function endSessions(context: ServerContext, uid: string): Promise<void> {
   // The extra second also ends a session that began in the current one.
   await revokeIdTokens({ ...context, now: Date.now() + SECOND_MS }, uid);

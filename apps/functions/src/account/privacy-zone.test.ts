@@ -5,10 +5,10 @@ import { choosePrivacyZoneCenter, isNearHome } from './privacy-zone';
 const CELL_CORNER = { lat: -34.90499, lng: -56.15499 };
 const homeArea = roundPoint(CELL_CORNER, 0.01);
 
-test('a home in the corner of its cell is hidden within 200 m, whatever the draw', () => {
-  const drawArbitrary = fc.nat(999).map((value) => value / 1000);
-  const property = fc.property(drawArbitrary, fc.nat(359), (draw, bearingDeg) => {
-    const privacyZoneCenter = choosePrivacyZoneCenter(CELL_CORNER, undefined, () => draw);
+test('a home in the corner of its cell is hidden within 200 m, for any random sample', () => {
+  const sampleArbitrary = fc.nat(999).map((value) => value / 1000);
+  const property = fc.property(sampleArbitrary, fc.nat(359), (sample, bearingDeg) => {
+    const privacyZoneCenter = choosePrivacyZoneCenter(CELL_CORNER, undefined, () => sample);
     const point = movePoint(CELL_CORNER, 200, bearingDeg);
 
     expect(isNearHome(point, { privacyZoneCenter, homeArea })).toBe(true);

@@ -14,7 +14,7 @@ const homeSchema = z.object({
   /** The tiles of `homeArea`, for finding nearby owners. */
   tileIds: z.array(z.string()),
   privacyZoneCenter: pointSchema,
-  /** The secret direction around which every Presence offset of this user is drawn. */
+  /** The secret bearing around which every Presence offset of this user is sampled. */
   offsetBearingDeg: z.number(),
   /** The public location of this user's posts, circles, sitting requests and listings. */
   district: z.object({ name: z.string().nullable(), center: pointSchema }),
@@ -25,7 +25,7 @@ export type Home = z.infer<typeof homeSchema>;
 export const homeCollection = defineCollection('homes', homeSchema);
 
 /**
- * Draws a centre uniformly within 100 m of `selectedPoint`. A `currentCenter` that is still that
+ * Samples a centre uniformly within 100 m of `selectedPoint`. A `currentCenter` that is still that
  * close is kept, because the intersection of several zones would narrow down the home.
  */
 export function choosePrivacyZoneCenter(

@@ -77,7 +77,7 @@ async function planFirstProof(
   const hasPassword = user.providerData.some(({ providerId }) => providerId === 'password');
   if (hasPassword && newPassword === undefined) throw new CallableError('password-required');
 
-  // With no data to keep, a new uid leaves nothing to whoever registered the address.
+  // The account has no data, so a new uid denies all access to whoever registered the address.
   const profile = await getDocumentRef(db, profileCollection, uid).get();
   if (!profile.exists) return planNewAccount(auth, request, () => auth.deleteUser(uid));
 

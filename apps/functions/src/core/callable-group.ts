@@ -15,7 +15,7 @@ import {
 import type { Callable } from './callable';
 import { hasGrpcStatus } from './firestore';
 
-/** Bounds the bill. An instance serves 80 calls at once. */
+/** Limits the cost. An instance serves 80 concurrent calls. */
 const MAX_INSTANCES: Record<CallableGroup, number> = { api: 10, presence: 10, routing: 5 };
 
 const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {

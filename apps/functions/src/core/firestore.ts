@@ -12,6 +12,9 @@ import type {
 } from 'firebase-admin/firestore';
 import { parseDocument, skipIfInvalid } from './parse-document';
 
+/** Firestore's limit on the values of one `in` filter. */
+export const MAX_IN_FILTER_LENGTH = 30;
+
 const PAGE_SIZE = 300;
 
 /** `data()` of each snapshot parses the document, and throws when it is invalid. */

@@ -11,13 +11,17 @@ import { walkSummaryCollection } from '@crosspaws/domain/planned-walks/planned-w
 import { chunk, flatMapAsync, sortBy, uniq } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
-import { fetchByIds, getCollection, iteratePages, listData, queryByField } from '../core/firestore';
+import {
+  fetchByIds,
+  getCollection,
+  iteratePages,
+  listData,
+  queryByField,
+  MAX_IN_FILTER_LENGTH,
+} from '../core/firestore';
 import { fetchFriendIds } from '../friends/friend-queries';
 import { fetchBlockedUids } from '../moderation/block-queries';
 import { enforceAreaLimit } from '../presence/area-limit';
-
-/** Firestore's limit on the values of one `in` filter. */
-const MAX_IN_FILTER_LENGTH = 30;
 
 /** The first `limit` unfinished matches of `query` that pass `isVisible`. */
 async function fetchUpcoming<T extends Gathering>(

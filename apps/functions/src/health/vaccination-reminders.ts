@@ -48,7 +48,7 @@ function getCauseId({ id, dueAt }: Pick<Vaccination, 'id' | 'dueAt'>): string {
   return `${id}/${dueAt}`;
 }
 
-/** True on every day up to `dueAt`, so that a later run makes up for a missed one. */
+/** True on every day up to `dueAt`, so that a later run sends the reminder of a missed run. */
 function isReminderTime(dueAt: string, { timeZone }: Settings, now: number): boolean {
   const localTime = toLocalTime(now, timeZone);
   const localHour = new Date(localTime).getUTCHours();

@@ -16,12 +16,11 @@ import {
   getDocumentRef,
   listData,
   queryByField,
+  MAX_IN_FILTER_LENGTH,
 } from '../core/firestore';
 import { hashText } from '../core/hash';
 
 const MAX_DEVICE_COUNT = 10;
-/** Firestore's limit on the values of one `in` filter. */
-const MAX_FILTER_VALUE_COUNT = 30;
 /** Firebase Authentication's limit for one `getUsers` call. */
 const MAX_USER_LOOKUP_COUNT = 100;
 
@@ -76,7 +75,7 @@ export function removeAllPushTokens(db: Firestore, ownerId: string): Promise<voi
 
 export function listPushTokens(db: Firestore, ownerIds: string[]): Promise<StoredPushToken[]> {
   const tokens = getCollection(db, pushTokenCollection);
-  return flatMapAsync(chunk(ownerIds, MAX_FILTER_VALUE_COUNT), async (filterValues) =>
+  return flatMapAsync(chunk(ownerIds, MAX_IN_FILTER_LENGTH), async (filterValues) =>
     listData(await tokens.where('ownerId', 'in', filterValues).get()),
   );
 }

@@ -2,10 +2,7 @@ import { getMixedZoomTileIds, MAX_QUERY_TILE_COUNT, type Area } from '@crosspaws
 import { FINEST_PRESENCE_ZOOM, presenceCollection } from '@crosspaws/domain/presence/presence';
 import { chunk } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import { getCollection, listData } from '../core/firestore';
-
-/** Firestore's limit on the values of one `in` filter. */
-const MAX_QUERY_OWNER_COUNT = 30;
+import { getCollection, listData, MAX_IN_FILTER_LENGTH } from '../core/firestore';
 
 /** A superset of the Presence in `areas`. The viewer's own would add a billed read to each search. */
 export function listAreaPresenceQueries(db: Firestore, viewerId: string, areas: Area[]) {
@@ -21,7 +18,7 @@ export function listAreaPresenceQueries(db: Firestore, viewerId: string, areas: 
 }
 
 export function listOwnerPresenceQueries(db: Firestore, ownerIds: string[]) {
-  return chunk(ownerIds, MAX_QUERY_OWNER_COUNT).map((ids) =>
+  return chunk(ownerIds, MAX_IN_FILTER_LENGTH).map((ids) =>
     getCollection(db, presenceCollection).where('ownerId', 'in', ids),
   );
 }

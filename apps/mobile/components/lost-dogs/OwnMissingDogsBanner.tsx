@@ -10,7 +10,7 @@ import { DogPortrait } from '../dogs/DogPortrait';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 
-/** Keeps the user's open reports one tap from the map, wherever the map is. */
+/** Links to the user's open reports from the map, regardless of its viewport. */
 export function OwnMissingDogsBanner() {
   const { t } = useTranslation('lost-dogs');
   const { colors } = useTheme();

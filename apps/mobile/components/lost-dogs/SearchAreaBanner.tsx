@@ -21,7 +21,9 @@ interface SearchAreaBannerProps {
   walkStartedAt: number;
 }
 
-/** Feeds the running walk with the open reports, and shows those whose search area it has entered. */
+/**
+ * Passes the open reports to the running walk, and shows those whose search area it has entered.
+ */
 export function SearchAreaBanner({ walkStartedAt }: SearchAreaBannerProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();

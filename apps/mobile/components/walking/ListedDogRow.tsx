@@ -7,11 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatLength } from '../../lib/i18n/format';
 import { formatCrossing, formatRelation } from '../../lib/walking/forecast-text';
 import { formatWalkingTime } from '../../lib/walking/guidance-text';
-import { DogPortrait } from '../dogs/DogPortrait';
-import { TemperamentTag } from '../dogs/TemperamentTag';
-import { FriendMark } from '../friends/FriendMark';
+import { ActiveDogRow } from '../presence/ActiveDogRow';
 import { AppText } from '../ui/AppText';
-import { ListRow } from '../ui/ListRow';
 
 interface ListedDogRowProps {
   listedDog: ForecastDog | MayCrossDog;
@@ -46,18 +43,10 @@ export function ListedDogRow({ listedDog, isMarked, onSelect }: ListedDogRowProp
   ];
 
   return (
-    <ListRow
-      isFlush
-      title={dog.name}
-      titleAccessory={
-        <>
-          {temperament && <TemperamentTag temperament={temperament} />}
-          {dog.isFriend && <FriendMark />}
-        </>
-      }
+    <ActiveDogRow
+      dog={dog}
       subtitle={details.join(' · ')}
       label={compact(labelParts).join(', ')}
-      leading={<DogPortrait dog={dog} />}
       trailing={
         reach && (
           <View aria-hidden style={styles.reach}>
@@ -66,7 +55,7 @@ export function ListedDogRow({ listedDog, isMarked, onSelect }: ListedDogRowProp
           </View>
         )
       }
-      onPress={() => onSelect(dog.id)}
+      onSelect={onSelect}
     />
   );
 }

@@ -83,7 +83,7 @@ export function useMapCamera(options: CameraOptions) {
   const camera = getCamera();
   return {
     camera,
-    // A camera that follows a walker never comes to rest.
+    // A camera that follows a walker never becomes idle.
     viewport: camera?.type === 'center' ? camera : restingViewport,
     isFollowing: override === null,
     suspendFollowing: () => setOverride('gesture'),

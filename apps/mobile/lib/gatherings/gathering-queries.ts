@@ -1,7 +1,6 @@
 import type { Collection } from '@crosspaws/domain/core/collection';
 import { HOUR_MS } from '@crosspaws/domain/core/time';
 import {
-  getAreaRevisionId,
   listNearbyGatheringsContract,
   MAX_AGENDA_LIMIT,
   type GatheringKind,
@@ -9,10 +8,9 @@ import {
 import type { Gathering } from '@crosspaws/domain/gatherings/gathering';
 import { toPoint } from '@crosspaws/domain/geo/point';
 import { getCoveringTileIds, type Area } from '@crosspaws/domain/geo/tiles';
-import { uniq } from 'es-toolkit/array';
 import { callFunction } from '../firebase/call-function';
 import type { Filter, ListQuery } from '../firebase/live-query';
-import { listenToSummaries } from './summary-listener';
+import { listAreaRevisionIds, listenToSummaries } from './summary-listener';
 
 export const GATHERING_PAGE_SIZE = 50;
 
@@ -57,7 +55,7 @@ export function getNearbySummariesQuery<T extends Gathering>(
       const input = { kind, center: toPoint(area.center), radiusM: area.radiusM, limit };
       const request = {
         key: [kind, tileIds, limit],
-        revisionIds: [context.uid, ...uniq(tileIds.map((id) => getAreaRevisionId(kind, id)))],
+        revisionIds: listAreaRevisionIds(context.uid, kind, tileIds),
         fetchIds: () =>
           callFunction(context.services.firebase, listNearbyGatheringsContract, input),
       };

@@ -1,7 +1,12 @@
 import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
-import { agendaRevisionCollection } from '@crosspaws/domain/gatherings/agenda';
+import {
+  agendaRevisionCollection,
+  getAreaRevisionId,
+  type AreaListKind,
+} from '@crosspaws/domain/gatherings/agenda';
 import { QueryObserver, type QueryClient, type QueryObserverResult } from '@tanstack/react-query';
+import { uniq } from 'es-toolkit/array';
 import { createDocumentSet } from '../firebase/document-set';
 import { toCallableError } from '../firebase/errors';
 import type {
@@ -23,6 +28,11 @@ interface IdRequest {
 }
 
 type IdResult = QueryObserverResult<{ ids: string[] }>;
+
+/** The `revisionIds` of a list of `kind` that covers `tileIds`. */
+export function listAreaRevisionIds(uid: string, kind: AreaListKind, tileIds: string[]): string[] {
+  return [uid, ...uniq(tileIds.map((tileId) => getAreaRevisionId(kind, tileId)))];
+}
 
 /** A list query: the SDK can take the creation of a document that it saw absent as outdated. */
 function getRevisionQuery(id: string): ListQuery<StoredDocument> {

@@ -1,5 +1,4 @@
 import type { Collection, StoredDocument } from '@crosspaws/domain/core/collection';
-import { getAreaRevisionId } from '@crosspaws/domain/gatherings/agenda';
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { getCoveringTileIds, type Area } from '@crosspaws/domain/geo/tiles';
 import {
@@ -19,10 +18,9 @@ import {
   type Sighting,
   type SightingReporter,
 } from '@crosspaws/domain/lost-dogs/sighting';
-import { uniq } from 'es-toolkit/array';
 import { callFunction } from '../firebase/call-function';
 import type { DocumentQuery, ListQuery } from '../firebase/live-query';
-import { listenToSummaries } from '../gatherings/summary-listener';
+import { listAreaRevisionIds, listenToSummaries } from '../gatherings/summary-listener';
 
 const REPORT_PAGE_SIZE = 50;
 const SIGHTING_PAGE_SIZE = 50;
@@ -52,7 +50,7 @@ export function getNearbyReportsQuery<T extends StoredDocument>(
       const tileIds = getCoveringTileIds(areas);
       const request = {
         key: [kind, tileIds, limit],
-        revisionIds: [context.uid, ...uniq(tileIds.map((id) => getAreaRevisionId(kind, id)))],
+        revisionIds: listAreaRevisionIds(context.uid, kind, tileIds),
         fetchIds: () =>
           callFunction(context.services.firebase, listNearbyReportsContract, {
             kind,

@@ -69,7 +69,7 @@ function isProminent(group: DogGroup, { route, position, priorityDogs }: LayoutO
   return priorityDogs.some(({ ownerId }) => ownerId === group.id);
 }
 
-/** A group of lower rank chooses its space first. */
+/** A group of lower rank is allocated its space first. */
 function getRank(group: DogGroup, options: LayoutOptions): number {
   if (group.id === options.selectedDog?.ownerId) return 0;
   if (group.isCluster) return 3;

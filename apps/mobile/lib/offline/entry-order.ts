@@ -53,7 +53,7 @@ export function findBlockers(
     if (needsCreation(later, earlier, uid)) return true;
     if (isFailed(earlierEntry) || (earlier.isSilent && !later.isSilent)) return false;
 
-    // Behind a failure or an upload, a write waits only where overtaking would change the result.
+    // After a failure or an upload, a write waits only if reordering would change the result.
     const head = getHead(earlierEntry);
     const isStalled = isFailed(head) || isUploading(head);
     if (sharesRecord(later, earlier)) return !isStalled || !editsOtherFields(later, earlier);

@@ -14,7 +14,10 @@ export interface OutboxState {
   entries: OutboxEntry[];
   /** By `sequence`, the entry that a queued entry waits for. */
   blockers: Map<number, OutboxEntry>;
-  /** Confirmed entries whose optimistic updates stay until the listeners have had time to catch up. */
+  /**
+   * Confirmed entries whose optimistic updates stay until the listeners have had time to receive
+   * them.
+   */
   sentEntries: OutboxEntry[];
   /** Entries in an unknown format. They stay on disk for the version that can read them. */
   unreadableCount: number;

@@ -20,7 +20,7 @@ export const entrySchema = z.object({
 
 export type OutboxEntry = z.infer<typeof entrySchema>;
 
-/** These say nothing about the write itself. */
+/** These codes do not indicate that the write itself is invalid. */
 const RETRIED_ERROR_CODES: ErrorCode[] = [
   'unavailable',
   'unexpected',

@@ -23,9 +23,9 @@ const MAX_SPEED_M_PER_S = 5;
 const MAX_UNOBSERVED_RUN_S = 20;
 /** Even a slow walker completes a step in this time. After it, the user is staying. */
 const MAX_STEP_S = 120;
-/** A shorter segment between two rides is the vehicle slowing down and stopping. */
+/** A shorter segment between two rides is treated as the vehicle's deceleration. */
 const MIN_TRANSFER_S = 120;
-/** A shorter segment next to a jump is the vehicle pulling away or braking. */
+/** A shorter segment next to a jump is treated as the vehicle's acceleration or braking. */
 const MAX_RIDE_END_M = 150;
 const MIN_STAY_SAMPLE_COUNT = 6;
 const MIN_PACE_STEP_COUNT = 3;

@@ -64,7 +64,9 @@ function getDistanceToEdgeM(point: Point, start: Point, end: Point): number {
   return Math.hypot(x - fraction * edge.x, y - fraction * edge.y);
 }
 
-/** The sample that adds most to the way from `start` to `end`, unless noise explains it. */
+/**
+ * The sample that adds most length to the path from `start` to `end`, unless that is within noise.
+ */
 export function findCorner(start: Point, samples: Sample[], end: Point): Sample | undefined {
   const candidates = samples.filter(
     (sample) =>
@@ -74,7 +76,7 @@ export function findCorner(start: Point, samples: Sample[], end: Point): Sample 
   return maxBy(candidates, (sample) => getDistanceM(start, sample) + getDistanceM(sample, end));
 }
 
-/** Extends both legs of `corner` by what averaging took from them. */
+/** Extends both legs of `corner` by the length that averaging removed. */
 export function sharpenCorner(start: Point, corner: Point, end: Point): Point {
   const extendedCorner = movePoint(corner, CORNER_ROUNDING_M, getBearingDeg(start, corner));
   return movePoint(extendedCorner, CORNER_ROUNDING_M, getBearingDeg(end, corner));

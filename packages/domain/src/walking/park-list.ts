@@ -6,9 +6,9 @@ import { isInsideRing } from './park-dogs';
 import { listPolylineMatches } from './polyline';
 import type { Park } from './route';
 
-/** Added to every distance, so that being next door does not put a tiny square first. */
+/** Added to every distance, so that a tiny park at a near-zero distance does not rank first. */
 const BASE_DISTANCE_M = 200;
-/** A park eight times as large is worth twice the distance. */
+/** A park with eight times the area ranks equally at twice the distance. */
 const AREA_EXPONENT = 1 / 3;
 const MIN_RANKED_AREAS_M2 = { park: 200, dogPark: 100_000 };
 /** One walk covers no more than this. */

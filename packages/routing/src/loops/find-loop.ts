@@ -18,13 +18,13 @@ const ROUNDS = [
   { outwardShare: 0.45, rotation: 0.25 },
   { outwardShare: 0.55, rotation: 0.75 },
 ];
-/** A loop that is this far from the length is still better than going out and back. */
+/** Up to this error in length, a loop is preferred to an out-and-back route. */
 const MAX_FALLBACK_LENGTH_ERROR = 0.25;
 /** A loop from a long dead end has to repeat it. Going out and back repeats half. */
 const MAX_REPEATED_SHARE = 0.35;
 /** Another loop may repeat this much more than the one that repeats least. */
 const MAX_EXTRA_REPEATED_SHARE = 0.03;
-/** Two routes that have more of their length in common are the same to a walker. */
+/** Two routes that share more of their length count as duplicates. */
 const MAX_COMMON_SHARE = 0.7;
 
 interface Candidate {

@@ -8,7 +8,7 @@ import { removeSpurs } from './path-shape';
 /** A detour leaves and rejoins the path about this far from a dog, where the streets allow. */
 const MARGIN_M = 200;
 const MAX_PIECE_LENGTH_M = 800;
-/** Together, the detours shorten a path by at most the larger of these, so they cannot cut home. */
+/** The detours shorten a path by at most the larger of these in total, which preserves the loop. */
 const MAX_SHORTCUT = { lengthM: 250, share: 0.12 };
 /** The added cost of a metre on another part of the path, which would be walked twice. */
 const REPEAT_PENALTY = 3;
@@ -84,7 +84,7 @@ function reroutePiece(
   );
   // Walking back over a neighbouring piece makes a spur, which is removed from both.
   const lengthM = getPathLengthM(graph, detour) - 2 * sumBy(detour, getRepeatedM);
-  // The walker asked for this length, so a shortcut has to be worth as much as a longer way.
+  // The length was requested, so a metre removed costs as much as a metre added.
   const gain = penalty - sum(listPenalties(graph, detour, getPenalty));
   if (gain <= Math.abs(lengthM - getPathLengthM(graph, piece))) return piece;
   if (lengthM >= minLengthM) return detour;
@@ -101,7 +101,7 @@ function reroutePiece(
   return [first, ...middle, last];
 }
 
-/** Keeps to `path`, apart from a way around each stretch that `getPenalty` charges for. */
+/** Follows `path`, with a detour around each part for which `getPenalty` is positive. */
 export function addLocalDetours(graph: WalkingGraph, path: Path, getPenalty: StepPenalty): Path {
   const steps: Step[] = [];
   const pathEdges = new Set(path.map(({ edge }) => edge));

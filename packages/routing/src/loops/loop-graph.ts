@@ -1,13 +1,13 @@
 import { memoize } from 'es-toolkit';
 import { EDGE_CLASSES, type WalkingGraph } from '../region/graph';
 
-/** A loop has nowhere to be, so it weighs what suits a dog more than a route to a place does. */
+/** A loop has no destination, so the suitability of a way has more weight than in other routes. */
 const PREFERENCE_EXPONENT = 3;
 /** Leaves a metre of a quiet street at a cost of 1. */
 const QUIET_STREET_FACTOR = 1.1;
 const PARK_MULTIPLIER = 0.6;
 
-/** `graph` with the edge costs of a walk for its own sake. A park costs less than its length. */
+/** `graph` with the edge costs for a loop. An edge in a park costs less than its length. */
 export const getLoopGraph = memoize((graph: WalkingGraph): WalkingGraph => {
   const edgeCostsM = graph.edgeLengthsM.map((lengthM, edge) => {
     if (lengthM === 0) return 0;

@@ -4,12 +4,12 @@ import type { Step } from '../router/path';
 
 const NO_EDGE = -1;
 
-/** A node that a tree grows from, with the walk that has led to it. */
+/** A source node of the tree, with the length and the cost of the path to it. */
 export interface Root {
   node: number;
   lengthM: number;
   costM: number;
-  /** Takes the place of `costM` when the tree chooses between roots. */
+  /** Replaces `costM` when the roots are compared. */
   priority: number;
 }
 

@@ -106,7 +106,7 @@ function groupNodesBySector(
 }
 
 /**
- * The pleasantest path of about `distanceM` into each sector of the compass that has streets.
+ * The best-scoring path of about `distanceM` into each sector of the compass that has streets.
  * `rotation` turns the sectors by a share of their width.
  */
 export function listOutwardPaths(
@@ -129,7 +129,7 @@ export function listOutwardPaths(
     .map((node) => traceFromSource(problem, tree, node));
 }
 
-/** Into each sector, the pleasantest path of at least `distanceM`, or else the longest one. */
+/** Into each sector, the best-scoring path of at least `distanceM`, or else the longest one. */
 export function listFarthestPaths(problem: LoopProblem, distanceM: number): Path[] {
   const tree = growHomeTree(problem, distanceM);
   const selectEnd = (nodes: number[]) =>

@@ -20,7 +20,7 @@ export function isPark({ leisure, landuse }: OsmTags): boolean {
 }
 
 export function isOpenPark(tags: OsmTags): boolean {
-  // An owner may well pay for a dog park, so it stays a destination.
+  // A dog park that charges a fee remains a destination.
   if (tags.leisure === 'dog_park') return !isAccessDenied(tags);
   return isPark(tags) && !isClosedArea(tags);
 }

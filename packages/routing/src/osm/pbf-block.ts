@@ -109,8 +109,8 @@ function decodeRelation(block: Block, pbf: Pbf): OsmRelation {
 }
 
 /**
- * Hands over each element as soon as it is decoded. `osm-pbf-parser-node` returns a
- * block's 8,000 elements together, which outlive the young generation and fill the heap.
+ * Emits each element as soon as it is decoded. `osm-pbf-parser-node` returns a block's 8,000
+ * elements together, which outlive the young generation and fill the heap.
  */
 export function decodeBlock(bytes: Uint8Array, visitors: ElementVisitors): void {
   const { visitNode, visitWay, visitRelation } = visitors;
