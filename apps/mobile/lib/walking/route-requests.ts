@@ -2,8 +2,17 @@ import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import { addLastStretch } from '@crosspaws/domain/walking/arrival';
 import type { LegDestination } from '@crosspaws/domain/walking/destination';
-import { listAvoidedPoints, type DetourRequest } from '@crosspaws/domain/walking/detour';
-import { getRouteContract, type AvoidedPoint, type Route } from '@crosspaws/domain/walking/route';
+import {
+  getCurrentRoute,
+  listAvoidedPoints,
+  type DetourRequest,
+} from '@crosspaws/domain/walking/detour';
+import {
+  getRouteContract,
+  type AvoidedPoint,
+  type CurrentRoute,
+  type Route,
+} from '@crosspaws/domain/walking/route';
 import { listViaPoints } from '@crosspaws/domain/walking/via-points';
 import type { z } from 'zod';
 import { getOwnPaceMPerS } from '../../stores/walk-history-store';
@@ -24,7 +33,7 @@ export async function fetchRoute(
   context: UserContext,
   origin: Point,
   destination: LegDestination,
-  options?: { avoidedPoints: AvoidedPoint[]; paceMPerS: number },
+  options?: { avoidedPoints: AvoidedPoint[]; paceMPerS: number; currentRoute?: CurrentRoute },
 ): Promise<Route> {
   const { loop, parkId } = destination;
   const route = await requestRoute(context, {
@@ -47,7 +56,10 @@ export function fetchAvoidingRoute(
 ): Promise<Route> {
   const { route, progressM, position, paceMPerS } = request;
   const options = { avoidedPoints: listAvoidedPoints(request, dogs), paceMPerS };
-  if (!destination.loop) return fetchRoute(context, position, destination, options);
+  if (!destination.loop) {
+    const currentRoute = getCurrentRoute(request);
+    return fetchRoute(context, position, destination, { ...options, currentRoute });
+  }
   return requestRoute(context, {
     origin: toPoint(position),
     destination: route.polyline[route.polyline.length - 1],

@@ -1,28 +1,19 @@
 import { z } from 'zod';
 import { getDistanceM, pointSchema, toPoint, type Point } from '../geo/point';
 import { isInArea, type Area } from '../geo/tiles';
-import { getCorridorAreas, getPolylineLengthM, listPolylineMatches } from '../walking/polyline';
-import { MAX_ROUTE_DISTANCE_M } from '../walking/route';
+import { getCorridorAreas, listPolylineMatches } from '../walking/polyline';
+import { polylineSchema } from '../walking/route';
 
 export const MAX_RADIUS_M = 5000;
 /** The running walk's route, and a previewed route with its detour. */
 const MAX_ROUTE_COUNT = 3;
-const MAX_ROUTE_POINT_COUNT = 5000;
-/** A detour can be longer than the longest direct route. */
-const MAX_ROUTE_LENGTH_M = 1.5 * MAX_ROUTE_DISTANCE_M;
 /** The 100 m crossing corridor, plus what a dog walks between two requests. */
 export const MIN_ROUTE_MARGIN_M = 130;
 /** Covers the parallel streets that a detour may take, and the dogs that may cross from them. */
 export const DETOUR_MARGIN_M = 350;
-export const MAX_ROUTE_MARGIN_M = 600;
+const MAX_ROUTE_MARGIN_M = 600;
 /** How far the viewer can move before a result no longer describes their surroundings. */
 export const MAX_CENTER_DRIFT_M = 100;
-
-const polylineSchema = z
-  .array(pointSchema)
-  .min(2)
-  .max(MAX_ROUTE_POINT_COUNT)
-  .pipe(z.custom<Point[]>().refine((points) => getPolylineLengthM(points) <= MAX_ROUTE_LENGTH_M));
 
 /** Where a viewer looks for dogs. `center` is their true position: never store or log it. */
 export const presenceScopeSchema = z.strictObject({

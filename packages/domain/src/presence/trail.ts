@@ -5,7 +5,7 @@ import { pointSchema } from '../geo/point';
 
 /** Four update intervals, plus the variation in their delivery. */
 const MAX_TRAIL_AGE_MS = 85 * SECOND_MS;
-const MAX_TRAIL_POINT_COUNT = 10;
+export const MAX_TRAIL_POINT_COUNT = 10;
 
 /** A shared point. `recordedAt` is on the server's clock. */
 export const trailPointSchema = pointSchema.extend({ recordedAt: timestampSchema });

@@ -1,6 +1,6 @@
 import { getDistanceM, type Point } from '../geo/point';
 import type { ActiveDog } from '../presence/presence';
-import { listPolylineMatches, type PolylineMatch } from './polyline';
+import { listUnorderedMatches, type PolylineMatch } from './polyline';
 import { PROXIMITY_RADIUS_M } from './proximity';
 import { getRoutePaceMPerS, WALKING_SPEED_M_PER_S, type Route } from './route';
 
@@ -34,6 +34,11 @@ function compareListedDogs(first: ListedDog, second: ListedDog): number {
   return Number(first.isPassed) - Number(second.isPassed) || first.distanceM - second.distanceM;
 }
 
+function isBetterMatch(match: PolylineMatch, other: PolylineMatch): boolean {
+  const isTie = Math.abs(match.distanceM - other.distanceM) <= TIE_TOLERANCE_M;
+  return isTie ? match.offsetM < other.offsetM : match.distanceM < other.distanceM;
+}
+
 /** The match nearest to `point` from `fromM` on. Of equally near matches, the earliest. */
 export function findRouteMatch(
   polyline: Point[],
@@ -42,9 +47,8 @@ export function findRouteMatch(
   fromM: number,
 ): PolylineMatch | undefined {
   let nearestMatch: PolylineMatch | undefined;
-  for (const match of listPolylineMatches(polyline, point, { radiusM, fromM })) {
-    if (match.distanceM < (nearestMatch?.distanceM ?? Infinity) - TIE_TOLERANCE_M)
-      nearestMatch = match;
+  for (const match of listUnorderedMatches(polyline, point, { radiusM, fromM })) {
+    if (!nearestMatch || isBetterMatch(match, nearestMatch)) nearestMatch = match;
   }
   return nearestMatch;
 }
@@ -62,7 +66,7 @@ function locateDog(
 
   const distanceM = getDistanceM(position, dog);
   if (distanceM > PROXIMITY_RADIUS_M) return null;
-  const isPassed = listPolylineMatches(polyline, dog, { radiusM, toM: progressM }).length > 0;
+  const isPassed = listUnorderedMatches(polyline, dog, { radiusM, toM: progressM }).length > 0;
   return isPassed ? { ...createListedDog(dog, distanceM), isPassed } : null;
 }
 

@@ -14,6 +14,7 @@ import { toPoint } from '../geo/point';
 import { getAvoidance, type Avoidance } from './avoidance';
 import {
   evaluateDetour,
+  getCurrentRoute,
   isDetourWorthRequesting,
   listAvoidedPoints,
   listUnavoidedDogs,
@@ -110,6 +111,16 @@ test('a small gain does not pay for a long detour', () => {
   expect(
     evaluateDetour(REQUEST, [{ ...REACTIVE_DOG, ...buildPoint(-140, 300) }], SIDE_ROUTE),
   ).toBeNull();
+});
+
+test("the router's rejection overrides a gain by straight-line prediction", () => {
+  expect(evaluateDetour(REQUEST, DOGS, { ...SIDE_ROUTE, isClearGain: false })).toBeNull();
+});
+
+test('the current route omits an off-street last stretch', () => {
+  const route = { ...STRAIGHT_ROUTE, lastStretchM: 600 };
+
+  expect(getCurrentRoute({ ...REQUEST, route }).polyline.at(-1)).toEqual(buildPoint(0, 400));
 });
 
 describe('after many route changes', () => {

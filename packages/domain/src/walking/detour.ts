@@ -1,4 +1,4 @@
-import { sortBy, windowed } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
 import { MINUTE_MS, SECOND_MS } from '../core/time';
 import { getDistanceM, type Point } from '../geo/point';
 import type { ActiveDog } from '../presence/presence';
@@ -6,20 +6,16 @@ import { MIN_OFFSET_M } from '../presence/sharing';
 import { isWarningDog, shouldAvoidDog, type Avoidance } from './avoidance';
 import { listCrossedDogs } from './crossed-dogs';
 import { forecastRouteDogs, type DogForecast, type RouteSituation } from './dog-forecast';
-import { createExposureField, getExposureCostM } from './exposure';
+import { createExposureField, getLineExposureM } from './exposure';
 import { toMovingPoint } from './motion';
 import { getDisplacement, getPointAtOffset, listPolylineMatches, splitPolyline } from './polyline';
 import { getRouteGuidance } from './progress';
-import { MAX_AVOIDED_POINT_COUNT, type AvoidedPoint, type Route } from './route';
+import { MAX_AVOIDED_POINT_COUNT, type AvoidedPoint, type CurrentRoute, type Route } from './route';
+import { getRequiredGainM, isClearGain } from './route-gain';
 
 /** The user and the dogs each move about 25 m in this time, and each dog shares a new point. */
 export const DETOUR_CHECK_INTERVAL_MS = 20 * SECOND_MS;
 
-// Exposures and gains are in metres of walking. One certain close pass is worth about 700.
-const MIN_GAIN_M = 55;
-const MIN_GAIN_SHARE = 0.05;
-/** Multiplied by the square of the number of recent changes, so that the route cannot oscillate. */
-const GAIN_PER_CHANGE_M = 6;
 const RECENT_CHANGE_WINDOW_MS = 20 * MINUTE_MS;
 /** The dog that caused a detour often turns off, which makes a shorter route clear again. */
 const REVIEW_WINDOW_MS = 3 * MINUTE_MS;
@@ -51,13 +47,11 @@ export interface Detour {
  */
 function selectDogsToAvoid(request: DetourRequest, dogs: ActiveDog[]): ActiveDog[] {
   const { route, position, avoidance } = request;
-  const candidates = sortBy(
-    dogs.filter((dog) => shouldAvoidDog(dog, avoidance)),
-    [(dog) => getDistanceM(position, dog)],
-  );
+  const candidates = dogs.filter((dog) => shouldAvoidDog(dog, avoidance));
   if (candidates.length <= MAX_AVOIDED_POINT_COUNT) return candidates;
   const crossedDogs = listCrossedDogs(route, candidates, request).map(({ dog }) => dog);
-  return [...new Set([...crossedDogs, ...candidates])].slice(0, MAX_AVOIDED_POINT_COUNT);
+  const nearestDogs = sortBy(candidates, [(dog) => getDistanceM(position, dog)]);
+  return [...new Set([...crossedDogs, ...nearestDogs])].slice(0, MAX_AVOIDED_POINT_COUNT);
 }
 
 /** The `avoidedPoints` of `getRoute`. */
@@ -79,30 +73,30 @@ function getExposureM(request: DetourRequest, polyline: Point[], dogs: ActiveDog
   if (avoidedPoints.length === 0) return 0;
   const routeEnd = request.isLoop ? null : route.polyline[route.polyline.length - 1];
   const field = createExposureField({ avoidedPoints, paceMPerS, routeEnd }, projectPoint);
-
-  let offsetM = 0;
-  let exposureM = 0;
-  for (const [start, end] of windowed(polyline.map(projectPoint), 2)) {
-    exposureM += getExposureCostM(field, start, end, offsetM);
-    offsetM += Math.hypot(end[0] - start[0], end[1] - start[1]);
-  }
-  return exposureM;
+  return getLineExposureM(field, polyline.map(projectPoint));
 }
 
 function getRemainingPolyline({ route, progressM }: DetourRequest): Point[] {
   return splitPolyline(route.polyline, progressM).remaining;
 }
 
-function getRequiredGainM({ changeTimes, now }: DetourRequest, exposureM: number): number {
-  const changeCount = changeTimes.filter((time) => now - time < RECENT_CHANGE_WINDOW_MS).length;
-  return MIN_GAIN_M + MIN_GAIN_SHARE * exposureM + GAIN_PER_CHANGE_M * changeCount ** 2;
+/** The `currentRoute` of `getRoute`. Like the router's routes, it has no off-street last stretch. */
+export function getCurrentRoute(request: DetourRequest): CurrentRoute {
+  const { route, progressM, changeTimes, now } = request;
+  const polyline = getRemainingPolyline(request);
+  return {
+    polyline: route.lastStretchM && polyline.length > 2 ? polyline.slice(0, -1) : polyline,
+    hasStarted: progressM > 0,
+    changeCount: changeTimes.filter((time) => now - time < RECENT_CHANGE_WINDOW_MS).length,
+  };
 }
 
 /** False when the remaining route is so clear that no other could be a clear gain. */
 export function isDetourWorthRequesting(request: DetourRequest, dogs: ActiveDog[]): boolean {
-  const exposureM = getExposureM(request, getRemainingPolyline(request), dogs);
+  const currentRoute = getCurrentRoute(request);
+  const exposureM = getExposureM(request, currentRoute.polyline, dogs);
   const hasJustChanged = request.changeTimes.some((time) => request.now - time < REVIEW_WINDOW_MS);
-  return hasJustChanged || exposureM > getRequiredGainM(request, exposureM);
+  return hasJustChanged || exposureM > getRequiredGainM(currentRoute, exposureM);
 }
 
 function listAvoidedDogs(request: DetourRequest, dogs: ActiveDog[], route: Route): ActiveDog[] {
@@ -118,18 +112,21 @@ function listAvoidedDogs(request: DetourRequest, dogs: ActiveDog[], route: Route
 
 /**
  * Compares `route`, the router's reply for `listAvoidedPoints`, with the remaining route. Null
- * unless the exposure that it removes clearly outweighs the length that it adds.
+ * unless it is a clear gain. The router decides that for a route to a destination, because it
+ * predicts the dogs along streets.
  */
 export function evaluateDetour(
   request: DetourRequest,
   dogs: ActiveDog[],
   route: Route,
 ): Detour | null {
-  const { remainingM, remainingS } = getRouteGuidance(request.route, request.progressM);
-  const exposureM = getExposureM(request, getRemainingPolyline(request), dogs);
-  const reductionM = exposureM - getExposureM(request, route.polyline, dogs);
-  const gainM = reductionM - (route.distanceM - remainingM);
-  if (gainM < getRequiredGainM(request, exposureM)) return null;
+  const isAccepted =
+    route.isClearGain ??
+    isClearGain(getCurrentRoute(request), route.polyline, (polyline) =>
+      getExposureM(request, polyline, dogs),
+    );
+  if (!isAccepted) return null;
+  const { remainingS } = getRouteGuidance(request.route, request.progressM);
   return {
     route,
     extraDurationS: Math.max(0, route.durationS - remainingS),

@@ -28,6 +28,8 @@ const MAX_ROUTE_ANGLE_DEG = 45;
 const RADIUS_GROWTH_M_PER_S = 0.15;
 /** The scale over which the offset of a shared point blurs that radius. */
 const RADIUS_SOFTNESS_M = 30;
+/** How long a dog typically keeps to one path. A later approach has less weight in the time. */
+const PATH_PERSISTENCE_S = 250;
 
 /** The line that the user is expected to walk. */
 export interface WalkerPath {
@@ -101,7 +103,8 @@ function evaluateHypothesis(samples: (Vector & { timeS: number })[], hypothesis:
     timeS = sample.timeS;
   }
   const excessM = Math.sqrt(minSquaredDistance) - CROSSING_RADIUS_M - RADIUS_GROWTH_M_PER_S * timeS;
-  return { timeS, score: hypothesis.weight / (1 + Math.exp(excessM / RADIUS_SOFTNESS_M)) };
+  const score = hypothesis.weight / (1 + Math.exp(excessM / RADIUS_SOFTNESS_M));
+  return { timeS, score, timeWeight: score * Math.exp(-timeS / PATH_PERSISTENCE_S) };
 }
 
 /** Returns a function that predicts the user's meeting with a moving dog, up to 8 minutes ahead. */
@@ -118,11 +121,11 @@ export function createMeetingPredictor(path: WalkerPath): (dog: MovingPoint) => 
   return (dog) => {
     const hypotheses = [...listCourseHypotheses(path, dog), ...listRouteHypotheses(path, dog)];
     const results = hypotheses.map((hypothesis) => evaluateHypothesis(samples, hypothesis));
-    const totalScore = sumBy(results, ({ score }) => score);
-    if (totalScore === 0) return { likelihood: 0, timeS: HORIZON_S };
+    const totalTimeWeight = sumBy(results, ({ timeWeight }) => timeWeight);
+    if (totalTimeWeight === 0) return { likelihood: 0, timeS: HORIZON_S };
     return {
-      likelihood: totalScore / sumBy(hypotheses, ({ weight }) => weight),
-      timeS: sumBy(results, ({ score, timeS }) => score * timeS) / totalScore,
+      likelihood: sumBy(results, ({ score }) => score) / sumBy(hypotheses, ({ weight }) => weight),
+      timeS: sumBy(results, ({ timeWeight, timeS }) => timeWeight * timeS) / totalTimeWeight,
     };
   };
 }

@@ -1,8 +1,15 @@
 import { clamp } from 'es-toolkit/math';
 import { z } from 'zod';
 import { MINUTE_MS, SECOND_MS } from '../core/time';
-import { getBearingDeg, getDistanceM, movePoint, toPoint, type Point } from '../geo/point';
-import type { TrailPoint } from '../presence/trail';
+import {
+  getBearingDeg,
+  getDistanceM,
+  movePoint,
+  pointSchema,
+  toPoint,
+  type Point,
+} from '../geo/point';
+import { MAX_TRAIL_POINT_COUNT, type TrailPoint } from '../presence/trail';
 
 /** A shared point that moves faster is in a vehicle, or has jumped. */
 const MAX_SPEED_M_PER_S = 4;
@@ -22,6 +29,8 @@ export const motionSchema = z.object({
   courseDeg: z.number().min(0).max(360),
   /** 0 for a dog that stays put. */
   speedMPerS: z.number().min(0).max(MAX_SPEED_M_PER_S),
+  /** The shared points of a moving dog, oldest first. */
+  trail: z.array(pointSchema).min(2).max(MAX_TRAIL_POINT_COUNT).optional(),
 });
 
 export type Motion = z.infer<typeof motionSchema>;
@@ -49,6 +58,7 @@ export function estimateMotion(trail: TrailPoint[], now: number): Motion | null 
   return {
     courseDeg: getBearingDeg(anchor, last),
     speedMPerS: (distanceM / durationS + TYPICAL_SPEED_M_PER_S) / 2,
+    trail: trail.map(toPoint),
   };
 }
 
@@ -60,5 +70,5 @@ export function toMovingPoint(
   if (!dog.motion?.speedMPerS) return { ...STATIONARY, point: toPoint(dog) };
   const { courseDeg, speedMPerS } = dog.motion;
   const ageS = clamp(now - dog.updatedAt, 0, MAX_AGE_MS) / SECOND_MS;
-  return { courseDeg, speedMPerS, point: movePoint(dog, speedMPerS * ageS, courseDeg) };
+  return { point: movePoint(dog, speedMPerS * ageS, courseDeg), ...dog.motion };
 }

@@ -140,8 +140,8 @@ function matchSegment(segment: Segment, query: Query, fromM: number, toM: number
   return { offsetM, distanceM: Math.sqrt(x * x + y * y) };
 }
 
-/** One match for each segment within `radiusM` of `point`, between two offsets, in offset order. */
-export function listPolylineMatches(
+/** One match for each segment within `radiusM` of `point`, between two offsets, in any order. */
+export function listUnorderedMatches(
   polyline: Point[],
   point: Point,
   { radiusM, fromM = 0, toM = Infinity }: MatchLimits,
@@ -161,14 +161,24 @@ export function listPolylineMatches(
   );
 
   const matches: PolylineMatch[] = [];
-  // A typed array sorts numerically, and much faster than an array with a comparator.
-  for (const index of new Uint32Array(indexes).sort()) {
+  for (const index of indexes) {
     const segment = segments[index];
     if (segment.endM < fromM || segment.startM > toM) continue;
     const match = matchSegment(segment, query, fromM, toM);
     if (match.distanceM <= radiusM) matches.push(match);
   }
   return matches;
+}
+
+/** Like `listUnorderedMatches`, in offset order. */
+export function listPolylineMatches(
+  polyline: Point[],
+  point: Point,
+  limits: MatchLimits,
+): PolylineMatch[] {
+  return listUnorderedMatches(polyline, point, limits).sort(
+    (first, second) => first.offsetM - second.offsetM,
+  );
 }
 
 /** Circles that together contain every point within `marginM` of `polyline`. */

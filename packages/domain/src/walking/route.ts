@@ -4,6 +4,7 @@ import { withErrorCode } from '../core/fields';
 import { pointSchema, type Point } from '../geo/point';
 import { motionSchema } from './motion';
 import { MAX_PACE_M_PER_S, MIN_PACE_M_PER_S } from './pace';
+import { getPolylineLengthM } from './polyline';
 
 export const WALKING_SPEED_M_PER_S = 5000 / 3600;
 export const MAX_ROUTE_DISTANCE_M = 25_000;
@@ -11,6 +12,16 @@ export const MAX_AVOIDED_POINT_COUNT = 200;
 export const MAX_VIA_POINT_COUNT = 150;
 const MIN_LOOP_LENGTH_M = 300;
 const MAX_LOOP_LENGTH_M = 10_000;
+const MAX_ROUTE_POINT_COUNT = 5000;
+/** A detour can be longer than the longest direct route. */
+const MAX_ROUTE_LENGTH_M = 1.5 * MAX_ROUTE_DISTANCE_M;
+
+/** A route's polyline, as a client sends it. */
+export const polylineSchema = z
+  .array(pointSchema)
+  .min(2)
+  .max(MAX_ROUTE_POINT_COUNT)
+  .pipe(z.custom<Point[]>().refine((points) => getPolylineLengthM(points) <= MAX_ROUTE_LENGTH_M));
 
 const turnSchema = z.object({
   direction: z.enum(['straight', 'slight-left', 'left', 'slight-right', 'right', 'u-turn']),
@@ -30,6 +41,8 @@ const routeSchema = z.object({
   isOutAndBack: z.boolean().optional(),
   /** The outer rings of the requested park. A walker inside them has arrived. */
   parkOutline: z.array(z.array(pointSchema)).optional(),
+  /** Set for a request with `currentRoute`: whether this route should replace that one. */
+  isClearGain: z.boolean().optional(),
   /** Set by `addLastStretch`: the length of the final segment, which follows no street. */
   lastStretchM: z.number().optional(),
   /** Set by `retraceTrack`: the polyline is the walker's own track, reversed. */
@@ -69,6 +82,16 @@ const avoidedPointSchema = motionSchema.extend({
 
 export type AvoidedPoint = z.infer<typeof avoidedPointSchema>;
 
+const currentRouteSchema = z.strictObject({
+  /** The part that remains to be walked. */
+  polyline: polylineSchema,
+  hasStarted: z.boolean(),
+  /** How many detours have recently replaced the route of this walk. */
+  changeCount: z.int().min(0),
+});
+
+export type CurrentRoute = z.infer<typeof currentRouteSchema>;
+
 export const loopSchema = z.strictObject({
   lengthM: z.number().min(MIN_LOOP_LENGTH_M).max(MAX_LOOP_LENGTH_M),
   /** 0 is the best loop. Each next value gives another, until they start over. */
@@ -97,6 +120,8 @@ export const getRouteContract = {
           withErrorCode('too-many-avoided-points'),
         )
         .default([]),
+      /** The route to `destination` that the result would replace. Ignored for a loop. */
+      currentRoute: currentRouteSchema.nullish(),
       /** The user's speed, which decides where `avoidedPoints` are when the user gets there. */
       paceMPerS: z.number().min(MIN_PACE_M_PER_S).max(MAX_PACE_M_PER_S).optional(),
     })

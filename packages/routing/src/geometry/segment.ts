@@ -7,8 +7,8 @@ export interface Segment {
   end: Position;
 }
 
-export function getPlanarDistanceM([fromX, fromY]: Position, [toX, toY]: Position): number {
-  return Math.sqrt((toX - fromX) ** 2 + (toY - fromY) ** 2);
+export function getPlanarDistanceM(from: Position, to: Position): number {
+  return Math.sqrt((to[0] - from[0]) ** 2 + (to[1] - from[1]) ** 2);
 }
 
 /** Clockwise from north, in [-180, 180]. */
@@ -22,12 +22,12 @@ export function getTurnAngleDeg(incoming: Segment, outgoing: Segment): number {
   return wrapDegrees(getPlanarBearingDeg(outgoing) - getPlanarBearingDeg(incoming));
 }
 
-function getVector([fromX, fromY]: Position, [toX, toY]: Position): Position {
-  return [toX - fromX, toY - fromY];
+function getVector(from: Position, to: Position): Position {
+  return [to[0] - from[0], to[1] - from[1]];
 }
 
-function getDotProduct([firstX, firstY]: Position, [secondX, secondY]: Position): number {
-  return firstX * secondX + firstY * secondY;
+function getDotProduct(first: Position, second: Position): number {
+  return first[0] * second[0] + first[1] * second[1];
 }
 
 function getCrossProduct([firstX, firstY]: Position, [secondX, secondY]: Position): number {
@@ -35,8 +35,7 @@ function getCrossProduct([firstX, firstY]: Position, [secondX, secondY]: Positio
 }
 
 export function interpolateSegment({ start, end }: Segment, fraction: number): Position {
-  const [east, north] = getVector(start, end);
-  return [start[0] + east * fraction, start[1] + north * fraction];
+  return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
 }
 
 /** The fraction of `segment` that is nearest to `position`, and the distance between them. */

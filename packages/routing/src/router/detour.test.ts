@@ -65,6 +65,50 @@ test.each([
   },
 );
 
+describe('an oncoming dog with a trail', () => {
+  const map = createStreetMap('0,0 1000,0', '0,0 0,90 1000,90 1000,0');
+  const currentRoute = {
+    polyline: ['0,0', '1000,0'].map(parsePoint),
+    hasStarted: true,
+    changeCount: 0,
+  };
+
+  function planPastTrail(northM: number): Route {
+    const trail = [380, 340, 300].map((eastM) => parsePoint(`${eastM},${northM}`));
+    const dog = buildDog(`300,${northM}`, {
+      courseDeg: 270,
+      speedMPerS: 1.1,
+      trail,
+      hasWarning: false,
+    });
+    return map.planRoute('0,0', '1000,0', { avoidedPoints: [dog], currentRoute });
+  }
+
+  test("is avoided when its trail fits the user's street", () => {
+    expect(planPastTrail(-70)).toMatchObject({
+      distanceM: expect.closeTo(1180, 0),
+      isClearGain: true,
+    });
+  });
+
+  test('causes no detour when its trail fits the other street', () => {
+    expect(planPastTrail(130)).toMatchObject({
+      distanceM: expect.closeTo(1000, 0),
+      isClearGain: false,
+    });
+  });
+
+  test('adds only the decision to the reply', () => {
+    expect(Object.keys(planPastTrail(-70))).toEqual([
+      'polyline',
+      'distanceM',
+      'durationS',
+      'turns',
+      'isClearGain',
+    ]);
+  });
+});
+
 test('an unavoidable dog is passed on the furthest street', () => {
   const map = createStreetMap('0,0 1000,0', '0,0 0,90 1000,90 1000,0');
 

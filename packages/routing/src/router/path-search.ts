@@ -124,8 +124,17 @@ function groupArrivalsByNode(search: Search): Map<number | null, Arrival[]> {
   return arrivalsByNode;
 }
 
+/** Skips the queue's entries that a cheaper arrival at the same node has superseded. */
+function popNode(search: Search): number | undefined {
+  for (;;) {
+    const queuedCost = search.queue.peekValue();
+    const node = search.queue.pop();
+    if (node === undefined || queuedCost === estimateTotalCost(search, node)) return node;
+  }
+}
+
 function findBestArrival(search: Search): Arrival {
-  const { queue, labels } = search;
+  const { labels } = search;
   const arrivalsByNode = groupArrivalsByNode(search);
   const best: { arrival?: Arrival; cost: number } = { cost: Infinity };
 
@@ -137,7 +146,7 @@ function findBestArrival(search: Search): Arrival {
   }
 
   compareArrivals(arrivalsByNode.get(null) ?? [], 0, 0);
-  for (let node = queue.pop(); node !== undefined; node = queue.pop()) {
+  for (let node = popNode(search); node !== undefined; node = popNode(search)) {
     if (estimateTotalCost(search, node) >= best.cost) break;
     const arrivals = arrivalsByNode.get(node);
     if (arrivals) compareArrivals(arrivals, labels.costs[node], labels.offsetsM[node]);

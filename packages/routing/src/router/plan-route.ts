@@ -1,12 +1,15 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { Point } from '@crosspaws/domain/geo/point';
+import { createExposureField, getLineExposureM } from '@crosspaws/domain/walking/exposure';
 import {
   MAX_ROUTE_DISTANCE_M,
   WALKING_SPEED_M_PER_S,
   type AvoidedPoint,
+  type CurrentRoute,
   type LoopRequest,
   type Route,
 } from '@crosspaws/domain/walking/route';
+import { isClearGain } from '@crosspaws/domain/walking/route-gain';
 import { projectPoint, unprojectPosition } from '../geometry/projection';
 import { findLoop } from '../loops/find-loop';
 import { addLocalDetours } from '../loops/local-detours';
@@ -14,7 +17,7 @@ import { getLoopGraph } from '../loops/loop-graph';
 import { findViaPath } from '../loops/via-path';
 import { toPark } from '../region/places';
 import type { Region, RegionPark } from '../region/region';
-import { createDogPenalty, findDetour } from './detour';
+import { createDogPenalty, createStreetExposureField, findDetour } from './detour';
 import { findEnclosingPark, snapEndpoints, type Endpoints } from './endpoints';
 import { listLegs } from './legs';
 import { getPathLengthM, getStepSegment, type Path } from './path';
@@ -31,6 +34,7 @@ export interface RouteRequest {
   parkId: string | null;
   avoidedPoints: AvoidedPoint[];
   paceMPerS?: number;
+  currentRoute?: CurrentRoute | null;
 }
 
 function avoidDogs(
@@ -38,21 +42,33 @@ function avoidDogs(
   request: RouteRequest,
   endpoints: Endpoints,
   directPath: Path,
-): Path {
+): Route {
   const { projection, graph } = region;
-  const { avoidedPoints, paceMPerS = WALKING_SPEED_M_PER_S } = request;
-  if (avoidedPoints.length === 0) return directPath;
+  const { origin, avoidedPoints, currentRoute, paceMPerS = WALKING_SPEED_M_PER_S } = request;
+  if (avoidedPoints.length === 0 && !currentRoute) return toRoute(region, directPath);
+
   const { end } = getStepSegment(graph, directPath[directPath.length - 1]);
-  const routeEnd = unprojectPosition(projection, end);
-  const getPenalty = createDogPenalty(region, { avoidedPoints, paceMPerS, routeEnd });
-  return findDetour(graph, endpoints, directPath, getPenalty);
+  const routeEnd = currentRoute?.polyline.at(-1) ?? unprojectPosition(projection, end);
+  const field = createStreetExposureField(region, origin, { avoidedPoints, paceMPerS, routeEnd });
+  const path = findDetour(graph, endpoints, directPath, createDogPenalty(graph, field));
+  const route = toRoute(region, path);
+  if (!currentRoute) return route;
+
+  const getExposureM = (polyline: Point[]) =>
+    getLineExposureM(
+      field,
+      polyline.map((point) => projectPoint(projection, point)),
+    );
+  return { ...route, isClearGain: isClearGain(currentRoute, route.polyline, getExposureM) };
 }
 
 function avoidDogsOnLoop(region: Region, request: RouteRequest, path: Path): Path {
   const { avoidedPoints, paceMPerS = WALKING_SPEED_M_PER_S } = request;
   if (avoidedPoints.length === 0) return path;
-  const getPenalty = createDogPenalty(region, { avoidedPoints, paceMPerS, routeEnd: null });
-  return addLocalDetours(getLoopGraph(region.graph), path, getPenalty);
+  const field = createExposureField({ avoidedPoints, paceMPerS, routeEnd: null }, (point) =>
+    projectPoint(region.projection, point),
+  );
+  return addLocalDetours(getLoopGraph(region.graph), path, createDogPenalty(region.graph, field));
 }
 
 function findRequestedPark({ parks }: Region, { parkId }: RouteRequest): RegionPark | undefined {
@@ -104,7 +120,7 @@ export function planRoute(region: Region, request: RouteRequest): Route {
   if (getPathLengthM(graph, directPath) > MAX_ROUTE_DISTANCE_M) {
     throw new CallableError('route-too-long');
   }
-  const route = toRoute(region, avoidDogs(region, request, endpoints, directPath));
+  const route = avoidDogs(region, request, endpoints, directPath);
   const park = findRequestedPark(region, request);
   return park ? { ...route, parkOutline: toPark(region, park).outline } : route;
 }
