@@ -19,7 +19,7 @@ function loadConfig(settingsPath: string): Config {
   try {
     return parseConfig(environment);
   } catch (cause) {
-    throw new CommandError(`${String(cause)}\nSee "Moderation" in docs/deployment.md.`, { cause });
+    throw new CommandError(`${String(cause)}\nSee docs/operations.md.`, { cause });
   }
 }
 
