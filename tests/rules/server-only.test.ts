@@ -24,7 +24,9 @@ describe.each([
   'sessionRevocations',
   'sharingPeriods',
   'signInCodes',
+  'uploads',
   'vaccinationReminders',
+  'withdrawnTexts',
   'collectionWithoutRules',
 ])('%s', (path) => {
   beforeAll(() => rules.seedDocument(`${path}/${UID}`, buildOwnedDocument(UID)));

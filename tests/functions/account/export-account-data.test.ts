@@ -71,6 +71,7 @@ const ANONYMOUS_PATHS = [
   'sessionRevocations',
   'sightings',
   'signInCodes',
+  'withdrawnTexts',
 ];
 
 /** Location secrets and the server's own bookkeeping. */

@@ -9,8 +9,9 @@ import type { InputOf } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { mapValues, omit } from 'es-toolkit';
 import type { CallerContext, ServerContext } from '../core/context';
-import { getDocumentRef, listData } from '../core/firestore';
+import { fetchByIds, getDocumentRef, listData } from '../core/firestore';
 import { removeOwnedMedia } from '../media/media-ownership';
+import { keepWithdrawnText } from '../moderation/withdrawn-texts';
 import { withdrawNotifications } from '../notifications/sync-notifications';
 import { queryMessages } from './chat-queries';
 
@@ -63,5 +64,9 @@ export async function deleteMessage(
   const message = (await getDocumentRef(context.db, messageCollection, messageId).get()).data();
   if (!message) return;
   if (message.senderId !== context.uid) throw new CallableError('forbidden');
+  const conversations = await fetchByIds(context.db, conversationCollection, [
+    message.conversationId,
+  ]);
+  await keepWithdrawnText(context, message, conversations.at(0)?.memberIds ?? []);
   await removeMessage(context, messageId);
 }

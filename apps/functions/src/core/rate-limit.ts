@@ -1,5 +1,6 @@
 import type { RateLimit } from '@crosspaws/domain/core/contract';
 import { CallableError } from '@crosspaws/domain/core/errors';
+import { DAY_MS } from '@crosspaws/domain/core/time';
 import { memoize } from 'es-toolkit';
 import {
   FieldValue,
@@ -52,4 +53,19 @@ export async function enforceRateLimit(
   await counterRef.set({ count: FieldValue.increment(weight), deleteAt }, { merge: true });
   // Parallel calls can all pass the first read. Reading again holds the limit without a lock.
   assertWithinLimit(await fetchCount(counterRef), maxCount);
+}
+
+/** Like `enforceRateLimit` for one day, but resolves to false instead of throwing. */
+export async function consumeDailyQuota(
+  context: ServerContext,
+  key: string,
+  maxCount: number,
+): Promise<boolean> {
+  try {
+    await enforceRateLimit(context, key, { maxCount, windowMs: DAY_MS });
+    return true;
+  } catch (error) {
+    if (error instanceof CallableError) return false;
+    throw error;
+  }
 }

@@ -3,7 +3,11 @@ import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
 import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import type { ServerContext } from '../core/context';
 import { forEachMatch, queryByField } from '../core/firestore';
-import { reviseNotifications, withdrawNotifications } from '../notifications/sync-notifications';
+import {
+  reviseBroadcast,
+  reviseNotifications,
+  withdrawNotifications,
+} from '../notifications/sync-notifications';
 import { reviseSitNotifications } from '../sit-requests/sit-notification';
 import { readDog } from './dog-queries';
 
@@ -20,7 +24,7 @@ export async function syncDogNotifications(
   await reviseNotifications(context, { target: cardTarget }, changes);
   const reports = queryByField(context.db, lostReportCollection, 'ownerId', ownerId);
   await forEachMatch(reports.where('dog.id', '==', dogId), ({ id }) =>
-    reviseNotifications(context, { target: { type: 'lost-report', id } }, changes),
+    reviseBroadcast(context, ownerId, { target: { type: 'lost-report', id } }, changes),
   );
   const requests = queryByField(context.db, sitRequestCollection, 'ownerId', ownerId);
   await forEachMatch(requests.where('dogIds', 'array-contains', dogId), (request) =>

@@ -21,7 +21,7 @@ import { requireOwnDog } from '../dogs/dog-queries';
 import { invalidateArea } from '../gatherings/agenda-revisions';
 import { assertHasProfile } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
-import { reviseNotifications } from '../notifications/sync-notifications';
+import { reviseBroadcast } from '../notifications/sync-notifications';
 import { getOpenReportLockRef } from './open-report-lock';
 import { requirePastTime } from './past-time';
 import { getPublishedArea } from './published-area';
@@ -103,8 +103,9 @@ export async function updateLostReport(
     queueNearbyNotification(context, transaction, report);
   });
   if (!lastSeenPoint) return;
-  await reviseNotifications(
+  await reviseBroadcast(
     context,
+    uid,
     { target: { type: 'lost-report', id }, types: ['lost-dog-nearby'] },
     { areaName: getPublishedArea(context, lastSeenPoint).districtName },
   );

@@ -11,6 +11,7 @@ import { getDocumentRef } from '../core/firestore';
 import { withdrawNotifications } from '../notifications/sync-notifications';
 import { abuseReportCollection } from './abuse-report';
 import { readEvidence } from './read-evidence';
+import { addWithdrawnTexts } from './withdrawn-texts';
 
 export async function reportAbuse(
   context: CallerContext,
@@ -19,7 +20,8 @@ export async function reportAbuse(
   const { db, uid, now } = context;
   const { id, ownerId, collectionPath, documentId } = input;
   if (ownerId === uid) throw new CallableError('invalid-input');
-  const evidence = await readEvidence(context, input);
+  const targetEvidence = await readEvidence(context, input);
+  const evidence = targetEvidence && (await addWithdrawnTexts(context, targetEvidence));
   const referencedIds = uniq(compact([uid, ownerId, evidence?.authorId, ...documentId.split('_')]));
   const reportRef = getDocumentRef(db, abuseReportCollection, id);
 

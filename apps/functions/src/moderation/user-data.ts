@@ -13,6 +13,7 @@ import type { UserDataHandler } from '../core/user-data';
 import { abuseReportCollection } from './abuse-report';
 import { queryBlocks } from './block-queries';
 import { queryUserReports } from './report-queries';
+import { deleteWithdrawnTexts } from './withdrawn-texts';
 
 /** Deletes the reports by and about `uid`. A kept report still loses its receipt. */
 export function deleteUserReports(
@@ -44,6 +45,7 @@ export const moderationUserData: UserDataHandler = {
 
   async deleteData({ db }, uid) {
     await deleteUserReports(db, uid, { keepsOpen: true });
+    await deleteWithdrawnTexts(db, uid);
     await deleteMatches(queryBlocks(db, uid));
   },
 };

@@ -1,30 +1,15 @@
-import { CallableError } from '@crosspaws/domain/core/errors';
 import { DAY_MS } from '@crosspaws/domain/core/time';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { ServerContext } from '../core/context';
 import { getDocumentRef, hasGrpcStatus } from '../core/firestore';
-import { enforceRateLimit } from '../core/rate-limit';
+import { consumeDailyQuota } from '../core/rate-limit';
 import { notificationJobCollection, type NotificationJob } from './notification-job';
 import { queueNotification } from './queue-notification';
 
 export const DAILY_BROADCAST_COUNT = 10;
 /** A repeat has a cause that was broadcast before, such as a lost report that moved. */
 export const DAILY_REPEAT_COUNT = 5;
-
-async function consumeDailyQuota(
-  context: ServerContext,
-  key: string,
-  maxCount: number,
-): Promise<boolean> {
-  try {
-    await enforceRateLimit(context, key, { maxCount, windowMs: DAY_MS });
-    return true;
-  } catch (error) {
-    if (error instanceof CallableError) return false;
-    throw error;
-  }
-}
 
 /** Each type and its repeats have separate quotas, so nothing else exhausts a lost-dog alert's. */
 async function consumeBroadcastQuota(

@@ -17,6 +17,7 @@ import {
   listData,
   queryByField,
 } from '../core/firestore';
+import { consumeDailyQuota } from '../core/rate-limit';
 import { updateMatches } from '../core/update-matches';
 import {
   getRecordId,
@@ -26,6 +27,8 @@ import {
 } from './notification-job';
 
 const WRITE_CONCURRENCY = 50;
+/** Each can rewrite thousands of records. Past it, they keep their previous text. */
+export const DAILY_REVISION_COUNT = 20;
 
 /** Selects the notifications about `target` that match every other given field. */
 interface CauseFilter {
@@ -158,6 +161,21 @@ export async function reviseNotifications(
   await forEachRecord(context, filter, (record, ref) => reviseRecord(record, ref, changes));
 }
 
+function consumeRevisionQuota(context: ServerContext, actorId: string): Promise<boolean> {
+  return consumeDailyQuota(context, `notificationRevisions/${actorId}`, DAILY_REVISION_COUNT);
+}
+
+/** Like `reviseNotifications`, within the daily quota of `editorId`, for a target sent to an area. */
+export async function reviseBroadcast(
+  context: ServerContext,
+  editorId: string,
+  filter: CauseFilter,
+  changes: ParamChanges,
+): Promise<void> {
+  if (!(await consumeRevisionQuota(context, editorId))) return;
+  await reviseNotifications(context, filter, changes);
+}
+
 /** For a recipient who has lost access to several targets, such as the posts of a circle. */
 export async function withdrawUnreadableNotifications(
   context: ServerContext,
@@ -174,12 +192,13 @@ export async function withdrawUnreadableNotifications(
 }
 
 export async function reviseActorName(
-  { db }: ServerContext,
+  context: ServerContext,
   actorId: string,
   actorName: string,
 ): Promise<void> {
+  if (!(await consumeRevisionQuota(context, actorId))) return;
   for await (const page of iteratePages(
-    queryByField(db, notificationCollection, 'actorId', actorId),
+    queryByField(context.db, notificationCollection, 'actorId', actorId),
   )) {
     const staleRecords = page.filter((snapshot) => snapshot.data().actorName !== actorName);
     await forEachAsync(staleRecords, ({ ref }) => updateRecord(ref, 'actorName', actorName), {

@@ -3,7 +3,7 @@ import type { ServerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
 import { listFriendIds } from '../friends/friend-queries';
 import {
-  reviseNotifications,
+  reviseBroadcast,
   withdrawNotifications,
   withdrawUnreadableNotifications,
 } from '../notifications/sync-notifications';
@@ -25,8 +25,9 @@ export async function syncWalkNotifications(context: ServerContext, walkId: stri
     ]);
     await withdrawNotifications(context, { target, exceptRecipientIds });
   }
-  await reviseNotifications(
+  await reviseBroadcast(
     context,
+    walk.hostId,
     { target },
     { placeName: walk.placeName, startAt: walk.startAt },
   );

@@ -5,6 +5,7 @@ import { postCollection } from '@crosspaws/domain/posts/post';
 import { isCircleAdmin } from '../circles/circle-queries';
 import type { CallerContext, ServerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
+import { keepWithdrawnText } from '../moderation/withdrawn-texts';
 import { withdrawNotifications } from '../notifications/sync-notifications';
 
 export async function removeComment(context: ServerContext, commentId: string): Promise<void> {
@@ -36,5 +37,8 @@ export async function deleteComment(
     [comment.authorId, post?.authorId].includes(context.uid) ||
     (await isCircleAdmin(context, comment.circleId));
   if (!canDelete) throw new CallableError('forbidden');
+  if (post && comment.authorId === context.uid) {
+    await keepWithdrawnText(context, comment, [post.authorId]);
+  }
   await removeComment(context, commentId);
 }

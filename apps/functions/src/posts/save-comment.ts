@@ -13,6 +13,7 @@ import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { createOnce } from '../core/write-receipts';
 import { assertCanContact } from '../moderation/contact-rules';
+import { keepWithdrawnText } from '../moderation/withdrawn-texts';
 import { queueNotification } from '../notifications/queue-notification';
 import { reviseNotifications } from '../notifications/sync-notifications';
 import { buildCommentNotification } from './comment-notification';
@@ -69,7 +70,9 @@ export async function updateComment(
     if (savedComment.authorId !== context.uid) throw new CallableError('forbidden');
     const comment = { ...savedComment, ...changes };
     if (isEqual(comment, savedComment)) return comment;
-    await requireCommentablePost(context, transaction, savedComment.postId);
+    const post = await requireCommentablePost(context, transaction, savedComment.postId);
+    // Before the commit, because a retry after it would no longer know the replaced text.
+    await keepWithdrawnText(context, savedComment, [post.authorId]);
     transaction.update(commentRef, { ...changes, isEdited: true });
     return comment;
   });

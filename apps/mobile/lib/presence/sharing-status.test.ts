@@ -50,6 +50,16 @@ test('is unconfirmed after 30 s without a reply', async () => {
   expect(getStatus()).toBe('unconfirmed');
 });
 
+test('stops promising a friends-only audience after 30 s without a reply', async () => {
+  const { session, backend } = await openMap();
+  await shareLocation(session, { ...PUBLIC_CHOICE, visibility: 'friends' });
+
+  await backend.setReachable(false);
+  await jest.advanceTimersByTimeAsync(30 * SECOND_MS);
+
+  expect(getStatus()).toBe('on-unconfirmed');
+});
+
 test('is stopping while a stop fails on a connected phone', async () => {
   const { session, backend } = await openMap();
   await shareLocation(session, PUBLIC_CHOICE);

@@ -6,14 +6,17 @@ import { MAX_CONFIRMATION_AGE_MS } from './presence-reader';
 /** Beyond this distance from the last accepted fix, the shared point no longer describes the user. */
 const MAX_UNPUBLISHED_DISTANCE_M = 100;
 
-/** `off` only while the server has recently said that none of the account's phones is sharing. */
+/** `off`, `hidden` and `friends` promise privacy, so each needs the server's recent confirmation. */
 export function getSharingStatus(state: SharingState, isOnline: boolean, now: number) {
   const { period, startingId, remotePeriod, pendingStopIds, confirmedAt } = state;
-  if (period) return period.isHiddenNearHome ? 'hidden' : period.visibility;
+  const isConfirmed = isOnline && now - toServerTime(confirmedAt) <= MAX_CONFIRMATION_AGE_MS;
+  if (period) {
+    const status = period.isHiddenNearHome ? 'hidden' : period.visibility;
+    return isConfirmed || status === 'public' ? status : 'on-unconfirmed';
+  }
   if (startingId) return 'starting';
   if (remotePeriod) return 'remote';
   if (pendingStopIds.length > 0) return 'stopping';
-  const isConfirmed = isOnline && now - toServerTime(confirmedAt) <= MAX_CONFIRMATION_AGE_MS;
   return isConfirmed ? 'off' : 'unconfirmed';
 }
 
