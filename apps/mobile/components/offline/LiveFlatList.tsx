@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import { useAutoPaging } from '../../hooks/core/use-auto-paging';
 import type { LiveList } from '../../hooks/core/use-live-list';
+import { LIST_WINDOW_SIZE } from '../ui/list-window';
 import { useContentStyle } from '../ui/use-content-style';
 import { LoadMoreButton } from './LoadMoreButton';
 import { LoadStateView } from './LoadStateView';
-
-/** In screen heights. The default of 21 mounts over 100 rows, and many rows start a listener. */
-const WINDOW_SIZE = 3;
 
 interface LiveFlatListProps<Item> extends Pick<
   FlatListProps<Item>,
@@ -48,7 +46,7 @@ export function LiveFlatList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       contentContainerStyle={contentStyle}
       keyboardShouldPersistTaps="handled"
-      windowSize={WINDOW_SIZE}
+      windowSize={LIST_WINDOW_SIZE}
       onEndReached={list.loadMore}
       onEndReachedThreshold={0.5}
       ListEmptyComponent={renderEmptyContent()}

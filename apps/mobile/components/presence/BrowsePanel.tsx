@@ -14,6 +14,7 @@ import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { FloatingPanel } from '../ui/FloatingPanel';
+import { LIST_WINDOW_SIZE } from '../ui/list-window';
 import { Separator } from '../ui/Separator';
 import { DailyProgressRow } from '../walk-history/DailyProgressRow';
 import { EmptyMapMessage } from './EmptyMapMessage';
@@ -24,8 +25,6 @@ import { SharingRow } from './SharingRow';
 import { SharingToggle } from './SharingToggle';
 
 const MAX_LIST_HEIGHT_RATIO = 0.48;
-/** In list heights. */
-const WINDOW_SIZE = 3;
 
 interface BrowsePanelProps {
   nearbyDogs: ActiveDogList;
@@ -88,7 +87,7 @@ export function BrowsePanel({ nearbyDogs, onSelectDog, onStartWalk }: BrowsePane
         <FlatList
           data={isRaised ? dogs : []}
           alwaysBounceVertical={false}
-          windowSize={WINDOW_SIZE}
+          windowSize={LIST_WINDOW_SIZE}
           style={{ maxHeight: height * MAX_LIST_HEIGHT_RATIO }}
           ListHeaderComponent={header}
           renderItem={({ item }) => (

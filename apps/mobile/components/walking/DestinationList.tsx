@@ -8,6 +8,7 @@ import { useDestinationOptions } from '../../hooks/walking/use-destination-optio
 import type { DestinationOption } from '../../lib/walking/destinations';
 import { isSameDestination, type RecentDestination } from '../../lib/walking/recent-destinations';
 import { spacing } from '../../theme/tokens';
+import { LIST_WINDOW_SIZE } from '../ui/list-window';
 import { ListGroupItem } from '../ui/ListGroupItem';
 import { Notice } from '../ui/Notice';
 import { SearchField } from '../ui/SearchField';
@@ -103,6 +104,7 @@ export function DestinationList({
         stickySectionHeadersEnabled={false}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.rows}
+        windowSize={LIST_WINDOW_SIZE}
         ListHeaderComponent={
           isSearching ? null : (
             <>

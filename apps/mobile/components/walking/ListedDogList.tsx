@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { LIST_WINDOW_SIZE } from '../ui/list-window';
 import { Separator } from '../ui/Separator';
 import { useIsTextLarge } from '../ui/use-is-text-large';
 import { ListedDogRow } from './ListedDogRow';
@@ -55,6 +56,7 @@ export function ListedDogList({
         data={[...listedDogs, ...mayCrossDogs]}
         keyExtractor={({ dog }) => dog.id}
         alwaysBounceVertical={false}
+        windowSize={LIST_WINDOW_SIZE}
         style={{ maxHeight }}
         contentContainerStyle={styles.rows}
         ListHeaderComponent={isTextLarge ? header : null}

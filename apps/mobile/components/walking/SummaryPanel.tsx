@@ -14,6 +14,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { FloatingPanel } from '../ui/FloatingPanel';
+import { LIST_WINDOW_SIZE } from '../ui/list-window';
 import { Separator } from '../ui/Separator';
 import { AddPhotoButton } from '../walk-history/AddPhotoButton';
 import { GoalRing } from '../walk-history/GoalRing';
@@ -91,6 +92,7 @@ export function SummaryPanel({ summary, onDismiss }: SummaryPanelProps) {
       <FlatList
         data={passedDogs}
         alwaysBounceVertical={false}
+        windowSize={LIST_WINDOW_SIZE}
         style={{ maxHeight: height * MAX_LIST_HEIGHT_RATIO }}
         ListHeaderComponent={header}
         ItemSeparatorComponent={Separator}

@@ -13,6 +13,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { DestructiveRow } from '../../components/ui/DestructiveRow';
+import { LIST_WINDOW_SIZE } from '../../components/ui/list-window';
 import { ListGroupItem } from '../../components/ui/ListGroupItem';
 import { ListGroupLabel } from '../../components/ui/ListGroupLabel';
 import { Notice } from '../../components/ui/Notice';
@@ -139,6 +140,7 @@ function RecordedWalk({ record }: RecordProps) {
         data={passedDogIds}
         keyExtractor={(dogId) => dogId}
         contentContainerStyle={contentStyle}
+        windowSize={LIST_WINDOW_SIZE}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         renderItem={({ item: dogId, index }) => (

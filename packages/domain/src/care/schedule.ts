@@ -42,6 +42,7 @@ function getIntervalDueDate(schedule: IntervalSchedule, givenDoses: GivenDose[])
 
 function listDailySlots(schedule: DailySchedule, fromDate: string, dayCount: number) {
   const firstDate = getLatestDate([schedule.startDate, fromDate]);
+  if (schedule.endDate !== null && schedule.endDate < firstDate) return [];
   return range(dayCount)
     .map((dayIndex) => addCalendarDays(firstDate, dayIndex))
     .filter((date) => schedule.endDate === null || date <= schedule.endDate)
