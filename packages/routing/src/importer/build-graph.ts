@@ -40,12 +40,15 @@ function buildNodes(network: Network, links: Link[]) {
 
 type GraphNodes = ReturnType<typeof buildNodes>;
 
-function buildAdjacency({ nodeXs, edgeStarts, edgeEnds }: GraphNodes) {
-  const adjacencyOffsets = new Uint32Array(nodeXs.length + 1);
+export function buildAdjacency(
+  nodeCount: number,
+  { edgeStarts, edgeEnds }: Pick<GraphNodes, 'edgeStarts' | 'edgeEnds'>,
+) {
+  const adjacencyOffsets = new Uint32Array(nodeCount + 1);
   for (const edgeNodes of [edgeStarts, edgeEnds]) {
     for (const node of edgeNodes) adjacencyOffsets[node + 1] += 1;
   }
-  nodeXs.forEach((_x, node) => (adjacencyOffsets[node + 1] += adjacencyOffsets[node]));
+  for (let node = 0; node < nodeCount; node++) adjacencyOffsets[node + 1] += adjacencyOffsets[node];
 
   const adjacentEdges = new Uint32Array(edgeStarts.length * 2);
   const nextOffsets = adjacencyOffsets.slice();
@@ -76,7 +79,7 @@ export function buildGraph(network: Network): WalkingGraph {
   const nodes = buildNodes(network, links);
   const graph = {
     ...nodes,
-    ...buildAdjacency(nodes),
+    ...buildAdjacency(nodes.nodeXs.length, nodes),
     ...buildNameTable(links),
     edgeLengthsM: Float32Array.from(links, ({ lengthM }) => lengthM),
     edgeCostsM: Float32Array.from(

@@ -12,6 +12,8 @@ import { buildDistricts, isDistrict } from './build-districts';
 import { buildGraph } from './build-graph';
 import { buildParks } from './build-parks';
 import { buildNetwork, iterateWalkableLines } from './links';
+import { indexBarriers } from './park-fences';
+import { linkSidewalks } from './sidewalk-links';
 
 const ELEMENT_FILTERS = [isWalkableWay, isBarrierOrEntrance, isClosedArea, isPark, isDistrict];
 
@@ -30,6 +32,7 @@ export function buildRegion(id: string, extract: OsmExtract): Region | null {
   const network = buildNetwork(extract, projection);
   if (network.links.length === 0) return null;
 
+  linkSidewalks(network, indexBarriers(extract, projection).searchFences);
   const graph = buildGraph(network);
   const { minX, minY, maxX, maxY } = graph.spatialIndex;
   return {

@@ -1,6 +1,11 @@
 import { minBy } from 'es-toolkit';
 import { getBoundingBox } from '../geometry/box';
-import { getTurnAngleDeg, interpolateSegment, locateOnSegment } from '../geometry/segment';
+import {
+  getTurnAngleDeg,
+  interpolateSegment,
+  locateOnSegment,
+  type Segment,
+} from '../geometry/segment';
 import { getFeatureName, isOneOf, type OsmTags } from '../osm/tags';
 import { isPath } from '../osm/walking-access';
 import { EDGE_LEVELS, getEdgeSegment, listEdgesInBox, type WalkingGraph } from '../region/graph';
@@ -29,6 +34,11 @@ function isNamedStreet({ tags }: Link): boolean {
   return (!isPath(tags) || tags.highway === 'pedestrian') && getWayName(tags) !== null;
 }
 
+export function areSegmentsParallel(first: Segment, second: Segment): boolean {
+  const angleDeg = Math.abs(getTurnAngleDeg(first, second));
+  return Math.min(angleDeg, 180 - angleDeg) <= MAX_PARALLEL_ANGLE_DEG;
+}
+
 /** The nearest edge of a named street that runs beside `edge`. */
 function findParallelStreet(graph: WalkingGraph, links: Link[], edge: number): number | undefined {
   const { highway, footway, is_sidepath: sidepath } = links[edge].tags;
@@ -43,8 +53,7 @@ function findParallelStreet(graph: WalkingGraph, links: Link[], edge: number): n
     .flatMap((street) => {
       const streetSegment = getEdgeSegment(graph, street);
       const { distanceM } = locateOnSegment(streetSegment, midpoint);
-      const angleDeg = Math.abs(getTurnAngleDeg(segment, streetSegment));
-      const isParallel = Math.min(angleDeg, 180 - angleDeg) <= MAX_PARALLEL_ANGLE_DEG;
+      const isParallel = areSegmentsParallel(segment, streetSegment);
       return isParallel && distanceM <= maxDistanceM ? { street, distanceM } : [];
     });
   return minBy(candidates, ({ distanceM }) => distanceM)?.street;
