@@ -4,6 +4,7 @@ import { hasLeftDestination } from '@crosspaws/domain/walking/arrival';
 import { filterFix } from '@crosspaws/domain/walking/fix-filter';
 import { trackPace } from '@crosspaws/domain/walking/pace';
 import { isRouteRequestDue } from '@crosspaws/domain/walking/reroute';
+import { findReversedLoop } from '@crosspaws/domain/walking/reverse-loop';
 import { advanceWalk, isWalkIdle, type Walk } from '@crosspaws/domain/walking/walk';
 import type { LocationFix } from '../../services/location/location-service';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
@@ -19,7 +20,7 @@ import { endWalk } from './end-walk';
 import { evaluateWalk } from './evaluate-walk';
 import { announceInterruptions } from './interruptions';
 import { reviewDetour } from './walk-detours';
-import { changeDestination, reloadRoute } from './walk-route';
+import { changeDestination, reloadRoute, replaceRoute } from './walk-route';
 import { saveWalk } from './walk-storage';
 
 const SAVE_INTERVAL_MS = 15 * SECOND_MS;
@@ -73,7 +74,9 @@ export async function updateWalk(context: UserContext, fixes: LocationFix[] = []
 
   const { walk, acceptedFix } = applyFixes(previousWalk, fixes, now);
   const reachedDestination = walk.hasArrived && !previousWalk.hasArrived ? walk.destination : null;
+  const reversedLoop = acceptedFix && route && findReversedLoop(walk, route, acceptedFix);
   const tasks = [
+    reversedLoop && replaceRoute(context, walk, reversedLoop),
     exchangePresence(context, acceptedFix),
     evaluateWalk(context),
     announceInterruptions(context),
@@ -85,7 +88,9 @@ export async function updateWalk(context: UserContext, fixes: LocationFix[] = []
     hasLeftDestination(walk.destination, route, acceptedFix);
   if (hasDeparted) tasks.push(changeDestination(context, { destination: null }));
   if (acceptedFix) tasks.push(announceSearchAreas(context, walk.startedAt, acceptedFix));
-  if (acceptedFix && isRouteRequestDue(walk, route, now)) tasks.push(reloadRoute(context));
+  if (acceptedFix && !reversedLoop && isRouteRequestDue(walk, route, now)) {
+    tasks.push(reloadRoute(context));
+  }
   if (reachedDestination) tasks.push(announceArrival(context, reachedDestination));
   if (reachedDestination || now - savedAt >= SAVE_INTERVAL_MS) tasks.push(saveWalk(context));
   await Promise.all(tasks);

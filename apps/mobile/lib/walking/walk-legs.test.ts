@@ -139,6 +139,15 @@ describe('a loop', () => {
     expect(getState().walk?.hasArrived).toBe(true);
   });
 
+  test('follows a user who walks it in the opposite direction', async () => {
+    const phone = await startLoop();
+
+    await phone.replayTrace(addNoise(createWalkingTrace([...LOOP_ROUTE.polyline].reverse()), 1));
+
+    expect(getState().walk?.hasArrived).toBe(true);
+    expect(phone.backend.getRoute).not.toHaveBeenCalled();
+  });
+
   test('is rejoined after a wrong turn', async () => {
     const phone = await startLoop();
 
