@@ -22,10 +22,10 @@ const SECTION_LABEL_HEIGHT = 24;
 
 interface ListedDogListProps extends DogForecast {
   avoidance: Avoidance;
-  /** The rows that show without scrolling. */
-  visibleRowCount: number;
+  /** The rows that show without scrolling. Without it, the parent limits the height. */
+  visibleRowCount?: number;
   onSelectDog: (dogId: string) => void;
-  /** Stays above the list, except at large text sizes, where it scrolls with it. */
+  /** Stays above the list. It scrolls with it at large text sizes, or without `visibleRowCount`. */
   children: ReactNode;
 }
 
@@ -33,7 +33,7 @@ export function ListedDogList({
   listedDogs,
   mayCrossDogs,
   avoidance,
-  visibleRowCount,
+  visibleRowCount = Infinity,
   onSelectDog,
   children,
 }: ListedDogListProps) {
@@ -47,19 +47,20 @@ export function ListedDogList({
   const maxHeight = isTextLarge
     ? height * LARGE_TEXT_MAX_HEIGHT_RATIO
     : rowCount * ROW_HEIGHT + labelHeight + FADE_HEIGHT;
+  const isHeaderFixed = !isTextLarge && Number.isFinite(visibleRowCount);
   const header = <View style={styles.header}>{children}</View>;
 
   return (
     <View style={styles.container}>
-      {!isTextLarge && header}
+      {isHeaderFixed && header}
       <FlatList
         data={[...listedDogs, ...mayCrossDogs]}
         keyExtractor={({ dog }) => dog.id}
         alwaysBounceVertical={false}
         windowSize={LIST_WINDOW_SIZE}
-        style={{ maxHeight }}
+        style={Number.isFinite(maxHeight) && { maxHeight }}
         contentContainerStyle={styles.rows}
-        ListHeaderComponent={isTextLarge ? header : null}
+        ListHeaderComponent={isHeaderFixed ? null : header}
         ItemSeparatorComponent={Separator}
         renderItem={({ item, index }) => (
           <>

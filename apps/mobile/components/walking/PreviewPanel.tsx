@@ -2,8 +2,10 @@ import type { DogSummary } from '@crosspaws/domain/dogs/dog';
 import { isAlreadyAtDestination } from '@crosspaws/domain/walking/arrival';
 import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
 import type { LegDestination } from '@crosspaws/domain/walking/destination';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNow } from '../../hooks/core/use-now';
 import { useHasPreciseLocation } from '../../hooks/map/use-has-precise-location';
 import type { RouteChoice, RoutePreview } from '../../hooks/walking/use-route-preview';
@@ -24,15 +26,15 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { SegmentedPicker } from '../ui/SegmentedPicker';
 import { SkeletonList } from '../ui/SkeletonList';
+import { useIsTextLarge } from '../ui/use-is-text-large';
 import { DetourNote } from './DetourNote';
 import { DogListHeading } from './DogListHeading';
 import { ListedDogList } from './ListedDogList';
 import { PanelHeading } from './PanelHeading';
 import { StartControls } from './StartControls';
 
-const VISIBLE_ROW_COUNT = 2;
-/** The route choice takes the height of one row. */
-const ROW_COUNT_WITH_CHOICE = 1;
+/** Of the window's height. */
+const MAX_HEIGHT_RATIOS = { lowered: 0.5, raised: 0.85 };
 const ROUTE_CHOICES: RouteChoice[] = ['fewer-dogs', 'direct'];
 
 function RouteChoicePicker({ preview }: { preview: RoutePreview }) {
@@ -160,6 +162,13 @@ export function PreviewPanel({
   const { route, loadState } = preview;
   const hasFix = useSessionStore((state) => state.fix !== null);
   const hasPreciseLocation = useHasPreciseLocation();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
+  const [isLowered, setIsLowered] = useState(!isTextLarge);
+  // The panel's own margins are transparent.
+  const maxHeight =
+    height * MAX_HEIGHT_RATIOS[isLowered ? 'lowered' : 'raised'] - insets.bottom + spacing.sm;
   const isLoading = hasFix && destination !== null && loadState.status === 'loading';
   const isLoop = target.kind === 'loop';
   const plan = {
@@ -171,13 +180,8 @@ export function PreviewPanel({
   };
 
   return (
-    <FloatingPanel>
-      <ListedDogList
-        {...preview.forecast}
-        visibleRowCount={preview.routesByChoice ? ROW_COUNT_WITH_CHOICE : VISIBLE_ROW_COUNT}
-        avoidance={avoidance}
-        onSelectDog={onSelectDog}
-      >
+    <FloatingPanel isMinimized={isLowered} onMinimizedChange={setIsLowered} style={{ maxHeight }}>
+      <ListedDogList {...preview.forecast} avoidance={avoidance} onSelectDog={onSelectDog}>
         <PreviewHeading target={target} destination={destination} preview={preview} />
         <RouteChoicePicker preview={preview} />
         <DetourNote unavoidedDogs={preview.unavoidedDogs} hasFailed={preview.hasDetourFailed} />

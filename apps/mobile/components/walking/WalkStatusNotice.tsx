@@ -46,7 +46,7 @@ export function WalkStatusNotice() {
   const locationStatus = useActiveWalkStore((state) => state.locationStatus);
   const routeErrorCode = useActiveWalkStore((state) => state.walk?.routeErrorCode);
   const hasRoute = useActiveWalkStore((state) => state.route !== null);
-  const isStale = useActiveWalkStore((state) => state.dogsStatus === 'stale');
+  const hasUrgentBanner = useHasUrgentBanner();
   const areNotificationsOff = useNotificationPermissionStore(
     (state) => state.permission === 'denied',
   );
@@ -65,7 +65,7 @@ export function WalkStatusNotice() {
       />
     );
   }
-  if (areNotificationsOff && !isNotificationWarningDismissed) {
+  if (areNotificationsOff && !isNotificationWarningDismissed && !hasUrgentBanner) {
     return (
       <Notice
         isFloating
@@ -79,8 +79,7 @@ export function WalkStatusNotice() {
     );
   }
   if (!routeErrorCode || isRouteErrorDismissed) return <IntroNotice />;
-  // `OutageNotice` already reports the connection, and both notices together would cover the map.
-  if (isStale && hasRoute) return null;
+  if (hasUrgentBanner && hasRoute) return null;
   return (
     <RouteErrorNotice
       errorCode={routeErrorCode}

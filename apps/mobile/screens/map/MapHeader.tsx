@@ -11,10 +11,8 @@ import { SharingToggle } from '../../components/presence/SharingToggle';
 import { Chip } from '../../components/ui/Chip';
 import { IconButton } from '../../components/ui/IconButton';
 import { InstructionCard } from '../../components/walking/InstructionCard';
-import { OutageNotice } from '../../components/walking/OutageNotice';
-import { ProximityBanner } from '../../components/walking/ProximityBanner';
-import { RouteChangeNotice } from '../../components/walking/RouteChangeNotice';
 import { RouteErrorNotice } from '../../components/walking/RouteErrorNotice';
+import { UrgentBanner } from '../../components/walking/UrgentBanner';
 import { WalkStatusNotice } from '../../components/walking/WalkStatusNotice';
 import type { MapViewModel } from '../../hooks/map/use-map-view-model';
 import { useSharingStore } from '../../stores/sharing-store';
@@ -38,10 +36,8 @@ export function MapHeader({ viewModel }: MapHeaderProps) {
   return (
     <View style={styles.header}>
       {mode.name === 'walking' && <InstructionCard walk={mode.walk} />}
-      <OutageNotice />
-      <ProximityBanner />
+      <UrgentBanner />
       {mode.name === 'walking' && <SearchAreaBanner walkStartedAt={mode.walk.startedAt} />}
-      <RouteChangeNotice />
       {hasTabBar && (
         <View style={styles.chips}>
           <RadiusPicker />
