@@ -1,3 +1,4 @@
+import { deleteAccountContract } from '@crosspaws/domain/account/account-data';
 import { HOUR_MS, SECOND_MS } from '@crosspaws/domain/core/time';
 import { movePoint, type Point } from '@crosspaws/domain/geo/point';
 import { EMPTY_RECORDING } from '@crosspaws/domain/walk-history/recording';
@@ -163,6 +164,15 @@ describe('a track', () => {
 
     await screen.findByRole('button', { name: 'Sign in' });
     expect(await listTracks()).toHaveLength(1);
+  });
+
+  test('is deleted when another phone deletes the account', async () => {
+    const { owner, listTracks } = await recordWalk();
+
+    await owner.call(deleteAccountContract, { isConfirmed: true });
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    await waitUntil(async () => expect(await listTracks()).toEqual([]));
   });
 
   test('is deleted with the account', async () => {

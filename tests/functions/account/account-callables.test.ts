@@ -6,14 +6,16 @@ import { profileCollection } from '@crosspaws/domain/account/profile';
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
 import {
   accountDeletionCollection,
+  checkAccountDeletion,
   deleteAccount,
 } from '@crosspaws/functions/account/delete-account';
+import { disableAccount } from '@crosspaws/functions/account/disable-account';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { readDocument } from '../../support/admin';
 import { createDog, createOwner, type TestOwner } from '../../support/owners';
 import { getIsolatedPoint } from '../../support/points';
 import { readPresence, startSharing } from '../../support/presence';
-import { createCallerContext } from '../../support/server-context';
+import { createCallerContext, createTestContext } from '../../support/server-context';
 
 test("exportAccountData returns the caller's records", async () => {
   const owner = await createOwner();
@@ -60,5 +62,20 @@ describe('as soon as deleteAccount returns', () => {
     const result = signInWithEmailAndPassword(owner.firebase.auth, owner.email, owner.password);
 
     await expect(result).rejects.toMatchObject({ code: 'auth/user-disabled' });
+  });
+});
+
+describe('checkAccountDeletion', () => {
+  test('does not report a disabled account', async () => {
+    const { uid } = await createOwner();
+    await disableAccount(createTestContext(), uid);
+
+    expect(await checkAccountDeletion(createTestContext(), { uid })).toEqual({ isDeleted: false });
+  });
+
+  test('reports an account of which nothing remains', async () => {
+    const reply = await checkAccountDeletion(createTestContext(), { uid: 'absent' });
+
+    expect(reply).toEqual({ isDeleted: true });
   });
 });

@@ -1,4 +1,5 @@
 import {
+  checkAccountDeletionContract,
   deleteAccountContract,
   exportAccountDataContract,
 } from '@crosspaws/domain/account/account-data';
@@ -92,6 +93,7 @@ const PUBLIC_CALLS = [
   })),
   defineCall(signInCode.verifySignInCodeContract, ({ signIn }) => signIn),
   defineCall(pushToken.removePushTokenContract, () => ({ value: 'token' })),
+  defineCall(checkAccountDeletionContract, () => ({ uid: 'absent' })),
   defineCall(reportErrorContract, () => ({
     name: 'TypeError',
     message: 'Failed',

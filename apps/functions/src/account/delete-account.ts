@@ -50,6 +50,14 @@ export async function deleteAccount(context: CallerContext): Promise<void> {
   await deletionRef.update({ nextPassAt: now });
 }
 
+export async function checkAccountDeletion(
+  { db, auth }: ServerContext,
+  { uid }: { uid: string },
+): Promise<{ isDeleted: boolean }> {
+  const deletion = await getDocumentRef(db, accountDeletionCollection, uid).get();
+  return { isDeleted: deletion.exists || !(await hasAuthUser(auth, uid)) };
+}
+
 async function deleteAuthUser(context: ServerContext, uid: string): Promise<void> {
   if (!(await hasAuthUser(context.auth, uid))) return;
   // The callable may have stopped before it disabled the account.

@@ -1,17 +1,18 @@
 import {
+  checkAccountDeletionContract,
   deleteAccountContract,
   exportAccountDataContract,
 } from '@crosspaws/domain/account/account-data';
 import { setHomeAreaContract } from '@crosspaws/domain/account/home-area';
 import { profileCollection, type Profile } from '@crosspaws/domain/account/profile';
 import { createScheduledJob, createUpdateTrigger, type DocumentChange } from '../core/background';
-import { createCallable } from '../core/callable';
+import { createCallable, createPublicCallable } from '../core/callable';
 import type { ServerContext } from '../core/context';
 import { getDocumentRef, getValidData } from '../core/firestore';
 import type { ServicesProvider } from '../core/services';
 import { removeReplacedMedia } from '../media/document-media';
 import { reviseActorName } from '../notifications/sync-notifications';
-import { deleteAccount, runAccountDeletions } from './delete-account';
+import { checkAccountDeletion, deleteAccount, runAccountDeletions } from './delete-account';
 import { exportAccountData } from './export-account-data';
 import { setHomeArea } from './set-home-area';
 
@@ -32,6 +33,11 @@ export function createAccountFunctions(getServices: ServicesProvider) {
     setHomeArea: createCallable(getServices, setHomeAreaContract, setHomeArea),
     exportAccountData: createCallable(getServices, exportAccountDataContract, exportAccountData),
     deleteAccount: createCallable(getServices, deleteAccountContract, deleteAccount),
+    checkAccountDeletion: createPublicCallable(
+      getServices,
+      checkAccountDeletionContract,
+      checkAccountDeletion,
+    ),
     syncProfile: createUpdateTrigger(getServices, profileCollection, syncProfile),
     runAccountDeletions: createScheduledJob(getServices, 'every 1 minutes', runAccountDeletions),
   };

@@ -3,16 +3,20 @@ import { useEffect } from 'react';
 import { AppState, Linking } from 'react-native';
 import { watchAuthState } from '../../lib/auth/auth-state';
 import { refreshLocationPermission } from '../../lib/location/location-permission';
+import { reportIfUnexpected } from '../../lib/offline/user-context';
+import { deleteTracksOfDeletedAccounts } from '../../lib/walk-history/orphaned-tracks';
 import { useSessionStore } from '../../stores/session-store';
 import { useServices } from './use-services';
 
 /**
  * Keeps the session store's user, connectivity, link and location permission current, and removes
- * a signed-out user's reminders.
+ * a signed-out user's reminders and a deleted account's tracks.
  */
 export function useDeviceState(): void {
   const services = useServices();
-  const isSignedOut = useSessionStore((state) => state.uid === null);
+  const uid = useSessionStore((state) => state.uid);
+  const isOnline = useSessionStore((state) => state.isOnline);
+  const isSignedOut = uid === null;
 
   useEffect(() => watchAuthState(services), [services]);
 
@@ -21,6 +25,13 @@ export function useDeviceState(): void {
     if (isSignedOut)
       services.notifications.replaceReminders([]).catch(services.errorReporter.report);
   }, [isSignedOut, services]);
+
+  useEffect(() => {
+    if (uid === undefined || !isOnline) return;
+    deleteTracksOfDeletedAccounts(services, uid).catch((error: unknown) =>
+      reportIfUnexpected({ services }, error),
+    );
+  }, [uid, isOnline, services]);
 
   useEffect(() => {
     return NetInfo.addEventListener(({ isConnected }) => {

@@ -1,9 +1,17 @@
+import { checkAccountDeletionContract } from '@crosspaws/domain/account/account-data';
 import { walkRecordCollection } from '@crosspaws/domain/walk-history/walk-record';
 import { difference } from 'es-toolkit/array';
+import type { Services } from '../../services/services';
+import { callFunction } from '../firebase/call-function';
 import { wasOwnDocumentDeleted } from '../firebase/write-document';
 import type { UserContext } from '../offline/user-context';
 import { parseStartedAt } from './record-id';
-import { deleteTrackFile, listTrackIds } from './track-files';
+import {
+  deleteAllTrackFiles,
+  deleteTrackFile,
+  listTrackIds,
+  listTrackOwnerIds,
+} from './track-files';
 
 /** Deletes the tracks of walks deleted on another phone. `recordIds` lists every walk since `since`. */
 export async function deleteOrphanedTracks(
@@ -19,5 +27,17 @@ export async function deleteOrphanedTracks(
     if (await wasOwnDocumentDeleted(firebase, context.uid, target)) {
       await deleteTrackFile(context, id);
     }
+  }
+}
+
+/** Deletes the tracks of accounts deleted elsewhere. The deletion of `signedInUid` first ends its session. */
+export async function deleteTracksOfDeletedAccounts(
+  services: Services,
+  signedInUid: string | null,
+): Promise<void> {
+  const ownerIds = await listTrackOwnerIds(services);
+  for (const uid of ownerIds.filter((ownerId) => ownerId !== signedInUid)) {
+    const reply = await callFunction(services.firebase, checkAccountDeletionContract, { uid });
+    if (reply.isDeleted) await deleteAllTrackFiles({ uid, services });
   }
 }

@@ -26,6 +26,15 @@ function openDirectory({ uid, services }: TrackContext) {
   return services.files.openTextDirectory(`tracks/${uid}`);
 }
 
+/** Holds one empty file, named by its uid, for each account that has tracks on this phone. */
+function openOwnerDirectory({ files }: TrackContext['services']) {
+  return files.openTextDirectory('track-owners');
+}
+
+export function listTrackOwnerIds(services: TrackContext['services']): Promise<string[]> {
+  return openOwnerDirectory(services).listNames();
+}
+
 export async function listTrackIds(context: TrackContext): Promise<string[]> {
   const names = await openDirectory(context).listNames();
   return names.map((name) => name.slice(0, -FILE_EXTENSION.length));
@@ -38,6 +47,7 @@ export async function writeTrackFile(
 ): Promise<void> {
   const json = JSON.stringify({ version: FORMAT_VERSION, ...trackFile });
   await openDirectory(context).writeText(recordId + FILE_EXTENSION, json);
+  await openOwnerDirectory(context.services).writeText(context.uid, '');
 }
 
 /** Null for a walk that another phone recorded. */
@@ -53,8 +63,9 @@ export function deleteTrackFile(context: TrackContext, recordId: string): Promis
   return openDirectory(context).removeFile(recordId + FILE_EXTENSION);
 }
 
-export function deleteAllTrackFiles(context: TrackContext): Promise<void> {
-  return openDirectory(context).removeDirectory();
+export async function deleteAllTrackFiles(context: TrackContext): Promise<void> {
+  await openDirectory(context).removeDirectory();
+  await openOwnerDirectory(context.services).removeFile(context.uid);
 }
 
 function toGeoJsonFeature(id: string, { track, destination }: TrackFile) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Contract } from '../core/contract';
-import { timestampSchema } from '../core/fields';
+import { FREQUENT_RATE_LIMIT, type Contract } from '../core/contract';
+import { idSchema, timestampSchema } from '../core/fields';
 import { HOUR_MS } from '../core/time';
 
 export const exportAccountDataContract = {
@@ -21,4 +21,12 @@ export const deleteAccountContract = {
   input: z.strictObject({ isConfirmed: z.literal(true) }),
   output: z.void(),
   rateLimit: { maxCount: 10, windowMs: HOUR_MS },
+} satisfies Contract;
+
+/** Usable signed out, since Authentication reports a deleted account and a revoked session alike. */
+export const checkAccountDeletionContract = {
+  name: 'checkAccountDeletion',
+  input: z.strictObject({ uid: idSchema }),
+  output: z.object({ isDeleted: z.boolean() }),
+  rateLimit: FREQUENT_RATE_LIMIT,
 } satisfies Contract;
