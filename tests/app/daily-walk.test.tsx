@@ -1,6 +1,10 @@
-import { getDistanceM } from '@crosspaws/domain/geo/point';
+import { getDistanceM, movePoint } from '@crosspaws/domain/geo/point';
+import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
+import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
 import { getPolylineLengthM } from '@crosspaws/domain/walking/polyline';
+import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { getAdminDb } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { pressButton } from '../support/app/user-actions';
 import {
@@ -16,6 +20,9 @@ import { createDog, createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
 import { moveWalker, readPresence } from '../support/presence';
 import { createParkWalker, PARK_NAME } from '../support/walking/park-walker';
+
+/** On a country road in the west of Montevideo. */
+const RURAL_POSITION = { lat: -34.82, lng: -56.33 };
 
 async function renderDogOwner() {
   const walker = await createParkWalker();
@@ -49,6 +56,15 @@ test('"Another loop" previews a different one', async () => {
 
   await screen.findByText(/ · arrive /);
   expect(getLinePoints(app, 'route-remaining')).not.toEqual(firstPoints);
+});
+
+test('previews a route there and back where the streets allow no loop', async () => {
+  await renderApp({ owner: await createOwner(), position: RURAL_POSITION });
+
+  await previewLoop();
+
+  expect(screen.getByRole('heading', { name: 'There and back' })).toBeOnTheScreen();
+  expect(screen.getByText(/The streets here allow no loop/)).toBeOnTheScreen();
 });
 
 test('a shared walk to the park and back takes five actions', async () => {
@@ -127,7 +143,7 @@ describe("the walk's menu", () => {
     await userEvent.press(await screen.findByRole('checkbox', { name: 'Biscuit' }));
     await pressButton('Done');
     await startPreviewedWalk('Start privately');
-    return app;
+    return { ...walker, app };
   }
 
   async function chooseMenuItem(name: string): Promise<void> {
@@ -136,7 +152,7 @@ describe("the walk's menu", () => {
   }
 
   test('gives the running walk a destination', async () => {
-    const app = await startWalkWithLuna();
+    const { app } = await startWalkWithLuna();
 
     await chooseMenuItem('Choose a destination');
     await pressButton(new RegExp(PARK_NAME));
@@ -148,12 +164,26 @@ describe("the walk's menu", () => {
   });
 
   test('opens Chats without ending the walk', async () => {
-    const app = await startWalkWithLuna();
+    const { app } = await startWalkWithLuna();
 
     await chooseMenuItem('Chats');
 
     expect(await screen.findByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
     expect(app.location.isTracking()).toBe(true);
+  });
+
+  test("prefills a lost report with the walker's position", async () => {
+    const { app, owner, position } = await startWalkWithLuna();
+    const lastSeenPoint = movePoint(position, 800, 0);
+    await moveWalker(app, lastSeenPoint);
+
+    await chooseMenuItem('My dog ran off');
+    await pressButton('Post');
+
+    const query = queryByField(getAdminDb(), lostReportCollection, 'ownerId', owner.uid);
+    await waitFor(async () => {
+      expect(listData(await query.get())).toMatchObject([snapLastSeenPoint(lastSeenPoint)]);
+    });
   });
 
   test("reports the walk's dog as lost", async () => {

@@ -52,6 +52,18 @@ beforeEach(async () => {
 });
 
 describe('friends', () => {
+  test("subscribes to a friend's walks from their profile", async () => {
+    await createFriendship(ana, bruno);
+    await openOtherProfile();
+
+    await userEvent.press(await screen.findByRole('switch', { name: /Tell me when they're out/ }));
+
+    await waitFor(async () => {
+      const friendship = await readDocument(friendshipCollection, getPairId(ana.uid, bruno.uid));
+      expect(friendship?.subscriberIds).toEqual([ana.uid]);
+    });
+  });
+
   test("opens an owner's dogs from their profile link", async () => {
     await createDog(bruno, { name: 'Thor' });
     jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(`crosspaws://owners/${bruno.uid}`);

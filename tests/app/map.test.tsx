@@ -244,6 +244,16 @@ describe('saved places', () => {
     );
   });
 
+  test('offers to save a long-pressed point while the picker is open', async () => {
+    const app = await renderApp({ owner: await createOwner() });
+    await pressButton('Start a walk');
+    await screen.findByText('A loop from here');
+
+    await app.map.longPress(getIsolatedPoint());
+
+    expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
+
   test('lists a place renamed offline as waiting', async () => {
     const owner = await createOwner();
     await createSavedPlace(owner, { name: 'Beach' });

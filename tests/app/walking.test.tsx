@@ -127,6 +127,18 @@ test('warns offline that alerts are not working', async () => {
   expect(screen.queryByText('No dogs near you right now.')).toBeNull();
 });
 
+test('reports an outage within the banner of a close dog', async () => {
+  const { app, position } = await renderIsolatedApp();
+  await writeDogPresence(movePoint(position, 100, 0), { name: 'Rex' });
+  await startWalkWithoutDestination();
+  await screen.findByText('Rex is close');
+
+  await app.setOnline(false);
+
+  expect(await screen.findByText(/\. Dog alerts aren't working\.$/)).toBeOnTheScreen();
+  expect(screen.queryByText("Dog alerts aren't working")).toBeNull();
+});
+
 test.each([
   ['denied', 'Location access was turned off'],
   ['approximate', 'Your location is only approximate'],

@@ -91,6 +91,7 @@ async function captureRerouteToArrival(context: ScenarioContext): Promise<void> 
   await configureSimulator(page, { speedFactor: FAST_SPEED_FACTOR });
   await captureText(context, 'back-at-start', t('walking:legs.arrived'));
 
+  await page.evaluate(() => previewControls.completeRoute());
   await slideControl(page, t('walking:endWalk'));
   await captureText(context, 'summary', t('walking:summary.title'));
 
@@ -155,12 +156,22 @@ export const scenarios: Scenario[] = [
     async run(context) {
       const { page, t } = context;
       await openScreen(page, 'Tabs', { screen: 'Map', params: { destination: BEACH_DESTINATION } });
-      await getButton(page, t('walking:preview.startPrivately')).click();
+      await page.getByText(/\sm · /).waitFor();
+      await getButton(page, t('walking:preview.startShared')).click();
+      await page
+        .getByRole('switch', { name: t('presence:sharing.toggle'), checked: true })
+        .waitFor();
+      await page.getByText(t('presence:sharing.caption.starting')).waitFor({ state: 'detached' });
       await captureText(
         context,
         'last-stretch',
         t('walking:guidance.lastStretch', { name: BEACH_DESTINATION.name }),
       );
+
+      await configureSimulator(page, { permission: 'denied' });
+      await page.getByText(t('presence:ended.permission.title'), { exact: true }).waitFor();
+      await configureSimulator(page, { permission: 'granted' });
+      await captureText(context, 'sharing-ended', t('presence:ended.action'));
     },
   },
   {
