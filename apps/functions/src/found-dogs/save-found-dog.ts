@@ -18,7 +18,8 @@ import { invalidateArea } from '../gatherings/agenda-revisions';
 import { fetchMissingReports } from '../lost-dogs/nearby-reports';
 import { requirePastTime } from '../lost-dogs/past-time';
 import { getPublishedArea } from '../lost-dogs/published-area';
-import { assertOwnMedia, removeOwnedMedia } from '../media/media-ownership';
+import { commitMediaEdit } from '../media/document-media';
+import { assertOwnMedia } from '../media/media-ownership';
 import { assertHasProfile } from '../moderation/contact-rules';
 import { queueNotification } from '../notifications/queue-notification';
 
@@ -85,7 +86,7 @@ export async function updateFoundDog(
   const searchingUids = area ? await fetchSearchingUids(context, area) : [];
   const foundDogRef = getDocumentRef(db, foundDogCollection, id);
 
-  await db.runTransaction(async (transaction) => {
+  await commitMediaEdit(context, async (transaction) => {
     const savedDog = requireData(await transaction.get(foundDogRef));
     if (savedDog.finderId !== uid) throw new CallableError('forbidden');
     const foundDog = {
@@ -94,14 +95,11 @@ export async function updateFoundDog(
       ...area,
       ...(foundAt !== undefined && { foundAt: requirePastTime(foundAt, now) }),
     };
-    if (isEqual(foundDog, savedDog)) return;
+    if (isEqual(foundDog, savedDog)) return null;
     if (savedDog.status === 'returned') throw new CallableError('already-reunited');
-    // Before the commit, because a retry after it would no longer know the replaced URL.
-    if (foundDog.photoUrl !== savedDog.photoUrl) {
-      await removeOwnedMedia(context, uid, [savedDog.photoUrl]);
-    }
     transaction.set(foundDogRef, foundDog);
     if (area) invalidateArea(db, transaction, 'found', area);
     queueFoundNotification(context, transaction, id, searchingUids);
+    return foundDog.photoUrl === savedDog.photoUrl ? null : savedDog.photoUrl;
   });
 }

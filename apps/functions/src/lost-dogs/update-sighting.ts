@@ -9,7 +9,8 @@ import {
 } from '@crosspaws/domain/lost-dogs/sighting';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
-import { assertOwnMedia, removeOwnedMedia } from '../media/media-ownership';
+import { commitMediaEdit } from '../media/document-media';
+import { assertOwnMedia } from '../media/media-ownership';
 import { requirePastTime } from './past-time';
 import { fetchSightingLocation } from './sighting-location';
 
@@ -23,7 +24,7 @@ export async function updateSighting(
   const sightingRef = getDocumentRef(db, sightingCollection, id);
   const reporterRef = getDocumentRef(db, sightingReporterCollection, id);
 
-  await db.runTransaction(async (transaction) => {
+  await commitMediaEdit(context, async (transaction) => {
     const reporter = requireData(await transaction.get(reporterRef));
     if (reporter.reporterId !== uid) throw new CallableError('forbidden');
     const sighting = requireData(await transaction.get(sightingRef));
@@ -33,9 +34,8 @@ export async function updateSighting(
     const { note = sighting.note, photoUrl = reporter.photoUrl } = changes;
     const seenAt = requirePastTime(changes.seenAt ?? sighting.seenAt, now);
     if (seenAt !== sighting.seenAt) assertSeenAfterLoss(seenAt, report);
-    // Before the commit, because a retry after it would no longer know the replaced URL.
-    if (photoUrl !== reporter.photoUrl) await removeOwnedMedia(context, uid, [reporter.photoUrl]);
     transaction.update(sightingRef, { ...location, seenAt, note });
     transaction.update(reporterRef, { seenAt, photoUrl });
+    return photoUrl === reporter.photoUrl ? null : reporter.photoUrl;
   });
 }

@@ -1,10 +1,11 @@
 import type { Collection, OwnedDocument, StoredDocument } from '@crosspaws/domain/core/collection';
 import { compact, difference } from 'es-toolkit';
-import type { Query } from 'firebase-admin/firestore';
+import type { Query, Transaction } from 'firebase-admin/firestore';
 import type { DocumentChange } from '../core/background';
-import type { ServerContext } from '../core/context';
+import type { CallerContext, ServerContext } from '../core/context';
 import { fetchByIds, iteratePages } from '../core/firestore';
 import { removeOwnedMedia } from './media-ownership';
+import { scheduleSweep } from './upload-record';
 
 type MediaUrlGetter<T> = (document: T) => string | null;
 
@@ -39,4 +40,21 @@ export async function removeReplacedMedia<T extends StoredDocument>(
   const currentDocuments = await fetchByIds(context.db, collection, [id]);
   const currentUrls = currentDocuments.flatMap((document) => getMedia(document).urls);
   await removeOwnedMedia(context, ownerId, difference(replacedUrls, currentUrls));
+}
+
+/**
+ * For a document with no trigger. `writeEdit` resolves to the URL that it replaces, whose file is
+ * removed after the commit. The sweep completes a failed removal, and keeps a file that is in use.
+ */
+export async function commitMediaEdit(
+  context: CallerContext,
+  writeEdit: (transaction: Transaction) => Promise<string | null>,
+): Promise<void> {
+  const ownerId = context.uid;
+  const replacedUrl = await context.db.runTransaction(async (transaction) => {
+    const url = await writeEdit(transaction);
+    if (url) await scheduleSweep(context, { ownerId, url, byteCounts: [], alternateUrl: null });
+    return url;
+  });
+  await removeOwnedMedia(context, ownerId, [replacedUrl]);
 }
