@@ -147,6 +147,16 @@ test("hides an open circle's feed when the member is removed", async () => {
   expect(screen.queryByText(post.text)).not.toBeOnTheScreen();
 });
 
+test("counts a circle's sitting requests in its row", async () => {
+  const [owner, member] = await Promise.all([createOwner(), createOwner()]);
+  await requestSitter(owner, { circleId: await createCircle(owner, [member]) });
+  const app = await renderApp({ owner: member });
+
+  await app.openScreen('Circles');
+
+  expect(await screen.findByText('1 sitting request')).toBeOnTheScreen();
+});
+
 test('opens a new sitting request', async () => {
   const owner = await createOwner();
   await createDog(owner);

@@ -142,9 +142,10 @@ describe.each([
   });
 
   test.each([
-    'application-declined',
+    'application-withdrawn',
     'circle-admin',
     'event-cancelled',
+    'listing-deleted',
     'sit-offer-withdrawn',
     'sit-request-closed',
     'walk-cancelled',

@@ -11,7 +11,7 @@ import {
 import { readDocument, writeDocument, getAdminDb } from '../../support/admin';
 import { buildProfile, buildSettings } from '../../support/documents';
 import { createVaccination } from '../../support/fixtures/health';
-import { listNotifiedUids } from '../../support/fixtures/notifications';
+import { listNotifications, listNotifiedUids } from '../../support/fixtures/notifications';
 import { createId } from '../../support/ids';
 import { createDog } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
@@ -88,14 +88,15 @@ test('does not queue a sent reminder again', async () => {
   expect(await listRecipients()).toEqual([uid]);
 });
 
-test('reminds again for a changed due date', async () => {
-  const { uid, dog, dose, runJob, listRecipients } = await createDueDose();
+test('replaces the reminder of a changed due date', async () => {
+  const { dog, dose, runJob } = await createDueDose();
   await runJob(7, 9);
-  await createVaccination(dog, { ...dose, dueAt: toUtcDate(Date.parse(DUE_AT) + DAY_MS) });
+  const dueAt = toUtcDate(Date.parse(DUE_AT) + DAY_MS);
+  await createVaccination(dog, { ...dose, dueAt });
 
   await runJob(6, 9);
 
-  expect(await listRecipients()).toEqual([uid, uid]);
+  expect(await listNotifications(dog.id)).toMatchObject([{ params: { dueAt } }]);
 });
 
 test('sends nothing for a superseded dose', async () => {
@@ -125,4 +126,14 @@ test('withdraws the reminder of a deleted vaccination', async () => {
   await runJob(7, 10);
 
   expect(await listRecipients()).toEqual([]);
+});
+
+test("quotes a renamed vaccine's new name", async () => {
+  const { dog, dose, runJob } = await createDueDose();
+  await runJob(7, 9);
+  await getDocumentRef(getAdminDb(), vaccinationCollection, dose.id).update({ vaccine: 'Lepto' });
+
+  await runJob(7, 10);
+
+  expect(await listNotifications(dog.id)).toMatchObject([{ params: { vaccine: 'Lepto' } }]);
 });

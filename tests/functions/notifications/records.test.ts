@@ -74,6 +74,24 @@ test("a user cannot mark another user's record as read", async () => {
   expect(await pipeline.listDocuments(notificationCollection)).toMatchObject([{ isRead: false }]);
 });
 
+test.each([
+  { offsetMs: 0, isRead: true },
+  { offsetMs: -1, isRead: false },
+])(
+  'a maxCreatedAt $offsetMs ms from an unlisted record leaves its isRead $isRead',
+  async ({ offsetMs, isRead }) => {
+    const pipeline = await createTestPipeline();
+    await pipeline.sendNotification(LOST_DOG_REQUEST);
+
+    await markNotificationsRead(createCallerContext('bruno', pipeline.context), {
+      notificationIds: ['other-record'],
+      maxCreatedAt: pipeline.context.now + offsetMs,
+    });
+
+    expect(await pipeline.listDocuments(notificationCollection)).toMatchObject([{ isRead }]);
+  },
+);
+
 test('an inbox record is due for TTL deletion after 30 days', async () => {
   const pipeline = await createTestPipeline();
 

@@ -83,3 +83,15 @@ test('the failed push of a withdrawn notification is not retried', async () => {
 
   expect(pipeline.gateway.listTokens()).toEqual([]);
 });
+
+test('the failed push of a revised notification is retried with the new text', async () => {
+  const pipeline = await createTestPipeline();
+  pipeline.gateway.capacity = 0;
+  await pipeline.sendNotification(LOST_DOG_REQUEST);
+  pipeline.gateway.capacity = Infinity;
+
+  await reviseNotifications(pipeline.context, { target }, { dogName: 'Sol' });
+  await pipeline.retryPushesAfter(MINUTE_MS);
+
+  expect(pipeline.gateway.pushes).toMatchObject([{ title: expect.stringContaining('Sol') }]);
+});

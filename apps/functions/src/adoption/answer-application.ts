@@ -82,11 +82,15 @@ export async function answerApplication(
       outcome: `application-${status}`,
     });
   });
+  const target = { type: 'listing', id: listingId } as const;
   await withdrawNotifications(context, {
-    target: { type: 'listing', id: listingId },
+    target,
     types: [status === 'accepted' ? 'application-declined' : 'application-accepted'],
     recipientId: applicantId,
   });
+  if (status === 'accepted') {
+    await withdrawNotifications(context, { target, types: ['application-withdrawn'] });
+  }
 }
 
 /** `adopted` declines the unanswered applications; `available` declines the accepted one. */

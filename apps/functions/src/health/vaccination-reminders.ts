@@ -10,6 +10,7 @@ import {
 } from '@crosspaws/domain/health/dose-status';
 import { vaccinationCollection, type Vaccination } from '@crosspaws/domain/health/vaccination';
 import { differenceBy, uniq } from 'es-toolkit';
+import { z } from 'zod';
 import type { ServerContext } from '../core/context';
 import {
   deleteMatches,
@@ -22,15 +23,18 @@ import {
 import { toLocalTime } from '../core/time-zone';
 import { queryDogRecords, readDog } from '../dogs/dog-queries';
 import { queueNotification } from '../notifications/queue-notification';
-import { withdrawNotifications } from '../notifications/sync-notifications';
+import { reviseNotifications, withdrawNotifications } from '../notifications/sync-notifications';
 
 const DAYTIME_START_HOUR = 9;
 const DAYTIME_END_HOUR = 20;
 
-/** Marks the reminder for `dueAt` as sent. `id` is the vaccination's id. */
+/** Marks the reminder that quotes `vaccine` and `dueAt` as sent. `id` is the vaccination's id. */
 export const vaccinationReminderCollection = defineCollection(
   'vaccinationReminders',
-  dogRecordSchema.extend({ dueAt: calendarDateSchema }),
+  dogRecordSchema.extend({
+    dueAt: calendarDateSchema,
+    vaccine: z.string().nullable().default(null),
+  }),
 );
 
 type DatedDose = Vaccination & { dueAt: string };
@@ -84,7 +88,7 @@ function queueReminder(context: ServerContext, dose: DatedDose): Promise<void> {
     if (!dog || !isCurrent) return;
 
     const reminderRef = getDocumentRef(db, vaccinationReminderCollection, id);
-    transaction.set(reminderRef, { id, ownerId, dogId, dueAt, createdAt: now });
+    transaction.set(reminderRef, { id, ownerId, dogId, vaccine, dueAt, createdAt: now });
     queueNotification(context, transaction, {
       type: 'vaccination-due',
       params: { dogName: dog.name, vaccine, dueAt },
@@ -96,8 +100,8 @@ function queueReminder(context: ServerContext, dose: DatedDose): Promise<void> {
   });
 }
 
-/** A vaccination has no trigger, so each run looks for those that were deleted or rescheduled. */
-async function withdrawObsoleteReminders(context: ServerContext): Promise<void> {
+/** A vaccination has no trigger, so each run looks for those that were deleted or edited. */
+async function syncSentReminders(context: ServerContext): Promise<void> {
   const reminders = getCollection(context.db, vaccinationReminderCollection);
   for await (const page of iteratePages(reminders)) {
     const doses = await fetchByIds(
@@ -105,17 +109,26 @@ async function withdrawObsoleteReminders(context: ServerContext): Promise<void> 
       vaccinationCollection,
       page.map(({ id }) => id),
     );
-    const sentReminders = page.map((snapshot) => snapshot.data());
-    for (const reminder of differenceBy(sentReminders, doses, getCauseId)) {
+    for (const snapshot of page) {
+      const reminder = snapshot.data();
+      const causeId = getCauseId(reminder);
       const target = { type: 'vaccination-card', id: reminder.dogId } as const;
-      await withdrawNotifications(context, { target, causeId: getCauseId(reminder) });
-      await reminders.doc(reminder.id).delete();
+      const vaccine = doses.find((dose) => getCauseId(dose) === causeId)?.vaccine;
+      if (vaccine === undefined) {
+        await withdrawNotifications(context, { target, causeId });
+        await snapshot.ref.delete();
+      } else if (vaccine !== reminder.vaccine) {
+        await reviseNotifications(context, { target, causeId }, { vaccine });
+        await snapshot.ref.update({ vaccine });
+      }
     }
   }
 }
 
 export async function sendVaccinationReminders(context: ServerContext): Promise<void> {
   const { db, now } = context;
+  // Runs first, because the reminder for a new `dueAt` overwrites the marker of the previous one.
+  await syncSentReminders(context);
   // An owner's calendar date is at most one day from the UTC date.
   const firstDueAt = toUtcDate(now - DAY_MS);
   const lastDueAt = toUtcDate(now + (REMINDER_LEAD_DAYS + 1) * DAY_MS);
@@ -133,5 +146,4 @@ export async function sendVaccinationReminders(context: ServerContext): Promise<
   await deleteMatches(
     getCollection(db, vaccinationReminderCollection).where('dueAt', '<', firstDueAt),
   );
-  await withdrawObsoleteReminders(context);
 }

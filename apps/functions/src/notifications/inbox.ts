@@ -4,12 +4,12 @@ import {
   type markNotificationsReadContract,
 } from '@crosspaws/domain/notifications/notification';
 import type { CallerContext } from '../core/context';
-import { getDocumentRef } from '../core/firestore';
+import { getDocumentRef, iteratePages, queryByField } from '../core/firestore';
 
 /** Skips ids that are absent or another user's: a queued call can name a record that was pruned. */
-export async function markNotificationsRead(
+async function markRecordsRead(
   { db, uid }: CallerContext,
-  { notificationIds }: InputOf<typeof markNotificationsReadContract>,
+  notificationIds: string[],
 ): Promise<void> {
   const recordRefs = notificationIds.map((id) => getDocumentRef(db, notificationCollection, id));
 
@@ -20,4 +20,22 @@ export async function markNotificationsRead(
       transaction.update(snapshot.ref, { isRead: true });
     }
   });
+}
+
+export async function markNotificationsRead(
+  context: CallerContext,
+  { notificationIds, maxCreatedAt }: InputOf<typeof markNotificationsReadContract>,
+): Promise<void> {
+  await markRecordsRead(context, notificationIds);
+  if (maxCreatedAt === undefined) return;
+
+  const unreadRecords = queryByField(context.db, notificationCollection, 'recipientId', context.uid)
+    .where('isInInbox', '==', true)
+    .where('isRead', '==', false);
+  for await (const page of iteratePages(unreadRecords)) {
+    const ids = page
+      .filter((record) => record.data().createdAt <= maxCreatedAt)
+      .map(({ id }) => id);
+    if (ids.length > 0) await markRecordsRead(context, ids);
+  }
 }

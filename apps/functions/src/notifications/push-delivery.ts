@@ -1,3 +1,4 @@
+import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { defineCollection } from '@crosspaws/domain/core/collection';
 import { idSchema, timestampSchema } from '@crosspaws/domain/core/fields';
 import { DAY_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
@@ -10,11 +11,11 @@ import { forEachAsync, mapAsync, range } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import type { ServerContext } from '../core/context';
-import { getCollection, getDocumentRef, iteratePages } from '../core/firestore';
+import { getCollection, getDocumentRef, getValidData, iteratePages } from '../core/firestore';
 import { hashText } from '../core/hash';
 import type { PushToken } from '../core/services';
 import { PermanentPushError } from './permanent-push-error';
-import { pushMessageSchema } from './push-message';
+import { createPushMessage, pushMessageSchema } from './push-message';
 import { pushTokenCollection, type StoredPushToken } from './push-tokens';
 
 /** Longer than a background function can run, so a claim expires only after its holder has ended. */
@@ -72,7 +73,10 @@ export function createDeliveryClaim(
   return { delivery, token };
 }
 
-/** Deletes a delivery that has expired, was withdrawn, or whose device has left the account. */
+/**
+ * Deletes a delivery that has expired, was withdrawn, or whose device has left the account. The
+ * claim's message has the record's current text.
+ */
 function claimDelivery({ db, now }: ServerContext, id: string): Promise<DeliveryClaim | null> {
   const deliveryRef = getDocumentRef(db, pushDeliveryCollection, id);
 
@@ -87,13 +91,20 @@ function claimDelivery({ db, now }: ServerContext, id: string): Promise<Delivery
       notificationCollection,
       delivery.message.data.notificationId,
     );
-    const isWithdrawn = !(await transaction.get(recordRef)).exists;
-    if (isWithdrawn || token?.ownerId !== delivery.recipientId || delivery.expiresAt <= now) {
+    const record = getValidData(await transaction.get(recordRef));
+    const settingsRef = getDocumentRef(db, settingsCollection, delivery.recipientId);
+    const settings = getValidData(await transaction.get(settingsRef));
+    if (
+      !record ||
+      !settings ||
+      token?.ownerId !== delivery.recipientId ||
+      delivery.expiresAt <= now
+    ) {
       transaction.delete(deliveryRef);
       return null;
     }
     transaction.update(deliveryRef, { nextAttemptAt: now + CLAIM_DURATION_MS });
-    return { delivery, token };
+    return { delivery: { ...delivery, message: createPushMessage(record, settings) }, token };
   });
 }
 

@@ -83,7 +83,7 @@ export const REMOVER_BY_COLLECTION_PATH: Record<string, ContentRemover> = {
   [circleCollection.path]: (context, circleId) => removeCircle(context, circleId),
   [postCollection.path]: removePost,
   [commentCollection.path]: removeComment,
-  [sitRequestCollection.path]: removeSitRequest,
+  [sitRequestCollection.path]: (context, id) => removeSitRequest(context, id),
   [sitOfferCollection.path]: (context, offerId) => removeSitOffer(context, offerId),
   [listingCollection.path]: (context, listingId) => removeListing(context, listingId),
   [applicationCollection.path]: (context, id) => removeApplication(context, id),

@@ -12,7 +12,7 @@ import { assertInAudience } from '../circles/circle-queries';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
-import { queueSitNotification } from './sit-notification';
+import { queueSitNotification, withdrawObsoleteSitNotifications } from './sit-notification';
 import { readSitOffers, requireOwnSitRequest } from './sit-queries';
 
 /** The transaction reads and writes the request, which serialises simultaneous accepts. */
@@ -55,4 +55,5 @@ export async function acceptSitOffer(
       recipientIds: offers.filter((offer) => offer !== chosenOffer).map((offer) => offer.helperId),
     });
   });
+  await withdrawObsoleteSitNotifications(context, requestId);
 }

@@ -1,4 +1,5 @@
 import type { InputOf } from '@crosspaws/domain/core/contract';
+import type { NotificationContent } from '@crosspaws/domain/notifications/content';
 import {
   isSitterOffer,
   sitOfferCollection,
@@ -15,8 +16,13 @@ import type { CallerContext, ServerContext } from '../core/context';
 import { assertExpectedStatus } from '../core/expected-status';
 import { getCollection, getDocumentRef } from '../core/firestore';
 import { updateMatches } from '../core/update-matches';
+import { queueNotification } from '../notifications/queue-notification';
 import { withdrawNotifications } from '../notifications/sync-notifications';
-import { queueSitNotification } from './sit-notification';
+import {
+  getSitParams,
+  queueSitNotification,
+  withdrawObsoleteSitNotifications,
+} from './sit-notification';
 import { readSitOffers, requireOwnSitRequest } from './sit-queries';
 
 /** The helpers who still expect to sit: all while it is open, the sitter once it is matched. */
@@ -48,8 +54,7 @@ export async function closeSitRequest(
       recipientIds: listActiveHelperIds(request, offers, now),
     });
   });
-  const target = { type: 'sit-request', id: requestId } as const;
-  await withdrawNotifications(context, { target, types: ['sit-request'] });
+  await withdrawObsoleteSitNotifications(context, requestId);
 }
 
 export function closeEndedSitRequests({ db, now }: ServerContext): Promise<void> {
@@ -65,7 +70,7 @@ export function closeEndedSitRequests({ db, now }: ServerContext): Promise<void>
 async function deleteSitRequest(
   context: ServerContext,
   requestId: string,
-  type: 'sit-request-closed' | 'sit-request-left-circle',
+  getNotice: (request: SitRequest) => NotificationContent,
   isKept?: (offers: SitOffer[]) => boolean,
 ): Promise<void> {
   const { db, now } = context;
@@ -80,12 +85,12 @@ async function deleteSitRequest(
     await syncCareGrants(context, transaction, request);
     for (const { id } of offers) transaction.delete(getDocumentRef(db, sitOfferCollection, id));
     transaction.delete(requestRef);
-    queueSitNotification(context, transaction, {
-      type,
-      request,
+    queueNotification(context, transaction, {
+      ...getNotice(request),
+      causeId: requestId,
       actorId: null,
-      recipientIds: listActiveHelperIds(request, offers, now),
-      isRequestDeleted: true,
+      target: { type: 'sit-request-list', id: requestId },
+      audience: { uids: listActiveHelperIds(request, offers, now) },
     });
     return true;
   });
@@ -93,14 +98,27 @@ async function deleteSitRequest(
     await withdrawNotifications(context, { target: { type: 'sit-request', id: requestId } });
 }
 
-/** Deletes the request with its offers, which also ends an agreed sitting. */
-export function removeSitRequest(context: ServerContext, requestId: string): Promise<void> {
-  return deleteSitRequest(context, requestId, 'sit-request-closed');
+/**
+ * Deletes the request with its offers, which also ends an agreed sitting. `isNameQuoted` is for the
+ * owner's own deletion of its last dog, whose notice may name the dog.
+ */
+export function removeSitRequest(
+  context: ServerContext,
+  requestId: string,
+  { isNameQuoted = false } = {},
+): Promise<void> {
+  return deleteSitRequest(context, requestId, (request) => ({
+    type: 'sit-request-closed',
+    params: isNameQuoted ? getSitParams(request) : { dogName: null },
+  }));
 }
 
 /** For a request whose owner is no longer in its circle. An agreed sitting stays. */
 export function removeCircleSitRequest(context: ServerContext, requestId: string): Promise<void> {
-  return deleteSitRequest(context, requestId, 'sit-request-left-circle', (offers) =>
-    offers.some(isSitterOffer),
+  return deleteSitRequest(
+    context,
+    requestId,
+    (request) => ({ type: 'sit-request-left-circle', params: getSitParams(request) }),
+    (offers) => offers.some(isSitterOffer),
   );
 }

@@ -14,7 +14,7 @@ import { syncCareGrants } from '../care/care-grants';
 import type { CallerContext } from '../core/context';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { assertCanContact } from '../moderation/contact-rules';
-import { queueSitNotification } from './sit-notification';
+import { queueSitNotification, withdrawObsoleteSitNotifications } from './sit-notification';
 
 export async function confirmSitDates(
   context: CallerContext,
@@ -44,4 +44,5 @@ export async function confirmSitDates(
       recipientIds: [request.ownerId],
     });
   });
+  await withdrawObsoleteSitNotifications(context, requestId);
 }

@@ -35,7 +35,7 @@ async function syncRequestDog(
     transaction.set(requestRef, request);
     return false;
   });
-  if (isOrphaned) await removeSitRequest(context, requestId);
+  if (isOrphaned) await removeSitRequest(context, requestId, { isNameQuoted: true });
 }
 
 /** Refreshes or removes the dog's copy in its requests and grants. A request with no dog is removed. */

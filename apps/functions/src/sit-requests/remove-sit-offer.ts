@@ -13,7 +13,7 @@ import type { CallerContext, ServerContext } from '../core/context';
 import { assertExpectedStatus } from '../core/expected-status';
 import { getDocumentRef, requireData } from '../core/firestore';
 import { withdrawNotifications } from '../notifications/sync-notifications';
-import { queueSitNotification } from './sit-notification';
+import { queueSitNotification, withdrawObsoleteSitNotifications } from './sit-notification';
 
 /** Removing the sitter's offer ends their care grants, reopens the request and notifies its owner. */
 export async function removeSitOffer(
@@ -51,6 +51,7 @@ export async function removeSitOffer(
   const [requestId, helperId] = offerId.split('_');
   const target = { type: 'sit-request', id: requestId } as const;
   await withdrawNotifications(context, { target, types: ['sit-offer'], actorId: helperId });
+  await withdrawObsoleteSitNotifications(context, requestId);
 }
 
 export function withdrawSitOffer(

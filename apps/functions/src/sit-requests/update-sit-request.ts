@@ -20,6 +20,7 @@ import {
   queueRepeatableSitNotification,
   queueSitNotification,
   reviseSitNotifications,
+  withdrawObsoleteSitNotifications,
 } from './sit-notification';
 import {
   readSitOffers,
@@ -96,4 +97,5 @@ export async function updateSitRequest(
     return request;
   });
   if (changes.dogIds) await reviseSitNotifications(context, editedRequest);
+  await withdrawObsoleteSitNotifications(context, id);
 }

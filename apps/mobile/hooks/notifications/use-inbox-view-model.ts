@@ -8,11 +8,16 @@ export function useInboxViewModel() {
   const { runAction } = useAction();
   const notifications = useInboxNotifications();
   const unread = useUnreadNotifications();
-  const unreadIds = unread.items.map(({ id }) => id);
 
-  return {
-    notifications,
-    unread,
-    markAllRead: () => runAction(() => outbox.submitWrite(buildInboxReadUpdate(unreadIds))),
-  };
+  /** `unread` is capped. `maxCreatedAt` covers the rest, but not what arrives after the tap. */
+  function markAllRead() {
+    const loadedRecords = [...notifications.items, ...unread.items];
+    const write = buildInboxReadUpdate({
+      notificationIds: unread.items.map(({ id }) => id),
+      maxCreatedAt: Math.max(...loadedRecords.map(({ createdAt }) => createdAt)),
+    });
+    return runAction(() => outbox.submitWrite(write));
+  }
+
+  return { notifications, unread, markAllRead };
 }

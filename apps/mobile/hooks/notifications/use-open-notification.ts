@@ -15,7 +15,7 @@ export function useOpenNotification() {
   return function openNotification({ id, target, isRead }: OpenedNotification): void {
     if (!isRead) {
       outbox
-        .enqueueWrite({ ...buildInboxReadUpdate([id]), isSilent: true })
+        .enqueueWrite({ ...buildInboxReadUpdate({ notificationIds: [id] }), isSilent: true })
         .catch(services.errorReporter.report);
     }
     const { name, params } = getTargetRoute(target);

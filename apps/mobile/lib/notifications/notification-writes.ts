@@ -1,3 +1,4 @@
+import type { InputOf } from '@crosspaws/domain/core/contract';
 import {
   markNotificationsReadContract,
   notificationCollection,
@@ -5,15 +6,11 @@ import {
 import { i18n } from '../i18n/i18n';
 import { buildCallWrite, describeUpdate, type Write } from '../offline/write';
 
-export function buildInboxReadUpdate(notificationIds: string[]): Write {
-  return buildCallWrite(
-    markNotificationsReadContract,
-    { notificationIds },
-    {
-      title: i18n.t('inbox.write', { ns: 'notifications' }),
-      optimisticUpdates: notificationIds.map((id) =>
-        describeUpdate(notificationCollection, id, { isRead: true }),
-      ),
-    },
-  );
+export function buildInboxReadUpdate(input: InputOf<typeof markNotificationsReadContract>): Write {
+  return buildCallWrite(markNotificationsReadContract, input, {
+    title: i18n.t('inbox.write', { ns: 'notifications' }),
+    optimisticUpdates: input.notificationIds.map((id) =>
+      describeUpdate(notificationCollection, id, { isRead: true }),
+    ),
+  });
 }

@@ -67,7 +67,6 @@ export const notificationContentSchema = z.discriminatedUnion('type', [
       'sit-dates-changed',
       'sit-dates-confirmed',
       'sit-request-left-circle',
-      'sit-request-closed',
       'application-received',
       'application-accepted',
       'application-declined',
@@ -77,10 +76,14 @@ export const notificationContentSchema = z.discriminatedUnion('type', [
     ]),
     params: z.object({ dogName: z.string() }),
   }),
-  // A removal by the operator or with an account quotes nothing, so its `name` is null.
+  // A removal by the operator or with an account quotes nothing, so its name is null.
   z.object({
     type: z.enum(['circle-deleted', 'listing-deleted']),
     params: z.object({ name: z.string().nullable() }),
+  }),
+  z.object({
+    type: z.literal('sit-request-closed'),
+    params: z.object({ dogName: z.string().nullable() }),
   }),
   z.object({
     type: z.literal('vaccination-due'),

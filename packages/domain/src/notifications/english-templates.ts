@@ -171,7 +171,7 @@ export const englishTemplates: NotificationTemplates = {
     body: 'It is no longer in your circle. Thank you for offering.',
   }),
   'sit-request-closed': ({ dogName }) => ({
-    title: `No sitter needed for ${dogName}`,
+    title: dogName ? `No sitter needed for ${dogName}` : 'A sitting request was removed',
     body: 'The request was closed. Thank you for offering.',
   }),
 

@@ -64,7 +64,11 @@ export const pushDataSchema = z.object({
 
 export const markNotificationsReadContract = {
   name: 'markNotificationsRead',
-  input: z.strictObject({ notificationIds: z.array(idSchema).min(1).max(MAX_MARKED_COUNT) }),
+  input: z.strictObject({
+    notificationIds: z.array(idSchema).min(1).max(MAX_MARKED_COUNT),
+    /** Also marks every inbox record whose `createdAt` is at most this. */
+    maxCreatedAt: timestampSchema.optional(),
+  }),
   output: z.void(),
   rateLimit: STANDARD_RATE_LIMIT,
 } satisfies Contract;

@@ -171,7 +171,7 @@ export const spanishTemplates: NotificationTemplates = {
     body: 'Ya no está en tu círculo. Gracias por ofrecerte.',
   }),
   'sit-request-closed': ({ dogName }) => ({
-    title: `Ya no hace falta cuidar a ${dogName}`,
+    title: dogName ? `Ya no hace falta cuidar a ${dogName}` : 'Se retiró una solicitud de cuidado',
     body: 'La solicitud se cerró. Gracias por ofrecerte.',
   }),
 
