@@ -26,6 +26,13 @@ const ORIGIN = { lat: -34.9, lng: -56.16 };
 const SEEDS = range(1, 13);
 const WALK_LENGTH_M = 2000;
 const HALF_HOUR_S = 1800;
+const DRIFT_MODELS: [string, NoiseModel][] = [
+  ['jumping', createDrift(30, 1, 30)],
+  ['jumping and overconfident', createDrift(30, 1, 10)],
+  ['gliding at walking speed', createDrift(30, 20, 5)],
+  ['slowly gliding', createDrift(30, 120, 10)],
+  ['Gauss-Markov', createCorrelatedNoise(30, 60)],
+];
 
 function recordTrace(trace: Trace, fixIntervalS = 1): Recording {
   let recording = EMPTY_RECORDING;
@@ -70,9 +77,9 @@ function getWorstRelativeError(points: Point[], applyNoise: NoiseModel): number 
 }
 
 describe.each([
-  ['independent', addNoise],
-  ['slowly varying', createCorrelatedNoise(10, 60)],
-])('a 2 km walk with %s 10 m noise', (_noiseName, applyNoise) => {
+  ['independent', addNoise, 3],
+  ['slowly varying', createCorrelatedNoise(10, 60), 5],
+])('a 2 km walk with %s 10 m noise', (_noiseName, applyNoise, zigzagPercent) => {
   test.each([
     ['in a straight line', walkEdges(1, () => 20)],
     ['out and back', walkEdges(2, (index) => 180 * index)],
@@ -83,27 +90,24 @@ describe.each([
     expect(getWorstRelativeError(points, applyNoise)).toBeLessThan(0.03);
   });
 
-  test('is within 5 percent with a corner every 100 m', () => {
+  test(`is within ${zigzagPercent} percent with a corner every 100 m`, () => {
     const points = walkEdges(20, (index) => 20 + 90 * (index % 2));
 
-    expect(getWorstRelativeError(points, applyNoise)).toBeLessThan(0.05);
+    expect(getWorstRelativeError(points, applyNoise)).toBeLessThan(zigzagPercent / 100);
   });
 });
 
 describe('standing still', () => {
-  test.each([
-    ['jumping', createDrift(30, 1, 30)],
-    ['jumping and overconfident', createDrift(30, 1, 10)],
-    ['gliding at walking speed', createDrift(30, 20, 5)],
-    ['slowly gliding', createDrift(30, 120, 10)],
-    ['Gauss-Markov', createCorrelatedNoise(30, 60)],
-  ])('records under 50 m in half an hour of 30 m drift that is %s', (_name, applyNoise) => {
-    const points = createStandingTrace(ORIGIN, HALF_HOUR_S);
+  test.each(DRIFT_MODELS)(
+    'records under 50 m in half an hour of 30 m drift that is %s',
+    (_name, applyNoise) => {
+      const points = createStandingTrace(ORIGIN, HALF_HOUR_S);
 
-    const distancesM = SEEDS.map((seed) => measureTraceM(applyNoise(points, seed), 2));
+      const distancesM = SEEDS.map((seed) => measureTraceM(applyNoise(points, seed), 2));
 
-    expect(Math.max(...distancesM)).toBeLessThan(50);
-  });
+      expect(Math.max(...distancesM)).toBeLessThan(50);
+    },
+  );
 
   test.each([1, 2, 5, 20])('ignores three fixes 3 km away, %i s apart', (fixIntervalS) => {
     const distancesM = range(0, 120, 7).map((beforeS) => {
@@ -169,15 +173,29 @@ describe('a signal gap', () => {
   });
 });
 
-describe('half an hour of drift in the middle of a walk', () => {
-  const stay = createDrift(30, 20, 5)(createStandingTrace(moveNorth(500), HALF_HOUR_S), 1);
-  const recording = recordTrace([...travelNorth(0, 500, 1), ...stay, ...travelNorth(500, 1000, 1)]);
+describe('half an hour of drift after walking 500 m', () => {
+  function recordStay(applyNoise: NoiseModel, seed: number, laterPoints: Point[] = []): Recording {
+    const stay = applyNoise(createStandingTrace(moveNorth(500), HALF_HOUR_S), seed);
+    return recordTrace([...travelNorth(0, 500, 1), ...stay, ...laterPoints], 2);
+  }
 
-  test('adds under 50 m', () => {
-    expect(getRecordedDistanceM(recording)).toBeCloseTo(1000, -2);
+  test.each(DRIFT_MODELS)('adds under 50 m when it is %s', (_name, applyNoise) => {
+    for (const seed of SEEDS.slice(0, 3)) {
+      expect(getRecordedDistanceM(recordStay(applyNoise, seed))).toBeCloseTo(500, -2);
+    }
+  });
+
+  test('adds under 50 m when the walk continues', () => {
+    for (const seed of SEEDS) {
+      const recording = recordStay(createCorrelatedNoise(30, 60), seed, travelNorth(500, 1000, 1));
+
+      expect(getRecordedDistanceM(recording)).toBeCloseTo(1000, -2);
+    }
   });
 
   test('does not lower the pace', () => {
+    const recording = recordStay(createDrift(30, 20, 5), 1, travelNorth(500, 1000, 1));
+
     expect(getRecordedPaceMPerS(recording)).toBeCloseTo(1, 1);
   });
 });

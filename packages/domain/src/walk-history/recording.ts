@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition, uniqBy } from 'es-toolkit/array';
 import { median } from 'es-toolkit/math';
 import { z } from 'zod';
 import { getDistanceM, pointSchema, toPoint, type Point } from '../geo/point';
@@ -27,7 +27,11 @@ const MAX_STEP_S = 120;
 const MIN_TRANSFER_S = 120;
 /** A shorter segment next to a jump is treated as the vehicle's acceleration or braking. */
 const MAX_RIDE_END_M = 150;
-const MIN_STAY_SAMPLE_COUNT = 6;
+/** Drift varies slowly, so the centre of a stay needs samples from many minutes. */
+const STAY_SAMPLE_INTERVAL_S = 60;
+const MAX_STAY_SAMPLE_COUNT = 12;
+/** After `MAX_STEP_S`. The samples of a shorter pause are partly those of the departure. */
+const MIN_STAY_S = 180;
 const MIN_PACE_STEP_COUNT = 3;
 
 /** A step is a displacement that drift cannot explain. A segment without one is not recorded. */
@@ -73,18 +77,25 @@ function isReachable({ start, samples, hasOutlier }: OpenSegment, to: Sample): b
   return elapsedS > 0 && getDistanceM(from, to) <= reachM + to.accuracyM;
 }
 
+/** The samples that are more than `MAX_STEP_S` after the last step, and the others. */
+function partitionStay({ start, lastStepEnd, samples }: OpenSegment): [Sample[], Sample[]] {
+  return partition(samples, (sample) => getElapsedS(lastStepEnd ?? start, sample) > MAX_STEP_S);
+}
+
+/** The samples of `segment`, ending with the centre of its stay. Null unless the user is staying. */
+function listSamplesToStay(segment: OpenSegment): Sample[] | null {
+  const [staySamples, movingSamples] = partitionStay(segment);
+  const isStaying = staySamples.some((sample) => getElapsedS(staySamples[0], sample) >= MIN_STAY_S);
+  return isStaying ? collapseStay(movingSamples, staySamples) : null;
+}
+
 function listSegments(
   { closedSegments, openSegment }: Recording,
   { isBeforeJump = false } = {},
 ): Track {
   if (!openSegment?.lastStepEnd) return closedSegments;
-  const { start, isAfterJump, corners, lastStepEnd } = openSegment;
-  const [staySamples, movingSamples] = partition(
-    openSegment.samples,
-    (sample) => getElapsedS(lastStepEnd, sample) > MAX_STEP_S,
-  );
-  const isStaying = staySamples.length >= MIN_STAY_SAMPLE_COUNT;
-  const samples = isStaying ? collapseStay(movingSamples, staySamples) : openSegment.samples;
+  const { start, isAfterJump, corners } = openSegment;
+  const samples = listSamplesToStay(openSegment) ?? openSegment.samples;
   const edgeStart = corners.at(-1) ?? start;
   const end = samples[samples.length - 1];
   const corner = findCorner(edgeStart, samples, end);
@@ -116,10 +127,7 @@ function startSegment(recording: Recording, start: Sample): Recording {
 /** A corner is final once the user has left it by more than drift. */
 function extendSegment(segment: OpenSegment, end: Sample): OpenSegment {
   const { start, corners } = segment;
-  const stepStart = segment.lastStepEnd ?? start;
-  const samples = [...segment.samples, end].filter(
-    (sample) => Math.min(getElapsedS(stepStart, sample), getElapsedS(sample, end)) <= MAX_STEP_S,
-  );
+  const samples = [...segment.samples, end];
   const edgeStart = corners.at(-1) ?? start;
   const corner = findCorner(edgeStart, samples, end);
   if (!corner || !isBeyondDrift(corner, end)) return { ...segment, samples, hasOutlier: false };
@@ -131,6 +139,15 @@ function extendSegment(segment: OpenSegment, end: Sample): OpenSegment {
   };
 }
 
+function extendStay(segment: OpenSegment, end: Sample): OpenSegment {
+  const [staySamples, movingSamples] = partitionStay(segment);
+  const spacedSamples = uniqBy(staySamples, (sample) =>
+    Math.floor(getElapsedS(staySamples[0], sample) / STAY_SAMPLE_INTERVAL_S),
+  );
+  const samples = [...movingSamples, ...spacedSamples.slice(-MAX_STAY_SAMPLE_COUNT), end];
+  return { ...segment, samples, hasOutlier: false };
+}
+
 function addSample(recording: Recording, sample: Sample): Recording {
   const segment = recording.openSegment;
   if (!segment) return startSegment(recording, sample);
@@ -139,9 +156,18 @@ function addSample(recording: Recording, sample: Sample): Recording {
     return { ...recording, openSegment: { ...segment, hasOutlier: true } };
   }
 
-  const openSegment = extendSegment(segment, sample);
+  const samplesToStay = listSamplesToStay(segment);
+  const stayCenter = samplesToStay?.at(-1);
+  if (stayCenter && !isBeyondDrift(stayCenter, sample)) {
+    return { ...recording, openSegment: extendStay(segment, sample) };
+  }
+
+  const openSegment = extendSegment(
+    { ...segment, samples: samplesToStay ?? segment.samples },
+    sample,
+  );
   const stepStart = segment.lastStepEnd ?? segment.start;
-  if (!isBeyondDrift(stepStart, sample)) return { ...recording, openSegment };
+  if (!stayCenter && !isBeyondDrift(stepStart, sample)) return { ...recording, openSegment };
   const speedMPerS = getDistanceM(stepStart, sample) / getElapsedS(stepStart, sample);
   return {
     ...recording,

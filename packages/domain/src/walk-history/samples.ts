@@ -52,7 +52,7 @@ export function averageSamples(samples: Sample[]): Sample {
 /** Replaces `staySamples`, and those of `earlierSamples` that drift around them, by their average. */
 export function collapseStay(earlierSamples: Sample[], staySamples: Sample[]): Sample[] {
   const center = averageSamples(staySamples);
-  const radiusM = DRIFT_DIAMETER_M / 2 + center.accuracyM;
+  const radiusM = DRIFT_DIAMETER_M / 2 + NOISE_FACTOR * center.accuracyM;
   return [...earlierSamples.filter((sample) => getDistanceM(center, sample) > radiusM), center];
 }
 
