@@ -16,7 +16,7 @@ import { districtLocationSchema } from '../geo/district-location';
 
 export const MAX_SIT_LEAD_TIME_MS = 366 * DAY_MS;
 
-export const sitDogIdsSchema = z.array(idSchema).overwrite(uniq).min(1).max(MAX_DOGS_PER_OWNER);
+export const sitDogIdsSchema = z.array(idSchema).min(1).max(MAX_DOGS_PER_OWNER).overwrite(uniq);
 
 const sitRequestShape = {
   dogIds: sitDogIdsSchema,
