@@ -135,6 +135,18 @@ test("keeps a dog's cooldown for the next walk, across a restart", async () => {
   expect(phone.playWarningVibration).toHaveBeenCalledTimes(1);
 });
 
+test('counts a dog as passed during its cooldown from the previous walk', async () => {
+  const phone = await startWalkingPhone();
+  await phone.setDogs(buildActiveDog('Rex', CLOSE_POINT));
+  await endWalk(phone.session);
+
+  await phone.startRoute(STRAIGHT_ROUTE);
+  await phone.replayTrace(createStandingTrace(ORIGIN, 20));
+  await endWalk(phone.session);
+
+  expect(getState().summary?.passedDogs).toMatchObject([{ name: 'Rex' }]);
+});
+
 test('adds a second dog to the banner without a second vibration', async () => {
   const phone = await startWalkingPhone();
   const luna = buildActiveDog('Luna', CLOSE_POINT);

@@ -7,7 +7,7 @@ import {
   type CloseDog,
 } from '@crosspaws/domain/walking/proximity';
 import { getTravelHeadingDeg, type Walk } from '@crosspaws/domain/walking/walk';
-import { intersectionBy } from 'es-toolkit/array';
+import { differenceWith, intersectionBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { useActiveWalkStore, type ActiveWalkState } from '../../stores/active-walk-store';
 import { useAlertStore } from '../../stores/alert-store';
@@ -51,6 +51,14 @@ function refreshBanner(closeDogs: CloseDog[]): void {
   if (!isEqual(dogs, alert.dogs)) useActiveWalkStore.setState({ alert: { ...alert, dogs } });
 }
 
+/** Independent of alerts, because a dog can still be in its cooldown from the previous walk. */
+function recordPassedDogs(walk: Walk, closeDogs: CloseDog[], now: number): void {
+  const newDogs = differenceWith(closeDogs, walk.encounters, ({ id }, { dog }) => id === dog.id);
+  if (newDogs.length === 0) return;
+  const encounters = recordEncounters(walk.encounters, newDogs, now);
+  useActiveWalkStore.setState({ walk: { ...walk, encounters } });
+}
+
 /** Adds the close dogs that are not in their cooldown to the banner, and vibrates if that is due. */
 export async function raiseAlert(context: UserContext, now: number): Promise<void> {
   const state = useActiveWalkStore.getState();
@@ -63,6 +71,7 @@ export async function raiseAlert(context: UserContext, now: number): Promise<voi
     upcomingDogIds: listUpcomingDogIds(walk),
     avoidance: walk.avoidance,
   });
+  recordPassedDogs(walk, closeDogs, now);
   const decision = decideAlert(closeDogs, { ...useAlertStore.getState(), ...walk.avoidance }, now);
   if (!decision) return refreshBanner(closeDogs);
 
@@ -73,10 +82,7 @@ export async function raiseAlert(context: UserContext, now: number): Promise<voi
     ({ id }) => id,
   );
   useAlertStore.setState({ history });
-  useActiveWalkStore.setState({
-    walk: { ...walk, encounters: recordEncounters(walk.encounters, newDogs, now) },
-    alert: { dogs: bannerDogs, raisedAt: now },
-  });
+  useActiveWalkStore.setState({ alert: { dogs: bannerDogs, raisedAt: now } });
   const text = formatProximityAlert(newDogs, findWayOut(state, newDogs));
   await Promise.all([saveWalk(context), shouldVibrate && announceAlert(context, text)]);
 }

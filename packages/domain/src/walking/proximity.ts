@@ -9,7 +9,7 @@ import { isWarningDog, type Avoidance } from './avoidance';
 export const PROXIMITY_RADIUS_M = 150;
 const MAX_RECEDING_ANGLE_DEG = 60;
 
-/** A dog that came close during a walk, with the time of its latest alert. */
+/** A dog that came close during a walk, with the time at which it first did. */
 export const encounterSchema = z.object({ dog: dogSummarySchema, alertedAt: z.number() });
 
 type Encounter = z.infer<typeof encounterSchema>;
