@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { addFix, EMPTY_RECORDING } from '@crosspaws/domain/walk-history/recording';
-import { getPointAtOffset } from '@crosspaws/domain/walking/polyline';
-import { recordEncounters } from '@crosspaws/domain/walking/proximity';
+import { getPointAtOffset, listPolylineMatches } from '@crosspaws/domain/walking/polyline';
+import { PROXIMITY_RADIUS_M, recordEncounters } from '@crosspaws/domain/walking/proximity';
 import { useActiveWalkStore } from '@crosspaws/mobile/stores/active-walk-store';
 import { range } from 'es-toolkit/math';
 
@@ -19,7 +19,11 @@ export function completeRoute(): void {
     timestamp: startedAt + elapsedS * SECOND_MS,
   }));
   const recording = fixes.reduce(addFix, EMPTY_RECORDING);
-  const passedDogs = listedDogs.map(({ dog }) => dog);
+  const passedDogs = listedDogs
+    .map(({ dog }) => dog)
+    .filter(
+      (dog) => listPolylineMatches(polyline, dog, { radiusM: PROXIMITY_RADIUS_M }).length > 0,
+    );
   const encounters = recordEncounters(walk.encounters, passedDogs, Date.now());
   useActiveWalkStore.setState({ walk: { ...walk, startedAt, recording, encounters } });
 }

@@ -9,6 +9,7 @@ import { introReadFlag } from '../../lib/walking/intro-storage';
 import { reloadRoute } from '../../lib/walking/walk-route';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
+import { useSharingStore } from '../../stores/sharing-store';
 import { Notice } from '../ui/Notice';
 import { RouteErrorNotice } from './RouteErrorNotice';
 
@@ -19,7 +20,8 @@ function IntroNotice() {
   const isUnread = useStoredValue(introReadFlag) === null;
   const [isDismissed, setIsDismissed] = useState(false);
   const hasBanner = useHasUrgentBanner();
-  if (!isUnread || isDismissed || hasBanner) return null;
+  const hasSharingEnded = useSharingStore((state) => state.endReason !== null);
+  if (!isUnread || isDismissed || hasBanner || hasSharingEnded) return null;
 
   function dismissIntro() {
     setIsDismissed(true);
