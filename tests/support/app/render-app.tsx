@@ -8,7 +8,8 @@ import { detectMissedWrites } from '../missed-writes';
 import type { TestOwner } from '../owners';
 import { reconnectOnCorruptStream } from '../stream-recovery';
 import { addTeardown } from '../teardown';
-import { appModules, reloadAppModules, type AppModules } from './app-modules';
+import { appModules, type AppModules } from './app-modules';
+import { reloadAppModules } from './reload-app-modules';
 import { runInAct } from './run-in-act';
 import { startTestDevice, type DeviceOptions, type TestDevice } from './test-device';
 

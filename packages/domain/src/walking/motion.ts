@@ -14,7 +14,7 @@ import { MAX_TRAIL_POINT_COUNT, type TrailPoint } from '../presence/trail';
 /** A shared point that moves faster is in a vehicle, or has jumped. */
 const MAX_SPEED_M_PER_S = 4;
 const MIN_SPEED_M_PER_S = 0.35;
-/** Of a walk with its pauses. A trail is too short to outweigh it. */
+/** The mean of a walk, pauses included. A trail is too short for a better estimate. */
 const TYPICAL_SPEED_M_PER_S = 1.05;
 /** GPS noise alone can cause a smaller displacement. */
 const MIN_DISPLACEMENT_M = 15;

@@ -40,7 +40,7 @@ export function createStreetExposureField(
   );
 }
 
-/** Charges a step for the dogs that will be near it when it is walked. */
+/** The penalty of a step for the dogs that will be near it when it is walked. */
 export function createDogPenalty(graph: WalkingGraph, field: ExposureField): StepPenalty {
   return (step, offsetM) => {
     const { start, end } = getStepSegment(graph, step);
