@@ -4,7 +4,7 @@ import { postCollection } from '@crosspaws/domain/posts/post';
 import { getMembershipRef } from '@crosspaws/functions/circles/circle-queries';
 import { listData } from '@crosspaws/functions/core/firestore';
 import { queryUserReports } from '@crosspaws/functions/moderation/report-queries';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getAdminDb, readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { pressButton } from '../support/app/user-actions';
@@ -30,6 +30,7 @@ describe('a threat', () => {
     const app = await renderApp({ owner: ana });
     await app.openScreen('Tabs', { screen: 'Chats' });
     await pressButton(/A threat/);
+    await within(await screen.findByLabelText('Chat history')).findByText('A threat');
     await pressButton('Chat options');
     await pressButton('Report');
     fireEvent.press(await screen.findByRole('radio', { name: /threats/ }));
