@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
@@ -111,7 +112,7 @@ function createAppProject(displayName, testPattern, preset) {
 module.exports = {
   testTimeout: TEST_TIMEOUT_MS,
   // The emulators need the remaining cores; on two cores, the default would be a single worker.
-  maxWorkers: 2,
+  maxWorkers: availableParallelism() < 4 ? 2 : 3,
   workerIdleMemoryLimit: '1500MB',
   testSequencer: `${SETUP_DIRECTORY}/sequencer.js`,
   watchman: false,
