@@ -96,6 +96,16 @@ test('a finder corrects their post', async () => {
   await waitForStoredPosts([{ custody: 'loose' }]);
 });
 
+test('an untouched form closes without a confirmation', async () => {
+  const app = await renderApp({ owner: finder, position: finder.home });
+  await app.openScreen('FoundDogEditor', {});
+  await screen.findByText('With me');
+
+  await pressButton('Cancel');
+
+  await waitFor(() => expect(screen.queryByText('With me')).not.toBeOnTheScreen());
+});
+
 test('a finder deletes their post', async () => {
   const app = await openOwnPost();
 

@@ -18,6 +18,7 @@ import { useServices } from './use-services';
 
 interface ZodFormOptions<TInput extends FieldValues, TOutput> {
   schema: z.ZodType<TOutput, TInput>;
+  /** Give a field without a default the value `undefined`: a missing key counts as an edit. */
   defaultValues: NoInfer<DefaultValues<TInput>>;
   /** Receives the parsed values. An error that it throws becomes the form's root error. */
   onSubmit: (values: NoInfer<TOutput>) => unknown;

@@ -9,7 +9,9 @@ import { useSession } from '../core/use-session';
 import { useZodForm } from '../core/use-zod-form';
 
 /** `size` and `sex` have no default, which the owner could save without noticing. */
-const NEW_DOG_DETAILS: Omit<DogDetails, 'size' | 'sex'> = {
+const NEW_DOG_DETAILS: Partial<DogDetails> = {
+  size: undefined,
+  sex: undefined,
   name: '',
   photoUrl: null,
   breed: '',

@@ -41,6 +41,8 @@ export function useFoundDogEditorViewModel(foundDog: FoundDog | null) {
     schema: foundDogDetailsSchema,
     defaultValues: savedDetails ?? {
       photoUrl: null,
+      custody: undefined,
+      size: undefined,
       point: fix ? toPoint(fix) : undefined,
       foundAt: defaultTime,
       description: '',

@@ -36,7 +36,7 @@ export function useNewReportViewModel(
     defaultValues: {
       isNewDog: !defaultDogId,
       dogId: defaultDogId ?? '',
-      newDog: { name: '', photoUrl: null },
+      newDog: { name: '', photoUrl: null, size: undefined, sex: undefined },
       lastSeenPoint: initialPoint ? toPoint(initialPoint) : undefined,
       lastSeenAt: defaultTime,
       description: '',

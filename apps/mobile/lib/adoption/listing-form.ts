@@ -37,7 +37,9 @@ export const listingFormSchema = listingDetailsSchema
 type ListingFormValues = z.input<typeof listingFormSchema>;
 
 /** Size and sex have no default, which would be published unnoticed. */
-export const NEW_LISTING_VALUES: Omit<ListingFormValues, 'size' | 'sex'> = {
+export const NEW_LISTING_VALUES: Partial<ListingFormValues> = {
+  size: undefined,
+  sex: undefined,
   ...UNKNOWN_ATTRIBUTES,
   name: '',
   photoUrls: [],
