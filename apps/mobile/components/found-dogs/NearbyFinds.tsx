@@ -16,17 +16,18 @@ interface NearbyFindsProps {
   report: LostReport;
 }
 
-/** The dogs found around a report's last-seen point, also before the report was posted. */
+/** The dogs that others found around a report's last-seen point, also before it was posted. */
 export function NearbyFinds({ report }: NearbyFindsProps) {
   const { t } = useTranslation(['found-dogs', 'common']);
   const [isExpanded, setIsExpanded] = useState(false);
   const query = getFoundDogsQuery([{ center: toPoint(report), radiusM: LOST_DOG_RADIUS_M }]);
   const finds = useLiveList({ ...query, cacheKey: `found-dogs/reports/${report.id}` });
-  const isCollapsed = !isExpanded && finds.items.length > COLLAPSED_ROW_COUNT;
-  const visibleFinds = isCollapsed ? finds.items.slice(0, COLLAPSED_ROW_COUNT) : finds.items;
+  const candidates = finds.items.filter(({ finderId }) => finderId !== report.ownerId);
+  const isCollapsed = !isExpanded && candidates.length > COLLAPSED_ROW_COUNT;
+  const visibleFinds = isCollapsed ? candidates.slice(0, COLLAPSED_ROW_COUNT) : candidates;
   const expandAction = { label: t('common:actions.seeAll'), onPress: () => setIsExpanded(true) };
 
-  if (finds.items.length === 0 && !finds.hasMore && finds.status !== 'error') return null;
+  if (candidates.length === 0 && !finds.hasMore && finds.status !== 'error') return null;
   return (
     <>
       <SectionLabel
