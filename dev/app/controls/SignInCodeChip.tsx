@@ -57,6 +57,7 @@ export function SignInCodeChip({ services, addresses }: SignInCodeChipProps) {
   return (
     <Pressable
       role="button"
+      aria-label={`Demo mail: ${code}`}
       style={[styles.chip, { top: insets.top }]}
       onPress={() => setCode(null)}
     >

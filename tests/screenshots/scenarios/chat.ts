@@ -69,8 +69,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'scrolled-up',
     email: 'bruno@example.com',
-    async run(context) {
-      const { page, t, addresses, captureScreen } = context;
+    async run({ page, t, addresses, captureScreen }) {
       const conversationId = 'bruno_diego';
       const sender = createSeedContext(addresses).getCallerContext('diego');
       const sendText = (text: string) =>
@@ -78,8 +77,10 @@ export const scenarios: Scenario[] = [
       for (let day = 1; day <= 20; day += 1) {
         await sendText(`Day ${day}: Mochi stayed calm ${30 - day} m from another dog.`);
       }
-      await openThread(context, conversationId, 'Day 20');
-      await page.getByLabel(t('chat:thread.history')).evaluate((list) => {
+      await openScreen(page, 'Conversation', { conversationId });
+      const history = page.getByLabel(t('chat:thread.history'));
+      await history.getByText('Day 20').waitFor();
+      await history.evaluate((list) => {
         list.scrollTop = 200;
       });
 

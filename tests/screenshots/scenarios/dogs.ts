@@ -72,8 +72,10 @@ export const scenarios: Scenario[] = [
     name: 'failed-upload',
     email: 'bruno@example.com',
     async run({ page, t, captureScreen }) {
+      // The outbox retries a bare HTTP status, so the rejection carries the server's `errorCode`.
+      const error = { status: 'PERMISSION_DENIED', details: { errorCode: 'forbidden' } };
       await page.route(`**/${createUploadContract.name}`, (route) =>
-        route.fulfill({ status: 403 }),
+        route.fulfill({ status: 403, json: { error } }),
       );
       await openScreen(page, 'Gallery', { dogId: 'thor' });
       await addGalleryPhoto({ page, t });

@@ -60,7 +60,7 @@ export const scenarios: Scenario[] = [
 
       await setOnline(page, false);
       await getButton(page, t('health:weight.add')).first().click();
-      await getField(page, t('health:recordEditor.weight')).fill('34,5 kg');
+      await getField(page, t('health:recordEditor.weight', { unit: 'kg' })).fill('34,5 kg');
       await captureScreen('weight-editor');
       await getButton(page, t('actions.save')).click();
       await page.getByText(t('health:weight.chartHint')).waitFor();

@@ -20,7 +20,7 @@ export const scenarios: Scenario[] = [
 
       await openScreen(page, 'LostReportEditor', {});
       await getButton(page, t('lost-dogs:editor.submit')).click();
-      await page.getByText(t('lost-dogs:report.unsentTitle')).waitFor();
+      await page.getByText(t('lost-dogs:report.unsentTitle')).last().waitFor();
       await captureScreen('lost-report');
 
       await openScreen(page, 'Tabs', { screen: 'Map' });

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 /** Hides the demo overlays, and marks the safe areas with a clock and a home indicator. */
 const SCREENSHOT_STYLE = `
-  [aria-label^='Notification: '] { display: none; }
+  [aria-label^='Notification: '], [aria-label^='Demo mail: '] { display: none; }
   body::before {
     content: '9:41'; position: fixed; z-index: 10000; top: 16px; left: 36px;
     font: 600 16px Inter, system-ui, sans-serif;
@@ -15,8 +15,9 @@ const SCREENSHOT_STYLE = `
 /** Runs in the page. */
 function isRenderingComplete(): boolean {
   const busyMaps = [...document.querySelectorAll('.maplibregl-map[aria-busy="true"]')];
+  const privatePhotos = [...document.querySelectorAll('[aria-busy="true"] > [data-expoimage]')];
   const loadingImages = [...document.images].filter((image) => !image.complete);
-  const isAnyOnScreen = [...busyMaps, ...loadingImages].some((element) => {
+  const isAnyOnScreen = [...busyMaps, ...privatePhotos, ...loadingImages].some((element) => {
     const { top, right, bottom, left } = element.getBoundingClientRect();
     return bottom > 0 && right > 0 && top < window.innerHeight && left < window.innerWidth;
   });

@@ -58,7 +58,10 @@ export function StoredImage({
   const backgroundColor = canBeTransparent ? colors.imageBackdrop : colors.fill;
 
   return (
-    <View style={[styles.frame, contentFit === 'cover' && { backgroundColor }, style]}>
+    <View
+      aria-busy={uri === undefined}
+      style={[styles.frame, contentFit === 'cover' && { backgroundColor }, style]}
+    >
       {children}
       <Image
         accessible={label !== undefined}
