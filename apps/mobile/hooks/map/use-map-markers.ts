@@ -14,9 +14,8 @@ export function useMapMarkers(viewModel: MapViewModel, viewportSize: Size) {
   const { fontScale } = useWindowDimensions();
   const position = useUserPosition();
   const lostDogPins = useLostDogPins(viewport.center);
-  const allWalkPins = usePlannedWalkPins(viewModel.area, viewport.center);
+  const walkPins = usePlannedWalkPins(viewModel.area, viewport.center, hasTabBar);
   const allPlacePins = useSavedPlacePins(viewport.center);
-  const walkPins = hasTabBar ? allWalkPins : [];
   const placePins = viewModel.hasSavedPlaces ? allPlacePins : [];
   const endPoint = route?.polyline.at(-1) ?? destination;
 

@@ -14,12 +14,13 @@ import { useUpcomingWalks } from './use-upcoming-walks';
  * One pin per place around `viewportCenter`. It opens the earliest walk there, whose screen lists
  * the others. One more pin stands for the walks that have none, and opens their list.
  */
-export function usePlannedWalkPins(area: Area, viewportCenter: Point) {
+export function usePlannedWalkPins(area: Area, viewportCenter: Point, isVisible: boolean) {
   const { t } = useTranslation('planned-walks');
   const { uid } = useSession();
   const navigation = useAppNavigation();
   const now = useNow();
   const { items, hasMore } = useUpcomingWalks(area, 'map');
+  if (!isVisible) return [];
 
   const walks = items.filter((walk) => walk.status === 'planned' && isInArea(walk, area));
   const { places, remainingWalks } = selectWalkPlaces(walks, viewportCenter, uid);
