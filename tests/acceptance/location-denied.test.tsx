@@ -18,8 +18,8 @@ test('centres the map on the home area', () => {
   expect(app.map.getCamera()).toMatchObject({ center: roundPoint(owner.home, 0.01) });
 });
 
-test('disables everything that needs a position', () => {
-  expect(screen.getByRole('switch', { name: 'Share my location' })).toBeDisabled();
+test('disables everything that needs a position', async () => {
+  expect(await screen.findByRole('switch', { name: 'Share my location' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Start a walk' })).toBeDisabled();
 });
 

@@ -131,6 +131,7 @@ describe('safety', () => {
     await pressButton('More options');
     await pressButton('Block Bruno');
     await app.dialogs.confirm();
+    return app;
   }
 
   test("replaces a blocked owner's profile", async () => {
@@ -142,6 +143,7 @@ describe('safety', () => {
   test('shows an unsent block as pending', async () => {
     const app = await openOtherProfile();
     await pressButton('More options');
+    await screen.findByRole('button', { name: 'Block Bruno' });
     await app.setOnline(false);
 
     await pressButton('Block Bruno');
@@ -150,8 +152,11 @@ describe('safety', () => {
     expect(await screen.findByRole('heading', { name: 'Blocking Bruno…' })).toBeOnTheScreen();
   });
 
-  test('remembers the friends-only audience after a block', async () => {
-    await blockFromProfile();
+  test('gets the friends-only audience from the account after a block', async () => {
+    const app = await blockFromProfile();
+    await screen.findByRole('heading', { name: 'You blocked Bruno' });
+
+    await app.openScreen('Tabs', { screen: 'Map' });
 
     await waitFor(() => expect(useSharingStore.getState().choice.visibility).toBe('friends'));
   });

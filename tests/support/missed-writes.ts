@@ -5,7 +5,8 @@ import { collection, getDocsFromCache, type Firestore } from 'firebase/firestore
 import { restartListeners, type ReadServices } from '../../apps/mobile/lib/firebase/read-documents';
 import { listDefinedCollectionPaths } from './defined-collections';
 
-const RECONNECTION_MS = 3 * SECOND_MS;
+/** Long enough for snapshots in transit to arrive. */
+const SNAPSHOT_DELAY_MS = 3 * SECOND_MS;
 
 declare global {
   /** The test environment calls this after a failure. */
@@ -27,9 +28,10 @@ async function readListenedDocuments(db: Firestore) {
  */
 export function detectMissedWrites(services: ReadServices): () => void {
   globalThis.hasMissedWrite = async () => {
+    await setTimeout(SNAPSHOT_DELAY_MS);
     const documents = await readListenedDocuments(services.firebase.db);
     await restartListeners(services);
-    await setTimeout(RECONNECTION_MS);
+    await setTimeout(SNAPSHOT_DELAY_MS);
     return !isEqual(await readListenedDocuments(services.firebase.db), documents);
   };
   return () => {
