@@ -108,7 +108,7 @@ describe('while avoiding dogs', () => {
 
     await phone.showDog();
 
-    expect(getState().route).toBe(SIDE_ROUTE);
+    expect(getState().route).toEqual(SIDE_ROUTE);
   });
 
   test('announces the change after a headless launch', async () => {
