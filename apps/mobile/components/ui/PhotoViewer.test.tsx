@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
+import '../../lib/i18n/i18n';
 import { PhotoViewer } from './PhotoViewer';
 
 const URLS = range(30).map((index) => `file:///photos/${index}.jpg`);

@@ -1,5 +1,6 @@
 import { commentCollection, type PostComment } from '@crosspaws/domain/posts/comment';
 import { renderHook } from '@testing-library/react-native';
+import '../../lib/i18n/i18n';
 import { useHiddenContentStore } from '../../stores/hidden-content-store';
 import { useModeratedItems } from './use-moderated-items';
 
