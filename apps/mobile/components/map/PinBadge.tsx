@@ -23,6 +23,9 @@ export function PinBadge({ symbol, color, photoUrl }: PinBadgeProps) {
     ) : (
       <Icon name={symbol} color={colors.onAccent} />
     );
+  const photoFallback = (
+    <View style={[styles.photoFallback, { backgroundColor: color }]}>{symbolContent}</View>
+  );
 
   return (
     <View
@@ -32,7 +35,11 @@ export function PinBadge({ symbol, color, photoUrl }: PinBadgeProps) {
         { backgroundColor: color, borderColor: colors.card },
       ]}
     >
-      {photoUrl ? <StoredImage url={photoUrl} size="small" style={styles.photo} /> : symbolContent}
+      {photoUrl ? (
+        <StoredImage url={photoUrl} size="small" style={styles.photo} fallback={photoFallback} />
+      ) : (
+        symbolContent
+      )}
     </View>
   );
 }
@@ -54,4 +61,5 @@ const styles = StyleSheet.create({
     borderWidth: sizes.ring,
   },
   photo: { flex: 1, alignSelf: 'stretch', borderRadius: radii.pill },
+  photoFallback: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });
