@@ -55,7 +55,7 @@ async function openPreview({ page, t }: ScenarioContext): Promise<void> {
 }
 
 async function startWalk({ page, t }: ScenarioContext): Promise<void> {
-  await getButton(page, t('walking:preview.start')).click();
+  await getButton(page, t('walking:preview.startPrivately')).click();
   await getButton(page, t('common:actions.dismiss')).click();
 }
 
