@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/core/use-session';
 import { useTheme } from '../../hooks/core/use-theme';
+import { useEnteredSearchAreas } from '../../hooks/lost-dogs/use-entered-search-areas';
 import { useNearbyLostReports } from '../../hooks/lost-dogs/use-nearby-lost-reports';
 import { useReportNavigation } from '../../hooks/lost-dogs/use-report-navigation';
 import { useHasUrgentBanner } from '../../hooks/walking/use-has-urgent-banner';
@@ -10,8 +11,6 @@ import {
   formatSearchAlert,
   setSearchAreas,
 } from '../../lib/lost-dogs/search-areas';
-import { useSearchAreaStore } from '../../stores/search-area-store';
-import { sizes } from '../../theme/tokens';
 import { DogPortrait } from '../dogs/DogPortrait';
 import { IconButton } from '../ui/IconButton';
 import { ListGroup } from '../ui/ListGroup';
@@ -30,7 +29,7 @@ export function SearchAreaBanner({ walkStartedAt }: SearchAreaBannerProps) {
   const session = useSession();
   const openReports = useReportNavigation();
   const { status, items } = useNearbyLostReports();
-  const state = useSearchAreaStore();
+  const areas = useEnteredSearchAreas(walkStartedAt);
   const hasUrgentBanner = useHasUrgentBanner();
   const { report } = session.services.errorReporter;
 
@@ -38,10 +37,7 @@ export function SearchAreaBanner({ walkStartedAt }: SearchAreaBannerProps) {
     if (status === 'ready') setSearchAreas(session, items).catch(report);
   }, [session, status, items, report]);
 
-  const areas = state.areas.filter(
-    ({ id }) => state.enteredIds.includes(id) && !state.dismissedIds.includes(id),
-  );
-  if (hasUrgentBanner || state.walkStartedAt !== walkStartedAt || areas.length === 0) return null;
+  if (hasUrgentBanner || areas.length === 0) return null;
 
   const dismissButton = (
     <IconButton
@@ -57,9 +53,7 @@ export function SearchAreaBanner({ walkStartedAt }: SearchAreaBannerProps) {
       <ListRow
         title={formatSearchAlert(areas).title}
         subtitle={areas.length === 1 ? areas[0].traits : null}
-        leading={
-          <DogPortrait dog={areas[0].dog} size={sizes.avatarLarge} ringColor={colors.danger} />
-        }
+        leading={<DogPortrait dog={areas[0].dog} ringColor={colors.danger} />}
         trailing={dismissButton}
         onPress={() => openReports(areas)}
       />

@@ -67,6 +67,7 @@ export function BrowsePanel({ nearbyDogs, onSelectDog, onStartWalk }: BrowsePane
         <NearbySummaryRow
           dogs={dogs}
           isLoading={nearbyDogs.status === 'loading'}
+          isTruncated={nearbyDogs.isTruncated}
           onPress={() => setIsRaised(!isRaised)}
         />
       )}

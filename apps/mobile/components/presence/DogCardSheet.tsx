@@ -1,6 +1,5 @@
 import { getPairId } from '@crosspaws/domain/core/fields';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
-import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,7 +37,6 @@ export function DogCardSheet({ dog, onClose, children }: DogCardSheetProps) {
   const breed = useDogById(dog.id).document?.breed;
   const now = useNow();
 
-  const details = compact([breed, fix && formatDogDistance(fix, dog)]);
   return (
     <ModalSheet onClose={onClose}>
       <View style={styles.header}>
@@ -47,7 +45,10 @@ export function DogCardSheet({ dog, onClose, children }: DogCardSheetProps) {
           <AppText variant="title" role="heading">
             {dog.name}
           </AppText>
-          <AppText variant="secondary">{details.join(' · ')}</AppText>
+          <View>
+            {breed ? <AppText variant="secondary">{breed}</AppText> : null}
+            {fix && <AppText variant="secondary">{formatDogDistance(fix, dog)}</AppText>}
+          </View>
           <TagRow>
             {dog.temperament.map((temperament) => (
               <TemperamentTag key={temperament} temperament={temperament} />

@@ -13,11 +13,13 @@ interface NearbySummaryRowProps {
   /** Nearest first. Empty while they are unknown. */
   dogs: ActiveDog[];
   isLoading: boolean;
+  /** Makes the length of `dogs` a lower bound. */
+  isTruncated: boolean;
   onPress: () => void;
 }
 
 /** Says which friends' dogs are out, and how many dogs in all. */
-export function NearbySummaryRow({ dogs, isLoading, onPress }: NearbySummaryRowProps) {
+export function NearbySummaryRow({ dogs, isLoading, isTruncated, onPress }: NearbySummaryRowProps) {
   const { t } = useTranslation(['presence', 'walking']);
   const { radiusM } = useSearchRadius();
   if (dogs.length === 0) {
@@ -26,7 +28,10 @@ export function NearbySummaryRow({ dogs, isLoading, onPress }: NearbySummaryRowP
   }
 
   const friendDogs = dogs.filter(({ isFriend }) => isFriend);
-  const dogTotal = t('nearby.dogCount', { count: dogs.length, distance: formatLength(radiusM) });
+  const distance = formatLength(radiusM);
+  const dogTotal = isTruncated
+    ? t('nearby.minDogCount', { dogCount: dogs.length, distance })
+    : t('nearby.dogCount', { count: dogs.length, distance });
 
   function describeFriends() {
     const names = friendDogs.map(({ name }) => name);

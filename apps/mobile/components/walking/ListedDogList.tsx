@@ -6,7 +6,6 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { LIST_WINDOW_SIZE } from '../ui/list-window';
-import { Separator } from '../ui/Separator';
 import { useIsTextLarge } from '../ui/use-is-text-large';
 import { ListedDogRow } from './ListedDogRow';
 import { ListEdgeFade } from './ListEdgeFade';
@@ -61,7 +60,6 @@ export function ListedDogList({
         style={Number.isFinite(maxHeight) && { maxHeight }}
         contentContainerStyle={styles.rows}
         ListHeaderComponent={isHeaderFixed ? null : header}
-        ItemSeparatorComponent={Separator}
         renderItem={({ item, index }) => (
           <>
             {index === listedDogs.length && (

@@ -19,11 +19,14 @@ import { Separator } from '../ui/Separator';
 import { AddPhotoButton } from '../walk-history/AddPhotoButton';
 import { GoalRing } from '../walk-history/GoalRing';
 import { PassedDogRow } from '../walk-history/PassedDogRow';
+import { ListEdgeFade } from './ListEdgeFade';
 import { PanelHeading } from './PanelHeading';
 import { TotalMetrics } from './TotalMetrics';
 
 /** With the buttons, the panel then covers half of the window. */
 const MAX_LIST_HEIGHT_RATIO = 0.35;
+/** The fade replaces the panel's gap under the list. */
+const FADE_HEIGHT = spacing.md;
 
 interface SummaryPanelProps {
   summary: WalkSummary;
@@ -89,15 +92,19 @@ export function SummaryPanel({ summary, onDismiss }: SummaryPanelProps) {
 
   return (
     <FloatingPanel>
-      <FlatList
-        data={passedDogs}
-        alwaysBounceVertical={false}
-        windowSize={LIST_WINDOW_SIZE}
-        style={{ maxHeight: height * MAX_LIST_HEIGHT_RATIO }}
-        ListHeaderComponent={header}
-        ItemSeparatorComponent={Separator}
-        renderItem={({ item }) => <PassedDogRow isFlush dogId={item.id} dogSummary={item} />}
-      />
+      <View style={styles.list}>
+        <FlatList
+          data={passedDogs}
+          alwaysBounceVertical={false}
+          windowSize={LIST_WINDOW_SIZE}
+          style={{ maxHeight: height * MAX_LIST_HEIGHT_RATIO + FADE_HEIGHT }}
+          contentContainerStyle={styles.rows}
+          ListHeaderComponent={header}
+          ItemSeparatorComponent={Separator}
+          renderItem={({ item }) => <PassedDogRow isFlush dogId={item.id} dogSummary={item} />}
+        />
+        <ListEdgeFade surface="card" height={FADE_HEIGHT} />
+      </View>
       <ButtonRow>
         {dogs.length > 0 && <AddPhotoButton dogs={dogs} onAdded={setPhotoDog} />}
         <Button label={t('common:actions.done')} onPress={onDismiss} />
@@ -107,6 +114,8 @@ export function SummaryPanel({ summary, onDismiss }: SummaryPanelProps) {
 }
 
 const styles = StyleSheet.create({
+  list: { flexShrink: 1, marginBottom: -FADE_HEIGHT },
+  rows: { paddingBottom: FADE_HEIGHT },
   header: { gap: spacing.md, paddingBottom: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   toggle: { alignSelf: 'center' },

@@ -61,7 +61,7 @@ function WalkDogsSheet({
           />
         ))}
       </ChipGroup>
-      <AppText variant="headline" role="heading">
+      <AppText variant="label" role="heading">
         {t('presence:sheet.audience')}
       </AppText>
       <ChipGroup role="radiogroup" label={t('presence:sheet.audience')}>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/core/use-session';
+import { useEnteredSearchAreas } from '../../hooks/lost-dogs/use-entered-search-areas';
 import { useKeyedState } from '../../hooks/map/use-keyed-state';
 import { useOpenSettingsAction } from '../../hooks/map/use-open-settings-action';
 import { useHasUrgentBanner } from '../../hooks/walking/use-has-urgent-banner';
@@ -21,7 +22,9 @@ function IntroNotice() {
   const [isDismissed, setIsDismissed] = useState(false);
   const hasBanner = useHasUrgentBanner();
   const hasSharingEnded = useSharingStore((state) => state.endReason !== null);
-  if (!isUnread || isDismissed || hasBanner || hasSharingEnded) return null;
+  const walkStartedAt = useActiveWalkStore((state) => state.walk?.startedAt);
+  const hasSearchAlert = useEnteredSearchAreas(walkStartedAt).length > 0;
+  if (!isUnread || isDismissed || hasBanner || hasSharingEnded || hasSearchAlert) return null;
 
   function dismissIntro() {
     setIsDismissed(true);
