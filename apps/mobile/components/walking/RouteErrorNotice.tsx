@@ -17,14 +17,16 @@ export function RouteErrorNotice({
   onDismiss,
 }: RouteErrorNoticeProps) {
   const { t } = useTranslation(['walking', 'errors', 'common']);
-  const consequence = t(hasRoute ? 'route.rerouteErrorMessage' : 'route.alertsContinue');
+  const isUnreachable = errorCode === 'unavailable';
+  const alertsKey = isUnreachable ? 'route.alertsUnavailable' : 'route.alertsContinue';
+  const consequence = t(hasRoute ? 'route.rerouteErrorMessage' : alertsKey);
   const canRetry = errorCode !== 'outside-regions';
 
   return (
     <Notice
       isFloating
       tone="amber"
-      icon={errorCode === 'unavailable' ? 'cloud-off-outline' : 'map-marker-question'}
+      icon={isUnreachable ? 'cloud-off-outline' : 'map-marker-question'}
       title={t(hasRoute ? 'route.rerouteErrorTitle' : 'route.errorTitle')}
       message={`${t(`errors:${errorCode}`)} ${consequence}`}
       action={canRetry ? { label: t('common:actions.retry'), onPress: onRetry } : undefined}
