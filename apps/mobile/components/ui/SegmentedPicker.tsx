@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.buttonSmall,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxs,
     borderRadius: radii.sheet,
   },
 });
