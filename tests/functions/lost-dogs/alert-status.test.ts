@@ -29,9 +29,10 @@ async function readAlertStatus(reportId: string) {
 async function createWithheldReport() {
   const quota = { maxCount: DAILY_BROADCAST_COUNT, windowMs: DAY_MS };
   const quotaKey = `broadcasts/lost-dog-nearby/${owner.uid}`;
-  await enforceRateLimit(createTestContext(), quotaKey, quota, DAILY_BROADCAST_COUNT);
+  const context = createTestContext();
+  await enforceRateLimit(context, quotaKey, quota, DAILY_BROADCAST_COUNT);
   const report = await createLostReport(owner);
-  await fanOutQueuedNotifications();
+  await fanOutQueuedNotifications(context);
   return report;
 }
 

@@ -20,7 +20,7 @@ import {
   createSighting,
   prepareReportInput,
 } from '../../support/fixtures/lost-dogs';
-import { listNotifiedUids } from '../../support/fixtures/notifications';
+import { listNotifiedUids, waitForFanOuts } from '../../support/fixtures/notifications';
 import { createDog, createOwner, type TestOwner } from '../../support/owners';
 import { createCallerContext, createTestContext } from '../../support/server-context';
 
@@ -207,6 +207,7 @@ describe('markReunited', () => {
   test('changes nothing on a retry', async () => {
     const report = await createLostReport(owner);
     await owner.call(markReunitedContract, { reportId: report.id });
+    await waitForFanOuts(report.id);
     const reunitedReport = await readReport(report);
 
     await owner.call(markReunitedContract, { reportId: report.id });
