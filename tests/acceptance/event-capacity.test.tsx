@@ -26,7 +26,7 @@ test('tells a third user who joins that the event is full', async () => {
   await waitFor(() =>
     expect(app.dialogs.messages).toMatchObject([{ title: 'This event is full.' }]),
   );
-  expect(screen.getByRole('heading', { name: '2 of 2 going' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: '2 of 2 going' })).toBeOnTheScreen();
 });
 
 test('admits a second user', async () => {
@@ -35,5 +35,7 @@ test('admits a second user', async () => {
   await pressButton('Join');
 
   await screen.findByRole('button', { name: 'Leave', busy: false });
-  expect((await readDocument(eventCollection, event.id))?.attendeeIds).toContain(owner.uid);
+  await waitFor(async () =>
+    expect((await readDocument(eventCollection, event.id))?.attendeeIds).toContain(owner.uid),
+  );
 });

@@ -27,7 +27,7 @@ describe('a chat message in airplane mode', () => {
   test('shows "Waiting for connection" until it is sent on reconnect', async () => {
     await composeText('See you at the north gate');
     await screen.findByText('See you at the north gate');
-    expect(screen.getByText('Waiting for connection')).toBeOnTheScreen();
+    expect(await screen.findByText('Waiting for connection')).toBeOnTheScreen();
     expect(await listMessages(conversationId)).toEqual([]);
 
     await app.setOnline(true);

@@ -99,7 +99,9 @@ test('accepts a one-time code as the recent sign-in for a deletion', async () =>
   await app.dialogs.confirm();
 
   await screen.findByRole('button', { name: 'Sign in' });
-  expect(await readDocument(profileCollection, owner.uid)).toBeUndefined();
+  await waitFor(async () =>
+    expect(await readDocument(profileCollection, owner.uid)).toBeUndefined(),
+  );
 });
 
 test('rejects a deletion with the wrong password', async () => {

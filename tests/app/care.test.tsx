@@ -122,7 +122,11 @@ describe('with a sitter', () => {
 
     for (const [index, dayOffset] of WEEK_DAY_OFFSETS.entries()) {
       await setPhoneDayOffset(dayOffset);
-      expect(sitterApp.notifications.listReminders()).toHaveLength(WEEK_DAY_OFFSETS.length - index);
+      await waitFor(() =>
+        expect(sitterApp.notifications.listReminders()).toHaveLength(
+          WEEK_DAY_OFFSETS.length - index,
+        ),
+      );
       await pressButton(/^Mark given: Ear drops/);
       await screen.findByText(/^Given /);
     }
@@ -174,8 +178,10 @@ test('a monthly tablet that is added offline is marked given in one tap', async 
   await pressButton(/^Mark given: Flea tablet/);
 
   expect(await screen.findByText(/^Every month · next/)).toBeOnTheScreen();
-  expect(app.notifications.listReminders()[0].fireAt).toBeGreaterThan(
-    addDays(Date.now(), 26).getTime(),
+  await waitFor(() =>
+    expect(app.notifications.listReminders()[0].fireAt).toBeGreaterThan(
+      addDays(Date.now(), 26).getTime(),
+    ),
   );
   await app.setOnline(true);
   await waitFor(async () => expect(await listRecordDates()).toHaveLength(1));

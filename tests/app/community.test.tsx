@@ -79,7 +79,9 @@ test('keeps an unsent comment while another comment is edited', async () => {
   await pressButton('Send');
 
   expect(await screen.findByText(/edited/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('Unsent text');
+  await waitFor(() =>
+    expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('Unsent text'),
+  );
 });
 
 test('opens the feed of a new circle', async () => {

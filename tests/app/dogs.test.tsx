@@ -45,7 +45,7 @@ describe("the owner's view of a dog", () => {
 
     expect(await screen.findByRole('heading', { name: 'My dogs' })).toBeOnTheScreen();
     expect(app.dialogs.confirmations).toMatchObject([{ title: 'Delete Biscuit?' }]);
-    expect(await readDocument(dogCollection, dog.id)).toBeUndefined();
+    await waitFor(async () => expect(await readDocument(dogCollection, dog.id)).toBeUndefined());
   });
 
   test('uploads photos that were chosen offline on reconnect', async () => {

@@ -45,7 +45,7 @@ test('lists only joined events under Going', async () => {
 
   await userEvent.press(screen.getByRole('radio', { name: 'Going' }));
 
-  expect(screen.getByRole('button', { name: /Beach day/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Beach day/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Recall class/ })).not.toBeOnTheScreen();
 });
 
@@ -55,6 +55,7 @@ test('lists an event that was joined offline under Going', async () => {
   const app = await renderApp({ owner: await createOwner(), position: host.home });
   await pressTab('Events');
   await pressButton(/Beach day/);
+  await screen.findByRole('button', { name: 'Join', disabled: false, busy: false });
   await app.setOnline(false);
   await pressButton('Join');
   await pressButton('Back');

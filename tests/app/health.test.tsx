@@ -61,7 +61,9 @@ test('saves a weight typed with a decimal comma', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('12.5 kg')).toBeOnTheScreen();
-  expect(await listStoredRecords()).toMatchObject([{ kind: 'weight', weightKg: 12.5 }]);
+  await waitFor(async () =>
+    expect(await listStoredRecords()).toMatchObject([{ kind: 'weight', weightKg: 12.5 }]),
+  );
 });
 
 test("rejects an 11 MB attachment without losing the form's text", async () => {
@@ -177,7 +179,7 @@ test('deletes a record after a confirmation', async () => {
   await app.dialogs.confirm();
 
   expect(await screen.findByText('No records yet')).toBeOnTheScreen();
-  expect(await listStoredRecords()).toEqual([]);
+  await waitFor(async () => expect(await listStoredRecords()).toEqual([]));
 });
 
 test('shares the vaccination card as a PDF', async () => {
@@ -186,9 +188,11 @@ test('shares the vaccination card as a PDF', async () => {
 
   await pressButton('Share as PDF');
 
-  expect(app.services.shareSheet.sharePdf).toHaveBeenCalledWith(
-    'Vaccination card - Biscuit.pdf',
-    expect.stringContaining('Rabies'),
+  await waitFor(() =>
+    expect(app.services.shareSheet.sharePdf).toHaveBeenCalledWith(
+      'Vaccination card - Biscuit.pdf',
+      expect.stringContaining('Rabies'),
+    ),
   );
 });
 

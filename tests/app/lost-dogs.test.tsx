@@ -226,8 +226,10 @@ test('previews a walk to the latest sighting', async () => {
   await pressButton('Walk there');
   await screen.findByText(/Where Pepper was seen/);
 
-  expect(app.map.getMarkers().map(({ point }) => point)).toContainEqual(
-    expect.objectContaining(sighting.point),
+  await waitFor(() =>
+    expect(app.map.getMarkers().map(({ point }) => point)).toContainEqual(
+      expect.objectContaining(sighting.point),
+    ),
   );
 });
 
@@ -253,6 +255,7 @@ test("starts a sighting at the last-seen area when the reporter's position is un
 test('sends an offline sighting with its photo on reconnection', async () => {
   const app = await openReport(bruno, await createLostReport(ana));
   await pressButton('Report sighting');
+  await screen.findByRole('button', { name: /Add photo/ });
   await app.setOnline(false);
   app.pickers.supplyPhotos();
   await pressButton(/Add photo/);
@@ -275,7 +278,11 @@ test('removes the map pin when the owner marks the dog reunited', async () => {
   await app.dialogs.confirm();
   await waitForStoredReport({ status: 'reunited' });
 
-  expect(screen.queryByText('Lost: Pepper', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  await waitFor(() =>
+    expect(
+      screen.queryByText('Lost: Pepper', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
+  );
 });
 
 test('lists a dog near the home area from 9 km away', async () => {
@@ -308,7 +315,7 @@ test('keeps the closest of 66 reports on the map when it is the oldest', async (
   await renderApp({ owner: bruno, position: bruno.home });
 
   expect(await screen.findByText('66 lost nearby')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Lost: Pepper')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Lost: Pepper')).toBeOnTheScreen();
 });
 
 test("shows the owner's missing dog on a distant Map tab", async () => {

@@ -3,7 +3,7 @@ import { getPairId } from '@crosspaws/domain/core/fields';
 import { friendshipCollection } from '@crosspaws/domain/friends/friendship';
 import { movePoint } from '@crosspaws/domain/geo/point';
 import { savedPlaceCollection } from '@crosspaws/domain/saved-places/saved-place';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
@@ -105,7 +105,7 @@ describe('browsing', () => {
     await renderApp({ owner, position });
 
     expect(await screen.findByText('Miso is out')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Miso, Shy, Friend' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Miso, Shy, Friend' })).toBeOnTheScreen();
   });
 
   test("sends a friend request from a dog's card", async () => {
@@ -281,6 +281,8 @@ describe('saved places', () => {
     await app.dialogs.confirm();
 
     await screen.findByRole('heading', { name: 'No saved places yet' });
-    expect(await readDocument(savedPlaceCollection, place.id)).toBeUndefined();
+    await waitFor(async () =>
+      expect(await readDocument(savedPlaceCollection, place.id)).toBeUndefined(),
+    );
   });
 });

@@ -2,7 +2,7 @@ import { HOME_AREA_STEP_DEG, setHomeAreaContract } from '@crosspaws/domain/accou
 import { profileCollection } from '@crosspaws/domain/account/profile';
 import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { getDistanceM, roundPoint } from '@crosspaws/domain/geo/point';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getAdminAuth, getAdminDb, readDocument, writeDocument } from '../support/admin';
 import { enterMailedCode } from '../support/app/auth-actions';
 import { renderApp } from '../support/app/render-app';
@@ -60,7 +60,9 @@ test('stores the display name without surrounding spaces', async () => {
   const uid = await signUp('  María José ');
 
   await findLocationStep();
-  expect(await readDocument(profileCollection, uid)).toMatchObject({ displayName: 'María José' });
+  await waitFor(async () =>
+    expect(await readDocument(profileCollection, uid)).toMatchObject({ displayName: 'María José' }),
+  );
 });
 
 test('offers only Continue before the location prompt', async () => {
@@ -80,7 +82,9 @@ test("starts the home pin at the user's position", async () => {
   await continueToPrompt();
 
   await screen.findByRole('heading', { name: 'Where is home?' });
-  expect(app.map.getCircles()).toEqual([expect.objectContaining({ center: position })]);
+  await waitFor(() =>
+    expect(app.map.getCircles()).toEqual([expect.objectContaining({ center: position })]),
+  );
 });
 
 test('saves the home under the pin while the camera has not come to rest', async () => {
@@ -95,8 +99,10 @@ test('saves the home under the pin while the camera has not come to rest', async
   await pressButton('Set home area');
 
   await findDogStep();
-  const settings = await readDocument(settingsCollection, uid);
-  expect(settings?.homeArea).toEqual(roundPoint(home, HOME_AREA_STEP_DEG));
+  await waitFor(async () => {
+    const settings = await readDocument(settingsCollection, uid);
+    expect(settings?.homeArea).toEqual(roundPoint(home, HOME_AREA_STEP_DEG));
+  });
 });
 
 describe('after a refusal of location', () => {
@@ -125,8 +131,10 @@ describe('after a refusal of location', () => {
     await pressButton('Set home area');
 
     await findDogStep();
-    const settings = await readDocument(settingsCollection, uid);
-    expect(settings?.homeArea).toEqual(roundPoint(home, HOME_AREA_STEP_DEG));
+    await waitFor(async () => {
+      const settings = await readDocument(settingsCollection, uid);
+      expect(settings?.homeArea).toEqual(roundPoint(home, HOME_AREA_STEP_DEG));
+    });
   });
 
   test('Back returns to the explanation', async () => {

@@ -7,6 +7,7 @@ import { plannedWalkCollection } from '@crosspaws/domain/planned-walks/planned-w
 import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import * as sendOperationModule from '@crosspaws/mobile/lib/offline/send-operation';
 import { MAX_PLACE_COUNT } from '@crosspaws/mobile/lib/planned-walks/walk-places';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getAdminDb, readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
@@ -59,7 +60,9 @@ test('keeps the name of a saved place out of the walk', async () => {
   await pressButton('Save');
 
   await screen.findByRole('heading', { name: 'Your walk' });
-  expect(await listHostedWalks(host)).toMatchObject([{ placeName: null, visibility: 'friends' }]);
+  await waitFor(async () =>
+    expect(await listHostedWalks(host)).toMatchObject([{ placeName: null, visibility: 'friends' }]),
+  );
 });
 
 test('offers the nearest park in place of the home', async () => {
@@ -71,7 +74,9 @@ test('offers the nearest park in place of the home', async () => {
   await pressButton('Save');
 
   await screen.findByRole('heading', { name: 'Your walk' });
-  expect(await listHostedWalks(host)).toMatchObject([{ parkId: expect.any(String) }]);
+  await waitFor(async () =>
+    expect(await listHostedWalks(host)).toMatchObject([{ parkId: expect.any(String) }]),
+  );
 });
 
 test('rejects a start in the past without asking the server', async () => {
@@ -116,7 +121,9 @@ test('replaces a rejected public walk by its private save', async () => {
   await pressButton('Save');
 
   await screen.findByRole('heading', { name: 'Your walk' });
-  expect(await listHostedWalks(host)).toMatchObject([{ visibility: 'private' }]);
+  await waitFor(async () =>
+    expect(await listHostedWalks(host)).toMatchObject([{ visibility: 'private' }]),
+  );
   await app.openScreen('Outbox');
   expect(await screen.findByText('Everything has been sent')).toBeOnTheScreen();
 });
@@ -240,10 +247,21 @@ describe("a neighbour's public walk", () => {
   });
 
   test('opens from its list after a restart offline', async () => {
-    await createPlannedWalk(host);
+    const walk = await createPlannedWalk(host);
     const app = await renderApp({ owner: viewer, position: host.home });
     await pressTab('Events');
     await screen.findByRole('button', { name: /Walk with Ana/ });
+    await waitFor(async () => {
+      const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+      expect(entries).toContainEqual([
+        expect.stringContaining('queries/planned-walks/agenda'),
+        expect.stringContaining(walk.id),
+      ]);
+      expect(entries).toContainEqual([
+        expect.stringContaining(`queries/profiles/${host.uid}`),
+        expect.stringContaining('Ana'),
+      ]);
+    });
     await app.setOnline(false);
     await app.restartApp();
 

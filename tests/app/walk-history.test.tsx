@@ -219,7 +219,7 @@ test('three recorded walks set the own pace', async () => {
   );
 
   await screen.findByText(/75 of 30\smin today/);
-  expect(getOwnPaceMPerS()).toBe(0.9);
+  await waitFor(() => expect(getOwnPaceMPerS()).toBe(0.9));
 });
 
 /** Two walks a day, of which every second is with the dog. */

@@ -130,7 +130,9 @@ describe('for the owner of a reactive dog', () => {
   test('preselects the route with fewer dogs', async () => {
     await previewWithDog(MID_ROUTE, 'friendly', ownDogs);
 
-    expect(await screen.findByRole('radio', { name: /^Fewer dogs/ })).toBeChecked();
+    expect(
+      await screen.findByRole('radio', { name: /^Fewer dogs/, checked: true }),
+    ).toBeOnTheScreen();
   });
 
   test('takes the direct route when that dog stays at home', async () => {
@@ -140,7 +142,7 @@ describe('for the owner of a reactive dog', () => {
     await userEvent.press(await screen.findByRole('checkbox', { name: 'Thor' }));
     await pressButton('Done');
 
-    expect(await screen.findByRole('radio', { name: /^Direct/ })).toBeChecked();
+    expect(await screen.findByRole('radio', { name: /^Direct/, checked: true })).toBeOnTheScreen();
   });
 });
 
