@@ -14,7 +14,6 @@ const ESM_ONLY_PACKAGES = [
   'get-port',
   'kdbush',
   'pbf',
-  'pbf',
   'supercluster',
 ];
 const REACT_NATIVE_PACKAGE_PREFIXES = [

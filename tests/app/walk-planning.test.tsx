@@ -109,15 +109,27 @@ test('keeps the chosen detour across a query step', async () => {
   expect(screen.getByRole('radio', { name: /^Fewer dogs/ })).toBeChecked();
 });
 
-test('stops claiming to avoid a dog that moves onto the detour', async () => {
+test('replaces a detour that the dog moves onto', async () => {
   const { app, rex } = await previewWithDog(MID_ROUTE, 'reactive');
   await chooseFewerDogs();
+  const movedRex = { ...rex, ...getLinePoints(app, 'route-remaining').at(-1) };
 
-  await writePresences([
-    { ...rex, ...getLinePoints(app, 'route-remaining').at(-1), updatedAt: Date.now() },
-  ]);
+  await writePresences([{ ...movedRex, updatedAt: Date.now() }]);
 
-  await screen.findByRole('button', { name: /^Rex, Reactive, \d+ min/ });
+  await waitFor(() => {
+    const points = getLinePoints(app, 'route-remaining');
+    expect(listPolylineMatches(points, movedRex, { radiusM: CROSSING_RADIUS_M })).toEqual([]);
+  });
+});
+
+test("stops claiming to avoid a dog that moves to the detour's start", async () => {
+  const { app, rex } = await previewWithDog(MID_ROUTE, 'reactive');
+  await chooseFewerDogs();
+  const [start] = getLinePoints(app, 'route-remaining');
+
+  await writePresences([{ ...rex, ...start, updatedAt: Date.now() }]);
+
+  await screen.findByRole('button', { name: /^Rex, Reactive, 1 min, Close by/ });
   expect(screen.queryByText('Keeps clear of Rex')).toBeNull();
 });
 
