@@ -1,14 +1,14 @@
 import { defineCollection } from '@crosspaws/domain/core/collection';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHookAsync } from '@testing-library/react-native';
 import { z } from 'zod';
 import { listenToQuery } from '../../lib/firebase/read-documents';
+import { createTestFeeds } from '../../lib/offline/test-support/test-feeds';
 import { useListener } from './use-listener';
 
 const outboxState = { entries: [], sentEntries: [], blockers: new Map() };
 const mockSession = {
-  queryCache: new QueryClient(),
-  services: { errorReporter: { report: jest.fn() } },
+  ...createTestFeeds(),
   outbox: { store: { subscribe: () => jest.fn(), getState: () => outboxState } },
 };
 

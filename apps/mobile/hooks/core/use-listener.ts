@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import type { LiveQuery } from '../../lib/firebase/live-query';
 import { isHidden } from '../../lib/moderation/hidden-content';
 import { applyPendingChanges } from '../../lib/offline/pending-changes';
-import { getQueryKey, startQueryFeed, type QueryState } from '../../lib/offline/query-feed';
+import { getQueryKey, type QueryState } from '../../lib/offline/query-feed';
 import { useHiddenContentStore } from '../../stores/hidden-content-store';
 import { useSessionStore } from '../../stores/session-store';
 import { useSession } from './use-session';
@@ -28,9 +28,9 @@ function getStatus(state: QueryState<unknown> | undefined, isOnline: boolean): L
 
 /** The shared part of `useLiveList` and `useLiveDocument`. `query` is compared by value. */
 export function useListener<T extends StoredDocument>(query: LiveQuery<T> | null) {
-  const session = useSession();
+  const { feeds, outbox } = useSession();
   const isOnline = useSessionStore((state) => state.isOnline);
-  const outboxState = useStore(session.outbox.store);
+  const outboxState = useStore(outbox.store);
   const hiddenContent = useHiddenContentStore();
 
   const queryKey = getQueryKey(query);
@@ -45,10 +45,8 @@ export function useListener<T extends StoredDocument>(query: LiveQuery<T> | null
   });
   useEffect(() => {
     if (!queryRef.current) return undefined;
-    return startQueryFeed<T>(session, queryRef.current, (state) =>
-      setLastResult({ listKey, state }),
-    );
-  }, [session, listKey, queryHash, retryCount]);
+    return feeds.subscribeToQuery(queryRef.current, (state) => setLastResult({ listKey, state }));
+  }, [feeds, listKey, queryHash, retryCount]);
 
   const { data: state } = useQuery<QueryState<T>>({ queryKey, queryFn: skipToken });
 

@@ -22,7 +22,8 @@ export function useFriendships() {
 export function useFriendship(ownerId: string) {
   const { uid } = useSession();
   const { items, status } = useFriendships();
-  const friendship = items.find(({ id }) => id === getPairId(uid, ownerId));
+  const friendshipId = getPairId(uid, ownerId);
+  const friendship = items.find(({ id }) => id === friendshipId);
   return {
     friendship,
     state: getFriendshipState(friendship, uid),

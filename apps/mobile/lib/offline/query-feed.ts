@@ -2,9 +2,13 @@ import type { StoredDocument } from '@crosspaws/domain/core/collection';
 import type { ErrorCode } from '@crosspaws/domain/core/errors';
 import { getCoveringTileIds } from '@crosspaws/domain/geo/tiles';
 import { toCallableError } from '../firebase/errors';
-import type { LiveQuery } from '../firebase/live-query';
+import type { ListenerContext, LiveQuery } from '../firebase/live-query';
 import { listenToQuery } from '../firebase/read-documents';
-import type { Session } from './session';
+import type { PersistedCache } from './persisted-cache';
+
+export interface FeedContext extends ListenerContext {
+  persistedCache: PersistedCache;
+}
 
 export interface QueryState<T> {
   /** Undefined until the server or a cache has answered. */
@@ -36,13 +40,13 @@ export function getQueryKey<T extends StoredDocument>(
 }
 
 /**
- * Feeds the query cache from disk and then from a listener, and passes each state that has
- * documents to `onResult`. Returns the stop function.
+ * Feeds the query cache from disk and then from a listener, and passes each new state to
+ * `onChange`. Returns the stop function.
  */
 export function startQueryFeed<T extends StoredDocument>(
-  { uid, services, queryCache, persistedCache }: Session,
+  { uid, services, queryCache, persistedCache }: FeedContext,
   query: LiveQuery<T>,
-  onResult: (state: QueryState<T>) => void,
+  onChange: (state: QueryState<T>) => void,
 ): () => void {
   const queryKey = getQueryKey(query);
   let isStopped = false;
@@ -54,7 +58,7 @@ export function startQueryFeed<T extends StoredDocument>(
 
   function setState(state: QueryState<T>): void {
     queryCache.setQueryData(queryKey, state);
-    if (state.documents) onResult(state);
+    onChange(state);
   }
 
   function handleSnapshot(documents: T[], isFromCache: boolean, invalidCount?: number): void {
@@ -100,9 +104,7 @@ export function startQueryFeed<T extends StoredDocument>(
         : listenToQuery(services, query, observer);
   }
 
-  const knownState = queryCache.getQueryData<QueryState<T>>(queryKey);
-  if (knownState?.documents) onResult(knownState);
-  else setState({ documents: undefined, isStale: true, errorCode: null });
+  if (!getKnownDocuments()) setState({ documents: undefined, isStale: true, errorCode: null });
   startListener().catch(handleError);
   return () => {
     isStopped = true;

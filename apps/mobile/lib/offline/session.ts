@@ -7,6 +7,7 @@ import { createOutbox, type Outbox } from './outbox';
 import { createOutboxStorage } from './outbox-storage';
 import { createPersistedCache, type PersistedCache } from './persisted-cache';
 import { sendOperation } from './send-operation';
+import { createSharedFeeds, type SharedFeeds } from './shared-feeds';
 import { getUserStorageKey, removeStorageKeys } from './storage-keys';
 
 /** One signed-in user's reads and writes. Nothing in it is shared with the next user. */
@@ -15,17 +16,20 @@ export interface Session {
   services: Services;
   queryCache: QueryClient;
   persistedCache: PersistedCache;
+  feeds: SharedFeeds;
   outbox: Outbox;
 }
 
 export function createSession(services: Services, uid: string): Session {
   const persistedCache = createPersistedCache(uid, services.errorReporter);
+  const queryCache = new QueryClient();
+  const feeds = createSharedFeeds({ uid, services, queryCache, persistedCache });
   const outbox = createOutbox({
     ...services,
     storage: createOutboxStorage(uid, services, persistedCache),
     sendOperation: (operation, writeId) => sendOperation(services.firebase, operation, writeId),
   });
-  return { uid, services, queryCache: new QueryClient(), persistedCache, outbox };
+  return { uid, services, queryCache, persistedCache, feeds, outbox };
 }
 
 /** Connects the session to connectivity and app state. Returns the stop function. */
