@@ -61,6 +61,7 @@ export const scenarios: Scenario[] = [
       await page.evaluate(() => previewControls.completeRoute());
       await slideControl(page, t('walking:endWalk'));
       await getButton(page, t('walk-history:summary.addPhoto')).waitFor();
+      await getButton(page, t('friends:actions.add')).first().waitFor();
       await captureScreen('summary');
     },
   },

@@ -68,6 +68,7 @@ export function ListingPage({ listing, menuItems, summary, footer, children }: L
 
   return (
     <HeroScreen
+      title={name}
       isHeroFaded
       hero={hero}
       headerAction={<OverflowMenu items={menuItems} />}

@@ -55,6 +55,7 @@ export function GatheringPage({
 
   return (
     <HeroScreen
+      title={title}
       hero={<GatheringMap gathering={gathering} icon={icon} />}
       headerAction={headerAction}
       footer={footer}

@@ -1,19 +1,23 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
+  useAnimatedReaction,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { useTheme } from '../../hooks/core/use-theme';
 import { sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
 import { GoBackButton } from './GoBackButton';
 import { OfflineNotice } from './OfflineNotice';
 import { ScreenFooter } from './ScreenFooter';
 import { StatusBarFade } from './StatusBarFade';
+import { MAX_TITLE_FONT_SCALE } from './TitleBar';
 import { useContentStyle } from './use-content-style';
 
 const HERO_FADE_HEIGHT = 64;
@@ -21,8 +25,12 @@ const HERO_FADE_HEIGHT = 64;
 const HERO_FADE_OUT_OFFSET = 140;
 /** The scroll offset at which the hero has faded out, before text can pass under the header. */
 const OPAQUE_HEADER_OFFSET = 200;
+/** The scroll offset at which the page's own heading has passed under the header. */
+const HEADER_TITLE_OFFSET = 260;
 
 interface HeroScreenProps {
+  /** Repeats the page's heading in the header once it has scrolled out of view. */
+  title: string;
   hero: ReactNode;
   /** Blends the hero's lower edge into the page. Not for a map, whose attribution is there. */
   isHeroFaded?: boolean;
@@ -31,7 +39,14 @@ interface HeroScreenProps {
   children: ReactNode;
 }
 
-export function HeroScreen({ hero, isHeroFaded, headerAction, footer, children }: HeroScreenProps) {
+export function HeroScreen({
+  title,
+  hero,
+  isHeroFaded,
+  headerAction,
+  footer,
+  children,
+}: HeroScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const contentStyle = useContentStyle();
@@ -44,6 +59,13 @@ export function HeroScreen({ hero, isHeroFaded, headerAction, footer, children }
   const headerCoverStyle = useAnimatedStyle(() => ({
     opacity: scrollOffset.get() >= OPAQUE_HEADER_OFFSET ? 1 : 0,
   }));
+  const [isTitleVisible, setIsTitleVisible] = useState(false);
+  useAnimatedReaction(
+    () => scrollOffset.get() >= HEADER_TITLE_OFFSET,
+    (isVisible, wasVisible) => {
+      if (isVisible !== wasVisible) scheduleOnRN(setIsTitleVisible, isVisible);
+    },
+  );
   const backgroundStyle = { backgroundColor: colors.background };
   // The keyword `transparent` is transparent black, which turns a gradient grey on iOS.
   const transparentBackground = `${colors.background}00`;
@@ -54,6 +76,17 @@ export function HeroScreen({ hero, isHeroFaded, headerAction, footer, children }
         <StatusBarFade />
         <Animated.View style={[styles.cover, backgroundStyle, headerCoverStyle]} />
         <GoBackButton />
+        {isTitleVisible && (
+          <AppText
+            variant="headline"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            isCentered
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+        )}
         <View style={styles.headerActions}>{headerAction}</View>
       </View>
       <Animated.ScrollView onScroll={handleScroll} keyboardShouldPersistTaps="handled">
@@ -93,6 +126,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   cover: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  title: { flex: 1, alignSelf: 'center' },
   headerActions: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm },
   hero: { height: sizes.hero, overflow: 'hidden' },
   heroFade: {

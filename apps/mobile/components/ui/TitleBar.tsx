@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const MAX_TITLE_FONT_SCALE = 1.4;
+export const MAX_TITLE_FONT_SCALE = 1.4;
 
 interface TitleBarProps {
   title: string;

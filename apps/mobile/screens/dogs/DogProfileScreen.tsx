@@ -32,6 +32,7 @@ function DogProfile({ dog }: DogProfileProps) {
   if (!isOwnDog) {
     return (
       <HeroScreen
+        title={dog.name}
         isHeroFaded
         hero={<DogCoverPhoto dog={dog} />}
         headerAction={<OverflowMenu items={menuItems} />}
@@ -48,6 +49,7 @@ function DogProfile({ dog }: DogProfileProps) {
   }
   return (
     <HeroScreen
+      title={dog.name}
       isHeroFaded
       hero={<DogCoverPhoto dog={dog} />}
       headerAction={<Chip label={t('common:actions.edit')} onPress={openEditor} />}

@@ -101,6 +101,7 @@ function FoundDogDetail({ foundDog }: FoundDogProps) {
 
   return (
     <HeroScreen
+      title={t('title')}
       isHeroFaded
       hero={<PhotoHero dog={{ name: t('title'), photoUrl }} label={t('post.viewPhoto')} />}
       headerAction={headerAction}

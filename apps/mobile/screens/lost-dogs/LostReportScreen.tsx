@@ -103,6 +103,7 @@ function ReportDetail({ report }: ReportDetailProps) {
 
   return (
     <HeroScreen
+      title={report.dog.name}
       isHeroFaded
       hero={<PhotoHero dog={report.dog} label={t('report.viewPhoto', { name: report.dog.name })} />}
       headerAction={headerAction}
