@@ -15,9 +15,11 @@ import { listNotifications, listNotifiedUids } from '../../support/fixtures/noti
 import { createId } from '../../support/ids';
 import { createDog } from '../../support/owners';
 import { createTestContext } from '../../support/server-context';
+import { waitUntil } from '../../support/wait-until';
 
 /** In the past, but recent enough that no reminder has expired from the inbox. */
 const DUE_AT = toUtcDate(Date.now() - 3 * DAY_MS);
+const BOOSTER = { vaccine: 'rabies', givenAt: '2025-03-01' };
 
 function toUtcDate(instant: number): string {
   return new Date(instant).toISOString().slice(0, 10);
@@ -101,7 +103,7 @@ test('replaces the reminder of a changed due date', async () => {
 
 test('sends nothing for a superseded dose', async () => {
   const { dog, runJob, listRecipients } = await createDueDose();
-  await createVaccination(dog, { vaccine: 'rabies', givenAt: '2025-03-01' });
+  await createVaccination(dog, BOOSTER);
 
   await runJob(7, 9);
 
@@ -117,23 +119,67 @@ test("continues after another user's impossible due date", async () => {
   expect(await readDocument(vaccinationReminderCollection, dose.id)).toBeDefined();
 });
 
-test('withdraws the reminder of a deleted vaccination', async () => {
-  const { uid, dose, runJob, listRecipients } = await createDueDose();
-  await runJob(7, 9);
-  expect(await listRecipients()).toEqual([uid]);
-  await getDocumentRef(getAdminDb(), vaccinationCollection, dose.id).delete();
+describe('a sent reminder', () => {
+  async function createRemindedDose() {
+    const dueDose = await createDueDose();
+    await dueDose.runJob(7, 9);
+    expect(await dueDose.listRecipients()).toEqual([dueDose.uid]);
+    const doseRef = getDocumentRef(getAdminDb(), vaccinationCollection, dueDose.dose.id);
+    return { ...dueDose, doseRef };
+  }
 
-  await runJob(7, 10);
+  test('leaves the inbox when a booster is recorded', async () => {
+    const { dog, listRecipients } = await createRemindedDose();
 
-  expect(await listRecipients()).toEqual([]);
-});
+    await createVaccination(dog, BOOSTER);
 
-test("quotes a renamed vaccine's new name", async () => {
-  const { dog, dose, runJob } = await createDueDose();
-  await runJob(7, 9);
-  await getDocumentRef(getAdminDb(), vaccinationCollection, dose.id).update({ vaccine: 'Lepto' });
+    await waitUntil(async () => expect(await listRecipients()).toEqual([]));
+  });
 
-  await runJob(7, 10);
+  test('leaves the inbox when a booster is recorded after the due date', async () => {
+    const { dog, runJob, listRecipients } = await createRemindedDose();
+    await runJob(-2, 9);
 
-  expect(await listNotifications(dog.id)).toMatchObject([{ params: { vaccine: 'Lepto' } }]);
+    await createVaccination(dog, BOOSTER);
+
+    await waitUntil(async () => expect(await listRecipients()).toEqual([]));
+  });
+
+  test('leaves the inbox when its vaccination is deleted', async () => {
+    const { doseRef, listRecipients } = await createRemindedDose();
+
+    await doseRef.delete();
+
+    await waitUntil(async () => expect(await listRecipients()).toEqual([]));
+  });
+
+  test.each(['2124-03-01', null])('leaves the inbox when dueAt becomes %s', async (dueAt) => {
+    const { doseRef, listRecipients } = await createRemindedDose();
+
+    await doseRef.update({ dueAt });
+
+    await waitUntil(async () => expect(await listRecipients()).toEqual([]));
+  });
+
+  test("stays after another vaccine's booster", async () => {
+    const { dog, runJob } = await createRemindedDose();
+    await createVaccination(dog, { vaccine: 'Lepto', dueAt: DUE_AT });
+    await runJob(7, 10);
+
+    await createVaccination(dog, BOOSTER);
+
+    await waitUntil(async () =>
+      expect(await listNotifications(dog.id)).toMatchObject([{ params: { vaccine: 'Lepto' } }]),
+    );
+  });
+
+  test("quotes a renamed vaccine's new name", async () => {
+    const { dog, doseRef } = await createRemindedDose();
+
+    await doseRef.update({ vaccine: 'Lepto' });
+
+    await waitUntil(async () =>
+      expect(await listNotifications(dog.id)).toMatchObject([{ params: { vaccine: 'Lepto' } }]),
+    );
+  });
 });

@@ -1,10 +1,11 @@
 import { healthRecordCollection, type HealthRecord } from '@crosspaws/domain/health/health-record';
+import { vaccinationCollection, type Vaccination } from '@crosspaws/domain/health/vaccination';
 import { syncGivenDose } from '../care/given-doses';
 import { createScheduledJob, createWriteTrigger, type DocumentChange } from '../core/background';
 import type { ServerContext } from '../core/context';
 import type { ServicesProvider } from '../core/services';
 import { removeReplacedMedia } from '../media/document-media';
-import { sendVaccinationReminders } from './vaccination-reminders';
+import { sendVaccinationReminders, syncSentReminders } from './vaccination-reminders';
 
 async function syncHealthRecord(
   context: ServerContext,
@@ -17,9 +18,18 @@ async function syncHealthRecord(
   }));
 }
 
+async function syncVaccination(
+  context: ServerContext,
+  { before, after }: DocumentChange<Vaccination>,
+): Promise<void> {
+  const dose = after ?? before;
+  if (dose) await syncSentReminders(context, dose);
+}
+
 export function createHealthFunctions(getServices: ServicesProvider) {
   return {
     syncHealthRecord: createWriteTrigger(getServices, healthRecordCollection, syncHealthRecord),
+    syncVaccination: createWriteTrigger(getServices, vaccinationCollection, syncVaccination),
     sendVaccinationReminders: createScheduledJob(
       getServices,
       'every 60 minutes',

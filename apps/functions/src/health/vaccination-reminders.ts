@@ -10,10 +10,8 @@ import {
 } from '@crosspaws/domain/health/dose-status';
 import { vaccinationCollection, type Vaccination } from '@crosspaws/domain/health/vaccination';
 import { differenceBy, uniq } from 'es-toolkit';
-import { z } from 'zod';
 import type { ServerContext } from '../core/context';
 import {
-  deleteMatches,
   fetchByIds,
   getCollection,
   getDocumentRef,
@@ -21,20 +19,17 @@ import {
   listData,
 } from '../core/firestore';
 import { toLocalTime } from '../core/time-zone';
-import { queryDogRecords, readDog } from '../dogs/dog-queries';
+import { queryDogRecords, readDog, type DogKey } from '../dogs/dog-queries';
 import { queueNotification } from '../notifications/queue-notification';
 import { reviseNotifications, withdrawNotifications } from '../notifications/sync-notifications';
 
 const DAYTIME_START_HOUR = 9;
 const DAYTIME_END_HOUR = 20;
 
-/** Marks the reminder that quotes `vaccine` and `dueAt` as sent. `id` is the vaccination's id. */
+/** Marks the reminder of `dueAt` as sent, until it is withdrawn. `id` is the vaccination's id. */
 export const vaccinationReminderCollection = defineCollection(
   'vaccinationReminders',
-  dogRecordSchema.extend({
-    dueAt: calendarDateSchema,
-    vaccine: z.string().nullable().default(null),
-  }),
+  dogRecordSchema.extend({ dueAt: calendarDateSchema }),
 );
 
 type DatedDose = Vaccination & { dueAt: string };
@@ -88,7 +83,7 @@ function queueReminder(context: ServerContext, dose: DatedDose): Promise<void> {
     if (!dog || !isCurrent) return;
 
     const reminderRef = getDocumentRef(db, vaccinationReminderCollection, id);
-    transaction.set(reminderRef, { id, ownerId, dogId, vaccine, dueAt, createdAt: now });
+    transaction.set(reminderRef, { id, ownerId, dogId, dueAt, createdAt: now });
     queueNotification(context, transaction, {
       type: 'vaccination-due',
       params: { dogName: dog.name, vaccine, dueAt },
@@ -100,35 +95,29 @@ function queueReminder(context: ServerContext, dose: DatedDose): Promise<void> {
   });
 }
 
-/** A vaccination has no trigger, so each run looks for those that were deleted or edited. */
-async function syncSentReminders(context: ServerContext): Promise<void> {
-  const reminders = getCollection(context.db, vaccinationReminderCollection);
-  for await (const page of iteratePages(reminders)) {
-    const doses = await fetchByIds(
-      context.db,
-      vaccinationCollection,
-      page.map(({ id }) => id),
-    );
-    for (const snapshot of page) {
-      const reminder = snapshot.data();
-      const causeId = getCauseId(reminder);
-      const target = { type: 'vaccination-card', id: reminder.dogId } as const;
-      const vaccine = doses.find((dose) => getCauseId(dose) === causeId)?.vaccine;
-      if (vaccine === undefined) {
-        await withdrawNotifications(context, { target, causeId });
-        await snapshot.ref.delete();
-      } else if (vaccine !== reminder.vaccine) {
-        await reviseNotifications(context, { target, causeId }, { vaccine });
-        await snapshot.ref.update({ vaccine });
-      }
+/** Withdraws the reminders of `dog` whose dose was deleted, superseded or given another `dueAt`. */
+export async function syncSentReminders(context: ServerContext, dog: DogKey): Promise<void> {
+  const { db } = context;
+  const reminders = await queryDogRecords(db, vaccinationReminderCollection, dog).get();
+  if (reminders.empty) return;
+
+  const doses = listData(await queryDogRecords(db, vaccinationCollection, dog).get());
+  const { currentDoses } = partitionDoses(doses);
+  const target = { type: 'vaccination-card', id: dog.dogId } as const;
+  for (const reminder of listData(reminders)) {
+    const causeId = getCauseId(reminder);
+    const currentDose = currentDoses.find((dose) => getCauseId(dose) === causeId);
+    if (currentDose) {
+      await reviseNotifications(context, { target, causeId }, { vaccine: currentDose.vaccine });
+    } else {
+      await withdrawNotifications(context, { target, causeId });
+      await getDocumentRef(db, vaccinationReminderCollection, reminder.id).delete();
     }
   }
 }
 
 export async function sendVaccinationReminders(context: ServerContext): Promise<void> {
   const { db, now } = context;
-  // Runs first, because the reminder for a new `dueAt` overwrites the marker of the previous one.
-  await syncSentReminders(context);
   // An owner's calendar date is at most one day from the UTC date.
   const firstDueAt = toUtcDate(now - DAY_MS);
   const lastDueAt = toUtcDate(now + (REMINDER_LEAD_DAYS + 1) * DAY_MS);
@@ -140,10 +129,9 @@ export async function sendVaccinationReminders(context: ServerContext): Promise<
   for await (const page of iteratePages(upcomingDoses)) {
     const doses = page.map((snapshot) => snapshot.data()).filter(hasValidDueDate);
     for (const dose of await selectDosesToRemind(context, doses)) {
+      // The reminder of a new `dueAt` overwrites a marker that a delayed trigger would still need.
+      await syncSentReminders(context, dose);
       await queueReminder(context, dose);
     }
   }
-  await deleteMatches(
-    getCollection(db, vaccinationReminderCollection).where('dueAt', '<', firstDueAt),
-  );
 }
