@@ -1,7 +1,7 @@
 import type { ApplicationDetails } from '@crosspaws/domain/adoption/application';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../ui/AppText';
+import { LinkedText } from '../ui/LinkedText';
 import { Tag } from '../ui/Tag';
 import { TagRow } from '../ui/TagRow';
 
@@ -16,7 +16,7 @@ export function ApplicationContent({ application, statusTag }: ApplicationConten
 
   return (
     <>
-      <AppText selectable>{message}</AppText>
+      <LinkedText text={message} selectable />
       <TagRow>
         {statusTag}
         <Tag tone="teal" icon="home" label={t(`homeType.${homeType}`)} />

@@ -10,6 +10,7 @@ import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import type { MenuItem } from '../ui/ActionSheet';
 import { AppText } from '../ui/AppText';
 import { HeroScreen } from '../ui/HeroScreen';
+import { LinkedText } from '../ui/LinkedText';
 import { OverflowMenu } from '../ui/OverflowMenu';
 import { PhotoViewer } from '../ui/PhotoViewer';
 import { StoredImage } from '../ui/StoredImage';
@@ -86,7 +87,7 @@ export function ListingPage({ listing, menuItems, summary, footer, children }: L
         <WriteStatusLabel status={listing.writeStatus} />
       </View>
       {summary}
-      <AppText selectable>{listing.description}</AppText>
+      <LinkedText text={listing.description} selectable />
       {photoUrls.length > 1 && <ListingPhotos listing={listing} onSelect={setViewedIndex} />}
       <ListingAttributes listing={listing} />
       {children}

@@ -15,9 +15,13 @@ import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
+import { LinkedText } from '../ui/LinkedText';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
+
+/** Only these rows get links: a microchip number would be detected as a phone number. */
+const FREE_TEXT_KEYS = ['food', 'notes'];
 
 interface CallButtonProps {
   name: string;
@@ -117,9 +121,13 @@ export function CareCardSection({ dog }: CareCardSectionProps) {
             leading={<IconTile icon={icon} tone={tone} />}
             trailing={phone !== '' && <CallButton name={text || phone} phone={phone} />}
           >
-            <AppText variant="caption" selectable>
-              {text || phone}
-            </AppText>
+            {FREE_TEXT_KEYS.includes(key) ? (
+              <LinkedText variant="caption" text={text} selectable />
+            ) : (
+              <AppText variant="caption" selectable>
+                {text || phone}
+              </AppText>
+            )}
           </ListRow>
         ))}
       </ListGroup>

@@ -6,6 +6,7 @@ import { sizes, spacing } from '../../theme/tokens';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
+import { LinkedText } from '../ui/LinkedText';
 
 interface CircleHeadingProps {
   circle: Synced<Circle>;
@@ -29,7 +30,7 @@ export function CircleHeading({ circle }: CircleHeadingProps) {
           <WriteStatusLabel status={circle.writeStatus} />
         </View>
       </View>
-      {circle.description ? <AppText selectable>{circle.description}</AppText> : null}
+      {circle.description ? <LinkedText text={circle.description} selectable /> : null}
     </View>
   );
 }

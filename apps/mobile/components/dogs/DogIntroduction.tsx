@@ -6,6 +6,7 @@ import type { Synced } from '../../lib/offline/pending-changes';
 import { spacing } from '../../theme/tokens';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
 import { AppText } from '../ui/AppText';
+import { LinkedText } from '../ui/LinkedText';
 import { TemperamentTags } from './TemperamentTags';
 
 interface DogIntroductionProps {
@@ -24,7 +25,7 @@ export function DogIntroduction({ dog }: DogIntroductionProps) {
         <AppText variant="secondary">{formatDogTraits(dog, now)}</AppText>
       </View>
       <TemperamentTags temperaments={dog.temperament} />
-      {dog.bio !== '' && <AppText>{dog.bio}</AppText>}
+      {dog.bio !== '' && <LinkedText text={dog.bio} />}
       <WriteStatusLabel status={dog.writeStatus} />
     </View>
   );

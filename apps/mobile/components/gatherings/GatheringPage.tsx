@@ -8,6 +8,7 @@ import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { HeroScreen } from '../ui/HeroScreen';
 import type { IconName } from '../ui/Icon';
+import { LinkedText } from '../ui/LinkedText';
 import { Notice } from '../ui/Notice';
 import { OverflowMenu } from '../ui/OverflowMenu';
 import { TagRow } from '../ui/TagRow';
@@ -71,7 +72,7 @@ export function GatheringPage({
         <Notice tone="amber" icon="account-alert" title={t('events:guestWarning.blockedTitle')} />
       )}
       {!gathering.writeStatus && notice}
-      {gathering.note ? <AppText selectable>{gathering.note}</AppText> : null}
+      {gathering.note ? <LinkedText text={gathering.note} selectable /> : null}
       <GatheringFacts gathering={gathering} />
       {children}
     </HeroScreen>

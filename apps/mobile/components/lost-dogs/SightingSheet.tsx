@@ -13,6 +13,7 @@ import { OwnerRow } from '../friends/OwnerRow';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
+import { LinkedText } from '../ui/LinkedText';
 import { ModalSheet } from '../ui/ModalSheet';
 import { OverflowMenu } from '../ui/OverflowMenu';
 import { PhotoButton } from '../ui/PhotoButton';
@@ -70,7 +71,7 @@ export function SightingSheet({ sighting, viewModel }: SightingSheetProps) {
         </View>
         <OverflowMenu variant="plain" items={isOwnSighting ? ownItems : safetyItems} />
       </View>
-      {note !== '' && <AppText selectable>{note}</AppText>}
+      {note !== '' && <LinkedText text={note} selectable />}
       {photoUrl && (
         <PhotoButton url={photoUrl} label={t('sightings.photo')}>
           <StoredImage url={photoUrl} size="full" style={styles.photo} />

@@ -6,10 +6,10 @@ import { SitterDogsSection } from '../care/SitterDogsSection';
 import { DogRow } from '../dogs/DogRow';
 import { OwnerRow } from '../friends/OwnerRow';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
+import { LinkedText } from '../ui/LinkedText';
 import { ListGroup } from '../ui/ListGroup';
 import { Notice } from '../ui/Notice';
 import { OverflowMenu } from '../ui/OverflowMenu';
@@ -76,7 +76,7 @@ export function HelperRequestPage({ request }: HelperRequestPageProps) {
           <>
             <SectionLabel title={t('offer.own')} />
             <Card>
-              <AppText selectable>{offer.message}</AppText>
+              <LinkedText text={offer.message} selectable />
             </Card>
           </>
         ) : null}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { CircleTag } from '../circles/CircleTag';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { LinkedText } from '../ui/LinkedText';
 import { Tag } from '../ui/Tag';
 import { TagRow } from '../ui/TagRow';
 import { SitStateTag } from './SitStateTag';
@@ -20,7 +20,7 @@ export function SitDetailCard({ request }: SitDetailCardProps) {
   return (
     <Card>
       <SitSummary request={request} />
-      {request.note ? <AppText selectable>{request.note}</AppText> : null}
+      {request.note ? <LinkedText text={request.note} selectable /> : null}
       <TagRow>
         <SitStateTag state={request.status} />
         {request.circleId ? (

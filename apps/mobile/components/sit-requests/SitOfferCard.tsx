@@ -12,10 +12,10 @@ import { getCircleMemberQuery } from '../../lib/circles/circle-queries';
 import { spacing } from '../../theme/tokens';
 import { CircleTag } from '../circles/CircleTag';
 import { OwnerRow } from '../friends/OwnerRow';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
+import { LinkedText } from '../ui/LinkedText';
 import { OverflowMenu } from '../ui/OverflowMenu';
 import { Tag } from '../ui/Tag';
 import { TagRow } from '../ui/TagRow';
@@ -58,7 +58,7 @@ export function SitOfferCard({ request, offer }: SitOfferCardProps) {
         ownerId={helperId}
         trailing={<OverflowMenu variant="plain" items={menuItems} />}
       />
-      {message ? <AppText selectable>{message}</AppText> : null}
+      {message ? <LinkedText text={message} selectable /> : null}
       <TagRow>
         {isAccepted && <Tag tone="green" icon="check-circle" label={t('offers.sitter')} />}
         {offer.status === 'unconfirmed' && (
