@@ -1,8 +1,8 @@
 import type { Listing } from '@crosspaws/domain/adoption/listing';
 import type { Point } from '@crosspaws/domain/geo/point';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatListingAge, formatListingArea } from '../../lib/adoption/listing-text';
+import { formatDogSize } from '../../lib/dogs/dog-text';
 import type { Synced } from '../../lib/offline/pending-changes';
 import { radii, spacing } from '../../theme/tokens';
 import { WriteStatusLabel } from '../offline/WriteStatusLabel';
@@ -18,8 +18,7 @@ interface ListingCardProps {
 }
 
 export function ListingCard({ listing, origin, onPress }: ListingCardProps) {
-  const { t } = useTranslation('dogs');
-  const traits = [formatListingAge(listing), t(`size.${listing.size}`)];
+  const traits = [formatListingAge(listing), formatDogSize(listing.size, listing.sex)];
 
   return (
     <Card onPress={onPress} style={styles.card}>

@@ -2,6 +2,7 @@ import { getCurrentAgeMonths, type Listing } from '@crosspaws/domain/adoption/li
 import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
 import { compact } from 'es-toolkit/array';
 import { getServerNow } from '../clock/server-clock';
+import { formatDogSize } from '../dogs/dog-text';
 import { formatAgeMonths, formatLength } from '../i18n/format';
 import { i18n } from '../i18n/i18n';
 
@@ -15,9 +16,8 @@ export function formatListingAge(listing: Listing): string {
 /** For example "2 years · Small · Female". */
 export function formatListingTraits(listing: Listing): string {
   const t = i18n.getFixedT(null, 'dogs');
-  return [formatListingAge(listing), t(`size.${listing.size}`), t(`sex.${listing.sex}`)].join(
-    ' · ',
-  );
+  const { size, sex } = listing;
+  return [formatListingAge(listing), formatDogSize(size, sex), t(`sex.${sex}`)].join(' · ');
 }
 
 export function formatListingArea(listing: Listing, origin: Point): string {

@@ -2,6 +2,7 @@ import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { isSameDay } from 'date-fns/isSameDay';
 import { compact } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
+import { formatDogSize } from '../dogs/dog-text';
 import { formatTimeAgo, formatTimeOfDay } from '../i18n/format';
 import { i18n } from '../i18n/i18n';
 
@@ -20,7 +21,7 @@ export function formatReportSummary(report: LostReport, now: number): string {
 /** For example "Beagle · Small · Female". */
 export function formatLostDogTraits({ breed, size, sex }: LostReport['dog']): string {
   const t = i18n.getFixedT(null, 'dogs');
-  return compact([breed, size && t(`size.${size}`), sex && t(`sex.${sex}`)]).join(' · ');
+  return compact([breed, size && formatDogSize(size, sex), sex && t(`sex.${sex}`)]).join(' · ');
 }
 
 export function formatSightingCount(count: number): string {
