@@ -7,7 +7,7 @@ import {
   type SightingDetails,
 } from '@crosspaws/domain/lost-dogs/sighting';
 import { randomUUID } from 'expo-crypto';
-import { buildSightingCreation, buildSightingUpdate } from '../../lib/lost-dogs/lost-dog-writes';
+import { buildSightingCreation, buildSightingUpdate } from '../../lib/lost-dogs/sighting-writes';
 import { useSessionStore } from '../../stores/session-store';
 import { useAppNavigation } from '../core/use-app-navigation';
 import { useDefaultTime } from '../core/use-default-time';

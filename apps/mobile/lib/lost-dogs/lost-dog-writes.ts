@@ -13,33 +13,19 @@ import {
   type LostReport,
   type LostReportDetails,
 } from '@crosspaws/domain/lost-dogs/lost-report';
-import {
-  buildSighting,
-  dismissSightingContract,
-  reportSightingContract,
-  sightingCollection,
-  sightingReporterCollection,
-  updateSightingContract,
-  type SightingDetails,
-} from '@crosspaws/domain/lost-dogs/sighting';
+import { dismissSightingContract, sightingCollection } from '@crosspaws/domain/lost-dogs/sighting';
 import { i18n } from '../i18n/i18n';
 import {
   buildCallWrite,
   describeCreation,
   describeDeletion,
   describeUpdate,
-  listPhotoUploads,
   type Write,
 } from '../offline/write';
 
 type ReportIdentity = Pick<LostReport, 'id' | 'ownerId' | 'dog' | 'createdAt'>;
 
-function getWriteTitle(
-  action: 'save' | 'reunite' | 'sighting' | 'sightingPhoto' | 'dismiss' | 'delete' | 'alert',
-  { dog }: ReportIdentity,
-): string {
-  return i18n.t(`writes.${action}`, { ns: 'lost-dogs', name: dog.name });
-}
+const t = i18n.getFixedT(null, 'lost-dogs');
 
 export function buildReportCreation(report: ReportIdentity, details: LostReportDetails): Write {
   const { lastSeenPoint, ...fields } = details;
@@ -54,7 +40,7 @@ export function buildReportCreation(report: ReportIdentity, details: LostReportD
     createLostReportContract,
     { ...details, id: report.id, dogId: report.dog.id },
     {
-      title: getWriteTitle('save', report),
+      title: t('writes.save', { name: report.dog.name }),
       text: details.description,
       optimisticUpdates: [creation],
     },
@@ -76,7 +62,7 @@ export function buildReportUpdate(initialReport: LostReport, details: LostReport
     updateLostReportContract,
     { id, changes },
     {
-      title: getWriteTitle('save', initialReport),
+      title: t('writes.save', { name: initialReport.dog.name }),
       text: details.description,
       optimisticUpdates: [update],
     },
@@ -88,7 +74,7 @@ export function buildReunion(report: LostReport, now: number): Write {
     markReunitedContract,
     { reportId: report.id },
     {
-      title: getWriteTitle('reunite', report),
+      title: t('writes.reunite', { name: report.dog.name }),
       optimisticUpdates: [
         describeUpdate(lostReportCollection, report.id, { status: 'reunited', resolvedAt: now }),
       ],
@@ -101,7 +87,7 @@ export function buildAlertRetry(report: LostReport): Write {
     retryLostAlertContract,
     { reportId: report.id },
     {
-      title: getWriteTitle('alert', report),
+      title: t('writes.alert', { name: report.dog.name }),
       optimisticUpdates: [
         describeUpdate(lostReportCollection, report.id, { alertStatus: 'sending' }),
       ],
@@ -114,59 +100,8 @@ export function buildReportDeletion(report: LostReport): Write {
     deleteLostReportContract,
     { reportId: report.id },
     {
-      title: getWriteTitle('delete', report),
+      title: t('writes.delete', { name: report.dog.name }),
       optimisticUpdates: [describeDeletion(lostReportCollection, report.id)],
-    },
-  );
-}
-
-/** The owner is alerted at once, and the photo follows. */
-export function buildSightingCreation(
-  details: SightingDetails & { id: string },
-  report: LostReport,
-  reporterId: string,
-): Write {
-  const { sighting, reporter } = buildSighting(details, report, reporterId);
-  const { id, photoUrl } = details;
-  const photoWrite = {
-    ...buildSightingUpdate(report, id, { photoUrl }),
-    title: getWriteTitle('sightingPhoto', report),
-  };
-  return buildCallWrite(
-    reportSightingContract,
-    { ...details, reportId: report.id, photoUrl: null },
-    {
-      title: getWriteTitle('sighting', report),
-      text: details.note,
-      optimisticUpdates: [
-        describeCreation(sightingCollection, sighting),
-        describeCreation(sightingReporterCollection, reporter),
-      ],
-      followUp: photoUrl === null ? undefined : photoWrite,
-    },
-  );
-}
-
-export function buildSightingUpdate(
-  report: LostReport,
-  id: string,
-  changes: Partial<SightingDetails>,
-): Write {
-  const { point, photoUrl, ...fields } = changes;
-  return buildCallWrite(
-    updateSightingContract,
-    { id, changes },
-    {
-      title: getWriteTitle('sighting', report),
-      text: changes.note ?? '',
-      uploads: listPhotoUploads([photoUrl ?? null], 'private-photo'),
-      optimisticUpdates: [
-        describeUpdate(sightingCollection, id, {
-          ...fields,
-          ...(point && { ...toPoint(point), placeName: null }),
-        }),
-        describeUpdate(sightingReporterCollection, id, photoUrl === undefined ? {} : { photoUrl }),
-      ],
     },
   );
 }
@@ -176,7 +111,7 @@ export function buildSightingDismissal(report: LostReport, sightingId: string): 
     dismissSightingContract,
     { sightingId },
     {
-      title: getWriteTitle('dismiss', report),
+      title: t('writes.dismiss', { name: report.dog.name }),
       optimisticUpdates: [describeDeletion(sightingCollection, sightingId)],
     },
   );

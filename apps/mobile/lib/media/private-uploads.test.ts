@@ -2,7 +2,7 @@ import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { NEW_REPORT_STATE, type LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import type { Post } from '@crosspaws/domain/posts/post';
 import { buildMessageCreation } from '../chat/chat-writes';
-import { buildSightingCreation, buildSightingUpdate } from '../lost-dogs/lost-dog-writes';
+import { buildSightingCreation, buildSightingUpdate } from '../lost-dogs/sighting-writes';
 import { addEntry } from '../offline/entry-replacement';
 import { buildEntries, markFailed } from '../offline/test-writes';
 import { buildPostCreation, buildPostUpdate } from '../posts/post-writes';
