@@ -1,53 +1,28 @@
-import { DAY_MS, HOUR_MS } from '@crosspaws/domain/core/time';
+import { DAY_MS } from '@crosspaws/domain/core/time';
 import { movePoint } from '@crosspaws/domain/geo/point';
 import { toLocated } from '@crosspaws/domain/geo/tiles';
 import { snapLastSeenPoint } from '@crosspaws/domain/lost-dogs/last-seen-area';
 import { lostReportCollection } from '@crosspaws/domain/lost-dogs/lost-report';
-import { sightingCollection } from '@crosspaws/domain/lost-dogs/sighting';
-import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import { markReunited } from '@crosspaws/functions/lost-dogs/mark-reunited';
-import { abuseReportCollection } from '@crosspaws/functions/moderation/abuse-report';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { getAdminDb, readDocument } from '../support/admin';
+import { openReport, waitForStoredReport } from '../support/app/lost-dog-actions';
 import { renderApp } from '../support/app/render-app';
 import { chooseOption, enterText, pressButton } from '../support/app/user-actions';
 import { startWalkWithoutDestination } from '../support/app/walk-actions';
 import { uploadTestPhoto } from '../support/dev-server';
-import { createLostReport, createSighting, type ReportInput } from '../support/fixtures/lost-dogs';
+import { createLostReport } from '../support/fixtures/lost-dogs';
 import { createDog, createOwner, type TestOwner } from '../support/owners';
 import { createCallerContext } from '../support/server-context';
 
 let ana: TestOwner;
 let bruno: TestOwner;
 
-async function openReport(owner: TestOwner, report: ReportInput) {
-  const app = await renderApp({ owner });
-  await app.openScreen('LostReport', { reportId: report.id });
-  return app;
-}
-
-function waitForStoredReport(expectedFields: object) {
-  return waitFor(async () => {
-    expect(
-      listData(await queryByField(getAdminDb(), lostReportCollection, 'ownerId', ana.uid).get()),
-    ).toMatchObject([expectedFields]);
-  });
-}
-
 async function createReunitedReport(name: string, ageDays: number) {
   const report = await createLostReport(ana, { dogId: (await createDog(ana, { name })).id });
   const context = createCallerContext(ana.uid, { now: Date.now() - ageDays * DAY_MS });
   await markReunited(context, { reportId: report.id });
-}
-
-/** The sheet's menu follows the screen's own. */
-async function chooseSightingAction(name: string) {
-  await pressButton('Sighting 1');
-  await screen.findByRole('heading', { name: 'Sighting 1' });
-  const [sheetMenu] = screen.getAllByRole('button', { name: 'More options' }).slice(-1);
-  await userEvent.press(sheetMenu);
-  await pressButton(name);
 }
 
 beforeEach(async () => {
@@ -62,7 +37,7 @@ test('posts the prefilled form with one press', async () => {
 
   await pressButton('Post');
 
-  await waitForStoredReport({ dog: { name: 'Pepper' }, ...snapLastSeenPoint(position) });
+  await waitForStoredReport(ana, { dog: { name: 'Pepper' }, ...snapLastSeenPoint(position) });
 });
 
 test('posts a dog that has no profile', async () => {
@@ -74,7 +49,7 @@ test('posts a dog that has no profile', async () => {
   await chooseOption('Male');
   await pressButton('Post');
 
-  await waitForStoredReport({ dog: { name: 'Sombra', size: 'small', sex: 'm' } });
+  await waitForStoredReport(ana, { dog: { name: 'Sombra', size: 'small', sex: 'm' } });
 });
 
 test('posts the last-seen point of the route params', async () => {
@@ -85,7 +60,7 @@ test('posts the last-seen point of the route params', async () => {
 
   await pressButton('Post');
 
-  await waitForStoredReport(snapLastSeenPoint(lastSeenPoint));
+  await waitForStoredReport(ana, snapLastSeenPoint(lastSeenPoint));
 });
 
 test('asks for the last-seen point when the position is unknown', async () => {
@@ -121,50 +96,6 @@ test('deletes a report', async () => {
   });
 });
 
-test('lets a reporter edit their sighting', async () => {
-  const report = await createLostReport(ana);
-  const { id } = await createSighting(bruno, report);
-  await openReport(bruno, report);
-  await screen.findByText(/^You ·/);
-
-  await chooseSightingAction('Edit sighting');
-  await enterText('Note (optional)', 'By the lake');
-  await pressButton('Save');
-
-  await waitFor(async () => {
-    expect(await readDocument(sightingCollection, id)).toMatchObject({ note: 'By the lake' });
-  });
-});
-
-test('lets a reporter withdraw their sighting', async () => {
-  const report = await createLostReport(ana);
-  await createSighting(bruno, report);
-  const app = await openReport(bruno, report);
-  await screen.findByText(/^You ·/);
-
-  await chooseSightingAction('Withdraw sighting');
-  await app.dialogs.confirm();
-
-  await waitForStoredReport({ sightingCount: 0 });
-});
-
-test('lets an unrelated owner report a sighting as abuse', async () => {
-  const report = await createLostReport(ana);
-  const { id } = await createSighting(bruno, report);
-  await openReport(await createOwner(), report);
-
-  await chooseSightingAction('Report');
-  await userEvent.press(await screen.findByText(/^Spam/));
-  await pressButton('Send');
-
-  await waitFor(async () => {
-    const abuseReports = queryByField(getAdminDb(), abuseReportCollection, 'documentId', id);
-    expect(listData(await abuseReports.get())).toMatchObject([
-      { evidence: { authorId: bruno.uid } },
-    ]);
-  });
-});
-
 test('edits a report', async () => {
   await openReport(ana, await createLostReport(ana));
 
@@ -172,7 +103,7 @@ test('edits a report', async () => {
   await enterText('Description (optional)', 'No collar');
   await pressButton('Save');
 
-  await waitForStoredReport({ description: 'No collar' });
+  await waitForStoredReport(ana, { description: 'No collar' });
 });
 
 test('offers no Message when contact by chat is off', async () => {
@@ -183,90 +114,10 @@ test('offers no Message when contact by chat is off', async () => {
   expect(screen.queryByRole('button', { name: 'Message' })).not.toBeOnTheScreen();
 });
 
-test('numbers sightings by seenAt rather than by arrival', async () => {
-  const report = await createLostReport(ana, { lastSeenAt: Date.now() - 2 * HOUR_MS });
-  await createSighting(bruno, report, { note: 'Later' });
-  await createSighting(bruno, report, { note: 'Earlier', seenAt: Date.now() - HOUR_MS });
-
-  await openReport(ana, report);
-
-  expect(await screen.findByRole('button', { name: /Earlier/ })).toHaveTextContent(/^1/);
-});
-
-test('lets the owner dismiss a sighting', async () => {
-  const report = await createLostReport(ana);
-  await createSighting(bruno, report);
-  const app = await openReport(ana, report);
-
-  await pressButton('Sighting 1');
-  await pressButton('Not my dog');
-  await app.dialogs.confirm();
-
-  await waitForStoredReport({ sightingCount: 0 });
-});
-
-test("opens the owner's chat with a sighting's reporter", async () => {
-  const report = await createLostReport(ana);
-  await createSighting(bruno, report);
-  await openReport(ana, report);
-
-  await pressButton('Sighting 1');
-  await pressButton('Message');
-
-  expect(await screen.findByPlaceholderText('Message')).toBeOnTheScreen();
-});
-
-test('previews a walk to the latest sighting', async () => {
-  const report = await createLostReport(ana);
-  const sighting = await createSighting(bruno, report);
-  const app = await renderApp({ owner: ana, position: ana.home });
-  await app.openScreen('LostReport', { reportId: report.id });
-  await screen.findByRole('button', { name: 'Sighting 1' });
-
-  await pressButton('Walk there');
-  await screen.findByText(/Where Pepper was seen/);
-
-  await waitFor(() =>
-    expect(app.map.getMarkers().map(({ point }) => point)).toContainEqual(
-      expect.objectContaining(sighting.point),
-    ),
-  );
-});
-
 test('warns the owner against scams', async () => {
   await openReport(ana, await createLostReport(ana));
 
   expect(await screen.findByText(/asks for money or a sign-in code/)).toBeOnTheScreen();
-});
-
-test("starts a sighting at the last-seen area when the reporter's position is unknown", async () => {
-  const report = await createLostReport(ana);
-  const app = await renderApp({ owner: bruno, locationPermission: 'denied' });
-  await app.openScreen('SightingEditor', { reportId: report.id });
-
-  await pressButton('Send');
-
-  await waitFor(async () => {
-    const sightings = queryByField(getAdminDb(), sightingCollection, 'reportId', report.id);
-    expect(listData(await sightings.get())).toMatchObject([snapLastSeenPoint(ana.home)]);
-  });
-});
-
-test('sends an offline sighting with its photo on reconnection', async () => {
-  const app = await openReport(bruno, await createLostReport(ana));
-  await pressButton('Report sighting');
-  await screen.findByRole('button', { name: /Add photo/ });
-  await app.setOnline(false);
-  app.pickers.supplyPhotos();
-  await pressButton(/Add photo/);
-  await pressButton('Choose from library');
-  await screen.findByRole('button', { name: /Change photo/ });
-  await pressButton('Send');
-  await screen.findByText('Waiting for connection');
-
-  await app.setOnline(true);
-
-  await waitForStoredReport({ sightingCount: 1 });
 });
 
 test('removes the map pin when the owner marks the dog reunited', async () => {
@@ -276,7 +127,7 @@ test('removes the map pin when the owner marks the dog reunited', async () => {
 
   await pressButton('Mark reunited');
   await app.dialogs.confirm();
-  await waitForStoredReport({ status: 'reunited' });
+  await waitForStoredReport(ana, { status: 'reunited' });
 
   await waitFor(() =>
     expect(

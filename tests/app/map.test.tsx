@@ -2,14 +2,12 @@ import { CallableError } from '@crosspaws/domain/core/errors';
 import { getPairId } from '@crosspaws/domain/core/fields';
 import { friendshipCollection } from '@crosspaws/domain/friends/friendship';
 import { movePoint } from '@crosspaws/domain/geo/point';
-import { savedPlaceCollection } from '@crosspaws/domain/saved-places/saved-place';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { readDocument } from '../support/admin';
 import { renderApp } from '../support/app/render-app';
 import { getSharingToggle, openSharingSheet } from '../support/app/sharing-actions';
-import { enterText, pressButton } from '../support/app/user-actions';
-import { createSavedPlace } from '../support/fixtures/saved-places';
+import { pressButton } from '../support/app/user-actions';
 import { createDog, createFriendship, createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
 import {
@@ -226,63 +224,5 @@ describe('sharing', () => {
 
     await screen.findByText('Biscuit is out');
     expect(await readPresence(owner)).toBeDefined();
-  });
-});
-
-describe('saved places', () => {
-  test('pins a named place where the map was long-pressed', async () => {
-    const point = getIsolatedPoint();
-    const app = await renderApp({ owner: await createOwner() });
-
-    await app.map.longPress(point);
-    await enterText('Name', ' Beach ');
-    await pressButton('Save');
-
-    await screen.findByRole('button', { name: 'Walk to Beach' });
-    expect(app.map.getMarkers().map((marker) => marker.point)).toContainEqual(
-      expect.objectContaining(point),
-    );
-  });
-
-  test('offers to save a long-pressed point while the picker is open', async () => {
-    const app = await renderApp({ owner: await createOwner() });
-    await pressButton('Start a walk');
-    await screen.findByText('A loop from here');
-
-    await app.map.longPress(getIsolatedPoint());
-
-    expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
-  });
-
-  test('lists a place renamed offline as waiting', async () => {
-    const owner = await createOwner();
-    await createSavedPlace(owner, { name: 'Beach' });
-    const app = await renderApp({ owner });
-    await app.openScreen('SavedPlaces');
-    await pressButton('Edit Beach');
-    await app.setOnline(false);
-
-    await enterText('Name', 'Playa Ramírez');
-    await pressButton('Save');
-
-    expect(await screen.findByRole('button', { name: 'Edit Playa Ramírez' })).toHaveTextContent(
-      /Waiting for connection/,
-    );
-  });
-
-  test('deletes a place after confirmation', async () => {
-    const owner = await createOwner();
-    const place = await createSavedPlace(owner, { name: 'Beach' });
-    const app = await renderApp({ owner });
-    await app.openScreen('SavedPlaces');
-    await pressButton('Edit Beach');
-
-    await pressButton('Delete place');
-    await app.dialogs.confirm();
-
-    await screen.findByRole('heading', { name: 'No saved places yet' });
-    await waitFor(async () =>
-      expect(await readDocument(savedPlaceCollection, place.id)).toBeUndefined(),
-    );
   });
 });
