@@ -95,6 +95,7 @@ describe('friends', () => {
   test('sends a request that was made offline after reconnecting', async () => {
     const app = await openOtherProfile();
     await screen.findByRole('button', { name: 'Add friend', busy: false });
+    await screen.findByText('No dogs added yet');
     await app.setOnline(false);
     await pressButton('Add friend');
     await screen.findByText('Waiting for connection');

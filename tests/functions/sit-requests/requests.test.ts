@@ -63,10 +63,12 @@ test.each([
 });
 
 test('closes only requests whose last day has passed', async () => {
-  const pastRequest = await requestSitter(owner, {}, Date.now() - 7 * DAY_MS);
-  const currentRequest = await requestSitter(owner, {}, Date.now() - 3 * DAY_MS);
+  // The job reads the shared database, so `now` precedes the requests of other test files.
+  const now = Date.now() - 30 * DAY_MS;
+  const pastRequest = await requestSitter(owner, {}, now - 7 * DAY_MS);
+  const currentRequest = await requestSitter(owner, {}, now - 3 * DAY_MS);
 
-  await closeEndedSitRequests(createTestContext());
+  await closeEndedSitRequests(createTestContext({ now }));
 
   expect(await readDocument(sitRequestCollection, pastRequest.id)).toMatchObject({
     status: 'closed',
