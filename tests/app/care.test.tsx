@@ -1,11 +1,13 @@
 import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import { healthRecordCollection } from '@crosspaws/domain/health/health-record';
+import { sitOfferCollection } from '@crosspaws/domain/sit-requests/sit-offer';
 import { sitRequestCollection } from '@crosspaws/domain/sit-requests/sit-request';
 import { listData, queryByField } from '@crosspaws/functions/core/firestore';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { range } from 'es-toolkit';
+import type * as Localization from 'expo-localization';
 import { useClockStore } from '../../apps/mobile/stores/clock-store';
 import { getAdminDb } from '../support/admin';
 import { renderApp, type TestApp } from '../support/app/render-app';
@@ -14,6 +16,7 @@ import { chooseOption, enterText, pressButton } from '../support/app/user-action
 import { createCareData } from '../support/fixtures/care';
 import { acceptSitter, offerSitting, requestSitter } from '../support/fixtures/sit-requests';
 import { createDog, createOwner, type TestOwner } from '../support/owners';
+import { setMiddayTimeZone } from '../support/time-zone';
 
 /** The server's clock cannot advance, so the week ends today and the sitter's phone replays it. */
 const WEEK_DAY_OFFSETS = range(-6, 1);
@@ -51,7 +54,15 @@ async function signOut(app: TestApp): Promise<void> {
   await screen.findByRole('button', { name: 'Sign in' });
 }
 
+/** The server ends a sitting at midnight in the time zone that its owner's phone reports. */
+function reportTimeZone(timeZone: string): void {
+  const localization = jest.requireMock<typeof Localization>('expo-localization');
+  const [calendar] = localization.getCalendars();
+  jest.spyOn(localization, 'getCalendars').mockReturnValue([{ ...calendar, timeZone }]);
+}
+
 beforeEach(async () => {
+  reportTimeZone(setMiddayTimeZone());
   owner = await createOwner({ displayName: 'Ana' });
 });
 
@@ -80,7 +91,11 @@ describe('with a sitter', () => {
     await pressButton('Post');
     await screen.findByText('Needs a sitter');
     const requests = queryByField(getAdminDb(), sitRequestCollection, 'ownerId', owner.uid);
-    return (await requests.get()).docs[0].id;
+    return waitFor(async () => {
+      const { docs } = await requests.get();
+      expect(docs).toHaveLength(1);
+      return docs[0].id;
+    });
   }
 
   async function offerHelp(requestId: string): Promise<void> {
@@ -89,6 +104,9 @@ describe('with a sitter', () => {
     await pressButton('Offer help');
     await pressButton('Send');
     await screen.findByText('You offered to help');
+    // Sign-out discards an offer that is still in the outbox.
+    const offers = queryByField(getAdminDb(), sitOfferCollection, 'requestId', requestId);
+    await waitFor(async () => expect((await offers.get()).size).toBe(1));
     await signOut(app);
   }
 

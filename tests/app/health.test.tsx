@@ -11,6 +11,7 @@ import { chooseOption, enterText, pressButton, pressTab } from '../support/app/u
 import { uploadTestPhoto } from '../support/dev-server';
 import { createHealthRecord, createVaccination } from '../support/fixtures/health';
 import { createDog, createOwner, type TestOwner } from '../support/owners';
+import { setMiddayTimeZone } from '../support/time-zone';
 
 const NOTE_LABEL = 'Note (optional)';
 
@@ -48,6 +49,7 @@ async function openAttachment(): Promise<Uint8Array> {
 }
 
 beforeEach(async () => {
+  setMiddayTimeZone();
   owner = await createOwner();
   dog = await createDog(owner);
   app = await renderApp({ owner });

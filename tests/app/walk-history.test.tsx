@@ -26,6 +26,7 @@ import { createId } from '../support/ids';
 import { createDog, createOwner, type TestOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
 import { addTeardown } from '../support/teardown';
+import { setMiddayTimeZone } from '../support/time-zone';
 import { waitUntil } from '../support/wait-until';
 import { buildWalkRecord } from '../support/walking/walk-records';
 
@@ -76,6 +77,10 @@ async function recordWalk() {
 function listLineIds({ map }: TestApp): string[] {
   return map.getLines().map(({ id }) => id);
 }
+
+beforeEach(() => {
+  setMiddayTimeZone();
+});
 
 test("a loop is in today's progress and on the dog's profile after a restart", async () => {
   const { app, dog } = await renderDogOwner(DEMO_POSITION);

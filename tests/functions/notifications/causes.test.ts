@@ -112,16 +112,18 @@ describe('a former member of a circle', () => {
 });
 
 describe('a join request', () => {
+  /** Keeps every request in one daily window. */
+  const requestedAt = Date.now();
   let circleId: string;
 
   async function renewRequest() {
     await changeMembership(neighbour, circleId, neighbour, 'none');
-    await changeMembership(neighbour, circleId, neighbour, 'pending');
+    await changeMembership(neighbour, circleId, neighbour, 'pending', requestedAt);
   }
 
   beforeEach(async () => {
     circleId = await createCircle(owner);
-    await changeMembership(neighbour, circleId, neighbour, 'pending');
+    await changeMembership(neighbour, circleId, neighbour, 'pending', requestedAt);
     await waitForFanOuts(circleId);
   });
 

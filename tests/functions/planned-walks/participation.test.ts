@@ -107,11 +107,13 @@ describe('leaving', () => {
 });
 
 describe('an invitation to a private walk', () => {
+  /** Keeps every invitation in one daily window. */
+  const invitedAt = Date.now();
   let walkId: string;
 
   beforeEach(async () => {
     walkId = (await createPlannedWalk(host, { visibility: 'private' })).id;
-    await inviteFriend(host, friend, walkId);
+    await inviteFriend(host, friend, walkId, invitedAt);
   });
 
   test('lets the friend read the walk without its chat', async () => {
@@ -130,7 +132,7 @@ describe('an invitation to a private walk', () => {
     async (renewalCount, expectedCount) => {
       for (let index = 0; index < renewalCount; index += 1) {
         await friend.call(declineWalkInvitationContract, { walkId });
-        await inviteFriend(host, friend, walkId);
+        await inviteFriend(host, friend, walkId, invitedAt);
       }
 
       expect(await listNotifiedUids(walkId, 'walk-invited')).toHaveLength(expectedCount);
