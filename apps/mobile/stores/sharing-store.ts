@@ -40,6 +40,8 @@ export interface SharingState {
   lastSentFix: ReportedFix | null;
   /** The latest fix that the server accepted from this process. */
   lastAcceptedFix: ReportedFix | null;
+  /** From the latest update's reply, for the next update. Never stored on disk. */
+  updateToken: string | null;
   /** Set until the user dismisses it, shares again or ends the walk. */
   endReason: SharingEndReason | null;
 }
@@ -58,5 +60,6 @@ export const useSharingStore = create<SharingState>()(() => ({
   stopsSentAt: 0,
   lastSentFix: null,
   lastAcceptedFix: null,
+  updateToken: null,
   endReason: null,
 }));

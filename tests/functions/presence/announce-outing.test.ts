@@ -115,6 +115,20 @@ test('does not notify a subscriber who was removed during the period', async () 
   expect(await listPushes()).toEqual([]);
 });
 
+test('notifies a friend who subscribes between two updates', async () => {
+  const { getContext, sharePosition, listPushes } = await createFriends(false);
+  await sharePosition(FRIEND_HOME, 0, 'period');
+  const context = getContext('actor');
+  const fix = buildReportedFix(FRIEND_HOME, { timestamp: context.now });
+  const update = { action: 'update', sharingId: 'period', fix } as const;
+  const reply = await setPresence(context, update);
+  await setFriendSubscription(getContext('bruno'), { ownerId: 'actor', isSubscribed: true });
+
+  await setPresence(context, { ...update, updateToken: reply?.updateToken });
+
+  expect(await listPushes()).toHaveLength(1);
+});
+
 test('refuses a subscription to an owner who is not a friend', async () => {
   const { getContext } = await createFriends();
 

@@ -39,9 +39,10 @@ describe.each([
   });
 });
 
-test('an update reads only the sharing record and its Presence', async () => {
-  const { sharingId } = await sharer.startSharing();
-  const input = { action: 'update', sharingId, fix: sharer.buildStartRequest().fix };
+test('an update reads only the sharing record', async () => {
+  const { sharingId, updatePosition } = await sharer.startSharing();
+  const updateToken = (await updatePosition(sharer.position))?.updateToken;
+  const input = { action: 'update', sharingId, fix: sharer.buildStartRequest().fix, updateToken };
 
   const recording = recordOperations();
   const { errorCode } = await runCallable({ name: 'setPresence', input, uid: sharer.uid }).finally(
@@ -49,5 +50,5 @@ test('an update reads only the sharing record and its Presence', async () => {
   );
 
   expect(errorCode).toBeNull();
-  expect(await recording.countReads()).toBe(2);
+  expect(await recording.countReads()).toBe(1);
 });

@@ -1,9 +1,22 @@
 import { DAY_MS } from '@crosspaws/domain/core/time';
 import { toPoint } from '@crosspaws/domain/geo/point';
 import { queueNotification } from '../notifications/queue-notification';
-import { writeRecord, type SharingTransaction } from './sharing-record';
+import { writeRecord, type SharingRecord, type SharingTransaction } from './sharing-record';
 
 const MAX_DAILY_ANNOUNCEMENT_COUNT = 2;
+
+function listRecentAnnouncements({ announcements }: SharingRecord, now: number) {
+  return announcements.filter(({ announcedAt }) => now - announcedAt < DAY_MS);
+}
+
+export function isAnnouncementDue(record: SharingRecord, sharingId: string, now: number): boolean {
+  const announcements = listRecentAnnouncements(record, now);
+  return (
+    record.relations.subscriberIds.length > 0 &&
+    announcements.length < MAX_DAILY_ANNOUNCEMENT_COUNT &&
+    announcements.every((announcement) => announcement.sharingId !== sharingId)
+  );
+}
 
 /**
  * Notifies nearby subscribers once per period, when its Presence is visible, and at most twice in
@@ -11,15 +24,12 @@ const MAX_DAILY_ANNOUNCEMENT_COUNT = 2;
  */
 export function announceOuting(sharing: SharingTransaction, now: number): void {
   const { db, transaction, record, presence } = sharing;
-  const { subscriberIds } = record.relations;
-  if (!presence || !record.period || subscriberIds.length === 0) return;
+  if (!presence || !record.period) return;
   const { sharingId } = record.period;
-  const announcements = record.announcements.filter(
-    ({ announcedAt }) => now - announcedAt < DAY_MS,
-  );
-  const isAnnounced = announcements.some((announcement) => announcement.sharingId === sharingId);
-  if (isAnnounced || announcements.length >= MAX_DAILY_ANNOUNCEMENT_COUNT) return;
+  if (!isAnnouncementDue(record, sharingId, now)) return;
 
+  const { subscriberIds } = record.relations;
+  const announcements = listRecentAnnouncements(record, now);
   writeRecord(sharing, { announcements: [...announcements, { sharingId, announcedAt: now }] });
   queueNotification({ db, now }, transaction, {
     type: 'friend-out',

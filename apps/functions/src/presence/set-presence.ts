@@ -10,6 +10,7 @@ import { getDocumentRef } from '../core/firestore';
 import { announceOuting } from './announce-outing';
 import { findPresence } from './find-presence';
 import { sampleOffset } from './offset';
+import { fetchUpdateToken, tryOptimisticUpdate, type CommittedUpdate } from './optimistic-update';
 import { assertPresenceSession } from './presence-session';
 import { publishFix } from './publish-fix';
 import { readRelations } from './relations';
@@ -29,6 +30,7 @@ import {
   type SharingPeriod,
   type SharingTransaction,
 } from './sharing-record';
+import { createUpdateTokenKey } from './update-token';
 
 type PresenceRequest = InputOf<typeof setPresenceContract>;
 type RequestFor<Action> = Extract<PresenceRequest, { action: Action }>;
@@ -86,6 +88,7 @@ async function handleStart(context: RequestContext, request: RequestFor<'start'>
     offset: sampleOffset(offsetBearingDeg, random),
     home: { privacyZoneCenter, homeArea },
     sweepSlot: getSweepSlot(now),
+    updateTokenKey: createUpdateTokenKey(),
   };
   transaction.update(getDocumentRef(db, settingsCollection, record.id), { shareLocation: true });
   writeRecord(context, {
@@ -140,23 +143,44 @@ async function findNearbyPresence(
   }
 }
 
-/** The fix in `request` is the user's true position: it must never be stored or logged. */
-export async function setPresence(
-  context: CallerContext,
-  request: PresenceRequest,
-): Promise<OutputOf<typeof setPresenceContract>> {
+function commitRequest(context: CallerContext, request: PresenceRequest): Promise<RecordSnapshot> {
   const { db, uid, now, random, signedInAt } = context;
-  const snapshot = await runSharingTransaction<RecordSnapshot>(db, uid, async (sharing) => {
+  return runSharingTransaction<RecordSnapshot>(db, uid, async (sharing) => {
     await assertPresenceSession(context, sharing.record, sharing.transaction);
     const requestContext = { ...sharing, now, random, signedInAt };
     await handleRequest(requestContext, request);
     if ('fix' in request) announceOuting(requestContext, now);
     return requestContext;
   });
-  const { period } = snapshot.record;
-  if (request.action === 'stop' || !period) return undefined;
+}
 
-  const scope = request.action === 'update' ? request.scope : undefined;
-  const nearby = scope && (await findNearbyPresence(context, scope, snapshot));
-  return { ...toSharingStatus(period), ...(nearby && { nearby }) };
+async function commitUpdate(
+  context: CallerContext,
+  request: RequestFor<'update'>,
+): Promise<CommittedUpdate> {
+  const optimisticUpdate = await tryOptimisticUpdate(context, request);
+  if (optimisticUpdate) return optimisticUpdate;
+  const snapshot = await commitRequest(context, request);
+  return { snapshot, updateToken: await fetchUpdateToken(context.db, snapshot.record.period) };
+}
+
+/** The fix in `request` is the user's true position: it must never be stored or logged. */
+export async function setPresence(
+  context: CallerContext,
+  request: PresenceRequest,
+): Promise<OutputOf<typeof setPresenceContract>> {
+  if (request.action !== 'update') {
+    const { period } = (await commitRequest(context, request)).record;
+    return request.action === 'stop' || !period ? undefined : toSharingStatus(period);
+  }
+
+  const { snapshot, updateToken } = await commitUpdate(context, request);
+  const { period } = snapshot.record;
+  if (!period) return undefined;
+  const nearby = request.scope && (await findNearbyPresence(context, request.scope, snapshot));
+  return {
+    ...toSharingStatus(period),
+    ...(updateToken && { updateToken }),
+    ...(nearby && { nearby }),
+  };
 }

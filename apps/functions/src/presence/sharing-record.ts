@@ -27,6 +27,7 @@ const periodSchema = z.object({
   fixAt: timestampSchema,
   expiresAt: timestampSchema,
   sweepSlot: z.number(),
+  updateTokenKey: z.string(),
 });
 
 const relationsSchema = z.object({
@@ -88,7 +89,7 @@ export async function readRecord(
   };
 }
 
-/** Locking the user's record first serialises every change to their sharing. */
+/** Locking the user's record first serialises every transaction on their sharing. */
 export async function readSharing(
   db: Firestore,
   transaction: Transaction,

@@ -19,6 +19,7 @@ jest.mock('../firebase/read-documents');
 
 const { getState } = useSharingStore;
 const FRIENDS_CHOICE: SharingChoice = { dogIds: ['luna'], visibility: 'friends' };
+const REPLY_WITH_TOKEN = { ...PUBLIC_CHOICE, isHiddenNearHome: false, updateToken: 'token' };
 
 async function replyAfterOneSecond() {
   await delay(SECOND_MS);
@@ -104,6 +105,26 @@ describe('while sharing', () => {
     await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
 
     expect(backend.listPresenceRequests('update')).toMatchObject([{ sharingId }]);
+  });
+
+  test("sends an update's token with the next update", async () => {
+    const { session, backend } = await startSharingPhone();
+    backend.setPresence.mockResolvedValueOnce(REPLY_WITH_TOKEN);
+    await publishCurrentPosition(session);
+
+    await publishCurrentPosition(session);
+
+    expect(backend.listPresenceRequests('update').at(-1)).toMatchObject({ updateToken: 'token' });
+  });
+
+  test('discards the update token at a stop', async () => {
+    const { session, backend } = await startSharingPhone();
+    backend.setPresence.mockResolvedValueOnce(REPLY_WITH_TOKEN);
+    await publishCurrentPosition(session);
+
+    await stopSharing(session);
+
+    expect(getState().updateToken).toBeNull();
   });
 
   test('changes the choice within the same period', async () => {

@@ -138,19 +138,20 @@ async function sendUpdate(
   scope?: PresenceScope,
 ): Promise<NearbyPresence | undefined> {
   if (isSharingExpired()) await stopSharing(context, 'expired');
-  const { period } = useSharingStore.getState();
+  const { period, updateToken: previousToken } = useSharingStore.getState();
   if (!period) return undefined;
   const isCurrent = () => useSharingStore.getState().period === period;
 
   const updatedAt = Date.now();
   useSharingStore.setState({ lastSentFix: fix });
   try {
-    const { nearby, ...status } = await requestStatus(context, {
+    const { nearby, updateToken, ...status } = await requestStatus(context, {
       action: 'update',
       sharingId: period.sharingId,
       fix: toReportedFix(fix),
       // The callable protocol would encode an undefined value as null.
       ...(scope && { scope }),
+      ...(previousToken && { updateToken: previousToken }),
     });
     if (!isCurrent()) return nearby;
     useSharingStore.setState(({ choice }) => ({
@@ -158,6 +159,7 @@ async function sendUpdate(
       choice: { ...choice, visibility: status.visibility },
       confirmedAt: Date.now(),
       lastAcceptedFix: fix,
+      updateToken: updateToken ?? null,
     }));
     await saveSharing(context);
     return nearby;

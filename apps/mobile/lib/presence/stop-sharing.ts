@@ -45,6 +45,7 @@ export async function stopSharing(
     startingId: null,
     lastSentFix: null,
     lastAcceptedFix: null,
+    updateToken: null,
     pickedDogIds: null,
     endReason,
     pendingStopIds: sharingId ? [...pendingStopIds, sharingId] : pendingStopIds,

@@ -12,6 +12,7 @@ export const MIN_OFFSET_M = 30;
 export const MAX_OFFSET_M = 80;
 export const UPDATE_INTERVAL_MS = 20 * SECOND_MS;
 const UPDATE_DISTANCE_M = 25;
+export const MAX_UPDATE_TOKEN_LENGTH = 2000;
 
 /** Which dogs are out, and who can see them. */
 export const sharingChoiceSchema = z.object({
@@ -60,13 +61,17 @@ export const setPresenceContract = {
       fix: reportedFixSchema,
       /** Makes the reply carry what `findPresence` would, which saves a walk that request. */
       scope: presenceScopeSchema.optional(),
+      /** From the previous update's reply. Saves the server a read. */
+      updateToken: z.string().max(MAX_UPDATE_TOKEN_LENGTH).optional(),
     }),
     // Needs no fix, so that the audience can be narrowed without a GPS signal.
     z.strictObject({ action: z.literal('change'), sharingId: idSchema, ...choiceFields }),
     z.strictObject({ action: z.literal('stop'), sharingId: idSchema }),
   ]),
   /** Absent after a stop. */
-  output: sharingStatusSchema.extend({ nearby: nearbyPresenceSchema.optional() }).optional(),
+  output: sharingStatusSchema
+    .extend({ nearby: nearbyPresenceSchema.optional(), updateToken: z.string().optional() })
+    .optional(),
   rateLimit: FREQUENT_RATE_LIMIT,
 } satisfies Contract;
 

@@ -12,6 +12,7 @@ import {
   sharingPeriodCollection,
   writeRecord,
 } from '../../presence/sharing-record';
+import { createUpdateTokenKey } from '../../presence/update-token';
 import type { Migration } from '../migration';
 
 const oldPeriodSchema = z.looseObject({
@@ -38,9 +39,10 @@ const sharingPeriodsMigration: Migration = {
       const fixAt = Math.min(lastFixAt, updatedAt);
       const presenceId = oldPresence.exists ? createPresenceId() : null;
       const sweepSlot = getSweepSlot(expiresAt);
+      const updateTokenKey = createUpdateTokenKey();
       const newRecord = sharingPeriodCollection.schema.parse({
         ...record.data(),
-        period: { ...oldPeriod, presenceId, home: home.data(), fixAt, sweepSlot },
+        period: { ...oldPeriod, presenceId, home: home.data(), fixAt, sweepSlot, updateTokenKey },
         defaultVisibility: visibility,
         relations: await readRelations(db, transaction, uid),
       });
