@@ -54,3 +54,19 @@ test('a second query makes the cover of a route at least 15% smaller', () => {
 
   expect(getCoverSize(2) / getCoverSize(1)).toBeLessThan(0.85);
 });
+
+test('a mixed cover of scattered areas matches the edge of each', () => {
+  const areas = range(30).map((index) => ({
+    center: movePoint({ lat: -34.9, lng: -56.16 }, 100 * index, 70 * index),
+    radiusM: 80 + 20 * index,
+  }));
+  const coverTileIds = new Set(getMixedZoomTileIds(areas, 19, 8));
+
+  const missedPoints = areas
+    .flatMap(({ center, radiusM }) =>
+      range(0, 360, 10).map((bearingDeg) => movePoint(center, radiusM * 0.999, bearingDeg)),
+    )
+    .filter((point) => !toLocated(point, 19).tileIds.some((tileId) => coverTileIds.has(tileId)));
+
+  expect(missedPoints).toEqual([]);
+});

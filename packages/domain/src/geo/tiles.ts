@@ -90,20 +90,28 @@ export function getCoveringTileIds(areas: Area[]): string[] {
   throw new RangeError(`areas touch more than ${MAX_QUERY_TILE_COUNT} tiles at every zoom`);
 }
 
+function listTouchedChildren(tile: Tile, areas: Area[]): Tile[] {
+  return getChildren(tile).filter((child) => areas.some((area) => isTileInArea(child, area)));
+}
+
+function createCell(tile: Tile, parentAreas: Area[]) {
+  const zoom = tile[2];
+  const areas = parentAreas.filter((area) => isTileInArea(tile, area));
+  const children = listTouchedChildren(tile, areas);
+  // Two levels, because a split that keeps all four children excludes nothing by itself.
+  const grandchildren = children.flatMap((child) => listTouchedChildren(child, areas));
+  const excessSize = 4 ** -zoom - grandchildren.length * 4 ** -(zoom + 2);
+  return { tile, zoom, areas, children, excessSize };
+}
+
 /**
- * Like `getCoveringTileIds`, but mixes zooms to match fewer documents: it keeps replacing a large
- * tile with those of its children that touch `areas`, while `queryCount` queries can hold them.
+ * Like `getCoveringTileIds`, but mixes zooms to match fewer documents: it keeps replacing a tile
+ * that extends far beyond `areas` with those of its children that touch them, while `queryCount`
+ * queries can hold the result.
  */
 export function getMixedZoomTileIds(areas: Area[], finestZoom: number, queryCount = 1): string[] {
-  function createCell(tile: Tile) {
-    const children = getChildren(tile).filter((child) =>
-      areas.some((area) => isTileInArea(child, area)),
-    );
-    return { tile, zoom: tile[2], children };
-  }
-
   const coarseTileIds = new Set(areas.flatMap((area) => listAreaTileIds(area, COARSEST_ZOOM)));
-  const cells = [...coarseTileIds].map((tileId) => createCell(quadkeyToTile(tileId)));
+  const cells = [...coarseTileIds].map((tileId) => createCell(quadkeyToTile(tileId), areas));
 
   function findCellToSplit() {
     const maxChildCount = queryCount * MAX_QUERY_TILE_COUNT - cells.length + 1;
@@ -111,11 +119,12 @@ export function getMixedZoomTileIds(areas: Area[], finestZoom: number, queryCoun
       ({ zoom, children }) =>
         zoom < finestZoom && children.length > 0 && children.length <= maxChildCount,
     );
-    return maxBy(candidates, ({ zoom, children }) => 4 ** -zoom / children.length);
+    return maxBy(candidates, ({ excessSize, children }) => excessSize / children.length);
   }
 
   for (let cell = findCellToSplit(); cell; cell = findCellToSplit()) {
-    cells.splice(cells.indexOf(cell), 1, ...cell.children.map(createCell));
+    const childCells = cell.children.map((child) => createCell(child, cell.areas));
+    cells.splice(cells.indexOf(cell), 1, ...childCells);
   }
   return cells.map(({ tile }) => tileToQuadkey(tile));
 }

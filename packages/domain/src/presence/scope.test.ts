@@ -1,6 +1,16 @@
+import { range } from 'es-toolkit/math';
 import { buildPoint, ORIGIN, STRAIGHT_ROUTE } from '../../../../tests/support/walking/builders';
-import { splitPolyline } from '../walking/polyline';
-import { buildScope, containsScope, isInScope, mergeScopes, presenceScopeSchema } from './scope';
+import { movePoint, type Point } from '../geo/point';
+import { isInArea } from '../geo/tiles';
+import { getPointAtOffset, splitPolyline } from '../walking/polyline';
+import {
+  buildScope,
+  containsScope,
+  isInScope,
+  listScopeAreas,
+  mergeScopes,
+  presenceScopeSchema,
+} from './scope';
 
 const SCOPE = buildScope(ORIGIN, { radiusM: 400, routes: [STRAIGHT_ROUTE.polyline] });
 
@@ -28,6 +38,28 @@ test.each([
   ['distant friends', { includesFriends: true }],
 ])('does not contain the same scope with %s', (_change, overrides) => {
   expect(containsScope(SCOPE, { ...SCOPE, ...overrides })).toBe(false);
+});
+
+describe('the areas of a route with a corner', () => {
+  const polyline = [ORIGIN, buildPoint(0, 305), buildPoint(305, 305)];
+  const areas = listScopeAreas(buildScope(ORIGIN, { routes: [polyline], routeMarginM: 130 }));
+  const isCovered = (point: Point) => areas.some((area) => isInArea(point, area));
+
+  test('contain every point at the margin', () => {
+    const points = range(0, 611, 5).flatMap((offsetM) =>
+      range(0, 360, 45).map((bearingDeg) =>
+        movePoint(getPointAtOffset(polyline, offsetM), 130, bearingDeg),
+      ),
+    );
+
+    expect(points.filter((point) => !isCovered(point))).toEqual([]);
+  });
+
+  test('contain no point 10 m beyond the margin', () => {
+    const points = range(0, 305, 5).map((northM) => buildPoint(-140, northM));
+
+    expect(points.filter(isCovered)).toEqual([]);
+  });
 });
 
 test('merges two scopes into one that contains each', () => {

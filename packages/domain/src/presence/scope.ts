@@ -53,9 +53,18 @@ export function isInScope(presence: Point & { isFriend: boolean }, scope: Presen
   );
 }
 
+/** Widens the circles of a narrow corridor, which are closer together and so overshoot less. */
+function listRouteAreas(polyline: Point[], marginM: number): Area[] {
+  const narrowMarginM = marginM / 4;
+  return getCorridorAreas(polyline, narrowMarginM).map(({ center, radiusM }) => ({
+    center,
+    radiusM: radiusM + marginM - narrowMarginM,
+  }));
+}
+
 /** Circles that together contain `scope`. */
 export function listScopeAreas({ center, radiusM, routes, routeMarginM }: PresenceScope): Area[] {
-  const corridorAreas = routes.flatMap((polyline) => getCorridorAreas(polyline, routeMarginM));
+  const corridorAreas = routes.flatMap((polyline) => listRouteAreas(polyline, routeMarginM));
   return [{ center, radiusM }, ...corridorAreas];
 }
 
