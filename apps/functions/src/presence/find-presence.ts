@@ -12,7 +12,11 @@ import type { Query } from 'firebase-admin/firestore';
 import type { CallerContext } from '../core/context';
 import { getValidData } from '../core/firestore';
 import { limitPresence } from './limit-presence';
-import { listAreaPresenceQueries, listOwnerPresenceQueries } from './presence-queries';
+import {
+  getAreaQueryCount,
+  listAreaPresenceQueries,
+  listOwnerPresenceQueries,
+} from './presence-queries';
 import { assertPresenceSession } from './presence-session';
 import { toSharingStatus } from './sharing-period';
 import { readRecord, type RecordSnapshot, type SharingRecord } from './sharing-record';
@@ -67,7 +71,7 @@ export async function findPresence(
 
   const friendIds = scope.includesFriends ? viewer.record.relations.friendIds : [];
   const queries = [
-    ...listAreaPresenceQueries(db, uid, areas),
+    ...listAreaPresenceQueries(db, uid, areas, getAreaQueryCount(scope, parks.length)),
     ...listOwnerPresenceQueries(db, friendIds),
   ];
   const presences = await fetchVisiblePresence(viewer, queries, now);
