@@ -3,30 +3,37 @@ import { settingsCollection } from '@crosspaws/domain/account/settings';
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
 import type { Point } from '@crosspaws/domain/geo/point';
 import { setHomeArea } from '@crosspaws/functions/account/set-home-area';
-import { sweepPresence } from '@crosspaws/functions/presence/end-sharing';
+import { endSharing, sweepPresence } from '@crosspaws/functions/presence/end-sharing';
 import { setPresence } from '@crosspaws/functions/presence/set-presence';
 import { range } from 'es-toolkit';
 import { readDocument, writeDocument } from '../../support/admin';
 import { buildProfile, buildSettings } from '../../support/documents';
+import { recordOperations } from '../../support/firestore-operations';
 import { createId } from '../../support/ids';
 import { isolateDatabase } from '../../support/isolated-database';
 import { createDog } from '../../support/owners';
 import { buildReportedFix, readPresence } from '../../support/presence';
 import { createCallerContext } from '../../support/server-context';
+import { addTeardown } from '../../support/teardown';
 import { buildPoint, ORIGIN } from '../../support/walking/builders';
 
 const STREET_POINT = buildPoint(0, 2000);
 
 isolateDatabase();
 
-/** Updates each minute until `lastUpdateMinute`, and sweeps each minute until sharing has ended. */
-async function simulatePeriod(position: Point, lastUpdateMinute: number) {
+async function createAccount() {
   const uid = createId();
   await writeDocument(profileCollection, buildProfile(uid));
   await writeDocument(settingsCollection, buildSettings(uid));
   await setHomeArea(createCallerContext(uid), { selectedPoint: ORIGIN });
   const dog = await createDog({ uid });
   const start = { sharingId: createId(), dogIds: [dog.id], visibility: 'public' as const };
+  return { uid, start };
+}
+
+/** Updates each minute until `lastUpdateMinute`, and sweeps each minute until sharing has ended. */
+async function simulatePeriod(position: Point, lastUpdateMinute: number) {
+  const { uid, start } = await createAccount();
   const startedAt = Date.now();
 
   for (const minute of range(lastUpdateMinute + 30)) {
@@ -59,4 +66,16 @@ test('ends a period that expired while hidden near home', async () => {
   const { endMinute } = await simulatePeriod(ORIGIN, 3);
 
   expect(endMinute).toBe(13);
+});
+
+test('reads only the record and the Presence of an active period', async () => {
+  const { uid, start } = await createAccount();
+  const context = createCallerContext(uid);
+  await setPresence(context, { action: 'start', ...start, fix: buildReportedFix(STREET_POINT) });
+  addTeardown(() => endSharing(context, uid));
+
+  const recording = recordOperations();
+  await sweepPresence(context).finally(recording.stopRecording);
+
+  expect(await recording.countReads()).toBe(2);
 });
