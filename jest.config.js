@@ -45,6 +45,8 @@ const FIREBASE_MODULES = {
 
 const commonOptions = {
   cacheDirectory: '<rootDir>/.cache/jest',
+  // Reading a global is slow in Jest's sandbox, and geometry code reads this one constantly.
+  sandboxInjectedGlobals: ['Math'],
   // By default Jest would scan node_modules at every start.
   roots: SOURCE_DIRECTORIES.map((directory) => `<rootDir>/${directory}`),
   modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/(apps|dev)/[^/]+/dist/'],
