@@ -9,7 +9,7 @@ import { ROOT_DIRECTORY } from '../scripts/paths';
 import { runCommand } from '../scripts/run-command';
 import { startPreview } from './support/browser/preview-server';
 
-const SLOW_PROJECTS = ['properties', 'app', 'browser'];
+const SLOW_PROJECTS = ['properties', 'acceptance-android', 'app', 'browser'];
 
 const PROJECTS_BY_LAYER_FLAG: Partial<Record<string, string[]>> = {
   '--layer=acceptance': ['acceptance-ios', 'acceptance-android'],

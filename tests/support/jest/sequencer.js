@@ -23,7 +23,7 @@ function getProjectName(test) {
 module.exports = class ProjectSequencer extends Sequencer {
   sort(tests) {
     // One file fills the transform cache first; two workers would both compile the whole app.
-    const warmUpTest = tests.find((test) => getProjectName(test) === 'acceptance-ios');
+    const warmUpTest = tests.find((test) => getProjectName(test).startsWith('acceptance'));
     return sortBy(super.sort(tests), [
       (test) => (test === warmUpTest ? -1 : PROJECT_ORDER.indexOf(getProjectName(test))),
     ]);
