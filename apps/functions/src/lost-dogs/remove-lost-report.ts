@@ -16,10 +16,7 @@ export async function removeLostReport(context: ServerContext, reportId: string)
   const { db } = context;
   const reportRef = getDocumentRef(db, lostReportCollection, reportId);
   const reporters = queryByField(db, sightingReporterCollection, 'reportId', reportId);
-  const target = { type: 'lost-report', id: reportId } as const;
 
-  // Otherwise each sighting's removal reads the notifications of all the remaining ones.
-  await withdrawNotifications(context, { target, types: ['lost-dog-sighting'] });
   await deleteSightings(context, reporters);
   await db.runTransaction(async (transaction) => {
     const report = (await transaction.get(reportRef)).data();
@@ -28,7 +25,7 @@ export async function removeLostReport(context: ServerContext, reportId: string)
   });
   // A sighting can arrive until the report's deletion commits.
   await deleteSightings(context, reporters);
-  await withdrawNotifications(context, { target });
+  await withdrawNotifications(context, { target: { type: 'lost-report', id: reportId } });
 }
 
 export async function deleteLostReport(

@@ -14,18 +14,13 @@ import { removeOwnedMedia } from '../media/media-ownership';
 import { withdrawNotifications } from '../notifications/sync-notifications';
 
 /** Keeps the reporter's record, so that a late retry of `reportSighting` cannot restore the pin. */
-async function unpublishSighting(
+async function deletePin(
   context: ServerContext,
   { id, reportId, reporterId, photoUrl }: SightingReporter,
 ): Promise<void> {
   const { db } = context;
   const reportRef = getDocumentRef(db, lostReportCollection, reportId);
   await removeOwnedMedia(context, reporterId, [photoUrl]);
-  await withdrawNotifications(context, {
-    target: { type: 'lost-report', id: reportId },
-    types: ['lost-dog-sighting'],
-    causeId: id,
-  });
 
   await db.runTransaction(async (transaction) => {
     const sighting = await transaction.get(getDocumentRef(db, sightingCollection, id));
@@ -35,6 +30,18 @@ async function unpublishSighting(
     transaction.update(getDocumentRef(db, sightingReporterCollection, id), { photoUrl: null });
     if (report) transaction.update(reportRef, { sightingCount: report.sightingCount - 1 });
   });
+}
+
+async function unpublishSighting(
+  context: ServerContext,
+  reporter: SightingReporter,
+): Promise<void> {
+  await withdrawNotifications(context, {
+    target: { type: 'lost-report', id: reporter.reportId },
+    actorId: reporter.reporterId,
+    causeId: reporter.id,
+  });
+  await deletePin(context, reporter);
 }
 
 export async function dismissSighting(
@@ -72,13 +79,16 @@ export async function dismissSightingsBetween(
   await dismissSightings(secondUid, firstUid);
 }
 
-/** Deletes both documents and the photo of each sighting that `reporters` matches. */
+/**
+ * Deletes both documents and the photo of each sighting that `reporters` matches. The caller removes
+ * their notifications in one query.
+ */
 export async function deleteSightings(
   context: ServerContext,
   reporters: Query<SightingReporter, SightingReporter>,
 ): Promise<void> {
   await forEachMatch(reporters, async (reporter) => {
-    await unpublishSighting(context, reporter);
+    await deletePin(context, reporter);
     await getDocumentRef(context.db, sightingReporterCollection, reporter.id).delete();
   });
 }
