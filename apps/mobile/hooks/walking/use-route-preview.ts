@@ -4,9 +4,8 @@ import type { Avoidance } from '@crosspaws/domain/walking/avoidance';
 import type { LegDestination } from '@crosspaws/domain/walking/destination';
 import {
   DETOUR_CHECK_INTERVAL_MS,
-  evaluateDetour,
   listDogsInTheWay,
-  listUnavoidedDogs,
+  reviewRoute,
   type DetourRequest,
 } from '@crosspaws/domain/walking/detour';
 import {
@@ -87,11 +86,7 @@ export function useRoutePreview(
     const isLoop = target.loop !== undefined;
     const request = { ...buildRequest(baseRoute, avoidance, getServerNow()), isLoop };
     const route = await fetchAvoidingRoute(session, request, target, areaDogs.items);
-    return {
-      route,
-      isClearGain: evaluateDetour(request, areaDogs.items, route) !== null,
-      unavoidedDogs: listUnavoidedDogs(request, areaDogs.items, route),
-    };
+    return { route, ...reviewRoute(request, areaDogs.items, route) };
   }
 
   // A route that the user chose stays an option, however small its gain becomes.
@@ -118,6 +113,8 @@ export function useRoutePreview(
   const detourDogs = useDogsAlong(isVisible ? detourRoute : null);
   const activeDogs = unionBy(areaDogs.items, detourDogs.items, getDogId);
   const forecast = forecastDogs(route, activeDogs);
+  const avoidedDogs =
+    isDetour && alternative ? intersectionBy(activeDogs, alternative.avoidedDogs, getDogId) : [];
 
   return {
     route,
@@ -133,7 +130,8 @@ export function useRoutePreview(
     activeDogs,
     forecast,
     dogsStatus: isDetour ? detourDogs.status : areaDogs.status,
-    avoidedDogs: differenceBy(dogsInTheWay, listForecastDogs(forecast), getDogId),
+    /** Without those that the chosen route lists: a dog may have moved onto it since the reply. */
+    avoidedDogs: differenceBy(avoidedDogs, listForecastDogs(forecast), getDogId),
     unavoidedDogs: intersectionBy(
       listDogsInTheWay(forecast, avoidance),
       alternative?.unavoidedDogs ?? [],

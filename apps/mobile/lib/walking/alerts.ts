@@ -1,6 +1,7 @@
+import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import { MIN_OFFSET_M } from '@crosspaws/domain/presence/sharing';
 import { decideAlert, type AlertLevel } from '@crosspaws/domain/walking/alert-policy';
-import { listDogsInTheWay, type Detour } from '@crosspaws/domain/walking/detour';
+import { listDogsInTheWay } from '@crosspaws/domain/walking/detour';
 import {
   listCloseDogs,
   recordEncounters,
@@ -24,21 +25,26 @@ function listUpcomingDogIds({ deviation, hasArrived }: Walk): string[] {
     .map(({ dog }) => dog.id);
 }
 
+function hasCommonDog(dogs: ActiveDog[], otherDogs: ActiveDog[] = []): boolean {
+  return intersectionBy(dogs, otherDogs, ({ id }) => id).length > 0;
+}
+
 function isRouteClear(state: ActiveWalkState, dogs: CloseDog[]): boolean {
   const { walk, route } = state;
   if (!walk?.isAvoidingDogs || walk.hasArrived || walk.deviation || !route) return false;
-  return intersectionBy(dogs, listDogsInTheWay(state, walk.avoidance), ({ id }) => id).length === 0;
+  return !hasCommonDog(dogs, listDogsInTheWay(state, walk.avoidance));
 }
 
 /** What the user can do about the warnings among `dogs`. Null when there is none. */
 export function findWayOut(state: ActiveWalkState, dogs: CloseDog[]): WayOut | null {
   const warningDogs = dogs.filter(({ isWarning }) => isWarning);
   if (warningDogs.length === 0) return null;
-  const isAvoidedBy = (detour?: Detour | null) =>
-    intersectionBy(warningDogs, detour?.avoidedDogs ?? [], ({ id }) => id).length > 0;
-  if (isAvoidedBy(state.detourOffer.detour)) return 'detour';
-  if (isAvoidedBy(state.routeChange?.detour)) return 'new-route';
-  if (isRouteClear(state, warningDogs)) return 'route';
+  const { detourOffer, routeChange } = state;
+  if (hasCommonDog(warningDogs, detourOffer.detour?.avoidedDogs)) return 'detour';
+  if (!hasCommonDog(warningDogs, detourOffer.unavoidedDogs)) {
+    if (hasCommonDog(warningDogs, routeChange?.detour.avoidedDogs)) return 'new-route';
+    if (isRouteClear(state, warningDogs)) return 'route';
+  }
   const [{ direction }] = warningDogs;
   return warningDogs.every((dog) => dog.direction === direction) ? direction : 'unknown';
 }

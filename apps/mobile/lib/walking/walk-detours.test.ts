@@ -132,6 +132,27 @@ describe('while avoiding dogs', () => {
     expect(findWayOut(getState(), dogs)).toBe('new-route');
   });
 
+  test('does not call its route clear of a dog that the router could not avoid', async () => {
+    const comparison = { isClearGain: false, avoidedIndexes: [], unavoidedIndexes: [0, 1] };
+    const reply = { ...STRAIGHT_ROUTE, comparison };
+    const phone = await startPhone({ isAvoidingDogs: true, reply });
+    const unlistedDog = buildActiveDog('Thor', buildPoint(140, 0), ['reactive']);
+
+    await phone.setDogs(unlistedDog, ROCCO);
+    await phone.replayTrace(createStandingTrace(ORIGIN, 2));
+
+    expect(findWayOut(getState(), getState().alert?.dogs ?? [])).toBe('unknown');
+  });
+
+  test('does not call its new route clear of a dog that has moved onto it', async () => {
+    const phone = await startPhone({ isAvoidingDogs: true });
+    await phone.showDog(CLOSE_ROCCO);
+
+    await phone.showDog({ ...ROCCO, ...buildPoint(120, 5) }, 20);
+
+    expect(findWayOut(getState(), getState().alert?.dogs ?? [])).toBe('ahead');
+  });
+
   test('keeps its route until the fork is near', async () => {
     const phone = await startPhone({ isAvoidingDogs: true, reply: buildSideRoute(200) });
 

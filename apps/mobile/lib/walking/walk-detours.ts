@@ -4,7 +4,7 @@ import {
   isDetourWorthRequesting,
   isForkImminent,
   listDogsInTheWay,
-  listUnavoidedDogs,
+  reviewRoute,
   type Detour,
   type DetourRequest,
 } from '@crosspaws/domain/walking/detour';
@@ -43,8 +43,8 @@ async function fetchOffer(
   const dogs = useActiveWalkStore.getState().activeDogs;
   try {
     const route = await fetchAvoidingRoute(context, request, destination, dogs);
-    const detour = evaluateDetour(request, dogs, route);
-    return { detour, unavoidedDogs: listUnavoidedDogs(request, dogs, route), hasFailed: false };
+    const { unavoidedDogs } = reviewRoute(request, dogs, route);
+    return { detour: evaluateDetour(request, dogs, route), unavoidedDogs, hasFailed: false };
   } catch (error) {
     reportIfUnexpected(context, error);
     return { ...NO_DETOUR_OFFER, hasFailed: true };

@@ -17,7 +17,7 @@ import {
   getCurrentRoute,
   isDetourWorthRequesting,
   listAvoidedPoints,
-  listUnavoidedDogs,
+  reviewRoute,
 } from './detour';
 
 const REACTIVE_DOG = buildActiveDog('Rex', buildPoint(0, 300), ['reactive']);
@@ -114,7 +114,18 @@ test('a small gain does not pay for a long detour', () => {
 });
 
 test("the router's rejection overrides a gain by straight-line prediction", () => {
-  expect(evaluateDetour(REQUEST, DOGS, { ...SIDE_ROUTE, isClearGain: false })).toBeNull();
+  const comparison = { isClearGain: false, avoidedIndexes: [], unavoidedIndexes: [] };
+
+  expect(evaluateDetour(REQUEST, DOGS, { ...SIDE_ROUTE, comparison })).toBeNull();
+});
+
+test("the router's indexes count only the dogs to avoid", () => {
+  const comparison = { isClearGain: true, avoidedIndexes: [1], unavoidedIndexes: [0] };
+
+  expect(reviewRoute(REQUEST, DOGS, { ...SIDE_ROUTE, comparison })).toMatchObject({
+    avoidedDogs: [SOLITARY_DOG],
+    unavoidedDogs: [REACTIVE_DOG],
+  });
 });
 
 test('the current route omits an off-street last stretch', () => {
@@ -142,7 +153,22 @@ describe('after many route changes', () => {
 test('only a dog that the route passes closely is unavoided', () => {
   const distantDog = { ...SOLITARY_DOG, ...buildPoint(170, 0) };
 
-  expect(listUnavoidedDogs(REQUEST, [REACTIVE_DOG, FRIENDLY_DOG, distantDog])).toEqual([
-    REACTIVE_DOG,
-  ]);
+  const review = reviewRoute(REQUEST, [REACTIVE_DOG, FRIENDLY_DOG, distantDog], STRAIGHT_ROUTE);
+
+  expect(review.unavoidedDogs).toEqual([REACTIVE_DOG]);
+});
+
+test('a dog that only the rejected route passes is not unavoided', () => {
+  const dog = { ...REACTIVE_DOG, ...buildPoint(200, 500) };
+
+  expect(reviewRoute(REQUEST, [dog], SIDE_ROUTE).unavoidedDogs).toEqual([]);
+});
+
+test('a dog that a detour avoids by one street is not also unavoided', () => {
+  const route = buildRoute([ORIGIN, buildPoint(90, 0), buildPoint(90, 1000), buildPoint(0, 1000)]);
+
+  expect(reviewRoute(REQUEST, [REACTIVE_DOG], route)).toMatchObject({
+    avoidedDogs: [REACTIVE_DOG],
+    unavoidedDogs: [],
+  });
 });

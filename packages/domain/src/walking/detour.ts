@@ -1,17 +1,19 @@
 import { sortBy } from 'es-toolkit/array';
+import { sum } from 'es-toolkit/math';
 import { MINUTE_MS, SECOND_MS } from '../core/time';
 import { getDistanceM, type Point } from '../geo/point';
 import type { ActiveDog } from '../presence/presence';
 import { MIN_OFFSET_M } from '../presence/sharing';
 import { isWarningDog, shouldAvoidDog, type Avoidance } from './avoidance';
 import { listCrossedDogs } from './crossed-dogs';
-import { forecastRouteDogs, type DogForecast, type RouteSituation } from './dog-forecast';
-import { createExposureField, getLineExposureM } from './exposure';
+import type { DogForecast, RouteSituation } from './dog-forecast';
+import { createExposureField, listDogExposuresM, type ExposureField } from './exposure';
 import { toMovingPoint } from './motion';
 import { getDisplacement, getPointAtOffset, listPolylineMatches, splitPolyline } from './polyline';
 import { getRouteGuidance } from './progress';
 import { MAX_AVOIDED_POINT_COUNT, type AvoidedPoint, type CurrentRoute, type Route } from './route';
-import { getRequiredGainM, isClearGain } from './route-gain';
+import { compareRoutes } from './route-comparison';
+import { getRequiredGainM } from './route-gain';
 
 /** The user and the dogs each move about 25 m in this time, and each dog shares a new point. */
 export const DETOUR_CHECK_INTERVAL_MS = 20 * SECOND_MS;
@@ -22,9 +24,6 @@ const REVIEW_WINDOW_MS = 3 * MINUTE_MS;
 /** What the user walks until the next check, plus time to read the announcement. */
 const MAX_FORK_DISTANCE_M = 50;
 const SAME_STREET_RADIUS_M = 8;
-/** A dog that causes less exposure is not named as the reason for a detour. */
-const MIN_NAMED_EXPOSURE_M = 40;
-const LIKELY_PASS_EXPOSURE_M = 300;
 
 export interface DetourRequest extends RouteSituation {
   avoidance: Avoidance;
@@ -37,8 +36,15 @@ export interface DetourRequest extends RouteSituation {
 export interface Detour {
   route: Route;
   extraDurationS: number;
-  /** The dogs whose exposure the detour at least halves, by the size of that reduction. */
+  /** The dogs whose exposure the detour at least halves. */
   avoidedDogs: ActiveDog[];
+}
+
+/** A `RouteComparison` with dogs in place of its indexes. */
+interface RouteReview {
+  isClearGain: boolean;
+  avoidedDogs: ActiveDog[];
+  unavoidedDogs: ActiveDog[];
 }
 
 /**
@@ -62,18 +68,15 @@ export function listAvoidedPoints(request: DetourRequest, dogs: ActiveDog[]): Av
   }));
 }
 
-/** The exposure along `polyline` to those of `dogs` that are to be avoided. */
-function getExposureM(request: DetourRequest, polyline: Point[], dogs: ActiveDog[]): number {
+/** An exposure field in which every dog to avoid keeps its course. */
+function createCourseField(request: DetourRequest, dogs: ActiveDog[]): ExposureField {
   const { route, position, paceMPerS } = request;
-  function projectPoint(point: Point): [number, number] {
+  const avoidedPoints = listAvoidedPoints(request, dogs);
+  const routeEnd = request.isLoop ? null : route.polyline[route.polyline.length - 1];
+  return createExposureField({ avoidedPoints, paceMPerS, routeEnd }, (point) => {
     const { x, y } = getDisplacement(position, point);
     return [x, y];
-  }
-  const avoidedPoints = listAvoidedPoints(request, dogs);
-  if (avoidedPoints.length === 0) return 0;
-  const routeEnd = request.isLoop ? null : route.polyline[route.polyline.length - 1];
-  const field = createExposureField({ avoidedPoints, paceMPerS, routeEnd }, projectPoint);
-  return getLineExposureM(field, polyline.map(projectPoint));
+  });
 }
 
 function getRemainingPolyline({ route, progressM }: DetourRequest): Point[] {
@@ -94,44 +97,38 @@ export function getCurrentRoute(request: DetourRequest): CurrentRoute {
 /** False when the remaining route is so clear that no other could be a clear gain. */
 export function isDetourWorthRequesting(request: DetourRequest, dogs: ActiveDog[]): boolean {
   const currentRoute = getCurrentRoute(request);
-  const exposureM = getExposureM(request, currentRoute.polyline, dogs);
+  const exposureM = sum(listDogExposuresM(createCourseField(request, dogs), currentRoute.polyline));
   const hasJustChanged = request.changeTimes.some((time) => request.now - time < REVIEW_WINDOW_MS);
   return hasJustChanged || exposureM > getRequiredGainM(currentRoute, exposureM);
 }
 
-function listAvoidedDogs(request: DetourRequest, dogs: ActiveDog[], route: Route): ActiveDog[] {
-  const remainingPolyline = getRemainingPolyline(request);
-  const reductions = dogs.flatMap((dog) => {
-    const exposureM = getExposureM(request, remainingPolyline, [dog]);
-    if (exposureM < MIN_NAMED_EXPOSURE_M) return [];
-    const reductionM = exposureM - getExposureM(request, route.polyline, [dog]);
-    return reductionM >= exposureM / 2 ? { dog, reductionM } : [];
-  });
-  return sortBy(reductions, [({ reductionM }) => -reductionM]).map(({ dog }) => dog);
+/**
+ * Compares `route`, the router's reply for `listAvoidedPoints(request, dogs)`, with the remaining
+ * route, under the prediction that produced it: the router's own along streets for a route to a
+ * destination, and straight courses for a loop.
+ */
+export function reviewRoute(request: DetourRequest, dogs: ActiveDog[], route: Route): RouteReview {
+  const { isClearGain, avoidedIndexes, unavoidedIndexes } =
+    route.comparison ??
+    compareRoutes(createCourseField(request, dogs), getCurrentRoute(request), route.polyline);
+  const requestedDogs = selectDogsToAvoid(request, dogs);
+  return {
+    isClearGain,
+    avoidedDogs: requestedDogs.filter((_dog, index) => avoidedIndexes.includes(index)),
+    unavoidedDogs: requestedDogs.filter((_dog, index) => unavoidedIndexes.includes(index)),
+  };
 }
 
-/**
- * Compares `route`, the router's reply for `listAvoidedPoints`, with the remaining route. Null
- * unless it is a clear gain. The router decides that for a route to a destination, because it
- * predicts the dogs along streets.
- */
+/** Takes the parameters of `reviewRoute`. Null unless `route` is a clear gain. */
 export function evaluateDetour(
   request: DetourRequest,
   dogs: ActiveDog[],
   route: Route,
 ): Detour | null {
-  const isAccepted =
-    route.isClearGain ??
-    isClearGain(getCurrentRoute(request), route.polyline, (polyline) =>
-      getExposureM(request, polyline, dogs),
-    );
-  if (!isAccepted) return null;
+  const { isClearGain, avoidedDogs } = reviewRoute(request, dogs, route);
+  if (!isClearGain) return null;
   const { remainingS } = getRouteGuidance(request.route, request.progressM);
-  return {
-    route,
-    extraDurationS: Math.max(0, route.durationS - remainingS),
-    avoidedDogs: listAvoidedDogs(request, dogs, route),
-  };
+  return { route, extraDurationS: Math.max(0, route.durationS - remainingS), avoidedDogs };
 }
 
 /**
@@ -160,20 +157,4 @@ export function listDogsInTheWay(
   return [...upcomingDogs, ...mayCrossDogs]
     .map(({ dog }) => dog)
     .filter((dog) => shouldAvoidDog(dog, avoidance));
-}
-
-/**
- * The dogs in the way that are likely to be passed closely: on `nextRoute` if given, or else on the
- * remaining route. A dog that is only near the start of a route does not count.
- */
-export function listUnavoidedDogs(
-  request: DetourRequest,
-  dogs: ActiveDog[],
-  nextRoute?: Route,
-): ActiveDog[] {
-  const situation = nextRoute ? { ...request, route: nextRoute, progressM: 0 } : request;
-  const polyline = getRemainingPolyline(situation);
-  return listDogsInTheWay(forecastRouteDogs(situation, dogs), request.avoidance).filter(
-    (dog) => getExposureM(situation, polyline, [dog]) >= LIKELY_PASS_EXPOSURE_M,
-  );
 }

@@ -59,6 +59,7 @@ export interface ExposureField {
   dogs: PlanarDog[];
   paceMPerS: number;
   routeEnd: Position | null;
+  projectPoint: (point: Point) => Position;
 }
 
 /** The user's position and velocity `timeS` from now. */
@@ -89,7 +90,7 @@ export function createExposureField(
       pathOffsetM: getDistanceM(trail?.at(-1) ?? point, point),
     };
   });
-  return { dogs, paceMPerS, routeEnd: routeEnd && projectPoint(routeEnd) };
+  return { dogs, paceMPerS, routeEnd: routeEnd && projectPoint(routeEnd), projectPoint };
 }
 
 /** `Math.hypot` is several times slower, and this runs for every edge and dog of a search. */
@@ -197,8 +198,7 @@ export function getExposureCostM(
   return costM;
 }
 
-/** The exposure along `line`, which the user starts to walk now. */
-export function getLineExposureM(field: ExposureField, line: Position[]): number {
+function getLineExposureM(field: ExposureField, line: Position[]): number {
   let offsetM = 0;
   let exposureM = 0;
   for (const [start, end] of windowed(line, 2)) {
@@ -206,4 +206,10 @@ export function getLineExposureM(field: ExposureField, line: Position[]): number
     offsetM += getLength(end[0] - start[0], end[1] - start[1]);
   }
   return exposureM;
+}
+
+/** The exposure to each dog of `field` along `polyline`, which the user starts to walk now. */
+export function listDogExposuresM(field: ExposureField, polyline: Point[]): number[] {
+  const line = polyline.map(field.projectPoint);
+  return field.dogs.map((dog) => getLineExposureM({ ...field, dogs: [dog] }, line));
 }

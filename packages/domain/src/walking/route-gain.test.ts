@@ -1,5 +1,4 @@
 import { buildPoint, ORIGIN, STRAIGHT_ROUTE } from '../../../../tests/support/walking/builders';
-import type { Point } from '../geo/point';
 import { isClearGain } from './route-gain';
 
 const { polyline } = STRAIGHT_ROUTE;
@@ -11,9 +10,9 @@ test.each([
   ['a small gain during the walk', 220, true, false],
   ['a large gain during the walk', 500, true, true],
 ])('whether to turn back for %s', (_description, exposureM, hasStarted, isExpected) => {
-  const getExposureM = (line: Point[]) => (line === polyline ? exposureM : 0);
+  const exposures = { currentM: exposureM, nextM: 0 };
 
-  expect(isClearGain({ polyline, hasStarted, changeCount: 0 }, U_TURN_POLYLINE, getExposureM)).toBe(
+  expect(isClearGain({ polyline, hasStarted, changeCount: 0 }, U_TURN_POLYLINE, exposures)).toBe(
     isExpected,
   );
 });

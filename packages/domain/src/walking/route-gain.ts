@@ -25,12 +25,11 @@ function startsWithUTurn({ polyline, hasStarted }: CurrentRoute, nextPolyline: P
 export function isClearGain(
   currentRoute: CurrentRoute,
   nextPolyline: Point[],
-  getExposureM: (polyline: Point[]) => number,
+  exposures: { currentM: number; nextM: number },
 ): boolean {
-  const exposureM = getExposureM(currentRoute.polyline);
   const extraLengthM = getPolylineLengthM(nextPolyline) - getPolylineLengthM(currentRoute.polyline);
   const turnCostM =
     extraLengthM > 0 && startsWithUTurn(currentRoute, nextPolyline) ? U_TURN_COST_M : 0;
-  const gainM = exposureM - getExposureM(nextPolyline) - extraLengthM - turnCostM;
-  return gainM >= getRequiredGainM(currentRoute, exposureM);
+  const gainM = exposures.currentM - exposures.nextM - extraLengthM - turnCostM;
+  return gainM >= getRequiredGainM(currentRoute, exposures.currentM);
 }

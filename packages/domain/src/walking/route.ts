@@ -31,6 +31,16 @@ const turnSchema = z.object({
   offsetM: z.number(),
 });
 
+/** Holds only decisions: an exposure would be a measure of a dog's true position. */
+const routeComparisonSchema = z.object({
+  /** Whether the route should replace `currentRoute`. */
+  isClearGain: z.boolean(),
+  /** Indexes into `avoidedPoints`, ascending: the dogs whose exposure the route at least halves. */
+  avoidedIndexes: z.array(z.int()),
+  /** Likewise, the dogs that both routes are likely to pass closely. */
+  unavoidedIndexes: z.array(z.int()),
+});
+
 const routeSchema = z.object({
   /** At least two points, from the snapped origin to the snapped destination. */
   polyline: z.array(pointSchema),
@@ -41,8 +51,8 @@ const routeSchema = z.object({
   isOutAndBack: z.boolean().optional(),
   /** The outer rings of the requested park. A walker inside them has arrived. */
   parkOutline: z.array(z.array(pointSchema)).optional(),
-  /** Set for a request with `currentRoute`: whether this route should replace that one. */
-  isClearGain: z.boolean().optional(),
+  /** Set for a request with `currentRoute`. */
+  comparison: routeComparisonSchema.optional(),
   /** Set by `addLastStretch`: the length of the final segment, which follows no street. */
   lastStretchM: z.number().optional(),
   /** Set by `retraceTrack`: the polyline is the walker's own track, reversed. */
@@ -66,6 +76,7 @@ const parkSchema = pointSchema.extend({
 
 export type Turn = z.infer<typeof turnSchema>;
 export type Route = z.infer<typeof routeSchema>;
+export type RouteComparison = z.infer<typeof routeComparisonSchema>;
 export type Park = z.infer<typeof parkSchema>;
 
 const coordinatesSchema = z.custom<Point>(

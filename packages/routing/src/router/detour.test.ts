@@ -1,4 +1,5 @@
 import type { AvoidedPoint, Route } from '@crosspaws/domain/walking/route';
+import { omit } from 'es-toolkit';
 import fc from 'fast-check';
 import { buildAvoidedPoint } from '../../../../tests/support/walking/builders';
 import { listLineSegments, locateOnSegment } from '../geometry/segment';
@@ -87,25 +88,21 @@ describe('an oncoming dog with a trail', () => {
   test("is avoided when its trail fits the user's street", () => {
     expect(planPastTrail(-70)).toMatchObject({
       distanceM: expect.closeTo(1180, 0),
-      isClearGain: true,
+      comparison: { isClearGain: true },
     });
   });
 
   test('causes no detour when its trail fits the other street', () => {
     expect(planPastTrail(130)).toMatchObject({
       distanceM: expect.closeTo(1000, 0),
-      isClearGain: false,
+      comparison: { isClearGain: false },
     });
   });
 
-  test('adds only the decision to the reply', () => {
-    expect(Object.keys(planPastTrail(-70))).toEqual([
-      'polyline',
-      'distanceM',
-      'durationS',
-      'turns',
-      'isClearGain',
-    ]);
+  test('adds only decisions to the reply', () => {
+    expect(omit(planPastTrail(-70), ['polyline', 'distanceM', 'durationS', 'turns'])).toEqual({
+      comparison: { isClearGain: true, avoidedIndexes: [0], unavoidedIndexes: [] },
+    });
   });
 });
 

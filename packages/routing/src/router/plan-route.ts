@@ -1,6 +1,6 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { Point } from '@crosspaws/domain/geo/point';
-import { createExposureField, getLineExposureM } from '@crosspaws/domain/walking/exposure';
+import { createExposureField } from '@crosspaws/domain/walking/exposure';
 import {
   MAX_ROUTE_DISTANCE_M,
   WALKING_SPEED_M_PER_S,
@@ -9,7 +9,7 @@ import {
   type LoopRequest,
   type Route,
 } from '@crosspaws/domain/walking/route';
-import { isClearGain } from '@crosspaws/domain/walking/route-gain';
+import { compareRoutes } from '@crosspaws/domain/walking/route-comparison';
 import { projectPoint, unprojectPosition } from '../geometry/projection';
 import { findLoop } from '../loops/find-loop';
 import { addLocalDetours } from '../loops/local-detours';
@@ -53,13 +53,7 @@ function avoidDogs(
   const path = findDetour(graph, endpoints, directPath, createDogPenalty(graph, field));
   const route = toRoute(region, path);
   if (!currentRoute) return route;
-
-  const getExposureM = (polyline: Point[]) =>
-    getLineExposureM(
-      field,
-      polyline.map((point) => projectPoint(projection, point)),
-    );
-  return { ...route, isClearGain: isClearGain(currentRoute, route.polyline, getExposureM) };
+  return { ...route, comparison: compareRoutes(field, currentRoute, route.polyline) };
 }
 
 function avoidDogsOnLoop(region: Region, request: RouteRequest, path: Path): Path {
