@@ -12,6 +12,7 @@ import { createStandingTrace, createWalkingTrace } from '../../../../tests/suppo
 import { useMapVisibilityStore } from '../../stores/map-visibility-store';
 import { useNotificationPermissionStore } from '../../stores/notification-permission-store';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
+import { useSessionStore } from '../../stores/session-store';
 import { setAlertLevel } from './alerts';
 import { endWalk } from './end-walk';
 
@@ -55,6 +56,59 @@ test('removes the banner after 30 s', async () => {
   await phone.replayTrace(createStandingTrace(ORIGIN, 30));
 
   expect(getState().alert).toBeNull();
+});
+
+describe('a dog on the banner', () => {
+  const rex = buildActiveDog('Rex', CLOSE_POINT, ['reactive']);
+
+  async function raiseBanner() {
+    const phone = await startWalkingPhone();
+    await phone.setDogs(rex);
+    return phone;
+  }
+
+  test('has its current direction just beyond 150 m', async () => {
+    const phone = await raiseBanner();
+
+    await phone.setDogs({ ...rex, ...buildPoint(0, -160) });
+
+    expect(getState().alert?.dogs).toMatchObject([{ direction: 'behind' }]);
+  });
+
+  test('stays just beyond 150 m when another dog joins', async () => {
+    const phone = await raiseBanner();
+
+    await phone.setDogs({ ...rex, ...buildPoint(0, 160) }, buildActiveDog('Miso', CLOSE_POINT));
+
+    expect(getState().alert?.dogs).toMatchObject([{ name: 'Rex' }, { name: 'Miso' }]);
+  });
+
+  test('leaves it when it is no longer close', async () => {
+    const phone = await raiseBanner();
+
+    await phone.setDogs({ ...rex, ...buildPoint(0, 190) });
+
+    expect(getState().alert).toBeNull();
+  });
+
+  test('leaves it when its owner stops sharing', async () => {
+    const phone = await raiseBanner();
+    const miso = buildActiveDog('Miso', CLOSE_POINT);
+    await phone.setDogs(rex, miso);
+
+    await phone.setDogs(miso);
+
+    expect(getState().alert?.dogs).toMatchObject([{ name: 'Miso' }]);
+  });
+
+  test("has no direction without the user's precise position", async () => {
+    await raiseBanner();
+
+    useSessionStore.setState({ locationPermission: 'approximate' });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getState().alert?.dogs).toMatchObject([{ direction: 'unknown' }]);
+  });
 });
 
 test('ignores expired Presence', async () => {

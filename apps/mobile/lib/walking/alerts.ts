@@ -4,8 +4,11 @@ import { decideAlert, type AlertLevel } from '@crosspaws/domain/walking/alert-po
 import { listDogsInTheWay } from '@crosspaws/domain/walking/detour';
 import {
   listCloseDogs,
+  PROXIMITY_RADIUS_M,
   recordEncounters,
   type CloseDog,
+  type ProximityAlert,
+  type Walker,
 } from '@crosspaws/domain/walking/proximity';
 import { getTravelHeadingDeg, type Walk } from '@crosspaws/domain/walking/walk';
 import { differenceWith, intersectionBy } from 'es-toolkit/array';
@@ -16,6 +19,9 @@ import type { UserContext } from '../offline/user-context';
 import { formatProximityAlert, type WayOut } from './alert-text';
 import { announceAlert } from './announcements';
 import { saveWalk } from './walk-storage';
+
+/** Without the margin, GPS noise could remove a banner just after its vibration. */
+const BANNER_RADIUS_M = PROXIMITY_RADIUS_M + 30;
 
 function listUpcomingDogIds({ deviation, hasArrived }: Walk): string[] {
   const { route, listedDogs } = useActiveWalkStore.getState();
@@ -49,12 +55,13 @@ export function findWayOut(state: ActiveWalkState, dogs: CloseDog[]): WayOut | n
   return warningDogs.every((dog) => dog.direction === direction) ? direction : 'unknown';
 }
 
-/** The banner's advice depends on each dog's direction, which reverses when the user turns back. */
-function refreshBanner(closeDogs: CloseDog[]): void {
-  const { alert } = useActiveWalkStore.getState();
-  if (!alert) return;
-  const dogs = alert.dogs.map((dog) => closeDogs.find(({ id }) => id === dog.id) ?? dog);
-  if (!isEqual(dogs, alert.dogs)) useActiveWalkStore.setState({ alert: { ...alert, dogs } });
+/** Shows those of `dogs` that are still shared and close, with their current direction. */
+function updateBanner(walker: Walker, { dogs, raisedAt }: ProximityAlert): void {
+  const { activeDogs, alert } = useActiveWalkStore.getState();
+  const sharedDogs = intersectionBy(activeDogs, dogs, ({ id }) => id);
+  const bannerDogs = listCloseDogs(sharedDogs, walker, BANNER_RADIUS_M);
+  const nextAlert = bannerDogs.length > 0 ? { dogs: bannerDogs, raisedAt } : null;
+  if (!isEqual(nextAlert, alert)) useActiveWalkStore.setState({ alert: nextAlert });
 }
 
 /** Independent of alerts, because a dog can still be in its cooldown from the previous walk. */
@@ -70,25 +77,25 @@ export async function raiseAlert(context: UserContext, now: number): Promise<voi
   const state = useActiveWalkStore.getState();
   const { walk, route, activeDogs, alert } = state;
   const { fix } = state.fixFilter;
-  if (!walk || !fix || state.locationStatus !== 'ok') return;
-  const closeDogs = listCloseDogs(activeDogs, {
+  if (!walk || !fix) return;
+  const isLocated = state.locationStatus === 'ok';
+  const walker = {
     ...fix,
-    headingDeg: getTravelHeadingDeg(walk, route, fix),
-    upcomingDogIds: listUpcomingDogIds(walk),
+    headingDeg: isLocated ? getTravelHeadingDeg(walk, route, fix) : null,
+    upcomingDogIds: isLocated ? listUpcomingDogIds(walk) : [],
     avoidance: walk.avoidance,
-  });
+  };
+  const closeDogs = isLocated ? listCloseDogs(activeDogs, walker) : [];
   recordPassedDogs(walk, closeDogs, now);
   const decision = decideAlert(closeDogs, { ...useAlertStore.getState(), ...walk.avoidance }, now);
-  if (!decision) return refreshBanner(closeDogs);
+  if (!decision) {
+    if (alert) updateBanner(walker, alert);
+    return;
+  }
 
   const { newDogs, shouldVibrate, history } = decision;
-  const bannerDogs = intersectionBy(
-    closeDogs,
-    [...(alert?.dogs ?? []), ...newDogs],
-    ({ id }) => id,
-  );
   useAlertStore.setState({ history });
-  useActiveWalkStore.setState({ alert: { dogs: bannerDogs, raisedAt: now } });
+  updateBanner(walker, { dogs: [...(alert?.dogs ?? []), ...newDogs], raisedAt: now });
   const text = formatProximityAlert(newDogs, findWayOut(state, newDogs));
   await Promise.all([saveWalk(context), shouldVibrate && announceAlert(context, text)]);
 }

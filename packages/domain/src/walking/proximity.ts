@@ -27,7 +27,7 @@ export interface ProximityAlert {
   raisedAt: number;
 }
 
-interface Walker extends Point {
+export interface Walker extends Point {
   headingDeg: number | null;
   /** The dogs along the remaining route, which are ahead even around a corner. */
   upcomingDogIds: string[];
@@ -63,10 +63,14 @@ function describeCloseDog(walker: Walker, dog: ActiveDog): CloseDog {
   return { ...dog, direction, isWarning };
 }
 
-/** The dogs within 150 m: warnings first, then the nearest. */
-export function listCloseDogs(dogs: ActiveDog[], walker: Walker): CloseDog[] {
+/** The dogs within `radiusM`: warnings first, then the nearest. */
+export function listCloseDogs(
+  dogs: ActiveDog[],
+  walker: Walker,
+  radiusM = PROXIMITY_RADIUS_M,
+): CloseDog[] {
   const closeDogs = dogs
-    .filter((dog) => getDistanceM(walker, dog) <= PROXIMITY_RADIUS_M)
+    .filter((dog) => getDistanceM(walker, dog) <= radiusM)
     .map((dog) => describeCloseDog(walker, dog));
   return sortBy(closeDogs, [
     ({ isWarning }) => Number(!isWarning),
