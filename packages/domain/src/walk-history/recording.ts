@@ -10,6 +10,7 @@ import {
   findCorner,
   getElapsedS,
   isBeyondDrift,
+  limitToWalkingSpeed,
   SAMPLE_INTERVAL_S,
   sampleSchema,
   sharpenCorner,
@@ -27,6 +28,8 @@ const MAX_STEP_S = 120;
 const MIN_TRANSFER_S = 120;
 /** A shorter segment next to a jump is treated as the vehicle's acceleration or braking. */
 const MAX_RIDE_END_M = 150;
+/** This many samples next to a jump can hold fixes of the ride and still be within reach. */
+const RIDE_END_SAMPLE_COUNT = 2;
 /** Drift varies slowly, so the centre of a stay needs samples from many minutes. */
 const STAY_SAMPLE_INTERVAL_S = 60;
 const MAX_STAY_SAMPLE_COUNT = 12;
@@ -43,8 +46,8 @@ const openSegmentSchema = z.object({
   lastStepEnd: sampleSchema.nullable(),
   /** Since the last corner, without the middle of a stay. */
   samples: z.array(sampleSchema),
-  /** Whether the latest sample was out of reach, and so is not among `samples`. */
-  hasOutlier: z.boolean(),
+  /** The latest sample if it was out of reach, and so is not among `samples`. */
+  outlier: sampleSchema.nullable(),
 });
 
 export const recordingSchema = z.object({
@@ -68,10 +71,10 @@ export const EMPTY_RECORDING: Recording = {
   untrackedM: 0,
 };
 
-function isReachable({ start, samples, hasOutlier }: OpenSegment, to: Sample): boolean {
+function isReachable({ start, samples, outlier }: OpenSegment, to: Sample): boolean {
   const from = samples.at(-1) ?? start;
   const elapsedS = getElapsedS(from, to);
-  const runS = hasOutlier ? 0 : Math.min(elapsedS, MAX_UNOBSERVED_RUN_S);
+  const runS = outlier ? 0 : Math.min(elapsedS, MAX_UNOBSERVED_RUN_S);
   const reachM = runS * MAX_SPEED_M_PER_S + (elapsedS - runS) * MAX_PACE_M_PER_S;
   // The time is negative after the clock was set back.
   return elapsedS > 0 && getDistanceM(from, to) <= reachM + to.accuracyM;
@@ -89,13 +92,22 @@ function listSamplesToStay(segment: OpenSegment): Sample[] | null {
   return isStaying ? collapseStay(movingSamples, staySamples) : null;
 }
 
+/** Replaces the last of `samples`, which precede a jump, by the part that could have been walked. */
+function trimRideStart(samples: Sample[]): Sample[] {
+  const walkedSamples = samples.slice(0, -RIDE_END_SAMPLE_COUNT);
+  const end = limitToWalkingSpeed(walkedSamples.at(-1) ?? samples[0], samples[samples.length - 1]);
+  return [...walkedSamples, end];
+}
+
 function listSegments(
   { closedSegments, openSegment }: Recording,
   { isBeforeJump = false } = {},
 ): Track {
   if (!openSegment?.lastStepEnd) return closedSegments;
   const { start, isAfterJump, corners } = openSegment;
-  const samples = listSamplesToStay(openSegment) ?? openSegment.samples;
+  const samples =
+    listSamplesToStay(openSegment) ??
+    (isBeforeJump ? trimRideStart(openSegment.samples) : openSegment.samples);
   const edgeStart = corners.at(-1) ?? start;
   const end = samples[samples.length - 1];
   const corner = findCorner(edgeStart, samples, end);
@@ -119,23 +131,26 @@ function startSegment(recording: Recording, start: Sample): Recording {
       corners: [],
       lastStepEnd: null,
       samples: [],
-      hasOutlier: false,
+      outlier: null,
     },
   };
 }
 
 /** A corner is final once the user has left it by more than drift. */
 function extendSegment(segment: OpenSegment, end: Sample): OpenSegment {
-  const { start, corners } = segment;
+  const { isAfterJump, corners } = segment;
+  const isRideEnd =
+    isAfterJump && corners.length === 0 && segment.samples.length < RIDE_END_SAMPLE_COUNT;
+  const start = isRideEnd ? limitToWalkingSpeed(end, segment.start) : segment.start;
   const samples = [...segment.samples, end];
   const edgeStart = corners.at(-1) ?? start;
   const corner = findCorner(edgeStart, samples, end);
-  if (!corner || !isBeyondDrift(corner, end)) return { ...segment, samples, hasOutlier: false };
+  if (!corner || !isBeyondDrift(corner, end)) return { ...segment, start, samples, outlier: null };
   return {
     ...segment,
     corners: [...corners, sharpenCorner(edgeStart, corner, end)],
     samples: samples.slice(samples.indexOf(corner) + 1),
-    hasOutlier: false,
+    outlier: null,
   };
 }
 
@@ -145,15 +160,15 @@ function extendStay(segment: OpenSegment, end: Sample): OpenSegment {
     Math.floor(getElapsedS(staySamples[0], sample) / STAY_SAMPLE_INTERVAL_S),
   );
   const samples = [...movingSamples, ...spacedSamples.slice(-MAX_STAY_SAMPLE_COUNT), end];
-  return { ...segment, samples, hasOutlier: false };
+  return { ...segment, samples, outlier: null };
 }
 
 function addSample(recording: Recording, sample: Sample): Recording {
   const segment = recording.openSegment;
   if (!segment) return startSegment(recording, sample);
   if (!isReachable(segment, sample)) {
-    if (segment.hasOutlier) return startSegment(recording, sample);
-    return { ...recording, openSegment: { ...segment, hasOutlier: true } };
+    if (segment.outlier) return addSample(startSegment(recording, segment.outlier), sample);
+    return { ...recording, openSegment: { ...segment, outlier: sample } };
   }
 
   const samplesToStay = listSamplesToStay(segment);

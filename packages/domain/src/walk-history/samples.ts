@@ -11,6 +11,7 @@ import {
   type Point,
 } from '../geo/point';
 import { getDisplacement } from '../walking/polyline';
+import { WALKING_SPEED_M_PER_S } from '../walking/route';
 
 export const SAMPLE_INTERVAL_S = 10;
 /** Two points of a 30 m drift can be this far apart, whatever accuracy the phone reports. */
@@ -54,6 +55,13 @@ export function collapseStay(earlierSamples: Sample[], staySamples: Sample[]): S
   const center = averageSamples(staySamples);
   const radiusM = DRIFT_DIAMETER_M / 2 + NOISE_FACTOR * center.accuracyM;
   return [...earlierSamples.filter((sample) => getDistanceM(center, sample) > radiusM), center];
+}
+
+/** Moves `sample` to within walking distance of `anchor`, which can be earlier or later. */
+export function limitToWalkingSpeed(anchor: Sample, sample: Sample): Sample {
+  const reachM = WALKING_SPEED_M_PER_S * Math.abs(getElapsedS(anchor, sample));
+  if (getDistanceM(anchor, sample) <= reachM) return sample;
+  return { ...sample, ...movePoint(anchor, reachM, getBearingDeg(anchor, sample)) };
 }
 
 function getDistanceToEdgeM(point: Point, start: Point, end: Point): number {
