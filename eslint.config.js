@@ -42,6 +42,11 @@ const TOOLING_IMPORT_ZONES = [
 
 const FIREBASE_IMPORTS = { regex: '^@?firebase', message: 'Only lib/ and apps/functions use it.' };
 
+const BARREL_IMPORTS = {
+  regex: '^(date-fns|es-toolkit(/[a-z]+)?)$',
+  message: "Import the function's own module, because Metro bundles every export of a barrel.",
+};
+
 /** The DOM types declare these, so a missing local variable of the same name would type-check. */
 const BROWSER_GLOBALS = ['document', 'event', 'length', 'location', 'name', 'origin', 'status'];
 
@@ -111,7 +116,11 @@ module.exports = defineConfig([
   {
     files: ['{apps/mobile,packages/domain}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_PHONES] },
+    rules: {
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_PHONES],
+      // A second rule of this kind, because options for one rule replace each other.
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns: [BARREL_IMPORTS] }],
+    },
   },
   {
     files: ['apps/mobile/lib/**/*.{ts,tsx}'],

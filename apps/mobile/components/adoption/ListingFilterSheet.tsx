@@ -1,5 +1,5 @@
 import { COMPATIBILITY_FIELDS } from '@crosspaws/domain/adoption/listing';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useTranslation } from 'react-i18next';
 import type { AdoptionViewModel } from '../../hooks/adoption/use-adoption-view-model';
 import { useDogOptions } from '../../hooks/dogs/use-dog-options';

@@ -1,5 +1,5 @@
 import { CODE_LENGTH, extractCodeDigits } from '@crosspaws/domain/auth/sign-in-code';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../hooks/core/use-theme';
 import { radii, sizes, spacing } from '../../theme/tokens';

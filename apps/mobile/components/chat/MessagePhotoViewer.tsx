@@ -1,5 +1,5 @@
 import type { Message } from '@crosspaws/domain/chat/message';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useSession } from '../../hooks/core/use-session';

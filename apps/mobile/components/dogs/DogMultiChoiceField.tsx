@@ -1,5 +1,5 @@
 import type { DogSummary } from '@crosspaws/domain/dogs/dog';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useController, type FieldValues } from 'react-hook-form';
 import { ChipGroup } from '../form/ChipGroup';
 import type { FieldProps } from '../form/field-props';

@@ -3,7 +3,7 @@ import { calendarDateSchema, createRequiredTextSchema } from '@crosspaws/domain/
 import { NavigationContainer, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { z } from 'zod';
 import { useZodForm } from '../../hooks/core/use-zod-form';
 import type { DatePickerProps } from '../../services/date-picker/date-picker-service';

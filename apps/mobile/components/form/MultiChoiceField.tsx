@@ -1,4 +1,4 @@
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useController, type FieldValues } from 'react-hook-form';
 import { ChoiceChip } from '../ui/ChoiceChip';
 import type { ChoiceOption } from '../ui/types';

@@ -1,6 +1,6 @@
 import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
 import type { Destination } from '@crosspaws/domain/walking/destination';
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import { getVaccineKey } from '@crosspaws/domain/health/dose-status';
 import type { VaccinationDetails } from '@crosspaws/domain/health/vaccination';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { WeightRecord } from '@crosspaws/domain/health/health-record';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useTranslation } from 'react-i18next';
 import { useIsCreationUnsent } from '../../hooks/core/use-outbox-status';
 import { useTheme } from '../../hooks/core/use-theme';

@@ -1,4 +1,5 @@
-import { uniq, without } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
+import { without } from 'es-toolkit/array/without';
 import { useProfile } from '../../hooks/account/use-profile';
 import { useOwnListings } from '../../hooks/adoption/use-listing';
 import { useOwnApplications } from '../../hooks/adoption/use-own-applications';

@@ -1,5 +1,5 @@
 import type { PostComment } from '@crosspaws/domain/posts/comment';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '../../hooks/core/use-now';

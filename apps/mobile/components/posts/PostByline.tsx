@@ -1,5 +1,5 @@
 import type { Post } from '@crosspaws/domain/posts/post';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/core/use-now';
 import { formatTimeAgo } from '../../lib/i18n/format';

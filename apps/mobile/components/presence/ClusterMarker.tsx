@@ -1,5 +1,5 @@
 import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,7 +1,7 @@
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import { renderAsync, screen } from '@testing-library/react-native';
-import { range } from 'es-toolkit/math';
-import { cloneDeep } from 'es-toolkit/object';
+import { range } from 'es-toolkit/math/range';
+import { cloneDeep } from 'es-toolkit/object/cloneDeep';
 import { buildActiveDog, buildPoint, ORIGIN } from '../../../../tests/support/walking/builders';
 import { LAYOUT_OPTIONS } from '../../../../tests/support/walking/layout-options';
 import { layOutMarkers } from '../../lib/map/marker-layout';

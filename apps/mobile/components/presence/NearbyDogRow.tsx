@@ -1,5 +1,5 @@
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { formatDogDirection, formatDogDistance } from '../../lib/presence/distance-text';
 import { formatPrimaryTemperament } from '../../lib/presence/temperament-text';

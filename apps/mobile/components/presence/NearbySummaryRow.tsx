@@ -1,5 +1,5 @@
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useTranslation } from 'react-i18next';
 import { useSearchRadius } from '../../hooks/map/use-search-radius';
 import { formatLength, formatNameList } from '../../lib/i18n/format';

@@ -1,8 +1,8 @@
 import { getPrimaryTemperament } from '@crosspaws/domain/dogs/temperament';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
 import { hasWarningTemperament } from '@crosspaws/domain/walking/avoidance';
-import { compact } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { compact } from 'es-toolkit/array/compact';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import '../../lib/i18n/i18n';
 import { PhotoViewer } from './PhotoViewer';
 

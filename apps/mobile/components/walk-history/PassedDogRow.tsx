@@ -1,5 +1,5 @@
 import type { Dog, DogSummary } from '@crosspaws/domain/dogs/dog';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/core/use-app-navigation';
 import { useDogById } from '../../hooks/dogs/use-dogs';

@@ -1,6 +1,6 @@
 import type { DayTotals } from '@crosspaws/domain/walk-history/daily-totals';
 import { isSameDay } from 'date-fns/isSameDay';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';

@@ -1,5 +1,5 @@
 import type { Destination } from '@crosspaws/domain/walking/destination';
-import { differenceWith } from 'es-toolkit/array';
+import { differenceWith } from 'es-toolkit/array/differenceWith';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';

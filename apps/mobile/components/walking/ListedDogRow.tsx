@@ -1,7 +1,7 @@
 import { getPrimaryTemperament } from '@crosspaws/domain/dogs/temperament';
 import { MIN_OFFSET_M } from '@crosspaws/domain/presence/sharing';
 import type { ForecastDog, MayCrossDog } from '@crosspaws/domain/walking/dog-forecast';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatLength } from '../../lib/i18n/format';

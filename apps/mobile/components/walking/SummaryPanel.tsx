@@ -1,6 +1,6 @@
 import type { Dog } from '@crosspaws/domain/dogs/dog';
 import type { WalkSummary } from '@crosspaws/domain/walk-history/walk-summary';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';

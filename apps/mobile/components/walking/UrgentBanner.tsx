@@ -1,5 +1,5 @@
 import type { CloseDog } from '@crosspaws/domain/walking/proximity';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/core/use-action';
 import { useSession } from '../../hooks/core/use-session';

@@ -1,5 +1,5 @@
 import type { DogSummary } from '@crosspaws/domain/dogs/dog';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../hooks/core/use-session';
 import { useMyDogs } from '../../hooks/dogs/use-dogs';

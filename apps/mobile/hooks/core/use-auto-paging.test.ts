@@ -1,5 +1,5 @@
 import { renderHook } from '@testing-library/react-native';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { useAutoPaging } from './use-auto-paging';
 
 const FILTERED_PAGE = { items: [], hasMore: true, isLoadingMore: false };

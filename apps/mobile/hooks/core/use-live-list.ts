@@ -1,5 +1,5 @@
 import { MAX_LIST_LIMIT, type StoredDocument } from '@crosspaws/domain/core/collection';
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useState } from 'react';
 import type { ListQuery } from '../../lib/firebase/live-query';
 import { evaluateQuery } from '../../lib/offline/evaluate-query';

@@ -5,7 +5,7 @@ import {
 } from '@crosspaws/domain/gatherings/agenda';
 import type { Gathering } from '@crosspaws/domain/gatherings/gathering';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { useTranslation } from 'react-i18next';
 import { callFunction } from '../../lib/firebase/call-function';
 import { useSessionStore } from '../../stores/session-store';

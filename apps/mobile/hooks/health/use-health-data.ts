@@ -1,7 +1,7 @@
 import { partitionDoses } from '@crosspaws/domain/health/dose-status';
 import { healthRecordCollection, type RecordKind } from '@crosspaws/domain/health/health-record';
-import { orderBy } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { noop } from 'es-toolkit/function/noop';
 import { getDueBadge } from '../../lib/health/due-badge';
 import { getHealthRecordsQuery, getVaccinationsQuery } from '../../lib/health/health-queries';
 import { useLiveDocument } from '../core/use-live-document';

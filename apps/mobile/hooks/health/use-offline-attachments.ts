@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useEffect } from 'react';
 import { getAttachmentRecordsQuery } from '../../lib/health/health-queries';
 import { keepFilesOffline } from '../../lib/media/keep-files-offline';

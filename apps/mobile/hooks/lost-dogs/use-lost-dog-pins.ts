@@ -1,5 +1,7 @@
 import { getDistanceM, toPoint, type Point } from '@crosspaws/domain/geo/point';
-import { groupBy, sortBy, uniqBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useTranslation } from 'react-i18next';
 import { getPlaceKey } from '../../lib/gatherings/gathering-place';
 import { formatNameList } from '../../lib/i18n/format';

@@ -4,7 +4,7 @@ import {
   type LostReport,
   type LostReportDetails,
 } from '@crosspaws/domain/lost-dogs/lost-report';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { getServerNow } from '../../lib/clock/server-clock';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 
 /** State that is null at first, and again whenever `key` changes by value. */

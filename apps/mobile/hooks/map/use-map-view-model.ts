@@ -1,7 +1,7 @@
 import { listForecastDogs } from '@crosspaws/domain/walking/dog-forecast';
 import { getRouteAhead } from '@crosspaws/domain/walking/walk';
-import { uniqBy } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { pick } from 'es-toolkit/object/pick';
 import { useShallow } from 'zustand/react/shallow';
 import { useActiveWalkStore } from '../../stores/active-walk-store';
 import { useNearbyDogs } from '../presence/use-nearby-dogs';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useLayoutEffect } from 'react';
 import { indexReports } from '../../lib/moderation/hidden-content';
 import { getReportReceiptsQuery } from '../../lib/moderation/report-queries';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { getCountOptions } from '../../lib/i18n/list-count';
 import { useUnreadConversationCount } from '../chat/use-conversations';

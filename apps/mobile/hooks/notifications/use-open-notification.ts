@@ -1,6 +1,6 @@
 import type { NotificationRecord } from '@crosspaws/domain/notifications/notification';
 import { StackActions } from '@react-navigation/native';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { buildInboxReadUpdate } from '../../lib/notifications/notification-writes';
 import { getTargetRoute } from '../../lib/notifications/target-route';
 import { useAppNavigation } from '../core/use-app-navigation';

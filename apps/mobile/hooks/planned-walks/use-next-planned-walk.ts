@@ -1,5 +1,5 @@
 import { countParticipants, getWalkStatus } from '@crosspaws/domain/planned-walks/planned-walk';
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 import { toGatheringDestination } from '../../lib/gatherings/gathering-place';
 import { getJoinedWalksQuery } from '../../lib/planned-walks/planned-walk-queries';
 import { useLiveList } from '../core/use-live-list';

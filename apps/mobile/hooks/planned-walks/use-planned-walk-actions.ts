@@ -1,6 +1,6 @@
 import { MAX_DOGS_PER_OWNER } from '@crosspaws/domain/dogs/dog';
 import type { PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { useTranslation } from 'react-i18next';
 import type { Write } from '../../lib/offline/write';
 import {

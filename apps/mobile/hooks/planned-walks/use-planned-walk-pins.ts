@@ -1,6 +1,6 @@
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import { isInArea, type Area } from '@crosspaws/domain/geo/tiles';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useTranslation } from 'react-i18next';
 import { formatPlaceName } from '../../lib/gatherings/gathering-place';
 import { formatDayAndTime } from '../../lib/i18n/format';

@@ -1,5 +1,5 @@
 import type { PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useTranslation } from 'react-i18next';
 import { getPlaceKey } from '../../lib/gatherings/gathering-place';
 import {

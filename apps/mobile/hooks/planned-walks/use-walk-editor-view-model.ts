@@ -1,6 +1,6 @@
 import type { Dog } from '@crosspaws/domain/dogs/dog';
 import type { PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -1,6 +1,6 @@
 import { commentCollection } from '@crosspaws/domain/posts/comment';
 import { postCollection, type Post } from '@crosspaws/domain/posts/post';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import {
   getCommentsQuery,
   getFeedQuery,

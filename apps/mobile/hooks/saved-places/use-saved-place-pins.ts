@@ -1,5 +1,5 @@
 import { getDistanceM, toPoint, type Point } from '@crosspaws/domain/geo/point';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { toPlaceDestination } from '../../lib/walking/destinations';
 import { useSavedPlaces } from './use-saved-places';
 

@@ -1,6 +1,6 @@
 import { isSitterOffer } from '@crosspaws/domain/sit-requests/sit-offer';
 import { getSitStatus, type SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { Synced } from '../../lib/offline/pending-changes';
 import {
   getNearbySitRequestsQuery,

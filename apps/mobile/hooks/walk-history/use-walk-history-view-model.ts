@@ -1,6 +1,8 @@
 import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import { listWeekTotals } from '@crosspaws/domain/walk-history/daily-totals';
-import { groupBy, orderBy, uniqBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { getWeekStart } from '../../lib/i18n/format';
 import { useNow } from '../core/use-now';
 import { useRecentWalks, useWalkRecords } from './use-walk-records';

@@ -1,5 +1,6 @@
 import { getAvoidance } from '@crosspaws/domain/walking/avoidance';
-import { union, without } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
+import { without } from 'es-toolkit/array/without';
 import { useEffect } from 'react';
 import { setWalkDogs } from '../../lib/walking/walk-detours';
 import { useActiveWalkStore } from '../../stores/active-walk-store';

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, cleanupAsync, renderHookAsync } from '@testing-library/react-native';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useSessionStore } from '../../stores/session-store';
 import { useRequest } from './use-request';
 

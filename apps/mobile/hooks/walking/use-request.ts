@@ -1,5 +1,5 @@
 import { useQuery, skipToken } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { toCallableError } from '../../lib/firebase/errors';
 import { reportIfUnexpected } from '../../lib/offline/user-context';
 import { useSessionStore } from '../../stores/session-store';

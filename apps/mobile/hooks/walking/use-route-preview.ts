@@ -15,8 +15,10 @@ import {
 } from '@crosspaws/domain/walking/dog-forecast';
 import { INITIAL_PACE } from '@crosspaws/domain/walking/pace';
 import type { Route } from '@crosspaws/domain/walking/route';
-import { differenceBy, intersectionBy, unionBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { intersectionBy } from 'es-toolkit/array/intersectionBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { getServerNow } from '../../lib/clock/server-clock';
 import { fetchAvoidingRoute, fetchRoute } from '../../lib/walking/route-requests';
 import { useSessionStore } from '../../stores/session-store';

@@ -1,6 +1,6 @@
 import { exportAccountDataContract } from '@crosspaws/domain/account/account-data';
 import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
-import { cloneDeepWith } from 'es-toolkit/object';
+import { cloneDeepWith } from 'es-toolkit/object/cloneDeepWith';
 import type { MediaStore } from '../../services/media-store/media-store';
 import { callFunction } from '../firebase/call-function';
 import { toCallableError } from '../firebase/errors';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { strFromU8, unzipSync } from 'fflate';
 import { createJsonEntry, writeZipArchive, type ArchiveEntry } from './zip-archive';
 

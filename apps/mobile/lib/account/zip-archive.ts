@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
 /** How many entries are read at once, and so held in memory. */

@@ -1,6 +1,6 @@
 import { getCurrentAgeMonths, type Listing } from '@crosspaws/domain/adoption/listing';
 import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { getServerNow } from '../clock/server-clock';
 import { formatDogSize } from '../dogs/dog-text';
 import { formatAgeMonths, formatLength } from '../i18n/format';

@@ -1,7 +1,7 @@
 import type { Medication } from '@crosspaws/domain/care/medication';
 import { isCourseFinished, type Dose } from '@crosspaws/domain/care/schedule';
 import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { formatCalendarDate, formatDayAndTime, formatTimeOfDay } from '../i18n/format';
 import { i18n } from '../i18n/i18n';
 

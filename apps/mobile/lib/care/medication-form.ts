@@ -6,7 +6,7 @@ import {
 } from '@crosspaws/domain/care/medication';
 import { createDecimalTextSchema } from '@crosspaws/domain/core/decimal-text';
 import { calendarDateSchema, withErrorCode } from '@crosspaws/domain/core/fields';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 
 export const scheduleTypeSchema = z.enum(['daily', 'weeks', 'months', 'none']);

@@ -8,8 +8,11 @@ import {
 } from '@crosspaws/domain/care/schedule';
 import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import { idSchema } from '@crosspaws/domain/core/fields';
-import { groupBy, partition, sortBy, uniq } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { range } from 'es-toolkit/math/range';
 import { z } from 'zod';
 import {
   MAX_PENDING_REMINDER_COUNT,

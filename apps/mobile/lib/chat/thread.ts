@@ -1,7 +1,8 @@
 import type { Message } from '@crosspaws/domain/chat/message';
 import { MINUTE_MS } from '@crosspaws/domain/core/time';
 import { isSameDay } from 'date-fns/isSameDay';
-import { partition, takeRightWhile } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
+import { takeRightWhile } from 'es-toolkit/array/takeRightWhile';
 import type { Synced } from '../offline/pending-changes';
 
 /** The `sequence` of a message in the outbox. The server's start at 1. */

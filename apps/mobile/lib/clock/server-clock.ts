@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useClockStore } from '../../stores/clock-store';
 
 /** A smaller correction is not worth a storage write and a render. */

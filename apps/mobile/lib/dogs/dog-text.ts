@@ -1,7 +1,7 @@
 import { parseCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import type { Dog } from '@crosspaws/domain/dogs/dog';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { formatAgeMonths } from '../i18n/format';
 import { i18n } from '../i18n/i18n';
 

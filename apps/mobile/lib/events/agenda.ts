@@ -2,7 +2,7 @@ import type { EventRecord, EventType } from '@crosspaws/domain/events/event';
 import { hasEnded } from '@crosspaws/domain/gatherings/gathering';
 import type { PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
 import { isSameDay } from 'date-fns/isSameDay';
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import type { Synced } from '../offline/pending-changes';
 
 export const AGENDA_SCOPES = ['nearby', 'going', 'past'] as const;

@@ -8,8 +8,9 @@ import {
   updateEventContract,
   type EventRecord,
 } from '@crosspaws/domain/events/event';
-import { union, without } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
+import { union } from 'es-toolkit/array/union';
+import { without } from 'es-toolkit/array/without';
+import { omit } from 'es-toolkit/object/omit';
 import { getServerNow } from '../clock/server-clock';
 import {
   getDerivedChanges,

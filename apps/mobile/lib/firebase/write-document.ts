@@ -7,7 +7,7 @@ import {
   getCreationWriteId,
   writeReceiptCollection,
 } from '@crosspaws/domain/core/write-receipt';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import {
   doc,
   getDocFromServer,

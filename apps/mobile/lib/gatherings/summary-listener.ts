@@ -6,7 +6,7 @@ import {
   type AreaListKind,
 } from '@crosspaws/domain/gatherings/agenda';
 import { QueryObserver, type QueryClient, type QueryObserverResult } from '@tanstack/react-query';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { createDocumentSet } from '../firebase/document-set';
 import { toCallableError } from '../firebase/errors';
 import type {

@@ -1,6 +1,6 @@
 import type { WeightRecord } from '@crosspaws/domain/health/health-record';
 import { convertWeight } from '@crosspaws/domain/health/weight';
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 import { formatCalendarDate, formatDecimal, formatQuantity } from '../i18n/format';
 import { i18n } from '../i18n/i18n';
 import { getWeightUnit } from '../i18n/region';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { i18n } from './i18n';
 import { getCountOptions } from './list-count';
 

@@ -1,7 +1,7 @@
 import { toCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
-import { mapValues } from 'es-toolkit/object';
-import { escape } from 'es-toolkit/string';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { escape } from 'es-toolkit/string/escape';
 import type { MediaStore } from '../../services/media-store/media-store';
 import { palettes } from '../../theme/tokens';
 import { formatCalendarDate, formatTimeOfDay } from '../i18n/format';

@@ -1,7 +1,7 @@
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import { isSameDay } from 'date-fns/isSameDay';
-import { compact } from 'es-toolkit/array';
-import { upperFirst } from 'es-toolkit/string';
+import { compact } from 'es-toolkit/array/compact';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { formatDogSize } from '../dogs/dog-text';
 import { formatTimeAgo, formatTimeOfDay } from '../i18n/format';
 import { i18n } from '../i18n/i18n';

@@ -1,8 +1,8 @@
 import { toDogSummary } from '@crosspaws/domain/dogs/dog';
 import { getDistanceM, toPoint, type Point } from '@crosspaws/domain/geo/point';
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
-import { compact } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { compact } from 'es-toolkit/array/compact';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import {
   searchAreaStateSchema,
   useSearchAreaStore,

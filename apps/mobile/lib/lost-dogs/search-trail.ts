@@ -1,7 +1,7 @@
 import { toPoint, type Point } from '@crosspaws/domain/geo/point';
 import type { LostReport } from '@crosspaws/domain/lost-dogs/lost-report';
 import type { Sighting } from '@crosspaws/domain/lost-dogs/sighting';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { sizes } from '../../theme/tokens';
 import { createMarkerSpace, type MarkerSpaceOptions } from '../map/marker-space';
 

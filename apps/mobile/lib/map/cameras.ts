@@ -8,7 +8,7 @@ import {
   type Point,
 } from '@crosspaws/domain/geo/point';
 import type { Area } from '@crosspaws/domain/geo/tiles';
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 import { WORLD_WIDTH_PT } from '../../services/map/map-geometry';
 import type { MapCamera, MapViewport } from '../../services/map/map-service';
 

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { buildActiveDog, buildPoint, ORIGIN } from '../../../../tests/support/walking/builders';
 import { groupDogs, MAX_MARKER_COUNT, type DogGroup } from './dog-groups';
 

@@ -1,6 +1,6 @@
 import { getDistanceM, toPoint, type Point } from '@crosspaws/domain/geo/point';
 import type { ActiveDog } from '@crosspaws/domain/presence/presence';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import {
   buildActiveDog,
   buildMovingDog,

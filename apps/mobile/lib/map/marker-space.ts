@@ -1,7 +1,8 @@
 import type { Point } from '@crosspaws/domain/geo/point';
 import type { Route } from '@crosspaws/domain/walking/route';
-import { sortBy, without } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { without } from 'es-toolkit/array/without';
+import { range } from 'es-toolkit/math/range';
 import type { MapViewport } from '../../services/map/map-service';
 import { estimateCaptionSize } from './caption-size';
 import {

@@ -6,7 +6,7 @@ import {
   type Point,
 } from '@crosspaws/domain/geo/point';
 import { listPolylineMatches } from '@crosspaws/domain/walking/polyline';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import type { MapViewport } from '../../services/map/map-service';
 import { getMetresPerPt } from './cameras';
 

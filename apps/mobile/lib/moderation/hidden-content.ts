@@ -1,7 +1,7 @@
 import type { StoredDocument } from '@crosspaws/domain/core/collection';
 import type { ReportReceipt } from '@crosspaws/domain/moderation/abuse-report';
 import { USER_CONTENT } from '@crosspaws/domain/moderation/user-content';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 const CONTENT_BY_PATH = new Map(USER_CONTENT.map((content) => [content.path, content]));
 

@@ -1,8 +1,9 @@
 import { conversationCollection } from '@crosspaws/domain/chat/conversation';
 import { MAX_SEEN_TEXT_LENGTH, type ReportTarget } from '@crosspaws/domain/moderation/abuse-report';
 import type { QueryClient } from '@tanstack/react-query';
-import { compact, uniq } from 'es-toolkit/array';
-import { isString } from 'es-toolkit/predicate';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
+import { isString } from 'es-toolkit/predicate/isString';
 import type { QueryState } from '../offline/query-feed';
 
 const TEXT_FIELDS = [

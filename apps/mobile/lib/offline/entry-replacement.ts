@@ -1,5 +1,5 @@
-import { difference } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { difference } from 'es-toolkit/array/difference';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { amendCreation, canAmendCreation, subtractEdit } from './merge-edits';
 import { isFailed, type OutboxEntry } from './outbox-entry';
 import type { Write } from './write';

@@ -1,4 +1,5 @@
-import { difference, differenceBy } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { createStore } from 'zustand';
 import type { ErrorReporter } from '../../services/error-reporter/error-reporter';
 import type { FileService } from '../../services/files/file-service';

@@ -1,7 +1,7 @@
 import type { StoredDocument } from '@crosspaws/domain/core/collection';
 import { pointSchema } from '@crosspaws/domain/geo/point';
 import { isInArea, type Area } from '@crosspaws/domain/geo/tiles';
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import type { Filter, ListQuery } from '../firebase/live-query';
 
 function matchesFilter<T>(document: T, [field, operator, value]: Filter<T>): boolean {

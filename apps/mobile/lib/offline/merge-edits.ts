@@ -1,5 +1,6 @@
 import { applyChanges, createListChangeSchema } from '@crosspaws/domain/core/changes';
-import { difference, uniqBy } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod';
 import type { Change, Write } from './write';
 import { getEntityId, getOperationFields, getScope, type Fields } from './write-scope';

@@ -1,6 +1,6 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { randomUUID } from 'expo-crypto';
 import { migrateEntry, version1EntrySchema } from '../migrations/version-2/migrate-entry';
 import { createEntryStore, type EntryStore, type EntryStoreDependencies } from './entry-store';

@@ -1,6 +1,6 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { UPLOAD_REUSE_MS } from '@crosspaws/domain/media/media';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { COPY_URI, PHOTO_URL, setUpOutbox } from './test-support/set-up-outbox';
 import { buildCreation, buildEdit, buildMessage } from './test-writes';
 

@@ -1,7 +1,7 @@
 import { CallableError, type ErrorCode } from '@crosspaws/domain/core/errors';
 import { MINUTE_MS, SECOND_MS } from '@crosspaws/domain/core/time';
-import { noop } from 'es-toolkit/function';
-import { delay } from 'es-toolkit/promise';
+import { noop } from 'es-toolkit/function/noop';
+import { delay } from 'es-toolkit/promise/delay';
 import { setUpOutbox } from './test-support/set-up-outbox';
 import { buildCreation, buildDeletion, buildEdit, buildMessage } from './test-writes';
 

@@ -1,6 +1,6 @@
 import type { CallableError, ErrorCode } from '@crosspaws/domain/core/errors';
 import { SECOND_MS } from '@crosspaws/domain/core/time';
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { addEntry, listDependents } from './entry-replacement';
 import { isFailed, isRejection, type OutboxEntry } from './outbox-entry';
 import { createOutboxSender, type SenderDependencies } from './outbox-sender';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { z } from 'zod';
 import { createPersistedCache } from './persisted-cache';
 

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { difference } from 'es-toolkit/array';
-import { throttle } from 'es-toolkit/function';
+import { difference } from 'es-toolkit/array/difference';
+import { throttle } from 'es-toolkit/function/throttle';
 import { z } from 'zod';
 import type { ErrorReporter } from '../../services/error-reporter/error-reporter';
 import { createSerialQueue } from './serial-queue';

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit/promise';
+import { Mutex } from 'es-toolkit/promise/mutex';
 
 /** Returns a function that runs asynchronous tasks one at a time, in call order. */
 export function createSerialQueue() {

@@ -1,4 +1,5 @@
-import { isPlainObject, isString } from 'es-toolkit/predicate';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
+import { isString } from 'es-toolkit/predicate/isString';
 import type { Change, Write } from './write';
 
 export type Fields = Record<string, unknown>;

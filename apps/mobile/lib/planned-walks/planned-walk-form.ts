@@ -2,7 +2,7 @@ import { MAX_DOGS_PER_OWNER, type Dog } from '@crosspaws/domain/dogs/dog';
 import { walkDetailsSchema, type PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
 import { addDays } from 'date-fns/addDays';
 import { differenceInDays } from 'date-fns/differenceInDays';
-import { intersection } from 'es-toolkit/array';
+import { intersection } from 'es-toolkit/array/intersection';
 import type { z } from 'zod';
 import { createGatheringFormSchema, getGatheringDefaults } from '../gatherings/gathering-form';
 

@@ -11,7 +11,7 @@ import {
   walkSummaryCollection,
   type PlannedWalk,
 } from '@crosspaws/domain/planned-walks/planned-walk';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { getServerNow } from '../clock/server-clock';
 import {
   getDerivedChanges,

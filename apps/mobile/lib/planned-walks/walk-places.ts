@@ -1,6 +1,7 @@
 import { getDistanceM, type Point } from '@crosspaws/domain/geo/point';
 import type { PlannedWalk } from '@crosspaws/domain/planned-walks/planned-walk';
-import { groupBy, sortBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { getPlaceKey } from '../gatherings/gathering-place';
 
 /** Leaves most of the map's budget of about 100 markers to dogs. */

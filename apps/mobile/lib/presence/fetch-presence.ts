@@ -1,7 +1,7 @@
 import type { OutputOf } from '@crosspaws/domain/core/contract';
 import { findPresenceContract } from '@crosspaws/domain/presence/find-presence';
 import type { AccountSharing } from '@crosspaws/domain/presence/sharing';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { z } from 'zod';
 import { useSharingStore, type SharingState } from '../../stores/sharing-store';
 import { callFunction } from '../firebase/call-function';

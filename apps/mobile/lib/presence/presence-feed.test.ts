@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { buildScope } from '@crosspaws/domain/presence/scope';
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 import {
   buildActiveDog,
   buildPoint,

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import type { NearbyPresence } from '@crosspaws/domain/presence/presence';
 import { mergeScopes, type PresenceScope } from '@crosspaws/domain/presence/scope';
-import { omit } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { omit } from 'es-toolkit/object/omit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { AppState } from 'react-native';
 import { usePresenceScopeStore, usePresenceStore } from '../../stores/presence-store';
 import { useSessionStore } from '../../stores/session-store';

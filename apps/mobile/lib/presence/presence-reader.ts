@@ -7,7 +7,7 @@ import {
 } from '@crosspaws/domain/presence/presence';
 import { containsScope, type PresenceScope } from '@crosspaws/domain/presence/scope';
 import { UPDATE_INTERVAL_MS } from '@crosspaws/domain/presence/sharing';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { StoreApi } from 'zustand';
 import type { DogsStatus, PresenceState } from '../../stores/presence-store';
 import { toServerTime } from '../clock/server-clock';

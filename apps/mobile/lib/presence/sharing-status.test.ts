@@ -1,7 +1,7 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { SECOND_MS } from '@crosspaws/domain/core/time';
 import { buildScope } from '@crosspaws/domain/presence/scope';
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 import { ORIGIN, STRAIGHT_ROUTE } from '../../../../tests/support/walking/builders';
 import { PUBLIC_CHOICE, startTestPhone } from '../../../../tests/support/walking/test-phone';
 import { createStandingTrace } from '../../../../tests/support/walking/traces';

@@ -1,7 +1,7 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { MINUTE_MS, SECOND_MS } from '@crosspaws/domain/core/time';
 import type { SharingChoice } from '@crosspaws/domain/presence/sharing';
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 import { ORIGIN, STRAIGHT_ROUTE } from '../../../../tests/support/walking/builders';
 import {
   PUBLIC_CHOICE,

@@ -1,7 +1,8 @@
 import { parseCalendarDate } from '@crosspaws/domain/core/calendar-date';
 import type { SitDates, SitRequest } from '@crosspaws/domain/sit-requests/sit-request';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { compact, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 import { formatCalendarDate, formatNameList } from '../i18n/format';
 import { i18n } from '../i18n/i18n';
 

@@ -1,6 +1,6 @@
 import { checkAccountDeletionContract } from '@crosspaws/domain/account/account-data';
 import { walkRecordCollection } from '@crosspaws/domain/walk-history/walk-record';
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import type { Services } from '../../services/services';
 import { callFunction } from '../firebase/call-function';
 import { wasOwnDocumentDeleted } from '../firebase/write-document';

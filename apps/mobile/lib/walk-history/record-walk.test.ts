@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@crosspaws/domain/core/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import {
   buildActiveDog,
   buildPoint,

@@ -1,6 +1,6 @@
 import type { Track } from '@crosspaws/domain/walk-history/track';
 import { getDisplacement } from '@crosspaws/domain/walking/polyline';
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 
 function getExtent(values: number[]) {
   const min = Math.min(...values);

@@ -11,8 +11,9 @@ import {
   type Walker,
 } from '@crosspaws/domain/walking/proximity';
 import { getTravelHeadingDeg, type Walk } from '@crosspaws/domain/walking/walk';
-import { differenceWith, intersectionBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { differenceWith } from 'es-toolkit/array/differenceWith';
+import { intersectionBy } from 'es-toolkit/array/intersectionBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useActiveWalkStore, type ActiveWalkState } from '../../stores/active-walk-store';
 import { useAlertStore } from '../../stores/alert-store';
 import type { UserContext } from '../offline/user-context';

@@ -8,7 +8,8 @@ import {
   rankParks,
 } from '@crosspaws/domain/walking/park-list';
 import type { Park } from '@crosspaws/domain/walking/route';
-import { compact, sortBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { i18n } from '../i18n/i18n';
 import { isSameDestination, type RecentDestination } from './recent-destinations';
 

@@ -9,7 +9,7 @@ import {
 import { MAX_FIX_AGE_MS } from '@crosspaws/domain/walking/fix-filter';
 import { getPointAtOffset } from '@crosspaws/domain/walking/polyline';
 import { getRouteAhead, type Walk } from '@crosspaws/domain/walking/walk';
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useActiveWalkStore, type LocationStatus } from '../../stores/active-walk-store';
 import { usePresenceStore } from '../../stores/presence-store';
 import { useSessionStore } from '../../stores/session-store';

@@ -1,6 +1,6 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import { MINUTE_MS, SECOND_MS } from '@crosspaws/domain/core/time';
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 import { ORIGIN } from '../../../../tests/support/walking/builders';
 import { startSharedWalk, startWalkingPhone } from '../../../../tests/support/walking/test-phone';
 import { createSignalGap, createStandingTrace } from '../../../../tests/support/walking/traces';

@@ -10,8 +10,8 @@ import {
 } from '@crosspaws/domain/walking/detour';
 import type { LegDestination } from '@crosspaws/domain/walking/destination';
 import type { Walk } from '@crosspaws/domain/walking/walk';
-import { pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import {
   NO_DETOUR_OFFER,
   useActiveWalkStore,

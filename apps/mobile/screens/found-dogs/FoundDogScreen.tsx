@@ -1,7 +1,7 @@
 import type { FoundDog } from '@crosspaws/domain/found-dogs/found-dog';
 import { toPoint } from '@crosspaws/domain/geo/point';
 import { LOST_DOG_RADIUS_M } from '@crosspaws/domain/lost-dogs/lost-report';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OwnerRow } from '../../components/friends/OwnerRow';

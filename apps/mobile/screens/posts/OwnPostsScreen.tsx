@@ -1,6 +1,6 @@
 import type { PostComment } from '@crosspaws/domain/posts/comment';
 import type { Post } from '@crosspaws/domain/posts/post';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

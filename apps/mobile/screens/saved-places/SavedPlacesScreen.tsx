@@ -1,6 +1,6 @@
 import { getDistanceM } from '@crosspaws/domain/geo/point';
 import type { SavedPlace } from '@crosspaws/domain/saved-places/saved-place';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useTranslation } from 'react-i18next';
 import { LiveFlatList } from '../../components/offline/LiveFlatList';
 import { SavedPlaceRow } from '../../components/saved-places/SavedPlaceRow';

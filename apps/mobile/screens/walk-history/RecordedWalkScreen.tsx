@@ -2,7 +2,7 @@ import { SECOND_MS } from '@crosspaws/domain/core/time';
 import type { Track } from '@crosspaws/domain/walk-history/track';
 import type { WalkRecord } from '@crosspaws/domain/walk-history/walk-record';
 import { secondsInHour } from 'date-fns/constants';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { MapPin } from '../../components/map/MapPin';

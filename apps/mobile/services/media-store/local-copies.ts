@@ -1,7 +1,7 @@
 import { CallableError } from '@crosspaws/domain/core/errors';
 import type { MediaSize } from '@crosspaws/domain/media/media';
 import { getSizedPath } from '@crosspaws/domain/media/media-url';
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import { toCallableError } from '../../lib/firebase/errors';
 import type { FileCache, FileService } from '../files/file-service';
 import { runTransfer } from './run-transfer';

@@ -11,7 +11,7 @@ import {
 } from '@crosspaws/domain/media/media';
 import { parseMediaUrl } from '@crosspaws/domain/media/media-url';
 import DataLoader from 'dataloader';
-import { trimEnd } from 'es-toolkit/string';
+import { trimEnd } from 'es-toolkit/string/trimEnd';
 import { callFunction } from '../../lib/firebase/call-function';
 import type { FirebaseClient } from '../../lib/firebase/client';
 import { detectContentType } from '../files/content-type';

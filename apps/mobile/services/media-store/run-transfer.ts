@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@crosspaws/domain/core/time';
-import { debounce } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
 import type { TransferOptions } from '../files/file-service';
 
 /** Long enough for a full socket buffer to drain on a slow link, during which nothing is reported. */

@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit/promise';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { ErrorReporter } from '../error-reporter/error-reporter';

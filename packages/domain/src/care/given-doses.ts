@@ -1,4 +1,5 @@
-import { compact, sortBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { HealthRecord } from '../health/health-record';
 import { MAX_DAILY_TIME_COUNT, type GivenDose, type Medication } from './medication';
 

@@ -1,5 +1,6 @@
-import { difference, union } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 import { idSchema } from './fields';
 

@@ -1,4 +1,5 @@
-import { range, sumBy } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import fc from 'fast-check';
 import { movePoint } from './point';
 import { getCoveringTileIds, getMixedZoomTileIds, toLocated, type Area } from './tiles';

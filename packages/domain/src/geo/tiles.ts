@@ -6,8 +6,8 @@ import {
   tileToQuadkey,
   type Tile,
 } from '@mapbox/tilebelt';
-import { maxBy } from 'es-toolkit/array';
-import { rangeRight } from 'es-toolkit/math';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { rangeRight } from 'es-toolkit/math/rangeRight';
 import { z } from 'zod';
 import { getDistanceM, pointSchema, wrapDegrees, type Point } from './point';
 

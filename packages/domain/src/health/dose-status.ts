@@ -1,4 +1,7 @@
-import { difference, orderBy, sortBy, uniqBy } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { normalizeSearchText } from '../core/text-search';
 import { DAY_MS } from '../core/time';
 import type { Vaccination } from './vaccination';

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit/math';
+import { round } from 'es-toolkit/math/round';
 import { z } from 'zod';
 import { createDecimalTextSchema } from '../core/decimal-text';
 

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { buildPoint, ORIGIN, STRAIGHT_ROUTE } from '../../../../tests/support/walking/builders';
 import { movePoint, type Point } from '../geo/point';
 import { isInArea } from '../geo/tiles';

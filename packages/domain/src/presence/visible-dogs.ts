@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { estimateMotion } from '../walking/motion';
 import type { ActiveDog, VisiblePresence } from './presence';
 

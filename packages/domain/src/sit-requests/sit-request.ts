@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import { createListChangeSchema, createUpdateSchema } from '../core/changes';
 import { defineCollection } from '../core/collection';

@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { daysInWeek, secondsInMinute } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
-import { range, sumBy } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Dog } from '../dogs/dog';
 import type { WalkRecord } from './walk-record';
 

@@ -1,5 +1,6 @@
-import { partition, uniqBy } from 'es-toolkit/array';
-import { median } from 'es-toolkit/math';
+import { partition } from 'es-toolkit/array/partition';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { median } from 'es-toolkit/math/median';
 import { z } from 'zod';
 import { getDistanceM, pointSchema, toPoint, type Point } from '../geo/point';
 import { MAX_ACCURACY_M } from '../walking/fix-filter';

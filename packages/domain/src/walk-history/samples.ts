@@ -1,5 +1,8 @@
-import { maxBy, minBy } from 'es-toolkit/array';
-import { clamp, meanBy, sumBy } from 'es-toolkit/math';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { clamp } from 'es-toolkit/math/clamp';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { SECOND_MS } from '../core/time';
 import {

@@ -1,5 +1,5 @@
-import { windowed } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { windowed } from 'es-toolkit/array/windowed';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { getDistanceM, pointSchema } from '../geo/point';
 

@@ -1,4 +1,5 @@
-import { clamp, median } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { median } from 'es-toolkit/math/median';
 import { z } from 'zod';
 import { defineCollection } from '../core/collection';
 import { idSchema, timestampSchema } from '../core/fields';

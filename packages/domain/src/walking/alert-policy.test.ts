@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { buildCloseDog } from '../../../../tests/support/walking/builders';
 import { SECOND_MS } from '../core/time';
 import { decideAlert, type AlertLevel, type AlertRecord } from './alert-policy';

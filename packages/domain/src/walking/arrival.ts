@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 import { getDistanceM, toPoint, type Point } from '../geo/point';
 import type { LegDestination } from './destination';
 import { isInsideRing } from './park-dogs';

@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
-import { sum } from 'es-toolkit/math';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sum } from 'es-toolkit/math/sum';
 import { MINUTE_MS, SECOND_MS } from '../core/time';
 import { getDistanceM, type Point } from '../geo/point';
 import type { ActiveDog } from '../presence/presence';

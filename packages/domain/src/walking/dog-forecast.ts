@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { getBearingDeg, movePoint, wrapDegrees, type Point } from '../geo/point';
 import type { ActiveDog } from '../presence/presence';
 import {

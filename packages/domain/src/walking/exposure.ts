@@ -1,4 +1,4 @@
-import { windowed } from 'es-toolkit/array';
+import { windowed } from 'es-toolkit/array/windowed';
 import { getDistanceM, toRadians, type Point } from '../geo/point';
 import { MAX_OFFSET_M } from '../presence/sharing';
 import type { AvoidedPoint } from './route';

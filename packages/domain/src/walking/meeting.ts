@@ -1,5 +1,6 @@
-import { minBy } from 'es-toolkit/array';
-import { range, sumBy } from 'es-toolkit/math';
+import { minBy } from 'es-toolkit/array/minBy';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { toRadians, wrapDegrees, type Point } from '../geo/point';
 import { CROSSING_RADIUS_M } from './crossed-dogs';
 import type { MovingPoint } from './motion';

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { z } from 'zod';
 import { MINUTE_MS, SECOND_MS } from '../core/time';
 import {

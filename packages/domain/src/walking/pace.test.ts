@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { buildPoint } from '../../../../tests/support/walking/builders';
 import { INITIAL_PACE, MIN_PACE_M_PER_S, trackPace } from './pace';
 

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { SECOND_MS } from '../core/time';
 import { getDistanceM, type Point } from '../geo/point';
 

@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
-import { clamp } from 'es-toolkit/math';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { clamp } from 'es-toolkit/math/clamp';
 import { listSearchWords, listSpellings } from '../core/text-search';
 import { getDistanceM, type Point } from '../geo/point';
 import { isInsideRing } from './park-dogs';

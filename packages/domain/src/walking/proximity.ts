@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { z } from 'zod';
 import { dogSummarySchema, toDogSummary, type DogSummary } from '../dogs/dog';
 import { getBearingDeg, getDistanceM, toRadians, wrapDegrees, type Point } from '../geo/point';

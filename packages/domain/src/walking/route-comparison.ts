@@ -1,4 +1,5 @@
-import { range, sum } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
+import { sum } from 'es-toolkit/math/sum';
 import type { Point } from '../geo/point';
 import { listDogExposuresM, type ExposureField } from './exposure';
 import type { CurrentRoute, RouteComparison } from './route';

@@ -1,5 +1,5 @@
-import { minBy } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { minBy } from 'es-toolkit/array/minBy';
+import { range } from 'es-toolkit/math/range';
 import { getDistanceM, type Point } from '../geo/point';
 import { getPointAtOffset, getPolylineLengthM, listPolylineMatches } from './polyline';
 import { MAX_VIA_POINT_COUNT, type Route } from './route';

@@ -1,5 +1,5 @@
-import { difference } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
+import { difference } from 'es-toolkit/array/difference';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 import type { Write } from '../../offline/write';
 import type { Fields } from '../../offline/write-scope';

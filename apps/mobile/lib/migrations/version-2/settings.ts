@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { getLocaleSettings } from '../../account/locale-settings';
 import type { Write } from '../../offline/write';
 
