@@ -3,8 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { shareLocation } from '../../apps/mobile/lib/presence/sharing';
 import { stopSharing } from '../../apps/mobile/lib/presence/stop-sharing';
 import { startWalk } from '../../apps/mobile/lib/walking/start-walk';
+import { usePresenceStore } from '../../apps/mobile/stores/presence-store';
 import { renderApp } from '../support/app/render-app';
 import { runInAct } from '../support/app/run-in-act';
+import { pressButton } from '../support/app/user-actions';
 import { slideToEndWalk } from '../support/app/walk-actions';
 import { createDog, createOwner } from '../support/owners';
 import { getIsolatedPoint } from '../support/points';
@@ -62,6 +64,29 @@ test('deletes Presence after a restart for a stop made offline', async () => {
   await app.setOnline(true);
 
   await waitFor(async () => expect(await readPresence(session)).toBeUndefined());
+});
+
+describe('the summary', () => {
+  async function endWalkNearDog() {
+    const { position, waitWithFixes } = await renderWalkingApp();
+    await writeDogPresence(movePoint(position, 400, 0), { name: 'Rex' });
+    await waitWithFixes(() => expect(usePresenceStore.getState().presences).toHaveLength(1));
+    await slideToEndWalk();
+  }
+
+  test('listens to no dogs', async () => {
+    await endWalkNearDog();
+
+    await waitFor(() => expect(usePresenceStore.getState().presences).toEqual([]));
+  });
+
+  test('returns to a map with the nearby dogs', async () => {
+    await endWalkNearDog();
+
+    await pressButton('Done');
+
+    expect(await screen.findByRole('button', { name: /^Rex/ })).toBeOnTheScreen();
+  });
 });
 
 test('says in the summary that a stop has not reached the server', async () => {

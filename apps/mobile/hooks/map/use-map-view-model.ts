@@ -42,7 +42,9 @@ export function useMapViewModel() {
   const { radiusM } = useSearchRadius();
   const area = { center, radiusM };
   const isBrowsing = isVisible && !progress.walk && !preview.route;
-  const nearbyDogs = useNearbyDogs(isBrowsing ? radiusM : null);
+  // The summary shows no dogs, and searches only because the reply confirms the sharing status.
+  const dogRadiusM = mode.name === 'summary' ? 0 : radiusM;
+  const nearbyDogs = useNearbyDogs(isBrowsing ? dogRadiusM : null);
   const dogs = uniqBy(
     [...progress.activeDogs, ...preview.activeDogs, ...nearbyDogs.items],
     ({ id }) => id,

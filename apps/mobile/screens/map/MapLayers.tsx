@@ -82,7 +82,7 @@ export function MapLayers({ viewModel, viewportSize }: MapLayersProps) {
         />
       )}
       <DogMarkers
-        markers={mode.name === 'summary' ? [] : dogMarkers}
+        markers={dogMarkers}
         selectedDog={viewModel.selectedDog}
         zoom={cameraControls.viewport.zoom}
         onSelectDog={viewModel.selectDog}
